@@ -1,0 +1,10 @@
+export const RUN_TIMEOUT_MS = 5_000;
+export const MAX_OUTPUT_LINES = 10_000;
+export const MAX_OUTPUT_CHARACTERS = 1_000_000;
+export const MAX_TRACE_STEPS = 2_000;
+
+export const MAX_CODE_LENGTH = 50_000;
+export const MAX_SNIPPET_TITLE_LENGTH = 60;
+
+export const MIN_CODE_FONT_SIZE = 12;
+export const MAX_CODE_FONT_SIZE = 22;

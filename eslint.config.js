@@ -1,0 +1,53 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
+
+/** Forbids files in `directories` from importing tooling or any of `forbiddenDirectories`. */
+function restrictImports(directories, forbiddenDirectories, forbiddenPackages = []) {
+  const alternatives = [...forbiddenDirectories, ...TOOLING_DIRECTORIES].join('|');
+  return {
+    files: directories.map((directory) => `${directory}{.ts,/**}`),
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: forbiddenPackages,
+          patterns: [
+            {
+              regex: `^@/(${alternatives})/`,
+              message: 'Imports point one way: app → components → store → domain.',
+            },
+            { regex: '^\\.\\./', message: 'Use the @/ alias for other directories.' },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['generated/', 'build/', 'ios/', 'android/', '.expo/'] },
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  restrictImports(['index', 'app'], []),
+  restrictImports(['components', 'hooks'], ['app']),
+  restrictImports(['store'], ['app', 'components', 'hooks']),
+  restrictImports(['services', 'python-runtime'], ['app', 'components', 'hooks', 'store']),
+  restrictImports(
+    ['domain', 'constants', 'types'],
+    ['app', 'components', 'hooks', 'store', 'services'],
+    ['react', 'react-native'],
+  ),
+  { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

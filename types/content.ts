@@ -1,0 +1,147 @@
+import type { InputFiles } from './python';
+
+export interface InlineSpan {
+  text: string;
+  style?: 'bold' | 'code';
+}
+
+/** Markdown, parsed at build time. */
+export type MarkdownBlock =
+  | { kind: 'paragraph'; spans: InlineSpan[] }
+  | { kind: 'list'; isOrdered: boolean; items: InlineSpan[][] }
+  /** A block quote, which the mascot speaks. */
+  | { kind: 'tip'; spans: InlineSpan[] }
+  /** A `python` fence, with the `output` fence that directly follows it. */
+  | { kind: 'code'; code: string; output?: string }
+  /** An `output` fence on its own. */
+  | { kind: 'output'; text: string };
+
+export interface TestCase {
+  stdin: string;
+  expectedStdout: string;
+  hidden: boolean;
+  setupCode?: string;
+  testCode?: string;
+  /** Replaces or extends the step's files for this case. */
+  inputFiles?: InputFiles;
+}
+
+interface StepBase {
+  /** `<lesson id>/<id in the lesson file>`. */
+  id: string;
+  title: string;
+  body: MarkdownBlock[];
+  inputFiles?: InputFiles;
+}
+
+export interface TextStep extends StepBase {
+  kind: 'text';
+}
+
+export interface CodeStep extends StepBase {
+  kind: 'code';
+  code: string;
+  stdin?: string;
+  /** The console transcript, prompts and echoed answers included. */
+  expectedOutput?: string;
+  /** The last line of the traceback. */
+  expectedError?: string;
+}
+
+export interface QuizStep extends StepBase {
+  kind: 'quiz';
+  code?: string;
+  choices: InlineSpan[][];
+  correctIndex: number;
+  explanation: InlineSpan[];
+  /** Parallel to `choices`; the entry at `correctIndex` is empty. */
+  choiceExplanations: InlineSpan[][];
+}
+
+export interface ExerciseStep extends StepBase {
+  kind: 'exercise';
+  starterCode: string;
+  /** Offset in `starterCode` at which the learner starts typing. */
+  caretOffset: number;
+  tests: TestCase[];
+  hints: MarkdownBlock[][];
+  solution: string;
+  /** Set on the step that finishes a project, whose program can be saved as a snippet. */
+  snippetTitle?: string;
+}
+
+export type Step = TextStep | CodeStep | QuizStep | ExerciseStep;
+
+export interface CardTemplate {
+  /** `<lesson id>/<id in the lesson file>`. */
+  id: string;
+  lessonId: string;
+  stepId: string;
+  front: MarkdownBlock[];
+  back: MarkdownBlock[];
+}
+
+/** The part of a lesson that is loaded only when it is opened or reviewed. */
+export interface LessonContent {
+  steps: Step[];
+  cards: CardTemplate[];
+}
+
+export interface Lesson {
+  id: string;
+  courseId: string;
+  moduleId: string;
+  /** One-based position in the course. */
+  order: number;
+  title: string;
+  xp: number;
+  steps: Pick<Step, 'id' | 'kind'>[];
+  cardIds: string[];
+}
+
+export interface CourseModule {
+  id: string;
+  courseId: string;
+  /** One-based position in the course. */
+  order: number;
+  title: string;
+}
+
+export interface Course {
+  id: string;
+  /** One-based. */
+  order: number;
+  title: string;
+  /** A few topic words for the course list. */
+  topics: string;
+  summary: string;
+  moduleIds: string[];
+}
+
+/** generated/content/outline.json. Every array is in curriculum order. */
+export interface CurriculumOutline {
+  contentVersion: string;
+  courses: Course[];
+  modules: CourseModule[];
+  lessons: Lesson[];
+}
+
+export interface ExampleProgram {
+  id: string;
+  theme: 'games' | 'text' | 'numbers' | 'work';
+  title: string;
+  summary: string;
+  code: string;
+  inputFiles?: InputFiles;
+}
+
+/** One searchable lesson, step or card, as plain text. */
+export interface SearchDocument {
+  kind: 'lesson' | Step['kind'] | 'card';
+  lessonId: string;
+  /** The step that the result opens. */
+  stepId: string;
+  title: string;
+  /** Prose and code with collapsed whitespace; never hints, solutions or quiz explanations. */
+  text: string;
+}

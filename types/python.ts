@@ -1,0 +1,132 @@
+/** Text files present in the working directory when a program starts, keyed by relative path. */
+export type InputFiles = Record<string, string>;
+
+export type RunnerState = 'idle' | 'starting' | 'ready' | 'failed';
+
+export interface OutputChunk {
+  /** `prompt` is the argument of `input()`; `stdin` is the echoed answer, with its newline. */
+  stream: 'stdout' | 'stderr' | 'prompt' | 'stdin';
+  text: string;
+}
+
+export type RunEvent = { type: 'output'; chunks: OutputChunk[] } | { type: 'needInput' };
+
+export interface RunOptions {
+  inputFiles?: InputFiles;
+  /** Runs before the program, in its namespace. */
+  setupCode?: string;
+  /** Runs after the program, in its namespace. `RunResult.stdout` is then its output alone. */
+  testCode?: string;
+  /** When stdin is exhausted: true emits `needInput`, false (the default) gives EOF. */
+  isInteractive?: boolean;
+  /** Records `RunResult.trace`. */
+  shouldTrace?: boolean;
+  /** The run's output stream and input requests. Tracebacks arrive in the result only. */
+  onEvent?: (event: RunEvent) => void;
+}
+
+export type RunStatus =
+  | 'completed'
+  /** An uncaught exception, or `SystemExit` with a failure code. */
+  | 'error'
+  | 'timeout'
+  | 'output_limit'
+  /** `stop()` was called, or a later run replaced this one. */
+  | 'stopped'
+  /** The program could not be resumed deterministically after `input()`. */
+  | 'replay_failed'
+  /** The host process ended during the run. */
+  | 'crashed'
+  /** The interpreter failed to start. */
+  | 'unavailable';
+
+/** A name in scope at the failing line. */
+export interface ErrorVariable {
+  name: string;
+  typeName: string;
+  /** Shortened `repr`. */
+  valueText: string;
+}
+
+export interface PythonError {
+  /** Exception class name; `KeyboardInterrupt` for a timeout. */
+  typeName: string;
+  message: string;
+  /** One-based line in main.py of the innermost learner frame; null when there is none. */
+  line: number | null;
+  /** Zero-based code point range of the failing expression on `line`, when Python reports it. */
+  columnRange: [start: number, end: number] | null;
+  /** Function of the innermost learner frame; null at module level and for syntax errors. */
+  functionName: string | null;
+  variables: ErrorVariable[];
+}
+
+/** A file that the program created or modified. */
+export interface OutputFile {
+  path: string;
+  byteCount: number;
+  /** The start of the content; null when it is not UTF-8 text. */
+  text: string | null;
+  isTruncated: boolean;
+}
+
+export interface TraceValue {
+  typeName: string;
+  /** Shortened one-line representation. */
+  text: string;
+  /** Equal for names bound to one mutable object; null for immutable values. */
+  objectId: number | null;
+  /** Leading elements, `key: value` pairs or `attribute = value` pairs; null for scalars. */
+  items: string[] | null;
+  omittedItemCount: number;
+}
+
+export interface TraceFrame {
+  /** Null for the module frame. */
+  functionName: string | null;
+  variables: { name: string; value: TraceValue }[];
+}
+
+export interface TraceStep {
+  /** `line`: about to execute `line`. `end`: the state after the program finished. */
+  event: 'line' | 'return' | 'exception' | 'end';
+  line: number;
+  /** Outermost first. */
+  frames: TraceFrame[];
+  /** The returned value for `return`, `Type: message` for `exception`, otherwise null. */
+  resultText: string | null;
+  /** UTF-16 length of all output chunks emitted before this step. */
+  outputLength: number;
+}
+
+export interface ExecutionTrace {
+  steps: TraceStep[];
+  /** True when recording stopped at the step limit while the program continued. */
+  isTruncated: boolean;
+}
+
+export interface RunResult {
+  status: RunStatus;
+  /** As graded: no prompts or echoed answers, untrimmed. */
+  stdout: string;
+  stderr: string;
+  traceback: string | null;
+  error: PythonError | null;
+  outputFiles: OutputFile[];
+  trace: ExecutionTrace | null;
+  /** Execution time, without the time spent waiting for input. */
+  durationMs: number;
+}
+
+export interface PythonRunner {
+  /** Loads the interpreter. Idempotent; after a failure it retries. */
+  start(): Promise<'ready' | 'failed'>;
+  /** Never rejects. Waits for start-up, and replaces a run that is still active. */
+  run(code: string, stdin: string[], options?: RunOptions): Promise<RunResult>;
+  /** Answers the pending `needInput` event. Null signals EOF. */
+  submitInput(line: string | null): void;
+  stop(): void;
+  getState(): RunnerState;
+  /** Calls `listener` on each state change and returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+}
