@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+
+import omit from 'lodash/omit';
+
+import type {
+  CurriculumOutline,
+  ExampleProgram,
+  Lesson,
+  LessonContent,
+  SearchDocument,
+} from '@/types/content';
+
+import { compileLesson } from './compile-lesson';
+import type { ContentSource, LessonSource } from './schemas';
+import { createSearchDocuments } from './search-documents';
+
+export interface CompiledContent {
+  outline: CurriculumOutline;
+  /** Keyed by course id, then by lesson id. */
+  courseContents: Record<string, Record<string, LessonContent>>;
+  searchDocuments: SearchDocument[];
+  examples: ExampleProgram[];
+}
+
+function getCourseLessons(source: ContentSource, courseId: string): LessonSource[] {
+  return source.lessons.filter((lesson) => lesson.courseId === courseId);
+}
+
+function createLessonOutline(lesson: LessonSource, index: number): Lesson {
+  const { steps, cards } = compileLesson(lesson);
+  return {
+    id: lesson.id,
+    courseId: lesson.courseId,
+    moduleId: lesson.moduleId,
+    order: index + 1,
+    title: lesson.title,
+    xp: lesson.xp,
+    steps: steps.map(({ id, kind }) => ({ id, kind })),
+    cardIds: cards.map((card) => card.id),
+  };
+}
+
+function createOutline(source: ContentSource): Omit<CurriculumOutline, 'contentVersion'> {
+  return {
+    courses: source.courses.map((course) => ({
+      ...omit(course, 'filePath', 'modules'),
+      moduleIds: course.modules.map(({ id }) => id),
+    })),
+    modules: source.courses.flatMap(({ id: courseId, modules }) =>
+      modules.map(({ id, title }, index) => ({ id, courseId, order: index + 1, title })),
+    ),
+    lessons: source.courses.flatMap(({ id }) =>
+      getCourseLessons(source, id).map(createLessonOutline),
+    ),
+  };
+}
+
+function compileCourse(lessons: LessonSource[]): Record<string, LessonContent> {
+  return Object.fromEntries(lessons.map((lesson) => [lesson.id, compileLesson(lesson)]));
+}
+
+export function compileContent(source: ContentSource): CompiledContent {
+  const content = {
+    outline: createOutline(source),
+    courseContents: Object.fromEntries(
+      source.courses.map(({ id }) => [id, compileCourse(getCourseLessons(source, id))]),
+    ),
+    searchDocuments: source.lessons.flatMap(createSearchDocuments),
+    examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
+  };
+  const hash = createHash('sha256').update(JSON.stringify(content)).digest('hex');
+  return { ...content, outline: { contentVersion: hash.slice(0, 12), ...content.outline } };
+}

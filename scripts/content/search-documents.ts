@@ -1,0 +1,61 @@
+import type { MarkdownBlock, SearchDocument } from '@/types/content';
+
+import { joinSpanText } from './markdown';
+import type { LessonSource, StepSource } from './schemas';
+
+function getBlockText(block: MarkdownBlock): string {
+  switch (block.kind) {
+    case 'paragraph':
+    case 'tip':
+      return joinSpanText(block.spans);
+    case 'list':
+      return block.items.map(joinSpanText).join(' ');
+    case 'code':
+      return `${block.code} ${block.output ?? ''}`;
+    case 'output':
+      return block.text;
+  }
+}
+
+function getPlainText(blocks: MarkdownBlock[], code = ''): string {
+  return [...blocks.map(getBlockText), code].join(' ').replace(/\s+/g, ' ').trim();
+}
+
+function getSearchableCode(step: StepSource): string | undefined {
+  switch (step.kind) {
+    case 'text':
+      return undefined;
+    case 'code':
+      return `${step.code} ${step.expectedError ?? ''}`;
+    case 'quiz':
+      return step.code;
+    case 'exercise':
+      // With `basedOn`, the starter code contains an earlier exercise's solution.
+      return step.basedOn === undefined ? step.starterCode : undefined;
+  }
+}
+
+export function createSearchDocuments(lesson: LessonSource): SearchDocument[] {
+  const stepDocuments = lesson.steps.map((step): SearchDocument => ({
+    kind: step.kind,
+    lessonId: lesson.id,
+    stepId: `${lesson.id}/${step.id}`,
+    title: step.title,
+    text: getPlainText(step.body, getSearchableCode(step)),
+  }));
+  const cardDocuments = lesson.cards.map((card): SearchDocument => ({
+    kind: 'card',
+    lessonId: lesson.id,
+    stepId: `${lesson.id}/${card.stepId}`,
+    title: getPlainText(card.front),
+    text: getPlainText(card.back),
+  }));
+  const lessonDocument: SearchDocument = {
+    kind: 'lesson',
+    lessonId: lesson.id,
+    stepId: `${lesson.id}/${lesson.steps[0]?.id}`,
+    title: lesson.title,
+    text: '',
+  };
+  return [lessonDocument, ...stepDocuments, ...cardDocuments];
+}

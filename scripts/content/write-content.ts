@@ -1,0 +1,22 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import type { CompiledContent } from './compile-content';
+
+/** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
+function writeJsonFile(filePath: string, value: unknown): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  fs.mkdirSync(path.dirname(filePath), { recursive: true });
+  fs.writeFileSync(temporaryPath, JSON.stringify(value));
+  fs.renameSync(temporaryPath, filePath);
+}
+
+export function writeContent(content: CompiledContent, outputDirectory: string): void {
+  for (const [courseId, courseContent] of Object.entries(content.courseContents)) {
+    writeJsonFile(path.join(outputDirectory, 'courses', `${courseId}.json`), courseContent);
+  }
+  writeJsonFile(path.join(outputDirectory, 'search.json'), content.searchDocuments);
+  writeJsonFile(path.join(outputDirectory, 'examples.json'), content.examples);
+  // Written last, so that it never lists a new lesson whose content is not there yet.
+  writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);
+}

@@ -1,0 +1,38 @@
+// `npm run build:content` writes the required files. Metro evaluates a module on its first
+// `require`, so only the outline is loaded at start-up. Unlike `import`, `require` also keeps tsc
+// from inferring types from the JSON.
+import type {
+  CurriculumOutline,
+  ExampleProgram,
+  LessonContent,
+  SearchDocument,
+} from '@/types/content';
+
+export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
+
+// Metro resolves literal paths only, so each course has its own entry.
+const COURSE_LOADERS: Record<string, () => Record<string, LessonContent>> = {
+  basics: () => require('@/generated/content/courses/basics.json'),
+  'control-flow': () => require('@/generated/content/courses/control-flow.json'),
+  'data-structures': () => require('@/generated/content/courses/data-structures.json'),
+  'object-oriented': () => require('@/generated/content/courses/object-oriented.json'),
+  'files-errors-modules': () => require('@/generated/content/courses/files-errors-modules.json'),
+  projects: () => require('@/generated/content/courses/projects.json'),
+};
+
+export function loadLessonContent(lessonId: string): LessonContent {
+  const lesson = curriculum.lessons.find(({ id }) => id === lessonId);
+  const content = lesson && COURSE_LOADERS[lesson.courseId]?.()[lessonId];
+  if (!content) throw new Error(`No bundled content for lessonId "${lessonId}"`);
+  return content;
+}
+
+/** In curriculum order: each lesson, then its steps, then its cards. */
+export function loadSearchDocuments(): SearchDocument[] {
+  return require('@/generated/content/search.json');
+}
+
+/** Grouped by theme, shortest program first. */
+export function loadExamplePrograms(): ExampleProgram[] {
+  return require('@/generated/content/examples.json');
+}
