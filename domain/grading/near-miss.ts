@@ -1,0 +1,35 @@
+import type { CaseResult } from './check-exercise';
+import { LINE_RULES } from './near-miss-rules/line-rules';
+import { NUMBER_RULES } from './near-miss-rules/number-rules';
+import { PRINT_RULES } from './near-miss-rules/print-rules';
+import { TEXT_RULES } from './near-miss-rules/text-rules';
+import { trimOutput } from './trim-output';
+
+// The first match wins, so rules that name a cause precede those that describe a symptom.
+const RULES = [...PRINT_RULES, ...NUMBER_RULES, ...TEXT_RULES, ...LINE_RULES];
+
+// Longer output is far from any exercise's answer, and each rule scans all of it.
+const MAX_OUTPUT_LENGTH = 10_000;
+
+/**
+ * Tells the learner, in plain text, how the output of `code` narrowly missed a test case.
+ * Returns null when the case passed, the run did not complete, or no rule explains the difference.
+ */
+export function describeNearMiss(caseResult: CaseResult, code: string): string | null {
+  const { testCase, runResult, isPassed } = caseResult;
+  if (isPassed || runResult.status !== 'completed') return null;
+  if (runResult.stdout.length > MAX_OUTPUT_LENGTH) return null;
+
+  const mismatch = {
+    expected: trimOutput(testCase.expectedStdout),
+    actual: trimOutput(runResult.stdout),
+    code,
+    testCode: testCase.testCode,
+    isHidden: testCase.hidden,
+  };
+  for (const rule of RULES) {
+    const message = rule(mismatch);
+    if (message !== null) return message;
+  }
+  return null;
+}
