@@ -1,0 +1,202 @@
+id: if-statements
+title: Deciding with if
+xp: 10
+introducedConcepts: [syntax:if]
+steps:
+  - id: only-when
+    kind: code
+    title: Only when it matters
+    body: |
+      Your phone warns you about the battery only **if** it is low.
+
+      An **if statement** is the word `if`, a **condition** and a colon. A
+      condition is a yes-or-no question, such as a comparison. The
+      shifted line underneath runs when the answer is `True`. Otherwise
+      Python skips it.
+
+      > Tap **Try it** and charge the battery to 80. Which line
+      > disappears?
+    code: |
+      battery = 12
+      if battery < 20:
+          print("Battery low")
+      print(f"{battery}% left")
+    expectedOutput: |
+      Battery low
+      12% left
+
+  - id: blocks
+    kind: text
+    title: The spaces have a job
+    body: |
+      Spaces at the start of a line are called **indentation**. Lines
+      indented under an `if` form its **block**: they all run, or they
+      are all skipped. Use four spaces.
+
+      ```python
+      rain = 0
+      if rain > 5:
+          print("Take a coat")
+          print("Wear boots")
+      print("Lock the door")
+      ```
+
+      ```output
+      Lock the door
+      ```
+
+      The block ends where the indentation ends. The last line is back
+      at the left edge, so it runs whatever the weather.
+
+  - id: which-lines-run
+    kind: quiz
+    title: What does this print?
+    body: Each `if` makes its own decision.
+    code: |
+      seats = 3
+      if seats == 0:
+          print("Sold out")
+          print("Sorry")
+      if seats < 5:
+          print("Hurry")
+      print("Bye")
+    isOutputPrediction: true
+    choices: ["Sorry\nHurry\nBye", 'Hurry', "Hurry\nBye", 'Bye']
+    correctIndex: 2
+    explanation: The first condition is false, so both lines of its block are skipped. The second is true. The last line is in neither block, so it always runs.
+    choiceExplanations:
+      - '`print("Sorry")` is indented. Which condition does it depend on?'
+      - Does the last line belong to any `if`?
+      - ''
+      - One false condition doesn't stop Python from checking the next `if`.
+
+  - id: speed-sign
+    kind: exercise
+    title: The roadside sign
+    body: |
+      This sign shows each driver their speed. Make it also print
+      `Slow down` when the speed is **over** 30. At 30 or below, it shows
+      only the speed. For `38`:
+
+      ```output
+      Your speed: 38
+      Slow down
+      ```
+    starterCode: |
+      speed = int(input("Speed: "))
+      print("Your speed:", speed)
+    solution: |
+      speed = int(input("Speed: "))
+      print("Your speed:", speed)
+      if speed > 30:
+          print("Slow down")
+    incorrectSolutions:
+      - |
+        speed = int(input())
+        print("Your speed:", speed)
+        if speed >= 30:
+            print("Slow down")
+    tests:
+      - { stdin: '38', expectedStdout: "Your speed: 38\nSlow down" }
+      - { stdin: '24', expectedStdout: 'Your speed: 24' }
+      - { stdin: '30', expectedStdout: 'Your speed: 30', hidden: true }
+      - { stdin: '31', expectedStdout: "Your speed: 31\nSlow down", hidden: true }
+    hints:
+      - The warning should run only when a condition is true.
+      - You need an `if` line that ends in a colon, and an indented `print()` under it.
+      - Write `if speed > 30:` and put the warning on the next line, four spaces in.
+
+  - id: missing-colon
+    kind: quiz
+    title: Spot the error
+    body: Python stops with a `SyntaxError`. What needs to change?
+    code: |
+      lives = 0
+      if lives == 0
+          print("Game over")
+    choices:
+      - Add a colon to the end of line 2
+      - Change `==` to `=` on line 2
+      - Put brackets around `lives == 0`
+      - Remove the spaces at the start of line 3
+    correctIndex: 0
+    explanation: Every `if` line ends with a colon. It tells Python that the condition is over and a block comes next.
+    choiceExplanations:
+      - ''
+      - A condition asks a question, so the double `==` is right.
+      - Some languages need brackets there. Python doesn't.
+      - Those spaces are what put line 3 inside the block.
+
+  - id: change-a-value
+    kind: code
+    title: Start normal, then adjust
+    body: |
+      A block can hold any code, including lines that change a variable.
+      That gives you a handy pattern: set the usual value first, then
+      let an `if` change it in the special case.
+
+      Here delivery usually costs 4, but it is free on orders of 50 or
+      more. One `print()` at the end serves both cases.
+    code: |
+      order = 65
+      delivery = 4
+      if order >= 50:
+          delivery = 0
+      print("To pay:", order + delivery)
+    expectedOutput: |
+      To pay: 65
+
+  - id: voucher
+    kind: exercise
+    title: Fix the voucher
+    body: |
+      Tomasz's shop is losing money: everybody gets 5 off! Only the code
+      `SAVE5`, typed exactly, should print `Accepted` and lower the price.
+      Everybody should see what to pay. For `30` and `HELLO`:
+
+      ```output
+      Pay 30
+      ```
+    starterCode: |
+      price = int(input("Price: "))
+      code = input("Code: ")
+      if code == "SAVE5":
+          print("Accepted")
+      price -= 5
+      print("Pay", price)
+    solution: |
+      price = int(input("Price: "))
+      code = input("Code: ")
+      if code == "SAVE5":
+          print("Accepted")
+          price -= 5
+      print("Pay", price)
+    incorrectSolutions:
+      - |
+        price = int(input())
+        if input() == "SAVE5":
+            print("Accepted")
+            price -= 5
+            print("Pay", price)
+    tests:
+      - { stdin: "30\nHELLO", expectedStdout: Pay 30 }
+      - { stdin: "30\nSAVE5", expectedStdout: "Accepted\nPay 25" }
+      - { stdin: "12\nSAVE50", expectedStdout: Pay 12, hidden: true }
+    hints:
+      - Every word is right. Which lines should depend on the code?
+      - A line belongs to the `if` only when it is indented.
+      - Put four spaces before `price -= 5`, and leave the last line alone.
+
+cards:
+  - id: if-line
+    stepId: only-when
+    front: What are the three parts of an `if` line?
+    back: 'The word `if`, a condition and a colon: `if battery < 20:`'
+  - id: block-membership
+    stepId: blocks
+    front: How does Python know which lines belong to an `if`?
+    back: They are indented under it, usually by four spaces. Together they are called a block.
+  - id: false-condition
+    stepId: which-lines-run
+    front: What does Python do when the condition of an `if` is false?
+    back: It skips the indented block and carries on with the code after it.
