@@ -8,3 +8,4 @@ export const MAX_SNIPPET_TITLE_LENGTH = 60;
 
 export const MIN_CODE_FONT_SIZE = 12;
 export const MAX_CODE_FONT_SIZE = 22;
+export const DEFAULT_CODE_FONT_SIZE = 15;

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ReactNativeModal } from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATION_MS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export interface OverlayProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** iOS presents one modal at a time, so a sibling overlay must open from this callback. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The only importer of react-native-modal, which depends on the deprecated InteractionManager. */
+export function Overlay({
+  isVisible,
+  onClose,
+  onHidden,
+  position,
+  children,
+}: OverlayProps & { position: 'center' | 'bottom' }): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // react-native-animatable treats a duration of 0 as unset.
+  const durationMs = useReducedMotion() ? 1 : DURATION_MS.medium;
+  return (
+    <ReactNativeModal
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.scrim}
+      backdropOpacity={0.6}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      {/* A modal is a separate native window, outside the app's gesture and keyboard roots. */}
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, styles[position], { paddingTop: top + SPACING.lg }]}
+        >
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </ReactNativeModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  fill: { flex: 1 },
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+});

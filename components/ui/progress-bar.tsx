@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
+import { useAnimatedNumber } from '@/hooks/use-animated-number';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { AppText } from './app-text';
+import { Row } from './layout';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  accentColor?: string;
+  /** Shown after the bar. */
+  valueText?: string;
+}
+
+export function ProgressBar({
+  label,
+  fraction,
+  accentColor,
+  valueText,
+}: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const percent = useAnimatedNumber(fraction * 100);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  return (
+    <Row>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
+        style={styles.track}
+      >
+        <Animated.View
+          style={[styles.fill, accentColor ? { backgroundColor: accentColor } : null, fillStyle]}
+        />
+      </View>
+      {valueText !== undefined && (
+        <AppText variant="captionStrong" color="textSecondary" isScaleCapped style={styles.value}>
+          {valueText}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flex: 1,
+    height: 14,
+    overflow: 'hidden',
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADIUS.pill,
+    borderColor: colors.outline,
+    backgroundColor: colors.track,
+  },
+  fill: { height: '100%', backgroundColor: colors.success },
+  value: { minWidth: 28, textAlign: 'right' },
+}));

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import { DURATION_MS } from '@/constants/theme';
+
+/** A shared value that eases from 0 to `target`. Under Reduce Motion, Reanimated jumps to it. */
+export function useAnimatedNumber(target: number): SharedValue<number> {
+  const animatedNumber = useSharedValue(0);
+  useEffect(() => {
+    animatedNumber.set(withTiming(target, { duration: DURATION_MS.slow }));
+  }, [animatedNumber, target]);
+  return animatedNumber;
+}

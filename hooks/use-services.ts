@@ -1,0 +1,25 @@
+import { createContext, useContext, type ComponentType } from 'react';
+
+import type { CodeInputProps } from '@/components/editor/code-input';
+import type { TimePickerProps } from '@/components/settings/time-picker';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { Reminders } from '@/services/reminders';
+import type { PythonRunner } from '@/types/python';
+
+/** Everything that an entry point supplies to the app. */
+export interface Services {
+  pythonRunner: PythonRunner;
+  reminders: Reminders;
+  storage: KeyValueStorage;
+  PythonHost: ComponentType;
+  CodeInput: ComponentType<CodeInputProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

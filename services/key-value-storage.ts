@@ -1,0 +1,6 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getAllKeys' | 'getItem' | 'multiGet' | 'setItem' | 'multiRemove'
+>;
