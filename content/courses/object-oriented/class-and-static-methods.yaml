@@ -1,0 +1,216 @@
+id: class-and-static-methods
+title: Class and static methods
+xp: 10
+introducedConcepts: [builtin:classmethod, builtin:staticmethod]
+steps:
+  - id: no-object-yet
+    kind: text
+    title: Before there is an object
+    body: |
+      An alarm is made from two numbers: `Alarm(6, 45)`. But people type
+      times as text, like `"6:45"`.
+
+      The code that turns such text into an alarm belongs in the `Alarm`
+      class. An ordinary method won't do, though. It needs an alarm to be
+      called on, and we haven't got one yet.
+
+      What we want is a method that you call on the class itself:
+
+      ```python
+      alarm = Alarm.from_text("6:45")
+      ```
+
+  - id: class-method
+    kind: code
+    title: Another way in
+    body: |
+      The decorator `@classmethod` makes a **class method**. In place of
+      `self` it receives the class, in a parameter that everyone calls
+      `cls`.
+
+      Here `cls` is `Alarm`, so `cls(6, 45)` makes an alarm. Class
+      methods that build an instance usually have names starting with
+      `from_`.
+    code: |
+      class Alarm:
+          def __init__(self, hour, minute):
+              self.hour = hour
+              self.minute = minute
+
+          @classmethod
+          def from_text(cls, text):
+              hour, minute = text.split(":")
+              return cls(int(hour), int(minute))
+
+      alarm = Alarm.from_text("6:45")
+      print(alarm.hour, alarm.minute)
+    expectedOutput: |
+      6 45
+
+  - id: build-the-instance
+    kind: quiz
+    title: Pick the missing piece
+    body: '`Stay.from_weeks(2)` should give a `Stay` of 14 nights.'
+    code: |
+      class Stay:
+          def __init__(self, nights):
+              self.nights = nights
+
+          @classmethod
+          def from_weeks(cls, weeks):
+              return ____
+    choices: ['`weeks * 7`', '`cls(weeks * 7)`', '`self(weeks * 7)`', '`cls.nights * 7`']
+    correctIndex: 1
+    explanation: '`cls` is the class, so calling it makes a new `Stay` and runs `__init__` with 14.'
+    choiceExplanations:
+      - That returns the plain number 14. It has no `nights` attribute.
+      - ''
+      - There is no `self` in this method. Look at its parameters.
+      - '`nights` belongs to instances, and none has been made yet.'
+
+  - id: read-a-score
+    kind: exercise
+    title: Read a football score
+    body: |
+      Add a class method `from_text` that takes a result such as `"3-1"`
+      and returns a `Score`. Both numbers must be ints, and may have
+      more than one digit.
+
+      `Score.from_text("3-1")` has `home` set to `3` and `away` to `1`.
+    starterCode: |
+      class Score:
+          def __init__(self, home, away):
+              self.home = home
+              self.away = away
+
+          # Add from_text here
+    solution: |
+      class Score:
+          def __init__(self, home, away):
+              self.home = home
+              self.away = away
+
+          @classmethod
+          def from_text(cls, text):
+              home, away = text.split("-")
+              return cls(int(home), int(away))
+    incorrectSolutions:
+      - |
+        class Score:
+            def __init__(self, home, away):
+                self.home, self.away = home, away
+            @classmethod
+            def from_text(cls, text):
+                return cls(*text.split("-"))
+    tests:
+      - testCode: |
+          score = Score.from_text("3-1")
+          print(score.home, score.away)
+        expectedStdout: 3 1
+      - testCode: |
+          score = Score.from_text("2-2")
+          print(score.home + score.away)
+        expectedStdout: '4'
+      - testCode: |
+          score = Score.from_text("10-0")
+          print(score.home, score.away)
+          print(isinstance(score, Score))
+        expectedStdout: "10 0\nTrue"
+        hidden: true
+    hints:
+      - Split the text at the dash, convert both halves, and make a `Score` from them.
+      - 'Begin with `@classmethod`, then `def from_text(cls, text):`.'
+      - After `home, away = text.split("-")`, return `cls(int(home), ...)`.
+
+  - id: static-method
+    kind: code
+    title: A helper that needs neither
+    body: |
+      Some functions belong with a class but use neither an instance nor
+      the class. Checking that a PIN has the right shape is one.
+
+      `@staticmethod` makes a **static method**: a plain function kept
+      inside the class. It has no `self` and no `cls`, and receives only
+      what you pass.
+    code: |
+      class BankCard:
+          @staticmethod
+          def is_valid_pin(pin):
+              if len(pin) != 4:
+                  return False
+              return pin.isdigit()
+
+      print(BankCard.is_valid_pin("0412"))
+      print(BankCard.is_valid_pin("12ab"))
+    expectedOutput: |
+      True
+      False
+
+  - id: which-kind
+    kind: quiz
+    title: Which one could be static?
+    body: You are writing a `Recipe` class. Which job suits a static method?
+    choices:
+      - Counting this recipe's ingredients
+      - Building a `Recipe` from a line of text
+      - Doubling this recipe's servings
+      - Converting ounces to grams
+    correctIndex: 3
+    explanation: A number goes in and a number comes out. The conversion needs no recipe and makes none.
+    choiceExplanations:
+      - That reads one particular recipe's data, so it needs `self`.
+      - That makes a new instance, which is what `cls` is for.
+      - That changes one particular recipe, so it needs `self`.
+      - ''
+
+  - id: miles-to-km
+    kind: exercise
+    title: Fix the converter
+    body: |
+      `Route.convert_miles(10)` should return `16.0` kilometres, but
+      Python says an argument is missing. The method never uses `self`,
+      so make it static.
+
+      It must work on an instance too: `Route().convert_miles(5)` returns
+      `8.0`.
+    starterCode: |
+      class Route:
+          def convert_miles(self, miles):
+              return miles * 1.6
+    solution: |
+      class Route:
+          @staticmethod
+          def convert_miles(miles):
+              return miles * 1.6
+    incorrectSolutions:
+      - |
+        class Route:
+            def convert_miles(miles):
+                return miles * 1.6
+      - |
+        class Route:
+            @staticmethod
+            def convert_miles(self, miles):
+                return miles * 1.6
+    tests:
+      - { testCode: 'print(Route.convert_miles(10))', expectedStdout: '16.0' }
+      - { testCode: 'print(Route().convert_miles(5))', expectedStdout: '8.0' }
+      - { testCode: 'print(Route.convert_miles(0))', expectedStdout: '0.0', hidden: true }
+    hints:
+      - Called on the class, the method gets no instance, so the 10 lands in `self`.
+      - Two things change. A decorator goes on, and a parameter comes off.
+      - 'Put `@staticmethod` above `def convert_miles(miles):`.'
+
+cards:
+  - id: class-method-parameter
+    stepId: class-method
+    front: What does a method marked `@classmethod` receive as its first argument?
+    back: The class itself, in a parameter named `cls`.
+  - id: class-method-use
+    stepId: build-the-instance
+    front: What is the most common job for a class method?
+    back: Offering another way to make an instance, such as `Alarm.from_text("6:45")`.
+  - id: when-static
+    stepId: static-method
+    front: Which decorator suits a method that uses neither `self` nor `cls`?
+    back: '`@staticmethod`'
