@@ -224,6 +224,63 @@ steps:
       - A comparison is already `True` or `False`, so you can return `self.cars >= self.spaces`.
       - 'In `admit_car`, add the car under `if not self.is_full():`. Remember the brackets.'
 
+  - id: cafe-ratings
+    kind: exercise
+    title: A whole class of your own
+    body: |
+      Write a class `Ratings` for a café. `Ratings()` starts with none.
+
+      - `add_stars(stars)` records one customer's rating.
+      - `get_average()` returns their total divided by how many there
+        are. You can count on there being at least one.
+
+      After adding 5 and then 4, the average is `4.5`. How you store the
+      ratings is up to you.
+    starterCode: ''
+    solution: |
+      class Ratings:
+          def __init__(self):
+              self.stars = []
+
+          def add_stars(self, stars):
+              self.stars.append(stars)
+
+          def get_average(self):
+              total = sum(self.stars)
+              return total / len(self.stars)
+    incorrectSolutions:
+      - |
+        class Ratings:
+            def add_stars(self, stars):
+                self.stars = [stars]
+            def get_average(self):
+                return sum(self.stars) / len(self.stars)
+    tests:
+      - testCode: |
+          cafe = Ratings()
+          cafe.add_stars(5)
+          cafe.add_stars(4)
+          print(cafe.get_average())
+        expectedStdout: '4.5'
+      - testCode: |
+          cafe = Ratings()
+          for stars in [1, 2, 5, 5]:
+              cafe.add_stars(stars)
+          print(cafe.get_average())
+        expectedStdout: '3.25'
+      - testCode: |
+          cafe = Ratings()
+          rival = Ratings()
+          cafe.add_stars(5)
+          rival.add_stars(1)
+          print(cafe.get_average())
+        expectedStdout: '5.0'
+        hidden: true
+    hints:
+      - Both methods need the same data, so keep it in an attribute that `__init__` sets up.
+      - An attribute can be a list. Start with `self.stars = []` and append to it in `add_stars`.
+      - '`get_average` returns `sum(self.stars) / len(...)`.'
+
 cards:
   - id: self-in-a-call
     stepId: first-method

@@ -161,6 +161,50 @@ steps:
     expectedOutput: |
       Aiko 900
 
+  - id: one-argument-too-many
+    kind: exercise
+    title: Fix the delivery van
+    body: |
+      `Van("ab12 cde", 800)` should have the `plate` `"AB12 CDE"` and a
+      `max_kg` of `800`. Instead, making a van causes a `TypeError`. Tap
+      Run, read the message, and fix `Van`.
+    starterCode: |
+      class Vehicle:
+          def __init__(self, plate):
+              self.plate = plate.upper()
+
+      class Van(Vehicle):
+          def __init__(self, plate, max_kg):
+              super().__init__(plate, max_kg)
+    solution: |
+      class Vehicle:
+          def __init__(self, plate):
+              self.plate = plate.upper()
+
+      class Van(Vehicle):
+          def __init__(self, plate, max_kg):
+              super().__init__(plate)
+              self.max_kg = max_kg
+    incorrectSolutions:
+      - |
+        class Vehicle:
+            def __init__(self, plate):
+                self.plate = plate.upper()
+        class Van(Vehicle):
+            def __init__(self, plate, max_kg):
+                super().__init__(plate)
+    tests:
+      - testCode: |
+          van = Van("ab12 cde", 800)
+          print(van.plate, van.max_kg)
+        expectedStdout: AB12 CDE 800
+      - { testCode: 'print(Van("xy70 zzz", 1200).max_kg)', expectedStdout: '1200' }
+      - { testCode: 'print(Van("Mk3 van", 500).plate)', expectedStdout: MK3 VAN, hidden: true }
+    hints:
+      - '`Vehicle` knows about plates, but it has never heard of `max_kg`.'
+      - Pass the parent only what its `__init__` asks for. The van must store the rest itself.
+      - Call `super().__init__(plate)`, and add `self.max_kg = ...` below it.
+
   - id: concert
     kind: exercise
     title: Put on a concert
