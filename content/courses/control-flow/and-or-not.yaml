@@ -33,7 +33,7 @@ steps:
       `not` goes in front of one condition and flips it: `True` becomes
       `False`, and `False` becomes `True`.
 
-      > A boolean variable is already a condition. Write
+      > A Boolean variable is already a condition. Write
       > `if is_off:`, with no need for `== True`.
     code: |
       day = "Tue"

@@ -13,7 +13,7 @@ steps:
 
       A **comparison** asks such a question about two values. `>` means
       "is greater than" and `<` means "is less than". The answer is a
-      **boolean**: either `True` or `False`.
+      **Boolean**: either `True` or `False`.
     code: |
       weight = 25
       print(weight > 23)
@@ -103,7 +103,7 @@ steps:
       what people type before you compare it.
 
       The answer is an ordinary value that you can keep in a variable.
-      A name that starts with `is_` tells readers to expect a boolean.
+      A name that starts with `is_` tells readers to expect a Boolean.
     code: |
       answer = "Lima"
       print(answer == "lima")

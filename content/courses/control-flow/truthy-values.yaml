@@ -56,7 +56,7 @@ steps:
     choiceExplanations:
       - ''
       - That would be right without the quotes. What type are these values?
-      - '`"False"` is a string of five characters, not a boolean.'
+      - '`"False"` is a string of five characters, not a Boolean.'
       - The number zero is falsy, but `"0"` is not a number.
 
   - id: name-on-the-cup
