@@ -1,0 +1,191 @@
+id: parameters
+title: Parameters
+xp: 10
+introducedConcepts: [syntax:parameter]
+steps:
+  - id: fill-in-the-blank
+    kind: code
+    title: A function with a blank in it
+    body: |
+      A vet sends the same reminder to everybody, with only the pet's name
+      changed.
+
+      Put a name between the brackets of a `def`, and you have a
+      **parameter**: a variable that is filled in afresh by each call. The
+      value that the call supplies is the **argument**. Here `pet` is the
+      parameter, and `"Biscuit"` is an argument.
+    code: |
+      def send_reminder(pet):
+          print(pet, "is due a check-up")
+
+      send_reminder("Biscuit")
+      send_reminder("Miso")
+    expectedOutput: |
+      Biscuit is due a check-up
+      Miso is due a check-up
+
+  - id: underlined-heading
+    kind: exercise
+    title: Underline any heading
+    body: |
+      Complete `print_heading`. It should print `text`, and then a line with
+      one `=` for each character of that text. You need no `input()`, because
+      the text arrives through the parameter.
+
+      `print_heading("Soups")` prints:
+
+      ```output
+      Soups
+      =====
+      ```
+    starterCode: |
+      def print_heading(text):
+          pass
+    solution: |
+      def print_heading(text):
+          print(text)
+          print("=" * len(text))
+    incorrectSolutions:
+      - |
+        def print_heading(text):
+            print(text)
+            print("=====")
+    tests:
+      - { testCode: 'print_heading("Soups")', expectedStdout: "Soups\n=====" }
+      - { testCode: 'print_heading("Hot drinks")', expectedStdout: "Hot drinks\n==========" }
+      - { testCode: 'print_heading("A")', expectedStdout: "A\n=", hidden: true }
+    hints:
+      - Inside the body, use `text` like any other variable.
+      - '`len(text)` tells you how many `=` signs you need.'
+      - Replace `pass` with `print(text)` and then `print("=" * ...)`.
+
+  - id: several-parameters
+    kind: code
+    title: More than one
+    body: |
+      Separate several parameters with commas. Python matches arguments to
+      them **by position**: first to first, second to second.
+
+      An argument can be a variable or a calculation, too. Python works out
+      its value and then hands that over. Programmers call this **passing**
+      the value to the function.
+    code: |
+      def split_bill(total, people):
+          print(total / people, "each")
+
+      split_bill(60, 4)
+
+      meal = 45
+      split_bill(meal + 5, 2)
+    expectedOutput: |
+      15.0 each
+      25.0 each
+
+  - id: position-not-name
+    kind: quiz
+    title: What does this print?
+    body: Look carefully at the last line.
+    code: |
+      def show_trip(start, end):
+          print(start, "to", end)
+
+      start = "Cork"
+      end = "Sligo"
+      show_trip(end, start)
+    isOutputPrediction: true
+    choices: ['Cork to Sligo', 'end to start', 'Sligo to Sligo', 'Sligo to Cork']
+    correctIndex: 3
+    explanation: Only values travel into a function. `"Sligo"` is passed first, so it fills the first parameter, whatever its variable was called outside.
+    choiceExplanations:
+      - Python doesn't match up the variables' names. Which value is passed first?
+      - The names have no quotes, so their values are used.
+      - Both values are worked out before the function starts, so neither is lost.
+      - ''
+
+  - id: one-argument-short
+    kind: code
+    title: One argument short
+    body: |
+      This function has two parameters, so a call needs two arguments. With
+      too few or too many, Python raises a `TypeError` before the body even
+      starts.
+
+      The message is a helpful one. It names the function and the parameter
+      that was left empty. "Positional" just means "matched by position".
+    code: |
+      def book_court(day, hour):
+          print("Booked:", day, hour)
+
+      book_court("Friday")
+    expectedOutput: ''
+    expectedError: "TypeError: book_court() missing 1 required positional argument: 'hour'"
+
+  - id: choose-the-call
+    kind: quiz
+    title: Pick the missing call
+    body: Which line prints `Lap 1 Zara` and then `Lap 2 Zara`?
+    code: |
+      def log_laps(count, runner):
+          for lap in range(1, count + 1):
+              print("Lap", lap, runner)
+
+      ____
+    choices:
+      - '`log_laps("Zara", 2)`'
+      - '`log_laps(2, "Zara")`'
+      - '`log_laps("2, Zara")`'
+      - '`def log_laps(2, "Zara")`'
+    correctIndex: 1
+    explanation: The number goes first, to fill `count`, and the string goes second, to fill `runner`.
+    choiceExplanations:
+      - Which parameter would receive the name?
+      - ''
+      - The comma is inside the quotes, so that is only one argument.
+      - '`def` is for defining a function, and this one is already defined.'
+
+  - id: progress-bar
+    kind: exercise
+    title: Draw a progress bar
+    body: |
+      Write a function `show_progress(done, total)`. It prints one line: a `#`
+      for each task that is done, then a `.` for each task still to do.
+
+      `show_progress(3, 5)` prints:
+
+      ```output
+      ###..
+      ```
+    starterCode: ''
+    solution: |
+      def show_progress(done, total):
+          left = total - done
+          print("#" * done + "." * left)
+    incorrectSolutions:
+      - |
+        def show_progress(done, total):
+            print("#" * done + "." * total)
+      - |
+        def show_progress(done, total):
+            print("#" * done, "." * (total - done))
+    tests:
+      - { testCode: 'show_progress(3, 5)', expectedStdout: '###..' }
+      - { testCode: 'show_progress(0, 4)', expectedStdout: '....' }
+      - { testCode: 'show_progress(6, 6)', expectedStdout: '######', hidden: true }
+    hints:
+      - The number of dots is the total minus what is done.
+      - Start with `def show_progress(done, total):`. Repeat each character with `*`, and join the parts with `+`.
+      - The body can be `print("#" * done + "." * (...))`.
+
+cards:
+  - id: parameter-or-argument
+    stepId: fill-in-the-blank
+    front: What is the difference between a parameter and an argument?
+    back: A parameter is a variable named in the `def` line. An argument is the value that a call passes to it.
+  - id: matched-by-position
+    stepId: several-parameters
+    front: In the call `split_bill(60, 4)`, how does Python decide which parameter gets `60`?
+    back: By position. The first argument fills the first parameter.
+  - id: missing-argument
+    stepId: one-argument-short
+    front: Which error do you get for calling a function with too few arguments?
+    back: A `TypeError`. Its message names the missing parameter.

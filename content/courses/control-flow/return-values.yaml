@@ -1,0 +1,231 @@
+id: return-values
+title: Return values
+xp: 10
+introducedConcepts: [syntax:return]
+steps:
+  - id: hand-it-back
+    kind: code
+    title: Hand back an answer
+    body: |
+      `len("tea")` doesn't print anything. It hands you `3`, and you decide
+      what to do with it. Your functions can do the same with `return`.
+
+      The value that comes back is the **return value**. Picture it taking
+      the place of the call: `calculate_pay(8, 15)` turns into `120`, ready
+      to be stored, printed or added.
+    code: |
+      def calculate_pay(hours, rate):
+          return hours * rate
+
+      friday = calculate_pay(8, 15)
+      sunday = calculate_pay(4, 20)
+      print(friday)
+      print(friday + sunday)
+    expectedOutput: |
+      120
+      200
+
+  - id: call-inside-a-call
+    kind: quiz
+    title: What does this print?
+    body: Two booking sites each add their fee. Work from the innermost brackets outwards.
+    code: |
+      def add_fee(price):
+          return price + 3
+
+      print(add_fee(add_fee(20)))
+    isOutputPrediction: true
+    choices: ['26', '23', '46', "23\n26"]
+    correctIndex: 0
+    explanation: The inner call returns 23. That becomes the argument of the outer call, which returns 26.
+    choiceExplanations:
+      - ''
+      - That is the inner call's answer. Where does it go next?
+      - The two results aren't added together. One is passed into the other call.
+      - '`return` shows nothing by itself, and there is only one `print()`.'
+
+  - id: running-time
+    kind: exercise
+    title: How long is the film?
+    body: |
+      Write `count_minutes(hours, minutes)`. It should **return** the whole
+      length in minutes, as a number.
+
+      For example, `count_minutes(2, 15)` returns `135`. **Run** and **Check**
+      will print the result for you.
+    starterCode: ''
+    solution: |
+      def count_minutes(hours, minutes):
+          return hours * 60 + minutes
+    incorrectSolutions:
+      - |
+        def count_minutes(hours, minutes):
+            print(hours * 60 + minutes)
+    tests:
+      - { testCode: 'print(count_minutes(2, 15))', expectedStdout: '135' }
+      - { testCode: 'print(count_minutes(0, 45))', expectedStdout: '45' }
+      - { testCode: 'print(count_minutes(3, 0) + 20)', expectedStdout: '200', hidden: true }
+    hints:
+      - Each hour is 60 minutes, and the spare minutes go on top.
+      - The body needs just one line, starting with `return`.
+      - Under the `def` line, write `return hours * 60 + ...`.
+
+  - id: return-ends-the-call
+    kind: code
+    title: return is also the way out
+    body: |
+      As soon as Python runs a `return`, the call is over. Any lines below it
+      are skipped, even in the middle of a loop.
+
+      So a function can have several `return` lines, and the first one reached
+      wins. There is no need for `else` here: a light letter has already left
+      by line 3.
+    code: |
+      def get_postage(grams):
+          if grams <= 100:
+              return 2
+          if grams <= 750:
+              return 4
+          return 9
+
+      print(get_postage(60))
+      print(get_postage(2000))
+    expectedOutput: |
+      2
+      9
+
+  - id: leaves-too-early
+    kind: exercise
+    title: Fix the register
+    body: |
+      A school register has `P` for present and `A` for absent.
+      `count_absences("PAPAA")` should return `3`, but it returns `0`.
+
+      Fix the function. For an empty register, `""`, it should return `0`.
+    starterCode: |
+      def count_absences(register):
+          count = 0
+          for mark in register:
+              if mark == "A":
+                  count += 1
+              return count
+    solution: |
+      def count_absences(register):
+          count = 0
+          for mark in register:
+              if mark == "A":
+                  count += 1
+          return count
+    incorrectSolutions:
+      - |
+        def count_absences(register):
+            count = 0
+            for mark in register:
+                if mark == "A":
+                    count += 1
+                    return count
+    tests:
+      - { testCode: 'print(count_absences("PAPAA"))', expectedStdout: '3' }
+      - { testCode: 'print(count_absences("PPPA"))', expectedStdout: '1' }
+      - { testCode: 'print(count_absences(""))', expectedStdout: '0', hidden: true }
+    hints:
+      - How many marks does the loop see before it meets `return`?
+      - The answer should go back only after the whole loop has finished.
+      - Line `return count` up with the word `for`.
+
+  - id: return-a-boolean
+    kind: code
+    title: Functions that answer yes or no
+    body: |
+      A comparison already produces `True` or `False`, so you can return it
+      directly. A call to such a function can then be the condition of an
+      `if`.
+
+      > Start these names with `is_` or `has_`, and your conditions will read
+      > like sentences.
+    code: |
+      def is_open(hour):
+          return 9 <= hour < 17
+
+      print(is_open(20))
+      if is_open(10):
+          print("Come on in")
+    expectedOutput: |
+      False
+      Come on in
+
+  - id: answer-thrown-away
+    kind: quiz
+    title: Pick the missing line
+    body: The coat is in the sale. Which line makes the program print `40.0`?
+    code: |
+      def halve_price(price):
+          return price / 2
+
+      coat = 80
+      ____
+      print(coat)
+    choices:
+      - '`halve_price(coat)`'
+      - '`return halve_price(coat)`'
+      - '`coat = halve_price(coat)`'
+      - '`halve_price(coat) = coat`'
+    correctIndex: 2
+    explanation: The function hands back a new value. `coat` changes only if you store that value in it.
+    choiceExplanations:
+      - The function does return 40.0, but does anything keep it?
+      - '`return` can be used only inside a function.'
+      - ''
+      - In an assignment, which side names the place to store the value?
+
+  - id: car-park
+    kind: exercise
+    title: The car park machine
+    body: |
+      Parking for up to and including 2 hours is free. Stay longer, and you pay
+      3 for **every** hour, including the first two, but never more than 20 in
+      all.
+
+      Write `calculate_fee(hours)` to return the fee as a whole number.
+      `calculate_fee(4)` returns `12`, and a free stay returns `0`.
+    starterCode: ''
+    solution: |
+      def calculate_fee(hours):
+          if hours <= 2:
+              return 0
+          return min(hours * 3, 20)
+    incorrectSolutions:
+      - |
+        def calculate_fee(hours):
+            if hours < 2:
+                return 0
+            return min(hours * 3, 20)
+      - |
+        def calculate_fee(hours):
+            if hours <= 2:
+                return 0
+            return hours * 3
+    tests:
+      - { testCode: 'print(calculate_fee(4))', expectedStdout: '12' }
+      - { testCode: 'print(calculate_fee(2))', expectedStdout: '0' }
+      - { testCode: 'print(calculate_fee(7))', expectedStdout: '20' }
+      - { testCode: 'print(calculate_fee(3))', expectedStdout: '9', hidden: true }
+      - { testCode: 'print(calculate_fee(6))', expectedStdout: '18', hidden: true }
+    hints:
+      - Deal with the free stay first and return straight away.
+      - For longer stays, the fee is the smaller of `hours * 3` and 20.
+      - Under `if hours <= 2:`, return 0. After that `if`, write `return min(..., 20)`.
+
+cards:
+  - id: what-return-does
+    stepId: hand-it-back
+    front: How does a function hand a result back to the code that called it?
+    back: With `return`, as in `return hours * rate`.
+  - id: return-in-a-loop
+    stepId: return-ends-the-call
+    front: What happens when a function reaches `return` in the middle of a loop?
+    back: The whole call ends at once, so the loop makes no more passes.
+  - id: return-a-comparison
+    stepId: return-a-boolean
+    front: Which single line makes `is_adult(age)` give `True` for 18 and over, and `False` otherwise?
+    back: '`return age >= 18`'
