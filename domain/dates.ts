@@ -1,0 +1,50 @@
+import moment from 'moment';
+
+import type { LocalDate, Timestamp } from '@/types/learner';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const STORED_TIME_FORMAT = 'HH:mm';
+const DISPLAY_TIME_FORMAT = 'h:mm A';
+const MS_PER_DAY = 86_400_000;
+
+export function toLocalDate(timestamp: Timestamp): LocalDate {
+  return moment(timestamp).format(DATE_FORMAT);
+}
+
+/** Days since 1970-01-01. A date-only string parses as UTC, so clock changes cannot skew it. */
+export function toDayNumber(date: LocalDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+/** Keeps the local time of day across a clock change. */
+export function addCalendarDays(timestamp: Timestamp, dayCount: number): Timestamp {
+  return moment(timestamp).add(dayCount, 'days').toISOString();
+}
+
+export function getNextMidnight(now: Timestamp): Timestamp {
+  return moment(now).add(1, 'day').startOf('day').toISOString();
+}
+
+/** "6:40 PM" for today; otherwise the day follows, as in "6:40 PM tomorrow". */
+export function formatDueTime(dueAt: Timestamp, now: Timestamp): string {
+  const dateFormat = moment(dueAt).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY';
+  return moment(dueAt).calendar(now, {
+    sameDay: DISPLAY_TIME_FORMAT,
+    nextDay: `${DISPLAY_TIME_FORMAT} [tomorrow]`,
+    nextWeek: `${DISPLAY_TIME_FORMAT} [on] dddd`,
+    sameElse: `${DISPLAY_TIME_FORMAT} [on] ${dateFormat}`,
+  });
+}
+
+/** Formats a stored HH:mm time for display. */
+export function formatTimeOfDay(time: string): string {
+  return moment.utc(time, STORED_TIME_FORMAT).format(DISPLAY_TIME_FORMAT);
+}
+
+export function formatDate(timestamp: Timestamp): string {
+  return moment(timestamp).format('D MMM YYYY');
+}
+
+export function formatWeekday(date: LocalDate): string {
+  return moment(date, DATE_FORMAT).format('dddd');
+}

@@ -1,0 +1,73 @@
+import type { Lesson } from '@/types/content';
+import type { LessonProgress, StepAttempt, Timestamp } from '@/types/learner';
+
+export function createLessonProgress(): LessonProgress {
+  return {
+    state: 'available',
+    currentStepId: null,
+    lastOpenedAt: null,
+    completedAt: null,
+    completionCount: 0,
+    bestScore: 0,
+    hasUnaidedCompletion: false,
+    attempts: {},
+  };
+}
+
+export function createStepAttempt(): StepAttempt {
+  return {
+    attempts: 0,
+    hintsUsed: 0,
+    passed: false,
+    isSkipped: false,
+    hasUsedSolution: false,
+    code: null,
+  };
+}
+
+export function getAttempt(progress: LessonProgress, stepId: string): StepAttempt {
+  return progress.attempts[stepId] ?? createStepAttempt();
+}
+
+export function getGradedSteps(lesson: Lesson): Lesson['steps'] {
+  return lesson.steps.filter((step) => step.kind === 'quiz' || step.kind === 'exercise');
+}
+
+/** The index of `stepId` in the lesson, or 0 when it is null or no longer exists. */
+export function getStepIndex(lesson: Lesson, stepId: string | null): number {
+  return Math.max(
+    0,
+    lesson.steps.findIndex((step) => step.id === stepId),
+  );
+}
+
+/** The first graded step that still blocks completion of the current pass. */
+export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): string | undefined {
+  return getGradedSteps(lesson).find((step) => {
+    const attempt = getAttempt(progress, step.id);
+    return !attempt.passed && !attempt.isSkipped;
+  })?.id;
+}
+
+/** Ends the current pass and clears its attempts for a replay. */
+export function finishPass(
+  lesson: Lesson,
+  progress: LessonProgress,
+  now: Timestamp,
+): LessonProgress {
+  const attempts = getGradedSteps(lesson).map((step) => getAttempt(progress, step.id));
+  const firstTryCount = attempts.filter(
+    (attempt) => attempt.passed && attempt.attempts === 1,
+  ).length;
+  const isUnaided = attempts.every((attempt) => attempt.passed && attempt.hintsUsed === 0);
+  return {
+    state: 'completed',
+    currentStepId: null,
+    lastOpenedAt: now,
+    completedAt: progress.completedAt ?? now,
+    completionCount: progress.completionCount + 1,
+    bestScore: Math.max(progress.bestScore, firstTryCount / attempts.length),
+    hasUnaidedCompletion: progress.hasUnaidedCompletion || isUnaided,
+    attempts: {},
+  };
+}

@@ -1,0 +1,83 @@
+import sumBy from 'lodash/sumBy';
+
+import { ACHIEVEMENTS } from '@/constants/achievements';
+import { PROJECTS_COURSE_ID } from '@/constants/courses';
+import { getCourseLessons, getModuleLessons } from '@/domain/curriculum';
+import { calculateCompletion } from '@/domain/progress/unlocking';
+import type { Achievement, AchievementMetric } from '@/types/achievement';
+import type { CurriculumOutline } from '@/types/content';
+import type { LearnerData, Timestamp } from '@/types/learner';
+
+import { summarizeActivity, type ActivitySummary } from './activity-summary';
+import { createAchievementAward } from './awards';
+import { calculateLevelProgress } from './levels';
+
+export type AchievementInputs = Pick<LearnerData, 'progress' | 'cards' | 'activity'>;
+
+export interface AchievementStatus {
+  achievement: Achievement;
+  value: number;
+  target: number;
+  /** The time of the achievement's XP event. */
+  unlockedAt: Timestamp | null;
+}
+
+function measureMetrics(
+  { progress, cards }: AchievementInputs,
+  summary: ActivitySummary,
+  curriculum: CurriculumOutline,
+): Record<AchievementMetric, number> {
+  const lessons = Object.values(progress).filter((lesson) => lesson.state === 'completed');
+  const finishedProjects = curriculum.modules
+    .filter(({ courseId }) => courseId === PROJECTS_COURSE_ID)
+    .filter(
+      ({ id }) => calculateCompletion(getModuleLessons(curriculum, id), progress).percent === 100,
+    );
+  return {
+    lessonCount: lessons.length,
+    perfectLessonCount: lessons.filter((lesson) => lesson.bestScore === 1).length,
+    unaidedLessonCount: lessons.filter((lesson) => lesson.hasUnaidedCompletion).length,
+    projectCount: finishedProjects.length,
+    longestStreak: summary.stats.longestStreak,
+    goalDayCount: summary.goalDayCount,
+    reviewCount: sumBy(Object.values(cards), 'reviewCount'),
+    level: calculateLevelProgress(summary.stats.totalXp).level,
+  };
+}
+
+export function listAchievementStatuses(
+  inputs: AchievementInputs,
+  curriculum: CurriculumOutline,
+): AchievementStatus[] {
+  const summary = summarizeActivity(inputs.activity);
+  const metrics = measureMetrics(inputs, summary, curriculum);
+  return ACHIEVEMENTS.map((achievement) => {
+    const { condition } = achievement;
+    const eventId = createAchievementAward(achievement).id;
+    const unlockedAt = summary.achievementEvents.find((event) => event.id === eventId)?.at ?? null;
+    if ('metric' in condition) {
+      return {
+        achievement,
+        value: metrics[condition.metric],
+        target: condition.target,
+        unlockedAt,
+      };
+    }
+    const lessons = getCourseLessons(curriculum, condition.courseId);
+    const { completedCount, totalCount } = calculateCompletion(lessons, inputs.progress);
+    return { achievement, value: completedCount, target: totalCount, unlockedAt };
+  });
+}
+
+/** The first achievement whose condition holds and that has no XP event yet. */
+export function findNewAchievement(
+  inputs: AchievementInputs,
+  curriculum: CurriculumOutline,
+): Achievement | undefined {
+  // Nothing unlocks before the first completed lesson, so the first answers award their XP alone.
+  if (calculateCompletion(curriculum.lessons, inputs.progress).completedCount === 0)
+    return undefined;
+  return listAchievementStatuses(inputs, curriculum).find(
+    (status) => status.unlockedAt === null && status.value >= status.target,
+  )?.achievement;
+}

@@ -1,0 +1,89 @@
+import sumBy from 'lodash/sumBy';
+
+import {
+  ACHIEVEMENT_XP,
+  FIRST_TRY_QUIZ_XP,
+  HINT_PENALTY_XP,
+  MAX_DAILY_REVIEW_XP,
+  MAX_EXERCISE_XP,
+  MIN_EXERCISE_XP,
+  REPLAY_XP_FACTOR,
+  RETRIED_QUIZ_XP,
+  REVIEW_XP,
+} from '@/constants/rewards';
+import { getAttempt, getGradedSteps } from '@/domain/progress/lesson-progress';
+import type { Achievement } from '@/types/achievement';
+import type { Lesson, Step } from '@/types/content';
+import type {
+  ActivityDay,
+  LessonProgress,
+  ReviewCard,
+  StepAttempt,
+  XpAward,
+} from '@/types/learner';
+
+function calculateQuizXp(attempt: StepAttempt): number {
+  return attempt.attempts <= 1 ? FIRST_TRY_QUIZ_XP : RETRIED_QUIZ_XP;
+}
+
+function calculateExerciseXp(attempt: StepAttempt): number {
+  if (attempt.hasUsedSolution) return MIN_EXERCISE_XP;
+  return Math.max(MIN_EXERCISE_XP, MAX_EXERCISE_XP - attempt.hintsUsed * HINT_PENALTY_XP);
+}
+
+function scaleForReplay(xp: number, progress: LessonProgress): number {
+  return progress.completionCount > 0 ? Math.round(xp * REPLAY_XP_FACTOR) : xp;
+}
+
+/** What a pass of this graded step earns, given the attempts recorded so far. */
+export function createStepAward(
+  step: Pick<Step, 'id' | 'kind'>,
+  progress: LessonProgress,
+): XpAward {
+  const attempt = getAttempt(progress, step.id);
+  const isQuiz = step.kind === 'quiz';
+  return {
+    id: `step:${step.id}:${progress.completionCount}`,
+    amount: scaleForReplay(
+      isQuiz ? calculateQuizXp(attempt) : calculateExerciseXp(attempt),
+      progress,
+    ),
+    source: isQuiz ? 'quiz' : 'exercise',
+  };
+}
+
+export function createLessonAward(lesson: Lesson, progress: LessonProgress): XpAward {
+  return {
+    id: `lesson:${lesson.id}:${progress.completionCount}`,
+    amount: scaleForReplay(lesson.xp, progress),
+    source: 'lesson',
+  };
+}
+
+/** The XP of the current pass: its passed steps and the completion award. */
+export function calculatePassXp(lesson: Lesson, progress: LessonProgress): number {
+  const passedSteps = getGradedSteps(lesson).filter((step) => getAttempt(progress, step.id).passed);
+  const stepXp = sumBy(passedSteps, (step) => createStepAward(step, progress).amount);
+  return stepXp + createLessonAward(lesson, progress).amount;
+}
+
+export function hasReachedReviewXpCap(day: ActivityDay): boolean {
+  const reviewEvents = day.events.filter((event) => event.source === 'review');
+  return sumBy(reviewEvents, 'amount') >= MAX_DAILY_REVIEW_XP;
+}
+
+export function createReviewAward(card: ReviewCard, today: ActivityDay): XpAward {
+  return {
+    id: `review:${card.cardId}:${card.reviewCount}`,
+    amount: hasReachedReviewXpCap(today) ? 0 : REVIEW_XP,
+    source: 'review',
+  };
+}
+
+export function createAchievementAward(achievement: Achievement): XpAward {
+  return {
+    id: `achievement:${achievement.id}`,
+    amount: ACHIEVEMENT_XP[achievement.difficulty],
+    source: 'achievement',
+  };
+}

@@ -1,0 +1,31 @@
+import type { ACCENT_COLORS } from '@/constants/colors';
+import type { ACHIEVEMENT_XP } from '@/constants/rewards';
+
+import type { IconName } from './icon';
+
+export type AchievementMetric =
+  | 'lessonCount'
+  | 'perfectLessonCount'
+  | 'unaidedLessonCount'
+  | 'projectCount'
+  | 'longestStreak'
+  | 'goalDayCount'
+  | 'reviewCount'
+  | 'level';
+
+export interface Achievement {
+  id: string;
+  title: string;
+  /** The condition in the learner's words. */
+  rule: string;
+  icon: IconName;
+  accent: keyof typeof ACCENT_COLORS;
+  difficulty: keyof typeof ACHIEVEMENT_XP;
+  condition: { metric: AchievementMetric; target: number } | { courseId: string };
+}
+
+/** Something earned that is celebrated once. */
+export type Milestone =
+  | { kind: 'goal'; goalXp: number }
+  | { kind: 'level'; level: number }
+  | { kind: 'achievement'; achievement: Achievement };

@@ -1,0 +1,118 @@
+import type { InputFiles } from './python';
+
+/** An ISO 8601 instant in UTC, so that string order is time order. */
+export type Timestamp = string;
+/** YYYY-MM-DD in the device's time zone. */
+export type LocalDate = string;
+
+export interface Settings {
+  theme: 'system' | 'light' | 'dark';
+  dailyGoalXp: 10 | 20 | 50;
+  reminderOn: boolean;
+  /** Local HH:mm. */
+  reminderTime: string;
+  fontSize: number;
+  onboarded: boolean;
+  /** Storage keys of damaged values that the learner has been told about. */
+  acknowledgedDamagedKeys: string[];
+}
+
+export interface StepAttempt {
+  attempts: number;
+  hintsUsed: number;
+  passed: boolean;
+  /** Skipped while Python was unavailable: done, but without XP. */
+  isSkipped: boolean;
+  /** The solution was shown, whole or as shuffled lines, before the pass. */
+  hasUsedSolution: boolean;
+  /** Null until the learner edits the starter code. */
+  code: string | null;
+}
+
+export type LessonState = 'locked' | 'available' | 'in_progress' | 'completed';
+
+export interface LessonProgress {
+  state: Exclude<LessonState, 'locked'>;
+  /** Null between passes. */
+  currentStepId: string | null;
+  lastOpenedAt: Timestamp | null;
+  completedAt: Timestamp | null;
+  completionCount: number;
+  bestScore: number;
+  /** Some pass was completed without a hint, a solution or a skip. */
+  hasUnaidedCompletion: boolean;
+  /** The current pass, keyed by step id. */
+  attempts: Record<string, StepAttempt>;
+}
+
+export interface ReviewCard {
+  cardId: string;
+  ease: number;
+  intervalDays: number;
+  repetitions: number;
+  dueAt: Timestamp;
+  lapses: number;
+  reviewCount: number;
+}
+
+export type XpSource = 'lesson' | 'quiz' | 'exercise' | 'review' | 'achievement';
+
+export interface XpAward {
+  /** Derived from what was earned, so that repeating the action cannot award it again. */
+  id: string;
+  amount: number;
+  source: XpSource;
+}
+
+export interface XpEvent extends XpAward {
+  at: Timestamp;
+}
+
+export interface ActivityDay {
+  events: XpEvent[];
+  isGoalMet: boolean;
+}
+
+export type ActivityMonth = Record<LocalDate, ActivityDay>;
+
+/** Keyed by YYYY-MM. */
+export type Activity = Record<string, ActivityMonth>;
+
+export interface Stats {
+  /** The streak that ends on `lastActiveDate`. */
+  currentStreak: number;
+  longestStreak: number;
+  lastActiveDate: LocalDate | null;
+  totalXp: number;
+}
+
+export interface Program {
+  title: string;
+  code: string;
+  inputFiles?: InputFiles;
+}
+
+export interface Snippet extends Program {
+  id: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** The document in a Playground editor. */
+export interface Draft extends Program {
+  snippetId: string | null;
+  /** The code as it was opened or last saved. */
+  baselineCode: string;
+}
+
+/** Everything that is stored. */
+export interface LearnerData {
+  settings: Settings;
+  /** Keyed by lesson id. */
+  progress: Record<string, LessonProgress>;
+  cards: Record<string, ReviewCard>;
+  activity: Activity;
+  snippets: Record<string, Snippet>;
+  /** The Playground tab's draft, and one per edited "Try it" example, keyed by its step id. */
+  drafts: Record<string, Draft>;
+}
