@@ -1,0 +1,91 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import { summarizeActivity } from '@/domain/rewards/activity-summary';
+import { curriculum } from '@/services/curriculum';
+import { DEFAULT_SETTINGS } from '@/store/slices/settings';
+import type {
+  Activity,
+  ActivityMonth,
+  Draft,
+  LearnerData,
+  LessonProgress,
+  ReviewCard,
+  Settings,
+  Snippet,
+  Stats,
+} from '@/types/learner';
+
+import type { CollectionName } from './storage-keys';
+
+/** The id of the only record in `settings` and in `stats`. */
+const SINGLETON_ID = 'current';
+
+export interface RecordTypes {
+  cards: ReviewCard;
+  activity: ActivityMonth;
+  progress: LessonProgress;
+  snippets: Snippet;
+  drafts: Draft;
+  settings: Settings;
+  /** A summary only: the app recomputes it from `activity`. */
+  stats: Stats & { contentVersion: string };
+}
+
+/** Learner data as stored: each entry of each collection is one storage value. */
+export type Collections = { [Name in CollectionName]: Record<string, RecordTypes[Name]> };
+
+export function createEmptyCollections(): Collections {
+  return {
+    cards: {},
+    activity: {},
+    progress: {},
+    snippets: {},
+    drafts: {},
+    settings: {},
+    stats: {},
+  };
+}
+
+const getStatsCollection = lruMemoize((activity: Activity): Collections['stats'] => {
+  const { stats } = summarizeActivity(activity);
+  if (stats.totalXp === 0) return {};
+  return { [SINGLETON_ID]: { ...stats, contentVersion: curriculum.contentVersion } };
+});
+
+/** Default settings and zero stats have no record, so "Delete all data" leaves storage empty. */
+export function toCollections({
+  cards,
+  activity,
+  progress,
+  snippets,
+  drafts,
+  settings,
+}: LearnerData): Collections {
+  return {
+    cards,
+    activity,
+    progress,
+    snippets,
+    drafts,
+    settings: settings === DEFAULT_SETTINGS ? {} : { [SINGLETON_ID]: settings },
+    stats: getStatsCollection(activity),
+  };
+}
+
+export function toLearnerData({
+  cards,
+  activity,
+  progress,
+  snippets,
+  drafts,
+  settings,
+}: Collections): LearnerData {
+  return {
+    cards,
+    activity,
+    progress,
+    snippets,
+    drafts,
+    settings: settings[SINGLETON_ID] ?? DEFAULT_SETTINGS,
+  };
+}

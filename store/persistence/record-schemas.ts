@@ -1,0 +1,92 @@
+import * as z from 'zod/mini';
+
+import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE } from '@/constants/limits';
+import type { ActivityDay, XpEvent } from '@/types/learner';
+
+import type { RecordTypes } from './collections';
+import type { CollectionName } from './storage-keys';
+
+const count = z.int().check(z.nonnegative());
+const timestamp = z.iso.datetime();
+
+const programShape = {
+  title: z.string(),
+  code: z.string(),
+  inputFiles: z.optional(z.record(z.string(), z.string())),
+};
+
+function isXpEvent(event: Partial<XpEvent> | null): boolean {
+  return (
+    typeof event?.id === 'string' &&
+    typeof event.amount === 'number' &&
+    typeof event.source === 'string' &&
+    typeof event.at === 'string'
+  );
+}
+
+// A predicate, because an object schema per event would dominate the launch after years of use.
+const activityDay = z.custom<ActivityDay>((value) => {
+  const day = value as Partial<ActivityDay> | null;
+  return (
+    typeof day?.isGoalMet === 'boolean' && Array.isArray(day.events) && day.events.every(isXpEvent)
+  );
+});
+
+const stepAttempt = z.object({
+  attempts: count,
+  hintsUsed: count,
+  passed: z.boolean(),
+  isSkipped: z.boolean(),
+  hasUsedSolution: z.boolean(),
+  code: z.nullable(z.string()),
+});
+
+export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTypes[Name]> } = {
+  cards: z.object({
+    cardId: z.string(),
+    ease: z.number(),
+    intervalDays: count,
+    repetitions: count,
+    dueAt: timestamp,
+    lapses: count,
+    reviewCount: count,
+  }),
+  activity: z.record(z.string().check(z.regex(/^\d{4}-\d\d-\d\d$/)), activityDay),
+  progress: z.object({
+    state: z.enum(['available', 'in_progress', 'completed']),
+    currentStepId: z.nullable(z.string()),
+    lastOpenedAt: z.nullable(timestamp),
+    completedAt: z.nullable(timestamp),
+    completionCount: count,
+    bestScore: z.number(),
+    hasUnaidedCompletion: z.boolean(),
+    attempts: z.record(z.string(), stepAttempt),
+  }),
+  snippets: z.object({
+    ...programShape,
+    id: z.string(),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  }),
+  drafts: z.object({
+    ...programShape,
+    snippetId: z.nullable(z.string()),
+    baselineCode: z.string(),
+  }),
+  settings: z.object({
+    theme: z.enum(['system', 'light', 'dark']),
+    dailyGoalXp: z.literal([10, 20, 50]),
+    reminderOn: z.boolean(),
+    reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+    fontSize: z.int().check(z.gte(MIN_CODE_FONT_SIZE), z.lte(MAX_CODE_FONT_SIZE)),
+    onboarded: z.boolean(),
+    acknowledgedDamagedKeys: z.array(z.string()),
+  }),
+  stats: z.object({
+    currentStreak: count,
+    longestStreak: count,
+    lastActiveDate: z.nullable(z.iso.date()),
+    totalXp: count,
+    contentVersion: z.string(),
+  }),
+};

@@ -1,0 +1,41 @@
+export const FORMAT_VERSION = 1;
+
+/**
+ * In write order. XP precedes progress, so an interrupted action is repeated against an event
+ * that already exists and is neither lost nor awarded twice. A snippet precedes its draft.
+ */
+export const COLLECTION_NAMES = [
+  'cards',
+  'activity',
+  'progress',
+  'snippets',
+  'drafts',
+  'settings',
+  'stats',
+] as const;
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
+export interface RecordAddress {
+  collection: CollectionName;
+  id: string;
+  /** Rises past a damaged value, which is never overwritten. */
+  generation: number;
+}
+
+const VERSION_PATTERN = /^snakelet:v(\d+):/;
+const KEY_PATTERN = new RegExp(`^snakelet:v${FORMAT_VERSION}:(\\w+):(.+):(\\d+)$`);
+
+export function formatStorageKey({ collection, id, generation }: RecordAddress): string {
+  return `snakelet:v${FORMAT_VERSION}:${collection}:${id}:${generation}`;
+}
+
+/** Returns null for a key that this format does not define. */
+export function parseStorageKey(key: string): RecordAddress | null {
+  const [, name, id, generation] = KEY_PATTERN.exec(key) ?? [];
+  const collection = COLLECTION_NAMES.find((candidate) => candidate === name);
+  return collection && id ? { collection, id, generation: Number(generation) } : null;
+}
+
+export function isNewerFormatKey(key: string): boolean {
+  return Number(VERSION_PATTERN.exec(key)?.[1]) > FORMAT_VERSION;
+}

@@ -1,0 +1,65 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
+
+import { toLocalDate } from '@/domain/dates';
+import { createLessonProgress } from '@/domain/progress/lesson-progress';
+import { findLessonToContinue } from '@/domain/progress/unlocking';
+import { listAchievementStatuses } from '@/domain/rewards/achievements';
+import { getActivityDay } from '@/domain/rewards/activity';
+import { summarizeActivity } from '@/domain/rewards/activity-summary';
+import { calculateLevelProgress } from '@/domain/rewards/levels';
+import { getDisplayedStreak } from '@/domain/rewards/streak';
+import { curriculum } from '@/services/curriculum';
+import type { Activity, LearnerData, LessonProgress, Settings, Timestamp } from '@/types/learner';
+
+import type { AppState } from './create-store';
+
+const UNSTARTED_LESSON = createLessonProgress();
+
+export const selectSettings = (state: AppState): Settings => state.settings;
+export const selectProgress = (state: AppState): LearnerData['progress'] => state.progress;
+export const selectActivity = (state: AppState): Activity => state.activity;
+export const selectNow = (state: AppState): Timestamp => state.clock;
+const selectCards = (state: AppState): LearnerData['cards'] => state.cards;
+
+export function selectLessonProgress(state: AppState, lessonId: string): LessonProgress {
+  return state.progress[lessonId] ?? UNSTARTED_LESSON;
+}
+
+export const selectLessonToContinue = createSelector([selectProgress], (progress) =>
+  findLessonToContinue(curriculum, progress),
+);
+
+// The default cache never evicts primitive arguments.
+const selectToday = createSelector([selectNow], toLocalDate, { memoize: lruMemoize });
+
+export const selectTodayActivity = createSelector([selectActivity, selectToday], getActivityDay);
+
+export const selectStats = createSelector(
+  [selectActivity],
+  (activity) => summarizeActivity(activity).stats,
+);
+
+export const selectStreak = createSelector([selectStats, selectToday], getDisplayedStreak);
+
+export const selectLevelProgress = createSelector([selectStats], (stats) =>
+  calculateLevelProgress(stats.totalXp),
+);
+
+export const selectAchievementStatuses = createSelector(
+  [selectProgress, selectCards, selectActivity],
+  (progress, cards, activity) => listAchievementStatuses({ progress, cards, activity }, curriculum),
+);
+
+/** Every card, the earliest due first. */
+export const selectCardQueue = createSelector([selectCards], (cards) =>
+  orderBy(Object.values(cards), 'dueAt'),
+);
+
+export const selectDueCards = createSelector([selectCardQueue, selectNow], (cards, now) =>
+  cards.filter((card) => card.dueAt <= now),
+);
+
+export const selectSnippets = createSelector([(state: AppState) => state.snippets], (snippets) =>
+  orderBy(Object.values(snippets), 'updatedAt', 'desc'),
+);

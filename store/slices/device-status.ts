@@ -1,0 +1,44 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { allDataDeleted, reminderFailed } from '@/store/events';
+
+import { settingsChanged } from './settings';
+
+interface DeviceStatus {
+  writeFailure: 'storage_full' | 'other' | null;
+  /** Storage keys whose values were unreadable or invalid at launch. */
+  damagedKeys: string[];
+  hasReminderFailed: boolean;
+}
+
+const INITIAL_STATE: DeviceStatus = {
+  writeFailure: null,
+  damagedKeys: [],
+  hasReminderFailed: false,
+};
+
+/** Failures of storage and notifications that the learner needs to see. */
+export const deviceStatusSlice = createSlice({
+  name: 'deviceStatus',
+  initialState: INITIAL_STATE,
+  reducers: {
+    writeSettled(status, { payload }: PayloadAction<DeviceStatus['writeFailure']>) {
+      status.writeFailure = payload;
+    },
+    damagedKeysFound(status, { payload }: PayloadAction<string[]>) {
+      status.damagedKeys = payload;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(reminderFailed, (status) => {
+        status.hasReminderFailed = true;
+      })
+      .addCase(settingsChanged, (status, { payload }) => {
+        if (payload.reminderOn) status.hasReminderFailed = false;
+      })
+      .addCase(allDataDeleted, () => INITIAL_STATE);
+  },
+});
+
+export const { writeSettled, damagedKeysFound } = deviceStatusSlice.actions;

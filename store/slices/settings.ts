@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_CODE_FONT_SIZE } from '@/constants/limits';
+import { allDataDeleted, reminderFailed } from '@/store/events';
+import type { Settings } from '@/types/learner';
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  dailyGoalXp: 20,
+  reminderOn: false,
+  reminderTime: '19:00',
+  fontSize: DEFAULT_CODE_FONT_SIZE,
+  onboarded: false,
+  acknowledgedDamagedKeys: [],
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({
+      ...settings,
+      ...payload,
+    }),
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(reminderFailed, (settings) => {
+        settings.reminderOn = false;
+      })
+      .addCase(allDataDeleted, () => DEFAULT_SETTINGS);
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,58 @@
+import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
+import { findUnfinishedStepId } from '@/domain/progress/lesson-progress';
+import { calculatePassXp, createLessonAward, createStepAward } from '@/domain/rewards/awards';
+import { curriculum } from '@/services/curriculum';
+import type { AppThunk } from '@/store/create-store';
+import { lessonCompleted } from '@/store/events';
+import { selectLessonProgress } from '@/store/selectors';
+import { getCurrentTimestamp } from '@/store/slices/clock';
+import { stepAnswered, stepOpened } from '@/store/slices/progress';
+import type { Milestone } from '@/types/achievement';
+import type { Lesson, Step } from '@/types/content';
+
+import { grantRewards } from './rewards';
+
+export interface LessonSummary {
+  lessonId: string;
+  isReplay: boolean;
+  earnedXp: number;
+  newCardCount: number;
+  milestones: Milestone[];
+}
+
+export function openStep(stepId: string): AppThunk {
+  return (dispatch) => {
+    dispatch(stepOpened({ stepId, now: getCurrentTimestamp() }));
+  };
+}
+
+export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(openStep(step.id));
+    dispatch(stepAnswered({ stepId: step.id, isCorrect }));
+    if (!isCorrect) return;
+    const progress = selectLessonProgress(getState(), extractLessonId(step.id));
+    dispatch(grantRewards(createStepAward(step, progress)));
+  };
+}
+
+/** Returns null, and changes nothing, while a graded step of the current pass is unfinished. */
+export function completeLesson(lesson: Lesson): AppThunk<LessonSummary | null> {
+  return (dispatch, getState) => {
+    const progress = selectLessonProgress(getState(), lesson.id);
+    if (findUnfinishedStepId(lesson, progress)) return null;
+
+    const newCardCount = lesson.cardIds.filter((cardId) => !getState().cards[cardId]).length;
+    const nextLessonId = findAdjacentLesson(curriculum, lesson, 1)?.id ?? null;
+    dispatch(lessonCompleted({ lesson, nextLessonId, now: getCurrentTimestamp() }));
+    const award = createLessonAward(lesson, progress);
+    const milestones = dispatch(grantRewards(award, { shouldQueueCelebrations: false }));
+    return {
+      lessonId: lesson.id,
+      isReplay: progress.completionCount > 0,
+      earnedXp: calculatePassXp(lesson, progress),
+      newCardCount,
+      milestones,
+    };
+  };
+}
