@@ -124,7 +124,7 @@ steps:
 
       sound_alarm
     choices:
-      - Line 4 has no brackets
+      - Line 4 needs brackets after the name
       - Line 4 should be indented
       - Line 4 must come before the `def`
       - The blank line cancels the function
@@ -210,5 +210,5 @@ cards:
     back: Each time the function is called with brackets, as in `show_menu()`. Defining it runs nothing.
   - id: pass
     stepId: fill-in-later
-    front: What is the `pass` statement for?
+    front: What is the keyword `pass` for?
     back: It does nothing. It fills a block that you haven't written yet, since a block can't be empty.

@@ -103,6 +103,51 @@ steps:
       - '`else` runs only when every condition above it is false.'
       - ''
 
+  - id: flood-warning
+    kind: exercise
+    title: Fix the flood warning
+    body: |
+      A river gauge should print `Flood` at 300 cm or more, `Watch` from 200 to
+      299, and `Normal` below that.
+
+      For `340` it should print `Flood`, but however high the water gets, it
+      only ever says `Watch`. Fix it.
+    starterCode: |
+      level = int(input("Level: "))
+      if level >= 200:
+          print("Watch")
+      elif level >= 300:
+          print("Flood")
+      else:
+          print("Normal")
+    solution: |
+      level = int(input("Level: "))
+      if level >= 300:
+          print("Flood")
+      elif level >= 200:
+          print("Watch")
+      else:
+          print("Normal")
+    incorrectSolutions:
+      - |
+        level = int(input())
+        if level >= 200:
+            print("Watch")
+        if level >= 300:
+            print("Flood")
+        else:
+            print("Normal")
+    tests:
+      - { stdin: '340', expectedStdout: Flood }
+      - { stdin: '200', expectedStdout: Watch }
+      - { stdin: '199', expectedStdout: Normal, hidden: true }
+      - { stdin: '299', expectedStdout: Watch, hidden: true }
+      - { stdin: '300', expectedStdout: Flood, hidden: true }
+    hints:
+      - 340 makes both conditions true. Which one does Python meet first?
+      - The stricter test has to come first.
+      - Swap the two numbers, and swap their two messages to match.
+
   - id: ferry-fares
     kind: exercise
     title: Complete the ferry fares

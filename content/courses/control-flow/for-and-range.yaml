@@ -14,6 +14,9 @@ steps:
       This `for` loop makes three passes, because of `range(3)`. As with
       `if`, the line ends in a colon and the block is indented. The last
       line is outside the block, so it runs once.
+
+      `cheer` is just a variable name, and any name will do. You will see what
+      it holds shortly.
     code: |
       for cheer in range(3):
           print("Hip hip, hooray!")
@@ -23,6 +26,37 @@ steps:
       Hip hip, hooray!
       Hip hip, hooray!
       Happy birthday, Nia
+
+  - id: clock-tower
+    kind: exercise
+    title: Strike the hour
+    body: |
+      A clock tower strikes once at one o'clock, twice at two, and so on. Read
+      the hour and print `Bong` that many times, each on its own line. For `2`:
+
+      ```output
+      Bong
+      Bong
+      ```
+    starterCode: |
+      hour = int(input("Hour: "))
+    solution: |
+      hour = int(input("Hour: "))
+      for strike in range(hour):
+          print("Bong")
+    incorrectSolutions:
+      - |
+        hour = int(input())
+        for strike in range(2):
+            print("Bong")
+    tests:
+      - { stdin: '2', expectedStdout: "Bong\nBong" }
+      - { stdin: '5', expectedStdout: "Bong\nBong\nBong\nBong\nBong" }
+      - { stdin: '1', expectedStdout: Bong, hidden: true }
+    hints:
+      - You need only one `print()`, in a loop that makes the right number of passes.
+      - '`range()` accepts a variable too, as in `range(hour)`.'
+      - Write `for strike in range(hour):` and indent the `print()` under it.
 
   - id: loop-variable
     kind: code

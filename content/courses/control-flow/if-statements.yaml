@@ -187,6 +187,51 @@ steps:
       - A line belongs to the `if` only when it is indented.
       - Put four spaces before `price -= 5`, and leave the last line alone.
 
+  - id: taxi-extras
+    kind: exercise
+    title: Taxi extras
+    body: |
+      A taxi to the station costs 10. It is 3 extra when the hour is 22 or
+      later, and 2 extra for more than one bag. A trip may have both extras, one
+      or neither.
+
+      Add the extras to `fare`. For hour `23` and `2` bags, it prints `15`.
+    starterCode: |
+      hour = int(input("Hour: "))
+      bags = int(input("Bags: "))
+      fare = 10
+      # Add the extras to fare here.
+
+      print(fare)
+    solution: |
+      hour = int(input("Hour: "))
+      bags = int(input("Bags: "))
+      fare = 10
+      if hour >= 22:
+          fare += 3
+      if bags > 1:
+          fare += 2
+      print(fare)
+    incorrectSolutions:
+      - |
+        hour = int(input())
+        bags = int(input())
+        fare = 10
+        if hour >= 22:
+            fare += 3
+            if bags > 1:
+                fare += 2
+        print(fare)
+    tests:
+      - { stdin: "23\n2", expectedStdout: '15' }
+      - { stdin: "9\n4", expectedStdout: '12' }
+      - { stdin: "22\n0", expectedStdout: '13', hidden: true }
+      - { stdin: "21\n1", expectedStdout: '10', hidden: true }
+    hints:
+      - These are two separate decisions, so each gets its own `if`.
+      - Start both `if` lines at the left edge, and use `+=` in each block.
+      - The first is `if hour >= 22:` with `fare += 3` under it. The second tests `bags`.
+
 cards:
   - id: if-line
     stepId: only-when

@@ -107,7 +107,7 @@ steps:
     title: One argument short
     body: |
       This function has two parameters, so a call needs two arguments. With
-      too few or too many, Python raises a `TypeError` before the body even
+      too few or too many, Python stops with a `TypeError` before the body even
       starts.
 
       The message is a helpful one. It names the function and the parameter

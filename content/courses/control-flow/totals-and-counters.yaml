@@ -192,6 +192,46 @@ steps:
       - Adding makes a total, not a record. Does line 5 ever run?
       - Then it would print `0` three times.
 
+  - id: coldest-night
+    kind: exercise
+    title: The coldest night
+    body: |
+      A gardener records the temperature on four nights. The program starts
+      `lowest` at the first reading. Complete the loop so that the lowest of all
+      four is printed.
+
+      For `6`, `2`, `5` and `3`, it prints `2`. Readings can be negative.
+    starterCode: |
+      lowest = int(input("Night: "))
+      for night in range(3):
+          degrees = int(input("Night: "))
+          # Update lowest here.
+
+      print(lowest)
+    solution: |
+      lowest = int(input("Night: "))
+      for night in range(3):
+          degrees = int(input("Night: "))
+          if degrees < lowest:
+              lowest = degrees
+      print(lowest)
+    incorrectSolutions:
+      - |
+        lowest = int(input())
+        for night in range(3):
+            degrees = int(input())
+            if degrees < lowest:
+                degrees = lowest
+        print(lowest)
+    tests:
+      - { stdin: "6\n2\n5\n3", expectedStdout: '2' }
+      - { stdin: "0\n-1\n4\n-7", expectedStdout: '-7' }
+      - { stdin: "8\n11\n9\n12", expectedStdout: '8', hidden: true }
+    hints:
+      - The record changes only when tonight is colder than every night so far.
+      - Compare `degrees` with `lowest`, inside the loop.
+      - Under `if degrees < lowest:`, write `lowest = ...`.
+
 cards:
   - id: where-to-start
     stepId: forgetful-total

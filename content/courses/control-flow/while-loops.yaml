@@ -119,7 +119,7 @@ steps:
     choices:
       - Nothing in the block changes `socks`
       - '`socks` goes back to 7 on every pass'
-      - '`socks` jumps straight past zero'
+      - '`socks` jumps past zero without landing on it'
       - '`!=` is not allowed after `while`'
     correctIndex: 2
     explanation: It goes 7, 5, 3, 1, -1 and onwards, never exactly 0. A condition such as `socks >= 2` can't be jumped over.
