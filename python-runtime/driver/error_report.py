@@ -1,0 +1,141 @@
+"""Reports an exception as a traceback and a `PythonError` (types/python.ts)."""
+
+import linecache
+import os
+import sys
+from contextlib import redirect_stderr, redirect_stdout
+from traceback import FrameSummary, TracebackException, walk_tb
+from types import FrameType, TracebackType
+
+from .absent_features import explain_absent_feature
+from .channel import send_message
+from .scope import (
+    MAIN_NAMESPACE,
+    PROGRAM_FILE_NAME,
+    WORKING_DIRECTORY,
+    get_function_name,
+    is_program_code,
+    list_variables,
+)
+from .value_text import format_value, shorten_text
+
+DRIVER_DIRECTORY = os.path.dirname(__file__)
+MAX_VARIABLES = 100
+MAX_MESSAGE_LENGTH = 2_000
+MAX_TRACEBACK_LENGTH = 20_000
+REPORT_STACK_DEPTH = 200
+
+type ColumnRange = tuple[int, int]
+
+
+def report_timeout() -> None:
+    _report_abandoned_frames(KeyboardInterrupt())
+
+
+def report_stack_overflow() -> None:
+    _report_abandoned_frames(RecursionError("maximum recursion depth exceeded"))
+
+
+def report_error(error: BaseException) -> None:
+    sys.setrecursionlimit(min(sys.getrecursionlimit() + REPORT_STACK_DEPTH, sys.maxsize))
+    if note := explain_absent_feature(error):
+        error.add_note(note)
+    summary = TracebackException.from_exception(error, compact=True)
+    summary.stack[:] = [
+        entry for entry in summary.stack if not entry.filename.startswith(DRIVER_DIRECTORY)
+    ]
+    send_message(
+        "report",
+        traceback=None if isinstance(error, SystemExit) else _format_traceback(summary),
+        error=_describe_error(error, summary),
+    )
+
+
+def _report_abandoned_frames(error: BaseException) -> None:
+    """Reports `error` as if the frames that an abort left on the stack had raised it."""
+    traceback = None
+    frame = sys._getframe()  # pyright: ignore[reportPrivateUsage]
+    while frame:
+        # The worker's commands are compiled with the file name "<string>".
+        if frame.f_code.co_filename != "<string>":
+            traceback = TracebackType(traceback, frame, frame.f_lasti, frame.f_lineno or 1)
+        frame = frame.f_back
+    report_error(error.with_traceback(traceback))
+
+
+def _format_traceback(summary: TracebackException) -> str:
+    text = "".join(summary.format()).replace(f'File "{WORKING_DIRECTORY}/', 'File "')
+    text = "\n".join(shorten_text(line, MAX_MESSAGE_LENGTH) for line in text.split("\n"))
+    if len(text) <= MAX_TRACEBACK_LENGTH:
+        return text
+    head = text[: MAX_TRACEBACK_LENGTH // 2].rpartition("\n")[0]
+    tail = text[-MAX_TRACEBACK_LENGTH // 2 :].partition("\n")[2]
+    return f"{head}\n  ...\n{tail}"
+
+
+def _describe_error(error: BaseException, summary: TracebackException) -> dict[str, object]:
+    frames = [frame for frame, _ in walk_tb(error.__traceback__) if is_program_code(frame.f_code)]
+    frame = frames[-1] if frames else None
+    line, column_range = _locate_error(error, summary)
+    return {
+        "typeName": type(error).__name__,
+        "message": shorten_text(_get_message(error), MAX_MESSAGE_LENGTH),
+        "line": line,
+        "columnRange": column_range,
+        "functionName": get_function_name(frame) if frame else None,
+        "variables": _describe_variables(frame),
+    }
+
+
+def _get_message(error: BaseException) -> str:
+    # The traceback has already called a learner-defined __str__, so its output must not repeat.
+    with redirect_stdout(None), redirect_stderr(None):
+        try:
+            return str(error.msg if isinstance(error, SyntaxError) else error)
+        except Exception:
+            return "<exception str() failed>"
+
+
+def _locate_error(
+    error: BaseException, summary: TracebackException
+) -> tuple[int | None, ColumnRange | None]:
+    for entry in reversed(summary.stack):
+        if entry.filename == PROGRAM_FILE_NAME:
+            return entry.lineno, _get_frame_columns(entry)
+    if isinstance(error, SyntaxError) and error.filename == PROGRAM_FILE_NAME:
+        return error.lineno or None, _get_syntax_error_columns(error)
+    return None, None
+
+
+def _get_frame_columns(entry: FrameSummary) -> ColumnRange | None:
+    if entry.lineno is None or entry.colno is None:
+        return None
+    # Code objects store columns as UTF-8 byte offsets.
+    line_bytes = linecache.getline(PROGRAM_FILE_NAME, entry.lineno).rstrip().encode()
+    end_offset = entry.end_colno if entry.end_lineno == entry.lineno else None
+    return (
+        len(line_bytes[: entry.colno].decode(errors="replace")),
+        len(line_bytes[:end_offset].decode(errors="replace")),
+    )
+
+
+def _get_syntax_error_columns(error: SyntaxError) -> ColumnRange | None:
+    if error.lineno is None or error.offset is None or error.offset < 1:
+        return None
+    start = error.offset - 1
+    if error.end_lineno is not None and error.end_lineno > error.lineno:
+        end = len(linecache.getline(PROGRAM_FILE_NAME, error.lineno).rstrip())
+    else:
+        end = (error.end_offset or 0) - 1
+    return start, max(end, start + 1)
+
+
+def _describe_variables(frame: FrameType | None) -> list[dict[str, str]]:
+    """Lists the locals of `frame`, then the globals that they do not shadow."""
+    namespace = dict(frame.f_locals) if frame else {}
+    for name, value in MAIN_NAMESPACE.items():
+        namespace.setdefault(name, value)
+    return [
+        {"name": name, "typeName": type(value).__name__, "valueText": format_value(value)}
+        for name, value in list_variables(namespace, should_include_modules=True)[:MAX_VARIABLES]
+    ]

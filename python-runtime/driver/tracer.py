@@ -1,0 +1,158 @@
+"""Sends the worker one message per step of main.py. The worker enforces the size limits."""
+
+import sys
+from collections.abc import Callable, Mapping
+from inspect import CO_OPTIMIZED
+from types import CodeType, FrameType
+
+from .channel import send_message
+from .scope import MAIN_NAMESPACE, get_function_name, is_program_code, list_variables
+from .value_text import ValueDescription, describe_value, format_value, shorten_text
+
+# An identifier that sys.monitoring does not reserve for debuggers, coverage or profilers.
+TOOL_ID = 4
+MAX_FUNCTION_FRAMES = 30
+MAX_VARIABLES_PER_FRAME = 50
+MAX_EXCEPTION_TEXT_LENGTH = 200
+VALUE_FIELDS = ("typeName", "text", "objectId", "items", "omittedItemCount")
+
+
+class Tracer:
+    """Sends each distinct variable and frame once; steps refer to them by index."""
+
+    def __init__(self) -> None:
+        self._variable_indexes: dict[tuple[str, ValueDescription], int] = {}
+        self._frame_indexes: dict[tuple[str | None, tuple[int, ...]], int] = {}
+        self._new_variables: list[object] = []
+        self._new_frames: list[object] = []
+        self._last_line = 1
+
+    def start(self) -> None:
+        events = sys.monitoring.events
+        callbacks: dict[int, Callable[..., object]] = {
+            events.LINE: self._record_line,
+            events.JUMP: self._record_jump,
+            events.PY_RETURN: self._record_return,
+            events.PY_YIELD: self._record_return,
+            events.RAISE: self._record_exception,
+        }
+        sys.monitoring.use_tool_id(TOOL_ID, "snakelet")
+        for event, callback in callbacks.items():
+            sys.monitoring.register_callback(TOOL_ID, event, callback)
+        sys.monitoring.set_events(TOOL_ID, sum(callbacks))
+
+    def finish(self) -> None:
+        sys.monitoring.set_events(TOOL_ID, sys.monitoring.events.NO_EVENTS)
+        self._record_step("end")
+
+    def _record_line(self, code: CodeType, _line: int) -> object:
+        if not _is_traced(code):
+            return sys.monitoring.DISABLE
+        return self._record_step("line")
+
+    def _record_jump(self, code: CodeType, source_offset: int, target_offset: int) -> object:
+        """A loop within one line raises no LINE event for its later iterations."""
+        if (
+            not _is_traced(code)
+            or target_offset > source_offset
+            or _find_line(code, source_offset) != _find_line(code, target_offset)
+        ):
+            return sys.monitoring.DISABLE
+        return self._record_step("line")
+
+    def _record_return(self, code: CodeType, _offset: int, value: object) -> object:
+        # Module and class bodies, which are not optimized scopes, have no return value to show.
+        if not _is_traced(code) or not code.co_flags & CO_OPTIMIZED:
+            return sys.monitoring.DISABLE
+        return self._record_step("return", lambda: format_value(value))
+
+    def _record_exception(self, code: CodeType, _offset: int, error: BaseException) -> None:
+        if _is_traced(code) and type(error) is not GeneratorExit:
+            self._record_step("exception", lambda: _format_exception(error))
+
+    def _record_step(self, event: str, format_result: Callable[[], str] | None = None) -> None:
+        # The tracer's own calls must not reach the program's recursion limit.
+        recursion_limit = sys.getrecursionlimit()
+        try:
+            self._send_step(event, format_result() if format_result else None)
+        except Exception:
+            sys.setrecursionlimit(recursion_limit + 50)
+            send_message("traceFailed")
+
+    def _send_step(self, event: str, result_text: str | None) -> None:
+        frames = _list_traced_frames()
+        if frames:
+            self._last_line = frames[-1].f_lineno or self._last_line
+        module_namespace = MAIN_NAMESPACE
+        if frames and get_function_name(frames[0]) is None:
+            # During a module-level comprehension, f_locals holds its loop variables.
+            module_namespace = {**MAIN_NAMESPACE, **frames.pop(0).f_locals}
+
+        frame_indexes = [self._intern_frame(None, module_namespace)]
+        for frame in frames[-MAX_FUNCTION_FRAMES:]:
+            frame_indexes.append(self._intern_frame(get_function_name(frame), frame.f_locals))
+        step = {
+            "event": event,
+            "line": self._last_line,
+            "frameIndexes": frame_indexes,
+            "resultText": result_text,
+        }
+        send_message(
+            "step", step=step, newVariables=self._new_variables, newFrames=self._new_frames
+        )
+        self._new_variables.clear()
+        self._new_frames.clear()
+
+    def _intern_frame(self, function_name: str | None, namespace: Mapping[str, object]) -> int:
+        variables = list_variables(namespace, should_include_modules=False)
+        # The newest names are kept, because `from math import *` alone exceeds the limit.
+        indexes = tuple(
+            self._intern_variable(name, value)
+            for name, value in variables[-MAX_VARIABLES_PER_FRAME:]
+        )
+        key = (function_name, indexes)
+        if key not in self._frame_indexes:
+            self._frame_indexes[key] = len(self._frame_indexes)
+            self._new_frames.append({"functionName": function_name, "variableIndexes": indexes})
+        return self._frame_indexes[key]
+
+    def _intern_variable(self, name: str, value: object) -> int:
+        description = describe_value(value)
+        key = (name, description)
+        if key not in self._variable_indexes:
+            self._variable_indexes[key] = len(self._variable_indexes)
+            fields = dict(zip(VALUE_FIELDS, description, strict=True))
+            self._new_variables.append({"name": name, "value": fields})
+        return self._variable_indexes[key]
+
+
+def _is_traced(code: CodeType) -> bool:
+    # __annotate__ is generated by the compiler to evaluate annotations lazily.
+    return is_program_code(code) and code.co_name != "__annotate__"
+
+
+def _find_line(code: CodeType, offset: int) -> int | None:
+    return next((line for start, end, line in code.co_lines() if start <= offset < end), None)
+
+
+def _list_traced_frames() -> list[FrameType]:
+    """Returns the frames of main.py on the current stack, outermost first."""
+    frames: list[FrameType] = []
+    # Starts at the caller: a reference to this frame would form a cycle that holds the others.
+    frame = sys._getframe(1)  # pyright: ignore[reportPrivateUsage]
+    while frame:
+        if _is_traced(frame.f_code):
+            frames.append(frame)
+        frame = frame.f_back
+    return frames[::-1]
+
+
+def _format_exception(error: BaseException) -> str:
+    arguments: tuple[object, ...] = vars(BaseException)["args"].__get__(error)
+    has_plain_arguments = all(type(argument) in (str, int) for argument in arguments)
+    if has_plain_arguments and type(error).__module__ == "builtins":
+        message = str(error)
+    else:
+        message = ", ".join(item if type(item) is str else format_value(item) for item in arguments)
+    text = f"{type(error).__name__}: {message}" if message else type(error).__name__
+    return shorten_text(text, MAX_EXCEPTION_TEXT_LENGTH)

@@ -1,0 +1,63 @@
+import { concatenateBytes, decodeBase64, decompressGzip } from '@/python-runtime/bytes';
+import {
+  appMessageSchema,
+  type AppMessage,
+  type RuntimeMessage,
+  type WorkerCommand,
+} from '@/python-runtime/protocol';
+
+import { createOutputBatcher } from './output-batcher';
+
+declare const ReactNativeWebView: { postMessage(text: string): void };
+
+const sendToApp = createOutputBatcher((message) =>
+  ReactNativeWebView.postMessage(JSON.stringify(message)),
+);
+
+let workerPromise: Promise<Worker> | undefined;
+let assetParts: Uint8Array<ArrayBuffer>[] = [];
+
+function reportFatalError(error: unknown): void {
+  sendToApp({ type: 'fatalError', message: String(error) });
+}
+
+async function startWorker(compressedScript: Uint8Array<ArrayBuffer>): Promise<Worker> {
+  const script = new Blob([await decompressGzip(compressedScript)], { type: 'text/javascript' });
+  // A classic worker, because module workers do not load from about:blank.
+  const worker = new Worker(URL.createObjectURL(script));
+  worker.onmessage = (event: MessageEvent<RuntimeMessage>) => sendToApp(event.data);
+  worker.onerror = (event) => reportFatalError(event.message);
+  return worker;
+}
+
+async function sendToWorker(command: WorkerCommand, transfer: Transferable[] = []): Promise<void> {
+  if (!workerPromise) throw new Error(`Command "${command.type}" preceded the worker script`);
+  (await workerPromise).postMessage(command, transfer);
+}
+
+async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Promise<void> {
+  // Acknowledged first, so that the next chunk is in transit while this one is decoded.
+  sendToApp({ type: 'chunkReceived' });
+  assetParts.push(decodeBase64(chunk.base64));
+  if (!chunk.isLast) return;
+
+  const bytes = concatenateBytes(assetParts);
+  assetParts = [];
+  if (chunk.name === 'worker') {
+    workerPromise = startWorker(bytes);
+    await workerPromise;
+  } else {
+    await sendToWorker({ type: 'asset', name: chunk.name, bytes }, [bytes.buffer]);
+  }
+}
+
+async function receiveMessage(event: Event): Promise<void> {
+  const message = appMessageSchema.parse(JSON.parse((event as MessageEvent<string>).data));
+  await (message.type === 'assetChunk' ? receiveAssetChunk(message) : sendToWorker(message));
+}
+
+// react-native-webview dispatches on window on iOS and on document on Android.
+for (const target of [window, document]) {
+  target.addEventListener('message', (event) => receiveMessage(event).catch(reportFatalError));
+}
+sendToApp({ type: 'pageLoaded' });

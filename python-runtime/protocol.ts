@@ -1,0 +1,114 @@
+import * as z from 'zod/mini';
+
+/** In transfer order: the interpreter compiles while the standard library is still arriving. */
+export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
+export type AssetName = (typeof ASSET_NAMES)[number];
+
+export const pythonErrorSchema = z.object({
+  typeName: z.string(),
+  message: z.string(),
+  line: z.nullable(z.number()),
+  columnRange: z.nullable(z.tuple([z.number(), z.number()])),
+  functionName: z.nullable(z.string()),
+  variables: z.array(z.object({ name: z.string(), typeName: z.string(), valueText: z.string() })),
+});
+
+export const traceVariableSchema = z.object({
+  name: z.string(),
+  value: z.object({
+    typeName: z.string(),
+    text: z.string(),
+    objectId: z.nullable(z.number()),
+    items: z.nullable(z.array(z.string())),
+    omittedItemCount: z.number(),
+  }),
+});
+
+export const packedFrameSchema = z.object({
+  functionName: z.nullable(z.string()),
+  variableIndexes: z.array(z.number()),
+});
+
+export const packedStepSchema = z.object({
+  event: z.enum(['line', 'return', 'exception', 'end']),
+  line: z.number(),
+  frameIndexes: z.array(z.number()),
+  resultText: z.nullable(z.string()),
+  outputLength: z.number(),
+});
+
+/** An `ExecutionTrace` in which each distinct variable and frame is stored once. */
+const packedTraceSchema = z.object({
+  variables: z.array(traceVariableSchema),
+  frames: z.array(packedFrameSchema),
+  steps: z.array(packedStepSchema),
+  isTruncated: z.boolean(),
+});
+
+const runRequestSchema = z.object({
+  code: z.string(),
+  stdin: z.array(z.string()),
+  inputFiles: z.record(z.string(), z.string()),
+  setupCode: z.nullable(z.string()),
+  testCode: z.nullable(z.string()),
+  isInteractive: z.boolean(),
+  shouldTrace: z.boolean(),
+});
+
+const runOutcomeSchema = z.object({
+  status: z.enum(['completed', 'error', 'timeout', 'output_limit', 'replay_failed', 'crashed']),
+  traceback: z.nullable(z.string()),
+  error: z.nullable(pythonErrorSchema),
+  outputFiles: z.array(
+    z.object({
+      path: z.string(),
+      byteCount: z.number(),
+      text: z.nullable(z.string()),
+      isTruncated: z.boolean(),
+    }),
+  ),
+  trace: z.nullable(packedTraceSchema),
+  durationMs: z.number(),
+});
+
+/** From the app to the page. */
+export const appMessageSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('assetChunk'),
+    name: z.enum(ASSET_NAMES),
+    base64: z.string(),
+    isLast: z.boolean(),
+  }),
+  z.object({ type: z.literal('boot'), hashSeed: z.nullable(z.number()) }),
+  z.object({ type: z.literal('run'), request: runRequestSchema }),
+  z.object({ type: z.literal('input'), line: z.nullable(z.string()) }),
+]);
+
+/** From the page, or from the worker through the page, to the app. */
+export const runtimeMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('pageLoaded') }),
+  z.object({ type: z.literal('chunkReceived') }),
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('fatalError'), message: z.string() }),
+  z.object({
+    type: z.literal('output'),
+    chunks: z.array(
+      z.object({ stream: z.enum(['stdout', 'stderr', 'prompt', 'stdin']), text: z.string() }),
+    ),
+  }),
+  z.object({ type: z.literal('testStarted') }),
+  z.object({ type: z.literal('traceStarted') }),
+  z.object({ type: z.literal('needInput'), durationMs: z.number() }),
+  z.object({ type: z.literal('finished'), outcome: runOutcomeSchema, heapByteCount: z.number() }),
+]);
+
+export type PackedTrace = z.infer<typeof packedTraceSchema>;
+export type RunRequest = z.infer<typeof runRequestSchema>;
+export type RunOutcome = z.infer<typeof runOutcomeSchema>;
+export type AppMessage = z.infer<typeof appMessageSchema>;
+export type RuntimeMessage = z.infer<typeof runtimeMessageSchema>;
+
+/** From the page to the worker: validated app messages, with each asset's chunks joined. */
+export type WorkerCommand =
+  | Exclude<AppMessage, { type: 'assetChunk' }>
+  | { type: 'asset'; name: Exclude<AssetName, 'worker'>; bytes: Uint8Array<ArrayBuffer> };

@@ -1,0 +1,98 @@
+// The only code that touches Pyodide. It starts the Emscripten module without `loadPyodide`, whose
+// JavaScript bridge takes most of a stock boot, holds state that a memory snapshot cannot restore,
+// and gives programs a route to browser APIs.
+import createPyodideModule, { type EmscriptenModule } from 'pyodide/pyodide.asm.mjs';
+
+import { installDevices } from './devices';
+import { enforceFileQuota, listFiles, protectFile, writeFile, type StoredFile } from './file-tree';
+import { captureSnapshot } from './snapshot';
+import { createProcessState, type ProcessState, type SystemHooks } from './system-hooks';
+import { replaceWasmImports } from './wasm-imports';
+
+const STDLIB_PATH = '/lib/python314.zip';
+
+export interface InterpreterOptions {
+  wasmModule: WebAssembly.Module;
+  stdlibBytes: Uint8Array;
+  workingDirectory: string;
+  environment: Record<string, string>;
+  /** Python source that runs once, before the snapshot that `reset` restores. */
+  bootCommand: string;
+}
+
+export interface Interpreter {
+  /** Restores the state that followed `bootCommand` and directs system calls to `hooks`. */
+  reset(hooks: SystemHooks): void;
+  /** Runs Python source in `__main__`. After an abort it runs on top of the abandoned frames. */
+  execute(command: string): void;
+  /** Shuts Python down as at process exit: `atexit` handlers, finalizers and file buffers. */
+  finalize(): void;
+  writeTextFile(path: string, text: string): void;
+  listFiles(): StoredFile[];
+  getHeapByteCount(): number;
+}
+
+function loadModule(options: InterpreterOptions, state: ProcessState): Promise<EmscriptenModule> {
+  function prepareProcess(module: EmscriptenModule): void {
+    Object.assign(module.ENV, options.environment);
+    installDevices(module.FS, state);
+    writeFile(module.FS, { path: STDLIB_PATH, bytes: options.stdlibBytes });
+    protectFile(module, STDLIB_PATH);
+    // CPython warns at start-up when this directory is missing.
+    module.FS.mkdirTree('/lib/python3.14/lib-dynload');
+    module.FS.mkdirTree(options.workingDirectory);
+    module.FS.chdir(options.workingDirectory);
+  }
+
+  return new Promise((resolve, reject) => {
+    createPyodideModule({
+      API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
+      thisProgram: '/bin/python',
+      noFSInit: true,
+      preRun: [prepareProcess],
+      instantiateWasm(imports, onSuccess) {
+        replaceWasmImports(imports, state);
+        WebAssembly.instantiate(options.wasmModule, imports)
+          .then((instance) => onSuccess(instance, options.wasmModule))
+          .catch(reject);
+      },
+    }).then(resolve, reject);
+  });
+}
+
+export async function bootInterpreter(options: InterpreterOptions): Promise<Interpreter> {
+  let bootOutput = '';
+  const state = createProcessState({
+    readStdin: () => '',
+    writeOutput: (_stream, text) => (bootOutput += text),
+    receiveDriverMessage: () => {},
+    checkDeadline: () => {},
+    shouldSkipSleep: () => false,
+  });
+  const module = await loadModule(options, state);
+
+  // With this entry point a JavaScript exception unwinds the interpreter without running `except`
+  // or `finally` blocks. An abort inside a system call leaves the GIL released.
+  function execute(command: string): number {
+    module._PyGILState_Ensure();
+    return module._PyRun_SimpleString(module.stringToNewUTF8(command));
+  }
+
+  if (execute(options.bootCommand) !== 0) throw new Error(`bootCommand failed: ${bootOutput}`);
+  module.HEAPU8[module._Py_EMSCRIPTEN_SIGNAL_HANDLING] = 1;
+  enforceFileQuota(module);
+  const restoreSnapshot = captureSnapshot(module);
+
+  return {
+    reset(hooks) {
+      Object.assign(state, createProcessState(hooks));
+      restoreSnapshot();
+    },
+    execute,
+    finalize: () => module._Py_FinalizeEx(),
+    writeTextFile: (path, text) =>
+      writeFile(module.FS, { path, bytes: new TextEncoder().encode(text) }),
+    listFiles: () => listFiles(module.FS),
+    getHeapByteCount: () => module.HEAPU8.length,
+  };
+}

@@ -1,0 +1,43 @@
+// The worker's side of the contract with python-runtime/driver, installed as the package _snakelet.
+import * as z from 'zod/mini';
+
+import {
+  packedFrameSchema,
+  packedStepSchema,
+  pythonErrorSchema,
+  traceVariableSchema,
+} from '@/python-runtime/protocol';
+
+export const WORKING_DIRECTORY = '/home/learner';
+export const PROGRAM_FILE_NAME = 'main.py';
+export const REQUEST_PATH = '/tmp/request.json';
+
+// These are expressions, so that they bind no name in the program's namespace.
+export const BOOT_COMMAND = '__import__("_snakelet").prepare_interpreter()';
+export const RUN_COMMAND = '__import__("_snakelet").run_program()';
+export const REPORT_TIMEOUT_COMMAND = '__import__("_snakelet").report_timeout()';
+export const REPORT_STACK_OVERFLOW_COMMAND = '__import__("_snakelet").report_stack_overflow()';
+
+const driverMessageSchema = z.discriminatedUnion('type', [
+  /** `input()` is about to write its prompt. A null `text` matches any write. */
+  z.object({ type: z.literal('prompt'), text: z.nullable(z.string()) }),
+  z.object({ type: z.literal('testStarted') }),
+  z.object({
+    type: z.literal('report'),
+    traceback: z.nullable(z.string()),
+    error: z.nullable(pythonErrorSchema),
+  }),
+  z.object({
+    type: z.literal('step'),
+    step: z.omit(packedStepSchema, { outputLength: true }),
+    newVariables: z.array(traceVariableSchema),
+    newFrames: z.array(packedFrameSchema),
+  }),
+  z.object({ type: z.literal('traceFailed') }),
+]);
+
+export type DriverMessage = z.infer<typeof driverMessageSchema>;
+
+export function parseDriverMessage(json: string): DriverMessage {
+  return driverMessageSchema.parse(JSON.parse(json));
+}

@@ -1,0 +1,145 @@
+import type { RunRequest } from '@/python-runtime/protocol';
+import type { Interpreter } from '@/python-runtime/pyodide-adapter';
+import { ProcessExit, type SystemHooks } from '@/python-runtime/pyodide-adapter/system-hooks';
+import type { OutputChunk, PythonError } from '@/types/python';
+
+import {
+  PROGRAM_FILE_NAME,
+  REPORT_STACK_OVERFLOW_COMMAND,
+  REPORT_TIMEOUT_COMMAND,
+  REQUEST_PATH,
+  RUN_COMMAND,
+  WORKING_DIRECTORY,
+  parseDriverMessage,
+  type DriverMessage,
+} from './driver-protocol';
+import { LIVE_SOURCES, installGlobalSources } from './global-sources';
+import type { NondeterministicSources } from './replay-log';
+import { RunAbort, type AbortReason } from './run-abort';
+
+export interface PassOptions extends Pick<
+  SystemHooks,
+  'readStdin' | 'checkDeadline' | 'shouldSkipSleep'
+> {
+  sources: NondeterministicSources;
+  shouldTrace: boolean;
+  writeChunk(chunk: OutputChunk): void;
+  onDriverMessage(message: DriverMessage, jsonLength: number): void;
+}
+
+export interface PassResult {
+  status: 'completed' | 'error' | 'crashed' | AbortReason;
+  traceback: string | null;
+  error: PythonError | null;
+}
+
+type Report = Omit<PassResult, 'status'>;
+
+const EMPTY_REPORT: Report = { traceback: null, error: null };
+
+/** One execution of a program from its first line, on a freshly reset interpreter. */
+class Pass implements SystemHooks {
+  private report: Report | null = null;
+  private expectedPrompt: { text: string | null } | null = null;
+  private isAborted = false;
+
+  constructor(
+    private readonly interpreter: Interpreter,
+    private readonly options: PassOptions,
+  ) {}
+
+  execute(request: RunRequest): PassResult {
+    this.interpreter.reset(this);
+    installGlobalSources(this.options.sources);
+    try {
+      this.writeRequestFiles(request);
+      this.interpreter.execute(RUN_COMMAND);
+      this.interpreter.finalize();
+      // The report is missing only if the program broke the driver, whose error is then on stderr.
+      return this.createResult(this.report?.error === null ? 'completed' : 'error');
+    } catch (error) {
+      return this.createResult(this.resolveAbort(error));
+    } finally {
+      installGlobalSources(LIVE_SOURCES);
+    }
+  }
+
+  readStdin(): string {
+    this.expectedPrompt = null;
+    return this.options.readStdin();
+  }
+
+  writeOutput(stream: 'stdout' | 'stderr', text: string): void {
+    if (this.isAborted) return;
+    const isPrompt =
+      stream === 'stdout' && this.expectedPrompt && (this.expectedPrompt.text ?? text) === text;
+    this.expectedPrompt = null;
+    this.options.writeChunk({ stream: isPrompt ? 'prompt' : stream, text });
+  }
+
+  receiveDriverMessage(json: string): void {
+    const message = parseDriverMessage(json);
+    if (message.type === 'prompt') {
+      this.expectedPrompt = message;
+    } else if (message.type === 'report') {
+      this.report = { traceback: message.traceback, error: message.error };
+    } else {
+      this.options.onDriverMessage(message, json.length);
+    }
+  }
+
+  checkDeadline(): void {
+    if (!this.isAborted) this.options.checkDeadline();
+  }
+
+  shouldSkipSleep(): boolean {
+    return this.options.shouldSkipSleep();
+  }
+
+  private createResult(status: PassResult['status']): PassResult {
+    return { status, ...(this.report ?? EMPTY_REPORT) };
+  }
+
+  /** Learner text reaches Python only as file content, never as part of a command. */
+  private writeRequestFiles({ code, inputFiles, setupCode, testCode }: RunRequest): void {
+    for (const [path, text] of Object.entries({ ...inputFiles, [PROGRAM_FILE_NAME]: code })) {
+      this.interpreter.writeTextFile(`${WORKING_DIRECTORY}/${path}`, text);
+    }
+    const driverRequest = { setupCode, testCode, shouldTrace: this.options.shouldTrace };
+    this.interpreter.writeTextFile(REQUEST_PATH, JSON.stringify(driverRequest));
+  }
+
+  private resolveAbort(error: unknown): PassResult['status'] {
+    this.isAborted = true;
+    if (error instanceof RunAbort) {
+      if (error.reason === 'timeout') this.requestReport(REPORT_TIMEOUT_COMMAND);
+      return error.reason;
+    }
+    if (error instanceof ProcessExit) return error.exitCode === 0 ? 'completed' : 'error';
+    // Recursion through C code exhausts the engine's stack before Python's recursion limit.
+    if (error instanceof RangeError) {
+      this.requestReport(REPORT_STACK_OVERFLOW_COMMAND);
+      if (this.report) return this.report.error ? 'error' : 'completed';
+    }
+    return 'crashed';
+  }
+
+  /** Has the driver describe the abandoned frames, unless the program had already ended. */
+  private requestReport(command: string): void {
+    if (this.report) return;
+    try {
+      this.interpreter.execute(command);
+    } catch {
+      // An abort can leave the interpreter inconsistent until the next reset. The run then ends
+      // without a report.
+    }
+  }
+}
+
+export function executePass(
+  interpreter: Interpreter,
+  request: RunRequest,
+  options: PassOptions,
+): PassResult {
+  return new Pass(interpreter, options).execute(request);
+}

@@ -1,0 +1,65 @@
+import { MAX_TRACE_STEPS, RUN_TIMEOUT_MS } from '@/constants/limits';
+import type { PackedTrace, RunRequest } from '@/python-runtime/protocol';
+import type { Interpreter } from '@/python-runtime/pyodide-adapter';
+import { getRealTimeMs } from '@/python-runtime/real-time';
+
+import { executePass } from './execute-pass';
+import type { NondeterministicSources } from './replay-log';
+import { RunAbort } from './run-abort';
+
+const MAX_TRACE_JSON_LENGTH = 3_000_000;
+
+export interface FinishedRun {
+  /** With the answers that the run received appended to `stdin`. */
+  request: RunRequest;
+  sources: NondeterministicSources;
+  writeEndOffsets: number[];
+  hasTimedOut: boolean;
+}
+
+/**
+ * Replays a finished run under the tracer. The run's result comes from the untraced pass, so
+ * recording can neither change it nor consume its time limit.
+ */
+export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedTrace {
+  const trace: PackedTrace = { variables: [], frames: [], steps: [], isTruncated: false };
+  const deadlineMs = getRealTimeMs() + RUN_TIMEOUT_MS;
+  let stdinIndex = 0;
+  let writeCount = 0;
+  let totalJsonLength = 0;
+
+  // Writes are matched by position, not text: the tracer's allocations change object addresses.
+  function countWrite(): void {
+    if (writeCount === run.writeEndOffsets.length) throw new RunAbort('output_limit');
+    writeCount++;
+  }
+
+  executePass(interpreter, run.request, {
+    sources: run.sources,
+    shouldTrace: true,
+    writeChunk: countWrite,
+    // Skipping the sleeps of a run that timed out would record lines that it never reached.
+    shouldSkipSleep: () => !run.hasTimedOut,
+    checkDeadline() {
+      if (getRealTimeMs() >= deadlineMs) throw new RunAbort('timeout');
+    },
+    readStdin() {
+      const line = run.request.stdin[stdinIndex++];
+      if (line === undefined) return '';
+      countWrite();
+      return `${line}\n`;
+    },
+    onDriverMessage(message, jsonLength) {
+      if (message.type === 'traceFailed') throw new RunAbort('replay_failed');
+      if (message.type !== 'step') return;
+      totalJsonLength += jsonLength;
+      if (trace.steps.length === MAX_TRACE_STEPS || totalJsonLength > MAX_TRACE_JSON_LENGTH) {
+        throw new RunAbort('output_limit');
+      }
+      trace.variables.push(...message.newVariables);
+      trace.frames.push(...message.newFrames);
+      trace.steps.push({ ...message.step, outputLength: run.writeEndOffsets[writeCount - 1] ?? 0 });
+    },
+  });
+  return { ...trace, isTruncated: trace.steps.at(-1)?.event !== 'end' };
+}

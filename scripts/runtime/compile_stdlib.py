@@ -1,0 +1,64 @@
+"""Builds the standard library archive. Runs in Pyodide, so the bytecode matches the interpreter."""
+
+import py_compile
+from pathlib import Path
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
+
+STDLIB_PATH = "/lib/python314.zip"
+DRIVER_DIRECTORY = Path("/driver")
+OUTPUT_PATH = "/stdlib.zip"
+
+# Routes to JavaScript, and modules that depend on one.
+EXCLUDED_PREFIXES = ("pyodide/", "_pyodide/", "ctypes/", "webbrowser.py", "antigravity.py")
+# Rarely imported offline. Leaving out their bytecode shortens the transfer at every start.
+SOURCE_ONLY_PREFIXES = (
+    *("_pyrepl/", "email/", "encodings/", "http/", "multiprocessing/", "wsgiref/", "xml/"),
+    *("xmlrpc/", "_pydatetime", "_pyio", "ftplib", "imaplib", "mailbox", "optparse"),
+    *("pickletools", "plistlib", "poplib", "smtplib", "socketserver", "tarfile"),
+)
+BOOT_PREFIXES = ("encodings/__init__", "encodings/aliases", "encodings/utf_8")
+APPENDED_SOURCES = {
+    "asyncio/__init__.py": (
+        b"\nfrom _snakelet.event_loop import TimerEventLoop as EventLoop\n"
+        b"unix_events._DefaultEventLoopPolicy._loop_factory = EventLoop\n"
+    ),
+}
+
+
+def read_sources() -> dict[str, bytes]:
+    with ZipFile(STDLIB_PATH) as archive:
+        sources = {
+            name: archive.read(name)
+            for name in archive.namelist()
+            if name.endswith(".py") and not name.startswith(EXCLUDED_PREFIXES)
+        }
+    for name, appended_source in APPENDED_SOURCES.items():
+        sources[name] += appended_source
+    for path in DRIVER_DIRECTORY.glob("*.py"):
+        sources[f"_snakelet/{path.name}"] = path.read_bytes()
+    return sources
+
+
+def compile_source(name: str, source: bytes) -> bytes:
+    source_path, bytecode_path = Path("/tmp/module.py"), Path("/tmp/module.pyc")
+    source_path.write_bytes(source)
+    py_compile.compile(
+        str(source_path),
+        cfile=str(bytecode_path),
+        dfile=f"{STDLIB_PATH}/{name}",
+        doraise=True,
+        invalidation_mode=py_compile.PycInvalidationMode.UNCHECKED_HASH,
+    )
+    return bytecode_path.read_bytes()
+
+
+def write_archive() -> None:
+    with ZipFile(OUTPUT_PATH, "w") as archive:
+        for name, source in sorted(read_sources().items()):
+            # Sources stay in the archive for tracebacks and inspect.getsource.
+            archive.writestr(ZipInfo(name), source, ZIP_DEFLATED)
+            if name.startswith(BOOT_PREFIXES) or not name.startswith(SOURCE_ONLY_PREFIXES):
+                archive.writestr(ZipInfo(f"{name}c"), compile_source(name, source), ZIP_DEFLATED)
+
+
+write_archive()

@@ -1,0 +1,88 @@
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { OutputChunk, PythonRunner, RunResult } from '@/types/python';
+
+import { launchHeadlessRunner } from './headless-runner';
+
+const USAGE = 'Usage: npm run python:run -- [--json] FILE...';
+
+interface Program {
+  filePath: string;
+  code: string;
+  answers: string[];
+}
+
+/** TextDecoder drops a byte-order mark. */
+function readText(filePath: string): string {
+  return new TextDecoder().decode(readFileSync(filePath));
+}
+
+function readProgram(filePath: string): Program {
+  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
+    throw new Error(`File not found: ${filePath}`);
+  }
+  const { dir, name } = path.parse(filePath);
+  const stdinPath = path.join(dir, `${name}.stdin`);
+  const answers = existsSync(stdinPath) ? readText(stdinPath).split(/\r?\n/) : [];
+  if (answers.at(-1) === '') answers.pop();
+  return { filePath, code: readText(filePath), answers };
+}
+
+function runProgram(
+  runner: PythonRunner,
+  { code, answers }: Program,
+  onOutput?: (chunk: OutputChunk) => void,
+): Promise<RunResult> {
+  let answerIndex = 0;
+  return runner.run(code, [], {
+    isInteractive: true,
+    onEvent(event) {
+      if (event.type === 'needInput') {
+        runner.submitInput(answers[answerIndex++] ?? null);
+      } else if (onOutput) {
+        event.chunks.forEach(onOutput);
+      }
+    },
+  });
+}
+
+async function printJsonResult(runner: PythonRunner, program: Program): Promise<void> {
+  const { status, stdout, stderr, traceback, durationMs } = await runProgram(runner, program);
+  const { filePath } = program;
+  console.log(JSON.stringify({ filePath, status, stdout, stderr, traceback, durationMs }));
+}
+
+async function printTranscript(runner: PythonRunner, program: Program): Promise<void> {
+  let isAtLineStart = true;
+  const result = await runProgram(runner, program, ({ stream, text }) => {
+    (stream === 'stderr' ? process.stderr : process.stdout).write(text);
+    isAtLineStart = text.endsWith('\n');
+  });
+  if (!isAtLineStart) process.stderr.write('\n');
+  process.stderr.write(result.traceback ?? '');
+  console.error(`[${program.filePath}: ${result.status} in ${result.durationMs} ms]`);
+}
+
+async function runFiles(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { json: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (positionals.length === 0) throw new Error(USAGE);
+
+  const programs = positionals.map(readProgram);
+  const printResult = values.json ? printJsonResult : printTranscript;
+  const { runner, close } = await launchHeadlessRunner();
+  try {
+    for (const program of programs) await printResult(runner, program);
+  } finally {
+    await close();
+  }
+}
+
+runFiles().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

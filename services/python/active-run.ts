@@ -1,0 +1,81 @@
+import type { RunOutcome, RunRequest } from '@/python-runtime/protocol';
+import type { OutputChunk, RunOptions, RunResult, RunStatus } from '@/types/python';
+
+import { unpackTrace } from './unpack-trace';
+
+/** The app's record of a run that has no result yet. It outlives a page that is destroyed. */
+export class ActiveRun {
+  readonly request: RunRequest;
+  phase: 'queued' | 'executing' | 'awaitingInput' = 'queued';
+  private isStdoutGraded: boolean;
+  private stdout = '';
+  private stderr = '';
+  private durationAtPromptMs = 0;
+  private resumeTimeMs = 0;
+
+  constructor(
+    code: string,
+    stdin: string[],
+    private readonly options: RunOptions,
+    private readonly resolve: (result: RunResult) => void,
+  ) {
+    this.request = {
+      code,
+      stdin,
+      inputFiles: options.inputFiles ?? {},
+      setupCode: options.setupCode ?? null,
+      testCode: options.testCode ?? null,
+      isInteractive: options.isInteractive ?? false,
+      shouldTrace: options.shouldTrace ?? false,
+    };
+    this.isStdoutGraded = this.request.testCode === null;
+  }
+
+  markExecuting(): void {
+    this.phase = 'executing';
+    this.resumeTimeMs = Date.now();
+  }
+
+  markTestStarted(): void {
+    this.isStdoutGraded = true;
+  }
+
+  appendOutput(chunks: OutputChunk[]): void {
+    for (const { stream, text } of chunks) {
+      if (stream === 'stdout' && this.isStdoutGraded) this.stdout += text;
+      if (stream === 'stderr') this.stderr += text;
+    }
+    this.options.onEvent?.({ type: 'output', chunks });
+  }
+
+  requestInput(durationMs: number): void {
+    this.phase = 'awaitingInput';
+    this.durationAtPromptMs = durationMs;
+    this.options.onEvent?.({ type: 'needInput' });
+  }
+
+  /** Resolves the run with the worker's outcome. */
+  complete(outcome: Omit<RunOutcome, 'status'> & { status: RunStatus }): void {
+    this.resolve({
+      ...outcome,
+      stdout: this.stdout,
+      stderr: this.stderr,
+      trace: outcome.trace && unpackTrace(outcome.trace),
+      durationMs: Math.round(outcome.durationMs),
+    });
+  }
+
+  /** Resolves the run with the output so far, when the worker will deliver no outcome. */
+  abort(status: RunStatus): void {
+    const executingMs = this.phase === 'executing' ? Date.now() - this.resumeTimeMs : 0;
+    const durationMs = this.durationAtPromptMs + executingMs;
+    this.complete({
+      status,
+      traceback: null,
+      error: null,
+      outputFiles: [],
+      trace: null,
+      durationMs,
+    });
+  }
+}
