@@ -10,3 +10,10 @@ export interface ContentIssue {
 export function formatIssue({ filePath, location, message }: ContentIssue): string {
   return [path.relative(process.cwd(), filePath), location, message].filter(Boolean).join(': ');
 }
+
+export function createIssues(
+  { filePath, location }: Omit<ContentIssue, 'message'>,
+  messages: string[],
+): ContentIssue[] {
+  return messages.map((message) => ({ filePath, location, message }));
+}

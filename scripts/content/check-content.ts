@@ -1,0 +1,28 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import sortBy from 'lodash/sortBy';
+
+import { formatIssue } from './content-issue';
+import { countLessonItems } from './count-content';
+import { CONTENT_DIRECTORY } from './paths';
+import { verifyContent } from './verify-content';
+
+async function main(): Promise<void> {
+  const { positionals } = parseArgs({ allowPositionals: true });
+  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
+  const paths = positionals.map((argument) => path.resolve(process.env.INIT_CWD ?? '', argument));
+  const selectedPaths = paths.length > 0 ? paths : [CONTENT_DIRECTORY];
+  const { selection, issues } = await verifyContent(CONTENT_DIRECTORY, selectedPaths);
+
+  for (const issue of sortBy(issues, 'filePath')) console.error(formatIssue(issue));
+  const totals = Object.entries({
+    ...countLessonItems(selection.lessons),
+    examples: selection.examples.length,
+    issues: issues.length,
+  });
+  console.log(totals.map(([name, count]) => `${name}: ${count}`).join(', '));
+  if (issues.length > 0) process.exitCode = 1;
+}
+
+void main();

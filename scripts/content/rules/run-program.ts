@@ -1,0 +1,44 @@
+import truncate from 'lodash/truncate';
+
+import { splitStdin } from '@/domain/grading/run-options';
+import { trimOutput } from '@/domain/grading/trim-output';
+import type { InputFiles, PythonRunner, RunResult } from '@/types/python';
+
+const MAX_QUOTED_LENGTH = 1_000;
+
+export interface Program {
+  code: string;
+  stdin?: string;
+  inputFiles?: InputFiles;
+}
+
+/** `transcript` is the console text: output, prompts and echoed answers, without a traceback. */
+export async function runProgram(
+  runner: PythonRunner,
+  { code, stdin, inputFiles }: Program,
+): Promise<RunResult & { transcript: string }> {
+  let transcript = '';
+  const result = await runner.run(code, splitStdin(stdin), {
+    inputFiles,
+    onEvent: (event) => {
+      if (event.type === 'output') transcript += event.chunks.map(({ text }) => text).join('');
+    },
+  });
+  return { ...result, transcript };
+}
+
+export function getErrorLine({ traceback }: RunResult): string {
+  return traceback?.trimEnd().split('\n').at(-1) ?? '';
+}
+
+export function describeStatus(result: RunResult): string {
+  return [`ended with status "${result.status}"`, getErrorLine(result)].filter(Boolean).join(': ');
+}
+
+export function compareOutput(fieldName: string, expected: string, actual: string): string[] {
+  if (trimOutput(expected) === trimOutput(actual)) return [];
+  const [quotedExpected, quotedActual] = [expected, actual].map((output) =>
+    JSON.stringify(truncate(trimOutput(output), { length: MAX_QUOTED_LENGTH })),
+  );
+  return [`${fieldName} is ${quotedExpected}, but the program gave ${quotedActual}`];
+}

@@ -1,0 +1,67 @@
+import path from 'node:path';
+
+import uniqBy from 'lodash/uniqBy';
+
+import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
+
+import { formatIssue, type ContentIssue } from './content-issue';
+import { readContent } from './read-content';
+import { checkConceptOrder } from './rules/concept-order';
+import { checkDynamicRules } from './rules/dynamic-rules';
+import { checkStaticRules } from './rules/static-rules';
+import type { ContentSource, LessonSource } from './schemas';
+
+// Output that depends on the order of a set of strings is likely to differ between two seeds.
+const HASH_SEEDS = [1, 2];
+
+type Selection = Pick<ContentSource, 'lessons' | 'examples'>;
+
+function isWithinPath(filePath: string, selectedPath: string): boolean {
+  return filePath === selectedPath || filePath.startsWith(selectedPath + path.sep);
+}
+
+async function checkOnInterpreter(
+  hashSeed: number,
+  selection: Selection,
+  allLessons: LessonSource[],
+): Promise<ContentIssue[]> {
+  // Concept order does not depend on the seed, so the interpreters share that work.
+  const assignedLessons = selection.lessons.filter(
+    (_, index) => HASH_SEEDS[index % HASH_SEEDS.length] === hashSeed,
+  );
+  const { runner, close } = await launchHeadlessRunner({ hashSeed });
+  try {
+    return [
+      ...(await checkDynamicRules(runner, selection)),
+      ...(await checkConceptOrder(runner, assignedLessons, allLessons)),
+    ];
+  } finally {
+    await close();
+  }
+}
+
+/** Applies every rule to the files at or under `selectedPaths`, which are absolute. */
+export async function verifyContent(
+  contentDirectory: string,
+  selectedPaths: string[],
+): Promise<{ selection: Selection; issues: ContentIssue[] }> {
+  function isSelected({ filePath }: { filePath: string }): boolean {
+    return selectedPaths.some((selectedPath) => isWithinPath(filePath, selectedPath));
+  }
+
+  const { source, issues: readIssues } = readContent(contentDirectory);
+  const knownFiles = [...source.courses, ...source.lessons, ...source.examples, ...readIssues];
+  const pathIssues = selectedPaths
+    .filter((selected) => !knownFiles.some(({ filePath }) => isWithinPath(filePath, selected)))
+    .map((filePath) => ({ filePath, message: 'Path matches no content file' }));
+
+  const selection = {
+    lessons: source.lessons.filter(isSelected),
+    examples: source.examples.filter(isSelected),
+  };
+  const runIssues = await Promise.all(
+    HASH_SEEDS.map((hashSeed) => checkOnInterpreter(hashSeed, selection, source.lessons)),
+  );
+  const issues = [...pathIssues, ...readIssues, ...checkStaticRules(source), ...runIssues.flat()];
+  return { selection, issues: uniqBy(issues.filter(isSelected), formatIssue) };
+}

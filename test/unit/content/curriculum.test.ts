@@ -1,0 +1,49 @@
+import countBy from 'lodash/countBy';
+
+import { countLessonItems } from '@/scripts/content/count-content';
+import {
+  curriculum,
+  loadExamplePrograms,
+  loadLessonContent,
+  loadSearchDocuments,
+} from '@/services/curriculum';
+
+const lessonContents = curriculum.lessons.map((lesson) => loadLessonContent(lesson.id));
+
+it.each([
+  [150, 'lessons'],
+  [330, 'exercises'],
+  [270, 'quizzes'],
+  [420, 'cards'],
+  [10, 'projects'],
+])('ships at least %d %s', (minimum, name) => {
+  expect(countLessonItems(lessonContents)[name]).toBeGreaterThanOrEqual(minimum);
+});
+
+it.each(['games', 'text', 'numbers', 'work'])('ships at least 6 examples of %s', (theme) => {
+  expect(countBy(loadExamplePrograms(), 'theme')[theme]).toBeGreaterThanOrEqual(6);
+});
+
+it('starts with Python Basics', () => {
+  expect(curriculum.courses[0].title).toBe('Python Basics');
+});
+
+it('points every search document at an existing step', () => {
+  const stepIds = new Set(lessonContents.flatMap(({ steps }) => steps.map((step) => step.id)));
+  expect(loadSearchDocuments().filter(({ stepId }) => !stepIds.has(stepId))).toEqual([]);
+});
+
+it('throws for an unknown lesson id', () => {
+  expect(() => loadLessonContent('absent')).toThrow('No bundled content for lessonId "absent"');
+});
+
+it('does not load the files of other courses or of search to open a lesson', () => {
+  const loadFile = jest.fn();
+  jest.resetModules();
+  jest.doMock('@/generated/content/courses/projects.json', loadFile);
+  jest.doMock('@/generated/content/search.json', loadFile);
+
+  jest.requireActual('@/services/curriculum').loadLessonContent('first-program');
+
+  expect(loadFile).not.toHaveBeenCalled();
+});

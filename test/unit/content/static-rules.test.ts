@@ -1,0 +1,160 @@
+import { formatIssue } from '@/scripts/content/content-issue';
+import { checkStaticRules } from '@/scripts/content/rules/static-rules';
+import {
+  createCard,
+  createCodeStep,
+  createCourse,
+  createExample,
+  createExercise,
+  createLesson,
+  createQuiz,
+  createTextStep,
+  parseLesson,
+} from '@/test/support/content-fixtures';
+
+const { steps, cards } = createLesson();
+const [caseA, caseB, hiddenCase] = createExercise().tests;
+const WIDE_LINE = 'x'.repeat(61);
+
+function checkSource({ courses = [createCourse()], lessons = [], examples = [] }) {
+  return checkStaticRules({
+    courses: courses.map((course) => ({ ...course, filePath: `${course.id}/course.yaml` })),
+    lessons,
+    examples,
+  }).map(formatIssue);
+}
+
+function checkAddedStep(step) {
+  return checkSource({ lessons: [parseLesson({ steps: [...steps, { ...step, id: 'added' }] })] });
+}
+
+function replaceStep(id) {
+  return steps.map((step) => (step.id === id ? createTextStep({ id }) : step));
+}
+
+it('accepts a valid lesson with a 60-column line', () => {
+  expect(checkAddedStep(createCodeStep({ code: 'x'.repeat(60) }))).toEqual([]);
+});
+
+it.each([
+  ['Lesson has 5 steps; expected 6 to 9', { steps: steps.filter(({ kind }) => kind !== 'code') }],
+  [
+    'Lesson has 10 steps; expected 6 to 9',
+    { steps: [...steps, ...[...'abcd'].map((id) => createTextStep({ id }))] },
+  ],
+  ['Too few exercises: 1; the minimum is 2', { steps: replaceStep('echo') }],
+  ['Too few quizzes: 1; the minimum is 2', { steps: replaceStep('quiz') }],
+  ['Too few cards: 2; the minimum is 3', { cards: cards.slice(1) }],
+  ['xp is 20; expected 10', { xp: 20 }],
+  ['Duplicate step id "intro"', { steps: [...steps, createTextStep()] }],
+  ['Duplicate card id "a"', { cards: [...cards, createCard({ id: 'a' })] }],
+  ['Unknown stepId "gone" in card "card"', { cards: [...cards, createCard({ stepId: 'gone' })] }],
+])('reports for a lesson: %s', (message, overrides) => {
+  expect(checkSource({ lessons: [parseLesson(overrides)] })).toEqual([`first.yaml: ${message}`]);
+});
+
+it.each([
+  ['code line 2 has 61 columns', createCodeStep({ code: `x\n${WIDE_LINE}` })],
+  ['python fence line 1 has 61', createTextStep({ body: `~~~python\n${WIDE_LINE}\n~~~` })],
+  ['starterCode line 1 has 61', createExercise({ starterCode: WIDE_LINE })],
+  ['solution line 1 has 61', createExercise({ solution: WIDE_LINE })],
+  ['tools.py line 1 has 61', createCodeStep({ inputFiles: { 'tools.py': WIDE_LINE } })],
+  [
+    'tests.0.testCode line 1 has 61',
+    createExercise({ tests: [{ ...caseA, testCode: WIDE_LINE }, caseB, hiddenCase] }),
+  ],
+  ['body has 2 tips', createTextStep({ body: '> One\n\n> Two' })],
+  ['Duplicate choice "2"', createQuiz({ choices: ['1', '2', '2'] })],
+  ['correctIndex 3 is out of', createQuiz({ correctIndex: 3, choiceExplanations: [...'abc'] })],
+  ['choiceExplanations needs one entry', createQuiz({ choiceExplanations: ['', 'b'] })],
+  ['choiceExplanations needs one entry', createQuiz({ choiceExplanations: ['a', '', 'c'] })],
+  ['isOutputPrediction requires code', createQuiz({ code: undefined })],
+  ['tests needs 3 different', createExercise({ tests: [caseA, caseA, hiddenCase] })],
+  ['tests needs a hidden', createExercise({ tests: [caseA, caseB, { expectedStdout: 'c' }] })],
+  [
+    'tests needs a visible',
+    createExercise({
+      tests: [caseA, caseB, hiddenCase].map((test) => ({ ...test, hidden: true })),
+    }),
+  ],
+])('reports for a step: %s', (message, step) => {
+  expect(checkAddedStep(step)).toEqual([
+    expect.stringContaining(`first.yaml: step "added": ${message}`),
+  ]);
+});
+
+it('accepts a single test case before input() is taught', () => {
+  const lesson = parseLesson({ steps: [...steps, createExercise({ id: 'one', tests: [caseA] })] });
+  const courses = [createCourse(['first', 'asking-with-input'])];
+  expect(checkSource({ courses, lessons: [lesson] })).toEqual([]);
+});
+
+it('requires 20 XP for a checkpoint', () => {
+  expect(checkSource({ lessons: [parseLesson({ id: 'basics-checkpoint' })] })).toEqual([
+    'basics-checkpoint.yaml: xp is 10; expected 20',
+  ]);
+});
+
+it('reports the ids and order that a second course repeats', () => {
+  const courses = [createCourse(), createCourse(['first'], { id: 'other' })];
+  expect(checkSource({ courses })).toEqual([
+    'other/course.yaml: Duplicate course order 1',
+    'other/course.yaml: Duplicate module id "start"',
+    'other/course.yaml: Duplicate lesson id "first"',
+  ]);
+});
+
+it('reports a wide line in a Playground example', () => {
+  const examples = [createExample({ filePath: 'dice.yaml', code: WIDE_LINE })];
+  expect(checkSource({ examples })).toEqual([
+    'dice.yaml: code line 1 has 61 columns; the maximum is 60',
+  ]);
+});
+
+describe('projects', () => {
+  it('holds a project lesson to its own rules', () => {
+    const courses = [createCourse(['first'], { id: 'projects' })];
+    expect(checkSource({ courses, lessons: [parseLesson({}, 'projects')] })).toEqual([
+      'first.yaml: Step "second-echo" ends a project and needs a snippetTitle',
+      'first.yaml: Too few exercises: 2; the minimum is 3',
+      'first.yaml: xp is 10; expected 20',
+    ]);
+  });
+
+  it.each([
+    [{ basedOn: 'echo' }, 'has basedOn outside a project'],
+    [{ snippetTitle: 'Echo' }, 'has a snippetTitle but does not end a project'],
+  ])('rejects %j in another course', (overrides, message) => {
+    expect(checkAddedStep(createExercise(overrides))).toEqual([
+      `first.yaml: Step "added" ${message}`,
+    ]);
+  });
+});
+
+describe('answer bias', () => {
+  function checkQuizzes(correctChoice, getCorrectIndex) {
+    const quizzes = Array.from({ length: 15 }, (_, index) => {
+      const correctIndex = getCorrectIndex(index);
+      return createQuiz({
+        correctIndex,
+        choices: ['aa', 'bb'].toSpliced(correctIndex, 0, correctChoice),
+      });
+    });
+    const issues = checkSource({ lessons: [parseLesson({ steps: quizzes })] });
+    return issues.filter((issue) => issue.startsWith('basics/course.yaml'));
+  }
+
+  it('accepts evenly spread answers of equal length', () => {
+    expect(checkQuizzes('cc', (index) => index % 3)).toEqual([]);
+  });
+
+  it.each([
+    ['at index 1', 'cc', () => 1],
+    ['the longest', 'ccc', (index) => index % 3],
+    ['the shortest', 'c', (index) => index % 3],
+  ])('reports a correct choice that is always %s', (name, correctChoice, getCorrectIndex) => {
+    expect(checkQuizzes(correctChoice, getCorrectIndex)).toEqual([
+      expect.stringContaining(`The correct choice is ${name} in 15 of 15 quizzes`),
+    ]);
+  });
+});
