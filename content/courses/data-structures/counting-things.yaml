@@ -1,0 +1,289 @@
+id: counting-things
+title: Counting things
+xp: 10
+introducedConcepts: [method:setdefault]
+steps:
+  - id: keep-a-tally
+    kind: code
+    title: Keep a tally
+    body: |
+      Imagine counting the birds in a garden. When you see a new kind, you
+      write down its name and a 1. When you see it again, you add to its
+      number.
+
+      A dictionary can do just that. Start with an empty one, `{}`. The
+      things that you count are the keys, and the counts are the values.
+
+      > This one is good to watch. Tap Try it, then Step.
+    code: |
+      birds = ["wren", "crow", "wren"]
+      counts = {}
+      for bird in birds:
+          if bird in counts:
+              counts[bird] += 1
+          else:
+              counts[bird] = 1
+      print(counts)
+    expectedOutput: |
+      {'wren': 2, 'crow': 1}
+
+  - id: no-starting-count
+    kind: quiz
+    title: Can we skip the if?
+    body: Here is a shorter attempt. What happens?
+    code: |
+      counts = {}
+      for size in ["M", "L", "M"]:
+          counts[size] += 1
+      print(counts["M"])
+    isOutputPrediction: true
+    choices: ['2', '1', 'IndexError', 'KeyError']
+    correctIndex: 3
+    explanation: '`+=` has to read the old value before it can add to it. The first time round, there is no `"M"` to read.'
+    choiceExplanations:
+      - That would need a new key to start at 0 by itself. Does it?
+      - Look at the very first time round. What is there to add 1 to?
+      - That error is for a position past the end of a list, and `counts` is a dictionary.
+      - ''
+
+  - id: count-with-get
+    kind: text
+    title: Start from zero
+    body: |
+      What we need is "the count so far, or 0 if there isn't one". That is
+      exactly what `get()` with a default gives. Add 1, and store the
+      result under the same key.
+
+      ```python
+      counts = {}
+      for size in ["M", "L", "M"]:
+          count = counts.get(size, 0)
+          counts[size] = count + 1
+      print(counts)
+      print(max(counts, key=counts.get))
+      ```
+
+      ```output
+      {'M': 2, 'L': 1}
+      M
+      ```
+
+      The last line finds the most common size. `max()` goes through the
+      sizes, and `key=counts.get` makes it compare them by their counts.
+
+  - id: count-words
+    kind: exercise
+    title: Your favourite words
+    body: |
+      Write `count_words(text)` to help a speechwriter spot repeats. It
+      returns a dictionary of each word, in **lower case**, and how often
+      it appears. The text has no punctuation.
+
+      `count_words("Yes we can yes")` returns
+      `{"yes": 2, "we": 1, "can": 1}`, with the words in the order that
+      they first appear.
+    starterCode: |
+      def count_words(text):
+          counts = {}
+    solution: |
+      def count_words(text):
+          counts = {}
+          words = text.lower().split()
+          for word in words:
+              count = counts.get(word, 0)
+              counts[word] = count + 1
+          return counts
+    incorrectSolutions:
+      - |
+        def count_words(text):
+            counts = {}
+            for word in text.split():
+                counts[word] = counts.get(word, 0) + 1
+            return counts
+      - |
+        def count_words(text):
+            counts = {}
+            for word in text.lower():
+                counts[word] = counts.get(word, 0) + 1
+            return counts
+    tests:
+      - testCode: print(count_words("Yes we can yes"))
+        expectedStdout: "{'yes': 2, 'we': 1, 'can': 1}"
+      - testCode: print(count_words("no No NO not"))
+        expectedStdout: "{'no': 3, 'not': 1}"
+      - testCode: print(count_words(""))
+        expectedStdout: '{}'
+        hidden: true
+    hints:
+      - Turn the text into a list of lower-case words, then keep a tally of them.
+      - Loop over `text.lower().split()`. `counts.get(word, 0)` is the count so far.
+      - In the loop, write `counts[word] = counts.get(word, 0) + ...`. Return `counts` at the end.
+
+  - id: best-seller
+    kind: exercise
+    title: Why is it always tea?
+    body: |
+      `find_favourite` should return the drink that was ordered most often.
+      For `["tea", "latte", "latte"]`, that is `"latte"`, but it says
+      `"tea"`.
+
+      There are two bugs: one in the counting, and one in picking the
+      winner. Fix both. There will always be a single winner.
+    starterCode: |
+      def find_favourite(orders):
+          counts = {}
+          for drink in orders:
+              count = counts.get(drink, 0)
+              counts[drink] = count
+          return max(counts)
+    solution: |
+      def find_favourite(orders):
+          counts = {}
+          for drink in orders:
+              count = counts.get(drink, 0)
+              counts[drink] = count + 1
+          return max(counts, key=counts.get)
+    incorrectSolutions:
+      - |
+        def find_favourite(orders):
+            counts = {}
+            for drink in orders:
+                counts[drink] = counts.get(drink, 0)
+            return max(counts, key=counts.get)
+      - |
+        def find_favourite(orders):
+            counts = {}
+            for drink in orders:
+                counts[drink] = counts.get(drink, 0) + 1
+            return max(counts.values())
+    tests:
+      - testCode: |
+          orders = ["tea", "latte", "latte"]
+          print(find_favourite(orders))
+        expectedStdout: latte
+      - testCode: print(find_favourite(["juice"]))
+        expectedStdout: juice
+      - testCode: |
+          print(find_favourite([
+              "chai", "cola", "cola", "water"
+          ]))
+        expectedStdout: cola
+        hidden: true
+    hints:
+      - Print `counts` just before the `return`. Are the numbers right? And what does `max()` compare?
+      - Each order should add 1. Without a `key`, `max()` picks the name that is last in the alphabet.
+      - Store `count + 1`, and end with `return max(counts, key=...)`.
+
+  - id: group-with-setdefault
+    kind: code
+    title: Not how many, but which
+    body: |
+      To sort things into groups, keep a **list** under each key, and
+      append to it.
+
+      `setdefault(key, [])` returns the list for that key. If the key is
+      new, it first **stores** the empty list in the dictionary. That is
+      how it differs from `get()`, which never stores anything.
+    code: |
+      rota = {}
+      offers = [
+          ("Sat", "Ali"),
+          ("Sun", "Bea"),
+          ("Sat", "Col"),
+      ]
+      for day, name in offers:
+          team = rota.setdefault(day, [])
+          team.append(name)
+      print(rota["Sat"])
+    expectedOutput: |
+      ['Ali', 'Col']
+
+  - id: setdefault-existing-key
+    kind: quiz
+    title: One old key, one new
+    body: What does this print?
+    code: |
+      votes = {"yes": 4}
+      votes.setdefault("yes", 0)
+      votes.setdefault("no", 0)
+      print(votes)
+    isOutputPrediction: true
+    choices:
+      - "{'yes': 0, 'no': 0}"
+      - "{'yes': 4, 'no': 0}"
+      - "{'yes': 4}"
+      - "{'yes': 5, 'no': 1}"
+    correctIndex: 1
+    explanation: '`setdefault()` stores the default only when the key is missing. `"yes"` already had a value, so it keeps it.'
+    choiceExplanations:
+      - A default is only for a key that has no value yet.
+      - ''
+      - That is what `get()` would leave behind. `setdefault()` does one thing more.
+      - '`setdefault()` does no adding up.'
+
+  - id: group-by-initial
+    kind: exercise
+    title: Lay out the name badges
+    body: |
+      At a conference, badges are laid out by first letter. Complete
+      `group_names` so that it returns a dictionary with a list of names
+      for each first letter. Keep the order in which they arrive. Every
+      name starts with a capital.
+
+      `["Mo", "Li", "Mia"]` gives `{"M": ["Mo", "Mia"], "L": ["Li"]}`.
+    starterCode: |
+      def group_names(names):
+          groups = {}
+          for name in names:
+              key = name[0]
+              # Add name to key's list
+          return groups
+    solution: |
+      def group_names(names):
+          groups = {}
+          for name in names:
+              key = name[0]
+              groups.setdefault(key, [])
+              groups[key].append(name)
+          return groups
+    incorrectSolutions:
+      - |
+        def group_names(names):
+            groups = {}
+            for name in names:
+                groups[name[0]] = [name]
+            return groups
+      - |
+        def group_names(names):
+            groups = {}
+            for name in names:
+                groups.get(name[0], []).append(name)
+            return groups
+    tests:
+      - testCode: |
+          names = ["Mo", "Li", "Mia"]
+          print(group_names(names))
+        expectedStdout: "{'M': ['Mo', 'Mia'], 'L': ['Li']}"
+      - testCode: print(group_names(["Ed", "Ed"]))
+        expectedStdout: "{'E': ['Ed', 'Ed']}"
+      - testCode: print(group_names([]))
+        expectedStdout: '{}'
+        hidden: true
+    hints:
+      - Make sure that the letter has a list, then append the name to that list.
+      - '`groups.setdefault(key, [])` stores an empty list only if the key is new.'
+      - After that line, write `groups[key].append(...)`.
+
+cards:
+  - id: add-one
+    stepId: count-with-get
+    front: How do you add 1 to `counts[word]` when `word` may not be a key yet?
+    back: '`counts[word] = counts.get(word, 0) + 1`'
+  - id: most-common
+    stepId: count-with-get
+    front: How do you find the key with the largest value in the dictionary `counts`?
+    back: '`max(counts, key=counts.get)`'
+  - id: setdefault
+    stepId: group-with-setdefault
+    front: For a missing key, what does a dictionary's `setdefault()` do that `get()` doesn't?
+    back: It stores the default under that key, as well as returning it.
