@@ -1,0 +1,133 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Gutter } from '@/components/code/gutter';
+import { LineBand } from '@/components/code/line-band';
+import { CODE_PADDING, useCodeMetrics } from '@/components/code/use-code-metrics';
+import { getCaretContext, getSourceLines } from '@/domain/editor/caret-context';
+import { moveCaretToInsertionPoint } from '@/domain/editor/caret-moves';
+import { getLineBlockIndex, getLinesNearViewport } from '@/domain/editor/viewport';
+import { countColumns } from '@/domain/syntax/columns';
+import { getMaxColumnCount } from '@/domain/syntax/source-lines';
+import { getTextRuns } from '@/domain/syntax/text-runs';
+import { useServices } from '@/hooks/use-services';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { LengthLimitMessage } from './length-limit-message';
+import { RevealingScrollView } from './revealing-scroll-view';
+import type { CodeEditorController } from './use-code-editor';
+
+const MIN_LINE_COUNT = 4;
+const CARET_MARGIN_COLUMN_COUNT = 3;
+/** Keeps the longest line from wrapping between a keystroke and the render that widens the input. */
+const SPARE_COLUMN_COUNT = 4;
+
+interface CodeEditorProps {
+  editor: CodeEditorController;
+  accessibilityLabel: string;
+  /** One-based. */
+  errorLine?: number | null;
+  /** With it the editor is as tall as its content, up to this; without it, it fills its parent. */
+  maxHeight?: number;
+  placeholder?: string;
+}
+
+export function CodeEditor({
+  editor,
+  accessibilityLabel,
+  errorLine,
+  maxHeight,
+  placeholder,
+}: CodeEditorProps): ReactNode {
+  const { code, state, revision, isFocused, inputRef, dispatch, focus, setIsFocused } = editor;
+  const styles = useStyles();
+  const { CodeInput } = useServices();
+  const { lineHeight, characterWidth } = useCodeMetrics();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [visibleLineCount, setVisibleLineCount] = useState(0);
+  const [blockIndex, setBlockIndex] = useState(0);
+
+  // An input that unmounts sends no blur event.
+  useEffect(() => () => setIsFocused(false), [setIsFocused]);
+
+  const lines = useMemo(() => getSourceLines(code), [code]);
+  const { lineRange, runs } = useMemo(() => {
+    const range = getLinesNearViewport(blockIndex, visibleLineCount, lines.length);
+    return { lineRange: range, runs: getTextRuns(lines, range) };
+  }, [lines, blockIndex, visibleLineCount]);
+
+  const { lineIndex, linePrefix } = getCaretContext(state);
+  const markedLine = errorLine && errorLine <= lines.length ? errorLine : null;
+  const target =
+    markedLine && !isFocused
+      ? { lineIndex: markedLine - 1, column: 0 }
+      : { lineIndex, column: countColumns(linePrefix) };
+
+  function getHeight(lineCount: number): number {
+    return lineCount * lineHeight + 2 * CODE_PADDING;
+  }
+
+  function focusAtInsertionPoint(): void {
+    dispatch({ type: 'operationRequested', operation: moveCaretToInsertionPoint });
+    focus();
+  }
+
+  const size =
+    maxHeight === undefined
+      ? styles.filling
+      : { height: Math.min(maxHeight, getHeight(Math.max(MIN_LINE_COUNT, lines.length))) };
+
+  return (
+    <View style={[styles.container, size]}>
+      {editor.isEditRefused && <LengthLimitMessage />}
+      <RevealingScrollView
+        axis="y"
+        targetStart={target.lineIndex * lineHeight}
+        targetEnd={getHeight(target.lineIndex + 1)}
+        onChangeViewportSize={(height) => setVisibleLineCount(Math.ceil(height / lineHeight))}
+        onChangeOffset={(offset) => setBlockIndex(getLineBlockIndex(offset / lineHeight))}
+      >
+        {markedLine && <LineBand line={markedLine} tone="error" />}
+        <Pressable
+          testID="editor-empty-area"
+          accessible={false}
+          tabIndex={-1}
+          onPress={focusAtInsertionPoint}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.row}>
+          <Gutter lineCount={lines.length} lineRange={lineRange} />
+          <RevealingScrollView
+            axis="x"
+            targetStart={(target.column - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            targetEnd={(target.column + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            onChangeViewportSize={setViewportWidth}
+          >
+            <CodeInput
+              ref={inputRef}
+              state={state}
+              revision={revision}
+              runs={runs}
+              width={Math.max(
+                viewportWidth,
+                (getMaxColumnCount(lines) + SPARE_COLUMN_COUNT) * characterWidth,
+              )}
+              height={getHeight(lines.length)}
+              accessibilityLabel={accessibilityLabel}
+              placeholder={placeholder}
+              onChange={(inputState) => dispatch({ type: 'inputChanged', inputState })}
+              onChangeSelection={(selection) => dispatch({ type: 'selectionChanged', selection })}
+              onChangeFocus={setIsFocused}
+            />
+          </RevealingScrollView>
+        </View>
+      </RevealingScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { backgroundColor: colors.codeBackground },
+  filling: { flex: 1 },
+  row: { flexDirection: 'row' },
+}));

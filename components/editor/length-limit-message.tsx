@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { MAX_CODE_LENGTH } from '@/constants/limits';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const MESSAGE = `That doesn’t fit, so nothing was added. A program can have up to ${MAX_CODE_LENGTH.toLocaleString('en-GB')} characters.`;
+
+export function LengthLimitMessage(): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(MESSAGE);
+  return (
+    <View role="alert" style={styles.banner}>
+      <Icon name="alert-circle" color="dangerText" />
+      <AppText variant="caption" color="dangerText" isScaleCapped style={styles.message}>
+        {MESSAGE}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    backgroundColor: colors.dangerSurface,
+  },
+  message: { flex: 1 },
+}));

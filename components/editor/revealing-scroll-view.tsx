@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutRectangle, type NativeScrollPoint } from 'react-native';
+
+import { getRevealingOffset } from '@/domain/editor/viewport';
+
+import { runAfterMount } from './run-after-mount';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+interface RevealingScrollViewProps {
+  axis: 'x' | 'y';
+  /** The part of the content, in points along `axis`, to keep in view. */
+  targetStart: number;
+  targetEnd: number;
+  onChangeViewportSize: (viewportSize: number) => void;
+  onChangeOffset?: (offset: number) => void;
+  children: ReactNode;
+}
+
+/** Scrolls freely, and back to the target whenever that moves or the viewport is resized. */
+export function RevealingScrollView({
+  axis,
+  targetStart,
+  targetEnd,
+  onChangeViewportSize,
+  onChangeOffset,
+  children,
+}: RevealingScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [viewportSize, setViewportSize] = useState(0);
+
+  useEffect(() => {
+    if (viewportSize === 0) return undefined;
+    return runAfterMount(() => {
+      const offset = getRevealingOffset(offsetRef.current, viewportSize, targetStart, targetEnd);
+      if (offset === offsetRef.current) return;
+      offsetRef.current = offset;
+      scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
+    });
+  }, [axis, targetStart, targetEnd, viewportSize]);
+
+  function recordLayout({ width, height }: LayoutRectangle): void {
+    const size = axis === 'x' ? width : height;
+    setViewportSize(size);
+    onChangeViewportSize(size);
+  }
+
+  function recordOffset(contentOffset: NativeScrollPoint): void {
+    offsetRef.current = contentOffset[axis];
+    onChangeOffset?.(contentOffset[axis]);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID={`editor-scroll-${axis}`}
+      horizontal={axis === 'x'}
+      nestedScrollEnabled
+      bounces={false}
+      keyboardShouldPersistTaps="always"
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onLayout={(event) => recordLayout(event.nativeEvent.layout)}
+      onScroll={(event) => recordOffset(event.nativeEvent.contentOffset)}
+      style={styles.viewport}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import { useRef, useState, type RefObject } from 'react';
+
+import { createEditorModel, reduceEditor, type EditorAction } from '@/domain/editor/editor-reducer';
+import { createEditorState, type EditorState } from '@/domain/editor/editor-state';
+
+import type { CodeInputHandle } from './code-input';
+
+interface CodeEditorOptions {
+  initialCode: string;
+  initialCaretOffset?: number;
+  /** Names and output from the exercise's task, to be offered as completions. */
+  vocabulary?: string;
+  onChangeCode: (code: string) => void;
+}
+
+export interface CodeEditorController {
+  code: string;
+  isFocused: boolean;
+  canUndo: boolean;
+  /** Replaces the whole text as one undoable edit. */
+  replaceCode: (code: string, caretOffset?: number) => void;
+  undo: () => void;
+  focus: () => void;
+  blur: () => void;
+
+  // The remaining members are for CodeEditor and KeyBar.
+  state: EditorState;
+  revision: number;
+  vocabulary: string;
+  canRedo: boolean;
+  isEditRefused: boolean;
+  inputRef: RefObject<CodeInputHandle | null>;
+  dispatch: (action: EditorAction) => void;
+  setIsFocused: (isFocused: boolean) => void;
+}
+
+/** Holds one document. Remount the calling component by `key` to open another. */
+export function useCodeEditor({
+  initialCode,
+  initialCaretOffset = 0,
+  vocabulary = '',
+  onChangeCode,
+}: CodeEditorOptions): CodeEditorController {
+  const [model, setModel] = useState(() => createEditorModel(initialCode, initialCaretOffset));
+  const [isFocused, setIsFocused] = useState(false);
+  // Several input events can arrive between two renders.
+  const latestModelRef = useRef(model);
+  const inputRef = useRef<CodeInputHandle>(null);
+
+  function dispatch(action: EditorAction): void {
+    const previousCode = latestModelRef.current.history.present.text;
+    const nextModel = reduceEditor(latestModelRef.current, action);
+    latestModelRef.current = nextModel;
+    setModel(nextModel);
+    const code = nextModel.history.present.text;
+    if (code !== previousCode) onChangeCode(code);
+  }
+
+  function replaceCode(code: string, caretOffset = 0): void {
+    dispatch({ type: 'operationRequested', operation: () => createEditorState(code, caretOffset) });
+  }
+
+  const { past, present, future } = model.history;
+  return {
+    code: present.text,
+    isFocused,
+    canUndo: past.length > 0,
+    replaceCode,
+    undo: () => dispatch({ type: 'undoRequested' }),
+    focus: () => inputRef.current?.focus(),
+    blur: () => inputRef.current?.blur(),
+    state: present,
+    revision: model.revision,
+    vocabulary,
+    canRedo: future.length > 0,
+    isEditRefused: model.isEditRefused,
+    inputRef,
+    dispatch,
+    setIsFocused,
+  };
+}

@@ -1,0 +1,31 @@
+import type { Token } from '@/domain/syntax/token';
+
+export const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
+  ['(', ')'],
+  ['[', ']'],
+  ['{', '}'],
+]);
+
+export function isOpeningBracket(text: string): boolean {
+  return CLOSING_BRACKETS.has(text);
+}
+
+export function isClosingBracket(text: string): boolean {
+  return text === ')' || text === ']' || text === '}';
+}
+
+/** Returns the number of opening brackets in `tokens` minus the number of closing ones. */
+export function getBracketBalance(tokens: readonly Token[]): number {
+  const operators = tokens.filter((token) => token.kind === 'operator').map(({ text }) => text);
+  return operators.filter(isOpeningBracket).length - operators.filter(isClosingBracket).length;
+}
+
+/** Returns the index of the innermost bracket that `tokens` leave open, or -1. */
+export function findOpenBracketIndex(tokens: readonly Token[]): number {
+  const openIndexes: number[] = [];
+  tokens.forEach(({ kind, text }, index) => {
+    if (kind === 'operator' && isOpeningBracket(text)) openIndexes.push(index);
+    if (kind === 'operator' && isClosingBracket(text)) openIndexes.pop();
+  });
+  return openIndexes.pop() ?? -1;
+}

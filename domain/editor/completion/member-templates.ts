@@ -1,0 +1,45 @@
+import {
+  findEnclosingHeader,
+  getNamesInRole,
+  getNameType,
+  type CompletionContext,
+} from './completion-context';
+import { MEMBERS_OF_UNKNOWN_TYPE, MODULE_MEMBERS, TYPE_MEMBERS } from './members';
+import { createCallTemplate, type Template } from './template';
+
+/** Returns `name = name` for each parameter of `__init__` that is not stored above the caret. */
+function getParameterAssignments(context: CompletionContext): Template[] {
+  const header = findEnclosingHeader(context, 'def') ?? '';
+  if (!header.includes('__init__') || context.precedingTokens.length !== 2) return [];
+  const parameters = Array.from(header.matchAll(/, *(\w+)/g), ([, name]) => name);
+  const { lines, lineIndex } = context;
+  const previousLines = lines.slice(Math.max(0, lineIndex - parameters.length), lineIndex);
+  return parameters
+    .map((name) => `${name} = ${name}`)
+    .filter((assignment) => !previousLines.some((line) => line.text.endsWith(assignment)));
+}
+
+/** Returns what may follow the dot before the caret, most likely first. */
+export function getMemberTemplates(context: CompletionContext): Template[] {
+  const receiver = context.precedingTokens[context.precedingTokens.length - 2];
+  if (!receiver) return [];
+  if (receiver.kind === 'string') return ['join(|)', ...TYPE_MEMBERS.str];
+
+  const ownMembers = [
+    ...getNamesInRole(context, 'attribute'),
+    ...getNamesInRole(context, 'method').map(createCallTemplate),
+  ].filter((template) => !isStandardMember(template));
+  if (receiver.text === 'self') return [...getParameterAssignments(context), ...ownMembers];
+  if (/super\(\)\.\w*$/.test(context.linePrefix)) return ['__init__(|)', ...ownMembers];
+
+  const valueType = getNameType(context, receiver.text);
+  const typeMembers = valueType ? TYPE_MEMBERS[valueType] : MODULE_MEMBERS.get(receiver.text);
+  return [...(typeMembers ?? []), ...ownMembers, ...MEMBERS_OF_UNKNOWN_TYPE];
+}
+
+function isStandardMember(template: Template): boolean {
+  return (
+    MEMBERS_OF_UNKNOWN_TYPE.includes(template) ||
+    MEMBERS_OF_UNKNOWN_TYPE.includes(template.replace('|', ''))
+  );
+}

@@ -1,0 +1,175 @@
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+
+import { PRECEDING_CLAUSES } from '@/domain/editor/blocks';
+import {
+  BUILTIN_CONSTANTS,
+  BUILTIN_EXCEPTIONS,
+  BUILTIN_FUNCTIONS,
+} from '@/domain/syntax/python-names';
+
+import {
+  findEnclosingHeader,
+  getNamesInRole,
+  getNameType,
+  type CompletionContext,
+} from './completion-context';
+import { getMemberTemplates } from './member-templates';
+import { MODULE_MEMBERS } from './members';
+import { findTopLevelNames } from './names';
+import { createCallTemplate, parseTemplates, type Template } from './template';
+
+const CLAUSES = ['else:\n', 'elif ', 'except ', 'finally:\n', 'case '];
+const COMMON_STATEMENTS = parseTemplates('print(|) if· for·');
+const OTHER_STATEMENTS = [
+  ...parseTemplates('def· while· import· class· from· with· raise· return· pass break continue'),
+  'try:\n',
+  ...CLAUSES,
+  ...parseTemplates('del· assert· match· yield· global· nonlocal· async·'),
+];
+const SPECIAL_METHODS = [
+  '__init__(self|)',
+  '__str__(self):\n',
+  '__repr__(self):\n',
+  '__len__(self):\n',
+  '__eq__(self, other):\n',
+  '__lt__(self, other):\n',
+  '__add__(self, other):\n',
+];
+const STANDARD_OPERANDS = [
+  ...parseTemplates('f"|" True False not· None'),
+  ...BUILTIN_FUNCTIONS.map((name) => (name === 'super' ? 'super().' : createCallTemplate(name))),
+  ...parseTemplates('lambda· await· key= reverse=True end="|" sep="|" encoding="utf-8"'),
+  ...BUILTIN_CONSTANTS,
+  ...BUILTIN_EXCEPTIONS,
+];
+
+/** Variables that are assigned and not yet read come first, then the nearest. */
+export function getVariables(context: CompletionContext): Template[] {
+  const occurrenceCounts = countBy(context.names, (entry) => entry.name);
+  const namesOnLine = context.precedingTokens.map((token) => token.text);
+  const variables = getNamesInRole(context, 'variable').filter((name) => name !== 'self');
+  const isInMethod = findEnclosingHeader(context, 'def')?.includes('(self');
+  return [
+    ...(isInMethod ? ['self.'] : []),
+    ...sortBy(variables, (name) => {
+      if (namesOnLine.includes(name)) return 2;
+      return occurrenceCounts[name] === 1 ? 0 : 1;
+    }),
+  ];
+}
+
+function getOtherOwnNames(context: CompletionContext): Template[] {
+  const topLevelNames = context.prefix ? findTopLevelNames(context.lines, context.prefix) : [];
+  return [
+    ...getNamesInRole(context, 'function').map(createCallTemplate),
+    ...getNamesInRole(context, 'module').map((name) => `${name}.`),
+    ...topLevelNames.map(({ name, role }) =>
+      role === 'function' ? createCallTemplate(name) : name,
+    ),
+  ];
+}
+
+/** Returns the clauses, such as `else:`, that continue the block which ends above the caret. */
+function getDueClauses({ outerStatements, indentWidth }: CompletionContext): Template[] {
+  const header = outerStatements.slice(1).find((entry) => entry.indentWidth <= indentWidth);
+  return CLAUSES.filter(
+    (clause) =>
+      header && PRECEDING_CLAUSES.get(clause.replace(/\W/g, ''))?.includes(header.firstWord),
+  );
+}
+
+function getStatementTemplates(context: CompletionContext): Template[] {
+  const scopeHeader = findEnclosingHeader(context, 'def', 'class')?.trimStart();
+  const variables = getVariables(context);
+  return [
+    ...(scopeHeader?.startsWith('class') ? ['def '] : []),
+    ...variables.filter((template) => template === 'self.'),
+    ...(scopeHeader?.startsWith('def') ? ['return '] : []),
+    ...COMMON_STATEMENTS.slice(0, 1),
+    ...getDueClauses(context),
+    ...COMMON_STATEMENTS,
+    ...variables,
+    ...(findEnclosingHeader(context, 'for', 'while') ? ['break', 'continue'] : []),
+    ...OTHER_STATEMENTS,
+    ...getOtherOwnNames(context),
+    ...STANDARD_OPERANDS,
+  ];
+}
+
+function getCollections(context: CompletionContext, variables: Template[]): Template[] {
+  return variables.filter((name) => {
+    const valueType = getNameType(context, name);
+    return valueType ? valueType !== 'number' : name.endsWith('s');
+  });
+}
+
+/** Returns the operands that are idiomatic after the text before the caret. */
+function getIdiomaticOperands(context: CompletionContext, variables: Template[]): Template[] {
+  const precedingText = context.precedingTokens.map((token) => token.text).join(' ');
+  if (/\b(?:int|float) \($/.test(precedingText)) return ['input(|)'];
+  if (/\binput \($/.test(precedingText)) return ['"|"'];
+  if (/(?:\bprint \(|^return)$/.test(precedingText)) return [...variables.slice(0, 1), 'f"|"'];
+  if (/\bfor .* in$/.test(precedingText)) {
+    return [...getCollections(context, variables).slice(0, 1), 'range(|)'];
+  }
+  if (precedingText === 'with') return ['open(|)'];
+  if (precedingText === 'while') return [...variables.slice(0, 1), 'True:\n'];
+  if (/^[\w .]+ =$/.test(precedingText))
+    return [...variables.slice(0, 1), '0', '[|]', 'int(|)', 'input(|)', '{|}'];
+  if (/[+-]=?$/.test(precedingText)) return ['1'];
+  if (/(?:[<>]=?|[=!]=|\w \[)$/.test(precedingText)) return [...variables.slice(0, 1), '0'];
+  return [];
+}
+
+function getLoopVariables(context: CompletionContext): Template[] {
+  const singulars = [...getVariables(context), ...getNamesInRole(context, 'attribute')]
+    .filter((name) => /[^s]s$/.test(name))
+    .map((name) => name.replace(/ies$/, 'y').replace(/s$/, ''));
+  return [...singulars.slice(0, 2), 'i', ...singulars, ...parseTemplates('item line number _')];
+}
+
+function getImportTemplates({ precedingTokens }: CompletionContext): Template[] {
+  if (precedingTokens[0]?.text === 'import' || precedingTokens.length === 1) {
+    return Array.from(MODULE_MEMBERS.keys());
+  }
+  const members = MODULE_MEMBERS.get(precedingTokens[1]?.text ?? '') ?? [];
+  return members.map((template) => template.replace(/\(.*/, ''));
+}
+
+/** Returns the words that may start at the caret's word, most likely first. */
+export function getWordTemplates(context: CompletionContext): Template[] {
+  const { precedingTokens } = context;
+  const firstWord = precedingTokens[0]?.text;
+  if (firstWord === 'import' || firstWord === 'from') return getImportTemplates(context);
+
+  switch (precedingTokens[precedingTokens.length - 1]?.text) {
+    case undefined:
+      return getStatementTemplates(context);
+    case '.':
+      return getMemberTemplates(context);
+    case 'class':
+      return getNamesInRole(context, 'function').filter((name) => /^[A-Z]/.test(name));
+    case 'def':
+      return findEnclosingHeader(context, 'class')
+        ? [...SPECIAL_METHODS, ...getNamesInRole(context, 'method').map((name) => `${name}(self|)`)]
+        : getNamesInRole(context, 'function').map(createCallTemplate);
+    case 'for':
+      return [...getLoopVariables(context), ...getVariables(context)];
+    case 'as':
+      return [firstWord === 'with' ? 'file' : 'error', ...getVariables(context)];
+    case 'except':
+      return [...BUILTIN_EXCEPTIONS, ...getNamesInRole(context, 'function')];
+    case 'raise':
+      return [...BUILTIN_EXCEPTIONS.map(createCallTemplate), ...getOtherOwnNames(context)];
+    default: {
+      const variables = getVariables(context);
+      return [
+        ...getIdiomaticOperands(context, variables),
+        ...variables,
+        ...getOtherOwnNames(context),
+        ...STANDARD_OPERANDS,
+      ];
+    }
+  }
+}
