@@ -1,0 +1,48 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { formatTimeOfDay } from '@/domain/dates';
+import { useTheme } from '@/hooks/use-theme';
+
+import type { TimePickerProps } from './time-picker';
+
+export function NativeTimePicker({ label, time, onChangeTime }: TimePickerProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  // The picker works in UTC, where no clock change removes an hour from the day.
+  const pickerProps = {
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: moment.utc(time, moment.HTML5_FMT.TIME).toDate(),
+    onValueChange: (_event: unknown, date: Date) =>
+      onChangeTime(moment.utc(date).format(moment.HTML5_FMT.TIME)),
+  } as const;
+
+  if (Platform.OS === 'android') {
+    const displayTime = formatTimeOfDay(time);
+    return (
+      <Chip
+        label={`${label}, ${displayTime}`}
+        text={displayTime}
+        onPress={() =>
+          DateTimePickerAndroid.open({
+            ...pickerProps,
+            positiveButton: { textColor: colors.link },
+            negativeButton: { textColor: colors.link },
+          })
+        }
+      />
+    );
+  }
+  return (
+    <DateTimePicker
+      {...pickerProps}
+      accessibilityLabel={label}
+      display="compact"
+      accentColor={colors.link}
+      themeVariant={isDark ? 'dark' : 'light'}
+    />
+  );
+}
