@@ -21,9 +21,7 @@ def find_concepts(code: str, file_paths: list[str]) -> set[str]:
             tree = ast.parse(variant)
         except SyntaxError:
             continue
-        concept_sets.append(
-            find_syntax_concepts(tree) | find_name_concepts(tree, local_modules)
-        )
+        concept_sets.append(find_syntax_concepts(tree) | find_name_concepts(tree, local_modules))
     return concept_sets[0].intersection(*concept_sets) if concept_sets else set()
 
 

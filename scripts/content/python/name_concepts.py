@@ -89,7 +89,7 @@ def is_standard_class(import_path: str) -> bool:
         return False
     try:
         return isinstance(pkgutil.resolve_name(import_path), type)
-    except (ImportError, AttributeError):
+    except ImportError, AttributeError:
         return False
 
 

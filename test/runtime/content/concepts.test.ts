@@ -1,0 +1,126 @@
+import { formatIssue } from '@/scripts/content/content-issue';
+import { checkConceptOrder } from '@/scripts/content/rules/concept-order';
+import { findConcepts } from '@/scripts/content/rules/find-concepts';
+import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
+import {
+  createCodeStep,
+  createExercise,
+  createQuiz,
+  parseLesson,
+} from '@/test/support/content-fixtures';
+
+let python;
+
+beforeAll(async () => {
+  python = await launchHeadlessRunner();
+});
+afterAll(() => python.close());
+
+describe('findConcepts', () => {
+  async function findNames(category, code, filePaths = []) {
+    const [concepts] = await findConcepts(python.runner, [{ code, filePaths }]);
+    return concepts
+      .filter((concept) => concept.startsWith(category))
+      .map((concept) => concept.split(':')[1])
+      .join(' ');
+  }
+
+  it.each([
+    ['f(-1, "a")', ''],
+    ['f(sep="")', 'keyword-argument'],
+    ['a = 1 + 2', 'arithmetic assignment'],
+    ['a //= 2 % 3 ** 4', 'augmented-assignment floor-division modulo power'],
+    ['True is None', 'boolean identity none'],
+    ['f"{a}"', 'f-string'],
+    ['f"{a!r:>3}"', 'f-string f-string-conversion format-spec'],
+    ['a[1:]', 'slice subscript'],
+    ['if a < b: c', 'comparison if'],
+    ['if a: b\nelif c: d', 'else if'],
+    ['a if not b else c in d', 'boolean-operator conditional-expression membership'],
+    ['for a in b: continue', 'continue for'],
+    ['while a: break\nelse: b', 'break loop-else while'],
+    ['def f(): pass', 'def pass'],
+    ['def f(a=1): return a', 'def default-parameter parameter return'],
+    ['def f(a: dict[str, int] | None) -> None: a', 'annotation def parameter'],
+    ['def f(*a): yield', 'def parameter variadic yield'],
+    ['f(**a)', 'variadic'],
+    ['global a; assert b; del c', 'assert del global'],
+    ['lambda: (a := 1)', 'assignment-expression lambda'],
+    ['[(1, 2), {3}, {4: 5}]', 'dict list set tuple'],
+    ['for a, (b, c) in d: e', 'for loop-unpacking'],
+    ['a, *b = c', 'assignment starred-target unpacking'],
+    ['a & b', 'set-operator'],
+    ['[a for a in b if a]', 'comprehension-filter list-comprehension'],
+    ['{a: {b for b in a} for a in c}', 'dict-comprehension set-comprehension'],
+    ['f(a for a in b)', 'generator-expression'],
+    ['@a\nclass B(C): d', 'class decorator inheritance'],
+    ['match a:\n    case 1 | 2: b', 'match'],
+    ['try: raise\nfinally: a', 'finally raise try'],
+    ['with a as b: import c', 'import with'],
+    ['from a import b as c', 'from-import import-alias'],
+    ['a = [____]', 'assignment list'],
+    ['a = b ____ c', 'assignment'],
+    ['____ f():\n    return', 'return'],
+    ['a = "unclosed', ''],
+  ])('finds the syntax of %j: %s', async (code, expected) => {
+    expect(await findNames('syntax', code)).toBe(expected);
+  });
+
+  it.each([
+    ['builtin', 'print(sorted(a, key=ord))', 'ord print sorted'],
+    ['builtin', 'raise KeyError from ValueError', 'exceptions'],
+    ['builtin', 'a: list[int]', 'int list'],
+    ['builtin', 'sum = 0\ndef max(id): return max(id + sum)', ''],
+    ['builtin', 'from math import pow\npow(2, 3)', ''],
+    ['module', 'import os.path, helpers\nfrom math import pi', 'math os'],
+    ['method', 'a.strip().zfill(3)', 'strip zfill'],
+    ['method', 'f(a, key=str.lower)', 'lower'],
+    ['method', 'print(book.title)', ''],
+    ['method', 'class A:\n    def add(self): pass\nA().add()', ''],
+    ['method', 'import os.path\nos.path.join("a", "b")', ''],
+    ['method', 'from collections import Counter\na = Counter()\na.update(b)', ''],
+    ['method', 'import json\na = json.loads(b)\na.update(c)', 'update'],
+  ])('finds each %s of %j: %s', async (category, code, expected) => {
+    expect(await findNames(category, code)).toBe(expected);
+  });
+
+  it('ignores a module that an input file supplies', async () => {
+    expect(await findNames('module', 'import calendar', ['calendar.py'])).toBe('');
+  });
+});
+
+describe('checkConceptOrder', () => {
+  const lengthStep = createCodeStep({ code: 'len("a")' });
+  const laterLesson = parseLesson({
+    id: 'later',
+    introducedConcepts: ['builtin:len'],
+    steps: [lengthStep, createQuiz()],
+  });
+
+  async function checkFirstLesson(step) {
+    const lessons = [parseLesson({ steps: [step] }), laterLesson];
+    return (await checkConceptOrder(python.runner, lessons, lessons)).map(formatIssue);
+  }
+
+  it('accepts concepts of the same lesson and of earlier ones', async () => {
+    expect(await checkFirstLesson(createCodeStep())).toEqual([]);
+  });
+
+  it('exempts incorrect solutions and the code of test cases', async () => {
+    const tests = [{ expectedStdout: '', setupCode: 'import os', testCode: 'len("a")' }];
+    expect(await checkFirstLesson(createExercise({ incorrectSolutions: ['[]'], tests }))).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['code uses builtin:len before lesson "later" introduces it', lengthStep],
+    ['solution uses syntax:list, which no lesson introduces', createExercise({ solution: '[]' })],
+    [
+      'code with the correct choice uses syntax:modulo, which no lesson introduces',
+      createQuiz({ code: 'print(7 ____ 2)', choices: ['%', '+', '-'] }),
+    ],
+  ])('reports: %s', async (message, step) => {
+    expect(await checkFirstLesson(step)).toEqual([`first.yaml: step "${step.id}": ${message}`]);
+  });
+});
