@@ -1,0 +1,199 @@
+id: try-and-except
+title: try and except
+xp: 10
+introducedConcepts: [syntax:try, builtin:exceptions]
+steps:
+  - id: plan-b
+    kind: code
+    title: Have a plan B
+    body: |
+      Someone will always type "two" when you wanted 2. That needn't be the
+      end of your program.
+
+      Put the risky lines under `try`. If one of them raises the exception
+      that you name after `except`, Python jumps to that block instead of
+      crashing. We say that the exception is **caught**, or handled.
+      Afterwards the program carries on.
+
+      > Run it again and answer `2.5`. The `except` block is skipped.
+    code: |
+      try:
+          kg = float(input("Kilos: "))
+          print("Price:", kg * 4)
+      except ValueError:
+          print("Please use digits")
+      print("Next customer")
+    stdin: two
+    expectedOutput: |
+      Kilos: two
+      Please use digits
+      Next customer
+
+  - id: no-way-back
+    kind: quiz
+    title: What does this print?
+    code: |
+      try:
+          print("Scan")
+          code = int("A17")
+          print("Found")
+      except ValueError:
+          print("Beep")
+    isOutputPrediction: true
+    choices: [Beep, "Scan\nBeep\nFound", "Scan\nBeep", "Scan\nFound"]
+    correctIndex: 2
+    explanation: The `try` block runs as far as the exception. The rest of it is skipped for good.
+    choiceExplanations:
+      - Python doesn't look ahead or undo anything. What has already run when line 3 fails?
+      - After the `except` block, Python doesn't go back into the `try` block.
+      - ''
+      - Can `int()` make a number out of `"A17"`?
+
+  - id: freezer-reading
+    kind: exercise
+    title: Log the freezer
+    body: |
+      This reads a freezer's temperature as a whole number. For `-18` it
+      prints `Logged -18`, but for `cold` it crashes.
+
+      Whenever the answer can't be turned into an int, print only this
+      instead:
+
+      ```output
+      Not a whole number
+      ```
+    starterCode: |
+      degrees = int(input("Degrees: "))
+      print("Logged", degrees)
+    solution: |
+      try:
+          degrees = int(input("Degrees: "))
+          print("Logged", degrees)
+      except ValueError:
+          print("Not a whole number")
+    incorrectSolutions:
+      - |
+        text = input("Degrees: ")
+        if text.isdigit():
+            print("Logged", int(text))
+        else:
+            print("Not a whole number")
+    tests:
+      - { stdin: '-18', expectedStdout: Logged -18 }
+      - { stdin: cold, expectedStdout: Not a whole number }
+      - { stdin: '0', expectedStdout: Logged 0, hidden: true }
+      - { stdin: '-17.5', expectedStdout: Not a whole number, hidden: true }
+    hints:
+      - Let `int()` have a go, and catch the exception if it fails.
+      - 'Indent both lines under `try:`, so that a bad answer skips the second one too.'
+      - 'Then add `except ValueError:` with the other `print()` indented under it.'
+
+  - id: ask-until-right
+    kind: code
+    title: Keep asking
+    body: |
+      Put the `try` inside a loop and people get another chance. If `int()`
+      succeeds, `return` leaves the function, loop and all. If it fails,
+      the `return` never happens and the loop goes round again.
+
+      This is a function worth keeping. You'll want it in almost any program
+      that asks for a number.
+    code: |
+      def ask_number(prompt):
+          while True:
+              try:
+                  return int(input(prompt))
+              except ValueError:
+                  print("Digits, please")
+
+      nights = ask_number("Nights: ")
+      print("Total:", nights * 70)
+    stdin: |
+      a week
+      7
+    expectedOutput: |
+      Nights: a week
+      Digits, please
+      Nights: 7
+      Total: 490
+
+  - id: bare-except
+    kind: quiz
+    title: Spot the error
+    body: An `except` with no name after it catches **every** exception. This program says `Bad number` even when you type 5. Why?
+    code: |
+      try:
+          price = int(input("Price: "))
+          print(prise * 2)
+      except:
+          print("Bad number")
+    choices:
+      - It hides a `NameError` from line 3
+      - '`int()` can''t convert what `input()` gives'
+      - An `except` block runs after every `try`
+    correctIndex: 0
+    explanation: '`prise` is a typo. With `except ValueError:` you would have had a traceback pointing straight at it. Always name the exception that you expect.'
+    choiceExplanations:
+      - ''
+      - '`input()` gives the string `"5"`, and `int()` converts that happily.'
+      - It runs only when something has been raised. Read each line of the `try` block closely.
+
+  - id: collection-tin
+    kind: exercise
+    title: Count every pledge
+    body: |
+      `sum_pledges(texts)` should add up every string that `int()` can
+      convert, and skip the rest. At the moment it gives up at the first bad
+      one, and the charity loses out.
+
+      Fix it, so that `sum_pledges(["5", "maybe", "20"])` returns `25`.
+    starterCode: |
+      def sum_pledges(texts):
+          total = 0
+          try:
+              for text in texts:
+                  total += int(text)
+          except ValueError:
+              pass
+          return total
+    solution: |
+      def sum_pledges(texts):
+          total = 0
+          for text in texts:
+              try:
+                  total += int(text)
+              except ValueError:
+                  pass
+          return total
+    incorrectSolutions:
+      - |
+        def sum_pledges(texts):
+            total = 0
+            for text in texts:
+                try:
+                    total += int(text)
+                except ValueError:
+                    break
+            return total
+    tests:
+      - { testCode: 'print(sum_pledges(["5", "maybe", "20"]))', expectedStdout: '25' }
+      - { testCode: 'print(sum_pledges(["", "ten", "8"]))', expectedStdout: '8' }
+      - { testCode: 'print(sum_pledges(["soon"]))', expectedStdout: '0', hidden: true }
+    hints:
+      - An exception abandons the whole `try` block, and the loop is inside it.
+      - Turn it inside out, so that each pledge gets a `try` of its own.
+      - 'Put `for text in texts:` first. Indent both `try:` and `except ValueError:` inside it.'
+
+cards:
+  - id: catch-bad-number
+    stepId: plan-b
+    front: Which line, after a `try` block, catches a failed `int("two")`?
+    back: '`except ValueError:`'
+  - id: rest-of-try
+    stepId: no-way-back
+    front: A line in a `try` block raises an exception. What happens to the lines after it in that block?
+    back: They are skipped. Python never goes back to them.
+  - id: why-name-it
+    stepId: bare-except
+    front: Why should you avoid a bare `except:` with no exception named?
+    back: It catches everything, including your own typos, so real bugs stay hidden.
