@@ -1,0 +1,223 @@
+id: writing-and-appending
+title: Writing and appending
+xp: 10
+steps:
+  - id: first-write
+    kind: code
+    title: Make a file of your own
+    body: |
+      A second argument to `open()` sets the **mode**: what you mean to do with
+      the file. The default is `"r"`, for read. With `"w"`, for write, Python
+      creates the file.
+
+      `write()` takes one string and stores exactly that, so you add each `\n`
+      yourself.
+
+      > Tap Try it and run this. Afterwards you can open the file that it wrote.
+    code: |
+      with open("list.txt", "w") as file:
+          file.write("Lemons\n")
+          file.write("Rice\n")
+
+      with open("list.txt") as file:
+          print(file.read())
+    expectedOutput: |
+      Lemons
+      Rice
+
+  - id: no-newlines
+    kind: quiz
+    title: What ends up in the file?
+    code: |
+      with open("sign.txt", "w") as file:
+          file.write("Back")
+          file.write("soon")
+
+      with open("sign.txt") as file:
+          print(file.read())
+    isOutputPrediction: true
+    choices: [Back soon, "Back\nsoon", Backsoon, soon]
+    correctIndex: 2
+    explanation: Each `write()` carries on from where the last one stopped, and adds nothing of its own.
+    choiceExplanations:
+      - Neither string contains a space.
+      - '`print()` would end each line for you. Does `write()`?'
+      - ''
+      - While the file stays open, a second `write()` doesn't replace the first.
+
+  - id: save-laps
+    kind: exercise
+    title: Save the lap times
+    body: |
+      Write `save_laps(laps)`. It takes a list of ints and writes them to
+      `laps.txt`, one on each line, replacing anything that was there. Remember
+      that `write()` accepts only strings.
+
+      After `save_laps([62, 59])`, the file holds:
+
+      ```output
+      62
+      59
+      ```
+    starterCode: |
+      def save_laps(laps):
+          # Write laps.txt
+          pass
+    solution: |
+      def save_laps(laps):
+          with open("laps.txt", "w") as file:
+              for lap in laps:
+                  file.write(f"{lap}\n")
+    incorrectSolutions:
+      - |
+        def save_laps(laps):
+            with open("laps.txt", "w") as file:
+                for lap in laps:
+                    file.write(str(lap))
+      - |
+        def save_laps(laps):
+            for lap in laps:
+                with open("laps.txt", "w") as file:
+                    file.write(f"{lap}\n")
+    tests:
+      - testCode: |
+          save_laps([62, 59])
+          with open("laps.txt") as file:
+              print(file.read())
+        expectedStdout: "62\n59"
+      - testCode: |
+          save_laps([71, 68, 104])
+          with open("laps.txt") as file:
+              print(file.read())
+        expectedStdout: "71\n68\n104"
+      - testCode: |
+          save_laps([80, 81])
+          save_laps([55])
+          with open("laps.txt") as file:
+              print(file.read())
+        expectedStdout: '55'
+        hidden: true
+    hints:
+      - Open the file once, in write mode, and loop over the laps inside the `with`.
+      - An f-string turns the number into text and can add the newline too.
+      - In the loop, call `file.write(f"{lap}\n")`.
+
+  - id: append-mode
+    kind: code
+    title: Add without wiping
+    body: |
+      Take care with `"w"`. If the file already exists, opening it **empties it
+      at once**, with no warning and no undo.
+
+      To keep what is there, use mode `"a"`, for **append**. New text goes on
+      the end, and the file is created if it's missing.
+
+      > `print()` can write to a file too, and it adds the spaces and the newline. Just pass it `file=`.
+    inputFiles:
+      birds.txt: |
+        Robin 2
+    code: |
+      with open("birds.txt", "a") as log:
+          log.write("Wren 1\n")
+          print("Magpie", 7, file=log)
+
+      with open("birds.txt") as log:
+          print(log.read())
+    expectedOutput: |
+      Robin 2
+      Wren 1
+      Magpie 7
+
+  - id: three-opens
+    kind: quiz
+    title: What is left?
+    code: |
+      with open("log.txt", "a") as file:
+          file.write("A")
+      with open("log.txt", "w") as file:
+          file.write("B")
+      with open("log.txt", "a") as file:
+          file.write("C")
+
+      with open("log.txt") as file:
+          print(file.read())
+    isOutputPrediction: true
+    choices: [ABC, BC, C, AC]
+    correctIndex: 1
+    explanation: Opening with `"w"` wiped the A. The C was then appended after the B.
+    choiceExplanations:
+      - Look at the mode on line 3. What does it do to the text that is already there?
+      - ''
+      - The mode on line 5 keeps whatever it finds.
+      - The B is written, and nothing after that removes it.
+
+  - id: visitors-book
+    kind: exercise
+    title: Rescue the visitors' book
+    body: |
+      `sign_book(name)` should add the name on a line of its own at the end of
+      `visitors.txt`. At the moment each visitor erases everyone before them.
+      There is a second, smaller bug as well. Fix the function, but don't call it
+      yourself.
+
+      After signing `"Kai"` and `"Lucia"`, the sample file should hold:
+
+      ```output
+      Olu
+      Kai
+      Lucia
+      ```
+    inputFiles:
+      visitors.txt: |
+        Olu
+    starterCode: |
+      def sign_book(name):
+          with open("visitors.txt", "w") as file:
+              file.write(name)
+    solution: |
+      def sign_book(name):
+          with open("visitors.txt", "a") as file:
+              file.write(name + "\n")
+    incorrectSolutions:
+      - |
+        def sign_book(name):
+            with open("visitors.txt", "a") as file:
+                file.write(name)
+    tests:
+      - testCode: |
+          sign_book("Kai")
+          sign_book("Lucia")
+          with open("visitors.txt") as file:
+              print(file.read())
+        expectedStdout: "Olu\nKai\nLucia"
+      - inputFiles: { visitors.txt: "Greta\nSamir\n" }
+        testCode: |
+          sign_book("Jun")
+          with open("visitors.txt") as file:
+              print(file.read())
+        expectedStdout: "Greta\nSamir\nJun"
+      - inputFiles: { visitors.txt: '' }
+        testCode: |
+          sign_book("Efe")
+          with open("visitors.txt") as file:
+              print(file.read())
+        expectedStdout: Efe
+        hidden: true
+    hints:
+      - One bug is in the mode. The other makes the names run together.
+      - Mode `"a"` keeps the old text, and every name needs a newline after it.
+      - Change the mode, then write `name + "\n"`.
+
+cards:
+  - id: write-mode
+    stepId: append-mode
+    front: What happens to an existing file when you open it with mode `"w"`?
+    back: It is emptied at once, before you have written anything.
+  - id: append-mode
+    stepId: append-mode
+    front: How do you open `log.txt` so that new text goes on the end?
+    back: '`open("log.txt", "a")`'
+  - id: write-adds-nothing
+    stepId: no-newlines
+    front: Does `file.write("Rice")` end the line for you?
+    back: No. It stores exactly the string that you give it, so write `"Rice\n"`.
