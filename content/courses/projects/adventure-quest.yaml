@@ -165,8 +165,10 @@ steps:
               case ["look"]:
                   describe_room(game.room)
               case ["bag"]:
-                  items = ", ".join(game.bag)
-                  print(items or "Empty.")
+                  if game.bag:
+                      print(", ".join(game.bag))
+                  else:
+                      print("Empty.")
               case _:
                   print(HELP)
     solution: |
@@ -182,8 +184,10 @@ steps:
               case ["look"]:
                   describe_room(game.room)
               case ["bag"]:
-                  items = ", ".join(game.bag)
-                  print(items or "Empty.")
+                  if game.bag:
+                      print(", ".join(game.bag))
+                  else:
+                      print("Empty.")
               case _:
                   print(HELP)
     incorrectSolutions:

@@ -59,31 +59,37 @@ steps:
       same name, and `CHECK` forbids a negative price. `IF NOT EXISTS` leaves
       an existing table alone.
 
-      Add a third column, `stock`: a whole number that may be 0, but never
-      less. In SQL, a comment starts with `--`.
+      These strings join into one statement. Add another for a third column,
+      `stock`: a whole number that may be 0, but never less.
     starterCode: |
       import sqlite3
 
+      CREATE_SQL = (
+          "CREATE TABLE IF NOT EXISTS items ("
+          "name TEXT PRIMARY KEY, "
+          "price INTEGER CHECK (price >= 0), "
+          # Add the stock column.
+          ")"
+      )
+
       def open_database(path):
           db = sqlite3.connect(path)
-          db.execute("""
-          CREATE TABLE IF NOT EXISTS items (
-            name TEXT PRIMARY KEY,
-            price INTEGER CHECK (price >= 0),
-            -- Add the stock column.
-          )""")
+          db.execute(CREATE_SQL)
           return db
     solution: |
       import sqlite3
 
+      CREATE_SQL = (
+          "CREATE TABLE IF NOT EXISTS items ("
+          "name TEXT PRIMARY KEY, "
+          "price INTEGER CHECK (price >= 0), "
+          "stock INTEGER CHECK (stock >= 0)"
+          ")"
+      )
+
       def open_database(path):
           db = sqlite3.connect(path)
-          db.execute("""
-          CREATE TABLE IF NOT EXISTS items (
-            name TEXT PRIMARY KEY,
-            price INTEGER CHECK (price >= 0),
-            stock INTEGER CHECK (stock >= 0)
-          )""")
+          db.execute(CREATE_SQL)
           return db
     incorrectSolutions:
       - |
@@ -120,7 +126,7 @@ steps:
     hints:
       - A column is a name, a type and then any constraints. The `price` line is a good model.
       - Unlike Python, SQL allows no comma after the last item.
-      - 'Write `stock INTEGER CHECK (...)`.'
+      - 'Write `"stock INTEGER CHECK (...)"`, with the quotes.'
 
   - id: placeholders
     kind: code

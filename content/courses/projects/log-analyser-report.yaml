@@ -100,7 +100,7 @@ steps:
     title: What does this print?
     body: This version updates the record whenever a run ends.
     code: |
-      current = longest = 0
+      current, longest = 0, 0
       for status in [500, 200, 500, 500]:
           if status >= 500:
               current += 1

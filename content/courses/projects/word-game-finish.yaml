@@ -153,8 +153,8 @@ steps:
     body: |
       Write the game loop. Until `is_game_over` says so, get a word from
       `read_word`, add it to `history`, print the board, then print
-      `Left:` and the untried letters. A turn looks like this, even the
-      winning one:
+      `Left:` and the untried letters. Every turn does this, even the
+      winning one. Here the secret is `lemon`:
 
       ```output
       1 melon mElON
@@ -231,6 +231,9 @@ steps:
           1 tiger TIGER
           Left: abcdfhjklmnopqsuvwxyz
           Solved in 1
+      - stdin: "about\nabove\nafter\nagain\nalone\namong"
+        testCode: print("Stopped after six wrong guesses")
+        expectedStdout: Stopped after six wrong guesses
       - stdin: "harp\nFlute"
         setupCode: import random; random.seed(3)
         expectedStdout: |
