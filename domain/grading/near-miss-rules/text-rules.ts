@@ -33,6 +33,12 @@ function describeSpacing(mismatch: OutputMismatch): string | null {
   return `Only the spacing differs: your output has too ${surplus > 0 ? 'many' : 'few'} spaces.`;
 }
 
+function describeQuotedNumbers({ expected, actual }: OutputMismatch): string | null {
+  return actual.replace(/'(-?\d+(?:\.\d+)?)'/g, '$1') === expected
+    ? 'A number in quote marks is still text. Convert it with int() or float().'
+    : null;
+}
+
 function describeQuotes(mismatch: OutputMismatch): string | null {
   if (!isEqualWithout(mismatch, QUOTE_PATTERN)) return null;
   const surplus = countSurplus(mismatch, QUOTE_PATTERN);
@@ -58,12 +64,11 @@ function describeBrackets(mismatch: OutputMismatch): string | null {
 }
 
 function describePunctuation(mismatch: OutputMismatch): string | null {
-  // In output without words, such as a grid of dots, the marks are the answer itself.
-  const hasSameWords =
-    /[a-z]{2}|\d/.test(mismatch.expected) &&
-    isEqualAfter(mismatch, (output) =>
-      output.replace(PUNCTUATION_AND_SPACE_PATTERN, '').toLowerCase(),
-    );
+  // In a grid of dots or a printed collection, the marks are data and not punctuation.
+  if (!/[a-z]{2}|\d/i.test(mismatch.expected) || /[[{]|^\(/m.test(mismatch.expected)) return null;
+  const hasSameWords = isEqualAfter(mismatch, (output) =>
+    output.replace(PUNCTUATION_AND_SPACE_PATTERN, '').toLowerCase(),
+  );
   if (!hasSameWords || !hasSameNumbers(mismatch)) return null;
   return isEqualWithout(mismatch, PUNCTUATION_AND_SPACE_PATTERN)
     ? 'The punctuation differs. Check marks such as commas, colons and full stops.'
@@ -73,6 +78,7 @@ function describePunctuation(mismatch: OutputMismatch): string | null {
 export const TEXT_RULES: NearMissRule[] = [
   describeLetterCase,
   describeSpacing,
+  describeQuotedNumbers,
   describeQuotes,
   describeBrackets,
   describePunctuation,
