@@ -46,22 +46,21 @@ function getDeclarationOperators(context: CompletionContext, texts: string[]): T
   }
 }
 
-function getBracketOperators(texts: string[], bracketIndex: number): Template[] {
-  const items = texts.slice(bracketIndex + 1);
+function getBracketOperators(tokens: Token[], bracketIndex: number): Template[] {
+  const [bracket, ...items] = tokens.slice(bracketIndex).map((token) => token.text);
   if (items.includes('if')) return [...COMPARISONS, ' else '];
   if (items.includes('for')) return [' if '];
-  if (texts[bracketIndex] === '{') return [': ', ', ', ' for '];
-  if (texts[bracketIndex] === '(') return [', ', ...ARITHMETIC, ' for '];
-  const isSubscript =
-    /[\w)\]]$/.test(texts[bracketIndex - 1] ?? '') &&
-    !['return', 'in'].includes(texts[bracketIndex - 1] ?? '');
+  if (bracket === '{') return [': ', ', ', ' for '];
+  if (bracket === '(') return [', ', ...ARITHMETIC, ' for '];
+  const isSubscript = isOperandEnd(tokens[bracketIndex - 1]);
   return isSubscript ? [':', ' - ', ' + '] : [', ', ' for '];
 }
 
 function getExpressionOperators(context: CompletionContext, texts: string[]): Template[] {
   const [firstText = ''] = texts;
   const bracketIndex = findOpenBracketIndex(context.tokens);
-  const innerOperators = bracketIndex === -1 ? [] : getBracketOperators(texts, bracketIndex);
+  const innerOperators =
+    bracketIndex === -1 ? [] : getBracketOperators(context.tokens, bracketIndex);
   if (context.lexerState?.kind === 'field') return [':.2f', ...ARITHMETIC];
   if (['for', 'match', 'case'].includes(firstText)) return [OPEN_BLOCK, ...innerOperators];
 
@@ -75,7 +74,7 @@ function getExpressionOperators(context: CompletionContext, texts: string[]): Te
   if (context.tokens[0]?.kind === 'string') return texts.includes(':') ? [','] : [': ', ','];
 
   const isAssignmentTarget =
-    context.tokens[0]?.kind !== 'keyword' && !texts.some((text) => /^\W*=$|^\($/.test(text));
+    context.tokens[0]?.kind === 'name' && !texts.some((text) => /^\W*=$|^\($/.test(text));
   return isAssignmentTarget ? [' = ', ' += ', ' -= ', ', '] : [];
 }
 
@@ -83,6 +82,8 @@ function getExpressionOperators(context: CompletionContext, texts: string[]): Te
 export function getOperatorCompletions(context: CompletionContext): Completion[] {
   const { tokens, prefix, names, linePrefix, lineSuffix } = context;
   const texts = tokens.map((token) => token.text);
+  if (texts[0] === 'print' && findOpenBracketIndex(tokens) === -1) return [];
+
   const operand = tokens[tokens.length - 1];
   const isName = operand?.kind === 'name' && prefix !== '';
   const isNewName = isName && !names.some((entry) => entry.name === prefix);

@@ -3,13 +3,13 @@ import { getLineTokens, memoizeByLine } from '@/domain/syntax/source-lines';
 
 import { matchesPrefix, type CompletionContext } from './completion-context';
 import { getNearbyLines } from './names';
+import { getVariables } from './operand-templates';
 import {
   createLiteralCompletion,
   createWordCompletion,
   parseTemplates,
   type Completion,
 } from './template';
-import { getVariables } from './word-templates';
 
 /** A word or file name, with the punctuation and the space that follow it. */
 const PROSE_WORD = new RegExp(

@@ -1,22 +1,15 @@
-import countBy from 'lodash/countBy';
-import sortBy from 'lodash/sortBy';
-
 import { PRECEDING_CLAUSES } from '@/domain/editor/blocks';
-import {
-  BUILTIN_CONSTANTS,
-  BUILTIN_EXCEPTIONS,
-  BUILTIN_FUNCTIONS,
-} from '@/domain/syntax/python-names';
+import { BUILTIN_EXCEPTIONS } from '@/domain/syntax/python-names';
 
-import {
-  findEnclosingHeader,
-  getNamesInRole,
-  getNameType,
-  type CompletionContext,
-} from './completion-context';
+import { findEnclosingHeader, getNamesInRole, type CompletionContext } from './completion-context';
 import { getMemberTemplates } from './member-templates';
 import { MODULE_MEMBERS } from './members';
-import { findTopLevelNames } from './names';
+import {
+  getOperandTemplates,
+  getOtherOwnNames,
+  getVariables,
+  STANDARD_OPERANDS,
+} from './operand-templates';
 import { createCallTemplate, parseTemplates, type Template } from './template';
 
 const CLAUSES = ['else:\n', 'elif ', 'except ', 'finally:\n', 'case '];
@@ -36,39 +29,7 @@ const SPECIAL_METHODS = [
   '__lt__(self, other):\n',
   '__add__(self, other):\n',
 ];
-const STANDARD_OPERANDS = [
-  ...parseTemplates('f"|" True False not· None'),
-  ...BUILTIN_FUNCTIONS.map((name) => (name === 'super' ? 'super().' : createCallTemplate(name))),
-  ...parseTemplates('lambda· await· key= reverse=True end="|" sep="|" encoding="utf-8"'),
-  ...BUILTIN_CONSTANTS,
-  ...BUILTIN_EXCEPTIONS,
-];
-
-/** Variables that are assigned and not yet read come first, then the nearest. */
-export function getVariables(context: CompletionContext): Template[] {
-  const occurrenceCounts = countBy(context.names, (entry) => entry.name);
-  const namesOnLine = context.precedingTokens.map((token) => token.text);
-  const variables = getNamesInRole(context, 'variable').filter((name) => name !== 'self');
-  const isInMethod = findEnclosingHeader(context, 'def')?.includes('(self');
-  return [
-    ...(isInMethod ? ['self.'] : []),
-    ...sortBy(variables, (name) => {
-      if (namesOnLine.includes(name)) return 2;
-      return occurrenceCounts[name] === 1 ? 0 : 1;
-    }),
-  ];
-}
-
-function getOtherOwnNames(context: CompletionContext): Template[] {
-  const topLevelNames = context.prefix ? findTopLevelNames(context.lines, context.prefix) : [];
-  return [
-    ...getNamesInRole(context, 'function').map(createCallTemplate),
-    ...getNamesInRole(context, 'module').map((name) => `${name}.`),
-    ...topLevelNames.map(({ name, role }) =>
-      role === 'function' ? createCallTemplate(name) : name,
-    ),
-  ];
-}
+const DECORATORS = parseTemplates('property dataclass staticmethod classmethod');
 
 /** Returns the clauses, such as `else:`, that continue the block which ends above the caret. */
 function getDueClauses({ outerStatements, indentWidth }: CompletionContext): Template[] {
@@ -97,31 +58,6 @@ function getStatementTemplates(context: CompletionContext): Template[] {
   ];
 }
 
-function getCollections(context: CompletionContext, variables: Template[]): Template[] {
-  return variables.filter((name) => {
-    const valueType = getNameType(context, name);
-    return valueType ? valueType !== 'number' : name.endsWith('s');
-  });
-}
-
-/** Returns the operands that are idiomatic after the text before the caret. */
-function getIdiomaticOperands(context: CompletionContext, variables: Template[]): Template[] {
-  const precedingText = context.precedingTokens.map((token) => token.text).join(' ');
-  if (/\b(?:int|float) \($/.test(precedingText)) return ['input(|)'];
-  if (/\binput \($/.test(precedingText)) return ['"|"'];
-  if (/(?:\bprint \(|^return)$/.test(precedingText)) return [...variables.slice(0, 1), 'f"|"'];
-  if (/\bfor .* in$/.test(precedingText)) {
-    return [...getCollections(context, variables).slice(0, 1), 'range(|)'];
-  }
-  if (precedingText === 'with') return ['open(|)'];
-  if (precedingText === 'while') return [...variables.slice(0, 1), 'True:\n'];
-  if (/^[\w .]+ =$/.test(precedingText))
-    return [...variables.slice(0, 1), '0', '[|]', 'int(|)', 'input(|)', '{|}'];
-  if (/[+-]=?$/.test(precedingText)) return ['1'];
-  if (/(?:[<>]=?|[=!]=|\w \[)$/.test(precedingText)) return [...variables.slice(0, 1), '0'];
-  return [];
-}
-
 function getLoopVariables(context: CompletionContext): Template[] {
   const singulars = [...getVariables(context), ...getNamesInRole(context, 'attribute')]
     .filter((name) => /[^s]s$/.test(name))
@@ -142,6 +78,8 @@ export function getWordTemplates(context: CompletionContext): Template[] {
   const { precedingTokens } = context;
   const firstWord = precedingTokens[0]?.text;
   if (firstWord === 'import' || firstWord === 'from') return getImportTemplates(context);
+  if (/^ *@\w*$/.test(context.linePrefix))
+    return [...DECORATORS, ...getNamesInRole(context, 'function')];
 
   switch (precedingTokens[precedingTokens.length - 1]?.text) {
     case undefined:
@@ -162,14 +100,12 @@ export function getWordTemplates(context: CompletionContext): Template[] {
       return [...BUILTIN_EXCEPTIONS, ...getNamesInRole(context, 'function')];
     case 'raise':
       return [...BUILTIN_EXCEPTIONS.map(createCallTemplate), ...getOtherOwnNames(context)];
-    default: {
-      const variables = getVariables(context);
-      return [
-        ...getIdiomaticOperands(context, variables),
-        ...variables,
-        ...getOtherOwnNames(context),
-        ...STANDARD_OPERANDS,
-      ];
-    }
+    case '(':
+    case ',':
+      return firstWord === 'def'
+        ? getNamesInRole(context, 'variable')
+        : getOperandTemplates(context);
+    default:
+      return getOperandTemplates(context);
   }
 }
