@@ -26,13 +26,7 @@ export function NativeTimePicker({ label, time, onChangeTime }: TimePickerProps)
       <Chip
         label={`${label}, ${displayTime}`}
         text={displayTime}
-        onPress={() =>
-          DateTimePickerAndroid.open({
-            ...pickerProps,
-            positiveButton: { textColor: colors.link },
-            negativeButton: { textColor: colors.link },
-          })
-        }
+        onPress={() => DateTimePickerAndroid.open(pickerProps)}
       />
     );
   }
