@@ -74,7 +74,7 @@ steps:
 
   - id: values-are-strings
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     inputFiles:
       party.csv: |
         adults,children

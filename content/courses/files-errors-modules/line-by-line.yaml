@@ -171,7 +171,8 @@ steps:
           pass
     solution: |
       with open("boiler.log") as file:
-          for number, line in enumerate(file, 1):
+          numbered = enumerate(file, start=1)
+          for number, line in numbered:
               if "FAULT" in line:
                   print(f"{number}: {line.strip()}")
     incorrectSolutions:
@@ -186,7 +187,7 @@ steps:
       - { inputFiles: { boiler.log: "default mode\nwater on\nfan FAULT\n" }, expectedStdout: '3: fan FAULT', hidden: true }
     hints:
       - Number every line, but print only those that contain the word.
-      - '`enumerate(file, 1)` gives each line with its number, and `"FAULT" in line` tests it.'
+      - '`enumerate(file, start=1)` gives each line with its number, and `"FAULT" in line` tests it.'
       - 'Print `f"{number}: {line.strip()}"` for each match.'
 
   - id: load-prices

@@ -154,7 +154,7 @@ steps:
 
   - id: checked-too-late
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     body: The lift holds two people.
     code: |
       def add_rider(lift, name):

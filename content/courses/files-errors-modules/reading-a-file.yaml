@@ -43,7 +43,7 @@ steps:
 
   - id: always-a-string
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     body: The file `score.txt` holds just two characters, `21`.
     inputFiles:
       score.txt: '21'

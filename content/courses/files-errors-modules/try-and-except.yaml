@@ -117,6 +117,47 @@ steps:
       Nights: 7
       Total: 490
 
+  - id: ask-for-a-price
+    kind: exercise
+    title: Ask until it's a price
+    body: |
+      Write `ask_price()`. It keeps asking until the answer can be turned into a
+      float, and returns that float. After each bad answer it prints `Try again`.
+      The prompt is up to you. Don't call it yourself, as Run and Check do that.
+
+      If the answers are `free` and then `2.5`, it prints `Try again` once and
+      returns `2.5`.
+    starterCode: |
+      def ask_price():
+          # Loop until float() succeeds
+          pass
+    solution: |
+      def ask_price():
+          while True:
+              try:
+                  return float(input("Price: "))
+              except ValueError:
+                  print("Try again")
+    incorrectSolutions:
+      - |
+        def ask_price():
+            try:
+                return float(input("Price: "))
+            except ValueError:
+                print("Try again")
+                return float(input("Price: "))
+    tests:
+      - { stdin: "free\n2.5", testCode: 'print(ask_price())', expectedStdout: "Try again\n2.5" }
+      - { stdin: '8', testCode: 'print(ask_price())', expectedStdout: '8.0' }
+      - stdin: "ten\n1,50\n0"
+        testCode: print(ask_price())
+        expectedStdout: "Try again\nTry again\n0.0"
+        hidden: true
+    hints:
+      - You can't know how many attempts it will take, so the `try` goes inside `while True`.
+      - '`float()` raises a `ValueError` for bad text, just as `int()` does.'
+      - 'Under `try:`, write `return float(input("Price: "))`. Print the message in the `except` block.'
+
   - id: bare-except
     kind: quiz
     title: Spot the error

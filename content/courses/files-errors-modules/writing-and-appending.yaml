@@ -208,6 +208,64 @@ steps:
       - Mode `"a"` keeps the old text, and every name needs a newline after it.
       - Change the mode, then write `name + "\n"`.
 
+  - id: unfinished-jobs
+    kind: exercise
+    title: Read one, write another
+    body: |
+      In `jobs.txt`, a finished job starts with `[x]`. Copy all the **other** lines,
+      unchanged, into a new file called `todo.txt`. You needn't print anything.
+
+      For the sample file, `todo.txt` should hold:
+
+      ```output
+      [ ] Bleed radiators
+      [ ] Book MOT
+      ```
+    inputFiles:
+      jobs.txt: |
+        [ ] Bleed radiators
+        [x] Fix the gate
+        [ ] Book MOT
+    starterCode: |
+      with open("jobs.txt") as file:
+          lines = list(file)
+    solution: |
+      with open("jobs.txt") as file:
+          lines = list(file)
+
+      with open("todo.txt", "w") as file:
+          for line in lines:
+              if not line.startswith("[x]"):
+                  file.write(line)
+    incorrectSolutions:
+      - |
+        with open("jobs.txt") as file:
+            lines = list(file)
+        with open("todo.txt", "w") as file:
+            for line in lines:
+                if not line.startswith("[x]"):
+                    file.write(line + "\n")
+    tests:
+      - testCode: |
+          with open("todo.txt") as file:
+              print(file.read())
+        expectedStdout: "[ ] Bleed radiators\n[ ] Book MOT"
+      - inputFiles: { jobs.txt: "[x] Mow\n[ ] Pay tax\n" }
+        testCode: |
+          with open("todo.txt") as file:
+              print(file.read())
+        expectedStdout: '[ ] Pay tax'
+      - inputFiles: { jobs.txt: "[ ] Dust\n[x] Shop\n[x] Cook\n[ ] Rest\n" }
+        testCode: |
+          with open("todo.txt") as file:
+              print(file.read())
+        expectedStdout: "[ ] Dust\n[ ] Rest"
+        hidden: true
+    hints:
+      - Open `todo.txt` for writing, then loop over `lines` inside that `with`.
+      - Each line still ends with its newline, so don't add another.
+      - 'Under `if not line.startswith("[x]"):`, call `file.write(line)`.'
+
 cards:
   - id: write-mode
     stepId: append-mode
