@@ -45,7 +45,7 @@ steps:
 
   - id: shared-owner
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     body: The dog's owner moves house after the dog is registered.
     code: |
       class Owner:

@@ -50,7 +50,7 @@ steps:
 
   - id: your-own-length
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     code: |
       class Order:
           def __init__(self, counts):

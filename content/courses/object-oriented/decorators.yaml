@@ -162,7 +162,7 @@ steps:
 
   - id: lost-result
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     code: |
       def check_call(func):
           def wrapper(*args):

@@ -203,14 +203,17 @@ steps:
                 payee.balance += amount
     tests:
       - testCode: |
+          kofi.balance, mei.balance = 50, 5
           move_money(kofi, mei, 20)
           print(kofi.balance, mei.balance)
         expectedStdout: 30 25
       - testCode: |
+          kofi.balance, mei.balance = 50, 5
           move_money(kofi, mei, 51)
           print(kofi.balance, mei.balance)
         expectedStdout: 50 5
       - testCode: |
+          kofi.balance, mei.balance = 50, 5
           move_money(mei, kofi, 5)
           print(kofi.balance, mei.balance)
         expectedStdout: 55 0

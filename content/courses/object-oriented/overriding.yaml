@@ -32,7 +32,7 @@ steps:
 
   - id: nearest-wins
     kind: quiz
-    title: What does this print?
+    title: What happens here?
     code: |
       class Bird:
           def get_sound(self):

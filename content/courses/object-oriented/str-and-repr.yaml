@@ -1,6 +1,7 @@
 id: str-and-repr
 title: __str__ and __repr__
 xp: 10
+introducedConcepts: [syntax:f-string-conversion]
 steps:
   - id: unhelpful-print
     kind: text
