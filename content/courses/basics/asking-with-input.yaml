@@ -103,16 +103,16 @@ steps:
       input("colour: ")
       print("You chose", colour)
     choices:
-      - The answer is never assigned
       - The prompt needs a question mark
       - The `print` has to come first
+      - The answer is never assigned to a variable
       - The answer was typed without quotes
-    correctIndex: 0
+    correctIndex: 2
     explanation: 'A prompt creates no variable. To keep the answer, line 1 must be `colour = input("colour: ")`.'
     choiceExplanations:
-      - ''
       - A prompt can be any string at all. Python just shows it.
       - Then Python would meet the unknown name even sooner.
+      - ''
       - Quotes are needed in code. Someone answering a prompt just types the words.
 
   - id: fix-fixture
@@ -177,7 +177,7 @@ steps:
       - { stdin: "Dr Chen\nall of us", expectedStdout: To Dr Chen from all of us, hidden: true }
     hints:
       - You need three lines. Two of them ask, and one prints.
-      - 'Keep each answer in its own variable, such as `friend = input("For: ")`.'
+      - 'Keep each answer in its own variable, such as `friend = input("For: ")`. `for` and `from` are keywords, so they won''t do as names.'
       - 'The last line has four arguments: `print("To", friend, "from", ...)`.'
 
 cards:

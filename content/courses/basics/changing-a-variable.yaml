@@ -106,8 +106,12 @@ steps:
         people - 5
         people + 9
         print("On board:", people)
+      - |
+        people = 18
+        print("On board:", people - 5 + 9)
     tests:
       - { expectedStdout: 'On board: 22' }
+      - { testCode: print(people), expectedStdout: '22' }
     hints:
       - Take 5 away from the variable, then add 9 to it.
       - '`-=` subtracts from a variable and `+=` adds to it.'
@@ -191,8 +195,13 @@ steps:
         points = 120
         print(points * 2)
         print(points - 90)
+      - |
+        points = 120
+        print(points * 2)
+        print(points * 2 - 90)
     tests:
       - { expectedStdout: "240\n150" }
+      - { testCode: print(points), expectedStdout: '150' }
     hints:
       - 'You need four lines: update, print, update, print.'
       - '`*=` multiplies a variable and keeps the answer, ready for the next change.'

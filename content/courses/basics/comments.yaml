@@ -45,14 +45,14 @@ steps:
     code: |
       print(10 + 5)  # + 20
     isOutputPrediction: true
-    choices: ['35', '15 + 20', '15 # + 20', '15']
-    correctIndex: 3
+    choices: ['35', '15', '15 + 20', '15 # + 20']
+    correctIndex: 1
     explanation: Python reads as far as the `#` and skips the rest of the line, even when it looks like maths.
     choiceExplanations:
       - The `+ 20` comes after a `#`. Does Python read that far?
+      - ''
       - '`print` shows only what is inside its brackets.'
       - Comments are for people reading the code. They never reach the output.
-      - ''
 
   - id: mark-the-notes
     kind: exercise
@@ -151,7 +151,7 @@ steps:
       print(40 + 2)
     choices:
       - '`# Add 2 to the number 40`'
-      - '`# 2 spare in case of damage`'
+      - '`# 2 spare tiles in case any break`'
       - '`# Print the answer on screen`'
     correctIndex: 1
     explanation: The code already says what happens. This comment says why, and nobody could have guessed that.

@@ -31,13 +31,13 @@ steps:
       int(laps)
       print(laps + laps)
     isOutputPrediction: true
-    choices: ['44', '8', '4', 'TypeError']
-    correctIndex: 0
+    choices: ['8', '4', '44', 'TypeError']
+    correctIndex: 2
     explanation: Line 2 makes the number 4 but doesn't keep it, so `laps` is still a string. `laps = int(laps)` would keep it.
     choiceExplanations:
-      - ''
       - That would need `laps` to be a number. Does line 2 assign anything?
       - The last line uses `laps` twice.
+      - ''
       - Both sides of the `+` have the same type, so Python is happy with it.
 
   - id: ask-and-convert

@@ -100,6 +100,8 @@ steps:
       A night shift starts at 22:00 and lasts 9 hours, but there's no
       such time as 31:00. `% 24` takes away any full days, and always
       leaves an hour from 0 to 23.
+
+      The brackets matter. Like `/`, both `//` and `%` go before `+` and `-`.
     code: |
       start = 22
       finish = (start + 9) % 24

@@ -103,6 +103,7 @@ steps:
     body: |
       Leave out the second argument, and `round` returns the nearest
       integer. Compare that with `int`, which only drops the decimals.
+      Asking for 0 places is different: `round(7.8, 0)` is the float `8.0`.
 
       A number exactly halfway between two integers goes to the **even**
       one. That may not be what you learnt at school, but it stops the
@@ -142,8 +143,9 @@ steps:
     title: Mark the exam
     body: |
       An exam is marked out of 70. Print the score as a percentage,
-      rounded to the nearest whole number. To get a percentage, divide
-      the score by 70 and multiply by 100. For `55`, print:
+      rounded to the nearest whole number, with no decimal point. To get a
+      percentage, divide the score by 70 and multiply by 100. For `55`,
+      print:
 
       ```output
       79

@@ -148,14 +148,14 @@ steps:
     code: |
       rainfall = 12.34
       print(f"{rainfall:____}")
-    choices: ['`<6.1f`', '`>6.1f`', '`>1.6f`', '`.1f>6`']
-    correctIndex: 1
+    choices: ['`<6.1f`', '`>1.6f`', '`.1f>6`', '`>6.1f`']
+    correctIndex: 3
     explanation: '`>` is the alignment, `6` is the width and `.1f` sets the decimal places, in that order.'
     choiceExplanations:
       - The numbers are right, but see which way the arrow points.
-      - ''
       - That asks for six decimal places.
       - Those are the right parts, but Python doesn't accept them in that order.
+      - ''
 
   - id: race-result
     kind: exercise

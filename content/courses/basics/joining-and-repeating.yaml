@@ -7,7 +7,7 @@ steps:
     title: Build a string from pieces
     body: |
       Much of programming is handling text: names, messages, addresses.
-      This module gives you the tools.
+      The next few lessons give you the tools.
 
       You've seen that `+` joins, or concatenates, two strings. Commas in
       `print` only show things side by side, but `+` makes one new string

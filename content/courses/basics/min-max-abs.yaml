@@ -7,7 +7,7 @@ steps:
     kind: code
     title: Smallest and largest
     body: |
-      Three plumbers have given you a price for the same job. Which is
+      Three garages have given you a price for the same repair. Which is
       lowest?
 
       Give `min` two or more numbers and it returns the smallest, or
@@ -140,7 +140,7 @@ steps:
 
       `abs` returns a number's **absolute value**: its size, without any
       minus sign. Put a subtraction inside it, and you get the gap
-      between two numbers whichever is bigger.
+      between two numbers, no matter which is bigger.
     code: |
       print(2 - 9)
       print(abs(2 - 9))
@@ -194,7 +194,7 @@ steps:
       - { stdin: '400', expectedStdout: Out by 150 }
       - { stdin: '250', expectedStdout: Out by 0, hidden: true }
     hints:
-      - You want the gap between the guess and 250, whichever is bigger.
+      - You want the gap between the guess and 250, no matter which is bigger.
       - Convert the answer with `int`, then put the whole subtraction inside `abs`.
       - 'Finish with `print("Out by", abs(... - 250))`.'
 

@@ -42,14 +42,14 @@ steps:
     body: Only one of these is a name that Python allows.
     code: |
       ____ = "Yusuf"
-    choices: ['`2nd_driver`', '`second driver`', '`second-driver`', '`driver_2`']
-    correctIndex: 3
-    explanation: It has only letters, an underscore and a digit, and the digit isn't at the start.
+    choices: ['`driver_number_2`', '`2nd_driver`', '`second driver`', '`second-driver`']
+    correctIndex: 0
+    explanation: It has only letters, underscores and a digit, and the digit isn't at the start.
     choiceExplanations:
+      - ''
       - A name may contain digits, but there is one position where they can't go.
       - The space splits this into two separate words.
       - Python reads the dash as a minus sign, as in `second` minus `driver`.
-      - ''
 
   - id: fix-invalid-names
     kind: exercise

@@ -56,13 +56,13 @@ steps:
     code: |
       print("6 + 4")
     isOutputPrediction: true
-    choices: ['10', '64', '6 + 4', '6 + 4 = 10']
-    correctIndex: 2
+    choices: ['6 + 4', '10', '64', '6 + 4 = 10']
+    correctIndex: 0
     explanation: The quotes make this a string, and Python prints a string just as it is. Without them you would get `10`.
     choiceExplanations:
+      - ''
       - That is what `print(6 + 4)` shows. This line has something extra.
       - Python doesn't leave out any part of a string.
-      - ''
       - Python never adds an equals sign or shows its working by itself.
 
   - id: count-seats
@@ -107,7 +107,8 @@ steps:
   - id: predict-fare
     kind: quiz
     title: Work out the fare
-    body: A taxi charges 3 to set off, then 2 a mile for 5 miles. What does this print?
+    body: |
+      A taxi driver types this to work out a fare. What does it print?
     code: |
       print(3 + 2 * 5)
     isOutputPrediction: true

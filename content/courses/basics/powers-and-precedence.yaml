@@ -95,7 +95,9 @@ steps:
   - id: predict-precedence
     kind: quiz
     title: Count the paving slabs
-    body: A gardener needs slabs for 2 square patios, each 3 slabs wide, plus 1 spare. What does this print?
+    body: |
+      A gardener types this to work out how many slabs to order. What does
+      it print?
     code: |
       print(1 + 2 * 3 ** 2)
     isOutputPrediction: true

@@ -26,15 +26,15 @@ steps:
     choices:
       - '`print("We''re open")`'
       - '`print(''Say "cheese"'')`'
-      - '`print(''Don''t run'')`'
       - '`print(''No entry'')`'
-    correctIndex: 2
+      - "`print('Don't park here')`"
+    correctIndex: 3
     explanation: The apostrophe ends the string after `Don`, and Python can't make sense of the rest. Double quotes around it would fix that.
     choiceExplanations:
       - Only a double quote can end this string, so the apostrophe is safe.
       - Only a single quote can end this string, so the double ones are just text.
-      - ''
       - Single quotes are as good as double ones, as long as they match.
+      - ''
 
   - id: escape-sequences
     kind: code

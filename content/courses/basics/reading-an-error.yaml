@@ -101,7 +101,7 @@ steps:
     title: Code Python can't read
     body: |
       **Syntax** is the grammar of a language. Leave out a quote, a
-      bracket or a comma, and you get a **SyntaxError**.
+      bracket or a comma, and you usually get a **SyntaxError**.
 
       Python checks the syntax of the whole program before it runs any of
       it. That's why nothing is printed here, not even line 1.
@@ -124,7 +124,7 @@ steps:
     choices:
       - Only `One`
       - '`One` and `Two`'
-      - Nothing at all
+      - None of the words
       - All three words
     correctIndex: 2
     explanation: A missing bracket is a SyntaxError, and Python finds those before it runs a single line.

@@ -75,6 +75,8 @@ steps:
       ```output
       Milo is 3
       ```
+
+      **Check** looks at your variables as well as the output.
     starterCode: |
       # Assign pet and age here
 
@@ -93,8 +95,13 @@ steps:
         print(pet, "is", age)
         pet = "Milo"
         age = 3
+      - |
+        pet = "Milo"
+        age = "3"
+        print(pet, "is", age)
     tests:
       - { expectedStdout: Milo is 3 }
+      - { testCode: 'print(pet, age + 1)', expectedStdout: Milo 4 }
     hints:
       - You need two assignments, each on its own line, before the `print`.
       - Write the name, then `=`, then the value. A string needs quotes and a number doesn't.
@@ -130,15 +137,15 @@ steps:
       print(eggs)
     choices:
       - '`boxes * 6 = eggs`'
-      - '`eggs = boxes * 6`'
       - '`eggs = "boxes * 6"`'
+      - '`eggs = boxes * 6`'
       - '`boxes = eggs * 6`'
-    correctIndex: 1
+    correctIndex: 2
     explanation: Python works out `boxes * 6` on the right, then assigns the answer to the name on the left.
     choiceExplanations:
       - That would be fine in maths, but in Python the two sides of `=` have different jobs.
-      - ''
       - The quotes make that a string, so nothing would be worked out.
+      - ''
       - That uses `eggs` before it has a value, which causes a NameError.
 
   - id: weekly-pay
@@ -166,12 +173,17 @@ steps:
         rate = 14
         pay = hours * rate
         print("Pay:", "pay")
+      - |
+        hours = 32
+        rate = 14
+        print("Pay: 448")
     tests:
       - { expectedStdout: 'Pay: 448' }
+      - { testCode: print(pay), expectedStdout: '448' }
     hints:
       - Add two lines, one to calculate and one to print.
-      - The first is `pay = hours * rate`. The second gives `print` a label and the variable.
-      - 'Finish with `print("Pay:", ...)`, and put no quotes around the variable.'
+      - The first starts `pay =` and multiplies with `*`. The second gives `print` a label and the variable.
+      - Write `pay = hours * rate`, then `print("Pay:", ...)` with no quotes around the variable.
 
 cards:
   - id: create-variable
