@@ -57,17 +57,17 @@ steps:
       print(not has_cash)
     isOutputPrediction: true
     choices:
-      - "False\nTrue\nTrue"
       - "True\nFalse\nTrue"
       - "False\nTrue\nFalse"
       - "False\nFalse\nTrue"
-    correctIndex: 0
+      - "False\nTrue\nTrue"
+    correctIndex: 3
     explanation: '`and` needs both, and there is no cash. `or` is content with the card. `not` turns `False` into `True`.'
     choiceExplanations:
-      - ''
       - Which word needs both sides to be true, `and` or `or`?
       - The last line doesn't print `has_cash` as it is. What does `not` do to it?
       - How many true sides does `or` need?
+      - ''
 
   - id: sailing-weather
     kind: exercise
@@ -105,6 +105,7 @@ steps:
       - { stdin: "Wed\n8\n4", expectedStdout: Wed off }
       - { stdin: "Thu\n20\n5", expectedStdout: Thu on, hidden: true }
       - { stdin: "Fri\n21\n0", expectedStdout: Fri off, hidden: true }
+      - { stdin: "Sat\n21\n12", expectedStdout: Sat off, hidden: true }
     hints:
       - One problem on its own is enough to cancel.
       - Join two comparisons with `or`, and use `else` for a good day.
@@ -194,8 +195,8 @@ steps:
       - { stdin: '0', expectedStdout: No such floor, hidden: true }
     hints:
       - Try 99 in your head. It fails the first test, but it passes the second.
-      - A real floor has to pass both tests.
-      - Swap the `or` on line 2 for the word that needs both sides to be true.
+      - A real floor has to pass both tests, and `and` is the word that demands both.
+      - Line 2 becomes `if 1 <= floor <= 20 and ...:`.
 
 cards:
   - id: when-and

@@ -194,8 +194,8 @@ steps:
       - { stdin: "-9\n-1\n0\n6", expectedStdout: 6 mm, hidden: true }
     hints:
       - A glitch should cost one pass, not the rest of the loop.
-      - Only line 5 needs to change.
-      - Replace `break` with the word that jumps to the next pass.
+      - '`break` leaves the loop for good. Another word jumps to the next pass.'
+      - On line 5, replace `break` with `continue`.
 
 cards:
   - id: break

@@ -63,6 +63,7 @@ steps:
           print(get_price(65, True))
         expectedStdout: "8\n5"
         hidden: true
+      - { testCode: 'print(get_price(80))', expectedStdout: '3', hidden: true }
     hints:
       - Return early for the under 5s, so that the peak charge never reaches them.
       - Start with `def get_price(age, is_peak=False):`. One condition with `or` covers both cheaper groups.
@@ -116,6 +117,11 @@ steps:
       - |
         def is_member(code):
             return code.startswith("SW") and len(code) == 6
+      - |
+        def is_member(code):
+            if len(code) != 6:
+                return False
+            return code[:2].isupper() and code[2:].isdigit()
     tests:
       - { testCode: 'print(is_member("SW2041"))', expectedStdout: 'True' }
       - { testCode: 'print(is_member("SW204"))', expectedStdout: 'False' }
@@ -130,6 +136,7 @@ steps:
           print(is_member(""))
         expectedStdout: "False\nFalse"
         hidden: true
+      - { testCode: 'print(is_member("SE2041"))', expectedStdout: 'False', hidden: true }
     hints:
       - Three things must all be true. They concern the length, the start, and the rest.
       - Use `len()` and `startswith()`. The slice `code[2:]` is everything after the letters.
@@ -148,7 +155,7 @@ steps:
                   return False
     choices:
       - A `for` loop leaves out the last character
-      - It returns on the very first pass
+      - It returns on the first pass and never reaches the `L`
       - It needs a `break` after `return True`
       - '`role` needs to be declared global'
     correctIndex: 1

@@ -142,7 +142,8 @@ steps:
     body: |
       A block can't be empty, and a comment doesn't count. When you know you
       will need a function but haven't written it yet, use `pass` as its
-      body. It means "do nothing", like passing your turn in a game.
+      body. It means "do nothing", like passing your turn in a game, and it
+      isn't related to the passes of a loop.
 
       > Keep your `def` lines at the top. Calling a function before Python
       > has read its definition gives a `NameError`.

@@ -156,8 +156,8 @@ steps:
       text fits in one 160-character message.
 
       Add a type hint for the parameter and another for the return value. Keep
-      the names and the body as they are. **Check** reads your hints as well as
-      calling the function.
+      the names and the body as they are. **Check** reads your type hints as
+      well as calling the function.
     starterCode: |
       def is_long(text):
           return len(text) > 160

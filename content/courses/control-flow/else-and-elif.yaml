@@ -194,6 +194,7 @@ steps:
       - { stdin: '17', expectedStdout: Child, hidden: true }
       - { stdin: '64', expectedStdout: Adult, hidden: true }
       - { stdin: '65', expectedStdout: Senior, hidden: true }
+      - { stdin: '80', expectedStdout: Senior, hidden: true }
     hints:
       - Work upwards through the ages. Anyone who reaches the second question is already 5 or more.
       - Add two `elif` branches and an `else`, all lined up with the `if`.
@@ -225,15 +226,15 @@ steps:
       ending = ____
       print(f"{count} egg{ending}")
     choices:
-      - '`"s" if count == 1 else ""`'
       - '`"" if count == 1 else "s"`'
+      - '`"s" if count == 1 else ""`'
       - '`if count == 1 "" else "s"`'
       - '`"s" if count != 1`'
-    correctIndex: 1
+    correctIndex: 0
     explanation: The value before `if` is used when the condition is true. One egg gets the empty string, and any other number gets `"s"`.
     choiceExplanations:
-      - Read it aloud with a count of 1. Which ending do you get?
       - ''
+      - Read it aloud with a count of 1. Which ending do you get?
       - A conditional expression starts with a value, not with `if`.
       - Python also needs a value to use when the condition is false.
 

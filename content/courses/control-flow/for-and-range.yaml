@@ -9,7 +9,7 @@ steps:
     body: |
       Computers never get bored, so hand them the repetitive jobs. A
       **loop** runs a block of code again and again, and each run through
-      the block is called a **pass**.
+      the block is called a **pass**, or an **iteration**.
 
       This `for` loop makes three passes, because of `range(3)`. As with
       `if`, the line ends in a colon and the block is indented. The last

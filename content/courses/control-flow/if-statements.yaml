@@ -115,16 +115,16 @@ steps:
       if lives == 0
           print("Game over")
     choices:
-      - Add a colon to the end of line 2
       - Change `==` to `=` on line 2
       - Put brackets around `lives == 0`
+      - Add a colon to the end of line 2
       - Remove the spaces at the start of line 3
-    correctIndex: 0
+    correctIndex: 2
     explanation: Every `if` line ends with a colon. It tells Python that the condition is over and a block comes next.
     choiceExplanations:
-      - ''
       - A condition asks a question, so the double `==` is right.
       - Some languages need brackets there. Python doesn't.
+      - ''
       - Those spaces are what put line 3 inside the block.
 
   - id: change-a-value

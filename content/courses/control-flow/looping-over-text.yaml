@@ -34,7 +34,7 @@ steps:
     explanation: Three letters, one space and two digits make six characters, so there are six passes.
     choiceExplanations:
       - You see two words, but the loop knows nothing about words.
-      - Close. Did you count the space, and each digit separately?
+      - A loop over text skips nothing. What counts as a character?
       - ''
       - Inside quotes, `12` is only text. It doesn't tell the loop how often to run.
 
@@ -124,14 +124,14 @@ steps:
           result = letter + result
       print(result)
     isOutputPrediction: true
-    choices: ['stop', 'pots', 's', 'spot']
-    correctIndex: 0
+    choices: ['pots', 's', 'spot', 'stop']
+    correctIndex: 3
     explanation: Each letter goes in front of those collected so far, giving `p`, `op`, `top` and finally `stop`.
     choiceExplanations:
-      - ''
       - That would be `result + letter`. With strings, the order matters.
       - '`result` appears on the right of the `=` too, so earlier letters are kept.'
       - The last letter does go to the front, but so did each letter before it.
+      - ''
 
   - id: tidy-phone-number
     kind: exercise

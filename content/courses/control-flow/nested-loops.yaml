@@ -180,14 +180,14 @@ steps:
               if home == away:
                   ____
               print(home, "v", away)
-    choices: ['`continue`', '`break`', '`away = home`', '`print()`']
-    correctIndex: 0
+    choices: ['`break`', '`away = home`', '`print()`', '`continue`']
+    correctIndex: 3
     explanation: '`continue` skips just the one impossible match, and the inner loop goes on to the next visiting team.'
     choiceExplanations:
-      - ''
       - The very first pair is A and A. If the inner loop ends there, whom does A host?
       - They are already equal, so nothing changes and all nine pairs are printed.
       - That adds a blank line, and then the match is printed anyway.
+      - ''
 
 cards:
   - id: inner-passes

@@ -132,49 +132,55 @@ steps:
       ____
     choices:
       - '`log_laps("Zara", 2)`'
-      - '`log_laps(2, "Zara")`'
       - '`log_laps("2, Zara")`'
       - '`def log_laps(2, "Zara")`'
-    correctIndex: 1
+      - '`log_laps(2, "Zara")`'
+    correctIndex: 3
     explanation: The number goes first, to fill `count`, and the string goes second, to fill `runner`.
     choiceExplanations:
       - Which parameter would receive the name?
-      - ''
       - The comma is inside the quotes, so that is only one argument.
       - '`def` is for defining a function, and this one is already defined.'
+      - ''
 
   - id: progress-bar
     kind: exercise
-    title: Draw a progress bar
+    title: How far through the book?
     body: |
-      Write a function `show_progress(done, total)`. It prints one line: a `#`
-      for each task that is done, then a `.` for each task still to do.
+      An e-reader shows your progress at the bottom of the screen. Write a
+      function `show_progress(page, total)` that prints where you are, and
+      then how many pages are left.
 
-      `show_progress(3, 5)` prints:
+      `show_progress(50, 320)` prints:
 
       ```output
-      ###..
+      Page 50 of 320
+      270 to go
       ```
     starterCode: ''
     solution: |
-      def show_progress(done, total):
-          left = total - done
-          print("#" * done + "." * left)
+      def show_progress(page, total):
+          print("Page", page, "of", total)
+          print(total - page, "to go")
     incorrectSolutions:
       - |
-        def show_progress(done, total):
-            print("#" * done + "." * total)
+        def show_progress(total, page):
+            print("Page", page, "of", total)
+            print(total - page, "to go")
       - |
-        def show_progress(done, total):
-            print("#" * done, "." * (total - done))
+        def show_progress(page, total):
+            print("Page", page, "of", total)
+            print(320 - page, "to go")
     tests:
-      - { testCode: 'show_progress(3, 5)', expectedStdout: '###..' }
-      - { testCode: 'show_progress(0, 4)', expectedStdout: '....' }
-      - { testCode: 'show_progress(6, 6)', expectedStdout: '######', hidden: true }
+      - { testCode: 'show_progress(50, 320)', expectedStdout: "Page 50 of 320\n270 to go" }
+      - { testCode: 'show_progress(1, 96)', expectedStdout: "Page 1 of 96\n95 to go" }
+      - testCode: show_progress(144, 144)
+        expectedStdout: "Page 144 of 144\n0 to go"
+        hidden: true
     hints:
-      - The number of dots is the total minus what is done.
-      - Start with `def show_progress(done, total):`. Repeat each character with `*`, and join the parts with `+`.
-      - The body can be `print("#" * done + "." * (...))`.
+      - The pages to go are the total minus the page that you are on.
+      - Start with `def show_progress(page, total):`, and indent two `print()` lines under it.
+      - The body is `print("Page", page, "of", total)` and then `print(..., "to go")`.
 
 cards:
   - id: parameter-or-argument

@@ -89,10 +89,18 @@ steps:
         first = random.randint(1, 6)
         second = random.randint(1, 6)
         print(first, second, first + second)
+      - |
+        import random
+        first = random.randint(1, 7)
+        second = random.randint(1, 7)
+        print(first, second, first + second)
     tests:
       - { setupCode: '__import__("random").seed(1)', expectedStdout: 2 5 7 }
       - { setupCode: '__import__("random").seed(5)', expectedStdout: 5 3 8 }
       - { setupCode: '__import__("random").seed(20)', expectedStdout: 6 6 12, hidden: true }
+      - setupCode: __import__("random").seed(56)
+        expectedStdout: 5 1 6
+        hidden: true
     hints:
       - Each roll is needed twice, once to show and once to add, so keep each in a variable.
       - Begin with `import random`. Then write `first = random.randint(1, 6)`.
@@ -131,16 +139,16 @@ steps:
           print("Tails")
     choices:
       - '`choice()` sometimes picks nothing'
+      - The `elif` tosses the coin a second time
       - The program never sets a seed
       - '`choice()` can pick both letters'
-      - The `elif` tosses a second coin
-    correctIndex: 3
+    correctIndex: 1
     explanation: Each use of `choice()` is a new toss. Tails and then heads makes both conditions false. Toss once, keep the result in a variable, and test that.
     choiceExplanations:
       - It always gives one of the string's characters.
+      - ''
       - A seed only makes the results repeatable. Random picks work without one.
       - It gives exactly one character each time. How many times is it used?
-      - ''
 
   - id: six-to-start
     kind: exercise
@@ -171,10 +179,19 @@ steps:
         while roll != 6:
             print(roll)
             roll = random.randint(1, 6)
+      - |
+        import random
+        roll = 0
+        while roll != 6:
+            roll = random.randint(1, 7)
+            print(roll)
     tests:
       - { setupCode: '__import__("random").seed(5)', expectedStdout: "5\n3\n6" }
       - { setupCode: '__import__("random").seed(4)', expectedStdout: "2\n3\n1\n6" }
       - { setupCode: '__import__("random").seed(19)', expectedStdout: '6', hidden: true }
+      - setupCode: __import__("random").seed(72)
+        expectedStdout: "1\n5\n6"
+        hidden: true
     hints:
       - You can't know how many rolls it will take, so this is a job for `while`.
       - On each pass, roll once into a variable, print it, and only then decide whether to stop.

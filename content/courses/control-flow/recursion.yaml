@@ -170,10 +170,11 @@ steps:
 
   - id: folded-paper
     kind: exercise
-    title: Fix the paper folder
+    title: Folded paper, without a power
     body: |
-      Every fold doubles the layers in a sheet of paper. With no folds, there is
-      1 layer, so `count_layers(3)` should return `8`.
+      Every fold doubles the layers in a sheet of paper. You once worked this
+      out with `**`, and this function uses recursion instead. With no folds,
+      there is 1 layer, so `count_layers(3)` should return `8`.
 
       At the moment it ends in a `RecursionError`. Add what is missing, so that it
       works for 0 folds or more.

@@ -46,29 +46,33 @@ steps:
 
   - id: running-time
     kind: exercise
-    title: How long is the film?
+    title: Time for a run?
     body: |
-      Write `count_minutes(hours, minutes)`. It should **return** the whole
-      length in minutes, as a number.
+      Sofia warms up for 10 minutes, then runs `distance` kilometres, taking
+      `pace` minutes for each. Write `count_minutes(distance, pace)`. It
+      should **return** her total time in minutes, as a number.
 
-      For example, `count_minutes(2, 15)` returns `135`. **Run** and **Check**
+      For example, `count_minutes(5, 6)` returns `40`. **Run** and **Check**
       will print the result for you.
     starterCode: ''
     solution: |
-      def count_minutes(hours, minutes):
-          return hours * 60 + minutes
+      def count_minutes(distance, pace):
+          return 10 + distance * pace
     incorrectSolutions:
       - |
-        def count_minutes(hours, minutes):
-            print(hours * 60 + minutes)
+        def count_minutes(distance, pace):
+            print(10 + distance * pace)
+      - |
+        def count_minutes(distance, pace):
+            return distance * pace
     tests:
-      - { testCode: 'print(count_minutes(2, 15))', expectedStdout: '135' }
-      - { testCode: 'print(count_minutes(0, 45))', expectedStdout: '45' }
-      - { testCode: 'print(count_minutes(3, 0) + 20)', expectedStdout: '200', hidden: true }
+      - { testCode: 'print(count_minutes(5, 6))', expectedStdout: '40' }
+      - { testCode: 'print(count_minutes(3, 7))', expectedStdout: '31' }
+      - { testCode: 'print(count_minutes(10, 5) + 20)', expectedStdout: '80', hidden: true }
     hints:
-      - Each hour is 60 minutes, and the spare minutes go on top.
+      - The run takes the distance times the pace, and the warm-up goes on top.
       - The body needs just one line, starting with `return`.
-      - Under the `def` line, write `return hours * 60 + ...`.
+      - Under `def count_minutes(distance, pace):`, write `return 10 + ...`.
 
   - id: return-ends-the-call
     kind: code
@@ -131,7 +135,7 @@ steps:
     hints:
       - How many marks does the loop see before it meets `return`?
       - The answer should go back only after the whole loop has finished.
-      - Line `return count` up with the word `for`.
+      - Delete four spaces before `return count`, so that it lines up with the word `for`.
 
   - id: return-a-boolean
     kind: code
@@ -211,6 +215,7 @@ steps:
       - { testCode: 'print(calculate_fee(7))', expectedStdout: '20' }
       - { testCode: 'print(calculate_fee(3))', expectedStdout: '9', hidden: true }
       - { testCode: 'print(calculate_fee(6))', expectedStdout: '18', hidden: true }
+      - { testCode: 'print(calculate_fee(1))', expectedStdout: '0', hidden: true }
     hints:
       - Deal with the free stay first and return straight away.
       - For longer stays, the fee is the smaller of `hours * 3` and 20.

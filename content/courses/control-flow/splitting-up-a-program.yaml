@@ -67,8 +67,8 @@ steps:
       `get_total(hours, bikes)`. It returns the cost of that many bikes, with
       500 off the whole bill for **4 or more** bikes.
 
-      Call `get_cost` rather than repeating its sum. `get_total(2, 3)` returns
-      `2700`.
+      Call `get_cost` rather than repeating its sum, because **Check** will try
+      another price too. `get_total(2, 3)` returns `2700`.
     starterCode: |
       def get_cost(hours):
           return 200 + hours * 350
@@ -91,10 +91,23 @@ steps:
             if bikes > 4:
                 total -= 500
             return total
+      - |
+        def get_total(hours, bikes):
+            total = (200 + hours * 350) * bikes
+            if bikes >= 4:
+                total -= 500
+            return total
     tests:
       - { testCode: 'print(get_total(2, 3))', expectedStdout: '2700' }
       - { testCode: 'print(get_total(1, 4))', expectedStdout: '1700' }
       - { testCode: 'print(get_total(3, 6))', expectedStdout: '7000', hidden: true }
+      - testCode: |
+          # Redefine get_cost as a flat rate.
+          def get_cost(hours):
+              return 1000
+
+          print(get_total(2, 3))
+        expectedStdout: '3000'
     hints:
       - Find the full price first, and then decide about the discount.
       - The full price is `get_cost(hours) * bikes`. Keep it in a variable.

@@ -143,16 +143,16 @@ steps:
     title: Which one is True?
     choices:
       - '`"-12".isdigit()`'
+      - '`"007".isdigit()`'
       - '`"3.5".isdigit()`'
       - '`"10 000".isdigit()`'
-      - '`"007".isdigit()`'
-    correctIndex: 3
+    correctIndex: 1
     explanation: '`isdigit()` looks at each character, and every one must be a digit. It doesn''t ask whether the text looks like a number.'
     choiceExplanations:
       - That is a number, but is its first character a digit?
+      - ''
       - A decimal point is not a digit.
       - The space counts as a character too.
-      - ''
 
   - id: new-pin
     kind: exercise

@@ -181,7 +181,7 @@ steps:
       print(cheapest)
     choices:
       - The `<` on line 4 should be `>`
-      - No quote is below the starting value
+      - No quote is below the starting value of `cheapest`
       - Line 5 should add with `+=` instead of `=`
       - The `print()` belongs inside the loop
     correctIndex: 1

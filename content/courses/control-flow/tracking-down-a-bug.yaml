@@ -97,6 +97,7 @@ steps:
       - { testCode: 'print(mark_answer(" Nile"))', expectedStdout: Correct }
       - { testCode: 'print(mark_answer("  "))', expectedStdout: Skipped }
       - { testCode: 'print(mark_answer("juvenile"))', expectedStdout: Wrong, hidden: true }
+      - { testCode: 'print(mark_answer("NILE "))', expectedStdout: Correct, hidden: true }
     hints:
       - After line 2, the space and the capital are still there. So what did line 2 achieve?
       - String methods return a new string. They never change the original.
@@ -189,7 +190,7 @@ steps:
     choiceExplanations:
       - The function returns `True` for 40, so this passes silently.
       - The function returns `False` for 17, and `not` makes that true.
-      - Close, but 19 is greater than 18, so this passes.
+      - 19 is greater than 18, so this passes.
       - ''
 
   - id: nobody-left-behind

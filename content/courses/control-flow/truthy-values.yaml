@@ -133,16 +133,16 @@ steps:
           print("Goals:", goals)
     choices:
       - '`goals`'
-      - '`goals != "None"`'
       - '`goals is not None`'
-      - '`bool(goals) == True`'
-    correctIndex: 2
+      - '`goals != "None"`'
+      - '`goals > 0`'
+    correctIndex: 1
     explanation: Zero is a real score here. Whenever zero is a proper answer, test for `None` itself instead of relying on truthiness.
     choiceExplanations:
       - What would this do ten minutes in, with no goals yet?
-      - In quotes, `"None"` is only a string. `goals` never equals it, even before the match.
       - ''
-      - '`bool(0)` is `False`, so a goalless match would show nothing.'
+      - In quotes, `"None"` is only a string. `goals` never equals it, even before the match.
+      - A goalless match would show nothing. And before kick-off, `None > 0` is a `TypeError`.
 
   - id: freezing-point
     kind: exercise

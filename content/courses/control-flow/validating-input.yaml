@@ -93,16 +93,16 @@ steps:
       while reply != "y" or reply != "n":
           reply = input("y or n? ")
     choices:
-      - Change `or` to `and` on line 2
       - Change both `!=` signs to `==`
       - Change `while` to `if` on line 2
+      - Change `or` to `and` on line 2
       - Remove the indentation on line 3
-    correctIndex: 0
+    correctIndex: 2
     explanation: Every answer differs from at least one of the two letters, so the `or` is always true. A bad answer is one that is not `y` **and** not `n`.
     choiceExplanations:
-      - ''
       - Then it would repeat on the good answers and accept all the bad ones.
       - Then it would always ask twice, and accept anything the second time.
+      - ''
       - A loop must have an indented block, so that would be an error.
 
   - id: several-rules
@@ -220,11 +220,19 @@ steps:
                 break
             print("Choose 1-6")
         print("Pay", int(text) * 30)
+      - |
+        while True:
+            text = input()
+            if text in "123456":
+                break
+            print("Choose 1-6")
+        print("Pay", int(text) * 30)
     tests:
       - { stdin: "two\n9\n2", expectedStdout: "Choose 1-6\nChoose 1-6\nPay 60" }
       - { stdin: '6', expectedStdout: Pay 180 }
       - { stdin: "0\n7\n1", expectedStdout: "Choose 1-6\nChoose 1-6\nPay 30", hidden: true }
       - { stdin: "2.5\n3", expectedStdout: "Choose 1-6\nPay 90", hidden: true }
+      - { stdin: "12\n4", expectedStdout: "Choose 1-6\nPay 120", hidden: true }
     hints:
       - Leave the loop when the answer is good. Otherwise print the message, and the loop will ask again by itself.
       - Check `text.isdigit()` before you use `int(text)`.

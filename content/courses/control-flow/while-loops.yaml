@@ -107,7 +107,7 @@ steps:
       start, the block doesn't run even once.
 
       > Every programmer writes an infinite loop now and then. No harm
-      > done: I stop any run after 5 seconds.
+      > done: I stop a runaway program within 5 seconds.
 
   - id: step-past-zero
     kind: quiz
@@ -117,16 +117,16 @@ steps:
       while socks != 0:
           socks -= 2
     choices:
+      - '`socks` jumps past zero without landing on it'
       - Nothing in the block changes `socks`
       - '`socks` goes back to 7 on every pass'
-      - '`socks` jumps past zero without landing on it'
       - '`!=` is not allowed after `while`'
-    correctIndex: 2
+    correctIndex: 0
     explanation: It goes 7, 5, 3, 1, -1 and onwards, never exactly 0. A condition such as `socks >= 2` can't be jumped over.
     choiceExplanations:
+      - ''
       - Line 3 changes it every time. Write down the values it takes.
       - Line 1 is above the loop, so it runs only once.
-      - ''
       - Any condition that works after `if` works after `while`.
 
   - id: until-done
