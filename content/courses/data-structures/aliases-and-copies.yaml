@@ -55,12 +55,12 @@ steps:
       print(backup == plan)
       print(backup is plan)
     isOutputPrediction: true
-    choices: ["True\nFalse", "True\nTrue", "False\nFalse", "False\nTrue"]
-    correctIndex: 0
+    choices: ["True\nTrue", "True\nFalse", "False\nFalse", "False\nTrue"]
+    correctIndex: 1
     explanation: A copy holds equal items, so `==` gives `True`. It's a separate list, so `is` gives `False`.
     choiceExplanations:
-      - ''
       - That is what an alias would give. What does `copy()` make?
+      - ''
       - Both lists hold 5 and then 10, and `==` looks only at the items.
       - If they were one list, their items could hardly differ.
 
@@ -129,7 +129,7 @@ steps:
     hints:
       - '`kept` and `marks` are two names for one list.'
       - Give `kept` a list of its own with `copy()`.
-      - Only line 2 changes. Call the method on `marks`, and remember its brackets.
+      - Only line 2 changes. Add `.copy()` to the end of it.
 
   - id: reassign-an-alias
     kind: quiz

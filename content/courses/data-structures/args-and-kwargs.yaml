@@ -170,14 +170,14 @@ steps:
 
       room = (3, 4)
       print(get_area(____))
-    choices: ['`room`', '`**room`', '`list(room)`', '`*room`']
-    correctIndex: 3
+    choices: ['`room`', '`*room`', '`**room`', '`list(room)`']
+    correctIndex: 1
     explanation: One star unpacks the tuple, so the call becomes `get_area(3, 4)`.
     choiceExplanations:
       - The whole tuple would go to `width`, leaving nothing for `length`.
+      - ''
       - Two stars need a dictionary of names and values.
       - A list is still only one argument.
-      - ''
 
 cards:
   - id: args-type

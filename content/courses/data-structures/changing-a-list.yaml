@@ -95,6 +95,12 @@ steps:
             if is_urgent:
                 jobs.insert(0, job)
             jobs.append(job)
+      - |
+        def add_job(jobs, job, is_urgent):
+            if is_urgent:
+                jobs.insert(-1, job)
+            else:
+                jobs.append(job)
     tests:
       - testCode: |
           jobs = ["door"]
@@ -111,6 +117,12 @@ steps:
           add_job(jobs, "gas", True)
           print(jobs)
         expectedStdout: "['gas']"
+        hidden: true
+      - testCode: |
+          jobs = ["tap", "lock"]
+          add_job(jobs, "fuse", True)
+          print(jobs)
+        expectedStdout: "['fuse', 'tap', 'lock']"
         hidden: true
     hints:
       - Either way, the list grows by one, and no job is replaced.
@@ -264,7 +276,7 @@ cards:
     back: The list itself can be changed after it is made. A string can't.
   - id: append-result
     stepId: append-returns-none
-    front: What is wrong with `laps = laps.append(59)`?
+    front: '`laps` is a list. What is wrong with `laps = laps.append(59)`?'
     back: '`append()` returns `None`, so `laps` becomes `None`. Write just `laps.append(59)`.'
   - id: extend
     stepId: insert-and-extend

@@ -65,14 +65,14 @@ steps:
       A website holds 200,000 frame numbers of stolen bikes. All day long,
       it answers one question: is this number among them? What should hold
       the numbers?
-    choices: ['A list', 'A set', 'A tuple', 'One long string']
-    correctIndex: 1
+    choices: ['A list', 'A tuple', 'One long string', 'A set']
+    correctIndex: 3
     explanation: Order and repeats don't matter here, and a set answers `in` without going through its items.
     choiceExplanations:
       - It would work, but every bike that isn't stolen would take 200,000 checks.
-      - ''
       - A tuple is searched one item at a time, which is slow at this size.
       - That is slow, and `"123"` would wrongly be found inside `"91234"`.
+      - ''
 
   - id: lost-donations
     kind: exercise

@@ -70,6 +70,7 @@ steps:
 
       The last line finds the most common size. `max()` goes through the
       sizes, and `key=counts.get` makes it compare them by their counts.
+      This is the `key=` that you used for sorting, not a dictionary's key.
 
   - id: count-words
     kind: exercise
@@ -111,8 +112,8 @@ steps:
         expectedStdout: "{'yes': 2, 'we': 1, 'can': 1}"
       - testCode: print(count_words("no No NO not"))
         expectedStdout: "{'no': 3, 'not': 1}"
-      - testCode: print(count_words(""))
-        expectedStdout: '{}'
+      - testCode: print(count_words("Ask and ask"))
+        expectedStdout: "{'ask': 2, 'and': 1}"
         hidden: true
     hints:
       - Turn the text into a list of lower-case words, then keep a tally of them.

@@ -183,7 +183,7 @@ steps:
       print(max(counts, key=counts.get))
     choices:
       - A dictionary can't hold the value 3 twice
-      - '`max()` returns only one of the keys'
+      - '`max()` returns a single key even when there is a tie'
       - '`max()` compared the titles, not the counts'
     correctIndex: 1
     explanation: '`max()` gives a single answer, and in a tie it is the first that it met. To be fair to both films, you will need a filter.'

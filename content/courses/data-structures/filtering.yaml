@@ -28,8 +28,8 @@ steps:
     title: Find the photos
     body: |
       `find_photos` is given a list of file names. Add a filter so that it
-      returns only those that **end** in `.jpg`, in capitals or not. Leave
-      the names themselves as they are.
+      returns only those that **end** in `.jpg`, in any mix of capitals and
+      small letters. Leave the names themselves as they are.
 
       `["cv.pdf", "dog.jpg", "SEA.JPG"]` gives `["dog.jpg", "SEA.JPG"]`.
     starterCode: |
@@ -138,17 +138,17 @@ steps:
       rain = [4, -9, 2]
       print([____])
     choices:
+      - '`n if n > 0 else 0 for n in rain`'
       - '`n for n in rain if n > 0`'
       - '`n for n in rain if n > 0 else 0`'
       - '`0 for n in rain if n < 0`'
-      - '`n if n > 0 else 0 for n in rain`'
-    correctIndex: 3
+    correctIndex: 0
     explanation: Every day needs a value, so the choice belongs in the expression at the front.
     choiceExplanations:
+      - ''
       - That drops the faulty day, and leaves only two items.
       - A filter at the end can't have an `else`. It's a `SyntaxError`.
       - That keeps only the faulty day, and gives `[0]`.
-      - ''
 
   - id: remove-while-looping
     kind: exercise

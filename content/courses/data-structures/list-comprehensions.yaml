@@ -135,17 +135,17 @@ steps:
       costs = [10, 25]
       print(____)
     choices:
-      - '`[n + 3 for n in costs]`'
       - '`[for n in costs: n + 3]`'
       - '`[costs + 3 for n in costs]`'
       - '`[n for n in costs + 3]`'
-    correctIndex: 0
+      - '`[n + 3 for n in costs]`'
+    correctIndex: 3
     explanation: The expression comes first and works on one item, `n`. The `for` follows it.
     choiceExplanations:
-      - ''
       - That is the order of an ordinary loop. Inside square brackets, it's a `SyntaxError`.
       - That tries to add 3 to the whole list each time round.
       - '`costs + 3` is worked out before the loop starts, and you cannot add a number to a list.'
+      - ''
 
   - id: seat-labels
     kind: exercise

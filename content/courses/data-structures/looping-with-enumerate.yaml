@@ -151,16 +151,16 @@ steps:
           ____
     choices:
       - '`town = town.title()`'
+      - '`towns[i] = town.title()`'
       - '`towns[town] = town.title()`'
       - '`towns = town.title()`'
-      - '`towns[i] = town.title()`'
-    correctIndex: 3
+    correctIndex: 1
     explanation: '`town.title()` makes the new string, and assigning to `towns[i]` puts it where the old one was.'
     choiceExplanations:
       - That changes the loop variable, and the list never hears about it.
+      - ''
       - '`town` is a string. A list needs a whole number in its square brackets.'
       - That replaces the whole list with a single string.
-      - ''
 
   - id: cap-marks
     kind: exercise

@@ -47,6 +47,8 @@ steps:
   - id: keys-not-values
     kind: quiz
     title: What does in look at?
+    body: |
+      Pick the output, or the name of the error if you think there is one.
     code: |
       capitals = {"Ghana": "Accra"}
       print("Accra" in capitals)
@@ -147,6 +149,8 @@ steps:
   - id: get-does-not-store
     kind: quiz
     title: Does asking change anything?
+    body: |
+      Nia is in the dictionary, and Max is not. What does this print?
     code: |
       points = {"Nia": 8}
       points.get("Nia", 0)
@@ -154,16 +158,16 @@ steps:
       print(points)
     isOutputPrediction: true
     choices:
+      - "{'Nia': 8}"
       - "{'Nia': 8, 'Max': 0}"
       - "{'Nia': 0, 'Max': 0}"
-      - "{'Nia': 8}"
       - KeyError
-    correctIndex: 2
+    correctIndex: 0
     explanation: '`get()` only reads. The default is returned to you, and is never stored in the dictionary.'
     choiceExplanations:
+      - ''
       - Line 3 does return 0. But does anything assign to `points["Max"]`?
       - A default never replaces a value that is already there.
-      - ''
       - Avoiding a `KeyError` is exactly what `get()` is for.
 
   - id: expand-message

@@ -82,17 +82,17 @@ steps:
       ]
       print(____)
     choices:
-      - '`trains[1]["platform"]`'
       - '`trains["platform"][1]`'
       - '`trains["Ely"]["platform"]`'
       - '`trains[1][1]`'
-    correctIndex: 0
+      - '`trains[1]["platform"]`'
+    correctIndex: 3
     explanation: Work from the outside in. The list needs an index, and the dictionary that you find there needs a key.
     choiceExplanations:
-      - ''
       - The outer structure is a list, and a list has no keys.
       - '`"Ely"` is a value inside one record. The list cannot look it up.'
       - The first step is right, but the dictionary has no key `1`.
+      - ''
 
   - id: unpaid-invoices
     kind: exercise

@@ -51,8 +51,8 @@ steps:
     title: How many stars?
     body: |
       Write `get_average(ratings)` for a review site. It returns the
-      average, rounded to **one** decimal place. If there are no ratings,
-      it returns `None`.
+      average as a number, rounded to **one** decimal place. If there are
+      no ratings, it returns `None`.
 
       `get_average([5, 4, 4])` returns `4.3`.
     starterCode: |
@@ -73,6 +73,10 @@ steps:
         def get_average(ratings):
             if ratings:
                 return sum(ratings) / len(ratings)
+      - |
+        def get_average(ratings):
+            if ratings:
+                return f"{sum(ratings) / len(ratings):.1f}"
     tests:
       - testCode: print(get_average([5, 4, 4]))
         expectedStdout: '4.3'
@@ -80,6 +84,9 @@ steps:
         expectedStdout: None
       - testCode: print(get_average([1, 2]))
         expectedStdout: '1.5'
+        hidden: true
+      - testCode: print(get_average([2, 3]) * 2)
+        expectedStdout: '5.0'
         hidden: true
     hints:
       - Deal with the empty list before you divide. Then it's the total over the count.
@@ -111,7 +118,9 @@ steps:
   - id: whole-items
     kind: quiz
     title: Is Dan invited?
-    body: The first test searches the list. The second searches one string.
+    body: |
+      The first test searches the list. The second searches one string.
+      What is printed?
     code: |
       guests = ["Danuta", "Eli"]
       print("Dan" in guests)
@@ -156,6 +165,13 @@ steps:
             if yes_count == no_count:
                 return "tied"
             return "won" if yes_count > no_count else "lost"
+      - |
+        def get_result(votes):
+            if votes.count("yes") > len(votes) / 2:
+                return "won"
+            if votes.count("yes") < votes.count("no"):
+                return "lost"
+            return "tied"
     tests:
       - testCode: |
           votes = ["yes", "no", "yes"]
@@ -167,6 +183,11 @@ steps:
         expectedStdout: tied
       - testCode: print(get_result(["maybe", "no"]))
         expectedStdout: lost
+        hidden: true
+      - testCode: |
+          votes = ["maybe", "yes", "maybe"]
+          print(get_result(votes))
+        expectedStdout: won
         hidden: true
     hints:
       - Count the other side's votes too, then compare the two numbers.
@@ -181,16 +202,16 @@ steps:
       rain = [3, 18, 0, 7]
       print(____)
     choices:
-      - '`rain.index(max(rain))`'
       - '`rain[max(rain)]`'
-      - '`rain.index(len(rain))`'
+      - '`rain.find(max(rain))`'
+      - '`rain.index(max(rain))`'
       - '`max(rain)`'
-    correctIndex: 0
+    correctIndex: 2
     explanation: Read it from the inside out. `max(rain)` is 18, and `rain.index(18)` says where that is.
     choiceExplanations:
-      - ''
       - That asks for the item at index 18, and there are only four items.
-      - That searches for the value 4, which isn't in the list.
+      - '`find()` belongs to strings. A list has no such method.'
+      - ''
       - That is the reading itself, not its index.
 
   - id: waiting-list

@@ -76,6 +76,11 @@ steps:
           print(find_risks(dish, avoid))
         expectedStdout: "['milk', 'soy']"
         hidden: true
+      - testCode: |
+          dish = {"rye", "egg", "soy", "cod"}
+          print(find_risks(dish, dish))
+        expectedStdout: "['cod', 'egg', 'rye', 'soy']"
+        hidden: true
     hints:
       - '`and` only asks whether each side is truthy. It never compares the items.'
       - You need the intersection of the two sets.

@@ -129,7 +129,7 @@ steps:
     choices:
       - A set can't start with nothing in it
       - Sets use `append()`, as lists do
-      - Line 1 makes a dictionary
+      - Line 1 makes a dictionary instead of a set
       - '`add()` accepts only numbers'
     correctIndex: 2
     explanation: Empty curly brackets make a dictionary, which has no `add()`. Start with `likes = set()`.

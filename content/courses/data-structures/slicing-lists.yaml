@@ -28,14 +28,14 @@ steps:
       coins = [5, 10, 20, 50]
       print(coins[1:2])
     isOutputPrediction: true
-    choices: ['[10]', '10', '[10, 20]', '[5, 10]']
-    correctIndex: 0
+    choices: ['10', '[10, 20]', '[5, 10]', '[10]']
+    correctIndex: 3
     explanation: The slice starts at index 1 and stops before index 2. A slice of a list is always a list, even with only one item in it.
     choiceExplanations:
-      - ''
       - That is `coins[1]`. What kind of value does a slice give?
       - The item at the stop index is left out.
       - Indexes start at 0, so index 1 isn't the first coin.
+      - ''
 
   - id: open-ends
     kind: code
@@ -221,8 +221,8 @@ steps:
 cards:
   - id: stop-excluded
     stepId: take-a-slice
-    front: Which indexes does the slice `items[2:5]` take?
-    back: 2, 3 and 4. A slice stops before its stop index.
+    front: '`coins` is `[5, 10, 20, 50]`. What does the slice `coins[1:3]` give?'
+    back: '`[10, 20]`. A slice stops before its stop index.'
   - id: last-items
     stepId: open-ends
     front: Which slice gives the last two items of the list `hours`?

@@ -7,7 +7,7 @@ steps:
     kind: code
     title: Cheapest first
     body: |
-      Three plumbers have quoted for a job. `sorted()` returns a **new**
+      Three firms have quoted for a house move. `sorted()` returns a **new**
       list with the items in order, smallest first, and leaves the
       original as it was.
 
@@ -49,6 +49,8 @@ steps:
   - id: result-not-kept
     kind: quiz
     title: Sorted, or not?
+    body: |
+      What does this print?
     code: |
       ages = [41, 8, 19]
       sorted(ages)
@@ -138,14 +140,14 @@ steps:
     code: |
       words = ["hen", "goat", "ox"]
       print(sorted(words, ____))
-    choices: ['`key=len()`', '`key=len(words)`', '`len`', '`key=len`']
-    correctIndex: 3
+    choices: ['`key=len`', '`key=len()`', '`key=len(words)`', '`len`']
+    correctIndex: 0
     explanation: You hand over the function itself, and `sorted()` calls it once for each word.
     choiceExplanations:
+      - ''
       - The brackets call `len` straight away, with nothing to measure.
       - That is the number 3. `sorted()` needs a function that it can call on each word.
       - It's the right function, but `sorted()` accepts it only as a keyword argument.
-      - ''
 
   - id: house-numbers
     kind: exercise

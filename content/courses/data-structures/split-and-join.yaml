@@ -107,15 +107,15 @@ steps:
     choices:
       - '`parts.join("/")`'
       - '`join(parts, "/")`'
-      - '`"/".split(parts)`'
       - '`"/".join(parts)`'
-    correctIndex: 3
+      - '`"/".split(parts)`'
+    correctIndex: 2
     explanation: '`join()` is a string method, so the separator comes first and the list goes in the brackets.'
     choiceExplanations:
       - It reads naturally, but lists have no `join()` method.
       - '`join()` is a method, so it needs a value and a dot in front.'
-      - '`split()` takes text apart. These pieces need putting together.'
       - ''
+      - '`split()` takes text apart. These pieces need putting together.'
 
   - id: split-lines
     kind: text

@@ -53,14 +53,14 @@ steps:
     code: |
       size = (200, 140)
       ____
-    choices: ['`size.append(2)`', '`print(max(size))`', '`size[0] = size[0] + 5`', '`size.sort()`']
-    correctIndex: 1
-    explanation: '`max()` only reads the items. The other three lines all try to change the tuple.'
+    choices: ['`size.append(2)`', '`size[0] = size[0] + 5`', '`size.sort()`', '`print(size[0] * size[1])`']
+    correctIndex: 3
+    explanation: Working out the area only reads the items. The other three lines all try to change the tuple.
     choiceExplanations:
       - A tuple can't grow, so it has no `append()`.
-      - ''
       - Reading `size[0]` is fine, but assigning to it is a `TypeError`.
       - '`sort()` rearranges items in place, so tuples do not have it.'
+      - ''
 
   - id: clocks-forward
     kind: exercise
@@ -125,6 +125,8 @@ steps:
   - id: missing-comma
     kind: quiz
     title: How many days off?
+    body: |
+      Ravi has one day off a week. What does his program print?
     code: |
       days_off = ("Sunday")
       print(len(days_off))

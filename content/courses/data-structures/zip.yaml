@@ -143,17 +143,17 @@ steps:
       prices = [6, 4]
       print(min(____))
     choices:
+      - '`zip(prices, shops)`'
       - '`zip(shops, prices)`'
       - '`zip(sorted(prices), shops)`'
       - '`prices + shops`'
-      - '`zip(prices, shops)`'
-    correctIndex: 3
+    correctIndex: 0
     explanation: With the price first in each tuple, `min()` compares prices and finds `(4, 'Market')`.
     choiceExplanations:
+      - ''
       - Those tuples would be compared by name, and Deli comes first in the alphabet.
       - Sorting one list on its own gives each price to the wrong shop.
       - That makes one long list of numbers and strings, with no pairs in it.
-      - ''
 
   - id: meter-readings
     kind: exercise
