@@ -1,20 +1,15 @@
 import { formatIssue } from '@/scripts/content/content-issue';
 import { checkConceptOrder } from '@/scripts/content/rules/concept-order';
 import { findConcepts } from '@/scripts/content/rules/find-concepts';
-import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
 import {
   createCodeStep,
   createExercise,
   createQuiz,
   parseLesson,
 } from '@/test/support/content-fixtures';
+import { setUpPython } from '@/test/support/real-python';
 
-let python;
-
-beforeAll(async () => {
-  python = await launchHeadlessRunner();
-});
-afterAll(() => python.close());
+const python = setUpPython();
 
 describe('findConcepts', () => {
   async function findNames(category, code, filePaths = []) {

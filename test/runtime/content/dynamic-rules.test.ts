@@ -1,6 +1,5 @@
 import { formatIssue } from '@/scripts/content/content-issue';
 import { checkDynamicRules } from '@/scripts/content/rules/dynamic-rules';
-import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
 import {
   createCard,
   createCodeStep,
@@ -11,13 +10,9 @@ import {
   parseLesson,
 } from '@/test/support/content-fixtures';
 import { FakePythonRunner } from '@/test/support/fake-python-runner';
+import { setUpPython } from '@/test/support/real-python';
 
-let python;
-
-beforeAll(async () => {
-  python = await launchHeadlessRunner();
-});
-afterAll(() => python.close());
+const python = setUpPython();
 
 const DIVISION_ERROR = 'ZeroDivisionError: division by zero';
 const ENDLESS_OUTPUT = 'while True: print(1)';

@@ -1,14 +1,9 @@
 import { checkExercise } from '@/domain/grading/check-exercise';
 import { describeNearMiss } from '@/domain/grading/near-miss';
 import { getRunOptions } from '@/domain/grading/run-options';
-import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
+import { setUpPython } from '@/test/support/real-python';
 
-let python;
-
-beforeAll(async () => {
-  python = await launchHeadlessRunner();
-});
-afterAll(() => python.close());
+const python = setUpPython();
 
 const programStep = { tests: [{ stdin: '21', expectedStdout: '42' }] };
 const functionStep = {

@@ -1,0 +1,16 @@
+import { launchHeadlessRunner, type HeadlessRunner } from '@/scripts/runtime/headless-runner';
+
+/** Starts one interpreter for the calling test file. `runner` is available inside its tests. */
+export function setUpPython(): Pick<HeadlessRunner, 'runner'> {
+  let python: HeadlessRunner;
+  beforeAll(async () => {
+    python = await launchHeadlessRunner();
+  });
+  afterAll(() => python.close());
+
+  return {
+    get runner() {
+      return python.runner;
+    },
+  };
+}
