@@ -50,13 +50,26 @@ export function BrowserCodeInput({
     onChangeSelection({ start: textarea.selectionStart, end: textarea.selectionEnd });
   });
 
+  function reportText(textarea: HTMLTextAreaElement): void {
+    onChange(createEditorState(textarea.value, textarea.selectionEnd));
+  }
+
+  const prepareInput = useEffectEvent((event: InputEvent, textarea: HTMLTextAreaElement) => {
+    // `selectionchange` is asynchronous, so it can arrive after the input that depends on it.
+    reportSelection(textarea);
+    if (event.inputType !== 'insertText' || !event.data?.includes('\n')) return;
+    // Chromium would send one input event per line, where a phone sends one in all.
+    event.preventDefault();
+    textarea.setRangeText(event.data, textarea.selectionStart, textarea.selectionEnd, 'end');
+    reportText(textarea);
+  });
+
   useEffect(() => {
     const textarea = textareaRef.current;
     if (!textarea) return undefined;
     const controller = new AbortController();
     const options = { signal: controller.signal, capture: true };
-    // `selectionchange` is asynchronous, so it can arrive after the input that depends on it.
-    textarea.addEventListener('beforeinput', () => reportSelection(textarea), options);
+    textarea.addEventListener('beforeinput', (event) => prepareInput(event, textarea), options);
     document.addEventListener('selectionchange', () => reportSelection(textarea), options);
     document.addEventListener('mousedown', (event) => preventBlur(event, textarea), options);
     return () => controller.abort();
@@ -78,9 +91,7 @@ export function BrowserCodeInput({
         autoCorrect="off"
         spellCheck={false}
         wrap="off"
-        onInput={({ currentTarget }) =>
-          onChange(createEditorState(currentTarget.value, currentTarget.selectionEnd))
-        }
+        onInput={(event) => reportText(event.currentTarget)}
         onFocus={() => onChangeFocus(true)}
         onBlur={() => onChangeFocus(false)}
         style={{

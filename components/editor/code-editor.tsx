@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Gutter } from '@/components/code/gutter';
 import { LineBand } from '@/components/code/line-band';
 import { CODE_PADDING, useCodeMetrics } from '@/components/code/use-code-metrics';
 import { getCaretContext, getSourceLines } from '@/domain/editor/caret-context';
-import { moveCaretToInsertionPoint } from '@/domain/editor/caret-moves';
+import { moveCaretToInsertionPoint, moveCaretToLine } from '@/domain/editor/caret-moves';
 import { getLineBlockIndex, getLinesNearViewport } from '@/domain/editor/viewport';
 import { countColumns } from '@/domain/syntax/columns';
 import { getMaxColumnCount } from '@/domain/syntax/source-lines';
@@ -21,6 +21,8 @@ const MIN_LINE_COUNT = 4;
 const CARET_MARGIN_COLUMN_COUNT = 3;
 /** Keeps the longest line from wrapping between a keystroke and the render that widens the input. */
 const SPARE_COLUMN_COUNT = 4;
+/** Allows for a glyph advance that is rounded up to whole pixels. */
+const GLYPH_ROUNDING_FACTOR = 1.03;
 
 interface CodeEditorProps {
   editor: CodeEditorController;
@@ -58,10 +60,18 @@ export function CodeEditor({
 
   const { lineIndex, linePrefix } = getCaretContext(state);
   const markedLine = errorLine && errorLine <= lines.length ? errorLine : null;
-  const target =
-    markedLine && !isFocused
-      ? { lineIndex: markedLine - 1, column: 0 }
-      : { lineIndex, column: countColumns(linePrefix) };
+  const caretColumn = countColumns(linePrefix);
+  const contentWidth =
+    (getMaxColumnCount(lines) * GLYPH_ROUNDING_FACTOR + SPARE_COLUMN_COUNT) * characterWidth;
+
+  // The viewport follows the caret, so this also scrolls to the error.
+  const revealLine = useEffectEvent((line: number) => {
+    if (isFocused) return;
+    dispatch({ type: 'operationRequested', operation: ({ text }) => moveCaretToLine(text, line) });
+  });
+  useEffect(() => {
+    if (markedLine) revealLine(markedLine);
+  }, [markedLine]);
 
   function getHeight(lineCount: number): number {
     return lineCount * lineHeight + 2 * CODE_PADDING;
@@ -82,8 +92,8 @@ export function CodeEditor({
       {editor.isEditRefused && <LengthLimitMessage />}
       <RevealingScrollView
         axis="y"
-        targetStart={target.lineIndex * lineHeight}
-        targetEnd={getHeight(target.lineIndex + 1)}
+        targetStart={lineIndex * lineHeight}
+        targetEnd={getHeight(lineIndex + 1)}
         onChangeViewportSize={(height) => setVisibleLineCount(Math.ceil(height / lineHeight))}
         onChangeOffset={(offset) => setBlockIndex(getLineBlockIndex(offset / lineHeight))}
       >
@@ -99,8 +109,8 @@ export function CodeEditor({
           <Gutter lineCount={lines.length} lineRange={lineRange} />
           <RevealingScrollView
             axis="x"
-            targetStart={(target.column - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
-            targetEnd={(target.column + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            targetStart={(caretColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            targetEnd={(caretColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
             onChangeViewportSize={setViewportWidth}
           >
             <CodeInput
@@ -108,10 +118,7 @@ export function CodeEditor({
               state={state}
               revision={revision}
               runs={runs}
-              width={Math.max(
-                viewportWidth,
-                (getMaxColumnCount(lines) + SPARE_COLUMN_COUNT) * characterWidth,
-              )}
+              width={Math.max(viewportWidth, contentWidth)}
               height={getHeight(lines.length)}
               accessibilityLabel={accessibilityLabel}
               placeholder={placeholder}

@@ -11,9 +11,11 @@ import { indentLines, outdentLines } from '@/domain/editor/indentation';
 import { typeCharacter } from '@/domain/editor/typing';
 import type { IconName } from '@/types/icon';
 
+import type { IndentDirection } from './indent-icon';
+
 export const BAR_PADDING = 6;
 export const CHIP_GAP = SPACING.xs;
-export const CHIP_TEXT_VARIANT = 'codeSmall';
+export const CHIP_TEXT_VARIANT = 'code';
 /** The touch target, which includes the visible gap between two keys. */
 export const KEY_WIDTH = MIN_TOUCH_SIZE;
 
@@ -22,6 +24,7 @@ export interface KeyDefinition {
   label: string;
   symbol?: string;
   icon?: IconName;
+  indentDirection?: IndentDirection;
   /** Whether holding the key repeats it. */
   isRepeatable?: boolean;
   action: EditorAction;
@@ -51,8 +54,8 @@ export const KEYS: readonly KeyDefinition[] = [
   defineSymbolKey(':', 'Colon'),
   defineSymbolKey(')', 'Closing round bracket'),
   defineSymbolKey('_', 'Underscore'),
-  { label: 'Indent', icon: 'play-skip-forward', action: requestOperation(indentLines) },
-  { label: 'Outdent', icon: 'play-skip-back', action: requestOperation(outdentLines) },
+  { label: 'Indent', indentDirection: 'indent', action: requestOperation(indentLines) },
+  { label: 'Outdent', indentDirection: 'outdent', action: requestOperation(outdentLines) },
   defineSymbolKey('{', 'Opening curly bracket'),
   defineSymbolKey('}', 'Closing curly bracket'),
   defineSymbolKey(']', 'Closing square bracket'),

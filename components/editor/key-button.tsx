@@ -6,6 +6,7 @@ import { BevelPressable, type BevelTone } from '@/components/ui/bevel-pressable'
 import { Icon } from '@/components/ui/icon';
 import { DISABLED_OPACITY } from '@/constants/theme';
 
+import { IndentIcon } from './indent-icon';
 import { KEY_WIDTH, type KeyDefinition } from './key-bar-layout';
 
 const REPEAT_DELAY_MS = 350;
@@ -19,7 +20,7 @@ interface KeyButtonProps {
 }
 
 export function KeyButton({
-  definition: { label, symbol, icon, isRepeatable },
+  definition: { label, symbol, icon, indentDirection, isRepeatable },
   tone,
   isDisabled = false,
   onPress,
@@ -44,9 +45,9 @@ export function KeyButton({
       onPressOut={() => setIsHeld(false)}
       style={[styles.key, isDisabled && styles.disabled]}
     >
-      {icon ? (
-        <Icon name={icon} size={18} />
-      ) : (
+      {icon && <Icon name={icon} size={18} />}
+      {indentDirection && <IndentIcon direction={indentDirection} />}
+      {symbol !== undefined && (
         <AppText variant="code" isScaleCapped style={styles.symbol}>
           {symbol}
         </AppText>

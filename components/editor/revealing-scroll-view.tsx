@@ -33,7 +33,11 @@ export function RevealingScrollView({
   useEffect(() => {
     if (viewportSize === 0) return undefined;
     return runAfterMount(() => {
-      const offset = getRevealingOffset(offsetRef.current, viewportSize, targetStart, targetEnd);
+      // The starts of the lines show their indentation, so they return whenever they fit.
+      const offset =
+        axis === 'x' && targetEnd <= viewportSize
+          ? 0
+          : getRevealingOffset(offsetRef.current, viewportSize, targetStart, targetEnd);
       if (offset === offsetRef.current) return;
       offsetRef.current = offset;
       scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });

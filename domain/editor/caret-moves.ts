@@ -38,6 +38,15 @@ export function moveCaretToLineEnd({ text, selection }: EditorState): EditorStat
   return createEditorState(text, getLineEnd(text, selection.end));
 }
 
+/** Puts the caret after the indentation of the one-based `lineNumber`. */
+export function moveCaretToLine(text: string, lineNumber: number): EditorState {
+  const textFromLine = text
+    .split('\n')
+    .slice(lineNumber - 1)
+    .join('\n');
+  return createEditorState(text, text.length - textFromLine.replace(/^ +/, '').length);
+}
+
 function moveCaretToColumn(text: string, lineStart: number, column: number): EditorState {
   const offset = Math.min(lineStart + column, getLineEnd(text, lineStart));
   return createEditorState(text, findCharacterBoundary(text, offset, -1));

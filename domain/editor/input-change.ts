@@ -91,12 +91,15 @@ function findEarlyKeystroke(
   staleInputState: EditorState,
   inputState: EditorState,
 ): Edit | null {
+  const keystrokeOnStaleText = findKeystroke(staleInputState, inputState);
+  if (keystrokeOnStaleText) return keystrokeOnStaleText;
+
   // When its text is replaced, an input keeps the caret's distance from the end.
   const distanceFromEnd = staleInputState.text.length - staleInputState.selection.start;
-  return (
-    findKeystroke(staleInputState, inputState) ??
-    findKeystroke(createEditorState(state.text, state.text.length - distanceFromEnd), inputState)
-  );
+  const staleCaretState = createEditorState(state.text, state.text.length - distanceFromEnd);
+  const keystroke = findKeystroke(staleCaretState, inputState);
+  // A deletion there is more likely the Delete key at the right caret.
+  return keystroke?.kind === 'deletion' ? null : keystroke;
 }
 
 /**

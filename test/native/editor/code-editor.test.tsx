@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { advanceTime, focus, getInput, renderEditor } from './render-editor';
+import { advanceTime, focus, getInput, renderEditor, sendSelectionEvent } from './render-editor';
 
 jest.mock('@/components/code/use-code-metrics', () => ({
   CODE_PADDING: 10,
@@ -49,6 +49,14 @@ it('scrolls sideways to the caret of a long line', () => {
   renderEditor(`${'a'.repeat(50)}|`);
   resizeViewport('x', 300);
   expect(scrollTo).toHaveBeenLastCalledWith({ x: 230, animated: false });
+});
+
+it('returns to the left edge when the caret fits there', () => {
+  renderEditor(`${'a'.repeat(50)}|`);
+  resizeViewport('x', 300);
+  sendSelectionEvent(8);
+  advanceTime();
+  expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, animated: false });
 });
 
 it('scrolls to the error line', () => {

@@ -11,8 +11,6 @@ import { parseState } from '@/test/unit/editor/state-notation';
 
 const SERVICES = { CodeInput: NativeCodeInput };
 
-// Jest's TextInput mock lacks this method.
-TextInput.prototype.setSelection = jest.fn();
 export const { setSelection, clear, focus, blur } = TextInput.prototype;
 
 function EditorScreen({ initialState, onChangeCode, ...editorProps }) {

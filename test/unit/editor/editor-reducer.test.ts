@@ -24,6 +24,7 @@ describe('input changes', () => {
     ['types over a closer', ['f(|)', 'f()|)'], 'f()|'],
     ['reads a deletion before the caret as backspace', ['    |    ', '   |    '], '|    '],
     ['reads a deletion after the caret as Delete', ['    |    ', '    |   '], '    |   '],
+    ['deletes only the closer on Delete in a new pair', ['f|', 'f(|', 'f(|'], 'f(|'],
     ['wraps a selection that a quote replaced', ['|ab|', '"|'], '"|ab|"'],
     ['undoes a smart dash', ['a -|', 'a —|'], 'a --|'],
     ['undoes the full stop shortcut', ['a |', 'a. |'], 'a  |'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KEYS } from '@/components/editor/key-bar-layout';
 import { getCompletions } from '@/domain/editor/completion/get-completions';

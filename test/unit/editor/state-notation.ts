@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { typeCharacter } from '@/domain/editor/typing';
 import { codeArbitrary } from '@/test/unit/syntax/code-arbitraries';

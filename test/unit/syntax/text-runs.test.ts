@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { countColumns } from '@/domain/syntax/columns';
 import { splitSourceLines } from '@/domain/syntax/source-lines';
