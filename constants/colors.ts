@@ -37,6 +37,7 @@ export const LIGHT_COLORS = {
   sky: '#6FA4FF',
   scrim: '#060B1D',
   thumb: '#FFFFFF',
+  flame: '#F26B21',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -81,6 +82,7 @@ export const DARK_COLORS: Colors = {
   sky: '#101B45',
   scrim: '#060B1D',
   thumb: '#FFFFFF',
+  flame: '#F26B21',
 };
 
 /** Fills that are the same in both themes and carry `onAccent` text. */

@@ -3,9 +3,9 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 
 import { DURATION_MS } from '@/constants/theme';
 
-/** A shared value that eases from 0 to `target`. Under Reduce Motion, Reanimated jumps to it. */
-export function useAnimatedNumber(target: number): SharedValue<number> {
-  const animatedNumber = useSharedValue(0);
+/** A shared value that eases to `target`. Under Reduce Motion, Reanimated jumps to it. */
+export function useAnimatedNumber(target: number, initialValue = 0): SharedValue<number> {
+  const animatedNumber = useSharedValue(initialValue);
   useEffect(() => {
     animatedNumber.set(withTiming(target, { duration: DURATION_MS.slow }));
   }, [animatedNumber, target]);

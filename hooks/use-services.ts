@@ -4,6 +4,7 @@ import type { CodeInputProps } from '@/components/editor/code-input';
 import type { TimePickerProps } from '@/components/settings/time-picker';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Reminders } from '@/services/reminders';
+import type { Settings } from '@/types/learner';
 import type { PythonRunner } from '@/types/python';
 
 /** Everything that an entry point supplies to the app. */
@@ -11,6 +12,8 @@ export interface Services {
   pythonRunner: PythonRunner;
   reminders: Reminders;
   storage: KeyValueStorage;
+  /** Themes what the system draws: the keyboard, pickers and text selection menus. */
+  setNativeTheme: (theme: Settings['theme']) => void;
   PythonHost: ComponentType;
   CodeInput: ComponentType<CodeInputProps>;
   TimePicker: ComponentType<TimePickerProps>;

@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import isEqualWith from 'lodash/isEqualWith';
 import orderBy from 'lodash/orderBy';
 
 import { toLocalDate } from '@/domain/dates';
@@ -17,7 +18,7 @@ import type { AppState } from './create-store';
 const UNSTARTED_LESSON = createLessonProgress();
 
 export const selectSettings = (state: AppState): Settings => state.settings;
-export const selectProgress = (state: AppState): LearnerData['progress'] => state.progress;
+const selectProgress = (state: AppState): LearnerData['progress'] => state.progress;
 export const selectActivity = (state: AppState): Activity => state.activity;
 export const selectNow = (state: AppState): Timestamp => state.clock;
 const selectCards = (state: AppState): LearnerData['cards'] => state.cards;
@@ -26,12 +27,20 @@ export function selectLessonProgress(state: AppState, lessonId: string): LessonP
   return state.progress[lessonId] ?? UNSTARTED_LESSON;
 }
 
-export const selectLessonToContinue = createSelector([selectProgress], (progress) =>
+function hasSameOverview(first: LearnerData['progress'], second: LearnerData['progress']): boolean {
+  return isEqualWith(first, second, (_first, _second, key) => key === 'attempts' || undefined);
+}
+
+/** Progress with stale `attempts`: typing in an exercise must not re-render the screens behind it. */
+export const selectProgressOverview = lruMemoize(selectProgress, {
+  resultEqualityCheck: hasSameOverview,
+});
+
+export const selectLessonToContinue = createSelector([selectProgressOverview], (progress) =>
   findLessonToContinue(curriculum, progress),
 );
 
-// The default cache never evicts primitive arguments.
-const selectToday = createSelector([selectNow], toLocalDate, { memoize: lruMemoize });
+const selectToday = createSelector([selectNow], toLocalDate);
 
 export const selectTodayActivity = createSelector([selectActivity, selectToday], getActivityDay);
 
@@ -47,7 +56,7 @@ export const selectLevelProgress = createSelector([selectStats], (stats) =>
 );
 
 export const selectAchievementStatuses = createSelector(
-  [selectProgress, selectCards, selectActivity],
+  [selectProgressOverview, selectCards, selectActivity],
   (progress, cards, activity) => listAchievementStatuses({ progress, cards, activity }, curriculum),
 );
 

@@ -1,7 +1,6 @@
 import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { Image, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -18,10 +17,9 @@ const GROUND_OFFSET = 14;
 export function Backdrop({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const insets = useSafeAreaInsets();
   const tileCount = Math.ceil(useWindowDimensions().width / TILE_WIDTH);
   return (
-    <View style={[styles.sky, { paddingTop: insets.top }]}>
+    <View style={styles.sky}>
       <View aria-hidden style={styles.tiles}>
         {range(tileCount).map((tileIndex) => (
           <Image

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -25,6 +25,20 @@ export function GroupSegment({
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
       {!isFirst && <View style={styles.divider} />}
       {children}
+    </View>
+  );
+}
+
+/** A short outlined group with a divider between its children. */
+export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <GroupSegment key={index} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </GroupSegment>
+      ))}
     </View>
   );
 }

@@ -16,7 +16,7 @@ const NOTICE_TONES = {
   error: { surface: 'dangerSurface', icon: 'alert-circle', iconColor: 'dangerText' },
 } as const;
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: keyof typeof NOTICE_TONES;
   message: string;
   icon?: IconName;

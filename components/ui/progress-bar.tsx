@@ -13,6 +13,8 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
+  /** Where the fill animation starts. */
+  initialFraction?: number;
   accentColor?: string;
   /** Shown after the bar. */
   valueText?: string;
@@ -21,11 +23,12 @@ interface ProgressBarProps {
 export function ProgressBar({
   label,
   fraction,
+  initialFraction = 0,
   accentColor,
   valueText,
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
-  const percent = useAnimatedNumber(fraction * 100);
+  const percent = useAnimatedNumber(fraction * 100, initialFraction * 100);
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   return (
     <Row>

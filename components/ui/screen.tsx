@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,9 +22,9 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface ScreenBodyProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-  /** Full-width content that scrolls above the column. */
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** A `Backdrop` that replaces the header and scrolls with the column. */
   banner?: ReactNode;
   /** Set when no footer or tab bar keeps the content clear of the home indicator. */
   hasBottomInset?: boolean;
@@ -35,24 +35,27 @@ export function ScreenBody({
   banner,
   hasBottomInset = false,
   children,
-  ...scrollViewProps
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContent, hasBottomInset && { paddingBottom: bottom }]}
-      {...scrollViewProps}
-    >
-      {banner}
-      <Column style={styles.column}>{children}</Column>
-    </ScrollView>
+    <>
+      {banner && <View style={[styles.statusBar, { height: top }]} />}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.scrollContent, hasBottomInset && { paddingBottom: bottom }]}
+      >
+        {banner}
+        <Column style={styles.column}>{children}</Column>
+      </ScrollView>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  statusBar: { backgroundColor: colors.sky },
   scrollContent: { flexGrow: 1 },
   column: { ...CONTENT_COLUMN, flexGrow: 1, padding: SPACING.lg },
 }));

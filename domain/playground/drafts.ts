@@ -1,6 +1,10 @@
 import type { Draft, Program } from '@/types/learner';
 
+import { DEFAULT_SNIPPET_TITLE } from './snippet-title';
+
 export const PLAYGROUND_DRAFT_ID = 'playground';
+
+export const BLANK_PROGRAM: Program = { title: DEFAULT_SNIPPET_TITLE, code: '' };
 
 export function createDraft(
   { title, code, inputFiles }: Program,

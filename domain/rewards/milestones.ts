@@ -3,7 +3,7 @@ import type { Milestone } from '@/types/achievement';
 import type { CurriculumOutline } from '@/types/content';
 import type { Activity, LearnerData, Timestamp, XpAward } from '@/types/learner';
 
-import { findNewAchievements } from './achievements';
+import { findNewAchievement } from './achievements';
 import { getActivityDay, markGoalMet, recordAward, sumDayXp } from './activity';
 import { summarizeActivity } from './activity-summary';
 import { createAchievementAward } from './awards';

@@ -31,8 +31,8 @@ const INITIAL_STATE: ReviewSession = { results: [], undoSnapshot: null };
 export const answerRevealed = createAction('reviewSession/answerRevealed');
 export const reviewSessionEnded = createAction('reviewSession/ended');
 
-const isSessionEnd = isAnyOf(reviewSessionEnded, isProgressCleared);
-const isUndoExpiry = isAnyOf(answerRevealed, stepAnswered, lessonCompleted, settingsChanged);
+const isSessionEnd = isAnyOf(reviewSessionEnded, lessonCompleted, isProgressCleared);
+const isUndoExpiry = isAnyOf(answerRevealed, stepAnswered, settingsChanged);
 
 /** A plain reducer, because Immer would deep-freeze the XP history in the snapshot. */
 export function reduceReviewSession(

@@ -7,18 +7,10 @@ import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { stepAnswered, stepOpened } from '@/store/slices/progress';
-import type { Milestone } from '@/types/achievement';
 import type { Lesson, Step } from '@/types/content';
+import type { LessonSummary } from '@/types/navigation';
 
 import { grantRewards } from './rewards';
-
-export interface LessonSummary {
-  lessonId: string;
-  isReplay: boolean;
-  earnedXp: number;
-  newCardCount: number;
-  milestones: Milestone[];
-}
 
 export function openStep(stepId: string): AppThunk {
   return (dispatch) => {
@@ -36,11 +28,14 @@ export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean):
   };
 }
 
-/** Returns null, and changes nothing, while a graded step of the current pass is unfinished. */
-export function completeLesson(lesson: Lesson): AppThunk<LessonSummary | null> {
+/** Changes nothing while a graded step of the current pass is unfinished, and returns its id. */
+export function completeLesson(
+  lesson: Lesson,
+): AppThunk<LessonSummary | { unfinishedStepId: string }> {
   return (dispatch, getState) => {
     const progress = selectLessonProgress(getState(), lesson.id);
-    if (findUnfinishedStepId(lesson, progress)) return null;
+    const unfinishedStepId = findUnfinishedStepId(lesson, progress);
+    if (unfinishedStepId) return { unfinishedStepId };
 
     const newCardCount = lesson.cardIds.filter((cardId) => !getState().cards[cardId]).length;
     const nextLessonId = findAdjacentLesson(curriculum, lesson, 1)?.id ?? null;

@@ -13,3 +13,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 require('react-native-reanimated').setUpTests();
+
+// React Native's TextInput mock omits this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

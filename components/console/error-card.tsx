@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { InlineText } from '@/components/markdown/inline-text';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { Mascot } from '@/components/ui/mascot';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { getLesson } from '@/domain/curriculum';
+import { explainError } from '@/domain/errors/explain-error';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { curriculum } from '@/services/curriculum';
+import type { InlineSpan } from '@/types/content';
+import type { RunResult } from '@/types/python';
+
+function splitCodeSpans(message: string): InlineSpan[] {
+  return message
+    .split('`')
+    .map((text, index) => (index % 2 === 1 ? { text, style: 'code' } : { text }));
+}
+
+/** The mascot's explanation of a failed run. Renders nothing for any other result. */
+export function ErrorCard({ result, code }: { result: RunResult; code: string }): ReactNode {
+  const explanation = explainError(result, code);
+  if (!explanation) return null;
+  return (
+    <Card role="group" aria-label="Explanation" style={styles.card}>
+      <Mascot pose="thinking" size={48} />
+      <Column gap="none" isFlexible>
+        <AppText variant="strong">{explanation.title}</AppText>
+        <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
+        {explanation.lessonId !== null && <LessonLink lessonId={explanation.lessonId} />}
+      </Column>
+    </Card>
+  );
+}
+
+function LessonLink({ lessonId }: { lessonId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const lesson = getLesson(curriculum, lessonId);
+  const label = `Lesson: ${lesson.title}`;
+  return (
+    <Pressable
+      role="link"
+      aria-label={label}
+      onPress={() => navigation.push('Lesson', { lessonId, stepId: lesson.steps[0]?.id })}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <AppText variant="strong" color="link">
+        {label}&nbsp;›
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACING.sm, padding: 10 },
+  link: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginBottom: -10 },
+  pressed: { opacity: DISABLED_OPACITY },
+});

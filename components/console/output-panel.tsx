@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column } from '@/components/ui/layout';
+import { PreformattedText } from '@/components/ui/preformatted-text';
+import { OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+interface OutputPanelProps {
+  text: string;
+  errorText?: string;
+  isLabelHidden?: boolean;
+}
+
+/** Fixed output in the console's colours. */
+export function OutputPanel({
+  text,
+  errorText,
+  isLabelHidden = false,
+}: OutputPanelProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.panel}>
+      {!isLabelHidden && (
+        <AppText variant="label" color="consoleSecondary">
+          Output
+        </AppText>
+      )}
+      {text ? <PreformattedText color="consoleText">{text.trimEnd()}</PreformattedText> : null}
+      {errorText ? (
+        <AppText variant="codeSmall" color="consoleError">
+          {errorText.trimEnd()}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    paddingHorizontal: SPACING.lg - OUTLINE_WIDTH,
+    paddingVertical: 10,
+    backgroundColor: colors.consoleBackground,
+  },
+}));

@@ -1,0 +1,36 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type Ref } from 'react';
+
+import type { ConsoleRow } from '@/domain/console/console-rows';
+
+import type { PythonRun } from './use-python-run';
+
+type AutoScrollProps = Pick<
+  FlashListProps<ConsoleRow>,
+  'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
+> & {
+  ref: Ref<FlashListRef<ConsoleRow>>;
+};
+
+/** Keeps the end of the output in view. A drag pauses that until the next run or answer. */
+export function useAutoScroll({ phase }: PythonRun): AutoScrollProps {
+  const listRef = useRef<FlashListRef<ConsoleRow>>(null);
+  const isPaused = useRef(false);
+
+  useEffect(() => {
+    if (phase === 'running') isPaused.current = false;
+  }, [phase]);
+
+  function scrollToEnd(): void {
+    if (!isPaused.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  return {
+    ref: listRef,
+    onContentSizeChange: scrollToEnd,
+    onLayout: scrollToEnd,
+    onScrollBeginDrag: () => {
+      isPaused.current = true;
+    },
+  };
+}

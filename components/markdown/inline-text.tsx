@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { AppText, type AppTextProps } from '@/components/ui/app-text';
+import { FONTS, TEXT_STYLES } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/use-theme';
+import type { InlineSpan } from '@/types/content';
+
+const CODE_SIZE_RATIO = 0.9;
+/** Nested Text ignores padding on phones, so no-break spaces pad inline code. */
+const CODE_PADDING = '\u00a0';
+
+export function InlineText({
+  spans,
+  variant = 'body',
+  ...textProps
+}: AppTextProps & { spans: InlineSpan[] }): ReactNode {
+  const styles = useStyles();
+  const codeFontSize = Math.round(TEXT_STYLES[variant].fontSize * CODE_SIZE_RATIO);
+  return (
+    <AppText variant={variant} {...textProps}>
+      {spans.map((span, index) =>
+        span.style === 'code' ? (
+          <Text key={index} style={styles.codeBackground}>
+            {CODE_PADDING}
+            <Text style={[styles.code, { fontSize: codeFontSize }]}>{span.text}</Text>
+            {CODE_PADDING}
+          </Text>
+        ) : (
+          <Text key={index} style={span.style === 'bold' && styles.bold}>
+            {span.text}
+          </Text>
+        ),
+      )}
+    </AppText>
+  );
+}
+
+export function toPlainText(spans: InlineSpan[]): string {
+  return spans.map((span) => span.text).join('');
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bold: { fontFamily: FONTS.bold },
+  code: { fontFamily: FONTS.code },
+  codeBackground: { borderRadius: 4, backgroundColor: colors.surfaceSelected },
+}));

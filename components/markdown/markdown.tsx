@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { OutputPanel } from '@/components/console/output-panel';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Mascot } from '@/components/ui/mascot';
+import { SpeechBubble } from '@/components/ui/speech-bubble';
+import type { TextVariant } from '@/constants/theme';
+import type { MarkdownBlock } from '@/types/content';
+
+import { CodeCard } from './code-card';
+import { InlineText } from './inline-text';
+
+interface MarkdownProps {
+  blocks: MarkdownBlock[];
+  variant?: TextVariant;
+}
+
+/** Renders its blocks as siblings; the parent's gap spaces them. */
+export function Markdown({ blocks, variant = 'body' }: MarkdownProps): ReactNode {
+  return blocks.map((block, index) => <Block key={index} block={block} variant={variant} />);
+}
+
+function Block({ block, variant }: { block: MarkdownBlock; variant: TextVariant }): ReactNode {
+  switch (block.kind) {
+    case 'paragraph':
+      return <InlineText spans={block.spans} variant={variant} />;
+    case 'list':
+      return (
+        <Column gap="xs">
+          {block.items.map((spans, index) => (
+            <Row key={index} gap="sm" style={styles.listItem}>
+              <AppText variant={variant} color="link">
+                {block.isOrdered ? `${index + 1}.` : '•'}
+              </AppText>
+              <InlineText spans={spans} variant={variant} style={styles.listText} />
+            </Row>
+          ))}
+        </Column>
+      );
+    case 'tip':
+      return (
+        <Row gap="sm">
+          <Mascot pose="thinking" size={96} />
+          <SpeechBubble tailSide="left">
+            <InlineText spans={block.spans} variant="bodySmall" />
+          </SpeechBubble>
+        </Row>
+      );
+    case 'code':
+      return <CodeCard code={block.code} output={block.output} />;
+    case 'output':
+      return (
+        <Card isFlush>
+          <OutputPanel text={block.text} isLabelHidden />
+        </Card>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  listItem: { alignItems: 'flex-start' },
+  listText: { flex: 1 },
+});

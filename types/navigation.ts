@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Milestone } from './achievement';
+import type { Program } from './learner';
+import type { RunOptions } from './python';
+
+export interface LessonSummary {
+  lessonId: string;
+  isReplay: boolean;
+  earnedXp: number;
+  newCardCount: number;
+  milestones: Milestone[];
+}
+
+export type TabParams = {
+  Home: undefined;
+  Courses: undefined;
+  Playground: undefined;
+  Review: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Onboarding: { slideIndex: number };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CourseDetail: { courseId: string };
+  /** Without `stepId` the lesson resumes at its current step. */
+  Lesson: { lessonId: string; stepId?: string };
+  LessonComplete: LessonSummary;
+  TryIt: { stepId: string; program: Program };
+  StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
+  Search: undefined;
+  Settings: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
