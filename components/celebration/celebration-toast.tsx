@@ -1,0 +1,46 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Confetti } from '@/components/ui/confetti';
+import { SlideIn } from '@/components/ui/slide-in';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { celebrationShown } from '@/store/slices/celebrations';
+
+import { MilestoneCard } from './milestone-card';
+
+const DISPLAY_DURATION_MS = 3_000;
+const HEADER_CLEARANCE = 66;
+
+/** Shows queued milestones in turn. It takes no touches and waits while the keyboard is open. */
+export function CelebrationToast(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const milestone = useAppSelector((state) =>
+    isKeyboardVisible ? undefined : state.celebrations.queue[0],
+  );
+
+  useEffect(() => {
+    if (!milestone) return undefined;
+    const timer = setTimeout(() => dispatch(celebrationShown()), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, milestone]);
+
+  if (!milestone) return null;
+  return (
+    <View style={[styles.layer, { top: top + HEADER_CLEARANCE }]}>
+      <SlideIn key={JSON.stringify(milestone)} from="top" style={styles.toast}>
+        <Confetti />
+        <MilestoneCard milestone={milestone} />
+      </SlideIn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  toast: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.md },
+});

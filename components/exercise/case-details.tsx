@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { STOP_MESSAGES } from '@/components/console/run-messages';
+import { InputFileChips } from '@/components/files/file-chips';
+import { AppText } from '@/components/ui/app-text';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { PreformattedText } from '@/components/ui/preformatted-text';
+import { createOutputExcerpt } from '@/domain/console/output-excerpt';
+import type { CaseResult } from '@/domain/grading/check-exercise';
+import { findFirstDifference, type MarkedOutput } from '@/domain/grading/first-difference';
+import { describeNearMiss } from '@/domain/grading/near-miss';
+import { splitStdin } from '@/domain/grading/run-options';
+import { useTheme } from '@/hooks/use-theme';
+
+function createUnmarkedOutput(text: string): MarkedOutput {
+  return { text: text.trimEnd(), range: [0, 0] };
+}
+
+/** One test case. A hidden case never shows, or marks a difference from, its expected output. */
+export function CaseDetails({
+  caseResult,
+  code,
+}: {
+  caseResult: CaseResult;
+  code: string;
+}): ReactNode {
+  const { testCase, runResult, isPassed } = caseResult;
+  const stdinLines = splitStdin(testCase.stdin);
+  const isComparable = !isPassed && !testCase.hidden;
+  const difference =
+    isComparable && runResult.stdout !== ''
+      ? findFirstDifference(testCase.expectedStdout, runResult.stdout)
+      : null;
+  const errorText = STOP_MESSAGES[runResult.status] ?? runResult.traceback;
+  const nearMiss = describeNearMiss(caseResult, code);
+
+  return (
+    <Column gap="sm" style={styles.details}>
+      {nearMiss !== null && <Notice tone="info" icon="bulb" message={nearMiss} />}
+      <InputFileChips inputFiles={testCase.inputFiles} />
+      {testCase.testCode !== undefined && (
+        <Field label="Call">
+          <PreformattedText>{testCase.testCode.trimEnd()}</PreformattedText>
+        </Field>
+      )}
+      {stdinLines.length > 0 && (
+        <Field label="Input">
+          <PreformattedText>
+            {stdinLines.map((line) => line || '(empty line)').join('\n')}
+          </PreformattedText>
+        </Field>
+      )}
+      {isComparable && (
+        <Field label="Expected">
+          <OutputText
+            output={difference?.expected ?? createUnmarkedOutput(testCase.expectedStdout)}
+            markColor="success"
+          />
+        </Field>
+      )}
+      <Field label="Your output">
+        <OutputText
+          output={difference?.actual ?? createUnmarkedOutput(runResult.stdout)}
+          markColor="danger"
+        />
+      </Field>
+      {errorText !== null && (
+        <AppText variant="codeSmall" color="dangerText">
+          {errorText.trimEnd()}
+        </AppText>
+      )}
+      {testCase.hidden && !isPassed && (
+        <AppText variant="caption" color="textSecondary">
+          This test keeps its answer hidden. Work out what it should be from the task.
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+function Field({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Column role="group" aria-label={label} gap="none">
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
+      {children}
+    </Column>
+  );
+}
+
+function OutputText({
+  output,
+  markColor,
+}: {
+  output: MarkedOutput;
+  markColor: 'success' | 'danger';
+}): ReactNode {
+  const { colors } = useTheme();
+  if (output.text === '')
+    return (
+      <AppText variant="bodySmall" color="textSecondary">
+        Nothing printed
+      </AppText>
+    );
+  const { before, marked, after } = createOutputExcerpt(output);
+  return (
+    <PreformattedText>
+      {before}
+      <Text style={{ backgroundColor: colors[markColor], color: colors.onAccent }}>{marked}</Text>
+      {after}
+    </PreformattedText>
+  );
+}
+
+const styles = StyleSheet.create({ details: { padding: 14 } });

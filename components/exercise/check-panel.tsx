@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { PYTHON_STARTING_MESSAGE } from '@/components/console/run-messages';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Mascot } from '@/components/ui/mascot';
+import { Notice } from '@/components/ui/notice';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useRunnerState } from '@/hooks/use-runner-state';
+
+import { TestResults } from './test-results';
+import type { Exercise } from './use-exercise';
+
+/** The progress or outcome of the latest Check. */
+export function CheckPanel({ exercise: { step, check } }: { exercise: Exercise }): ReactNode {
+  const runnerState = useRunnerState();
+  const isWaiting = useDelayedFlag(check.isActive);
+  if (isWaiting) {
+    return (
+      <Card>
+        <Row>
+          <Mascot pose="coding" size={48} />
+          <AppText variant="strong">
+            {runnerState === 'starting' ? PYTHON_STARTING_MESSAGE : 'Checking…'}
+          </AppText>
+        </Row>
+      </Card>
+    );
+  }
+  if (!check.report) return null;
+
+  const { code, result } = check.report;
+  if (result.status !== 'not_graded') {
+    return (
+      <TestResults code={code} caseResults={result.caseResults} caseCount={step.tests.length} />
+    );
+  }
+  return (
+    result.reason === 'crashed' && (
+      <Notice
+        tone="error"
+        message="Python was interrupted, so this didn’t count. Tap Check again."
+      />
+    )
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { PythonFailureNotice } from '@/components/console/python-failure-notice';
+import { FeedbackFooter } from '@/components/lesson/feedback-footer';
+import { ContinueButton, PreviousStepButton } from '@/components/lesson/paging-controls';
+import type { LessonPaging } from '@/components/lesson/use-lesson-paging';
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { Row } from '@/components/ui/layout';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useRunnerState } from '@/hooks/use-runner-state';
+import { useAppDispatch } from '@/hooks/use-store';
+import { exerciseSkipped, hintRevealed } from '@/store/slices/progress';
+
+import type { Exercise } from './use-exercise';
+
+/** Window widths, at a font scale of 1, below which a button shows its icon alone. */
+const MIN_WIDTH_FOR_LABEL = { hint: 375, run: 310 };
+
+interface ExerciseFooterProps {
+  exercise: Exercise;
+  paging: LessonPaging;
+  onOpenHints: () => void;
+}
+
+export function ExerciseFooter({ exercise, paging, onOpenHints }: ExerciseFooterProps): ReactNode {
+  const { step, attempt, run, check } = exercise;
+  const dispatch = useAppDispatch();
+  const runnerState = useRunnerState();
+  const isBusy = useDelayedFlag(run.isActive || check.isActive);
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+
+  function openHints(): void {
+    dispatch(hintRevealed({ stepId: step.id, hintCount: 1 }));
+    onOpenHints();
+  }
+
+  function skipExercise(): void {
+    dispatch(exerciseSkipped({ stepId: step.id }));
+    paging.goForward();
+  }
+
+  const isRunLabelHidden = scaledWidth < MIN_WIDTH_FOR_LABEL.run;
+  const runButton = isBusy ? (
+    <Button
+      label="Stop"
+      icon="stop"
+      isLabelHidden={isRunLabelHidden}
+      onPress={run.isActive ? run.stop : check.clear}
+    />
+  ) : (
+    <Button label="Run" icon="play" isLabelHidden={isRunLabelHidden} onPress={exercise.runCode} />
+  );
+
+  if (attempt.passed) {
+    return (
+      <FeedbackFooter
+        isCorrect
+        title={check.report?.result.status === 'failed' ? 'Passed earlier' : 'Passed!'}
+        earnedXp={exercise.xp}
+      >
+        <PreviousStepButton paging={paging} />
+        {runButton}
+        <ContinueButton paging={paging} tone="success" />
+      </FeedbackFooter>
+    );
+  }
+
+  if (runnerState === 'failed') {
+    return (
+      <Footer>
+        {run.phase === 'idle' && <PythonFailureNotice />}
+        <Row gap="sm">
+          <PreviousStepButton paging={paging} />
+          <Button label="Skip for now" tone="primary" isFlexible onPress={skipExercise} />
+        </Row>
+      </Footer>
+    );
+  }
+
+  return (
+    <Footer>
+      <Row gap="sm">
+        <PreviousStepButton paging={paging} />
+        <Button
+          label="Hint"
+          icon="bulb"
+          isLabelHidden={scaledWidth < MIN_WIDTH_FOR_LABEL.hint}
+          onPress={openHints}
+        />
+        {runButton}
+        <Button
+          label="Check"
+          tone="primary"
+          isFlexible
+          isDisabled={isBusy && check.isActive}
+          onPress={exercise.checkCode}
+        />
+      </Row>
+    </Footer>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ConsolePane } from '@/components/console/console-pane';
+import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
+import { CodeEditor } from '@/components/editor/code-editor';
+import { KeyBar } from '@/components/editor/key-bar';
+import { LessonHeader } from '@/components/lesson/lesson-header';
+import { RedirectNotice } from '@/components/lesson/paging-controls';
+import { StepContent } from '@/components/lesson/step-content';
+import type { LessonPaging } from '@/components/lesson/use-lesson-paging';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { XpBadge } from '@/components/ui/xp-badge';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useOverlay } from '@/hooks/use-overlay';
+import type { ExerciseStep } from '@/types/content';
+import type { LessonProgress } from '@/types/learner';
+
+import { CheckPanel } from './check-panel';
+import { ExerciseFooter } from './exercise-footer';
+import { ExerciseTools } from './exercise-tools';
+import { HelpSheet, type HelpPage } from './help-sheet';
+import { TaskPanel } from './task-panel';
+import { useExercise } from './use-exercise';
+import { useResultScroll } from './use-result-scroll';
+
+const MAX_EDITOR_HEIGHT_RATIO = 0.4;
+
+interface ExerciseViewProps {
+  step: ExerciseStep;
+  progress: LessonProgress;
+  paging: LessonPaging;
+}
+
+/** While the learner types, only the task, the editor and the key bar stay on screen. */
+export function ExerciseView({ step, progress, paging }: ExerciseViewProps): ReactNode {
+  const exercise = useExercise(step, progress);
+  const { editor, run, check } = exercise;
+  const helpSheet = useOverlay<HelpPage>();
+  const maxEditorHeight = useWindowDimensions().height * MAX_EDITOR_HEIGHT_RATIO;
+  const isTyping = editor.isFocused;
+  const isAnswering = useIsPromptExpanded(run) && !isTyping;
+  const isConsoleVisible = run.phase !== 'idle' && !isTyping;
+  const { scrollViewProps, resultProps } = useResultScroll({
+    isTyping,
+    hasResult: isConsoleVisible || check.isActive || check.report !== null,
+  });
+
+  return (
+    <>
+      {isTyping ? <TaskPanel step={step} /> : <LessonHeader paging={paging} />}
+      <ScrollView
+        {...scrollViewProps}
+        scrollEnabled={!isTyping}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.fill, isAnswering && styles.hidden]}
+        contentContainerStyle={[styles.content, isTyping && styles.typingContent]}
+      >
+        {!isTyping && <RedirectNotice paging={paging} />}
+        {!isTyping && <StepContent step={step} badge={<XpBadge xp={exercise.xp} />} />}
+        <Card isFlush color="codeBackground" style={isTyping && styles.fill}>
+          <CodeEditor
+            editor={editor}
+            accessibilityLabel="Your code"
+            placeholder="Tap here to write your code"
+            errorLine={exercise.errorLine}
+            maxHeight={isTyping ? undefined : maxEditorHeight}
+          />
+        </Card>
+        {!isTyping && (
+          <View {...resultProps} style={styles.results}>
+            <CheckPanel exercise={exercise} />
+            <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')} />
+          </View>
+        )}
+      </ScrollView>
+      {isConsoleVisible && (
+        <ConsolePane
+          run={run}
+          action={{ label: 'Close output', icon: 'close', onPress: run.clear }}
+        />
+      )}
+      {isTyping && (
+        <KeyBar
+          editor={editor}
+          action={<Button label="Check" tone="primary" isCompact onPress={exercise.checkCode} />}
+        />
+      )}
+      {!isTyping && !isAnswering && (
+        <ExerciseFooter
+          exercise={exercise}
+          paging={paging}
+          onOpenHints={() => helpSheet.open('hints')}
+        />
+      )}
+      <HelpSheet sheet={helpSheet} exercise={exercise} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  content: { ...CONTENT_COLUMN, gap: SPACING.md, padding: SPACING.lg },
+  typingContent: { flex: 1, padding: 6 },
+  results: { gap: SPACING.md },
+});

@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/sheet';
+import { HINT_PENALTY_XP, MIN_EXERCISE_XP } from '@/constants/rewards';
+import { createLinePuzzle } from '@/domain/exercise/line-puzzle';
+import type { OverlayController } from '@/hooks/use-overlay';
+import { useAppDispatch } from '@/hooks/use-store';
+import { hintRevealed, solutionRevealed } from '@/store/slices/progress';
+
+import { HintPager } from './hint-pager';
+import { LinePuzzleBoard } from './line-puzzle-board';
+import { SolutionComparison } from './solution-comparison';
+import type { Exercise } from './use-exercise';
+
+const PAGE_TITLES = { hints: 'Hints', puzzle: 'Order the lines', solution: 'Solution' };
+export type HelpPage = keyof typeof PAGE_TITLES;
+
+interface HelpSheetProps {
+  sheet: OverlayController<HelpPage>;
+  exercise: Exercise;
+}
+
+/** Hints, and after the last one the line puzzle and the solution. */
+export function HelpSheet({ sheet, exercise }: HelpSheetProps): ReactNode {
+  const { step, attempt, editor } = exercise;
+  const page = sheet.content ?? 'hints';
+  const puzzle = createLinePuzzle(step.starterCode, step.solution);
+
+  function submitCode(code: string): void {
+    sheet.close();
+    editor.replaceCode(code, Math.min(step.caretOffset, code.length));
+    exercise.checkCode(code);
+  }
+
+  const footers: Record<HelpPage, ReactNode> = {
+    hints: <HintActions sheet={sheet} exercise={exercise} hasPuzzle={puzzle !== null} />,
+    puzzle: null,
+    solution: !attempt.passed && (
+      <>
+        <Button label="I’ll type it myself" isCompact onPress={sheet.close} />
+        <Button
+          label="Use this solution"
+          tone="primary"
+          onPress={() => submitCode(step.solution)}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <Sheet
+      title={PAGE_TITLES[page]}
+      isVisible={sheet.isVisible}
+      onClose={sheet.close}
+      footer={footers[page]}
+    >
+      {page === 'hints' && (
+        <HintPager key={attempt.hintsUsed} hints={step.hints} revealedCount={attempt.hintsUsed} />
+      )}
+      {page === 'puzzle' && puzzle && <LinePuzzleBoard puzzle={puzzle} onSubmit={submitCode} />}
+      {page === 'solution' && (
+        <SolutionComparison step={step} learnerCode={attempt.passed ? editor.code : null} />
+      )}
+    </Sheet>
+  );
+}
+
+function HintActions({
+  sheet,
+  exercise,
+  hasPuzzle,
+}: HelpSheetProps & { hasPuzzle: boolean }): ReactNode {
+  const { step, attempt, isReplay } = exercise;
+  const dispatch = useAppDispatch();
+
+  function revealSolution(page: HelpPage): void {
+    dispatch(solutionRevealed({ stepId: step.id }));
+    sheet.open(page);
+  }
+
+  return (
+    <>
+      {attempt.hintsUsed < step.hints.length ? (
+        <Button
+          label={isReplay ? 'Next hint' : `Next hint (−${HINT_PENALTY_XP} XP)`}
+          isCompact
+          onPress={() =>
+            dispatch(hintRevealed({ stepId: step.id, hintCount: attempt.hintsUsed + 1 }))
+          }
+        />
+      ) : (
+        <>
+          <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
+            {isReplay
+              ? 'Still stuck?'
+              : `Still stuck? You can get more help and earn ${MIN_EXERCISE_XP} XP.`}
+          </AppText>
+          <Row gap="sm" shouldWrap>
+            {hasPuzzle && (
+              <Button
+                label="Order the lines"
+                isCompact
+                isFlexible
+                onPress={() => revealSolution('puzzle')}
+              />
+            )}
+            <Button
+              label="Show solution"
+              isCompact
+              isFlexible
+              onPress={() => revealSolution('solution')}
+            />
+          </Row>
+        </>
+      )}
+      <Button label="Back to my code" tone="primary" onPress={sheet.close} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useRunnerTask } from '@/components/console/use-runner-task';
+import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
+import { playAnswerHaptic } from '@/services/haptics';
+import { answerStep } from '@/store/thunks/lessons';
+import type { ExerciseStep } from '@/types/content';
+
+export interface CheckReport {
+  code: string;
+  result: CheckResult;
+}
+
+export interface ExerciseCheck {
+  isActive: boolean;
+  report: CheckReport | null;
+  start: (code: string) => Promise<void>;
+  /** Stops an active check, without counting an attempt, and discards the report. */
+  clear: () => void;
+}
+
+export function useExerciseCheck(step: ExerciseStep): ExerciseCheck {
+  const dispatch = useAppDispatch();
+  const { pythonRunner } = useServices();
+  const [state, setState] = useState<CheckReport | 'active' | null>(null);
+  const task = useRunnerTask();
+
+  async function start(code: string): Promise<void> {
+    setState('active');
+    const result = await task.execute(() => checkExercise(pythonRunner, step, code));
+    if (!result) return;
+    setState({ code, result });
+    if (result.status === 'not_graded') return;
+    playAnswerHaptic(result.status === 'passed');
+    dispatch(answerStep(step, result.status === 'passed'));
+  }
+
+  function clear(): void {
+    task.cancel();
+    setState(null);
+  }
+
+  return { isActive: state === 'active', report: state === 'active' ? null : state, start, clear };
+}

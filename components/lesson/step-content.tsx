@@ -1,0 +1,55 @@
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
+
+import { InputFileChips } from '@/components/files/file-chips';
+import { CodeCard } from '@/components/markdown/code-card';
+import { Markdown } from '@/components/markdown/markdown';
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import type { Step } from '@/types/content';
+
+const KIND_LABELS = { text: 'Learn', code: 'Example', quiz: 'Quiz', exercise: 'Exercise' };
+
+interface StepContentProps {
+  step: Step;
+  badge?: ReactNode;
+  /** Shown after the code and before the mascot's tip. */
+  children?: ReactNode;
+}
+
+/** The read-only part of any step, as siblings for the parent to space. */
+export function StepContent({ step, badge, children }: StepContentProps): ReactNode {
+  const [tips, blocks] = partition(step.body, (block) => block.kind === 'tip');
+  useAnnouncement(`${KIND_LABELS[step.kind]}: ${step.title}`);
+  return (
+    <>
+      <Column gap="xs">
+        <Row isJustified>
+          <AppText variant="label" color="textSecondary">
+            {KIND_LABELS[step.kind]}
+          </AppText>
+          {badge}
+        </Row>
+        <AppText role="heading" variant={step.kind === 'exercise' ? 'title' : 'display'}>
+          {step.title}
+        </AppText>
+      </Column>
+      <Markdown blocks={blocks} />
+      <InputFileChips inputFiles={step.inputFiles} />
+      {step.kind === 'code' && (
+        <CodeCard
+          code={step.code}
+          output={step.expectedOutput}
+          errorText={step.expectedError}
+          hasLineNumbers
+        />
+      )}
+      {step.kind === 'quiz' && step.code !== undefined && (
+        <CodeCard code={step.code} hasLineNumbers />
+      )}
+      {children}
+      <Markdown blocks={tips} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import sortBy from 'lodash/sortBy';
+
+const MIN_PUZZLE_LINE_COUNT = 3;
+
+export interface LinePuzzle {
+  /** Solution lines that stay fixed before and after the shuffled ones. */
+  leadingLines: string[];
+  trailingLines: string[];
+  shuffledLines: string[];
+}
+
+function isCodeLine(line: string): boolean {
+  return line.trim() !== '';
+}
+
+function countEqualLines(first: string[], second: string[]): number {
+  const mismatchIndex = first.findIndex((line, index) => line !== second[index]);
+  return mismatchIndex === -1 ? first.length : mismatchIndex;
+}
+
+/** The same order at every visit, and never the solution's. */
+function shuffleLines(lines: string[]): string[] {
+  const sortedLines = sortBy(lines, (line) => [...line].reverse().join(''));
+  return countEqualLines(sortedLines, lines) === lines.length ? sortedLines.reverse() : sortedLines;
+}
+
+/**
+ * Shuffles the lines in which the solution differs from the starter, with enough of their
+ * neighbours to make a puzzle. Returns null when there is only one possible order.
+ */
+export function createLinePuzzle(starterCode: string, solution: string): LinePuzzle | null {
+  const starterLines = starterCode.trimEnd().split('\n');
+  const lines = solution.trimEnd().split('\n');
+  let start = countEqualLines(lines, starterLines);
+  let end = lines.length - countEqualLines(lines.slice(start).reverse(), starterLines.reverse());
+
+  const getPuzzleLines = (): string[] => lines.slice(start, end).filter(isCodeLine);
+  while (getPuzzleLines().length < MIN_PUZZLE_LINE_COUNT && end - start < lines.length) {
+    if (end < lines.length) end += 1;
+    else start -= 1;
+  }
+
+  const puzzleLines = getPuzzleLines();
+  if (new Set(puzzleLines).size < 2) return null;
+  return {
+    leadingLines: lines.slice(0, start),
+    trailingLines: lines.slice(end),
+    shuffledLines: shuffleLines(puzzleLines),
+  };
+}
+
+/** `lineIndexes` are indexes into `shuffledLines`, in the learner's order. */
+export function assembleProgram(puzzle: LinePuzzle, lineIndexes: number[]): string {
+  const orderedLines = lineIndexes.map((index) => puzzle.shuffledLines[index]);
+  return [...puzzle.leadingLines, ...orderedLines, ...puzzle.trailingLines, ''].join('\n');
+}
