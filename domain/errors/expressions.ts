@@ -1,0 +1,69 @@
+// These functions take masked text, in which strings contain no brackets, commas or operators.
+
+/** Returns the groups of the first match. A group that did not match is an empty string. */
+export function captureGroups(text: string, pattern: RegExp): [string, string, string, string] {
+  const [, first = '', second = '', third = '', fourth = ''] = pattern.exec(text) ?? [];
+  return [first, second, third, fourth];
+}
+
+export function isName(text: string): boolean {
+  return /^[A-Za-z_]\w*$/.test(text);
+}
+
+/** Replaces everything inside brackets with underscores, preserving offsets. */
+export function maskBrackets(text: string): string {
+  let depth = 0;
+  return text.replace(/./g, (character) => {
+    if (')]}'.includes(character)) depth -= 1;
+    const replacement = depth > 0 ? '_' : character;
+    if ('([{'.includes(character)) depth += 1;
+    return replacement;
+  });
+}
+
+/** Splits `text` at each `separator` outside brackets. */
+export function splitItems(text: string, separator = ','): string[] {
+  let offset = 0;
+  return maskBrackets(text)
+    .split(separator)
+    .map(({ length }) => {
+      const item = text.slice(offset, offset + length);
+      offset += length + separator.length;
+      return item.trim();
+    })
+    .filter(Boolean);
+}
+
+/** Splits a binary operation or augmented assignment. Both operands are empty on failure. */
+export function splitOperands(text: string, operator: string): [string, string] {
+  const outerText = maskBrackets(text);
+  const augmentedIndex = outerText.indexOf(`${operator}=`);
+  const index = augmentedIndex > 0 ? augmentedIndex : outerText.lastIndexOf(operator);
+  if (index <= 0) return ['', ''];
+  return [
+    text.slice(0, index).trim(),
+    text
+      .slice(index + operator.length)
+      .replace(/^=/, '')
+      .trim(),
+  ];
+}
+
+/** Splits `target(inner)` or `target[inner]` at its last bracket pair. Empty on failure. */
+export function splitTrailer(text: string): [target: string, inner: string] {
+  const index = maskBrackets(text).search(/[([]_*[)\]]$/);
+  return index > 0 ? [text.slice(0, index).trim(), text.slice(index + 1, -1).trim()] : ['', ''];
+}
+
+export function listArguments(call: string): string[] {
+  return splitItems(splitTrailer(call)[1]);
+}
+
+export function getFirstArgument(call: string): string {
+  return listArguments(call)[0] ?? '';
+}
+
+/** Returns `owner` of `owner.name` or `owner.name(...)`, or an empty string. */
+export function getReceiver(text: string): string {
+  return captureGroups(text.endsWith(')') ? splitTrailer(text)[0] : text, /^(.+)\. *\w+$/)[0];
+}

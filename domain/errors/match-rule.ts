@@ -1,0 +1,52 @@
+import type { PythonError, RunResult } from '@/types/python';
+
+import { createErrorContext, type ErrorContext } from './error-context';
+import type { Diagnosis, ErrorRule } from './rule';
+import { EXCEPTION_RULES, OUTPUT_LIMIT_RULES, SYNTAX_RULES, TIMEOUT_RULES } from './rule-order';
+
+/** Stands in for the error of a run that hit a limit outside any Python frame. */
+const UNLOCATED_ERROR: PythonError = {
+  typeName: '',
+  message: '',
+  line: null,
+  columnRange: null,
+  functionName: null,
+  variables: [],
+};
+
+function selectRules({ status, error }: Pick<RunResult, 'status' | 'error'>): ErrorRule[] {
+  if (status === 'timeout') return TIMEOUT_RULES;
+  if (status === 'output_limit') return OUTPUT_LIMIT_RULES;
+  return /^(?:Syntax|Indentation|Tab)Error$/.test(error?.typeName ?? '')
+    ? SYNTAX_RULES
+    : EXCEPTION_RULES;
+}
+
+function applyRule(
+  { typePattern, pattern, explain }: ErrorRule,
+  context: ErrorContext,
+): Diagnosis | null {
+  if (typePattern && !typePattern.test(context.error.typeName)) return null;
+  const match = pattern ? pattern.exec(context.error.message) : [];
+  if (!match) return null;
+
+  const groups = match.slice(1).map((group) => group ?? '');
+  const result = typeof explain === 'string' ? explain : explain(context, ...groups);
+  if (!result) return null;
+  const diagnosis = typeof result === 'string' ? { message: result } : result;
+  // An empty code span means that the source lacks a part that the message quotes.
+  return diagnosis.message.includes('``') ? null : diagnosis;
+}
+
+/** Returns the first rule that applies to `result`, with its diagnosis. */
+export function matchRule(
+  result: Pick<RunResult, 'status' | 'error'>,
+  code: string,
+): { rule: ErrorRule; diagnosis: Diagnosis } | null {
+  const context = createErrorContext(result.error ?? UNLOCATED_ERROR, code);
+  for (const rule of selectRules(result)) {
+    const diagnosis = applyRule(rule, context);
+    if (diagnosis) return { rule, diagnosis };
+  }
+  return null;
+}

@@ -1,0 +1,66 @@
+import type { ErrorContext } from './error-context';
+import { captureGroups, splitOperands } from './expressions';
+import { getTypeName } from './values';
+
+export interface Operand {
+  /** Empty when the source does not show it. */
+  text: string;
+  typeName: string;
+}
+
+export interface Operation {
+  operator: string;
+  operands: [Operand, Operand];
+}
+
+/** Each TypeError message about a binary operator, and its rewrite as "left operator right". */
+const OPERATION_MESSAGES: [RegExp, string][] = [
+  [/^unsupported operand type\(s\) for ([^\s=:]+)[^:]*: '(.+)' and '(.+?)'.*/, '$2 $1 $3'],
+  [/^'(\S+)' not supported between instances of '(.+)' and '(.+)'/, '$2 $1 $3'],
+  [/^can only concatenate (\w+) \(not "(.+)"\).*/, '$1 + $2'],
+  [/^can't multiply sequence by non-int of type '(.+)'/, 'sequence * $1'],
+];
+
+function splitComparison(text: string, operator: string): [string, string] {
+  const [left, right] = splitOperands(text, operator);
+  // In a chain such as `1 <= x <= 5`, the first comparison is taken as the failing one.
+  const [first, second] = captureGroups(left, /^([\w.]+) *[<>]=? *(.+)$/);
+  return first ? [first, second] : [left, right.replace(/ *[<>].*/, '')];
+}
+
+/** The message about `*` names only the operand that is not the sequence, on either side. */
+function inferProductTypes(
+  context: ErrorContext,
+  texts: [string, string],
+  otherType: string,
+): [string, string] {
+  const [leftType, rightType] = texts.map((text) => getTypeName(context, text));
+  const isRightSequence =
+    otherType !== rightType &&
+    (leftType === otherType || rightType !== '' || texts[1].startsWith('input('));
+  return isRightSequence ? [otherType, rightType || 'str'] : [leftType || 'str', otherType];
+}
+
+/** Reads the operator and the operands of a TypeError about a binary operation. */
+export function parseOperation(context: ErrorContext): Operation | undefined {
+  const { error, marked } = context;
+  const entry = OPERATION_MESSAGES.find(([pattern]) => pattern.test(error.message));
+  if (!entry) return undefined;
+  const [firstType = '', operator = '', secondType = ''] = error.message
+    .replace(...entry)
+    .split(' ');
+  const texts = /^[<>]=?$/.test(operator)
+    ? splitComparison(marked, operator)
+    : splitOperands(marked, operator);
+  const [leftType, rightType] =
+    firstType === 'sequence'
+      ? inferProductTypes(context, texts, secondType)
+      : [firstType, secondType];
+  return {
+    operator,
+    operands: [
+      { text: texts[0], typeName: leftType },
+      { text: texts[1], typeName: rightType },
+    ],
+  };
+}

@@ -1,0 +1,205 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups, getReceiver } from '@/domain/errors/expressions';
+import { getTypeLessonId } from '@/domain/errors/lesson-links';
+import { findMethodOwners, findModulesWith, TYPE_MEMBERS } from '@/domain/errors/library-names';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findSimilarName } from '@/domain/errors/spelling';
+import {
+  findAssignment,
+  findEnclosing,
+  findStatement,
+  getDefinedName,
+} from '@/domain/errors/statements';
+import { describeExpression, describeType, getValue, isNumberType } from '@/domain/errors/values';
+import { BUILTINS } from '@/domain/syntax/python-names';
+
+const MISSING_ATTRIBUTE = /^'([a-z_][\w.]*|Counter|PosixPath)' object has no attribute '(\w+)'/;
+
+/** Type pattern, attribute pattern, and the Python equivalent, in which VALUE is the receiver. */
+const EQUIVALENTS: [RegExp, RegExp, string][] = [
+  [/^(?:str|list|tuple|dict|set)$/, /^(?:length|lenght|len|size)$/, 'len(VALUE)'],
+  [/^list$/, /^(?:push|add|push_back|put)$/, 'VALUE.append(item)'],
+  [/^list$/, /^(?:delete|discard|erase)$/, 'VALUE.remove(item)'],
+  [/^(?:list|tuple)$/, /^(?:find|indexOf)$/, 'VALUE.index(item)'],
+  [/^(?:list|tuple|set)$/, /^join$/, '" ".join(VALUE)'],
+  [/^(?:list|tuple)$/, /^(?:average|mean|avg)$/, 'sum(VALUE) / len(VALUE)'],
+  [/^list$/, /^replace$/, 'VALUE[position] = item'],
+  [/^(?:list|tuple|str)$/, /^first$/, 'VALUE[0]'],
+  [/^(?:list|tuple|str)$/, /^last$/, 'VALUE[-1]'],
+  [/^list$/, /^(?:forEach|map|filter)$/, 'for item in VALUE'],
+  [/^set$/, /^(?:append|push|insert)$/, 'VALUE.add(item)'],
+  [/^set$/, /^extend$/, 'VALUE.update(items)'],
+  [/^dict$/, /^(?:append|add|put|insert|push|set)$/, 'VALUE[key] = value'],
+  [/^dict$/, /^(?:remove|delete)$/, 'del VALUE[key]'],
+  [/^dict$/, /^(?:iteritems|entries)$/, 'VALUE.items()'],
+  [/^(?:str|list|tuple|dict|set)$/, /^(?:contains|includes|has|has_key)$/, 'item in VALUE'],
+  [/^(?:str|tuple|dict\w*|set|range)$/, /^sort$/, 'sorted(VALUE)'],
+  [/^(?:str|tuple|range)$/, /^reversed?$/, 'VALUE[::-1]'],
+  [/^str$/, /^(?:to_?upper(?:case)?|uppercase)$/i, 'VALUE.upper()'],
+  [/^str$/, /^(?:to_?lower(?:case)?|lowercase)$/i, 'VALUE.lower()'],
+  [/^str$/, /^trim$/, 'VALUE.strip()'],
+  [/^str$/, /^is_?(?:number|num|int|integer)$/, 'VALUE.isdigit()'],
+  [/^str$/, /^is_?letter$/, 'VALUE.isalpha()'],
+  [/^str$/, /^indexOf$/, 'VALUE.find(part)'],
+  [/^str$/, /^charAt$/, 'VALUE[position]'],
+  [/^(?:str|list)$/, /^(?:substring|substr|slice)$/, 'VALUE[start:end]'],
+  [/^str$/, /^(?:remove|delete)$/, 'VALUE.replace(part, "")'],
+  [/./, /^to_?str(?:ing)?$/i, 'str(VALUE)'],
+  [/./, /^(?:is_?)?empty$/i, 'len(VALUE) == 0'],
+  [/^(?:int|float)$/, /^toFixed$/, 'round(VALUE, 2)'],
+  [/TextIOWrapper$/, /^write(?:line|ln)$/, 'VALUE.write(text + "\\n")'],
+  [/timedelta$/, /^(?:hours|minutes)$/, 'VALUE.total_seconds()'],
+  [/timedelta$/, /^(?:years|months|weeks)$/, 'VALUE.days'],
+];
+
+function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
+  const receiver = getReceiver(context.marked);
+  if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
+  if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
+  if (typeName === 'tuple' && owner === 'list')
+    return 'A tuple cannot change, so make it a list with square brackets.';
+  if (owner === 'str' && isNumberType(typeName))
+    return `Keep it as text, or convert it with \`str(${receiver})\`.`;
+  if (/^(?:list|tuple|set)$/.test(typeName) && owner !== 'list')
+    return 'Use it on one item at a time, for example in a loop.';
+  const line = findAssignment(context, receiver)?.lineNumber;
+  if (typeName === 'str' && owner === 'list')
+    return `Make it a list${line ? ` on line ${line}` : ''}, or build new text with \`+\` and slices.`;
+  return line
+    ? `Check the value that it gets on line ${line}.`
+    : 'Check where this value comes from.';
+}
+
+/** Missing attributes of built-in and library types. */
+export const ATTRIBUTE_RULES: ErrorRule[] = [
+  {
+    title: 'Open file needed',
+    lessonId: 'json',
+    pattern: /^'(\w+)' object has no attribute '(?:read|write)'/,
+    explain: ({ marked }, typeName) => {
+      const [name] = captureGroups(marked, /^json\.(load|dump)\(/);
+      return (
+        name &&
+        `\`json.${name}()\` needs an open file${name === 'dump' ? ' as its second value' : ''}, but was given ${describeType(typeName)}. Pass it the file from \`open()\`, or use \`json.${name}s()\` for text.`
+      );
+    },
+  },
+  {
+    title: 'Python does this differently',
+    lessonId: 'objects-everywhere',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, typeName, name) => {
+      const receiver = getReceiver(context.marked);
+      const template = EQUIVALENTS.find(
+        ([types, names]) => types.test(typeName) && names.test(name),
+      )?.[2];
+      return (
+        template &&
+        receiver && {
+          message: `\`${receiver}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${template.split('VALUE').join(receiver)}\` instead.`,
+          lessonId: getTypeLessonId(typeName),
+        }
+      );
+    },
+  },
+  {
+    title: 'Function used as method',
+    lessonId: 'objects-everywhere',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, typeName, name) => {
+      const receiver = getReceiver(context.marked);
+      const prefix =
+        isNumberType(typeName) && findModulesWith(name).includes('math') && !BUILTINS.has(name)
+          ? 'math.'
+          : '';
+      const [argumentList] = captureGroups(context.after, /^\(([^()]+)\)/);
+      return (
+        receiver &&
+        (prefix || BUILTINS.has(name)) &&
+        name !== 'format' &&
+        !getValue(context, name) && {
+          message: `\`${name}\` is a function, so the value goes inside its brackets. Write \`${prefix}${name}(${[receiver, argumentList].filter(Boolean).join(', ')})\`.`,
+          lessonId: getTypeLessonId(typeName),
+        }
+      );
+    },
+  },
+  {
+    title: 'Method of another type',
+    lessonId: 'types-of-values',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, typeName, name) => {
+      const [owner] = findMethodOwners(name);
+      const receiver = context.marked.endsWith(name) ? getReceiver(context.marked) : '';
+      return (
+        owner &&
+        typeName !== 'super' && {
+          message: `${describeExpression(context, receiver, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`,
+          lessonId: getTypeLessonId(owner),
+        }
+      );
+    },
+  },
+  {
+    title: 'Misspelt method',
+    lessonId: 'reading-an-error',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (_, typeName, name) => {
+      const member = findSimilarName(name, TYPE_MEMBERS.get(typeName) ?? []);
+      return (
+        member && {
+          message: `There is no \`.${name}\` for ${describeType(typeName)}. Write \`.${member}\`.`,
+          lessonId: getTypeLessonId(typeName),
+        }
+      );
+    },
+  },
+  {
+    title: 'Dot instead of comma',
+    lessonId: 'printing-several-things',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, _, name) => {
+      const receiver = getReceiver(context.marked);
+      const isInList = /[([,] *$/.test(context.before) && /^ *[,)\]]/.test(context.after);
+      return (
+        isInList &&
+        getValue(context, name) &&
+        !findStatement(context.statements, /self\.NAME\b/, name) &&
+        `\`${receiver}\` and \`${name}\` are two separate values, with a dot between them. Use a comma: \`${receiver}, ${name}\`.`
+      );
+    },
+  },
+  {
+    title: 'Dot on a dictionary',
+    lessonId: 'dictionaries',
+    pattern: /^'dict' object has no attribute '(\w+)'/,
+    explain: ({ marked, after }, name) =>
+      !after.startsWith('(') &&
+      `\`${getReceiver(marked)}\` is a dictionary, so its values are reached with square brackets. Write \`${getReceiver(marked)}["${name}"]\`.`,
+  },
+  {
+    title: 'Parent lacks this name',
+    lessonId: 'super',
+    pattern: /^'super' object has no attribute '(\w+)'/,
+    explain: ({ after }, name) =>
+      after.startsWith('(')
+        ? `No parent class has a method called \`${name}\`. Check its spelling, and that the parent is named in the \`class\` line.`
+        : `\`super()\` reaches the parent's methods, not the object's data. Write \`self.${name}\`.`,
+  },
+  {
+    title: 'No such attribute',
+    lessonId: 'objects-everywhere',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, typeName, name) => {
+      const member = findStatement(context.statements, /^(?:def |self\.)NAME\b|^NAME *:/, name);
+      const className = getDefinedName(findEnclosing(member, 'class'));
+      const receiver = context.marked.endsWith(name) ? getReceiver(context.marked) : '';
+      const cause = `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`.`;
+      if (className)
+        return `${cause} That belongs to \`${className}\` objects, so use one of those here.`;
+      if (member && receiver)
+        return `${cause} \`${name}\` is your own function, so write \`${name}(${receiver})\`.`;
+      return `${cause} Check that it is the value you meant; \`print(dir(${receiver || 'value'}))\` lists what it has.`;
+    },
+  },
+];

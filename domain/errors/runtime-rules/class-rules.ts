@@ -1,0 +1,101 @@
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findDefinition, findStatement } from '@/domain/errors/statements';
+import { describeExpression, describeType, formatValue } from '@/domain/errors/values';
+
+export const CLASS_RULES: ErrorRule[] = [
+  {
+    title: '__init__ returns a value',
+    lessonId: 'init-and-self',
+    pattern: /^__init__\(\) should return None/,
+    explain:
+      '`__init__` only sets up the object, so it must not return a value. Remove its `return`, and store the value on `self` instead.',
+  },
+  {
+    title: 'Method returns wrong type',
+    lessonId: 'str-and-repr',
+    pattern: /^(__\w+__) (?:returned non-string \(type|should return bool, returned) (\w+)/,
+    explain: (context, method, typeName) => ({
+      message: `\`${method}\` must return ${method === '__bool__' ? '`True` or `False`' : 'text'}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Use `return` in it instead of `print()`.' : 'Convert the result before you return it.'}`,
+      line: findDefinition(context, method)?.statement.lineNumber,
+    }),
+  },
+  {
+    title: '__iter__ needs an iterator',
+    lessonId: 'iterators-and-generators',
+    pattern: /^iter\(\) returned non-iterator/,
+    explain:
+      '`__iter__` must give back an iterator. Return `iter(…)` of your items, use `yield`, or add a `__next__` method.',
+  },
+  {
+    title: 'Abstract method not written',
+    lessonId: 'overriding',
+    pattern: /^Can't instantiate abstract class (\w+) .*methods? (.+)/,
+    explain: (_, className, names) =>
+      `\`${className}\` has no code of its own for ${names.replace(/'/g, '`')}, so it cannot make objects. Use a subclass that defines every abstract method.`,
+  },
+  {
+    title: 'Parents in wrong order',
+    lessonId: 'subclasses',
+    pattern: /^Cannot create a consistent method resolution|^duplicate base class/,
+    explain:
+      'One parent of this class is already included through another. List only the most specific parent.',
+  },
+  {
+    title: 'Field order in dataclass',
+    lessonId: 'dataclasses',
+    pattern: /^non-default argument '(\w+)' follows default/,
+    explain: ({ statements }, name) => ({
+      message: `The field \`${name}\` has no default, but comes after one that has. Put the fields with defaults last.`,
+      line: findStatement(statements, /^NAME *:/, name)?.lineNumber,
+    }),
+  },
+  {
+    title: 'Shared default in dataclass',
+    lessonId: 'dataclasses',
+    pattern: /^mutable default <class '(?:\w+\.)*(\w+)'> for field (\w+)/,
+    explain: ({ statements }, typeName, name) => ({
+      message: `Every object would share one default \`${name}\`. Import \`field\` from \`dataclasses\` and write \`= field(default_factory=${typeName})\`.`,
+      line: findStatement(statements, /^NAME *:/, name)?.lineNumber,
+    }),
+  },
+  {
+    title: 'Frozen object cannot change',
+    lessonId: 'dataclasses',
+    typePattern: /^FrozenInstanceError$/,
+    pattern: /field '(\w+)'/,
+    explain: (_, name) =>
+      `This dataclass is frozen, so \`${name}\` cannot be changed. Make a new object, or remove \`frozen=True\`.`,
+  },
+  {
+    title: 'Property has no setter',
+    lessonId: 'properties',
+    pattern: /^property '(\w+)' of '.+' object has no setter/,
+    explain: (_, name) =>
+      `\`${name}\` is a property that can only be read. Add a method marked \`@${name}.setter\`, or store the value under another name, such as \`self._${name}\`.`,
+  },
+  {
+    title: 'Attribute cannot be changed',
+    lessonId: 'objects-everywhere',
+    pattern:
+      /is read-only|is not writable|^can't set attribute|^readonly attribute|^cannot reassign member|attribute of immutable type/,
+    explain: ({ marked, after, error }) =>
+      error.message.includes('read-only')
+        ? `\`${marked}\` is a method, so it is called with brackets, not given a value with \`=\`. Write \`${marked}(${after.replace(/^ *= *\(?(.*?)\)?$/, '$1')})\`.`
+        : `\`${marked}\` can be read, but not changed. Make a new value instead.`,
+  },
+  {
+    title: 'Not usable in with',
+    lessonId: 'reading-a-file',
+    pattern: /^'(.+)' object does not support the context manager/,
+    explain: (context, typeName) =>
+      `${describeExpression(context, context.marked, typeName)}, but \`with\` needs something that can be opened and closed. For a file, write \`with open(name) as file:\`.`,
+  },
+  {
+    title: 'No such enum value',
+    lessonId: 'enums-and-match',
+    typePattern: /^ValueError$/,
+    pattern: /^(.+) is not a valid (\w+)$/,
+    explain: (_, value, name) =>
+      `No member of \`${name}\` has the value \`${formatValue(value)}\`. Round brackets look up by value, and \`${name}["NAME"]\` looks up by name.`,
+  },
+];

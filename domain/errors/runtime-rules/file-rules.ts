@@ -1,0 +1,74 @@
+import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
+import { findEnclosing, getFirstWord } from '@/domain/errors/statements';
+import { formatValue } from '@/domain/errors/values';
+
+export const FILE_RULES: ErrorRule[] = [
+  {
+    title: 'No more input',
+    lessonId: 'asking-with-input',
+    typePattern: /^EOFError$/,
+    pattern: /^EOF when reading/,
+    explain: ({ statement }) => {
+      const loop =
+        getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');
+      const cause = '`input()` asked for an answer, but there were none left.';
+      if (loop)
+        return `${cause} Check that the loop on line ${loop.lineNumber} stops when it should.`;
+      return `${cause} ${findEnclosing(statement, 'def') ? 'If the value arrives as a parameter, use that instead of asking.' : 'Ask only as often as the task says, and keep each answer in a variable.'}`;
+    },
+  },
+  {
+    title: 'File not found',
+    lessonId: 'missing-files-and-encodings',
+    typePattern: /^FileNotFoundError$/,
+    pattern: /directory: ('[^']*')/,
+    explain: ({ line }, path) =>
+      /["'][wax]b?["']|mkdir|write_text/.test(unmaskText(line)) && path.includes('/')
+        ? `The folder for \`${formatValue(path)}\` does not exist. Create it first, or use a plain file name.`
+        : `There is no file called \`${formatValue(path)}\` here. Check its spelling and its ending, or create it first with mode \`"w"\`.`,
+  },
+  {
+    title: 'Name already taken',
+    lessonId: 'writing-and-appending',
+    typePattern: /^FileExistsError$/,
+    pattern: /: ('.*')/,
+    explain: ({ line }, path) =>
+      `\`${formatValue(path)}\` already exists. ${/mkdir|makedirs/.test(line) ? 'Use `Path(…).mkdir(exist_ok=True)` to allow that.' : 'Use mode `"w"` to replace it, or `"a"` to add to it.'}`,
+  },
+  {
+    title: 'File and folder confused',
+    lessonId: 'pathlib',
+    pattern: /(Is|Not) a directory: ('.*')/,
+    explain: (_, verb, path) =>
+      `\`${formatValue(path)}\` ${verb === 'Is' ? 'is a folder, but a file' : 'leads to a file, but a folder'} is needed here. Check the path.`,
+  },
+  {
+    title: 'File already closed',
+    lessonId: 'reading-a-file',
+    pattern: /^I\/O operation on closed file/,
+    explain:
+      'A file closes when its `with` block ends or `.close()` runs, and this line uses it after that. Move the line inside the block, or before `.close()`.',
+  },
+  {
+    title: 'Wrong file mode',
+    lessonId: 'writing-and-appending',
+    pattern: /^not (writable|readable)$|^invalid mode|exactly one of create\/read\/write/,
+    explain: (_, ability) => {
+      if (ability === 'writable')
+        return 'This file was opened for reading only. Open it with mode `"w"` to replace its contents, or `"a"` to add to them.';
+      if (ability === 'readable')
+        return 'This file was opened for writing only. Open it again with mode `"r"` to read it.';
+      return 'Python does not know this file mode. Use `"r"` to read, `"w"` to write or `"a"` to add to the end.';
+    },
+  },
+  {
+    title: 'Wrong text encoding',
+    lessonId: 'missing-files-and-encodings',
+    pattern: /^'(.+)' codec can't (en|de)code/,
+    explain: (_, encoding, direction) =>
+      direction === 'en'
+        ? `This text has a character that the \`${encoding}\` encoding cannot store. Use \`"utf-8"\`, which covers every language.`
+        : `This data was not saved as \`${encoding}\` text. Read it with the encoding that it was written in, such as \`"${encoding === 'utf-8' ? 'latin-1' : 'utf-8'}"\`.`,
+  },
+];

@@ -1,0 +1,133 @@
+import { getReceiver } from '@/domain/errors/expressions';
+import {
+  findModulesWith,
+  MODULE_MEMBERS,
+  MODULE_NAMES,
+  PACKAGE_NAMES,
+} from '@/domain/errors/library-names';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findSimilarName } from '@/domain/errors/spelling';
+import { findAssignment, findStatement } from '@/domain/errors/statements';
+import { describeType, getTypeName, isFunctionType } from '@/domain/errors/values';
+import { BUILTINS } from '@/domain/syntax/python-names';
+
+const MISSING_MODULE = /^No module named '([\w.]+)'/;
+const MISSING_MEMBER = /^module '([\w.]+)' has no attribute '(\w+)'/;
+
+const MODULE_ALIASES = new Map(
+  Object.entries({ regex: 're', stats: 'statistics', rand: 'random', system: 'sys' }),
+);
+
+function explainMissingMember(moduleName: string, name: string): string {
+  const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
+  const members = MODULE_MEMBERS.get(moduleName) ?? [];
+  const [otherModule] = findModulesWith(name);
+  if (BUILTINS.has(name)) return `${cause} It is built in, so write \`${name}()\` on its own.`;
+  const member =
+    findSimilarName(name, members) ??
+    members.find((candidate) => candidate.length > 3 && name.startsWith(candidate));
+  if (otherModule && !member) return `${cause} It is in the \`${otherModule}\` module.`;
+  return `${cause} ${member ? `The closest name is \`${member}\`.` : `Check the name: \`print(dir(${moduleName}))\` lists what the module has.`}`;
+}
+
+export const IMPORT_RULES: ErrorRule[] = [
+  {
+    title: 'Package not available',
+    lessonId: 'moving-to-a-computer',
+    pattern: MISSING_MODULE,
+    explain: (_, name) =>
+      PACKAGE_NAMES.includes(name) &&
+      `\`${name}\` is an extra package, and Snakelet has only Python's standard library. Solve this without it, or install it with \`pip\` on a computer.`,
+  },
+  {
+    title: 'Not available in Snakelet',
+    lessonId: 'moving-to-a-computer',
+    pattern:
+      /^(?:No module named '|import of )_?(turtle|tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|lzma)\b/,
+    explain: (_, name) =>
+      `\`${name}\` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.`,
+  },
+  {
+    title: 'Not available in Snakelet',
+    lessonId: 'moving-to-a-computer',
+    pattern:
+      /(can't start new thread)|(does not support processes)|(No time zone found)|Network is unreachable|urlopen error/,
+    explain: (_, thread, process, timeZone) => {
+      const action =
+        (thread && 'start threads') ||
+        (process && 'start other programs') ||
+        (timeZone && 'look up time zones') ||
+        'use the internet';
+      return `Programs in Snakelet cannot ${action}. Try this one on a computer.`;
+    },
+  },
+  {
+    title: 'Not a module',
+    lessonId: 'import',
+    pattern: /^No module named '([\w.]+)\.(\w+)'/,
+    explain: (_, moduleName, name) =>
+      name === 'py'
+        ? `Leave out \`.py\` when you import. Write \`import ${moduleName}\`.`
+        : `\`${name}\` is not a module inside \`${moduleName}\`. To get one name from it, write \`from ${moduleName} import ${name}\`.`,
+  },
+  {
+    title: 'Module not found',
+    lessonId: 'import',
+    pattern: MISSING_MODULE,
+    explain: (_, name) => {
+      const [owner] = findModulesWith(name);
+      if (owner)
+        return `\`${name}\` is not a module, but a name inside \`${owner}\`. Write \`from ${owner} import ${name}\`.`;
+      const moduleName = findSimilarName(name, MODULE_NAMES) ?? MODULE_ALIASES.get(name);
+      return moduleName
+        ? `There is no module called \`${name}\`. Write \`${moduleName}\`.`
+        : `Snakelet has no module called \`${name}\`, and there is no file \`${name}.py\`. Check the spelling; extra packages cannot be installed here.`;
+    },
+  },
+  {
+    title: 'datetime module or class',
+    lessonId: 'datetime',
+    pattern:
+      /^module 'datetime' has no attribute '(now|today|strptime|strftime|fromisoformat)'|^type object 'datetime.datetime' has no attribute '(datetime|timedelta)'|^'method_descriptor' object has no attribute '(today)'/,
+    explain: (_, method, member) =>
+      method
+        ? `Here \`datetime\` is the module, and \`${method}\` belongs to a class inside it. Write \`datetime.datetime.${method}(…)\`.`
+        : `After \`from datetime import datetime\`, that name is the class, not the module. Import \`${member || 'date'}\` in the same way, and leave out \`datetime.\` in front of it.`,
+  },
+  {
+    title: 'Name not in module',
+    lessonId: 'import',
+    pattern: MISSING_MEMBER,
+    explain: (_, moduleName, name) => explainMissingMember(moduleName, name),
+  },
+  {
+    title: 'Name not in module',
+    lessonId: 'import',
+    pattern: /^cannot import name '(\w+)' from '([\w.]+)'/,
+    explain: (_, name, moduleName) => explainMissingMember(moduleName, name),
+  },
+  {
+    title: 'Module name was reused',
+    lessonId: 'import',
+    pattern: /^'(\w+)' object has no attribute/,
+    explain: (context, typeName) => {
+      const name = getReceiver(context.marked);
+      if (!MODULE_NAMES.includes(name) || getTypeName(context, name) !== typeName) return null;
+      if (isFunctionType(typeName) && findStatement(context.statements, /^from NAME import/, name))
+        return `After \`from ${name} import …\`, \`${name}\` is one function, not the module. Write \`import ${name}\` instead.`;
+      return (
+        findStatement(context.statements, /^import NAME$/, name) && {
+          message: `Your program also uses \`${name}\` as the name for ${describeType(typeName)}, which hides the module. Give that another name.`,
+          line: findAssignment(context, name)?.lineNumber,
+        }
+      );
+    },
+  },
+  {
+    title: 'Dot before module name',
+    lessonId: 'own-module',
+    pattern: /^attempted relative import/,
+    explain:
+      'A dot before a module name only works inside a package. Leave it out, as in `import helpers`.',
+  },
+];

@@ -1,0 +1,176 @@
+import { getFirstArgument } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { describeType, formatValue } from '@/domain/errors/values';
+
+const JSON_ADVICE: [RegExp, string][] = [
+  [/^Expecting property name/, 'Keys need double quotes, not single ones.'],
+  [/trailing comma/, 'Remove the comma after the last item.'],
+  [/^Expecting '.' delimiter/, 'A comma, a colon or a closing bracket is missing there.'],
+  [/^Extra data/, 'It must hold a single value, so put several in one list.'],
+  [
+    /^Expecting value: line 1 column 1 /,
+    'It may be empty, already read, or a file name instead of the contents.',
+  ],
+  [/./, 'Text needs double quotes, and JSON writes `true`, `false` and `null` in small letters.'],
+];
+
+const SQL_ADVICE: [RegExp, string][] = [
+  [
+    /^no such table: (.+)/,
+    'The database has no table called `$1`. Check its spelling, and run `CREATE TABLE` first.',
+  ],
+  [
+    /^(?:no such column: |table \S+ has no column named )(\S+).*/,
+    'The table has no column called `$1`. Check its spelling; if it is a value, pass it with a `?` placeholder.',
+  ],
+  [
+    /^table (\S+) already exists/,
+    'The table `$1` already exists. Write `CREATE TABLE IF NOT EXISTS`.',
+  ],
+  [
+    /^near "(.+)": syntax error/,
+    'The database cannot read your SQL at `$1`. Check the spelling and commas there and just before it.',
+  ],
+  [
+    /^(?:incomplete input|unrecognized token).*/,
+    'Your SQL stops too early. Check for a missing bracket, quote or value.',
+  ],
+  [
+    /^Incorrect number of bindings.* uses (\d+), and there (?:are|is) (\d+).*/,
+    'The SQL needs one value for each `?`: it has $1, but got $2. Pass a tuple, with a comma if there is only one value: `(name,)`.',
+  ],
+  [
+    /^parameters are of unsupported type/,
+    'The values for the `?` placeholders must be in a tuple. A single value needs a comma: `(value,)`.',
+  ],
+  [
+    /^(?:table \S+ has \d+ columns but|\d+ values for \d+ columns).*/,
+    'This `INSERT` has a different number of values and columns. Give one value for each column.',
+  ],
+  [
+    /^UNIQUE constraint failed: (.+)/,
+    '`$1` must be different in every row, and this value is already there. Update that row, or use another value.',
+  ],
+  [/^NOT NULL constraint failed: (.+)/, '`$1` must have a value in every row. Give it one.'],
+  [
+    /^Cannot operate on a closed.*/,
+    'The database was already closed. Move `.close()` after the last query.',
+  ],
+];
+
+export const LIBRARY_RULES: ErrorRule[] = [
+  {
+    title: 'Text is not JSON',
+    lessonId: 'json',
+    typePattern: /^JSONDecodeError$/,
+    pattern: /line (\d+) column (\d+)/,
+    explain: ({ error }, line, column) =>
+      `The JSON text goes wrong on its line ${line}, at character ${column}. ${JSON_ADVICE.find(([pattern]) => pattern.test(error.message))?.[1]}`,
+  },
+  {
+    title: 'JSON cannot store this',
+    lessonId: 'json',
+    pattern:
+      /^(?:Object of type (?=\w+ is not JSON)|keys must be str, int, float, bool or None, not )(\w+)/,
+    explain: (_, typeName) =>
+      typeName === 'TextIOWrapper'
+        ? 'The data comes first and the file second: `json.dump(data, file)`.'
+        : `JSON has no way to store ${describeType(typeName)} here. Convert it to text, a list or a dictionary first.`,
+  },
+  {
+    title: 'Pattern cannot be read',
+    lessonId: 'regular-expressions',
+    typePattern: /^PatternError$/,
+    explain: ({ error }) =>
+      `This regular expression has a mistake: ${error.message}. Check its brackets, and put \`\\\` before a symbol such as \`(\`, \`[\`, \`*\`, \`+\` or \`?\` to match the symbol itself.`,
+  },
+  {
+    title: 'No such group',
+    lessonId: 'regular-expressions',
+    pattern: /^no such group/,
+    explain: ({ marked }) =>
+      `\`${marked}\` asks for a group that the pattern does not have. Each pair of round brackets in the pattern makes one group, counted from \`1\`.`,
+  },
+  {
+    title: 'Date format differs',
+    lessonId: 'datetime',
+    pattern:
+      /^time data (.+) does not match format (.+)|^Invalid isoformat string: (.+)|^unconverted data remains|is a bad directive/,
+    explain: (_, text, format, isoText) => {
+      if (isoText)
+        return `\`${formatValue(isoText)}\` is not in the form \`"2025-03-09"\`. Write it that way, or describe its layout to \`strptime()\`.`;
+      return `${text ? `\`${formatValue(text)}\` does not fit \`${formatValue(format)}\`` : 'The text does not fit the date format'}. The order and separators must match, with \`%d\` for the day, \`%m\` for the month and \`%Y\` for a four-digit year.`;
+    },
+  },
+  {
+    title: 'No such date',
+    lessonId: 'datetime',
+    typePattern: /^ValueError$/,
+    pattern: /^(day|month|year|hour|minute|second) (?:-?\d+ )?(?:must be in|is out of range)/,
+    explain: (_, part) =>
+      `The ${part} given here does not exist on the ${/^(?:day|month|year)$/.test(part) ? 'calendar' : 'clock'}. Check its value, and the order: year, month, day, hour, minute.`,
+  },
+  {
+    title: 'Time zones mixed',
+    lessonId: 'datetime',
+    pattern: /offset-naive and offset-aware/,
+    explain:
+      'One of these times has a time zone and the other has none. Give both a time zone, or neither.',
+  },
+  {
+    title: 'Database refused the SQL',
+    lessonId: null,
+    typePattern: /^(?:Operational|Programming|Integrity)Error$/,
+    explain: ({ error }) => {
+      const advice = SQL_ADVICE.find(([pattern]) => pattern.test(error.message));
+      return advice && error.message.replace(...advice);
+    },
+  },
+  {
+    title: 'Column missing from header',
+    lessonId: 'csv',
+    pattern: /^dict contains fields not in fieldnames: (.+)/,
+    explain: (_, names) =>
+      `This row has ${names.replace(/'/g, '`')}, but \`fieldnames\` does not. Make the keys and the \`fieldnames\` match.`,
+  },
+  {
+    title: 'Text is not numeric',
+    lessonId: 'converting-types',
+    pattern: /decimal\.ConversionSyntax/,
+    explain:
+      '`Decimal()` was given text that is not a plain number. Remove any commas, currency signs or words first.',
+  },
+  {
+    title: 'No items left',
+    lessonId: 'iterators-and-generators',
+    explain: ({ error, marked }) =>
+      (error.typeName === 'StopIteration' || error.message === 'generator raised StopIteration') &&
+      `\`next()\` asked for an item, but there were none left: an iterator gives each item only once. Use a \`for\` loop, or add a default: \`next(${(marked.startsWith('next(') && getFirstArgument(marked)) || 'items'}, None)\`.`,
+  },
+  {
+    title: 'Changed during a loop',
+    lessonId: 'looping-over-items',
+    pattern: /(?:changed(?: size)?|mutated) during iteration/,
+    explain: ({ marked }) =>
+      `The loop adds or removes items while it goes through \`${marked}\`. Loop over a copy instead: \`list(${marked})\`.`,
+  },
+  {
+    title: 'Number too large',
+    lessonId: 'floats-and-rounding',
+    explain: ({ error }) => {
+      if (error.message.startsWith('Exceeds the limit'))
+        return 'This number has thousands of digits, which is more than Python will convert. Check the calculation that makes it so large.';
+      return (
+        error.typeName === 'OverflowError' &&
+        'A number here is too large for Python to work with in this way. Check for a huge power, or a loop that keeps multiplying.'
+      );
+    },
+  },
+  {
+    title: 'Out of memory',
+    lessonId: 'while-loops',
+    typePattern: /^MemoryError$/,
+    explain:
+      'This line needs more memory than a program can have here. Look for a huge list, range or text, or a loop that keeps adding to one.',
+  },
+];

@@ -1,0 +1,250 @@
+import { RUN_TIMEOUT_MS } from '@/constants/limits';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups, splitItems } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import {
+  createNamePattern,
+  findDefinition,
+  findStatement,
+  getFirstWord,
+  listBody,
+  listBoundNames,
+  type Statement,
+} from '@/domain/errors/statements';
+import { formatNames, getTypeName } from '@/domain/errors/values';
+import { formatCount } from '@/domain/format-count';
+import { KEYWORDS } from '@/domain/syntax/python-names';
+
+interface Loop {
+  header: Statement;
+  body: Statement[];
+  /** Empty for a `for` loop. */
+  condition: string;
+}
+
+const MAX_LOOP_COUNT = 20;
+const LOOP_EXIT = /\b(?:break|return|raise|yield|exit|quit)\b/;
+const PURE_CALL = /\b(?:len|abs|int|str|float|sum|min|max|lower|upper|strip|isdigit)\(/g;
+
+function isLoopHeader(statement: Statement): boolean {
+  return /^(?:while|for)\b/.test(statement.text);
+}
+
+/** Lists the loops around the running line, innermost first. Without one, the loops that print. */
+function listRunningLoops({ statement, statements }: ErrorContext): Loop[] {
+  const headers = statement
+    ? []
+    : statements.filter(
+        (header) =>
+          isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bprint\(/),
+      );
+  for (let block = statement; block; block = block.parent) {
+    if (isLoopHeader(block)) headers.push(block);
+  }
+  return headers.map((header) => {
+    const [head = '', ...inlineBody] = splitItems(header.text, ':');
+    const body =
+      inlineBody.length > 0 ? [{ ...header, text: inlineBody.join(':') }] : listBody(header);
+    return {
+      header,
+      body,
+      condition: captureGroups(head, /^while\b *(.+)/)[0].replace(/^\(([^()]*)\)$/, '$1'),
+    };
+  });
+}
+
+function listConditionNames({ condition }: Loop): string[] {
+  const names = condition.match(/\b[A-Za-z_][\w.]*\b(?![\w.]*\()|\b[A-Za-z_]\w*(?=\.\w+\()/g) ?? [];
+  return [...new Set(names)].filter((name) => !KEYWORDS.has(name));
+}
+
+/** Lists the statements of `loop` that may change `name`, by assignment, mutation or a call. */
+function listUpdates(context: ErrorContext, { body }: Loop, name: string): Statement[] {
+  const isImmutable = /^(?:int|float|str|bool)$/.test(
+    getTypeName(context, name) ||
+      getTypeName(
+        context,
+        findStatement(context.statements, /^NAME *=/, name)?.text.replace(/^[^=]*= */, '') ?? '',
+      ),
+  );
+  const isShared =
+    name.includes('.') ||
+    findStatement(context.statements, /^(?:global|nonlocal) .*\bNAME\b/, name);
+  const assignment = createNamePattern(/(?:^|[:;(] *)NAME(?:\[.*\])? *[-+*/%:]*=(?!=)/, name);
+  const mutation = createNamePattern(
+    /\bNAME\.\w+\(|^del NAME\b|^(?!print\().*\w\(.*\bNAME\b/,
+    name,
+  );
+  return body.filter(
+    (statement) =>
+      listBoundNames(statement).includes(name) ||
+      assignment.test(statement.text) ||
+      (!isImmutable && mutation.test(statement.text.replace(PURE_CALL, ' ('))) ||
+      (isShared && /\b(?!print\()\w+\(/.test(statement.text)),
+  );
+}
+
+/** Applies `explain` to each running loop, and marks the header of the first one that it explains. */
+function matchLoop(
+  explain: (context: ErrorContext, loop: Loop) => string | false | undefined,
+): ErrorRule['explain'] {
+  return (context) => {
+    for (const loop of listRunningLoops(context).slice(0, MAX_LOOP_COUNT)) {
+      const message = explain(context, loop);
+      if (message) return { message, line: loop.header.lineNumber };
+    }
+    return null;
+  };
+}
+
+/** Shared by the time limit and the output limit. */
+export const ENDLESS_LOOP_RULES: ErrorRule[] = [
+  {
+    title: 'Loop has no exit',
+    lessonId: 'break-and-continue',
+    explain: matchLoop(
+      (_, { condition, body }) =>
+        /^(?:True|1)$/.test(condition) &&
+        !findStatement(body, LOOP_EXIT) &&
+        `\`while ${condition}:\` repeats for ever, and this loop has no \`break\`. Add an \`if\` with a \`break\` for when it should stop.`,
+    ),
+  },
+  {
+    title: 'Condition is always true',
+    lessonId: 'and-or-not',
+    explain: matchLoop((_, { condition }) => {
+      if (/^(\S+) *!= *\S+ or \1 *!=/.test(condition))
+        return `\`${condition}\` is always true, because a value cannot equal both at once. Use \`and\` instead of \`or\`.`;
+      const [text] = captureGroups(condition, / or ("[^"]+"|'[^']+')$/);
+      return (
+        text &&
+        `\`or ${text}\` is always true, because that text is not compared with anything. Write a whole comparison on each side of \`or\`.`
+      );
+    }),
+  },
+  {
+    title: 'Loop variable never changes',
+    lessonId: 'while-loops',
+    explain: matchLoop((context, loop) => {
+      const names = listConditionNames(loop);
+      const hasSideEffect = /\w\(|:=/.test(loop.condition.replace(PURE_CALL, ' ('));
+      if (
+        names.length === 0 ||
+        hasSideEffect ||
+        names.some((name) => listUpdates(context, loop, name).length > 0)
+      )
+        return false;
+      if (!context.statement && findStatement(loop.body, LOOP_EXIT)) return false;
+      const attempt = names
+        .map((name) =>
+          findStatement(loop.body, /^(?:NAME *(?:[-+*/]+|==) *[^=]|(?:\+\+|--)NAME)/, name),
+        )
+        .find(Boolean);
+      const advice = attempt
+        ? `\`${attempt.text}\` works out a value but does not store it, which needs \`=\` or \`+=\`.`
+        : 'Add a line that does, indented inside the loop.';
+      return `Nothing inside this loop changes ${formatNames(names).replace(' and ', ' or ')}, so \`${loop.condition}\` stays true for ever. ${advice}`;
+    }),
+  },
+  {
+    title: 'Loop never reaches end',
+    lessonId: 'while-loops',
+    explain: matchLoop((context, loop) => {
+      const [name, comparison] = captureGroups(loop.condition, /^(\w+) *([<>]|!=)=? *[\w.()]+$/);
+      const updates = listConditionNames(loop).flatMap((conditionName) =>
+        listUpdates(context, loop, conditionName),
+      );
+      const [update] = updates;
+      if (!name || !update) return false;
+      const reset = findStatement(updates, /^NAME *= *[-+]? *\d+$/, name);
+      if (reset?.parent === loop.header)
+        return `\`${reset.text}\` gives \`${name}\` the same value on every round, so the loop never ends. ${/=[-+]/.test(reset.text) ? 'Put the sign before the `=`, as in `+=`.' : 'Set the starting value before the loop.'}`;
+      if (updates.length > 1) return false;
+
+      const [sign] = captureGroups(
+        update.text,
+        createNamePattern(/^NAME *(?:= *NAME *)?([-+])=? *[\d.]+$/, name),
+      );
+      if (sign && comparison === (sign === '+' ? '>' : '<'))
+        return `\`${update.text}\` moves \`${name}\` away from the end, so \`${loop.condition}\` stays true. Change it in the other direction.`;
+      const skip = loop.body.find(
+        (statement) => statement.text === 'continue' && statement.lineNumber < update.lineNumber,
+      );
+      if (sign && skip)
+        return `\`continue\` on line ${skip.lineNumber} jumps back before \`${update.text}\` runs, so \`${name}\` gets stuck. Update \`${name}\` before the \`continue\`.`;
+      if (sign && /^(?:if|elif|else)$/.test(getFirstWord(update.parent)))
+        return `\`${update.text}\` only runs in one branch, so \`${name}\` gets stuck when that branch is skipped. Move it out so that it runs on every round.`;
+      return (
+        sign &&
+        comparison === '!=' &&
+        `\`${name}\` never lands exactly on the value that ends \`${loop.condition}\`. Compare with \`<\` or \`>\` instead.`
+      );
+    }),
+  },
+  {
+    title: 'List grows while looping',
+    lessonId: 'changing-a-list',
+    explain: matchLoop((_, { header, body }) => {
+      const [items] = captureGroups(header.text, /^for .+ in ([\w.]+):/);
+      return (
+        items &&
+        findStatement(body, /^NAME\.(?:append|insert|extend)\(/, items) &&
+        `The loop adds to \`${items}\` while it goes through \`${items}\`, so it never reaches the end. Collect the new items in a separate list.`
+      );
+    }),
+  },
+];
+
+const TIME_LIMIT_TEXT = formatCount(RUN_TIMEOUT_MS / 1000, 'second');
+
+export const SLOW_CODE_RULES: ErrorRule[] = [
+  {
+    title: 'Waiting too long',
+    lessonId: null,
+    explain: ({ line }) =>
+      /\bsleep\(/.test(line) &&
+      `A program can run for ${TIME_LIMIT_TEXT}, and this one was still waiting in \`sleep()\`. Use shorter or fewer pauses.`,
+  },
+  {
+    title: 'Loop ran too long',
+    lessonId: 'while-loops',
+    explain: (context) => {
+      const loops = context.statement ? listRunningLoops(context) : [];
+      const loop = loops.find(({ condition }) => condition) ?? loops[0];
+      if (!loop) return null;
+      const cause = `After ${TIME_LIMIT_TEXT}, the loop on line ${loop.header.lineNumber} was still running.`;
+      if (!loop.condition) return `${cause} Give it fewer rounds, or less work in each one.`;
+      return `${cause} Check that ${loop.condition === 'True' ? 'the line that leaves it can be reached' : `\`${loop.condition}\` can become false`}.`;
+    },
+  },
+  {
+    title: 'Too many calls',
+    lessonId: 'recursion',
+    explain: (context) => {
+      const name = context.error.functionName ?? '';
+      return (
+        findStatement(findDefinition(context, name)?.body ?? [], /\bNAME\(/, name) &&
+        `After ${TIME_LIMIT_TEXT}, \`${name}\` was still calling itself. Try a smaller value, or remember results so that they are not worked out again.`
+      );
+    },
+  },
+];
+
+export const EXCESS_OUTPUT_RULES: ErrorRule[] = [
+  {
+    title: 'Loop prints too much',
+    lessonId: 'while-loops',
+    explain: (context) => {
+      const loops = listRunningLoops(context);
+      const loop =
+        loops.find(({ condition }) => condition) ??
+        (context.statement || loops.length === 1 ? loops[0] : undefined);
+      return (
+        loop && {
+          message: `The loop on line ${loop.header.lineNumber} printed more than Snakelet can show. ${loop.condition ? 'Check that it can end.' : 'Give it fewer rounds, or print only the result after it.'}`,
+          line: loop.header.lineNumber,
+        }
+      );
+    },
+  },
+];

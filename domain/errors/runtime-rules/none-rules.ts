@@ -1,0 +1,64 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import {
+  captureGroups,
+  getReceiver,
+  listArguments,
+  splitOperands,
+  splitTrailer,
+} from '@/domain/errors/expressions';
+import { parseOperation } from '@/domain/errors/operations';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findDefinition } from '@/domain/errors/statements';
+import { explainNoneOrigin } from '@/domain/errors/value-origins';
+import { describeExpression, getTypeName, getValue } from '@/domain/errors/values';
+
+/** Returns the part of the failing expression that is None. */
+function findNoneExpression(context: ErrorContext): string {
+  const { error, marked, line } = context;
+  if (error.typeName === 'AttributeError') return getReceiver(marked);
+  if (/not subscriptable|item assignment|not callable/.test(error.message))
+    return splitTrailer(marked)[0];
+  if (error.message.startsWith('cannot unpack')) return captureGroups(line, /=(.+)/)[0].trim();
+  if (error.message.startsWith('unsupported format')) return captureGroups(marked, /^\{(.+):/)[0];
+  if (error.message.startsWith('argument of type')) return splitOperands(marked, ' in ')[1];
+
+  const operand = parseOperation(context)?.operands.find(({ typeName }) => typeName === 'NoneType');
+  if (operand) return operand.text;
+  const candidates = [marked, ...listArguments(marked)];
+  return (
+    candidates.find((text) => getTypeName(context, text) === 'NoneType') ??
+    candidates.find((text) => !getValue(context, text) && explainNoneOrigin(context, text)) ??
+    ''
+  );
+}
+
+export const NONE_RULES: ErrorRule[] = [
+  {
+    title: 'Decorator returns nothing',
+    lessonId: 'decorators',
+    pattern: /^'NoneType' object is not callable/,
+    explain: (context) => {
+      const [name] = splitTrailer(context.marked);
+      const decorator = findDefinition(context, name)?.statement.previous?.text;
+      return (
+        decorator?.startsWith('@') &&
+        `\`${decorator}\` replaced \`${name}\` with \`None\`. A decorator must end by returning its inner function, without brackets: \`return wrapper\`.`
+      );
+    },
+  },
+  {
+    title: 'The value is None',
+    lessonId: 'truthy-values',
+    typePattern: /^(?:Type|Attribute)Error$/,
+    pattern: /NoneType|not None$/,
+    explain: (context) => {
+      const expression = findNoneExpression(context);
+      const origin = explainNoneOrigin(context, expression);
+      const cause = `${describeExpression(context, expression, 'NoneType')}, which means "no value".`;
+      return {
+        ...origin,
+        message: `${cause} ${origin?.message ?? 'That often comes from a function without `return`, or from a method such as `.sort()`. Check where this value is made.'}`,
+      };
+    },
+  },
+];

@@ -1,0 +1,183 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups } from '@/domain/errors/expressions';
+import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import { countEdits, findSimilarName } from '@/domain/errors/spelling';
+import {
+  findDefinition,
+  findEnclosing,
+  findStatement,
+  getDefinedName,
+  getFirstWord,
+  listBody,
+  listBoundNames,
+  type Statement,
+} from '@/domain/errors/statements';
+import { formatNames } from '@/domain/errors/values';
+
+const MISSING_ATTRIBUTE = /^(?:type object )?'(\w+)'(?: object)? has no attribute '(\w+)'/;
+const MAX_INHERITANCE_DEPTH = 10;
+
+interface ClassFacts {
+  className: string;
+  /** The missing attribute. */
+  name: string;
+  /** The statements of the class, followed by those of its ancestors. */
+  body: Statement[];
+  /** The first `self.name = …` in `body`. */
+  assignment: Statement | undefined;
+}
+
+function listInheritedBody({ statements }: ErrorContext, className: string): Statement[] {
+  const body: Statement[] = [];
+  let header = findStatement(statements, /^class NAME\b/, className);
+  for (let depth = 0; header && depth < MAX_INHERITANCE_DEPTH; depth += 1) {
+    body.push(...listBody(header));
+    const [parentName] = captureGroups(header.text, /\((\w+)/);
+    header = parentName ? findStatement(statements, /^class NAME\b/, parentName) : undefined;
+  }
+  return body;
+}
+
+function listMemberNames(body: Statement[]): string[] {
+  const names = body.flatMap((statement) =>
+    getFirstWord(statement.parent) === 'class'
+      ? listBoundNames(statement)
+      : captureGroups(statement.text, /^self\.(\w+) *[:=]/)[0],
+  );
+  const fieldNames = body.map(({ text, parent }) =>
+    getFirstWord(parent) === 'class' ? captureGroups(text, /^(\w+) *:/)[0] : '',
+  );
+  return [...new Set([...fieldNames, ...names])].filter(Boolean);
+}
+
+/** Applies `explain` when the class in the message is defined by the program. */
+function matchOwnClass(
+  explain: (context: ErrorContext, facts: ClassFacts) => RuleResult,
+): ErrorRule['explain'] {
+  return (context, className, name) => {
+    const body = listInheritedBody(context, className);
+    const assignment = findStatement(
+      body.filter((statement) => statement !== context.statement),
+      /^self\.NAME *(?::|=[^=])/,
+      name,
+    );
+    return (
+      findStatement(context.statements, /^class NAME\b/, className) &&
+      explain(context, { className, name, body, assignment })
+    );
+  };
+}
+
+/** Missing attributes of the program's own classes. */
+export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
+  {
+    title: 'Class used as object',
+    lessonId: 'first-class',
+    pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
+    explain: matchOwnClass(
+      (_, { className, name, body }) =>
+        listMemberNames(body).includes(name) &&
+        `\`${name}\` belongs to each object, but this is the class \`${className}\` itself. Make an object with \`${className}(…)\` and use its \`.${name}\`.`,
+    ),
+  },
+  {
+    title: 'Attribute is private',
+    lessonId: 'properties',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass((_, { name, body }) => {
+      const privateName = `__${name.replace(/^(?:_[A-Za-z]+)?_+/, '')}`;
+      return (
+        !privateName.endsWith('__') &&
+        listMemberNames(body).includes(privateName) &&
+        `Two leading underscores hide \`${privateName}\` from code outside its own class. Reach it through a method or a property, or rename it.`
+      );
+    }),
+  },
+  {
+    title: 'Attribute not set yet',
+    lessonId: 'init-and-self',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass((context, { className, name, assignment, body }) => {
+      const method = findEnclosing(assignment, 'def');
+      if (!assignment || !method) return null;
+      const methodName = getDefinedName(method);
+      const ownerName = getDefinedName(method.parent);
+      if (methodName !== '__init__' && countEdits(methodName, 'init') <= 1) {
+        return {
+          message: `\`${methodName}\` never ran, so \`${name}\` was not set. Name it exactly \`__init__\`, with two underscores on each side.`,
+          line: method.lineNumber,
+        };
+      }
+      if (methodName !== '__init__')
+        return `\`${name}\` is only created in \`${methodName}\`, which has not set it yet. Give \`self.${name}\` a starting value in \`__init__\`.`;
+      if (ownerName !== className && !findStatement(body, /\.__init__\(/)) {
+        return {
+          message: `\`${name}\` is set by the \`__init__\` of \`${ownerName}\`, which did not run. Call \`super().__init__(…)\` in the \`__init__\` of \`${className}\`.`,
+          lessonId: 'super',
+          line: findDefinition(context, `${className}.__init__`)?.statement.lineNumber,
+        };
+      }
+      return `\`self.${name}\` is set on line ${assignment.lineNumber}, but that line had not run for this object. Make sure that it always runs first.`;
+    }),
+  },
+  {
+    title: 'Not stored on self',
+    lessonId: 'init-and-self',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass((_, { name, body }) => {
+      const local = findStatement(body, /^NAME *=[^=]/, name);
+      return (
+        local && {
+          message: `Line ${local.lineNumber} stores \`${name}\` in a plain variable, which is gone when the method ends. Write \`self.${name} = …\` to keep it on the object.`,
+          line: local.lineNumber,
+        }
+      );
+    }),
+  },
+  {
+    title: 'Attribute named differently',
+    lessonId: 'methods',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass(({ lineNumber }, { className, name, body }) => {
+      const member = findSimilarName(name, listMemberNames(body));
+      return (
+        member &&
+        `\`${className}\` has \`${member}\`, but ${lineNumber ? 'this line' : 'the check'} asks for \`${name}\`. Use the same name in both places.`
+      );
+    }),
+  },
+  {
+    title: 'Method outside its class',
+    lessonId: 'methods',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass((context, { className, name }) => {
+      const definition = findDefinition(context, name);
+      if (!definition) return null;
+      if (definition.className)
+        return {
+          message: `\`${name}\` is a method of \`${definition.className}\`, and \`${className}\` does not inherit from that class. Use the right object, or give \`${className}\` this method or that parent.`,
+          lessonId: 'subclasses',
+        };
+      return {
+        message: `\`def ${name}\` is not directly inside \`${className}\`, so it is not one of its methods. Indent it exactly one level under the \`class\` line.`,
+        line: definition.statement.lineNumber,
+      };
+    }),
+  },
+  {
+    title: 'Class lacks this name',
+    lessonId: 'init-and-self',
+    pattern: MISSING_ATTRIBUTE,
+    explain: matchOwnClass(({ after, lineNumber, error }, { className, name, body }) => {
+      const cause = `\`${className}\` has nothing called \`${name}\`.`;
+      if (error.message.startsWith('type object'))
+        return `${cause} Add it to the class${body.length > 1 ? `, or use one of ${formatNames(listMemberNames(body).slice(0, 4))}` : ''}.`;
+      if (after.startsWith('('))
+        return {
+          message: `${cause} Add the method to the class with \`def ${name}(self):\`, or check its name.`,
+          lessonId: 'methods',
+        };
+      return `${cause} Set it in \`__init__\` with \`self.${name} = …\`${lineNumber ? '' : ', or define it as a method, as the task describes'}.`;
+    }),
+  },
+];

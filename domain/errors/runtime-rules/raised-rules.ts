@@ -1,0 +1,72 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups, splitItems } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findStatement } from '@/domain/errors/statements';
+import { describeExpression } from '@/domain/errors/values';
+
+function describeAssertedValues(context: ErrorContext, condition: string): string {
+  const names: string[] = condition.match(/\w+/g) ?? [];
+  const variable = context.error.variables.find(
+    ({ name, valueText }) => names.includes(name) && !valueText.startsWith('<'),
+  );
+  return variable ? ` ${describeExpression(context, variable.name, variable.typeName)}.` : '';
+}
+
+/** Exceptions that the program or an exercise's test raises on purpose. */
+export const RAISED_RULES: ErrorRule[] = [
+  {
+    title: 'Not an exception',
+    lessonId: 'raise',
+    pattern: /^exception(?:s| causes) must derive from BaseException/,
+    explain: ({ line, statements }) => {
+      const [name] = captureGroups(line, /raise (\w+)/);
+      return name && findStatement(statements, /^class NAME\b/, name)
+        ? {
+            message: `\`${name}\` is an ordinary class, so it cannot be raised. Define it with \`class ${name}(Exception):\`.`,
+            lessonId: 'custom-exceptions',
+          }
+        : '`raise` needs an exception, not a plain value. Wrap your message in one, as in `raise ValueError("…")`.';
+    },
+  },
+  {
+    title: 'except needs exception types',
+    lessonId: 'several-exceptions',
+    pattern: /^catching classes that do not inherit/,
+    explain: ({ line }) =>
+      `\`${captureGroups(line, /^except *(.+?)(?: as \w+)?:/)[0]}\` is not an exception type. After \`except\`, name a class that inherits from \`Exception\`, or several in round brackets.`,
+  },
+  {
+    title: 'Assertion was false',
+    lessonId: 'tracking-down-a-bug',
+    typePattern: /^AssertionError$/,
+    explain: (context) => {
+      const [condition] = splitItems(captureGroups(context.line, /^assert\b(.+)/)[0]);
+      if (condition)
+        return `The check \`${condition}\` turned out false.${describeAssertedValues(context, condition)} Either the code before it or the check itself needs fixing.`;
+      const { message } = context.error;
+      return `A check on your code failed${message ? ` with \`${message}\`` : ''}. Compare what your code returns with what is expected.`;
+    },
+  },
+  {
+    title: 'Not written yet',
+    lessonId: 'overriding',
+    typePattern: /^NotImplementedError$/,
+    explain: ({ error, line }) =>
+      /\braise\b/.test(line) &&
+      `\`${error.functionName ?? ''}\` is only a placeholder that raises this error. Write its code, or override it in the subclass under exactly the same name.`,
+  },
+  {
+    title: 'Program chose to exit',
+    lessonId: 'moving-to-a-computer',
+    typePattern: /^SystemExit$/,
+    explain: ({ error }) =>
+      `The program stopped itself with the exit value \`${error.message}\`, which signals a failure. Call \`sys.exit()\` with no value for a normal end.`,
+  },
+  {
+    title: 'Your code raised this',
+    lessonId: 'raise',
+    explain: ({ marked, error }) =>
+      /^raise\b/.test(marked) &&
+      `This \`raise\` ran${error.message ? ` with the message \`${error.message}\`` : ''}, and nothing caught it. If that is expected, put the call in \`try\` with \`except ${error.typeName}:\`; if not, check the condition that leads here.`,
+  },
+];

@@ -1,0 +1,80 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import {
+  findEnclosing,
+  findStatement,
+  getDefinedName,
+  getFirstWord,
+  listBody,
+} from '@/domain/errors/statements';
+
+function explainRecursion(context: ErrorContext): RuleResult {
+  const header =
+    getFirstWord(context.statement) === 'def'
+      ? context.statement
+      : findEnclosing(context.statement, 'def');
+  if (!header) return null;
+  const name = getDefinedName(header);
+  const body = listBody(header);
+  const call = findStatement(body, /\bNAME\(/, name);
+  if (!call) {
+    return name.startsWith('__')
+      ? {
+          message: `This line makes Python call \`${name}\` again from inside \`${name}\`, without end. Work with the object's attributes there, not with the object or its class.`,
+          lessonId: 'str-and-repr',
+        }
+      : `\`${name}\` is part of a circle of functions that keep calling each other. Add a case that returns without making another call.`;
+  }
+  if (/^class \w+\(\w/.test(header.parent?.text ?? '') && call.text.includes(`self.${name}(`)) {
+    return {
+      message: `\`self.${name}()\` calls this same method again, without end. For the parent's version, write \`super().${name}(…)\`.`,
+      lessonId: 'super',
+      line: call.lineNumber,
+    };
+  }
+  const line = call.lineNumber;
+  if (
+    !findStatement(
+      body.filter(({ lineNumber }) => lineNumber <= line),
+      /\b(?:if|while|for|match|try)\b/,
+    )
+  ) {
+    const isLastLine = call === body[body.length - 1] && call.text.startsWith(name);
+    return {
+      message: `\`${name}\` calls itself every time, so it never finishes. Add an \`if\` that returns before that call${isLastLine ? ", or remove the call's indentation if it belongs outside the function" : ''}.`,
+      line,
+    };
+  }
+  return call.text.includes(header.text.slice('def '.length, -1))
+    ? {
+        message: `\`${name}\` calls itself with the same values that it received, so it gets no closer to stopping. Pass a smaller problem each time.`,
+        line,
+      }
+    : {
+        message: `\`${name}\` called itself too many times without reaching a case that stops. Check that each call moves towards that case, cannot skip past it, and returns there.`,
+        line,
+      };
+}
+
+export const RECURSION_RULES: ErrorRule[] = [
+  {
+    title: 'Property calls itself',
+    lessonId: 'properties',
+    typePattern: /^RecursionError$/,
+    explain: ({ statement, line }) => {
+      const header = findEnclosing(statement, 'def');
+      const name = getDefinedName(header);
+      return (
+        /^@(?:property|\w+\.setter)/.test(header?.previous?.text ?? '') &&
+        line.includes(`self.${name}`) &&
+        `Inside this property, \`self.${name}\` runs the property again, without end. Keep the value under another name, such as \`self._${name}\`.`
+      );
+    },
+  },
+  {
+    title: 'Calls that never end',
+    lessonId: 'recursion',
+    typePattern: /^RecursionError$/,
+    explain: explainRecursion,
+  },
+];

@@ -1,0 +1,40 @@
+import { distance } from 'fastest-levenshtein';
+import minBy from 'lodash/minBy';
+
+const LONG_NAME_LENGTH = 6;
+
+function normalizeName(name: string): string {
+  return name.toLowerCase().replace(/_/g, '');
+}
+
+function sortLetters(word: string): string {
+  return Array.from(word).sort().join('');
+}
+
+/** Edit distance that ignores case and underscores, and counts a transposition as one edit. */
+export function countEdits(name: string, candidate: string): number {
+  const [first, second] = [normalizeName(name), normalizeName(candidate)];
+  const editCount = distance(first, second);
+  return editCount === 2 && sortLetters(first) === sortLetters(second) ? 1 : editCount;
+}
+
+function isLikelyTypo(name: string, candidate: string): boolean {
+  // Names such as num1 and num2 differ on purpose.
+  if (name === candidate || name.replace(/\d/g, '0') === candidate.replace(/\d/g, '0'))
+    return false;
+  const editCount = countEdits(name, candidate);
+  const length = Math.min(name.length, candidate.length);
+  const hasSameInitial = normalizeName(name)[0] === normalizeName(candidate)[0];
+  if (editCount === 2) return length >= LONG_NAME_LENGTH && hasSameInitial;
+  if (editCount === 1) return length > 3 || (name.length + candidate.length > 4 && hasSameInitial);
+  return editCount === 0;
+}
+
+/** Returns the candidate of which `name` is most likely a misspelling. */
+export function findSimilarName(name: string, candidates: readonly string[]): string | undefined {
+  if (candidates.includes(name)) return undefined;
+  return minBy(
+    candidates.filter((candidate) => isLikelyTypo(name, candidate)),
+    (candidate) => countEdits(name, candidate),
+  );
+}

@@ -1,0 +1,227 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups } from '@/domain/errors/expressions';
+import { getKeywordLessonId } from '@/domain/errors/lesson-links';
+import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import {
+  findEnclosing,
+  findPreviousSibling,
+  getFirstWord,
+  hasBody,
+} from '@/domain/errors/statements';
+
+const HEADER_KEYWORD = /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case)$/;
+
+function explainDetachedClause({
+  statement,
+  statements,
+  marked,
+  before,
+}: ErrorContext): RuleResult {
+  if (!statement || before !== '' || !/^(?:else|elif|except|finally)$/.test(marked)) return null;
+  const opening = /^el/.test(marked) ? 'if' : 'try';
+  const lessonId = getKeywordLessonId(marked);
+  const scope = findEnclosing(statement, 'def');
+  const headers = statements.filter(
+    (header) =>
+      header.lineNumber < statement.lineNumber &&
+      header.lineNumber > (scope?.lineNumber ?? 0) &&
+      getFirstWord(header) === opening,
+  );
+  const alignedHeader = headers
+    .filter(({ indent, parent }) => indent === statement.indent && parent === statement.parent)
+    .pop();
+  const header = alignedHeader ?? headers.pop();
+  const sibling = findPreviousSibling(statement);
+  if (!header)
+    return {
+      message: `\`${marked}\` only works after a block that starts with \`${opening}\`, and there is none above it. Start with \`${opening}\`.`,
+      lessonId,
+    };
+  if (!alignedHeader)
+    return {
+      message: `\`${marked}\` must line up exactly with its \`${opening}\`. Give it the same indentation as line ${header.lineNumber}.`,
+      lessonId,
+    };
+  if (/^(?:else|finally)$/.test(getFirstWord(sibling))) {
+    return {
+      message: `The \`${getFirstWord(sibling)}\` on line ${sibling?.lineNumber} already ends this \`${opening}\`, so no \`${marked}\` can follow. ${opening === 'if' ? 'Use `elif` with a condition for the earlier choices.' : 'Move this block above it.'}`,
+      lessonId,
+    };
+  }
+  return {
+    message: `Line ${sibling?.lineNumber} is not indented under the \`${opening}\`, so it cuts this \`${marked}\` off from it. Indent that line, or move it below the \`${marked}\` block.`,
+    lessonId,
+  };
+}
+
+export const BLOCK_RULES: ErrorRule[] = [
+  {
+    title: 'elif after else',
+    lessonId: 'else-and-elif',
+    pattern: /^'elif' block follows an 'else'/,
+    explain:
+      '`else` catches everything that is left, so it has to come last. Move this `elif` block above the `else`.',
+  },
+  {
+    title: 'try without except',
+    lessonId: 'try-and-except',
+    pattern: /^expected 'except' or 'finally'/,
+    explain:
+      'A `try` block must be followed straight away by `except` or `finally`, lined up with the `try`. Add one, and keep every line before it indented.',
+  },
+  {
+    title: 'Branch has no start',
+    lessonId: 'else-and-elif',
+    pattern: /^invalid syntax$/,
+    explain: explainDetachedClause,
+  },
+  {
+    title: 'else with a condition',
+    lessonId: 'else-and-elif',
+    explain: ({ line, statement }) => {
+      const [condition] = captureGroups(line, /^else\b *([^: ].*?):?$/);
+      return (
+        condition &&
+        (line.endsWith(':') || hasBody(statement)) &&
+        `\`else\` means "in every other case", so it takes no condition. Write \`elif ${condition}:\`, or just \`else:\`.`
+      );
+    },
+  },
+  {
+    title: 'Missing condition',
+    lessonId: 'if-statements',
+    explain: ({ line }) => {
+      const [keyword] = captureGroups(line, /^(if|elif|while) *:?$/);
+      const advice =
+        keyword === 'elif'
+          ? 'Add one, or write `else:` to cover every other case'
+          : `Add one, as in \`${keyword} count < 5:\``;
+      return (
+        keyword && {
+          message: `\`${keyword}\` needs a condition to test before the colon. ${advice}.`,
+          lessonId: getKeywordLessonId(keyword),
+        }
+      );
+    },
+  },
+  {
+    title: 'Incomplete for loop',
+    lessonId: 'for-and-range',
+    explain: ({ statement, error }) => {
+      const text = statement?.text ?? '';
+      const isIncomplete = /^for\b/.test(text) && !/^for\b.*[^ ] *\bin\b *[^ :]/.test(text);
+      if (!isIncomplete && !error.message.startsWith("'in' expected")) return null;
+      const [name, values] = captureGroups(
+        text,
+        /^for (\w+) +(?:(?:of|on|is|im|ni|from|=) +|in(?=range))?(?!in\b)([\w["'].*?):?$/,
+      );
+      if (name && name !== 'in')
+        return `A \`for\` loop needs the word \`in\` after its variable. Write \`for ${name} in ${values}:\`.`;
+      return `A \`for\` loop needs a variable, the word \`in\` and something to go through, as in \`for i in range(5)\`.${/[<>]/.test(text) ? ' To repeat while a condition holds, use `while`.' : ''}`;
+    },
+  },
+  {
+    title: 'Missing colon',
+    lessonId: 'if-statements',
+    explain: ({ statement, tokens, error, marked, after, before }) => {
+      const keyword = getFirstWord(statement);
+      if (!statement || !HEADER_KEYWORD.test(keyword)) return null;
+      if (tokens.some(({ text, opener }) => text === ':' && !opener)) return null;
+      const lessonId = getKeywordLessonId(keyword);
+      const header = statement.text.replace(/ *[;,.]$/, '');
+      const isAtEnd = /^[ ;,.]*$/.test(marked + after);
+      if (isAtEnd && !/(?:[-+*/%<>=]|\b(?:and|or|not|in))$/.test(header)) {
+        return {
+          message: `A line that starts with \`${keyword}\` must end with a colon. Write \`${header}:\`.`,
+          lessonId,
+        };
+      }
+      const isBeforeStatement =
+        /^(?:print|return|break|continue|pass)$/.test(marked) || error.message === "expected ':'";
+      return (
+        isBeforeStatement && {
+          message: `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`,
+          lessonId,
+        }
+      );
+    },
+  },
+  {
+    title: 'Words before the colon',
+    lessonId: 'try-and-except',
+    explain: ({ line }) => {
+      const [keyword] = captureGroups(line, /^(try|finally)\b *[^: ]/);
+      return (
+        keyword &&
+        `Nothing goes between \`${keyword}\` and its colon. Write \`${keyword}:\` and put the code on indented lines below.`
+      );
+    },
+  },
+  {
+    title: 'Bare except comes first',
+    lessonId: 'several-exceptions',
+    pattern: /^default 'except:' must be last/,
+    explain:
+      'A plain `except:` catches everything, so the ones after it could never run. Move it below the other `except` blocks.',
+  },
+  {
+    title: 'except written incorrectly',
+    lessonId: 'several-exceptions',
+    explain: ({ line }) => {
+      const [names, alias] = captureGroups(line, /^except (\w+,.*) as (\w+)/);
+      if (names)
+        return `With \`as\`, several exception types need brackets. Write \`except (${names}) as ${alias}:\`.`;
+      const [typeName, name] = captureGroups(line, /^except (\w+) (?!as\b)([a-z]\w*):/);
+      return (
+        typeName &&
+        `To give the exception a name, use \`as\`. Write \`except ${typeName} as ${name}:\`.`
+      );
+    },
+  },
+  {
+    title: 'Name needed after as',
+    lessonId: 'reading-a-file',
+    explain: ({ line }) =>
+      /^(?:with|except)\b.* as\b(?! +[A-Za-z_]\w* *[:,])/.test(line) &&
+      '`as` must be followed by one plain name and then the colon, such as `as file:` or `as error:`.',
+  },
+  {
+    title: 'Choice without else',
+    lessonId: 'else-and-elif',
+    pattern: /^expected 'else' after 'if'/,
+    explain: ({ line }) =>
+      / if .* for /.test(line)
+        ? {
+            message:
+              'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x > 0]`. An `if` before the `for` needs an `else`.',
+            lessonId: 'filtering',
+          }
+        : 'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if condition else b`. To run code only sometimes, start a line with `if`.',
+  },
+  {
+    title: 'else in a filter',
+    lessonId: 'filtering',
+    explain: ({ marked, before }) =>
+      marked === 'else' &&
+      / for .* if /.test(before) &&
+      'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two values, put both first: `[a if condition else b for x in items]`.',
+  },
+  {
+    title: 'case matches everything',
+    lessonId: 'enums-and-match',
+    pattern: /^(?:name capture '(\w+)'|wildcard) makes remaining/,
+    explain: (_, name) =>
+      `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`,
+  },
+  {
+    title: 'case outside match',
+    lessonId: 'enums-and-match',
+    explain: ({ statement, line }) => {
+      const isInMatch = getFirstWord(statement?.parent) === 'match';
+      return (
+        /^case .*:$/.test(line) !== isInMatch &&
+        'Every `case` must be indented directly under a `match` line, and only `case` lines can go there.'
+      );
+    },
+  },
+];

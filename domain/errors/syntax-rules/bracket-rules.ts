@@ -1,0 +1,63 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
+
+function getClosingBracket(opening: string): string {
+  return ')]}'.charAt('([{'.indexOf(opening));
+}
+
+export const BRACKET_RULES: ErrorRule[] = [
+  {
+    title: 'Bracket never closed',
+    lessonId: 'reading-an-error',
+    pattern: /^'(.)' was never closed/,
+    explain: ({ before, line }, opening) => {
+      const closing = getClosingBracket(opening);
+      const [name] = captureGroups(before, /\b(\w+)$/);
+      const [text] = captureGroups(unmaskText(line), /["']([^"']*)["']$/);
+      const isInsideQuotes = text.endsWith(closing) && !text.includes(opening);
+      const advice = isInsideQuotes
+        ? `Move the \`${closing}\` outside the quotes.`
+        : `Add the missing \`${closing}\` where that part ends.`;
+      return `The \`${opening}\` ${name ? `after \`${name}\`` : 'on this line'} is opened but never closed. ${advice}`;
+    },
+  },
+  {
+    title: 'Bracket never opened',
+    lessonId: 'reading-an-error',
+    pattern: /^unmatched '(.)'/,
+    explain: (_, closing) =>
+      `This line has a \`${closing}\` with no \`${'([{'.charAt(')]}'.indexOf(closing))}\` to match it. Remove it, or add the opening bracket that is missing.`,
+  },
+  {
+    title: 'Brackets do not match',
+    lessonId: 'reading-an-error',
+    pattern: /^closing parenthesis '(.)' does not match opening parenthesis '(.)'( on line \d+)?/,
+    explain: (_, closing, opening, location) =>
+      `The \`${opening}\`${location} needs a \`${getClosingBracket(opening)}\` to close it, but Python met \`${closing}\` first. Check that every bracket has a partner of the same shape.`,
+  },
+  {
+    title: 'Bracket never closed',
+    lessonId: 'reading-an-error',
+    explain: ({ tokens, lineNumber }) => {
+      const lastToken = tokens[tokens.length - 1];
+      const opener = /^[)\]}]$/.test(lastToken?.text ?? '')
+        ? lastToken?.opener?.opener
+        : lastToken?.opener;
+      return (
+        opener &&
+        opener.lineNumber <= lineNumber && {
+          message: `The \`${opener.text}\` on line ${opener.lineNumber} is never closed, so Python reads on past it. Add the missing \`${getClosingBracket(opener.text)}\`.`,
+          line: opener.lineNumber,
+        }
+      );
+    },
+  },
+  {
+    title: 'Nested too deeply',
+    lessonId: 'splitting-up-a-program',
+    pattern: /^too many (?:statically )?nested/,
+    explain:
+      'There are more brackets or blocks inside one another than Python can follow. Split the work into smaller steps or functions.',
+  },
+];

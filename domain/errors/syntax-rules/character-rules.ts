@@ -1,0 +1,161 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { getFirstWord, listBoundNames } from '@/domain/errors/statements';
+
+const SYMBOL_REPLACEMENTS = new Map(
+  Object.entries({
+    '×': '*',
+    '·': '*',
+    '∗': '*',
+    '÷': '/',
+    '⁄': '/',
+    '−': '-',
+    '–': '-',
+    '—': '-',
+    '≤': '<=',
+    '≥': '>=',
+    '≠': '!=',
+    '²': '** 2',
+    '³': '** 3',
+    '½': '0.5',
+    '√': 'math.sqrt()',
+    '…': '...',
+    '←': '=',
+    '→': '->',
+  }),
+);
+
+const INVALID_NUMBER = /^invalid (?:decimal|imaginary|hexadecimal|octal|binary) literal/;
+
+export const CHARACTER_RULES: ErrorRule[] = [
+  {
+    title: 'Invisible character',
+    lessonId: null,
+    pattern: /^invalid non-printable character|null bytes/,
+    explain:
+      'There is an invisible character here, which often comes with copied text. Delete the line and type it again.',
+  },
+  {
+    title: 'Backticks instead of quotes',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ line }) =>
+      /ˋ/.test(line.replace(/"[^"]*"|'[^']*'/g, '')) &&
+      'Python does not use backticks. Put text between `"` quotes instead.',
+  },
+  {
+    title: 'Text without quotes',
+    lessonId: 'first-program',
+    explain: (context) => {
+      const [name, text] = captureGroups(
+        context.line,
+        /\b(print|input) *\(([A-Za-z][^"'()[\]=+*/<>]*)\)/,
+      );
+      const words = text.match(/[A-Za-z_]\w*/g) ?? [];
+      const isProse = /\w +\w|[!?:]|\. *$/.test(text);
+      if (!isProse || !context.before.includes(`${name}`) || context.before.includes(')'))
+        return null;
+      const knownNames = context.statements.flatMap((statement) =>
+        getFirstWord(statement) === 'def' ? statement.text.split(/\W/) : listBoundNames(statement),
+      );
+      return (
+        !knownNames.includes(words[0] ?? '') &&
+        `Without quotes, Python reads these words as code. Put quotes around the text: \`${name}("${text}")\`.`
+      );
+    },
+  },
+  {
+    title: 'Symbol on a number',
+    lessonId: 'numbers-and-arithmetic',
+    explain: ({ line }) => {
+      const [amount] = captureGroups(line, /([$£€¥₹] ?\d[\d.]*|\b\d[\d.]* ?[$£€¥₹°])/);
+      return (
+        amount &&
+        `A number in Python cannot carry a currency sign or a unit. Write \`${amount.replace(/[^\d.]/g, '')}\` instead of \`${amount}\`, and keep the symbol for text in quotes.`
+      );
+    },
+  },
+  {
+    title: 'Percent sign on number',
+    lessonId: 'division-and-remainders',
+    explain: ({ line }) => {
+      const [amount] = captureGroups(line, /\b(\d[\d.]*) ?% *(?:$|[*/),:]|of )/);
+      return (
+        amount &&
+        `In Python, \`%\` gives the remainder of a division and does not mean per cent. Write \`${amount} / 100\` instead.`
+      );
+    },
+  },
+  {
+    title: 'Symbol Python cannot read',
+    lessonId: 'numbers-and-arithmetic',
+    pattern: /^invalid character '(.+?)'/,
+    explain: (_, symbol) => {
+      const replacement = SYMBOL_REPLACEMENTS.get(symbol) ?? symbol.normalize('NFKC');
+      return /^[ -~]+$/.test(replacement)
+        ? `Python does not know the symbol \`${symbol}\`. Type \`${replacement}\` instead.`
+        : `\`${symbol}\` can only appear in text or in a comment. Put it between quotes, or remove it.`;
+    },
+  },
+  {
+    title: 'Number starts with zero',
+    lessonId: 'numbers-and-arithmetic',
+    pattern: /^leading zeros/,
+    explain: ({ marked, after }) => {
+      const [digits] = captureGroups(marked + after, /^([\d_]+)/);
+      return `A whole number cannot start with \`0\`. Write \`${digits.replace(/^[0_]+/, '')}\`, or \`"${digits}"\` if the zero matters, as in a phone number.`;
+    },
+  },
+  {
+    title: 'Name starts with digit',
+    lessonId: 'naming-things',
+    pattern: INVALID_NUMBER,
+    explain: ({ line }) => {
+      const [digits, rest] = captureGroups(
+        line,
+        /^(?:(?:def|class|for) +|(?=\w+ *=[^=]))(\d+)(\w+)/,
+      );
+      const suggestion = `${rest.replace(/^(?:st|nd|rd|th)?_|^(?:st|nd|rd|th)$/, '') || 'item'}_${digits}`;
+      return (
+        digits &&
+        `A name cannot start with a digit, so \`${digits}${rest}\` is not allowed. Start it with a letter, as in \`${suggestion}\`.`
+      );
+    },
+  },
+  {
+    title: 'Wrong digit for base',
+    lessonId: null,
+    pattern: /^invalid (?:digit '.' in )?(hexadecimal|octal|binary) literal/,
+    explain: (_, base) =>
+      `Python reads this number as ${base}. After \`0b\` only 0 and 1 may follow, after \`0o\` 0 to 7, and after \`0x\` 0 to 9 and a to f.`,
+  },
+  {
+    title: 'Letters touching a number',
+    lessonId: 'numbers-and-arithmetic',
+    pattern: INVALID_NUMBER,
+    explain: (context) => {
+      const [digits, word] = captureGroups(context.line, /\b(\d[\d.]*)([A-Za-z_]\w*)/);
+      const isVariable = context.statements.some((statement) =>
+        listBoundNames(statement).includes(word),
+      );
+      if (isVariable)
+        return `Python needs \`*\` to multiply. Write \`${digits} * ${word}\` instead of \`${digits}${word}\`.`;
+      return `\`${digits}${word}\` is neither a number nor a name, because a name cannot start with a digit. Write just \`${digits}\` for a number, \`${digits} * ${word}\` to multiply, or put text in quotes.`;
+    },
+  },
+  {
+    title: 'Stray symbol',
+    lessonId: 'naming-things',
+    pattern: /^invalid syntax$/,
+    explain: ({ marked, after }) => {
+      if (marked === '?' && /\S *:./.test(after))
+        return {
+          message: 'Python has no `? :` operator. Write `a if condition else b` instead.',
+          lessonId: 'else-and-elif',
+        };
+      return (
+        /^[$?]$/.test(marked) &&
+        `\`${marked}\` has no meaning in Python code and cannot be part of a name. Remove it, or move it inside quotes if it is text.`
+      );
+    },
+  },
+];

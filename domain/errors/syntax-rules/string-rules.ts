@@ -1,0 +1,165 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
+
+function explainInnerQuote(quote: string): string {
+  const [name, otherQuote] = quote === '"' ? ['single', "'"] : ['double', '"'];
+  return `The \`${quote}\` inside your text ends it too early. Put ${name} quotes (\`${otherQuote}\`) around the whole text, or write \`\\${quote}\` inside it.`;
+}
+
+export const STRING_RULES: ErrorRule[] = [
+  {
+    title: 'Curly quotes',
+    lessonId: 'quotes-and-escapes',
+    pattern: /^invalid character '([“”„‘’‚«»´′″])'|^unterminated (?:f-)?string/,
+    explain: ({ line }, character) =>
+      (character || /[“”‘’][):\s]*$/.test(unmaskText(line))) &&
+      'This line has a curly quote, and Python only understands straight ones. Retype it as `"` or `\'`.',
+  },
+  {
+    title: 'Apostrophe ends the text',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ tokens, lineNumber }) =>
+      tokens.some(
+        ({ previous, start, text, lineNumber: tokenLine }) =>
+          tokenLine === lineNumber &&
+          previous?.end === start &&
+          /^f?'.*[a-z]'$/i.test(unmaskText(previous.text)) &&
+          /^(?:[stmd]|re|ve|ll|clock|[A-Z][a-z]+)$/.test(text),
+      ) && explainInnerQuote("'"),
+  },
+  {
+    title: 'Backslash hides the quote',
+    lessonId: 'quotes-and-escapes',
+    pattern: /perhaps you escaped the end quote/,
+    explain: ({ line }) =>
+      /\\["'][^"']*$/.test(unmaskText(line)) &&
+      'A backslash before a quote makes that quote part of the text, so this text never ends. Write `\\\\` for a real backslash, or add a closing quote.',
+  },
+  {
+    title: 'Triple quotes never closed',
+    lessonId: 'quotes-and-escapes',
+    pattern: /^unterminated triple-quoted/,
+    explain: ({ line }) =>
+      `The text that starts here with \`${unmaskText(line).includes("'''") ? "'''" : '"""'}\` never ends. Close it with the same three quotes, or use one quote at each end.`,
+  },
+  {
+    title: 'Quotes do not match',
+    lessonId: 'quotes-and-escapes',
+    pattern: /^unterminated (?:[ft]-)?string/,
+    explain: ({ marked, after }) => {
+      const [opening, content, closing] = captureGroups(
+        unmaskText(marked + after),
+        /^\w{0,2}(["'])([^"']*)(["'])(?:[)\]}:\s]*$| *[,+)])/,
+      );
+      return (
+        opening !== closing &&
+        `This text opens with \`${opening}\` but closes with \`${closing}\`. Use the same quote at both ends: \`${opening}${content}${opening}\`.`
+      );
+    },
+  },
+  {
+    title: 'Text without quotes',
+    lessonId: 'first-program',
+    pattern: /^unterminated string/,
+    explain: ({ before, marked, after }) =>
+      /^[^"']*[a-z]$/i.test(before) &&
+      /^'[a-z][^"]*$/.test(unmaskText(marked + after)) &&
+      'Python reads these words as code, and the apostrophe as the start of some text. Put double quotes around the words, or start them with `#` if they are a comment.',
+  },
+  {
+    title: 'Missing quote',
+    lessonId: 'quotes-and-escapes',
+    pattern: /^unterminated (?:[ft]-)?string/,
+    explain: ({ before, marked, after, lines, lineNumber }) => {
+      const [quote, rest] = captureGroups(unmaskText(marked + after), /(["'])(.*)/);
+      const isAtEnd = /^[)\]:\s]*$/.test(rest);
+      if (isAtEnd && before.endsWith(quote))
+        return `This line ends with a \`${quote}\` that has no partner. Remove it, or add the one that is missing.`;
+      if (before.includes(quote))
+        return `One \`${quote}\` on this line has no partner. Check that every piece of text has a quote at its start and another at its end.`;
+      if (/[\w.!?:] *$/.test(before) && (isAtEnd || /^ *[,+]/.test(rest)))
+        return `This text has a closing \`${quote}\` but no opening one. Add \`${quote}\` where the text starts.`;
+      const isContinued = unmaskText(lines[lineNumber] ?? '').split(quote).length === 2;
+      return `The text that starts with \`${quote}\` is not closed on this line. Add \`${quote}\` where it ends${isContinued ? ', or use triple quotes for text on several lines' : ''}.`;
+    },
+  },
+  {
+    title: 'Backslash in text',
+    lessonId: 'quotes-and-escapes',
+    pattern: /^\((?:unicode|value) error\).*(?:escape|\\N)/,
+    explain:
+      'In text, a backslash starts a special code such as `\\n`, and this one is not a valid code. Write `\\\\` for a real backslash, or put `r` before the opening quote.',
+  },
+  {
+    title: 'Backslash outside quotes',
+    lessonId: 'quotes-and-escapes',
+    pattern: /after line continuation character|^unexpected EOF while parsing/,
+    explain: ({ line }) => {
+      const [escape] = captureGroups(line, /(\\[nt])(?![a-z_])/);
+      if (escape)
+        return `\`${escape}\` only works inside quotes. Write it as text: \`"${escape}"\`.`;
+      return 'Outside quotes, `\\` joins a line to the next one, so nothing may follow it, not even a space. To divide, use `/`.';
+    },
+  },
+  {
+    title: 'Empty braces in f-string',
+    lessonId: 'f-strings',
+    pattern: /^[ft]-string: valid expression required/,
+    explain:
+      'Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write `{{}}` to show the braces themselves.',
+  },
+  {
+    title: 'Unmatched brace in f-string',
+    lessonId: 'f-strings',
+    pattern: /^[ft]-string: single '}'/,
+    explain:
+      'This f-string has a `}` with no `{` before it. Add the `{`, remove the `}`, or write `}}` to show a real brace.',
+  },
+  {
+    title: 'Unclosed brace in f-string',
+    lessonId: 'f-strings',
+    explain: ({ tokens, lineNumber, error }) =>
+      (/^[ft]-string: expecting '}'/.test(error.message) ||
+        tokens.some(
+          (token) =>
+            token.lineNumber === lineNumber &&
+            token.kind === 'string' &&
+            token.text.split('{').length > token.text.split('}').length,
+        )) &&
+      'A `{` in this f-string is never closed. Add `}` straight after the value that it shows.',
+  },
+  {
+    title: 'Exclamation mark inside braces',
+    lessonId: 'f-strings',
+    pattern: /^[ft]-string: .*conversion/,
+    explain:
+      'Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an exclamation mark, move it after the `}`.',
+  },
+  {
+    title: 'Not code inside braces',
+    lessonId: 'f-strings',
+    explain: ({ error, before }) => {
+      const isInField =
+        /\bf["'][^"']*\{[^{}]*$/.test(before) && /^invalid (?:syntax|decimal)/.test(error.message);
+      return (
+        (isInField || /^[ft]-string/.test(error.message)) &&
+        'The braces of an f-string must hold one complete value, such as `{price}`, with any format after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
+      );
+    },
+  },
+  {
+    title: 'Text and bytes mixed',
+    lessonId: 'missing-files-and-encodings',
+    pattern: /^bytes can only contain ASCII|^cannot mix .*bytes/,
+    explain:
+      'A `b` before the quotes makes raw bytes, which hold only plain ASCII and cannot be joined to text. Remove the `b`, and use `.encode()` if you need bytes.',
+  },
+  {
+    title: 'Clashing letters before quotes',
+    lessonId: 'f-strings',
+    pattern: /^'(\w)' and '(\w)' prefixes are incompatible/,
+    explain: (_, first, second) =>
+      `Text cannot have both \`${first}\` and \`${second}\` before its opening quote. Keep only one of them.`,
+  },
+];

@@ -1,0 +1,110 @@
+import type { ErrorContext } from './error-context';
+import { captureGroups, getReceiver, splitTrailer } from './expressions';
+import type { Diagnosis } from './rule';
+import {
+  createNamePattern,
+  type Definition,
+  findAssignment,
+  findDefinition,
+  findEnclosing,
+  findStatement,
+  getDefinedName,
+} from './statements';
+
+const IN_PLACE_METHOD =
+  /^(?:append|extend|insert|remove|sort|reverse|clear|add|discard|update|shuffle)$/;
+
+function explainMissingReturn({ statement, body }: Definition): Diagnosis {
+  const name = getDefinedName(statement);
+  if (findStatement(body, /\breturn None$/)) {
+    return {
+      message: `\`${name}\` can return \`None\`, so check its result with \`is None\` before you use it.`,
+      lessonId: 'truthy-values',
+    };
+  }
+  if (findStatement(body, /\breturn\b./)) {
+    return {
+      message: `\`${name}\` ended without returning a value this time. Make sure that every path through it reaches a \`return\` with a value.`,
+      lessonId: 'return-values',
+    };
+  }
+  return findStatement(body, /^print\(/)
+    ? {
+        message: `\`${name}\` prints its result but does not hand it back. Use \`return\` in it.`,
+        lessonId: 'print-or-return',
+      }
+    : {
+        message: `\`${name}\` does not return a value. End it with \`return\` and the result.`,
+        lessonId: 'return-values',
+      };
+}
+
+/** Explains why `expression` is None, when the source shows the call or assignment behind it. */
+export function explainNoneOrigin(
+  context: ErrorContext,
+  expression: string,
+): Diagnosis | undefined {
+  const assignment = findAssignment(context, expression);
+  const source = assignment?.value ?? expression;
+  const location = assignment ? ` on line ${assignment.lineNumber}` : '';
+  if (assignment && source === 'None') {
+    return {
+      message: `It was set to \`None\`${location}. Give it a real value first, or check it with \`is None\`.`,
+      lessonId: 'truthy-values',
+    };
+  }
+  if (!source.endsWith(')')) return undefined;
+
+  const [callee] = splitTrailer(source);
+  const [name] = captureGroups(callee, /\b(\w+)$/);
+  const definition = findDefinition(context, name);
+  if (definition) return explainMissingReturn(definition);
+  if (IN_PLACE_METHOD.test(name)) {
+    const collection = name === 'shuffle' ? 'the list' : `\`${getReceiver(source)}\``;
+    return {
+      message: `\`${name}()\`${location} changes ${collection} itself and gives nothing back. Write \`${source}\` on a line of its own.`,
+      lessonId: name === 'sort' ? 'sorting' : 'changing-a-list',
+    };
+  }
+  if (name === 'print') {
+    return {
+      message: `\`print()\`${location} shows a value but gives nothing back. ${assignment ? 'Store the value first, then print it.' : 'Move the whole calculation inside its brackets.'}`,
+      lessonId: 'print-or-return',
+    };
+  }
+  if (name === 'get') {
+    return {
+      message: `\`.get()\`${location} gives \`None\` for a missing key. Pass it a default, as in \`.get(key, 0)\`.`,
+      lessonId: 'missing-keys',
+    };
+  }
+  if (!/^(?:match|search|fullmatch|fetchone)$/.test(name)) return undefined;
+  return {
+    message: `\`${callee}()\`${location} found nothing. Check its result with \`if\` before you use it.`,
+    lessonId: name === 'fetchone' ? 'truthy-values' : 'regular-expressions',
+  };
+}
+
+/** Explains a None that an exercise's `testCode` received from the program's only function. */
+export function explainNoneResult(context: ErrorContext): Diagnosis | undefined {
+  const names = context.error.variables
+    .filter(({ typeName }) => typeName === 'function')
+    .map(({ name }) => name);
+  const definition = names.length === 1 ? findDefinition(context, names[0] ?? '') : undefined;
+  return definition && explainMissingReturn(definition);
+}
+
+/** Returns what the enclosing `for` loop with the variable `name` iterates over, or an empty string. */
+export function findLoopSource({ statement }: ErrorContext, name: string): string {
+  const pattern = createNamePattern(/\bfor NAME in (.+?)(?: *:$| if |[)\]]+$)/, name);
+  for (let loop = statement; name && loop; loop = findEnclosing(loop, 'for')) {
+    const [source] = captureGroups(loop.text, pattern);
+    if (source) return source;
+  }
+  return '';
+}
+
+/** True when `expression` is the unconverted result of `input()`. */
+export function isFromInput(context: ErrorContext, expression: string): boolean {
+  return /^input *\(/.test(findAssignment(context, expression)?.value ?? expression);
+}

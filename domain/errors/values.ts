@@ -1,0 +1,150 @@
+import type { ErrorVariable } from '@/types/python';
+
+import type { ErrorContext } from './error-context';
+import { captureGroups, splitItems, splitTrailer } from './expressions';
+import { scanProgram, unmaskText } from './scan-program';
+
+export type KnownValue = Pick<ErrorVariable, 'typeName' | 'valueText'>;
+
+const TYPE_DESCRIPTIONS = new Map(
+  Object.entries({
+    str: 'text',
+    int: 'a whole number',
+    float: 'a decimal number',
+    bool: 'a true-or-false value',
+    list: 'a list',
+    tuple: 'a tuple',
+    dict: 'a dictionary',
+    set: 'a set',
+    range: 'a range',
+    bytes: 'raw bytes',
+    NoneType: '`None`',
+    function: 'a function',
+    builtin_function_or_method: 'a function',
+    method: 'a method',
+    type: 'a class',
+    module: 'a module',
+    generator: 'a generator',
+    dict_keys: "a view of a dictionary's keys",
+    dict_values: "a view of a dictionary's values",
+    dict_items: "a view of a dictionary's items",
+    'datetime.date': 'a date',
+    'datetime.datetime': 'a date with a time',
+    'datetime.timedelta': 'a length of time',
+    TextIOWrapper: 'an open file',
+    '_io.TextIOWrapper': 'an open file',
+  }),
+);
+
+const VALUE_NOUNS = new Map(
+  Object.entries({
+    str: 'text',
+    int: 'number',
+    float: 'decimal number',
+    list: 'list',
+    tuple: 'tuple',
+    dict: 'dictionary',
+    set: 'set',
+  }),
+);
+
+const LITERAL_TYPES: [RegExp, string][] = [
+  [/^(?:"[^"]*"|'[^']*')$/, 'str'],
+  [/^-?\d+$/, 'int'],
+  [/^-?\d*\.\d+$/, 'float'],
+  [/^\[[^[\]]*\]$/, 'list'],
+  [/^\([^()]*,[^()]*\)$/, 'tuple'],
+  [/^\{(?:[^{}]*:[^{}]*)?\}$/, 'dict'],
+];
+
+export function isNumberType(typeName: string): boolean {
+  return typeName === 'int' || typeName === 'float';
+}
+
+export function isFunctionType(typeName: string): boolean {
+  return /^(?:function|method|builtin_function_or_method)$/.test(typeName);
+}
+
+export function describeType(typeName: string): string {
+  const article = /^[aeio]/i.test(typeName) ? 'an' : 'a';
+  return TYPE_DESCRIPTIONS.get(typeName) ?? `${article} \`${typeName}\` object`;
+}
+
+/** Rewrites the `repr` of a string with the double quotes that the lessons use. */
+export function formatValue(valueText: string): string {
+  return valueText.replace(/^'([^'"]*)'$/, '"$1"');
+}
+
+/** "`a`, `b` and `c`". */
+export function formatNames(names: string[]): string {
+  const spans = names.map((name) => `\`${name}\``);
+  const lastSpan = spans.pop() ?? '';
+  return spans.length > 0 ? `${spans.join(', ')} and ${lastSpan}` : lastSpan;
+}
+
+/** Lists the masked items between the outer brackets of a `repr`. */
+export function listValueItems(valueText: string): string[] {
+  const [maskedText = ''] = scanProgram(valueText).lines;
+  return splitItems(captureGroups(maskedText, /^\w*[([{](.*)[)\]}]$/)[0]);
+}
+
+function parseLiteral(text: string): KnownValue | undefined {
+  const typeName = LITERAL_TYPES.find(([pattern]) => pattern.test(text))?.[1];
+  return typeName && !/ for /.test(text) ? { typeName, valueText: unmaskText(text) } : undefined;
+}
+
+function getItemValue(container: KnownValue, key: KnownValue): KnownValue | undefined {
+  const items = listValueItems(container.valueText);
+  if (container.typeName !== 'dict') return parseLiteral(items[Number(key.valueText)] ?? '');
+  const entries = items.map((item) => splitItems(item, ':'));
+  const entry = entries.find(
+    ([text = '']) => formatValue(unmaskText(text)) === formatValue(key.valueText),
+  );
+  return parseLiteral(entry?.[1] ?? '');
+}
+
+/** Evaluates a literal, a variable, or an attribute or item that the variable's `repr` shows. */
+export function getValue(context: ErrorContext, expression: string): KnownValue | undefined {
+  const value =
+    context.error.variables.find(({ name }) => name === expression) ?? parseLiteral(expression);
+  if (value) return value;
+
+  const [ownerName, attribute] = captureGroups(expression, /^(\w+)\.(\w+)$/);
+  if (ownerName) {
+    const items = listValueItems(getValue(context, ownerName)?.valueText ?? '');
+    const item = items.find((text) => text.startsWith(`${attribute} = `));
+    return parseLiteral(item?.slice(`${attribute} = `.length) ?? '');
+  }
+  const [target, index] = splitTrailer(expression);
+  const container = expression.endsWith(']') ? getValue(context, target) : undefined;
+  const key = container && getValue(context, index);
+  return key && getItemValue(container, key);
+}
+
+export function getTypeName(context: ErrorContext, expression: string): string {
+  return getValue(context, expression)?.typeName ?? '';
+}
+
+/** Returns undefined when `value` is not a sequence or its text is shortened. */
+export function getLength(value: KnownValue | undefined): number | undefined {
+  if (!value || /[…\\]/.test(value.valueText)) return undefined;
+  if (value.typeName === 'str') return Array.from(value.valueText).length - 2;
+  return /^(?:list|tuple)$/.test(value.typeName)
+    ? listValueItems(value.valueText).length
+    : undefined;
+}
+
+/** Returns the start of a sentence, such as "`age` holds the text `"31"`". */
+export function describeExpression(
+  context: ErrorContext,
+  expression: string,
+  typeName: string,
+): string {
+  if (!expression) return `One value here is ${describeType(typeName)}`;
+  const value = getValue(context, expression);
+  const noun = VALUE_NOUNS.get(typeName);
+  if (noun && value?.typeName === typeName && value.valueText !== unmaskText(expression)) {
+    return `\`${expression}\` holds the ${noun} \`${formatValue(value.valueText)}\``;
+  }
+  return `\`${expression}\` ${/\w\(.*\)$/.test(expression) ? 'gives' : 'is'} ${describeType(typeName)}`;
+}
