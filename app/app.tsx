@@ -1,0 +1,54 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
+import { Rubik_400Regular } from '@expo-google-fonts/rubik/400Regular';
+import { Rubik_700Bold } from '@expo-google-fonts/rubik/700Bold';
+import { Rubik_800ExtraBold } from '@expo-google-fonts/rubik/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { RecoveryScreen } from '@/components/status/recovery-screen';
+import { ServicesContext, type Services } from '@/hooks/use-services';
+import { DEFAULT_SETTINGS } from '@/store/slices/settings';
+
+import { LoadedApp } from './loaded-app';
+import { ThemeProvider } from './theme-provider';
+import { useStoreLoader } from './use-store-loader';
+
+const FONT_ASSETS = {
+  Rubik_400Regular,
+  Rubik_700Bold,
+  Rubik_800ExtraBold,
+  IBMPlexMono_500Medium,
+  ...Ionicons.font,
+};
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { store, failure, retry } = useStoreLoader(services.storage);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            {store && (
+              <StoreProvider store={store}>
+                <LoadedApp />
+              </StoreProvider>
+            )}
+            {failure && (
+              <ThemeProvider settings={DEFAULT_SETTINGS}>
+                <RecoveryScreen failure={failure} onRetry={retry} />
+              </ThemeProvider>
+            )}
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

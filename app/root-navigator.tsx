@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { CourseDetailScreen } from '@/components/courses/course-detail-screen';
+import { CoursesScreen } from '@/components/courses/courses-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { LessonCompleteScreen } from '@/components/lesson/lesson-complete-screen';
+import { LessonScreen } from '@/components/lesson/lesson-screen';
+import { TabBar } from '@/components/navigation/tab-bar';
+import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
+import { PlaygroundScreen, TryItScreen } from '@/components/playground/playground-screen';
+import { ProfileScreen } from '@/components/profile/profile-screen';
+import { ReviewScreen } from '@/components/review/review-screen';
+import { SearchScreen } from '@/components/search/search-screen';
+import { LicensesScreen } from '@/components/settings/licenses-screen';
+import { SettingsScreen } from '@/components/settings/settings-screen';
+import { StepThroughScreen } from '@/components/step-through/step-through-screen';
+import { useTheme } from '@/hooks/use-theme';
+import type { StackParams, TabParams } from '@/types/navigation';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Courses" component={CoursesScreen} />
+      <Tabs.Screen name="Playground" component={PlaygroundScreen} />
+      <Tabs.Screen name="Review" component={ReviewScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
+            <Stack.Screen name="Lesson" component={LessonScreen} />
+            <Stack.Screen
+              name="LessonComplete"
+              component={LessonCompleteScreen}
+              options={{ animation: 'none' }}
+            />
+            <Stack.Screen name="TryIt" component={TryItScreen} />
+            {/* The swipe-back gesture would compete with the slider. */}
+            <Stack.Screen
+              name="StepThrough"
+              component={StepThroughScreen}
+              options={{ gestureEnabled: false }}
+            />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </>
+        ) : (
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            initialParams={{ slideIndex: 0 }}
+            getId={({ params }) => String(params.slideIndex)}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

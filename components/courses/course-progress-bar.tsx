@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { COURSE_APPEARANCES } from '@/constants/courses';
+import type { Course } from '@/types/content';
+
+import { useCourseCompletion } from './use-course-completion';
+
+export function CourseProgressBar({ course }: { course: Course }): ReactNode {
+  const { percent } = useCourseCompletion(course.id);
+  return (
+    <ProgressBar
+      label={`${course.title} progress`}
+      fraction={percent / 100}
+      valueText={`${percent}%`}
+      accentColor={COURSE_APPEARANCES[course.id]?.accentColor}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { shallowEqual } from 'react-redux';
+
+import { getCourseLessons } from '@/domain/curriculum';
+import { calculateCompletion, type Completion } from '@/domain/progress/unlocking';
+import { useAppSelector } from '@/hooks/use-store';
+import { curriculum } from '@/services/curriculum';
+
+export function useCourseCompletion(courseId: string): Completion {
+  const lessons = getCourseLessons(curriculum, courseId);
+  return useAppSelector((state) => calculateCompletion(lessons, state.progress), shallowEqual);
+}

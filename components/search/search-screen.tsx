@@ -1,0 +1,114 @@
+import debounce from 'lodash/debounce';
+import sumBy from 'lodash/sumBy';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { BackButton } from '@/components/navigation/header-buttons';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { GroupedList } from '@/components/ui/grouped-list';
+import { HeaderBar } from '@/components/ui/header';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { PlainIconButton } from '@/components/ui/plain-icon-button';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { TextField } from '@/components/ui/text-field';
+import { formatCount } from '@/domain/format-count';
+import { MIN_QUERY_LENGTH, parseQuery } from '@/domain/search/query';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+import { searchCurriculum } from './search-curriculum';
+import { SearchResultRow } from './search-result-row';
+
+const SEARCH_DEBOUNCE_MS = 60;
+const SUGGESTED_QUERIES = ['input', 'f-string', 'while', 'dict', '+=', '__init__', 'CSV'];
+
+export function SearchScreen(): ReactNode {
+  const [typedQuery, setTypedQuery] = useState('');
+  const [query, setQuery] = useState('');
+  const [setQueryDebounced] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
+  useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
+  const terms = parseQuery(query);
+
+  function changeQuery(text: string): void {
+    setTypedQuery(text);
+    setQueryDebounced(text);
+  }
+
+  return (
+    <Screen>
+      <HeaderBar>
+        <BackButton />
+        <Column isFlexible>
+          <TextField
+            role="searchbox"
+            aria-label="Search lessons"
+            placeholder="Lessons, code, cards"
+            value={typedQuery}
+            onChangeText={changeQuery}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            leading={<Icon name="search" size={18} />}
+            trailing={
+              typedQuery !== '' && (
+                <PlainIconButton
+                  label="Clear search"
+                  icon="close-circle"
+                  color="textSecondary"
+                  onPress={() => changeQuery('')}
+                />
+              )
+            }
+          />
+        </Column>
+      </HeaderBar>
+      {terms.length > 0 ? (
+        <SearchResults key={query} query={query.trim()} terms={terms} />
+      ) : (
+        <ScreenBody hasBottomInset>
+          <SectionHeader title="Try searching for" />
+          <Row gap="sm" shouldWrap>
+            {SUGGESTED_QUERIES.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                label={suggestion}
+                textVariant="code"
+                onPress={() => changeQuery(suggestion)}
+              />
+            ))}
+          </Row>
+          <EmptyState
+            pose="thinking"
+            title="What are you looking for?"
+            message={`Type at least ${MIN_QUERY_LENGTH} characters. Code and symbols work too.`}
+          />
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
+
+function SearchResults({ query, terms }: { query: string; terms: string[] }): ReactNode {
+  const sections = searchCurriculum(terms);
+  const resultCount = sumBy(sections, (section) => section.items.length);
+  useAnnouncement(formatCount(resultCount, 'result'));
+  if (resultCount === 0) {
+    return (
+      <ScreenBody hasBottomInset>
+        <EmptyState
+          pose="worried"
+          title={`No results for '${query}'`}
+          message="Check the spelling, or try fewer words."
+        />
+      </ScreenBody>
+    );
+  }
+  return (
+    <GroupedList
+      sections={sections}
+      renderItem={(result) => <SearchResultRow result={result} terms={terms} />}
+    />
+  );
+}

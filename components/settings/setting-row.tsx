@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/layout';
+
+interface SettingRowProps {
+  title: string;
+  controls: ReactNode;
+  /** Shown under the row. */
+  children?: ReactNode;
+}
+
+export function SettingRow({ title, controls, children }: SettingRowProps): ReactNode {
+  return (
+    <Column gap="sm" style={styles.setting}>
+      <Row gap="sm" isJustified shouldWrap>
+        <AppText variant="strong">{title}</AppText>
+        <Row>{controls}</Row>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ setting: { paddingHorizontal: 14, paddingVertical: 10 } });

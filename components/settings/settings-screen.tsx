@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
+import { AppText } from '@/components/ui/app-text';
+import { Header } from '@/components/ui/header';
+import { Icon } from '@/components/ui/icon';
+import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { DAILY_GOALS } from '@/constants/rewards';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import appConfig from '@/app.json';
+import { selectSettings } from '@/store/selectors';
+import { changeDailyGoal } from '@/store/thunks/rewards';
+import type { ScreenProps } from '@/types/navigation';
+
+import { CodeSizeSetting } from './code-size-setting';
+import { DataSettings } from './data-settings';
+import { ReminderSetting } from './reminder-setting';
+import { ThemeSetting } from './theme-setting';
+
+const GOAL_OPTIONS = DAILY_GOALS.map(({ xp }) => ({ value: xp, label: `${xp} XP` }));
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { dailyGoalXp } = useAppSelector(selectSettings);
+  return (
+    <Screen>
+      <Header title="Settings" leading={<BackButton />} trailing={<SearchButton />} />
+      <ScreenBody hasBottomInset>
+        <SectionHeader title="Appearance" />
+        <ListGroup>
+          <ThemeSetting />
+          <CodeSizeSetting />
+        </ListGroup>
+        <SectionHeader title="Daily goal" />
+        <ListGroup>
+          <SegmentedControl
+            label="Daily goal"
+            options={GOAL_OPTIONS}
+            selectedValue={dailyGoalXp}
+            onSelect={(xp) => dispatch(changeDailyGoal(xp))}
+          />
+          <ReminderSetting />
+        </ListGroup>
+        <SectionHeader title="Your data" />
+        <DataSettings />
+        <ListGroup>
+          <ListRow
+            label="Open-source licences"
+            title="Open-source licences"
+            leading={<Icon name="document-text-outline" />}
+            trailing={<Icon name="chevron-forward" />}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </ListGroup>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered
+        >{`Snakelet ${appConfig.expo.version}`}</AppText>
+      </ScreenBody>
+    </Screen>
+  );
+}
