@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/hooks/use-services';
+
+import { BrowserCodeInput } from './browser-code-input';
+import { BrowserTimePicker } from './browser-time-picker';
+import { createFakeReminders } from './fake-reminders';
+import { createPreviewPython } from './python/preview-python';
+
+/** Read at each use, so that the preview page's checkboxes take effect without a reload. */
+function hasFault(name: 'notifications' | 'storage' | 'python'): boolean {
+  return new URLSearchParams(location.search).getAll('fault').includes(name);
+}
+
+export function createPreviewServices(): Services {
+  return {
+    ...createPreviewPython({ shouldFailToStart: () => hasFault('python') }),
+    reminders: Object.defineProperty(createFakeReminders(), 'permission', {
+      get: () => (hasFault('notifications') ? 'denied' : 'granted'),
+    }),
+    storage: {
+      ...AsyncStorage,
+      setItem: (key, value) =>
+        hasFault('storage')
+          ? Promise.reject(new Error(`Simulated write failure for key "${key}"`))
+          : AsyncStorage.setItem(key, value),
+    },
+    CodeInput: BrowserCodeInput,
+    TimePicker: BrowserTimePicker,
+    setNativeTheme: (theme) => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  };
+}
