@@ -152,16 +152,16 @@ steps:
     body: You are writing a `Recipe` class. Which job suits a static method?
     choices:
       - Counting this recipe's ingredients
-      - Building a `Recipe` from a line of text
+      - Converting a weight from ounces to grams
       - Doubling this recipe's servings
-      - Converting ounces to grams
-    correctIndex: 3
+      - Building a `Recipe` from a line of text
+    correctIndex: 1
     explanation: A number goes in and a number comes out. The conversion needs no recipe and makes none.
     choiceExplanations:
       - That reads one particular recipe's data, so it needs `self`.
-      - That makes a new instance, which is what `cls` is for.
-      - That changes one particular recipe, so it needs `self`.
       - ''
+      - That changes one particular recipe, so it needs `self`.
+      - That makes a new instance, which is what `cls` is for.
 
   - id: miles-to-km
     kind: exercise

@@ -135,15 +135,15 @@ steps:
       ana.items.append("milk")
       print(ben.items)
     choices:
-      - Both trolleys read the class's one list
-      - '`ana` and `ben` are two names for one trolley'
       - '`append()` copies the item to every instance'
-    correctIndex: 0
+      - '`ana` and `ben` are two names for one trolley'
+      - There is one list, on the class, and both trolleys read it
+    correctIndex: 2
     explanation: '`append()` changes the shared list and assigns nothing. For a list each, write `self.items = []` in `__init__`.'
     choiceExplanations:
-      - ''
-      - '`Trolley()` was called twice, so there are two objects.'
       - '`append()` only ever changes one list. How many lists does this program make?'
+      - '`Trolley()` was called twice, so there are two objects.'
+      - ''
 
   - id: invoice-numbers
     kind: exercise

@@ -158,7 +158,7 @@ steps:
     explanation: The right side is worked out first, which reads the old score. Then the result is stored.
     choiceExplanations:
       - ''
-      - Python can't store a value until it has worked out what the value is.
+      - Does Python know what to store when it starts on this line?
       - There is no `in` on this line, and the `+` works on the score, not on the container.
 
   - id: music-chart

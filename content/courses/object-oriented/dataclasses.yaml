@@ -164,7 +164,7 @@ steps:
     choiceExplanations:
       - '`Coin(50)` was called twice. How many objects is that?'
       - That would be right for an ordinary class. What does the decorator do to `==`?
-      - An object like this is always equal to itself, so that pair can't happen.
+      - That would be a single coin that isn't equal to itself.
       - ''
 
   - id: list-field

@@ -246,6 +246,13 @@ steps:
           print(Version(1, 5) < Version(2, 0))
         expectedStdout: "False\nTrue"
       - { testCode: 'print(Version(3, 1) < Version(3, 1))', expectedStdout: 'False', hidden: true }
+      - testCode: |
+          print(Version(1, 120) < Version(2, 0))
+          print(Version(4, 10) < Version(4, 9))
+        expectedStdout: |
+          True
+          False
+        hidden: true
     hints:
       - There are two situations. Either the major numbers are equal, or they aren't.
       - 'In `def __lt__(self, other):`, begin with `if self.major == other.major:`.'

@@ -150,16 +150,16 @@ steps:
       front.ring_bell()
     choices:
       - Call `front.ring_bell(front)` instead
-      - Give `Door` an `__init__`
+      - 'Give the method a parameter: `ring_bell(self)`'
       - Change `print` to `return`
-      - Define it as `ring_bell(self)`
-    correctIndex: 3
+      - Give `Door` an `__init__`
+    correctIndex: 1
     explanation: The argument that "was given" is `front` itself. Python always passes it, so the method needs a parameter to receive it.
     choiceExplanations:
       - The method is already getting one argument too many. That would make it two.
-      - A class with nothing to set up works without `__init__`.
-      - The call fails before the method's body even starts.
       - ''
+      - The call fails before the method's body even starts.
+      - A class with nothing to set up works without `__init__`.
 
   - id: car-park
     kind: exercise

@@ -163,7 +163,7 @@ steps:
       - '`Deposit` needs an `__add__` method'
       - '`amount` needs `@staticmethod`'
       - '`Deposit` needs a `__str__` method'
-      - '`amount` needs `@property`'
+      - '`amount` needs `@property` above its `def`'
     correctIndex: 3
     explanation: Without the decorator, `.amount` is the method itself, not its result, and you can't add 1 to a method.
     choiceExplanations:
@@ -272,14 +272,18 @@ steps:
           def __iter__(self):
               for tool in self.tools:
                   ____
-    choices: ['`yield tool`', '`return tool`', '`next(tool)`', '`yield self.tools`']
-    correctIndex: 0
+    choices:
+      - '`yield self.tools`'
+      - '`return tool`'
+      - '`next(tool)`'
+      - '`yield tool`'
+    correctIndex: 3
     explanation: '`yield` hands over one tool and pauses until the loop asks for the next. The shop is ready, and so are you.'
     choiceExplanations:
-      - ''
-      - That would end the method at the very first tool.
-      - '`next()` asks an iterator for a value. A tool isn''t an iterator.'
       - That hands over the whole list, once for every tool in it.
+      - That would end the method at the very first tool.
+      - "`next()` asks an iterator for a value. A tool isn't an iterator."
+      - ''
 
 cards:
   - id: finding-classes

@@ -137,7 +137,7 @@ steps:
       The real number lives in `_volume`. A leading underscore tells
       other programmers: "internal, please leave this alone".
 
-      > Line 3 goes through the setter too. Start at 50 and print the volume.
+      > Line 3 goes through the setter too. Change its 5 to 50, delete the line with 99, and run it.
     code: |
       class Radio:
           def __init__(self):

@@ -146,17 +146,17 @@ steps:
     title: Still unreadable
     body: Your `Invoice` class has a `__str__`, and `print(invoice)` looks lovely. But printing a list of invoices shows memory addresses. What will fix that?
     choices:
-      - Wrap the list in `str()`
+      - Give `Invoice` a `__repr__` as well
       - Make `__str__` return a list
       - Use a tuple instead of a list
-      - Give `Invoice` a `__repr__`
-    correctIndex: 3
+      - Wrap the list in `str()`
+    correctIndex: 0
     explanation: Collections show their items with `__repr__`. If you write only one of the two, make it this one, since `print()` falls back on it when there is no `__str__`.
     choiceExplanations:
-      - '`print()` already does that. The list still chooses how to show its items.'
+      - ''
       - '`__str__` must return a string, or you get a `TypeError`.'
       - Tuples show their items in the same way as lists.
-      - ''
+      - '`print()` already does that. The list still chooses how to show its items.'
 
   - id: ingredient-repr
     kind: exercise

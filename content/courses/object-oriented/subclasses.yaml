@@ -157,16 +157,16 @@ steps:
     title: Is a, or has a?
     body: Inherit only when you can say "every X **is a** Y". For "has a", use composition. Which of these is a good use of inheritance?
     choices:
-      - '`class Kitchen(Oven):`'
+      - '`class Motorbike(Vehicle):`'
       - '`class Employee(Nurse):`'
-      - '`class Novel(Book):`'
+      - '`class Kitchen(Oven):`'
       - '`class Wheel(Bicycle):`'
-    correctIndex: 2
-    explanation: Every novel is a book, so all that a `Book` can do makes sense for a `Novel`.
+    correctIndex: 0
+    explanation: Every motorbike is a vehicle, so all that a `Vehicle` can do makes sense for a `Motorbike`.
     choiceExplanations:
-      - A kitchen has an oven. That calls for an attribute.
-      - That says that every employee is a nurse.
       - ''
+      - That says that every employee is a nurse.
+      - A kitchen has an oven. That calls for an attribute.
       - A wheel is part of a bicycle, not a kind of bicycle.
 
   - id: count-drinks

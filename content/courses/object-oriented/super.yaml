@@ -127,14 +127,14 @@ steps:
 
       print(Pilot("Aiko", 900).name)
     choices:
-      - The `__init__` in `Person` never runs
       - A subclass can't read its parent's attributes
+      - The parent's `__init__` doesn't run when a pilot is made
       - '`Pilot` was given one argument too many'
-    correctIndex: 0
+    correctIndex: 1
     explanation: The `__init__` in `Pilot` replaces the parent's, so nothing ever stores the name. The next step shows the cure.
     choiceExplanations:
-      - ''
       - It can, once they have been set. Which line would have set `name`?
+      - ''
       - Its `__init__` takes a name and hours, and it got exactly those.
 
   - id: super-init
