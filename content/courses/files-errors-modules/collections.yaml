@@ -131,7 +131,7 @@ steps:
     correctIndex: 1
     explanation: Merely reading a missing key adds it, with the starting value. To check without adding, use `in`.
     choiceExplanations:
-      - The 0 is right. But a `defaultdict` keeps each starting value that it makes.
+      - That is how `get()` with a default behaves. What does a `defaultdict` do about a missing key?
       - ''
       - The starting value comes from calling `int()`.
       - That is what a plain dictionary would do.

@@ -57,17 +57,17 @@ steps:
 
       raise NoSignalError()
     choices:
-      - A message in the brackets
+      - A parent class on the first line
       - A `try` round the last line
       - An `__init__` method
-      - A parent class
-    correctIndex: 3
+      - A message in the brackets
+    correctIndex: 0
     explanation: 'A name ending in `Error` isn''t enough. It has to inherit from an exception class: `class NoSignalError(Exception):`.'
     choiceExplanations:
-      - A message is helpful, but an exception can be raised without one.
+      - ''
       - You can raise an exception anywhere. `try` is only for catching it.
       - The `SoldOutError` on the last step worked without one.
-      - ''
+      - A message is helpful, but an exception can be raised without one.
 
   - id: heavy-bag
     kind: exercise
@@ -236,6 +236,16 @@ steps:
               print("TypeError got through")
         expectedStdout: TypeError got through
         hidden: true
+      - testCode: |
+          def check_credit(credit, fare):
+              raise ValueError("card unreadable")
+
+          try:
+              open_gate(9, 5)
+          except ValueError:
+              print("ValueError got through")
+        expectedStdout: ValueError got through
+        hidden: true
     hints:
       - Put the call to `check_credit` in a `try`. The gate should open only if that raises nothing.
       - '`except CreditError as error:` gives you the exception object.'
@@ -257,4 +267,4 @@ cards:
   - id: exception-data
     stepId: carry-data
     front: How can your own exception pass a number to the code that catches it?
-    back: Store it in an attribute in `__init__`. The handler then reads it, as in `error.seconds`.
+    back: Store it in an attribute in `__init__`. The `except` block then reads it, as in `error.seconds`.

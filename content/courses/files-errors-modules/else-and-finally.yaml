@@ -157,7 +157,7 @@ steps:
     choiceExplanations:
       - Not even `return` can skip a `finally` block.
       - The value isn't thrown away. The function still returns it.
-      - '`return` doesn''t print. Line 7 can''t print anything until the function has completely finished.'
+      - "`return` doesn't print. Which line prints `Ring`, and when does it get that value?"
       - ''
 
   - id: stuck-printer
@@ -199,6 +199,13 @@ steps:
                 except ValueError:
                     pass
                 self.busy = False
+      - |
+        class Printer:
+            def __init__(self):
+                self.busy = False
+
+            def print_copies(self, text):
+                print("Copies:", int(text))
     tests:
       - testCode: |
           office = Printer()
@@ -214,6 +221,19 @@ steps:
           print("Busy:", office.busy)
         expectedStdout: "Copies: 2\nBusy: False"
       - { testCode: 'Printer().print_copies("30")', expectedStdout: 'Copies: 30', hidden: true }
+      - testCode: |
+          # Record each value assigned to busy
+          values = []
+          Printer.busy = property(
+              lambda self: values[-1],
+              lambda self, new: values.append(new),
+          )
+          Printer().print_copies("5")
+          print("Was busy:", True in values)
+        expectedStdout: |
+          Copies: 5
+          Was busy: True
+        hidden: true
     hints:
       - When `int()` raises an exception, the method's last line is never reached.
       - A `try` can have a `finally` with no `except` at all.

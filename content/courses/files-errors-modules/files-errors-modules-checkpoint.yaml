@@ -173,14 +173,14 @@ steps:
       ```
     choices:
       - The file has been moved or deleted
-      - Someone has renamed a column
       - Someone has typed `5kg` as a weight
-    correctIndex: 1
+      - Someone has renamed a column in the header
+    correctIndex: 2
     explanation: The keys come from the header, which might now say `Kg` or `weight`. Because you caught only `ValueError`, he got a clear clue and not an empty report.
     choiceExplanations:
       - That would have stopped it earlier, with a `FileNotFoundError`.
-      - ''
       - That would be a `ValueError`, and the row would be skipped.
+      - ''
 
   - id: save-the-report
     kind: exercise

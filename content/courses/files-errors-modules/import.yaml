@@ -131,14 +131,14 @@ steps:
               digits += char
       print(digits)
     choices:
-      - Line 3 replaces the imported name
       - The imported `digits` holds ints, not text
+      - Line 3 gives the imported name a different value
       - '`digits` needs brackets after it'
-    correctIndex: 0
+    correctIndex: 1
     explanation: An imported name is a variable like any other. With `import string`, the name would be `string.digits`, and nothing could clash with it.
     choiceExplanations:
-      - ''
       - It is the string `"0123456789"`, which is just what this job needs.
+      - ''
       - It's a plain value, not a function.
 
   - id: square-plot

@@ -54,17 +54,17 @@ steps:
     title: Which is valid JSON?
     body: '`json.loads()` accepts only one of these texts.'
     choices:
-      - '`{''paid'': true}`'
+      - "`{'paid': true}`"
       - '`{"paid": True}`'
-      - '`{"paid": true}`'
       - '`{paid: true}`'
-    correctIndex: 2
+      - '`{"paid": true}`'
+    correctIndex: 3
     explanation: JSON needs double quotes and a small `t`. That's why you save data with the `json` module, and never with `str()`.
     choiceExplanations:
       - Python accepts either kind of quote. JSON is stricter.
       - That is how Python spells the value. JSON spells it differently.
-      - ''
       - A key is a string, so it can't stand there bare.
+      - ''
 
   - id: save-and-load
     kind: code
@@ -167,7 +167,7 @@ steps:
     choiceExplanations:
       - The text keeps no record of the original Python types.
       - ''
-      - You're right about the tuple. What has to happen to the key?
+      - Can JSON text have a number as a key?
       - Only keys must be strings. Other numbers stay numbers.
 
   - id: change-a-setting

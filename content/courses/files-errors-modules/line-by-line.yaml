@@ -149,9 +149,9 @@ steps:
     kind: exercise
     title: Search the log
     body: |
-      Print each line of `boiler.log` that contains `FAULT`, in capitals, with
-      its line number in front. Count the lines from 1, and leave no gaps
-      between the results.
+      Print each line of `boiler.log` that contains `FAULT`, with its line
+      number in front. A lower-case `fault` doesn't count. Number the lines
+      from 1, and leave no gaps between the results.
 
       For the sample file:
 

@@ -133,15 +133,15 @@ steps:
           print("Today's menu")
       print(file.read())
     choices:
-      - '`read()` needs the file''s name'
+      - "`read()` needs the file's name"
+      - The file was closed when the block ended
       - Line 2 has used up the text
-      - The file is already closed
-    correctIndex: 2
+    correctIndex: 1
     explanation: '`with` closed it when the indented block ended. Read inside the block. The string that you get is yours to use afterwards.'
     choiceExplanations:
       - The file object already knows which file it belongs to.
-      - Line 2 prints a string of its own. It never touches the file.
       - ''
+      - Line 2 prints a string of its own. It never touches the file.
 
   - id: door-code
     kind: exercise

@@ -90,10 +90,13 @@ steps:
       - { testCode: 'print(find_tags("Up early! #run #5k"))', expectedStdout: "['#run', '#5k']" }
       - { testCode: 'print(find_tags("More #Cake, please"))', expectedStdout: "['#Cake']" }
       - { testCode: 'print(find_tags("Press # to hold"))', expectedStdout: '[]', hidden: true }
+      - testCode: 'print(find_tags("#bake_off! #tea."))'
+        expectedStdout: "['#bake_off', '#tea']"
+        hidden: true
     hints:
-      - The pattern has three pieces, which are the `#`, a kind of character, and how many.
+      - 'The pattern has three pieces: the `#`, a kind of character, and how many.'
       - '`\w` matches a letter, digit or underscore, and `+` asks for at least one.'
-      - 'Return `re.findall(r"#...", text)` with those two pieces filled in.'
+      - Return `re.findall(r"#...", text)` with those two pieces filled in.
 
   - id: groups
     kind: code
@@ -146,14 +149,18 @@ steps:
     body: Which `price` passes this check?
     code: |
       re.fullmatch(r"\d+\.\d{2}", price)
-    choices: ['`"120.50"`', '`"3.5"`', '`".99"`', '`"4.25 each"`']
-    correctIndex: 0
+    choices:
+      - '`"4.25 each"`'
+      - '`"3.5"`'
+      - '`".99"`'
+      - '`"120.50"`'
+    correctIndex: 3
     explanation: One or more digits, a real dot, and then exactly two digits, with nothing else around them.
     choiceExplanations:
-      - ''
+      - '`search()` would find a price in there, but `fullmatch()` allows nothing extra.'
       - How many digits does `{2}` ask for after the dot?
       - '`+` needs at least one digit before the dot.'
-      - '`search()` would find a price in there, but `fullmatch()` allows nothing extra.'
+      - ''
 
   - id: booking-reference
     kind: exercise

@@ -104,7 +104,7 @@ steps:
       - One passing test is enough for `OK`
       - '`assertEqual()` compares only the types'
       - A class can hold only one test
-      - '`check_twos` isn''t named as a test'
+      - "`check_twos` isn't named as a test, so it never runs"
     correctIndex: 3
     explanation: Only methods whose names start with `test` are run. It's a good habit to watch each new test fail once, to prove that it works.
     choiceExplanations:
@@ -162,10 +162,16 @@ steps:
       - |
         def get_surname(name):
             return name.split()[-1]
+      - |
+        def get_surname(name):
+            return name.split()[-1] if name else ""
     tests:
       - { testCode: 'print(get_surname("Ana Maria Silva"))', expectedStdout: Silva }
       - { testCode: 'print(repr(get_surname("")))', expectedStdout: "''" }
       - { testCode: 'print(get_surname("Sappho"))', expectedStdout: Sappho, hidden: true }
+      - testCode: print(repr(get_surname("   ")))
+        expectedStdout: "''"
+        hidden: true
     hints:
       - In the report, `FAIL` means a wrong answer and `ERROR` means an exception. You have one of each.
       - The last word is `words[-1]`, but an empty list has no last item.

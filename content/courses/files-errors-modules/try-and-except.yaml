@@ -123,10 +123,10 @@ steps:
     body: |
       Write `ask_price()`. It keeps asking until the answer can be turned into a
       float, and returns that float. After each bad answer it prints `Try again`.
-      The prompt is up to you. Don't call it yourself, as Run and Check do that.
+      Put any prompt that you like inside `input()`, and print nothing else.
 
       If the answers are `free` and then `2.5`, it prints `Try again` once and
-      returns `2.5`.
+      returns `2.5`. Don't call it yourself, as Run and Check do that.
     starterCode: |
       def ask_price():
           # Loop until float() succeeds
@@ -169,15 +169,15 @@ steps:
       except:
           print("Bad number")
     choices:
-      - It hides a `NameError` from line 3
-      - '`int()` can''t convert what `input()` gives'
       - An `except` block runs after every `try`
-    correctIndex: 0
+      - "`int()` can't convert what `input()` gives"
+      - Line 3 raises a `NameError`, and `except` hides it
+    correctIndex: 2
     explanation: '`prise` is a typo. With `except ValueError:` you would have had a traceback pointing straight at it. Always name the exception that you expect.'
     choiceExplanations:
-      - ''
-      - '`input()` gives the string `"5"`, and `int()` converts that happily.'
       - It runs only when something has been raised. Read each line of the `try` block closely.
+      - '`input()` gives the string `"5"`, and `int()` converts that happily.'
+      - ''
 
   - id: collection-tin
     kind: exercise
@@ -220,6 +220,9 @@ steps:
       - { testCode: 'print(sum_pledges(["5", "maybe", "20"]))', expectedStdout: '25' }
       - { testCode: 'print(sum_pledges(["", "ten", "8"]))', expectedStdout: '8' }
       - { testCode: 'print(sum_pledges(["soon"]))', expectedStdout: '0', hidden: true }
+      - testCode: print(sum_pledges([" 7", "2.5", "3"]))
+        expectedStdout: '10'
+        hidden: true
     hints:
       - An exception abandons the whole `try` block, and the loop is inside it.
       - Turn it inside out, so that each pledge gets a `try` of its own.

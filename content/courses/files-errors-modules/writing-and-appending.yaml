@@ -155,10 +155,10 @@ steps:
     kind: exercise
     title: Rescue the visitors' book
     body: |
-      `sign_book(name)` should add the name on a line of its own at the end of
-      `visitors.txt`. At the moment each visitor erases everyone before them.
-      There is a second, smaller bug as well. Fix the function, but don't call it
-      yourself.
+      Every name in `visitors.txt` is followed by a newline. `sign_book(name)`
+      should add one more at the end, but each visitor erases everyone before
+      them. There is a second, smaller bug as well. Fix the function, but don't
+      call it yourself.
 
       After signing `"Kai"` and `"Lucia"`, the sample file should hold:
 
@@ -260,6 +260,18 @@ steps:
           with open("todo.txt") as file:
               print(file.read())
         expectedStdout: "[ ] Dust\n[ ] Rest"
+        hidden: true
+      - inputFiles:
+          jobs.txt: |
+            Garden
+            [x] Weed
+            [ ] Mark jobs with [x]
+        testCode: |
+          with open("todo.txt") as file:
+              print(file.read())
+        expectedStdout: |
+          Garden
+          [ ] Mark jobs with [x]
         hidden: true
     hints:
       - Open `todo.txt` for writing, then loop over `lines` inside that `with`.
