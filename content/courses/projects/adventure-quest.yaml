@@ -46,7 +46,8 @@ steps:
     starterCode: |
       IGNORED = {"the", "a", "to"}
       SYNONYMS = {
-          "grab": "take", "walk": "go",
+          "grab": "take", "get": "take",
+          "walk": "go", "climb": "go",
           "n": "north", "s": "south",
           "e": "east", "w": "west",
       }
@@ -57,7 +58,8 @@ steps:
     solution: |
       IGNORED = {"the", "a", "to"}
       SYNONYMS = {
-          "grab": "take", "walk": "go",
+          "grab": "take", "get": "take",
+          "walk": "go", "climb": "go",
           "n": "north", "s": "south",
           "e": "east", "w": "west",
       }
@@ -157,7 +159,7 @@ steps:
       Exits: north, east
       ```
     starterCode: |
-      HELP = "Try: go, take, look, bag, quit"
+      HELP = "Try: go north, take ITEM, look, bag, quit"
 
       def run_command(game, words):
           match words:
@@ -172,7 +174,7 @@ steps:
               case _:
                   print(HELP)
     solution: |
-      HELP = "Try: go, take, look, bag, quit"
+      HELP = "Try: go north, take ITEM, look, bag, quit"
 
       def run_command(game, words):
           match words:
@@ -214,7 +216,7 @@ steps:
           run_command(game, ["go"])
           run_command(game, ["go", "up"])
         expectedStdout: |
-          Try: go, take, look, bag, quit
+          Try: go north, take ITEM, look, bag, quit
           No way through.
           The great lamp has run dry.
           Exits: down
@@ -297,7 +299,7 @@ steps:
       - stdin: "bag\nquit"
         expectedStdout: |
           Relight the lighthouse!
-          Try: go, take, look, bag, quit
+          Try: go north, take ITEM, look, bag, quit
           Waves pound the beach.
           Exits: north, east
           Empty.
@@ -305,7 +307,7 @@ steps:
       - stdin: "grab a crab\nQuit"
         expectedStdout: |
           Relight the lighthouse!
-          Try: go, take, look, bag, quit
+          Try: go north, take ITEM, look, bag, quit
           Waves pound the beach.
           Exits: north, east
           No crab here.
@@ -314,7 +316,7 @@ steps:
       - stdin: "go n\ntake torch\ntake oil\ngo s\ngo e\ntake key\ngo w\ngo n\ngo up"
         expectedStdout: |
           Relight the lighthouse!
-          Try: go, take, look, bag, quit
+          Try: go north, take ITEM, look, bag, quit
           Waves pound the beach.
           Exits: north, east
           You go north.

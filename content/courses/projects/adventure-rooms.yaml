@@ -24,27 +24,31 @@ steps:
 
   - id: own-list
     kind: code
-    title: A list for each object
+    title: Say only what is different
     body: |
-      A dataclass suits a room. Some rooms start with no items, so that
-      field needs a default. But dataclasses refuse `items: list = []`,
-      because every object would share that one list.
+      A dataclass suits a room. Most rooms are empty and unlocked, so give
+      those fields defaults. Then each room mentions only what makes it special.
 
-      `field(default_factory=list)` calls `list()` afresh for each object.
+      To set a later field and leave an earlier one alone, pass it by **keyword**.
+      The iron chest skips `items`, so `default_factory` makes it a new empty list.
+
+      > Remove `needs=` and see which field the key lands in.
     code: |
       from dataclasses import dataclass, field
 
       @dataclass
       class Chest:
+          name: str
           items: list = field(
               default_factory=list
           )
+          needs: str = ""
 
-      oak, iron = Chest(), Chest()
-      oak.items.append("map")
-      print(oak.items, iron.items)
+      print(Chest("oak", ["map"]))
+      print(Chest("iron", needs="key"))
     expectedOutput: |
-      ['map'] []
+      Chest(name='oak', items=['map'], needs='')
+      Chest(name='iron', items=[], needs='key')
 
   - id: describe-room
     kind: exercise
@@ -232,7 +236,7 @@ steps:
       - Before the program starts to run
       - When that `Room` object is created
       - When the room's exits are printed
-      - When a player takes that exit
+      - When a player tries to take that exit
     correctIndex: 3
     explanation: Only the lookup `world["towr"]` fails. In a big world that could stay hidden for months, so let a function check the data.
     choiceExplanations:
@@ -292,8 +296,8 @@ steps:
 cards:
   - id: default-factory
     stepId: own-list
-    front: How do you give a dataclass field an empty list as its default?
-    back: '`items: list = field(default_factory=list)`. Each object then gets a list of its own.'
+    front: A dataclass `Chest` has the fields `name`, `items` and `needs`. The last two have defaults. How do you set `needs` but not `items`?
+    back: Pass it by keyword, as in `Chest("iron", needs="key")`.
   - id: data-and-engine
     stepId: story
     front: Why keep a game's rooms in a data structure instead of in `if` statements?

@@ -98,6 +98,8 @@ steps:
       `"an"` removes nobody.
 
       If there is no such name, raise `ValueError("Not listed")`.
+
+      > Like a list, a dictionary has `pop()`. Give it a key.
     inputFiles: *book
     starterCode: |
       def delete_contact(book, name):
@@ -184,16 +186,16 @@ steps:
       ACTIONS["help"]()
     choices:
       - The last line needs to lose its `()`
-      - The table holds the result of a call
-      - '`show_help` has to take a parameter'
       - The key has to match the function's name
-    correctIndex: 1
+      - '`show_help` has to take a parameter'
+      - The table holds a call's result, not the function
+    correctIndex: 3
     explanation: '`show_help()` runs as the table is built, and its result, `None`, is stored. Leave out the brackets to store the function.'
     choiceExplanations:
       - That would stop the crash, but the command would then do nothing.
-      - ''
-      - Nothing passes it an argument, so it doesn't need one.
       - A key can be any text that you like.
+      - Nothing passes it an argument, so it doesn't need one.
+      - ''
 
   - id: whole-book
     kind: exercise

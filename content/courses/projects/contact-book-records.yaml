@@ -242,7 +242,7 @@ steps:
     correctIndex: 3
     explanation: The empty string is part of every string. So an empty search lists the whole book, and you get that feature free.
     choiceExplanations:
-      - That would be right for `==`. Is there any name in which you can't find zero characters?
+      - That would be right for `==`, but `in` looks for a part of the name.
       - Nothing sets one of these names apart from the others.
       - An empty string is a perfectly good thing to look for.
       - ''

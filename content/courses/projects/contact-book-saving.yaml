@@ -130,6 +130,9 @@ steps:
         def save_book(book, path):
             with open(path, "w") as file:
                 json.dump(book, file)
+      - |
+        def save_book(book, path):
+            path.write_text(json.dumps(book))
     tests:
       - testCode: |
           path = Path("book.json")
@@ -150,6 +153,14 @@ steps:
           print(Path("new.json").exists())
           print(Path("new.tmp").exists())
         expectedStdout: "True\nFalse"
+        hidden: true
+      - inputFiles:
+          book.tmp: left by an earlier crash
+        testCode: |
+          # The swap uses up an old book.tmp too
+          save_book({}, Path("book.json"))
+          print("Left:", Path("book.tmp").exists())
+        expectedStdout: 'Left: False'
         hidden: true
     hints:
       - Never write to `path` itself. It is touched only by the final swap.

@@ -28,7 +28,7 @@ steps:
       print(f"{amount:____}")
     choices: ['`<10,.2f`', '`>10.2f`', '`>2,.10f`', '`>10,.2f`']
     correctIndex: 3
-    explanation: The parts go in this order. Alignment, width, thousands separator, decimal places.
+    explanation: 'The parts go in this order: alignment, width, thousands separator, decimal places.'
     choiceExplanations:
       - The arrow points to the side that the text is pushed towards.
       - That lines up well, but it shows `1250.00`.

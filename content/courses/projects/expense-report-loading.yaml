@@ -141,6 +141,8 @@ steps:
       - `amount`: from `parse_amount`
 
       A category of `"Travel "` becomes `"travel"`.
+
+      > The guard is for `1,250.00` typed without quotes. `DictReader` would split it, and put the extra piece under the key `None`.
     starterCode: |
       @dataclass
       class Expense:
@@ -150,6 +152,8 @@ steps:
 
       def parse_expense(row):
           """Convert one CSV row."""
+          if None in row:
+              raise ValueError("Extra values")
           # Return an Expense.
     solution: |
       @dataclass
@@ -160,6 +164,8 @@ steps:
 
       def parse_expense(row):
           """Convert one CSV row."""
+          if None in row:
+              raise ValueError("Extra values")
           return Expense(
               date.fromisoformat(row["date"]),
               row["category"].strip().lower(),
@@ -234,6 +240,8 @@ steps:
       The reader keeps the current line number in `reader.line_num`.
 
       The sample file gives 3 expenses, and `skipped` is `[3]`.
+
+      > Excel starts its UTF-8 files with an invisible marker. The `utf-8-sig` encoding skips it.
     inputFiles:
       expenses.csv: |
         date,category,amount
@@ -245,7 +253,11 @@ steps:
       def load_expenses(path):
           """Return expenses, bad lines."""
           expenses, skipped = [], []
-          with open(path, newline="") as file:
+          with open(
+              path,
+              newline="",
+              encoding="utf-8-sig",
+          ) as file:
               reader = csv.DictReader(
                   file,
                   restval="",  # pads short rows
@@ -257,7 +269,11 @@ steps:
       def load_expenses(path):
           """Return expenses, bad lines."""
           expenses, skipped = [], []
-          with open(path, newline="") as file:
+          with open(
+              path,
+              newline="",
+              encoding="utf-8-sig",
+          ) as file:
               reader = csv.DictReader(
                   file,
                   restval="",  # pads short rows
@@ -300,6 +316,13 @@ steps:
             2026-03-02,food
         testCode: *count-rows
         expectedStdout: 1 [2, 4]
+        hidden: true
+      - inputFiles:
+          expenses.csv: |
+            date,category,amount
+            2026-04-01,office,1,250.00
+        testCode: print(load_expenses("expenses.csv"))
+        expectedStdout: ([], [2])
         hidden: true
     hints:
       - The `try` goes inside the loop, so that one bad row doesn't end it.

@@ -89,7 +89,7 @@ steps:
       - Every file gains `-2` in its name
       - The new directories move into `other`
       - It stops with `FileExistsError`
-      - The plan is empty, so nothing moves
+      - The plan is empty, so every file stays put
     correctIndex: 3
     explanation: Running it twice has the same effect as running it once. Such a program is called **idempotent**, and it is a fine thing to aim for.
     choiceExplanations:
@@ -164,7 +164,7 @@ steps:
         expectedStdout: "[('p', 'q'), ('x', 'y')]"
         hidden: true
     hints:
-      - Two things turn round, which are the list and each pair in it.
+      - 'Two things turn round: the list, and each pair in it.'
       - '`reversed(moves)` goes backwards without changing the original.'
       - '`[(target, source) for source, target in ...]`'
 
@@ -177,17 +177,17 @@ steps:
       if ____:
           apply_moves(moves)
     choices:
-      - '`answer in ("y", "yes")`'
+      - '`answer in "yes"`'
       - '`answer not in ("n", "no")`'
       - '`answer == "y" or "yes"`'
-      - '`answer in "yes"`'
-    correctIndex: 0
+      - '`answer in ("y", "yes")`'
+    correctIndex: 3
     explanation: Only a real yes counts. A typo or an empty answer takes the safe path and changes nothing.
     choiceExplanations:
-      - ''
+      - With a string, `in` looks for any part of it. Even an empty answer is found.
       - Then `stop`, `wait` and an empty answer would all count as yes.
       - The right side of that `or` is just `"yes"`, which is always truthy.
-      - With a string, `in` looks for any part of it. Even an empty answer is found.
+      - ''
 
   - id: whole-organiser
     kind: exercise

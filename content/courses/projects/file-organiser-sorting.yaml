@@ -100,13 +100,17 @@ steps:
     kind: quiz
     title: Which comes first?
     body: '`Path("inbox").iterdir()` gives you everything in a directory, one path at a time. What order can you rely on?'
-    choices: [Alphabetical order, Oldest file first, No particular order, 'Directories, then files']
-    correctIndex: 2
+    choices:
+      - Alphabetical order
+      - None, since the order can vary
+      - Oldest file first
+      - Directories, then files
+    correctIndex: 1
     explanation: The order varies from one computer to another. Use `sorted()` and your program behaves the same way every time.
     choiceExplanations:
       - A file manager sorts the names for you. `iterdir()` does no such work.
-      - It can look that way on one computer, but nothing promises it.
       - ''
+      - It can look that way on one computer, but nothing promises it.
       - That is a file manager's habit. Python doesn't group them.
 
   - id: list-files

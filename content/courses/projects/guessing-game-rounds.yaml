@@ -257,5 +257,5 @@ cards:
     back: They force you to make the rule exact, and afterwards they serve as its tests.
   - id: constants
     stepId: settings-as-data
-    front: What does a name in capitals, such as `LEVELS`, tell a Python programmer?
-    back: It is a **constant**, a setting that the program reads but doesn't change. Python doesn't enforce this.
+    front: Why build both a menu and its lookup from one constant dictionary, such as `LEVELS`?
+    back: The two can never disagree, and a new choice takes just one new entry.

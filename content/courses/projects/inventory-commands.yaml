@@ -145,7 +145,7 @@ steps:
       def parse_order(words):
           """List (name, count) pairs."""
           if not words or len(words) % 2 == 1:
-              raise ValueError("Try: pen 2 ink 1")
+              raise ValueError("Give NAME COUNT pairs")
           names = words[0::2]
           counts = words[1::2]
           # Check, convert and pair them.
@@ -153,7 +153,7 @@ steps:
       def parse_order(words):
           """List (name, count) pairs."""
           if not words or len(words) % 2 == 1:
-              raise ValueError("Try: pen 2 ink 1")
+              raise ValueError("Give NAME COUNT pairs")
           names = words[0::2]
           counts = words[1::2]
           order = []
@@ -232,10 +232,12 @@ steps:
                   for name, count in order:
                       change_stock(db, name, count)
           elif verb == "new" and len(words) == 2:
-              name, price = parse_order(words)[0]
+              name, price = words
+              if not price.isdigit():
+                  raise ValueError("Use whole pence")
               if get_stock(db, name) is not None:
                   raise ValueError("Already listed")
-              add_item(db, name, price, 0)
+              add_item(db, name, int(price), 0)
           else:
               raise ValueError(HELP)
           print("Done")
@@ -256,6 +258,8 @@ steps:
                   print(error)
               except sqlite3.IntegrityError:
                   print("Not enough stock")
+              except OverflowError:
+                  print("Number too big")
           db.close()
 
       main()
@@ -285,10 +289,12 @@ steps:
                   for name, count in order:
                       change_stock(db, name, count)
           elif verb == "new" and len(words) == 2:
-              name, price = parse_order(words)[0]
+              name, price = words
+              if not price.isdigit():
+                  raise ValueError("Use whole pence")
               if get_stock(db, name) is not None:
                   raise ValueError("Already listed")
-              add_item(db, name, price, 0)
+              add_item(db, name, int(price), 0)
           else:
               raise ValueError(HELP)
           print("Done")
@@ -309,6 +315,8 @@ steps:
                   print(error)
               except sqlite3.IntegrityError:
                   print("Not enough stock")
+              except OverflowError:
+                  print("Number too big")
           db.close()
 
       main()

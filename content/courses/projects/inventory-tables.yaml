@@ -32,8 +32,8 @@ steps:
 
       - `CREATE TABLE` names the columns and their types.
       - `INSERT` adds a row.
-      - `SELECT` reads columns, and `fetchall()` returns the rows as a list
-        of tuples.
+      - `SELECT` reads columns `FROM` a table, and `fetchall()` returns the
+        rows as a list of tuples.
 
       Text inside SQL takes single quotes.
     code: |
@@ -139,8 +139,8 @@ steps:
       Instead, write a `?` **placeholder** for each value, and pass the values
       separately in a list or tuple.
 
-      `WHERE` picks the rows that fit a condition. `fetchone()` gives the
-      first of them, or `None`.
+      `WHERE` picks the rows that fit a condition, with a single `=` for
+      "equals". `fetchone()` gives the first of them, or `None`.
     code: |
       import sqlite3
 

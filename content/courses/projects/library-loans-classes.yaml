@@ -237,5 +237,5 @@ cards:
     back: A test can then choose any date, and it gets the same result whenever it runs.
   - id: cap-with-min
     stepId: cap-a-value
-    front: Which expression limits `fine` to at most 500?
-    back: '`min(fine, 500)`. Use `min` for an upper limit and `max` for a lower one.'
+    front: Which expression keeps `fine` between 0 and 500?
+    back: '`min(max(fine, 0), 500)`. `max` sets the lower limit and `min` sets the upper one.'

@@ -27,6 +27,8 @@ steps:
 
       If the library owns Emma and Dracula, and Emma is out, it returns
       `['Dracula']`.
+
+      > `LoanError` is for later. Its docstring counts as a body, so it needs no `pass`.
     starterCode: |
       class LoanError(Exception):
           """A lending rule was broken."""
@@ -136,28 +138,28 @@ steps:
     kind: code
     title: Say no out loud
     body: |
-      How should a method refuse? It could return `False`, but that gives no
-      reason, and a caller can forget to look.
+      How should a method refuse? This booking function returns `False`. That
+      gives no reason, and here the caller has forgotten to look, so twelve people
+      will turn up to no table.
 
-      An exception carries the reason and can't be missed. With a class of
-      its own, it lets the caller catch refusals, and **only** refusals.
+      An exception carries the reason and can't be missed. Your library will raise
+      `LoanError`, so that a caller can catch refusals, and **only** refusals.
     code: |
-      class BookingError(Exception):
-          pass
-
-      def book_table(guests):
+      def book_table(tables, guests):
           if guests > 8:
-              raise BookingError("Too many")
-          print("Booked for", guests)
+              return False
+          tables.append(guests)
+          return True
 
-      try:
-          book_table(4)
-          book_table(12)
-      except BookingError as error:
-          print("Sorry:", error)
+      tables = []
+      for guests in [4, 12]:
+          book_table(tables, guests)
+          print("Booked for", guests)
+      print(tables)
     expectedOutput: |
       Booked for 4
-      Sorry: Too many
+      Booked for 12
+      [4]
 
   - id: lend-book
     kind: exercise
@@ -236,15 +238,15 @@ steps:
       except Exception:
           print("You can't borrow that")
     choices:
-      - '`LoanError` will no longer be caught here'
+      - A bug in `lend_book` will look like a refusal
       - The message will appear after every loan
-      - A real bug will look like a refusal
-    correctIndex: 2
+      - '`LoanError` will no longer be caught here'
+    correctIndex: 0
     explanation: A misspelt name inside `lend_book` would turn readers away and leave no traceback. Catch only what you expect.
     choiceExplanations:
-      - '`LoanError` is a subclass of `Exception`, so it is still caught.'
-      - An `except` block runs only when something is raised.
       - ''
+      - An `except` block runs only when something is raised.
+      - '`LoanError` is a subclass of `Exception`, so it is still caught.'
 
   - id: return-book
     kind: exercise
@@ -310,6 +312,6 @@ cards:
     front: What is an **invariant** of a class?
     back: Something that must always be true of its data, such as "nobody has more than two loans". Every method must keep it true.
   - id: own-exception
-    stepId: catch-too-much
-    front: Why raise your own exception class when one of your program's rules is broken?
-    back: Callers can catch exactly that, while real bugs still surface with a traceback.
+    stepId: refuse-loudly
+    front: Why should a method refuse a request by raising an exception, and not by returning `False`?
+    back: A caller can forget to check a `False`. An exception can't be missed, and it carries the reason.

@@ -213,19 +213,22 @@ steps:
   - id: test-never-runs
     kind: quiz
     title: Spot the error
-    body: This assertion is plainly false, yet no failure is ever reported. Why not?
+    body: The second assertion is plainly false, yet no failure is ever reported. Why not?
     code: |
       import unittest
 
       class FineTest(unittest.TestCase):
-          def check_fine(self):
-              self.assertEqual(3 * 20, 99)
+          def test_one_day(self):
+              self.assertEqual(1 * 20, 20)
+
+              def test_two_days(self):
+                  self.assertEqual(2 * 20, 9)
     choices:
       - The class has no `setUp` method to call
       - The method doesn't return its result
-      - The name doesn't start with `test`
+      - The second test is defined inside the first
     correctIndex: 2
-    explanation: '`unittest` runs only methods whose names start with `test`. Make each new test fail once, to prove that it runs.'
+    explanation: Indented that far, it is a local function that nothing calls, not a method. Make each new test fail once, to prove that it runs.
     choiceExplanations:
       - '`setUp` is optional.'
       - A failed assertion raises an exception, so there is nothing to return.
@@ -257,7 +260,7 @@ steps:
           match words:
               case ["Shelf"]:
                   titles = library.list_available()
-                  print(", ".join(titles))
+                  print(", ".join(titles) or "All out")
               case ["Lend", title, name]:
                   library.lend_book(title, name, today)
                   print(name, "has", title)
@@ -266,9 +269,10 @@ steps:
                   print(HELP)
 
       def add_days(today, text):
-          if not text.isdigit():
+          if not text.isdigit() or len(text) > 4:
               print(HELP)
               return today
+          print("Days passed:", text)
           return today + timedelta(days=int(text))
 
       def main():
@@ -299,7 +303,7 @@ steps:
           match words:
               case ["Shelf"]:
                   titles = library.list_available()
-                  print(", ".join(titles))
+                  print(", ".join(titles) or "All out")
               case ["Lend", title, name]:
                   library.lend_book(title, name, today)
                   print(name, "has", title)
@@ -310,9 +314,10 @@ steps:
                   print(HELP)
 
       def add_days(today, text):
-          if not text.isdigit():
+          if not text.isdigit() or len(text) > 4:
               print(HELP)
               return today
+          print("Days passed:", text)
           return today + timedelta(days=int(text))
 
       def main():
@@ -351,7 +356,7 @@ steps:
                     print(f"Fine: {fine}p")
     tests:
       - stdin: "lend emma ana\nwait 17\nreturn emma\nquit"
-        expectedStdout: "Tests pass: True\nAna has Emma\nFine: 60p"
+        expectedStdout: "Tests pass: True\nAna has Emma\nDays passed: 17\nFine: 60p"
       - stdin: "return kim\nlend kim raj\nreturn kim\nshelf\nquit"
         expectedStdout: |
           Tests pass: True
@@ -360,7 +365,7 @@ steps:
           Fine: 0p
           Dracula, Emma, Heidi, Kim
       - stdin: "lend heidi eve\nwait 365\nreturn heidi\nquit"
-        expectedStdout: "Tests pass: True\nEve has Heidi\nFine: 500p"
+        expectedStdout: "Tests pass: True\nEve has Heidi\nDays passed: 365\nFine: 500p"
         hidden: true
     hints:
       - Follow the `Lend` case. `main` already catches any `LoanError`.

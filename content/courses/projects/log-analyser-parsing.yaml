@@ -6,17 +6,18 @@ steps:
     kind: text
     title: What happened this morning?
     body: |
-      Customers say that the online shop "was broken earlier". The evidence
-      is in its **log**, where the server writes a line for each request:
+      Customers say that the online shop "was broken earlier". Its **server**,
+      the computer that runs it, keeps a **log** with a line for each request:
 
       ```output
       09:14 GET /shop 200 35ms
       10:02 POST /pay 503 2900ms
       ```
 
-      Each has a time, a method, a page's path, a **status code** and a
-      duration in milliseconds. Status 200 means success. The 400s mean a
-      bad request, such as a missing page. From 500 up, the server failed.
+      Each has a time, an action (`GET` fetches, `POST` sends), a page's path, a
+      **status code** and a duration in milliseconds. Status 200 means success.
+      The 400s mean a bad request, such as a missing page. From 500 up, the
+      server failed.
 
       Real logs have millions of lines. Let Python read them.
 
@@ -26,7 +27,8 @@ steps:
     body: |
       A regular expression can check a line's shape and pick it apart in
       one go. Counting brackets gets hard, so name each group with
-      `(?P<name>...)` and read it with `match["name"]`.
+      `(?P<name>...)` and read it with `match["name"]`. Here `match` is just
+      a variable, not the `match` statement.
 
       `\d+` matches digits, and `\S+` a run of anything but whitespace.
       `re.fullmatch` returns `None` unless the **whole** text fits.

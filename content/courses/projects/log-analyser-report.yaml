@@ -187,24 +187,36 @@ steps:
 
   - id: exhausted
     kind: quiz
-    title: Two questions, one generator
-    body: Your report will go through the entries several times. What does this print?
+    title: Is anything left?
+    body: Your report must notice an empty log, and go through the entries several times. An empty list is falsy. What about a generator that has run out?
     code: |
       def read_durations():
           yield 30
           yield 50
 
       durations = read_durations()
-      print(sum(durations), sum(durations))
+      print(sum(durations))
+      if durations:
+          print(list(durations))
+      else:
+          print("Empty")
     isOutputPrediction: true
-    choices: [80 80, 30 50, 80 0, 80 160]
+    choices:
+      - |-
+        80
+        [30, 50]
+      - |-
+        80
+        Empty
+      - |-
+        80
+        []
     correctIndex: 2
-    explanation: A generator is used up after one pass, and then it is silently empty. For several passes, collect it with `list()`.
+    explanation: A generator can't know that it is empty without running, so it is always truthy. To test for emptiness or make several passes, collect it with `list()` first.
     choiceExplanations:
       - A list would give that. Does a generator go back to its start?
-      - '`sum` keeps asking until there is nothing left.'
+      - An `if` never asks a generator for a value, so how could it tell?
       - ''
-      - Each `sum` starts again from 0.
 
   - id: whole-analyser
     kind: exercise
@@ -213,8 +225,9 @@ steps:
     snippetTitle: Log analyser
     body: |
       Finish `main`. Read the entries of `shop.log`. If there are none, print
-      only `No requests`. Otherwise call `print_summary`. Then, if there was
-      an outage, print the times of its first and last entries:
+      only `No requests`. Otherwise call `print_summary`. Then, unless
+      `find_outage` gives an empty list, print the times of its first and last
+      entries:
 
       ```output
       Outage: 10:02 to 10:19
@@ -295,9 +308,9 @@ steps:
         expectedStdout: No requests
         hidden: true
     hints:
-      - 'You need the entries more than once, so start with `entries = list(read_log("shop.log"))`.'
-      - Two lists might be empty, the entries and the outage. Check each before you use it.
-      - 'Under `if outage:`, the two times are `outage[0].time` and `outage[-1].time`.'
+      - You need the entries more than once, so start with `entries = list(read_log("shop.log"))`.
+      - 'Two lists might be empty: the entries and the outage. Check each before you use it.'
+      - Under `if outage:`, the two times are `outage[0].time` and `outage[-1].time`.
 
 cards:
   - id: scale-a-bar
@@ -310,5 +323,5 @@ cards:
     back: The current run, which resets when the streak breaks, and the longest run so far, which never does.
   - id: generator-once
     stepId: exhausted
-    front: What happens if you loop over the same generator object a second time?
-    back: You get no items and no error. Collect it with `list()` if you need more than one pass.
+    front: '`entries` is a generator. What must you do before `if not entries:` can tell you that it is empty?'
+    back: Collect it with `list()`. A generator is always truthy, even when it has nothing to give.

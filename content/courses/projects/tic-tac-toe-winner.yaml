@@ -156,7 +156,7 @@ steps:
     body: The bug is fixed and the test with the player's board passes. What should you do with that test?
     choices:
       - Delete it, since its job is done
-      - Keep it, and run it after changes
+      - Keep it, and run it again after each change
       - Swap its board for a more usual one
     correctIndex: 1
     explanation: A bug that comes back is a **regression**. A test kept to catch that is a **regression test**.
@@ -228,6 +228,11 @@ steps:
         expectedStdout: "2\n5"
       - { testCode: 'print(find_win(list("XXO......"), "X"))', expectedStdout: None }
       - { testCode: 'print(find_win(list(".XX.O..XO"), "O"))', expectedStdout: '0', hidden: true }
+      - testCode: |
+          board = list("X.X.O.X.O")
+          print(find_win(board, "X"), "".join(board))
+        expectedStdout: 1 X.X.O.X.O
+        hidden: true
     hints:
       - This function needs no rules of its own. It only calls three others.
       - Loop over `list_free(board)`, and keep the board that `add_mark` returns in a new variable.

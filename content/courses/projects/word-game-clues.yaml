@@ -175,14 +175,14 @@ steps:
     body: Sets are good at `in` tests. Why would one be the wrong choice for the spare letters?
     choices:
       - A set can't have items removed from it
+      - A set can't record that a letter appears twice
       - A set can hold numbers but not strings
-      - A set would forget a repeated letter
-    correctIndex: 2
+    correctIndex: 1
     explanation: The secret `apple` may have two spare p's, and each can earn a clue. A set would keep only one.
     choiceExplanations:
       - It can, with `remove()` or `discard()`.
-      - Strings are perfectly at home in a set.
       - ''
+      - Strings are perfectly at home in a set.
 
   - id: build-clue
     kind: exercise

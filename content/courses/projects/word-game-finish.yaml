@@ -173,6 +173,7 @@ steps:
       def main():
           secret = random.choice(WORDS)
           history = []
+          print("Guess the five-letter word")
           print("A: right, a: move it, .: no")
           # Write the game loop.
           if secret in history:
@@ -192,6 +193,7 @@ steps:
       def main():
           secret = random.choice(WORDS)
           history = []
+          print("Guess the five-letter word")
           print("A: right, a: move it, .: no")
           while not is_game_over(history, secret):
               history.append(read_word(history))
@@ -207,6 +209,7 @@ steps:
       - |
         secret = "lemon"
         history = []
+        print("Guess the five-letter word")
         print("A: right, a: move it, .: no")
         while not is_game_over(history, secret):
             print_board(history, secret)
@@ -217,6 +220,7 @@ steps:
       - stdin: "melon\nlemon"
         setupCode: import random; random.seed(1)
         expectedStdout: |
+          Guess the five-letter word
           A: right, a: move it, .: no
           1 melon mElON
           Left: abcdfghijkpqrstuvwxyz
@@ -227,6 +231,7 @@ steps:
       - stdin: tiger
         setupCode: import random; random.seed(2)
         expectedStdout: |
+          Guess the five-letter word
           A: right, a: move it, .: no
           1 tiger TIGER
           Left: abcdfhjklmnopqsuvwxyz
@@ -237,6 +242,7 @@ steps:
       - stdin: "harp\nFlute"
         setupCode: import random; random.seed(3)
         expectedStdout: |
+          Guess the five-letter word
           A: right, a: move it, .: no
           Use 5 letters
           1 flute FLUTE
