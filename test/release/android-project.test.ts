@@ -107,6 +107,14 @@ it('keeps a left-to-right layout in every locale', () => {
   expect(getMainApplication(mainManifest).$['android:supportsRtl']).toBe('false');
 });
 
+it('lets the app set the style of the navigation bar', async () => {
+  const { getAppThemeGroup, getStylesGroupAsObject } = AndroidConfig.Styles;
+  const styles = await readXml('main/res/values/styles.xml');
+  expect(getStylesGroupAsObject(styles, getAppThemeGroup())).toMatchObject({
+    'android:enforceNavigationBarContrast': 'false',
+  });
+});
+
 it.each([
   ['values', LIGHT_COLORS],
   ['values-night', DARK_COLORS],
