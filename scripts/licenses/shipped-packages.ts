@@ -47,7 +47,6 @@ const UNSHIPPED_NAMES = new Set([
   'metro-source-map',
   'react-devtools-core',
   'react-refresh',
-  'semver',
   'sf-symbols-typescript',
   'tinyglobby',
   'type-fest',

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import moment from 'moment';
 
 import { planReminders } from '@/domain/reminders/reminder-plan';
