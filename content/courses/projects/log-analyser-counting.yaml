@@ -258,5 +258,5 @@ cards:
     back: A few very slow requests drag the mean up, while the median stays with the middle value.
   - id: key-with-largest-value
     stepId: max-by-value
-    front: How do you get the key with the largest value in the dictionary `scores`?
-    back: '`max(scores, key=scores.get)`'
+    front: '`scores` maps names to points. Why does plain `max(scores)` not find the winner?'
+    back: It compares the keys, so you get the last name alphabetically. Add `key=scores.get`.
