@@ -2,6 +2,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { sm: 6, md: 12, pill: 999 };
 
 export const OUTLINE_WIDTH = 2;
+/** With the outline, content sits one large space from the edge of a card. */
+export const CARD_PADDING = SPACING.lg - OUTLINE_WIDTH;
 export const HEADER_RULE_WIDTH = 3;
 export const BEVEL_HEIGHT = 5;
 export const MIN_TOUCH_SIZE = 44;

@@ -12,7 +12,6 @@ import { celebrationShown } from '@/store/slices/celebrations';
 import { MilestoneCard } from './milestone-card';
 
 const DISPLAY_DURATION_MS = 3_000;
-const HEADER_CLEARANCE = 66;
 
 /** Shows queued milestones in turn. It takes no touches and waits while the keyboard is open. */
 export function CelebrationToast(): ReactNode {
@@ -31,7 +30,7 @@ export function CelebrationToast(): ReactNode {
 
   if (!milestone) return null;
   return (
-    <View style={[styles.layer, { top: top + HEADER_CLEARANCE }]}>
+    <View style={[styles.layer, { paddingTop: top + SPACING.xs }]}>
       <SlideIn key={JSON.stringify(milestone)} from="top" style={styles.toast}>
         <Confetti />
         <MilestoneCard milestone={milestone} />
@@ -41,6 +40,6 @@ export function CelebrationToast(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   toast: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.md },
 });

@@ -51,5 +51,5 @@ export function MilestoneCard({ milestone }: { milestone: Milestone }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
 });

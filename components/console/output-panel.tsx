@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { PreformattedText } from '@/components/ui/preformatted-text';
-import { OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { CARD_PADDING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 interface OutputPanelProps {
@@ -38,7 +38,7 @@ export function OutputPanel({
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    paddingHorizontal: SPACING.lg - OUTLINE_WIDTH,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
     backgroundColor: colors.consoleBackground,
   },

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PreformattedText } from '@/components/ui/preformatted-text';
+import { CARD_PADDING } from '@/constants/theme';
 import { createOutputExcerpt } from '@/domain/console/output-excerpt';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { findFirstDifference, type MarkedOutput } from '@/domain/grading/first-difference';
@@ -115,4 +116,4 @@ function OutputText({
   );
 }
 
-const styles = StyleSheet.create({ details: { padding: 14 } });
+const styles = StyleSheet.create({ details: { padding: CARD_PADDING } });

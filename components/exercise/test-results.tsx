@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { CARD_PADDING, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format-count';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -84,7 +84,7 @@ export function TestResults({ code, caseResults, caseCount }: TestResultsProps):
 const useStyles = createThemedStyles((colors) => ({
   header: { backgroundColor: colors.dangerSurface },
   passedHeader: { backgroundColor: colors.successSurface },
-  summary: { paddingLeft: 14, paddingVertical: SPACING.sm },
+  summary: { paddingLeft: CARD_PADDING, paddingVertical: SPACING.sm },
   tabs: { flexShrink: 1 },
   tab: {
     alignItems: 'center',

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CourseCard } from '@/components/courses/course-card';
 import { Row } from '@/components/ui/layout';
 import { Screen, ScreenBody } from '@/components/ui/screen';
+import { getCourse } from '@/domain/curriculum';
+import { useAppSelector } from '@/hooks/use-store';
+import { curriculum } from '@/services/curriculum';
+import { selectLessonToContinue } from '@/store/selectors';
 
 import { ContinueCard } from './continue-card';
 import { DailyGoalCard, DueCardsCard } from './daily-cards';
@@ -10,6 +15,7 @@ import { HomeBanner } from './home-banner';
 import { LevelCard } from './level-card';
 
 export function HomeScreen(): ReactNode {
+  const lesson = useAppSelector(selectLessonToContinue);
   return (
     <Screen>
       <ScreenBody banner={<HomeBanner />}>
@@ -19,6 +25,7 @@ export function HomeScreen(): ReactNode {
           <DueCardsCard />
         </Row>
         <LevelCard />
+        {lesson && <CourseCard course={getCourse(curriculum, lesson.courseId)} />}
       </ScreenBody>
     </Screen>
   );

@@ -4,7 +4,10 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
 import { ScreenBody } from '@/components/ui/screen';
+import { createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { draftChanged } from '@/store/slices/drafts';
 import type { CodeStep, TextStep } from '@/types/content';
 
 import { LessonHeader } from './lesson-header';
@@ -35,18 +38,24 @@ export function ReadingView({
   );
 }
 
-function TryItButton({ step: { id, title, code, inputFiles } }: { step: CodeStep }): ReactNode {
+function TryItButton({ step }: { step: CodeStep }): ReactNode {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const hasReplaceableDraft = useAppSelector(({ drafts }) => {
+    const draft = drafts[step.id];
+    return draft !== undefined && !hasUnsavedCode(draft);
+  });
+
+  function openExample(): void {
+    const program = { title: step.title, code: step.code, inputFiles: step.inputFiles };
+    if (hasReplaceableDraft)
+      dispatch(draftChanged({ draftId: step.id, draft: createDraft(program) }));
+    navigation.navigate('TryIt', { stepId: step.id, program });
+  }
+
   return (
     <Row>
-      <Button
-        label="Try it"
-        icon="terminal"
-        isCompact
-        onPress={() =>
-          navigation.navigate('TryIt', { stepId: id, program: { title, code, inputFiles } })
-        }
-      />
+      <Button label="Try it" icon="terminal" isCompact onPress={openExample} />
     </Row>
   );
 }

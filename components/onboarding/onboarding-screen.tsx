@@ -32,7 +32,7 @@ const SLIDES = [
   {
     pose: 'coding',
     title: 'Make it yours',
-    message: 'Choose a look, and a daily nudge if you’d like one.',
+    message: 'Choose a look, and a daily nudge if that helps you keep going.',
     Content: Preferences,
   },
 ] as const;

@@ -12,7 +12,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-row';
 import { ACCENT_COLORS } from '@/constants/colors';
 import { DAILY_GOALS } from '@/constants/rewards';
-import { SPACING } from '@/constants/theme';
+import { CARD_PADDING, SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -108,5 +108,5 @@ export function Preferences(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { gap: SPACING.md, paddingHorizontal: 14, paddingVertical: 10 },
+  option: { gap: SPACING.md, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
 });

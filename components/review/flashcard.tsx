@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Markdown } from '@/components/markdown/markdown';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Mascot } from '@/components/ui/mascot';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { extractLessonId, getById, getCourse, getLesson } from '@/domain/curriculum';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
@@ -44,9 +45,12 @@ export function Flashcard({ cardId, isRevealed, onReveal }: FlashcardProps): Rea
         {/* Screen readers read the question and use the "Show answer" button. */}
         <Pressable accessible={false} tabIndex={-1} onPress={onReveal} style={styles.content}>
           {question}
-          <AppText variant="caption" color="textSecondary" isCentered style={styles.prompt}>
-            Think of your answer, then tap
-          </AppText>
+          <View style={styles.prompt}>
+            {!isShortWindow && <Mascot pose="thinking" size={96} />}
+            <AppText variant="caption" color="textSecondary" isCentered>
+              Think of your answer, then tap
+            </AppText>
+          </View>
         </Pressable>
       </CardFace>
       {isRevealed && (
@@ -114,6 +118,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
-  prompt: { marginTop: 'auto' },
+  prompt: { alignItems: 'center', gap: SPACING.sm, marginTop: 'auto' },
   divider: { height: OUTLINE_WIDTH, backgroundColor: colors.divider },
 }));

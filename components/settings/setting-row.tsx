@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
+import { CARD_PADDING } from '@/constants/theme';
 
 interface SettingRowProps {
   title: string;
@@ -23,4 +24,6 @@ export function SettingRow({ title, controls, children }: SettingRowProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ setting: { paddingHorizontal: 14, paddingVertical: 10 } });
+const styles = StyleSheet.create({
+  setting: { paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+});

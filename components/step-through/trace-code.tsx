@@ -5,7 +5,7 @@ import { HighlightedCode } from '@/components/code/highlighted-code';
 import { useCodeMetrics } from '@/components/code/use-code-metrics';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { CARD_PADDING, CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { TraceStep } from '@/types/python';
 
@@ -58,7 +58,7 @@ export function TraceCode({ code, step, caption }: TraceCodeProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   caption: {
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: colors.divider,

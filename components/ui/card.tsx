@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { CARD_PADDING, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 interface CardProps extends ViewProps {
@@ -33,5 +33,5 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderWidth: OUTLINE_WIDTH, borderRadius: RADIUS.md, overflow: 'hidden' },
-  padded: { gap: SPACING.md, padding: SPACING.lg - OUTLINE_WIDTH },
+  padded: { gap: SPACING.md, padding: CARD_PADDING },
 });

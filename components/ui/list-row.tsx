@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { CARD_PADDING, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -22,7 +22,13 @@ export function GroupSegment({
 }: GroupSegmentProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.firstSegment,
+        isLast ? styles.lastSegment : styles.overlappingSegment,
+      ]}
+    >
       {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
@@ -105,18 +111,28 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.md,
     borderTopRightRadius: RADIUS.md,
   },
+  // FlashList tolerates a 1 pt error in row heights, which would leave gaps in the outline.
+  overlappingSegment: { paddingBottom: 1, marginBottom: -1 },
   lastSegment: {
     borderBottomWidth: OUTLINE_WIDTH,
     borderBottomLeftRadius: RADIUS.md,
     borderBottomRightRadius: RADIUS.md,
   },
-  divider: { height: 1, backgroundColor: colors.divider },
+  divider: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 52,
-    paddingHorizontal: SPACING.lg - OUTLINE_WIDTH,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
   highlighted: { backgroundColor: colors.surfaceSelected },

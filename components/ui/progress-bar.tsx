@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.track,
   },
   fill: { height: '100%', backgroundColor: colors.success },
-  value: { minWidth: 28, textAlign: 'right' },
+  value: { minWidth: 38, textAlign: 'right' },
 }));

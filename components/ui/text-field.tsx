@@ -52,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -OUTLINE_WIDTH,
     padding: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
