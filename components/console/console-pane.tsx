@@ -2,14 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { InputFileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { IconName } from '@/types/icon';
+import type { InputFiles } from '@/types/python';
 
 import { ConsoleRowText } from './console-row-text';
 import { InputPrompt } from './input-prompt';
@@ -22,6 +24,8 @@ import type { PythonRun } from './use-python-run';
 interface ConsolePaneProps {
   run: PythonRun;
   action?: { label: string; icon: IconName; onPress: () => void };
+  /** Listed until the first run, so that the learner can see what the program may read. */
+  inputFiles?: InputFiles;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +38,7 @@ function describePhase({ phase, result }: PythonRun): string {
 }
 
 /** The live output of a run, with its input prompt. */
-export function ConsolePane({ run, action, style }: ConsolePaneProps): ReactNode {
+export function ConsolePane({ run, action, inputFiles, style }: ConsolePaneProps): ReactNode {
   const styles = useStyles();
   const autoScrollProps = useAutoScroll(run);
   return (
@@ -53,7 +57,7 @@ export function ConsolePane({ run, action, style }: ConsolePaneProps): ReactNode
           {...autoScrollProps}
           data={run.rows}
           renderItem={({ item }) => <ConsoleRowText row={item} />}
-          ListFooterComponent={<ConsoleStatus run={run} />}
+          ListFooterComponent={<ConsoleStatus run={run} inputFiles={inputFiles} />}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.rows}
           indicatorStyle="white"
@@ -66,13 +70,13 @@ export function ConsolePane({ run, action, style }: ConsolePaneProps): ReactNode
   );
 }
 
-function ConsoleStatus({ run }: { run: PythonRun }): ReactNode {
+function ConsoleStatus({ run, inputFiles }: ConsolePaneProps): ReactNode {
   const runnerState = useRunnerState();
   // The interpreter also restarts after a timeout or Stop, which should not hide that outcome.
   const isStartVisible =
     !run.result || run.result.status === 'crashed' || run.result.status === 'unavailable';
   return (
-    <>
+    <Column gap="sm">
       {run.result && (
         <RunOutcome code={run.code} result={run.result} hasOutput={run.rows.length > 0} />
       )}
@@ -90,7 +94,8 @@ function ConsoleStatus({ run }: { run: PythonRun }): ReactNode {
           Python is ready. Tap Run to see what your code prints.
         </AppText>
       )}
-    </>
+      {run.phase === 'idle' && <InputFileChips inputFiles={inputFiles} />}
+    </Column>
   );
 }
 

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 
 import { HighlightedCode } from '@/components/code/highlighted-code';
 import { OutputPanel } from '@/components/console/output-panel';
-import { Card } from '@/components/ui/card';
+
+import { countWidestLineColumns, FittedCodeFrame } from './fitted-code-frame';
+
+const GUTTER_COLUMN_COUNT = 3;
 
 interface CodeCardProps {
   code: string;
@@ -12,11 +15,25 @@ interface CodeCardProps {
 }
 
 /** Read-only code, with what it prints underneath. */
-export function CodeCard({ code, output, errorText, hasLineNumbers }: CodeCardProps): ReactNode {
+export function CodeCard({
+  code,
+  output = '',
+  errorText,
+  hasLineNumbers,
+}: CodeCardProps): ReactNode {
+  const codeColumnCount = countWidestLineColumns(code) + (hasLineNumbers ? GUTTER_COLUMN_COUNT : 0);
   return (
-    <Card isFlush color="codeBackground">
+    <FittedCodeFrame columnCount={Math.max(codeColumnCount, countWidestLineColumns(output))}>
       <HighlightedCode code={code.trimEnd()} hasLineNumbers={hasLineNumbers} />
-      {output || errorText ? <OutputPanel text={output ?? ''} errorText={errorText} /> : null}
-    </Card>
+      {output || errorText ? <OutputPanel text={output} errorText={errorText} /> : null}
+    </FittedCodeFrame>
+  );
+}
+
+export function OutputCard({ text }: { text: string }): ReactNode {
+  return (
+    <FittedCodeFrame columnCount={countWidestLineColumns(text)}>
+      <OutputPanel text={text} isLabelHidden />
+    </FittedCodeFrame>
   );
 }

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OutputPanel } from '@/components/console/output-panel';
 import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import type { TextVariant } from '@/constants/theme';
 import type { MarkdownBlock } from '@/types/content';
 
-import { CodeCard } from './code-card';
+import { CodeCard, OutputCard } from './code-card';
 import { InlineText } from './inline-text';
 
 interface MarkdownProps {
@@ -52,11 +50,7 @@ function Block({ block, variant }: { block: MarkdownBlock; variant: TextVariant 
     case 'code':
       return <CodeCard code={block.code} output={block.output} />;
     case 'output':
-      return (
-        <Card isFlush>
-          <OutputPanel text={block.text} isLabelHidden />
-        </Card>
-      );
+      return <OutputCard text={block.text} />;
   }
 }
 

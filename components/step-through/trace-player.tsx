@@ -44,6 +44,7 @@ export function TracePlayer({ code, trace, result, transcript }: TracePlayerProp
   const step = steps[stepIndex];
   useAnnouncement(step ? describeStep(step) : null);
   if (!step) throw new Error(`stepIndex ${stepIndex} is outside a trace of ${steps.length} steps`);
+  const [currentFrame, ...suspendedFrames] = describeFrames(step, steps[stepIndex - 1]);
   const isLastStep = stepIndex === steps.length - 1;
 
   return (
@@ -57,12 +58,13 @@ export function TracePlayer({ code, trace, result, transcript }: TracePlayerProp
           />
         )}
         {isLastStep && <ErrorCard result={result} code={code} />}
-        {describeFrames(step, steps[stepIndex - 1]).map((frame, index) => (
-          <FrameCard key={index} frame={frame} isSuspended={index > 0} />
-        ))}
+        {currentFrame && <FrameCard frame={currentFrame} isSuspended={false} />}
         <Card isFlush role="region" aria-label="Output so far">
           <OutputPanel text={takeOutputEnd(transcript.slice(0, step.outputLength).trimEnd())} />
         </Card>
+        {suspendedFrames.map((frame, index) => (
+          <FrameCard key={index} frame={frame} isSuspended />
+        ))}
       </ScreenBody>
       <Footer>
         <StepSlider stepIndex={stepIndex} stepCount={steps.length} onChange={setStepIndex} />
