@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
 import { createEditorModel, reduceEditor, type EditorAction } from '@/domain/editor/editor-reducer';
 import { createEditorState, type EditorState } from '@/domain/editor/editor-state';
@@ -47,13 +47,19 @@ export function useCodeEditor({
   const latestModelRef = useRef(model);
   const inputRef = useRef<CodeInputHandle>(null);
 
+  // A stable `dispatch` keeps the key bar's keys from rendering on every keystroke.
+  const onChangeCodeRef = useRef(onChangeCode);
+  useLayoutEffect(() => {
+    onChangeCodeRef.current = onChangeCode;
+  }, [onChangeCode]);
+
   function dispatch(action: EditorAction): void {
     const previousCode = latestModelRef.current.history.present.text;
     const nextModel = reduceEditor(latestModelRef.current, action);
     latestModelRef.current = nextModel;
     setModel(nextModel);
     const code = nextModel.history.present.text;
-    if (code !== previousCode) onChangeCode(code);
+    if (code !== previousCode) onChangeCodeRef.current(code);
   }
 
   function replaceCode(code: string, caretOffset = 0): void {

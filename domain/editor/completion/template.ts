@@ -19,6 +19,7 @@ export interface Completion {
 export type Template = string;
 
 const WORD_CHARACTER = new RegExp(`[${LETTER_RANGES}\\d]`);
+const ASSIGNMENT_OR_COMPARISON = /^ *(?:[-+*/%<>=!]*=|[<>]) +/;
 
 /** Returns the word characters directly before `offset`. */
 export function getWordBefore(text: string, offset: number): string {
@@ -65,14 +66,21 @@ export function createWordCompletion(template: Template): Completion {
   };
 }
 
-/** Follows the operand before the caret, replacing any spaces already typed after it. */
+/**
+ * Follows the operand before the caret, replacing any spaces already typed after it.
+ * An assignment or comparison operator also replaces one that is directly after the caret.
+ */
 export function createOperatorCompletion(template: Template): Completion {
   return {
     label: getLabel(template),
     operation: (state) => {
-      const lineStart = getLineStart(state.text, state.selection.start);
-      const linePrefix = state.text.slice(lineStart, state.selection.start);
-      return insertTemplate(state, lineStart + linePrefix.trimEnd().length, template);
+      const { text, selection } = state;
+      const lineStart = getLineStart(text, selection.start);
+      const start = lineStart + text.slice(lineStart, selection.start).trimEnd().length;
+      const nextOperator = ASSIGNMENT_OR_COMPARISON.exec(text.slice(selection.end))?.[0] ?? '';
+      const end =
+        selection.end + (ASSIGNMENT_OR_COMPARISON.test(template) ? nextOperator.length : 0);
+      return insertTemplate({ text, selection: { start, end } }, start, template);
     },
   };
 }

@@ -67,6 +67,7 @@ it.each([
   ['a = in|input()', 'int()', 'a = int(|input()'],
   ['a = ""\na.up|', 'upper()', 'a = ""\na.upper()|'],
   ['score |', '=', 'score = |'],
+  ['score |= 1', '+=', 'score += |1'],
   ['if a:\n    b\n    |', 'else:', 'if a:\n    b\nelse:\n    |'],
   ['for i in range(3|)', ':', 'for i in range(3):\n    |'],
 ])('at %j, applies %s', (before, label, after) => {
