@@ -6,7 +6,7 @@ const MAX_ROW_LENGTH = 1_000;
 export interface ConsoleRow {
   segments: OutputChunk[];
   length: number;
-  /** True when later output starts a new row. */
+  /** True once a line break has ended the row. */
   isClosed: boolean;
 }
 
@@ -21,8 +21,12 @@ function extendRow(row: ConsoleRow, stream: OutputChunk['stream'], piece: string
     lastSegment?.stream === stream
       ? [...row.segments.slice(0, -1), { stream, text: lastSegment.text + text }]
       : [...row.segments, { stream, text }];
-  const length = row.length + text.length;
-  return { segments, length, isClosed: hasNewline || length >= MAX_ROW_LENGTH };
+  return { segments, length: row.length + text.length, isClosed: hasNewline };
+}
+
+/** A full row still takes its line break, which would otherwise show as an empty row. */
+function canExtendRow(row: ConsoleRow | undefined, piece: string): boolean {
+  return row !== undefined && !row.isClosed && (row.length < MAX_ROW_LENGTH || piece === '\n');
 }
 
 /** Returns a new array. Closed rows keep their identity, so they do not render again. */
@@ -30,7 +34,9 @@ export function appendOutput(rows: ConsoleRow[], chunks: OutputChunk[]): Console
   const nextRows = rows.slice();
   for (const { stream, text } of chunks) {
     for (const piece of text.match(ROW_PIECE_PATTERN) ?? []) {
-      const openRow = nextRows[nextRows.length - 1]?.isClosed ? undefined : nextRows.pop();
+      const openRow = canExtendRow(nextRows[nextRows.length - 1], piece)
+        ? nextRows.pop()
+        : undefined;
       nextRows.push(extendRow(openRow ?? EMPTY_ROW, stream, piece));
     }
   }

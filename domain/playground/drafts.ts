@@ -1,4 +1,6 @@
-import type { Draft, Program } from '@/types/learner';
+import mapValues from 'lodash/mapValues';
+
+import type { Draft, LearnerData, Program } from '@/types/learner';
 
 import { DEFAULT_SNIPPET_TITLE } from './snippet-title';
 
@@ -16,4 +18,19 @@ export function createDraft(
 /** True when replacing the draft would lose text that exists nowhere else. */
 export function hasUnsavedCode(draft: Draft): boolean {
   return draft.code !== draft.baselineCode && draft.code.trim() !== '';
+}
+
+/** Without its snippet, a draft holds the only copy of the code, so it counts as unsaved. */
+export function detachSnippet(draft: Draft): Draft {
+  return { ...draft, snippetId: null, baselineCode: '' };
+}
+
+/** A snippet is missing at launch when its record is damaged or its deletion was interrupted. */
+export function detachMissingSnippets(
+  drafts: LearnerData['drafts'],
+  snippets: LearnerData['snippets'],
+): LearnerData['drafts'] {
+  return mapValues(drafts, (draft) =>
+    draft.snippetId === null || snippets[draft.snippetId] ? draft : detachSnippet(draft),
+  );
 }

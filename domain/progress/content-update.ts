@@ -1,10 +1,13 @@
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 
+import { findAdjacentLesson } from '@/domain/curriculum';
 import { PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
 import { createReviewCard } from '@/domain/review/scheduling';
 import type { CurriculumOutline, Lesson } from '@/types/content';
 import type { LearnerData, LessonProgress, Timestamp } from '@/types/learner';
+
+import { createLessonProgress } from './lesson-progress';
 
 function dropOrphanedSteps(lesson: Lesson, progress: LessonProgress): LessonProgress {
   const stepIds = lesson.steps.map((step) => step.id);
@@ -20,7 +23,8 @@ function dropOrphanedSteps(lesson: Lesson, progress: LessonProgress): LessonProg
 }
 
 /**
- * Drops records whose ids left the curriculum and gives completed lessons their new cards.
+ * Drops records whose ids left the curriculum, gives completed lessons their new cards and records
+ * the lesson after each as available, so that a later update cannot lock it.
  * Unchanged records keep their identity, so they are not written again.
  */
 export function reconcileWithContent(
@@ -35,12 +39,13 @@ export function reconcileWithContent(
   for (const lesson of curriculum.lessons) {
     const lessonProgress = data.progress[lesson.id];
     if (lessonProgress) progress[lesson.id] = dropOrphanedSteps(lesson, lessonProgress);
+    const isCompleted = lessonProgress?.state === 'completed';
+    const nextLesson = isCompleted && findAdjacentLesson(curriculum, lesson, 1);
+    if (nextLesson) progress[nextLesson.id] ??= createLessonProgress();
     for (const step of lesson.steps) draftIds.add(step.id);
     for (const cardId of lesson.cardIds) {
       const card = data.cards[cardId];
-      if (card || lessonProgress?.state === 'completed') {
-        cards[cardId] = card ?? createReviewCard(cardId, now);
-      }
+      if (card || isCompleted) cards[cardId] = card ?? createReviewCard(cardId, now);
     }
   }
 

@@ -59,7 +59,9 @@ export function finishPass(
   const firstTryCount = attempts.filter(
     (attempt) => attempt.passed && attempt.attempts === 1,
   ).length;
-  const isUnaided = attempts.every((attempt) => attempt.passed && attempt.hintsUsed === 0);
+  const isUnaided = attempts.every(
+    (attempt) => attempt.passed && attempt.hintsUsed === 0 && !attempt.hasUsedSolution,
+  );
   return {
     state: 'completed',
     currentStepId: null,
@@ -70,4 +72,15 @@ export function finishPass(
     hasUnaidedCompletion: progress.hasUnaidedCompletion || isUnaided,
     attempts: {},
   };
+}
+
+/** Of two records of one lesson, the one with more completions, else the one opened last. */
+export function chooseFurthestProgress(
+  first: LessonProgress,
+  second: LessonProgress,
+): LessonProgress {
+  if (first.completionCount !== second.completionCount) {
+    return first.completionCount > second.completionCount ? first : second;
+  }
+  return (first.lastOpenedAt ?? '') > (second.lastOpenedAt ?? '') ? first : second;
 }

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Activity, ActivityMonth, LocalDate, Stats, XpEvent } from '@/types/learner';
 
@@ -6,7 +7,7 @@ import { calculateStreaks } from './streak';
 
 interface MonthSummary {
   activeDates: LocalDate[];
-  xp: number;
+  nonAchievementXp: number;
   goalDayCount: number;
   achievementEvents: XpEvent[];
 }
@@ -26,15 +27,15 @@ function summarizeMonth(month: ActivityMonth): MonthSummary {
 
   const summary: MonthSummary = {
     activeDates: Object.keys(month),
-    xp: 0,
+    nonAchievementXp: 0,
     goalDayCount: 0,
     achievementEvents: [],
   };
   for (const day of Object.values(month)) {
     if (day.isGoalMet) summary.goalDayCount += 1;
     for (const event of day.events) {
-      summary.xp += event.amount;
       if (event.source === 'achievement') summary.achievementEvents.push(event);
+      else summary.nonAchievementXp += event.amount;
     }
   }
   monthSummaryCache.set(month, summary);
@@ -44,9 +45,15 @@ function summarizeMonth(month: ActivityMonth): MonthSummary {
 export function summarizeActivity(activity: Activity): ActivitySummary {
   const months = Object.values(activity).map(summarizeMonth);
   const streaks = calculateStreaks(months.flatMap((month) => month.activeDates));
+  // An achievement is awarded again while the month that holds its event is unreadable.
+  const achievementEvents = uniqBy(
+    months.flatMap((month) => month.achievementEvents),
+    'id',
+  );
+  const totalXp = sumBy(months, 'nonAchievementXp') + sumBy(achievementEvents, 'amount');
   return {
-    stats: { ...streaks, totalXp: sumBy(months, 'xp') },
+    stats: { ...streaks, totalXp },
     goalDayCount: sumBy(months, 'goalDayCount'),
-    achievementEvents: months.flatMap((month) => month.achievementEvents),
+    achievementEvents,
   };
 }

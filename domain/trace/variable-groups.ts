@@ -63,12 +63,18 @@ function groupVariables(
   return groups;
 }
 
+/** Omits a frame that is returning: the next frame at its depth belongs to another call. */
+function getContinuingFrames(step: TraceStep): TraceFrame[] {
+  return step.event === 'return' ? step.frames.slice(0, -1) : step.frames;
+}
+
 /** The call stack of `step`, innermost first, with what changed since `previousStep` marked. */
 export function describeFrames(step: TraceStep, previousStep: TraceStep | undefined): FrameView[] {
+  const previousFrames = previousStep ? getContinuingFrames(previousStep) : [];
   return step.frames
     .map((frame, depth) => ({
       functionName: frame.functionName,
-      groups: groupVariables(frame, previousStep?.frames[depth], step.frames.slice(0, depth)),
+      groups: groupVariables(frame, previousFrames[depth], step.frames.slice(0, depth)),
     }))
     .reverse();
 }

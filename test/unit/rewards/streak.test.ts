@@ -1,0 +1,54 @@
+import * as fc from 'fast-check';
+import moment from 'moment';
+
+import { calculateStreaks, getDisplayedStreak } from '@/domain/rewards/streak';
+
+function addDays(date, dayCount) {
+  return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
+}
+
+/** The dates lie around 29 February 2028. */
+function assertForAnyDates(checkDates) {
+  const dateArbitrary = fc.nat(20).map((offset) => addDays('2028-02-20', offset));
+  fc.assert(
+    fc.property(fc.array(dateArbitrary, { minLength: 1, maxLength: 30, size: 'max' }), checkDates),
+    { seed: 2027 },
+  );
+}
+
+it('shows 0 before any activity', () => {
+  expect(getDisplayedStreak(calculateStreaks([]), '2027-01-11')).toBe(0);
+});
+
+it('keeps the longest streak after a gap', () => {
+  expect(calculateStreaks(['2026-12-30', '2026-12-31', '2027-01-01', '2027-01-03'])).toEqual({
+    currentStreak: 1,
+    longestStreak: 3,
+    lastActiveDate: '2027-01-03',
+  });
+});
+
+it('adds 1 on the day after lastActiveDate', () => {
+  assertForAnyDates((dates) => {
+    const { currentStreak, lastActiveDate } = calculateStreaks(dates);
+    expect(calculateStreaks([...dates, addDays(lastActiveDate, 1)]).currentStreak).toBe(
+      currentStreak + 1,
+    );
+  });
+});
+
+it('restarts at 1 two days after lastActiveDate', () => {
+  assertForAnyDates((dates) => {
+    const { longestStreak, lastActiveDate } = calculateStreaks(dates);
+    expect(calculateStreaks([...dates, addDays(lastActiveDate, 2)])).toMatchObject({
+      currentStreak: 1,
+      longestStreak,
+    });
+  });
+});
+
+it('ignores the order and repetition of dates', () => {
+  assertForAnyDates((dates) => {
+    expect(calculateStreaks([...dates, ...dates].reverse())).toEqual(calculateStreaks(dates));
+  });
+});

@@ -1,0 +1,57 @@
+import { describeFrames } from '@/domain/trace/variable-groups';
+
+function createInt(text) {
+  return { typeName: 'int', text, objectId: null, items: null, omittedItemCount: 0 };
+}
+
+function createList(items, omittedItemCount = 0) {
+  return { typeName: 'list', text: `[${items}]`, objectId: 1, items, omittedItemCount };
+}
+
+/** The first argument holds the module's variables; each further one is a call of `f`. */
+function createStep(...scopes) {
+  const frames = scopes.map((scope, depth) => ({
+    functionName: depth === 0 ? null : 'f',
+    variables: Object.entries(scope).map(([name, value]) => ({ name, value })),
+  }));
+  return { event: 'line', frames };
+}
+
+function listChangedParts(step, previousStep) {
+  const parts = describeFrames(step, previousStep)[0].groups.flatMap((group) => group.parts);
+  return parts.filter((part) => part.isChanged).map((part) => part.text);
+}
+
+it.each([
+  ['an unchanged value', createInt('1'), createInt('1'), []],
+  ['a changed value', createInt('1'), createInt('2'), ['2']],
+  ['an appended item', createList(['1']), createList(['1', '2']), ['2']],
+  ['a shortened list', createList(['1', '2', '3']), createList(['1', '2']), ['1', '2']],
+  ['an emptied list', createList(['1']), createList([]), ['[]']],
+  ['growth beyond the shown items', createList(['1'], 4), createList(['1'], 5), ['+5 more']],
+])('marks the difference for %s', (_name, previousValue, value, expectedParts) => {
+  expect(listChangedParts(createStep({ x: value }), createStep({ x: previousValue }))).toEqual(
+    expectedParts,
+  );
+});
+
+it('marks the variables of a call that directly follows a return as new', () => {
+  const step = createStep({}, { n: createInt('1') });
+  expect(listChangedParts(step, { ...step, event: 'return' })).toEqual(['1']);
+});
+
+it('groups the names of one object, but not equal immutable values', () => {
+  const [frame] = describeFrames(
+    createStep({ a: createList([]), b: createList([]), x: createInt('1'), y: createInt('1') }),
+  );
+  expect(frame.groups.map((group) => group.names)).toEqual([['a', 'b'], ['x'], ['y']]);
+});
+
+it('lists the innermost frame first, with the outer name of a shared object', () => {
+  expect(
+    describeFrames(createStep({ basket: createList([]) }, { items: createList([]) })),
+  ).toMatchObject([
+    { functionName: 'f', groups: [{ outerAlias: 'basket' }] },
+    { functionName: null, groups: [{ outerAlias: null }] },
+  ]);
+});
