@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import isEqualWith from 'lodash/isEqualWith';
 import orderBy from 'lodash/orderBy';
 
@@ -14,6 +14,9 @@ import { curriculum } from '@/services/curriculum';
 import type { Activity, LearnerData, LessonProgress, Settings, Timestamp } from '@/types/learner';
 
 import type { AppState } from './create-store';
+
+// The default weakMapMemoize would retain one result for every timestamp that the clock has held.
+const createSelector = createSelectorCreator(lruMemoize);
 
 const UNSTARTED_LESSON = createLessonProgress();
 

@@ -1,12 +1,15 @@
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
+import { chooseFurthestProgress } from '@/domain/progress/lesson-progress';
 import { mergeActivityMonths } from '@/domain/rewards/activity';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { finishInterruptedRemoval } from './atomic-removal';
 import { createEmptyCollections, type Collections, type RecordTypes } from './collections';
 import { RECORD_SCHEMAS } from './record-schemas';
+import { readRemovalJournal, REMOVAL_JOURNAL_KEY } from './removal-journal';
 import {
+  formatStorageKey,
   isNewerFormatKey,
   parseStorageKey,
   type CollectionName,
@@ -17,18 +20,27 @@ export class NewerFormatError extends Error {}
 
 export interface LoadedRecords {
   collections: Collections;
-  /** By ascending generation. */
-  validEntries: { key: string; address: RecordAddress }[];
-  damagedKeys: string[];
+  validAddresses: RecordAddress[];
+  /** Values that are unreadable or invalid. */
+  damagedAddresses: RecordAddress[];
+  /** The keys of an interrupted removal, which are not loaded. Null when there is no journal. */
+  journaledKeys: string[] | null;
 }
 
-/** A value can be unreadable at one launch and readable at the next, beside its successor. */
+/**
+ * A value can be unreadable at one launch and readable at the next, beside its successor.
+ * In the other collections the newer generation wins.
+ */
 const GENERATION_MERGERS: {
   [Name in CollectionName]?: (
     older: RecordTypes[Name],
     newer: RecordTypes[Name],
   ) => RecordTypes[Name];
-} = { activity: mergeActivityMonths };
+} = {
+  activity: mergeActivityMonths,
+  progress: chooseFurthestProgress,
+  cards: (older, newer) => (older.reviewCount > newer.reviewCount ? older : newer),
+};
 
 /** An unreadable key maps to null. */
 async function readValues(
@@ -65,34 +77,36 @@ function addRecord<Name extends CollectionName>(
   return true;
 }
 
-/** Rejects when storage is unavailable or has a newer format. */
+/** Writes nothing. Rejects when storage is unavailable or has a newer format. */
 export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecords> {
-  await finishInterruptedRemoval(storage);
   const allKeys = await storage.getAllKeys();
   const newerKey = allKeys.find(isNewerFormatKey);
   if (newerKey) throw new NewerFormatError(`Storage key "${newerKey}" has a newer format version`);
 
-  const entries = allKeys.flatMap((key) => {
-    const address = parseStorageKey(key);
-    return address ? [{ key, address }] : [];
-  });
-  const storedKeys = entries.map((entry) => entry.key);
-  const values = await readValues(storage, storedKeys);
-  if (storedKeys.length > 1 && storedKeys.every((key) => !values.get(key))) {
-    throw new Error(`None of the ${storedKeys.length} stored values could be read`);
+  const journaledKeys = allKeys.includes(REMOVAL_JOURNAL_KEY)
+    ? await readRemovalJournal(storage)
+    : null;
+  const addresses = difference(allKeys, journaledKeys ?? []).flatMap(
+    (key) => parseStorageKey(key) ?? [],
+  );
+  const keys = addresses.map(formatStorageKey);
+  const values = await readValues(storage, keys);
+  if (keys.length > 1 && keys.every((key) => typeof values.get(key) !== 'string')) {
+    throw new Error(`None of the ${keys.length} stored values could be read`);
   }
 
   const loaded: LoadedRecords = {
     collections: createEmptyCollections(),
-    validEntries: [],
-    damagedKeys: [],
+    validAddresses: [],
+    damagedAddresses: [],
+    journaledKeys,
   };
-  for (const entry of sortBy(entries, ({ address }) => address.generation)) {
-    const { collection, id } = entry.address;
-    if (addRecord(loaded.collections, collection, id, values.get(entry.key) ?? '')) {
-      loaded.validEntries.push(entry);
+  for (const address of sortBy(addresses, 'generation')) {
+    const json = values.get(formatStorageKey(address)) ?? '';
+    if (addRecord(loaded.collections, address.collection, address.id, json)) {
+      loaded.validAddresses.push(address);
     } else {
-      loaded.damagedKeys.push(entry.key);
+      loaded.damagedAddresses.push(address);
     }
   }
   return loaded;

@@ -1,5 +1,6 @@
 import { createAction, type Middleware } from '@reduxjs/toolkit';
 
+import { detachMissingSnippets } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
 import { curriculum } from '@/services/curriculum';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -11,7 +12,7 @@ import { damagedKeysFound, writeSettled } from '@/store/slices/device-status';
 import { toCollections, toLearnerData } from './collections';
 import { loadRecords } from './load-records';
 import { RecordWriter } from './record-writer';
-import { COLLECTION_NAMES } from './storage-keys';
+import { COLLECTION_NAMES, formatStorageKey, PROGRESS_COLLECTION_NAMES } from './storage-keys';
 
 /** Changes no state. Like every action, it writes whatever storage does not hold yet. */
 export const flushRequested = createAction('flushRequested');
@@ -36,8 +37,7 @@ function createPersistenceMiddleware(writer: RecordWriter): Middleware<object, A
     }
 
     return (next) => (action) => {
-      if (progressReset.match(action))
-        writer.discardDamagedValues(['cards', 'activity', 'progress', 'stats']);
+      if (progressReset.match(action)) writer.discardDamagedValues(PROGRESS_COLLECTION_NAMES);
       if (allDataDeleted.match(action)) writer.discardDamagedValues(COLLECTION_NAMES);
       if (!isWriteQueued && !writeSettled.match(action)) {
         isWriteQueued = true;
@@ -56,9 +56,10 @@ export async function openStore(storage: KeyValueStorage): Promise<AppStore> {
     curriculum,
     getCurrentTimestamp(),
   );
-  const store = createAppStore(data, [
+  const drafts = detachMissingSnippets(data.drafts, data.snippets);
+  const store = createAppStore({ ...data, drafts }, [
     createPersistenceMiddleware(new RecordWriter(storage, records)),
   ]);
-  store.dispatch(damagedKeysFound(records.damagedKeys));
+  store.dispatch(damagedKeysFound(records.damagedAddresses.map(formatStorageKey)));
   return store;
 }

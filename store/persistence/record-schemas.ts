@@ -51,7 +51,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     lapses: count,
     reviewCount: count,
   }),
-  activity: z.record(z.string().check(z.regex(/^\d{4}-\d\d-\d\d$/)), activityDay),
+  activity: z.record(z.iso.date(), activityDay),
   progress: z.object({
     state: z.enum(['available', 'in_progress', 'completed']),
     currentStepId: z.nullable(z.string()),

@@ -1,87 +1,107 @@
+import isEqual from 'lodash/isEqual';
+import union from 'lodash/union';
+
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { removeKeysAtomically } from './atomic-removal';
 import type { Collections } from './collections';
 import type { LoadedRecords } from './load-records';
+import { removeKeysAtomically } from './removal-journal';
 import {
   COLLECTION_NAMES,
   formatStorageKey,
-  parseStorageKey,
   type CollectionName,
+  type RecordAddress,
 } from './storage-keys';
 
 interface StoredRecord {
-  /** The readable keys of this record, by ascending generation. The last one is written to. */
-  keys: string[];
-  /** The state value that storage holds, compared by identity. */
+  /** The generations that hold a valid value. */
+  generations: number[];
+  /** The state value that storage holds; undefined when unknown. */
   value: unknown;
 }
 
 /** Brings storage in line with the state, writing only the records that changed. */
 export class RecordWriter {
   private readonly storedRecords = new Map<CollectionName, Map<string, StoredRecord>>();
-  private readonly damagedKeys: Set<string>;
-  private readonly discardedKeys = new Set<string>();
+  private damagedAddresses: RecordAddress[];
+  private readonly discardedKeys: Set<string>;
+  /** A journal left in storage would remove, at the next launch, records written after it. */
+  private hasStoredJournal: boolean;
 
   constructor(
     private readonly storage: KeyValueStorage,
-    { collections, validEntries, damagedKeys }: LoadedRecords,
+    { collections, validAddresses, damagedAddresses, journaledKeys }: LoadedRecords,
   ) {
-    this.damagedKeys = new Set(damagedKeys);
-    for (const { key, address } of validEntries) {
-      const records = this.getStoredRecords(address.collection);
-      const keys = [...(records.get(address.id)?.keys ?? []), key];
-      records.set(address.id, { keys, value: collections[address.collection][address.id] });
+    this.damagedAddresses = damagedAddresses;
+    this.discardedKeys = new Set(journaledKeys);
+    this.hasStoredJournal = journaledKeys !== null;
+    for (const address of validAddresses) {
+      this.markStored(address, collections[address.collection][address.id]);
     }
   }
 
   /** Marks the damaged values of these collections for removal by the next `write`. */
   discardDamagedValues(names: readonly CollectionName[]): void {
-    for (const key of this.damagedKeys) {
-      if (names.some((name) => name === parseStorageKey(key)?.collection))
-        this.discardedKeys.add(key);
+    for (const address of this.damagedAddresses) {
+      if (names.includes(address.collection)) this.discardedKeys.add(formatStorageKey(address));
     }
   }
 
   /** Calls must not overlap. After a rejection, the next call continues where this one failed. */
   async write(collections: Collections): Promise<void> {
     // Removals come first, so that they can free a full database.
-    await this.removeObsoleteRecords(collections);
-    for (const name of COLLECTION_NAMES) {
-      const records = this.getStoredRecords(name);
-      for (const [id, value] of Object.entries(collections[name])) {
-        const record = records.get(id);
-        if (record?.value === value) continue;
-        const key = record?.keys[record.keys.length - 1] ?? this.allocateKey(name, id);
-        await this.storage.setItem(key, JSON.stringify(value));
-        records.set(id, { keys: record?.keys ?? [key], value });
+    this.discardObsoleteRecords(collections);
+    await this.removeDiscardedKeys();
+    for (const collection of COLLECTION_NAMES) {
+      const records = this.getStoredRecords(collection);
+      for (const [id, value] of Object.entries(collections[collection])) {
+        if (isEqual(records.get(id)?.value, value)) continue;
+        const address = { collection, id, generation: this.chooseGeneration(collection, id) };
+        // On iOS a rejected value stays in the in-memory manifest, and a later write persists it.
+        this.markStored(address, undefined);
+        await this.storage.setItem(formatStorageKey(address), JSON.stringify(value));
+        this.markStored(address, value);
       }
     }
   }
 
-  private async removeObsoleteRecords(collections: Collections): Promise<void> {
-    for (const name of COLLECTION_NAMES) {
-      const records = this.getStoredRecords(name);
-      records.forEach((record, id) => {
-        if (id in collections[name]) return;
-        record.keys.forEach((key) => this.discardedKeys.add(key));
+  private discardObsoleteRecords(collections: Collections): void {
+    for (const collection of COLLECTION_NAMES) {
+      const records = this.getStoredRecords(collection);
+      records.forEach(({ generations }, id) => {
+        if (id in collections[collection]) return;
+        for (const generation of generations) {
+          this.discardedKeys.add(formatStorageKey({ collection, id, generation }));
+        }
         records.delete(id);
       });
     }
-    if (this.discardedKeys.size === 0) return;
-    const keys = [...this.discardedKeys];
-    await removeKeysAtomically(this.storage, keys);
-    for (const key of keys) {
-      this.discardedKeys.delete(key);
-      this.damagedKeys.delete(key);
-    }
   }
 
-  /** The lowest generation above every damaged value of that record. */
-  private allocateKey(collection: CollectionName, id: string): string {
-    let generation = 0;
-    while (this.damagedKeys.has(formatStorageKey({ collection, id, generation }))) generation += 1;
-    return formatStorageKey({ collection, id, generation });
+  private async removeDiscardedKeys(): Promise<void> {
+    if (this.discardedKeys.size === 0 && !this.hasStoredJournal) return;
+    // A copy, because `discardDamagedValues` can add keys during the removal.
+    const keys = [...this.discardedKeys];
+    await removeKeysAtomically(this.storage, keys);
+    this.hasStoredJournal = false;
+    for (const key of keys) this.discardedKeys.delete(key);
+    this.damagedAddresses = this.damagedAddresses.filter(
+      (address) => !keys.includes(formatStorageKey(address)),
+    );
+  }
+
+  /** The record's highest generation, or the next one when that value is damaged. */
+  private chooseGeneration(collection: CollectionName, id: string): number {
+    const validGenerations = this.getStoredRecords(collection).get(id)?.generations ?? [];
+    const successorGenerations = this.damagedAddresses
+      .filter((address) => address.collection === collection && address.id === id)
+      .map((address) => address.generation + 1);
+    return Math.max(0, ...validGenerations, ...successorGenerations);
+  }
+
+  private markStored({ collection, id, generation }: RecordAddress, value: unknown): void {
+    const records = this.getStoredRecords(collection);
+    records.set(id, { generations: union(records.get(id)?.generations, [generation]), value });
   }
 
   private getStoredRecords(name: CollectionName): Map<string, StoredRecord> {

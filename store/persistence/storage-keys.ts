@@ -1,19 +1,27 @@
 export const FORMAT_VERSION = 1;
 
 /**
- * In write order. XP precedes progress, so an interrupted action is repeated against an event
- * that already exists and is neither lost nor awarded twice. A snippet precedes its draft.
+ * In write order. XP precedes progress and cards, so an interrupted action is repeated against an
+ * event that already exists and is neither lost nor awarded twice. A snippet precedes its draft.
  */
 export const COLLECTION_NAMES = [
-  'cards',
   'activity',
   'progress',
+  'cards',
   'snippets',
   'drafts',
   'settings',
   'stats',
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
+/** The collections that "Reset progress" clears. */
+export const PROGRESS_COLLECTION_NAMES: CollectionName[] = [
+  'activity',
+  'progress',
+  'cards',
+  'stats',
+];
 
 export interface RecordAddress {
   collection: CollectionName;
@@ -34,6 +42,11 @@ export function parseStorageKey(key: string): RecordAddress | null {
   const [, name, id, generation] = KEY_PATTERN.exec(key) ?? [];
   const collection = COLLECTION_NAMES.find((candidate) => candidate === name);
   return collection && id ? { collection, id, generation: Number(generation) } : null;
+}
+
+export function isProgressKey(key: string): boolean {
+  const address = parseStorageKey(key);
+  return address !== null && PROGRESS_COLLECTION_NAMES.includes(address.collection);
 }
 
 export function isNewerFormatKey(key: string): boolean {

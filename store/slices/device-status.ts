@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { allDataDeleted, reminderFailed } from '@/store/events';
+import { allDataDeleted, progressReset, reminderFailed } from '@/store/events';
+import { isProgressKey } from '@/store/persistence/storage-keys';
 
 import { settingsChanged } from './settings';
 
@@ -36,6 +37,9 @@ export const deviceStatusSlice = createSlice({
       })
       .addCase(settingsChanged, (status, { payload }) => {
         if (payload.reminderOn) status.hasReminderFailed = false;
+      })
+      .addCase(progressReset, (status) => {
+        status.damagedKeys = status.damagedKeys.filter((key) => !isProgressKey(key));
       })
       .addCase(allDataDeleted, () => INITIAL_STATE);
   },

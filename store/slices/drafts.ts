@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createDraft } from '@/domain/playground/drafts';
+import { createDraft, detachSnippet } from '@/domain/playground/drafts';
 import { allDataDeleted, snippetDeleted, snippetRenamed, snippetSaved } from '@/store/events';
 import type { Draft, LearnerData } from '@/types/learner';
 
@@ -28,10 +28,8 @@ export const draftsSlice = createSlice({
         for (const draft of findSnippetDrafts(drafts, snippetId)) draft.title = title;
       })
       .addCase(snippetDeleted, (drafts, { payload }) => {
-        // The editor now holds the only copy of the code, so it counts as unsaved.
         for (const draft of findSnippetDrafts(drafts, payload.snippetId)) {
-          draft.snippetId = null;
-          draft.baselineCode = '';
+          Object.assign(draft, detachSnippet(draft));
         }
       })
       .addCase(allDataDeleted, () => INITIAL_STATE);

@@ -16,7 +16,7 @@ export function enableReminder(reminders: Reminders): AppThunk<Promise<void>> {
 export function syncReminder(reminders: Reminders): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     try {
-      const permission = await reminders.getPermission();
+      const permission = await reminders.getPermission().catch(() => 'denied');
       // Read after the await, so that overlapping calls all apply the latest settings.
       const { reminderOn, reminderTime } = getState().settings;
       if (!reminderOn) {

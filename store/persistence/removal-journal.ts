@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 import { FORMAT_VERSION } from './storage-keys';
 
 /** Holds the keys being removed, one per line. */
-const REMOVAL_JOURNAL_KEY = `snakelet:v${FORMAT_VERSION}:removal-journal`;
+export const REMOVAL_JOURNAL_KEY = `snakelet:v${FORMAT_VERSION}:removal-journal`;
 
 /** multiRemove is not atomic on iOS, so a journal lets the next launch finish a partial reset. */
 export async function removeKeysAtomically(
@@ -18,7 +18,8 @@ export async function removeKeysAtomically(
   await storage.multiRemove([REMOVAL_JOURNAL_KEY]);
 }
 
-export async function finishInterruptedRemoval(storage: KeyValueStorage): Promise<void> {
-  const journal = await storage.getItem(REMOVAL_JOURNAL_KEY);
-  if (journal) await removeKeysAtomically(storage, journal.split('\n'));
+/** An unreadable journal lists no keys, so whatever its removal left is kept. */
+export async function readRemovalJournal(storage: KeyValueStorage): Promise<string[]> {
+  const journal = await storage.getItem(REMOVAL_JOURNAL_KEY).catch(() => null);
+  return journal ? journal.split('\n') : [];
 }

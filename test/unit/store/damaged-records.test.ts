@@ -1,0 +1,127 @@
+/** @jest-environment ./test/support/time-zone-environment.js */
+import { hasUnsavedCode } from '@/domain/playground/drafts';
+import { progressReset } from '@/store/events';
+import { settingsChanged } from '@/store/slices/settings';
+import { openStep } from '@/store/thunks/lessons';
+import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
+
+import {
+  earnXp,
+  finishLesson,
+  getLearnerData,
+  getTotalXp,
+  launchApp,
+  restartApp,
+  setUpClock,
+} from './store-driver';
+
+jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
+setUpClock();
+
+const JANUARY_KEY = 'snakelet:v1:activity:2027-01:0';
+const SNIPPET_KEY = 'snakelet:v1:snippets:7b0e3c1a-52d4-4f6b-9a38-0c5d1e2f4a67:0';
+
+function launchWithUnreadableKey(key, storedEntries = entries) {
+  return launchApp(storedEntries, { unreadableKeys: new Set([key]) });
+}
+
+it.each([
+  ['truncated JSON', '{"title":"Di'],
+  ['an empty value', ''],
+  ['null', 'null'],
+  ['a missing field', '{"title":"Dice"}'],
+  [
+    'a value above 2 MB',
+    JSON.stringify({ ...JSON.parse(entries[SNIPPET_KEY]), code: 'x'.repeat(2_200_000) }),
+  ],
+])('reports %s and loads the other records', async (_name, value) => {
+  const { store } = await launchApp({ ...entries, 'snakelet:v1:snippets:damaged:0': value });
+  expect(store.getState().deviceStatus.damagedKeys).toEqual(['snakelet:v1:snippets:damaged:0']);
+  expect(getLearnerData(store)).toEqual(expectedData);
+});
+
+it.each([
+  '{"2027-01-01":null}',
+  '{"2027-01-01":{"isGoalMet":false,"events":[null]}}',
+  '{"2027-01-01":{"isGoalMet":false,"events":[{"id":"a","amount":"1","source":"quiz","at":""}]}}',
+  '{"2027-13-45":{"isGoalMet":false,"events":[]}}',
+])('reports the activity record %s', async (value) => {
+  const { store } = await launchApp({ ...entries, [JANUARY_KEY]: value });
+  expect(store.getState().deviceStatus.damagedKeys).toEqual([JANUARY_KEY]);
+});
+
+it.each(Object.keys(entries))(
+  'preserves a corrupt %s and still saves new progress',
+  async (key) => {
+    const { store, storage } = await launchApp({ ...entries, [key]: '{corrupt' });
+    finishLesson(store, 'print');
+    finishLesson(store, 'variables');
+    store.dispatch(settingsChanged({ fontSize: 12 }));
+    const restarted = await restartApp(storage);
+    expect(restarted.storage.getEntries()[key]).toBe('{corrupt');
+    expect(getLearnerData(restarted.store)).toEqual(getLearnerData(store));
+  },
+);
+
+it('treats the draft of a damaged snippet as unsaved', async () => {
+  const { store } = await launchWithUnreadableKey(SNIPPET_KEY);
+  expect(hasUnsavedCode(store.getState().drafts.playground)).toBe(true);
+});
+
+it('fails to open, rather than start as a new learner, when no value is readable', async () => {
+  await expect(
+    launchApp(entries, { unreadableKeys: new Set(Object.keys(entries)) }),
+  ).rejects.toThrow('None of the 12 stored values could be read');
+});
+
+it('removes damaged progress, but not a damaged snippet, on Reset progress', async () => {
+  const { store, storage } = await launchApp({
+    ...entries,
+    [JANUARY_KEY]: '{',
+    [SNIPPET_KEY]: '{',
+  });
+  store.dispatch(progressReset());
+  const restarted = await restartApp(storage);
+  expect(store.getState().deviceStatus.damagedKeys).toEqual([SNIPPET_KEY]);
+  expect(restarted.store.getState().deviceStatus.damagedKeys).toEqual([SNIPPET_KEY]);
+});
+
+describe('a value that becomes readable again', () => {
+  it('adds its XP to the XP earned meanwhile', async () => {
+    const { store, storage } = await launchWithUnreadableKey(JANUARY_KEY);
+    earnXp(store, 5);
+    expect(getTotalXp((await restartApp(storage)).store)).toBe(44);
+  });
+
+  it('counts once an achievement that was awarded again meanwhile, in another month', async () => {
+    const { store, storage } = await launchWithUnreadableKey('snakelet:v1:activity:2026-12:0');
+    earnXp(store, 5);
+    expect(getTotalXp((await restartApp(storage)).store)).toBe(44);
+  });
+
+  it('restores a completed lesson that was started again meanwhile', async () => {
+    const { store, storage } = await launchWithUnreadableKey('snakelet:v1:progress:print:0');
+    store.dispatch(openStep('print/text'));
+    expect((await restartApp(storage)).store.getState().progress.print.state).toBe('completed');
+  });
+
+  it('restores the attempts of a lesson that was not opened meanwhile', async () => {
+    const { storage } = await launchWithUnreadableKey('snakelet:v1:progress:variables:0');
+    expect((await restartApp(storage)).store.getState().progress).toEqual(expectedData.progress);
+  });
+
+  it('restores the schedule of a card that was created again meanwhile', async () => {
+    const { storage } = await launchWithUnreadableKey('snakelet:v1:cards:print/first-card:0');
+    expect((await restartApp(storage)).store.getState().cards).toEqual(expectedData.cards);
+  });
+
+  it('does not override a later change to an older generation', async () => {
+    const key = 'snakelet:v1:settings:current:1';
+    const { store, storage } = await launchWithUnreadableKey(key, {
+      ...entries,
+      [key]: entries['snakelet:v1:settings:current:0'],
+    });
+    store.dispatch(settingsChanged({ fontSize: 12 }));
+    expect((await restartApp(storage)).store.getState().settings.fontSize).toBe(12);
+  });
+});
