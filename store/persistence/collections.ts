@@ -72,20 +72,6 @@ export function toCollections({
   };
 }
 
-export function toLearnerData({
-  cards,
-  activity,
-  progress,
-  snippets,
-  drafts,
-  settings,
-}: Collections): LearnerData {
-  return {
-    cards,
-    activity,
-    progress,
-    snippets,
-    drafts,
-    settings: settings[SINGLETON_ID] ?? DEFAULT_SETTINGS,
-  };
+export function toLearnerData({ settings, stats: _stats, ...records }: Collections): LearnerData {
+  return { ...records, settings: settings[SINGLETON_ID] ?? DEFAULT_SETTINGS };
 }
