@@ -11,8 +11,27 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// FlashList's own jestSetup replaces the component with an export that version 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const listLayout = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => listLayout,
+    measureFirstChildLayout: () => listLayout,
+    measureItemLayout: () => ({ ...listLayout, height: 100 }),
+  };
+});
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 require('react-native-reanimated').setUpTests();
+
+// The time picker library resolves its Android modules on import.
+Object.assign(require('react-native').NativeModules, {
+  RNCTimePicker: { open: jest.fn() },
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 // React Native's TextInput mock omits this method.
 require('react-native').TextInput.prototype.setSelection = jest.fn();

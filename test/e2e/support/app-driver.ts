@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { curriculum, loadLessonContent, loadSearchDocuments } from '@/services/curriculum';
 
+const BACKGROUND_COLORS = { light: 'rgb(240, 246, 255)', dark: 'rgb(11, 20, 48)' };
+
 /** Performs a learner's actions through the screens of the preview. */
 export class AppDriver {
   constructor(
@@ -15,8 +17,36 @@ export class AppDriver {
     await expect(this.page.getByRole('heading').first()).toBeVisible();
   }
 
+  /** Force quits and reopens the app. */
+  async restart() {
+    await this.page.reload();
+    await expect(this.page.getByRole('heading').first()).toBeVisible();
+  }
+
+  /** Switches the simulated fault without a reload; `null` ends it. */
+  async setFault(faultName) {
+    const url = faultName ? `/?fault=${faultName}` : '/';
+    await this.page.evaluate((newUrl) => history.replaceState(null, '', newUrl), url);
+  }
+
   getButton(name) {
     return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getGroup(name) {
+    return this.page.getByRole('group', { name, exact: true });
+  }
+
+  getRadio(name) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  getProgressBar(name) {
+    return this.page.getByRole('progressbar', { name, exact: true });
   }
 
   /** Screens lower in the stack stay in the document, so this matches visible text only. */
@@ -32,12 +62,56 @@ export class AppDriver {
     return this.page.getByRole('region', { name: 'Output', exact: true });
   }
 
+  /** A console row that consists of exactly `text`. */
+  getOutputLine(text) {
+    return this.getOutput().getByText(text, { exact: true });
+  }
+
   async press(...buttonNames) {
     for (const name of buttonNames) await this.getButton(name).click();
   }
 
+  /** A sheet or dialog traps the focus until it has animated out, so this waits for that. */
+  async closeOverlay(buttonName = 'Close') {
+    await this.press(buttonName);
+    await expect(this.page.locator('[aria-modal]')).toHaveCount(0);
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  async openPlayground(query?: string) {
+    await this.open(query);
+    await this.openTab('Playground');
+  }
+
+  async openSettings() {
+    await this.openTab('Profile');
+    await this.press('Settings');
+  }
+
+  /** Sends one key event per character, at the caret. */
+  async typeCode(keys) {
+    await this.getEditor().pressSequentially(keys);
+  }
+
+  /** Inserts `text` at the caret in one input event, as a paste does. */
+  async pasteCode(text) {
+    await this.getEditor().focus();
+    await this.page.keyboard.insertText(text);
+  }
+
+  async submitTitle(title) {
+    await this.page.getByRole('textbox', { name: 'Title' }).fill(title);
+    await this.press('Save');
+    await expect(this.getButton('Save')).toBeHidden();
+  }
+
+  async saveSnippet(title, code) {
+    await this.getEditor().fill(code);
+    await this.press('Hide keyboard', 'Save snippet');
+    await this.submitTitle(title);
   }
 
   async runCode(code) {
@@ -61,6 +135,25 @@ export class AppDriver {
     await this.press('Check');
   }
 
+  /** Reveals and grades one card per grade. */
+  async gradeCards(...grades) {
+    for (const grade of grades) await this.press('Show answer', new RegExp(`^${grade}`));
+  }
+
+  /** Restarts first, so that it works from any screen and reads the stored total. */
+  async expectTotalXp(totalXp) {
+    await this.restart();
+    await this.openTab('Profile');
+    await expect(this.getGroup(/ total XP$/)).toHaveAccessibleName(`${totalXp} total XP`);
+  }
+
+  async expectTheme(colorScheme) {
+    await expect(this.page.locator('body')).toHaveCSS(
+      'background-color',
+      BACKGROUND_COLORS[colorScheme],
+    );
+  }
+
   async search(query) {
     await this.press('Search');
     await this.page.getByRole('searchbox').fill(query);
@@ -80,6 +173,12 @@ export class AppDriver {
       .click();
     await expect(this.page.getByRole('heading', { name: step.title })).toBeVisible();
     return step;
+  }
+
+  /** From Home of a learner without progress to the Lesson complete screen. */
+  async finishFirstLesson() {
+    await this.press('Start Python Basics');
+    await this.finishLesson('first-program');
   }
 
   /** Answers every step of the open lesson correctly, from its first step to Finish. */

@@ -1,0 +1,28 @@
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(({ app }) => app.open());
+
+test('results need two characters', async ({ app, page }) => {
+  await app.search('if');
+  await expect(app.getHeading('Control Flow & Functions')).toBeVisible();
+  await page.getByRole('searchbox').press('Backspace');
+  await expect(app.getHeading('What are you looking for?')).toBeVisible();
+});
+
+test('a query without matches is quoted back', async ({ app }) => {
+  await app.search('xylophone');
+  await expect(app.getHeading("No results for 'xylophone'")).toBeVisible();
+});
+
+test('words match in any order and letter case', async ({ app }) => {
+  await app.search('PROGRAM first your');
+  await expect(app.getButton(/^Your first program, Lesson/)).toBeVisible();
+});
+
+test('symbols are matched literally and marked in the results', async ({ app, page }) => {
+  await app.press('Search');
+  for (const query of ['__init__', '+=', 'f"', '[::-1]']) {
+    await page.getByRole('searchbox').fill(query);
+    await expect(app.getButton(/ · /).getByText(query, { exact: true }).first()).toBeVisible();
+  }
+});

@@ -1,0 +1,25 @@
+import { expect, test } from './support/fixtures';
+
+test('a failed write keeps the state in memory, and Retry stores it', async ({ app }) => {
+  await app.open();
+  await app.setFault('storage');
+  await app.press('Start Python Basics', 'Continue', 'Continue');
+  await app.answerQuiz(1);
+  await expect(app.getText('+5 XP')).toBeVisible();
+  await expect(app.getText(/^Your latest changes couldn’t be saved/)).toBeVisible();
+  await app.setFault(null);
+  await app.press('Retry');
+  await expect(app.getButton('Retry')).toBeHidden();
+  await app.expectTotalXp(5);
+});
+
+test('a damaged record is reported and preserved while the rest loads', async ({ app, page }) => {
+  const damagedKey = 'snakelet:v1:snippets:damaged:0';
+  await app.open('learner=mid-course');
+  await page.evaluate((key) => localStorage.setItem(key, '{'), damagedKey);
+  await app.restart();
+  await expect(app.getText(/^1 saved record couldn’t be read/)).toBeVisible();
+  await expect(app.getText('Dictionaries')).toBeVisible();
+  await app.press('OK');
+  expect(await page.evaluate((key) => localStorage.getItem(key), damagedKey)).toBe('{');
+});

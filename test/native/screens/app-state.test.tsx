@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/support/render-app';
+
+import { enterCode, getEditor, openTab, pressButtons } from './learner-actions';
+import { changeAppState } from './system-events';
+
+it('refreshes the streak, the goal and the due cards on foreground', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  await pressButtons('Review', 'Show answer', /^Again/);
+  await openTab('Home');
+  expect(screen.getByLabelText('Streak 2')).toBeOnTheScreen();
+  await changeAppState('background');
+  // setSystemTime fires no timers, as in a suspended app.
+  jest.setSystemTime(new Date(2027, 0, 13, 9, 0));
+  await changeAppState('active');
+  expect(screen.getByLabelText('Streak 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Daily goal: 0/20 XP')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cards due: 3')).toBeOnTheScreen();
+});
+
+it('flushes a pending write on background', async () => {
+  const { storage } = await renderApp();
+  await openTab('Playground');
+  storage.shouldFailWrites = true;
+  await enterCode('total = 1');
+  storage.shouldFailWrites = false;
+  await changeAppState('background');
+  screen.unmount();
+  await renderApp({ storage });
+  await openTab('Playground');
+  expect(getEditor()).toHaveTextContent('total = 1');
+});

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '@/test/support/render-app';
+
+import { answerQuiz, openFirstExercise, pressButtons } from './learner-actions';
+import { getAnnouncements, setKeyboardVisible } from './system-events';
+
+const TOAST_DURATION_MS = 3_000;
+
+/** Earns the default goal of 20 XP in the first lesson. */
+async function meetDailyGoal(pythonRunner) {
+  pythonRunner.enqueueRuns({ stdout: 'Hello Python\n' });
+  await openFirstExercise();
+  await pressButtons('Check', 'Continue', 'Continue');
+  await answerQuiz('print("Welcome")');
+}
+
+it('waits until the keyboard closes', async () => {
+  const { pythonRunner } = await renderApp();
+  await setKeyboardVisible(true);
+  await meetDailyGoal(pythonRunner);
+  expect(screen.queryByText('Daily goal met')).not.toBeOnTheScreen();
+  await advanceTime(TOAST_DURATION_MS);
+  await setKeyboardVisible(false);
+  expect(screen.getByText('Daily goal met')).toBeOnTheScreen();
+});
+
+it('disappears without a tap', async () => {
+  const { pythonRunner } = await renderApp();
+  await meetDailyGoal(pythonRunner);
+  expect(screen.getByText('Daily goal met')).toBeOnTheScreen();
+  await advanceTime(TOAST_DURATION_MS);
+  expect(screen.queryByText('Daily goal met')).not.toBeOnTheScreen();
+});
+
+it('announces each milestone of a lesson once', async () => {
+  const { pythonRunner } = await renderApp();
+  await meetDailyGoal(pythonRunner);
+  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
+  await pressButtons('Continue', 'Check', 'Finish', 'Continue');
+  await advanceTime(TOAST_DURATION_MS);
+  expect(getAnnouncements().filter((text) => /^(Daily goal|Achievement)/.test(text))).toEqual([
+    'Daily goal met. 20 XP today. Nice work!',
+    'Achievement unlocked. First lesson · +10\u00a0XP',
+  ]);
+});

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '@/test/support/render-app';
+
+import { openFirstExercise, openFirstQuiz, pressButtons, pressByRole } from './learner-actions';
+
+const DOUBLE_TAP_INTERVAL_MS = 150;
+
+/** The second tap lands on the button `replacementName`, which has replaced the first. */
+async function doubleTapButton(name, replacementName = name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButtons(replacementName);
+}
+
+it('advances one step on Continue', async () => {
+  await renderApp();
+  await pressButtons('Start Python Basics');
+  await doubleTapButton('Continue');
+  expect(screen.getByLabelText('Step 2 of 7')).toBeOnTheScreen();
+});
+
+it('keeps the explanation of a quiz answer on Check', async () => {
+  await renderApp();
+  await openFirstQuiz();
+  await pressByRole('radio', '(Good morning)');
+  await doubleTapButton('Check', 'Try again');
+  expect(screen.getByText('Not quite')).toBeOnTheScreen();
+});
+
+it('reveals one hint on "Next hint"', async () => {
+  await renderApp();
+  await openFirstExercise();
+  await pressButtons('Hint');
+  await doubleTapButton(/^Next hint/);
+  expect(screen.getByText('Hint 2 of 3')).toBeOnTheScreen();
+});
+
+it('grades no card on "Show answer"', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  await pressButtons('Review');
+  await doubleTapButton('Show answer', /^Good/);
+  expect(screen.getByText('3 left')).toBeOnTheScreen();
+});
+
+it('keeps Undo available on a grade', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  await pressButtons('Review', 'Show answer');
+  await doubleTapButton(/^Good/, 'Show answer');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+});

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { performAction } from '@/test/support/render-app';
+
+export async function pressByRole(role, name) {
+  const element = screen.getByRole(role, { name });
+  await performAction(() => fireEvent.press(element));
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) await pressByRole('button', name);
+}
+
+export function openTab(name) {
+  return pressByRole('tab', name);
+}
+
+export async function openSettings() {
+  await openTab('Profile');
+  await pressButtons('Settings');
+}
+
+export async function fillField(label, text) {
+  const field = screen.getByLabelText(label);
+  await performAction(() => fireEvent.changeText(field, text));
+}
+
+export function getEditor() {
+  return screen.getByLabelText(/^(Code editor|Your code)$/);
+}
+
+export async function enterCode(code) {
+  await performAction(() => fireEvent(getEditor(), 'focus'));
+  await performAction(() => fireEvent.changeText(getEditor(), code));
+  await performAction(() => fireEvent(getEditor(), 'blur'));
+}
+
+export async function answerQuiz(choiceText) {
+  await pressByRole('radio', choiceText);
+  await pressButtons('Check');
+}
+
+/** From Home. The correct choice is "Good morning". */
+export function openFirstQuiz() {
+  return pressButtons('Start Python Basics', 'Continue', 'Continue');
+}
+
+/** From Home, earning 5 XP on the way. The expected output is "Hello Python". */
+export async function openFirstExercise() {
+  await openFirstQuiz();
+  await answerQuiz('Good morning');
+  await pressButtons('Continue');
+}

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { Keyboard, Platform } from 'react-native';
+
+import { MemoryStorage } from '@/test/support/memory-storage';
+import { renderApp } from '@/test/support/render-app';
+
+import { enterCode, fillField, openFirstExercise, openTab, pressButtons } from './learner-actions';
+import { getAnnouncements, pressAndroidBack } from './system-events';
+
+it('shows the streak, due cards and next lesson on Home', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  expect(screen.getByLabelText('Streak 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cards due: 3')).toBeOnTheScreen();
+  expect(screen.getByText('Printing several things')).toBeOnTheScreen();
+});
+
+it('names the state of each lesson in a course', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  await openTab('Courses');
+  await pressButtons(/^Python Basics,.* 4% complete/);
+  expect(screen.getByLabelText('Your first program, Completed')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Printing several things, Ready to start/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Numbers and arithmetic, Locked/)).toBeOnTheScreen();
+});
+
+it('shows the unlock date of an achievement on Profile', async () => {
+  await renderApp({ completedLessonCount: 1 });
+  await openTab('Profile');
+  await pressButtons('First lesson, unlocked');
+  expect(screen.getByText('Unlocked on 10 Jan 2027')).toBeOnTheScreen();
+});
+
+describe('Search', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButtons('Search');
+  });
+
+  it('announces the result count', async () => {
+    await fillField('Search lessons', 'xylophone');
+    expect(getAnnouncements()).toEqual(['0 results']);
+  });
+
+  it('dismisses the keyboard and opens the matching step', async () => {
+    jest.spyOn(Keyboard, 'dismiss');
+    await fillField('Search lessons', 'how print works');
+    await pressButtons('How print works, Example · Your first program');
+    expect(Keyboard.dismiss).toHaveBeenCalled();
+    expect(screen.getByLabelText('Step 2 of 7')).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('the Back button', () => {
+    it('closes the hint sheet first and the lesson second', async () => {
+      await renderApp();
+      await openFirstExercise();
+      await pressButtons('Hint');
+      await pressAndroidBack();
+      expect(screen.queryByText('Hint 1 of 3')).not.toBeOnTheScreen();
+      expect(screen.getByText('Your turn')).toBeOnTheScreen();
+      await pressAndroidBack();
+      expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    });
+
+    it('cancels a confirmation and leaves the sheet under it open', async () => {
+      await renderApp();
+      await openTab('Playground');
+      await enterCode('print(1)');
+      await pressButtons('Save snippet', 'Save', 'My snippets', 'Delete Untitled');
+      await pressAndroidBack();
+      expect(screen.queryByText('Delete this snippet?')).not.toBeOnTheScreen();
+      expect(screen.getByLabelText(/^Open Untitled/)).toBeOnTheScreen();
+    });
+
+    it('returns to the previous onboarding slide', async () => {
+      await renderApp({ storage: new MemoryStorage() });
+      await pressButtons('Continue', 'Continue');
+      await pressAndroidBack();
+      expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+    });
+  });
+}

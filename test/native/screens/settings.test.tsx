@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { StatusBar } from 'react-native';
+
+import { renderApp } from '@/test/support/render-app';
+
+import { getEditor, openSettings, openTab, pressButtons, pressByRole } from './learner-actions';
+
+jest.mock('expo-system-ui');
+
+it('applies the dark theme to the status bar, the root view and system controls', async () => {
+  const { setNativeTheme } = await renderApp();
+  await openSettings();
+  await pressByRole('radio', 'Dark');
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0B1430');
+  expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('applies the code size, times the system font scale of 2, to the native input', async () => {
+  await renderApp();
+  await openSettings();
+  await pressButtons('Larger code', 'Back');
+  await openTab('Playground');
+  expect(getEditor()).toHaveStyle({ fontSize: 32 });
+});
+
+it('states that removing the app removes the data', async () => {
+  await renderApp();
+  await openSettings();
+  expect(screen.getByText(/removing the app removes your data/)).toBeOnTheScreen();
+});
+
+it('lists the open-source licences', async () => {
+  await renderApp();
+  await openSettings();
+  await pressButtons('Open-source licences');
+  expect(screen.getAllByLabelText(/, MIT$/)[0]).toBeOnTheScreen();
+});

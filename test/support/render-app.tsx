@@ -1,0 +1,67 @@
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '@/app/app';
+import { NativeCodeInput } from '@/components/editor/native-code-input';
+import { NativeTimePicker } from '@/components/settings/native-time-picker';
+import { createFakeReminders } from '@/dev/fake-reminders';
+import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
+
+import { FakePythonRunner } from './fake-python-runner';
+import { MemoryStorage } from './memory-storage';
+
+const MONDAY_MORNING = new Date(2027, 0, 11, 9, 0);
+/** Longer than any transition or debounce, and shorter than a celebration. */
+const SETTLE_DURATION_MS = 400;
+/** react-native-modal triggers this deprecation warning. */
+const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: MONDAY_MORNING });
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+// Every test that imports this module fails on a console warning, such as an update outside act().
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn.mock.calls.filter(([text]) => !LIBRARY_WARNING.test(text))).toEqual([]);
+});
+
+export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the effects of `action`, then runs the timers that they start. */
+export async function performAction(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTime();
+}
+
+/** Holds an onboarded learner who completed the first lessons, one a day up to yesterday. */
+export async function createLearnerStorage(completedLessonCount = 0) {
+  const storage = new MemoryStorage();
+  const learner = createSampleLearner(completedLessonCount, new Date().toISOString());
+  await replaceStoredLearner(storage, learner);
+  return storage;
+}
+
+/** Launches the app with the phone's components and fake services, and returns the services. */
+export async function renderApp({ completedLessonCount = 0, ...serviceOverrides } = {}) {
+  const services = {
+    pythonRunner: new FakePythonRunner(),
+    reminders: createFakeReminders(),
+    storage: await createLearnerStorage(completedLessonCount),
+    setNativeTheme: jest.fn(),
+    PythonHost: () => null,
+    CodeInput: NativeCodeInput,
+    TimePicker: NativeTimePicker,
+    ...serviceOverrides,
+  };
+  render(<App services={services} />);
+  await advanceTime(0);
+  await advanceTime();
+  return services;
+}
