@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
 
-/** In transfer order: the interpreter compiles while the standard library is still arriving. */
 export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
 export type AssetName = (typeof ASSET_NAMES)[number];
 

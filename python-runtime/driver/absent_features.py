@@ -5,12 +5,13 @@ import sys
 
 WINDOWS_NOTE = "Programs in Snakelet cannot open windows or draw. Try this one on a computer."
 PACKAGES_NOTE = "Snakelet has Python's standard library only, so packages cannot be installed."
-MODULE_NOTE = "This module is not included in Snakelet. Try this program on a computer."
+MODULE_NOTE = "This part of Python is not included in Snakelet. Try this program on a computer."
 NETWORK_NOTE = "Programs in Snakelet run offline, so they cannot use the internet."
 THREADS_NOTE = "Programs in Snakelet do one thing at a time, so they cannot start threads."
 PROCESSES_NOTE = "Programs in Snakelet cannot start other programs."
 TIME_ZONES_NOTE = "Snakelet has no list of time zones. Use datetime.timezone with an offset."
 
+OPENSSL_FUNCTION_NAMES = ("pbkdf2_hmac", "scrypt")
 MODULE_NAMES_BY_NOTE = {
     WINDOWS_NOTE: ("turtle", "tkinter", "_tkinter"),
     PROCESSES_NOTE: ("_multiprocessing", "_posixshmem"),
@@ -30,6 +31,8 @@ def explain_absent_feature(error: BaseException) -> str | None:
         return _explain_os_error(error)
     if type(error) is RuntimeError and error.args == ("can't start new thread",):
         return THREADS_NOTE
+    if isinstance(error, AttributeError) and error.name in OPENSSL_FUNCTION_NAMES:
+        return MODULE_NOTE
     if type(error).__name__ == "ZoneInfoNotFoundError":
         return TIME_ZONES_NOTE
     return None

@@ -1,13 +1,13 @@
-"""Exchanges JSON with the worker."""
+"""Sends JSON messages to the worker."""
 
 import json
 import os
-from typing import Any
 
-REQUEST_PATH = "/tmp/request.json"
 # A high number, so that a program's first file gets descriptor 3 as it does on a computer.
 CHANNEL_DESCRIPTOR = 255
 
+# Bound at import, so that a program that patches these modules does not break the channel.
+_write_bytes = os.write
 _encode_json = json.JSONEncoder(separators=(",", ":")).encode
 
 
@@ -17,12 +17,5 @@ def open_channel() -> None:
     os.close(descriptor)
 
 
-def read_request() -> dict[str, Any]:
-    with open(REQUEST_PATH, encoding="utf-8") as request_file:
-        request = json.load(request_file)
-    os.remove(REQUEST_PATH)
-    return request
-
-
 def send_message(message_type: str, **fields: object) -> None:
-    os.write(CHANNEL_DESCRIPTOR, _encode_json({"type": message_type, **fields}).encode())
+    _write_bytes(CHANNEL_DESCRIPTOR, _encode_json({"type": message_type, **fields}).encode())

@@ -1,7 +1,6 @@
 """Reports an exception as a traceback and a `PythonError` (types/python.ts)."""
 
 import linecache
-import os
 import sys
 from contextlib import redirect_stderr, redirect_stdout
 from traceback import FrameSummary, TracebackException, walk_tb
@@ -12,23 +11,21 @@ from .channel import send_message
 from .scope import (
     MAIN_NAMESPACE,
     PROGRAM_FILE_NAME,
-    WORKING_DIRECTORY,
     get_function_name,
     is_program_code,
     list_variables,
 )
+from .traceback_text import format_traceback, summarize_exception
 from .value_text import format_value, shorten_text
 
-DRIVER_DIRECTORY = os.path.dirname(__file__)
 MAX_VARIABLES = 100
 MAX_MESSAGE_LENGTH = 2_000
-MAX_TRACEBACK_LENGTH = 20_000
 REPORT_STACK_DEPTH = 200
 
 type ColumnRange = tuple[int, int]
 
 
-def report_timeout() -> None:
+def report_interruption() -> None:
     _report_abandoned_frames(KeyboardInterrupt())
 
 
@@ -37,16 +34,14 @@ def report_stack_overflow() -> None:
 
 
 def report_error(error: BaseException) -> None:
+    # The program may have lowered the limit, or left frames that come close to it.
     sys.setrecursionlimit(min(sys.getrecursionlimit() + REPORT_STACK_DEPTH, sys.maxsize))
     if note := explain_absent_feature(error):
         error.add_note(note)
-    summary = TracebackException.from_exception(error, compact=True)
-    summary.stack[:] = [
-        entry for entry in summary.stack if not entry.filename.startswith(DRIVER_DIRECTORY)
-    ]
+    summary = summarize_exception(error)
     send_message(
         "report",
-        traceback=None if isinstance(error, SystemExit) else _format_traceback(summary),
+        traceback=None if isinstance(error, SystemExit) else format_traceback(summary),
         error=_describe_error(error, summary),
     )
 
@@ -61,16 +56,6 @@ def _report_abandoned_frames(error: BaseException) -> None:
             traceback = TracebackType(traceback, frame, frame.f_lasti, frame.f_lineno or 1)
         frame = frame.f_back
     report_error(error.with_traceback(traceback))
-
-
-def _format_traceback(summary: TracebackException) -> str:
-    text = "".join(summary.format()).replace(f'File "{WORKING_DIRECTORY}/', 'File "')
-    text = "\n".join(shorten_text(line, MAX_MESSAGE_LENGTH) for line in text.split("\n"))
-    if len(text) <= MAX_TRACEBACK_LENGTH:
-        return text
-    head = text[: MAX_TRACEBACK_LENGTH // 2].rpartition("\n")[0]
-    tail = text[-MAX_TRACEBACK_LENGTH // 2 :].partition("\n")[2]
-    return f"{head}\n  ...\n{tail}"
 
 
 def _describe_error(error: BaseException, summary: TracebackException) -> dict[str, object]:

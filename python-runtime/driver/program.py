@@ -1,16 +1,23 @@
 """Executes main.py as `python main.py` would, between the optional set-up and test code."""
 
+import atexit
 import gc
+import json
 import linecache
 import os
 import sys
+from contextlib import suppress
 from importlib.machinery import SourceFileLoader
+from typing import Any
 
-from .channel import open_channel, read_request, send_message
+from .channel import open_channel, send_message
 from .error_report import report_error
+from .prompt import announce_prompt
 from .scope import MAIN_NAMESPACE, PROGRAM_FILE_NAME, WORKING_DIRECTORY
 from .tracer import Tracer
 
+REQUEST_PATH = "/tmp/request.json"
+MEMORY_RESERVE_BYTES = 2 * 1024 * 1024
 # Built-in modules that can call JavaScript. Their Python wrappers are left out of the build.
 BLOCKED_MODULES = ("_ctypes", "_pyodide_core")
 
@@ -28,13 +35,14 @@ def prepare_interpreter() -> None:
         __cached__=None,
         __loader__=SourceFileLoader("__main__", program_path),
     )
-    sys.addaudithook(_announce_prompt)
-    # Later collections, including those at shutdown, then skip the preloaded modules.
+    sys.addaudithook(announce_prompt)
+    # Collecting the preloaded modules at shutdown would take most of a short run's time.
     gc.freeze()
+    atexit.register(_unfreeze_for_finalizers)
 
 
 def run_program() -> None:
-    request = read_request()
+    request = _read_request()
     with open(PROGRAM_FILE_NAME, "rb") as program_file:
         source = program_file.read()
 
@@ -59,16 +67,35 @@ def run_program() -> None:
         report_error(error)
 
 
+def _unfreeze_for_finalizers() -> None:
+    """Frozen namespaces would keep the program's open files and `__del__` objects alive."""
+    with suppress(MemoryError):
+        object_types = set(map(type, gc.get_objects()))
+        if any(hasattr(object_type, "__del__") for object_type in object_types):
+            gc.unfreeze()
+
+
+def _read_request() -> dict[str, Any]:
+    with open(REQUEST_PATH, encoding="utf-8") as request_file:
+        request = json.load(request_file)
+    os.remove(REQUEST_PATH)
+    return request
+
+
 def _execute_source(source: str | bytes, file_name: str) -> BaseException | None:
     """Returns the uncaught exception, unless it is a successful `SystemExit`."""
     if isinstance(source, str):
         linecache.cache[file_name] = (len(source), None, source.splitlines(True), file_name)
+    # Freed on return, which leaves enough memory to report a MemoryError.
+    memory_reserve = bytearray(MEMORY_RESERVE_BYTES)
     try:
         exec(compile(source, file_name, "exec"), MAIN_NAMESPACE)
     except SystemExit as error:
         return None if error.code is None or error.code == 0 else error
     except BaseException as error:
         return error
+    finally:
+        memory_reserve.clear()
     return None
 
 
@@ -79,11 +106,3 @@ def _print_exit_output(error: BaseException) -> None:
             print(error.code, file=sys.stderr)
     elif sys.excepthook is not sys.__excepthook__:
         sys.excepthook(type(error), error, error.__traceback__)
-
-
-def _announce_prompt(event: str, arguments: tuple[object, ...]) -> None:
-    """Marks the next write as a prompt. With an audit hook, `input` stays the real built-in."""
-    if event == "builtins.input" and sys.stdout is sys.__stdout__:
-        prompt = arguments[0]
-        # The event has None for both input() and input(None); only the latter writes "None".
-        send_message("prompt", text=str(prompt) if prompt is None or type(prompt) is str else None)

@@ -25,7 +25,7 @@ class Tracer:
         self._frame_indexes: dict[tuple[str | None, tuple[int, ...]], int] = {}
         self._new_variables: list[object] = []
         self._new_frames: list[object] = []
-        self._last_line = 1
+        self._outermost_line = 1
 
     def start(self) -> None:
         events = sys.monitoring.events
@@ -39,7 +39,8 @@ class Tracer:
         sys.monitoring.use_tool_id(TOOL_ID, "snakelet")
         for event, callback in callbacks.items():
             sys.monitoring.register_callback(TOOL_ID, event, callback)
-        sys.monitoring.set_events(TOOL_ID, sum(callbacks))
+        # Without the last two, a function whose body is on its `def` line raises no LINE event.
+        sys.monitoring.set_events(TOOL_ID, sum(callbacks) | events.PY_START | events.PY_RESUME)
 
     def finish(self) -> None:
         sys.monitoring.set_events(TOOL_ID, sys.monitoring.events.NO_EVENTS)
@@ -71,18 +72,19 @@ class Tracer:
             self._record_step("exception", lambda: _format_exception(error))
 
     def _record_step(self, event: str, format_result: Callable[[], str] | None = None) -> None:
-        # The tracer's own calls must not reach the program's recursion limit.
-        recursion_limit = sys.getrecursionlimit()
         try:
             self._send_step(event, format_result() if format_result else None)
         except Exception:
-            sys.setrecursionlimit(recursion_limit + 50)
+            # Typically the tracer's own calls reached the recursion limit. The worker aborts the
+            # pass on this message, so the program never sees the error.
+            sys.setrecursionlimit(sys.maxsize)
             send_message("traceFailed")
 
     def _send_step(self, event: str, result_text: str | None) -> None:
         frames = _list_traced_frames()
         if frames:
-            self._last_line = frames[-1].f_lineno or self._last_line
+            self._outermost_line = frames[0].f_lineno or self._outermost_line
+        line = (frames[-1].f_lineno if frames else None) or self._outermost_line
         module_namespace = MAIN_NAMESPACE
         if frames and get_function_name(frames[0]) is None:
             # During a module-level comprehension, f_locals holds its loop variables.
@@ -93,7 +95,7 @@ class Tracer:
             frame_indexes.append(self._intern_frame(get_function_name(frame), frame.f_locals))
         step = {
             "event": event,
-            "line": self._last_line,
+            "line": line,
             "frameIndexes": frame_indexes,
             "resultText": result_text,
         }

@@ -53,6 +53,9 @@ def shorten_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
 
 def format_value(value: object, depth: int = 0) -> str:
     """Returns a one-line text that resembles `repr(value)`."""
+    # Numbers are most of what the tracer formats, so they skip the general dispatch.
+    if type(value) is float or (type(value) is int and value.bit_length() < 64):
+        return repr(value)
     scalar_text = _format_scalar(value)
     if scalar_text is not None:
         return shorten_text(scalar_text)

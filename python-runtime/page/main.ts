@@ -7,6 +7,7 @@ import {
 } from '@/python-runtime/protocol';
 
 import { createOutputBatcher } from './output-batcher';
+import { startWorker } from './start-worker';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
 
@@ -21,10 +22,8 @@ function reportFatalError(error: unknown): void {
   sendToApp({ type: 'fatalError', message: String(error) });
 }
 
-async function startWorker(compressedScript: Uint8Array<ArrayBuffer>): Promise<Worker> {
-  const script = new Blob([await decompressGzip(compressedScript)], { type: 'text/javascript' });
-  // A classic worker, because module workers do not load from about:blank.
-  const worker = new Worker(URL.createObjectURL(script));
+async function connectWorker(compressedScript: Uint8Array<ArrayBuffer>): Promise<Worker> {
+  const worker = await startWorker(compressedScript);
   worker.onmessage = (event: MessageEvent<RuntimeMessage>) => sendToApp(event.data);
   worker.onerror = (event) => reportFatalError(event.message);
   return worker;
@@ -44,7 +43,7 @@ async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Pr
   const bytes = concatenateBytes(assetParts);
   assetParts = [];
   if (chunk.name === 'worker') {
-    workerPromise = startWorker(bytes);
+    workerPromise = connectWorker(bytes);
     await workerPromise;
   } else {
     await sendToWorker({ type: 'asset', name: chunk.name, bytes }, [bytes.buffer]);

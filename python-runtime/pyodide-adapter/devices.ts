@@ -53,6 +53,8 @@ export function installDevices(fileSystem: FileSystem, state: ProcessState): voi
   };
   fileSystem.unlink('/dev/random');
   fileSystem.unlink('/dev/urandom');
+  // Without a terminal device, getpass falls back to stdin.
+  fileSystem.unlink('/dev/tty');
 
   const devices = {
     stdin,

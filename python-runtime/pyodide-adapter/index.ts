@@ -13,7 +13,8 @@ const STDLIB_PATH = '/lib/python314.zip';
 
 export interface InterpreterOptions {
   wasmModule: WebAssembly.Module;
-  stdlibBytes: Uint8Array;
+  /** A promise, so that instantiation overlaps with the transfer of the archive. */
+  stdlibPromise: Promise<Uint8Array>;
   workingDirectory: string;
   environment: Record<string, string>;
   /** Python source that runs once, before the snapshot that `reset` restores. */
@@ -33,15 +34,17 @@ export interface Interpreter {
 }
 
 function loadModule(options: InterpreterOptions, state: ProcessState): Promise<EmscriptenModule> {
-  function prepareProcess(module: EmscriptenModule): void {
+  async function prepareProcess(module: EmscriptenModule): Promise<void> {
+    module.addRunDependency('stdlib');
     Object.assign(module.ENV, options.environment);
     installDevices(module.FS, state);
-    writeFile(module.FS, { path: STDLIB_PATH, bytes: options.stdlibBytes });
-    protectFile(module, STDLIB_PATH);
     // CPython warns at start-up when this directory is missing.
     module.FS.mkdirTree('/lib/python3.14/lib-dynload');
     module.FS.mkdirTree(options.workingDirectory);
     module.FS.chdir(options.workingDirectory);
+    writeFile(module.FS, { path: STDLIB_PATH, bytes: await options.stdlibPromise });
+    protectFile(module, STDLIB_PATH);
+    module.removeRunDependency('stdlib');
   }
 
   return new Promise((resolve, reject) => {
@@ -49,7 +52,7 @@ function loadModule(options: InterpreterOptions, state: ProcessState): Promise<E
       API: { config: {}, runtimeEnv: { IN_BROWSER: true, IN_BROWSER_WEB_WORKER: true } },
       thisProgram: '/bin/python',
       noFSInit: true,
-      preRun: [prepareProcess],
+      preRun: [(module) => prepareProcess(module).catch(reject)],
       instantiateWasm(imports, onSuccess) {
         replaceWasmImports(imports, state);
         WebAssembly.instantiate(options.wasmModule, imports)

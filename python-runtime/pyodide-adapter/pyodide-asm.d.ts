@@ -69,6 +69,8 @@ declare module 'pyodide/pyodide.asm.mjs' {
     _Py_FinalizeEx(): number;
     _emscripten_stack_get_end(): number;
     _sbrk(increment: number): number;
+    addRunDependency(name: string): void;
+    removeRunDependency(name: string): void;
     stringToNewUTF8(text: string): number;
   }
 

@@ -15,7 +15,8 @@ function throwProcessExit(exitCode: number): never {
 }
 
 /** Replaces the functions through which the interpreter polls, sleeps, grows, connects and exits. */
-export function replaceWasmImports({ env }: WasmImports, state: ProcessState): void {
+export function replaceWasmImports(imports: WasmImports, state: ProcessState): void {
+  const { env } = imports;
   const resizeHeap = env.emscripten_resize_heap;
   let pollCount = 0;
 
@@ -47,4 +48,9 @@ export function replaceWasmImports({ env }: WasmImports, state: ProcessState): v
     if (!(name in env)) throw new Error(`Pyodide no longer imports "${name}"`);
     env[name] = replacement;
   }
+
+  // These are pointers to JavaScript's WebGL and console functions, which Python never calls.
+  // Emscripten would compile a wrapper module for each at every boot.
+  const nullPointer = new WebAssembly.Global({ value: 'i32', mutable: true });
+  imports['GOT.func'] = new Proxy({}, { get: () => nullPointer });
 }

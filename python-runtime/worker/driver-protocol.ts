@@ -15,7 +15,7 @@ export const REQUEST_PATH = '/tmp/request.json';
 // These are expressions, so that they bind no name in the program's namespace.
 export const BOOT_COMMAND = '__import__("_snakelet").prepare_interpreter()';
 export const RUN_COMMAND = '__import__("_snakelet").run_program()';
-export const REPORT_TIMEOUT_COMMAND = '__import__("_snakelet").report_timeout()';
+export const REPORT_INTERRUPTION_COMMAND = '__import__("_snakelet").report_interruption()';
 export const REPORT_STACK_OVERFLOW_COMMAND = '__import__("_snakelet").report_stack_overflow()';
 
 const driverMessageSchema = z.discriminatedUnion('type', [

@@ -6,7 +6,7 @@ import type { OutputChunk, PythonError } from '@/types/python';
 import {
   PROGRAM_FILE_NAME,
   REPORT_STACK_OVERFLOW_COMMAND,
-  REPORT_TIMEOUT_COMMAND,
+  REPORT_INTERRUPTION_COMMAND,
   REQUEST_PATH,
   RUN_COMMAND,
   WORKING_DIRECTORY,
@@ -112,7 +112,9 @@ class Pass implements SystemHooks {
   private resolveAbort(error: unknown): PassResult['status'] {
     this.isAborted = true;
     if (error instanceof RunAbort) {
-      if (error.reason === 'timeout') this.requestReport(REPORT_TIMEOUT_COMMAND);
+      if (error.reason === 'timeout' || error.reason === 'output_limit') {
+        this.requestReport(REPORT_INTERRUPTION_COMMAND);
+      }
       return error.reason;
     }
     if (error instanceof ProcessExit) return error.exitCode === 0 ? 'completed' : 'error';

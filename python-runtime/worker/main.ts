@@ -1,12 +1,11 @@
 import { decompressGzip } from '@/python-runtime/bytes';
-import type { RuntimeMessage, WorkerCommand } from '@/python-runtime/protocol';
+import type { AssetName, RuntimeMessage, WorkerCommand } from '@/python-runtime/protocol';
 import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
 
 import { BOOT_COMMAND, WORKING_DIRECTORY } from './driver-protocol';
 import { ProgramRun } from './program-run';
 
-let wasmModulePromise: Promise<WebAssembly.Module> | undefined;
-let stdlibBytes: Uint8Array | undefined;
+const assetResolvers = new Map<AssetName, (bytes: Uint8Array<ArrayBuffer>) => void>();
 let interpreter: Interpreter | undefined;
 let currentRun: ProgramRun | undefined;
 
@@ -14,11 +13,16 @@ function sendMessage(message: RuntimeMessage): void {
   self.postMessage(message);
 }
 
+function waitForAsset(name: AssetName): Promise<Uint8Array<ArrayBuffer>> {
+  return new Promise((resolve) => assetResolvers.set(name, resolve));
+}
+
 async function startInterpreter(hashSeed: number | null): Promise<void> {
-  if (!wasmModulePromise || !stdlibBytes) throw new Error('Command "boot" preceded the assets');
+  const stdlibPromise = waitForAsset('stdlib');
+  const wasmBytes = await decompressGzip(await waitForAsset('interpreter'));
   interpreter = await bootInterpreter({
-    wasmModule: await wasmModulePromise,
-    stdlibBytes,
+    wasmModule: await WebAssembly.compile(wasmBytes),
+    stdlibPromise,
     workingDirectory: WORKING_DIRECTORY,
     bootCommand: BOOT_COMMAND,
     environment: {
@@ -36,15 +40,10 @@ async function startInterpreter(hashSeed: number | null): Promise<void> {
 
 async function executeCommand(command: WorkerCommand): Promise<void> {
   switch (command.type) {
-    case 'asset':
-      if (command.name === 'stdlib') {
-        stdlibBytes = command.bytes;
-      } else {
-        wasmModulePromise = decompressGzip(command.bytes).then(WebAssembly.compile);
-      }
-      return;
     case 'boot':
       return startInterpreter(command.hashSeed);
+    case 'asset':
+      return assetResolvers.get(command.name)?.(command.bytes);
     case 'run':
       if (!interpreter) throw new Error('Command "run" preceded "boot"');
       currentRun = new ProgramRun(interpreter, command.request, sendMessage);

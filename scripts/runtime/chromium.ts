@@ -30,7 +30,7 @@ export function findChromiumExecutable(): string {
     throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist`);
   }
 
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find(existsSync);

@@ -17,12 +17,19 @@ SOURCE_ONLY_PREFIXES = (
     *("pickletools", "plistlib", "poplib", "smtplib", "socketserver", "tarfile"),
 )
 BOOT_PREFIXES = ("encodings/__init__", "encodings/aliases", "encodings/utf_8")
-APPENDED_SOURCES = {
-    "asyncio/__init__.py": (
-        b"\nfrom _snakelet.event_loop import TimerEventLoop as EventLoop\n"
-        b"unix_events._DefaultEventLoopPolicy._loop_factory = EventLoop\n"
+# File name, original text, replacement.
+SOURCE_PATCHES = (
+    (
+        "asyncio/unix_events.py",
+        b"SelectorEventLoop = _UnixSelectorEventLoop\n",
+        b"from _snakelet.event_loop import TimerEventLoop as SelectorEventLoop\n"
+        b"_UnixDefaultEventLoopPolicy._loop_factory = SelectorEventLoop\n",
     ),
-}
+    # The C implementation exhausts Chromium's worker stack at about 400 levels of recursion.
+    ("functools.py", b"from _functools import _lru_cache_wrapper", b"pass"),
+    # This branch of Pyodide's tells the reader to download a package.
+    ("zoneinfo/_common.py", b'if "tzdata" not in sys.modules:', b"if False:"),
+)
 
 
 def read_sources() -> dict[str, bytes]:
@@ -32,8 +39,10 @@ def read_sources() -> dict[str, bytes]:
             for name in archive.namelist()
             if name.endswith(".py") and not name.startswith(EXCLUDED_PREFIXES)
         }
-    for name, appended_source in APPENDED_SOURCES.items():
-        sources[name] += appended_source
+    for name, original, replacement in SOURCE_PATCHES:
+        if sources[name].count(original) != 1:
+            raise ValueError(f"Expected exactly one {original!r} in {name}")
+        sources[name] = sources[name].replace(original, replacement)
     for path in DRIVER_DIRECTORY.glob("*.py"):
         sources[f"_snakelet/{path.name}"] = path.read_bytes()
     return sources

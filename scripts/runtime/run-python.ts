@@ -2,6 +2,9 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import pick from 'lodash/pick';
+
+import { explainError } from '@/domain/errors/explain-error';
 import type { OutputChunk, PythonRunner, RunResult } from '@/types/python';
 
 import { launchHeadlessRunner } from './headless-runner';
@@ -49,9 +52,15 @@ function runProgram(
 }
 
 async function printJsonResult(runner: PythonRunner, program: Program): Promise<void> {
-  const { status, stdout, stderr, traceback, durationMs } = await runProgram(runner, program);
-  const { filePath } = program;
-  console.log(JSON.stringify({ filePath, status, stdout, stderr, traceback, durationMs }));
+  const result = await runProgram(runner, program);
+  const explanation = explainError(result, program.code);
+  console.log(
+    JSON.stringify({
+      filePath: program.filePath,
+      ...pick(result, 'status', 'stdout', 'stderr', 'traceback', 'durationMs'),
+      explanation: explanation && pick(explanation, 'title', 'message', 'isFallback'),
+    }),
+  );
 }
 
 async function printTranscript(runner: PythonRunner, program: Program): Promise<void> {
@@ -62,6 +71,8 @@ async function printTranscript(runner: PythonRunner, program: Program): Promise<
   });
   if (!isAtLineStart) process.stderr.write('\n');
   process.stderr.write(result.traceback ?? '');
+  const explanation = explainError(result, program.code);
+  if (explanation) console.error(`${explanation.title}: ${explanation.message}`);
   console.error(`[${program.filePath}: ${result.status} in ${result.durationMs} ms]`);
 }
 

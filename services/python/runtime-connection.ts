@@ -1,7 +1,7 @@
 import {
-  ASSET_NAMES,
   runtimeMessageSchema,
   type AppMessage,
+  type AssetName,
   type RuntimeMessage,
 } from '@/python-runtime/protocol';
 
@@ -28,7 +28,7 @@ export class RuntimeConnection {
   private readonly page: RuntimePage;
   private readonly startTimer: ReturnType<typeof setTimeout>;
   private onChunkReceived: (() => void) | null = null;
-  private hasPageLoaded = false;
+  private onPageLoaded: (() => void) | null = null;
   private isClosed = false;
 
   constructor(
@@ -44,6 +44,9 @@ export class RuntimeConnection {
       onMessage: (text) => this.receiveText(text),
       onTerminated: () => this.fail('The page was terminated'),
     });
+    this.sendAssets().catch((error: unknown) =>
+      this.fail(`Asset transfer failed: ${String(error)}`),
+    );
   }
 
   sendMessage(message: AppMessage): void {
@@ -74,7 +77,7 @@ export class RuntimeConnection {
 
     switch (message.type) {
       case 'pageLoaded':
-        return this.startTransfer();
+        return this.markPageLoaded();
       case 'chunkReceived':
         return this.onChunkReceived?.();
       case 'ready':
@@ -87,27 +90,35 @@ export class RuntimeConnection {
     }
   }
 
-  private startTransfer(): void {
-    if (this.hasPageLoaded) return this.fail('The page reloaded and lost its interpreter');
-    this.hasPageLoaded = true;
-    this.sendAssets().then(
-      () => this.sendMessage({ type: 'boot', hashSeed: this.hashSeed }),
-      (error: unknown) => this.fail(`Asset transfer failed: ${String(error)}`),
-    );
+  private markPageLoaded(): void {
+    if (!this.onPageLoaded) return this.fail('The page reloaded and lost its interpreter');
+    this.onPageLoaded();
+    this.onPageLoaded = null;
+  }
+
+  private async sendAssets(): Promise<void> {
+    const [worker, interpreter, stdlib] = await Promise.all([
+      this.host.readAsset('worker'),
+      this.host.readAsset('interpreter'),
+      this.host.readAsset('stdlib'),
+      new Promise<void>((resolve) => (this.onPageLoaded = resolve)),
+    ]);
+    await this.sendAsset('worker', worker);
+    // In this order the worker instantiates the interpreter while the library is still arriving.
+    this.sendMessage({ type: 'boot', hashSeed: this.hashSeed });
+    await this.sendAsset('interpreter', interpreter);
+    await this.sendAsset('stdlib', stdlib);
   }
 
   /** Waits for each chunk's acknowledgement, which leaves the app's threads free in between. */
-  private async sendAssets(): Promise<void> {
-    for (const name of ASSET_NAMES) {
-      const content = await this.host.readAsset(name);
-      for (let start = 0; start < content.length; start += ASSET_CHUNK_LENGTH) {
-        const end = start + ASSET_CHUNK_LENGTH;
-        const base64 = content.slice(start, end);
-        await new Promise<void>((resolve) => {
-          this.onChunkReceived = resolve;
-          this.sendMessage({ type: 'assetChunk', name, base64, isLast: end >= content.length });
-        });
-      }
+  private async sendAsset(name: AssetName, content: string): Promise<void> {
+    for (let start = 0; start < content.length; start += ASSET_CHUNK_LENGTH) {
+      const end = start + ASSET_CHUNK_LENGTH;
+      const base64 = content.slice(start, end);
+      await new Promise<void>((resolve) => {
+        this.onChunkReceived = resolve;
+        this.sendMessage({ type: 'assetChunk', name, base64, isLast: end >= content.length });
+      });
     }
   }
 }
