@@ -1,0 +1,150 @@
+import { python, setUpRunner } from './runner-fixture';
+
+const { getRunner, runCode, runWithAnswers } = setUpRunner();
+
+async function expectWorkingInterpreter() {
+  expect(await runCode('print(1)')).toMatchObject({ status: 'completed', stdout: '1\n' });
+}
+
+describe('time limit', () => {
+  it('stops a loop that catches every exception, and names the running function', async () => {
+    const code = python`
+      def spin():
+          while True: pass
+      while True:
+          try:
+              spin()
+          except BaseException:
+              print("caught")`;
+    expect(await runCode(code)).toMatchObject({
+      status: 'timeout',
+      stdout: '',
+      error: { typeName: 'KeyboardInterrupt', line: 2, functionName: 'spin' },
+    });
+  });
+
+  it('stops a C call that never polls, keeps the earlier output and recovers', async () => {
+    const code = 'for _ in range(3_000): print("x")\nsum(range(10**12))';
+    expect(await runCode(code)).toMatchObject({ status: 'timeout', stdout: 'x\n'.repeat(3_000) });
+    await expectWorkingInterpreter();
+  });
+
+  it('adds up the sleeps on both sides of a prompt', async () => {
+    const code = 'import time\ntime.sleep(3)\ninput()\ntime.sleep(3)';
+    expect(await runWithAnswers(code, [''])).toMatchObject({
+      status: 'timeout',
+      error: { line: 4 },
+    });
+  });
+});
+
+describe('stop()', () => {
+  const stopOnEvent = (type) => (event) => event.type === type && getRunner().stop();
+
+  it('ends a busy program whose output has streamed, and recovers', async () => {
+    const code = 'print("a", end="")\nsum(range(10**12))';
+    const result = await runCode(code, { onEvent: stopOnEvent('output') });
+    expect(result).toMatchObject({ status: 'stopped', stdout: 'a' });
+    await expectWorkingInterpreter();
+  });
+
+  it('ends a program at a prompt, and recovers', async () => {
+    const result = await runCode('input()', {
+      isInteractive: true,
+      onEvent: stopOnEvent('needInput'),
+    });
+    expect(result.status).toBe('stopped');
+    await expectWorkingInterpreter();
+  });
+});
+
+describe('output limit', () => {
+  it.each([
+    ['for _ in range(10_000): print("x")', 'completed', 20_000],
+    ['print("x\\n" * 10_000, end="y")', 'output_limit', 20_000],
+    ['print("x" * 1_000_000, end="")', 'completed', 1_000_000],
+    ['print("x" * 1_000_001, end="")', 'output_limit', 1_000_000],
+    ['while True: print("x" * 100, end="")', 'output_limit', 1_000_000],
+  ])('%s ends with status %s', async (code, status, length) => {
+    const result = await runCode(code);
+    expect([result.status, result.stdout.length]).toEqual([status, length]);
+  });
+
+  it('ends an endless print loop without a restart, and names its line', async () => {
+    expect(await runCode('while True: print("x")')).toMatchObject({
+      status: 'output_limit',
+      stdout: 'x\n'.repeat(10_000),
+      error: { line: 1 },
+    });
+    expect(getRunner().getState()).toBe('ready');
+  });
+});
+
+describe('recursion', () => {
+  it.each([
+    ['a function', 'def f(): f()\nf()'],
+    ['__str__', 'class Dog:\n  def __str__(self): return f"Dog {self}"\nprint(Dog())'],
+    ['__setattr__', 'class Dog:\n  def __setattr__(self, n, v): self.age = v\nDog().age = 1'],
+    ['functools.cache', 'import functools\n@functools.cache\ndef f(n): return f(n + 1)\nf(0)'],
+  ])('reports endless recursion through %s and recovers', async (_description, code) => {
+    expect(await runCode(code)).toMatchObject({
+      status: 'error',
+      traceback: expect.stringContaining('RecursionError'),
+      error: { typeName: 'RecursionError', line: expect.any(Number) },
+    });
+    await expectWorkingInterpreter();
+  });
+
+  it('computes Fibonacci of 400 with functools.cache', async () => {
+    const code = python`
+      from functools import cache
+      @cache
+      def fib(n):
+          return n if n < 2 else fib(n - 1) + fib(n - 2)
+      print(fib(400) % 1000)`;
+    expect((await runCode(code)).stdout).toBe('675\n');
+  });
+
+  it('honours a raised recursion limit', async () => {
+    const code = python`
+      import sys
+      sys.setrecursionlimit(10**6)
+      def count(n): return n and 1 + count(n - 1)
+      print(count(50_000))`;
+    expect((await runCode(code)).stdout).toBe('50000\n');
+  });
+});
+
+describe('memory and files', () => {
+  it.each([
+    'bytearray(300_000_000)',
+    'bytearray(2**31 - 100)',
+    'blocks = []\nwhile True: blocks.append(bytearray(10_000_000))',
+    'blocks = [None] * 20_000\nfor index in range(20_000): blocks[index] = bytearray(20_000)',
+  ])('raises MemoryError for %j and recovers', async (code) => {
+    expect((await runCode(code)).error).toMatchObject({ typeName: 'MemoryError' });
+    await expectWorkingInterpreter();
+  });
+
+  it.each([
+    'open("a", "wb").write(bytes(17_000_000))',
+    'open("a", "wb").truncate(10**9)',
+    'for n in range(17): open(str(n), "wb").write(bytes(1_000_000))',
+  ])('raises ENOSPC for %s', async (code) => {
+    expect((await runCode(code)).error.message).toContain('No space left on device');
+  });
+
+  it('frees the space of a deleted file', async () => {
+    const code = python`
+      from pathlib import Path
+      for _ in range(3):
+          Path("a").write_bytes(bytes(10_000_000))
+          Path("a").unlink()`;
+    expect((await runCode(code)).status).toBe('completed');
+  });
+
+  it('recovers from a crash of the interpreter', async () => {
+    expect((await runCode('import os\nos.abort()')).status).toBe('crashed');
+    await expectWorkingInterpreter();
+  });
+});

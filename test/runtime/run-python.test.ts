@@ -1,0 +1,59 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const FILES = {
+  'greet.py': '\uFEFFname = input("Name: ")\r\nprint("hi", repr(name), repr(input()))\r\n',
+  'greet.stdin': '\uFEFFAna\r\n\r\n',
+  'eof.py': 'input()\ninput()\n',
+  'eof.stdin': 'only line\n',
+};
+
+let directory;
+const getPath = (name) => path.join(directory, name);
+const runCommand = (...args) =>
+  spawnSync('npm', ['run', '--silent', 'python:run', '--', ...args], {
+    encoding: 'utf8',
+    env: process.env,
+  });
+
+beforeAll(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'run-python-'));
+  for (const [name, text] of Object.entries(FILES)) writeFileSync(getPath(name), text);
+});
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+it('prints one JSON line per file, with answers from its .stdin file and then EOF', () => {
+  const { stdout } = runCommand('--json', getPath('greet.py'), getPath('eof.py'));
+  const lines = stdout.trimEnd().split('\n');
+  expect(lines.map((line) => JSON.parse(line))).toMatchObject([
+    {
+      filePath: getPath('greet.py'),
+      status: 'completed',
+      stdout: "hi 'Ana' ''\n",
+      stderr: '',
+      traceback: null,
+      durationMs: expect.any(Number),
+      explanation: null,
+    },
+    {
+      status: 'error',
+      traceback: expect.stringMatching(/line 2[^]+EOFError/),
+      explanation: { title: expect.any(String), message: expect.any(String), isFallback: false },
+    },
+  ]);
+});
+
+it('prints the transcript without --json', () => {
+  expect(runCommand(getPath('greet.py')).stdout).toBe("Name: Ana\n\nhi 'Ana' ''\n");
+});
+
+it('names a missing file and runs nothing', () => {
+  expect(runCommand('--json', getPath('greet.py'), 'missing.py')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: 'File not found: missing.py\n',
+  });
+});

@@ -1,0 +1,144 @@
+// The expected values are those of CPython 3.14.
+import { python, setUpRunner } from './runner-fixture';
+
+const { runCode } = setUpRunner();
+
+it.each([
+  ['sys', '__name__, sys.argv, input', "__main__ ['main.py'] <built-in function input>"],
+  ['sys', '[name for name in globals() if name[0] != "_"]', "['sys']"],
+  ['decimal', 'decimal.Decimal("0.1") * 3', '0.3'],
+  ['fractions', 'fractions.Fraction(2, 6)', '1/3'],
+  ['statistics', 'statistics.median([1, 2, 4, 5])', '3.0'],
+  ['csv', `next(csv.reader(['a,"b,c"']))`, "['a', 'b,c']"],
+  ['json', 'json.dumps({"a": [None, 1.5]})', '{"a": [null, 1.5]}'],
+  ['dataclasses', 'dataclasses.make_dataclass("Point", ["x"])(1)', 'Point(x=1)'],
+  ['hashlib', 'hashlib.sha256(b"abc").hexdigest()[:8]', 'ba7816bf'],
+  ['datetime', 'datetime.datetime.strptime("2024-02-29", "%Y-%m-%d").strftime("%A")', 'Thursday'],
+  ['argparse', 'argparse.ArgumentParser().format_usage().strip()', 'usage: main.py [-h]'],
+  ['gzip', 'gzip.decompress(gzip.compress("€".encode("cp1252")))', "b'\\x80'"],
+  ['xml.etree.ElementTree', 'xml.etree.ElementTree.fromstring("<a>b</a>").text', 'b'],
+])('%s: %s', async (moduleName, expression, expected) => {
+  const result = await runCode(`import ${moduleName}\nprint(${expression})`);
+  expect(result).toMatchObject({ stdout: `${expected}\n`, stderr: '', traceback: null });
+});
+
+it.each([
+  [2, 'completed', /Ran 1 test in .+\n\nOK\n$/],
+  [3, 'error', /self\.assertEqual\(1 \+ 1, 3\)[^]+FAILED \(failures=1\)\n$/],
+])('runs unittest.main() on a test that expects 1 + 1 to be %d', async (sum, status, report) => {
+  const result = await runCode(python`
+    import unittest
+    class SumTest(unittest.TestCase):
+        def test_sum(self):
+            self.assertEqual(1 + 1, ${sum})
+    unittest.main()`);
+  expect(result).toMatchObject({ status, stderr: expect.stringMatching(report), traceback: null });
+});
+
+it('finds the doctests of the program', async () => {
+  const { stdout } = await runCode(python`
+    import doctest
+    def double(n):
+        """
+        >>> double(2)
+        4
+        """
+        return n * 2
+    print(doctest.testmod())`);
+  expect(stdout).toBe('TestResults(failed=0, attempted=1)\n');
+});
+
+it('stores an SQLite database in a file', async () => {
+  const { stdout } = await runCode(python`
+    import sqlite3
+    with sqlite3.connect("shop.db") as database:
+        database.execute("create table items as select 'tea' as name")
+    print(sqlite3.connect("shop.db").execute("select * from items").fetchall())`);
+  expect(stdout).toBe("[('tea',)]\n");
+});
+
+it('copies and removes directories', async () => {
+  const code = python`
+    import pathlib, shutil
+    shutil.copytree("inbox", "archive")
+    shutil.rmtree("inbox")
+    print(*pathlib.Path().rglob("*.txt"))`;
+  const { stdout } = await runCode(code, { inputFiles: { 'inbox/a.txt': '' } });
+  expect(stdout).toBe('archive/a.txt\n');
+});
+
+it('imports a module from inputFiles', async () => {
+  const inputFiles = { 'helper.py': 'print(__name__)' };
+  expect((await runCode('import helper', { inputFiles })).stdout).toBe('helper\n');
+});
+
+it('logs to stderr', async () => {
+  const { stderr } = await runCode('import logging\nlogging.warning("low stock")');
+  expect(stderr).toBe('WARNING:root:low stock\n');
+});
+
+it('reads the source of a class', async () => {
+  const { stdout } = await runCode(
+    'import inspect\nclass Dog: pass\nprint(inspect.getsource(Dog))',
+  );
+  expect(stdout).toBe('class Dog: pass\n\n');
+});
+
+it('prints help for a function', async () => {
+  const { stdout } = await runCode('def greet(name):\n  "Say hello."\nhelp(greet)');
+  expect(stdout).toBe(
+    'Help on function greet in module __main__:\n\ngreet(name)\n    Say hello.\n\n',
+  );
+});
+
+it('runs atexit handlers and then finalizers', async () => {
+  const { stdout } = await runCode(python`
+    import atexit
+    class Dog:
+        def __del__(self): print("finalized", Dog.__name__)
+    dog = Dog()
+    atexit.register(print, "exiting")`);
+  expect(stdout).toBe('exiting\nfinalized Dog\n');
+});
+
+it('runs asyncio tasks concurrently', async () => {
+  const { stdout } = await runCode(python`
+    import asyncio
+    async def print_after(seconds):
+        await asyncio.sleep(seconds)
+        print(seconds)
+    async def main():
+        await asyncio.gather(print_after(0.2), print_after(0))
+    asyncio.run(main())`);
+  expect(stdout).toBe('0\n0.2\n');
+});
+
+it.each([
+  ['sys.exit()', 'completed', ''],
+  ['sys.exit(0)', 'completed', ''],
+  ['sys.exit(2)', 'error', ''],
+  ['sys.exit("No file")', 'error', 'No file\n'],
+  ['os._exit(1)', 'error', ''],
+])('%s ends with status %s and no traceback', async (statement, status, stderr) => {
+  const result = await runCode(`import os, sys\n${statement}\nprint("unreached")`);
+  expect(result).toMatchObject({ status, stdout: '', stderr, traceback: null });
+});
+
+it('accepts a byte-order mark and CRLF', async () => {
+  const { stdout } = await runCode('\uFEFFif True:\r\n  print(repr("""a\r\nb"""))\r\n');
+  expect(stdout).toBe("'a\\nb'\n");
+});
+
+it.each([
+  ['import turtle', 'cannot open windows'],
+  ['from tkinter import ttk', 'cannot open windows'],
+  ['import pip', 'packages cannot be installed'],
+  ['import numpy', 'packages cannot be installed'],
+  ['import curses', 'not included in Snakelet'],
+  ['import hashlib; hashlib.scrypt', 'not included in Snakelet'],
+  ['import threading; threading.Thread().start()', 'cannot start threads'],
+  ['import subprocess; subprocess.run(["ls"])', 'cannot start other programs'],
+  ['import zoneinfo; zoneinfo.ZoneInfo("Europe/London")', 'no list of time zones'],
+])('explains why %s fails', async (code, note) => {
+  expect((await runCode(code)).traceback).toContain(note);
+});

@@ -1,0 +1,217 @@
+import { HostedPythonRunner } from '@/services/python/hosted-python-runner';
+
+let pages;
+let readAsset;
+let runner;
+
+function openPage(listener) {
+  const page = {
+    messages: [],
+    isClosed: false,
+    emit: (message) => listener.onMessage(JSON.stringify(message)),
+    terminate: listener.onTerminated,
+    postMessage(text) {
+      page.messages.push(JSON.parse(text));
+      if (page.messages.at(-1).type === 'assetChunk') page.emit({ type: 'chunkReceived' });
+    },
+    close: () => (page.isClosed = true),
+  };
+  pages.push(page);
+  return page;
+}
+
+const emit = (message) => pages.at(-1).emit(message);
+const emitOutput = (text) => emit({ type: 'output', chunks: [{ stream: 'stdout', text }] });
+const emitNeedInput = () => emit({ type: 'needInput', durationMs: 1 });
+const getClosedFlags = () => pages.map((page) => page.isClosed);
+
+function emitFinished(status = 'completed', heapByteCount = 30_000_000) {
+  const outcome = {
+    status,
+    traceback: null,
+    error: null,
+    outputFiles: [],
+    trace: null,
+    durationMs: 1,
+  };
+  emit({ type: 'finished', outcome, heapByteCount });
+}
+
+function startRun() {
+  const resultPromise = runner.run('pass', []);
+  emit({ type: 'ready' });
+  return resultPromise;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  pages = [];
+  readAsset = jest.fn(async () => 'AAAA');
+  runner = new HostedPythonRunner({ openPage, readAsset });
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('start-up', () => {
+  async function loadPage() {
+    runner.start();
+    emit({ type: 'pageLoaded' });
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  it('notifies a subscriber of each state', () => {
+    const states = [runner.getState()];
+    runner.subscribe(() => states.push(runner.getState()));
+    startRun();
+    expect(states).toEqual(['idle', 'starting', 'ready']);
+  });
+
+  it('opens one page for repeated calls', async () => {
+    const results = Promise.all([runner.start(), runner.start()]);
+    emit({ type: 'ready' });
+    expect([await results, pages.length]).toEqual([['ready', 'ready'], 1]);
+  });
+
+  it('sends the assets in 768 KB chunks, and boots after the worker script', async () => {
+    readAsset.mockResolvedValueOnce('A'.repeat(786_436));
+    await loadPage();
+    expect(pages[0].messages).toMatchObject([
+      { name: 'worker', isLast: false },
+      { name: 'worker', isLast: true, base64: 'AAAA' },
+      { type: 'boot' },
+      { name: 'interpreter', isLast: true },
+      { name: 'stdlib', isLast: true },
+    ]);
+  });
+
+  it('fails when an asset cannot be read', async () => {
+    readAsset.mockRejectedValue(new Error('Disk error'));
+    await loadPage();
+    expect(runner.getState()).toBe('failed');
+  });
+
+  it('fails when start-up never finishes', async () => {
+    const resultPromise = runner.start();
+    jest.advanceTimersByTime(30_000);
+    expect([await resultPromise, getClosedFlags()]).toEqual(['failed', [true]]);
+  });
+
+  it('retries on a new page after a failure', async () => {
+    runner.start();
+    emit({ type: 'fatalError', message: 'CompileError' });
+    const resultPromise = runner.start();
+    emit({ type: 'ready' });
+    expect([await resultPromise, getClosedFlags()]).toEqual(['ready', [true, false]]);
+  });
+
+  it('queues a run until the interpreter is ready', () => {
+    runner.run('print(1)', ['a']);
+    expect(pages[0].messages).toEqual([]);
+    emit({ type: 'ready' });
+    expect(pages[0].messages).toMatchObject([{ request: { code: 'print(1)', stdin: ['a'] } }]);
+  });
+
+  it('resolves a queued run as unavailable when the page is terminated', async () => {
+    const resultPromise = runner.run('pass', []);
+    pages[0].terminate();
+    expect([(await resultPromise).status, runner.getState()]).toEqual(['unavailable', 'failed']);
+  });
+});
+
+describe('watchdog', () => {
+  it('ends a silent run with its output so far and replaces the page', async () => {
+    const resultPromise = startRun();
+    emitOutput('a');
+    jest.advanceTimersByTime(6_000);
+    expect(await resultPromise).toMatchObject({ status: 'timeout', stdout: 'a' });
+    expect(getClosedFlags()).toEqual([true, false]);
+  });
+
+  it('is suspended at a prompt', () => {
+    startRun();
+    emitNeedInput();
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('resumes with the answer', async () => {
+    const resultPromise = startRun();
+    emitNeedInput();
+    runner.submitInput('a');
+    jest.advanceTimersByTime(6_000);
+    expect((await resultPromise).status).toBe('timeout');
+  });
+
+  it('gives the trace pass its own time', async () => {
+    const resultPromise = startRun();
+    jest.advanceTimersByTime(4_000);
+    emit({ type: 'traceStarted' });
+    jest.advanceTimersByTime(5_000);
+    emitFinished();
+    expect((await resultPromise).status).toBe('completed');
+  });
+});
+
+describe('stop', () => {
+  it('replaces the page of an executing run', async () => {
+    const resultPromise = startRun();
+    runner.stop();
+    expect([(await resultPromise).status, getClosedFlags()]).toEqual(['stopped', [true, false]]);
+  });
+
+  it('keeps the page at a prompt', async () => {
+    const resultPromise = startRun();
+    emitNeedInput();
+    runner.stop();
+    expect([(await resultPromise).status, getClosedFlags()]).toEqual(['stopped', [false]]);
+  });
+
+  it('cancels a queued run', () => {
+    runner.run('pass', []);
+    runner.stop();
+    emit({ type: 'ready' });
+    expect(pages[0].messages).toEqual([]);
+  });
+
+  it('is implied by a later run', async () => {
+    const firstResultPromise = startRun();
+    startRun();
+    expect((await firstResultPromise).status).toBe('stopped');
+  });
+});
+
+describe('pages', () => {
+  it.each([
+    ['completed', 30_000_000, 'ready'],
+    ['output_limit', 30_000_000, 'ready'],
+    ['timeout', 30_000_000, 'starting'],
+    ['crashed', 30_000_000, 'starting'],
+    ['completed', 200_000_000, 'starting'],
+  ])('status %s with a heap of %d bytes leaves the runner %s', (status, heapByteCount, state) => {
+    startRun();
+    emitFinished(status, heapByteCount);
+    expect(runner.getState()).toBe(state);
+  });
+
+  it('ignores the events of a replaced page', async () => {
+    startRun();
+    const resultPromise = startRun();
+    pages[0].emit({ type: 'output', chunks: [{ stream: 'stdout', text: 'stale' }] });
+    pages[0].terminate();
+    emitFinished();
+    expect(await resultPromise).toMatchObject({ status: 'completed', stdout: '' });
+  });
+
+  it('treats an invalid message as a crash', async () => {
+    const resultPromise = startRun();
+    emitOutput(5);
+    expect([(await resultPromise).status, runner.getState()]).toEqual(['crashed', 'starting']);
+  });
+
+  it('sends only the first answer to a prompt', () => {
+    startRun();
+    emitNeedInput();
+    runner.submitInput('a');
+    runner.submitInput('b');
+    expect(pages[0].messages.slice(1)).toEqual([{ type: 'input', line: 'a' }]);
+  });
+});
