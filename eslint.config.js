@@ -39,6 +39,19 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   restrictImports(['index', 'app'], []),
   restrictImports(['components', 'hooks'], ['app']),
   restrictImports(['store'], ['app', 'components', 'hooks']),

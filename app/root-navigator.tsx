@@ -23,6 +23,9 @@ import type { StackParams, TabParams } from '@/types/navigation';
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
+// From iOS 26 a swipe anywhere goes back by default, which a swipe across code would trigger.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
@@ -47,7 +50,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
   };
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

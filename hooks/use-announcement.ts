@@ -1,9 +1,18 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+export function announceMessage(message: string): void {
+  if (Platform.OS === 'ios') {
+    // Without `queue`, each VoiceOver announcement cuts off the previous one.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -31,7 +31,12 @@ export function HighlightedCode({
     <View style={styles.container}>
       {markedLine && markedLine.line <= lines.length && <LineBand {...markedLine} />}
       {hasLineNumbers && <Gutter lineCount={lines.length} />}
-      <ScrollView horizontal tabIndex={0} alwaysBounceHorizontal={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        tabIndex={0}
+        alwaysBounceHorizontal={false}
+      >
         <View
           accessible
           role="img"

@@ -33,6 +33,8 @@ function describePhase({ phase, result }: PythonRun): string {
   if (phase === 'running') return 'Running';
   if (phase === 'awaitingInput') return 'Waiting for you';
   if (result?.status === 'completed') return 'Finished';
+  if (result?.status === 'timeout') return 'Time limit';
+  if (result?.status === 'output_limit') return 'Output limit';
   if (result?.status !== 'error') return '';
   return result.error?.line ? `Error on line ${result.error.line}` : 'Error';
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
+import { MAX_OUTPUT_FILES } from '@/constants/limits';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { RunResult } from '@/types/python';
 
@@ -17,16 +18,16 @@ interface RunOutcomeProps {
   hasOutput: boolean;
 }
 
+function describeResult({ status, error, stdout }: RunResult): string | null {
+  if (status === 'completed') return `Finished. ${stdout.slice(-ANNOUNCED_OUTPUT_LENGTH)}`;
+  return STOP_MESSAGES[status] ?? (error && `${error.typeName}: ${error.message}`);
+}
+
 /** What follows a finished run's output: why it stopped, its traceback and its files. */
 export function RunOutcome({ code, result, hasOutput }: RunOutcomeProps): ReactNode {
-  const { status, error, traceback, outputFiles } = result;
+  const { status, traceback, outputFiles } = result;
   const stopMessage = STOP_MESSAGES[status];
-  useAnnouncement(
-    stopMessage ??
-      (error
-        ? `${error.typeName}: ${error.message}`
-        : `Finished. ${result.stdout.slice(-ANNOUNCED_OUTPUT_LENGTH)}`),
-  );
+  useAnnouncement(describeResult(result));
 
   return (
     <Column gap="sm">
@@ -49,7 +50,9 @@ export function RunOutcome({ code, result, hasOutput }: RunOutcomeProps): ReactN
       {outputFiles.length > 0 && (
         <>
           <AppText variant="label" color="consoleSecondary">
-            Files written
+            {outputFiles.length < MAX_OUTPUT_FILES
+              ? 'Files written'
+              : `The first ${MAX_OUTPUT_FILES} files written`}
           </AppText>
           <FileChips files={outputFiles} />
         </>

@@ -1,6 +1,7 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type Ref } from 'react';
 
+import { runAfterMount } from '@/components/ui/run-after-mount';
 import type { ConsoleRow } from '@/domain/console/console-rows';
 
 import type { PythonRun } from './use-python-run';
@@ -22,7 +23,8 @@ export function useAutoScroll({ phase }: PythonRun): AutoScrollProps {
   }, [phase]);
 
   function scrollToEnd(): void {
-    if (!isPaused.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (isPaused.current) return;
+    runAfterMount(() => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }));
   }
 
   return {

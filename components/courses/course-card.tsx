@@ -18,7 +18,7 @@ export function CourseCard({ course }: { course: Course }): ReactNode {
   const { percent } = useCourseCompletion(course.id);
   return (
     <BevelPressable
-      aria-label={`${course.title}, ${percent}% complete`}
+      aria-label={`${course.title}, ${course.topics}, ${percent}% complete`}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
       faceStyle={styles.face}
     >

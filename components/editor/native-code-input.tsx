@@ -10,6 +10,7 @@ import { Keyboard, Platform, Text, TextInput } from 'react-native';
 
 import { ColoredRuns } from '@/components/code/colored-runs';
 import { CODE_PADDING, useCodeMetrics } from '@/components/code/use-code-metrics';
+import { runAfterMount } from '@/components/ui/run-after-mount';
 import { FONTS } from '@/constants/theme';
 import {
   areRangesEqual,
@@ -20,7 +21,6 @@ import {
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import type { CodeInputProps } from './code-input';
-import { runAfterMount } from './run-after-mount';
 
 /** Both platforms send `selection`, which React Native's Flow types have and its .d.ts lacks. */
 interface ChangeEventData {

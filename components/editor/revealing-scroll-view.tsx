@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutRectangle, type NativeScrollPoint } from 'react-native';
 
+import { runAfterMount } from '@/components/ui/run-after-mount';
 import { getRevealingOffset } from '@/domain/editor/viewport';
-
-import { runAfterMount } from './run-after-mount';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { HINT_PENALTY_XP, MIN_EXERCISE_XP } from '@/constants/rewards';
@@ -39,14 +40,14 @@ export function HelpSheet({ sheet, exercise }: HelpSheetProps): ReactNode {
     hints: <HintActions sheet={sheet} exercise={exercise} hasPuzzle={puzzle !== null} />,
     puzzle: null,
     solution: !attempt.passed && (
-      <>
+      <DoubleTapGuard gap="sm">
         <Button label="I’ll type it myself" isCompact onPress={sheet.close} />
         <Button
           label="Use this solution"
           tone="primary"
           onPress={() => submitCode(step.solution)}
         />
-      </>
+      </DoubleTapGuard>
     ),
   };
 
@@ -82,7 +83,7 @@ function HintActions({
   }
 
   return (
-    <>
+    <DoubleTapGuard key={attempt.hintsUsed} gap="sm">
       {attempt.hintsUsed < step.hints.length ? (
         <Button
           label={isReplay ? 'Next hint' : `Next hint (−${HINT_PENALTY_XP} XP)`}
@@ -117,6 +118,6 @@ function HintActions({
         </>
       )}
       <Button label="Back to my code" tone="primary" onPress={sheet.close} />
-    </>
+    </DoubleTapGuard>
   );
 }

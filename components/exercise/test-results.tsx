@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { CARD_PADDING, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/format-count';
 import type { CaseResult } from '@/domain/grading/check-exercise';
@@ -57,7 +58,7 @@ export function TestResults({ code, caseResults, caseCount }: TestResultsProps):
             {caseResults.map((caseResult, index) => (
               <Pressable
                 key={index}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={`Test ${index + 1}, ${caseResult.isPassed ? 'passed' : 'failed'}`}
                 aria-selected={caseResult === selectedCase}
                 onPress={() => setTappedCase(caseResult)}

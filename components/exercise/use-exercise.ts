@@ -1,6 +1,7 @@
 import { getErrorLine } from '@/components/console/error-line';
 import { usePythonRun, type PythonRun } from '@/components/console/use-python-run';
 import { useCodeEditor, type CodeEditorController } from '@/components/editor/use-code-editor';
+import { useStoredCode } from '@/components/editor/use-stored-code';
 import { getTaskVocabulary } from '@/domain/editor/completion/task-vocabulary';
 import { getRunOptions } from '@/domain/grading/run-options';
 import { getAttempt } from '@/domain/progress/lesson-progress';
@@ -29,13 +30,14 @@ export interface Exercise {
 export function useExercise(step: ExerciseStep, progress: LessonProgress): Exercise {
   const dispatch = useAppDispatch();
   const attempt = getAttempt(progress, step.id);
-  const initialCode = attempt.code ?? step.starterCode;
+  const storedCode = attempt.code ?? step.starterCode;
   const editor = useCodeEditor({
-    initialCode,
-    initialCaretOffset: Math.min(step.caretOffset, initialCode.length),
+    initialCode: storedCode,
+    initialCaretOffset: Math.min(step.caretOffset, storedCode.length),
     vocabulary: getTaskVocabulary(step.body),
     onChangeCode: (code) => dispatch(exerciseCodeEdited({ stepId: step.id, code })),
   });
+  useStoredCode(editor, storedCode);
   const run = usePythonRun();
   const check = useExerciseCheck(step);
   const failedCase = check.report?.result.caseResults.find((caseResult) => !caseResult.isPassed);

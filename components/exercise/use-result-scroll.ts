@@ -2,6 +2,8 @@ import { useEffect, useRef, type Ref } from 'react';
 import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { runAfterMount } from '@/components/ui/run-after-mount';
+
 /** Keeps the editor's last lines visible above the result. */
 const EDITOR_CONTEXT_HEIGHT = 110;
 
@@ -30,7 +32,7 @@ export function useResultScroll({
   function scrollToResult(): void {
     if (isTyping || !hasResult) return;
     const y = Math.max(0, resultOffset.current - EDITOR_CONTEXT_HEIGHT);
-    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    runAfterMount(() => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }));
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { CourseProgressBar } from '@/components/courses/course-progress-bar';
 import { MilestoneCard } from '@/components/celebration/milestone-card';
+import { CourseProgressBar } from '@/components/courses/course-progress-bar';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

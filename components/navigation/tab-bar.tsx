@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -55,7 +56,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
   const icon = TAB_ICONS[name];
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={badgeCount > 0 ? `${name}, ${badgeCount} due` : name}
       aria-selected={isSelected}
       onPress={onPress}
@@ -71,13 +72,6 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
               size={22}
               color={isSelected ? 'onAccent' : 'textSecondary'}
             />
-            {badgeCount > 0 && (
-              <View style={styles.badge}>
-                <AppText variant="tab" color="onAccent" allowFontScaling={false}>
-                  {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-                </AppText>
-              </View>
-            )}
           </View>
           <AppText
             variant="tab"
@@ -87,6 +81,13 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
           >
             {name}
           </AppText>
+          {badgeCount > 0 && (
+            <View style={styles.badge}>
+              <AppText variant="tab" color="onAccent" allowFontScaling={false}>
+                {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+              </AppText>
+            </View>
+          )}
         </>
       )}
     </Pressable>
@@ -116,8 +117,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   badge: {
     position: 'absolute',
-    top: -4,
-    right: -2,
+    top: 2,
+    left: '50%',
+    marginLeft: 10,
     alignItems: 'center',
     minWidth: 18,
     paddingHorizontal: SPACING.xs,

@@ -9,6 +9,7 @@ import { usePythonRun } from '@/components/console/use-python-run';
 import { CodeEditor } from '@/components/editor/code-editor';
 import { KeyBar } from '@/components/editor/key-bar';
 import { useCodeEditor } from '@/components/editor/use-code-editor';
+import { useStoredCode } from '@/components/editor/use-stored-code';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
@@ -35,6 +36,7 @@ export function ProgramEditor({
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const editor = useCodeEditor({ initialCode: program.code, onChangeCode });
+  useStoredCode(editor, program.code);
   const run = usePythonRun();
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
@@ -93,6 +95,7 @@ export function ProgramEditor({
           </Row>
           <ConsolePane
             run={run}
+            inputFiles={program.inputFiles}
             action={{
               label: isOutputExpanded ? 'Shrink output' : 'Expand output',
               icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',

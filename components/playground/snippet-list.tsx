@@ -31,6 +31,10 @@ export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): Reac
   const renameDialog = useOverlay<Snippet>();
   const deleteDialog = useOverlay<Snippet>();
 
+  function describeSnippet(snippet: Snippet): string {
+    return snippet.id === openSnippetId ? 'Open now' : formatDate(snippet.updatedAt);
+  }
+
   function deleteSnippet(): void {
     if (deleteDialog.content) dispatch(snippetDeleted({ snippetId: deleteDialog.content.id }));
     deleteDialog.close();
@@ -53,11 +57,9 @@ export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): Reac
             <Row gap="xs" style={styles.row}>
               <Column isFlexible>
                 <ListRow
-                  label={`Open ${snippet.title}`}
+                  label={`Open ${snippet.title}, ${describeSnippet(snippet)}`}
                   title={snippet.title}
-                  subtitle={
-                    snippet.id === openSnippetId ? 'Open now' : formatDate(snippet.updatedAt)
-                  }
+                  subtitle={describeSnippet(snippet)}
                   onPress={() => onSelect(snippet)}
                 />
               </Column>

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -25,6 +26,7 @@ export function SnippetTitleDialog({
   onSave,
   onSaveCopy,
 }: SnippetTitleDialogProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const title = typedTitle ?? (initialTitle === DEFAULT_SNIPPET_TITLE ? '' : initialTitle);
   const errorMessage = validateSnippetTitle(title);
@@ -41,6 +43,7 @@ export function SnippetTitleDialog({
       title={heading}
       isVisible={isVisible}
       onClose={onClose}
+      onShown={() => inputRef.current?.focus()}
       onHidden={() => setTypedTitle(null)}
       actions={
         <>
@@ -66,12 +69,12 @@ export function SnippetTitleDialog({
           Title
         </AppText>
         <TextField
+          ref={inputRef}
           aria-label="Title"
           placeholder={DEFAULT_SNIPPET_TITLE}
           value={title}
           onChangeText={setTypedTitle}
           onSubmitEditing={() => submitTitle(onSave)}
-          autoFocus
           enterKeyHint="done"
         />
       </Column>

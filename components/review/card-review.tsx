@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Column } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
@@ -41,16 +42,18 @@ export function CardReview({ cardId, gradedCount, remainingCount }: CardReviewPr
       />
       <Flashcard cardId={cardId} isRevealed={isRevealed} onReveal={revealAnswer} />
       <UndoNotice />
-      {isRevealed ? (
-        <GradeButtons onGrade={(grade) => dispatch(gradeCard(cardId, grade))} />
-      ) : (
-        <Button
-          label="Show answer"
-          tone="primary"
-          style={styles.revealButton}
-          onPress={revealAnswer}
-        />
-      )}
+      <DoubleTapGuard key={String(isRevealed)}>
+        {isRevealed ? (
+          <GradeButtons onGrade={(grade) => dispatch(gradeCard(cardId, grade))} />
+        ) : (
+          <Button
+            label="Show answer"
+            tone="primary"
+            style={styles.revealButton}
+            onPress={revealAnswer}
+          />
+        )}
+      </DoubleTapGuard>
     </Column>
   );
 }

@@ -22,8 +22,7 @@ export function GradeButtons({ onGrade }: { onGrade: (grade: ReviewGrade) => voi
       {GRADE_OPTIONS.map(({ grade, title, caption, tone }) => (
         <BevelPressable
           key={grade}
-          aria-label={title}
-          accessibilityHint={caption}
+          aria-label={`${title}, ${caption}`}
           tone={tone}
           style={styles.button}
           faceStyle={styles.face}

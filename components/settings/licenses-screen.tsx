@@ -20,7 +20,7 @@ export function LicensesScreen(): ReactNode {
         sections={[{ title: 'Snakelet is built with', items: loadLicenses() }]}
         renderItem={(license) => (
           <ListRow
-            label={`${license.name}, ${license.licenseName}`}
+            label={`${license.name}, ${license.version} ${license.licenseName}`}
             title={license.name}
             subtitle={[license.version, license.licenseName].filter(Boolean).join(' · ')}
             trailing={<Icon name="chevron-forward" />}

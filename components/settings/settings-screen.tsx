@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import appConfig from '@/app.json';
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
 import { AppText } from '@/components/ui/app-text';
 import { Header } from '@/components/ui/header';
@@ -10,7 +11,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DAILY_GOALS } from '@/constants/rewards';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import appConfig from '@/app.json';
 import { selectSettings } from '@/store/selectors';
 import { changeDailyGoal } from '@/store/thunks/rewards';
 import type { ScreenProps } from '@/types/navigation';

@@ -41,7 +41,7 @@ export function StepSlider({ stepIndex, stepCount, onChange }: StepSliderProps):
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Position in the run"
           aria-valuemin={1}
           aria-valuemax={stepCount}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_CONTROL_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/theme';
@@ -11,6 +11,13 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
   /** Caps system font scaling, for text inside a control or a bar that cannot scroll. */
   isScaleCapped?: boolean;
+}
+
+/** Android applies maxFontSizeMultiplier to the font size but not to the line height. */
+function getCappedLineHeight(variant: TextVariant): number {
+  const { lineHeight } = TEXT_STYLES[variant];
+  if (Platform.OS !== 'android') return lineHeight;
+  return lineHeight * Math.min(1, MAX_CONTROL_FONT_SCALE / PixelRatio.getFontScale());
 }
 
 export function AppText({
@@ -29,6 +36,7 @@ export function AppText({
         TEXT_STYLES[variant],
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
+        isScaleCapped && { lineHeight: getCappedLineHeight(variant) },
         style,
       ]}
       {...textProps}

@@ -10,14 +10,13 @@ import { Column } from './layout';
 import { Overlay, type OverlayProps } from './overlay';
 
 interface DialogProps extends OverlayProps {
-  title: string;
   /** Buttons shown above Cancel. */
   actions: ReactNode;
 }
 
 export function Dialog({ title, actions, children, ...overlayProps }: DialogProps): ReactNode {
   return (
-    <Overlay position="center" {...overlayProps}>
+    <Overlay position="center" title={title} {...overlayProps}>
       <Card isFlush style={styles.card}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">

@@ -6,7 +6,7 @@ import type { ColorName } from '@/constants/colors';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Column } from './layout';
+import { DoubleTapGuard } from './double-tap-guard';
 
 interface FooterProps {
   /** With `background` the footer blends into the screen and has no rule. */
@@ -27,7 +27,7 @@ export function Footer({ color = 'surface', children }: FooterProps): ReactNode 
         backgroundColor: colors[color],
       }}
     >
-      <Column style={styles.content}>{children}</Column>
+      <DoubleTapGuard style={styles.content}>{children}</DoubleTapGuard>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-interface ColumnProps extends ViewProps {
+export interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING | 'none';
   /** Takes the free space along the parent's main axis. */
   isFlexible?: boolean;

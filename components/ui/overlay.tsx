@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
@@ -9,9 +9,15 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { DURATION_MS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+/** On iOS, onModalHide fires before UIKit has finished dismissing the modal. */
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
 export interface OverlayProps {
+  title: string;
   isVisible: boolean;
   onClose: () => void;
+  /** Android ignores a focus request until the modal's window has focus. */
+  onShown?: () => void;
   /** iOS presents one modal at a time, so a sibling overlay must open from this callback. */
   onHidden?: () => void;
   children: ReactNode;
@@ -19,8 +25,10 @@ export interface OverlayProps {
 
 /** The only importer of react-native-modal, which depends on the deprecated InteractionManager. */
 export function Overlay({
+  title,
   isVisible,
   onClose,
+  onShown,
   onHidden,
   position,
   children,
@@ -32,16 +40,18 @@ export function Overlay({
   const durationMs = useReducedMotion() ? 1 : DURATION_MS.medium;
   return (
     <ReactNativeModal
+      aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalShow={() => onShown?.()}
+      {...{ [HIDDEN_EVENT_NAME]: () => onHidden?.() }}
       animationIn={position === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={position === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
+      customBackdrop={<View style={[styles.fill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={0.6}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
@@ -49,7 +59,11 @@ export function Overlay({
       style={styles.modal}
     >
       {/* A modal is a separate native window, outside the app's gesture and keyboard roots. */}
-      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={styles.fill}
+        onAccessibilityEscape={onClose}
+      >
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.fill, styles[position], { paddingTop: top + SPACING.lg }]}

@@ -11,7 +11,12 @@ const LINE_HEIGHT_RATIO = 1.5;
 export function PreformattedText(textProps: AppTextProps): ReactNode {
   const { codeFontSize } = useTheme();
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.scrollView}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      tabIndex={0}
+      style={styles.scrollView}
+    >
       <AppText
         variant="code"
         style={{ fontSize: codeFontSize, lineHeight: Math.round(codeFontSize * LINE_HEIGHT_RATIO) }}

@@ -17,7 +17,6 @@ const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 900;
 
 interface SheetProps extends OverlayProps {
-  title: string;
   footer?: ReactNode;
   /** Gives a virtualised list the full height. Otherwise the sheet fits and scrolls its content. */
   hasList?: boolean;
@@ -27,6 +26,7 @@ export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): React
   return (
     <Overlay
       position="bottom"
+      title={panelProps.title}
       isVisible={isVisible}
       onClose={panelProps.onClose}
       onHidden={onHidden}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import {
@@ -16,6 +16,7 @@ import { Row } from './layout';
 
 interface TextFieldProps extends TextInputProps {
   'aria-label': string;
+  ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -30,7 +31,7 @@ export function TextField({ leading, trailing, style, ...inputProps }: TextField
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
+        cursorColor={colors.link}
         style={[styles.input, style]}
         {...inputProps}
       />

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+
+import { Column, type ColumnProps } from './layout';
+
+/**
+ * A column that ignores touches for a moment after it mounts. Without it, the second tap of a double
+ * tap would press whichever button replaces the one that was tapped.
+ */
+export function DoubleTapGuard({ style, ...columnProps }: ColumnProps): ReactNode {
+  const isEnabled = useDelayedFlag(true);
+  return (
+    <Column collapsable={false} style={[style, !isEnabled && styles.disabled]} {...columnProps} />
+  );
+}
+
+const styles = StyleSheet.create({ disabled: { pointerEvents: 'none' } });
