@@ -2,9 +2,16 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_ARGUMENTS, findChromiumExecutable } from './scripts/runtime/chromium';
 
+// Chromium otherwise renders its address bar's popups for every test, at a third of the CPU time.
+const OMNIBOX_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup';
+// --disable-features replaces Playwright's own list, so its entries that contact servers follow.
+const NETWORK_FEATURES =
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch';
+
 export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -16,7 +23,13 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumExecutable(), args: CHROMIUM_LAUNCH_ARGUMENTS },
+    launchOptions: {
+      executablePath: findChromiumExecutable(),
+      args: [
+        ...CHROMIUM_LAUNCH_ARGUMENTS,
+        `--disable-features=${OMNIBOX_FEATURES},${NETWORK_FEATURES}`,
+      ],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

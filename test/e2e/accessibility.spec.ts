@@ -14,6 +14,9 @@ async function findSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
+// Text that is fading in would fail the contrast rule.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
   test(`${stateName} has no serious axe violation in either theme`, async ({ app, page }) => {
     await openScreenState(app, state);

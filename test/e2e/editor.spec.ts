@@ -29,7 +29,6 @@ for (const { name, code, expectedOutput } of PASTED_PROGRAMS) {
 
 test('a backspace inside a composed word keeps the text and the caret', async ({
   app,
-  page,
   context,
 }) => {
   // A keyboard with suggestions sends each word as an IME composition.

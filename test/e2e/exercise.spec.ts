@@ -95,6 +95,15 @@ test('a trial print does not fail a correct function', async ({ app }) => {
   await expect(app.getText('Passed!')).toBeVisible();
 });
 
+test('an exercise that is open twice shows the newer code in both', async ({ app }) => {
+  await app.open();
+  await app.openStep('first-program/say-hello');
+  await app.openStep('first-program/say-hello');
+  await app.getEditor().fill('print("newer")');
+  await app.press('Hide keyboard', 'Close lesson', 'Back');
+  await expect(app.getEditor()).toHaveValue('print("newer")');
+});
+
 test('the input file of an exercise can be read on the step', async ({ app }) => {
   await app.open('learner=finished');
   await app.openStep('reading-a-file/word-count');

@@ -36,6 +36,23 @@ test('saving again overwrites the open snippet', async ({ app }) => {
   await expect(app.getEditor()).toHaveValue('print(2)');
 });
 
+test('reopening an edited snippet with "Save and open" shows the new code', async ({ app }) => {
+  await app.saveSnippet('Counter', 'print(1)');
+  await app.getEditor().fill('print(2)');
+  await app.press('Hide keyboard', 'My snippets', /^Open Counter/);
+  await app.closeOverlay('Save and open');
+  await expect(app.getEditor()).toHaveValue('print(2)');
+});
+
+test('dragging the sheet down closes it', async ({ app, page }) => {
+  await app.press('My snippets');
+  await app.getHeading('My snippets').hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 600, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.getHeading('My snippets')).toBeHidden();
+});
+
 test('cancelling the confirmation keeps the snippet', async ({ app }) => {
   await app.saveSnippet('Counter', 'print(1)');
   await app.press('My snippets', 'Delete Counter', 'Cancel');

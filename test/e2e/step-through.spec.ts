@@ -7,13 +7,11 @@ async function recordProgram(app, code) {
 }
 
 async function dragSliderToEnd(page) {
-  const slider = page.getByRole('slider');
-  const { width, height } = await slider.boundingBox();
-  await slider.dragTo(slider, {
-    sourcePosition: { x: 1, y: height / 2 },
-    targetPosition: { x: width - 1, y: height / 2 },
-    steps: 5,
-  });
+  const { x, y, height } = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(x + 1, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width - 1, y + height / 2, { steps: 10 });
+  await page.mouse.up();
 }
 
 function getOutputSoFar(page) {
@@ -78,8 +76,9 @@ test('input() is asked once while recording', async ({ app, page }) => {
 test('a run that ends in an error can be stepped up to its explanation', async ({ app, page }) => {
   await recordProgram(app, 'guests = 0\nprint(10 / guests)');
   await dragSliderToEnd(page);
-  await expect(app.getText(/^Line 2 raised ZeroDivisionError/)).toBeVisible();
   await expect(app.getGroup('Explanation')).toContainText('guests');
+  await app.press('Back');
+  await expect(app.getText(/^Line 2 raised ZeroDivisionError/)).toBeVisible();
 });
 
 test('the recording says that it stops at 2,000 steps', async ({ app, page }) => {

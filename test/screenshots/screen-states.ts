@@ -23,18 +23,13 @@ interface ScreenState {
   /** The preview's parameters. The default is a mid-course learner. */
   query?: string;
   reach?: (app: AppDriver) => Promise<unknown>;
+  /** Marks a state that appears only some time after the last action. */
+  expectedText?: string | RegExp;
 }
 
 async function runInPlayground(app, code) {
   await app.openTab('Playground');
   await app.runCode(code);
-}
-
-async function saveSnippet(app, title) {
-  await runInPlayground(app, 'print("Hello")');
-  await app.press('Save snippet');
-  await app.page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await app.press('Save');
 }
 
 async function revealAllHints(app) {
@@ -52,7 +47,7 @@ async function reviewAllCards(app) {
   await app.openTab('Review');
   const dueCardCount = Number.parseInt(await app.getText(/^\d+ left$/).textContent());
   for (let index = 0; index < dueCardCount; index += 1) {
-    await app.press('Show answer', index < 2 ? 'Again' : 'Good');
+    await app.gradeCards(index < 2 ? 'Again' : 'Good');
   }
 }
 
@@ -86,8 +81,8 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
   'course-detail': { reach: navigateFromTab('Courses', /^Data Structures/) },
   'course-detail-unstarted': { reach: navigateFromTab('Courses', /^Object-Oriented/) },
   'search-empty': { reach: (app) => app.press('Search') },
-  'search-results': { reach: (app) => app.search('dict') },
-  'search-no-results': { reach: (app) => app.search('xylophone') },
+  'search-results': { reach: (app) => app.search('dict'), expectedText: /^Lesson · / },
+  'search-no-results': { reach: (app) => app.search('xylophone'), expectedText: /^No results/ },
   profile: { reach: navigateFromTab('Profile') },
   'profile-new': { query: 'learner=onboarded', reach: navigateFromTab('Profile') },
   'achievement-locked': { reach: navigateFromTab('Profile', 'Well organised, locked') },
@@ -144,22 +139,22 @@ const LESSON_STATES: Record<string, ScreenState> = {
     reach: async (app) => {
       await app.openStep('dictionaries/restock');
       await app.press('Check');
-      await expect(app.getText('0 of 3 tests passed')).toBeVisible();
     },
+    expectedText: '0 of 3 tests passed',
   },
   'exercise-near-miss': {
     reach: async (app) => {
       await app.openStep('first-program/say-hello');
       await app.checkCode('print("hello python")');
-      await expect(app.getText('0 of 1 test passed')).toBeVisible();
     },
+    expectedText: '0 of 1 test passed',
   },
   'exercise-error': {
     reach: async (app) => {
       await app.openStep('first-program/say-hello');
       await app.checkCode('Print("Hello Python")');
-      await expect(app.getText('0 of 1 test passed')).toBeVisible();
     },
+    expectedText: '0 of 1 test passed',
   },
   'exercise-running': {
     reach: async (app) => {
@@ -182,6 +177,7 @@ const LESSON_STATES: Record<string, ScreenState> = {
   },
   'exercise-python-failed': {
     query: 'learner=mid-course&fault=python',
+    expectedText: /^Python could not start/,
     reach: (app) => app.openStep('dictionaries/restock'),
   },
   'goal-celebration': {
@@ -199,9 +195,10 @@ const LESSON_STATES: Record<string, ScreenState> = {
 };
 
 const PLAYGROUND_STATES: Record<string, ScreenState> = {
-  'playground-empty': { reach: navigateFromTab('Playground') },
+  'playground-empty': { reach: navigateFromTab('Playground'), expectedText: /^Python is ready/ },
   'playground-python-failed': {
     query: 'learner=onboarded&fault=python',
+    expectedText: /^Python could not start/,
     reach: navigateFromTab('Playground'),
   },
   'playground-typing': {
@@ -235,7 +232,8 @@ const PLAYGROUND_STATES: Record<string, ScreenState> = {
   'snippets-empty': { reach: navigateFromTab('Playground', 'My snippets') },
   snippets: {
     reach: async (app) => {
-      await saveSnippet(app, 'Monthly report for the allotment society, second attempt');
+      await app.openTab('Playground');
+      await app.saveSnippet('Monthly report for the allotment society, second attempt', 'print(1)');
       await app.press('My snippets');
     },
   },
@@ -261,7 +259,7 @@ const PLAYGROUND_STATES: Record<string, ScreenState> = {
 const REVIEW_STATES: Record<string, ScreenState> = {
   'review-no-cards': { query: 'learner=onboarded', reach: navigateFromTab('Review') },
   'review-answer': { reach: navigateFromTab('Review', 'Show answer') },
-  'review-question': { reach: navigateFromTab('Review', 'Show answer', 'Good') },
+  'review-question': { reach: navigateFromTab('Review', 'Show answer', /^Good/) },
   'review-summary': { reach: reviewAllCards },
   'review-nothing-due': { reach: (app) => reviewAllCards(app).then(() => app.press('Done')) },
 };
@@ -278,9 +276,10 @@ const ANIMATION_SETTLE_MS = 600;
 
 export async function openScreenState(
   app: AppDriver,
-  { query = 'learner=mid-course', reach }: ScreenState,
+  { query = 'learner=mid-course', reach, expectedText }: ScreenState,
 ) {
   await app.open(query);
   await reach?.(app);
+  if (expectedText) await expect(app.getText(expectedText).first()).toBeVisible();
   await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
 }

@@ -1,3 +1,4 @@
+import { Modal, NativeModules, Platform, TextInput } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -26,7 +27,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 require('react-native-reanimated').setUpTests();
 
 // The time picker library resolves its Android modules on import.
-Object.assign(require('react-native').NativeModules, {
+Object.assign(NativeModules, {
   RNCTimePicker: { open: jest.fn() },
   RNCDatePicker: {},
   RNCMaterialDatePicker: {},
@@ -34,4 +35,10 @@ Object.assign(require('react-native').NativeModules, {
 });
 
 // React Native's TextInput mock omits this method.
-require('react-native').TextInput.prototype.setSelection = jest.fn();
+TextInput.prototype.setSelection = jest.fn();
+
+// React Native's Modal mock omits the event that iOS sends once the modal has gone.
+Modal.prototype.componentDidUpdate = function (previousProps) {
+  const hasClosed = previousProps.visible && !this.props.visible;
+  if (hasClosed && Platform.OS === 'ios') this.props.onDismiss?.();
+};

@@ -12,11 +12,15 @@ import { MemoryStorage } from './memory-storage';
 const MONDAY_MORNING = new Date(2027, 0, 11, 9, 0);
 /** Longer than any transition or debounce, and shorter than a celebration. */
 const SETTLE_DURATION_MS = 400;
+const FRAME_DURATION_MS = 16;
 /** react-native-modal triggers this deprecation warning. */
 const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: MONDAY_MORNING });
+  // The worklets mock draws a frame every millisecond, which makes each animation slow to run.
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
   jest.clearAllMocks();
   jest.spyOn(console, 'error').mockImplementation();
   jest.spyOn(console, 'warn').mockImplementation();

@@ -7,7 +7,8 @@ import { changeAppState } from './system-events';
 
 it('refreshes the streak, the goal and the due cards on foreground', async () => {
   await renderApp({ completedLessonCount: 1 });
-  await pressButtons('Review', 'Show answer', /^Again/);
+  await openTab('Review');
+  await pressButtons('Show answer', /^Again/);
   await openTab('Home');
   expect(screen.getByLabelText('Streak 2')).toBeOnTheScreen();
   await changeAppState('background');

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
+import { recordAward } from '@/domain/rewards/activity';
+import { MemoryStorage } from '@/test/support/memory-storage';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
-import { answerQuiz, openFirstExercise, pressButtons } from './learner-actions';
+import { answerQuiz, openFirstExercise, openFirstQuiz, pressButtons } from './learner-actions';
 import { getAnnouncements, setKeyboardVisible } from './system-events';
 
 const TOAST_DURATION_MS = 3_000;
@@ -43,4 +46,19 @@ it('announces each milestone of a lesson once', async () => {
     'Daily goal met. 20 XP today. Nice work!',
     'Achievement unlocked. First lesson · +10\u00a0XP',
   ]);
+});
+
+it('shows a new level at the quiz that earned it', async () => {
+  const now = new Date().toISOString();
+  const activity = recordAward(
+    {},
+    { id: 'earlier', amount: 95, source: 'lesson' },
+    '2027-01-04T12:00:00.000Z',
+  );
+  const storage = new MemoryStorage();
+  await replaceStoredLearner(storage, { ...createSampleLearner(0, now), activity });
+  await renderApp({ storage });
+  await openFirstQuiz();
+  await answerQuiz('Good morning');
+  expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
 });

@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
-import { openFirstExercise, openFirstQuiz, pressButtons, pressByRole } from './learner-actions';
+import {
+  openFirstExercise,
+  openFirstQuiz,
+  openSettings,
+  openTab,
+  pressButtons,
+  pressByRole,
+} from './learner-actions';
 
 const DOUBLE_TAP_INTERVAL_MS = 150;
 
@@ -38,14 +45,22 @@ it('reveals one hint on "Next hint"', async () => {
 
 it('grades no card on "Show answer"', async () => {
   await renderApp({ completedLessonCount: 1 });
-  await pressButtons('Review');
+  await openTab('Review');
   await doubleTapButton('Show answer', /^Good/);
   expect(screen.getByText('3 left')).toBeOnTheScreen();
 });
 
 it('keeps Undo available on a grade', async () => {
   await renderApp({ completedLessonCount: 1 });
-  await pressButtons('Review', 'Show answer');
+  await openTab('Review');
+  await pressButtons('Show answer');
   await doubleTapButton(/^Good/, 'Show answer');
   expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
+
+it('does not confirm "Delete all data"', async () => {
+  await renderApp();
+  await openSettings();
+  await doubleTapButton('Delete all data', 'Delete everything');
+  expect(screen.getByText('Delete all data?')).toBeOnTheScreen();
 });

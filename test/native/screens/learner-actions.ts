@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-role';
 import { performAction } from '@/test/support/render-app';
 
 export async function pressByRole(role, name) {
@@ -11,8 +12,9 @@ export async function pressButtons(...names) {
   for (const name of names) await pressByRole('button', name);
 }
 
-export function openTab(name) {
-  return pressByRole('tab', name);
+export async function openTab(name) {
+  const tab = within(screen.UNSAFE_getByProps({ role: 'tablist' })).getByRole(TAB_ROLE, { name });
+  await performAction(() => fireEvent.press(tab));
 }
 
 export async function openSettings() {

@@ -60,7 +60,7 @@ if (Platform.OS === 'android') {
       expect(screen.queryByText('Hint 1 of 3')).not.toBeOnTheScreen();
       expect(screen.getByText('Your turn')).toBeOnTheScreen();
       await pressAndroidBack();
-      expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+      expect(screen.getByLabelText('Home')).toBeSelected();
     });
 
     it('cancels a confirmation and leaves the sheet under it open', async () => {

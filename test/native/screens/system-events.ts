@@ -72,5 +72,8 @@ export async function selectReminderTime(time) {
 
 /** Everything that the screen reader has been asked to speak, in order. */
 export function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
+  const { mock } =
+    Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility;
+  return mock.calls.map(([message]) => message);
 }
