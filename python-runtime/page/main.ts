@@ -1,4 +1,4 @@
-import { concatenateBytes, decodeBase64, decompressGzip } from '@/python-runtime/bytes';
+import { concatenateBytes, decodeBase64 } from '@/python-runtime/bytes';
 import {
   appMessageSchema,
   type AppMessage,

@@ -1,9 +1,9 @@
+import { MAX_OUTPUT_FILES } from '@/constants/limits';
 import type { StoredFile } from '@/python-runtime/pyodide-adapter/file-tree';
 import type { InputFiles, OutputFile } from '@/types/python';
 
 import { PROGRAM_FILE_NAME, WORKING_DIRECTORY } from './driver-protocol';
 
-const MAX_OUTPUT_FILES = 50;
 const MAX_PREVIEW_BYTES = 20_000;
 
 function hasContent(bytes: Uint8Array, text: string | undefined): boolean {

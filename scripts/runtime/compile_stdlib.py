@@ -12,7 +12,8 @@ OUTPUT_PATH = "/stdlib.zip"
 EXCLUDED_PREFIXES = ("pyodide/", "_pyodide/", "ctypes/", "webbrowser.py", "antigravity.py")
 # Rarely imported offline. Leaving out their bytecode shortens the transfer at every start.
 SOURCE_ONLY_PREFIXES = (
-    *("_pyrepl/", "email/", "encodings/", "http/", "multiprocessing/", "wsgiref/", "xml/"),
+    *("_pyrepl/", "encodings/", "multiprocessing/", "wsgiref/", "xml/dom/", "xml/sax/"),
+    *("email/_header_value_parser", "http/cookie", "http/server"),
     *("xmlrpc/", "_pydatetime", "_pyio", "ftplib", "imaplib", "mailbox", "optparse"),
     *("pickletools", "plistlib", "poplib", "smtplib", "socketserver", "tarfile"),
 )
