@@ -27,7 +27,7 @@ export type StackParams = {
   CourseDetail: { courseId: string };
   /** Without `stepId` the lesson resumes at its current step. */
   Lesson: { lessonId: string; stepId?: string };
-  LessonComplete: LessonSummary;
+  LessonComplete: LessonSummary & { savedProjectTitle: string | null };
   TryIt: { stepId: string; program: Program };
   StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
   Search: undefined;

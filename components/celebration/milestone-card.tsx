@@ -18,7 +18,7 @@ function describeMilestone(milestone: Milestone): { icon: IconName; label: strin
       return {
         icon: 'checkmark-circle',
         label: 'Daily goal met',
-        title: `${milestone.goalXp} XP today. Nice work!`,
+        title: `${milestone.goalXp} XP today!`,
       };
     case 'level':
       return { icon: 'star', label: 'Level up', title: `You reached level ${milestone.level}` };

@@ -9,7 +9,7 @@ import { ColoredRuns } from './colored-runs';
 /** One highlighted line as ordinary text, which wraps and can be the content of a button. */
 export function CodeLineText({ code }: { code: string }): ReactNode {
   return (
-    <AppText variant="code" color="codeText">
+    <AppText variant="codeSmall" color="codeText">
       <ColoredRuns runs={getTextRuns(splitSourceLines(code))} />
     </AppText>
   );

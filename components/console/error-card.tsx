@@ -10,6 +10,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { getLesson } from '@/domain/curriculum';
 import { explainError } from '@/domain/errors/explain-error';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { curriculum } from '@/services/curriculum';
 import type { InlineSpan } from '@/types/content';
 import type { RunResult } from '@/types/python';
@@ -22,11 +23,12 @@ function splitCodeSpans(message: string): InlineSpan[] {
 
 /** The mascot's explanation of a failed run. Renders nothing for any other result. */
 export function ErrorCard({ result, code }: { result: RunResult; code: string }): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const explanation = explainError(result, code);
   if (!explanation) return null;
   return (
     <Card role="group" aria-label="Explanation" style={styles.card}>
-      <Mascot pose="thinking" size={48} />
+      {!isShortWindow && <Mascot pose="thinking" size={48} />}
       <Column gap="none" isFlexible>
         <AppText variant="strong">{explanation.title}</AppText>
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />

@@ -9,6 +9,7 @@ import type { RunResult } from '@/types/python';
 
 import { ErrorCard } from './error-card';
 import { STOP_MESSAGES } from './run-messages';
+import { TracebackText } from './traceback-text';
 
 const ANNOUNCED_OUTPUT_LENGTH = 200;
 
@@ -37,9 +38,7 @@ export function RunOutcome({ code, result, hasOutput }: RunOutcomeProps): ReactN
         </AppText>
       )}
       {status === 'error' && traceback !== null && (
-        <AppText variant="codeSmall" color="consoleError" selectable>
-          {traceback.trimEnd()}
-        </AppText>
+        <TracebackText traceback={traceback} color="consoleError" />
       )}
       {stopMessage !== undefined && (
         <AppText variant="code" color="consoleError">

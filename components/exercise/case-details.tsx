@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { ErrorCard } from '@/components/console/error-card';
 import { STOP_MESSAGES } from '@/components/console/run-messages';
+import { TracebackText } from '@/components/console/traceback-text';
 import { InputFileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
@@ -53,6 +55,8 @@ export function CaseDetails({
           </PreformattedText>
         </Field>
       )}
+      {errorText !== null && <TracebackText traceback={errorText} color="dangerText" />}
+      <ErrorCard result={runResult} code={code} />
       {isComparable && (
         <Field label="Expected">
           <OutputText
@@ -67,11 +71,6 @@ export function CaseDetails({
           markColor="danger"
         />
       </Field>
-      {errorText !== null && (
-        <AppText variant="codeSmall" color="dangerText">
-          {errorText.trimEnd()}
-        </AppText>
-      )}
       {testCase.hidden && !isPassed && (
         <AppText variant="caption" color="textSecondary">
           This test keeps its answer hidden. Work out what it should be from the task.

@@ -78,7 +78,7 @@ export function LinePuzzleBoard({ puzzle, onSubmit }: LinePuzzleBoardProps): Rea
 function ContextLines({ lines }: { lines: string[] }): ReactNode {
   return (
     lines.length > 0 && (
-      <AppText variant="code" color="textSecondary" style={styles.context}>
+      <AppText variant="codeSmall" color="textSecondary" style={styles.context}>
         {lines.join('\n').trimEnd()}
       </AppText>
     )

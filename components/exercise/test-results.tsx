@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import { ErrorCard } from '@/components/console/error-card';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { TAB_ROLE } from '@/components/ui/tab-role';
-import { CARD_PADDING, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { CARD_PADDING, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { formatCount } from '@/domain/format-count';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -39,53 +38,45 @@ export function TestResults({ code, caseResults, caseCount }: TestResultsProps):
   useAnnouncement(summary);
 
   return (
-    <>
-      <Card isFlush role="region" aria-label="Test results">
-        <Row
-          gap="none"
-          isJustified
-          shouldWrap
-          style={[styles.header, isPassed && styles.passedHeader]}
+    <Card isFlush role="region" aria-label="Test results">
+      <Row gap="none" shouldWrap style={[styles.header, isPassed && styles.passedHeader]}>
+        <AppText
+          variant="strong"
+          color={isPassed ? 'successText' : 'dangerText'}
+          style={styles.summary}
         >
-          <AppText
-            variant="strong"
-            color={isPassed ? 'successText' : 'dangerText'}
-            style={styles.summary}
-          >
-            {summary}
-          </AppText>
-          <Row role="tablist" gap="none" shouldWrap style={styles.tabs}>
-            {caseResults.map((caseResult, index) => (
-              <Pressable
-                key={index}
-                role={TAB_ROLE}
-                aria-label={`Test ${index + 1}, ${caseResult.isPassed ? 'passed' : 'failed'}`}
-                aria-selected={caseResult === selectedCase}
-                onPress={() => setTappedCase(caseResult)}
-                style={({ pressed }) => [
-                  styles.tab,
-                  (pressed || caseResult === selectedCase) && styles.selectedTab,
-                ]}
-              >
-                <Icon
-                  name={caseResult.isPassed ? 'checkmark-circle' : 'close-circle'}
-                  color={caseResult.isPassed ? 'successText' : 'dangerText'}
-                />
-              </Pressable>
-            ))}
-          </Row>
+          {summary}
+        </AppText>
+        <Row role="tablist" gap="none" shouldWrap style={styles.tabs}>
+          {caseResults.map((caseResult, index) => (
+            <Pressable
+              key={index}
+              role={TAB_ROLE}
+              aria-label={`Test ${index + 1}, ${caseResult.isPassed ? 'passed' : 'failed'}`}
+              aria-selected={caseResult === selectedCase}
+              onPress={() => setTappedCase(caseResult)}
+              style={({ pressed }) => [
+                styles.tab,
+                (pressed || caseResult === selectedCase) && styles.selectedTab,
+              ]}
+            >
+              <Icon
+                name={caseResult.isPassed ? 'checkmark-circle' : 'close-circle'}
+                color={caseResult.isPassed ? 'successText' : 'dangerText'}
+              />
+            </Pressable>
+          ))}
         </Row>
-        {selectedCase && <CaseDetails caseResult={selectedCase} code={code} />}
-      </Card>
-      {selectedCase && <ErrorCard result={selectedCase.runResult} code={code} />}
-    </>
+      </Row>
+      {selectedCase && <CaseDetails caseResult={selectedCase} code={code} />}
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   header: { backgroundColor: colors.dangerSurface },
   passedHeader: { backgroundColor: colors.successSurface },
-  summary: { paddingLeft: CARD_PADDING, paddingVertical: SPACING.sm },
+  summary: { flexGrow: 1, flexBasis: 120, paddingLeft: CARD_PADDING },
   tabs: { flexShrink: 1 },
   tab: {
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { runAfterMount } from '@/components/ui/run-after-mount';
 
 /** Keeps the editor's last lines visible above the result. */
-const EDITOR_CONTEXT_HEIGHT = 110;
+const EDITOR_CONTEXT_HEIGHT = 146;
 
 interface ResultScroll {
   scrollViewProps: Pick<ScrollViewProps, 'onLayout'> & { ref: Ref<ScrollView> };

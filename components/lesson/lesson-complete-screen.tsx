@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Footer } from '@/components/ui/footer';
 import { Column, Row } from '@/components/ui/layout';
 import { MascotScene } from '@/components/ui/mascot-scene';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
 import { getCourse, getLesson } from '@/domain/curriculum';
@@ -21,7 +22,8 @@ export function LessonCompleteScreen({
   route,
   navigation,
 }: ScreenProps<'LessonComplete'>): ReactNode {
-  const { lessonId, isReplay, earnedXp, newCardCount, milestones } = route.params;
+  const { lessonId, isReplay, earnedXp, newCardCount, milestones, savedProjectTitle } =
+    route.params;
   const lesson = getLesson(curriculum, lessonId);
   const course = getCourse(curriculum, lesson.courseId);
   const streak = useAppSelector(selectStreak);
@@ -43,6 +45,13 @@ export function LessonCompleteScreen({
           <StatTile value={newCardCount} caption={newCardCount === 1 ? 'new card' : 'new cards'} />
           <StatTile value={streak} caption="day streak" />
         </Row>
+        {savedProjectTitle !== null && (
+          <Notice
+            tone="info"
+            icon="save"
+            message={`Your program, “${savedProjectTitle}”, is in the Playground under My snippets.`}
+          />
+        )}
         {milestones.map((milestone, index) => (
           <MilestoneCard key={index} milestone={milestone} />
         ))}

@@ -55,7 +55,7 @@ export function LockedPreview({ lesson, stepId }: { lesson: Lesson; stepId?: str
         <Button
           label="See the course"
           tone="primary"
-          onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+          onPress={() => navigation.popTo('CourseDetail', { courseId: course.id })}
         />
       </Footer>
     </>

@@ -4,6 +4,7 @@ import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch } from '@/hooks/use-store';
 import { completeLesson, openStep } from '@/store/thunks/lessons';
+import { saveProjectProgram } from '@/store/thunks/snippets';
 import type { Lesson } from '@/types/content';
 import type { LessonProgress } from '@/types/learner';
 
@@ -49,7 +50,8 @@ export function useLessonPaging(
         origin: 'redirect',
       });
     } else {
-      navigation.replace('LessonComplete', outcome);
+      const savedProjectTitle = dispatch(saveProjectProgram(lesson.id, progress));
+      navigation.replace('LessonComplete', { ...outcome, savedProjectTitle });
     }
   }
 

@@ -7,9 +7,14 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import type { InlineSpan } from '@/types/content';
 
 const CODE_SIZE_RATIO = 0.9;
-/** Nested Text ignores padding on phones, so no-break spaces pad inline code. */
-const CODE_PADDING = '\u00a0';
+const MAX_UNBROKEN_CODE_LENGTH = 18;
+const NO_BREAK_SPACE = '\u00a0';
 
+function preventShortCodeWrap(code: string): string {
+  return code.length > MAX_UNBROKEN_CODE_LENGTH ? code : code.replace(/ /g, NO_BREAK_SPACE);
+}
+
+/** Nested Text ignores padding on phones, so no-break spaces pad inline code. */
 export function InlineText({
   spans,
   variant = 'body',
@@ -22,9 +27,11 @@ export function InlineText({
       {spans.map((span, index) =>
         span.style === 'code' ? (
           <Text key={index} style={styles.codeBackground}>
-            {CODE_PADDING}
-            <Text style={[styles.code, { fontSize: codeFontSize }]}>{span.text}</Text>
-            {CODE_PADDING}
+            {NO_BREAK_SPACE}
+            <Text style={[styles.code, { fontSize: codeFontSize }]}>
+              {preventShortCodeWrap(span.text)}
+            </Text>
+            {NO_BREAK_SPACE}
           </Text>
         ) : (
           <Text key={index} style={span.style === 'bold' && styles.bold}>

@@ -24,7 +24,7 @@ function describeSaveState(draft: Draft): string | null {
 export function DocumentBar({ draft, leading, onOpenMenu }: DocumentBarProps): ReactNode {
   const saveState = describeSaveState(draft);
   return (
-    <Row gap="sm" style={styles.bar}>
+    <Row gap="xs" style={styles.bar}>
       {leading}
       <Column gap="none" isFlexible>
         {!leading && (

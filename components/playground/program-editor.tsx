@@ -103,6 +103,7 @@ export function ProgramEditor({
             }}
             style={[
               run.phase === 'idle' ? styles.idleConsole : styles.activeConsole,
+              run.result?.error && styles.errorConsole,
               hasBottomInset && { paddingBottom: bottom },
             ]}
           />
@@ -125,5 +126,6 @@ const useStyles = createThemedStyles((colors) => ({
   controls: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   runButton: { flexGrow: 3 },
   idleConsole: { flex: 0.5, minHeight: 120 },
+  errorConsole: { flex: 2.2 },
   activeConsole: { flex: 1.4 },
 }));

@@ -47,7 +47,9 @@ export function ProgramMenu({
   function openPendingDraft({ shouldSaveFirst }: { shouldSaveFirst: boolean }): void {
     if (!pendingDraft) return;
     if (shouldSaveFirst) dispatch(saveSnippet(draft, { snippetId: draft.snippetId }));
-    onOpenDraft(pendingDraft);
+    // Reopening the snippet that was just saved would bring back its previous code.
+    const isSameSnippet = draft.snippetId !== null && draft.snippetId === pendingDraft.snippetId;
+    if (!(shouldSaveFirst && isSameSnippet)) onOpenDraft(pendingDraft);
     closeDialog();
   }
 

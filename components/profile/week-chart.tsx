@@ -61,7 +61,9 @@ function DayBar({ weekday, xp, maxXp, isGoalMet }: DayBarProps): ReactNode {
   const { colors } = useTheme();
   const height = Math.round(MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * xp) / maxXp);
   const animatedHeight = useAnimatedNumber(height, MIN_BAR_HEIGHT);
-  const rectProps = useAnimatedProps(() => ({ height: animatedHeight.get() - OUTLINE_WIDTH }));
+  const rectProps = useAnimatedProps(() => ({
+    height: Math.max(MIN_BAR_HEIGHT, animatedHeight.get()) - OUTLINE_WIDTH,
+  }));
   return (
     <View
       accessible

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/them
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const THUMB_SIZE = 26;
+const VALUE_CHARACTER_WIDTH = 8;
 
 interface StepSliderProps {
   stepIndex: number;
@@ -22,6 +23,9 @@ export function StepSlider({ stepIndex, stepCount, onChange }: StepSliderProps):
   const lastIndex = stepCount - 1;
   const thumbOffset = (travelWidth * stepIndex) / Math.max(1, lastIndex);
   const valueText = `Step ${stepIndex + 1} of ${stepCount}`;
+
+  // A fixed width keeps the track from resizing under the finger as the number grows.
+  const valueWidth = `Step ${stepCount} of ${stepCount}`.length * VALUE_CHARACTER_WIDTH;
 
   function selectStep(index: number): void {
     onChange(clamp(index, 0, lastIndex));
@@ -60,7 +64,12 @@ export function StepSlider({ stepIndex, stepCount, onChange }: StepSliderProps):
           <View style={[styles.thumb, { left: thumbOffset }]} />
         </View>
       </GestureDetector>
-      <AppText variant="captionStrong" color="textSecondary" isScaleCapped style={styles.value}>
+      <AppText
+        variant="captionStrong"
+        color="textSecondary"
+        isScaleCapped
+        style={[styles.value, { minWidth: valueWidth }]}
+      >
         {valueText}
       </AppText>
     </Row>
@@ -85,6 +94,6 @@ const useStyles = createThemedStyles((colors) => {
       height: THUMB_SIZE,
       backgroundColor: colors.thumb,
     },
-    value: { minWidth: 96, textAlign: 'right', fontVariant: ['tabular-nums'] },
+    value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   };
 });

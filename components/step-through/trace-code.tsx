@@ -9,7 +9,7 @@ import { CARD_PADDING, CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { TraceStep } from '@/types/python';
 
-const MAX_CODE_HEIGHT_RATIO = 0.26;
+const MAX_CODE_HEIGHT_RATIO = 0.29;
 
 interface TraceCodeProps {
   code: string;

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Card } from './card';
-import { Column } from './layout';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Overlay, type OverlayProps } from './overlay';
 
 interface DialogProps extends OverlayProps {
@@ -23,10 +23,10 @@ export function Dialog({ title, actions, children, ...overlayProps }: DialogProp
             {title}
           </AppText>
           {children}
-          <Column gap="sm">
+          <DoubleTapGuard gap="sm">
             {actions}
             <Button label="Cancel" isCompact onPress={overlayProps.onClose} />
-          </Column>
+          </DoubleTapGuard>
         </ScrollView>
       </Card>
     </Overlay>

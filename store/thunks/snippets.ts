@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { normalizeSnippetTitle } from '@/domain/playground/snippet-title';
+import { getAttempt } from '@/domain/progress/lesson-progress';
+import { loadLessonContent } from '@/services/curriculum';
 import type { AppThunk } from '@/store/create-store';
 import { snippetRenamed, snippetSaved } from '@/store/events';
 import { getCurrentTimestamp } from '@/store/slices/clock';
-import type { Program } from '@/types/learner';
+import type { LessonProgress, Program } from '@/types/learner';
 
 interface SaveTarget {
   /** The snippet to overwrite. Without one, a new snippet is created. */
@@ -32,5 +34,28 @@ export function renameSnippet(snippetId: string, typedTitle: string): AppThunk {
   return (dispatch) => {
     const title = normalizeSnippetTitle(typedTitle);
     dispatch(snippetRenamed({ snippetId, title, now: getCurrentTimestamp() }));
+  };
+}
+
+/**
+ * Completing a lesson clears its exercise code, so a project's program is kept as a snippet.
+ * Returns its title, or null when the lesson ends no project or `progress` holds no program.
+ */
+export function saveProjectProgram(
+  lessonId: string,
+  progress: LessonProgress,
+): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const exercises = loadLessonContent(lessonId).steps.filter((step) => step.kind === 'exercise');
+    const step = exercises.find((exercise) => exercise.snippetTitle);
+    const code = step && getAttempt(progress, step.id).code;
+    if (!step?.snippetTitle || !code) return null;
+
+    const savedSnippet = Object.values(getState().snippets).find(
+      (snippet) => snippet.code === code,
+    );
+    if (savedSnippet) return savedSnippet.title;
+    dispatch(saveSnippet({ title: step.snippetTitle, code, inputFiles: step.inputFiles }));
+    return step.snippetTitle;
   };
 }
