@@ -1,5 +1,6 @@
 import type { PythonError } from '@/types/python';
 
+import { maskBrackets } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, scanProgram } from './scan-program';
 import { listStatements, type Statement } from './statements';
 
@@ -8,10 +9,10 @@ export interface ErrorContext {
   error: PythonError;
   /** Zero when the error has no line in the program, as in an exercise's `testCode`. */
   lineNumber: number;
-  /** The failing line without its indentation: `before + marked + after`. */
+  /** The failing line without its indentation. `before` and `after` surround `marked` in it. */
   line: string;
   before: string;
-  /** The part of `line` that Python underlines. */
+  /** What Python underlines. A run-time expression includes its continuation lines. */
   marked: string;
   after: string;
   lines: string[];
@@ -38,6 +39,28 @@ function normalizeError(error: PythonError): PythonError {
   };
 }
 
+/** Appends to `text` a next line that starts with an operator, or the rest of an open bracket. */
+function completeExpression(text: string, followingLines: string[]): string {
+  const nextLine = followingLines[0]?.trim() ?? '';
+  if (/^[-+*/%<>]+ /.test(nextLine) && !maskBrackets(text).endsWith('_'))
+    return `${text} ${nextLine}`;
+  const joinedText = [text, ...followingLines.map((line) => line.trim())]
+    .join(' ')
+    .slice(0, MAX_TEXT_LENGTH);
+  const remainder = maskBrackets(joinedText).slice(text.length);
+  const closingIndex = remainder.search(/[^_]/);
+  return closingIndex > 0
+    ? joinedText
+        .slice(0, text.length + closingIndex + 1)
+        .replace(/([([]) /g, '$1')
+        .replace(/,? ([)\]])/g, '$1')
+    : text;
+}
+
+export function isSyntaxError({ typeName }: PythonError): boolean {
+  return /^(?:Syntax|Indentation|Tab)Error$/.test(typeName);
+}
+
 export function createErrorContext(error: PythonError, code: string): ErrorContext {
   const program = scanProgram(replaceBackticks(code).replace(/\r\n?/g, '\n'));
   const statements = listStatements(program);
@@ -45,18 +68,38 @@ export function createErrorContext(error: PythonError, code: string): ErrorConte
   const statement = statements.filter((candidate) => candidate.lineNumber <= lineNumber).pop();
   const characters = Array.from(program.lines[lineNumber - 1] ?? '');
   const [start, end] = error.columnRange ?? [0, 0];
+  const marked = characters.slice(start, end).join('');
   return {
     error: normalizeError(error),
     lineNumber,
     line: characters.join('').trim(),
     before: characters.slice(0, start).join('').trimStart(),
-    marked: characters.slice(start, end).join(''),
+    marked:
+      isSyntaxError(error) || !marked || end < characters.length
+        ? marked
+        : completeExpression(marked, program.lines.slice(lineNumber)),
     after: characters.slice(end).join(''),
     lines: program.lines,
     statements,
     statement,
     tokens: statement?.tokens ?? [],
   };
+}
+
+/** Returns the line of the first of `tokens`, with each of those on it replaced by `getText`. */
+export function replaceEachToken(
+  { lines }: ErrorContext,
+  tokens: ProgramToken[],
+  getText: (token: ProgramToken) => string,
+): string {
+  const lineNumber = tokens[0]?.lineNumber ?? 0;
+  return tokens
+    .filter((token) => token.lineNumber === lineNumber && token.end <= MAX_TEXT_LENGTH)
+    .reduceRight(
+      (line, token) => line.slice(0, token.start) + getText(token) + line.slice(token.end),
+      lines[lineNumber - 1] ?? '',
+    )
+    .trim();
 }
 
 /** Returns the line of `first` with the tokens from `first` to `last` replaced by `text`. */

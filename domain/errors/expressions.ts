@@ -67,3 +67,8 @@ export function getFirstArgument(call: string): string {
 export function getReceiver(text: string): string {
   return captureGroups(text.endsWith(')') ? splitTrailer(text)[0] : text, /^(.+)\. *\w+$/)[0];
 }
+
+/** Splits `target[index]` or `target.pop(index)`. */
+export function splitLookup(text: string): [target: string, index: string] {
+  return text.endsWith(')') ? [getReceiver(text), getFirstArgument(text)] : splitTrailer(text);
+}

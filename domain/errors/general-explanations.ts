@@ -10,7 +10,7 @@ const UNKNOWN_ERROR: GeneralExplanation = {
   lessonId: 'reading-an-error',
 };
 
-const EXPLANATIONS_BY_TYPE = new Map<string, GeneralExplanation>(
+export const GENERAL_EXPLANATIONS: ReadonlyMap<string, GeneralExplanation> = new Map(
   Object.entries({
     SyntaxError: {
       title: 'Python cannot read this',
@@ -77,5 +77,5 @@ const EXPLANATIONS_BY_TYPE = new Map<string, GeneralExplanation>(
 
 /** `typeName` is an exception class name, `timeout` or `output_limit`. */
 export function getGeneralExplanation(typeName: string): GeneralExplanation {
-  return EXPLANATIONS_BY_TYPE.get(typeName) ?? UNKNOWN_ERROR;
+  return GENERAL_EXPLANATIONS.get(typeName) ?? UNKNOWN_ERROR;
 }

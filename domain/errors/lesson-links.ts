@@ -1,4 +1,4 @@
-const KEYWORD_LESSON_IDS = new Map(
+export const KEYWORD_LESSON_IDS: ReadonlyMap<string, string> = new Map(
   Object.entries({
     if: 'if-statements',
     elif: 'else-and-elif',
@@ -28,7 +28,7 @@ export function getKeywordLessonId(keyword: string): string | undefined {
   return KEYWORD_LESSON_IDS.get(keyword);
 }
 
-const TYPE_LESSON_IDS = new Map(
+export const TYPE_LESSON_IDS: ReadonlyMap<string, string> = new Map(
   Object.entries({
     str: 'cleaning-up-text',
     int: 'types-of-values',

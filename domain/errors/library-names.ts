@@ -55,6 +55,7 @@ export const MODULE_MEMBERS = createNameTable({
   unittest: 'TestCase',
   sqlite3: 'connect',
   os: 'getcwd listdir mkdir path remove rename',
+  'os.path': 'abspath basename dirname exists getsize isdir isfile splitext',
   sys: 'argv exit maxsize stderr stdin stdout version',
   pprint: 'pprint',
 });

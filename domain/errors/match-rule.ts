@@ -1,6 +1,7 @@
 import type { PythonError, RunResult } from '@/types/python';
 
-import { createErrorContext, type ErrorContext } from './error-context';
+import { createErrorContext, type ErrorContext, isSyntaxError } from './error-context';
+import { getHandlerNote } from './handler-note';
 import type { Diagnosis, ErrorRule } from './rule';
 import { EXCEPTION_RULES, OUTPUT_LIMIT_RULES, SYNTAX_RULES, TIMEOUT_RULES } from './rule-order';
 
@@ -17,9 +18,7 @@ const UNLOCATED_ERROR: PythonError = {
 function selectRules({ status, error }: Pick<RunResult, 'status' | 'error'>): ErrorRule[] {
   if (status === 'timeout') return TIMEOUT_RULES;
   if (status === 'output_limit') return OUTPUT_LIMIT_RULES;
-  return /^(?:Syntax|Indentation|Tab)Error$/.test(error?.typeName ?? '')
-    ? SYNTAX_RULES
-    : EXCEPTION_RULES;
+  return error && isSyntaxError(error) ? SYNTAX_RULES : EXCEPTION_RULES;
 }
 
 function applyRule(
@@ -46,7 +45,9 @@ export function matchRule(
   const context = createErrorContext(result.error ?? UNLOCATED_ERROR, code);
   for (const rule of selectRules(result)) {
     const diagnosis = applyRule(rule, context);
-    if (diagnosis) return { rule, diagnosis };
+    if (!diagnosis) continue;
+    const message = `${diagnosis.message} ${getHandlerNote(context)}`.trimEnd();
+    return { rule, diagnosis: { ...diagnosis, message } };
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import type { ErrorContext } from './error-context';
 import { captureGroups, splitOperands } from './expressions';
-import { getTypeName } from './values';
+import type { ErrorRule, RuleResult } from './rule';
+import { describeExpression, getTypeName } from './values';
 
 export interface Operand {
   /** Empty when the source does not show it. */
@@ -63,4 +64,37 @@ export function parseOperation(context: ErrorContext): Operation | undefined {
       { text: texts[1], typeName: rightType },
     ],
   };
+}
+
+type OperandExplainer = (
+  context: ErrorContext,
+  operand: Operand,
+  other: Operand,
+  operator: string,
+) => RuleResult;
+
+/** Applies `explain` when one operand's type matches `typePattern` and the other's `otherPattern`. */
+export function matchOperands(
+  typePattern: RegExp,
+  otherPattern: RegExp,
+  explain: OperandExplainer,
+): ErrorRule['explain'] {
+  return (context) => {
+    const operation = parseOperation(context);
+    if (!operation) return null;
+    const [left, right] = operation.operands;
+    const [operand, other] =
+      typePattern.test(left.typeName) && otherPattern.test(right.typeName)
+        ? [left, right]
+        : [right, left];
+    return (
+      typePattern.test(operand.typeName) &&
+      otherPattern.test(other.typeName) &&
+      explain(context, operand, other, operation.operator)
+    );
+  };
+}
+
+export function describeOperand(context: ErrorContext, { text, typeName }: Operand): string {
+  return describeExpression(context, text, typeName);
 }

@@ -1,7 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-import type { ErrorContext } from './error-context';
-import { captureGroups, splitItems } from './expressions';
+import { captureGroups } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, type ScannedProgram } from './scan-program';
 
 /** A logical line. */
@@ -17,15 +16,6 @@ export interface Statement {
   next: Statement | undefined;
 }
 
-export interface Definition {
-  statement: Statement;
-  /** Parameter names, including `self`. */
-  parameters: string[];
-  body: Statement[];
-  /** Empty unless the function is a method. */
-  className: string;
-}
-
 export function listStatements({ lines, tokens }: ScannedProgram): Statement[] {
   const statements: Statement[] = [];
   for (const token of tokens) {
@@ -34,7 +24,8 @@ export function listStatements({ lines, tokens }: ScannedProgram): Statement[] {
     if (previous && token.previous) {
       previous.tokens.push(token);
       if (token.previous.lineNumber !== lineNumber && previous.text.length < MAX_TEXT_LENGTH) {
-        previous.text += ` ${lines[lineNumber - 1]?.trim()}`;
+        const isBesideBracket = token.previous === token.opener || ')]}'.includes(token.text);
+        previous.text += `${isBesideBracket ? '' : ' '}${lines[lineNumber - 1]?.trim()}`;
       }
       continue;
     }
@@ -106,67 +97,4 @@ export function findStatement(
 ): Statement | undefined {
   const pattern = createNamePattern(template, name);
   return statements.find(({ text }) => text.includes(name) && pattern.test(text));
-}
-
-/** Finds a function by its name or its qualified name, such as `Dog.bark`. */
-export function findDefinition(
-  { statements }: ErrorContext,
-  qualifiedName: string,
-): Definition | undefined {
-  const [name, ownerName] = qualifiedName.split('.').reverse();
-  const candidates = statements.filter(
-    (statement) => name && getFirstWord(statement) === 'def' && getDefinedName(statement) === name,
-  );
-  const statement =
-    candidates.find(({ parent }) => getDefinedName(parent) === ownerName) ?? candidates.pop();
-  if (!statement) return undefined;
-  const [parameterList] = captureGroups(statement.text, /\((.*)\)/);
-  return {
-    statement,
-    parameters: splitItems(parameterList).map((item) => item.replace(/ *[:=].*/, '')),
-    body: listBody(statement),
-    className: getFirstWord(statement.parent) === 'class' ? getDefinedName(statement.parent) : '',
-  };
-}
-
-/**
- * Returns the last `name = value` at or above the failing line in its own function, or else the
- * last one that the function can see. A parameter without such an assignment gives undefined.
- */
-export function findAssignment(
-  context: ErrorContext,
-  name: string,
-): { value: string; lineNumber: number } | undefined {
-  const pattern = createNamePattern(/^NAME *=(?!=) *(.+)/, name);
-  const scope = findEnclosing(context.statement, 'def');
-  const candidates = context.statements.filter(({ text }) => name && pattern.test(text));
-  const local = candidates.filter((candidate) => findEnclosing(candidate, 'def') === scope);
-  const isParameter = scope && findStatement([scope], /[(, *]NAME\b/, name);
-  const visible = candidates.filter(
-    (candidate) => !isParameter && (name.includes('.') || !findEnclosing(candidate, 'def')),
-  );
-  // In a loop, an assignment on or below the failing line may have run in an earlier iteration.
-  const loop = findEnclosing(context.statement, 'for', 'while');
-  const lastLineNumber = (loop && listBody(loop).pop()?.lineNumber) ?? context.lineNumber - 1;
-  const statement =
-    local.filter(({ lineNumber }) => lineNumber <= lastLineNumber).pop() ??
-    (scope && visible.pop());
-  return (
-    statement && {
-      value: captureGroups(statement.text, pattern)[0],
-      lineNumber: statement.lineNumber,
-    }
-  );
-}
-
-/** Lists the names that `statement` assigns, defines or imports, without its parameters. */
-export function listBoundNames({ text }: Statement): string[] {
-  const targets = [
-    /^(?:async )?(?:def|class) +(\w+)/,
-    /^for ([\w, ()]+?) in\b/,
-    /^([\w, *]+)(?::[^=]+)?=(?!=)/,
-    /^(?:from \S+ )?import ([\w, ]+)$/,
-    / as (\w+)/,
-  ].map((pattern) => captureGroups(text, pattern)[0].replace(/\w+ as /g, ''));
-  return targets.join(' ').match(/\w+/g) ?? [];
 }

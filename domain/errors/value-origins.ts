@@ -1,14 +1,13 @@
+import { type Definition, findAssignment, findDefinition } from './definitions';
 import type { ErrorContext } from './error-context';
 import { captureGroups, getReceiver, splitTrailer } from './expressions';
 import type { Diagnosis } from './rule';
 import {
   createNamePattern,
-  type Definition,
-  findAssignment,
-  findDefinition,
   findEnclosing,
   findStatement,
   getDefinedName,
+  getFirstWord,
 } from './statements';
 
 const IN_PLACE_METHOD =
@@ -16,6 +15,15 @@ const IN_PLACE_METHOD =
 
 function explainMissingReturn({ statement, body }: Definition): Diagnosis {
   const name = getDefinedName(statement);
+  const returnedCall = body
+    .map(({ text }) => captureGroups(text, /^return (?:(print)|[\w.]+\.(\w+))\(.*\)$/).join(''))
+    .find((callee) => callee === 'print' || IN_PLACE_METHOD.test(callee));
+  if (returnedCall) {
+    return {
+      message: `\`${name}\` returns the result of \`${returnedCall}()\`, which is always \`None\`. Call that on its own line if you need it, and return the value itself.`,
+      lessonId: 'return-values',
+    };
+  }
   if (findStatement(body, /\breturn None$/)) {
     return {
       message: `\`${name}\` can return \`None\`, so check its result with \`is None\` before you use it.`,
@@ -44,7 +52,14 @@ export function explainNoneOrigin(
   context: ErrorContext,
   expression: string,
 ): Diagnosis | undefined {
-  const assignment = findAssignment(context, expression);
+  const lastAssignment = findAssignment(context, expression);
+  const initialization =
+    expression &&
+    findStatement(context.statements, /^NAME *= *None$|^def .*\bNAME *= *None\b/, expression);
+  const assignment =
+    initialization && !lastAssignment?.value.endsWith(')')
+      ? { value: 'None', lineNumber: initialization.lineNumber }
+      : lastAssignment;
   const source = assignment?.value ?? expression;
   const location = assignment ? ` on line ${assignment.lineNumber}` : '';
   if (assignment && source === 'None') {
@@ -68,7 +83,7 @@ export function explainNoneOrigin(
   }
   if (name === 'print') {
     return {
-      message: `\`print()\`${location} shows a value but gives nothing back. ${assignment ? 'Store the value first, then print it.' : 'Move the whole calculation inside its brackets.'}`,
+      message: `\`print()\`${location} shows a value but gives nothing back. ${assignment ? 'Store the value itself, or use `input()` to ask for one.' : 'Work out the whole value inside its brackets.'}`,
       lessonId: 'print-or-return',
     };
   }
@@ -87,9 +102,10 @@ export function explainNoneOrigin(
 
 /** Explains a None that an exercise's `testCode` received from the program's only function. */
 export function explainNoneResult(context: ErrorContext): Diagnosis | undefined {
-  const names = context.error.variables
-    .filter(({ typeName }) => typeName === 'function')
-    .map(({ name }) => name);
+  const names = context.statements
+    .filter((statement) => getFirstWord(statement) === 'def')
+    .map(getDefinedName)
+    .filter((name) => name !== '__init__');
   const definition = names.length === 1 ? findDefinition(context, names[0] ?? '') : undefined;
   return definition && explainMissingReturn(definition);
 }

@@ -28,6 +28,8 @@ const TYPE_DESCRIPTIONS = new Map(
     dict_keys: "a view of a dictionary's keys",
     dict_values: "a view of a dictionary's values",
     dict_items: "a view of a dictionary's items",
+    'collections.defaultdict': 'a dictionary',
+    PosixPath: 'a path',
     'datetime.date': 'a date',
     'datetime.datetime': 'a date with a time',
     'datetime.timedelta': 'a length of time',

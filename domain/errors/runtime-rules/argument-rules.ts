@@ -1,16 +1,8 @@
-import { getReceiver } from '@/domain/errors/expressions';
+import { type Definition, findDefinition } from '@/domain/errors/definitions';
+import { getFirstArgument, getReceiver, splitTrailer } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { countEdits } from '@/domain/errors/spelling';
-import {
-  type Definition,
-  findAssignment,
-  findDefinition,
-  findEnclosing,
-  findStatement,
-  getDefinedName,
-  listBody,
-} from '@/domain/errors/statements';
-import { formatNames, getValue } from '@/domain/errors/values';
+import { findStatement } from '@/domain/errors/statements';
+import { formatNames } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
 /** Returns the name that a call uses: `Dog` for `Dog.__init__`, `bark` for `Dog.bark`. */
@@ -41,56 +33,26 @@ const BUILTIN_ADVICE = new Map(
     tuple: 'To list the items directly, write `(1, 2, 3)`.',
     choice: 'Give it one list, as in `choice(["a", "b"])`.',
     randint: 'Give the lowest and the highest number, as in `randint(1, 6)`.',
+    random: 'For a whole number between two limits, use `randint(1, 6)`.',
+    count: 'Say what to count, as in `.count("a")`, or use `len()` to count everything.',
+    strip: 'Put all the characters in one piece of text, as in `.strip(".,")`.',
+    update: 'Give it one dictionary, as in `.update({key: value})`.',
+    mean: 'Give it one list, as in `mean([1, 2, 3])`.',
+    timedelta: 'Use `weeks`, `days`, `hours`, `minutes` or `seconds`.',
+    dump: 'Give it the data and the open file, as in `json.dump(data, file)`.',
     writerow: 'Give it one list, as in `writerow([name, age])`.',
   }),
 );
 
 export const ARGUMENT_RULES: ErrorRule[] = [
   {
-    title: 'Method is missing self',
-    lessonId: 'init-and-self',
-    pattern: /^(\S+)\(\) (?:takes .*positional arguments? but|got multiple values)/,
-    explain: (context, name) => {
-      const definition = findDefinition(context, name);
-      if (!definition?.className || /^(?:self|cls)$/.test(definition.parameters[0] ?? ''))
-        return null;
-      const { text, lineNumber, previous } = definition.statement;
-      const first = previous?.text === '@classmethod' ? 'cls' : 'self';
-      const header = text.replace(
-        '(',
-        definition.parameters.length > 0 ? `(${first}, ` : `(${first}`,
-      );
-      return (
-        previous?.text !== '@staticmethod' && {
-          message: `Python passes the ${first === 'cls' ? 'class' : 'object'} itself to a method as an extra first value. Add a parameter for it: \`${header}\`.`,
-          line: lineNumber,
-        }
-      );
-    },
-  },
-  {
-    title: 'Method needs an object',
-    lessonId: 'methods',
-    pattern: /^(?:\S+\.)?(\w+)\.(\w+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
-    explain: (context, className, method, parameter) => {
-      const receiver = getReceiver(context.marked);
-      const isOnClass =
-        getValue(context, receiver)?.valueText.startsWith('<class') &&
-        findDefinition(context, `${className}.${method}`)?.parameters[0] === 'self';
-      if (parameter !== 'self' && !isOnClass) return null;
-      if (method === '__init__')
-        return {
-          message: `Called on the class, \`__init__\` does not receive \`self\`. Write \`super().__init__(…)\` instead.`,
-          lessonId: 'super',
-        };
-      const line = findAssignment(context, receiver)?.lineNumber;
-      return line
-        ? {
-            message: `\`${receiver}\` is the class itself, because line ${line} has no brackets after \`${className}\`. Write \`${receiver} = ${className}(…)\` to make an object.`,
-            line,
-          }
-        : `\`${method}\` is called on the class \`${className}\`, but works on one object. Make an object with \`${className}(…)\` and call \`${method}\` on that.`;
-    },
+    title: 'Function called too early',
+    lessonId: 'functions-as-values',
+    pattern: /missing \d+ required|got 0$|\(0 given\)|needs an argument/,
+    explain: ({ before, marked }) =>
+      /(?:\bkey *= *|\b(?:map|filter)\(|^@)$/.test(before) &&
+      marked.endsWith('()') &&
+      `The function itself is needed here, and brackets run it straight away. Write \`${marked.slice(0, -2)}\` without them.`,
   },
   {
     title: 'Too few values given',
@@ -104,6 +66,11 @@ export const ARGUMENT_RULES: ErrorRule[] = [
         return {
           message: `The check calls \`${name}\` without a value for ${names}. Give it exactly the parameters that the task describes, with any defaults.`,
           line: definition?.statement.lineNumber,
+        };
+      if (/\bkey *=|^(?:map|filter)\(/.test(context.marked) && !context.marked.startsWith(name))
+        return {
+          message: `This function is given one item at a time, so nothing is left for ${names}. Give it exactly one parameter.`,
+          lessonId: 'functions-as-values',
         };
       const advice =
         kind === 'positional'
@@ -132,6 +99,16 @@ export const ARGUMENT_RULES: ErrorRule[] = [
           message: `${cause} In a dataclass, every field needs a type, as in \`name: str\`.`,
           lessonId: 'dataclasses',
         };
+      const firstArgument = getFirstArgument(context.marked);
+      if (
+        selfCount &&
+        firstArgument &&
+        ['self', getReceiver(context.marked)].includes(firstArgument)
+      )
+        return {
+          message: `Python passes the object to a method by itself, so here it arrives twice. Leave \`${firstArgument}\` out of the brackets.`,
+          lessonId: 'methods',
+        };
       if (context.lineNumber === 0)
         return {
           message: `${cause} Give it the parameters that the task describes.`,
@@ -141,43 +118,13 @@ export const ARGUMENT_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Class has no __init__',
-    lessonId: 'init-and-self',
-    pattern: /^(\w+)\(\) takes no arguments$/,
-    explain: ({ statements }, className) => {
-      const header = findStatement(statements, /^class NAME\b/, className);
-      const body = header ? listBody(header) : [];
-      const method = body.find(
-        (statement) =>
-          countEdits(getDefinedName(statement), 'init') <= 1 ||
-          [className, 'constructor'].includes(getDefinedName(statement)),
-      );
-      if (method && getDefinedName(method) !== '__init__')
-        return {
-          message: `Python looks for a method called exactly \`__init__\`, with two underscores on each side. Rename \`${getDefinedName(method)}\`.`,
-          line: method.lineNumber,
-        };
-      if (findStatement(body, /^\w+ *: *\w/))
-        return {
-          message: `\`${className}\` lists its fields, but nothing fills them in. Put \`@dataclass\` on the line above the class.`,
-          lessonId: 'dataclasses',
-        };
-      return `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
-    },
-  },
-  {
-    title: 'No parent class',
-    lessonId: 'super',
-    pattern: /^object\.__init__\(\) takes exactly one/,
-    explain: ({ statement }) =>
-      `\`super().__init__\` is given values, but no parent class has an \`__init__\` for them. Name the parent, as in \`class ${getDefinedName(findEnclosing(statement, 'class'))}(Parent):\`, and check its \`__init__\`.`,
-  },
-  {
     title: 'Unknown parameter name',
     lessonId: 'defaults-and-keywords',
     pattern: /^(\S+)\(\) got an unexpected keyword argument '(\w+)'(?:\. Did you mean '(\w+)')?/,
     explain: (context, qualifiedName, keyword, suggestion) => {
-      const name = getCallName(qualifiedName);
+      const name = getCallName(
+        qualifiedName.startsWith('__') ? splitTrailer(context.marked)[0] : qualifiedName,
+      );
       const cause = `\`${name}\` has no parameter called \`${keyword}\`.`;
       const parameters = listOwnParameters(findDefinition(context, qualifiedName));
       if (context.lineNumber === 0)
@@ -185,7 +132,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       if (suggestion) return `${cause} Write \`${suggestion}=\` instead.`;
       if (name === 'print')
         return `${cause} To show a value, leave out \`${keyword}=\`; to change the spacing, use \`sep=\` or \`end=\`.`;
-      return `${cause} ${parameters.length > 0 ? `It has ${formatNames(parameters)}.` : 'Check the name, or leave it out.'}`;
+      return `${cause} ${parameters.length > 0 ? `It has ${formatNames(parameters)}.` : (BUILTIN_ADVICE.get(name) ?? 'Check the name, or leave it out.')}`;
     },
   },
   {

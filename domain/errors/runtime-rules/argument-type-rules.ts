@@ -20,12 +20,16 @@ import {
 
 /** Returns the argument of the failing call that has the type `typeName`, or an empty string. */
 function findArgument(context: ErrorContext, typeName: string): string {
-  const argumentTexts = listArguments(context.marked);
+  const argumentTexts = listArguments(context.marked).map((text) =>
+    text.replace(/^\w+ *=(?!=) */, ''),
+  );
   const unknownTexts = argumentTexts.filter(
     (text) => !getValue(context, text) && !/^len\(_*\)$/.test(maskBrackets(text)),
   );
+  const knownTexts = argumentTexts.filter((text) => getTypeName(context, text) === typeName);
+  const isLastAtFault = /(?:round|split|replace|open)$/.test(splitTrailer(context.marked)[0]);
   return (
-    argumentTexts.find((text) => getTypeName(context, text) === typeName) ??
+    (isLastAtFault ? knownTexts.pop() : knownTexts[0]) ??
     (unknownTexts.length === 1 ? (unknownTexts[0] ?? '') : '')
   );
 }
@@ -59,8 +63,18 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
           message: `${cause} The position comes first, as in \`.insert(0, item)\`.`,
           lessonId: 'changing-a-list',
         };
+      if (callee === '`open()`') return `${cause} Name the setting: \`encoding=${argument}\`.`;
+      if (/date/.test(callee))
+        return {
+          message: `${cause} Give the year, month and day as numbers, or read text with \`date.fromisoformat()\`.`,
+          lessonId: 'datetime',
+        };
       if (/split|replace/.test(callee))
         return `${cause} That last value is a count, so handle one piece of text per call.`;
+      if (callee === '`round()`')
+        return `${cause} It is the number of decimal places, as in \`round(price, 2)\`.`;
+      if (/^-?\d*\.\d+$/.test(argument))
+        return `${cause} Work in whole numbers, and scale the result afterwards if you need decimals.`;
       if (typeName === 'float')
         return `${cause} Use \`int(${argument})\`, or divide with \`//\` instead of \`/\`.`;
       const valueText = getValue(context, argument)?.valueText;
@@ -71,7 +85,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
             message: `${cause} Use \`range(len(${argument}))\` for the positions, or loop over it without \`range\`.`,
             lessonId: 'for-and-range',
           }
-        : `${cause} Check the order of the values.`;
+        : `${cause} Check that it is the value you meant.`;
     },
   },
   {
@@ -152,7 +166,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
     title: 'Number needed',
     lessonId: 'converting-types',
     pattern:
-      /^(?:must be real number, not |bad operand type for abs\(\): '|type (?=\S+ doesn't define __)|%\w format: a (?:real )?number is required, not )(\w+)/,
+      /^(?:must be real number, not |bad operand type for abs\(\): '|type (?=\S+ doesn't define __))(\w+)/,
     explain: (context, typeName) =>
       `${describeArgument(context, typeName)}, but ${describeCallee(context)} needs a number. ${typeName === 'str' ? `Convert it with \`float(${findArgument(context, typeName)})\`.` : 'Give it one number at a time, and write decimals with a dot.'}`,
   },
@@ -170,7 +184,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
     lessonId: 'converting-types',
     typePattern: /^TypeError$/,
     pattern:
-      /must be (?:str|str or None|str or a tuple of str|a unicode character), not (\w+)|^expected string or bytes-like object, got '(\w+)|expected string of length 1, but (\w+) found|strip arg must be/,
+      /must be (?:str|string|None or a string|str or None|str or a tuple of str|a unicode character), not '?(\w+)|^expected string or bytes-like object, got '(\w+)|expected string of length 1, but (\w+) found|strip arg must be/,
     explain: (context, ...typeNames) => {
       const typeName =
         typeNames.find(Boolean) ?? getTypeName(context, getFirstArgument(context.marked));
@@ -206,8 +220,8 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
     title: 'Percent placeholders mismatch',
     lessonId: 'f-strings',
     pattern:
-      /^not (?:all arguments converted|enough arguments for format)|^unsupported format character|^incomplete format/,
+      /^not (?:all arguments converted|enough arguments for format)|^unsupported format character|^incomplete format|^%\w format: |^format requires a mapping/,
     explain:
-      'The `%s` and `%d` placeholders in this text do not match the values after `%`. Give one value for each, in round brackets, or use an f-string.',
+      'The `%s` and `%d` placeholders in this text do not match the values after `%`. Give one value of the right type for each, in round brackets, or use an f-string.',
   },
 ];

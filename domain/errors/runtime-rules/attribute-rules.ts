@@ -1,19 +1,14 @@
+import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, getReceiver } from '@/domain/errors/expressions';
 import { getTypeLessonId } from '@/domain/errors/lesson-links';
 import { findMethodOwners, findModulesWith, TYPE_MEMBERS } from '@/domain/errors/library-names';
+import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findSimilarName } from '@/domain/errors/spelling';
-import {
-  findAssignment,
-  findEnclosing,
-  findStatement,
-  getDefinedName,
-} from '@/domain/errors/statements';
+import { countEdits, findSimilarName } from '@/domain/errors/spelling';
+import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
 import { describeExpression, describeType, getValue, isNumberType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
-
-const MISSING_ATTRIBUTE = /^'([a-z_][\w.]*|Counter|PosixPath)' object has no attribute '(\w+)'/;
 
 /** Type pattern, attribute pattern, and the Python equivalent, in which VALUE is the receiver. */
 const EQUIVALENTS: [RegExp, RegExp, string][] = [
@@ -57,7 +52,7 @@ function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: stri
   if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
   if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
   if (typeName === 'tuple' && owner === 'list')
-    return 'A tuple cannot change, so make it a list with square brackets.';
+    return `A tuple cannot change, so make a list with square brackets or \`list(${receiver})\`.`;
   if (owner === 'str' && isNumberType(typeName))
     return `Keep it as text, or convert it with \`str(${receiver})\`.`;
   if (/^(?:list|tuple|set)$/.test(typeName) && owner !== 'list')
@@ -89,6 +84,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     lessonId: 'objects-everywhere',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
+      if (context.error.message.startsWith('type object')) return null;
       const receiver = getReceiver(context.marked);
       const template = EQUIVALENTS.find(
         ([types, names]) => types.test(typeName) && names.test(name),
@@ -181,16 +177,42 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     title: 'Parent lacks this name',
     lessonId: 'super',
     pattern: /^'super' object has no attribute '(\w+)'/,
-    explain: ({ after }, name) =>
-      after.startsWith('(')
+    explain: ({ after }, name) => {
+      if (countEdits(name, 'init') <= 1)
+        return 'The method is called `__init__`, with two underscores on each side. Write `super().__init__(…)`.';
+      return after.startsWith('(')
         ? `No parent class has a method called \`${name}\`. Check its spelling, and that the parent is named in the \`class\` line.`
-        : `\`super()\` reaches the parent's methods, not the object's data. Write \`self.${name}\`.`,
+        : `\`super()\` reaches the parent's methods, not the object's data. Write \`self.${name}\`.`;
+    },
+  },
+  {
+    title: 'Text needs converting first',
+    lessonId: 'datetime',
+    pattern:
+      /^'str' object has no attribute '(strftime|weekday|isoformat|year|month|(exists|read_text|write_text|suffix|stem|iterdir|glob))'/,
+    explain: (context, name, pathName) => {
+      const receiver = getReceiver(context.marked);
+      const cause = `${describeExpression(context, receiver, 'str')}, but \`.${name}\` belongs to ${pathName ? 'a path' : 'a date'}.`;
+      if (findStatement(context.statements, /self\.NAME\b/, name)) return null;
+      return pathName
+        ? { message: `${cause} Write \`Path(${receiver}).${name}\`.`, lessonId: 'pathlib' }
+        : `${cause} Convert it with \`date.fromisoformat()\` or \`datetime.strptime()\`.`;
+    },
+  },
+  {
+    title: 'Exception has no message',
+    lessonId: 'try-and-except',
+    pattern: /^'\w*(?:Error|Exception)' object has no attribute 'message'/,
+    explain: ({ marked }) =>
+      `This exception has no \`.message\`. Get its text with \`str(${getReceiver(marked)})\`.`,
   },
   {
     title: 'No such attribute',
     lessonId: 'objects-everywhere',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
+      if (context.error.message.startsWith('type object'))
+        return `The type \`${getReceiver(context.marked)}\` has no \`.${name}\`. ${name === 'now' ? 'Use `date.today()` or `datetime.now()`.' : 'Check the name, and whether you meant one of your own values before the dot.'}`;
       const member = findStatement(context.statements, /^(?:def |self\.)NAME\b|^NAME *:/, name);
       const className = getDefinedName(findEnclosing(member, 'class'));
       const receiver = context.marked.endsWith(name) ? getReceiver(context.marked) : '';

@@ -1,8 +1,9 @@
+import { findAssignment, findDefinition } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { isName, listArguments, splitTrailer } from '@/domain/errors/expressions';
+import { getReceiver, listArguments, splitTrailer } from '@/domain/errors/expressions';
 import { findMethodOwners, MODULE_MEMBERS } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findAssignment, findDefinition, getDefinedName } from '@/domain/errors/statements';
+import { getDefinedName } from '@/domain/errors/statements';
 import {
   describeExpression,
   describeType,
@@ -13,14 +14,16 @@ import {
 import { BUILTIN_FUNCTIONS, BUILTINS } from '@/domain/syntax/python-names';
 
 const FUNCTION_TYPE =
-  /(?:'|"|not |type |non-iterable |, |to )(?:function|method|builtin_function_or_method)\b/;
+  /(?:'|"|not |type |non-iterable |, |to )(?:function|method|builtin_function_or_method|type(?=' object is not iterable))\b/;
 
 /** Finds a function or method that the failing line, or a variable on it, names without calling. */
 function findUncalledFunction(
   context: ErrorContext,
 ): { text: string; lineNumber?: number } | undefined {
+  const expression =
+    context.error.typeName === 'AttributeError' ? getReceiver(context.marked) : context.marked;
   const references =
-    `${context.marked} ${context.line}`.match(
+    `${expression} ${context.line}`.match(
       /(?:\b[A-Za-z_]\w*|\.\w+)(?:\.\w+)*\b(?![.(]| *=[^=])/g,
     ) ?? [];
   for (const text of references) {
@@ -59,6 +62,24 @@ export const CALL_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Function must come first',
+    lessonId: 'functions-as-values',
+    pattern: /^'(?:function|type|builtin_function_or_method)' object is not iterable/,
+    explain: ({ marked }) => {
+      const [name] = splitTrailer(marked);
+      const [items, callback = ''] = listArguments(marked);
+      const isSwapped =
+        /^(?:map|filter)$/.test(name) &&
+        !items?.startsWith('lambda') &&
+        !BUILTINS.has(items ?? '') &&
+        !callback.includes('.');
+      return (
+        isSwapped &&
+        `\`${name}()\` takes the function first and the items second. Write \`${name}(${callback}, ${items})\`.`
+      );
+    },
+  },
+  {
     title: 'Built-in used as variable',
     lessonId: 'naming-things',
     typePattern: /^(?:Type|Attribute)Error$/,
@@ -66,14 +87,14 @@ export const CALL_RULES: ErrorRule[] = [
     explain: (context) => {
       const names =
         context.marked.match(
-          /(?:^|[^.\w])(?:sum|max|min|list|str|dict|len|id|type|all|next|set|tuple|int|float|range|input)\b(?! *\()/g,
+          /(?:^|[^.\w])(?:sum|max|min|list|str|dict|id|type|all|next|set|tuple|int|float)\b(?! *\()/g,
         ) ?? [];
       const name = names
         .map((text) => text.replace(/^\W/, ''))
         .find((text) => !getValue(context, text));
       return (
         name &&
-        `\`${name}\` here is Python's own \`${name}()\`, not a value of yours. Call it with round brackets, or create a variable first, under a name such as \`my_${name}\`.`
+        `\`${name}\` here is Python's own \`${name}()\`, not a value of yours. Use a variable of your own, created earlier under another name, or call it with round brackets.`
       );
     },
   },
@@ -93,8 +114,9 @@ export const CALL_RULES: ErrorRule[] = [
           lessonId: 'first-program',
         };
       const definition = findDefinition(context, text);
-      const hasParameters =
-        definition && definition.parameters.length > (definition.className ? 1 : 0);
+      const hasParameters = definition
+        ? definition.parameters.length > (definition.className ? 1 : 0)
+        : BUILTINS.has(text) && text !== 'input';
       return {
         message: `Without brackets, \`${text}\`${lineNumber ? ` on line ${lineNumber}` : ''} is the function itself, not its result. Call it: \`${text}(${hasParameters ? '…' : ''})\`.`,
         line: lineNumber,
@@ -114,7 +136,8 @@ export const CALL_RULES: ErrorRule[] = [
           ? null
           : `This object has both an attribute and a method called \`${name}\`, and the attribute hides the method. Rename one of them.`;
       }
-      if (!BUILTINS.has(callee) && !(definition && isName(callee))) return null;
+      if (getTypeName(context, callee) !== typeName || !(BUILTINS.has(callee) || definition))
+        return null;
       const line = findAssignment(context, callee)?.lineNumber;
       return {
         message: `${line ? `Line ${line}` : 'Your program'} uses \`${callee}\` as the name for ${describeType(typeName)}, which hides the function \`${callee}()\`. Give your variable another name.`,
@@ -157,8 +180,7 @@ export const CALL_RULES: ErrorRule[] = [
       const [callee, argument] = splitTrailer(context.marked);
       if (/\bkey *=|\b(?:map|filter)\(/.test(context.marked))
         return `A function is needed here, but it was given ${describeType(typeName)}. Pass the function's name without brackets, or a \`lambda\`.`;
-      if (!callee)
-        return `The check calls something in your code that is ${describeType(typeName)}, not a function. Define it with \`def\`, and do not reuse its name for a value.`;
+      if (!callee) return null;
       const cause = `${describeExpression(context, callee, typeName)}, so round brackets cannot call it.`;
       if (!argument)
         return {
@@ -170,7 +192,7 @@ export const CALL_RULES: ErrorRule[] = [
           message: `${cause} A comma or an operator is missing before \`(${argument})\`.`,
           lessonId: 'printing-several-things',
         };
-      return /^(?:list|dict|tuple|str)$/.test(typeName)
+      return /^(?:list|tuple|str|Counter)$|dict$/.test(typeName)
         ? {
             message: `${cause} To get an item, use square brackets: \`${callee}[${argument}]\`.`,
             lessonId: typeName === 'dict' ? 'dictionaries' : 'length-and-indexing',
@@ -182,14 +204,17 @@ export const CALL_RULES: ErrorRule[] = [
     title: 'Class used as object',
     lessonId: 'first-class',
     pattern: /^descriptor '(\w+)' (?:for|requires a|of) '([\w.]+)'|^unbound method (\w+)\.(\w+)/,
-    explain: (_, descriptorName, descriptorOwner, owner, name) => {
+    explain: ({ before }, descriptorName, descriptorOwner, owner, name) => {
       const [typeName, method] = [descriptorOwner || owner, descriptorName || name];
       if (typeName === 'super')
         return {
           message: `\`super\` needs its own brackets. Write \`super().${method}(…)\`.`,
           lessonId: 'super',
         };
-      return `\`${typeName}\` is the name of the type, not one of your values. Put your own variable before \`.${method}()\`, and create it with brackets: \`${typeName}()\`.`;
+      return (
+        !/\bkey *= *$/.test(before) &&
+        `\`${typeName}\` is the name of the type, not one of your values. Put your own variable before \`.${method}()\`, and create it with brackets: \`${typeName}()\`.`
+      );
     },
   },
 ];

@@ -1,8 +1,38 @@
+import { findDefinition } from '@/domain/errors/definitions';
+import { captureGroups, getReceiver, isName } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findDefinition, findStatement } from '@/domain/errors/statements';
-import { describeExpression, describeType, formatValue } from '@/domain/errors/values';
+import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
+import {
+  describeExpression,
+  describeType,
+  formatValue,
+  getTypeName,
+  getValue,
+} from '@/domain/errors/values';
 
 export const CLASS_RULES: ErrorRule[] = [
+  {
+    title: 'self must come first',
+    lessonId: 'init-and-self',
+    typePattern: /^AttributeError$/,
+    explain: (context) => {
+      const header = findEnclosing(context.statement, 'def');
+      return (
+        header &&
+        /, *self\b/.test(header.text) && {
+          message: `Python always passes the object as the first value, whatever the parameter is called. Move \`self\` to the front in \`${header.text}\`.`,
+          line: header.lineNumber,
+        }
+      );
+    },
+  },
+  {
+    title: 'super() outside a method',
+    lessonId: 'super',
+    pattern: /^super\(\): /,
+    explain:
+      '`super()` only works inside a method that takes `self`. Indent this line into one, inside the class.',
+  },
   {
     title: '__init__ returns a value',
     lessonId: 'init-and-self',
@@ -15,9 +45,24 @@ export const CLASS_RULES: ErrorRule[] = [
     lessonId: 'str-and-repr',
     pattern: /^(__\w+__) (?:returned non-string \(type|should return bool, returned) (\w+)/,
     explain: (context, method, typeName) => ({
-      message: `\`${method}\` must return ${method === '__bool__' ? '`True` or `False`' : 'text'}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Use `return` in it instead of `print()`.' : 'Convert the result before you return it.'}`,
+      message: `\`${method}\` must return ${method === '__bool__' ? '`True` or `False`' : 'text'}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Hand the result back with `return`; printing it is not enough.' : 'Return a single value of that type, such as an f-string for text.'}`,
       line: findDefinition(context, method)?.statement.lineNumber,
     }),
+  },
+  {
+    title: 'Method returns wrong type',
+    lessonId: 'containers',
+    pattern: /^'(.+)' object cannot be interpreted as an integer/,
+    explain: (context, typeName) => {
+      const line = findDefinition(context, '__len__')?.statement.lineNumber;
+      return (
+        line !== undefined &&
+        /^(?:len\(|$)/.test(context.marked) && {
+          message: `\`__len__\` must return a whole number, but yours gave back ${describeType(typeName)}. End it with \`return\` and the count.`,
+          line,
+        }
+      );
+    },
   },
   {
     title: '__iter__ needs an iterator',
@@ -32,6 +77,38 @@ export const CLASS_RULES: ErrorRule[] = [
     pattern: /^Can't instantiate abstract class (\w+) .*methods? (.+)/,
     explain: (_, className, names) =>
       `\`${className}\` has no code of its own for ${names.replace(/'/g, '`')}, so it cannot make objects. Use a subclass that defines every abstract method.`,
+  },
+  {
+    title: 'Parent must be a class',
+    lessonId: 'subclasses',
+    typePattern: /^TypeError$/,
+    pattern: /argument|metaclass conflict/,
+    explain: (context) => {
+      const [parent] = captureGroups(context.marked, /^class \w+\(([^,()]+)\)/);
+      return (
+        getValue(context, parent)?.valueText.startsWith('<class') === false &&
+        `${describeExpression(context, parent, getTypeName(context, parent))}, but only a parent class can go in these brackets. Values for an object belong in \`__init__\`.`
+      );
+    },
+  },
+  {
+    title: 'Compared with another type',
+    lessonId: 'equality-and-ordering',
+    pattern: /^'(.+)' object has no attribute '(\w+)'/,
+    explain: (context, typeName, name) => {
+      const className = getDefinedName(findEnclosing(context.statement, 'class'));
+      const isOperatorMethod = /^__(?:eq|lt|le|gt|ge|r?add|r?sub|r?mul)__$/.test(
+        context.error.functionName ?? '',
+      );
+      const receiver = getReceiver(context.marked);
+      return (
+        isOperatorMethod &&
+        isName(receiver) &&
+        receiver !== 'self' &&
+        typeName !== getTypeName(context, 'self') &&
+        `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`. Check \`isinstance(${receiver}, ${className})\` first, and handle other types or \`return NotImplemented\`.`
+      );
+    },
   },
   {
     title: 'Parents in wrong order',

@@ -8,6 +8,7 @@ import {
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import {
   describeExpression,
@@ -32,15 +33,25 @@ function findNonIterable(context: ErrorContext, typeName: string): string {
   );
 }
 
+/** Returns the value that is indexed, directly or by a library function that receives it. */
+function getSubscriptTarget({ marked }: ErrorContext): string {
+  return marked.endsWith(']') ? splitTrailer(marked)[0] : getFirstArgument(marked);
+}
+
 /** Indexing, iterating, unpacking and hashing a value of the wrong type. */
 export const COLLECTION_TYPE_RULES: ErrorRule[] = [
   {
-    title: 'Comma inside square brackets',
+    title: 'Comma and square brackets',
     lessonId: 'slicing-strings',
     pattern: /indices must be integers.*not '?tuple/,
     explain: ({ marked }) => {
       const [target, index] = splitTrailer(marked);
       const parts = splitItems(index);
+      if (target.startsWith('['))
+        return {
+          message: `A comma is missing between \`${target}\` and \`[${index}]\`. Add one so that they are two separate lists.`,
+          lessonId: 'grids',
+        };
       return (
         parts.length > 1 &&
         `A comma does not work between these square brackets. Write \`${target}[${parts.join(':')}]\` for a slice, or \`${target}[${parts.join('][')}]\` for an item inside an item.`
@@ -92,9 +103,9 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     lessonId: 'tuples',
     pattern: /^'(str|tuple|range)' object (?:does not|doesn't) support item/,
     explain: (context, typeName) => {
-      const [target] = splitTrailer(context.marked);
+      const target = getSubscriptTarget(context);
       const cause = `${describeExpression(context, target, typeName)}, and ${describeType(typeName)} cannot be changed once it is made.`;
-      return typeName === 'str'
+      return typeName === 'str' && context.marked.endsWith(']')
         ? {
             message: `${cause} Build new text instead, with slices and \`+\` or with \`.replace()\`.`,
             lessonId: 'slicing-strings',
@@ -107,15 +118,18 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     lessonId: 'length-and-indexing',
     pattern: /^'(.+)' object (?:is not subscriptable|(?:does not|doesn't) support (item))/,
     explain: (context, typeName, isAssignment) => {
-      const isSubscript = context.marked.endsWith(']');
-      const target = isSubscript
-        ? splitTrailer(context.marked)[0]
-        : getFirstArgument(context.marked);
+      const target = getSubscriptTarget(context);
       const cause = `${describeExpression(context, target, typeName)}, which has no positions to pick from.`;
       if (isNumberType(typeName) || typeName === 'bool') {
         if (target.endsWith(']')) return `${cause} There is one pair of square brackets too many.`;
         return `${cause} Check whether it should be a list${isAssignment ? '' : `, or use \`str(${target})\` to get at its digits`}.`;
       }
+      const [attribute] = captureGroups(unmaskText(context.marked), /\[["']([A-Za-z_]\w*)["']\]$/);
+      if (attribute && /^(?!DictReader)[A-Z]|^module$/.test(typeName))
+        return {
+          message: `\`${target}\` is ${describeType(typeName)}, not a dictionary, so it takes a dot. Write \`${target}.${attribute}\`.`,
+          lessonId: 'objects-everywhere',
+        };
       if (/^[A-Z]/.test(typeName) && typeName !== 'DictReader')
         return {
           message: `${cause} Use a dot for an attribute, or give the class a \`__${isAssignment ? 'set' : 'get'}item__\` method.`,
@@ -123,7 +137,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
         };
       if (typeName === 'module') return `${cause} Use a dot to reach something inside it.`;
       return {
-        message: `${cause} Turn it into a list first: \`list(${target})\`.`,
+        message: `${cause} Turn it into a list first with \`list(${target})\`${typeName === 'set' ? ', or write `{key: value}` if it should be a dictionary' : ''}.`,
         lessonId: typeName === 'set' ? 'sets' : 'lists',
       };
     },
@@ -133,7 +147,8 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     lessonId: 'unpacking',
     pattern: /^cannot unpack non-iterable (\S+) object/,
     explain: (context, typeName) => {
-      const [source] = captureGroups(context.after, /^ in (.+):$/);
+      if (context.marked.startsWith('self,')) return null;
+      const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]$/);
       const advice = source
         ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source})`}\` to get pairs.`
         : 'Give one value for each name.';
@@ -189,7 +204,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     lessonId: 'choosing-a-structure',
     pattern: /(?:as a (dict key|set element).*)?unhashable type: '(.+?)'/,
     explain: (_, role, typeName) => {
-      const cause = `${role === 'set element' ? 'An item of a set' : 'A dictionary key'} must be a value that cannot change, so it cannot be ${describeType(typeName)}.`;
+      const cause = `${role === 'set element' ? 'An item of a set' : 'A key'} must be a value that cannot change, so it cannot be ${describeType(typeName)}.`;
       return `${cause} ${/^[A-Z]/.test(typeName) ? 'Give the class a `__hash__` method, or use `@dataclass(frozen=True)`.' : 'Use a single item from it, or a tuple.'}`;
     },
   },

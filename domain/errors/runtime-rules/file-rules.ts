@@ -71,4 +71,11 @@ export const FILE_RULES: ErrorRule[] = [
         ? `This text has a character that the \`${encoding}\` encoding cannot store. Use \`"utf-8"\`, which covers every language.`
         : `This data was not saved as \`${encoding}\` text. Read it with the encoding that it was written in, such as \`"${encoding === 'utf-8' ? 'latin-1' : 'utf-8'}"\`.`,
   },
+  {
+    title: 'Unknown text encoding',
+    lessonId: 'missing-files-and-encodings',
+    pattern: /^unknown encoding: (.+)/,
+    explain: (_, name) =>
+      `Python has no encoding called \`${name}\`. The usual one is \`"utf-8"\`.`,
+  },
 ];

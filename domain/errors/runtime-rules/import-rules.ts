@@ -1,3 +1,4 @@
+import { findAssignment } from '@/domain/errors/definitions';
 import { getReceiver } from '@/domain/errors/expressions';
 import {
   findModulesWith,
@@ -7,7 +8,7 @@ import {
 } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { findAssignment, findStatement } from '@/domain/errors/statements';
+import { findStatement } from '@/domain/errors/statements';
 import { describeType, getTypeName, isFunctionType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
@@ -18,14 +19,39 @@ const MODULE_ALIASES = new Map(
   Object.entries({ regex: 're', stats: 'statistics', rand: 'random', system: 'sys' }),
 );
 
-function explainMissingMember(moduleName: string, name: string): string {
+const MEMBER_ALIASES = new Map(
+  Object.entries({
+    wait: 'sleep',
+    pause: 'sleep',
+    delay: 'sleep',
+    squareroot: 'sqrt',
+    root: 'sqrt',
+    average: 'mean',
+    avg: 'mean',
+    pick: 'choice',
+    choose: 'choice',
+    parse: 'loads',
+    stringify: 'dumps',
+  }),
+);
+
+function explainMissingMember(internalName: string, name: string): string {
+  const moduleName = internalName.replace('posixpath', 'os.path');
   const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
   const members = MODULE_MEMBERS.get(moduleName) ?? [];
   const [otherModule] = findModulesWith(name);
-  if (BUILTINS.has(name)) return `${cause} It is built in, so write \`${name}()\` on its own.`;
+  if (BUILTINS.has(name) && moduleName === 'math')
+    return `${cause} It is built in, so write \`${name}()\` on its own.`;
   const member =
     findSimilarName(name, members) ??
-    members.find((candidate) => candidate.length > 3 && name.startsWith(candidate));
+    members.find((candidate) => candidate === MEMBER_ALIASES.get(name.replace('_', ''))) ??
+    members.find(
+      (candidate) =>
+        name.length > 2 &&
+        ((name.startsWith(candidate) && candidate !== moduleName) ||
+          candidate.endsWith(name) ||
+          candidate.startsWith(name)),
+    );
   if (otherModule && !member) return `${cause} It is in the \`${otherModule}\` module.`;
   return `${cause} ${member ? `The closest name is \`${member}\`.` : `Check the name: \`print(dir(${moduleName}))\` lists what the module has.`}`;
 }
@@ -92,7 +118,7 @@ export const IMPORT_RULES: ErrorRule[] = [
     explain: (_, method, member) =>
       method
         ? `Here \`datetime\` is the module, and \`${method}\` belongs to a class inside it. Write \`datetime.datetime.${method}(…)\`.`
-        : `After \`from datetime import datetime\`, that name is the class, not the module. Import \`${member || 'date'}\` in the same way, and leave out \`datetime.\` in front of it.`,
+        : `After \`from datetime import datetime\`, that name is the class, not the module. Leave out the first \`datetime.\`${member === 'datetime' ? '' : `, and import \`${member || 'date'}\` in the same way`}.`,
   },
   {
     title: 'Name not in module',

@@ -1,4 +1,4 @@
-import { getFirstArgument } from '@/domain/errors/expressions';
+import { getFirstArgument, splitTrailer } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { describeType, formatValue } from '@/domain/errors/values';
 
@@ -132,6 +132,20 @@ export const LIBRARY_RULES: ErrorRule[] = [
     pattern: /^dict contains fields not in fieldnames: (.+)/,
     explain: (_, names) =>
       `This row has ${names.replace(/'/g, '`')}, but \`fieldnames\` does not. Make the keys and the \`fieldnames\` match.`,
+  },
+  {
+    title: 'A list is needed',
+    lessonId: 'lists',
+    pattern: /^iterable expected, not |^Population must be a sequence/,
+    explain: ({ marked }) =>
+      `\`${splitTrailer(marked)[0]}()\` needs a list here, and \`${getFirstArgument(marked)}\` does not give it one. Use square brackets or \`list()\`.`,
+  },
+  {
+    title: 'Items must be numbers',
+    lessonId: 'math-and-statistics',
+    pattern: /^can't convert type '(\w+)' to numerator/,
+    explain: ({ marked }, typeName) =>
+      `An item of \`${getFirstArgument(marked)}\` is ${describeType(typeName)}, but this calculation needs numbers. Convert each item with \`float()\` first.`,
   },
   {
     title: 'Text is not numeric',

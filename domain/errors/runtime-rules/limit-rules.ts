@@ -1,88 +1,21 @@
 import { RUN_TIMEOUT_MS } from '@/constants/limits';
+import { findDefinition } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups, splitItems } from '@/domain/errors/expressions';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { captureGroups } from '@/domain/errors/expressions';
 import {
-  createNamePattern,
-  findDefinition,
-  findStatement,
-  getFirstWord,
-  listBody,
-  listBoundNames,
-  type Statement,
-} from '@/domain/errors/statements';
-import { formatNames, getTypeName } from '@/domain/errors/values';
+  hasSideEffect,
+  listConditionNames,
+  listRunningLoops,
+  listUpdates,
+  type Loop,
+} from '@/domain/errors/loops';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { createNamePattern, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { formatNames } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
-import { KEYWORDS } from '@/domain/syntax/python-names';
-
-interface Loop {
-  header: Statement;
-  body: Statement[];
-  /** Empty for a `for` loop. */
-  condition: string;
-}
 
 const MAX_LOOP_COUNT = 20;
 const LOOP_EXIT = /\b(?:break|return|raise|yield|exit|quit)\b/;
-const PURE_CALL = /\b(?:len|abs|int|str|float|sum|min|max|lower|upper|strip|isdigit)\(/g;
-
-function isLoopHeader(statement: Statement): boolean {
-  return /^(?:while|for)\b/.test(statement.text);
-}
-
-/** Lists the loops around the running line, innermost first. Without one, the loops that print. */
-function listRunningLoops({ statement, statements }: ErrorContext): Loop[] {
-  const headers = statement
-    ? []
-    : statements.filter(
-        (header) =>
-          isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bprint\(/),
-      );
-  for (let block = statement; block; block = block.parent) {
-    if (isLoopHeader(block)) headers.push(block);
-  }
-  return headers.map((header) => {
-    const [head = '', ...inlineBody] = splitItems(header.text, ':');
-    const body =
-      inlineBody.length > 0 ? [{ ...header, text: inlineBody.join(':') }] : listBody(header);
-    return {
-      header,
-      body,
-      condition: captureGroups(head, /^while\b *(.+)/)[0].replace(/^\(([^()]*)\)$/, '$1'),
-    };
-  });
-}
-
-function listConditionNames({ condition }: Loop): string[] {
-  const names = condition.match(/\b[A-Za-z_][\w.]*\b(?![\w.]*\()|\b[A-Za-z_]\w*(?=\.\w+\()/g) ?? [];
-  return [...new Set(names)].filter((name) => !KEYWORDS.has(name));
-}
-
-/** Lists the statements of `loop` that may change `name`, by assignment, mutation or a call. */
-function listUpdates(context: ErrorContext, { body }: Loop, name: string): Statement[] {
-  const isImmutable = /^(?:int|float|str|bool)$/.test(
-    getTypeName(context, name) ||
-      getTypeName(
-        context,
-        findStatement(context.statements, /^NAME *=/, name)?.text.replace(/^[^=]*= */, '') ?? '',
-      ),
-  );
-  const isShared =
-    name.includes('.') ||
-    findStatement(context.statements, /^(?:global|nonlocal) .*\bNAME\b/, name);
-  const assignment = createNamePattern(/(?:^|[:;(] *)NAME(?:\[.*\])? *[-+*/%:]*=(?!=)/, name);
-  const mutation = createNamePattern(
-    /\bNAME\.\w+\(|^del NAME\b|^(?!print\().*\w\(.*\bNAME\b/,
-    name,
-  );
-  return body.filter(
-    (statement) =>
-      listBoundNames(statement).includes(name) ||
-      assignment.test(statement.text) ||
-      (!isImmutable && mutation.test(statement.text.replace(PURE_CALL, ' ('))) ||
-      (isShared && /\b(?!print\()\w+\(/.test(statement.text)),
-  );
-}
 
 /** Applies `explain` to each running loop, and marks the header of the first one that it explains. */
 function matchLoop(
@@ -127,10 +60,9 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
     lessonId: 'while-loops',
     explain: matchLoop((context, loop) => {
       const names = listConditionNames(loop);
-      const hasSideEffect = /\w\(|:=/.test(loop.condition.replace(PURE_CALL, ' ('));
       if (
         names.length === 0 ||
-        hasSideEffect ||
+        hasSideEffect(loop) ||
         names.some((name) => listUpdates(context, loop, name).length > 0)
       )
         return false;
@@ -204,6 +136,14 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
     explain: ({ line }) =>
       /\bsleep\(/.test(line) &&
       `A program can run for ${TIME_LIMIT_TEXT}, and this one was still waiting in \`sleep()\`. Use shorter or fewer pauses.`,
+  },
+  {
+    title: 'Number too large',
+    lessonId: 'powers-and-precedence',
+    explain: (context) =>
+      listRunningLoops(context).length === 0 &&
+      /\*\*|factorial\(/.test(context.marked) &&
+      `After ${TIME_LIMIT_TEXT}, Python was still working out \`${context.marked}\`. The answer is enormous, so try smaller numbers.`,
   },
   {
     title: 'Loop ran too long',

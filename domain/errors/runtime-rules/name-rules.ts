@@ -1,23 +1,22 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, listArguments, maskBrackets } from '@/domain/errors/expressions';
 import {
   findMethodOwners,
   findModulesWith,
+  MODULE_MEMBERS,
   MODULE_NAMES,
-  PACKAGE_NAMES,
+  TYPE_MEMBERS,
 } from '@/domain/errors/library-names';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { findEnclosing, findStatement } from '@/domain/errors/statements';
-import { formatNames, getTypeName } from '@/domain/errors/values';
+import { createNamePattern, findEnclosing, findStatement } from '@/domain/errors/statements';
+import { getValue } from '@/domain/errors/values';
 import {
   BUILTIN_EXCEPTIONS,
   BUILTIN_FUNCTIONS,
   BUILTINS,
   splitWords,
 } from '@/domain/syntax/python-names';
-
-const UNDEFINED_NAME = /^name '(.+?)' is not defined/;
 
 const PYTHON_EQUIVALENTS = new Map(
   Object.entries({
@@ -63,12 +62,9 @@ const CALLED_EQUIVALENTS = new Map(
     maximum: 'max',
     minimum: 'min',
     dictionary: 'dict',
+    absolute: 'abs',
   }),
 );
-
-function isModuleImported(context: ErrorContext, moduleName: string): boolean {
-  return getTypeName(context, moduleName) === 'module';
-}
 
 /** Names that the program never binds. */
 export const NAME_RULES: ErrorRule[] = [
@@ -106,52 +102,37 @@ export const NAME_RULES: ErrorRule[] = [
       `Two equals signs compare, and one stores a value. Write \`${line.replace('==', '=')}\`.`,
   },
   {
-    title: 'Module not imported',
-    lessonId: 'import',
-    pattern: UNDEFINED_NAME,
-    explain: ({ statements, after, error }, name) => {
-      const alias = error.variables.find(({ valueText }) => valueText === `<module ${name}>`);
-      if (alias)
-        return `You imported \`${name}\` under the name \`${alias.name}\`. Write \`${alias.name}\` here.`;
-      const moduleName = name.toLowerCase();
-      if (!after.startsWith('.') || !MODULE_NAMES.includes(moduleName)) return null;
-      if (name !== moduleName)
-        return `The module is called \`${moduleName}\`, in small letters, and needs \`import ${moduleName}\` at the top of your program.`;
-      const [member] = captureGroups(after, /^\.(\w+)/);
-      if (name === 'string' && findMethodOwners(member).includes('str')) return null;
-      return findStatement(statements, /^from NAME import/, name)
-        ? `\`from ${name} import …\` brings in single names, not \`${name}\` itself. Leave out \`${name}.\` here, or add \`import ${name}\`.`
-        : `\`${name}\` is a module, which has to be imported before you use it. Add \`import ${name}\` at the top of your program.`;
-    },
-  },
-  {
-    title: 'Package not available',
-    lessonId: 'moving-to-a-computer',
-    pattern: UNDEFINED_NAME,
-    explain: ({ after }, name) =>
-      after.startsWith('.') &&
-      [...PACKAGE_NAMES, 'turtle'].includes(name) &&
-      `\`${name}\` comes from a package that is not imported, and Snakelet does not include it. Try this program on a computer.`,
-  },
-  {
-    title: 'Module name missing',
-    lessonId: 'import',
+    title: 'Missing dot or space',
+    lessonId: 'reading-an-error',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
-      const moduleName = findModulesWith(name).find((candidate) =>
-        isModuleImported(context, candidate),
-      );
-      return (
-        moduleName &&
-        `\`${name}\` lives in the \`${moduleName}\` module. Write \`${moduleName}.${name}\`.`
-      );
+      const [keyword, value] = captureGroups(name, /^(return|print|not|del)(\w+)$/);
+      if (getValue(context, value) || /^(?:True|False|None)$/.test(value))
+        return `\`${name}\` runs two words together. Write \`${keyword === 'print' ? `print(${value})` : `${keyword} ${value}`}\`.`;
+      for (const variable of context.error.variables) {
+        const member = name.startsWith(variable.name)
+          ? name.slice(variable.name.length).replace(/^_/, '')
+          : '';
+        const isMethod =
+          context.after.startsWith('(') &&
+          (TYPE_MEMBERS.get(variable.typeName) ?? MODULE_MEMBERS.get(variable.name))?.includes(
+            member,
+          );
+        const isAttribute =
+          variable.name === 'self' &&
+          member &&
+          findStatement(context.statements, /\bself\.NAME\b/, member);
+        if (isMethod || isAttribute)
+          return `\`${name}\` needs a dot between its two parts. Write \`${variable.name}.${member}\`.`;
+      }
+      return null;
     },
   },
   {
     title: 'Misspelt name',
     lessonId: 'naming-things',
     pattern: UNDEFINED_NAME,
-    explain: ({ error, after }, name) => {
+    explain: ({ error, after, statement }, name) => {
       const candidates = error.variables.filter(
         ({ valueText }) => !after.startsWith('(') || valueText.startsWith('<'),
       );
@@ -159,6 +140,10 @@ export const NAME_RULES: ErrorRule[] = [
         name,
         candidates.map((variable) => variable.name),
       );
+      const loopText = `${statement?.text} ${findEnclosing(statement, 'for')?.text}`;
+      const [loopName] = captureGroups(loopText, createNamePattern(/\bfor (\w+) in NAMEs\b/, name));
+      if (loopName && loopName !== name)
+        return `Nothing is called \`${name}\`: the loop calls each item \`${loopName}\`. Use the same name in both places.`;
       return (
         knownName &&
         `Nothing is called \`${name}\`, but your program has \`${knownName}\`. If you meant that, spell it the same way in both places.`
@@ -188,6 +173,11 @@ export const NAME_RULES: ErrorRule[] = [
       const [receiver = 'value', ...rest] = listArguments(
         name + after.slice(0, maskBrackets(after).indexOf(')') + 1),
       );
+      if (name === 'join')
+        return {
+          message: `\`join\` is a method of the separator. Try \`" ".join(${receiver})\`.`,
+          lessonId: 'split-and-join',
+        };
       return {
         message: `\`${name}\` is a method, so it goes after a value and a dot. Try \`${receiver}.${name}(${rest.join(', ')})\`.`,
         lessonId: owner === 'str' ? undefined : 'changing-a-list',
@@ -228,6 +218,7 @@ export const NAME_RULES: ErrorRule[] = [
           ...(/^[A-Z]/.test(name)
             ? ['True', 'False', 'None'].filter((word) => word[0] === name[0])
             : []),
+          ...(name.startsWith('_') ? ['__name__'] : []),
           ...BUILTIN_EXCEPTIONS,
         ]) ??
         BUILTIN_EXCEPTIONS.find(
@@ -237,78 +228,6 @@ export const NAME_RULES: ErrorRule[] = [
         knownName &&
         `Python does not know \`${name}\`. It looks like a misspelling of \`${knownName}\`.`
       );
-    },
-  },
-  {
-    title: 'Unknown exception type',
-    lessonId: 'custom-exceptions',
-    pattern: UNDEFINED_NAME,
-    explain: ({ before, statement }, name) => {
-      const handler = findEnclosing(statement, 'except');
-      if (handler && /^(?:e|err|error|exc?)$/.test(name) && !handler.text.includes(' as ')) {
-        return {
-          message: `The exception has not been given the name \`${name}\`. Write \`${handler.text.replace(/^except *:/, 'except Exception:').replace(/ *:$/, ` as ${name}:`)}\`.`,
-          lessonId: 'try-and-except',
-        };
-      }
-      return (
-        /^(?:except|raise)\b[\w (,]*$/.test(before) &&
-        !/\w\(/.test(before) &&
-        `There is no exception called \`${name}\`. Use the exact name from the error report, such as \`ValueError\`, or define it with \`class ${name}(Exception):\`.`
-      );
-    },
-  },
-  {
-    title: 'Function never defined',
-    lessonId: 'defining-a-function',
-    pattern: UNDEFINED_NAME,
-    explain: ({ after, error }, name) => {
-      const definedNames = error.variables
-        .filter(
-          (variable) =>
-            /^(?:function|type)$/.test(variable.typeName) && variable.name !== error.functionName,
-        )
-        .map((variable) => variable.name);
-      const advice =
-        definedNames.length > 0
-          ? `use a name that you did define: ${formatNames(definedNames.slice(0, 3))}`
-          : 'check its spelling';
-      return (
-        after.startsWith('(') &&
-        `\`${name}\` is called here, but is not defined or imported anywhere. Create it with \`${/^[A-Z]/.test(name) ? 'class' : 'def'}\`, or ${advice}.`
-      );
-    },
-  },
-  {
-    title: 'Name has no value',
-    lessonId: 'variables',
-    pattern: UNDEFINED_NAME,
-    explain: (context, name) => {
-      const { before, after, statement, error } = context;
-      const cause = `Python reads \`${name}\` as a variable, but nothing has that name.`;
-      const isWholeValue =
-        /(?:[=([{,:+]|return|\bin) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
-      const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
-      if (statement?.text === `self.${name} = ${name}`)
-        return `${cause} Add \`${name}\` to the parameters of \`${error.functionName}\`.`;
-      if (before === '' && /^ *[-:] /.test(after))
-        return `${cause} To store a value, write \`${name} = ${after.replace(/^ *[-:] /, '')}\`.`;
-      const related = error.variables.find(
-        (variable) =>
-          !variable.valueText.startsWith('<') &&
-          Math.min(name.length, variable.name.length) > 2 &&
-          (variable.name.includes(name) || name.includes(variable.name)),
-      );
-      if (related)
-        return `${cause} If you meant \`${related.name}\`, use that name; if not, give \`${name}\` a value first.`;
-      if (
-        isWholeValue &&
-        !isInFString &&
-        !/\b(?:len|range|int|float|sum|max|min|sorted)\($|^for /.test(before)
-      ) {
-        return `${cause} If it is text, put it in quotes: \`"${name}"\`. If it is a variable, give it a value first.`;
-      }
-      return `${cause} Give it a value with \`${name} = …\` before this line${error.functionName ? ', or make it a parameter' : ''}.`;
     },
   },
 ];

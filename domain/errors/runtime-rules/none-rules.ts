@@ -8,7 +8,6 @@ import {
 } from '@/domain/errors/expressions';
 import { parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findDefinition } from '@/domain/errors/statements';
 import { explainNoneOrigin } from '@/domain/errors/value-origins';
 import { describeExpression, getTypeName, getValue } from '@/domain/errors/values';
 
@@ -33,19 +32,6 @@ function findNoneExpression(context: ErrorContext): string {
 }
 
 export const NONE_RULES: ErrorRule[] = [
-  {
-    title: 'Decorator returns nothing',
-    lessonId: 'decorators',
-    pattern: /^'NoneType' object is not callable/,
-    explain: (context) => {
-      const [name] = splitTrailer(context.marked);
-      const decorator = findDefinition(context, name)?.statement.previous?.text;
-      return (
-        decorator?.startsWith('@') &&
-        `\`${decorator}\` replaced \`${name}\` with \`None\`. A decorator must end by returning its inner function, without brackets: \`return wrapper\`.`
-      );
-    },
-  },
   {
     title: 'The value is None',
     lessonId: 'truthy-values',

@@ -1,21 +1,17 @@
+import { findDefinition, listBoundNames, listInheritedBody } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
+import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
 import {
-  findDefinition,
   findEnclosing,
   findStatement,
   getDefinedName,
   getFirstWord,
-  listBody,
-  listBoundNames,
   type Statement,
 } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
-
-const MISSING_ATTRIBUTE = /^(?:type object )?'(\w+)'(?: object)? has no attribute '(\w+)'/;
-const MAX_INHERITANCE_DEPTH = 10;
 
 interface ClassFacts {
   className: string;
@@ -25,17 +21,6 @@ interface ClassFacts {
   body: Statement[];
   /** The first `self.name = …` in `body`. */
   assignment: Statement | undefined;
-}
-
-function listInheritedBody({ statements }: ErrorContext, className: string): Statement[] {
-  const body: Statement[] = [];
-  let header = findStatement(statements, /^class NAME\b/, className);
-  for (let depth = 0; header && depth < MAX_INHERITANCE_DEPTH; depth += 1) {
-    body.push(...listBody(header));
-    const [parentName] = captureGroups(header.text, /\((\w+)/);
-    header = parentName ? findStatement(statements, /^class NAME\b/, parentName) : undefined;
-  }
-  return body;
 }
 
 function listMemberNames(body: Statement[]): string[] {
@@ -126,6 +111,8 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((_, { name, body }) => {
       const local = findStatement(body, /^NAME *=[^=]/, name);
+      if (local?.text.endsWith(`self.${name}`))
+        return `\`${local.text}\` reads an attribute that was never set. To store a value on the object, the order is \`self.${name} = ${name}\`.`;
       return (
         local && {
           message: `Line ${local.lineNumber} stores \`${name}\` in a plain variable, which is gone when the method ends. Write \`self.${name} = …\` to keep it on the object.`,
@@ -172,6 +159,8 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
       const cause = `\`${className}\` has nothing called \`${name}\`.`;
       if (error.message.startsWith('type object'))
         return `${cause} Add it to the class${body.length > 1 ? `, or use one of ${formatNames(listMemberNames(body).slice(0, 4))}` : ''}.`;
+      if (error.message.includes('no __dict__'))
+        return `${cause} Its \`__slots__\` lists the only attributes allowed, so add \`"${name}"\` there.`;
       if (after.startsWith('('))
         return {
           message: `${cause} Add the method to the class with \`def ${name}(self):\`, or check its name.`,

@@ -20,6 +20,8 @@ export const RAISED_RULES: ErrorRule[] = [
     pattern: /^exception(?:s| causes) must derive from BaseException/,
     explain: ({ line, statements }) => {
       const [name] = captureGroups(line, /raise (\w+)/);
+      if (name === 'NotImplemented')
+        return '`NotImplemented` is a value to return, not an exception. Write `return NotImplemented` or `raise NotImplementedError`.';
       return name && findStatement(statements, /^class NAME\b/, name)
         ? {
             message: `\`${name}\` is an ordinary class, so it cannot be raised. Define it with \`class ${name}(Exception):\`.`,
@@ -33,7 +35,13 @@ export const RAISED_RULES: ErrorRule[] = [
     lessonId: 'several-exceptions',
     pattern: /^catching classes that do not inherit/,
     explain: ({ line }) =>
-      `\`${captureGroups(line, /^except *(.+?)(?: as \w+)?:/)[0]}\` is not an exception type. After \`except\`, name a class that inherits from \`Exception\`, or several in round brackets.`,
+      line === ''
+        ? {
+            message:
+              'The check tries to catch your class, but it is not an exception. Define it as `class Name(Exception):`.',
+            lessonId: 'custom-exceptions',
+          }
+        : `\`${captureGroups(line, /^except *(.+?)(?: as \w+)?:/)[0]}\` is not an exception type. After \`except\`, name a class that inherits from \`Exception\`, or several in round brackets.`,
   },
   {
     title: 'Assertion was false',
@@ -63,10 +71,17 @@ export const RAISED_RULES: ErrorRule[] = [
       `The program stopped itself with the exit value \`${error.message}\`, which signals a failure. Call \`sys.exit()\` with no value for a normal end.`,
   },
   {
+    title: 'Nothing to raise',
+    lessonId: 'raise',
+    pattern: /^No active exception to reraise/,
+    explain:
+      '`raise` on its own only works inside an `except` block. Say what to raise, as in `raise ValueError("…")`.',
+  },
+  {
     title: 'Your code raised this',
     lessonId: 'raise',
     explain: ({ marked, error }) =>
       /^raise\b/.test(marked) &&
-      `This \`raise\` ran${error.message ? ` with the message \`${error.message}\`` : ''}, and nothing caught it. If that is expected, put the call in \`try\` with \`except ${error.typeName}:\`; if not, check the condition that leads here.`,
+      `This \`raise\` ran${error.message ? ` with the message \`${error.message}\`` : ''}, and nothing caught it. If that is expected, catch it with \`except ${error.typeName}:\`; if not, check the condition that leads here.`,
   },
 ];

@@ -1,15 +1,22 @@
+import { listBoundNames } from '@/domain/errors/definitions';
+import { captureGroups } from '@/domain/errors/expressions';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import { parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { getDefinedName, listBoundNames } from '@/domain/errors/statements';
+import { getDefinedName } from '@/domain/errors/statements';
 import { explainNoneResult } from '@/domain/errors/value-origins';
-import { formatNames } from '@/domain/errors/values';
+import { describeType, formatNames } from '@/domain/errors/values';
+
+const RESULT_TYPE =
+  /(?:^'(?=\w+' object)|^(?=\w+ indices)|object of type '|non-iterable |^type (?=\w+ doesn't)|passed to )(str|\w+)/;
 
 /** Errors that an exercise's `testCode` raises, which have no line in the program. */
 export const TEST_CODE_RULES: ErrorRule[] = [
   {
     title: 'Check cannot find name',
     lessonId: 'defining-a-function',
-    pattern: /^name '(.+?)' is not defined/,
+    pattern: UNDEFINED_NAME,
     explain: ({ lineNumber, statements }, name) => {
       if (lineNumber > 0) return null;
       const nested = statements.find(
@@ -39,10 +46,45 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   {
     title: 'Check received None',
     lessonId: 'return-values',
-    pattern: /NoneType/,
+    pattern: /^(?!__|iter\().*NoneType/,
     explain: (context) =>
       context.lineNumber === 0 &&
       (explainNoneResult(context) ??
         'The check needed a value from your code, but got `None`. Make sure that your function hands its result back with `return`.'),
+  },
+  {
+    title: 'Check expects a value',
+    lessonId: 'properties',
+    typePattern: /^(?:Type|Attribute)Error$/,
+    pattern: /(?:['"]|type |passed to )method\b/,
+    explain: ({ lineNumber }) =>
+      lineNumber === 0 &&
+      'The check reads one of your methods as a plain value, without brackets. Put `@property` above it, or check that your code calls the method that it returns.',
+  },
+  {
+    title: 'Check expects a function',
+    lessonId: 'methods',
+    pattern: /^'(.+)' object is not callable/,
+    explain: ({ lineNumber }, typeName) =>
+      lineNumber === 0 &&
+      `The check calls a function or method of yours, but finds ${describeType(typeName)} under that name. Define it with a plain \`def\`, and give no variable or attribute the same name.`,
+  },
+  {
+    title: 'Check received wrong type',
+    lessonId: 'return-values',
+    typePattern: /^(?:Type|Attribute|Value)Error$/,
+    explain: (context) => {
+      if (context.lineNumber > 0) return null;
+      if (context.error.message.startsWith('can only join'))
+        return 'The check needed a list from your code, but did not get one. Make sure that your function hands back a list with `return`.';
+      const typeNames = parseOperation(context)?.operands.map(({ typeName }) => typeName) ?? [
+        captureGroups(context.error.message, RESULT_TYPE)[0],
+      ];
+      const isBuiltIn = typeNames.every((typeName) => /^[a-z]/.test(typeName));
+      return (
+        isBuiltIn &&
+        `The check could not use your result: it got ${typeNames.map(describeType).join(' together with ')}. Return the kind of value that the task describes.`
+      );
+    },
   },
 ];

@@ -1,5 +1,5 @@
-import { type ErrorContext, replaceTokens } from '@/domain/errors/error-context';
-import { captureGroups } from '@/domain/errors/expressions';
+import { type ErrorContext, replaceEachToken, replaceTokens } from '@/domain/errors/error-context';
+import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
 import { findMethodOwners } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
@@ -17,15 +17,29 @@ const OPERATOR_WORDS = new Map(
   Object.entries({ x: '*', times: '*', plus: '+', minus: '-', mod: '%', div: '//', equals: '==' }),
 );
 
+function isAdjacentOperand(token: ProgramToken): boolean {
+  const isConcatenation = token.kind === 'string' && token.previous?.kind === 'string';
+  return isOperand(token) && isOperandEnd(token.previous) && !isConcatenation;
+}
+
+function isUsedElsewhere({ statements, statement }: ErrorContext, name: string): boolean {
+  return statements.some(
+    (other) => other !== statement && other.tokens.some(({ text }) => text === name),
+  );
+}
+
 /** Finds the first two values with no comma or operator between them. */
 function findAdjacentOperands({ tokens }: ErrorContext): TokenPair | [] {
-  const right = tokens.find(
-    (token) =>
-      isOperand(token) &&
-      isOperandEnd(token.previous) &&
-      !(token.kind === 'string' && token.previous?.kind === 'string'),
-  );
+  const right = tokens.find(isAdjacentOperand);
   return right?.previous ? [right.previous, right] : [];
+}
+
+/** Returns the source of the value that ends with `token`, including a call's name and brackets. */
+function getOperandText({ lines }: ErrorContext, token: ProgramToken): string {
+  const { opener } = token;
+  if (isOperand(token) || opener?.lineNumber !== token.lineNumber) return token.text;
+  const first = opener.previous && isOperand(opener.previous) ? opener.previous : opener;
+  return lines[token.lineNumber - 1]?.slice(first.start, token.end) ?? '';
 }
 
 /** Values with nothing between them. */
@@ -41,25 +55,50 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   {
     title: 'Quote ends text early',
     lessonId: 'quotes-and-escapes',
-    pattern: /intended to be part of the string/,
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
-      if (!left || !right || left.end !== right.start) return null;
-      const isVariable =
-        (BUILTINS.has(right.text) && context.marked.includes('(')) ||
-        context.statements.some(
-          (statement) =>
-            statement !== context.statement &&
-            statement.tokens.some(({ text }) => text === right.text),
-        );
-      if (/[,+] *["']$/.test(unmaskText(left.text)) && left.opener?.text !== '(')
-        return 'A quote is missing on this line, so text and code have swapped places. Check that each piece of text has a quote at both ends.';
+      if (left?.kind !== 'string' || left.end !== right?.start) return null;
+      if (isUsedElsewhere(context, right.text) || context.line.includes(`${right.text}(`))
+        return null;
       const quote = left.text.slice(-1);
+      if (left.text.length === 2)
+        return `Two quotes in a row open and close an empty text. Use a single \`${quote}\` at each end.`;
+      if (left.opener && left.opener.text !== '(' && /[,:] *.$/.test(unmaskText(left.text)))
+        return 'A quote is missing on this line, so text and code have swapped places. Check that each piece of text has a quote at both ends.';
+      const hasLaterText = context.tokens.some(
+        ({ kind, start }) => kind === 'string' && start > right.start,
+      );
       return (
-        !isVariable &&
+        hasLaterText &&
+        !context.line.includes(`${right.text}=`) &&
         `The \`${quote}\` before \`${right.text}\` ends your text. To keep it as part of the text, write \`\\${quote}\`, or put the other kind of quotes around the whole text.`
       );
     },
+  },
+  {
+    title: 'lambda written incorrectly',
+    lessonId: 'functions-as-values',
+    explain: ({ line }) =>
+      /\blambda\b(?![\w, *=]*:)/.test(line) &&
+      'A `lambda` lists its parameters without brackets, then a colon, then the result. For example: `lambda a, b: a + b`.',
+  },
+  {
+    title: 'Number after a dot',
+    lessonId: 'length-and-indexing',
+    explain: ({ line }) => {
+      const [name, index] = captureGroups(line, /\b([A-Za-z_]\w*)\.(\d+)\b/);
+      return (
+        name &&
+        `A dot cannot be followed by a number. To get an item, write \`${name}[${index}]\`; to separate two values, use a comma.`
+      );
+    },
+  },
+  {
+    title: 'Slash instead of backslash',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ line }) =>
+      /["'][ ,+]*\/n[ ,+]*["']/.test(line) &&
+      'A new line is written `\\n`, with a backslash, and goes inside the quotes. For example: `"one\\ntwo"`.',
   },
   {
     title: 'Space after the f',
@@ -86,7 +125,11 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       const [left, right] = findAdjacentOperands(context);
       if (!left || !right) return null;
       const next = context.tokens[context.tokens.indexOf(right) + 1];
-      if (/^(?:greater|less|more|bigger|smaller|equal|between)$/.test(left.text))
+      if (/^(?:contains|has|includes)$/.test(right.text))
+        return `Python tests this with \`in\`, and the part comes first. Write \`${next?.text ?? 'part'} in ${left.text}\`.`;
+      if ([left, right].some(({ text }) => text === 'between'))
+        return 'Python has no `between`. Chain two comparisons instead, as in `10 <= age <= 20`.';
+      if (/^(?:greater|less|more|bigger|smaller|equal)$/.test(left.text))
         return 'Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.';
       const operator = OPERATOR_WORDS.get(right.text.toLowerCase());
       return (
@@ -125,7 +168,9 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       const hasEntries = context.tokens.some(
         ({ text, opener }) => text === ':' && opener === left?.opener,
       );
+      const isAfterLoneKey = context.marked === ':' && /\{_*$/.test(maskBrackets(context.before));
       const isIncomplete =
+        isAfterLoneKey ||
         (isKey && (hasEntries || left.kind === 'string')) ||
         /dictionary key/.test(context.error.message);
       return (
@@ -154,7 +199,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       if (!left || !right) return null;
-      const cause = `\`${left.text}\` and \`${right.text}\` have nothing between them.`;
+      const cause = `\`${getOperandText(context, left)}\` and \`${right.text}\` have nothing between them.`;
       const line = left.lineNumber;
       if (line !== right.lineNumber)
         return { message: `${cause} Add a comma at the end of line ${line}.`, line };
@@ -163,17 +208,35 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       const joinedName = `${left.text}_${right.text}`;
       if (findStatement(context.statements, /\bNAME\b/, joinedName))
         return `A name cannot contain spaces. Write \`${joinedName}\`.`;
-      if (right.opener)
+      const callee = right.opener?.previous;
+      const isGroup =
+        right.opener?.text === '(' &&
+        (callee?.kind === 'keyword' ||
+          /^(?:input|int|float|str|len|write|append|[-+*/])$/.test(callee?.text ?? ''));
+      if (right.opener && !isGroup && !/\bif [^([]*$/.test(context.before)) {
+        const correctedLine = replaceEachToken(
+          context,
+          context.tokens.filter(isAdjacentOperand),
+          ({ text }) => `, ${text}`,
+        ).replace(/ +,/g, ',');
         return {
-          message: `${cause} Add a comma, \`${replaceTokens(context, left, right, `${left.text}, ${right.text}`)}\`, or an operator such as \`+\`.`,
+          message: `${cause} Add a comma, as in \`${correctedLine}\`, or an operator such as \`+\`.`,
           line,
         };
+      }
       if (/^(?:if|elif|while)\b/.test(context.line))
         return {
           message: `${cause} Add a comparison such as \`==\`, or join two conditions with \`and\` or \`or\`.`,
           lessonId: 'comparisons',
         };
-      return `${cause} ${left.kind === 'name' && right.kind === 'name' ? 'Put quotes around them if they are text, or add' : left.kind === 'number' && right.kind === 'name' ? 'Leave out any unit, or add' : 'Add'} an operator such as \`+\` or \`*\`.`;
+      if (
+        right.kind !== 'name' ||
+        BUILTINS.has(right.text) ||
+        isUsedElsewhere(context, right.text)
+      ) {
+        return `${cause} Add ${left.previous ? 'an operator such as `+` or `*`' : '`=` to store a value, or brackets to call a function'}.`;
+      }
+      return `${cause} ${left.kind === 'name' ? 'If they are text, put quotes around them' : `If \`${right.text}\` is a unit or a note, remove it or put \`#\` before it`}; if not, add an operator.`;
     },
   },
 ];

@@ -1,8 +1,16 @@
-import { type ErrorContext, replaceTokens } from '@/domain/errors/error-context';
-import { captureGroups, isName, maskBrackets, splitTrailer } from '@/domain/errors/expressions';
+import { findDefinition } from '@/domain/errors/definitions';
+import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
+import {
+  captureGroups,
+  getFirstArgument,
+  getReceiver,
+  isName,
+  maskBrackets,
+  splitTrailer,
+} from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { isOperand, isOperandEnd, unmaskText } from '@/domain/errors/scan-program';
-import { findDefinition, getFirstWord } from '@/domain/errors/statements';
+import { isOperandEnd, unmaskText } from '@/domain/errors/scan-program';
+import { getFirstWord } from '@/domain/errors/statements';
 import { BUILTINS, KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 
 function splitAssignment({ line, tokens }: ErrorContext): [target: string, value: string] {
@@ -37,13 +45,21 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
       const conditionIndex = context.tokens.findIndex(({ text }) =>
         /^(?:if|elif|while|assert|return)$/.test(text),
       );
-      const token = context.tokens.slice(conditionIndex).find(({ text, opener, previous }) => {
-        const isKeywordArgument =
-          isOperandEnd(opener?.previous) && /^[(,]$/.test(previous?.previous?.text ?? '');
-        return (text === '=' && !isKeywordArgument) || (text === ':' && !opener);
-      });
-      if (conditionIndex < 0 || token?.text !== '=' || !isOperandEnd(token.previous)) return null;
-      const correctedLine = replaceTokens(context, token, token, '==');
+      const colonIndex = context.tokens.findIndex(({ text, opener }) => text === ':' && !opener);
+      const signs = context.tokens
+        .slice(conditionIndex, colonIndex < 0 ? undefined : colonIndex)
+        .filter(({ text, opener, previous }) => {
+          const isKeywordArgument =
+            isOperandEnd(opener?.previous) && /^[(,]$/.test(previous?.previous?.text ?? '');
+          return text === '=' && isOperandEnd(previous) && !isKeywordArgument;
+        });
+      if (
+        conditionIndex < 0 ||
+        signs.length === 0 ||
+        context.error.message.includes('conditional expression')
+      )
+        return null;
+      const correctedLine = replaceEachToken(context, signs, () => '==');
       const [value] = captureGroups(context.line, /^return [\w.]+ *= *(.+)/);
       if (keyword === 'return' && value)
         return `\`return\` cannot store a value with \`=\`. Write \`return ${value}\` to hand it back, or \`${correctedLine}\` to compare.`;
@@ -56,13 +72,18 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     explain: ({ line }) => {
       const [name] = captureGroups(
         line,
-        /^(?:for |self\.)?([A-Za-z_]\w*(?: +\w+){1,3}?) *(?:[-+*/]?=(?!=)| in .*:$)/,
+        /^(?:for |\w+\.)?([A-Za-z_]\w*(?: +\w+){1,3}?) *(?:[-+*/]?=(?!=)| in .*:$)/,
       );
       const words = splitWords(name);
+      const alternative = line.startsWith('for ')
+        ? `, or \`${words.join(', ')}\` for separate names`
+        : '';
       return (
         name &&
         !KEYWORDS.has(words[0] ?? '') &&
-        `A name cannot contain spaces. Write \`${words.join('_')}\` instead of \`${name}\`.`
+        words[0] !== 'self' &&
+        !(alternative && words.includes('in')) &&
+        `A name cannot contain spaces. Write \`${words.join('_')}\` instead of \`${name}\`${alternative}.`
       );
     },
   },
@@ -97,7 +118,8 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   {
     title: 'Assignment inside brackets',
     lessonId: 'variables',
-    explain: ({ tokens, line }) => {
+    explain: ({ tokens, line, marked, error }) => {
+      if (!`${marked}${error.message}`.includes('=')) return null;
       const token = tokens.find(({ text, opener, previous }) => {
         const isKeywordArgument =
           opener?.text === '(' &&
@@ -108,7 +130,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
           text === '=' &&
           opener &&
           !isKeywordArgument &&
-          !(isOperand(previous) && isOperandEnd(previous?.previous))
+          !(previous?.kind === 'name' && isOperandEnd(previous.previous))
         );
       });
       const name = token?.previous?.text ?? '';
@@ -128,13 +150,21 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     explain: (context) => {
       const [target, value] = splitAssignment(context);
       const { marked, error } = context;
+      if (error.message.includes('__debug__'))
+        return '`__debug__` is set by Python and cannot be changed. Choose another name.';
       const [callee, argument] = splitTrailer(marked);
       const reason = `The left of \`=\` must be the name that receives the value, and \`${marked}\` is not a name.`;
+      if (/^(?:int|float|str)$/.test(callee) && isName(argument) && value && !isName(value))
+        return `${reason} Convert on the right instead: \`${argument} = ${callee}(${value})\`.`;
+      if (callee.endsWith('.get'))
+        return `${reason} To change an entry, use square brackets: \`${getReceiver(marked)}[${getFirstArgument(marked)}]\`.`;
+      if (error.message.startsWith("'tuple'"))
+        return 'An update such as `+=` changes one variable at a time. Give each variable a line of its own.';
       if (
         error.message.includes('function call') &&
         !BUILTINS.has(callee) &&
         !findDefinition(context, callee) &&
-        !callee.endsWith('.get')
+        /^(?:self\.)?\w+$/.test(callee)
       ) {
         return `${reason} ${argument ? `To change an item, use square brackets: \`${callee}[${argument}]\`.` : `Leave out the brackets: \`${callee}\`.`}`;
       }

@@ -18,6 +18,11 @@ function explainDetachedClause({
   before,
 }: ErrorContext): RuleResult {
   if (!statement || before !== '' || !/^(?:else|elif|except|finally)$/.test(marked)) return null;
+  if (marked === 'else' && getFirstWord(statement.parent) === 'match')
+    return {
+      message: 'A `match` has no `else`. Write `case _:` for every other value.',
+      lessonId: 'enums-and-match',
+    };
   const opening = /^el/.test(marked) ? 'if' : 'try';
   const lessonId = getKeywordLessonId(marked);
   const scope = findEnclosing(statement, 'def');
@@ -79,7 +84,7 @@ export const BLOCK_RULES: ErrorRule[] = [
     title: 'else with a condition',
     lessonId: 'else-and-elif',
     explain: ({ line, statement }) => {
-      const [condition] = captureGroups(line, /^else\b *([^: ].*?):?$/);
+      const [condition] = captureGroups(line, /^else\b[ :]*([^:; ].*?):?$/);
       return (
         condition &&
         (line.endsWith(':') || hasBody(statement)) &&
@@ -143,84 +148,6 @@ export const BLOCK_RULES: ErrorRule[] = [
           message: `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`,
           lessonId,
         }
-      );
-    },
-  },
-  {
-    title: 'Words before the colon',
-    lessonId: 'try-and-except',
-    explain: ({ line }) => {
-      const [keyword] = captureGroups(line, /^(try|finally)\b *[^: ]/);
-      return (
-        keyword &&
-        `Nothing goes between \`${keyword}\` and its colon. Write \`${keyword}:\` and put the code on indented lines below.`
-      );
-    },
-  },
-  {
-    title: 'Bare except comes first',
-    lessonId: 'several-exceptions',
-    pattern: /^default 'except:' must be last/,
-    explain:
-      'A plain `except:` catches everything, so the ones after it could never run. Move it below the other `except` blocks.',
-  },
-  {
-    title: 'except written incorrectly',
-    lessonId: 'several-exceptions',
-    explain: ({ line }) => {
-      const [names, alias] = captureGroups(line, /^except (\w+,.*) as (\w+)/);
-      if (names)
-        return `With \`as\`, several exception types need brackets. Write \`except (${names}) as ${alias}:\`.`;
-      const [typeName, name] = captureGroups(line, /^except (\w+) (?!as\b)([a-z]\w*):/);
-      return (
-        typeName &&
-        `To give the exception a name, use \`as\`. Write \`except ${typeName} as ${name}:\`.`
-      );
-    },
-  },
-  {
-    title: 'Name needed after as',
-    lessonId: 'reading-a-file',
-    explain: ({ line }) =>
-      /^(?:with|except)\b.* as\b(?! +[A-Za-z_]\w* *[:,])/.test(line) &&
-      '`as` must be followed by one plain name and then the colon, such as `as file:` or `as error:`.',
-  },
-  {
-    title: 'Choice without else',
-    lessonId: 'else-and-elif',
-    pattern: /^expected 'else' after 'if'/,
-    explain: ({ line }) =>
-      / if .* for /.test(line)
-        ? {
-            message:
-              'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x > 0]`. An `if` before the `for` needs an `else`.',
-            lessonId: 'filtering',
-          }
-        : 'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if condition else b`. To run code only sometimes, start a line with `if`.',
-  },
-  {
-    title: 'else in a filter',
-    lessonId: 'filtering',
-    explain: ({ marked, before }) =>
-      marked === 'else' &&
-      / for .* if /.test(before) &&
-      'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two values, put both first: `[a if condition else b for x in items]`.',
-  },
-  {
-    title: 'case matches everything',
-    lessonId: 'enums-and-match',
-    pattern: /^(?:name capture '(\w+)'|wildcard) makes remaining/,
-    explain: (_, name) =>
-      `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`,
-  },
-  {
-    title: 'case outside match',
-    lessonId: 'enums-and-match',
-    explain: ({ statement, line }) => {
-      const isInMatch = getFirstWord(statement?.parent) === 'match';
-      return (
-        /^case .*:$/.test(line) !== isInMatch &&
-        'Every `case` must be indented directly under a `match` line, and only `case` lines can go there.'
       );
     },
   },

@@ -1,6 +1,7 @@
+import { listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { getFirstWord, listBoundNames } from '@/domain/errors/statements';
+import { getFirstWord } from '@/domain/errors/statements';
 
 const SYMBOL_REPLACEMENTS = new Map(
   Object.entries({
@@ -133,6 +134,14 @@ export const CHARACTER_RULES: ErrorRule[] = [
     lessonId: 'numbers-and-arithmetic',
     pattern: INVALID_NUMBER,
     explain: (context) => {
+      const [value, format] = captureGroups(context.line, /([\w.]*) *[:,] *(,?\.\d+f)\b/);
+      if (format)
+        return {
+          message: `A format such as \`${format}\` only works inside an f-string. Write \`f"{${value || 'value'}:${format}}"\`.`,
+          lessonId: 'formatting-numbers',
+        };
+      if (/\b\d[\d_]*(?:_\b|__)/.test(context.line))
+        return 'An underscore in a number must sit between two digits, as in `1_000`. Remove the extra one.';
       const [digits, word] = captureGroups(context.line, /\b(\d[\d.]*)([A-Za-z_]\w*)/);
       const isVariable = context.statements.some((statement) =>
         listBoundNames(statement).includes(word),

@@ -49,7 +49,10 @@ export const DEFINITION_RULES: ErrorRule[] = [
     title: 'def without brackets',
     lessonId: 'defining-a-function',
     explain: ({ line }) => {
-      const [name, parameters] = captureGroups(line, /^def +(\w+)\b[ [=]*([\w, ]*?)\]? *:?$/);
+      const [name, parameters] = captureGroups(
+        line,
+        /^def +(\w+)\b(?: *[=:] *\(|[ [{=]*)(\w[\w, ]*|)[)\]}]?:?$/,
+      );
       return (
         name &&
         `A function's name must be followed by round brackets, even if they are empty. Write \`def ${name}(${parameters}):\`.`
@@ -60,7 +63,13 @@ export const DEFINITION_RULES: ErrorRule[] = [
     title: 'Missing keyword',
     lessonId: 'defining-a-function',
     explain: ({ line, statement, tokens }) => {
-      if (!hasBody(statement) || !line.endsWith(':') || tokens[0]?.kind === 'keyword') return null;
+      if (
+        !hasBody(statement) ||
+        !line.endsWith(':') ||
+        tokens[0]?.kind === 'keyword' ||
+        line.startsWith('case')
+      )
+        return null;
       if (/^\w+ *\(_*\) *:$/.test(maskBrackets(line))) {
         return /^[A-Z]\w*\([A-Z]/.test(line)
           ? `A class starts with the word \`class\`. Write \`class ${line}\`.`

@@ -1,8 +1,8 @@
-import { type ErrorContext, replaceTokens } from '@/domain/errors/error-context';
+import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
-import { isOperand, isOperandEnd, unmaskText } from '@/domain/errors/scan-program';
+import { isOperand, isOperandEnd, MAX_TEXT_LENGTH, unmaskText } from '@/domain/errors/scan-program';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
 import { hasBody } from '@/domain/errors/statements';
 import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
@@ -30,7 +30,7 @@ const STATEMENT_SHAPES = Object.entries({
   del: /^ +\w+\[.*\]$/,
 });
 
-const INNER_KEYWORDS = splitWords('and or not in is if else for as import lambda');
+const INNER_KEYWORDS = splitWords('and or not in is if else for as import lambda from');
 const STATEMENT_KEYWORDS =
   /^(?:return|break|continue|pass|import|raise|del|global|while|def|class|assert|try|with)$/;
 
@@ -64,7 +64,8 @@ function explainKeywordTypo(word: string, keyword: string, correctedLine: string
   };
 }
 
-export const KEYWORD_RULES: ErrorRule[] = [
+/** Mistakes in the first word of a statement, which hide the statement's kind from later rules. */
+export const LEADING_KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Keyword spelt differently',
     lessonId: 'reading-an-error',
@@ -88,6 +89,9 @@ export const KEYWORD_RULES: ErrorRule[] = [
       );
     },
   },
+];
+
+export const KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Keyword used as name',
     lessonId: 'naming-things',
@@ -109,6 +113,12 @@ export const KEYWORD_RULES: ErrorRule[] = [
       });
       const isArgument = KEYWORDS.has(marked) && /^[,)]/.test(after) && line.includes(`(${marked}`);
       const word = token?.text ?? (isArgument && marked);
+      if (word === 'del' && token?.previous?.text === '.')
+        return {
+          message:
+            'There is no `.del` method. Remove an item with `.pop()`, `.remove()` or `del items[0]`.',
+          lessonId: 'changing-a-list',
+        };
       return (
         word &&
         `\`${word}\` is one of Python's own words, so it cannot be used as a name. Choose another, such as \`my_${word.toLowerCase()}\`.`
@@ -121,7 +131,12 @@ export const KEYWORD_RULES: ErrorRule[] = [
     explain: (context) => {
       const { tokens } = context;
       for (const [index, token] of tokens.entries()) {
-        if (token.kind !== 'name' || !token.previous || token.lineNumber !== context.lineNumber)
+        if (
+          token.kind !== 'name' ||
+          token.end > MAX_TEXT_LENGTH ||
+          !token.previous ||
+          token.lineNumber !== context.lineNumber
+        )
           continue;
         const next = tokens[index + 1];
         const isInfix =
@@ -141,7 +156,11 @@ export const KEYWORD_RULES: ErrorRule[] = [
           return explainKeywordTypo(
             token.text,
             keyword,
-            replaceTokens(context, token, token, keyword),
+            replaceEachToken(
+              context,
+              tokens.slice(index).filter(({ text }) => text === token.text),
+              () => keyword,
+            ),
           );
       }
       return null;

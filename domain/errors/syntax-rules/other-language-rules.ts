@@ -1,24 +1,16 @@
-import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
+import { findDefinition } from '@/domain/errors/definitions';
+import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern, findDefinition } from '@/domain/errors/statements';
-
-const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [/&&/, 'and'],
-  [/\|\|/, 'or'],
-  [/!==|<>|=\/=|! =|\bnot *==?|=!(?= )/, '!='],
-  [/===|= =/, '=='],
-  [/=>|> =|>==/, '>='],
-  [/=<|< =|<==/, '<='],
-  [/\+ =/, '+='],
-  [/- =/, '-='],
-  [/\* =/, '*='],
-  [/\* \*/, '**'],
-  [/\/ \//, '//'],
-];
+import { countEdits } from '@/domain/errors/spelling';
+import { createNamePattern } from '@/domain/errors/statements';
 
 const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, lessonId: string][] = [
   [/^(?:else +if|else?if)\b/i, 'elif', 'else-and-elif'],
-  [/^(?:function|func|fun|fn|define|void|sub)(?= +\w+ *\()/i, 'def', 'defining-a-function'],
+  [
+    /^(?:function|func|fun|fn|define|void|sub)(?= +\w+ *\()|^(?:int|float|str|string|bool)(?= +\w+\(.*:$)/i,
+    'def',
+    'defining-a-function',
+  ],
   [/^for ?each(?= +\w+ +in\b)/i, 'for', 'for-and-range'],
   [/^(?:catch|rescue)\b(?=.*:$)/, 'except', 'try-and-except'],
   [/^throw(?: new)?(?= \w)/, 'raise', 'raise'],
@@ -42,6 +34,11 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
           message: 'Python has no `do` loop. Use `while True:` and leave it with `break`.',
           lessonId: 'while-loops',
         };
+      if (/^goto \w+$/i.test(line))
+        return {
+          message: 'Python has no `goto`. Use a `while` loop to go back to earlier lines.',
+          lessonId: 'while-loops',
+        };
       const [name] = captureGroups(
         line,
         /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\w+ *(?:to |\.\.))/,
@@ -59,7 +56,9 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       const header = statement && lines[statement.lineNumber - 1]?.trim();
       const hasBrace =
         header &&
-        /^(?:\} *)?(?:if|elif|else|for|while|def|class|try|function|public)\b/.test(header) &&
+        /^(?:\} *)?(?:if|elif|else|for|while|def|class|try|function|public|int|void|switch)\b/.test(
+          header,
+        ) &&
         /[\w)"':] *\{(?:_*\}|_*)$/.test(maskBrackets(header)) &&
         !/\b(?:in|return) *\{/.test(header);
       return (
@@ -82,57 +81,6 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
           message: `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`. Write \`${line.replace(pattern, keyword)}\`.`,
           lessonId,
         }
-      );
-    },
-  },
-  {
-    title: 'Arrow instead of lambda',
-    lessonId: 'functions-as-values',
-    explain: ({ line }) => {
-      const [parameters] = captureGroups(line, /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/);
-      return (
-        parameters &&
-        `Python writes a short function with \`lambda\` and a colon, not an arrow. Start it with \`lambda ${parameters}:\`.`
-      );
-    },
-  },
-  {
-    title: 'Not a Python operator',
-    lessonId: 'comparisons',
-    explain: ({ line }) => {
-      const [pattern, operator = ''] =
-        OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
-      if (!pattern) return null;
-      const correctedLine = line
-        .split(pattern)
-        .map((part) => part.trim())
-        .join(` ${operator} `);
-      const message = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`. Try \`${correctedLine}\`.`;
-      if (/^[-+*/]/.test(operator)) return { message, lessonId: 'changing-a-variable' };
-      return isName(operator) ? { message, lessonId: 'and-or-not' } : message;
-    },
-  },
-  {
-    title: 'Exclamation mark in code',
-    lessonId: 'and-or-not',
-    explain: ({ marked, before, after }) => {
-      if (marked !== '!') return null;
-      return /^ *[\w(]/.test(after) &&
-        /(?:^|\b(?:if|elif|while|and|or|return)|[=(,]) *$|^in\b/.test(
-          /^in\b/.test(after) ? after : before,
-        )
-        ? `Python uses the word \`not\` instead of \`!\`. Write \`${before}not ${after.trim()}\`.`
-        : 'In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.';
-    },
-  },
-  {
-    title: 'No ++ or --',
-    lessonId: 'changing-a-variable',
-    explain: ({ line }) => {
-      const [name, operator] = captureGroups(line, /\b([\w.[\]]+) ?(\+\+|--) *(?:$|[;)\]])/);
-      return (
-        name &&
-        `Python has no \`${operator}\`. Write \`${name} ${operator[0]}= 1\` on a line of its own.`
       );
     },
   },
@@ -175,6 +123,20 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       `A Python block ends where its indentation ends. Delete \`${line}\`.`,
   },
   {
+    title: 'Printing needs print()',
+    lessonId: 'first-program',
+    explain: ({ line }) => {
+      const [word, value] = captureGroups(line, /^(\w+) +(["'].*)$/);
+      const isPrintWord =
+        /^(?:echo|puts|say|display|output|write)$/i.test(word) ||
+        (word !== 'print' && countEdits(word, 'print') <= 1);
+      return (
+        isPrintWord &&
+        `Python shows text with \`print\`, in small letters and with brackets. Write \`print(${value})\`.`
+      );
+    },
+  },
+  {
     title: 'Call without brackets',
     lessonId: 'first-program',
     explain: (context) => {
@@ -196,6 +158,8 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       );
       if (!isFunction || /^(?:def|except)\b/.test(head) || /^[\w ]+=[^=]|^[({]/.test(rest))
         return null;
+      if (context.error.message.startsWith('unmatched'))
+        return `The \`(\` after \`${name}\` is missing. Write \`${head}${name}(${rest}${colon}\`.`;
       return `\`${name}\` needs round brackets around what you give it. Write \`${head.includes('(') ? `${name}(…)` : `${head}${name}(${rest})${colon}`}\`.`;
     },
   },

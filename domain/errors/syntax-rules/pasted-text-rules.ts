@@ -1,8 +1,28 @@
-import { captureGroups } from '@/domain/errors/expressions';
+import { captureGroups, maskBrackets, splitTrailer } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 
-/** Lines that are not Python at all. */
+/** Lines that are not Python at all, and text that is not the program's own. */
 export const PASTED_TEXT_RULES: ErrorRule[] = [
+  {
+    title: 'Mistake in other code',
+    lessonId: 'own-module',
+    explain: ({ marked, line, error }) => {
+      if (/^(?:eval|exec)\(_*\)$/.test(maskBrackets(marked)))
+        return {
+          message: `The text given to \`${splitTrailer(marked)[0]}()\` is not valid Python. To read a number, use \`int()\` or \`float()\` instead.`,
+          lessonId: 'converting-types',
+        };
+      const [moduleName] = captureGroups(
+        marked,
+        /^(?:import|from) (?!__future__)([\w.]+)(?: import .+| as \w+)?$/,
+      );
+      return (
+        moduleName &&
+        marked === line &&
+        `The mistake is in \`${moduleName}.py\`, which this line imports. Python reports \`${error.message}\` there.`
+      );
+    },
+  },
   {
     title: 'Copied prompt marks',
     lessonId: 'first-program',

@@ -1,6 +1,7 @@
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd } from '@/domain/errors/scan-program';
+import { hasBody } from '@/domain/errors/statements';
 
 const TRAILING_OPERATOR = /([-+*/%<>=!&|^@]+|\b(?:and|or|not|in|is|if|else)) *$/;
 const BINARY_OPERATOR = /^(?:[-+*/%<>=!&|^@]+|and|or|in|is)$/;
@@ -36,10 +37,15 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   {
     title: 'Missing value',
     lessonId: 'variables',
-    explain: ({ before, marked, after, line }) => {
+    explain: ({ before, marked, after, line, tokens, lineNumber }) => {
+      const previousLineEnd =
+        tokens.filter((token) => token.lineNumber < lineNumber).pop()?.text ?? '';
       const isAtEnd = (marked + after).trim() === '';
-      const [operator] = captureGroups(isAtEnd ? line : before, TRAILING_OPERATOR);
-      if (operator && (isAtEnd || /^(?:[)\]},:;]|for)$/.test(marked))) {
+      const [operator] = captureGroups(
+        isAtEnd ? line : before || previousLineEnd,
+        TRAILING_OPERATOR,
+      );
+      if (operator && (isAtEnd || /^(?:[)\]},:;]|for|else)$/.test(marked))) {
         return `\`${operator}\` needs a value after it${isAtEnd ? ', on the same line' : ''}. Add the value${operator === '=' ? ' that you want to store' : `, or remove the \`${operator}\``}.`;
       }
       const [danglingOperator] = captureGroups(line, /[\w"')\]] *([-+*/%]) *[)\],]/);
@@ -47,7 +53,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
         return `\`${danglingOperator}\` needs a value after it. Add the value, or remove the \`${danglingOperator}\`.`;
       const lacksLeftValue =
         /(?:^|[([{,]|\b(?:if|elif|while|return)) *$/.test(before) &&
-        (BINARY_OPERATOR.test(marked) || (marked === 'for' && before !== ''));
+        (BINARY_OPERATOR.test(marked) || (marked === 'for' && before + previousLineEnd !== ''));
       return (
         lacksLeftValue &&
         `\`${marked}\` needs a value or a name in front of it, on the same line. Add one, or put quotes around the symbol if it is text.`
@@ -74,30 +80,34 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     title: 'Dot in wrong place',
     lessonId: 'reading-an-error',
     explain: ({ before, marked, line }) => {
-      const [name, index] = captureGroups(line, /\b([A-Za-z_]\w*)\.(\d+)\b/);
-      if (name)
-        return `A dot cannot be followed by a number. To get an item, write \`${name}[${index}]\`.`;
       return (
         (/\D\. *$/.test(before) || marked === '.' || /["')]\. *["'(]/.test(line)) &&
-        'A dot must sit between a value and a name, as in `name.upper()`. Remove this one, or use a comma if you meant to separate two values.'
+        'A dot must sit between a value and a name, as in `name.upper()`. Add what is missing, remove the dot, or use a comma to separate two values.'
       );
     },
   },
   {
     title: 'Colon in wrong place',
     lessonId: 'if-statements',
-    explain: ({ marked, line, error, tokens, before }) => {
+    explain: ({ marked, line, error, tokens, before, statement }) => {
       const isHeader =
         /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/.test(
           line,
         );
       if (!isHeader && line.endsWith(':') && !tokens[tokens.length - 1]?.opener) {
+        if (hasBody(statement))
+          return 'This line starts a block, but not with a word that Python knows. Start it with `if`, `for`, `while`, `def` or `class`.';
         return `Only a line that starts a block, such as \`if\` or \`def\`, ends with a colon. Write \`${line.slice(0, -1)}\`.`;
       }
       if (marked !== ':' && !/for annotation|can be annotated/.test(error.message)) return null;
-      return isHeader && !/\(_*$/.test(maskBrackets(before))
-        ? 'This line needs exactly one colon, at its very end. Remove the other one.'
-        : 'Python did not expect a colon here. Use a comma between values and `=` to store one, or move the colon inside the quotes if it is text.';
+      if (/\(_*$/.test(maskBrackets(before)))
+        return 'A colon cannot go between round brackets. Separate values with a comma, or use square brackets for a slice.';
+      if (isHeader)
+        return (
+          /:.*:/.test(maskBrackets(line)) &&
+          'This line needs exactly one colon, at its very end. Remove the other one.'
+        );
+      return 'Python did not expect a colon here. Use `=` to store a value, or put quotes around it if it is part of some text.';
     },
   },
   {
@@ -114,6 +124,13 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
       const owner = tokens.find(
         ({ text, previous }) => text === '{' && isOperandEnd(previous),
       )?.previous;
+      if (owner?.text === '}')
+        return {
+          message:
+            'Two dictionaries or sets follow each other here. Add a comma after the first `}`.',
+          line: owner.lineNumber,
+          lessonId: 'nested-data',
+        };
       if (owner?.kind === 'string')
         return {
           message:
@@ -132,6 +149,14 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     explain: ({ marked, before }) =>
       /^(?:if|elif|else|for|except)$/.test(marked) &&
       before !== '' &&
+      !/[([{]_*$/.test(maskBrackets(before)) &&
       `\`${marked}\` cannot be in the middle of this line. Start a new line with it, and indent the code that belongs to it.`,
+  },
+  {
+    title: 'Keyword out of place',
+    lessonId: 'naming-things',
+    explain: ({ marked }) =>
+      /^(?:as|from|async|lambda|yield|nonlocal|finally)$/.test(marked) &&
+      `\`${marked}\` is one of Python's own words, and it has no meaning in this position. Remove it, or choose another word if you meant a name.`,
   },
 ];

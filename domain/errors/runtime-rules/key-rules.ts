@@ -1,101 +1,29 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
 import {
   captureGroups,
-  getFirstArgument,
   getReceiver,
+  isName,
   splitItems,
+  splitLookup,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
-import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
-import { findLoopSource } from '@/domain/errors/value-origins';
 import {
   formatNames,
   formatValue,
-  getLength,
   getValue,
   type KnownValue,
   listValueItems,
 } from '@/domain/errors/values';
-import { formatCount } from '@/domain/format-count';
-
-const OUT_OF_RANGE =
-  /^(?:list|string|tuple|range object|pop|deque)?( assignment)? ?index out of range/;
-
-function splitLookup({ marked }: ErrorContext): [target: string, index: string] {
-  return marked.endsWith(')')
-    ? [getReceiver(marked), getFirstArgument(marked)]
-    : splitTrailer(marked);
-}
 
 function listKeys(value: KnownValue | undefined): string[] {
   const items = value?.typeName === 'dict' ? listValueItems(value.valueText) : [];
   return items.map((item) => unmaskText(splitItems(item, ':')[0] ?? ''));
 }
 
-function getIndexAdvice(context: ErrorContext, target: string, index: string): string {
-  const loop = findEnclosing(context.statement, 'for', 'while');
-  const loopSource = findLoopSource(context, index);
-  if (loop && findStatement(listBody(loop), /\bNAME\.(?:pop|remove)\(|^del NAME\[/, target))
-    return 'It gets shorter as the loop removes items, so build a new list instead.';
-  if (loopSource === target)
-    return `The loop already gives you the items, so use \`${index}\` on its own.`;
-  if (index === `len(${target})`) return `For the last item, write \`${target}[-1]\`.`;
-  if (loop && /<= *len\(/.test(loop.text))
-    return `Use \`<\` instead of \`<=\` on line ${loop.lineNumber}.`;
-  if (loop && /\+ *1$/.test(index))
-    return 'To look one item ahead, stop the loop one step earlier.';
-  if (loopSource.startsWith('range(')) return `Keep the loop within \`range(len(${target}))\`.`;
-  return `Check the position against \`len(${target})\` first.`;
-}
-
-/** IndexError and KeyError. */
-export const LOOKUP_RULES: ErrorRule[] = [
-  {
-    title: 'No slot to fill',
-    lessonId: 'changing-a-list',
-    pattern: /^list assignment index out of range/,
-    explain: (context) =>
-      !context.line.startsWith('del ') &&
-      `\`${context.marked}\` does not exist yet, and \`=\` can only replace an item that does. To add an item, use \`${splitLookup(context)[0]}.append(…)\`.`,
-  },
-  {
-    title: 'Nothing in it',
-    lessonId: 'truthy-values',
-    typePattern: /^(?:Index|Key)Error$/,
-    explain: (context) => {
-      const [target] = splitLookup(context);
-      const isEmpty =
-        /^'?pop.* empty/.test(context.error.message) ||
-        (context.marked.endsWith(']') && getLength(getValue(context, target)) === 0);
-      return (
-        isEmpty &&
-        `\`${target}\` is empty here, so there is no item to get. Fill it first, or test it with \`if ${target}:\`.`
-      );
-    },
-  },
-  {
-    title: 'Position past the end',
-    lessonId: 'length-and-indexing',
-    pattern: OUT_OF_RANGE,
-    explain: (context) => {
-      if (context.lineNumber === 0)
-        return 'The check asked for an item that your result does not have. Make sure that the result holds every item that the task describes.';
-      const [target, index] = splitLookup(context);
-      const value = getValue(context, target);
-      const length = getLength(value);
-      const position = getValue(context, index)?.valueText ?? index;
-      const request =
-        position === index ? `\`${index}\`` : `\`${index}\`, which is \`${position}\`,`;
-      const cause =
-        length === undefined
-          ? `Position ${request} is outside \`${target}\`, whose positions start at \`0\` and end one below its length.`
-          : `\`${target}\` has ${formatCount(length, value?.typeName === 'str' ? 'character' : 'item')}, counted from \`0\`, so the last position is \`${length - 1}\` and ${request} is out of reach.`;
-      return `${cause} ${getIndexAdvice(context, target, index)}`;
-    },
-  },
+/** Missing keys and placeholders. */
+export const KEY_RULES: ErrorRule[] = [
   {
     title: 'Placeholder has no value',
     lessonId: 'f-strings',
@@ -119,7 +47,7 @@ export const LOOKUP_RULES: ErrorRule[] = [
     lessonId: 'dictionaries',
     typePattern: /^KeyError$/,
     explain: (context) => {
-      const [target] = splitLookup(context);
+      const [target] = splitLookup(context.marked);
       const key = context.error.message;
       const keys = listKeys(getValue(context, target));
       const [word, ...words] = [key, ...keys].map((text) =>
@@ -148,7 +76,7 @@ export const LOOKUP_RULES: ErrorRule[] = [
     typePattern: /^KeyError$/,
     explain: (context) => {
       const { after, before, marked, error } = context;
-      const [target, index] = splitLookup(context);
+      const [target, index] = splitLookup(context.marked);
       const cause = `\`${target}\` has no key \`${formatValue(error.message)}\` yet, so there is nothing to add to.`;
       if (after.startsWith('.append('))
         return `${cause} Write \`${target}.setdefault(${index}, [])${after}\`.`;
@@ -171,13 +99,25 @@ export const LOOKUP_RULES: ErrorRule[] = [
       const key = context.error.message;
       if (context.lineNumber === 0)
         return `The check looked for the key \`${formatValue(key)}\`, but your dictionary does not have it. Use exactly the keys that the task describes.`;
-      const [target, index] = splitLookup(context);
+      const [target, index] = splitLookup(context.marked);
+      if (key.startsWith('slice('))
+        return 'A dictionary cannot be sliced, so a colon does not work in its square brackets. Put one key there, and store a value with `=`.';
+      const parts = splitItems(index);
+      if (parts.length > 1 && !getValue(context, target)?.valueText.startsWith('{('))
+        return `The comma makes \`${index}\` one combined key, which \`${target}\` does not have. To go inside a nested dictionary, write \`${target}[${parts.join('][')}]\`.`;
       if (target === 'random')
         return 'A dictionary has no numbered positions to pick from. Turn its keys into a list first with `list()`.';
       if (context.marked.endsWith(')') && !context.marked.includes('.pop(')) return null;
       const value = getValue(context, target);
       const keys = listKeys(value);
       const cause = `\`${target}\` has no key \`${formatValue(key)}\``;
+      const word = key.slice(1, -1);
+      if (
+        /^["']/.test(index) &&
+        isName(word) &&
+        keys.includes(getValue(context, word)?.valueText ?? '')
+      )
+        return `${cause}. To use the variable, leave out the quotes: \`${target}[${word}]\`.`;
       if (value?.valueText.startsWith('<class'))
         return {
           message: `\`${target}\` has no member called \`${formatValue(key)}\`. The name must match exactly, including capitals.`,

@@ -1,0 +1,78 @@
+import { KEYWORDS } from '@/domain/syntax/python-names';
+
+import { listBoundNames } from './definitions';
+import type { ErrorContext } from './error-context';
+import { captureGroups, splitItems } from './expressions';
+import { createNamePattern, findStatement, listBody, type Statement } from './statements';
+import { getTypeName } from './values';
+
+export interface Loop {
+  header: Statement;
+  body: Statement[];
+  /** Empty for a `for` loop. */
+  condition: string;
+}
+
+const PURE_CALL = /\b(?:len|abs|int|str|float|sum|min|max|lower|upper|strip|isdigit)\(/g;
+
+function isLoopHeader(statement: Statement): boolean {
+  return /^(?:while|for)\b/.test(statement.text);
+}
+
+/** Lists the loops around the running line, innermost first. Without one, the loops that print. */
+export function listRunningLoops({ statement, statements }: ErrorContext): Loop[] {
+  const headers = statement
+    ? []
+    : statements.filter(
+        (header) =>
+          isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bprint\(/),
+      );
+  for (let block = statement; block; block = block.parent) {
+    if (isLoopHeader(block)) headers.push(block);
+  }
+  return headers.map((header) => {
+    const [head = '', ...inlineBody] = splitItems(header.text, ':');
+    const body =
+      inlineBody.length > 0 ? [{ ...header, text: inlineBody.join(':') }] : listBody(header);
+    return {
+      header,
+      body,
+      condition: captureGroups(head, /^while\b *(.+)/)[0].replace(/^\(([^()]*)\)$/, '$1'),
+    };
+  });
+}
+
+export function listConditionNames({ condition }: Loop): string[] {
+  const names = condition.match(/\b[A-Za-z_][\w.]*\b(?![\w.]*\()|\b[A-Za-z_]\w*(?=\.\w+\()/g) ?? [];
+  return [...new Set(names)].filter((name) => !KEYWORDS.has(name));
+}
+
+/** Lists the statements of `loop` that may change `name`, by assignment, mutation or a call. */
+export function listUpdates(context: ErrorContext, { body }: Loop, name: string): Statement[] {
+  const initialValue = findStatement(context.statements, /^NAME *=/, name)?.text.replace(
+    /^[^=]*= */,
+    '',
+  );
+  const typeName = getTypeName(context, name) || getTypeName(context, initialValue ?? '');
+  const isImmutable = /^(?:int|float|str|bool)$/.test(typeName);
+  const isShared =
+    name.includes('.') ||
+    findStatement(context.statements, /^(?:global|nonlocal) .*\bNAME\b/, name);
+  const assignment = createNamePattern(/(?:^|[:;(] *)NAME(?:\[.*\])? *[-+*/%:]*=(?!=)/, name);
+  const mutation = createNamePattern(
+    /\bNAME\.\w+\(|^del NAME\b|^(?!print\().*\w\(.*\bNAME\b/,
+    name,
+  );
+  return body.filter(
+    (statement) =>
+      listBoundNames(statement).includes(name) ||
+      assignment.test(statement.text) ||
+      (!isImmutable && mutation.test(statement.text.replace(PURE_CALL, ' ('))) ||
+      (isShared && /\b(?!print\()\w+\(/.test(statement.text)),
+  );
+}
+
+/** True when evaluating the condition may itself change its result. */
+export function hasSideEffect({ condition }: Loop): boolean {
+  return /\w\(|:=/.test(condition.replace(PURE_CALL, ' ('));
+}

@@ -1,0 +1,12 @@
+/** A NameError; the group is the name. */
+export const UNDEFINED_NAME = /^name '(.+?)' is not defined/;
+
+/** An AttributeError on an object or a class; the groups are the type and the attribute. */
+export const MISSING_ATTRIBUTE =
+  /^(?:type object )?'([\w.]+)'(?: object)? has no attribute '(\w+)'/;
+
+/** An UnboundLocalError, or a NameError for a closure variable; the group is the name. */
+export const UNBOUND_NAME = /^cannot access (?:local|free) variable '(.+?)'/;
+
+/** Either `UNDEFINED_NAME` or `UNBOUND_NAME`. */
+export const MISSING_NAME = /^(?:name|cannot access (?:local|free) variable) '(.+?)'/;

@@ -1,0 +1,96 @@
+import { captureGroups, getFirstArgument, isName } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findStatement } from '@/domain/errors/statements';
+import { isFromInput } from '@/domain/errors/value-origins';
+import { describeExpression, formatValue, getValue, isNumberType } from '@/domain/errors/values';
+
+const INVALID_NUMBER =
+  /^(?:invalid literal for (int)\(\) with base 10|could not convert string to float): (.+)/;
+
+/** Converting text to numbers, and formatting numbers as text. */
+export const CONVERSION_RULES: ErrorRule[] = [
+  {
+    title: 'Empty text as number',
+    lessonId: 'validating-input',
+    pattern: INVALID_NUMBER,
+    explain: (_, name, text) =>
+      /^'(?: |\\[nt])*'$/.test(text) &&
+      `\`${name || 'float'}()\` was given blank text, such as an empty answer, an empty line or a space. Check that there is something in the text before you convert it.`,
+  },
+  {
+    title: 'Decimal text in int()',
+    lessonId: 'converting-types',
+    pattern: INVALID_NUMBER,
+    explain: (_, name, text) =>
+      /^' *-?\d*\.\d+(?: |\\n)*'$/.test(text) &&
+      `\`${name}()\` only reads whole numbers, and \`${formatValue(text)}\` has a decimal point. Use \`float()\` instead.`,
+  },
+  {
+    title: 'Text is not numeric',
+    lessonId: 'converting-types',
+    pattern: INVALID_NUMBER,
+    explain: (context, intName, text) => {
+      const name = intName || 'float';
+      const content = text.slice(1, -1);
+      const cause = `\`${name}()\` cannot turn the text \`${formatValue(text)}\` into a number.`;
+      const isLiteral = /^["']/.test(getFirstArgument(context.marked));
+      if (isLiteral && isName(content) && getValue(context, content))
+        return `${cause} To convert the variable, leave out the quotes: \`${name}(${content})\`.`;
+      if (isLiteral && /[a-z].*[:?] *$/.test(content))
+        return `${cause} Ask first and convert the answer: \`${name}(input(${formatValue(text)}))\`.`;
+      if (/^-?[\d.]+(?:,? +-?[\d.]+)+|^\d+(?:,\d{1,2}){2,}$/.test(content))
+        return {
+          message: `${cause} It holds several numbers, so \`.split()\` it and convert each part.`,
+          lessonId: 'split-and-join',
+        };
+      if (/^\d+,[\d,.]+$/.test(content))
+        return `${cause} A number cannot contain a comma, so remove it, swap it for a dot, or split the text there.`;
+      const question = findStatement(
+        context.statements,
+        /^NAME *= *\(["']/,
+        getFirstArgument(context.marked),
+      );
+      if (question)
+        return {
+          message: `${cause} Line ${question.lineNumber} stores the question itself, so put \`input\` before its brackets.`,
+          line: question.lineNumber,
+        };
+      if (/\d/.test(content))
+        return `${cause} Remove everything that is not part of the number first, for example with \`.replace()\` or \`.split()\`.`;
+      const isAnswer = isFromInput(context, getFirstArgument(context.marked));
+      return {
+        message: `${cause} ${isAnswer ? 'Answer with digits, or check the answer before you convert it.' : 'Check that this is the value you meant, and skip any heading or other text.'}`,
+        lessonId: isAnswer ? 'validating-input' : undefined,
+      };
+    },
+  },
+  {
+    title: 'Wrong digit for base',
+    lessonId: 'converting-types',
+    pattern: /^invalid literal for int\(\) with base (\d+): (.+)/,
+    explain: (_, base, text) =>
+      `The second value of \`int()\` is a number base, and \`${formatValue(text)}\` is not a number in base ${base}. For an ordinary number, leave the base out.`,
+  },
+  {
+    title: 'Format does not fit',
+    lessonId: 'formatting-numbers',
+    pattern:
+      /^Unknown format code '(.)' for object of type '(\w+)'|^unsupported format string passed to (\w+)|^Cannot specify ',' with 's'|in string format specifier/,
+    explain: (context, letter, codeType, otherType) => {
+      const typeName = codeType || otherType || 'str';
+      const [expression] = captureGroups(context.marked, /^\{(.+):/);
+      const cause = `${describeExpression(context, expression, typeName)}, which ${letter ? `the format \`${letter}\`` : 'this format'} does not fit.`;
+      if (typeName === 'str')
+        return `${cause} Turn it into a number first with \`float(${expression})\` or \`int(${expression})\`.`;
+      return `${cause} ${isNumberType(typeName) ? 'Use a format such as `.0f` or `.2f`.' : 'Format one number or one piece of text at a time.'}`;
+    },
+  },
+  {
+    title: 'Format written incorrectly',
+    lessonId: 'formatting-numbers',
+    pattern:
+      /^Invalid format specifier|^Format specifier missing precision|^Precision not allowed|^Cannot specify|^Single '[{}]' encountered|before end of string|^unmatched '\{' in format/,
+    explain: ({ marked }) =>
+      `Python cannot read the format in \`${marked}\`. After the colon come alignment, width, comma and decimals, in that order: \`{price:>8,.2f}\`.`,
+  },
+];

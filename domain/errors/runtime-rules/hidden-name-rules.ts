@@ -1,0 +1,77 @@
+import { findDefinition, findRelatedName, listBindings } from '@/domain/errors/definitions';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { countEdits } from '@/domain/errors/spelling';
+import {
+  findEnclosing,
+  findPreviousSibling,
+  findStatement,
+  getDefinedName,
+  getFirstWord,
+  listBody,
+} from '@/domain/errors/statements';
+
+/** Names that are bound only in a scope that the failing line cannot see. */
+export const HIDDEN_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Name lives somewhere else',
+    lessonId: 'local-and-global',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const { statements, statement, error } = context;
+      const [binding] = listBindings(context, name).filter((candidate) => candidate !== statement);
+      const attribute = findStatement(statements, /^self\.NAME *=/, name);
+      const owner =
+        findEnclosing(attribute === statement ? undefined : attribute, 'class') ??
+        findEnclosing(binding, 'def', 'class') ??
+        findStatement(statements, /^def \w+ *\((?:.*[ ,*])?NAME *[,:=)]/, name);
+      const ownerName = getDefinedName(owner);
+      if (
+        !owner ||
+        owner === statement ||
+        error.variables.some((variable) => countEdits(name, variable.name) === 0)
+      )
+        return null;
+      if (getFirstWord(owner) === 'class') {
+        const objectName =
+          error.variables.find(({ typeName }) => typeName === ownerName)?.name ?? ownerName;
+        return {
+          message: `\`${name}\` belongs to the class \`${ownerName}\`, so it needs an object and a dot in front. Write \`${objectName}.${name}\`.`,
+          lessonId: 'methods',
+        };
+      }
+      if (findStatement(listBody(owner), /^global .*\bNAME\b/, name))
+        return `\`${name}\` is only created when \`${ownerName}\` runs, and that has not happened yet. Call it first.`;
+      const isJustAfterBody =
+        findPreviousSibling(statement) === owner && !statement?.text.includes(`${ownerName}(`);
+      if (isJustAfterBody)
+        return `\`${name}\` only exists inside \`${ownerName}\`, and this line is outside it. Indent the line if it belongs there; if not, call \`${ownerName}\` and use what it returns.`;
+      const functionName = getDefinedName(findEnclosing(statement, 'def'));
+      if (
+        functionName &&
+        !findStatement(findDefinition(context, functionName)?.body ?? [], /\bNAME\(/, ownerName)
+      ) {
+        const relatedName = findRelatedName(context, name);
+        return `\`${name}\` only exists inside \`${ownerName}\`, so \`${functionName}\` cannot see it. Pass it in as a parameter${relatedName ? `, or use \`${relatedName}\` if you meant that` : ', or create it here'}.`;
+      }
+      if (!binding)
+        return `\`${name}\` is a parameter of \`${ownerName}\`, so it only exists inside that function. Here, use a real value or a variable of your own.`;
+      const isReturned = findStatement(listBody(owner), /^return NAME$/, name);
+      return `\`${name}\` is created inside \`${ownerName}\`, so it only exists there. ${isReturned ? 'Store' : 'Return it, and store'} the result of the call: \`${name} = ${ownerName}(${owner.text.includes('()') ? '' : '…'})\`.`;
+    },
+  },
+  {
+    title: 'Name only inside comprehension',
+    lessonId: 'list-comprehensions',
+    pattern: UNDEFINED_NAME,
+    explain: ({ statements, statement }, name) => {
+      const comprehension = findStatement(statements, /. for NAME in /, name);
+      if (comprehension && comprehension === statement)
+        return `\`${name}\` is used outside the reach of its \`for\`. In a comprehension, write the \`for\` parts in the same order as nested loops.`;
+      return (
+        comprehension &&
+        `\`${name}\` only exists inside the comprehension on line ${comprehension.lineNumber}. Use the result of the comprehension instead.`
+      );
+    },
+  },
+];

@@ -1,0 +1,91 @@
+import { findAssignment, findDefinition } from '@/domain/errors/definitions';
+import { getReceiver } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { countEdits } from '@/domain/errors/spelling';
+import { findEnclosing, findStatement, getDefinedName, listBody } from '@/domain/errors/statements';
+import { getValue } from '@/domain/errors/values';
+
+/** Argument errors caused by `self` or by a missing `__init__`. */
+export const METHOD_CALL_RULES: ErrorRule[] = [
+  {
+    title: 'Method is missing self',
+    lessonId: 'init-and-self',
+    pattern: /^(\S+)\(\) (?:takes .*positional arguments? but|got multiple values)/,
+    explain: (context, name) => {
+      const definition = findDefinition(context, name);
+      if (
+        !definition?.className ||
+        definition.parameters.some((parameter) => /^(?:self|cls)$/.test(parameter))
+      )
+        return null;
+      const { text, lineNumber, previous } = definition.statement;
+      const first = previous?.text === '@classmethod' ? 'cls' : 'self';
+      const header = text.replace(
+        '(',
+        definition.parameters.length > 0 ? `(${first}, ` : `(${first}`,
+      );
+      return (
+        previous?.text !== '@staticmethod' && {
+          message: `Python passes the ${first === 'cls' ? 'class' : 'object'} itself to a method as an extra first value. Add a parameter for it: \`${header}\`.`,
+          line: lineNumber,
+        }
+      );
+    },
+  },
+  {
+    title: 'Method needs an object',
+    lessonId: 'methods',
+    pattern: /^(?:\S+\.)?(\w+)\.(\w+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
+    explain: (context, className, method, parameter) => {
+      const receiver = getReceiver(context.marked);
+      const isOnClass =
+        getValue(context, receiver)?.valueText.startsWith('<class') &&
+        findDefinition(context, `${className}.${method}`)?.parameters[0] === 'self';
+      if (parameter !== 'self' && !isOnClass) return null;
+      if (method === '__init__')
+        return {
+          message: `Called on the class, \`__init__\` does not receive \`self\`. Write \`super().__init__(…)\` instead.`,
+          lessonId: 'super',
+        };
+      const line = findAssignment(context, receiver)?.lineNumber;
+      return line
+        ? {
+            message: `\`${receiver}\` is the class itself, because line ${line} has no brackets after \`${className}\`. Write \`${receiver} = ${className}(…)\` to make an object.`,
+            line,
+          }
+        : `\`${method}\` is called on the class \`${className}\`, but works on one object. Make an object with \`${className}(…)\` and call \`${method}\` on that.`;
+    },
+  },
+  {
+    title: 'Class has no __init__',
+    lessonId: 'init-and-self',
+    pattern: /^(\w+)\(\) takes no arguments$/,
+    explain: ({ statements }, className) => {
+      const header = findStatement(statements, /^class NAME\b/, className);
+      const body = header ? listBody(header) : [];
+      const method = body.find(
+        (statement) =>
+          countEdits(getDefinedName(statement), 'init') <= 1 ||
+          [className, 'constructor'].includes(getDefinedName(statement)),
+      );
+      if (method && getDefinedName(method) !== '__init__')
+        return {
+          message: `Python looks for a method called exactly \`__init__\`, with two underscores on each side. Rename \`${getDefinedName(method)}\`.`,
+          line: method.lineNumber,
+        };
+      if (findStatement(body, /^\w+ *: *\w/))
+        return {
+          message: `\`${className}\` lists its fields, but nothing fills them in. Put \`@dataclass\` on the line above the class.`,
+          lessonId: 'dataclasses',
+        };
+      return `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
+    },
+  },
+  {
+    title: 'No parent class',
+    lessonId: 'super',
+    pattern: /^object\.__init__\(\) takes exactly one/,
+    explain: ({ statement }) =>
+      `\`super().__init__\` is given values, but no parent class has an \`__init__\` for them. Name the parent, as in \`class ${getDefinedName(findEnclosing(statement, 'class'))}(Parent):\`, and check its \`__init__\`.`,
+  },
+];

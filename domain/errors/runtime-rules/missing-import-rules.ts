@@ -1,0 +1,58 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import {
+  findMethodOwners,
+  findModulesWith,
+  MODULE_NAMES,
+  PACKAGE_NAMES,
+} from '@/domain/errors/library-names';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findStatement } from '@/domain/errors/statements';
+import { getTypeName } from '@/domain/errors/values';
+
+export const MISSING_IMPORT_RULES: ErrorRule[] = [
+  {
+    title: 'Module not imported',
+    lessonId: 'import',
+    pattern: UNDEFINED_NAME,
+    explain: ({ statements, after, error }, name) => {
+      const alias = error.variables.find(({ valueText }) => valueText === `<module ${name}>`);
+      if (alias)
+        return `You imported \`${name}\` under the name \`${alias.name}\`. Write \`${alias.name}\` here.`;
+      const moduleName = name.toLowerCase();
+      const partialImport = findStatement(statements, /^from NAME import/, name);
+      if (!after.startsWith('.') || !(partialImport || MODULE_NAMES.includes(moduleName)))
+        return null;
+      if (name !== moduleName)
+        return `The module is called \`${moduleName}\`, in small letters. Write it that way, with \`import ${moduleName}\` at the top of your program.`;
+      const [member] = captureGroups(after, /^\.(\w+)/);
+      if (name === 'string' && findMethodOwners(member).includes('str')) return null;
+      return partialImport
+        ? `\`from ${name} import …\` brings in single names, not \`${name}\` itself. Leave out \`${name}.\` here, or add \`import ${name}\`.`
+        : `\`${name}\` is a module, which has to be imported before you use it. Add \`import ${name}\` at the top of your program.`;
+    },
+  },
+  {
+    title: 'Package not available',
+    lessonId: 'moving-to-a-computer',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after }, name) =>
+      after.startsWith('.') &&
+      [...PACKAGE_NAMES, 'turtle'].includes(name) &&
+      `\`${name}\` comes from a package that is not imported, and Snakelet does not include it. Try this program on a computer.`,
+  },
+  {
+    title: 'Module name missing',
+    lessonId: 'import',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const moduleName = findModulesWith(name).find(
+        (candidate) => getTypeName(context, candidate) === 'module',
+      );
+      return (
+        moduleName &&
+        `\`${name}\` lives in the \`${moduleName}\` module. Write \`${moduleName}.${name}\`.`
+      );
+    },
+  },
+];

@@ -1,0 +1,151 @@
+import { describeOperand, matchOperands, parseOperation } from '@/domain/errors/operations';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { countEdits } from '@/domain/errors/spelling';
+import { getDefinedName, getFirstWord } from '@/domain/errors/statements';
+import { describeExpression, describeType, isNumberType } from '@/domain/errors/values';
+
+const COLLECTION = /^(?:list|tuple|set|dict|range|dict_\w+)$/;
+const ANY_TYPE = /./;
+
+const OPERATOR_METHODS = new Map(
+  Object.entries({
+    '+': 'add',
+    '-': 'sub',
+    '*': 'mul',
+    '/': 'truediv',
+    '//': 'floordiv',
+    '%': 'mod',
+    '**': 'pow',
+    '<': 'lt',
+    '>': 'gt',
+    '<=': 'le',
+    '>=': 'ge',
+  }),
+);
+
+/** Operators applied to dates, collections and objects. */
+export const OPERAND_TYPE_RULES: ErrorRule[] = [
+  {
+    title: 'Dates need date values',
+    lessonId: 'datetime',
+    explain: matchOperands(/^datetime\./, ANY_TYPE, (context, date, other, operator) => {
+      const cause = `\`${operator}\` cannot combine ${describeType(date.typeName)} with ${describeType(other.typeName)}.`;
+      if (other.typeName === 'str')
+        return `${cause} Turn text into a date with \`date.fromisoformat()\`, or a date into text with \`str()\`.`;
+      if (isNumberType(other.typeName))
+        return `${cause} Give the number a unit, as in \`timedelta(days=${other.text || 1})\`, or work with a part such as \`.${date.typeName.endsWith('delta') ? 'days' : 'year'}\`.`;
+      return `${cause} Compare or subtract two dates of the same type, and add only a \`timedelta\`.`;
+    }),
+  },
+  {
+    title: 'Adding to a collection',
+    lessonId: 'changing-a-list',
+    explain: (context) => {
+      const operation = parseOperation(context);
+      if (operation?.operator !== '+') return null;
+      const [left, right] = operation.operands;
+      const cause = `${describeOperand(context, left)}, and \`+\``;
+      if (left.typeName === 'set')
+        return {
+          message: `${cause} does not work on sets. Use \`.add()\` for one item, or \`|\` to combine two sets.`,
+          lessonId: 'set-operations',
+        };
+      if (left.typeName === 'dict' && right.typeName === 'dict')
+        return {
+          message: '`+` does not work on dictionaries. Combine them with `|` or `.update()`.',
+          lessonId: 'dictionaries',
+        };
+      if (!/^(?:list|tuple)$/.test(left.typeName) || !right.text) return null;
+      const reason = `${cause} can only join it to another ${left.typeName}.`;
+      if (COLLECTION.test(right.typeName))
+        return `${reason} Write \`${left.typeName}(${right.text})\`.`;
+      return left.typeName === 'list'
+        ? `${reason} Use \`.append(${right.text})\` to add an item, or pick out one item to work with.`
+        : {
+            message: `${reason} Pick out one item to work with, or make a one-item tuple with a comma: \`(${right.text.replace(/^\((.*)\)$/, '$1')},)\`.`,
+            lessonId: 'tuples',
+          };
+    },
+  },
+  {
+    title: 'Text plus another type',
+    lessonId: 'converting-types',
+    explain: matchOperands(
+      /^str$/,
+      ANY_TYPE,
+      (context, _, other, operator) =>
+        operator === '+' &&
+        !other.typeName.endsWith('Path') &&
+        `${describeOperand(context, other)}, and \`+\` only joins text to other text. Pick out the text that you need from it, or write \`str(${other.text})\`.`,
+    ),
+  },
+  {
+    title: 'Whole collection, not item',
+    lessonId: 'lists',
+    explain: matchOperands(COLLECTION, ANY_TYPE, (context, collection, other, operator) => {
+      const cause = `${describeOperand(context, collection)}, and \`${operator}\` does not work between that and ${describeType(other.typeName)}.`;
+      return COLLECTION.test(other.typeName)
+        ? `${cause} Work on the items one by one in a loop${/^[-&|^]$/.test(operator) ? ', or turn both into sets with `set()`' : ''}.`
+        : `${cause} Use one item, loop over the items, or use \`len(${collection.text})\` if you meant how many there are.`;
+    }),
+  },
+  {
+    title: 'Class lacks this operator',
+    lessonId: 'operators',
+    explain: matchOperands(/^[A-Z]\w*$/, ANY_TYPE, (context, object, other, operator) => {
+      const method = OPERATOR_METHODS.get(operator);
+      const isComparison = /^[<>]/.test(operator);
+      const isReflected =
+        !isComparison && parseOperation(context)?.operands[0].typeName !== object.typeName;
+      const attempt = context.statements.find(
+        (statement) =>
+          getDefinedName(statement).startsWith('_') &&
+          countEdits(getDefinedName(statement), method ?? '') === 0,
+      );
+      if (
+        attempt &&
+        (getDefinedName(attempt) !== `__${method}__` || getFirstWord(attempt.parent) !== 'class')
+      ) {
+        return {
+          message: `\`${operator}\` does not find the method on line ${attempt.lineNumber}. It must be called exactly \`__${method}__\` and be indented directly inside the class.`,
+          line: attempt.lineNumber,
+        };
+      }
+      if (object.typeName.endsWith('Path'))
+        return {
+          message:
+            'Parts of a path are joined with `/`, as in `folder / "notes.txt"`. To use a path as text, wrap it in `str()`.',
+          lessonId: 'pathlib',
+        };
+      return (
+        method && {
+          message: `Python does not know what \`${operator}\` means for ${other.typeName === object.typeName ? `two \`${object.typeName}\` objects` : `${describeType(object.typeName)} and ${describeType(other.typeName)}`}. Use one of its attributes instead, or give the class a \`__${isReflected ? 'r' : ''}${method}__\` method.`,
+          lessonId: isComparison ? 'equality-and-ordering' : undefined,
+        }
+      );
+    }),
+  },
+  {
+    title: 'Types do not combine',
+    lessonId: 'types-of-values',
+    explain: matchOperands(
+      ANY_TYPE,
+      ANY_TYPE,
+      (context, left, right, operator) =>
+        `${describeOperand(context, left)} and \`${right.text}\` is ${describeType(right.typeName)}, and \`${operator}\` does not work between them. Convert one to a type that fits the other.`,
+    ),
+  },
+  {
+    title: 'Sign before a non-number',
+    lessonId: 'joining-and-repeating',
+    pattern: /^bad operand type for unary ([-+]): '(.+)'/,
+    explain: (context, operator, typeName) => {
+      const { before, marked } = context;
+      if (/[^=]=$/.test(before))
+        return `\`=${operator}\` is the wrong way round. Write \`${operator}=\`.`;
+      if (/, *$/.test(before) && operator === '+')
+        return 'There is both a comma and a `+` between these values. Keep only one of them.';
+      return `${describeExpression(context, marked.slice(1).trim(), typeName)}, and a \`${operator}\` with nothing on its left only works on a number. Remove the \`${operator}\`, or convert the value.`;
+    },
+  },
+];

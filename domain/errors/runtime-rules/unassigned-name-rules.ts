@@ -1,0 +1,105 @@
+import { listBindings } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { getKeywordLessonId } from '@/domain/errors/lesson-links';
+import { MISSING_NAME, UNBOUND_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findSimilarName } from '@/domain/errors/spelling';
+import {
+  createNamePattern,
+  findEnclosing,
+  getDefinedName,
+  getFirstWord,
+  type Statement,
+} from '@/domain/errors/statements';
+
+/** Lists the statements that bind `name` where the failing line can see it. */
+function listVisibleBindings(context: ErrorContext, name: string): Statement[] {
+  const scope = findEnclosing(context.statement, 'def', 'class');
+  return listBindings(context, name).filter((binding) => {
+    const bindingScope = findEnclosing(binding, 'def', 'class');
+    if (bindingScope === scope) return true;
+    return (
+      context.error.typeName === 'NameError' &&
+      (!bindingScope || bindingScope === findEnclosing(scope, 'def'))
+    );
+  });
+}
+
+/** Names whose assignment is in scope, but has not run. */
+export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Assignment never ran',
+    lessonId: 'if-statements',
+    pattern: MISSING_NAME,
+    explain: (context, name) => {
+      const binding = listVisibleBindings(context, name)
+        .filter(({ lineNumber }) => lineNumber < context.lineNumber)
+        .pop();
+      const header = getFirstWord(binding) === 'for' ? binding : binding?.parent;
+      const keyword = getFirstWord(header);
+      if (!binding || !header || /^(?:def|class)$/.test(keyword)) return null;
+      if (header === binding)
+        return {
+          message: `The loop on line ${header.lineNumber} had nothing to go through, so \`${name}\` never got a value. Handle the empty case before you use \`${name}\`.`,
+          lessonId: 'for-and-range',
+        };
+      const reason =
+        keyword === 'try'
+          ? 'an error ended the `try` block first'
+          : `the \`${keyword}\` block on line ${header.lineNumber} did not run`;
+      return {
+        message: `\`${name}\` would get its value on line ${binding.lineNumber}, but ${reason}. Give \`${name}\` a value in every case, for example before that block.`,
+        lessonId: getKeywordLessonId(keyword),
+      };
+    },
+  },
+  {
+    title: 'No starting value',
+    lessonId: 'changing-a-variable',
+    pattern: MISSING_NAME,
+    explain: (context, name) => {
+      const { line, error } = context;
+      const isUpdate = createNamePattern(/^NAME *(?:[-+*/%]+=|=(?!=))/, name).test(line);
+      if (!isUpdate || /^[.(]/.test(context.after)) return null;
+      const unusedNames = error.variables
+        .filter(
+          (variable) =>
+            !variable.valueText.startsWith('<') && !line.split(/\W/).includes(variable.name),
+        )
+        .map((variable) => variable.name);
+      const similarName = findSimilarName(
+        name,
+        unusedNames.filter((candidate) => candidate !== `${name}s`),
+      );
+      if (similarName)
+        return `This line changes \`${name}\`, but the variable with a starting value is \`${similarName}\`. Spell it the same way in both places.`;
+      return `This line works out a new \`${name}\` from the old one, but there is no old one yet. Give it a starting value earlier, such as \`${name} = 0\` for a number or \`${name} = ""\` for text.`;
+    },
+  },
+  {
+    title: 'Used before it exists',
+    lessonId: 'variables',
+    pattern: MISSING_NAME,
+    explain: (context, name) => {
+      const bindings = listVisibleBindings(context, name).filter(
+        (binding) => binding !== context.statement,
+      );
+      const [binding] = bindings;
+      if (!binding || (context.line.startsWith(`${name} ==`) && context.before === '')) return null;
+      if (getDefinedName(binding)) {
+        return {
+          message: `Python runs from top to bottom, and \`${name}\` is not defined until line ${binding.lineNumber}. Move the code that uses it below the end of that definition.`,
+          lessonId: getKeywordLessonId(getFirstWord(binding)),
+        };
+      }
+      return `Python runs from top to bottom, and \`${name}\` only gets its value on line ${binding.lineNumber}, which has not run yet. Give it a value before it is used.`;
+    },
+  },
+  {
+    title: 'Used before it exists',
+    lessonId: 'local-and-global',
+    pattern: UNBOUND_NAME,
+    explain: (_, name) =>
+      `This line reads \`${name}\` before the function has given it a value. Set \`${name}\` first, or check that it is the name you meant.`,
+  },
+];

@@ -1,0 +1,150 @@
+import { findDefinition, findRelatedName } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups } from '@/domain/errors/expressions';
+import { findMethodOwners, MODULE_NAMES } from '@/domain/errors/library-names';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
+import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { formatNames } from '@/domain/errors/values';
+
+function getUnknownNameAdvice(context: ErrorContext, name: string): string {
+  const { before, after, statement } = context;
+  const [loopName] = captureGroups(after, /\bfor (\w+) in /);
+  if (loopName && loopName !== '_' && !before.split(/\W/).includes(loopName))
+    return `The \`for\` here calls each item \`${loopName}\`, so use that name if you meant the item.`;
+  const block = findEnclosing(statement, 'with');
+  if (block && !block.text.includes(' as '))
+    return `To name the file, end line ${block.lineNumber} with \`as ${name}:\`.`;
+  if (after.startsWith('.append(')) return `Create the list first with \`${name} = []\`.`;
+  const [member] = captureGroups(after, /^\.(\w+)\(/);
+  if (member && findMethodOwners(member).length === 0 && !findDefinition(context, member))
+    return `If it is a module, add \`import ${name}\` at the top; if not, give it a value first.`;
+  if (statement?.text === `self.${name} = ${name}`)
+    return `Add \`${name}\` to the parameters of this method.`;
+  if (statement?.text.startsWith(`${name} - `))
+    return `To store a value, write \`${name} = ${after.slice(' - '.length)}\`.`;
+
+  const isWholeValue =
+    /(?:[=([{,:+]|return|\bin) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
+  const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
+  const mayBeText =
+    isWholeValue &&
+    !isInFString &&
+    !/\b(?:len|range|int|float|sum|max|min|sorted)\($|^for /.test(before);
+  const relatedName = findRelatedName(context, name);
+  if (relatedName)
+    return `If you meant \`${relatedName}\`, use that name; if not, give \`${name}\` a value first${mayBeText ? ', or put it in quotes as text' : ''}.`;
+  return mayBeText
+    ? `If it is text, put it in quotes: \`"${name}"\`. If it is a variable, give it a value first.`
+    : `Give it a value with \`${name} = …\` before this line${findEnclosing(statement, 'def') ? ', or make it a parameter' : ''}.`;
+}
+
+/** Names that resemble nothing known, diagnosed by how the line uses them. */
+export const UNKNOWN_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Unknown exception type',
+    lessonId: 'custom-exceptions',
+    pattern: UNDEFINED_NAME,
+    explain: ({ before, statement }, name) => {
+      const handler = findEnclosing(statement, 'except');
+      if (handler && /^(?:e|err|error|exc?)$/.test(name) && !handler.text.includes(' as ')) {
+        return {
+          message: `The exception has not been given the name \`${name}\`. Write \`${handler.text.replace(/^except *:/, 'except Exception:').replace(/ *:$/, ` as ${name}:`)}\`.`,
+          lessonId: 'try-and-except',
+        };
+      }
+      return (
+        /^(?:except|raise)\b[\w (,]*$/.test(before) &&
+        !/\w\(/.test(before) &&
+        `There is no exception called \`${name}\`. Use the exact name from the error report, such as \`ValueError\`, or define it with \`class ${name}(Exception):\`.`
+      );
+    },
+  },
+  {
+    title: 'Function never defined',
+    lessonId: 'defining-a-function',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after, error }, name) => {
+      const definedNames = error.variables
+        .filter(
+          (variable) =>
+            /^(?:function|type)$/.test(variable.typeName) && variable.name !== error.functionName,
+        )
+        .map((variable) => variable.name);
+      const ownModule = error.variables.find(
+        ({ typeName, valueText }) =>
+          typeName === 'module' && !MODULE_NAMES.includes(valueText.slice('<module '.length, -1)),
+      );
+      if (ownModule && after.startsWith('('))
+        return `\`${name}\` is not defined in this program. If it is in \`${ownModule.name}\`, write \`${ownModule.name}.${name}\`.`;
+      const advice =
+        definedNames.length > 0
+          ? `use a name that you did define: ${formatNames(definedNames.slice(0, 3))}`
+          : 'check its spelling';
+      return (
+        after.startsWith('(') &&
+        `\`${name}\` is called here, but is not defined or imported anywhere. Create it with \`${/^[A-Z]/.test(name) ? 'class' : 'def'}\`, or ${advice}.`
+      );
+    },
+  },
+  {
+    title: 'File name needs quotes',
+    lessonId: 'reading-a-file',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after }, name) => {
+      const [extension] = captureGroups(after, /^(\.(?:txt|csv|json|log|md|db|py))\b(?!\()/);
+      return (
+        extension &&
+        `Without quotes, Python reads \`${name}\` as a variable. A file name is text, so write \`"${name}${extension}"\`.`
+      );
+    },
+  },
+  {
+    title: 'Unknown parent class',
+    lessonId: 'init-and-self',
+    pattern: UNDEFINED_NAME,
+    explain: ({ statement }, name) =>
+      getFirstWord(statement) === 'class' &&
+      `The brackets of a \`class\` line hold a parent class, and there is none called \`${name}\`. Values for each object belong in \`def __init__(self, …):\`.`,
+  },
+  {
+    title: 'Field needs a type',
+    lessonId: 'dataclasses',
+    pattern: UNDEFINED_NAME,
+    explain: ({ statement }, name) =>
+      statement?.text === name &&
+      getFirstWord(statement.parent) === 'class' &&
+      `A bare name in a class does not create a field. Give it a type, as in \`${name}: str\`, or a value.`,
+  },
+  {
+    title: 'key needs a function',
+    lessonId: 'sorting',
+    pattern: UNDEFINED_NAME,
+    explain: ({ before }, name) =>
+      /[(,] *key *= *$/.test(before) &&
+      `Nothing is called \`${name}\` here. \`key=\` needs a function that picks the part to compare, such as \`lambda item: item[1]\`.`,
+  },
+  {
+    title: 'Answer was not stored',
+    lessonId: 'asking-with-input',
+    pattern: UNDEFINED_NAME,
+    explain: ({ statements, lineNumber }, name) => {
+      const question = findStatement(statements, /^(?:int\(|float\(|print\()?input\(/);
+      if (
+        !question ||
+        question.lineNumber >= lineNumber ||
+        /press/i.test(unmaskText(question.text))
+      )
+        return null;
+      return `Nothing is called \`${name}\`, and the answer on line ${question.lineNumber} is not kept. Store it with \`${name} = ${question.text.replace(/^print\((.*)\)$/, '$1')}\`.`;
+    },
+  },
+  {
+    title: 'Name has no value',
+    lessonId: 'variables',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) =>
+      `Python reads \`${name}\` as a variable, but nothing has that name. ${getUnknownNameAdvice(context, name)}`,
+  },
+];

@@ -1,0 +1,87 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { getFirstWord } from '@/domain/errors/statements';
+
+/** Clauses of `try`, `with`, `match` and conditional expressions. */
+export const CLAUSE_RULES: ErrorRule[] = [
+  {
+    title: 'Words before the colon',
+    lessonId: 'try-and-except',
+    explain: ({ line }) => {
+      const [keyword] = captureGroups(line, /^(try|finally)\b *[^: ]/);
+      return (
+        keyword &&
+        `Nothing goes between \`${keyword}\` and its colon. Write \`${keyword}:\` and put the code on indented lines below.`
+      );
+    },
+  },
+  {
+    title: 'Bare except comes first',
+    lessonId: 'several-exceptions',
+    pattern: /^default 'except:' must be last/,
+    explain:
+      'A plain `except:` catches everything, so the ones after it could never run. Move it below the other `except` blocks.',
+  },
+  {
+    title: 'except written incorrectly',
+    lessonId: 'several-exceptions',
+    explain: ({ line, error }) => {
+      if (error.message.includes('except*'))
+        return 'One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.';
+      const [names, alias] = captureGroups(line, /^except (\w+,.*) as (\w+)/);
+      if (names)
+        return `With \`as\`, several exception types need brackets. Write \`except (${names}) as ${alias}:\`.`;
+      const [typeName, name] = captureGroups(line, /^except (\w+) (?!as\b)([a-z]\w*):/);
+      return (
+        typeName &&
+        `To give the exception a name, use \`as\`. Write \`except ${typeName} as ${name}:\`.`
+      );
+    },
+  },
+  {
+    title: 'Name needed after as',
+    lessonId: 'reading-a-file',
+    explain: ({ line }) =>
+      /^(?:with|except)\b.* as\b(?! +[A-Za-z_]\w* *[:,])/.test(line) &&
+      '`as` must be followed by one plain name and then the colon, such as `as file:` or `as error:`.',
+  },
+  {
+    title: 'Choice without else',
+    lessonId: 'else-and-elif',
+    pattern: /^expected 'else' after 'if'/,
+    explain: ({ line }) =>
+      / if .* for /.test(line)
+        ? {
+            message:
+              'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x > 0]`. An `if` before the `for` needs an `else`.',
+            lessonId: 'filtering',
+          }
+        : 'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if condition else b`. To run code only sometimes, start a line with `if`.',
+  },
+  {
+    title: 'else in a filter',
+    lessonId: 'filtering',
+    explain: ({ marked, before }) =>
+      marked === 'else' &&
+      / for .* if /.test(before) &&
+      'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two values, put both first: `[a if condition else b for x in items]`.',
+  },
+  {
+    title: 'case matches everything',
+    lessonId: 'enums-and-match',
+    pattern: /^(?:name capture '(\w+)'|wildcard) makes remaining/,
+    explain: (_, name) =>
+      `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`,
+  },
+  {
+    title: 'case outside match',
+    lessonId: 'enums-and-match',
+    explain: ({ statement, line }) => {
+      const isInMatch = getFirstWord(statement?.parent) === 'match';
+      return (
+        /^case .*:$/.test(line) !== isInMatch &&
+        'Every `case` must be indented directly under a `match` line, and only `case` lines can go there.'
+      );
+    },
+  },
+];

@@ -1,0 +1,87 @@
+import { findDefinition } from '@/domain/errors/definitions';
+import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { isOperandEnd } from '@/domain/errors/scan-program';
+import { BUILTINS } from '@/domain/syntax/python-names';
+
+/** List, dictionary, comprehension and subscript syntax. */
+export const COLLECTION_RULES: ErrorRule[] = [
+  {
+    title: 'Dictionary needs curly brackets',
+    lessonId: 'dictionaries',
+    explain: ({ tokens, marked }) => {
+      const colon = tokens.find(
+        ({ text, previous, opener }) =>
+          text === ':' &&
+          opener &&
+          opener.text !== '{' &&
+          previous?.kind === 'string' &&
+          previous.previous === opener,
+      );
+      const owner = colon?.opener?.previous;
+      const isPair =
+        colon && (!isOperandEnd(owner) || /^(?:append|update|add|dict)$/.test(owner?.text ?? ''));
+      return (
+        marked === ':' &&
+        isPair &&
+        `A \`key: value\` pair only works between curly brackets. Write \`{${colon.previous?.text}: …}\`.`
+      );
+    },
+  },
+  {
+    title: 'Slice needs square brackets',
+    lessonId: 'slicing-strings',
+    explain: (context) => {
+      const [name, bounds] = captureGroups(
+        context.line,
+        /(?:^|[^.\w])(\w+)\(([-+\w ]*:[-+\w :]*)\)/,
+      );
+      return (
+        context.marked === ':' &&
+        name &&
+        !BUILTINS.has(name) &&
+        !findDefinition(context, name) &&
+        `A slice goes in square brackets, not round ones. Write \`${name}[${bounds}]\`.`
+      );
+    },
+  },
+  {
+    title: 'Empty square brackets',
+    lessonId: 'lists',
+    explain: ({ tokens }) => {
+      const owner = tokens.find(
+        ({ text, previous }) =>
+          text === ']' && previous?.text === '[' && isOperandEnd(previous.previous),
+      )?.previous?.previous;
+      return (
+        owner &&
+        `\`${owner.text}[]\` has nothing between its brackets. Put a position or a key there, or leave them out; an empty list is made with \`= []\`.`
+      );
+    },
+  },
+  {
+    title: 'Comprehension out of order',
+    lessonId: 'list-comprehensions',
+    explain: ({ tokens, marked, before, line }) => {
+      if (!tokens.some(({ text, opener }) => text === 'for' && opener)) return null;
+      const form = '`[value for item in items if condition]`';
+      if (/[([{] *(?:for|if) /.test(line))
+        return `A comprehension starts with the value to keep, before any \`for\` or \`if\`. Write it as ${form}.`;
+      const [word] = captureGroups(line, / for .* in .* (where|when|while|with) /);
+      if (word) return `A comprehension filters with \`if\`, not \`${word}\`. Write it as ${form}.`;
+      return (
+        (/[,:] *(?:for|if) /.test(line) || (marked === ':' && / for /.test(before))) &&
+        `A comprehension has no commas or colons between its parts. Write it as ${form}.`
+      );
+    },
+  },
+  {
+    title: 'Dictionary needs curly brackets',
+    lessonId: 'dict-and-set-comprehensions',
+    explain: ({ before, marked, after }) =>
+      marked === ':' &&
+      /[[(]_*$/.test(maskBrackets(before)) &&
+      / for /.test(after) &&
+      'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.',
+  },
+];

@@ -1,0 +1,99 @@
+import { captureGroups, isName } from '@/domain/errors/expressions';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { isOperandEnd } from '@/domain/errors/scan-program';
+
+const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  [/&&/, 'and'],
+  [/\|\|/, 'or'],
+  [/!==|<>|=\/=|! =|\bnot *==?|=!(?!=)|~=/, '!='],
+  [/===|= =/, '=='],
+  [/=>|> =|>==/, '>='],
+  [/=<|< =|<==/, '<='],
+  [/\+ =/, '+='],
+  [/- =/, '-='],
+  [/\* =/, '*='],
+  [/\* \*/, '**'],
+  [/\/ \//, '//'],
+];
+
+/** Operators written as in mathematics or in another language. */
+export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
+  {
+    title: 'Arrow instead of lambda',
+    lessonId: 'functions-as-values',
+    explain: ({ line }) => {
+      const [parameters] = captureGroups(line, /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/);
+      return (
+        parameters &&
+        `Python writes a short function with \`lambda\` and a colon, not an arrow. Start it with \`lambda ${parameters}:\`.`
+      );
+    },
+  },
+  {
+    title: 'Not a Python operator',
+    lessonId: 'comparisons',
+    explain: ({ line }) => {
+      const [pattern, operator = ''] =
+        OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
+      if (!pattern || /^(?:if |while )?not *=/.test(line)) return null;
+      const correctedLine = OPERATOR_REPLACEMENTS.reduce(
+        (text, [symbol, replacement]) =>
+          text
+            .split(symbol)
+            .map((part) => part.trim())
+            .join(` ${replacement} `),
+        line,
+      );
+      const message = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`. Try \`${correctedLine}\`.`;
+      if (/^[-+*/]/.test(operator)) return { message, lessonId: 'changing-a-variable' };
+      return isName(operator) ? { message, lessonId: 'and-or-not' } : message;
+    },
+  },
+  {
+    title: 'not in wrong place',
+    lessonId: 'and-or-not',
+    explain: ({ tokens, line }) => {
+      if (/\bin not\b/.test(line))
+        return `The two words go the other way round. Write \`${line.replace(/\bin not\b/, 'not in')}\`.`;
+      if (/(?:[<>]|[=!]=) *not\b/.test(line))
+        return '`not` cannot follow a comparison sign. Use `!=`, or put `not` in front of the whole condition.';
+      if (/\bis (?:not )?in\b/.test(line))
+        return `\`in\` needs no \`is\` before it. Write \`${line.replace(/\bis (?=(?:not )?in\b)/, '')}\`.`;
+      const isMisplaced = tokens.some(
+        ({ text, previous }, index) =>
+          text === 'not' &&
+          isOperandEnd(previous) &&
+          !isOperandEnd(previous?.previous) &&
+          previous?.previous &&
+          tokens[index + 1]?.text !== 'in',
+      );
+      return (
+        isMisplaced &&
+        '`not` cannot sit between two values. Use `!=` for "is not equal to", or put `not` in front of the whole condition.'
+      );
+    },
+  },
+  {
+    title: 'Exclamation mark in code',
+    lessonId: 'and-or-not',
+    explain: ({ marked, before, after }) => {
+      if (marked !== '!') return null;
+      const isPrefix =
+        /^ *[\w(]/.test(after) && /(?:^|\b(?:if|elif|while|and|or|return)|[=(,]) *$/.test(before);
+      return isPrefix || /^in\b/.test(after)
+        ? `Python uses the word \`not\` instead of \`!\`. Write \`${before}not ${after.trim()}\`.`
+        : 'In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.';
+    },
+  },
+  {
+    title: 'No ++ or --',
+    lessonId: 'changing-a-variable',
+    explain: ({ line }) => {
+      const [name, operator] = captureGroups(line, /\b([\w.[\]]+) ?(\+\+|--) *(?:$|[;)\]])/);
+      return (
+        name &&
+        `Python has no \`${operator}\`. Write \`${name} ${operator[0]}= 1\` on a line of its own.`
+      );
+    },
+  },
+];

@@ -1,0 +1,142 @@
+import type { ErrorRule } from '@/domain/errors/rule';
+
+/** A pattern for a whole line, and its message, in which `$1` is the pattern's first group. */
+type LineCorrection = [pattern: RegExp, message: string];
+
+function matchLine(...corrections: LineCorrection[]): ErrorRule['explain'] {
+  return ({ line }) => {
+    const correction = corrections.find(([pattern]) => pattern.test(line));
+    return correction && line.replace(...correction);
+  };
+}
+
+/** Statements whose parts are recognisable but in the wrong form. */
+export const STATEMENT_FORM_RULES: ErrorRule[] = [
+  {
+    title: 'Extra symbol after return',
+    lessonId: 'return-values',
+    explain: matchLine([
+      /^return *(==?|:|,) *(.+)$/,
+      '`return` is followed directly by its value, with no `$1`. Write `return $2`.',
+    ]),
+  },
+  {
+    title: 'Word must stand alone',
+    lessonId: 'break-and-continue',
+    explain: matchLine([
+      /^(break|continue|pass)(?: *\(\)| *:|(?: +\w+)+)$/,
+      '`$1` is a whole instruction by itself. Remove everything after it.',
+    ]),
+  },
+  {
+    title: 'global with a value',
+    lessonId: 'local-and-global',
+    explain: matchLine(
+      [
+        /^(global|nonlocal) (\w+)( *[-+*/]?=.+)$/,
+        '`$1` only names the variable. Write `$1 $2`, and `$2$3` on the next line.',
+      ],
+      [/^(global|nonlocal) *\((\w+)\)$/, '`$1` needs no brackets. Write `$1 $2`.'],
+    ),
+  },
+  {
+    title: 'with written incorrectly',
+    lessonId: 'reading-a-file',
+    explain: matchLine(
+      [
+        /^(?:\w+ *= *)?(open\(.*\)) +as +(\w+):?$/,
+        '`as` needs `with` at the start of the line. Write `with $1 as $2:`.',
+      ],
+      [
+        /^with +(\w+) *= *(.+?):?$/,
+        '`with` names its file with `as`, not `=`. Write `with $2 as $1:`.',
+      ],
+      [
+        /^with +(\w.*\))(?: +| *= *)(?!as\b)(\w+):?$/,
+        '`with` needs `as` before the name. Write `with $1 as $2:`.',
+      ],
+    ),
+  },
+  {
+    title: 'for written incorrectly',
+    lessonId: 'for-and-range',
+    explain: matchLine(
+      [
+        /^for *\(([\w, ]+ in .+)\) *:?$/,
+        'A `for` line has no brackets around its parts. Write `for $1:`.',
+      ],
+      [
+        /^(for .+? in [^[]+?):? +(?:if|where|while) (?!.* else )(.+):$/,
+        'A `for` line cannot also test a condition. End it as `$1:` and put `if $2:` on an indented line below.',
+      ],
+    ),
+  },
+  {
+    title: 'Keyword written twice',
+    lessonId: 'if-statements',
+    explain: matchLine(
+      [
+        /^((?:if|elif|while) .*\b(?:and|or)|elif|while) if (.+)$/,
+        'A condition needs only the keyword at its start, so leave out the inner `if`. Write `$1 $2`.',
+      ],
+      [/^def (class \w.*)$/, 'A class starts with `class` alone, without `def`. Write `$1`.'],
+    ),
+  },
+  {
+    title: 'Colon comes too early',
+    lessonId: 'if-statements',
+    explain: matchLine(
+      [
+        /^(if|elif|while|for|def|class) *: *(.+?):?$/,
+        'The colon goes at the end of the line. Write `$1 $2:`.',
+      ],
+      [
+        /^((?:if|elif|while) [^:]+): *((?:and|or) .+?):?$/,
+        'The colon goes after the whole condition. Write `$1 $2:`.',
+      ],
+    ),
+  },
+  {
+    title: 'case written incorrectly',
+    lessonId: 'enums-and-match',
+    explain: matchLine(
+      [
+        /^case +(?:\w+ *)?([<>]=?|[=!]=)(.+):$/,
+        'A `case` holds a value to match, not a comparison. Add a guard instead: `case value if value $1$2:`.',
+      ],
+      [
+        /^case (?!.* if )(.+) or (.+):$/,
+        'In a `case`, alternatives are joined with `|`. Write `case $1 | $2:`.',
+      ],
+    ),
+  },
+  {
+    title: 'Keyword needs something more',
+    lessonId: 'reading-an-error',
+    explain: matchLine(
+      [
+        /^(del|assert|global|nonlocal|with):?$/,
+        '`$1` cannot stand alone. Add the name or value that it should work on.',
+      ],
+      [
+        /^raise from\b.*/,
+        '`raise` needs an exception before `from`, as in `raise ValueError("…") from error`.',
+      ],
+      [/^async (\w+\(.*:)$/, '`async` needs `def` after it. Write `async def $1`.'],
+    ),
+  },
+  {
+    title: 'Missing equals sign',
+    lessonId: 'variables',
+    explain: matchLine(
+      [
+        /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/,
+        'A named setting needs `=` before its value. Write `$1=$2`.',
+      ],
+      [
+        /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|\d)[^=:]*)$/,
+        'To store a value, put `=` after the name. Write `$1 = $2`.',
+      ],
+    ),
+  },
+];
