@@ -1,0 +1,225 @@
+- code: |
+    This program adds two numbers
+  expected:
+    title: Sentence read as code
+    message:
+      Python tries to run these words as code. Start the line with `#` if it is a note, or put it
+      in `print("…")` to show it.
+    line: 1
+    lessonId: comments
+
+- code: |
+    print("She said "hello" to me")
+  expected:
+    title: Quote ends text early
+    message:
+      The `"` before `hello` ends your text. To keep it as part of the text, write `\"`, or put
+      the other kind of quotes around the whole text.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    names = ["Al, "Bo, "Cy"]
+  expected:
+    title: Quote ends text early
+    message: A quote is missing on this line, so text and code have swapped places. Check that each
+      piece of text has a quote at both ends.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    x = lambda a, b a + b
+  expected:
+    title: lambda written incorrectly
+    message: 'A `lambda` lists its parameters without brackets, then a colon, then the result. For
+      example: `lambda a, b: a + b`.'
+    line: 1
+    lessonId: functions-as-values
+
+- code: |
+    x = [1, 2, 3]
+    print(x.0)
+  expected:
+    title: Number after a dot
+    message:
+      A dot cannot be followed by a number. To get an item, write `x[0]`; to separate two values,
+      use a comma.
+    line: 2
+    lessonId: length-and-indexing
+
+- code: |
+    print("Line 1" /n "Line 2")
+  expected:
+    title: Slash instead of backslash
+    message: 'A new line is written `\n`, with a backslash, and goes inside the quotes. For example:
+      `"one\ntwo"`.'
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    name = "Al"
+    print(f "Hi {name}")
+  expected:
+    title: Space after the f
+    message: The `f` must touch the opening quote. Write `print(f"Hi {name}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    version = 1.2.3
+  expected:
+    title: Number written incorrectly
+    message:
+      A number cannot contain spaces or more than one dot. Write `1.2.3` without them, or put it
+      in quotes as text.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    area = 3 x 4
+  expected:
+    title: Word instead of operator
+    message: Python writes `x` as `*`. Try `area = 3 * 4`.
+    line: 1
+    lessonId: comparisons
+
+- code: |
+    temp = 20
+    if temp between 10 and 20:
+        print("mild")
+  expected:
+    title: Word instead of operator
+    message: Python has no `between`. Chain two comparisons instead, as in `10 <= age <= 20`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    a = "y"
+    if a contains "y":
+        print("ok")
+  expected:
+    title: Word instead of operator
+    message: Python tests this with `in`, and the part comes first. Write `"y" in a`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    x = 1
+    if x is greater than 5:
+        pass
+  expected:
+    title: Word instead of operator
+    message: Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    prices = {
+        "tea": 2
+        "jam": 3
+    }
+  expected:
+    title: Missing comma
+    message: The entries of a dictionary need commas between them. Add one before `"jam"`.
+    line: 2
+    lessonId: dictionaries
+
+- code: |
+    prices = {"tea": 2, "jam" 3}
+  expected:
+    title: Key without a value
+    message:
+      'Each entry of a dictionary needs a key, a colon and a value, as in `{"tea": 2, "jam": 3}`.
+      One entry here lacks its colon or its value.'
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    name = "al"
+    print(name upper())
+  expected:
+    title: Missing dot
+    message: A dot joins `upper` to what it belongs to. Write `print(name.upper())`.
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    age = 5
+    print("Age:" age)
+  expected:
+    title: Missing comma or operator
+    message:
+      '`"Age:"` and `age` have nothing between them. Add a comma, as in `print("Age:", age)`, or
+      an operator such as `+`.'
+    line: 2
+    lessonId: printing-several-things
+
+- code: |
+    items = [1, 2 3]
+  expected:
+    title: Missing comma or operator
+    message: '`2` and `3` have nothing between them. Add a comma, as in `items = [1, 2, 3]`, or an
+      operator such as `+`.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    x = 1
+    if x 5:
+        pass
+  expected:
+    title: Missing comma or operator
+    message: '`x` and `5` have nothing between them. Add a comparison such as `==`, or join two
+      conditions with `and` or `or`.'
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    name = John Smith
+  expected:
+    title: Missing comma or operator
+    message:
+      '`John` and `Smith` have nothing between them. If they are text, put quotes around them; if
+      not, add an operator.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    price = 5 dollars
+  expected:
+    title: Missing comma or operator
+    message:
+      '`5` and `dollars` have nothing between them. If `dollars` is a unit or a note, remove it
+      or put `#` before it; if not, add an operator.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    x = (1 + 2)3
+  expected:
+    title: Missing comma or operator
+    message: '`(1 + 2)` and `3` have nothing between them. Add an operator such as `+` or `*`.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    x = 5
+    print(x) print(x)
+  expected:
+    title: Missing comma or operator
+    message: This line holds two instructions. Start a new line before `print`.
+    line: 2
+    lessonId: printing-several-things
+
+- code: |
+    n = 3
+    print(
+        "Total:",
+        n
+        "items",
+    )
+  expected:
+    title: Missing comma or operator
+    message: '`n` and `"items"` have nothing between them. Add a comma at the end of line 4.'
+    line: 4
+    lessonId: printing-several-things

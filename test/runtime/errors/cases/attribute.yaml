@@ -1,0 +1,292 @@
+- code: |
+    import json
+    json.load("a.json")
+  expected:
+    title: Open file needed
+    message:
+      '`json.load()` needs an open file, but was given text. Pass it the file from `open()`, or
+      use `json.loads()` for text.'
+    line: 2
+    lessonId: json
+
+- code: |
+    items = []
+    items.push(1)
+  expected:
+    title: Python does this differently
+    message: '`items` is a list, which has no `.push`. Use `items.append(item)` instead.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    word = "a"
+    print(word.length)
+  expected:
+    title: Python does this differently
+    message: '`word` is text, which has no `.length`. Use `len(word)` instead.'
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.writeline("a")
+  expected:
+    title: Python does this differently
+    message: '`f` is an open file, which has no `.writeline`. Use `f.write(text + "\n")` instead.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    price = 2.55
+    print(price.round(1))
+  expected:
+    title: Function used as method
+    message: '`round` is a function, so the value goes inside its brackets. Write `round(price, 1)`.'
+    line: 2
+    lessonId: floats-and-rounding
+
+- code: |
+    words = ["a"]
+    print(words.upper())
+  expected:
+    title: Method of another type
+    message: "`words` holds the list `['a']`, but `.upper()` works on text. Use it on one item at a
+      time, for example in a loop."
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    s = "abc"
+    out = ""
+    for c in s:
+        out.append(c)
+  expected:
+    title: Method of another type
+    message:
+      '`out` holds the text `""`, but `.append()` works on a list. Make it a list on line 2, or
+      build new text with `+` and slices.'
+    line: 4
+    lessonId: changing-a-list
+
+- code: |
+    nums = 1, 2, 3
+    nums.append(4)
+  expected:
+    title: Method of another type
+    message: '`nums` holds the tuple `(1, 2, 3)`, but `.append()` works on a list. A tuple cannot
+      change, so make a list with square brackets or `list(nums)`.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    open("a.txt", "w").write("a b")
+    with open("a.txt") as f:
+        print(f.split())
+  expected:
+    title: Method of another type
+    message: '`f` is an open file, but `.split()` works on text. Read it first with `f.read()`.'
+    line: 3
+    lessonId: cleaning-up-text
+
+- code: |
+    name = "a.txt"
+    print(name.read())
+  expected:
+    title: Method of another type
+    message:
+      '`name` holds the text `"a.txt"`, but `.read()` works on an open file. Open the file with
+      `open()`, and use what that gives back.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    n = int(input())
+    if n.isdigit():
+        pass
+  stdin:
+    - '5'
+  expected:
+    title: Method of another type
+    message:
+      '`n` holds the number `5`, but `.isdigit()` works on text. Keep it as text, or convert it
+      with `str(n)`.'
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    d = {"a": 1}
+    d["a"].append(2)
+  expected:
+    title: Method of another type
+    message: '`d["a"]` holds the number `1`, but `.append()` works on a list. Check where this value
+      comes from.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    b"a".encode()
+  expected:
+    title: Method of another type
+    message: '`b"a"` is raw bytes, but `.encode()` works on text. Check where this value comes from.'
+    line: 1
+    lessonId: cleaning-up-text
+
+- code: |
+    print("a", file="out.txt")
+  expected:
+    title: Method of another type
+    message:
+      One value here is text, but `.write()` works on an open file. Open the file with `open()`,
+      and use what that gives back.
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    items = []
+    items.apend(1)
+  expected:
+    title: Misspelt method
+    message: There is no `.apend` for a list. Write `.append`.
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    ages = {"a": 1}
+    for n in ages.key():
+        print(n)
+  expected:
+    title: Misspelt method
+    message: There is no `.key` for a dictionary. Write `.keys`.
+    line: 2
+    lessonId: dictionaries
+
+- code: |
+    msg = input()
+    print(msg.titel())
+  stdin:
+    - a
+  expected:
+    title: Misspelt method
+    message: There is no `.titel` for text. Write `.title`.
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    from collections import Counter
+    print(Counter("aa").mostcommon(1))
+  expected:
+    title: Misspelt method
+    message: There is no `.mostcommon` for a `Counter` object. Write `.most_common`.
+    line: 2
+    lessonId: reading-an-error
+
+- code: |
+    name = "Al"
+    print("Hi". name)
+  expected:
+    title: Dot instead of comma
+    message:
+      '`"Hi"` and `name` are two separate values, with a dot between them. Use a comma: `"Hi",
+      name`.'
+    line: 2
+    lessonId: printing-several-things
+
+- code: |
+    person = {"name": "Al"}
+    print(person.name)
+  expected:
+    title: Dot on a dictionary
+    message: '`person` is a dictionary, so its values are reached with square brackets. Write
+      `person["name"]`.'
+    line: 2
+    lessonId: dictionaries
+
+- code: |
+    class Dog:
+        def speak(self):
+            super().speak()
+    Dog().speak()
+  expected:
+    title: Parent lacks this name
+    message: No parent class has a method called `speak`. Check its spelling, and that the parent is
+      named in the `class` line.
+    line: 3
+    lessonId: super
+
+- code: |
+    class A:
+        def __init__(self, n):
+            self.n = n
+    class B(A):
+        def __init__(self, n):
+            super().init(n)
+    B(1)
+  expected:
+    title: Parent lacks this name
+    message: The method is called `__init__`, with two underscores on each side. Write
+      `super().__init__(…)`.
+    line: 6
+    lessonId: super
+
+- code: |
+    "2025-01-01".strftime("%A")
+  expected:
+    title: Text needs converting first
+    message: '`"2025-01-01"` is text, but `.strftime` belongs to a date. Convert it with
+      `date.fromisoformat()` or `datetime.strptime()`.'
+    line: 1
+    lessonId: datetime
+
+- code: |
+    try:
+        int("a")
+    except ValueError as e:
+        print(e.message)
+  expected:
+    title: Exception has no message
+    message: This exception has no `.message`. Get its text with `str(e)`.
+    line: 4
+    lessonId: try-and-except
+
+- code: |
+    word = "a"
+    word.shout()
+  expected:
+    title: No such attribute
+    message:
+      '`word` holds the text `"a"`, which has no `.shout`. Check that it is the value you meant;
+      `print(dir(word))` lists what it has.'
+    line: 2
+    lessonId: objects-everywhere
+
+- code: |
+    class P:
+        def __init__(self, n):
+            self.n = n
+    ps = [P(1), P(2)]
+    print(ps.n)
+  expected:
+    title: No such attribute
+    message: '`ps` holds the list `[P(n = 1), P(n = 2)]`, which has no `.n`. That belongs to `P`
+      objects, so use one of those here.'
+    line: 5
+    lessonId: objects-everywhere
+
+- code: |
+    int.foo
+  expected:
+    title: No such attribute
+    message:
+      The type `int` has no `.foo`. Check the name, and whether you meant one of your own values
+      before the dot.
+    line: 1
+    lessonId: objects-everywhere
+
+- code: |
+    from datetime import date
+    date.now()
+  expected:
+    title: No such attribute
+    message: The type `date` has no `.now`. Use `date.today()` or `datetime.now()`.
+    line: 2
+    lessonId: objects-everywhere

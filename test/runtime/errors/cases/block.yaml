@@ -1,0 +1,175 @@
+- code: |
+    if 1:
+        pass
+    else:
+        pass
+    elif 2:
+        pass
+  expected:
+    title: elif after else
+    message: '`else` catches everything that is left, so it has to come last. Move this `elif` block
+      above the `else`.'
+    line: 5
+    lessonId: else-and-elif
+
+- code: |
+    try:
+        x = 1
+    print(x)
+  expected:
+    title: try without except
+    message:
+      A `try` block must be followed straight away by `except` or `finally`, lined up with the
+      `try`. Add one, and keep every line before it indented.
+    line: 3
+    lessonId: try-and-except
+
+- code: |
+    x = 1
+    else:
+        print(x)
+  expected:
+    title: Branch has no start
+    message:
+      '`else` only works after a block that starts with `if`, and there is none above it. Start
+      with `if`.'
+    line: 2
+    lessonId: else-and-elif
+
+- code: |
+    if 1:
+        print(1)
+        else:
+            print(2)
+  expected:
+    title: Branch has no start
+    message: '`else` must line up exactly with its `if`. Give it the same indentation as line 1.'
+    line: 3
+    lessonId: else-and-elif
+
+- code: |
+    if 1:
+        print(1)
+    print(2)
+    else:
+        print(3)
+  expected:
+    title: Branch has no start
+    message: Line 3 is not indented under the `if`, so it cuts this `else` off from it. Indent that
+      line, or move it below the `else` block.
+    line: 4
+    lessonId: else-and-elif
+
+- code: |
+    if 1:
+        print(1)
+    else:
+        print(2)
+    else:
+        print(3)
+  expected:
+    title: Branch has no start
+    message: The `else` on line 3 already ends this `if`, so no `else` can follow. Use `elif` with a
+      condition for the earlier choices.
+    line: 5
+    lessonId: else-and-elif
+
+- code: |
+    x = 5
+    match x:
+        case 1:
+            pass
+        else:
+            pass
+  expected:
+    title: Branch has no start
+    message: A `match` has no `else`. Write `case _:` for every other value.
+    line: 5
+    lessonId: enums-and-match
+
+- code: |
+    x = 1
+    if x > 1:
+        print(1)
+    else x < 1:
+        print(2)
+  expected:
+    title: else with a condition
+    message:
+      '`else` means "in every other case", so it takes no condition. Write `elif x < 1:`, or just
+      `else:`.'
+    line: 4
+    lessonId: else-and-elif
+
+- code: |
+    x = 1
+    if x > 1:
+        print(1)
+    elif:
+        print(2)
+  expected:
+    title: Missing condition
+    message: '`elif` needs a condition to test before the colon. Add one, or write `else:` to cover
+      every other case.'
+    line: 4
+    lessonId: else-and-elif
+
+- code: |
+    for i range(5):
+        print(i)
+  expected:
+    title: Incomplete for loop
+    message: A `for` loop needs the word `in` after its variable. Write `for i in range(5):`.
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    for range(5):
+        print(1)
+  expected:
+    title: Incomplete for loop
+    message:
+      A `for` loop needs a variable, the word `in` and something to go through, as in `for i in
+      range(5)`.
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    i = 0
+    for i < 5:
+        print(i)
+  expected:
+    title: Incomplete for loop
+    message:
+      A `for` loop needs a variable, the word `in` and something to go through, as in `for i in
+      range(5)`. To repeat while a condition holds, use `while`.
+    line: 2
+    lessonId: for-and-range
+
+- code: |
+    x = 1
+    if x > 0
+        print(x)
+  expected:
+    title: Missing colon
+    message: A line that starts with `if` must end with a colon. Write `if x > 0:`.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    def greet(name)
+        print(name)
+  expected:
+    title: Missing colon
+    message: A line that starts with `def` must end with a colon. Write `def greet(name):`.
+    line: 1
+    lessonId: defining-a-function
+
+- code: |
+    x = 1
+    if x > 0 print(x)
+  expected:
+    title: Missing colon
+    message: Python needs a colon after `if x > 0`. Add it, and put the rest on an indented line below.
+    line: 2
+    lessonId: if-statements

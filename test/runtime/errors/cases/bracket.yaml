@@ -1,0 +1,78 @@
+- code: |
+    print("hi"
+    print("there")
+  expected:
+    title: Bracket never closed
+    message: The `(` after `print` is opened but never closed. Add the missing `)` where that part ends.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    names = ["a", "b",
+    print(names)
+  expected:
+    title: Bracket never closed
+    message: The `[` on this line is opened but never closed. Add the missing `]` where that part ends.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    print("hi"))
+  expected:
+    title: Bracket never opened
+    message:
+      This line has a `)` with no `(` to match it. Remove it, or add the opening bracket that is
+      missing.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    items = [1, 2, 3)
+  expected:
+    title: Brackets do not match
+    message:
+      The `[` needs a `]` to close it, but Python met `)` first. Check that every bracket has a
+      partner of the same shape.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    x = 1
+    if (x > 0:
+        print(x)
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 2 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 2
+    lessonId: reading-an-error
+
+- code: |
+    while 1:
+     while 1:
+      while 1:
+       while 1:
+        while 1:
+         while 1:
+          while 1:
+           while 1:
+            while 1:
+             while 1:
+              while 1:
+               while 1:
+                while 1:
+                 while 1:
+                  while 1:
+                   while 1:
+                    while 1:
+                     while 1:
+                      while 1:
+                       while 1:
+                        while 1:
+                         while 1: pass
+  expected:
+    title: Nested too deeply
+    message:
+      There are more brackets or blocks inside one another than Python can follow. Split the work
+      into smaller steps or functions.
+    line: 22
+    lessonId: splitting-up-a-program

@@ -1,0 +1,174 @@
+- code: |
+    x =​ 1
+  expected:
+    title: Invisible character
+    message:
+      There is an invisible character here, which often comes with copied text. Delete the line
+      and type it again.
+    line: 1
+    lessonId: null
+
+- code: |
+    print(`hi`)
+  expected:
+    title: Backticks instead of quotes
+    message: Python does not use backticks. Put text between `"` quotes instead.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print(Hello, world!)
+  expected:
+    title: Text without quotes
+    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
+      `print("Hello, world!")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    price = $5.99
+  expected:
+    title: Symbol on a number
+    message:
+      A number in Python cannot carry a currency sign or a unit. Write `5.99` instead of `$5.99`,
+      and keep the symbol for text in quotes.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    price = £20
+  expected:
+    title: Symbol on a number
+    message:
+      A number in Python cannot carry a currency sign or a unit. Write `20` instead of `£20`, and
+      keep the symbol for text in quotes.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    tip = 15%
+  expected:
+    title: Percent sign on number
+    message:
+      In Python, `%` gives the remainder of a division and does not mean per cent. Write `15 /
+      100` instead.
+    line: 1
+    lessonId: division-and-remainders
+
+- code: |
+    area = 3 × 4
+  expected:
+    title: Symbol Python cannot read
+    message: Python does not know the symbol `×`. Type `*` instead.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    print(😀)
+  expected:
+    title: Symbol Python cannot read
+    message: '`😀` can only appear in text or in a comment. Put it between quotes, or remove it.'
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    day = 07
+  expected:
+    title: Number starts with zero
+    message: A whole number cannot start with `0`. Write `7`, or `"07"` if the zero matters, as in a
+      phone number.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    2nd_place = "Bo"
+  expected:
+    title: Name starts with digit
+    message:
+      A name cannot start with a digit, so `2nd_place` is not allowed. Start it with a letter, as
+      in `place_2`.
+    line: 1
+    lessonId: naming-things
+
+- code: |
+    mask = 0b102
+  expected:
+    title: Wrong digit for base
+    message:
+      Python reads this number as binary. After `0b` only 0 and 1 may follow, after `0o` 0 to 7,
+      and after `0x` 0 to 9 and a to f.
+    line: 1
+    lessonId: null
+
+- code: |
+    a = 0o18
+  expected:
+    title: Wrong digit for base
+    message:
+      Python reads this number as octal. After `0b` only 0 and 1 may follow, after `0o` 0 to 7,
+      and after `0x` 0 to 9 and a to f.
+    line: 1
+    lessonId: null
+
+- code: |
+    a = 0x1G
+  expected:
+    title: Wrong digit for base
+    message:
+      Python reads this number as hexadecimal. After `0b` only 0 and 1 may follow, after `0o` 0
+      to 7, and after `0x` 0 to 9 and a to f.
+    line: 1
+    lessonId: null
+
+- code: |
+    x = 3
+    print(2x)
+  expected:
+    title: Letters touching a number
+    message: Python needs `*` to multiply. Write `2 * x` instead of `2x`.
+    line: 2
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    weight = 70kg
+  expected:
+    title: Letters touching a number
+    message: '`70kg` is neither a number nor a name, because a name cannot start with a digit. Write
+      just `70` for a number, `70 * kg` to multiply, or put text in quotes.'
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    x = 5
+    print(x:.2f)
+  expected:
+    title: Letters touching a number
+    message: A format such as `.2f` only works inside an f-string. Write `f"{x:.2f}"`.
+    line: 2
+    lessonId: formatting-numbers
+
+- code: |
+    x = 1_000_
+  expected:
+    title: Letters touching a number
+    message: An underscore in a number must sit between two digits, as in `1_000`. Remove the extra one.
+    line: 1
+    lessonId: numbers-and-arithmetic
+
+- code: |
+    $total = 5
+  expected:
+    title: Stray symbol
+    message: '`$` has no meaning in Python code and cannot be part of a name. Remove it, or move it
+      inside quotes if it is text.'
+    line: 1
+    lessonId: naming-things
+
+- code: |
+    x = 1
+    y = x > 0 ? 1 : 2
+  expected:
+    title: Stray symbol
+    message: Python has no `? :` operator. Write `a if condition else b` instead.
+    line: 2
+    lessonId: else-and-elif

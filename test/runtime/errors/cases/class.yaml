@@ -1,0 +1,243 @@
+- code: |
+    class Dog:
+        def __init__(name, self):
+            self.name = name
+    Dog("Rex")
+  expected:
+    title: self must come first
+    message:
+      Python always passes the object as the first value, whatever the parameter is called. Move
+      `self` to the front in `def __init__(name, self):`.
+    line: 2
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        super().__init__()
+  expected:
+    title: super() outside a method
+    message:
+      '`super()` only works inside a method that takes `self`. Indent this line into one, inside
+      the class.'
+    line: 2
+    lessonId: super
+
+- code: |
+    class Dog:
+        def __init__(self):
+            return 1
+    Dog()
+  expected:
+    title: __init__ returns a value
+    message:
+      '`__init__` only sets up the object, so it must not return a value. Remove its `return`,
+      and store the value on `self` instead.'
+    line: 4
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __str__(self):
+            print("dog")
+    print(Dog())
+  expected:
+    title: Method returns wrong type
+    message: '`__str__` must return text, but yours gave back `None`. Hand the result back with
+      `return`; printing it is not enough.'
+    line: 2
+    lessonId: str-and-repr
+
+- code: |
+    class Acc:
+        def __str__(self):
+            return 5
+    print(Acc())
+  expected:
+    title: Method returns wrong type
+    message:
+      '`__str__` must return text, but yours gave back a whole number. Return a single value of
+      that type, such as an f-string for text.'
+    line: 2
+    lessonId: str-and-repr
+
+- code: |
+    class A:
+        def __len__(self):
+            return "a"
+    len(A())
+  expected:
+    title: Method returns wrong type
+    message:
+      '`__len__` must return a whole number, but yours gave back text. End it with `return` and
+      the count.'
+    line: 2
+    lessonId: containers
+
+- code: |
+    class Bag:
+        def __iter__(self):
+            return [1]
+    list(Bag())
+  expected:
+    title: __iter__ needs an iterator
+    message:
+      '`__iter__` must give back an iterator. Return `iter(…)` of your items, use `yield`, or add
+      a `__next__` method.'
+    line: 4
+    lessonId: iterators-and-generators
+
+- code: |
+    from abc import ABC, abstractmethod
+    class Shape(ABC):
+        @abstractmethod
+        def area(self): ...
+    Shape()
+  expected:
+    title: Abstract method not written
+    message:
+      '`Shape` has no code of its own for `area`, so it cannot make objects. Use a subclass that
+      defines every abstract method.'
+    line: 5
+    lessonId: overriding
+
+- code: |
+    class A(5): pass
+  expected:
+    title: Parent must be a class
+    message: '`5` is a whole number, but only a parent class can go in these brackets. Values for an
+      object belong in `__init__`.'
+    line: 1
+    lessonId: subclasses
+
+- code: |
+    import math
+    class A(math): pass
+  expected:
+    title: Parent must be a class
+    message:
+      '`math` is a module, but only a parent class can go in these brackets. Values for an object
+      belong in `__init__`.'
+    line: 2
+    lessonId: subclasses
+
+- code: |
+    class A:
+        def __eq__(self, other):
+            return self.x == other.x
+        x = 1
+    A() == 5
+  expected:
+    title: Compared with another type
+    message:
+      '`other` holds the number `5`, which has no `.x`. Check `isinstance(other, A)` first, and
+      handle other types or `return NotImplemented`.'
+    line: 3
+    lessonId: equality-and-ordering
+
+- code: |
+    class A: pass
+    class B(A): pass
+    class C(A, B): pass
+  expected:
+    title: Parents in wrong order
+    message:
+      One parent of this class is already included through another. List only the most specific
+      parent.
+    line: 3
+    lessonId: subclasses
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass
+    class Item:
+        count: int = 0
+        name: str
+  expected:
+    title: Field order in dataclass
+    message:
+      The field `name` has no default, but comes after one that has. Put the fields with defaults
+      last.
+    line: 5
+    lessonId: dataclasses
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass
+    class Cart:
+        items: list = []
+  expected:
+    title: Shared default in dataclass
+    message:
+      Every object would share one default `items`. Import `field` from `dataclasses` and write
+      `= field(default_factory=list)`.
+    line: 4
+    lessonId: dataclasses
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass(frozen=True)
+    class Point:
+        x: int
+    Point(1).x = 2
+  expected:
+    title: Frozen object cannot change
+    message: This dataclass is frozen, so `x` cannot be changed. Make a new object, or remove `frozen=True`.
+    line: 5
+    lessonId: dataclasses
+
+- code: |
+    class Box:
+        @property
+        def size(self):
+            return 1
+    Box().size = 2
+  expected:
+    title: Property has no setter
+    message:
+      '`size` is a property that can only be read. Add a method marked `@size.setter`, or store
+      the value under another name, such as `self._size`.'
+    line: 5
+    lessonId: properties
+
+- code: |
+    items = []
+    items.append = 5
+  expected:
+    title: Attribute cannot be changed
+    message: '`items.append` is a method, so it is called with brackets, not given a value with `=`.
+      Write `items.append(5)`.'
+    line: 2
+    lessonId: objects-everywhere
+
+- code: |
+    from collections import namedtuple
+    P = namedtuple("P", "x y")
+    P(1, 2).x = 3
+  expected:
+    title: Attribute cannot be changed
+    message: '`P(1, 2).x` can be read, but not changed. Make a new value instead.'
+    line: 3
+    lessonId: objects-everywhere
+
+- code: |
+    with "a.txt" as file:
+        pass
+  expected:
+    title: Not usable in with
+    message:
+      '`"a.txt"` is text, but `with` needs something that can be opened and closed. For a file,
+      write `with open(name) as file:`.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    from enum import Enum
+    class Colour(Enum):
+        RED = 1
+    Colour("RED")
+  expected:
+    title: No such enum value
+    message: No member of `Colour` has the value `"RED"`. Round brackets look up by value, and
+      `Colour["NAME"]` looks up by name.
+    line: 4
+    lessonId: enums-and-match

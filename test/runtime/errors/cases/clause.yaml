@@ -1,0 +1,116 @@
+- code: |
+    try int("a"):
+        pass
+  expected:
+    title: Words before the colon
+    message:
+      Nothing goes between `try` and its colon. Write `try:` and put the code on indented lines
+      below.
+    line: 1
+    lessonId: try-and-except
+
+- code: |
+    try:
+        pass
+    except:
+        pass
+    except ValueError:
+        pass
+  expected:
+    title: Bare except comes first
+    message:
+      A plain `except:` catches everything, so the ones after it could never run. Move it below
+      the other `except` blocks.
+    line: 3
+    lessonId: several-exceptions
+
+- code: |
+    try:
+        pass
+    except ValueError, TypeError as error:
+        pass
+  expected:
+    title: except written incorrectly
+    message:
+      With `as`, several exception types need brackets. Write `except (ValueError, TypeError) as
+      error:`.
+    line: 3
+    lessonId: several-exceptions
+
+- code: |
+    try:
+        pass
+    except* A:
+        pass
+    except B:
+        pass
+  expected:
+    title: except written incorrectly
+    message: One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.
+    line: 5
+    lessonId: several-exceptions
+
+- code: |
+    with open("a") as "file":
+        pass
+  expected:
+    title: Name needed after as
+    message: '`as` must be followed by one plain name and then the colon, such as `as file:` or `as
+      error:`.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    x = 1 if True
+  expected:
+    title: Choice without else
+    message:
+      'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if
+      condition else b`. To run code only sometimes, start a line with `if`.'
+    line: 1
+    lessonId: else-and-elif
+
+- code: |
+    evens = [n if n % 2 == 0 for n in range(5)]
+  expected:
+    title: Choice without else
+    message:
+      'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x >
+      0]`. An `if` before the `for` needs an `else`.'
+    line: 1
+    lessonId: filtering
+
+- code: |
+    x = [n for n in range(5) if n > 2 else 0]
+  expected:
+    title: else in a filter
+    message:
+      'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two
+      values, put both first: `[a if condition else b for x in items]`.'
+    line: 1
+    lessonId: filtering
+
+- code: |
+    match 1:
+        case red:
+            pass
+        case 2:
+            pass
+  expected:
+    title: case matches everything
+    message:
+      '`case red:` matches any value, so the cases below it could never run. Move it to the end,
+      or write `"red"` or a dotted name to compare with a value.'
+    line: 2
+    lessonId: enums-and-match
+
+- code: |
+    case 1:
+        pass
+  expected:
+    title: case outside match
+    message:
+      Every `case` must be indented directly under a `match` line, and only `case` lines can go
+      there.
+    line: 1
+    lessonId: enums-and-match

@@ -1,0 +1,64 @@
+- code: |
+    d = ["a": 1, "b": 2]
+  expected:
+    title: Dictionary needs curly brackets
+    message: 'A `key: value` pair only works between curly brackets. Write `{"a": …}`.'
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    word = "abc"
+    print(word(1:))
+  expected:
+    title: Slice needs square brackets
+    message: A slice goes in square brackets, not round ones. Write `word[1:]`.
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    x = [1, 2, 3]
+    print(x[])
+  expected:
+    title: Empty square brackets
+    message:
+      '`x[]` has nothing between its brackets. Put a position or a key there, or leave them out;
+      an empty list is made with `= []`.'
+    line: 2
+    lessonId: lists
+
+- code: |
+    x = [for n in range(3)]
+  expected:
+    title: Comprehension out of order
+    message: A comprehension starts with the value to keep, before any `for` or `if`. Write it as
+      `[value for item in items if condition]`.
+    line: 1
+    lessonId: list-comprehensions
+
+- code: |
+    x = [n for n in range(3): n > 1]
+  expected:
+    title: Comprehension out of order
+    message:
+      A comprehension has no commas or colons between its parts. Write it as `[value for item in
+      items if condition]`.
+    line: 1
+    lessonId: list-comprehensions
+
+- code: |
+    x = [n for n in range(3) where n > 1]
+  expected:
+    title: Comprehension out of order
+    message:
+      A comprehension filters with `if`, not `where`. Write it as `[value for item in items if
+      condition]`.
+    line: 1
+    lessonId: list-comprehensions
+
+- code: |
+    lengths = [word: len(word) for word in ["a"]]
+  expected:
+    title: Dictionary needs curly brackets
+    message: 'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.'
+    line: 1
+    lessonId: dict-and-set-comprehensions

@@ -1,0 +1,157 @@
+- code: |
+    n = int(input())
+  stdin:
+    - ''
+  expected:
+    title: Empty text as number
+    message: '`int()` was given blank text, such as an empty answer, an empty line or a space. Check
+      that there is something in the text before you convert it.'
+    line: 1
+    lessonId: validating-input
+
+- code: |
+    n = int("3.5")
+  expected:
+    title: Decimal text in int()
+    message: '`int()` only reads whole numbers, and `"3.5"` has a decimal point. Use `float()` instead.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    n = int(input())
+  stdin:
+    - ten
+  expected:
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"ten"` into a number. Answer with digits, or check the
+      answer before you convert it.'
+    line: 1
+    lessonId: validating-input
+
+- code: |
+    n = float("£4.50")
+  expected:
+    title: Text is not numeric
+    message:
+      '`float()` cannot turn the text `"£4.50"` into a number. Remove everything that is not part
+      of the number first, for example with `.replace()` or `.split()`.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    try:
+        int("a")
+    except ValueError:
+        raise
+  expected:
+    title: Text is not numeric
+    message:
+      '`int()` cannot turn the text `"a"` into a number. Check that this is the value you meant,
+      and skip any heading or other text.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    a = float(input())
+  stdin:
+    - 3,5
+  expected:
+    title: Text is not numeric
+    message:
+      '`float()` cannot turn the text `"3,5"` into a number. A number cannot contain a comma, so
+      remove it, swap it for a dot, or split the text there.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    try:
+        x = int(input())
+    except TypeError:
+        print("no")
+  stdin:
+    - a
+  expected:
+    title: Text is not numeric
+    message:
+      '`int()` cannot turn the text `"a"` into a number. Answer with digits, or check the answer
+      before you convert it. The `try` on line 1 only catches `TypeError`, not this `ValueError`.'
+    line: 2
+    lessonId: validating-input
+
+- code: |
+    n = int("a")
+    try:
+        print(n)
+    except ValueError:
+        print("no")
+  expected:
+    title: Text is not numeric
+    message:
+      '`int()` cannot turn the text `"a"` into a number. Check that this is the value you meant,
+      and skip any heading or other text. This line is outside the `try` on line 2, so its `except`
+      cannot catch the error.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    age = input(int("Age: "))
+  expected:
+    title: Text is not numeric
+    message:
+      '`int()` cannot turn the text `"Age: "` into a number. Ask first and convert the answer:
+      `int(input("Age: "))`.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    a, b = int(input()).split()
+  stdin:
+    - 1 2
+  expected:
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"1 2"` into a number. It holds several numbers, so
+      `.split()` it and convert each part.'
+    line: 1
+    lessonId: split-and-join
+
+- code: |
+    int("12", 2)
+  expected:
+    title: Wrong digit for base
+    message:
+      The second value of `int()` is a number base, and `"12"` is not a number in base 2. For an
+      ordinary number, leave the base out.
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    price = "2.5"
+    print(f"{price:.2f}")
+  expected:
+    title: Format does not fit
+    message:
+      '`price` holds the text `"2.5"`, which the format `f` does not fit. Turn it into a number
+      first with `float(price)` or `int(price)`.'
+    line: 2
+    lessonId: formatting-numbers
+
+- code: |
+    n = 5.5
+    print(f"{n:d}")
+  expected:
+    title: Format does not fit
+    message:
+      '`n` holds the decimal number `5.5`, which the format `d` does not fit. Use a format such
+      as `.0f` or `.2f`.'
+    line: 2
+    lessonId: formatting-numbers
+
+- code: |
+    price = 2.5
+    print(f"{price:2.f}")
+  expected:
+    title: Format written incorrectly
+    message: 'Python cannot read the format in `{price:2.f}`. After the colon come alignment, width,
+      comma and decimals, in that order: `{price:>8,.2f}`.'
+    line: 2
+    lessonId: formatting-numbers

@@ -1,0 +1,109 @@
+- code: |
+    people = [
+        ("a", 1)
+        ("b", 2),
+    ]
+  expected:
+    title: Missing comma between rows
+    message: Python reads two rows as one, because nothing separates them. Add a comma at the end of line 2.
+    line: 2
+    lessonId: grids
+
+- code: |
+    bill = float(input("Bill: "))
+    tip = bill * 0,15
+    print(f"Tip: {tip:.2f}")
+  stdin:
+    - '20'
+  expected:
+    title: Comma makes a tuple
+    message:
+      The comma in `bill * 0,15` on line 2 makes `tip` a group of separate numbers. Use a dot for
+      decimals, and nothing between thousands.
+    line: 2
+    lessonId: tuples
+
+- code: |
+    class A:
+        def __init__(self):
+            self.n = 1,
+        def f(self):
+            return self.n + 1
+    A().f()
+  expected:
+    title: Comma makes a tuple
+    message: The comma at the end of line 3 turns `self.n` into a tuple. Remove it.
+    line: 3
+    lessonId: tuples
+
+- code: |
+    t = (1)
+    print(t[0])
+  expected:
+    title: Tuple needs a comma
+    message: Brackets alone do not make a tuple, so `(1)` on line 1 is just a number. Write `(1,)`.
+    line: 1
+    lessonId: tuples
+
+- code: |
+    s = {}
+    s.add(1)
+  expected:
+    title: Empty set needs set()
+    message: '`{}` makes an empty dictionary, not a set. For a set, write `s = set()`; to fill a
+      dictionary, write `s[key] = value`.'
+    line: 1
+    lessonId: sets
+
+- code: |
+    d = []
+    d["a"] = 1
+  expected:
+    title: List used as dictionary
+    message: '`[]` on line 1 makes a list, but `d` is used with keys. For a dictionary, write `d = {}`.'
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    xs = list[1, 2]
+    xs.append(3)
+  expected:
+    title: Type stored, not called
+    message: Without round brackets, line 1 stores the type `list` itself in `xs`. Write `xs = [1, 2]`.
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    age = input()
+    int(age)
+    print(age + 1)
+  stdin:
+    - '5'
+  expected:
+    title: Result was not stored
+    message: '`int(age)` on line 2 makes a new value, but leaves `age` as it was. Write `age = int(age)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    fruits = ["apple" "banana"]
+    print(fruits[1])
+  expected:
+    title: Missing comma joins items
+    message:
+      Without a comma between them, `"apple"` and `"banana"` on line 1 become one item. Add the
+      comma.
+    line: 1
+    lessonId: lists
+
+- code: |
+    stock = {"tea": 3}
+    for item in stock.items():
+        print(stock[item])
+  expected:
+    title: Loop gives pairs
+    message:
+      '`stock.items()` gives pairs, so `item` holds two values at once. Give the loop two names:
+      `for key, value in stock.items():`.'
+    line: 3
+    lessonId: looping-with-enumerate

@@ -1,0 +1,121 @@
+- code: |
+    name = input()
+  expected:
+    title: No more input
+    message: '`input()` asked for an answer, but there were none left. Ask only as often as the task
+      says, and keep each answer in a variable.'
+    line: 1
+    lessonId: asking-with-input
+
+- code: |
+    while True:
+        input()
+  stdin:
+    - a
+  expected:
+    title: No more input
+    message: '`input()` asked for an answer, but there were none left. Check that the loop on line 1
+      stops when it should.'
+    line: 2
+    lessonId: asking-with-input
+
+- code: |
+    def double(n):
+        n = int(input())
+        return n * 2
+  testCode: print(double(2))
+  expected:
+    title: No more input
+    message: '`input()` asked for an answer, but there were none left. If the value arrives as a
+      parameter, use that instead of asking.'
+    line: 2
+    lessonId: asking-with-input
+
+- code: |
+    open("notes.txt")
+  expected:
+    title: File not found
+    message:
+      There is no file called `"notes.txt"` here. Check its spelling and its ending, or create it
+      first with mode `"w"`.
+    line: 1
+    lessonId: missing-files-and-encodings
+
+- code: |
+    import os
+    os.mkdir("a")
+    os.mkdir("a")
+  expected:
+    title: Name already taken
+    message: '`"a"` already exists. Use `Path(…).mkdir(exist_ok=True)` to allow that.'
+    line: 3
+    lessonId: writing-and-appending
+
+- code: |
+    open(".")
+  expected:
+    title: File and folder confused
+    message: '`"."` is a folder, but a file is needed here. Check the path.'
+    line: 1
+    lessonId: pathlib
+
+- code: |
+    with open("a.txt", "w") as file:
+        pass
+    file.write("a")
+  expected:
+    title: File already closed
+    message:
+      A file closes when its `with` block ends or `.close()` runs, and this line uses it after
+      that. Move the line inside the block, or before `.close()`.
+    line: 3
+    lessonId: reading-a-file
+
+- code: |
+    open("a.txt", "w").read()
+  expected:
+    title: Wrong file mode
+    message: This file was opened for writing only. Open it again with mode `"r"` to read it.
+    line: 1
+    lessonId: writing-and-appending
+
+- code: |
+    with open("a.txt", "write") as f:
+        pass
+  expected:
+    title: Wrong file mode
+    message:
+      Python does not know this file mode. Use `"r"` to read, `"w"` to write or `"a"` to add to
+      the end.
+    line: 1
+    lessonId: writing-and-appending
+
+- code: |
+    f = open("a.txt", "w")
+    f.close()
+    f = open("a.txt")
+    f.write("a")
+  expected:
+    title: Wrong file mode
+    message:
+      This file was opened for reading only. Open it with mode `"w"` to replace its contents, or
+      `"a"` to add to them.
+    line: 4
+    lessonId: writing-and-appending
+
+- code: |
+    "é".encode("ascii")
+  expected:
+    title: Wrong text encoding
+    message: This text has a character that the `ascii` encoding cannot store. Use `"utf-8"`, which
+      covers every language.
+    line: 1
+    lessonId: missing-files-and-encodings
+
+- code: |
+    open("a.txt", "w", encoding="utf9")
+  expected:
+    title: Unknown text encoding
+    message: Python has no encoding called `utf9`. The usual one is `"utf-8"`.
+    line: 1
+    lessonId: missing-files-and-encodings

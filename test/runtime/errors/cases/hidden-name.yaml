@@ -1,0 +1,75 @@
+- code: |
+    def f():
+        result = 5
+    f()
+    print(result)
+  expected:
+    title: Name lives somewhere else
+    message:
+      '`result` is created inside `f`, so it only exists there. Return it, and store the result
+      of the call: `result = f()`.'
+    line: 4
+    lessonId: local-and-global
+
+- code: |
+    def greet(name):
+        print(name)
+    greet(name)
+  expected:
+    title: Name lives somewhere else
+    message:
+      '`name` is a parameter of `greet`, so it only exists inside that function. Here, use a real
+      value or a variable of your own.'
+    line: 3
+    lessonId: local-and-global
+
+- code: |
+    def area(w, h):
+        result = w * h
+        return result
+    area(3, 4)
+    print(result)
+  expected:
+    title: Name lives somewhere else
+    message:
+      '`result` is created inside `area`, so it only exists there. Store the result of the call:
+      `result = area(…)`.'
+    line: 5
+    lessonId: local-and-global
+
+- code: |
+    def main():
+        x = 5
+        show()
+    def show():
+        print(x)
+    main()
+  expected:
+    title: Name lives somewhere else
+    message: '`x` only exists inside `main`, so `show` cannot see it. Pass it in as a parameter, or
+      create it here.'
+    line: 5
+    lessonId: local-and-global
+
+- code: |
+    class Dog:
+        def bark(self):
+            print("woof")
+    d = Dog()
+    bark(d)
+  expected:
+    title: Name lives somewhere else
+    message: '`bark` belongs to the class `Dog`, so it needs an object and a dot in front. Write `d.bark`.'
+    line: 5
+    lessonId: methods
+
+- code: |
+    squares = [n * n for n in range(3)]
+    print(n)
+  expected:
+    title: Name only inside comprehension
+    message:
+      '`n` only exists inside the comprehension on line 1. Use the result of the comprehension
+      instead.'
+    line: 2
+    lessonId: list-comprehensions

@@ -1,0 +1,111 @@
+- code: |
+    if True:
+        x = 1
+    	y = 2
+  expected:
+    title: Tabs mixed with spaces
+    message:
+      This block is indented with tabs on some lines and spaces on others. Delete the indentation
+      and redo it with four spaces for each level.
+    line: 3
+    lessonId: if-statements
+
+- code: |
+    if True:
+    print(1)
+  expected:
+    title: Block needs indented lines
+    message: The `if` on line 1 needs at least one indented line under it. Start line 2 four spaces
+      further in than the `if`.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    def greet():
+        # later
+  expected:
+    title: Block needs indented lines
+    message:
+      The `def` on line 1 has no code under it, and comments do not count. Add an indented line,
+      or `pass` if there is nothing to do yet.
+    line: 1
+    lessonId: defining-a-function
+
+- code: |
+    x = 1
+        y = 2
+  expected:
+    title: Unexpected indentation
+    message:
+      This line is indented further than line 1, which does not start a block with a keyword and
+      `:`. Line the two up.
+    line: 2
+    lessonId: if-statements
+
+- code: |2
+     print(1)
+  expected:
+    title: Unexpected indentation
+    message: This line starts with spaces, but it is not inside a block. Remove the spaces in front of it.
+    line: 1
+    lessonId: if-statements
+
+- code: |
+    x = 5
+    if x > 3:
+        print("big")
+    else: x < 3
+        print("small")
+  expected:
+    title: Unexpected indentation
+    message: On line 4, the colon ends the `else` before `x < 3`. Write `elif x < 3:`.
+    line: 4
+    lessonId: if-statements
+
+- code: |
+    if True:
+        x = 1
+      y = 2
+  expected:
+    title: Indentation does not match
+    message:
+      This line starts with 2 spaces, but the blocks above it use 0 or 4. Line it up exactly with
+      the block that it belongs to.
+    line: 3
+    lessonId: if-statements
+
+- code: |
+    x = 3
+    if x == 3:
+        print("three")
+
+        
+     print("done")
+  expected:
+    title: Indentation does not match
+    message:
+      This line starts with 1 space, but the blocks above it use 0 or 4. Line it up exactly with
+      the block that it belongs to.
+    line: 6
+    lessonId: if-statements
+
+- code: |
+    class A:
+            x = 1
+        y = 2
+  expected:
+    title: Indentation does not match
+    message:
+      This line starts with 4 spaces, but its block begins on line 2 with 8. Give every line of a
+      block the same indentation.
+    line: 3
+    lessonId: if-statements
+
+- code: |
+    @property
+    x = 1
+  expected:
+    title: Decorator without a function
+    message: '`@property` must be followed straight away by a `def` with the same indentation.'
+    line: 2
+    lessonId: decorators

@@ -1,0 +1,63 @@
+- code: |
+    class Dog:
+        def bark():
+            pass
+    Dog().bark()
+  expected:
+    title: Method is missing self
+    message:
+      'Python passes the object itself to a method as an extra first value. Add a parameter for
+      it: `def bark(self):`.'
+    line: 2
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def bark(self):
+            pass
+    rex = Dog
+    rex.bark()
+  expected:
+    title: Method needs an object
+    message: '`rex` is the class itself, because line 4 has no brackets after `Dog`. Write `rex =
+      Dog(…)` to make an object.'
+    line: 4
+    lessonId: methods
+
+- code: |
+    class Car:
+        def a(self):
+            return 1
+    print(Car.a())
+  expected:
+    title: Method needs an object
+    message:
+      '`a` is called on the class `Car`, but works on one object. Make an object with `Car(…)`
+      and call `a` on that.'
+    line: 4
+    lessonId: methods
+
+- code: |
+    class Dog:
+        def _init_(self, name):
+            pass
+    Dog("Rex")
+  expected:
+    title: Class has no __init__
+    message: Python looks for a method called exactly `__init__`, with two underscores on each side.
+      Rename `_init_`.
+    line: 2
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            super().__init__(name)
+    Dog("Rex")
+  expected:
+    title: No parent class
+    message:
+      '`super().__init__` is given values, but no parent class has an `__init__` for them. Name
+      the parent, as in `class Dog(Parent):`, and check its `__init__`.'
+    line: 3
+    lessonId: super

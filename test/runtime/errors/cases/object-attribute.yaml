@@ -1,0 +1,147 @@
+- code: |
+    class Dog:
+        def __init__(self):
+            self.name = "Rex"
+    print(Dog.name)
+  expected:
+    title: Class used as object
+    message: '`name` belongs to each object, but this is the class `Dog` itself. Make an object with
+      `Dog(…)` and use its `.name`.'
+    line: 4
+    lessonId: first-class
+
+- code: |
+    class Safe:
+        def __init__(self):
+            self.__code = 1
+    print(Safe().__code)
+  expected:
+    title: Attribute is private
+    message:
+      Two leading underscores hide `__code` from code outside its own class. Reach it through a
+      method or a property, or rename it.
+    line: 4
+    lessonId: properties
+
+- code: |
+    class Pet:
+        def __init__(self):
+            self.name = "a"
+    class Dog(Pet):
+        def __init__(self):
+            pass
+    print(Dog().name)
+  expected:
+    title: Attribute not set yet
+    message:
+      '`name` is set by the `__init__` of `Pet`, which did not run. Call `super().__init__(…)` in
+      the `__init__` of `Dog`.'
+    line: 5
+    lessonId: super
+
+- code: |
+    class Acc:
+        def __innit__(self):
+            self.balance = 0
+    print(Acc().balance)
+  expected:
+    title: Attribute not set yet
+    message: '`__innit__` never ran, so `balance` was not set. Name it exactly `__init__`, with two
+      underscores on each side.'
+    line: 2
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self):
+            name = "Rex"
+    print(Dog().name)
+  expected:
+    title: Not stored on self
+    message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
+      `self.name = …` to keep it on the object.
+    line: 3
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            name = self.name
+    d = Dog("a")
+  expected:
+    title: Not stored on self
+    message:
+      '`name = self.name` reads an attribute that was never set. To store a value on the object,
+      the order is `self.name = name`.'
+    line: 3
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def bark(self):
+            pass
+    Dog().brak()
+  expected:
+    title: Attribute named differently
+    message: '`Dog` has `bark`, but this line asks for `brak`. Use the same name in both places.'
+    line: 4
+    lessonId: methods
+
+- code: |
+    class Dog:
+        pass
+    def bark(self):
+        pass
+    Dog().bark()
+  expected:
+    title: Method outside its class
+    message: '`def bark` is not directly inside `Dog`, so it is not one of its methods. Indent it
+      exactly one level under the `class` line.'
+    line: 3
+    lessonId: methods
+
+- code: |
+    class Dog:
+        pass
+    Dog().sit()
+  expected:
+    title: Class lacks this name
+    message: '`Dog` has nothing called `sit`. Add the method to the class with `def sit(self):`, or
+      check its name.'
+    line: 3
+    lessonId: methods
+
+- code: |
+    class Car:
+        def drive(self, n):
+            self.miles += n
+    Car().drive(1)
+  expected:
+    title: Class lacks this name
+    message: '`Car` has nothing called `miles`. Set it in `__init__` with `self.miles = …`.'
+    line: 3
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self, n):
+            self.n = n
+  testCode: print(Dog("a").name)
+  expected:
+    title: Class lacks this name
+    message:
+      '`Dog` has nothing called `name`. Set it in `__init__` with `self.name = …`, or define it
+      as a method, as the task describes.'
+    line: null
+    lessonId: init-and-self
+
+- code: |
+    class A:
+        __slots__ = ["a"]
+    A().b = 1
+  expected:
+    title: Class lacks this name
+    message: '`A` has nothing called `b`. Its `__slots__` lists the only attributes allowed, so add
+      `"b"` there.'
+    line: 3
+    lessonId: init-and-self

@@ -1,0 +1,178 @@
+- code: |
+    from datetime import date
+    print(date(2025, 1, 1) + 7)
+  expected:
+    title: Dates need date values
+    message: '`+` cannot combine a date with a whole number. Give the number a unit, as in
+      `timedelta(days=7)`, or work with a part such as `.year`.'
+    line: 2
+    lessonId: datetime
+
+- code: |
+    items = [1]
+    items = items + 2
+  expected:
+    title: Adding to a collection
+    message:
+      '`items` holds the list `[1]`, and `+` can only join it to another list. Use `.append(2)`
+      to add an item, or pick out one item to work with.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    s = {1, 2}
+    print(s + {3})
+  expected:
+    title: Adding to a collection
+    message:
+      '`s` holds the set `{1, 2}`, and `+` does not work on sets. Use `.add()` for one item, or
+      `|` to combine two sets.'
+    line: 2
+    lessonId: set-operations
+
+- code: |
+    def pair():
+        return 1, 2
+    x = pair()
+    print(x + 1)
+  expected:
+    title: Adding to a collection
+    message:
+      '`x` holds the tuple `(1, 2)`, and `+` can only join it to another tuple. Pick out one item
+      to work with, or make a one-item tuple with a comma: `(1,)`.'
+    line: 4
+    lessonId: tuples
+
+- code: |
+    items = [1]
+    print("Items: " + items)
+  expected:
+    title: Text plus another type
+    message: '`items` holds the list `[1]`, and `+` only joins text to other text. Pick out the text
+      that you need from it, or write `str(items)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    items = [1]
+    if items > 3:
+        pass
+  expected:
+    title: Whole collection, not item
+    message:
+      '`items` holds the list `[1]`, and `>` does not work between that and a whole number. Use
+      one item, loop over the items, or use `len(items)` if you meant how many there are.'
+    line: 2
+    lessonId: lists
+
+- code: |
+    a = {1, 2}
+    b = [2]
+    print(a & b)
+  expected:
+    title: Whole collection, not item
+    message: '`a` holds the set `{1, 2}`, and `&` does not work between that and a list. Work on the
+      items one by one in a loop, or turn both into sets with `set()`.'
+    line: 3
+    lessonId: lists
+
+- code: |
+    xs = [1, 2]
+    print(xs * 1.1)
+  expected:
+    title: Whole collection, not item
+    message:
+      '`xs` holds the list `[1, 2]`, and `*` does not work between that and a decimal number. Use
+      one item, loop over the items, or use `len(xs)` if you meant how many there are.'
+    line: 2
+    lessonId: lists
+
+- code: |
+    print({1} < [1])
+  expected:
+    title: Whole collection, not item
+    message:
+      '`{1}` is a set, and `<` does not work between that and a list. Work on the items one by
+      one in a loop.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    print({} < {})
+  expected:
+    title: Whole collection, not item
+    message: '`{}` is a dictionary, and `<` does not work between that and a dictionary. Work on the
+      items one by one in a loop.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    print(range(3) + range(3))
+  expected:
+    title: Whole collection, not item
+    message: '`range(3)` gives a range, and `+` does not work between that and a range. Work on the
+      items one by one in a loop.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    class Money:
+        pass
+    print(Money() + Money())
+  expected:
+    title: Class lacks this operator
+    message: Python does not know what `+` means for two `Money` objects. Use one of its attributes
+      instead, or give the class a `__add__` method.
+    line: 3
+    lessonId: operators
+
+- code: |
+    from pathlib import Path
+    Path("a") + "b"
+  expected:
+    title: Class lacks this operator
+    message:
+      Parts of a path are joined with `/`, as in `folder / "notes.txt"`. To use a path as text,
+      wrap it in `str()`.
+    line: 2
+    lessonId: pathlib
+
+- code: |
+    data = b"a"
+    print(data - 1)
+  expected:
+    title: Types do not combine
+    message:
+      '`data` is raw bytes and `1` is a whole number, and `-` does not work between them. Convert
+      one to a type that fits the other.'
+    line: 2
+    lessonId: types-of-values
+
+- code: |
+    print(1j < 2)
+  expected:
+    title: Types do not combine
+    message:
+      '`1j` is a `complex` object and `2` is a whole number, and `<` does not work between them.
+      Convert one to a type that fits the other.'
+    line: 1
+    lessonId: types-of-values
+
+- code: |
+    name = "Al"
+    print("Hi", + name)
+  expected:
+    title: Sign before a non-number
+    message: There is both a comma and a `+` between these values. Keep only one of them.
+    line: 2
+    lessonId: joining-and-repeating
+
+- code: |
+    print("Name:" + + "Al")
+  expected:
+    title: Sign before a non-number
+    message:
+      '`"Al"` is text, and a `+` with nothing on its left only works on a number. Remove the `+`,
+      or convert the value.'
+    line: 1
+    lessonId: joining-and-repeating

@@ -1,0 +1,116 @@
+- code: |
+    double = (x) => x * 2
+  expected:
+    title: Arrow instead of lambda
+    message: Python writes a short function with `lambda` and a colon, not an arrow. Start it with
+      `lambda x:`.
+    line: 1
+    lessonId: functions-as-values
+
+- code: |
+    a = 1
+    if a > 0 && a < 5:
+        print(a)
+  expected:
+    title: Not a Python operator
+    message: Python writes `&&` as `and`. Try `if a > 0 and a < 5:`.
+    line: 2
+    lessonId: and-or-not
+
+- code: |
+    age = 20
+    if age => 18:
+        print("adult")
+  expected:
+    title: Not a Python operator
+    message: Python writes `=>` as `>=`. Try `if age >= 18:`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    a = 1
+    if a <> 2:
+        print(a)
+  expected:
+    title: Not a Python operator
+    message: Python writes `<>` as `!=`. Try `if a != 2:`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    a = 1
+    if a === 1:
+        print(a)
+  expected:
+    title: Not a Python operator
+    message: Python writes `===` as `==`. Try `if a == 1:`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    a = 1
+    if a =! 2:
+        print(a)
+  expected:
+    title: Not a Python operator
+    message: Python writes `=!` as `!=`. Try `if a != 2:`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    x = 1
+    while x not 5:
+        x += 1
+  expected:
+    title: not in wrong place
+    message:
+      '`not` cannot sit between two values. Use `!=` for "is not equal to", or put `not` in front
+      of the whole condition.'
+    line: 2
+    lessonId: and-or-not
+
+- code: |
+    x = 1
+    if x is not in [1]:
+        pass
+  expected:
+    title: not in wrong place
+    message: '`in` needs no `is` before it. Write `if x not in [1]:`.'
+    line: 2
+    lessonId: and-or-not
+
+- code: |
+    if x in not y:
+        pass
+  expected:
+    title: not in wrong place
+    message: The two words go the other way round. Write `if x not in y:`.
+    line: 1
+    lessonId: and-or-not
+
+- code: |
+    done = False
+    if !done:
+        print("go")
+  expected:
+    title: Exclamation mark in code
+    message: Python uses the word `not` instead of `!`. Write `if not done:`.
+    line: 2
+    lessonId: and-or-not
+
+- code: |
+    x = 5!
+  expected:
+    title: Exclamation mark in code
+    message: In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.
+    line: 1
+    lessonId: and-or-not
+
+- code: |
+    count = 0
+    count++
+  expected:
+    title: No ++ or --
+    message: Python has no `++`. Write `count += 1` on a line of its own.
+    line: 2
+    lessonId: changing-a-variable

@@ -1,0 +1,141 @@
+- code: |
+    for (int i = 0; i < 5; i++):
+        print(i)
+  expected:
+    title: Loop from another language
+    message: Python counts with `range`. For example, `for i in range(1, 6):` repeats its block for 1 to 5.
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    do:
+        print(1)
+  expected:
+    title: Loop from another language
+    message: Python has no `do` loop. Use `while True:` and leave it with `break`.
+    line: 1
+    lessonId: while-loops
+
+- code: |
+    goto 10
+  expected:
+    title: Loop from another language
+    message: Python has no `goto`. Use a `while` loop to go back to earlier lines.
+    line: 1
+    lessonId: while-loops
+
+- code: |
+    x = 1
+    if (x > 0) {
+        print(x)
+    }
+  expected:
+    title: Braces around a block
+    message:
+      Python does not put `{ }` around a block. End this line with `:` and indent the lines that
+      belong to it.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    x = 1
+    if x > 1:
+        print(1)
+    else if x > 0:
+        print(2)
+  expected:
+    title: Word from another language
+    message: Python says `elif` instead of `else if`. Write `elif x > 0:`.
+    line: 4
+    lessonId: else-and-elif
+
+- code: |
+    function greet():
+        print("hi")
+  expected:
+    title: Word from another language
+    message: Python says `def` instead of `function`. Write `def greet():`.
+    line: 1
+    lessonId: defining-a-function
+
+- code: |
+    let total = 0
+  expected:
+    title: No declaration needed
+    message:
+      Python creates a variable when you give it a value, so it needs no `let` in front. Write
+      `total = 0`.
+    line: 1
+    lessonId: variables
+
+- code: |
+    int age = 5
+  expected:
+    title: No declaration needed
+    message:
+      Python creates a variable when you give it a value, so it needs no `int` in front. Write
+      `age = 5`.
+    line: 1
+    lessonId: variables
+
+- code: |
+    class Dog:
+        pass
+    rex = new Dog()
+  expected:
+    title: No new needed
+    message: Python makes an object when you call its class, without `new`. Write `rex = Dog()`.
+    line: 3
+    lessonId: first-class
+
+- code: |
+    x = 1
+    if x > 0 then
+        print(x)
+  expected:
+    title: Word instead of colon
+    message: Python uses a colon where other languages say `then`. Write `if x > 0:`.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    if True:
+        print(1)
+    end if
+  expected:
+    title: No end marker needed
+    message: A Python block ends where its indentation ends. Delete `end if`.
+    line: 3
+    lessonId: if-statements
+
+- code: |
+    pritn "hi"
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print("hi")`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    print "hello"
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it. Write `print("hello")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    name = input "Name? "
+  expected:
+    title: Call without brackets
+    message: '`input` needs round brackets around what you give it. Write `name = input("Name? ")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    raise ValueError, "bad"
+  expected:
+    title: Old way to raise
+    message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
+    line: 1
+    lessonId: raise

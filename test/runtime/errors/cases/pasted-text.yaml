@@ -1,0 +1,83 @@
+- code: |
+    open("helpers.py", "w").write("def f()")
+    import helpers
+  expected:
+    title: Mistake in other code
+    message: The mistake is in `helpers.py`, which this line imports. Python reports `expected ':'` there.
+    line: 2
+    lessonId: own-module
+
+- code: |
+    print(eval("1 +"))
+  expected:
+    title: Mistake in other code
+    message:
+      The text given to `eval()` is not valid Python. To read a number, use `int()` or `float()`
+      instead.
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    >>> print("hi")
+  expected:
+    title: Copied prompt marks
+    message:
+      Marks such as `>>>` come from an interactive Python session and are not part of the code.
+      Delete them from the start of each line.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    pip install requests
+  expected:
+    title: Packages cannot be installed
+    message: This is a command for a computer's terminal, not Python code. Snakelet has Python's
+      standard library only, so remove the line.
+    line: 1
+    lessonId: moving-to-a-computer
+
+- code: |
+    python main.py
+  expected:
+    title: A terminal command
+    message:
+      "`python main.py` is a command for a computer's terminal, not Python code. Remove it: here,
+      the Run button starts your program."
+    line: 1
+    lessonId: moving-to-a-computer
+
+- code: |
+    ```python
+    print(1)
+  expected:
+    title: Copied formatting marks
+    message: The three backticks only mark where code starts and ends on a web page. Delete this line.
+    line: 1
+    lessonId: null
+
+- code: |
+    1 total = 0
+  expected:
+    title: Copied line number
+    message:
+      'This line starts with a number, which looks like a copied line number. Remove it: `total =
+      0`.'
+    line: 1
+    lessonId: null
+
+- code: |
+    // don't forget
+    print(1)
+  expected:
+    title: Wrong comment mark
+    message: Python comments start with `#`. Write `#` instead of `//`.
+    line: 1
+    lessonId: comments
+
+- code: |
+    x = 5 // the start value
+  expected:
+    title: Wrong comment mark
+    message: Python comments start with `#`. Write `#` instead of `//`.
+    line: 1
+    lessonId: comments

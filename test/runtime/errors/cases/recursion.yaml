@@ -1,0 +1,63 @@
+- code: |
+    class Box:
+        @property
+        def size(self):
+            return self.size
+    Box().size
+  expected:
+    title: Property calls itself
+    message: Inside this property, `self.size` runs the property again, without end. Keep the value
+      under another name, such as `self._size`.
+    line: 4
+    lessonId: properties
+
+- code: |
+    def count(n):
+        return count(n - 1)
+    count(3)
+  expected:
+    title: Calls that never end
+    message: '`count` calls itself every time, so it never finishes. Add an `if` that returns before
+      that call.'
+    line: 2
+    lessonId: recursion
+
+- code: |
+    def count(n):
+        if n == 0:
+            return 0
+        return count(n - 2)
+    count(3)
+  expected:
+    title: Calls that never end
+    message:
+      '`count` called itself too many times without reaching a case that stops. Check that each
+      call moves towards that case, cannot skip past it, and returns there.'
+    line: 4
+    lessonId: recursion
+
+- code: |
+    def count(n):
+        print(n)
+        count(n - 1)
+    count(3)
+  expected:
+    title: Calls that never end
+    message: "`count` calls itself every time, so it never finishes. Add an `if` that returns before
+      that call, or remove the call's indentation if it belongs outside the function."
+    line: 3
+    lessonId: recursion
+
+- code: |
+    def f(n):
+        if n == 0:
+            return 1
+        return n * f(n)
+    print(f(3))
+  expected:
+    title: Calls that never end
+    message:
+      '`f` calls itself with the same values that it received, so it gets no closer to stopping.
+      Pass a smaller problem each time.'
+    line: 4
+    lessonId: recursion

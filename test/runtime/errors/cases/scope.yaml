@@ -1,0 +1,100 @@
+- code: |
+    def f(xs):
+        max = max(xs)
+  testCode: f([1])
+  expected:
+    title: Variable hides a function
+    message: This function has a variable called `max`, which hides the function `max()`. Give the
+      variable another name.
+    line: 2
+    lessonId: naming-things
+
+- code: |
+    count = 0
+    def add():
+        count += 1
+    add()
+  expected:
+    title: Changing an outside variable
+    message: '`add` assigns to `count`, so it gets its own `count`, which has no value yet. Pass the
+      value in and return the new one, or start the function with `global count`.'
+    line: 3
+    lessonId: local-and-global
+
+- code: |
+    stock = {tea: 3}
+  expected:
+    title: Key needs quotes
+    message: Without quotes, Python reads the key `tea` as a variable. Write `"tea"`.
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    age: 5
+    print(age)
+  expected:
+    title: Colon instead of =
+    message: The colon on line 1 only describes `age`, and gives it no value. Write `age = 5`.
+    line: 1
+    lessonId: variables
+
+- code: |
+    class Dog:
+        def bark(dog):
+            print(self)
+    Dog().bark()
+  expected:
+    title: Missing self parameter
+    message:
+      '`bark` uses `self`, but has no parameter with that name. Make `self` its first parameter
+      on line 2.'
+    line: 3
+    lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            self.name = name
+    d = Dog("a")
+    print(self.name)
+  expected:
+    title: Missing self parameter
+    message: '`self` only exists inside a method. Indent this line into one, or use the name of your
+      object instead.'
+    line: 5
+    lessonId: init-and-self
+
+- code: |
+    x = 1
+    del x
+    print(x)
+  expected:
+    title: Name was deleted
+    message: '`x` was removed by `del` on line 2. Use it before that line, or give it a new value.'
+    line: 3
+    lessonId: variables
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            self.name = name
+        def bark(self):
+            print(name)
+    Dog("Rex").bark()
+  expected:
+    title: Missing self before name
+    message: '`name` belongs to the object, so a method cannot use it by its bare name. Write `self.name`.'
+    line: 5
+    lessonId: init-and-self
+
+- code: |
+    class A:
+        count = 0
+        def __init__(self):
+            count += 1
+    A()
+  expected:
+    title: Missing self before name
+    message: '`count` belongs to the class, so a method cannot use it by its bare name. Write `A.count`.'
+    line: 4
+    lessonId: init-and-self

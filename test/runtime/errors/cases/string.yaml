@@ -1,0 +1,189 @@
+- code: |
+    print(“hello”)
+  expected:
+    title: Curly quotes
+    message:
+      This line has a curly quote, and Python only understands straight ones. Retype it as `"` or
+      `'`.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print('It's late')
+  expected:
+    title: Apostrophe ends the text
+    message:
+      The `'` inside your text ends it too early. Put double quotes (`"`) around the whole text,
+      or write `\'` inside it.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    path = "C:\temp\"
+  expected:
+    title: Backslash hides the quote
+    message: A backslash before a quote makes that quote part of the text, so this text never ends.
+      Write `\\` for a real backslash, or add a closing quote.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    text = """hello
+    print(text)
+  expected:
+    title: Triple quotes never closed
+    message:
+      The text that starts here with `"""` never ends. Close it with the same three quotes, or
+      use one quote at each end.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print("hello')
+  expected:
+    title: Quotes do not match
+    message: 'This text opens with `"` but closes with `''`. Use the same quote at both ends: `"hello"`.'
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print(I'm here)
+  expected:
+    title: Text without quotes
+    message:
+      Python reads these words as code, and the apostrophe as the start of some text. Put double
+      quotes around the words, or start them with `#` if they are a comment.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    print("hello)
+  expected:
+    title: Missing quote
+    message: The text that starts with `"` is not closed on this line. Add `"` where it ends.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print(hello")
+  expected:
+    title: Missing quote
+    message: This text has a closing `"` but no opening one. Add `"` where the text starts.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    name = "Al"
+    print("Hi, " + name + "!)
+  expected:
+    title: Missing quote
+    message: One `"` on this line has no partner. Check that every piece of text has a quote at its
+      start and another at its end.
+    line: 2
+    lessonId: quotes-and-escapes
+
+- code: |
+    print("one
+    two")
+  expected:
+    title: Missing quote
+    message: The text that starts with `"` is not closed on this line. Add `"` where it ends, or use
+      triple quotes for text on several lines.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print("C:\Users\me")
+  expected:
+    title: Backslash in text
+    message:
+      In text, a backslash starts a special code such as `\n`, and this one is not a valid code.
+      Write `\\` for a real backslash, or put `r` before the opening quote.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print("a" + \n)
+  expected:
+    title: Backslash outside quotes
+    message: '`\n` only works inside quotes. Write it as text: `"\n"`.'
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    half = 10 \ 2
+  expected:
+    title: Backslash outside quotes
+    message: Outside quotes, `\` joins a line to the next one, so nothing may follow it, not even a
+      space. To divide, use `/`.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    print(f"Total: {}")
+  expected:
+    title: Empty braces in f-string
+    message:
+      Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write
+      `{{}}` to show the braces themselves.
+    line: 1
+    lessonId: f-strings
+
+- code: |
+    name = "Al"
+    print(f"Hi name}")
+  expected:
+    title: Unmatched brace in f-string
+    message:
+      This f-string has a `}` with no `{` before it. Add the `{`, remove the `}`, or write `}}`
+      to show a real brace.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    name = "Al"
+    print(f"Hi {name")
+  expected:
+    title: Unclosed brace in f-string
+    message: A `{` in this f-string is never closed. Add `}` straight after the value that it shows.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    name = "Al"
+    print(f"Hi {name!}")
+  expected:
+    title: Exclamation mark inside braces
+    message:
+      Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an
+      exclamation mark, move it after the `}`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    print(f"Hi {first name}")
+  expected:
+    title: Not code inside braces
+    message:
+      'The braces of an f-string must hold one complete value, such as `{price}`, with any format
+      after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
+    line: 1
+    lessonId: f-strings
+
+- code: |
+    data = b"café"
+  expected:
+    title: Text and bytes mixed
+    message:
+      A `b` before the quotes makes raw bytes, which hold only plain ASCII and cannot be joined
+      to text. Remove the `b`, and use `.encode()` if you need bytes.
+    line: 1
+    lessonId: missing-files-and-encodings
+
+- code: |
+    print(fb"x")
+  expected:
+    title: Clashing letters before quotes
+    message: Text cannot have both `b` and `f` before its opening quote. Keep only one of them.
+    line: 1
+    lessonId: f-strings

@@ -1,0 +1,175 @@
+- code: |
+    raise AgeError("no")
+  expected:
+    title: Unknown exception type
+    message:
+      There is no exception called `AgeError`. Use the exact name from the error report, such as
+      `ValueError`, or define it with `class AgeError(Exception):`.
+    line: 1
+    lessonId: custom-exceptions
+
+- code: |
+    greet("Ana")
+  expected:
+    title: Function never defined
+    message:
+      '`greet` is called here, but is not defined or imported anywhere. Create it with `def`, or
+      check its spelling.'
+    line: 1
+    lessonId: defining-a-function
+
+- code: |
+    open("helpers.py", "w").write("def greet(): pass")
+    import helpers
+    greet()
+  expected:
+    title: Function never defined
+    message: '`greet` is not defined in this program. If it is in `helpers`, write `helpers.greet`.'
+    line: 3
+    lessonId: defining-a-function
+
+- code: |
+    open(notes.txt)
+  expected:
+    title: File name needs quotes
+    message: Without quotes, Python reads `notes` as a variable. A file name is text, so write
+      `"notes.txt"`.
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    class Dog(name, age):
+        pass
+  expected:
+    title: Unknown parent class
+    message:
+      The brackets of a `class` line hold a parent class, and there is none called `name`. Values
+      for each object belong in `def __init__(self, …):`.
+    line: 1
+    lessonId: init-and-self
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass
+    class P:
+        x
+        y
+  expected:
+    title: Field needs a type
+    message: 'A bare name in a class does not create a field. Give it a type, as in `x: str`, or a value.'
+    line: 4
+    lessonId: dataclasses
+
+- code: |
+    def sort_age(lst):
+        return sorted(lst, key=age)
+  testCode: sort_age([("M", 2), ("F", 3)])
+  expected:
+    title: key needs a function
+    message:
+      'Nothing is called `age` here. `key=` needs a function that picks the part to compare, such
+      as `lambda item: item[1]`.'
+    line: 2
+    lessonId: sorting
+
+- code: |
+    input("Name: ")
+    print(name)
+  stdin:
+    - Al
+  expected:
+    title: Answer was not stored
+    message: 'Nothing is called `name`, and the answer on line 1 is not kept. Store it with `name =
+      input("Name: ")`.'
+    line: 2
+    lessonId: asking-with-input
+
+- code: |
+    print(hello)
+  expected:
+    title: Name has no value
+    message:
+      'Python reads `hello` as a variable, but nothing has that name. If it is text, put it in
+      quotes: `"hello"`. If it is a variable, give it a value first.'
+    line: 1
+    lessonId: variables
+
+- code: |
+    def search(x, seq):
+        for i, e in enumerate(seq):
+            if x <= elem:
+                return i
+  testCode: search(4, (1, 5))
+  expected:
+    title: Name has no value
+    message:
+      Python reads `elem` as a variable, but nothing has that name. If you meant `e`, use that
+      name; if not, give `elem` a value first, or put it in quotes as text.
+    line: 3
+    lessonId: variables
+
+- code: |
+    with open("a.txt", "w"):
+        f.write("a")
+  expected:
+    title: Name has no value
+    message: Python reads `f` as a variable, but nothing has that name. To name the file, end line 1
+      with `as f:`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    def double(n):
+        return num * 2
+    print(double(2))
+  expected:
+    title: Name has no value
+    message: Python reads `num` as a variable, but nothing has that name. If you meant `n`, use that
+      name; if not, give `num` a value first.
+    line: 2
+    lessonId: variables
+
+- code: |
+    class Car:
+        def __init__(self):
+            self.make = make
+    c = Car()
+  expected:
+    title: Name has no value
+    message:
+      Python reads `make` as a variable, but nothing has that name. Add `make` to the parameters
+      of this method.
+    line: 3
+    lessonId: variables
+
+- code: |
+    nums = [3, 1]
+    for n in nums:
+        evens.append(n)
+  expected:
+    title: Name has no value
+    message:
+      Python reads `evens` as a variable, but nothing has that name. Create the list first with
+      `evens = []`.
+    line: 3
+    lessonId: variables
+
+- code: |
+    squares = [x**2 for i in range(5)]
+  expected:
+    title: Name has no value
+    message:
+      Python reads `x` as a variable, but nothing has that name. The `for` here calls each item
+      `i`, so use that name if you meant the item.
+    line: 1
+    lessonId: variables
+
+- code: |
+    print(f"Total: {total}")
+  expected:
+    title: Name has no value
+    message:
+      Python reads `total` as a variable, but nothing has that name. Give it a value with `total
+      = …` before this line.
+    line: 1
+    lessonId: variables

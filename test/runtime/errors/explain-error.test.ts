@@ -1,0 +1,138 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import * as fc from 'fast-check';
+import memoize from 'lodash/memoize';
+import { parse } from 'yaml';
+
+import { explainError } from '@/domain/errors/explain-error';
+import { GENERAL_EXPLANATIONS } from '@/domain/errors/general-explanations';
+import { KEYWORD_LESSON_IDS, TYPE_LESSON_IDS } from '@/domain/errors/lesson-links';
+import { matchRule } from '@/domain/errors/match-rule';
+import * as ruleLists from '@/domain/errors/rule-order';
+import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
+import { setUpPython } from '@/test/support/real-python';
+
+const CASE_DIRECTORY = path.join(__dirname, 'cases');
+
+const python = setUpPython();
+const rules = Object.values(ruleLists).flat();
+const families = readdirSync(CASE_DIRECTORY).map((fileName) => ({
+  fileName,
+  cases: parse(readFileSync(path.join(CASE_DIRECTORY, fileName), 'utf8')),
+}));
+const allCases = families.flatMap(({ cases }) => cases);
+
+const runCase = memoize(({ code, stdin = [], testCode }) =>
+  python.runner.run(code, stdin, { testCode }),
+);
+
+async function runAllCases() {
+  const runs = [];
+  for (const testCase of allCases)
+    runs.push({ code: testCase.code, result: await runCase(testCase) });
+  return runs;
+}
+
+async function explainProgram(code) {
+  return explainError(await runCase({ code }), code);
+}
+
+describe.each(families)('$fileName', ({ cases }) => {
+  it.each(cases)('case $#: $expected.title', async (testCase) => {
+    const explanation = explainError(await runCase(testCase), testCase.code);
+
+    expect(explanation).toEqual({ ...testCase.expected, isFallback: false });
+  });
+});
+
+describe('the rule tables', () => {
+  it('have a failing program for every rule', async () => {
+    const matchedRules = (await runAllCases()).map(
+      ({ result, code }) => matchRule(result, code)?.rule,
+    );
+
+    expect(rules.filter((rule) => !matchedRules.includes(rule))).toEqual([]);
+  });
+
+  it('link only to lessons that exist', () => {
+    const lessonIds = readdirSync(path.join(CONTENT_DIRECTORY, 'courses'), { recursive: true }).map(
+      (filePath) => path.basename(filePath, '.yaml'),
+    );
+    const linkedIds = [
+      ...rules,
+      ...GENERAL_EXPLANATIONS.values(),
+      ...allCases.map(({ expected }) => expected),
+    ]
+      .map(({ lessonId }) => lessonId)
+      .concat([...KEYWORD_LESSON_IDS.values(), ...TYPE_LESSON_IDS.values()]);
+
+    expect(linkedIds.filter((id) => id !== null && !lessonIds.includes(id))).toEqual([]);
+  });
+
+  it('have titles of two to five words', () => {
+    expect(rules.filter(({ title }) => !/^\S+(?: \S+){1,4}$/.test(title))).toEqual([]);
+  });
+});
+
+describe('explainError', () => {
+  it.each(['completed', 'stopped', 'replay_failed', 'crashed', 'unavailable'])(
+    'returns null for the status %s',
+    (status) => {
+      expect(explainError({ status, error: null }, 'print(1)')).toBeNull();
+    },
+  );
+
+  it('falls back to the exception type when no rule applies', async () => {
+    expect(await explainProgram('print(1 << -1)')).toMatchObject({
+      title: 'A value does not fit',
+      line: 1,
+      isFallback: true,
+    });
+  });
+
+  it('falls back for a timeout without an error', () => {
+    expect(explainError({ status: 'timeout', error: null }, 'sum(range(10 ** 12))')).toMatchObject({
+      title: 'Out of time',
+      line: null,
+      isFallback: true,
+    });
+  });
+
+  it('ignores operators in strings and comments', async () => {
+    const explanation = await explainProgram('if text == "a && b"  # => c\n    pass');
+
+    expect(explanation.title).toBe('Missing colon');
+  });
+
+  it('reads CRLF line endings', async () => {
+    const explanation = await explainProgram('x = 1\r\nif x\r\n    pass\r\n');
+
+    expect(explanation.message).toContain('Write `if x:`.');
+  });
+
+  it("keeps the learner's backticks out of the markup", async () => {
+    const explanation = await explainProgram('int("a`b")');
+
+    expect(explanation.message).toContain('`"aˋb"`');
+  });
+
+  it('shortens a long code span', async () => {
+    const explanation = await explainProgram(`if ${'a'.repeat(200)}\n    pass`);
+
+    expect(explanation.message).toContain(`\`if ${'a'.repeat(96)}…\``);
+  });
+
+  it('gives balanced markup for any error paired with any other source', async () => {
+    const runs = await runAllCases();
+    const anyResult = fc.constantFrom(...runs.map(({ result }) => result));
+    const anyCode = fc.oneof(fc.constantFrom(...runs.map(({ code }) => code)), fc.string());
+
+    fc.assert(
+      fc.property(anyResult, anyCode, (result, code) => {
+        expect(explainError(result, code).message).toMatch(/^[^`]*(?:`[^`]+`[^`]*)*$/);
+      }),
+      { numRuns: 5_000 },
+    );
+  });
+});
