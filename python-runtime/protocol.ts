@@ -96,7 +96,7 @@ export const runtimeMessageSchema = z.discriminatedUnion('type', [
     ),
   }),
   z.object({ type: z.literal('testStarted') }),
-  z.object({ type: z.literal('traceStarted') }),
+  z.object({ type: z.literal('traceStarted'), outcome: runOutcomeSchema }),
   z.object({ type: z.literal('needInput'), durationMs: z.number() }),
   z.object({ type: z.literal('finished'), outcome: runOutcomeSchema, heapByteCount: z.number() }),
 ]);

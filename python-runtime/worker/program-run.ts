@@ -68,6 +68,8 @@ export class ProgramRun {
       this.finish({ status: 'timeout', traceback: null, error: null });
     } else if (status === 'need_input') {
       this.sendMessage({ type: 'needInput', durationMs: this.durationMs });
+    } else if (this.isReplaying && (status === 'completed' || status === 'error')) {
+      this.finish({ status: 'replay_failed', traceback: null, error: null });
     } else {
       this.finish({ status, traceback, error });
     }
@@ -122,19 +124,21 @@ export class ProgramRun {
 
   private finish(result: Pick<RunOutcome, 'status' | 'traceback' | 'error'>): void {
     const outputFiles = collectOutputFiles(this.interpreter.listFiles(), this.request.inputFiles);
-    const trace = this.request.shouldTrace ? this.createTrace(result.status) : null;
+    const outcome = { ...result, outputFiles, trace: null, durationMs: this.durationMs };
+    const trace = this.request.shouldTrace ? this.createTrace(outcome) : null;
     this.sendMessage({
       type: 'finished',
-      outcome: { ...result, outputFiles, trace, durationMs: this.durationMs },
+      outcome: { ...outcome, trace },
       heapByteCount: this.interpreter.getHeapByteCount(),
     });
   }
 
-  private createTrace(status: RunOutcome['status']): PackedTrace | null {
+  private createTrace(outcome: RunOutcome): PackedTrace | null {
+    const { status } = outcome;
     if (status === 'crashed' || status === 'replay_failed' || this.replayLog.hasOverflowed) {
       return null;
     }
-    this.sendMessage({ type: 'traceStarted' });
+    this.sendMessage({ type: 'traceStarted', outcome });
     return recordTrace(this.interpreter, {
       request: { ...this.request, stdin: this.stdinLines },
       sources: this.replayLog.createSources(),

@@ -12,6 +12,7 @@ export class ActiveRun {
   private stderr = '';
   private durationAtPromptMs = 0;
   private resumeTimeMs = 0;
+  private untracedOutcome: RunOutcome | null = null;
 
   constructor(
     code: string,
@@ -38,6 +39,10 @@ export class ActiveRun {
 
   markTestStarted(): void {
     this.isStdoutGraded = true;
+  }
+
+  markTraceStarted(outcome: RunOutcome): void {
+    this.untracedOutcome = outcome;
   }
 
   appendOutput(chunks: OutputChunk[]): void {
@@ -67,6 +72,8 @@ export class ActiveRun {
 
   /** Resolves the run with the output so far, when the worker will deliver no outcome. */
   abort(status: RunStatus): void {
+    // A failure while recording costs the trace, not the program's result.
+    if (this.untracedOutcome && status !== 'stopped') return this.complete(this.untracedOutcome);
     const executingMs = this.phase === 'executing' ? Date.now() - this.resumeTimeMs : 0;
     const durationMs = this.durationAtPromptMs + executingMs;
     this.complete({

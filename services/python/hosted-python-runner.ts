@@ -143,6 +143,7 @@ export class HostedPythonRunner implements PythonRunner {
       case 'testStarted':
         return run.markTestStarted();
       case 'traceStarted':
+        run.markTraceStarted(message.outcome);
         return this.restartWatchdog();
       case 'needInput':
         clearTimeout(this.watchdogTimer);

@@ -1,5 +1,14 @@
 import { HostedPythonRunner } from '@/services/python/hosted-python-runner';
 
+const COMPLETED_OUTCOME = {
+  status: 'completed',
+  traceback: null,
+  error: null,
+  outputFiles: [],
+  trace: null,
+  durationMs: 1,
+};
+
 let pages;
 let readAsset;
 let runner;
@@ -26,15 +35,7 @@ const emitNeedInput = () => emit({ type: 'needInput', durationMs: 1 });
 const getClosedFlags = () => pages.map((page) => page.isClosed);
 
 function emitFinished(status = 'completed', heapByteCount = 30_000_000) {
-  const outcome = {
-    status,
-    traceback: null,
-    error: null,
-    outputFiles: [],
-    trace: null,
-    durationMs: 1,
-  };
-  emit({ type: 'finished', outcome, heapByteCount });
+  emit({ type: 'finished', outcome: { ...COMPLETED_OUTCOME, status }, heapByteCount });
 }
 
 function startRun() {
@@ -141,13 +142,19 @@ describe('watchdog', () => {
     expect((await resultPromise).status).toBe('timeout');
   });
 
-  it('gives the trace pass its own time', async () => {
+  it("keeps the program's result when the trace pass times out", async () => {
     const resultPromise = startRun();
+    emit({ type: 'traceStarted', outcome: COMPLETED_OUTCOME });
+    jest.advanceTimersByTime(6_000);
+    expect(await resultPromise).toMatchObject({ status: 'completed', trace: null });
+  });
+
+  it('gives the trace pass its own time', () => {
+    startRun();
     jest.advanceTimersByTime(4_000);
-    emit({ type: 'traceStarted' });
+    emit({ type: 'traceStarted', outcome: COMPLETED_OUTCOME });
     jest.advanceTimersByTime(5_000);
-    emitFinished();
-    expect((await resultPromise).status).toBe('completed');
+    expect(getClosedFlags()).toEqual([false]);
   });
 });
 
