@@ -40,7 +40,7 @@ export function SearchResultRow({
 
   return (
     <ListRow
-      label={`${document.title}, ${context}${isLocked ? ', locked' : ''}`}
+      label={[document.title, excerpt, context, isLocked && 'locked'].filter(Boolean).join(', ')}
       title={<MarkedText text={document.title} terms={terms} />}
       subtitle={excerpt ? <MarkedText text={excerpt} terms={terms} /> : context}
       leading={

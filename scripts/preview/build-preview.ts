@@ -2,8 +2,9 @@
 import { cpSync, mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { runExpo } from '@/scripts/run-expo';
+
 import { PREVIEW_DIRECTORY } from './preview-server';
-import { runExpo } from './run-expo';
 
 const bundlePath = path.join(PREVIEW_DIRECTORY, 'dev', 'index.bundle');
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 import { loadLicenses } from '@/services/licenses';
 
-import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './run-expo';
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runReleaseCommand } from './run-expo';
 
 // The Hermes compiler has no binary for Linux on Arm.
 const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
@@ -25,7 +25,7 @@ describe.each(['android', 'ios'])('%s export', (platform) => {
   beforeAll(() => {
     const flags = ['--source-maps', '--dump-assetmap', '--output-dir', outputDirectory];
     if (!canCompileBytecode) flags.push('--no-bytecode');
-    runExpo(['export', '--platform', platform, ...flags], PROJECT_DIRECTORY);
+    runReleaseCommand(['export', '--platform', platform, ...flags], PROJECT_DIRECTORY);
 
     const bundlePath = JSON.parse(readOutputFile('metadata.json')).fileMetadata[platform].bundle;
     bundle = readOutputFile(bundlePath);

@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
+import { runExpo } from '@/scripts/run-expo';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
@@ -12,17 +13,10 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
-export function runExpo(args, workingDirectory) {
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+export function runReleaseCommand(cliArguments, workingDirectory) {
+  runExpo(cliArguments, {
     cwd: workingDirectory,
-    env: {
-      ...process.env,
-      CI: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_OFFLINE: '1',
-      JEST_WORKER_ID: undefined,
-      NODE_ENV: 'production',
-    },
+    env: { CI: '1', JEST_WORKER_ID: undefined, NODE_ENV: 'production' },
     stdio: 'pipe',
   });
 }
@@ -39,6 +33,6 @@ export function prebuildProject(platform) {
     path.join(PROJECT_DIRECTORY, 'node_modules'),
     path.join(copyDirectory, 'node_modules'),
   );
-  runExpo(['prebuild', '--no-install', '--platform', platform], copyDirectory);
+  runReleaseCommand(['prebuild', '--no-install', '--platform', platform], copyDirectory);
   return path.join(copyDirectory, platform);
 }
