@@ -21,7 +21,7 @@ export interface Definition {
   className: string;
 }
 
-/** Finds a function by its name or its qualified name, such as `Dog.bark`. */
+/** Finds the last definition of a function by its name or its qualified name, such as `Dog.bark`. */
 export function findDefinition(
   { statements }: ErrorContext,
   qualifiedName: string,
@@ -31,7 +31,8 @@ export function findDefinition(
     (statement) => name && getFirstWord(statement) === 'def' && getDefinedName(statement) === name,
   );
   const statement =
-    candidates.find(({ parent }) => getDefinedName(parent) === ownerName) ?? candidates.pop();
+    candidates.filter(({ parent }) => getDefinedName(parent) === ownerName).pop() ??
+    candidates.pop();
   if (!statement) return undefined;
   const [parameterList] = captureGroups(statement.text, /\((.*)\)/);
   return {

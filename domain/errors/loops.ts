@@ -19,18 +19,25 @@ function isLoopHeader(statement: Statement): boolean {
   return /^(?:while|for)\b/.test(statement.text);
 }
 
-/** Lists the loops around the running line, innermost first. Without one, the loops that print. */
-export function listRunningLoops({ statement, statements }: ErrorContext): Loop[] {
-  const headers = statement
-    ? []
-    : statements.filter(
-        (header) =>
-          isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bprint\(/),
-      );
+function listLoopHeaders({ statement, statements, error }: ErrorContext): Statement[] {
+  const headers: Statement[] = [];
   for (let block = statement; block; block = block.parent) {
     if (isLoopHeader(block)) headers.push(block);
   }
-  return headers.map((header) => {
+  const callee = statement ? error.functionName : 'print';
+  if (headers.length > 0 || !callee) return headers;
+  return statements.filter(
+    (header) =>
+      isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bNAME\(/, callee),
+  );
+}
+
+/**
+ * Lists the loops around the running line, innermost first, or else the loops that call its
+ * function. When the running line is unknown, lists the loops that print.
+ */
+export function listRunningLoops(context: ErrorContext): Loop[] {
+  return listLoopHeaders(context).map((header) => {
     const [head = '', ...inlineBody] = splitItems(header.text, ':');
     const body =
       inlineBody.length > 0 ? [{ ...header, text: inlineBody.join(':') }] : listBody(header);

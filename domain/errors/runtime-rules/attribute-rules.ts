@@ -47,6 +47,11 @@ const EQUIVALENTS: [RegExp, RegExp, string][] = [
   [/timedelta$/, /^(?:years|months|weeks)$/, 'VALUE.days'],
 ];
 
+/** Returns an empty string when a library call, not the marked expression, read `name`. */
+function getAttributeOwner({ marked }: ErrorContext, name: string): string {
+  return marked.endsWith(name) ? getReceiver(marked) : '';
+}
+
 function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
   const receiver = getReceiver(context.marked);
   if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
@@ -126,7 +131,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       const [owner] = findMethodOwners(name);
-      const receiver = context.marked.endsWith(name) ? getReceiver(context.marked) : '';
+      const receiver = getAttributeOwner(context, name);
       return (
         owner &&
         typeName !== 'super' && {
@@ -215,7 +220,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
         return `The type \`${getReceiver(context.marked)}\` has no \`.${name}\`. ${name === 'now' ? 'Use `date.today()` or `datetime.now()`.' : 'Check the name, and whether you meant one of your own values before the dot.'}`;
       const member = findStatement(context.statements, /^(?:def |self\.)NAME\b|^NAME *:/, name);
       const className = getDefinedName(findEnclosing(member, 'class'));
-      const receiver = context.marked.endsWith(name) ? getReceiver(context.marked) : '';
+      const receiver = getAttributeOwner(context, name);
       const cause = `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`.`;
       if (className)
         return `${cause} That belongs to \`${className}\` objects, so use one of those here.`;

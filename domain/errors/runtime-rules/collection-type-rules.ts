@@ -148,7 +148,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     pattern: /^cannot unpack non-iterable (\S+) object/,
     explain: (context, typeName) => {
       if (context.marked.startsWith('self,')) return null;
-      const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]$/);
+      const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]?$/);
       const advice = source
         ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source})`}\` to get pairs.`
         : 'Give one value for each name.';

@@ -10,7 +10,12 @@ import {
   type Loop,
 } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern, findStatement, getFirstWord } from '@/domain/errors/statements';
+import {
+  createNamePattern,
+  findEnclosing,
+  findStatement,
+  getFirstWord,
+} from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
@@ -66,7 +71,11 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
         names.some((name) => listUpdates(context, loop, name).length > 0)
       )
         return false;
-      if (!context.statement && findStatement(loop.body, LOOP_EXIT)) return false;
+      const isInnermost = [
+        context.statement,
+        findEnclosing(context.statement, 'while', 'for'),
+      ].includes(loop.header);
+      if (!isInnermost && findStatement(loop.body, LOOP_EXIT)) return false;
       const attempt = names
         .map((name) =>
           findStatement(loop.body, /^(?:NAME *(?:[-+*/]+|==) *[^=]|(?:\+\+|--)NAME)/, name),
@@ -146,6 +155,19 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
       `After ${TIME_LIMIT_TEXT}, Python was still working out \`${context.marked}\`. The answer is enormous, so try smaller numbers.`,
   },
   {
+    title: 'Too many calls',
+    lessonId: 'recursion',
+    explain: (context) => {
+      const name = context.error.functionName ?? '';
+      return (
+        !findEnclosing(context.statement, 'while') &&
+        getFirstWord(context.statement) !== 'while' &&
+        findStatement(findDefinition(context, name)?.body ?? [], /\bNAME\(/, name) &&
+        `After ${TIME_LIMIT_TEXT}, \`${name}\` was still calling itself. Try a smaller value, or remember results so that they are not worked out again.`
+      );
+    },
+  },
+  {
     title: 'Loop ran too long',
     lessonId: 'while-loops',
     explain: (context) => {
@@ -155,17 +177,6 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
       const cause = `After ${TIME_LIMIT_TEXT}, the loop on line ${loop.header.lineNumber} was still running.`;
       if (!loop.condition) return `${cause} Give it fewer rounds, or less work in each one.`;
       return `${cause} Check that ${loop.condition === 'True' ? 'the line that leaves it can be reached' : `\`${loop.condition}\` can become false`}.`;
-    },
-  },
-  {
-    title: 'Too many calls',
-    lessonId: 'recursion',
-    explain: (context) => {
-      const name = context.error.functionName ?? '';
-      return (
-        findStatement(findDefinition(context, name)?.body ?? [], /\bNAME\(/, name) &&
-        `After ${TIME_LIMIT_TEXT}, \`${name}\` was still calling itself. Try a smaller value, or remember results so that they are not worked out again.`
-      );
     },
   },
 ];

@@ -13,7 +13,7 @@ import { findLoopSource, isFromInput } from '@/domain/errors/value-origins';
 import { formatValue, getTypeName, getValue } from '@/domain/errors/values';
 
 function getUnpackedSource({ line, after }: ErrorContext): string {
-  return captureGroups(after, /^\)? in (.+?)[:\]}]$/)[0] || captureGroups(line, /= *(.+)/)[0];
+  return captureGroups(after, /^\)? in (.+?)[:\]}]?$/)[0] || captureGroups(line, /= *(.+)/)[0];
 }
 
 export const VALUE_RULES: ErrorRule[] = [

@@ -50,6 +50,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
     explain: ({ line, tokens }) =>
       /^[A-Za-z]+,?(?: +[\w-]+[,.]?){2,}[.!:]?$|^[A-Z][a-z]+ \w+[.!:]?$/.test(line) &&
       tokens[0]?.kind === 'name' &&
+      !tokens.some(({ opener }) => opener) &&
       'Python tries to run these words as code. Start the line with `#` if it is a note, or put it in `print("…")` to show it.',
   },
   {

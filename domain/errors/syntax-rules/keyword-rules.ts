@@ -95,7 +95,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Keyword used as name',
     lessonId: 'naming-things',
-    explain: ({ tokens, line, marked, after }) => {
+    explain: ({ tokens, line, before, marked, after }) => {
       const token = tokens.find(({ text, previous, opener }, index) => {
         if (!KEYWORDS.has(text)) return false;
         const nextText = tokens[index + 1]?.text ?? '';
@@ -108,7 +108,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
           isTarget ||
           isParameter ||
           isLoopVariable ||
-          (text === marked && /^(?:def|class|as|\.)$/.test(previousText))
+          (text === marked && before !== '' && /^(?:def|class|as|\.)$/.test(previousText))
         );
       });
       const isArgument = KEYWORDS.has(marked) && /^[,)]/.test(after) && line.includes(`(${marked}`);

@@ -165,6 +165,18 @@
     lessonId: powers-and-precedence
 
 - code: |
+    def fib(n):
+        return n if n < 2 else fib(n - 1) + fib(n - 2)
+    fib(60)
+  expected:
+    title: Too many calls
+    message:
+      After 5 seconds, `fib` was still calling itself. Try a smaller value, or remember results
+      so that they are not worked out again.
+    line: 1
+    lessonId: recursion
+
+- code: |
     total = 0
     for n in range(10 ** 9):
         total += n
@@ -177,13 +189,13 @@
     lessonId: while-loops
 
 - code: |
-    def fib(n):
-        return n if n < 2 else fib(n - 1) + fib(n - 2)
-    fib(60)
+    def work():
+        return sum(range(10_000))
+    while True:
+        work()
   expected:
-    title: Too many calls
-    message:
-      After 5 seconds, `fib` was still calling itself. Try a smaller value, or remember results
-      so that they are not worked out again.
-    line: 1
-    lessonId: recursion
+    title: Loop has no exit
+    message: '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a
+      `break` for when it should stop.'
+    line: 3
+    lessonId: break-and-continue
