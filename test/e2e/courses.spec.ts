@@ -6,7 +6,6 @@ test('a new learner completes the first module', async ({ app }) => {
   test.slow();
   await app.open('');
   await app.press('Continue', 'Continue', 'Start learning');
-  await app.openTab('Courses');
   await app.press(/^Python Basics/);
   for (const lesson of curriculum.lessons.filter(({ moduleId }) => moduleId === 'first-programs')) {
     await app.press(`Next: ${lesson.title}`);

@@ -32,7 +32,7 @@ test('a backspace inside a composed word keeps the text and the caret', async ({
   context,
 }) => {
   // A keyboard with suggestions sends each word as an IME composition.
-  const session = await context.newCDPSession(page);
+  const session = await context.newCDPSession(app.page);
   await app.getEditor().focus();
   for (const text of ['p', 'pr', 'pri', 'prin', 'prinr', 'prin', 'print']) {
     await session.send('Input.imeSetComposition', {

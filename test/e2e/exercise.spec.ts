@@ -1,3 +1,5 @@
+import { loadLessonContent } from '@/services/curriculum';
+
 import { getCaretLine } from './support/caret-line';
 import { expect, test } from './support/fixtures';
 
@@ -119,6 +121,15 @@ test.describe('the last step of a project', () => {
     await expect
       .poll(() => getCaretLine(app))
       .toMatchObject({ caretOffset: step.caretOffset, isInEditor: true });
+  });
+
+  test('keeps the program as a snippet when the lesson is finished', async ({ app }) => {
+    await app.openStep(loadLessonContent('expense-report-layout').steps[0].id);
+    await app.finishLesson('expense-report-layout');
+    await app.restart();
+    await app.openTab('Playground');
+    await app.press('My snippets');
+    await expect(app.getButton(/^Open Expense report/)).toBeVisible();
   });
 
   test('saves the program as a snippet that runs with its input files', async ({ app }) => {

@@ -52,10 +52,7 @@ test('a licence can be read', async ({ app, page }) => {
   await app.open();
   await app.openSettings();
   await app.press('Open-source licences');
-  await app
-    .getButton(/, MIT$/)
-    .first()
-    .click();
+  await app.getButton(/ MIT$/).first().click();
   await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
 });
 

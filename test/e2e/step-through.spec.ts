@@ -7,8 +7,8 @@ async function recordProgram(app, code) {
 }
 
 async function dragSliderToEnd(page) {
-  const { x, y, height } = await page.getByRole('slider').boundingBox();
-  await page.mouse.move(x + 1, y + height / 2);
+  await page.getByRole('slider').hover();
+  const { y, height } = await page.getByRole('slider').boundingBox();
   await page.mouse.down();
   await page.mouse.move(page.viewportSize().width - 1, y + height / 2, { steps: 10 });
   await page.mouse.up();

@@ -10,8 +10,9 @@ import { FakePythonRunner } from './fake-python-runner';
 import { MemoryStorage } from './memory-storage';
 
 const MONDAY_MORNING = new Date(2027, 0, 11, 9, 0);
-/** Longer than any transition or debounce, and shorter than a celebration. */
-const SETTLE_DURATION_MS = 400;
+/** Longer than two transitions in a row, and shorter than a celebration. */
+const SETTLE_DURATION_MS = 800;
+const TIME_SLICE_MS = 100;
 const FRAME_DURATION_MS = 16;
 /** react-native-modal triggers this deprecation warning. */
 const LIBRARY_WARNING = /^InteractionManager has been deprecated/;
@@ -32,8 +33,11 @@ afterEach(() => {
   expect(console.warn.mock.calls.filter(([text]) => !LIBRARY_WARNING.test(text))).toEqual([]);
 });
 
+/** React renders when act() ends, so slices let each render start the next timer. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_SLICE_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIME_SLICE_MS));
+  }
 }
 
 /** Renders the effects of `action`, then runs the timers that they start. */
@@ -65,7 +69,6 @@ export async function renderApp({ completedLessonCount = 0, ...serviceOverrides 
     ...serviceOverrides,
   };
   render(<App services={services} />);
-  await advanceTime(0);
   await advanceTime();
   return services;
 }

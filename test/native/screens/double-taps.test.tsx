@@ -11,7 +11,7 @@ import {
   pressByRole,
 } from './learner-actions';
 
-const DOUBLE_TAP_INTERVAL_MS = 150;
+const DOUBLE_TAP_INTERVAL_MS = 100;
 
 /** The second tap lands on the button `replacementName`, which has replaced the first. */
 async function doubleTapButton(name, replacementName = name) {

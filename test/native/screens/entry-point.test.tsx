@@ -14,6 +14,10 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@/generated/runtime/worker.bin', () => 1);
 jest.mock('@/generated/runtime/interpreter.bin', () => 2);
 jest.mock('@/generated/runtime/stdlib.zip', () => 3);
+// A read that never ends keeps the interpreter starting, and so its WebView mounted.
+jest.mock('@/services/python/read-device-asset', () => ({
+  readDeviceAsset: () => new Promise(() => {}),
+}));
 
 it('registers an app that runs on the device services', async () => {
   const { system } = installFakeNotificationModules();

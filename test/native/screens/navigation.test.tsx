@@ -44,7 +44,7 @@ describe('Search', () => {
   it('dismisses the keyboard and opens the matching step', async () => {
     jest.spyOn(Keyboard, 'dismiss');
     await fillField('Search lessons', 'how print works');
-    await pressButtons('How print works, Example · Your first program');
+    await pressButtons(/^How print works,/);
     expect(Keyboard.dismiss).toHaveBeenCalled();
     expect(screen.getByLabelText('Step 2 of 7')).toBeOnTheScreen();
   });

@@ -78,7 +78,7 @@ it('lets a screen reader move the step-through slider, and announces each step',
   pythonRunner.enqueueRuns({ trace: { steps, isTruncated: false } });
   await pressButtons('Step');
   await performAction(() =>
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText('Position in the run'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     }),
   );

@@ -35,5 +35,5 @@ it('lists the open-source licences', async () => {
   await renderApp();
   await openSettings();
   await pressButtons('Open-source licences');
-  expect(screen.getAllByLabelText(/, MIT$/)[0]).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/ MIT$/)[0]).toBeOnTheScreen();
 });
