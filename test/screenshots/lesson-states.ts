@@ -1,0 +1,107 @@
+import { expect } from '@playwright/test';
+
+import type { ScreenState } from './screen-state';
+
+async function revealAllHints(app) {
+  await app.openStep('dictionaries/restock');
+  await app.press('Hint', /^Next hint/, /^Next hint/);
+}
+
+async function passExercise(app) {
+  const step = await app.openStep('dictionaries/restock');
+  await app.checkCode(step.solution);
+  await expect(app.getText('Passed!')).toBeVisible();
+}
+
+export const LESSON_STATES: Record<string, ScreenState> = {
+  'lesson-text': { reach: (app) => app.press('Continue') },
+  'lesson-example': { reach: (app) => app.openStep('dictionaries/look-up') },
+  'lesson-try-it': { reach: (app) => app.press('Continue', 'Continue', 'Try it') },
+  'lesson-locked-preview': {
+    query: 'learner=onboarded',
+    reach: (app) => app.openStep('dictionaries/look-up'),
+  },
+  'quiz-selected': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/add-a-pair');
+      await app.page.getByRole('radio').nth(1).click();
+    },
+  },
+  'quiz-incorrect': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/same-key-twice');
+      await app.answerQuiz(1);
+    },
+  },
+  'quiz-correct': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/same-key-twice');
+      await app.answerQuiz(0);
+    },
+  },
+  exercise: { reach: (app) => app.openStep('dictionaries/restock') },
+  'exercise-typing': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/dialling-code');
+      await app.getEditor().press('Control+End');
+      await app.page.keyboard.type('print(co');
+    },
+  },
+  'exercise-failed': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/restock');
+      await app.press('Check');
+    },
+    expectedText: '0 of 3 tests passed',
+  },
+  'exercise-near-miss': {
+    reach: async (app) => {
+      await app.openStep('first-program/say-hello');
+      await app.checkCode('print("hello python")');
+    },
+    expectedText: '0 of 1 test passed',
+  },
+  'exercise-error': {
+    reach: async (app) => {
+      await app.openStep('first-program/say-hello');
+      await app.checkCode('Print("Hello Python")');
+    },
+    expectedText: '0 of 1 test passed',
+  },
+  'exercise-running': {
+    reach: async (app) => {
+      await app.openStep('dictionaries/restock');
+      await app.press('Run');
+      await app.submitInput('pen');
+    },
+  },
+  'exercise-passed': { reach: passExercise },
+  'exercise-comparison': {
+    reach: (app) => passExercise(app).then(() => app.press('Compare with the solution')),
+  },
+  'exercise-hints': { reach: revealAllHints },
+  'exercise-line-puzzle': {
+    reach: (app) =>
+      revealAllHints(app).then(() => app.press('Order the lines', /^Add line: amount/)),
+  },
+  'exercise-solution': {
+    reach: (app) => revealAllHints(app).then(() => app.press('Show solution')),
+  },
+  'exercise-python-failed': {
+    query: 'learner=mid-course&fault=python',
+    expectedText: /^Python could not start/,
+    reach: (app) => app.openStep('dictionaries/restock'),
+  },
+  'goal-celebration': {
+    reach: async (app) => {
+      const step = await app.openStep('dictionaries/dialling-code');
+      await app.checkCode(step.solution);
+      await app.press('Continue', 'Close lesson', 'Back');
+      await passExercise(app);
+    },
+  },
+  'lesson-complete': {
+    query: 'learner=onboarded',
+    reach: (app) => app.press('Start Python Basics').then(() => app.finishLesson('first-program')),
+  },
+};

@@ -1,0 +1,17 @@
+import type { AppDriver } from '@/test/e2e/support/app-driver';
+
+export interface ScreenState {
+  /** The preview's parameters. The default is a mid-course learner. */
+  query?: string;
+  reach?: (app: AppDriver) => Promise<unknown>;
+  /** Marks a state that appears only some time after the last action. */
+  expectedText?: string | RegExp;
+}
+
+/** Opens a tab and presses the buttons in turn. */
+export function navigateFromTab(tabName, ...buttonNames) {
+  return async (app) => {
+    await app.openTab(tabName);
+    await app.press(...buttonNames);
+  };
+}
