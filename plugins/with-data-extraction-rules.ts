@@ -1,5 +1,6 @@
-import { AndroidConfig, withAndroidManifest, XML, type ConfigPlugin } from 'expo/config-plugins';
 import path from 'node:path';
+
+import { AndroidConfig, withAndroidManifest, XML, type ConfigPlugin } from 'expo/config-plugins';
 
 const RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];

@@ -1,5 +1,6 @@
-import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 import path from 'node:path';
+
+import { withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
 
 const REMOVED_PERMISSIONS = [
   // Expo's template and expo-file-system

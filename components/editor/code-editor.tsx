@@ -60,7 +60,8 @@ export function CodeEditor({
 
   const { lineIndex, linePrefix } = getCaretContext(state);
   const markedLine = errorLine && errorLine <= lines.length ? errorLine : null;
-  const caretColumn = countColumns(linePrefix);
+  // Without a visible caret, the start of the lines matters more than the caret's column.
+  const revealedColumn = isFocused ? countColumns(linePrefix) : 0;
   const contentWidth =
     (getMaxColumnCount(lines) * GLYPH_ROUNDING_FACTOR + SPARE_COLUMN_COUNT) * characterWidth;
 
@@ -109,8 +110,8 @@ export function CodeEditor({
           <Gutter lineCount={lines.length} lineRange={lineRange} />
           <RevealingScrollView
             axis="x"
-            targetStart={(caretColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
-            targetEnd={(caretColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            targetStart={(revealedColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+            targetEnd={(revealedColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
             onChangeViewportSize={setViewportWidth}
           >
             <CodeInput

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { Row } from './layout';
+import { getProgressAccessibilityProps } from './progress-accessibility';
 
 interface ProgressBarProps {
   label: string;
@@ -32,15 +33,7 @@ export function ProgressBar({
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   return (
     <Row>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(fraction * 100)}
-        style={styles.track}
-      >
+      <View {...getProgressAccessibilityProps(label, fraction)} style={styles.track}>
         <Animated.View
           style={[styles.fill, accentColor ? { backgroundColor: accentColor } : null, fillStyle]}
         />

@@ -6,6 +6,8 @@ import { Circle, Svg } from 'react-native-svg';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
 import { useTheme } from '@/hooks/use-theme';
 
+import { getProgressAccessibilityProps } from './progress-accessibility';
+
 const RING_SIZE = 104;
 const STROKE_WIDTH = 11;
 const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
@@ -34,15 +36,7 @@ export function ProgressRing({ label, fraction, children }: ProgressRingProps): 
     strokeDashoffset: CIRCUMFERENCE * (1 - animatedFraction.get()),
   }));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(fraction * 100)}
-      style={styles.ring}
-    >
+    <View {...getProgressAccessibilityProps(label, fraction)} style={styles.ring}>
       <View style={styles.arc}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...CIRCLE_PROPS} stroke={colors.track} />

@@ -1,6 +1,7 @@
-import { AndroidConfig, XML } from 'expo/config-plugins';
 import fs from 'node:fs';
 import path from 'node:path';
+
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 import { listShippedPackages } from '@/scripts/licenses/shipped-packages';

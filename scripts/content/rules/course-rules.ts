@@ -1,8 +1,7 @@
+import { PROJECTS_COURSE_ID } from '@/constants/courses';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
 import { joinSpanText } from '@/scripts/content/markdown';
 import type { CourseSource, LessonSource, QuizSource } from '@/scripts/content/schemas';
-
-import { PROJECT_COURSE_ID } from './lesson-rules';
 
 // A random guess among three or four choices is right 25% to 33% of the time.
 const MAX_GUESS_SUCCESS_PERCENT = 40;
@@ -37,7 +36,7 @@ function checkAnswerBias(lessons: LessonSource[]): string[] {
 }
 
 function checkProjectFields(course: CourseSource, lesson: LessonSource): string[] {
-  const isProject = course.id === PROJECT_COURSE_ID;
+  const isProject = course.id === PROJECTS_COURSE_ID;
   const isLastLesson = course.modules.some(({ lessons }) => lessons.at(-1) === lesson.id);
   const exercises = lesson.steps.filter((step) => step.kind === 'exercise');
   const finalExercise = isProject && isLastLesson ? exercises.at(-1) : undefined;

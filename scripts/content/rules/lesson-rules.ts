@@ -1,3 +1,4 @@
+import { PROJECTS_COURSE_ID } from '@/constants/courses';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
 import { countLessonItems } from '@/scripts/content/count-content';
 import type { LessonSource } from '@/scripts/content/schemas';
@@ -5,8 +6,6 @@ import type { LessonSource } from '@/scripts/content/schemas';
 import { listCodeSamples, listLessonParts } from './lesson-parts';
 import { checkLineWidths, checkUniqueness } from './shared-rules';
 import { checkStep } from './step-rules';
-
-export const PROJECT_COURSE_ID = 'projects';
 
 const MIN_STEP_COUNT = 6;
 const MAX_STEP_COUNT = 9;
@@ -18,7 +17,7 @@ const CHECKPOINT_OR_PROJECT_XP = 20;
 function checkCounts(lesson: LessonSource): string[] {
   const counts = countLessonItems([lesson]);
   const minimums =
-    lesson.courseId === PROJECT_COURSE_ID ? PROJECT_LESSON_MINIMUMS : LESSON_MINIMUMS;
+    lesson.courseId === PROJECTS_COURSE_ID ? PROJECT_LESSON_MINIMUMS : LESSON_MINIMUMS;
   const messages = (['exercises', 'quizzes', 'cards'] as const)
     .filter((name) => counts[name] < minimums[name])
     .map((name) => `Too few ${name}: ${counts[name]}; the minimum is ${minimums[name]}`);
@@ -32,7 +31,7 @@ function checkCounts(lesson: LessonSource): string[] {
 
 function checkXp({ id, courseId, xp }: LessonSource): string[] {
   const expectedXp =
-    courseId === PROJECT_COURSE_ID || id.endsWith('-checkpoint')
+    courseId === PROJECTS_COURSE_ID || id.endsWith('-checkpoint')
       ? CHECKPOINT_OR_PROJECT_XP
       : LESSON_XP;
   return xp === expectedXp ? [] : [`xp is ${xp}; expected ${expectedXp}`];
