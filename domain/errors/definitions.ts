@@ -139,3 +139,10 @@ export function listBindings({ statements }: ErrorContext, name: string): Statem
     (statement) => statement.text.includes(name) && listBoundNames(statement).includes(name),
   );
 }
+
+/** True when `name` appears outside the failing statement. */
+export function isUsedElsewhere({ statements, statement }: ErrorContext, name: string): boolean {
+  return statements.some(
+    (other) => other !== statement && other.tokens.some(({ text }) => text === name),
+  );
+}

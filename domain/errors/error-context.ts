@@ -23,9 +23,9 @@ export interface ErrorContext {
   tokens: ProgramToken[];
 }
 
-/** Backticks delimit code in a message, so the learner's own become a look-alike. */
+/** Backticks delimit code in a message, so the learner's own become a look-alike. U+E060 unmasks to one. */
 function replaceBackticks(text: string): string {
-  return text.replace(/`/g, 'ˋ');
+  return text.replace(/[`\ue060]/g, 'ˋ');
 }
 
 function normalizeError(error: PythonError): PythonError {
@@ -111,4 +111,11 @@ export function replaceTokens(
 ): string {
   const line = lines[first.lineNumber - 1] ?? '';
   return (line.slice(0, first.start) + text + line.slice(last.end)).trim();
+}
+
+/** Splits the failing line at its `=`. Both parts are empty when it is not an assignment. */
+export function splitAssignment({ line, tokens }: ErrorContext): [target: string, value: string] {
+  const index = maskBrackets(line).search(/[^-+*/%=!<>:]=(?!=)/) + 1;
+  if (index === 0 || tokens[0]?.kind === 'keyword') return ['', ''];
+  return [line.slice(0, index).trim(), line.slice(index + 1).trim()];
 }

@@ -1,3 +1,5 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import truncate from 'lodash/truncate';
 
 import type { RunResult } from '@/types/python';
@@ -7,6 +9,8 @@ import { matchRule } from './match-rule';
 import { unmaskText } from './scan-program';
 
 const MAX_CODE_SPAN_LENGTH = 100;
+
+type RunOutcome = Pick<RunResult, 'status' | 'error'>;
 
 export interface ErrorExplanation {
   title: string;
@@ -26,17 +30,12 @@ function formatMessage(message: string): string {
   );
 }
 
-/** Returns null unless `result.status` is `error`, `timeout` or `output_limit`. */
-export function explainError(
-  result: Pick<RunResult, 'status' | 'error'>,
-  code: string,
-): ErrorExplanation | null {
+function createExplanation(result: RunOutcome, code: string): ErrorExplanation {
   const { status, error } = result;
-  if (status !== 'error' && status !== 'timeout' && status !== 'output_limit') return null;
-
   const line = error?.line ?? null;
-  const match = matchRule(result, code);
-  if (!match) {
+  // Screens call this while rendering, so a fault in one rule must not replace the traceback with a crash.
+  const match = attempt(matchRule, result, code);
+  if (!match || isError(match)) {
     const typeName = status === 'error' ? (error?.typeName ?? '') : status;
     return { ...getGeneralExplanation(typeName), line, isFallback: true };
   }
@@ -48,4 +47,19 @@ export function explainError(
     lessonId: diagnosis.lessonId ?? rule.lessonId,
     isFallback: false,
   };
+}
+
+/** The editor and the error card both explain the same result on each render. */
+const cache = new WeakMap<RunOutcome, { code: string; explanation: ErrorExplanation }>();
+
+/** Returns null unless `result.status` is `error`, `timeout` or `output_limit`. Never throws. */
+export function explainError(result: RunOutcome, code: string): ErrorExplanation | null {
+  const { status } = result;
+  if (status !== 'error' && status !== 'timeout' && status !== 'output_limit') return null;
+
+  const entry = cache.get(result);
+  if (entry?.code === code) return entry.explanation;
+  const explanation = createExplanation(result, code);
+  cache.set(result, { code, explanation });
+  return explanation;
 }

@@ -21,6 +21,10 @@ export function maskBrackets(text: string): string {
   });
 }
 
+export function hasOpenBracket(text: string): boolean {
+  return /[([{]_*$/.test(maskBrackets(text));
+}
+
 /** Splits `text` at each `separator` outside brackets. */
 export function splitItems(text: string, separator = ','): string[] {
   let offset = 0;

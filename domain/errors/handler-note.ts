@@ -47,7 +47,7 @@ export function getHandlerNote({ error, statement, statements }: ErrorContext): 
   if (isRaisedAgain) return '';
   if (typeTexts.some((text) => / (?:or|and) /.test(text)))
     return 'To catch several errors, list them in round brackets after `except`, with commas between them.';
-  if (header && typeTexts.length > 0)
+  if (header && typeTexts.length > 0 && !typeTexts.includes(''))
     return `The \`try\` on line ${header.lineNumber} only catches ${formatNames(typeTexts)}, not this \`${error.typeName}\`.`;
 
   const scope = findEnclosing(statement, 'def');

@@ -63,7 +63,7 @@ export const MODULE_MEMBERS = createNameTable({
 export const MODULE_NAMES = [
   ...MODULE_MEMBERS.keys(),
   ...splitWords(
-    'argparse asyncio bisect calendar cmath hashlib heapq io logging secrets shutil textwrap uuid',
+    'argparse asyncio bisect calendar cmath hashlib heapq io logging secrets shutil textwrap unicodedata uuid',
   ),
 ];
 

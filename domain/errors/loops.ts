@@ -6,6 +6,9 @@ import { captureGroups, splitItems } from './expressions';
 import { createNamePattern, findStatement, listBody, type Statement } from './statements';
 import { getTypeName } from './values';
 
+/** A plain or dotted name that is not called, or the receiver of a method call. */
+const VARIABLE_REFERENCE = /\b[A-Za-z_][\w.]*\b(?![\w.]*\()|\b[A-Za-z_]\w*(?=\.\w+\()/g;
+
 export interface Loop {
   header: Statement;
   body: Statement[];
@@ -50,7 +53,7 @@ export function listRunningLoops(context: ErrorContext): Loop[] {
 }
 
 export function listConditionNames({ condition }: Loop): string[] {
-  const names = condition.match(/\b[A-Za-z_][\w.]*\b(?![\w.]*\()|\b[A-Za-z_]\w*(?=\.\w+\()/g) ?? [];
+  const names = condition.match(VARIABLE_REFERENCE) ?? [];
   return [...new Set(names)].filter((name) => !KEYWORDS.has(name));
 }
 

@@ -10,3 +10,9 @@ export const UNBOUND_NAME = /^cannot access (?:local|free) variable '(.+?)'/;
 
 /** Either `UNDEFINED_NAME` or `UNBOUND_NAME`. */
 export const MISSING_NAME = /^(?:name|cannot access (?:local|free) variable) '(.+?)'/;
+
+/** A SyntaxError for something that cannot be assigned to. */
+export const INVALID_TARGET =
+  /^cannot assign to|illegal expression for augmented assignment|^assignment to yield/;
+
+export const TYPE_OR_ATTRIBUTE_ERROR = /^(?:Type|Attribute)Error$/;

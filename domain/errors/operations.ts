@@ -14,6 +14,9 @@ export interface Operation {
   operands: [Operand, Operand];
 }
 
+export const TEXT_TYPE = /^str$/;
+export const NUMBER_TYPE = /^(?:int|float|bool)$/;
+
 /** Each TypeError message about a binary operator, and its rewrite as "left operator right". */
 const OPERATION_MESSAGES: [RegExp, string][] = [
   [/^unsupported operand type\(s\) for ([^\s=:]+)[^:]*: '(.+)' and '(.+?)'.*/, '$2 $1 $3'],

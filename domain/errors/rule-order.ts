@@ -8,48 +8,60 @@ import { COLLECTION_TYPE_RULES } from './runtime-rules/collection-type-rules';
 import { CONVERSION_RULES } from './runtime-rules/conversion-rules';
 import { DECORATOR_RULES } from './runtime-rules/decorator-rules';
 import { EARLIER_LINE_RULES } from './runtime-rules/earlier-line-rules';
+import { ENDLESS_LOOP_RULES } from './runtime-rules/endless-loop-rules';
 import { FILE_RULES } from './runtime-rules/file-rules';
+import { GROUPING_RULES } from './runtime-rules/grouping-rules';
 import { HIDDEN_NAME_RULES } from './runtime-rules/hidden-name-rules';
 import { IMPORT_RULES } from './runtime-rules/import-rules';
 import { INDEX_RULES } from './runtime-rules/index-rules';
+import { ITERATION_RULES } from './runtime-rules/iteration-rules';
 import { KEY_RULES } from './runtime-rules/key-rules';
+import { LIBRARY_ARGUMENT_RULES } from './runtime-rules/library-argument-rules';
+import { LIBRARY_NAME_RULES } from './runtime-rules/library-name-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
-import {
-  ENDLESS_LOOP_RULES,
-  EXCESS_OUTPUT_RULES,
-  SLOW_CODE_RULES,
-} from './runtime-rules/limit-rules';
+import { EXCESS_OUTPUT_RULES, SLOW_CODE_RULES } from './runtime-rules/limit-rules';
+import { LINE_FORM_RULES } from './runtime-rules/line-form-rules';
+import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
 import { METHOD_CALL_RULES } from './runtime-rules/method-call-rules';
 import { MISSING_IMPORT_RULES } from './runtime-rules/missing-import-rules';
 import { NAME_RULES } from './runtime-rules/name-rules';
 import { NONE_RULES } from './runtime-rules/none-rules';
+import { NOT_CALLABLE_RULES } from './runtime-rules/not-callable-rules';
 import { OBJECT_ATTRIBUTE_RULES } from './runtime-rules/object-attribute-rules';
 import { OPERAND_TYPE_RULES } from './runtime-rules/operand-type-rules';
 import { OPERATOR_RULES } from './runtime-rules/operator-rules';
 import { RAISED_RULES } from './runtime-rules/raised-rules';
 import { RECURSION_RULES } from './runtime-rules/recursion-rules';
 import { SCOPE_RULES } from './runtime-rules/scope-rules';
+import { SUPER_RULES } from './runtime-rules/super-rules';
 import { TEST_CODE_RULES } from './runtime-rules/test-code-rules';
+import { TEXT_OPERAND_RULES } from './runtime-rules/text-operand-rules';
 import { UNASSIGNED_NAME_RULES } from './runtime-rules/unassigned-name-rules';
 import { UNKNOWN_NAME_RULES } from './runtime-rules/unknown-name-rules';
 import { VALUE_RULES } from './runtime-rules/value-rules';
 import { ADJACENT_VALUE_RULES } from './syntax-rules/adjacent-value-rules';
 import { ASSIGNMENT_RULES } from './syntax-rules/assignment-rules';
+import { ASSIGNMENT_TARGET_RULES } from './syntax-rules/assignment-target-rules';
 import { BLOCK_RULES } from './syntax-rules/block-rules';
 import { BRACKET_RULES } from './syntax-rules/bracket-rules';
+import { CALL_FORM_RULES } from './syntax-rules/call-form-rules';
 import { CHARACTER_RULES } from './syntax-rules/character-rules';
 import { CLAUSE_RULES } from './syntax-rules/clause-rules';
 import { COLLECTION_RULES } from './syntax-rules/collection-rules';
 import { DEFINITION_RULES } from './syntax-rules/definition-rules';
 import { INDENTATION_RULES } from './syntax-rules/indentation-rules';
-import { KEYWORD_RULES, LEADING_KEYWORD_RULES } from './syntax-rules/keyword-rules';
+import { KEYWORD_RULES } from './syntax-rules/keyword-rules';
+import { LEADING_KEYWORD_RULES } from './syntax-rules/leading-keyword-rules';
+import { MISSING_SEPARATOR_RULES } from './syntax-rules/missing-separator-rules';
 import { OPERATOR_SPELLING_RULES } from './syntax-rules/operator-spelling-rules';
 import { OTHER_LANGUAGE_RULES } from './syntax-rules/other-language-rules';
+import { PARAMETER_RULES } from './syntax-rules/parameter-rules';
 import { PASTED_TEXT_RULES } from './syntax-rules/pasted-text-rules';
 import { PLACEMENT_RULES } from './syntax-rules/placement-rules';
 import { PUNCTUATION_RULES } from './syntax-rules/punctuation-rules';
 import { STATEMENT_FORM_RULES } from './syntax-rules/statement-form-rules';
 import { STRING_RULES } from './syntax-rules/string-rules';
+import { UNQUOTED_TEXT_RULES } from './syntax-rules/unquoted-text-rules';
 
 // The first rule that applies wins, so families with stronger evidence come first.
 
@@ -57,8 +69,10 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...PASTED_TEXT_RULES,
   ...INDENTATION_RULES,
   ...STRING_RULES,
+  ...UNQUOTED_TEXT_RULES,
   ...CHARACTER_RULES,
   ...OTHER_LANGUAGE_RULES,
+  ...CALL_FORM_RULES,
   ...OPERATOR_SPELLING_RULES,
   ...BRACKET_RULES,
   ...PLACEMENT_RULES,
@@ -66,11 +80,14 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...STATEMENT_FORM_RULES,
   ...KEYWORD_RULES,
   ...DEFINITION_RULES,
+  ...PARAMETER_RULES,
   ...BLOCK_RULES,
   ...CLAUSE_RULES,
   ...ASSIGNMENT_RULES,
+  ...ASSIGNMENT_TARGET_RULES,
   ...COLLECTION_RULES,
   ...ADJACENT_VALUE_RULES,
+  ...MISSING_SEPARATOR_RULES,
   ...PUNCTUATION_RULES,
 ];
 
@@ -78,23 +95,32 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...RAISED_RULES,
   ...DECORATOR_RULES,
   ...TEST_CODE_RULES,
+  ...LINE_FORM_RULES,
   ...SCOPE_RULES,
   ...UNASSIGNED_NAME_RULES,
   ...HIDDEN_NAME_RULES,
   ...MISSING_IMPORT_RULES,
   ...NAME_RULES,
+  ...LIBRARY_NAME_RULES,
   ...UNKNOWN_NAME_RULES,
   ...IMPORT_RULES,
   ...CLASS_RULES,
+  ...SUPER_RULES,
   ...NONE_RULES,
   ...EARLIER_LINE_RULES,
+  ...LOOP_VARIABLE_RULES,
+  ...GROUPING_RULES,
   ...CALL_RULES,
+  ...NOT_CALLABLE_RULES,
   ...OPERATOR_RULES,
+  ...TEXT_OPERAND_RULES,
   ...OPERAND_TYPE_RULES,
   ...METHOD_CALL_RULES,
   ...ARGUMENT_RULES,
   ...ARGUMENT_TYPE_RULES,
+  ...LIBRARY_ARGUMENT_RULES,
   ...COLLECTION_TYPE_RULES,
+  ...ITERATION_RULES,
   ...OBJECT_ATTRIBUTE_RULES,
   ...ATTRIBUTE_RULES,
   ...CONVERSION_RULES,

@@ -47,7 +47,7 @@ function maskString(text: string, isContinuation: boolean, nextToken?: Token): s
   return text.slice(0, start) + maskText(text.slice(start, end)) + text.slice(end);
 }
 
-function getOpenerAfter(token: ProgramToken | undefined): ProgramToken | null {
+export function getOpenerAfter(token: ProgramToken | undefined): ProgramToken | null {
   if (token?.kind !== 'operator') return token?.opener ?? null;
   if ('([{'.includes(token.text)) return token;
   return ')]}'.includes(token.text) ? (token.opener?.opener ?? null) : token.opener;

@@ -39,6 +39,7 @@ const BUILTIN_ADVICE = new Map(
     update: 'Give it one dictionary, as in `.update({key: value})`.',
     mean: 'Give it one list, as in `mean([1, 2, 3])`.',
     timedelta: 'Use `weeks`, `days`, `hours`, `minutes` or `seconds`.',
+    dumps: 'To write to a file, use `json.dump(data, file)`, without the s.',
     dump: 'Give it the data and the open file, as in `json.dump(data, file)`.',
     writerow: 'Give it one list, as in `writerow([name, age])`.',
   }),
@@ -99,6 +100,8 @@ export const ARGUMENT_RULES: ErrorRule[] = [
           message: `${cause} In a dataclass, every field needs a type, as in \`name: str\`.`,
           lessonId: 'dataclasses',
         };
+      if (definition?.parameters.includes('*'))
+        return `${cause} Pass the values after \`*\` by name, in the form \`name=value\`.`;
       const firstArgument = getFirstArgument(context.marked);
       if (
         selfCount &&

@@ -4,48 +4,12 @@ import { captureGroups, getReceiver } from '@/domain/errors/expressions';
 import { getTypeLessonId } from '@/domain/errors/lesson-links';
 import { findMethodOwners, findModulesWith, TYPE_MEMBERS } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
+import { findEquivalent } from '@/domain/errors/method-equivalents';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { countEdits, findSimilarName } from '@/domain/errors/spelling';
+import { findSimilarName } from '@/domain/errors/spelling';
 import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
 import { describeExpression, describeType, getValue, isNumberType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
-
-/** Type pattern, attribute pattern, and the Python equivalent, in which VALUE is the receiver. */
-const EQUIVALENTS: [RegExp, RegExp, string][] = [
-  [/^(?:str|list|tuple|dict|set)$/, /^(?:length|lenght|len|size)$/, 'len(VALUE)'],
-  [/^list$/, /^(?:push|add|push_back|put)$/, 'VALUE.append(item)'],
-  [/^list$/, /^(?:delete|discard|erase)$/, 'VALUE.remove(item)'],
-  [/^(?:list|tuple)$/, /^(?:find|indexOf)$/, 'VALUE.index(item)'],
-  [/^(?:list|tuple|set)$/, /^join$/, '" ".join(VALUE)'],
-  [/^(?:list|tuple)$/, /^(?:average|mean|avg)$/, 'sum(VALUE) / len(VALUE)'],
-  [/^list$/, /^replace$/, 'VALUE[position] = item'],
-  [/^(?:list|tuple|str)$/, /^first$/, 'VALUE[0]'],
-  [/^(?:list|tuple|str)$/, /^last$/, 'VALUE[-1]'],
-  [/^list$/, /^(?:forEach|map|filter)$/, 'for item in VALUE'],
-  [/^set$/, /^(?:append|push|insert)$/, 'VALUE.add(item)'],
-  [/^set$/, /^extend$/, 'VALUE.update(items)'],
-  [/^dict$/, /^(?:append|add|put|insert|push|set)$/, 'VALUE[key] = value'],
-  [/^dict$/, /^(?:remove|delete)$/, 'del VALUE[key]'],
-  [/^dict$/, /^(?:iteritems|entries)$/, 'VALUE.items()'],
-  [/^(?:str|list|tuple|dict|set)$/, /^(?:contains|includes|has|has_key)$/, 'item in VALUE'],
-  [/^(?:str|tuple|dict\w*|set|range)$/, /^sort$/, 'sorted(VALUE)'],
-  [/^(?:str|tuple|range)$/, /^reversed?$/, 'VALUE[::-1]'],
-  [/^str$/, /^(?:to_?upper(?:case)?|uppercase)$/i, 'VALUE.upper()'],
-  [/^str$/, /^(?:to_?lower(?:case)?|lowercase)$/i, 'VALUE.lower()'],
-  [/^str$/, /^trim$/, 'VALUE.strip()'],
-  [/^str$/, /^is_?(?:number|num|int|integer)$/, 'VALUE.isdigit()'],
-  [/^str$/, /^is_?letter$/, 'VALUE.isalpha()'],
-  [/^str$/, /^indexOf$/, 'VALUE.find(part)'],
-  [/^str$/, /^charAt$/, 'VALUE[position]'],
-  [/^(?:str|list)$/, /^(?:substring|substr|slice)$/, 'VALUE[start:end]'],
-  [/^str$/, /^(?:remove|delete)$/, 'VALUE.replace(part, "")'],
-  [/./, /^to_?str(?:ing)?$/i, 'str(VALUE)'],
-  [/./, /^(?:is_?)?empty$/i, 'len(VALUE) == 0'],
-  [/^(?:int|float)$/, /^toFixed$/, 'round(VALUE, 2)'],
-  [/TextIOWrapper$/, /^write(?:line|ln)$/, 'VALUE.write(text + "\\n")'],
-  [/timedelta$/, /^(?:hours|minutes)$/, 'VALUE.total_seconds()'],
-  [/timedelta$/, /^(?:years|months|weeks)$/, 'VALUE.days'],
-];
 
 /** Returns an empty string when a library call, not the marked expression, read `name`. */
 function getAttributeOwner({ marked }: ErrorContext, name: string): string {
@@ -54,6 +18,10 @@ function getAttributeOwner({ marked }: ErrorContext, name: string): string {
 
 function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
   const receiver = getReceiver(context.marked);
+  if (owner.startsWith('_io') && typeName === 'PosixPath')
+    return 'Use `.read_text()` or `.write_text()` on a path.';
+  if (typeName.startsWith('_io') && context.marked.endsWith('.append'))
+    return 'Open it with mode `"a"`, and add to it with `.write()`.';
   if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
   if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
   if (typeName === 'tuple' && owner === 'list')
@@ -91,13 +59,15 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     explain: (context, typeName, name) => {
       if (context.error.message.startsWith('type object')) return null;
       const receiver = getReceiver(context.marked);
-      const template = EQUIVALENTS.find(
-        ([types, names]) => types.test(typeName) && names.test(name),
-      )?.[2];
+      const [separator] = captureGroups(context.after, /^\(("[^"]*"|'[^']*')\)/);
+      const equivalent =
+        name === 'join' && separator
+          ? `${separator}.join(${receiver})`
+          : findEquivalent(typeName, receiver, name);
       return (
-        template &&
+        equivalent &&
         receiver && {
-          message: `\`${receiver}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${template.split('VALUE').join(receiver)}\` instead.`,
+          message: `\`${receiver}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${equivalent}\` instead.`,
           lessonId: getTypeLessonId(typeName),
         }
       );
@@ -133,8 +103,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
       const [owner] = findMethodOwners(name);
       const receiver = getAttributeOwner(context, name);
       return (
-        owner &&
-        typeName !== 'super' && {
+        owner && {
           message: `${describeExpression(context, receiver, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`,
           lessonId: getTypeLessonId(owner),
         }
@@ -177,18 +146,6 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     explain: ({ marked, after }, name) =>
       !after.startsWith('(') &&
       `\`${getReceiver(marked)}\` is a dictionary, so its values are reached with square brackets. Write \`${getReceiver(marked)}["${name}"]\`.`,
-  },
-  {
-    title: 'Parent lacks this name',
-    lessonId: 'super',
-    pattern: /^'super' object has no attribute '(\w+)'/,
-    explain: ({ after }, name) => {
-      if (countEdits(name, 'init') <= 1)
-        return 'The method is called `__init__`, with two underscores on each side. Write `super().__init__(…)`.';
-      return after.startsWith('(')
-        ? `No parent class has a method called \`${name}\`. Check its spelling, and that the parent is named in the \`class\` line.`
-        : `\`super()\` reaches the parent's methods, not the object's data. Write \`self.${name}\`.`;
-    },
   },
   {
     title: 'Text needs converting first',

@@ -1,18 +1,21 @@
 import { findAssignment, findDefinition } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { getReceiver, listArguments, splitTrailer } from '@/domain/errors/expressions';
-import { findMethodOwners, MODULE_MEMBERS } from '@/domain/errors/library-names';
+import { findMethodOwners } from '@/domain/errors/library-names';
+import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { getDefinedName } from '@/domain/errors/statements';
-import {
-  describeExpression,
-  describeType,
-  getTypeName,
-  getValue,
-  isFunctionType,
-} from '@/domain/errors/values';
+import { createNamePattern } from '@/domain/errors/statements';
+import { getTypeName, getValue, isFunctionType } from '@/domain/errors/values';
 import { BUILTIN_FUNCTIONS, BUILTINS } from '@/domain/syntax/python-names';
 
+/** An uncalled built-in whose name is a popular variable name. */
+const BUILTIN_AS_VARIABLE =
+  /(?:^|[^.\w])(?:sum|max|min|list|str|dict|id|type|all|next|set|tuple|int|float)\b(?! *\()/g;
+
+/** A plain or dotted name that is neither called nor assigned. */
+const UNCALLED_REFERENCE = /(?:\b[A-Za-z_]\w*|\.\w+)(?:\.\w+)*\b(?![.(]| *=[^=])/g;
+
+/** An error message that names a function where a value was expected. */
 const FUNCTION_TYPE =
   /(?:'|"|not |type |non-iterable |, |to )(?:function|method|builtin_function_or_method|type(?=' object is not iterable))\b/;
 
@@ -22,10 +25,7 @@ function findUncalledFunction(
 ): { text: string; lineNumber?: number } | undefined {
   const expression =
     context.error.typeName === 'AttributeError' ? getReceiver(context.marked) : context.marked;
-  const references =
-    `${expression} ${context.line}`.match(
-      /(?:\b[A-Za-z_]\w*|\.\w+)(?:\.\w+)*\b(?![.(]| *=[^=])/g,
-    ) ?? [];
+  const references = `${expression} ${context.line}`.match(UNCALLED_REFERENCE) ?? [];
   for (const text of references) {
     const name = text.replace(/.*\./, '');
     const typeName = getTypeName(context, text);
@@ -44,7 +44,7 @@ function findUncalledFunction(
   return undefined;
 }
 
-/** Calling something that is not a function, and not calling something that is. */
+/** Functions that are used without being called. */
 export const CALL_RULES: ErrorRule[] = [
   {
     title: 'Square brackets on function',
@@ -82,16 +82,15 @@ export const CALL_RULES: ErrorRule[] = [
   {
     title: 'Built-in used as variable',
     lessonId: 'naming-things',
-    typePattern: /^(?:Type|Attribute)Error$/,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /builtin_function_or_method|['"]type['"]|types\.GenericAlias/,
     explain: (context) => {
-      const names =
-        context.marked.match(
-          /(?:^|[^.\w])(?:sum|max|min|list|str|dict|id|type|all|next|set|tuple|int|float)\b(?! *\()/g,
-        ) ?? [];
+      const names = context.marked.match(BUILTIN_AS_VARIABLE) ?? [];
       const name = names
         .map((text) => text.replace(/^\W/, ''))
         .find((text) => !getValue(context, text));
+      if (name && createNamePattern(/^NAME *[-+*]?=/, name).test(context.line))
+        return `\`${name}\` has no starting value, so here it is still Python's own \`${name}()\`. Give it one earlier, preferably under another name, such as \`total = 0\`.`;
       return (
         name &&
         `\`${name}\` here is Python's own \`${name}()\`, not a value of yours. Use a variable of your own, created earlier under another name, or call it with round brackets.`
@@ -101,7 +100,7 @@ export const CALL_RULES: ErrorRule[] = [
   {
     title: 'Function not called',
     lessonId: 'defining-a-function',
-    typePattern: /^(?:Type|Attribute)Error$/,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: FUNCTION_TYPE,
     explain: (context) => {
       const reference = findUncalledFunction(context);
@@ -121,100 +120,6 @@ export const CALL_RULES: ErrorRule[] = [
         message: `Without brackets, \`${text}\`${lineNumber ? ` on line ${lineNumber}` : ''} is the function itself, not its result. Call it: \`${text}(${hasParameters ? '…' : ''})\`.`,
         line: lineNumber,
       };
-    },
-  },
-  {
-    title: 'Variable hides a function',
-    lessonId: 'naming-things',
-    pattern: /^'(.+)' object is not callable/,
-    explain: (context, typeName) => {
-      const [callee] = splitTrailer(context.marked);
-      const definition = findDefinition(context, callee);
-      if (definition?.className && callee.includes('.')) {
-        const name = getDefinedName(definition.statement);
-        return definition.statement.previous?.text.startsWith('@')
-          ? null
-          : `This object has both an attribute and a method called \`${name}\`, and the attribute hides the method. Rename one of them.`;
-      }
-      if (getTypeName(context, callee) !== typeName || !(BUILTINS.has(callee) || definition))
-        return null;
-      const line = findAssignment(context, callee)?.lineNumber;
-      return {
-        message: `${line ? `Line ${line}` : 'Your program'} uses \`${callee}\` as the name for ${describeType(typeName)}, which hides the function \`${callee}()\`. Give your variable another name.`,
-        line,
-      };
-    },
-  },
-  {
-    title: 'Module called as function',
-    lessonId: 'import',
-    pattern: /^'module' object is not callable/,
-    explain: ({ marked }) => {
-      const [name] = splitTrailer(marked);
-      const members = MODULE_MEMBERS.get(name) ?? [];
-      const member =
-        name === 'random' && listArguments(marked).length === 2
-          ? 'randint'
-          : members.find((candidate) => candidate.toLowerCase() === name);
-      return `\`${name}\` is a whole module, not a function. Call something inside it, as in \`${name}.${member ?? members[0] ?? 'name'}(…)\`.`;
-    },
-  },
-  {
-    title: 'Missing multiplication sign',
-    lessonId: 'numbers-and-arithmetic',
-    pattern: /^'(?:int|float)' object is not callable/,
-    explain: ({ marked }) => {
-      const [callee, argument] = splitTrailer(marked);
-      return (
-        argument &&
-        !/\bkey *=|^(?:map|filter)\(/.test(marked) &&
-        `\`${callee}\` is a number, and brackets straight after it mean a call. To multiply, write \`${callee} * (${argument})\`.`
-      );
-    },
-  },
-  {
-    title: 'Not a function',
-    lessonId: 'functions-as-values',
-    pattern: /^'(.+)' object is not callable/,
-    explain: (context, typeName) => {
-      const [callee, argument] = splitTrailer(context.marked);
-      if (/\bkey *=|\b(?:map|filter)\(/.test(context.marked))
-        return `A function is needed here, but it was given ${describeType(typeName)}. Pass the function's name without brackets, or a \`lambda\`.`;
-      if (!callee) return null;
-      const cause = `${describeExpression(context, callee, typeName)}, so round brackets cannot call it.`;
-      if (!argument)
-        return {
-          message: `${cause} Leave out the \`()\`.`,
-          lessonId: callee.includes('.') ? 'methods' : 'variables',
-        };
-      if (/^(?:f?["']|[([])/.test(callee))
-        return {
-          message: `${cause} A comma or an operator is missing before \`(${argument})\`.`,
-          lessonId: 'printing-several-things',
-        };
-      return /^(?:list|tuple|str|Counter)$|dict$/.test(typeName)
-        ? {
-            message: `${cause} To get an item, use square brackets: \`${callee}[${argument}]\`.`,
-            lessonId: typeName === 'dict' ? 'dictionaries' : 'length-and-indexing',
-          }
-        : `${cause} Call one of its methods instead.`;
-    },
-  },
-  {
-    title: 'Class used as object',
-    lessonId: 'first-class',
-    pattern: /^descriptor '(\w+)' (?:for|requires a|of) '([\w.]+)'|^unbound method (\w+)\.(\w+)/,
-    explain: ({ before }, descriptorName, descriptorOwner, owner, name) => {
-      const [typeName, method] = [descriptorOwner || owner, descriptorName || name];
-      if (typeName === 'super')
-        return {
-          message: `\`super\` needs its own brackets. Write \`super().${method}(…)\`.`,
-          lessonId: 'super',
-        };
-      return (
-        !/\bkey *= *$/.test(before) &&
-        `\`${typeName}\` is the name of the type, not one of your values. Put your own variable before \`.${method}()\`, and create it with brackets: \`${typeName}()\`.`
-      );
     },
   },
 ];

@@ -27,13 +27,6 @@ export const CLASS_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'super() outside a method',
-    lessonId: 'super',
-    pattern: /^super\(\): /,
-    explain:
-      '`super()` only works inside a method that takes `self`. Indent this line into one, inside the class.',
-  },
-  {
     title: '__init__ returns a value',
     lessonId: 'init-and-self',
     pattern: /^__init__\(\) should return None/,
@@ -156,7 +149,7 @@ export const CLASS_RULES: ErrorRule[] = [
     pattern:
       /is read-only|is not writable|^can't set attribute|^readonly attribute|^cannot reassign member|attribute of immutable type/,
     explain: ({ marked, after, error }) =>
-      error.message.includes('read-only')
+      /^'[a-z]+' object attribute .* is read-only/.test(error.message)
         ? `\`${marked}\` is a method, so it is called with brackets, not given a value with \`=\`. Write \`${marked}(${after.replace(/^ *= *\(?(.*?)\)?$/, '$1')})\`.`
         : `\`${marked}\` can be read, but not changed. Make a new value instead.`,
   },

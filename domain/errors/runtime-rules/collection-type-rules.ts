@@ -2,9 +2,7 @@ import type { ErrorContext } from '@/domain/errors/error-context';
 import {
   captureGroups,
   getFirstArgument,
-  listArguments,
   splitItems,
-  splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -18,40 +16,32 @@ import {
   isNumberType,
 } from '@/domain/errors/values';
 
-function findNonIterable(context: ErrorContext, typeName: string): string {
-  const { marked } = context;
-  if (marked.includes('+=')) return splitOperands(marked, '+')[1];
-  const [callee] = splitTrailer(marked);
-  const isConsumer =
-    /^(?:sum|max|min|list|tuple|set|dict|sorted|enumerate|zip|any|all|map|filter|reversed|iter|Counter)$|\.(?:extend|update|writelines)$/.test(
-      callee,
-    );
-  if (!isConsumer) return marked;
-  return (
-    listArguments(marked).find((text) => getTypeName(context, text) === typeName) ??
-    getFirstArgument(marked)
-  );
-}
-
 /** Returns the value that is indexed, directly or by a library function that receives it. */
 function getSubscriptTarget({ marked }: ErrorContext): string {
   return marked.endsWith(']') ? splitTrailer(marked)[0] : getFirstArgument(marked);
 }
 
-/** Indexing, iterating, unpacking and hashing a value of the wrong type. */
+/** Indexing and slicing with a container or an index of the wrong type. */
 export const COLLECTION_TYPE_RULES: ErrorRule[] = [
   {
     title: 'Comma and square brackets',
     lessonId: 'slicing-strings',
     pattern: /indices must be integers.*not '?tuple/,
-    explain: ({ marked }) => {
-      const [target, index] = splitTrailer(marked);
+    explain: (context) => {
+      const [target, index] = splitTrailer(context.marked);
       const parts = splitItems(index);
       if (target.startsWith('['))
         return {
           message: `A comma is missing between \`${target}\` and \`[${index}]\`. Add one so that they are two separate lists.`,
           lessonId: 'grids',
         };
+      if (parts.length > 1 && getValue(context, target)?.valueText.startsWith('[['))
+        return {
+          message: `Each position needs its own square brackets. Write \`${target}[${parts.join('][')}]\`.`,
+          lessonId: 'grids',
+        };
+      if (parts.length > 1 && getTypeName(context, target) === 'str')
+        return `A slice has a colon between its positions, not a comma. Write \`${target}[${parts.join(':')}]\`.`;
       return (
         parts.length > 1 &&
         `A comma does not work between these square brackets. Write \`${target}[${parts.join(':')}]\` for a slice, or \`${target}[${parts.join('][')}]\` for an item inside an item.`
@@ -141,88 +131,5 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
         lessonId: typeName === 'set' ? 'sets' : 'lists',
       };
     },
-  },
-  {
-    title: 'Only one value',
-    lessonId: 'unpacking',
-    pattern: /^cannot unpack non-iterable (\S+) object/,
-    explain: (context, typeName) => {
-      if (context.marked.startsWith('self,')) return null;
-      const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]?$/);
-      const advice = source
-        ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source})`}\` to get pairs.`
-        : 'Give one value for each name.';
-      return `\`${context.marked}\` expects several values, but gets only ${describeType(typeName)}. ${advice}`;
-    },
-  },
-  {
-    title: 'Nothing to go through',
-    lessonId: 'for-and-range',
-    pattern: /^'(.+)' object is not (?:iterable|reversible)/,
-    explain: (context, typeName) => {
-      const expression = findNonIterable(context, typeName);
-      const cause = `${describeExpression(context, expression, typeName)}, which has no ${context.error.message.endsWith('reversible') ? 'order of items to reverse' : 'items to go through'}.`;
-      if (/\+=|\.extend\(/.test(context.marked))
-        return {
-          message: `${cause} To add one item to a list, use \`.append(${expression})\`.`,
-          lessonId: 'changing-a-list',
-        };
-      if (/^[A-Z]/.test(typeName))
-        return {
-          message: `${cause} Use a list inside it, or give the class an \`__iter__\` method.`,
-          lessonId: 'iterators-and-generators',
-        };
-      if (
-        isNumberType(typeName) &&
-        /\bin *\(?$/.test(context.before) &&
-        expression === context.marked
-      )
-        return `${cause} To count, write \`range(${typeName === 'int' ? expression : `int(${expression})`})\`.`;
-      const [callee, argumentList] = splitTrailer(context.marked);
-      return {
-        message: `${cause} ${callee === 'sum' && argumentList.includes(',') ? `Put the values in a list: \`sum([${argumentList}])\`.` : 'Use a list or some text here.'}`,
-        lessonId: 'lists',
-      };
-    },
-  },
-  {
-    title: 'Nothing to search in',
-    lessonId: 'testing-text',
-    pattern: /^argument of type '(.+)' is not/,
-    explain: (context, typeName) =>
-      `${describeExpression(context, splitOperands(context.marked, ' in ')[1], typeName)}, but \`in\` needs text or a collection on its right. ${/^[A-Z]/.test(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'To compare two values, use `==`.'}`,
-  },
-  {
-    title: 'Not an iterator',
-    lessonId: 'iterators-and-generators',
-    pattern: /^'(.+)' object is not an iterator/,
-    explain: (context, typeName) =>
-      `${describeExpression(context, getFirstArgument(context.marked), typeName)}, but \`next()\` needs an iterator. Make one with \`iter()\` first, and call \`next()\` on that.`,
-  },
-  {
-    title: 'Changeable value as key',
-    lessonId: 'choosing-a-structure',
-    pattern: /(?:as a (dict key|set element).*)?unhashable type: '(.+?)'/,
-    explain: (_, role, typeName) => {
-      const cause = `${role === 'set element' ? 'An item of a set' : 'A key'} must be a value that cannot change, so it cannot be ${describeType(typeName)}.`;
-      return `${cause} ${/^[A-Z]/.test(typeName) ? 'Give the class a `__hash__` method, or use `@dataclass(frozen=True)`.' : 'Use a single item from it, or a tuple.'}`;
-    },
-  },
-  {
-    title: 'Dictionary needs pairs',
-    lessonId: 'dictionaries',
-    pattern: /dictionary update sequence element|^object is not iterable$/,
-    explain:
-      'A dictionary is built from pairs of a key and a value, and these items are not pairs. Write `{key: value}`, or pair two lists with `dict(zip(keys, values))`.',
-  },
-  {
-    title: 'Several values needed',
-    lessonId: 'unpacking',
-    pattern:
-      /after (\*\*?) must be an? \w+, not (\w+)|^(?:can only assign an|must assign) iterable/,
-    explain: (_, stars, typeName) =>
-      stars
-        ? `\`${stars}\` spreads out ${stars === '*' ? 'a list' : 'a dictionary'}, but here it is in front of ${describeType(typeName)}. Remove the \`${stars}\`, or change the value.`
-        : 'A slice stands for several items, so it can only be replaced by a list. Put the value in square brackets.',
   },
 ];

@@ -4,6 +4,8 @@ import { findStatement } from '@/domain/errors/statements';
 import { isFromInput } from '@/domain/errors/value-origins';
 import { describeExpression, formatValue, getValue, isNumberType } from '@/domain/errors/values';
 
+const SEVERAL_NUMBERS = /^-?[\d.]+(?:,? +-?[\d.]+)+|^\d+(?:,\d{1,2}){2,}$/;
+
 const INVALID_NUMBER =
   /^(?:invalid literal for (int)\(\) with base 10|could not convert string to float): (.+)/;
 
@@ -38,7 +40,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
         return `${cause} To convert the variable, leave out the quotes: \`${name}(${content})\`.`;
       if (isLiteral && /[a-z].*[:?] *$/.test(content))
         return `${cause} Ask first and convert the answer: \`${name}(input(${formatValue(text)}))\`.`;
-      if (/^-?[\d.]+(?:,? +-?[\d.]+)+|^\d+(?:,\d{1,2}){2,}$/.test(content))
+      if (SEVERAL_NUMBERS.test(content))
         return {
           message: `${cause} It holds several numbers, so \`.split()\` it and convert each part.`,
           lessonId: 'split-and-join',
@@ -55,6 +57,8 @@ export const CONVERSION_RULES: ErrorRule[] = [
           message: `${cause} Line ${question.lineNumber} stores the question itself, so put \`input\` before its brackets.`,
           line: question.lineNumber,
         };
+      if (/^\d+e\d+$/i.test(content))
+        return `${cause} Use \`float()\` for a number with an exponent.`;
       if (/\d/.test(content))
         return `${cause} Remove everything that is not part of the number first, for example with \`.replace()\` or \`.split()\`.`;
       const isAnswer = isFromInput(context, getFirstArgument(context.marked));

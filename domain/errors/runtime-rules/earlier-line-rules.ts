@@ -6,12 +6,11 @@ import {
   splitItems,
   splitTrailer,
 } from '@/domain/errors/expressions';
+import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
 import { getValue, isNumberType } from '@/domain/errors/values';
 
 const MAX_NAME_COUNT = 8;
-const WRONG_TYPE = /^(?:Type|Attribute)Error$/;
 
 interface AssignedOperand {
   name: string;
@@ -58,7 +57,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   {
     title: 'Comma makes a tuple',
     lessonId: 'tuples',
-    typePattern: WRONG_TYPE,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /tuple|^can't multiply sequence/,
     explain: matchAssignment(({ name, value, lineNumber }) => {
       const isOneComma = splitItems(value).length === 2 && /\b\d+,\d/.test(maskBrackets(value));
@@ -110,7 +109,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   {
     title: 'Type stored, not called',
     lessonId: 'converting-types',
-    typePattern: WRONG_TYPE,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /^descriptor |^unbound method|['"]type['"]|GenericAlias|not a generic class/,
     explain: matchAssignment(({ name, value, lineNumber }) => {
       const [typeName, items] = captureGroups(
@@ -155,26 +154,5 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
         `Without a comma between them, \`${first}\` and \`${second}\` on line ${lineNumber} become one item. Add the comma.`
       );
     }),
-  },
-  {
-    title: 'Loop gives pairs',
-    lessonId: 'looping-with-enumerate',
-    pattern: /tuple|^can't multiply sequence|^\(.+, /,
-    explain: (context) => {
-      const [name, source] = captureGroups(
-        findEnclosing(context.statement, 'for')?.text ?? '',
-        /^for (\w+) in ((?:enumerate|zip)\(.+\)|.+\.items\(\)):$/,
-      );
-      const isUsedWhole = name && createNamePattern(/\bNAME\b(?!\[)/, name).test(context.marked);
-      const names = source.startsWith('enumerate')
-        ? 'position, item'
-        : source.startsWith('zip')
-          ? 'first, second'
-          : 'key, value';
-      return (
-        isUsedWhole &&
-        `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${names} in ${source}:\`.`
-      );
-    },
   },
 ];

@@ -1,9 +1,29 @@
+import { captureGroups, listArguments } from '@/domain/errors/expressions';
+import { listConditionNames, listRunningLoops } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findEnclosing, getFirstWord } from '@/domain/errors/statements';
-import { formatValue } from '@/domain/errors/values';
+import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { formatValue, getTypeName } from '@/domain/errors/values';
+
+/** Templates for a statement that writes to, or reads from, the open file NAME. */
+const FILE_WRITE = /\bNAME\.write|(?:dump|[wW]riter)\(.*\bNAME\b|\bfile *= *NAME\b/;
+const FILE_READ = /\bNAME\.read|(?:load|[rR]eader)\(NAME\b| in NAME\b/;
 
 export const FILE_RULES: ErrorRule[] = [
+  {
+    title: 'Answer was not stored',
+    lessonId: 'asking-with-input',
+    typePattern: /^EOFError$/,
+    explain: (context) => {
+      const [loop] = listRunningLoops(context);
+      const [name] = loop ? listConditionNames(loop) : [];
+      return (
+        name &&
+        /^(?:int\(|float\()?input\(/.test(context.line) &&
+        `This answer is not kept, so \`${name}\` never changes and the loop keeps asking. Write \`${name} = ${context.line}\`.`
+      );
+    },
+  },
   {
     title: 'No more input',
     lessonId: 'asking-with-input',
@@ -13,10 +33,40 @@ export const FILE_RULES: ErrorRule[] = [
       const loop =
         getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');
       const cause = '`input()` asked for an answer, but there were none left.';
+      if (loop && getFirstWord(loop) === 'for')
+        return `${cause} The loop on line ${loop.lineNumber} asks too many times, so count its rounds together with any other \`input()\`.`;
       if (loop)
         return `${cause} Check that the loop on line ${loop.lineNumber} stops when it should.`;
       return `${cause} ${findEnclosing(statement, 'def') ? 'If the value arrives as a parameter, use that instead of asking.' : 'Ask only as often as the task says, and keep each answer in a variable.'}`;
     },
+  },
+  {
+    title: 'File opened for reading',
+    lessonId: 'writing-and-appending',
+    typePattern: /^FileNotFoundError$/,
+    explain: ({ line, marked, statements }) => {
+      const fileName = captureGroups(line, / as (\w+)|^(\w+) *= *open\(/).join('');
+      const hasMode = listArguments(marked)
+        .slice(1)
+        .some((text) => !/^(?:encoding|newline) *=/.test(text));
+      return (
+        fileName &&
+        !hasMode &&
+        findStatement(statements, FILE_WRITE, fileName) &&
+        !findStatement(statements, FILE_READ, fileName) &&
+        'Without a mode, `open()` reads a file that must already exist. To create it, add `"w"` after the file name, with a comma between them.'
+      );
+    },
+  },
+  {
+    title: 'Variable in quotes',
+    lessonId: 'reading-a-file',
+    typePattern: /^FileNotFoundError$/,
+    pattern: /directory: '([A-Za-z_]\w*)'/,
+    explain: (context, name) =>
+      /^(?:str|PosixPath)$/.test(getTypeName(context, name)) &&
+      /["']/.test(context.marked) &&
+      `The quotes make Python look for a file called \`"${name}"\`. To use the variable, leave them out: \`${name}\`.`,
   },
   {
     title: 'File not found',
@@ -49,6 +99,13 @@ export const FILE_RULES: ErrorRule[] = [
     pattern: /^I\/O operation on closed file/,
     explain:
       'A file closes when its `with` block ends or `.close()` runs, and this line uses it after that. Move the line inside the block, or before `.close()`.',
+  },
+  {
+    title: 'Encoding needs its name',
+    lessonId: 'missing-files-and-encodings',
+    pattern: /^invalid mode: '((?:utf|latin|ascii|cp|iso)[-\w]*)'/i,
+    explain: (_, encoding) =>
+      `The second value of \`open()\` is the mode, so an encoding has to be named. Write \`encoding="${encoding}"\`.`,
   },
   {
     title: 'Wrong file mode',

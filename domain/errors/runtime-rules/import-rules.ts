@@ -13,7 +13,8 @@ import { describeType, getTypeName, isFunctionType } from '@/domain/errors/value
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 const MISSING_MODULE = /^No module named '([\w.]+)'/;
-const MISSING_MEMBER = /^module '([\w.]+)' has no attribute '(\w+)'/;
+const MISSING_MEMBER =
+  /^module '([\w.]+)' has no attribute '(\w+)'|^cannot import name '(\w+)' from '([\w.]+)'/;
 
 const MODULE_ALIASES = new Map(
   Object.entries({ regex: 're', stats: 'statistics', rand: 'random', system: 'sys' }),
@@ -94,7 +95,7 @@ export const IMPORT_RULES: ErrorRule[] = [
     explain: (_, moduleName, name) =>
       name === 'py'
         ? `Leave out \`.py\` when you import. Write \`import ${moduleName}\`.`
-        : `\`${name}\` is not a module inside \`${moduleName}\`. To get one name from it, write \`from ${moduleName} import ${name}\`.`,
+        : `\`${name}\` is not a module inside \`${moduleName}\`. To get one name from it, write \`from ${moduleName} import ${findSimilarName(name, MODULE_MEMBERS.get(moduleName) ?? []) ?? name}\`.`,
   },
   {
     title: 'Module not found',
@@ -124,13 +125,8 @@ export const IMPORT_RULES: ErrorRule[] = [
     title: 'Name not in module',
     lessonId: 'import',
     pattern: MISSING_MEMBER,
-    explain: (_, moduleName, name) => explainMissingMember(moduleName, name),
-  },
-  {
-    title: 'Name not in module',
-    lessonId: 'import',
-    pattern: /^cannot import name '(\w+)' from '([\w.]+)'/,
-    explain: (_, name, moduleName) => explainMissingMember(moduleName, name),
+    explain: (_, moduleName, attribute, importedName, sourceModule) =>
+      explainMissingMember(moduleName || sourceModule, attribute || importedName),
   },
   {
     title: 'Module name was reused',

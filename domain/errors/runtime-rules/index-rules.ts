@@ -1,11 +1,13 @@
 import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { splitLookup } from '@/domain/errors/expressions';
+import { isName, splitLookup } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import { getLength, getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
+
+const POP_ADVICE = '`.pop()` takes a position; to remove by value, use `.remove()`.';
 
 const OUT_OF_RANGE =
   /^(?:list|string|tuple|range object|pop|deque)?( assignment)? ?index out of range/;
@@ -13,12 +15,14 @@ const OUT_OF_RANGE =
 function getIndexAdvice(context: ErrorContext, target: string, index: string): string {
   const loop = findEnclosing(context.statement, 'for', 'while');
   const loopSource = findLoopSource(context, index);
+  if (/\.pop\((?:max|min)\(/.test(context.marked)) return POP_ADVICE;
   if (loop && findStatement(listBody(loop), /\bNAME\.(?:pop|remove)\(|^del NAME\[/, target))
     return 'It gets shorter as the loop removes items, so build a new list instead.';
   if (loopSource === target)
     return `The loop already gives you the items, so use \`${index}\` on its own.`;
-  if (context.marked.includes('.pop('))
-    return '`.pop()` takes a position; to remove by value, use `.remove()`.';
+  if (findLoopSource(context, index.replace(/ *[-+] *\d+$/, '')) === target)
+    return `The loop gives you the items, not their positions, so loop over \`range(len(${target}))\` instead.`;
+  if (context.marked.includes('.pop(')) return POP_ADVICE;
   if (index === `len(${target})`) return `For the last item, write \`${target}[-1]\`.`;
   if (loop && /<= *len\(/.test(loop.text))
     return `Use \`<\` instead of \`<=\` on line ${loop.lineNumber}.`;
@@ -29,6 +33,10 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
     return `\`${source}\` gave fewer parts than that, so check the separator and skip blank lines.`;
   if (target === 'sys.argv') return 'No such argument was given, so check `len(sys.argv)` first.';
   if (loopSource.startsWith('range(')) return `Keep the loop within \`range(len(${target}))\`.`;
+  const isOnePastEnd =
+    getValue(context, index)?.valueText === String(getLength(getValue(context, target)));
+  if (isOnePastEnd && isName(index) && !loop && !context.line.startsWith('while'))
+    return `If \`${index}\` counts from 1, write \`${target}[${index} - 1]\`.`;
   return `Check the position against \`len(${target})\` first.`;
 }
 

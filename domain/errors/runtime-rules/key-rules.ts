@@ -103,6 +103,9 @@ export const KEY_RULES: ErrorRule[] = [
       if (key.startsWith('slice('))
         return 'A dictionary cannot be sliced, so a colon does not work in its square brackets. Put one key there, and store a value with `=`.';
       const parts = splitItems(index);
+      const isFlat = /^\{[^{[(]*$/.test(getValue(context, target)?.valueText ?? '');
+      if (parts.length === 2 && isFlat)
+        return `Square brackets take one key and no default. For a default, write \`${target}.get(${index})\`.`;
       if (parts.length > 1 && !getValue(context, target)?.valueText.startsWith('{('))
         return `The comma makes \`${index}\` one combined key, which \`${target}\` does not have. To go inside a nested dictionary, write \`${target}[${parts.join('][')}]\`.`;
       if (target === 'random')

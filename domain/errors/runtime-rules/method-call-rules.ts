@@ -2,7 +2,7 @@ import { findAssignment, findDefinition } from '@/domain/errors/definitions';
 import { getReceiver } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
-import { findEnclosing, findStatement, getDefinedName, listBody } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, listBody } from '@/domain/errors/statements';
 import { getValue } from '@/domain/errors/values';
 
 /** Argument errors caused by `self` or by a missing `__init__`. */
@@ -80,12 +80,5 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
         };
       return `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
     },
-  },
-  {
-    title: 'No parent class',
-    lessonId: 'super',
-    pattern: /^object\.__init__\(\) takes exactly one/,
-    explain: ({ statement }) =>
-      `\`super().__init__\` is given values, but no parent class has an \`__init__\` for them. Name the parent, as in \`class ${getDefinedName(findEnclosing(statement, 'class'))}(Parent):\`, and check its \`__init__\`.`,
   },
 ];

@@ -6,6 +6,7 @@ import {
   splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
+import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import { parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { explainNoneOrigin } from '@/domain/errors/value-origins';
@@ -23,7 +24,8 @@ function findNoneExpression(context: ErrorContext): string {
 
   const operand = parseOperation(context)?.operands.find(({ typeName }) => typeName === 'NoneType');
   if (operand) return operand.text;
-  const candidates = [marked, ...listArguments(marked)];
+  const value = marked.includes('+=') ? splitOperands(marked, '+')[1] : marked;
+  const candidates = [value, ...listArguments(value)];
   return (
     candidates.find((text) => getTypeName(context, text) === 'NoneType') ??
     candidates.find((text) => !getValue(context, text) && explainNoneOrigin(context, text)) ??
@@ -35,7 +37,7 @@ export const NONE_RULES: ErrorRule[] = [
   {
     title: 'The value is None',
     lessonId: 'truthy-values',
-    typePattern: /^(?:Type|Attribute)Error$/,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /NoneType|not None$/,
     explain: (context) => {
       const expression = findNoneExpression(context);

@@ -56,6 +56,19 @@ function matchOwnClass(
 /** Missing attributes of the program's own classes. */
 export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   {
+    title: 'Exception needs a name',
+    lessonId: 'custom-exceptions',
+    pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
+    explain: ({ statement }, className, name) => {
+      const handler = findEnclosing(statement, 'except')?.text ?? '';
+      const alias = captureGroups(handler, / as (\w+)/)[0] || 'error';
+      return (
+        handler.includes(className) &&
+        `\`${className}\` is the class, not the exception that was caught. Use \`except ${className} as ${alias}:\` and then \`${alias}.${name}\`.`
+      );
+    },
+  },
+  {
     title: 'Class used as object',
     lessonId: 'first-class',
     pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
@@ -110,7 +123,8 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
     lessonId: 'init-and-self',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((_, { name, body }) => {
-      const local = findStatement(body, /^NAME *=[^=]/, name);
+      const methodBodies = body.filter(({ parent }) => getFirstWord(parent) !== 'class');
+      const local = findStatement(methodBodies, /^(?:self_?)?NAME *=[^=]/, name);
       if (local?.text.endsWith(`self.${name}`))
         return `\`${local.text}\` reads an attribute that was never set. To store a value on the object, the order is \`self.${name} = ${name}\`.`;
       return (

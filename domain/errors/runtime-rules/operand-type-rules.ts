@@ -23,6 +23,14 @@ const OPERATOR_METHODS = new Map(
   }),
 );
 
+const OPERATOR_METHOD_NAME = /^_*(?:[lg][te]|eq|ne|[ri]?(?:add|sub|mul|mod|pow)|and|int|get)_*$/;
+
+/** True when `name` is `__method__`, or a misspelling that is not another special method. */
+function isAttemptAtMethod(name: string, method: string): boolean {
+  const maxEditCount = OPERATOR_METHOD_NAME.test(name) ? 0 : 1;
+  return name.startsWith('_') && countEdits(name, method) <= maxEditCount;
+}
+
 /** Operators applied to dates, collections and objects. */
 export const OPERAND_TYPE_RULES: ErrorRule[] = [
   {
@@ -97,10 +105,8 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
       const isComparison = /^[<>]/.test(operator);
       const isReflected =
         !isComparison && parseOperation(context)?.operands[0].typeName !== object.typeName;
-      const attempt = context.statements.find(
-        (statement) =>
-          getDefinedName(statement).startsWith('_') &&
-          countEdits(getDefinedName(statement), method ?? '') === 0,
+      const attempt = context.statements.find((statement) =>
+        isAttemptAtMethod(getDefinedName(statement), method ?? ''),
       );
       if (
         attempt &&

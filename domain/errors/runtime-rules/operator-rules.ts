@@ -1,44 +1,9 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
-import {
-  captureGroups,
-  getFirstArgument,
-  isName,
-  maskBrackets,
-  splitOperands,
-  splitTrailer,
-} from '@/domain/errors/expressions';
-import { describeOperand, matchOperands, type Operand } from '@/domain/errors/operations';
+import { captureGroups, getFirstArgument, splitTrailer } from '@/domain/errors/expressions';
+import { matchOperands } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { isFromInput } from '@/domain/errors/value-origins';
-import { describeType, getTypeName, getValue, isNumberType } from '@/domain/errors/values';
+import { describeType, getTypeName } from '@/domain/errors/values';
 
-function isNumericText(context: ErrorContext, { text }: Operand): boolean {
-  return /^['"] *-?\d+\.?\d* *(?:\\n)?['"]$/.test(getValue(context, text)?.valueText ?? '');
-}
-
-function explainTextAsNumber(context: ErrorContext, operand: Operand): string {
-  const { text } = operand;
-  const valueText = getValue(context, text)?.valueText;
-  const cause = `${describeOperand(context, operand)}${isFromInput(context, text) && isName(text) ? ', because `input()` always gives text' : ''}.`;
-  if (valueText && !isNumericText(context, operand))
-    return `${cause} This needs a number, so check that it is the value you meant${/[^<>][<>][^<>]/.test(context.marked) ? `, or compare \`len(${text})\`` : ''}.`;
-  if (!text) return `${cause} Turn it into a number with \`int()\` or \`float()\`.`;
-  if (valueText && /^["']/.test(text)) return `${cause} Remove the quotes to make it a number.`;
-  return `${cause} Turn it into a number with \`${valueText?.includes('.') ? 'float' : 'int'}(${text})\`.`;
-}
-
-/** Returns `operand` with the numeric terms that follow the failing operation, as in `age + 1`. */
-function extendCalculation(context: ErrorContext, operand: Operand): string {
-  const [terms] = captureGroups(context.after, /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/);
-  const isNumeric = terms
-    .match(/[\w.]+/g)
-    ?.every((term) => isNumberType(getTypeName(context, term)));
-  return isNumeric && context.marked.endsWith(operand.text) ? operand.text + terms : operand.text;
-}
-
-const TEXT = /^str$/;
-const NUMBER = /^(?:int|float|bool)$/;
 export const OPERATOR_RULES: ErrorRule[] = [
   {
     title: 'Number in quotes',
@@ -100,78 +65,5 @@ export const OPERATOR_RULES: ErrorRule[] = [
         );
       },
     ),
-  },
-  {
-    title: 'Text plus a number',
-    lessonId: 'converting-types',
-    explain: matchOperands(TEXT, NUMBER, (context, text, number, operator) => {
-      if (operator !== '+') return null;
-      const isLabel = /["']|^str\(/.test(maskBrackets(text.text)) || getValue(context, text.text);
-      if (isNumericText(context, text) || text.text.startsWith('input('))
-        return explainTextAsNumber(context, text);
-      if (!number.text)
-        return '`+` cannot join text and a number. Convert one of them with `str()` or `int()`.';
-      if (
-        context.marked.startsWith(`${number.text} +=`) ||
-        context.line.startsWith(`${number.text} = ${number.text} +`)
-      )
-        return explainTextAsNumber(context, text);
-      return isLabel
-        ? `${describeOperand(context, number)}, and \`+\` only joins text to other text. Write \`str(${extendCalculation(context, number)})\`, or use an f-string.`
-        : `${describeOperand(context, text)}, but \`${number.text}\` is a number. Use \`int(${text.text})\` to add them, or \`str(${number.text})\` to join them.`;
-    }),
-  },
-  {
-    title: 'Text compared with number',
-    lessonId: 'converting-types',
-    explain: matchOperands(
-      TEXT,
-      NUMBER,
-      (context, text, _, operator) =>
-        /^[<>]=?$/.test(operator) && explainTextAsNumber(context, text),
-    ),
-  },
-  {
-    title: 'Repeating a fractional amount',
-    lessonId: 'joining-and-repeating',
-    explain: matchOperands(
-      /^float$/,
-      /^(?:str|list|tuple)$/,
-      (context, count, sequence, operator) => {
-        if (
-          operator !== '*' ||
-          isNumericText(context, sequence) ||
-          !getValue(context, sequence.text)
-        )
-          return null;
-        if (sequence.typeName !== 'str' && isName(sequence.text)) return null;
-        return `${describeOperand(context, count)}, and \`*\` can only repeat something a whole number of times. Use \`int()\`, or divide with \`//\` instead of \`/\`.`;
-      },
-    ),
-  },
-  {
-    title: 'Maths with text',
-    lessonId: 'converting-types',
-    explain: matchOperands(TEXT, /^(?:str|int|float|bool)$/, (context, text, other, operator) => {
-      if (other.typeName !== 'str') return explainTextAsNumber(context, text);
-      const isWord = [text, other].some(
-        (operand) => getValue(context, operand.text) && !isNumericText(context, operand),
-      );
-      if (isWord && operator === '-')
-        return {
-          message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',
-          lessonId: 'finding-and-replacing',
-        };
-      return `Both sides of \`${operator}\` are text${isFromInput(context, other.text) ? ', because `input()` always gives text' : ''}. Turn ${isWord ? 'the one that should be a number into one' : 'each into a number'} with \`int()\` or \`float()\`.`;
-    }),
-  },
-  {
-    title: 'Maths with text',
-    lessonId: 'converting-types',
-    pattern: /^not all arguments converted/,
-    explain: (context) => {
-      const [text] = splitOperands(context.marked, '%');
-      return text && !/^["']/.test(text) && explainTextAsNumber(context, { text, typeName: 'str' });
-    },
   },
 ];

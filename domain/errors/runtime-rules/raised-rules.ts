@@ -1,7 +1,7 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, splitItems } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, getFirstWord } from '@/domain/errors/statements';
 import { describeExpression } from '@/domain/errors/values';
 
 function describeAssertedValues(context: ErrorContext, condition: string): string {
@@ -22,9 +22,12 @@ export const RAISED_RULES: ErrorRule[] = [
       const [name] = captureGroups(line, /raise (\w+)/);
       if (name === 'NotImplemented')
         return '`NotImplemented` is a value to return, not an exception. Write `return NotImplemented` or `raise NotImplementedError`.';
-      return name && findStatement(statements, /^class NAME\b/, name)
+      const definition = name
+        ? findStatement(statements, /^(?:class|def) NAME\b/, name)
+        : undefined;
+      return definition
         ? {
-            message: `\`${name}\` is an ordinary class, so it cannot be raised. Define it with \`class ${name}(Exception):\`.`,
+            message: `\`${name}\` is ${getFirstWord(definition) === 'def' ? 'a function' : 'an ordinary class'}, so it cannot be raised. Define it with \`class ${name}(Exception):\`.`,
             lessonId: 'custom-exceptions',
           }
         : '`raise` needs an exception, not a plain value. Wrap your message in one, as in `raise ValueError("…")`.';

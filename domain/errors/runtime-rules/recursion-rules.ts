@@ -1,4 +1,5 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import {
   findEnclosing,
@@ -45,6 +46,12 @@ function explainRecursion(context: ErrorContext): RuleResult {
       line,
     };
   }
+  const [wholeSlice] = captureGroups(call.text, /\b(\w+\[0?:\])/);
+  if (wholeSlice)
+    return {
+      message: `\`${wholeSlice}\` keeps every item, so \`${name}\` gets no closer to stopping. Leave one out each time, as in \`[1:]\`.`,
+      line,
+    };
   return call.text.includes(header.text.slice('def '.length, -1))
     ? {
         message: `\`${name}\` calls itself with the same values that it received, so it gets no closer to stopping. Pass a smaller problem each time.`,

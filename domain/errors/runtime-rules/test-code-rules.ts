@@ -1,6 +1,6 @@
 import { listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
-import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import { TYPE_OR_ATTRIBUTE_ERROR, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import { parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
@@ -8,6 +8,7 @@ import { getDefinedName } from '@/domain/errors/statements';
 import { explainNoneResult } from '@/domain/errors/value-origins';
 import { describeType, formatNames } from '@/domain/errors/values';
 
+/** The group is the type name that a TypeError or AttributeError message objects to. */
 const RESULT_TYPE =
   /(?:^'(?=\w+' object)|^(?=\w+ indices)|object of type '|non-iterable |^type (?=\w+ doesn't)|passed to )(str|\w+)/;
 
@@ -55,7 +56,7 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   {
     title: 'Check expects a value',
     lessonId: 'properties',
-    typePattern: /^(?:Type|Attribute)Error$/,
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /(?:['"]|type |passed to )method\b/,
     explain: ({ lineNumber }) =>
       lineNumber === 0 &&

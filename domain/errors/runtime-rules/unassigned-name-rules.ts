@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+
 import { listBindings } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
@@ -32,9 +34,11 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
     lessonId: 'if-statements',
     pattern: MISSING_NAME,
     explain: (context, name) => {
-      const binding = listVisibleBindings(context, name)
-        .filter(({ lineNumber }) => lineNumber < context.lineNumber)
-        .pop();
+      const bindings = listVisibleBindings(context, name).filter(
+        ({ lineNumber }) => lineNumber < context.lineNumber,
+      );
+      // None of them ran, so the least nested one has the most general reason.
+      const binding = minBy(bindings.reverse(), ({ indent }) => indent);
       const header = getFirstWord(binding) === 'for' ? binding : binding?.parent;
       const keyword = getFirstWord(header);
       if (!binding || !header || /^(?:def|class)$/.test(keyword)) return null;
@@ -59,7 +63,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
     pattern: MISSING_NAME,
     explain: (context, name) => {
       const { line, error } = context;
-      const isUpdate = createNamePattern(/^NAME *(?:[-+*/%]+=|=(?!=))/, name).test(line);
+      const isUpdate = createNamePattern(/(?:^|: *)NAME *(?:[-+*/%]+=|=(?!=))/, name).test(line);
       if (!isUpdate || /^[.(]/.test(context.after)) return null;
       const unusedNames = error.variables
         .filter(
@@ -85,7 +89,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
         (binding) => binding !== context.statement,
       );
       const [binding] = bindings;
-      if (!binding || (context.line.startsWith(`${name} ==`) && context.before === '')) return null;
+      if (!binding) return null;
       if (getDefinedName(binding)) {
         return {
           message: `Python runs from top to bottom, and \`${name}\` is not defined until line ${binding.lineNumber}. Move the code that uses it below the end of that definition.`,

@@ -6,7 +6,7 @@ import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
-import { formatNames } from '@/domain/errors/values';
+import { formatNames, getTypeName } from '@/domain/errors/values';
 
 function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   const { before, after, statement } = context;
@@ -16,7 +16,9 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   const block = findEnclosing(statement, 'with');
   if (block && !block.text.includes(' as '))
     return `To name the file, end line ${block.lineNumber} with \`as ${name}:\`.`;
-  if (after.startsWith('.append(')) return `Create the list first with \`${name} = []\`.`;
+  const relatedName = findRelatedName(context, name);
+  if (after.startsWith('.append(') && getTypeName(context, relatedName ?? '') !== 'list')
+    return `Create the list first with \`${name} = []\`.`;
   const [member] = captureGroups(after, /^\.(\w+)\(/);
   if (member && findMethodOwners(member).length === 0 && !findDefinition(context, member))
     return `If it is a module, add \`import ${name}\` at the top; if not, give it a value first.`;
@@ -25,14 +27,12 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   if (statement?.text.startsWith(`${name} - `))
     return `To store a value, write \`${name} = ${after.slice(' - '.length)}\`.`;
 
-  const isWholeValue =
-    /(?:[=([{,:+]|return|\bin) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
+  const isWholeValue = /(?:[=([{,:+]|return) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
   const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
   const mayBeText =
     isWholeValue &&
     !isInFString &&
     !/\b(?:len|range|int|float|sum|max|min|sorted)\($|^for /.test(before);
-  const relatedName = findRelatedName(context, name);
   if (relatedName)
     return `If you meant \`${relatedName}\`, use that name; if not, give \`${name}\` a value first${mayBeText ? ', or put it in quotes as text' : ''}.`;
   return mayBeText

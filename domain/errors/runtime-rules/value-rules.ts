@@ -5,11 +5,13 @@ import {
   getFirstArgument,
   getReceiver,
   maskBrackets,
+  splitItems,
+  splitLookup,
   splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findLoopSource, isFromInput } from '@/domain/errors/value-origins';
+import { findLoopSource } from '@/domain/errors/value-origins';
 import { formatValue, getTypeName, getValue } from '@/domain/errors/values';
 
 function getUnpackedSource({ line, after }: ErrorContext): string {
@@ -47,14 +49,30 @@ export const VALUE_RULES: ErrorRule[] = [
     pattern: /^(?:too many|not enough) values to unpack \(expected ([\w ]+)(?:, got (\d+))?/,
     explain: (context, expectedCount, givenCount) => {
       const source = getUnpackedSource(context);
+      const isLoop = /\bfor /.test(context.before);
       const cause = `${context.marked ? `\`${context.marked}\`` : 'The check'} needs ${expectedCount} values, but got ${givenCount || 'more'}.`;
-      if (source.includes('.split('))
+      if ((findAssignment(context, source)?.value ?? source).includes('.split(') && !isLoop)
         return `${cause} Check the separator, and how many parts \`${source}\` gives.`;
-      if (isFromInput(context, source) || getTypeName(context, source) === 'str')
+      if (source.startsWith('input(') || getTypeName(context, source) === 'str')
         return `${cause} Text unpacks letter by letter, so use \`.split()\` to get its words.`;
-      if (/\bfor /.test(context.before))
+      if (isLoop && splitItems(source).length > 1)
+        return `${cause} To go through the lists side by side, write \`zip(${source})\`.`;
+      if (isLoop)
         return `${cause} Use one name for each part of an item, \`enumerate()\` to number the items, or \`zip()\` to pair two lists.`;
       return `${cause} There must be exactly one value for each name.`;
+    },
+  },
+  {
+    title: 'remove() takes a value',
+    lessonId: 'changing-a-list',
+    pattern: /^list\.remove\(x\)/,
+    explain: (context) => {
+      const [receiver, item] = splitLookup(context.marked);
+      return (
+        getTypeName(context, item) === 'int' &&
+        getTypeName(context, `${receiver}[0]`) === 'str' &&
+        `\`.remove(${item})\` looks for that number among the items, not for a position. To remove by position, write \`${receiver}.pop(${item})\`.`
+      );
     },
   },
   {

@@ -1,26 +1,22 @@
-import { findDefinition } from '@/domain/errors/definitions';
-import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
-import {
-  captureGroups,
-  getFirstArgument,
-  getReceiver,
-  isName,
-  maskBrackets,
-  splitTrailer,
-} from '@/domain/errors/expressions';
+import { isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
+import { replaceEachToken, splitAssignment } from '@/domain/errors/error-context';
+import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
+import { repairCondition } from '@/domain/errors/line-repair';
+import { INVALID_TARGET } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { isOperandEnd, unmaskText } from '@/domain/errors/scan-program';
+import { isOperandEnd } from '@/domain/errors/scan-program';
 import { getFirstWord } from '@/domain/errors/statements';
-import { BUILTINS, KEYWORDS, splitWords } from '@/domain/syntax/python-names';
+import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 
-function splitAssignment({ line, tokens }: ErrorContext): [target: string, value: string] {
-  const index = maskBrackets(line).search(/[^-+*/%=!<>:]=(?!=)/) + 1;
-  if (index === 0 || tokens[0]?.kind === 'keyword') return ['', ''];
-  return [line.slice(0, index).trim(), line.slice(index + 1).trim()];
-}
+/** Two to four words as the target of an assignment or a loop. */
+const MULTI_WORD_TARGET =
+  /^(?:for |\w+\.)?([A-Za-z_]\w*(?: +\w+){1,3}?) *(?:[-+*/]?=(?!=)| in .*:$)/;
 
-const INVALID_TARGET =
-  /^cannot assign to|illegal expression for augmented assignment|^assignment to yield/;
+/** `a = 1 b = 2`, also with a comma or `and` between them. */
+const TWO_ASSIGNMENTS =
+  /^[\w.]+ *=[^=]*[\w"')\]](?:,| and|) +[A-Za-z_][\w.]* *=[^=]|^\w+ *=[^=]+,\w+ *=[^=]/;
+
+const NAME_WITH_SYMBOL = /^[A-Za-z]\w*(?:[-@&][A-Za-z]\w*|-\d)+$|^[A-Za-z]\w*[%@&]$/;
 
 export const ASSIGNMENT_RULES: ErrorRule[] = [
   {
@@ -59,7 +55,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
         context.error.message.includes('conditional expression')
       )
         return null;
-      const correctedLine = replaceEachToken(context, signs, () => '==');
+      const correctedLine = repairCondition(replaceEachToken(context, signs, () => '=='));
       const [value] = captureGroups(context.line, /^return [\w.]+ *= *(.+)/);
       if (keyword === 'return' && value)
         return `\`return\` cannot store a value with \`=\`. Write \`return ${value}\` to hand it back, or \`${correctedLine}\` to compare.`;
@@ -67,13 +63,24 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Missing comma',
+    lessonId: 'unpacking',
+    explain: (context) => {
+      const [names] = captureGroups(context.line, /^for ([\w ]+?) in /);
+      const words = splitWords(names);
+      return (
+        words.length > 1 &&
+        words.some((word) => isUsedElsewhere(context, word)) &&
+        !context.statement?.next?.text.includes(names) &&
+        `The names of a loop need commas between them. Write \`${context.line.replace(names, words.join(', '))}\`.`
+      );
+    },
+  },
+  {
     title: 'Space in a name',
     lessonId: 'naming-things',
     explain: ({ line }) => {
-      const [name] = captureGroups(
-        line,
-        /^(?:for |\w+\.)?([A-Za-z_]\w*(?: +\w+){1,3}?) *(?:[-+*/]?=(?!=)| in .*:$)/,
-      );
+      const [name] = captureGroups(line, MULTI_WORD_TARGET);
       const words = splitWords(name);
       const alternative = line.startsWith('for ')
         ? `, or \`${words.join(', ')}\` for separate names`
@@ -92,8 +99,12 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     lessonId: 'naming-things',
     explain: (context) => {
       const [target] = splitAssignment(context);
+      if (!NAME_WITH_SYMBOL.test(target)) return null;
+      const isCalculation = target
+        .split(/\W/)
+        .every((name) => listBindings(context, name).length > 0);
       return (
-        /^[A-Za-z]\w*(?:[-@&][A-Za-z]\w+|-\d)+$|^[A-Za-z]\w*[%@&]$/.test(target) &&
+        !isCalculation &&
         `A name can only have letters, digits and underscores, so Python reads \`${target}\` as a calculation. Try \`${target.replace(/\W$/, '').replace(/\W/g, '_')}\`.`
       );
     },
@@ -110,9 +121,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     title: 'Two assignments, one line',
     lessonId: 'variables',
     explain: ({ line }) =>
-      /^[\w.]+ *=[^=]*[\w"')\]](?:,| and|) +[A-Za-z_][\w.]* *=[^=]|^\w+ *=[^=]+,\w+ *=[^=]/.test(
-        maskBrackets(line),
-      ) &&
+      TWO_ASSIGNMENTS.test(maskBrackets(line)) &&
       'This line has two assignments. Put each one on a line of its own, or use `==` if you meant to compare.',
   },
   {
@@ -142,67 +151,5 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
         'Inside brackets, `=` only works after the plain name of a parameter, as in `end=""`. Use `==` to compare, put `=` in quotes to show it, or store the value on a line of its own.'
       );
     },
-  },
-  {
-    title: 'Cannot store value there',
-    lessonId: 'variables',
-    pattern: INVALID_TARGET,
-    explain: (context) => {
-      const [target, value] = splitAssignment(context);
-      const { marked, error } = context;
-      if (error.message.includes('__debug__'))
-        return '`__debug__` is set by Python and cannot be changed. Choose another name.';
-      const [callee, argument] = splitTrailer(marked);
-      const reason = `The left of \`=\` must be the name that receives the value, and \`${marked}\` is not a name.`;
-      if (/^(?:int|float|str)$/.test(callee) && isName(argument) && value && !isName(value))
-        return `${reason} Convert on the right instead: \`${argument} = ${callee}(${value})\`.`;
-      if (callee.endsWith('.get'))
-        return `${reason} To change an entry, use square brackets: \`${getReceiver(marked)}[${getFirstArgument(marked)}]\`.`;
-      if (error.message.startsWith("'tuple'"))
-        return 'An update such as `+=` changes one variable at a time. Give each variable a line of its own.';
-      if (
-        error.message.includes('function call') &&
-        !BUILTINS.has(callee) &&
-        !findDefinition(context, callee) &&
-        /^(?:self\.)?\w+$/.test(callee)
-      ) {
-        return `${reason} ${argument ? `To change an item, use square brackets: \`${callee}[${argument}]\`.` : `Leave out the brackets: \`${callee}\`.`}`;
-      }
-      if (target === marked && isName(value) && !KEYWORDS.has(value))
-        return `${reason} Swap the sides: \`${value} = ${target}\`.`;
-      const [name] = captureGroups(unmaskText(marked), /^["']([A-Za-z_]\w*)["']$/);
-      return `${reason} ${name ? `Leave out the quotes: \`${name}\`.` : 'Put a name there, or use `==` to compare.'}`;
-    },
-  },
-  {
-    title: 'Update used as value',
-    lessonId: 'changing-a-variable',
-    explain: ({ marked, before }) =>
-      /^[-+*/%]=$/.test(marked) &&
-      before !== '' &&
-      `\`${marked}\` changes a variable and gives no value, so it needs a line of its own. Use \`${marked[0]}\` here, or do the update on the line before.`,
-  },
-  {
-    title: 'Colon before equals sign',
-    lessonId: 'variables',
-    explain: ({ marked, error }) =>
-      (marked === ':=' || /assignment expression/.test(error.message)) &&
-      '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.',
-  },
-  {
-    title: 'Cannot delete that',
-    lessonId: 'changing-a-list',
-    pattern: /^cannot delete/,
-    explain: ({ marked }) =>
-      `\`del\` removes a variable or an item, and \`${marked}\` is neither. For an item, use square brackets, as in \`del items[0]\`.`,
-  },
-  {
-    title: 'Star in wrong place',
-    lessonId: 'unpacking',
-    pattern: /starred|unpacking cannot be used|^Invalid star/,
-    explain: ({ line }) =>
-      /^\w+ *=\*/.test(line)
-        ? `The star goes before the equals sign. Write \`${line.replace('=*', '*=')}\`.`
-        : 'A `*` with no value on its left unpacks a collection, which is not possible here. To multiply, put a value on both sides; to unpack, use one star, as in `first, *rest = items`.',
   },
 ];

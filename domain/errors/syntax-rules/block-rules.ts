@@ -121,7 +121,7 @@ export const BLOCK_RULES: ErrorRule[] = [
         /^for (\w+) +(?:(?:of|on|is|im|ni|from|=) +|in(?=range))?(?!in\b)([\w["'].*?):?$/,
       );
       if (name && name !== 'in')
-        return `A \`for\` loop needs the word \`in\` after its variable. Write \`for ${name} in ${values}:\`.`;
+        return `A \`for\` loop needs the word \`in\` after its variable. Write \`for ${name} in ${/^\d+$/.test(values) ? `range(${values})` : values}:\`.`;
       return `A \`for\` loop needs a variable, the word \`in\` and something to go through, as in \`for i in range(5)\`.${/[<>]/.test(text) ? ' To repeat while a condition holds, use `while`.' : ''}`;
     },
   },
@@ -141,8 +141,14 @@ export const BLOCK_RULES: ErrorRule[] = [
           lessonId,
         };
       }
+      const isBeforeAssignment =
+        /[<>=]|\) *$/.test(before) &&
+        /^[\w.]+ *[-+*/]?=(?!=)/.test(marked + after) &&
+        error.message === 'invalid syntax';
       const isBeforeStatement =
-        /^(?:print|return|break|continue|pass)$/.test(marked) || error.message === "expected ':'";
+        isBeforeAssignment ||
+        /^(?:print|return|break|continue|pass)$/.test(marked) ||
+        error.message === "expected ':'";
       return (
         isBeforeStatement && {
           message: `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`,

@@ -1,6 +1,23 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { unmaskText } from '@/domain/errors/scan-program';
+import {
+  getOpenerAfter,
+  isOperandEnd,
+  type ProgramToken,
+  unmaskText,
+} from '@/domain/errors/scan-program';
+
+/** A line that cannot continue an expression. */
+const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|else|for)\b.*:$/;
+
+/** Finds a bracket that is still open where a new statement starts, or at the end of the program. */
+function findUnclosedBracket({ tokens, line, lineNumber }: ErrorContext): ProgramToken | null {
+  const firstToken = tokens.find((token) => token.lineNumber === lineNumber);
+  if (firstToken?.opener && isOperandEnd(firstToken.previous) && STATEMENT_START.test(line))
+    return firstToken.opener;
+  return getOpenerAfter(tokens[tokens.length - 1]);
+}
 
 function getClosingBracket(opening: string): string {
   return ')]}'.charAt('([{'.indexOf(opening));
@@ -39,14 +56,11 @@ export const BRACKET_RULES: ErrorRule[] = [
   {
     title: 'Bracket never closed',
     lessonId: 'reading-an-error',
-    explain: ({ tokens, lineNumber }) => {
-      const lastToken = tokens[tokens.length - 1];
-      const opener = /^[)\]}]$/.test(lastToken?.text ?? '')
-        ? lastToken?.opener?.opener
-        : lastToken?.opener;
+    explain: (context) => {
+      const opener = findUnclosedBracket(context);
       return (
         opener &&
-        opener.lineNumber <= lineNumber && {
+        opener.lineNumber <= context.lineNumber && {
           message: `The \`${opener.text}\` on line ${opener.lineNumber} is never closed, so Python reads on past it. Add the missing \`${getClosingBracket(opener.text)}\`.`,
           line: opener.lineNumber,
         }

@@ -1,7 +1,9 @@
 import { listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { getFirstWord } from '@/domain/errors/statements';
+
+/** A defined or assigned name; the groups are its digits and the rest. */
+const NAME_WITH_LEADING_DIGITS = /^(?:(?:def|class|for) +|(?=\w+ *=[^=]))(\d+)(\w+)/;
 
 const SYMBOL_REPLACEMENTS = new Map(
   Object.entries({
@@ -18,7 +20,9 @@ const SYMBOL_REPLACEMENTS = new Map(
     '≠': '!=',
     '²': '** 2',
     '³': '** 3',
-    '½': '0.5',
+    '‹': '<',
+    '›': '>',
+    '‚': ',',
     '√': 'math.sqrt()',
     '…': '...',
     '←': '=',
@@ -30,38 +34,14 @@ const INVALID_NUMBER = /^invalid (?:decimal|imaginary|hexadecimal|octal|binary) 
 
 export const CHARACTER_RULES: ErrorRule[] = [
   {
-    title: 'Invisible character',
-    lessonId: null,
-    pattern: /^invalid non-printable character|null bytes/,
-    explain:
-      'There is an invisible character here, which often comes with copied text. Delete the line and type it again.',
-  },
-  {
-    title: 'Backticks instead of quotes',
+    title: 'Backslash outside quotes',
     lessonId: 'quotes-and-escapes',
-    explain: ({ line }) =>
-      /ˋ/.test(line.replace(/"[^"]*"|'[^']*'/g, '')) &&
-      'Python does not use backticks. Put text between `"` quotes instead.',
-  },
-  {
-    title: 'Text without quotes',
-    lessonId: 'first-program',
-    explain: (context) => {
-      const [name, text] = captureGroups(
-        context.line,
-        /\b(print|input) *\(([A-Za-z][^"'()[\]=+*/<>]*)\)/,
-      );
-      const words = text.match(/[A-Za-z_]\w*/g) ?? [];
-      const isProse = /\w +\w|[!?:]|\. *$/.test(text);
-      if (!isProse || !context.before.includes(`${name}`) || context.before.includes(')'))
-        return null;
-      const knownNames = context.statements.flatMap((statement) =>
-        getFirstWord(statement) === 'def' ? statement.text.split(/\W/) : listBoundNames(statement),
-      );
-      return (
-        !knownNames.includes(words[0] ?? '') &&
-        `Without quotes, Python reads these words as code. Put quotes around the text: \`${name}("${text}")\`.`
-      );
+    pattern: /after line continuation character|^unexpected EOF while parsing/,
+    explain: ({ line }) => {
+      const [escape] = captureGroups(line, /(\\[nt])(?![a-z_])/);
+      if (escape)
+        return `\`${escape}\` only works inside quotes. Write it as text: \`"${escape}"\`.`;
+      return 'Outside quotes, `\\` joins a line to the next one, so nothing may follow it, not even a space. To divide, use `/`.';
     },
   },
   {
@@ -80,9 +60,12 @@ export const CHARACTER_RULES: ErrorRule[] = [
     lessonId: 'division-and-remainders',
     explain: ({ line }) => {
       const [amount] = captureGroups(line, /\b(\d[\d.]*) ?% *(?:$|[*/),:]|of )/);
+      const advice = /\* *100 ?%/.test(line)
+        ? 'Remove it, and put `"%"` in quotes where you print the result.'
+        : `Write \`${amount} / 100\` instead.`;
       return (
         amount &&
-        `In Python, \`%\` gives the remainder of a division and does not mean per cent. Write \`${amount} / 100\` instead.`
+        `In Python, \`%\` gives the remainder of a division and does not mean per cent. ${advice}`
       );
     },
   },
@@ -90,7 +73,11 @@ export const CHARACTER_RULES: ErrorRule[] = [
     title: 'Symbol Python cannot read',
     lessonId: 'numbers-and-arithmetic',
     pattern: /^invalid character '(.+?)'/,
-    explain: (_, symbol) => {
+    explain: ({ line }, symbol) => {
+      if (/[¼-¾⅐-⅞]/.test(symbol))
+        return `Python does not know the symbol \`${symbol}\`. Write the number as a decimal, such as \`1.5\`.`;
+      if (/‹.*›/.test(line))
+        return 'Python does not use `‹ ›` as quotes. Type `"` at both ends of the text.';
       const replacement = SYMBOL_REPLACEMENTS.get(symbol) ?? symbol.normalize('NFKC');
       return /^[ -~]+$/.test(replacement)
         ? `Python does not know the symbol \`${symbol}\`. Type \`${replacement}\` instead.`
@@ -111,10 +98,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
     lessonId: 'naming-things',
     pattern: INVALID_NUMBER,
     explain: ({ line }) => {
-      const [digits, rest] = captureGroups(
-        line,
-        /^(?:(?:def|class|for) +|(?=\w+ *=[^=]))(\d+)(\w+)/,
-      );
+      const [digits, rest] = captureGroups(line, NAME_WITH_LEADING_DIGITS);
       const suggestion = `${rest.replace(/^(?:st|nd|rd|th)?_|^(?:st|nd|rd|th)$/, '') || 'item'}_${digits}`;
       return (
         digits &&

@@ -1,6 +1,7 @@
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { getFirstWord } from '@/domain/errors/statements';
+import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Clauses of `try`, `with`, `match` and conditional expressions. */
 export const CLAUSE_RULES: ErrorRule[] = [
@@ -31,6 +32,11 @@ export const CLAUSE_RULES: ErrorRule[] = [
       const [names, alias] = captureGroups(line, /^except (\w+,.*) as (\w+)/);
       if (names)
         return `With \`as\`, several exception types need brackets. Write \`except (${names}) as ${alias}:\`.`;
+      const [first, second] = captureGroups(line, /^except ([A-Z]\w*) ([A-Z]\w*|error):/);
+      if (/^error$/i.test(second) && BUILTINS.has(`${first}Error`))
+        return `The name of an exception is one word. Write \`except ${first}Error:\`.`;
+      if (/.Error$/.test(second))
+        return `Several exception types need commas between them. Write \`except (${first}, ${second}):\`.`;
       const [typeName, name] = captureGroups(line, /^except (\w+) (?!as\b)([a-z]\w*):/);
       return (
         typeName &&
@@ -49,8 +55,8 @@ export const CLAUSE_RULES: ErrorRule[] = [
     title: 'Choice without else',
     lessonId: 'else-and-elif',
     pattern: /^expected 'else' after 'if'/,
-    explain: ({ line }) =>
-      / if .* for /.test(line)
+    explain: ({ statement }) =>
+      / if .* for /.test(statement?.text ?? '')
         ? {
             message:
               'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x > 0]`. An `if` before the `for` needs an `else`.',
@@ -61,9 +67,9 @@ export const CLAUSE_RULES: ErrorRule[] = [
   {
     title: 'else in a filter',
     lessonId: 'filtering',
-    explain: ({ marked, before }) =>
+    explain: ({ marked, statement }) =>
       marked === 'else' &&
-      / for .* if /.test(before) &&
+      / for .* if .* else\b/.test(statement?.text ?? '') &&
       'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two values, put both first: `[a if condition else b for x in items]`.',
   },
   {

@@ -1,7 +1,8 @@
 import { findDefinition } from '@/domain/errors/definitions';
-import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
+import { findMethodOwners } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { isOperandEnd } from '@/domain/errors/scan-program';
+import { isOperand, isOperandEnd } from '@/domain/errors/scan-program';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** List, dictionary, comprehension and subscript syntax. */
@@ -46,6 +47,31 @@ export const COLLECTION_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Square brackets on function',
+    lessonId: 'defining-a-function',
+    explain: ({ line }) => {
+      const [method, builtin] = captureGroups(line, /\.(\w+)\[\]|\b(\w+)\[[^[\]]* for /);
+      return (
+        (findMethodOwners(method).length > 0 || BUILTINS.has(builtin)) &&
+        `\`${method || builtin}\` is called with round brackets, not square ones. Write \`${method ? `.${method}()` : `${builtin}(…)`}\`.`
+      );
+    },
+  },
+  {
+    title: 'Comprehension needs brackets',
+    lessonId: 'list-comprehensions',
+    explain: ({ marked, before, line }) => {
+      const [head, comprehension] = captureGroups(line, /^(return |\w+ *= *)(.+ for .+ in .+)$/);
+      return (
+        head &&
+        marked === 'for' &&
+        !hasOpenBracket(before) &&
+        !maskBrackets(line).includes(':') &&
+        `A comprehension goes between square brackets. Write \`${head}[${comprehension}]\`.`
+      );
+    },
+  },
+  {
     title: 'Empty square brackets',
     lessonId: 'lists',
     explain: ({ tokens }) => {
@@ -55,14 +81,15 @@ export const COLLECTION_RULES: ErrorRule[] = [
       )?.previous?.previous;
       return (
         owner &&
-        `\`${owner.text}[]\` has nothing between its brackets. Put a position or a key there, or leave them out; an empty list is made with \`= []\`.`
+        `\`${isOperand(owner) ? owner.text : ''}[]\` has nothing between its brackets. Put a position or a key there, or leave them out; an empty list is made with \`= []\`.`
       );
     },
   },
   {
     title: 'Comprehension out of order',
     lessonId: 'list-comprehensions',
-    explain: ({ tokens, marked, before, line }) => {
+    explain: ({ tokens, marked, before, statement }) => {
+      const line = statement?.text ?? '';
       if (!tokens.some(({ text, opener }) => text === 'for' && opener)) return null;
       const form = '`[value for item in items if condition]`';
       if (/[([{] *(?:for|if) /.test(line))

@@ -1,8 +1,54 @@
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
-import type { ErrorRule } from '@/domain/errors/rule';
-import { getFirstWord } from '@/domain/errors/statements';
+import { repairCondition } from '@/domain/errors/line-repair';
+import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
+import { getDefinedName, getFirstWord, type Statement } from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
+import { KEYWORDS } from '@/domain/syntax/python-names';
+
+const INDENT_WIDTH = 4;
+
+/** True when `next` cannot be the first line of the body of `header`, however it is indented. */
+function isOutsideBlock(header: Statement, next: Statement): boolean {
+  const [keyword, nextKeyword] = [getFirstWord(header), getFirstWord(next)];
+  if (keyword === 'class') return next.tokens.some(({ text }) => text === getDefinedName(header));
+  return (
+    /^(?:else|elif|except|finally)$/.test(nextKeyword) ||
+    (keyword === 'def' && nextKeyword === 'def')
+  );
+}
+
+function explainEmptyBlock(header: Statement): Diagnosis {
+  const { next, parent, indent, lineNumber } = header;
+  const keyword = `\`${getFirstWord(header)}\``;
+  const subject = `The ${keyword} on line ${lineNumber}`;
+  if (!next || isOutsideBlock(header, next)) {
+    return {
+      message: `${subject} has no code under it, and comments do not count. Add an indented line, or \`pass\` if there is nothing to do yet.`,
+      line: lineNumber,
+    };
+  }
+  const isHeaderTooDeep =
+    parent && header.previous === parent && indent - parent.indent === 2 * INDENT_WIDTH;
+  if (isHeaderTooDeep && next.indent === indent) {
+    return {
+      message: `${subject} is indented as far as the line that should be inside it. Move the ${keyword} line four spaces to the left.`,
+      line: lineNumber,
+    };
+  }
+  const cause = `${subject} needs at least one indented line under it`;
+  if (next.indent < indent)
+    return {
+      message: `${cause}. Add its code, or \`pass\`, four spaces further in than the ${keyword}.`,
+    };
+  if (next.lineNumber > lineNumber + 1)
+    return {
+      message: `${cause}, and comments do not count. Indent line ${next.lineNumber} if it belongs there; if not, add the missing code or \`pass\`.`,
+    };
+  return {
+    message: `${cause}. Start line ${next.lineNumber} four spaces further in than the ${keyword}.`,
+  };
+}
 
 export const INDENTATION_RULES: ErrorRule[] = [
   {
@@ -18,36 +64,26 @@ export const INDENTATION_RULES: ErrorRule[] = [
     pattern: /^expected an indented block.* on line (\d+)/,
     explain: ({ statements }, headerLine) => {
       const header = statements.find(({ lineNumber }) => lineNumber === Number(headerLine));
-      if (!header) return null;
-      const { next, indent } = header;
-      const keyword = getFirstWord(header);
-      const lessonId = getKeywordLessonId(keyword);
-      const nextKeyword = getFirstWord(next);
-      if (
-        !next ||
-        /^(?:else|elif|except|finally)$/.test(nextKeyword) ||
-        (keyword === 'def' && nextKeyword === 'def')
-      ) {
-        const message = `The \`${keyword}\` on line ${headerLine} has no code under it, and comments do not count. Add an indented line, or \`pass\` if there is nothing to do yet.`;
-        return { message, lessonId, line: header.lineNumber };
-      }
-      if (
-        header.parent &&
-        header.previous === header.parent &&
-        indent - header.parent.indent === 8 &&
-        next.indent === indent
-      ) {
-        return {
-          message: `The \`${keyword}\` on line ${headerLine} is indented as far as the line that should be inside it. Move the \`${keyword}\` line four spaces to the left.`,
-          lessonId,
-          line: header.lineNumber,
-        };
-      }
-      const advice =
-        next.indent < indent ? 'Add its code, or `pass`,' : `Start line ${next.lineNumber}`;
+      return (
+        header && {
+          ...explainEmptyBlock(header),
+          lessonId: getKeywordLessonId(getFirstWord(header)),
+        }
+      );
+    },
+  },
+  {
+    title: 'Keyword spelt differently',
+    lessonId: 'if-statements',
+    pattern: /^unexpected indent/,
+    explain: ({ statement }) => {
+      const header = statement?.previous;
+      const word = getFirstWord(header);
+      const keyword = word.toLowerCase();
+      if (!header || word === keyword || !KEYWORDS.has(keyword)) return null;
       return {
-        message: `The \`${keyword}\` on line ${headerLine} needs at least one indented line under it. ${advice} four spaces further in than the \`${keyword}\`.`,
-        lessonId,
+        message: `Line ${header.lineNumber} only starts a block with \`${keyword}\` in small letters and a colon at the end. Write \`${repairCondition(`${header.text.replace(word, keyword)}:`)}\`.`,
+        line: header.lineNumber,
       };
     },
   },
@@ -67,6 +103,11 @@ export const INDENTATION_RULES: ErrorRule[] = [
         };
       if (/^(?:if|elif|else|for|while|def|try|except)\b.*:./.test(maskBrackets(previous.text)))
         return `Line ${previous.lineNumber} already has code after its colon, so no indented lines can follow. Move that code down to an indented line of its own.`;
+      if (previous.indent % INDENT_WIDTH === 3 && statement.indent === previous.indent + 1)
+        return {
+          message: `Line ${previous.lineNumber} starts with ${previous.indent} spaces, but the next line of its block has ${statement.indent}. Add the missing space.`,
+          line: previous.lineNumber,
+        };
       return `This line is indented further than line ${previous.lineNumber}, which does not start a block with a keyword and \`:\`. Line the two up.`;
     },
   },
@@ -80,7 +121,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
       if (!statement) return null;
       const cause = `This line starts with ${formatCount(statement.indent, 'space')}`;
       const firstInBlock = statement.parent?.next;
-      if (firstInBlock && statement.indent % 4 === 0)
+      if (firstInBlock && statement.indent % INDENT_WIDTH === 0)
         return `${cause}, but its block begins on line ${firstInBlock.lineNumber} with ${firstInBlock.indent}. Give every line of a block the same indentation.`;
       const indents: number[] = [];
       for (let block = statement.previous; block; block = block.parent)

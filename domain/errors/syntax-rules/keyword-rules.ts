@@ -1,95 +1,39 @@
-import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
+import { replaceEachToken } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
-import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
-import { isOperand, isOperandEnd, MAX_TEXT_LENGTH, unmaskText } from '@/domain/errors/scan-program';
-import { countEdits, findSimilarName } from '@/domain/errors/spelling';
-import { hasBody } from '@/domain/errors/statements';
+import type { ErrorRule } from '@/domain/errors/rule';
+import {
+  isOperand,
+  isOperandEnd,
+  MAX_TEXT_LENGTH,
+  type ProgramToken,
+  unmaskText,
+} from '@/domain/errors/scan-program';
+import { findSimilarName } from '@/domain/errors/spelling';
+import { explainKeywordTypo } from '@/domain/errors/syntax-rules/leading-keyword-rules';
 import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
-
-/** What follows each keyword at the start of a statement. */
-const STATEMENT_SHAPES = Object.entries({
-  else: /^ *:/,
-  try: /^ *:$/,
-  finally: /^ *:$/,
-  except: /^(?: +\(?[A-Z].*)? *:$/,
-  for: /^ +[\w, ()]+ in\b/,
-  def: /^ +\w+ *\(.*:$/,
-  class: /^ +\w+(?:\(.*\))?:$/,
-  with: /^ .* as \w+:$/,
-  if: /^[ (].*:$/,
-  elif: /^[ (].*:$/,
-  while: /^[ (].*:$/,
-  from: /^ +[\w.]+ import /,
-  import: /^ +[\w.]+(?: as \w+|(?:, *\w+)*)$/,
-  return: /^ +[^=]/,
-  raise: /^ +[A-Z]\w*(?:\(|$)/,
-  global: /^ +\w+$/,
-  yield: /^ +[^=]+$/,
-  assert: /^ +[^=]/,
-  del: /^ +\w+\[.*\]$/,
-});
 
 const INNER_KEYWORDS = splitWords('and or not in is if else for as import lambda from');
 const STATEMENT_KEYWORDS =
   /^(?:return|break|continue|pass|import|raise|del|global|while|def|class|assert|try|with)$/;
 
-function findIntendedKeyword({
-  line,
-  statement,
-}: ErrorContext): [word: string, keyword: string] | null {
-  const [word, rest] = captureGroups(line, /^([A-Za-z]+)\b(.*)/);
-  if (word.length < 2 || statement?.tokens[0]?.kind !== 'name' || !statement.text.startsWith(word))
-    return null;
-  const header = hasBody(statement) && !rest.endsWith(':') ? `${rest}:` : rest;
-  const maxEditCount = word.length > 3 && header.endsWith(':') && !header.startsWith('(') ? 2 : 1;
-  const [keyword] = STATEMENT_SHAPES.filter(([, shape]) => shape.test(header))
-    .map(([candidate]) => candidate)
-    .filter(
-      (candidate) =>
-        countEdits(word, candidate) <= maxEditCount || (word === 'delete' && candidate === 'del'),
+/** Returns the keyword of which `token`, in the middle of a statement, is a misspelling. */
+function findInnerKeyword(
+  { kind, text, previous }: ProgramToken,
+  next: ProgramToken | undefined,
+): string | undefined {
+  if (kind !== 'name' || !previous) return undefined;
+  const isInfix =
+    isOperandEnd(previous) && (isOperand(next) || /^(?:[([]|not)$/.test(next?.text ?? ''));
+  if (!isInfix && !isOperand(next)) return undefined;
+  const candidates = isInfix ? INNER_KEYWORDS : ['not', 'lambda'];
+  return (
+    candidates.find((word) => word === text.toLowerCase()) ??
+    findSimilarName(
+      text,
+      candidates.filter((word) => word.length > 3 || (word.length === text.length && isInfix)),
     )
-    .sort((first, second) => countEdits(word, first) - countEdits(word, second));
-  return keyword ? [word, keyword] : null;
+  );
 }
-
-function explainKeywordTypo(word: string, keyword: string, correctedLine: string): Diagnosis {
-  const cause =
-    word.toLowerCase() === keyword
-      ? `Python only knows \`${keyword}\` in small letters, not \`${word}\``
-      : `\`${word}\` looks like a misspelling of \`${keyword}\``;
-  return {
-    message: `${cause}. Write \`${correctedLine}\`.`,
-    lessonId: getKeywordLessonId(keyword),
-  };
-}
-
-/** Mistakes in the first word of a statement, which hide the statement's kind from later rules. */
-export const LEADING_KEYWORD_RULES: ErrorRule[] = [
-  {
-    title: 'Keyword spelt differently',
-    lessonId: 'reading-an-error',
-    explain: (context) => {
-      const typo = findIntendedKeyword(context);
-      return typo && explainKeywordTypo(...typo, context.line.replace(...typo));
-    },
-  },
-  {
-    title: 'Missing space after keyword',
-    lessonId: 'reading-an-error',
-    explain: ({ line, tokens }) => {
-      const [keyword, rest] = captureGroups(
-        line,
-        /^(def(?=\w+\()|class(?=[A-Z])|for(?=\w+ in )|(?:while|elif|if)(?!\w*\())(\w.*:)$/,
-      );
-      return (
-        keyword &&
-        tokens[0]?.kind === 'name' &&
-        `\`${keyword}\` needs a space after it. Write \`${keyword} ${rest}\`.`
-      );
-    },
-  },
-];
 
 export const KEYWORD_RULES: ErrorRule[] = [
   {
@@ -102,7 +46,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
         const previousText = previous?.text ?? '';
         const isTarget = /^[-+*/]?=$/.test(nextText) && /^[(,]?$/.test(previousText);
         const isParameter =
-          opener?.previous?.previous?.text === 'def' && /^[(,*]$/.test(previousText);
+          opener?.previous?.previous?.text === 'def' && /^(?:[(,]|\*+)$/.test(previousText);
         const isLoopVariable = previousText === 'for' && /^(?:in|,)$/.test(nextText);
         return (
           isTarget ||
@@ -129,39 +73,17 @@ export const KEYWORD_RULES: ErrorRule[] = [
     title: 'Keyword spelt differently',
     lessonId: 'reading-an-error',
     explain: (context) => {
-      const { tokens } = context;
+      const { tokens, lineNumber } = context;
       for (const [index, token] of tokens.entries()) {
-        if (
-          token.kind !== 'name' ||
-          token.end > MAX_TEXT_LENGTH ||
-          !token.previous ||
-          token.lineNumber !== context.lineNumber
-        )
-          continue;
-        const next = tokens[index + 1];
-        const isInfix =
-          isOperandEnd(token.previous) &&
-          (isOperand(next) || /^(?:[([]|not)$/.test(next?.text ?? ''));
-        if (!isInfix && !isOperand(next)) continue;
-        const candidates = isInfix ? INNER_KEYWORDS : ['not', 'lambda'];
-        const keyword =
-          candidates.find((word) => word === token.text.toLowerCase()) ??
-          findSimilarName(
-            token.text,
-            candidates.filter(
-              (word) => word.length > 3 || (word.length === token.text.length && isInfix),
-            ),
-          );
-        if (keyword)
-          return explainKeywordTypo(
-            token.text,
-            keyword,
-            replaceEachToken(
-              context,
-              tokens.slice(index).filter(({ text }) => text === token.text),
-              () => keyword,
-            ),
-          );
+        if (token.lineNumber !== lineNumber || token.end > MAX_TEXT_LENGTH) continue;
+        const keyword = findInnerKeyword(token, tokens[index + 1]);
+        if (!keyword) continue;
+        const typos = tokens.slice(index).filter(({ text }) => text === token.text);
+        return explainKeywordTypo(
+          token.text,
+          keyword,
+          replaceEachToken(context, typos, () => keyword),
+        );
       }
       return null;
     },

@@ -1,28 +1,31 @@
 import { captureGroups, isName } from '@/domain/errors/expressions';
+import {
+  OPERATOR_REPLACEMENTS,
+  repairCondition,
+  replaceOperators,
+} from '@/domain/errors/line-repair';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd } from '@/domain/errors/scan-program';
 
-const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [/&&/, 'and'],
-  [/\|\|/, 'or'],
-  [/!==|<>|=\/=|! =|\bnot *==?|=!(?!=)|~=/, '!='],
-  [/===|= =/, '=='],
-  [/=>|> =|>==/, '>='],
-  [/=<|< =|<==/, '<='],
-  [/\+ =/, '+='],
-  [/- =/, '-='],
-  [/\* =/, '*='],
-  [/\* \*/, '**'],
-  [/\/ \//, '//'],
-];
+/** `(a, b) => …`; the group is the parameters. */
+const ARROW_FUNCTION = /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/;
 
 /** Operators written as in mathematics or in another language. */
 export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   {
+    title: 'Return type needs ->',
+    lessonId: 'docstrings-and-type-hints',
+    explain: matchLine([
+      /^(def \w+\(.*\))(?: *(?:: *->|=>|- >|-->|>|returns) *|: *(?=\w+:$))([\w[\], |]+):?$/,
+      'A return type goes after `->`, and the colon comes last. Write `$1 -> $2:`.',
+    ]),
+  },
+  {
     title: 'Arrow instead of lambda',
     lessonId: 'functions-as-values',
     explain: ({ line }) => {
-      const [parameters] = captureGroups(line, /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/);
+      const [parameters] = captureGroups(line, ARROW_FUNCTION);
       return (
         parameters &&
         `Python writes a short function with \`lambda\` and a colon, not an arrow. Start it with \`lambda ${parameters}:\`.`
@@ -36,18 +39,19 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
       const [pattern, operator = ''] =
         OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
       if (!pattern || /^(?:if |while )?not *=/.test(line)) return null;
-      const correctedLine = OPERATOR_REPLACEMENTS.reduce(
-        (text, [symbol, replacement]) =>
-          text
-            .split(symbol)
-            .map((part) => part.trim())
-            .join(` ${replacement} `),
-        line,
-      );
+      const correctedLine = repairCondition(replaceOperators(line));
       const message = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`. Try \`${correctedLine}\`.`;
       if (/^[-+*/]/.test(operator)) return { message, lessonId: 'changing-a-variable' };
       return isName(operator) ? { message, lessonId: 'and-or-not' } : message;
     },
+  },
+  {
+    title: 'Extra word in comparison',
+    lessonId: 'comparisons',
+    explain: matchLine([
+      /^(.*)\bis ((?:not )?in\b|[<>]=?|[=!]=)(.*)$/,
+      '`$2` needs no `is` before it. Write `$1$2$3`.',
+    ]),
   },
   {
     title: 'not in wrong place',
@@ -57,8 +61,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
         return `The two words go the other way round. Write \`${line.replace(/\bin not\b/, 'not in')}\`.`;
       if (/(?:[<>]|[=!]=) *not\b/.test(line))
         return '`not` cannot follow a comparison sign. Use `!=`, or put `not` in front of the whole condition.';
-      if (/\bis (?:not )?in\b/.test(line))
-        return `\`in\` needs no \`is\` before it. Write \`${line.replace(/\bis (?=(?:not )?in\b)/, '')}\`.`;
+
       const isMisplaced = tokens.some(
         ({ text, previous }, index) =>
           text === 'not' &&
@@ -81,7 +84,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
       const isPrefix =
         /^ *[\w(]/.test(after) && /(?:^|\b(?:if|elif|while|and|or|return)|[=(,]) *$/.test(before);
       return isPrefix || /^in\b/.test(after)
-        ? `Python uses the word \`not\` instead of \`!\`. Write \`${before}not ${after.trim()}\`.`
+        ? `Python uses the word \`not\` instead of \`!\`. Write \`${repairCondition(`${before}not ${after.trim()}`)}\`.`
         : 'In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.';
     },
   },

@@ -1,8 +1,20 @@
-import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import { repairCondition } from '@/domain/errors/line-repair';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { countEdits } from '@/domain/errors/spelling';
-import { createNamePattern } from '@/domain/errors/statements';
+
+/** Applies to the result of `maskBrackets`. */
+const TRAILING_BRACE = /[\w)"':] *\{(?:_*\}|_*)$/;
+
+const BLOCK_START =
+  /^(?:\} *)?(?:if|elif|else|for|while|def|class|try|function|public|int|void|switch)\b/;
+
+/** `let x = 1`; the groups are the first word and the rest. */
+const DECLARATION =
+  /^(var|let|const|int|integer|float|double|[Ss]tring|str|char|bool|boolean|long|[Dd]im|val|set) +([A-Za-z_]\w* *(?:=.*|;?))$/;
+
+/** `for (i = 0; …)`, `for i = 1 to 5` or `for i in 1..5`; the group is the counter. */
+const COUNTING_LOOP =
+  /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\w+ *(?:to |\.\.))/;
 
 const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, lessonId: string][] = [
   [/^(?:else +if|else?if)\b/i, 'elif', 'else-and-elif'],
@@ -39,10 +51,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
           message: 'Python has no `goto`. Use a `while` loop to go back to earlier lines.',
           lessonId: 'while-loops',
         };
-      const [name] = captureGroups(
-        line,
-        /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\w+ *(?:to |\.\.))/,
-      );
+      const [name] = captureGroups(line, COUNTING_LOOP);
       return (
         (name || /^(?:repeat|loop)\b.*:$|^for \w+ times/.test(line)) &&
         `Python counts with \`range\`. For example, \`for ${name || 'i'} in range(1, 6):\` repeats its block for 1 to 5.`
@@ -56,10 +65,8 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       const header = statement && lines[statement.lineNumber - 1]?.trim();
       const hasBrace =
         header &&
-        /^(?:\} *)?(?:if|elif|else|for|while|def|class|try|function|public|int|void|switch)\b/.test(
-          header,
-        ) &&
-        /[\w)"':] *\{(?:_*\}|_*)$/.test(maskBrackets(header)) &&
+        BLOCK_START.test(header) &&
+        TRAILING_BRACE.test(maskBrackets(header)) &&
         !/\b(?:in|return) *\{/.test(header);
       return (
         hasBrace && {
@@ -78,7 +85,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
         KEYWORD_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
       return (
         pattern && {
-          message: `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`. Write \`${line.replace(pattern, keyword)}\`.`,
+          message: `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`. Write \`${repairCondition(line.replace(pattern, keyword))}\`.`,
           lessonId,
         }
       );
@@ -88,10 +95,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     title: 'No declaration needed',
     lessonId: 'variables',
     explain: ({ line }) => {
-      const [word, rest] = captureGroups(
-        line,
-        /^(var|let|const|int|float|double|[Ss]tring|str|char|bool|boolean|long|[Dd]im|val|set) +([A-Za-z_]\w* *(?:=.*|;?))$/,
-      );
+      const [word, rest] = captureGroups(line, DECLARATION);
       return (
         word &&
         `Python creates a variable when you give it a value, so it needs no \`${word}\` in front. Write \`${rest.replace(/;$/, '')}${rest.includes('=') ? '' : ' = …'}\`.`
@@ -102,7 +106,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     title: 'No new needed',
     lessonId: 'first-class',
     explain: ({ line }) =>
-      /[=(,] *new [A-Za-z]\w*\(/.test(line) &&
+      /(?:^|[=([,]|\breturn|\braise) *new [A-Za-z]\w*\(/.test(line) &&
       `Python makes an object when you call its class, without \`new\`. Write \`${line.replace(/\bnew /, '')}\`.`,
   },
   {
@@ -111,7 +115,8 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     explain: ({ line }) => {
       const [header, word] = captureGroups(line, /^((?:if|elif|while|for)\b.*?),? (then|do)\b/);
       return (
-        header && `Python uses a colon where other languages say \`${word}\`. Write \`${header}:\`.`
+        header &&
+        `Python uses a colon where other languages say \`${word}\`. Write \`${repairCondition(`${header}:`)}\`.`
       );
     },
   },
@@ -121,57 +126,5 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     explain: ({ line }) =>
       /^end +(?:if|for|while|def|function)$/i.test(line) &&
       `A Python block ends where its indentation ends. Delete \`${line}\`.`,
-  },
-  {
-    title: 'Printing needs print()',
-    lessonId: 'first-program',
-    explain: ({ line }) => {
-      const [word, value] = captureGroups(line, /^(\w+) +(["'].*)$/);
-      const isPrintWord =
-        /^(?:echo|puts|say|display|output|write)$/i.test(word) ||
-        (word !== 'print' && countEdits(word, 'print') <= 1);
-      return (
-        isPrintWord &&
-        `Python shows text with \`print\`, in small letters and with brackets. Write \`print(${value})\`.`
-      );
-    },
-  },
-  {
-    title: 'Call without brackets',
-    lessonId: 'first-program',
-    explain: (context) => {
-      const argument = context.tokens.find(
-        ({ kind, previous }) =>
-          /^(?:name|string|number)$/.test(kind) &&
-          previous?.kind === 'name' &&
-          !/^(?:def|class|for)$/.test(previous.previous?.text ?? ''),
-      );
-      const name =
-        argument?.previous?.text ?? captureGroups(context.error.message, /call to '(\w+)'/)[0];
-      const isFunction =
-        /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|append|\w+Error|Exception)$/.test(
-          name,
-        ) || findDefinition(context, name);
-      const [head, rest, colon] = captureGroups(
-        context.line,
-        createNamePattern(/^(.*?)\bNAME\b *(.+?)(:?)$/, name),
-      );
-      if (!isFunction || /^(?:def|except)\b/.test(head) || /^[\w ]+=[^=]|^[({]/.test(rest))
-        return null;
-      if (context.error.message.startsWith('unmatched'))
-        return `The \`(\` after \`${name}\` is missing. Write \`${head}${name}(${rest}${colon}\`.`;
-      return `\`${name}\` needs round brackets around what you give it. Write \`${head.includes('(') ? `${name}(…)` : `${head}${name}(${rest})${colon}`}\`.`;
-    },
-  },
-  {
-    title: 'Old way to raise',
-    lessonId: 'raise',
-    explain: ({ line }) => {
-      const [name, argument] = captureGroups(line, /^raise (\w+) *[,:] *(.+)/);
-      return (
-        name &&
-        `The message goes in brackets after the exception's name. Write \`raise ${name}(${argument})\`.`
-      );
-    },
   },
 ];

@@ -1,9 +1,10 @@
-import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd } from '@/domain/errors/scan-program';
 import { hasBody } from '@/domain/errors/statements';
 
 const TRAILING_OPERATOR = /([-+*/%<>=!&|^@]+|\b(?:and|or|not|in|is|if|else)) *$/;
+const COMPARISON_OPERATOR = /^(?:[<>]=?|[=!]=)$/;
 const BINARY_OPERATOR = /^(?:[-+*/%<>=!&|^@]+|and|or|in|is)$/;
 
 /** Diagnoses a bare "invalid syntax" from the token that Python marks and the one before it. */
@@ -12,11 +13,13 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     title: 'Half a comparison',
     lessonId: 'and-or-not',
     explain: ({ before, marked, after }) => {
+      if (!COMPARISON_OPERATOR.test(marked)) return null;
+      if (/^(?:if|elif|while) *$/.test(before))
+        return `\`${marked}\` needs a value on each side, even when the line above names it. Write the variable before \`${marked}\`.`;
       const [keyword] = captureGroups(before, /\b(and|or) *$/);
       const [subject] = captureGroups(before, /\b([\w.]+(?:\(\w*\)|\[\w+\])?) *(?:[<>]|[=!]=)/);
       return (
         keyword &&
-        /^(?:[<>]=?|[=!]=)$/.test(marked) &&
         `Each side of \`${keyword}\` must be a whole comparison. Repeat the name: \`${before}${subject || '…'} ${marked}${after}\`.`
       );
     },
@@ -149,7 +152,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     explain: ({ marked, before }) =>
       /^(?:if|elif|else|for|except)$/.test(marked) &&
       before !== '' &&
-      !/[([{]_*$/.test(maskBrackets(before)) &&
+      !hasOpenBracket(before) &&
       `\`${marked}\` cannot be in the middle of this line. Start a new line with it, and indent the code that belongs to it.`,
   },
   {

@@ -1,14 +1,13 @@
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 
-/** A pattern for a whole line, and its message, in which `$1` is the pattern's first group. */
-type LineCorrection = [pattern: RegExp, message: string];
+/** A common keyword argument without its `=`: `print(a, end "")`. */
+const OPTION_THEN_VALUE =
+  /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/;
 
-function matchLine(...corrections: LineCorrection[]): ErrorRule['explain'] {
-  return ({ line }) => {
-    const correction = corrections.find(([pattern]) => pattern.test(line));
-    return correction && line.replace(...correction);
-  };
-}
+/** A name that is not a keyword, followed by a literal or a common call: `age 30`. */
+const NAME_THEN_VALUE =
+  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|\d)[^=:]*)$/;
 
 /** Statements whose parts are recognisable but in the wrong form. */
 export const STATEMENT_FORM_RULES: ErrorRule[] = [
@@ -58,12 +57,40 @@ export const STATEMENT_FORM_RULES: ErrorRule[] = [
     ),
   },
   {
+    title: 'Two loops, one line',
+    lessonId: 'zip',
+    explain: matchLine([
+      /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
+      'To go through two lists side by side, pair them with `zip()`. Write `for $1, $3 in zip($2, $4):`.',
+    ]),
+  },
+  {
+    title: 'lambda needs no return',
+    lessonId: 'functions-as-values',
+    explain: matchLine([
+      /^(.*\blambda\b[\w, ]*:) *return (.+)$/,
+      'A `lambda` hands back its result by itself, without `return`. Write `$1 $2`.',
+    ]),
+  },
+  {
+    title: 'def before a variable',
+    lessonId: 'variables',
+    explain: matchLine([
+      /^def (\w+ *= *[\d"'].*)$/,
+      '`def` only creates functions. To create a variable, write `$1`.',
+    ]),
+  },
+  {
     title: 'for written incorrectly',
     lessonId: 'for-and-range',
     explain: matchLine(
       [
         /^for *\(([\w, ]+ in .+)\) *:?$/,
         'A `for` line has no brackets around its parts. Write `for $1:`.',
+      ],
+      [
+        /^(for .* in range\(\w+)(?: to | *: *| *; *)(\w+\)):?$/,
+        '`range` takes its start and its stop with a comma between them, and ends just before the stop. Write `$1, $2:`.',
       ],
       [
         /^(for .+? in [^[]+?):? +(?:if|where|while) (?!.* else )(.+):$/,
@@ -129,14 +156,8 @@ export const STATEMENT_FORM_RULES: ErrorRule[] = [
     title: 'Missing equals sign',
     lessonId: 'variables',
     explain: matchLine(
-      [
-        /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/,
-        'A named setting needs `=` before its value. Write `$1=$2`.',
-      ],
-      [
-        /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|\d)[^=:]*)$/,
-        'To store a value, put `=` after the name. Write `$1 = $2`.',
-      ],
+      [OPTION_THEN_VALUE, 'A named setting needs `=` before its value. Write `$1=$2`.'],
+      [NAME_THEN_VALUE, 'To store a value, put `=` after the name. Write `$1 = $2`.'],
     ),
   },
 ];

@@ -2,6 +2,14 @@ import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 
+const OPEN_F_STRING_FIELD = /\bf["'][^"']*\{[^{}]*$/;
+
+/** As in it's, we're, o'clock and O'Neill. */
+const WORD_AFTER_APOSTROPHE = /^(?:[stmd]|re|ve|ll|clock|[A-Z][a-z]+)$/;
+
+/** The groups are the opening quote, the contents and the next quote of either kind. */
+const QUOTED_TEXT = /^\w{0,2}(["'])([^"']*)(["'])(?:[)\]}:\s]*$| *[,+)])/;
+
 function explainInnerQuote(quote: string): string {
   const [name, otherQuote] = quote === '"' ? ['single', "'"] : ['double', '"'];
   return `The \`${quote}\` inside your text ends it too early. Put ${name} quotes (\`${otherQuote}\`) around the whole text, or write \`\\${quote}\` inside it.`;
@@ -11,7 +19,7 @@ export const STRING_RULES: ErrorRule[] = [
   {
     title: 'Curly quotes',
     lessonId: 'quotes-and-escapes',
-    pattern: /^invalid character '([“”„‘’‚«»´′″])'|^unterminated (?:f-)?string/,
+    pattern: /^invalid character '([“”„‘’«»´′″])'|^unterminated (?:f-)?string/,
     explain: ({ line }, character) =>
       (character || /[“”‘’][):\s]*$/.test(unmaskText(line))) &&
       'This line has a curly quote, and Python only understands straight ones. Retype it as `"` or `\'`.',
@@ -25,7 +33,7 @@ export const STRING_RULES: ErrorRule[] = [
           tokenLine === lineNumber &&
           previous?.end === start &&
           /^f?'.*[a-z]'$/i.test(unmaskText(previous.text)) &&
-          /^(?:[stmd]|re|ve|ll|clock|[A-Z][a-z]+)$/.test(text),
+          WORD_AFTER_APOSTROPHE.test(text),
       ) && explainInnerQuote("'"),
   },
   {
@@ -47,11 +55,9 @@ export const STRING_RULES: ErrorRule[] = [
     title: 'Quotes do not match',
     lessonId: 'quotes-and-escapes',
     pattern: /^unterminated (?:[ft]-)?string/,
-    explain: ({ marked, after }) => {
-      const [opening, content, closing] = captureGroups(
-        unmaskText(marked + after),
-        /^\w{0,2}(["'])([^"']*)(["'])(?:[)\]}:\s]*$| *[,+)])/,
-      );
+    explain: ({ before, marked, after }) => {
+      if (OPEN_F_STRING_FIELD.test(before)) return null;
+      const [opening, content, closing] = captureGroups(unmaskText(marked + after), QUOTED_TEXT);
       return (
         opening !== closing &&
         `This text opens with \`${opening}\` but closes with \`${closing}\`. Use the same quote at both ends: \`${opening}${content}${opening}\`.`
@@ -92,17 +98,6 @@ export const STRING_RULES: ErrorRule[] = [
       'In text, a backslash starts a special code such as `\\n`, and this one is not a valid code. Write `\\\\` for a real backslash, or put `r` before the opening quote.',
   },
   {
-    title: 'Backslash outside quotes',
-    lessonId: 'quotes-and-escapes',
-    pattern: /after line continuation character|^unexpected EOF while parsing/,
-    explain: ({ line }) => {
-      const [escape] = captureGroups(line, /(\\[nt])(?![a-z_])/);
-      if (escape)
-        return `\`${escape}\` only works inside quotes. Write it as text: \`"${escape}"\`.`;
-      return 'Outside quotes, `\\` joins a line to the next one, so nothing may follow it, not even a space. To divide, use `/`.';
-    },
-  },
-  {
     title: 'Empty braces in f-string',
     lessonId: 'f-strings',
     pattern: /^[ft]-string: valid expression required/,
@@ -141,7 +136,7 @@ export const STRING_RULES: ErrorRule[] = [
     lessonId: 'f-strings',
     explain: ({ error, before }) => {
       const isInField =
-        /\bf["'][^"']*\{[^{}]*$/.test(before) && /^invalid (?:syntax|decimal)/.test(error.message);
+        OPEN_F_STRING_FIELD.test(before) && /^invalid (?:syntax|decimal)/.test(error.message);
       return (
         (isInField || /^[ft]-string/.test(error.message)) &&
         'The braces of an f-string must hold one complete value, such as `{price}`, with any format after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
@@ -161,5 +156,19 @@ export const STRING_RULES: ErrorRule[] = [
     pattern: /^'(\w)' and '(\w)' prefixes are incompatible/,
     explain: (_, first, second) =>
       `Text cannot have both \`${first}\` and \`${second}\` before its opening quote. Keep only one of them.`,
+  },
+  {
+    title: 'Invisible character',
+    lessonId: null,
+    pattern: /^invalid non-printable character|null bytes/,
+    explain:
+      'There is an invisible character here, which often comes with copied text. Delete the line and type it again.',
+  },
+  {
+    title: 'Backticks instead of quotes',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ line }) =>
+      /ˋ/.test(line.replace(/"[^"]*"|'[^']*'/g, '')) &&
+      'Python does not use backticks. Put text between `"` quotes instead.',
   },
 ];

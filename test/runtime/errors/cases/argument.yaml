@@ -348,3 +348,26 @@
     message: '`round()` has no value for `number`. Add it between the brackets.'
     line: 1
     lessonId: parameters
+
+- code: |
+    import json
+    json.dumps({}, open("a", "w"))
+  expected:
+    title: Too many values given
+    message:
+      '`dumps` takes 1 value, but this call gives it 2. To write to a file, use `json.dump(data,
+      file)`, without the s.'
+    line: 2
+    lessonId: parameters
+
+- code: |
+    def pay(*, tip=0):
+        pass
+    pay(2)
+  expected:
+    title: Too many values given
+    message:
+      '`pay` takes 0 values, but this call gives it 1. Pass the values after `*` by name, in the
+      form `name=value`.'
+    line: 3
+    lessonId: parameters

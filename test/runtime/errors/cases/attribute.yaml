@@ -202,33 +202,6 @@
     lessonId: dictionaries
 
 - code: |
-    class Dog:
-        def speak(self):
-            super().speak()
-    Dog().speak()
-  expected:
-    title: Parent lacks this name
-    message: No parent class has a method called `speak`. Check its spelling, and that the parent is
-      named in the `class` line.
-    line: 3
-    lessonId: super
-
-- code: |
-    class A:
-        def __init__(self, n):
-            self.n = n
-    class B(A):
-        def __init__(self, n):
-            super().init(n)
-    B(1)
-  expected:
-    title: Parent lacks this name
-    message: The method is called `__init__`, with two underscores on each side. Write
-      `super().__init__(…)`.
-    line: 6
-    lessonId: super
-
-- code: |
     "2025-01-01".strftime("%A")
   expected:
     title: Text needs converting first
@@ -290,3 +263,33 @@
     message: The type `date` has no `.now`. Use `date.today()` or `datetime.now()`.
     line: 2
     lessonId: objects-everywhere
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.append("a")
+  expected:
+    title: Method of another type
+    message:
+      '`f` is an open file, but `.append()` works on a list. Open it with mode `"a"`, and add to
+      it with `.write()`.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    from pathlib import Path
+    print(Path("a").read())
+  expected:
+    title: Method of another type
+    message: '`Path("a")` gives a path, but `.read()` works on an open file. Use `.read_text()` or
+      `.write_text()` on a path.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    tags = ["a"]
+    print(tags.join("-"))
+  expected:
+    title: Python does this differently
+    message: '`tags` is a list, which has no `.join`. Use `"-".join(tags)` instead.'
+    line: 2
+    lessonId: changing-a-list

@@ -173,3 +173,20 @@
     message: Python needs a colon after `if x > 0`. Add it, and put the rest on an indented line below.
     line: 2
     lessonId: if-statements
+
+- code: |
+    if (age > 17) adults += 1
+  expected:
+    title: Missing colon
+    message: Python needs a colon after `if (age > 17)`. Add it, and put the rest on an indented line below.
+    line: 1
+    lessonId: if-statements
+
+- code: |
+    for lap = 3
+        pass
+  expected:
+    title: Incomplete for loop
+    message: A `for` loop needs the word `in` after its variable. Write `for lap in range(3):`.
+    line: 1
+    lessonId: for-and-range

@@ -76,3 +76,13 @@
       into smaller steps or functions.
     line: 22
     lessonId: splitting-up-a-program
+
+- code: |
+    print(len("tea")
+    if True:
+        print("jam"))
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 1
+    lessonId: reading-an-error

@@ -1,31 +1,4 @@
 - code: |
-    x =​ 1
-  expected:
-    title: Invisible character
-    message:
-      There is an invisible character here, which often comes with copied text. Delete the line
-      and type it again.
-    line: 1
-    lessonId: null
-
-- code: |
-    print(`hi`)
-  expected:
-    title: Backticks instead of quotes
-    message: Python does not use backticks. Put text between `"` quotes instead.
-    line: 1
-    lessonId: quotes-and-escapes
-
-- code: |
-    print(Hello, world!)
-  expected:
-    title: Text without quotes
-    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
-      `print("Hello, world!")`.'
-    line: 1
-    lessonId: first-program
-
-- code: |
     price = $5.99
   expected:
     title: Symbol on a number
@@ -172,3 +145,38 @@
     message: Python has no `? :` operator. Write `a if condition else b` instead.
     line: 2
     lessonId: else-and-elif
+
+- code: |
+    print("a" + \n)
+  expected:
+    title: Backslash outside quotes
+    message: '`\n` only works inside quotes. Write it as text: `"\n"`.'
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    half = 10 \ 2
+  expected:
+    title: Backslash outside quotes
+    message: Outside quotes, `\` joins a line to the next one, so nothing may follow it, not even a
+      space. To divide, use `/`.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    share = 3 / 4 * 100%
+  expected:
+    title: Percent sign on number
+    message:
+      In Python, `%` gives the remainder of a division and does not mean per cent. Remove it, and
+      put `"%"` in quotes where you print the result.
+    line: 1
+    lessonId: division-and-remainders
+
+- code: |
+    cups = 2½
+  expected:
+    title: Symbol Python cannot read
+    message: Python does not know the symbol `½`. Write the number as a decimal, such as `1.5`.
+    line: 1
+    lessonId: numbers-and-arithmetic

@@ -13,17 +13,6 @@
 
 - code: |
     class Dog:
-        super().__init__()
-  expected:
-    title: super() outside a method
-    message:
-      '`super()` only works inside a method that takes `self`. Indent this line into one, inside
-      the class.'
-    line: 2
-    lessonId: super
-
-- code: |
-    class Dog:
         def __init__(self):
             return 1
     Dog()

@@ -114,3 +114,38 @@
       there.
     line: 1
     lessonId: enums-and-match
+
+- code: |
+    try:
+        int("a")
+    except Value Error:
+        pass
+  expected:
+    title: except written incorrectly
+    message: The name of an exception is one word. Write `except ValueError:`.
+    line: 3
+    lessonId: several-exceptions
+
+- code: |
+    try:
+        int("a")
+    except ValueError KeyError:
+        pass
+  expected:
+    title: except written incorrectly
+    message: Several exception types need commas between them. Write `except (ValueError, KeyError):`.
+    line: 3
+    lessonId: several-exceptions
+
+- code: |
+    evens = [
+        n if n % 2 == 0
+        for n in range(4)
+    ]
+  expected:
+    title: Choice without else
+    message:
+      'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x >
+      0]`. An `if` before the `for` needs an `else`.'
+    line: 2
+    lessonId: filtering

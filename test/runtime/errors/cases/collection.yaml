@@ -62,3 +62,39 @@
     message: 'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.'
     line: 1
     lessonId: dict-and-set-comprehensions
+
+- code: |
+    w = "abc"
+    print(w.title[])
+  expected:
+    title: Square brackets on function
+    message: '`title` is called with round brackets, not square ones. Write `.title()`.'
+    line: 2
+    lessonId: defining-a-function
+
+- code: |
+    xs = [1]
+    ys = x * 2 for x in xs
+  expected:
+    title: Comprehension needs brackets
+    message: A comprehension goes between square brackets. Write `ys = [x * 2 for x in xs]`.
+    line: 2
+    lessonId: list-comprehensions
+
+- code: |
+    xs = [1]
+    def f():
+        return x for x in xs
+  expected:
+    title: Comprehension needs brackets
+    message: A comprehension goes between square brackets. Write `return [x for x in xs]`.
+    line: 3
+    lessonId: list-comprehensions
+
+- code: |
+    print(max[n for n in range(3)])
+  expected:
+    title: Square brackets on function
+    message: '`max` is called with round brackets, not square ones. Write `max(…)`.'
+    line: 1
+    lessonId: defining-a-function

@@ -94,16 +94,6 @@
     lessonId: converting-types
 
 - code: |
-    age = input(int("Age: "))
-  expected:
-    title: Text is not numeric
-    message:
-      '`int()` cannot turn the text `"Age: "` into a number. Ask first and convert the answer:
-      `int(input("Age: "))`.'
-    line: 1
-    lessonId: converting-types
-
-- code: |
     a, b = int(input()).split()
   stdin:
     - 1 2
@@ -155,3 +145,12 @@
       comma and decimals, in that order: `{price:>8,.2f}`.'
     line: 2
     lessonId: formatting-numbers
+
+- code: |
+    int("2e3")
+  expected:
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"2e3"` into a number. Use `float()` for a number with an
+      exponent.'
+    line: 1
+    lessonId: converting-types

@@ -81,3 +81,14 @@
     message: Python only fills in `cls` for a class method. Put `@classmethod` above `f`.
     line: 2
     lessonId: class-and-static-methods
+
+- code: |
+    class Dog:
+        @setter
+        def age(self, v):
+            pass
+  expected:
+    title: Setter without its property
+    message: A setter is marked with the name of its property. Write `@age.setter`.
+    line: 2
+    lessonId: properties

@@ -95,15 +95,3 @@
       comma.
     line: 1
     lessonId: lists
-
-- code: |
-    stock = {"tea": 3}
-    for item in stock.items():
-        print(stock[item])
-  expected:
-    title: Loop gives pairs
-    message:
-      '`stock.items()` gives pairs, so `item` holds two values at once. Give the loop two names:
-      `for key, value in stock.items():`.'
-    line: 3
-    lessonId: looping-with-enumerate

@@ -119,3 +119,70 @@
     message: Python has no encoding called `utf9`. The usual one is `"utf-8"`.
     line: 1
     lessonId: missing-files-and-encodings
+
+- code: |
+    with open("a.txt" "w") as f:
+        f.write("a")
+  expected:
+    title: File opened for reading
+    message: Without a mode, `open()` reads a file that must already exist. To create it, add `"w"`
+      after the file name, with a comma between them.
+    line: 1
+    lessonId: writing-and-appending
+
+- code: |
+    def f(filename):
+        return open("filename").read()
+    f("a")
+  expected:
+    title: Variable in quotes
+    message: 'The quotes make Python look for a file called `"filename"`. To use the variable, leave
+      them out: `filename`.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    word = "go"
+    while word != "end":
+        input("Word: ")
+  stdin:
+    - '5'
+  expected:
+    title: Answer was not stored
+    message:
+      'This answer is not kept, so `word` never changes and the loop keeps asking. Write `word =
+      input("Word: ")`.'
+    line: 3
+    lessonId: asking-with-input
+
+- code: |
+    for day in range(2):
+        steps = input("Steps: ")
+  stdin:
+    - '5'
+  expected:
+    title: No more input
+    message:
+      '`input()` asked for an answer, but there were none left. The loop on line 1 asks too many
+      times, so count its rounds together with any other `input()`.'
+    line: 2
+    lessonId: asking-with-input
+
+- code: |
+    with open("diary.txt") as diary:
+        diary.write("Rain")
+  expected:
+    title: File opened for reading
+    message: Without a mode, `open()` reads a file that must already exist. To create it, add `"w"`
+      after the file name, with a comma between them.
+    line: 1
+    lessonId: writing-and-appending
+
+- code: |
+    open("diary.txt", "utf-8")
+  expected:
+    title: Encoding needs its name
+    message: The second value of `open()` is the mode, so an encoding has to be named. Write
+      `encoding="utf-8"`.
+    line: 1
+    lessonId: missing-files-and-encodings

@@ -134,3 +134,11 @@
     message: A dot before a module name only works inside a package. Leave it out, as in `import helpers`.
     line: 1
     lessonId: own-module
+
+- code: |
+    import math.sqr
+  expected:
+    title: Not a module
+    message: '`sqr` is not a module inside `math`. To get one name from it, write `from math import sqrt`.'
+    line: 1
+    lessonId: import

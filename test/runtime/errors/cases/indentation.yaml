@@ -109,3 +109,45 @@
     message: '`@property` must be followed straight away by a `def` with the same indentation.'
     line: 2
     lessonId: decorators
+
+- code: |
+    if True:
+        # later
+    print("done")
+  expected:
+    title: Block needs indented lines
+    message:
+      The `if` on line 1 needs at least one indented line under it, and comments do not count.
+      Indent line 3 if it belongs there; if not, add the missing code or `pass`.
+    line: 3
+    lessonId: if-statements
+
+- code: |
+    class Lamp:
+    lamp = Lamp()
+  expected:
+    title: Block needs indented lines
+    message: The `class` on line 1 has no code under it, and comments do not count. Add an indented
+      line, or `pass` if there is nothing to do yet.
+    line: 1
+    lessonId: first-class
+
+- code: |
+    def show():
+       print(1)
+        print(2)
+  expected:
+    title: Unexpected indentation
+    message: Line 2 starts with 3 spaces, but the next line of its block has 4. Add the missing space.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    While (1 > 2)
+        print(1)
+  expected:
+    title: Keyword spelt differently
+    message: Line 1 only starts a block with `while` in small letters and a colon at the end. Write
+      `while (1 > 2):`.
+    line: 1
+    lessonId: if-statements

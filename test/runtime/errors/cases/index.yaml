@@ -185,3 +185,40 @@
       reach. For the last item, write `xs[-1]`.'
     line: 2
     lessonId: length-and-indexing
+
+- code: |
+    days = ["Mon", "Tue"]
+    day = 2
+    print(days[day])
+  expected:
+    title: Position past the end
+    message:
+      '`days` has 2 items, counted from `0`, so the last position is `1` and `day`, which is `2`,
+      is out of reach. If `day` counts from 1, write `days[day - 1]`.'
+    line: 3
+    lessonId: length-and-indexing
+
+- code: |
+    ages = [30, 40]
+    for age in ages:
+        print(ages[age + 1])
+  expected:
+    title: Position past the end
+    message:
+      '`ages` has 2 items, counted from `0`, so the last position is `1` and `age + 1` is out of
+      reach. The loop gives you the items, not their positions, so loop over `range(len(ages))`
+      instead.'
+    line: 3
+    lessonId: length-and-indexing
+
+- code: |
+    ages = [30, 40]
+    while ages:
+        ages.pop(max(ages))
+  expected:
+    title: Position past the end
+    message:
+      '`ages` has 2 items, counted from `0`, so the last position is `1` and `max(ages)` is out
+      of reach. `.pop()` takes a position; to remove by value, use `.remove()`.'
+    line: 3
+    lessonId: length-and-indexing

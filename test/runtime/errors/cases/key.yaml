@@ -157,3 +157,12 @@
       several errors, list them in round brackets after `except`, with commas between them.'
     line: 2
     lessonId: missing-keys
+
+- code: |
+    d = {"a": 1}
+    print(d["b", 0])
+  expected:
+    title: Key not found
+    message: Square brackets take one key and no default. For a default, write `d.get("b", 0)`.
+    line: 2
+    lessonId: missing-keys

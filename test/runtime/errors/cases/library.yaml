@@ -35,9 +35,9 @@
   expected:
     title: Pattern cannot be read
     message:
-      "This regular expression has a mistake: missing ), unterminated subpattern at position 0.
-      Check its brackets, and put `\\` before a symbol such as `(`, `[`, `*`, `+` or `?` to match
-      the symbol itself."
+      'This regular expression has a mistake: missing ), unterminated subpattern at position 0.
+      Check its brackets, and put `\` before a symbol such as `(`, `[`, `*`, `+` or `?` to match the
+      symbol itself.'
     line: 2
     lessonId: regular-expressions
 

@@ -48,16 +48,3 @@
       Rename `_init_`.
     line: 2
     lessonId: init-and-self
-
-- code: |
-    class Dog:
-        def __init__(self, name):
-            super().__init__(name)
-    Dog("Rex")
-  expected:
-    title: No parent class
-    message:
-      '`super().__init__` is given values, but no parent class has an `__init__` for them. Name
-      the parent, as in `class Dog(Parent):`, and check its `__init__`.'
-    line: 3
-    lessonId: super

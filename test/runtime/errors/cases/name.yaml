@@ -15,14 +15,6 @@
     lessonId: naming-things
 
 - code: |
-    total == 0
-  expected:
-    title: Double == when storing
-    message: Two equals signs compare, and one stores a value. Write `total = 0`.
-    line: 1
-    lessonId: variables
-
-- code: |
     name = "a"
     print(nameupper())
   expected:
@@ -53,45 +45,12 @@
     lessonId: naming-things
 
 - code: |
-    name = raw_input()
+    try:
+        int("a")
+    except valueerror:
+        pass
   expected:
-    title: Python uses another word
-    message: Python has nothing called `raw_input`. Use `input()` instead.
-    line: 1
-    lessonId: reading-an-error
-
-- code: |
-    name = "a"
-    print(upper(name))
-  expected:
-    title: Method used as function
-    message: '`upper` is a method, so it goes after a value and a dot. Try `name.upper()`.'
-    line: 2
-    lessonId: cleaning-up-text
-
-- code: |
-    xs = ["a", "b"]
-    print(join(xs))
-  expected:
-    title: Method used as function
-    message: '`join` is a method of the separator. Try `" ".join(xs)`.'
-    line: 2
-    lessonId: split-and-join
-
-- code: |
-    print(randint(1, 6))
-  expected:
-    title: Name needs an import
-    message:
-      '`randint` comes from the `random` module. Add `from random import randint` at the top of
-      your program.'
-    line: 1
-    lessonId: import
-
-- code: |
-    pritn("hi")
-  expected:
-    title: Misspelt Python word
-    message: Python does not know `pritn`. It looks like a misspelling of `print`.
-    line: 1
-    lessonId: reading-an-error
+    title: Capital letters matter
+    message: To Python, `valueerror` and `ValueError` are different words. Write `ValueError`.
+    line: 3
+    lessonId: naming-things

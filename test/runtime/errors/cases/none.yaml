@@ -138,3 +138,14 @@
       key. Pass it a default, as in `.get(key, 0)`.'
     line: 2
     lessonId: missing-keys
+
+- code: |
+    ages = [1]
+    ages += ages.append(2)
+  expected:
+    title: The value is None
+    message:
+      '`ages.append(2)` gives `None`, which means "no value". `append()` changes `ages` itself
+      and gives nothing back. Write `ages.append(2)` on a line of its own.'
+    line: 2
+    lessonId: changing-a-list

@@ -145,3 +145,30 @@
       `"b"` there.'
     line: 3
     lessonId: init-and-self
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            self_name = name
+    print(Dog("a").name)
+  expected:
+    title: Not stored on self
+    message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
+      `self.name = …` to keep it on the object.
+    line: 3
+    lessonId: init-and-self
+
+- code: |
+    class LateError(Exception):
+        def __init__(self):
+            self.days = 2
+    try:
+        raise LateError()
+    except LateError:
+        print(LateError.days)
+  expected:
+    title: Exception needs a name
+    message: '`LateError` is the class, not the exception that was caught. Use `except LateError as
+      error:` and then `error.days`.'
+    line: 7
+    lessonId: custom-exceptions

@@ -176,3 +176,15 @@
       or convert the value.'
     line: 1
     lessonId: joining-and-repeating
+
+- code: |
+    class Box:
+        def __ad__(self, other):
+            return 1
+    Box() + Box()
+  expected:
+    title: Class lacks this operator
+    message: '`+` does not find the method on line 2. It must be called exactly `__add__` and be
+      indented directly inside the class.'
+    line: 2
+    lessonId: operators

@@ -74,10 +74,10 @@
     if x is not in [1]:
         pass
   expected:
-    title: not in wrong place
-    message: '`in` needs no `is` before it. Write `if x not in [1]:`.'
+    title: Extra word in comparison
+    message: '`not in` needs no `is` before it. Write `if x not in [1]:`.'
     line: 2
-    lessonId: and-or-not
+    lessonId: comparisons
 
 - code: |
     if x in not y:
@@ -114,3 +114,63 @@
     message: Python has no `++`. Write `count += 1` on a line of its own.
     line: 2
     lessonId: changing-a-variable
+
+- code: |
+    n = 5
+    if n is > 3:
+        print(n)
+  expected:
+    title: Extra word in comparison
+    message: '`>` needs no `is` before it. Write `if n > 3:`.'
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    def area(w: int, h: int) => int:
+        return w
+  expected:
+    title: Return type needs ->
+    message:
+      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
+      -> int:`.'
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    def area(w: int, h: int): -> int
+        return w
+  expected:
+    title: Return type needs ->
+    message:
+      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
+      -> int:`.'
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    def area(w: int, h: int) > int:
+        return w
+  expected:
+    title: Return type needs ->
+    message:
+      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
+      -> int:`.'
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    half / = 2
+  expected:
+    title: Not a Python operator
+    message: Python writes `/ =` as `/=`. Try `half /= 2`.
+    line: 1
+    lessonId: changing-a-variable
+
+- code: |
+    if !done && tries mod 2 = 0
+        pass
+  expected:
+    title: Not a Python operator
+    message: Python writes `&&` as `and`. Try `if not done and tries % 2 == 0:`.
+    line: 1
+    lessonId: and-or-not

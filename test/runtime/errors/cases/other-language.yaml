@@ -109,33 +109,10 @@
     lessonId: if-statements
 
 - code: |
-    pritn "hi"
+    def make():
+        return new Box()
   expected:
-    title: Printing needs print()
-    message: Python shows text with `print`, in small letters and with brackets. Write `print("hi")`.
-    line: 1
-    lessonId: first-program
-
-- code: |
-    print "hello"
-  expected:
-    title: Call without brackets
-    message: '`print` needs round brackets around what you give it. Write `print("hello")`.'
-    line: 1
-    lessonId: first-program
-
-- code: |
-    name = input "Name? "
-  expected:
-    title: Call without brackets
-    message: '`input` needs round brackets around what you give it. Write `name = input("Name? ")`.'
-    line: 1
-    lessonId: first-program
-
-- code: |
-    raise ValueError, "bad"
-  expected:
-    title: Old way to raise
-    message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
-    line: 1
-    lessonId: raise
+    title: No new needed
+    message: Python makes an object when you call its class, without `new`. Write `return Box()`.
+    line: 2
+    lessonId: first-class

@@ -33,16 +33,6 @@
     lessonId: variables
 
 - code: |
-    email = input()
-    at = email.find(@)
-  expected:
-    title: Missing value
-    message: '`@` needs a value or a name in front of it, on the same line. Add one, or put quotes
-      around the symbol if it is text.'
-    line: 2
-    lessonId: variables
-
-- code: |
     x = 1
     if x > 1 and
         x < 5:
@@ -88,16 +78,6 @@
   expected:
     title: Colon in wrong place
     message: Only a line that starts a block, such as `if` or `def`, ends with a colon. Write `print("hi")`.
-    line: 1
-    lessonId: if-statements
-
-- code: |
-    for i in range(1:10):
-        print(i)
-  expected:
-    title: Colon in wrong place
-    message: A colon cannot go between round brackets. Separate values with a comma, or use square
-      brackets for a slice.
     line: 1
     lessonId: if-statements
 
@@ -177,3 +157,16 @@
       choose another word if you meant a name."
     line: 1
     lessonId: naming-things
+
+- code: |
+    n = 5
+    if n > 3:
+        print(n)
+    elif > 1:
+        print(0)
+  expected:
+    title: Half a comparison
+    message: '`>` needs a value on each side, even when the line above names it. Write the variable
+      before `>`.'
+    line: 4
+    lessonId: and-or-not

@@ -120,3 +120,14 @@
       catch it with `except ValueError:`; if not, check the condition that leads here.
     line: 1
     lessonId: raise
+
+- code: |
+    def BadError(Exception):
+        pass
+    raise BadError("x")
+  expected:
+    title: Not an exception
+    message: '`BadError` is a function, so it cannot be raised. Define it with `class
+      BadError(Exception):`.'
+    line: 3
+    lessonId: custom-exceptions

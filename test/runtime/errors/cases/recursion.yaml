@@ -61,3 +61,15 @@
       Pass a smaller problem each time.'
     line: 4
     lessonId: recursion
+
+- code: |
+    def walk(steps):
+        if steps:
+            walk(steps[:])
+    walk([1])
+  expected:
+    title: Calls that never end
+    message: '`steps[:]` keeps every item, so `walk` gets no closer to stopping. Leave one out each
+      time, as in `[1:]`.'
+    line: 3
+    lessonId: recursion

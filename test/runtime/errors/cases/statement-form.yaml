@@ -1,4 +1,15 @@
 - code: |
+    for i in range(1:10):
+        print(i)
+  expected:
+    title: for written incorrectly
+    message:
+      '`range` takes its start and its stop with a comma between them, and ends just before the
+      stop. Write `for i in range(1, 10):`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
     def add(a, b):
         return = a + b
   expected:
@@ -174,5 +185,52 @@
   expected:
     title: Missing equals sign
     message: 'To store a value, put `=` after the name. Write `name = input("Name: ")`.'
+    line: 1
+    lessonId: variables
+
+- code: |
+    for i in range(1:5):
+        print(i)
+  expected:
+    title: for written incorrectly
+    message:
+      '`range` takes its start and its stop with a comma between them, and ends just before the
+      stop. Write `for i in range(1, 5):`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    for i in range(1 to 5):
+        print(i)
+  expected:
+    title: for written incorrectly
+    message:
+      '`range` takes its start and its stop with a comma between them, and ends just before the
+      stop. Write `for i in range(1, 5):`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    f = lambda x: return x
+  expected:
+    title: lambda needs no return
+    message: 'A `lambda` hands back its result by itself, without `return`. Write `f = lambda x: x`.'
+    line: 1
+    lessonId: functions-as-values
+
+- code: |
+    for x in xs and for y in ys:
+        pass
+  expected:
+    title: Two loops, one line
+    message: To go through two lists side by side, pair them with `zip()`. Write `for x, y in zip(xs, ys):`.
+    line: 1
+    lessonId: zip
+
+- code: |
+    def score = 10
+  expected:
+    title: def before a variable
+    message: '`def` only creates functions. To create a variable, write `score = 10`.'
     line: 1
     lessonId: variables

@@ -1,4 +1,22 @@
 - code: |
+    x =​ 1
+  expected:
+    title: Invisible character
+    message:
+      There is an invisible character here, which often comes with copied text. Delete the line
+      and type it again.
+    line: 1
+    lessonId: null
+
+- code: |
+    print(`hi`)
+  expected:
+    title: Backticks instead of quotes
+    message: Python does not use backticks. Put text between `"` quotes instead.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
     print(“hello”)
   expected:
     title: Curly quotes
@@ -99,23 +117,6 @@
     message:
       In text, a backslash starts a special code such as `\n`, and this one is not a valid code.
       Write `\\` for a real backslash, or put `r` before the opening quote.
-    line: 1
-    lessonId: quotes-and-escapes
-
-- code: |
-    print("a" + \n)
-  expected:
-    title: Backslash outside quotes
-    message: '`\n` only works inside quotes. Write it as text: `"\n"`.'
-    line: 1
-    lessonId: quotes-and-escapes
-
-- code: |
-    half = 10 \ 2
-  expected:
-    title: Backslash outside quotes
-    message: Outside quotes, `\` joins a line to the next one, so nothing may follow it, not even a
-      space. To divide, use `/`.
     line: 1
     lessonId: quotes-and-escapes
 

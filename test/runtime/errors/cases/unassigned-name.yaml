@@ -98,3 +98,27 @@
       check that it is the name you meant.
     line: 2
     lessonId: local-and-global
+
+- code: |
+    for i in range(3):
+        if i: total += i
+  expected:
+    title: No starting value
+    message:
+      This line works out a new `total` from the old one, but there is no old one yet. Give it a
+      starting value earlier, such as `total = 0` for a number or `total = ""` for text.
+    line: 2
+    lessonId: changing-a-variable
+
+- code: |
+    for n in []:
+        last = n
+        if n:
+            last = 0
+    print(last)
+  expected:
+    title: Assignment never ran
+    message: '`last` would get its value on line 2, but the `for` block on line 1 did not run. Give
+      `last` a value in every case, for example before that block.'
+    line: 5
+    lessonId: for-and-range

@@ -36,9 +36,7 @@
         pass
   expected:
     title: Names and values differ
-    message:
-      '`x, y` needs 2 values, but got 3. Use one name for each part of an item, `enumerate()` to
-      number the items, or `zip()` to pair two lists.'
+    message: '`x, y` needs 2 values, but got 3. To go through the lists side by side, write `zip(a, b)`.'
     line: 3
     lessonId: unpacking
 
@@ -192,3 +190,35 @@
       line 1 only catches `ValueError`, not this `ZeroDivisionError`.'
     line: 2
     lessonId: division-and-remainders
+
+- code: |
+    xs = ["a", "b", "c"]
+    ys = [1, 2, 3]
+    for x, y in xs, ys:
+        print(x)
+  expected:
+    title: Names and values differ
+    message: '`x, y` needs 2 values, but got 3. To go through the lists side by side, write `zip(xs, ys)`.'
+    line: 3
+    lessonId: unpacking
+
+- code: |
+    queue = ["Al", "Bo"]
+    queue.remove(1)
+  expected:
+    title: remove() takes a value
+    message: '`.remove(1)` looks for that number among the items, not for a position. To remove by
+      position, write `queue.pop(1)`.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    parts = "1:2:3".split(":")
+    hour, minute = parts
+  expected:
+    title: Names and values differ
+    message:
+      '`hour, minute` needs 2 values, but got 3. Check the separator, and how many parts `parts`
+      gives.'
+    line: 2
+    lessonId: unpacking

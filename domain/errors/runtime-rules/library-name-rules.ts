@@ -1,0 +1,156 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { isName, listArguments, maskBrackets } from '@/domain/errors/expressions';
+import { getTypeLessonId } from '@/domain/errors/lesson-links';
+import { findMethodOwners, findModulesWith, MODULE_NAMES } from '@/domain/errors/library-names';
+import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findSimilarName } from '@/domain/errors/spelling';
+import { getTypeName } from '@/domain/errors/values';
+import { BUILTIN_EXCEPTIONS, BUILTIN_FUNCTIONS } from '@/domain/syntax/python-names';
+
+const PYTHON_EQUIVALENTS = new Map(
+  Object.entries({
+    null: 'None',
+    nil: 'None',
+    undefined: 'None',
+    this: 'self',
+    raw_input: 'input()',
+    xrange: 'range()',
+    unicode: 'str()',
+    basestring: 'str',
+    unichr: 'chr()',
+    printf: 'print()',
+    println: 'print()',
+    echo: 'print()',
+    puts: 'print()',
+    alert: 'print()',
+    cout: 'print()',
+    console: 'print()',
+    system: 'print()',
+    scanf: 'input()',
+    strlen: 'len()',
+    parseint: 'int()',
+    parsefloat: 'float()',
+    tostring: 'str()',
+    typeof: 'type()',
+    boolean: 'bool',
+  }),
+);
+
+/** These are also ordinary variable names, so they count only in a call or a type test. */
+const CALLED_EQUIVALENTS = new Map(
+  Object.entries({
+    length: 'len',
+    lenght: 'len',
+    size: 'len',
+    string: 'str',
+    integer: 'int',
+    long: 'int',
+    prompt: 'input',
+    sort: 'sorted',
+    reverse: 'reversed',
+    maximum: 'max',
+    minimum: 'min',
+    dictionary: 'dict',
+    absolute: 'abs',
+  }),
+);
+
+/** Returns the value on which the method `name`, called as a function, should have been called. */
+function findReceiver(context: ErrorContext, name: string, argumentTexts: string[]): string {
+  const owners = findMethodOwners(name);
+  if (owners[0] === '_io.TextIOWrapper') {
+    const file = context.error.variables.find(({ typeName }) => typeName.endsWith('TextIOWrapper'));
+    return file?.name ?? 'file';
+  }
+  const candidates = argumentTexts.filter((text) => owners.includes(getTypeName(context, text)));
+  if (name === 'join') return candidates[0] ?? '" "';
+  return candidates.find(isName) ?? argumentTexts[0] ?? 'value';
+}
+
+/** Undefined names that stand for one of Python's own functions, methods or modules. */
+export const LIBRARY_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Python uses another word',
+    lessonId: 'reading-an-error',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after, before }, name) => {
+      const isCalled =
+        after.startsWith('(') || /isinstance\(.*, *$|type\(.*(?:==|is) *$/.test(before);
+      const equivalent =
+        PYTHON_EQUIVALENTS.get(name.toLowerCase()) ??
+        (isCalled && CALLED_EQUIVALENTS.get(name.toLowerCase()));
+      return equivalent && `Python has nothing called \`${name}\`. Use \`${equivalent}\` instead.`;
+    },
+  },
+  {
+    title: 'Method used as function',
+    lessonId: 'cleaning-up-text',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const { after } = context;
+      const [owner] = findMethodOwners(name);
+      if (!owner || !after.startsWith('(')) return null;
+      const argumentTexts = listArguments(
+        name + after.slice(0, maskBrackets(after).indexOf(')') + 1),
+      );
+      const receiver = findReceiver(context, name, argumentTexts);
+      const call = `${receiver}.${name}(${argumentTexts.filter((text) => text !== receiver).join(', ')})`;
+      if (name === 'join')
+        return {
+          message: `\`join\` is a method of the separator. Try \`${call}\`.`,
+          lessonId: 'split-and-join',
+        };
+      return {
+        message: `\`${name}\` is a method, so it goes after a value and a dot. Try \`${call}\`.`,
+        lessonId: getTypeLessonId(owner),
+      };
+    },
+  },
+  {
+    title: 'Name needs an import',
+    lessonId: 'import',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after, before }, name) => {
+      const [moduleName] = findModulesWith(name);
+      const isLibraryUse =
+        after.startsWith('(') || before === '@' || /^(?:[A-Z]|pi$|ascii_)/.test(name);
+      const isCommonWord = /^(?:search|match|sub|product|load|log|connect|rename|path|time)$/.test(
+        name,
+      );
+      return (
+        moduleName &&
+        isLibraryUse &&
+        !isCommonWord &&
+        `\`${name}\` comes from the \`${moduleName}\` module. Add \`from ${moduleName} import ${name}\` at the top of your program.`
+      );
+    },
+  },
+  {
+    title: 'Misspelt Python word',
+    lessonId: 'reading-an-error',
+    pattern: UNDEFINED_NAME,
+    explain: ({ after, before, line }, name) => {
+      const knownName =
+        findSimilarName(name, [
+          ...(/^ *\(/.test(after) || before === '@' ? [...BUILTIN_FUNCTIONS, 'return'] : []),
+          ...(line === name ? ['break', 'continue', 'pass', 'return'] : []),
+          ...(after.startsWith('.')
+            ? MODULE_NAMES.filter((moduleName) => moduleName.length > 3)
+            : []),
+          ...(/^[A-Z]/.test(name)
+            ? ['True', 'False', 'None'].filter((word) => word[0] === name[0])
+            : []),
+          ...(name.startsWith('_') ? ['__name__'] : []),
+          ...BUILTIN_EXCEPTIONS,
+        ]) ??
+        BUILTIN_EXCEPTIONS.find(
+          (exceptionName) => /^(?:except|raise)\b/.test(line) && exceptionName.startsWith(name),
+        );
+      return (
+        knownName &&
+        `Python does not know \`${name}\`. It looks like a misspelling of \`${knownName}\`.`
+      );
+    },
+  },
+];

@@ -1,0 +1,110 @@
+import { captureGroups, hasOpenBracket } from '@/domain/errors/expressions';
+import { findMethodOwners } from '@/domain/errors/library-names';
+import { matchLine } from '@/domain/errors/match-line';
+import { MISSING_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findStatement } from '@/domain/errors/statements';
+import { getTypeName } from '@/domain/errors/values';
+
+/** Lines that compile although their form is wrong, and so fail on a name, key or attribute. */
+export const LINE_FORM_RULES: ErrorRule[] = [
+  {
+    title: 'Two loops, one line',
+    lessonId: 'zip',
+    pattern: MISSING_NAME,
+    explain: matchLine([
+      /^for (\w+) in ([\w.]+)(?:,| and) (\w+) in ([\w.]+):$/,
+      'A `for` line has only one `in`, so pair the two lists first. Write `for $1, $3 in zip($2, $4):`.',
+    ]),
+  },
+  {
+    title: 'Comprehension without for',
+    lessonId: 'list-comprehensions',
+    pattern: UNDEFINED_NAME,
+    explain: ({ line }, name) => {
+      const [value, source] = captureGroups(line, /(?:^|[ (=])\[([^[\]]+?) in ([^[\]]+)\]/);
+      return (
+        value.split(/\W/).includes(name) &&
+        !/ (?:for|if) /.test(value) &&
+        !line.includes(' for ') &&
+        `A comprehension needs \`for\` and a name before \`in\`. Write \`[${value} for ${name} in ${source}]\`.`
+      );
+    },
+  },
+  {
+    title: 'Bracket after the f',
+    lessonId: 'f-strings',
+    pattern: /^name 'f' is not defined/,
+    explain: matchLine([
+      /^(.*)\bf\(("[^"]*"|'[^']*')\)(.*)$/,
+      'The `f` of an f-string must touch the opening quote. Write `$1f$2$3`.',
+    ]),
+  },
+  {
+    title: 'Method before its value',
+    lessonId: 'cleaning-up-text',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const [receiver] = captureGroups(context.after, /^\.(\w+)/);
+      return (
+        findMethodOwners(name).includes(getTypeName(context, receiver)) &&
+        `The value comes first, then the dot, then the method. Write \`${receiver}.${name}\` instead of \`${name}.${receiver}\`.`
+      );
+    },
+  },
+  {
+    title: 'Comma instead of dot',
+    lessonId: 'cleaning-up-text',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const [receiver] = captureGroups(context.before, /\b(\w+),$/);
+      return (
+        findMethodOwners(name).includes(getTypeName(context, receiver)) &&
+        `A dot joins a method to its value, not a comma. Write \`${receiver}.${name}\`.`
+      );
+    },
+  },
+  {
+    title: 'Named value needs =',
+    lessonId: 'defaults-and-keywords',
+    pattern: UNDEFINED_NAME,
+    explain: ({ before, after, statements }, name) => {
+      if (!hasOpenBracket(before) || !/(?:\.sort\(|, *)$/.test(before)) return null;
+      if (name === 'reverse' && after.startsWith(')'))
+        return '`reverse` is a setting, so it needs a value. Write `reverse=True`.';
+      const isParameter =
+        /^(?:sep|end|key|reverse|start|encoding)$/.test(name) ||
+        findStatement(statements, /^def .*[(, ]NAME *=/, name);
+      return (
+        isParameter &&
+        /^ *==/.test(after) &&
+        `Two equals signs compare, and one passes a value by name. Write \`${name}=\`.`
+      );
+    },
+  },
+  {
+    title: 'Text without quotes',
+    lessonId: 'first-program',
+    pattern: UNDEFINED_NAME,
+    explain: matchLine(
+      [
+        /^.*\bencoding *= *(\w+-\d+).*$/,
+        'The name of an encoding is text, so it needs quotes. Write `encoding="$1"`.',
+      ],
+      [
+        /^(\w+) *= *(?:\w+\()?input\(\1\)+$/,
+        'The brackets of `input()` hold the question to show, which needs quotes. Write `input("$1")`.',
+      ],
+    ),
+  },
+  {
+    title: 'Double == when storing',
+    lessonId: 'variables',
+    typePattern: /^(?:Name|UnboundLocal|Key|Attribute)Error$/,
+    explain: ({ before, after, line, statement }) =>
+      before === '' &&
+      statement?.text.startsWith(line) &&
+      /^ *==/.test(after) &&
+      `Two equals signs compare, and one stores a value. Write \`${line.replace('==', '=')}\`.`,
+  },
+];

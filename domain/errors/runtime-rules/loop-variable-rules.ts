@@ -1,0 +1,88 @@
+import { captureGroups } from '@/domain/errors/expressions';
+import { matchOperands, NUMBER_TYPE, TEXT_TYPE } from '@/domain/errors/operations';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
+import { findLoopSource } from '@/domain/errors/value-origins';
+import { getTypeName } from '@/domain/errors/values';
+
+const INDEX_NAME = /^(?:[ijn]|idx|index|pos|position|num|number|place|rank)$/;
+
+/** Loop variables that hold something other than what the learner expects. */
+export const LOOP_VARIABLE_RULES: ErrorRule[] = [
+  {
+    title: 'Loop gives pairs',
+    lessonId: 'looping-with-enumerate',
+    pattern: /tuple|^can't multiply sequence|^\(.+, /,
+    explain: (context) => {
+      const [name, source] = captureGroups(
+        findEnclosing(context.statement, 'for')?.text ?? '',
+        /^for (\w+) in ((?:enumerate|zip)\(.+\)|.+\.items\(\)):$/,
+      );
+      const isUsedWhole = name && createNamePattern(/\bNAME\b(?!\[)/, name).test(context.marked);
+      const names = source.startsWith('enumerate')
+        ? 'position, item'
+        : source.startsWith('zip')
+          ? 'first, second'
+          : 'key, value';
+      return (
+        isUsedWhole &&
+        `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${names} in ${source}:\`.`
+      );
+    },
+  },
+  {
+    title: 'Loop names swapped',
+    lessonId: 'looping-with-enumerate',
+    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, ({ statement }, { text }) => {
+      const loop = findEnclosing(statement, 'for');
+      const [first, second] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in enumerate\(/);
+      return (
+        text === second &&
+        INDEX_NAME.test(second) &&
+        !INDEX_NAME.test(first) && {
+          message: `\`enumerate()\` gives the position first and the item second, so \`${second}\` holds the item. Write \`for ${second}, ${first} in …\`.`,
+          line: loop?.lineNumber,
+        }
+      );
+    }),
+  },
+  {
+    title: 'Loop gives only keys',
+    lessonId: 'looping-over-items',
+    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, number, operator) => {
+      const source = findLoopSource(context, text);
+      const isJoining = operator === '+' && !context.marked.startsWith(number.text);
+      return (
+        getTypeName(context, source) === 'dict' &&
+        !isJoining &&
+        `Looping over \`${source}\` gives its keys, so \`${text}\` is text. Use \`${source}[${text}]\` for the value, or loop over \`${source}.values()\`.`
+      );
+    }),
+  },
+  {
+    title: 'Item used as position',
+    lessonId: 'looping-with-enumerate',
+    explain: matchOperands(TEXT_TYPE, /^int$/, (context, { text }) => {
+      const source = findLoopSource(context, text);
+      const [indexedName] = captureGroups(context.line, createNamePattern(/\b(\w+)\[NAME\b/, text));
+      return (
+        source &&
+        /^(?:list|tuple|str)$/.test(getTypeName(context, indexedName)) &&
+        `\`for ${text} in ${source}\` gives you the items themselves, not their positions. For the positions, write \`for ${text} in range(len(${source})):\`.`
+      );
+    }),
+  },
+  {
+    title: 'Position used as item',
+    lessonId: 'looping-with-enumerate',
+    pattern: /^'int' object (?:is not subscriptable|has no attribute)/,
+    explain: (context) => {
+      const [name] = captureGroups(context.marked, /^(\w+)(?:\[[^[]*\]|\.\w+)$/);
+      const [items] = captureGroups(findLoopSource(context, name), /^range\(.*\blen\(([\w.]+)\)/);
+      return (
+        items &&
+        `\`${name}\` is a position in \`${items}\`, not the item there. Write \`${items}[${name}]${context.marked.slice(name.length)}\`.`
+      );
+    },
+  },
+];

@@ -1,0 +1,101 @@
+import { findAssignment, findDefinition } from '@/domain/errors/definitions';
+import { listArguments, splitTrailer } from '@/domain/errors/expressions';
+import { MODULE_MEMBERS } from '@/domain/errors/library-names';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { getDefinedName } from '@/domain/errors/statements';
+import { describeExpression, describeType, getTypeName } from '@/domain/errors/values';
+import { BUILTINS } from '@/domain/syntax/python-names';
+
+/** Calling something that is not a function. */
+export const NOT_CALLABLE_RULES: ErrorRule[] = [
+  {
+    title: 'Variable hides a function',
+    lessonId: 'naming-things',
+    pattern: /^'(.+)' object is not callable/,
+    explain: (context, typeName) => {
+      const [callee] = splitTrailer(context.marked);
+      const definition = findDefinition(context, callee);
+      if (definition?.className && callee.includes('.')) {
+        const name = getDefinedName(definition.statement);
+        return definition.statement.previous?.text.startsWith('@')
+          ? null
+          : `This object has both an attribute and a method called \`${name}\`, and the attribute hides the method. Rename one of them.`;
+      }
+      if (getTypeName(context, callee) !== typeName || !(BUILTINS.has(callee) || definition))
+        return null;
+      const line = findAssignment(context, callee)?.lineNumber;
+      return {
+        message: `${line ? `Line ${line}` : 'Your program'} uses \`${callee}\` as the name for ${describeType(typeName)}, which hides the function \`${callee}()\`. Give your variable another name.`,
+        line,
+      };
+    },
+  },
+  {
+    title: 'Module called as function',
+    lessonId: 'import',
+    pattern: /^'module' object is not callable/,
+    explain: ({ marked }) => {
+      const [name] = splitTrailer(marked);
+      const members = MODULE_MEMBERS.get(name) ?? [];
+      const member =
+        name === 'random' && listArguments(marked).length === 2
+          ? 'randint'
+          : members.find((candidate) => candidate.toLowerCase() === name);
+      return `\`${name}\` is a whole module, not a function. Call something inside it, as in \`${name}.${member ?? members[0] ?? 'name'}(…)\`.`;
+    },
+  },
+  {
+    title: 'Missing multiplication sign',
+    lessonId: 'numbers-and-arithmetic',
+    pattern: /^'(?:int|float)' object is not callable/,
+    explain: ({ marked }) => {
+      const [callee, argument] = splitTrailer(marked);
+      return (
+        argument &&
+        !/\bkey *=|^(?:map|filter)\(/.test(marked) &&
+        `\`${callee}\` is a number, and brackets straight after it mean a call. To multiply, write \`${callee} * (${argument})\`.`
+      );
+    },
+  },
+  {
+    title: 'Not a function',
+    lessonId: 'functions-as-values',
+    pattern: /^'(.+)' object is not callable/,
+    explain: (context, typeName) => {
+      const [callee, argument] = splitTrailer(context.marked);
+      if (/\bkey *=|\b(?:map|filter)\(/.test(context.marked))
+        return `A function is needed here, but it was given ${describeType(typeName)}. Pass the function's name without brackets, or a \`lambda\`.`;
+      if (!callee) return null;
+      const cause = `${describeExpression(context, callee, typeName)}, so round brackets cannot call it.`;
+      if (!argument)
+        return {
+          message: `${cause} Leave out the \`()\`.`,
+          lessonId: callee.includes('.') ? 'methods' : 'variables',
+        };
+      if (/^(?:f?["']|[([])/.test(callee))
+        return {
+          message: `${cause} A comma or an operator is missing before \`(${argument})\`.`,
+          lessonId: 'printing-several-things',
+        };
+      return /^(?:list|tuple|str|Counter)$|dict$/.test(typeName)
+        ? {
+            message: `${cause} To get an item, use square brackets: \`${callee}[${argument}]\`.`,
+            lessonId: typeName === 'dict' ? 'dictionaries' : 'length-and-indexing',
+          }
+        : `${cause} Call one of its methods instead.`;
+    },
+  },
+  {
+    title: 'Class used as object',
+    lessonId: 'first-class',
+    pattern: /^descriptor '(\w+)' (?:for|requires a|of) '([\w.]+)'|^unbound method (\w+)\.(\w+)/,
+    explain: ({ before }, descriptorName, descriptorOwner, owner, name) => {
+      const [typeName, method] = [descriptorOwner || owner, descriptorName || name];
+
+      return (
+        !/\bkey *= *$/.test(before) &&
+        `\`${typeName}\` is the name of the type, not one of your values. Put your own variable before \`.${method}()\`, and create it with brackets: \`${typeName}()\`.`
+      );
+    },
+  },
+];

@@ -1,0 +1,149 @@
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups, isName, maskBrackets, splitOperands } from '@/domain/errors/expressions';
+import {
+  describeOperand,
+  matchOperands,
+  NUMBER_TYPE,
+  type Operand,
+  TEXT_TYPE,
+} from '@/domain/errors/operations';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { isFromInput } from '@/domain/errors/value-origins';
+import { getTypeName, getValue, isNumberType } from '@/domain/errors/values';
+
+/** A run of operators and plain operands, such as ` + 1 * rate`. */
+const ARITHMETIC_TERMS = /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/;
+
+function isNumericText(context: ErrorContext, { text }: Operand): boolean {
+  return /^['"] *-?\d+\.?\d* *(?:\\n)?['"]$/.test(getValue(context, text)?.valueText ?? '');
+}
+
+function explainTextAsNumber(context: ErrorContext, operand: Operand): string {
+  const { text } = operand;
+  const valueText = getValue(context, text)?.valueText;
+  const cause = `${describeOperand(context, operand)}${isFromInput(context, text) && isName(text) ? ', because `input()` always gives text' : ''}.`;
+  if (valueText && !isNumericText(context, operand))
+    return `${cause} This needs a number, so check that it is the value you meant${/[^<>][<>][^<>]/.test(context.marked) ? `, or compare \`len(${text})\`` : ''}.`;
+  if (!text) return `${cause} Turn it into a number with \`int()\` or \`float()\`.`;
+  if (valueText && /^["']/.test(text)) return `${cause} Remove the quotes to make it a number.`;
+  return `${cause} Turn it into a number with \`${valueText?.includes('.') ? 'float' : 'int'}(${text})\`.`;
+}
+
+/** Returns `operand` with the numeric terms that follow the failing operation, as in `age + 1`. */
+function extendCalculation(context: ErrorContext, operand: Operand): string {
+  const [terms] = captureGroups(context.after, ARITHMETIC_TERMS);
+  const isNumeric = terms
+    .match(/[\w.]+/g)
+    ?.every((term) => isNumberType(getTypeName(context, term)));
+  return isNumeric && context.marked.endsWith(operand.text) ? operand.text + terms : operand.text;
+}
+
+/** Arithmetic and comparisons in which an operand is text. */
+export const TEXT_OPERAND_RULES: ErrorRule[] = [
+  {
+    title: 'Text plus a number',
+    lessonId: 'converting-types',
+    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
+      if (operator !== '+') return null;
+      const isLabel = /["']|^str\(/.test(maskBrackets(text.text)) || getValue(context, text.text);
+      if (isNumericText(context, text) || text.text.startsWith('input('))
+        return explainTextAsNumber(context, text);
+      if (!number.text)
+        return '`+` cannot join text and a number. Convert one of them with `str()` or `int()`.';
+      if (
+        context.marked.startsWith(`${number.text} +=`) ||
+        context.line.startsWith(`${number.text} = ${number.text} +`)
+      )
+        return explainTextAsNumber(context, text);
+      if (isLabel && isName(text.text) && /^[\d.]+$/.test(number.text))
+        return `${describeOperand(context, text)}, so \`${number.text}\` cannot be added to it. Check that \`${text.text}\` is the value you meant, or write \`"${number.text}"\` to join the two as text.`;
+      return isLabel
+        ? `${describeOperand(context, number)}, and \`+\` only joins text to other text. Write \`str(${extendCalculation(context, number)})\`, or use an f-string.`
+        : `${describeOperand(context, text)}, but \`${number.text}\` is a number. Use \`int(${text.text})\` to add them, or \`str(${number.text})\` to join them.`;
+    }),
+  },
+  {
+    title: 'Text compared with number',
+    lessonId: 'converting-types',
+    explain: matchOperands(
+      TEXT_TYPE,
+      NUMBER_TYPE,
+      (context, text, _, operator) =>
+        /^[<>]=?$/.test(operator) && explainTextAsNumber(context, text),
+    ),
+  },
+  {
+    title: 'Repeating a fractional amount',
+    lessonId: 'joining-and-repeating',
+    explain: matchOperands(
+      /^float$/,
+      /^(?:str|list|tuple)$/,
+      (context, count, sequence, operator) => {
+        if (
+          operator !== '*' ||
+          isNumericText(context, sequence) ||
+          !getValue(context, sequence.text)
+        )
+          return null;
+        if (sequence.typeName !== 'str' && isName(sequence.text)) return null;
+        return `${describeOperand(context, count)}, and \`*\` can only repeat something a whole number of times. Use \`int()\`, or divide with \`//\` instead of \`/\`.`;
+      },
+    ),
+  },
+  {
+    title: 'Repeat count is text',
+    lessonId: 'joining-and-repeating',
+    explain: matchOperands(TEXT_TYPE, TEXT_TYPE, (context, left, right, operator) => {
+      const [literal, count] = isName(left.text) ? [right, left] : [left, right];
+      if (operator !== '*' || !/^["']/.test(literal.text) || !isName(count.text)) return null;
+      if (isNumericText(context, literal) && !isNumericText(context, count))
+        return explainTextAsNumber(context, literal);
+      const advice = isNumericText(context, count)
+        ? `Turn it into a number with \`int(${count.text})\``
+        : `For one per character, write \`len(${count.text})\``;
+      return `${describeOperand(context, count)}, but \`*\` needs to know how many times to repeat \`${literal.text}\`. ${advice}.`;
+    }),
+  },
+  {
+    title: 'Text is not a path',
+    lessonId: 'pathlib',
+    explain: matchOperands(
+      TEXT_TYPE,
+      TEXT_TYPE,
+      (context, left, right, operator) =>
+        operator === '/' &&
+        getValue(context, 'Path') &&
+        !isNumericText(context, left) &&
+        `\`/\` only joins parts when one of them is a path, and both of these are text. Write \`Path(${left.text}) / ${right.text}\`.`,
+    ),
+  },
+  {
+    title: 'Maths with text',
+    lessonId: 'converting-types',
+    explain: matchOperands(
+      TEXT_TYPE,
+      /^(?:str|int|float|bool)$/,
+      (context, text, other, operator) => {
+        if (other.typeName !== 'str') return explainTextAsNumber(context, text);
+        const isWord = [text, other].some(
+          (operand) => getValue(context, operand.text) && !isNumericText(context, operand),
+        );
+        if (isWord && operator === '-')
+          return {
+            message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',
+            lessonId: 'finding-and-replacing',
+          };
+        return `Both sides of \`${operator}\` are text${isFromInput(context, other.text) ? ', because `input()` always gives text' : ''}. Turn ${isWord ? 'the one that should be a number into one' : 'each into a number'} with \`int()\` or \`float()\`.`;
+      },
+    ),
+  },
+  {
+    title: 'Maths with text',
+    lessonId: 'converting-types',
+    pattern: /^not all arguments converted/,
+    explain: (context) => {
+      const [text] = splitOperands(context.marked, '%');
+      return text && !/^["']/.test(text) && explainTextAsNumber(context, { text, typeName: 'str' });
+    },
+  },
+];

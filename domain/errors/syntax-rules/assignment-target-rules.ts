@@ -1,0 +1,82 @@
+import { findDefinition } from '@/domain/errors/definitions';
+import { splitAssignment } from '@/domain/errors/error-context';
+import {
+  captureGroups,
+  getFirstArgument,
+  getReceiver,
+  hasOpenBracket,
+  isName,
+  splitTrailer,
+} from '@/domain/errors/expressions';
+import { INVALID_TARGET } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { unmaskText } from '@/domain/errors/scan-program';
+import { BUILTINS, KEYWORDS } from '@/domain/syntax/python-names';
+
+/** Expressions that cannot be assigned to, updated, deleted or unpacked. */
+export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
+  {
+    title: 'Cannot store value there',
+    lessonId: 'variables',
+    pattern: INVALID_TARGET,
+    explain: (context) => {
+      if (hasOpenBracket(context.marked)) return null;
+      const [target, value] = splitAssignment(context);
+      const { marked, error } = context;
+      if (error.message.includes('__debug__'))
+        return '`__debug__` is set by Python and cannot be changed. Choose another name.';
+      const [callee, argument] = splitTrailer(marked);
+      const reason = `The left of \`=\` must be the name that receives the value, and \`${marked}\` is not a name.`;
+      if (/^(?:int|float|str)$/.test(callee) && isName(argument) && value && !isName(value))
+        return `${reason} Convert on the right instead: \`${argument} = ${callee}(${value})\`.`;
+      if (callee.endsWith('.get'))
+        return `${reason} To change an entry, use square brackets: \`${getReceiver(marked)}[${getFirstArgument(marked)}]\`.`;
+      if (error.message.startsWith("'tuple'"))
+        return 'An update such as `+=` changes one variable at a time. Give each variable a line of its own.';
+      if (
+        error.message.includes('function call') &&
+        !BUILTINS.has(callee) &&
+        !argument.includes('=') &&
+        !findDefinition(context, callee) &&
+        /^(?:self\.)?\w+$/.test(callee)
+      ) {
+        return `${reason} ${argument ? `To change an item, use square brackets: \`${callee}[${argument}]\`.` : `Leave out the brackets: \`${callee}\`.`}`;
+      }
+      if (target === marked && isName(value) && !KEYWORDS.has(value))
+        return `${reason} Swap the sides: \`${value} = ${target}\`.`;
+      const [name] = captureGroups(unmaskText(marked), /^["']([A-Za-z_]\w*)["']$/);
+      return `${reason} ${name ? `Leave out the quotes: \`${name}\`.` : 'Put a name there, or use `==` to compare.'}`;
+    },
+  },
+  {
+    title: 'Update used as value',
+    lessonId: 'changing-a-variable',
+    explain: ({ marked, before }) =>
+      /^[-+*/%]=$/.test(marked) &&
+      before !== '' &&
+      `\`${marked}\` changes a variable and gives no value, so it needs a line of its own. Use \`${marked[0]}\` here, or do the update on the line before.`,
+  },
+  {
+    title: 'Colon before equals sign',
+    lessonId: 'variables',
+    explain: ({ marked, error }) =>
+      (marked === ':=' || /assignment expression/.test(error.message)) &&
+      '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.',
+  },
+  {
+    title: 'Cannot delete that',
+    lessonId: 'changing-a-list',
+    pattern: /^cannot delete/,
+    explain: ({ marked }) =>
+      `\`del\` removes a variable or an item, and \`${marked}\` is neither. For an item, use square brackets, as in \`del items[0]\`.`,
+  },
+  {
+    title: 'Star in wrong place',
+    lessonId: 'unpacking',
+    pattern: /starred|unpacking cannot be used|^Invalid star/,
+    explain: ({ line }) =>
+      /^\w+ *=\*/.test(line)
+        ? `The star goes before the equals sign. Write \`${line.replace('=*', '*=')}\`.`
+        : 'A `*` with no value on its left unpacks a collection, which is not possible here. To multiply, put a value on both sides; to unpack, use one star, as in `first, *rest = items`.',
+  },
+];

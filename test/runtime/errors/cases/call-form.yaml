@@ -1,0 +1,58 @@
+- code: |
+    pritn "hi"
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print("hi")`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    print "hello"
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it. Write `print("hello")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    name = input "Name? "
+  expected:
+    title: Call without brackets
+    message: '`input` needs round brackets around what you give it. Write `name = input("Name? ")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    raise ValueError, "bad"
+  expected:
+    title: Old way to raise
+    message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
+    line: 1
+    lessonId: raise
+
+- code: |
+    def greet(name):
+        print(name)
+    call greet("a")
+  expected:
+    title: Extra word before call
+    message: A function runs when you write its name and brackets, without `call`. Write `greet("a")`.
+    line: 3
+    lessonId: defining-a-function
+
+- code: |
+    print good morning
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it, and text needs quotes. Write
+      `print("good morning")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    PRINT total
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print(total)`.
+    line: 1
+    lessonId: first-program

@@ -1,0 +1,135 @@
+- code: |
+    a, b = 0
+  expected:
+    title: Only one value
+    message: '`a, b` expects several values, but gets only a whole number. Give one value for each name.'
+    line: 1
+    lessonId: unpacking
+
+- code: |
+    d = {"a": 1}
+    for k, v in d.values():
+        pass
+  expected:
+    title: Only one value
+    message: '`k, v` expects several values, but gets only a whole number. Use one loop variable, or
+      `d.items()` to get pairs.'
+    line: 2
+    lessonId: unpacking
+
+- code: |
+    for i in 5:
+        print(i)
+  expected:
+    title: Nothing to go through
+    message: '`5` is a whole number, which has no items to go through. To count, write `range(5)`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    xs = [1, 2, 3]
+    xs.extend(4)
+  expected:
+    title: Nothing to go through
+    message:
+      '`4` is a whole number, which has no items to go through. To add one item to a list, use
+      `.append(4)`.'
+    line: 2
+    lessonId: changing-a-list
+
+- code: |
+    n = 5.5
+    print(max(n))
+  expected:
+    title: Nothing to go through
+    message:
+      '`n` holds the decimal number `5.5`, which has no items to go through. Use a list or some
+      text here.'
+    line: 2
+    lessonId: lists
+
+- code: |
+    print(sum(1, 2))
+  expected:
+    title: Nothing to go through
+    message: '`1` is a whole number, which has no items to go through. Put the values in a list:
+      `sum([1, 2])`.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    print(reversed({1}))
+  expected:
+    title: Nothing to go through
+    message: '`{1}` is a set, which has no order of items to reverse. Use a list or some text here.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    print(1 in 123)
+  expected:
+    title: Nothing to search in
+    message:
+      '`123` is a whole number, but `in` needs text or a collection on its right. Make that value
+      a list, or use `==` to compare two values.'
+    line: 1
+    lessonId: testing-text
+
+- code: |
+    next([1])
+  expected:
+    title: Not an iterator
+    message:
+      '`[1]` is a list, but `next()` needs an iterator. Make one with `iter()` first, and call
+      `next()` on that.'
+    line: 1
+    lessonId: iterators-and-generators
+
+- code: |
+    seen = {[1, 2]: 3}
+  expected:
+    title: Changeable value as key
+    message:
+      A key must be a value that cannot change, so it cannot be a list. Use a single item from
+      it, or a tuple.
+    line: 1
+    lessonId: choosing-a-structure
+
+- code: |
+    a = {1, 2}
+    a.add([3])
+  expected:
+    title: Changeable value as key
+    message:
+      An item of a set must be a value that cannot change, so it cannot be a list. Use a single
+      item from it, or a tuple.
+    line: 2
+    lessonId: choosing-a-structure
+
+- code: |
+    dict(["tea", "jam"])
+  expected:
+    title: Dictionary needs pairs
+    message: 'A dictionary is built from pairs of a key and a value, and these items are not pairs.
+      Write `{key: value}`, or pair two lists with `dict(zip(keys, values))`.'
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    print(*5)
+  expected:
+    title: Several values needed
+    message: '`*` spreads out a list, but here it is in front of a whole number. Remove the `*`, or
+      change the value.'
+    line: 1
+    lessonId: unpacking
+
+- code: |
+    print(all("abc".islower()))
+  expected:
+    title: Nothing to go through
+    message:
+      '`"abc".islower()` gives a true-or-false value, which has no items to go through. `all()`
+      needs one test for each item, as in `all(item > 0 for item in items)`.'
+    line: 1
+    lessonId: any-and-all

@@ -1,0 +1,70 @@
+- code: |
+    name = raw_input()
+  expected:
+    title: Python uses another word
+    message: Python has nothing called `raw_input`. Use `input()` instead.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    name = "a"
+    print(upper(name))
+  expected:
+    title: Method used as function
+    message: '`upper` is a method, so it goes after a value and a dot. Try `name.upper()`.'
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    xs = ["a", "b"]
+    print(join(xs))
+  expected:
+    title: Method used as function
+    message: '`join` is a method of the separator. Try `" ".join(xs)`.'
+    line: 2
+    lessonId: split-and-join
+
+- code: |
+    print(randint(1, 6))
+  expected:
+    title: Name needs an import
+    message:
+      '`randint` comes from the `random` module. Add `from random import randint` at the top of
+      your program.'
+    line: 1
+    lessonId: import
+
+- code: |
+    pritn("hi")
+  expected:
+    title: Misspelt Python word
+    message: Python does not know `pritn`. It looks like a misspelling of `print`.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    xs = ["a"]
+    print(join(", ", xs))
+  expected:
+    title: Method used as function
+    message: '`join` is a method of the separator. Try `", ".join(xs)`.'
+    line: 2
+    lessonId: split-and-join
+
+- code: |
+    with open("a.txt", "w") as f:
+        write("a")
+  expected:
+    title: Method used as function
+    message: '`write` is a method, so it goes after a value and a dot. Try `f.write("a")`.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    text = "a b"
+    print(count("a", text))
+  expected:
+    title: Method used as function
+    message: '`count` is a method, so it goes after a value and a dot. Try `text.count("a")`.'
+    line: 2
+    lessonId: cleaning-up-text

@@ -1,0 +1,68 @@
+- code: |
+    stock = {"tea": 3}
+    for item in stock.items():
+        print(stock[item])
+  expected:
+    title: Loop gives pairs
+    message:
+      '`stock.items()` gives pairs, so `item` holds two values at once. Give the loop two names:
+      `for key, value in stock.items():`.'
+    line: 3
+    lessonId: looping-with-enumerate
+
+- code: |
+    xs = ["a"]
+    for x, i in enumerate(xs):
+        print(i + 1)
+  expected:
+    title: Loop names swapped
+    message:
+      '`enumerate()` gives the position first and the item second, so `i` holds the item. Write
+      `for i, x in …`.'
+    line: 2
+    lessonId: looping-with-enumerate
+
+- code: |
+    d = {"a": 1}
+    for k in d:
+        print(k > 0)
+  expected:
+    title: Loop gives only keys
+    message: Looping over `d` gives its keys, so `k` is text. Use `d[k]` for the value, or loop over
+      `d.values()`.
+    line: 3
+    lessonId: looping-over-items
+
+- code: |
+    d = {"a": 1}
+    t = 0
+    for k in d:
+        t += k
+  expected:
+    title: Loop gives only keys
+    message: Looping over `d` gives its keys, so `k` is text. Use `d[k]` for the value, or loop over
+      `d.values()`.
+    line: 4
+    lessonId: looping-over-items
+
+- code: |
+    names = ["Al"]
+    for i in names:
+        print(names[i - 1])
+  expected:
+    title: Item used as position
+    message:
+      '`for i in names` gives you the items themselves, not their positions. For the positions,
+      write `for i in range(len(names)):`.'
+    line: 3
+    lessonId: looping-with-enumerate
+
+- code: |
+    rows = [(1, 2)]
+    for i in range(len(rows)):
+        print(i[0])
+  expected:
+    title: Position used as item
+    message: '`i` is a position in `rows`, not the item there. Write `rows[i][0]`.'
+    line: 3
+    lessonId: looping-with-enumerate

@@ -1,0 +1,208 @@
+- code: |
+    age = input("Age? ")
+    print(age + 1)
+  stdin:
+    - '31'
+  expected:
+    title: Text plus a number
+    message:
+      '`age` holds the text `"31"`, because `input()` always gives text. Turn it into a number
+      with `int(age)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    age = 31
+    print("Age: " + age)
+  expected:
+    title: Text plus a number
+    message:
+      '`age` holds the number `31`, and `+` only joins text to other text. Write `str(age)`, or
+      use an f-string.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    code = "1234"
+    print(code[2] + 1)
+  expected:
+    title: Text plus a number
+    message: '`code[2]` is text, but `1` is a number. Use `int(code[2])` to add them, or `str(1)` to
+      join them.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    total = 0
+    for i in range(2):
+        total += input()
+  stdin:
+    - '1'
+    - '2'
+  expected:
+    title: Text plus a number
+    message: '`input()` gives text. Turn it into a number with `int(input())`.'
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    age = input()
+    if age > 18:
+        print("adult")
+  stdin:
+    - '20'
+  expected:
+    title: Text compared with number
+    message:
+      '`age` holds the text `"20"`, because `input()` always gives text. Turn it into a number
+      with `int(age)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    name = "al"
+    if name > 5:
+        pass
+  expected:
+    title: Text compared with number
+    message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you
+      meant, or compare `len(name)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    print("-" * (10 / 2))
+  expected:
+    title: Repeating a fractional amount
+    message:
+      '`(10 / 2)` is a decimal number, and `*` can only repeat something a whole number of times.
+      Use `int()`, or divide with `//` instead of `/`.'
+    line: 1
+    lessonId: joining-and-repeating
+
+- code: |
+    price = input()
+    print(price * 1.2)
+  stdin:
+    - '2.5'
+  expected:
+    title: Maths with text
+    message:
+      '`price` holds the text `"2.5"`, because `input()` always gives text. Turn it into a number
+      with `float(price)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    a = input()
+    b = input()
+    print(a * b)
+  stdin:
+    - '2'
+    - '3'
+  expected:
+    title: Maths with text
+    message:
+      Both sides of `*` are text, because `input()` always gives text. Turn each into a number
+      with `int()` or `float()`.
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    price = "4.50"
+    print("Total", price * 2.0)
+  expected:
+    title: Maths with text
+    message: '`price` holds the text `"4.50"`. Turn it into a number with `float(price)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    a = 1
+    b = 2
+    print("Diff: " + str(a) - str(b))
+  expected:
+    title: Maths with text
+    message: Both sides of `-` are text. Turn each into a number with `int()` or `float()`.
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    name = "al"
+    print(name - "a")
+  expected:
+    title: Maths with text
+    message: Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.
+    line: 2
+    lessonId: finding-and-replacing
+
+- code: |
+    name = "al"
+    print(name / 2)
+  expected:
+    title: Maths with text
+    message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you meant.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    name = "al"
+    print(name * "3")
+  expected:
+    title: Repeat count is text
+    message: '`"3"` is text. Remove the quotes to make it a number.'
+    line: 2
+    lessonId: joining-and-repeating
+
+- code: |
+    print(pow("a", 2))
+  expected:
+    title: Maths with text
+    message: One value here is text. Turn it into a number with `int()` or `float()`.
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    n = input()
+    print(n % 2)
+  stdin:
+    - '4'
+  expected:
+    title: Maths with text
+    message:
+      '`n` holds the text `"4"`, because `input()` always gives text. Turn it into a number with
+      `int(n)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    from pathlib import Path
+    print("a" / "b")
+  expected:
+    title: Text is not a path
+    message: '`/` only joins parts when one of them is a path, and both of these are text. Write
+      `Path("a") / "b"`.'
+    line: 2
+    lessonId: pathlib
+
+- code: |
+    title = "Menu"
+    print("-" * title)
+  expected:
+    title: Repeat count is text
+    message:
+      '`title` holds the text `"Menu"`, but `*` needs to know how many times to repeat `"-"`. For
+      one per character, write `len(title)`.'
+    line: 2
+    lessonId: joining-and-repeating
+
+- code: |
+    code = "AB"
+    print(code + 1)
+  expected:
+    title: Text plus a number
+    message:
+      '`code` holds the text `"AB"`, so `1` cannot be added to it. Check that `code` is the value
+      you meant, or write `"1"` to join the two as text.'
+    line: 2
+    lessonId: converting-types
