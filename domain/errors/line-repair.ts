@@ -19,6 +19,7 @@ export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 const CONDITION_END = /:(?!=)|,? (?:then|do)\b:?|(?= (?:print|return|break|continue)\b)|;?$/i;
 /** Any equals sign. The group matches a valid one: in a keyword argument or a longer operator. */
 const EQUALS_SIGN = /((?:\w\(|,) *\w+ *=(?!=)|[-+*/%=!<>:]=)|=/g;
+const PRINT_STATEMENT = /^print +([^(].*?)[;:]?$/;
 const PREFIX_EXCLAMATION_MARK = /(^|[ (])!(?!=) */g;
 
 export function replaceOperators(text: string): string {
@@ -45,6 +46,9 @@ export function repairCondition(line: string): string {
     .replace(/ mod (?=\w)/g, ' % ')
     .replace(/\b(?:AND|OR|NOT)\b/g, (word) => word.toLowerCase())
     .replace(EQUALS_SIGN, (_, validSign?: string) => validSign ?? '==');
-  const body = rest.slice(end.index + end[0].length).trim();
+  const body = rest
+    .slice(end.index + end[0].length)
+    .trim()
+    .replace(PRINT_STATEMENT, 'print($1)');
   return `${keyword} ${condition}: ${body}`.trimEnd();
 }

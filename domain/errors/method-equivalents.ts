@@ -30,7 +30,7 @@ const EQUIVALENTS: [RegExp, RegExp, string][] = [
   [/./, /^to_?str(?:ing)?$/i, 'str(VALUE)'],
   [/./, /^(?:is_?)?empty$/i, 'len(VALUE) == 0'],
   [/^(?:int|float)$/, /^toFixed$/, 'round(VALUE, 2)'],
-  [/TextIOWrapper$/, /^write(?:line|ln)$/, 'VALUE.write(text + "\\n")'],
+  [/TextIOWrapper$/, /^(?:writeline|writeln|print)$/, 'VALUE.write(text + "\\n")'],
   [/timedelta$/, /^(?:hours|minutes)$/, 'VALUE.total_seconds()'],
   [/timedelta$/, /^(?:years|months|weeks)$/, 'VALUE.days'],
 ];

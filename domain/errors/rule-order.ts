@@ -49,9 +49,11 @@ import { CHARACTER_RULES } from './syntax-rules/character-rules';
 import { CLAUSE_RULES } from './syntax-rules/clause-rules';
 import { COLLECTION_RULES } from './syntax-rules/collection-rules';
 import { DEFINITION_RULES } from './syntax-rules/definition-rules';
+import { EXPRESSION_FORM_RULES } from './syntax-rules/expression-form-rules';
 import { INDENTATION_RULES } from './syntax-rules/indentation-rules';
 import { KEYWORD_RULES } from './syntax-rules/keyword-rules';
 import { LEADING_KEYWORD_RULES } from './syntax-rules/leading-keyword-rules';
+import { LOOP_FORM_RULES } from './syntax-rules/loop-form-rules';
 import { MISSING_SEPARATOR_RULES } from './syntax-rules/missing-separator-rules';
 import { OPERATOR_SPELLING_RULES } from './syntax-rules/operator-spelling-rules';
 import { OTHER_LANGUAGE_RULES } from './syntax-rules/other-language-rules';
@@ -77,7 +79,9 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...BRACKET_RULES,
   ...PLACEMENT_RULES,
   ...LEADING_KEYWORD_RULES,
+  ...LOOP_FORM_RULES,
   ...STATEMENT_FORM_RULES,
+  ...EXPRESSION_FORM_RULES,
   ...KEYWORD_RULES,
   ...DEFINITION_RULES,
   ...PARAMETER_RULES,

@@ -1,5 +1,10 @@
 import { type Definition, findDefinition } from '@/domain/errors/definitions';
-import { getFirstArgument, getReceiver, splitTrailer } from '@/domain/errors/expressions';
+import {
+  getFirstArgument,
+  getReceiver,
+  listArguments,
+  splitTrailer,
+} from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findStatement } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
@@ -73,6 +78,10 @@ export const ARGUMENT_RULES: ErrorRule[] = [
           message: `This function is given one item at a time, so nothing is left for ${names}. Give it exactly one parameter.`,
           lessonId: 'functions-as-values',
         };
+      const argumentTexts = listArguments(context.marked);
+      const [firstArgument = ''] = argumentTexts;
+      if (argumentTexts.length === 1 && /^\(.*,.*\)$/.test(firstArgument))
+        return `The inner brackets make \`${firstArgument}\` one value, so nothing is left for ${names}. Write \`${name}${firstArgument}\`.`;
       const advice =
         kind === 'positional'
           ? 'Add what is missing between the brackets of the call.'

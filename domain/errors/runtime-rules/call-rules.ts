@@ -55,9 +55,10 @@ export const CALL_RULES: ErrorRule[] = [
       const [target, index] = splitTrailer(context.marked);
       if (!target || findAssignment(context, target)) return null;
       const isIndexingResult =
-        /^-?\d+$/.test(index) &&
-        (/\.(?:split|keys|values|items|upper|lower|strip|readlines)$/.test(target) ||
-          findDefinition(context, target)?.parameters.length === 0);
+        index.includes(':') ||
+        (/^-?\d+$/.test(index) &&
+          (/\.(?:split|keys|values|items|upper|lower|strip|readlines)$/.test(target) ||
+            findDefinition(context, target)?.parameters.length === 0));
       return `\`${target}\` is called with round brackets, not square ones. Write \`${isIndexingResult ? `${target}()[${index}]` : `${target}(${index})`}\`.`;
     },
   },

@@ -1,6 +1,6 @@
 import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
-import { matchOperands } from '@/domain/errors/operations';
+import { matchOperands, TEXT_TYPE } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { describeType, getValue } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
@@ -15,7 +15,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   {
     title: 'Calculation needs brackets',
     lessonId: 'powers-and-precedence',
-    explain: matchOperands(/^str$/, /^int$/, ({ marked }, text, number, operator) => {
+    explain: matchOperands(TEXT_TYPE, /^int$/, ({ marked }, text, number, operator) => {
       const [repeatedText, count] = captureGroups(text.text, TRAILING_REPETITION);
       return (
         /^[-+/]+$/.test(operator) &&

@@ -39,7 +39,7 @@ export const ITERATION_RULES: ErrorRule[] = [
       if (context.marked.startsWith('self,')) return null;
       const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]?$/);
       const advice = source
-        ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source})`}\` to get pairs.`
+        ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source.replace(/^range\(len\((.+)\)\)$/, '$1')})`}\` to get pairs.`
         : 'Give one value for each name.';
       return `\`${context.marked}\` expects several values, but gets only ${describeType(typeName)}. ${advice}`;
     },

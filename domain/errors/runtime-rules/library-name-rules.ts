@@ -37,6 +37,9 @@ const PYTHON_EQUIVALENTS = new Map(
   }),
 );
 
+/** These count only as a whole line. */
+const STATEMENT_EQUIVALENTS = new Map(Object.entries({ stop: 'break', skip: 'continue' }));
+
 /** These are also ordinary variable names, so they count only in a call or a type test. */
 const CALLED_EQUIVALENTS = new Map(
   Object.entries({
@@ -74,11 +77,12 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
     title: 'Python uses another word',
     lessonId: 'reading-an-error',
     pattern: UNDEFINED_NAME,
-    explain: ({ after, before }, name) => {
+    explain: ({ after, before, line }, name) => {
       const isCalled =
         after.startsWith('(') || /isinstance\(.*, *$|type\(.*(?:==|is) *$/.test(before);
       const equivalent =
         PYTHON_EQUIVALENTS.get(name.toLowerCase()) ??
+        STATEMENT_EQUIVALENTS.get(line) ??
         (isCalled && CALLED_EQUIVALENTS.get(name.toLowerCase()));
       return equivalent && `Python has nothing called \`${name}\`. Use \`${equivalent}\` instead.`;
     },

@@ -1,9 +1,10 @@
+import { isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
 import { captureGroups, hasOpenBracket } from '@/domain/errors/expressions';
 import { findMethodOwners } from '@/domain/errors/library-names';
 import { matchLine } from '@/domain/errors/match-line';
 import { MISSING_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement } from '@/domain/errors/statements';
+import { createNamePattern, findStatement } from '@/domain/errors/statements';
 import { getTypeName } from '@/domain/errors/values';
 
 /** Lines that compile although their form is wrong, and so fail on a name, key or attribute. */
@@ -15,6 +16,37 @@ export const LINE_FORM_RULES: ErrorRule[] = [
     explain: matchLine([
       /^for (\w+) in ([\w.]+)(?:,| and) (\w+) in ([\w.]+):$/,
       'A `for` line has only one `in`, so pair the two lists first. Write `for $1, $3 in zip($2, $4):`.',
+    ]),
+  },
+  {
+    title: 'Loop parts swapped',
+    lessonId: 'for-and-range',
+    pattern: MISSING_NAME,
+    explain: (context, name) => {
+      const [items] = captureGroups(context.line, createNamePattern(/^for (\w+) in NAME:$/, name));
+      return (
+        /^(?:str|list|tuple|dict|set)$/.test(getTypeName(context, items)) &&
+        isUsedElsewhere(context, name) &&
+        `The new name comes first, and what it goes through comes after \`in\`. Write \`for ${name} in ${items}:\`.`
+      );
+    },
+  },
+  {
+    title: 'while instead of for',
+    lessonId: 'for-and-range',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) =>
+      context.line.startsWith(`while ${name} in `) &&
+      listBindings(context, name).length === 0 &&
+      `\`while\` only tests a condition, and does not give \`${name}\` its values. Write \`${context.line.replace('while', 'for')}\`.`,
+  },
+  {
+    title: 'Filter needs if',
+    lessonId: 'filtering',
+    pattern: UNDEFINED_NAME,
+    explain: matchLine([
+      /^(.* for (\w+) in [\w.]+) and (.*\b\2\b.*)$/,
+      'A comprehension filters with `if`, not `and`. Write `$1 if $3`.',
     ]),
   },
   {
@@ -32,13 +64,19 @@ export const LINE_FORM_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Bracket after the f',
+    title: 'f-string written incorrectly',
     lessonId: 'f-strings',
     pattern: /^name 'f' is not defined/,
-    explain: matchLine([
-      /^(.*)\bf\(("[^"]*"|'[^']*')\)(.*)$/,
-      'The `f` of an f-string must touch the opening quote. Write `$1f$2$3`.',
-    ]),
+    explain: matchLine(
+      [
+        /^(.*)\bf\(("[^"]*"|'[^']*')\)(.*)$/,
+        'The `f` of an f-string must touch the opening quote. Write `$1f$2$3`.',
+      ],
+      [
+        /^(.*\()f *[,+] *(["'].*)$/,
+        'The `f` of an f-string must touch the opening quote. Write `$1f$2`.',
+      ],
+    ),
   },
   {
     title: 'Method before its value',

@@ -1,9 +1,11 @@
-import { captureGroups } from '@/domain/errors/expressions';
+import { captureGroups, splitTrailer } from '@/domain/errors/expressions';
 import { matchOperands, NUMBER_TYPE, TEXT_TYPE } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import { getTypeName } from '@/domain/errors/values';
+
+const PAIR_NAMES = new Map(Object.entries({ enumerate: 'position, item', zip: 'first, second' }));
 
 const INDEX_NAME = /^(?:[ijn]|idx|index|pos|position|num|number|place|rank)$/;
 
@@ -19,11 +21,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
         /^for (\w+) in ((?:enumerate|zip)\(.+\)|.+\.items\(\)):$/,
       );
       const isUsedWhole = name && createNamePattern(/\bNAME\b(?!\[)/, name).test(context.marked);
-      const names = source.startsWith('enumerate')
-        ? 'position, item'
-        : source.startsWith('zip')
-          ? 'first, second'
-          : 'key, value';
+      const names = PAIR_NAMES.get(splitTrailer(source)[0]) ?? 'key, value';
       return (
         isUsedWhole &&
         `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${names} in ${source}:\`.`
@@ -67,8 +65,10 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
       const [indexedName] = captureGroups(context.line, createNamePattern(/\b(\w+)\[NAME\b/, text));
       return (
         source &&
-        /^(?:list|tuple|str)$/.test(getTypeName(context, indexedName)) &&
-        `\`for ${text} in ${source}\` gives you the items themselves, not their positions. For the positions, write \`for ${text} in range(len(${source})):\`.`
+        /^(?:list|tuple|str)$/.test(getTypeName(context, indexedName)) && {
+          message: `\`for ${text} in ${source}\` gives you the items themselves, not their positions. For the positions, write \`for ${text} in range(len(${source})):\`.`,
+          line: findEnclosing(context.statement, 'for')?.lineNumber,
+        }
       );
     }),
   },

@@ -92,6 +92,14 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
     lessonId: 'lists',
     explain: matchOperands(COLLECTION, ANY_TYPE, (context, collection, other, operator) => {
       const cause = `${describeOperand(context, collection)}, and \`${operator}\` does not work between that and ${describeType(other.typeName)}.`;
+      if (
+        collection.text.startsWith('range(') &&
+        other.typeName === 'int' &&
+        /^[-+]$/.test(operator)
+      )
+        return `${cause} Move it inside the brackets: \`${collection.text.slice(0, -1)} ${operator} ${other.text})\`.`;
+      if (collection.typeName === 'list' && other.typeName === 'str' && operator === '-')
+        return `${cause} To take an item out, write \`${collection.text}.remove(${other.text})\`.`;
       return COLLECTION.test(other.typeName)
         ? `${cause} Work on the items one by one in a loop${/^[-&|^]$/.test(operator) ? ', or turn both into sets with `set()`' : ''}.`
         : `${cause} Use one item, loop over the items, or use \`len(${collection.text})\` if you meant how many there are.`;

@@ -76,13 +76,6 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       'A new line is written `\\n`, with a backslash, and goes inside the quotes. For example: `"one\\ntwo"`.',
   },
   {
-    title: 'Space after the f',
-    lessonId: 'f-strings',
-    explain: ({ line }) =>
-      /[(=] *f +["']/.test(line) &&
-      `The \`f\` must touch the opening quote. Write \`${line.replace(/\bf +(["'])/, 'f$1')}\`.`,
-  },
-  {
     title: 'Number written incorrectly',
     lessonId: 'numbers-and-arithmetic',
     explain: ({ line }) => {

@@ -70,6 +70,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
       const words = splitWords(names);
       return (
         words.length > 1 &&
+        !words.includes('range') &&
         words.some((word) => isUsedElsewhere(context, word)) &&
         !context.statement?.next?.text.includes(names) &&
         `The names of a loop need commas between them. Write \`${context.line.replace(names, words.join(', '))}\`.`

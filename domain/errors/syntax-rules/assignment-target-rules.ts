@@ -59,8 +59,8 @@ export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
   {
     title: 'Colon before equals sign',
     lessonId: 'variables',
-    explain: ({ marked, error }) =>
-      (marked === ':=' || /assignment expression/.test(error.message)) &&
+    explain: ({ marked, line, error }) =>
+      (marked === ':=' || /^\w+ *: +=/.test(line) || /assignment expression/.test(error.message)) &&
       '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.',
   },
   {

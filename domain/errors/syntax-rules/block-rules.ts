@@ -1,6 +1,7 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
+import { repairCondition } from '@/domain/errors/line-repair';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import {
   findEnclosing,
@@ -124,6 +125,14 @@ export const BLOCK_RULES: ErrorRule[] = [
         return `A \`for\` loop needs the word \`in\` after its variable. Write \`for ${name} in ${/^\d+$/.test(values) ? `range(${values})` : values}:\`.`;
       return `A \`for\` loop needs a variable, the word \`in\` and something to go through, as in \`for i in range(5)\`.${/[<>]/.test(text) ? ' To repeat while a condition holds, use `while`.' : ''}`;
     },
+  },
+  {
+    title: 'Condition on two lines',
+    lessonId: 'and-or-not',
+    pattern: /^expected ':'/,
+    explain: ({ statement }) =>
+      /^(?:and|or)$/.test(getFirstWord(statement?.next)) &&
+      `A condition ends with its line, unless it is in brackets. Join the two lines: \`${repairCondition(`${statement?.text} ${statement?.next?.text}`)}\`.`,
   },
   {
     title: 'Missing colon',

@@ -7,7 +7,7 @@ import { countEdits } from '@/domain/errors/spelling';
 import { createNamePattern } from '@/domain/errors/statements';
 
 const COMMON_CALLABLE =
-  /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|append|\w+Error|Exception)$/;
+  /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|type|enumerate|zip|append|write|\w+Error|Exception)$/;
 const HEADER_WITHOUT_COLON = /^(?:if|elif|else|for|while)\b[^:]*$/;
 const SEVERAL_BARE_WORDS = /^[A-Za-z]+,? (?!(?:if|and|or|in|is|not)\b)[\w ,]+[.!?]*$/;
 

@@ -96,6 +96,13 @@ export const INDENTATION_RULES: ErrorRule[] = [
       if (!previous)
         return 'This line starts with spaces, but it is not inside a block. Remove the spaces in front of it.';
       const [keyword, rest] = captureGroups(previous.text, /^(else|except) *: *(.+)$/);
+      const [child, parent] = captureGroups(previous.text, /^class (\w+) *: *([A-Z]\w*)$/);
+      if (child)
+        return {
+          message: `The colon on line ${previous.lineNumber} ends the class too early, because a parent goes in brackets. Write \`class ${child}(${parent}):\`.`,
+          line: previous.lineNumber,
+          lessonId: 'subclasses',
+        };
       if (/^[A-Z]\w*$|^\w+ *(?:[<>]|[=!]=)/.test(rest))
         return {
           message: `On line ${previous.lineNumber}, the colon ends the \`${keyword}\` before \`${rest}\`. Write \`${keyword === 'else' ? 'elif' : keyword} ${rest}:\`.`,

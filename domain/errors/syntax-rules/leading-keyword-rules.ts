@@ -25,7 +25,7 @@ const STATEMENT_SHAPES = Object.entries({
   while: /^[ (].*:$/,
   from: /^ +[\w.]+ import /,
   import: /^ +[\w.]+(?: as \w+|(?:, *\w+)*)$/,
-  return: /^ +[^=]/,
+  return: /^ +(?!\w+ (?!(?:if|and|or|in|is|not|for)\b)\w+ \w)[^=]/, // Not a sentence.
   raise: /^ +[A-Z]\w*(?:\(|$)/,
   global: /^ +\w+$/,
   yield: /^ +[^=]+$/,

@@ -59,7 +59,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
       const parameter = listArguments(line.slice(0, header.length)).find(
         (item) => !VALID_PARAMETER.test(item),
       );
-      if (!parameter) return null;
+      if (!parameter || parameter.includes(';')) return null;
       const [first, second] = captureGroups(parameter, /^([A-Za-z_]\w*) +([A-Za-z_]\w*)/);
       if (/^(?:int|str|float|bool|list|[Ss]tring|double)$/.test(first))
         return `A parameter needs no type in front of it. Write just \`${second}\`.`;

@@ -57,14 +57,6 @@ export const STATEMENT_FORM_RULES: ErrorRule[] = [
     ),
   },
   {
-    title: 'Two loops, one line',
-    lessonId: 'zip',
-    explain: matchLine([
-      /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
-      'To go through two lists side by side, pair them with `zip()`. Write `for $1, $3 in zip($2, $4):`.',
-    ]),
-  },
-  {
     title: 'lambda needs no return',
     lessonId: 'functions-as-values',
     explain: matchLine([
@@ -79,24 +71,6 @@ export const STATEMENT_FORM_RULES: ErrorRule[] = [
       /^def (\w+ *= *[\d"'].*)$/,
       '`def` only creates functions. To create a variable, write `$1`.',
     ]),
-  },
-  {
-    title: 'for written incorrectly',
-    lessonId: 'for-and-range',
-    explain: matchLine(
-      [
-        /^for *\(([\w, ]+ in .+)\) *:?$/,
-        'A `for` line has no brackets around its parts. Write `for $1:`.',
-      ],
-      [
-        /^(for .* in range\(\w+)(?: to | *: *| *; *)(\w+\)):?$/,
-        '`range` takes its start and its stop with a comma between them, and ends just before the stop. Write `$1, $2:`.',
-      ],
-      [
-        /^(for .+? in [^[]+?):? +(?:if|where|while) (?!.* else )(.+):$/,
-        'A `for` line cannot also test a condition. End it as `$1:` and put `if $2:` on an indented line below.',
-      ],
-    ),
   },
   {
     title: 'Keyword written twice',
@@ -120,6 +94,10 @@ export const STATEMENT_FORM_RULES: ErrorRule[] = [
       [
         /^((?:if|elif|while) [^:]+): *((?:and|or) .+?):?$/,
         'The colon goes after the whole condition. Write `$1 $2:`.',
+      ],
+      [
+        /^((?:if|elif|while|for|def)\b[^:]+): *(\)+)$/,
+        'The colon goes after the closing bracket. Write `$1$2:`.',
       ],
     ),
   },

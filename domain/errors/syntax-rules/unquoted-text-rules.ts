@@ -4,6 +4,7 @@ import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { getFirstWord } from '@/domain/errors/statements';
+import { BUILTINS } from '@/domain/syntax/python-names';
 
 const CALL_WITH_BARE_WORDS = /\b(print|input|\w+Error|Exception) *\(([A-Za-z][^"'()[\]=+*/<>]*)\)/;
 
@@ -63,8 +64,11 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
       const knownNames = context.statements.flatMap((statement) =>
         getFirstWord(statement) === 'def' ? statement.text.split(/\W/) : listBoundNames(statement),
       );
+      const [firstWord = '', secondWord = ''] = words;
+      const isBareCall = BUILTINS.has(firstWord) && knownNames.includes(secondWord);
       return (
-        !knownNames.includes(words[0] ?? '') &&
+        !knownNames.includes(firstWord) &&
+        !isBareCall &&
         `Without quotes, Python reads these words as code. Put quotes around the text: \`${name}("${text}")\`.`
       );
     },

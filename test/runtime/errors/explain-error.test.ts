@@ -14,6 +14,9 @@ import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { setUpPython } from '@/test/support/real-python';
 
 const CASE_DIRECTORY = path.join(__dirname, 'cases');
+const SUGGESTED_HEADER = /(?:[Ww]rite|Try) `((?:if|while|for|def|class|with) [^`…]*:)`/;
+/** Backticks in pairs, with no empty code span. */
+const BALANCED_MARKUP = /^[^`]*(?:`[^`]+`[^`]*)*$/;
 
 const python = setUpPython();
 const rules = Object.values(ruleLists).flat();
@@ -70,6 +73,20 @@ describe('the rule tables', () => {
     expect(linkedIds.filter((id) => id !== null && !lessonIds.includes(id))).toEqual([]);
   });
 
+  it('suggest only block headers that compile', async () => {
+    const headers = allCases.flatMap(
+      ({ expected }) => SUGGESTED_HEADER.exec(expected.message)?.[1] ?? [],
+    );
+    const invalidHeaders = [];
+    for (const header of headers) {
+      const code = `compile(${JSON.stringify(`${header} pass`)}, "suggestion", "exec")`;
+      if ((await runCase({ code })).error) invalidHeaders.push(header);
+    }
+
+    expect(headers).toContain('if n > 3:');
+    expect(invalidHeaders).toEqual([]);
+  });
+
   it('have titles of two to five words', () => {
     expect(rules.filter(({ title }) => !/^\S+(?: \S+){1,4}$/.test(title))).toEqual([]);
   });
@@ -123,6 +140,35 @@ describe('explainError', () => {
     expect(explanation.message).toContain(`\`if ${'a'.repeat(96)}…\``);
   });
 
+  it('returns the cached explanation for the same result and code', async () => {
+    const result = await runCase({ code: 'print(total)' });
+
+    expect(explainError(result, 'print(total)')).toBe(explainError(result, 'print(total)'));
+  });
+
+  it('explains the same result again when the code differs', async () => {
+    const result = await runCase({ code: 'if a' });
+    explainError(result, 'if a');
+
+    expect(explainError(result, 'if b').message).toContain('Write `if b:`.');
+  });
+
+  it('falls back when matching throws', () => {
+    const error = { typeName: 'NameError', message: '', line: 1, variables: null };
+
+    expect(explainError({ status: 'error', error }, 'x')).toMatchObject({
+      title: 'Unknown name',
+      isFallback: true,
+    });
+  });
+});
+
+// These call matchRule, because explainError would hide an exception behind its fallback.
+describe('matchRule', () => {
+  function getMessage(result, code) {
+    return matchRule(result, code)?.diagnosis.message ?? '';
+  }
+
   it('gives balanced markup for any error paired with any other source', async () => {
     const runs = await runAllCases();
     const anyResult = fc.constantFrom(...runs.map(({ result }) => result));
@@ -130,9 +176,29 @@ describe('explainError', () => {
 
     fc.assert(
       fc.property(anyResult, anyCode, (result, code) => {
-        expect(explainError(result, code).message).toMatch(/^[^`]*(?:`[^`]+`[^`]*)*$/);
+        expect(getMessage(result, code)).toMatch(BALANCED_MARKUP);
       }),
       { numRuns: 5_000 },
+    );
+  });
+
+  it('gives balanced markup for the real error of a program with a part removed', async () => {
+    const finitePrograms = allCases
+      .map(({ code }) => code)
+      .filter((code) => !/while|for|def|sleep|\*\*/.test(code));
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom(...finitePrograms),
+        fc.nat(40),
+        fc.nat(40),
+        async (program, start, length) => {
+          const code = program.slice(0, start) + program.slice(start + length);
+
+          expect(getMessage(await python.runner.run(code, []), code)).toMatch(BALANCED_MARKUP);
+        },
+      ),
+      { numRuns: 200 },
     );
   });
 });

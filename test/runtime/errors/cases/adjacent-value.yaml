@@ -57,15 +57,6 @@
     lessonId: quotes-and-escapes
 
 - code: |
-    name = "Al"
-    print(f "Hi {name}")
-  expected:
-    title: Space after the f
-    message: The `f` must touch the opening quote. Write `print(f"Hi {name}")`.
-    line: 2
-    lessonId: f-strings
-
-- code: |
     version = 1.2.3
   expected:
     title: Number written incorrectly
@@ -121,3 +112,15 @@
     message: Python writes `x` as `*`. Try `print("-" * 10)`.
     line: 2
     lessonId: comparisons
+
+- code: |
+    def f(a):
+        Returns the double of a
+        return a
+  expected:
+    title: Sentence read as code
+    message:
+      Python tries to run these words as code. Start the line with `#` if it is a note, or put it
+      in `print("…")` to show it.
+    line: 2
+    lessonId: comments

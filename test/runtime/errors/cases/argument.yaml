@@ -371,3 +371,13 @@
       form `name=value`.'
     line: 3
     lessonId: parameters
+
+- code: |
+    def f(a, b):
+        return a
+    print(f((1, 2)))
+  expected:
+    title: Too few values given
+    message: The inner brackets make `(1, 2)` one value, so nothing is left for `b`. Write `f(1, 2)`.
+    line: 3
+    lessonId: parameters

@@ -134,3 +134,11 @@
       multiply, put a value on both sides; to unpack, use one star, as in `first, *rest = items`.
     line: 1
     lessonId: unpacking
+
+- code: |
+    total: = 3
+  expected:
+    title: Colon before equals sign
+    message: '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.'
+    line: 1
+    lessonId: variables

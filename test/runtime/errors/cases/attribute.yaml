@@ -293,3 +293,12 @@
     message: '`tags` is a list, which has no `.join`. Use `"-".join(tags)` instead.'
     line: 2
     lessonId: changing-a-list
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.print("a")
+  expected:
+    title: Python does this differently
+    message: '`f` is an open file, which has no `.print`. Use `f.write(text + "\n")` instead.'
+    line: 2
+    lessonId: reading-a-file

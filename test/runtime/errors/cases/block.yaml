@@ -190,3 +190,16 @@
     message: A `for` loop needs the word `in` after its variable. Write `for lap in range(3):`.
     line: 1
     lessonId: for-and-range
+
+- code: |
+    n = 5
+    if n > 3
+    and n < 9:
+        print(n)
+  expected:
+    title: Condition on two lines
+    message:
+      'A condition ends with its line, unless it is in brackets. Join the two lines: `if n > 3
+      and n < 9:`.'
+    line: 2
+    lessonId: and-or-not

@@ -56,3 +56,31 @@
     message: Python shows text with `print`, in small letters and with brackets. Write `print(total)`.
     line: 1
     lessonId: first-program
+
+- code: |
+    x = 5
+    print(type x)
+  expected:
+    title: Call without brackets
+    message: '`type` needs round brackets around what you give it. Write `type(…)`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    xs = [1]
+    for i, x in enumerate xs:
+        print(i)
+  expected:
+    title: Call without brackets
+    message: '`enumerate` needs round brackets around what you give it. Write `for i, x in enumerate(xs):`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.write "a"
+  expected:
+    title: Call without brackets
+    message: '`write` needs round brackets around what you give it. Write `f.write("a")`.'
+    line: 2
+    lessonId: first-program

@@ -59,3 +59,12 @@
       `text.split()`.'
     line: 2
     lessonId: defining-a-function
+
+- code: |
+    xs = [1]
+    print(xs.copy[:])
+  expected:
+    title: Square brackets on function
+    message: '`xs.copy` is called with round brackets, not square ones. Write `xs.copy()[:]`.'
+    line: 2
+    lessonId: defining-a-function

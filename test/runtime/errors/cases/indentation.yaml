@@ -151,3 +151,15 @@
       `while (1 > 2):`.
     line: 1
     lessonId: if-statements
+
+- code: |
+    class A:
+        pass
+    class B: A
+        pass
+  expected:
+    title: Unexpected indentation
+    message: The colon on line 3 ends the class too early, because a parent goes in brackets. Write
+      `class B(A):`.
+    line: 3
+    lessonId: subclasses

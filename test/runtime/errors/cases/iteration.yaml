@@ -133,3 +133,14 @@
       needs one test for each item, as in `all(item > 0 for item in items)`.'
     line: 1
     lessonId: any-and-all
+
+- code: |
+    xs = [1]
+    for i, x in range(len(xs)):
+        print(i)
+  expected:
+    title: Only one value
+    message: '`i, x` expects several values, but gets only a whole number. Use one loop variable, or
+      `enumerate(xs)` to get pairs.'
+    line: 2
+    lessonId: unpacking

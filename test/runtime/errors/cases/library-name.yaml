@@ -68,3 +68,21 @@
     message: '`count` is a method, so it goes after a value and a dot. Try `text.count("a")`.'
     line: 2
     lessonId: cleaning-up-text
+
+- code: |
+    for i in range(3):
+        stop
+  expected:
+    title: Python uses another word
+    message: Python has nothing called `stop`. Use `break` instead.
+    line: 2
+    lessonId: reading-an-error
+
+- code: |
+    for i in range(3):
+        skip
+  expected:
+    title: Python uses another word
+    message: Python has nothing called `skip`. Use `continue` instead.
+    line: 2
+    lessonId: reading-an-error

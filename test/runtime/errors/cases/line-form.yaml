@@ -10,7 +10,7 @@
     name = "a"
     print(f("Hi {name}"))
   expected:
-    title: Bracket after the f
+    title: f-string written incorrectly
     message: The `f` of an f-string must touch the opening quote. Write `print(f"Hi {name}")`.
     line: 2
     lessonId: f-strings
@@ -130,3 +130,40 @@
     message: Two equals signs compare, and one stores a value. Write `self.name = name`.
     line: 3
     lessonId: variables
+
+- code: |
+    x = 2.5
+    print(f, "{x}")
+  expected:
+    title: f-string written incorrectly
+    message: The `f` of an f-string must touch the opening quote. Write `print(f"{x}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    xs = [1]
+    for xs in x:
+        print(x)
+  expected:
+    title: Loop parts swapped
+    message: The new name comes first, and what it goes through comes after `in`. Write `for x in xs:`.
+    line: 2
+    lessonId: for-and-range
+
+- code: |
+    while i in range(3):
+        print(i)
+  expected:
+    title: while instead of for
+    message: '`while` only tests a condition, and does not give `i` its values. Write `for i in range(3):`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    xs = [1]
+    print([x for x in xs and x > 1])
+  expected:
+    title: Filter needs if
+    message: A comprehension filters with `if`, not `and`. Write `print([x for x in xs if x > 1])`.
+    line: 2
+    lessonId: filtering

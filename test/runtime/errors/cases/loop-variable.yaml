@@ -54,7 +54,7 @@
     message:
       '`for i in names` gives you the items themselves, not their positions. For the positions,
       write `for i in range(len(names)):`.'
-    line: 3
+    line: 2
     lessonId: looping-with-enumerate
 
 - code: |

@@ -188,3 +188,24 @@
       indented directly inside the class.'
     line: 2
     lessonId: operators
+
+- code: |
+    for i in range(1, 3) + 1:
+        print(i)
+  expected:
+    title: Whole collection, not item
+    message:
+      '`range(1, 3)` gives a range, and `+` does not work between that and a whole number. Move
+      it inside the brackets: `range(1, 3 + 1)`.'
+    line: 1
+    lessonId: lists
+
+- code: |
+    xs = ["a"]
+    xs - "a"
+  expected:
+    title: Whole collection, not item
+    message: '`xs` holds the list `[''a'']`, and `-` does not work between that and text. To take an
+      item out, write `xs.remove("a")`.'
+    line: 2
+    lessonId: lists

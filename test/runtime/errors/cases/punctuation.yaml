@@ -170,3 +170,14 @@
       before `>`.'
     line: 4
     lessonId: and-or-not
+
+- code: |
+    def f(a; b):
+        pass
+  expected:
+    title: Semicolon in wrong place
+    message:
+      Python does not use a semicolon here. Separate values with commas, and put each instruction
+      on its own line.
+    line: 1
+    lessonId: printing-several-things

@@ -1,15 +1,4 @@
 - code: |
-    for i in range(1:10):
-        print(i)
-  expected:
-    title: for written incorrectly
-    message:
-      '`range` takes its start and its stop with a comma between them, and ends just before the
-      stop. Write `for i in range(1, 10):`.'
-    line: 1
-    lessonId: for-and-range
-
-- code: |
     def add(a, b):
         return = a + b
   expected:
@@ -62,26 +51,6 @@
     message: '`with` names its file with `as`, not `=`. Write `with open("a") as f:`.'
     line: 1
     lessonId: reading-a-file
-
-- code: |
-    for (i in range(5)):
-        print(i)
-  expected:
-    title: for written incorrectly
-    message: A `for` line has no brackets around its parts. Write `for i in range(5):`.
-    line: 1
-    lessonId: for-and-range
-
-- code: |
-    for i in range(5) if i > 2:
-        print(i)
-  expected:
-    title: for written incorrectly
-    message:
-      A `for` line cannot also test a condition. End it as `for i in range(5):` and put `if i >
-      2:` on an indented line below.
-    line: 1
-    lessonId: for-and-range
 
 - code: |
     x = 1
@@ -189,28 +158,6 @@
     lessonId: variables
 
 - code: |
-    for i in range(1:5):
-        print(i)
-  expected:
-    title: for written incorrectly
-    message:
-      '`range` takes its start and its stop with a comma between them, and ends just before the
-      stop. Write `for i in range(1, 5):`.'
-    line: 1
-    lessonId: for-and-range
-
-- code: |
-    for i in range(1 to 5):
-        print(i)
-  expected:
-    title: for written incorrectly
-    message:
-      '`range` takes its start and its stop with a comma between them, and ends just before the
-      stop. Write `for i in range(1, 5):`.'
-    line: 1
-    lessonId: for-and-range
-
-- code: |
     f = lambda x: return x
   expected:
     title: lambda needs no return
@@ -219,18 +166,19 @@
     lessonId: functions-as-values
 
 - code: |
-    for x in xs and for y in ys:
-        pass
-  expected:
-    title: Two loops, one line
-    message: To go through two lists side by side, pair them with `zip()`. Write `for x, y in zip(xs, ys):`.
-    line: 1
-    lessonId: zip
-
-- code: |
     def score = 10
   expected:
     title: def before a variable
     message: '`def` only creates functions. To create a variable, write `score = 10`.'
     line: 1
     lessonId: variables
+
+- code: |
+    n = 5
+    if (n > 3:)
+        print(n)
+  expected:
+    title: Colon comes too early
+    message: The colon goes after the closing bracket. Write `if (n > 3):`.
+    line: 2
+    lessonId: if-statements
