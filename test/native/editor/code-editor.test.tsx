@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { advanceTime, focus, getInput, renderEditor, sendSelectionEvent } from './render-editor';
+import {
+  advanceTime,
+  focus,
+  focusInput,
+  getInput,
+  renderEditor,
+  sendSelectionEvent,
+} from './render-editor';
 
 jest.mock('@/components/code/use-code-metrics', () => ({
   CODE_PADDING: 10,
@@ -45,18 +52,26 @@ it('scrolls only once a shorter viewport hides the caret', () => {
   expect(scrollTo.mock.calls).toEqual([[{ y: 120, animated: false }]]);
 });
 
-it('scrolls sideways to the caret of a long line', () => {
+it('scrolls sideways to the caret of a long line', async () => {
   renderEditor(`${'a'.repeat(50)}|`);
+  await focusInput();
   resizeViewport('x', 300);
   expect(scrollTo).toHaveBeenLastCalledWith({ x: 230, animated: false });
 });
 
-it('returns to the left edge when the caret fits there', () => {
+it('returns to the left edge when the caret fits there', async () => {
   renderEditor(`${'a'.repeat(50)}|`);
+  await focusInput();
   resizeViewport('x', 300);
   sendSelectionEvent(8);
   advanceTime();
   expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, animated: false });
+});
+
+it('shows the start of a long line while unfocused', () => {
+  renderEditor(`${'a'.repeat(50)}|`);
+  resizeViewport('x', 300);
+  expect(scrollTo).not.toHaveBeenCalled();
 });
 
 it('scrolls to the error line', () => {
