@@ -11,7 +11,8 @@ const NETWORK_FEATURES =
 export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
-  workers: '100%',
+  // Tests spend much of their time waiting for transitions, so even two cores can serve three.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
