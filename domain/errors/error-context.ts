@@ -4,7 +4,7 @@ import { maskBrackets } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, scanProgram } from './scan-program';
 import { listStatements, type Statement } from './statements';
 
-/** The facts that rules read. All source text is masked and has no comments. */
+/** The facts that rules read. All source text but `comment` is masked and has no comments. */
 export interface ErrorContext {
   error: PythonError;
   /** Zero when the error has no line in the program, as in an exercise's `testCode`. */
@@ -15,6 +15,8 @@ export interface ErrorContext {
   /** What Python underlines. A run-time expression includes its continuation lines. */
   marked: string;
   after: string;
+  /** The comment on the failing line, from its `#`, or an empty string. */
+  comment: string;
   lines: string[];
   statements: Statement[];
   /** The statement that contains the failing line. */
@@ -62,11 +64,14 @@ export function isSyntaxError({ typeName }: PythonError): boolean {
 }
 
 export function createErrorContext(error: PythonError, code: string): ErrorContext {
-  const program = scanProgram(replaceBackticks(code).replace(/\r\n?/g, '\n'));
+  const source = replaceBackticks(code).replace(/\r\n?/g, '\n');
+  const program = scanProgram(source);
   const statements = listStatements(program);
   const lineNumber = error.line ?? 0;
   const statement = statements.filter((candidate) => candidate.lineNumber <= lineNumber).pop();
-  const characters = Array.from(program.lines[lineNumber - 1] ?? '');
+  const maskedLine = program.lines[lineNumber - 1] ?? '';
+  const sourceLine = source.split('\n')[lineNumber - 1] ?? '';
+  const characters = Array.from(maskedLine);
   const [start, end] = error.columnRange ?? [0, 0];
   const marked = characters.slice(start, end).join('');
   return {
@@ -79,6 +84,7 @@ export function createErrorContext(error: PythonError, code: string): ErrorConte
         ? marked
         : completeExpression(marked, program.lines.slice(lineNumber)),
     after: characters.slice(end).join(''),
+    comment: sourceLine.slice(maskedLine.length, MAX_TEXT_LENGTH).trim(),
     lines: program.lines,
     statements,
     statement,

@@ -3,7 +3,7 @@ import { captureGroups, hasOpenBracket, maskBrackets } from './expressions';
 export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/&&/, 'and'],
   [/\|\|/, 'or'],
-  [/!==|<>|=\/=|! =|\bnot *==?|=!(?!=)|~=/, '!='],
+  [/!==|<>|=\/=|! =|\b(?:is )?not *==?|=!(?!=)|~=/, '!='],
   [/===|= =/, '=='],
   [/=>|> =|>==/, '>='],
   [/=<|< =|<==/, '<='],
@@ -14,6 +14,9 @@ export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\* \*/, '**'],
   [/\/ \//, '//'],
 ];
+
+/** A keyword or operator that shows that a line tests something. */
+export const CONDITION_SIGN = /\b(?:if|elif|while|assert|not|in|is)\b|[<>]|[=!]=/;
 
 /** The colon after a condition, what learners write in its place, or the start of the body. */
 const CONDITION_END = /:(?!=)|,? (?:then|do)\b:?|(?= (?:print|return|break|continue)\b)|;?$/i;

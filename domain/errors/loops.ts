@@ -3,6 +3,7 @@ import { KEYWORDS } from '@/domain/syntax/python-names';
 import { listBoundNames } from './definitions';
 import type { ErrorContext } from './error-context';
 import { captureGroups, splitItems } from './expressions';
+import type { ErrorRule } from './rule';
 import { createNamePattern, findStatement, listBody, type Statement } from './statements';
 import { getTypeName } from './values';
 
@@ -16,6 +17,7 @@ export interface Loop {
   condition: string;
 }
 
+const MAX_LOOP_COUNT = 20;
 const PURE_CALL = /\b(?:len|abs|int|str|float|sum|min|max|lower|upper|strip|isdigit)\(/g;
 
 function isLoopHeader(statement: Statement): boolean {
@@ -27,17 +29,19 @@ function listLoopHeaders({ statement, statements, error }: ErrorContext): Statem
   for (let block = statement; block; block = block.parent) {
     if (isLoopHeader(block)) headers.push(block);
   }
-  const callee = statement ? error.functionName : 'print';
-  if (headers.length > 0 || !callee) return headers;
+  if (headers.length > 0 || (statement && !error.functionName)) return headers;
+  const [template, callee] = statement
+    ? [/\bNAME\(/, error.functionName ?? '']
+    : [/\bprint\(|\byield\b/, ''];
   return statements.filter(
     (header) =>
-      isLoopHeader(header) && findStatement([header, ...listBody(header)], /\bNAME\(/, callee),
+      isLoopHeader(header) && findStatement([header, ...listBody(header)], template, callee),
   );
 }
 
 /**
  * Lists the loops around the running line, innermost first, or else the loops that call its
- * function. When the running line is unknown, lists the loops that print.
+ * function. When the running line is unknown, lists the loops that print or yield.
  */
 export function listRunningLoops(context: ErrorContext): Loop[] {
   return listLoopHeaders(context).map((header) => {
@@ -82,7 +86,20 @@ export function listUpdates(context: ErrorContext, { body }: Loop, name: string)
   );
 }
 
-/** True when evaluating the condition may itself change its result. */
-export function hasSideEffect({ condition }: Loop): boolean {
-  return /\w\(|:=/.test(condition.replace(PURE_CALL, ' ('));
+/** True when evaluating `code` twice may give different results. */
+export function hasSideEffect(code: string): boolean {
+  return /\w\(|:=/.test(code.replace(PURE_CALL, ' ('));
+}
+
+/** Applies `explain` to each running loop, and marks the header of the first one that it explains. */
+export function matchLoop(
+  explain: (context: ErrorContext, loop: Loop) => string | false | undefined,
+): ErrorRule['explain'] {
+  return (context) => {
+    for (const loop of listRunningLoops(context).slice(0, MAX_LOOP_COUNT)) {
+      const message = explain(context, loop);
+      if (message) return { message, line: loop.header.lineNumber };
+    }
+    return null;
+  };
 }

@@ -3,7 +3,14 @@ import type { PythonError, RunResult } from '@/types/python';
 import { createErrorContext, type ErrorContext, isSyntaxError } from './error-context';
 import { getHandlerNote } from './handler-note';
 import type { Diagnosis, ErrorRule } from './rule';
-import { EXCEPTION_RULES, OUTPUT_LIMIT_RULES, SYNTAX_RULES, TIMEOUT_RULES } from './rule-order';
+import {
+  END_OF_INPUT_RULES,
+  EXCEPTION_RULES,
+  MEMORY_LIMIT_RULES,
+  OUTPUT_LIMIT_RULES,
+  SYNTAX_RULES,
+  TIMEOUT_RULES,
+} from './rule-order';
 
 /** Stands in for the error of a run that hit a limit outside any Python frame. */
 const UNLOCATED_ERROR: PythonError = {
@@ -18,6 +25,8 @@ const UNLOCATED_ERROR: PythonError = {
 function selectRules({ status, error }: Pick<RunResult, 'status' | 'error'>): ErrorRule[] {
   if (status === 'timeout') return TIMEOUT_RULES;
   if (status === 'output_limit') return OUTPUT_LIMIT_RULES;
+  if (error?.typeName === 'MemoryError') return MEMORY_LIMIT_RULES;
+  if (error?.message.startsWith('EOF when reading')) return END_OF_INPUT_RULES;
   return error && isSyntaxError(error) ? SYNTAX_RULES : EXCEPTION_RULES;
 }
 

@@ -20,6 +20,7 @@ const EQUIVALENTS: [RegExp, RegExp, string][] = [
   [/^(?:str|tuple|range)$/, /^reversed?$/, 'VALUE[::-1]'],
   [/^str$/, /^(?:to_?upper(?:case)?|uppercase)$/i, 'VALUE.upper()'],
   [/^str$/, /^(?:to_?lower(?:case)?|lowercase)$/i, 'VALUE.lower()'],
+  [/^str$/, /^begins_?with$/i, 'VALUE.startswith(part)'],
   [/^str$/, /^trim$/, 'VALUE.strip()'],
   [/^str$/, /^is_?(?:number|num|int|integer)$/, 'VALUE.isdigit()'],
   [/^str$/, /^is_?letter$/, 'VALUE.isalpha()'],

@@ -1,7 +1,7 @@
 import type { ErrorContext } from './error-context';
-import { captureGroups, splitOperands } from './expressions';
+import { captureGroups, splitItems, splitOperands } from './expressions';
 import type { ErrorRule, RuleResult } from './rule';
-import { describeExpression, getTypeName } from './values';
+import { describeExpression, getTypeName, isNumericText } from './values';
 
 export interface Operand {
   /** Empty when the source does not show it. */
@@ -45,6 +45,14 @@ function inferProductTypes(
   return isRightSequence ? [otherType, rightType || 'str'] : [leftType || 'str', otherType];
 }
 
+/** In `hours * 60 + 1`, the operand at fault is the unconverted `hours`, which `*` only repeated. */
+function createOperand(context: ErrorContext, text: string, typeName: string): Operand {
+  const unconvertedFactor = splitItems(text.replace(/^\((.*)\)$/, '$1'), '*').find(
+    (factor) => /^\w/.test(factor) && isNumericText(context, factor),
+  );
+  return { text: unconvertedFactor ?? text, typeName };
+}
+
 /** Reads the operator and the operands of a TypeError about a binary operation. */
 export function parseOperation(context: ErrorContext): Operation | undefined {
   const { error, marked } = context;
@@ -63,8 +71,8 @@ export function parseOperation(context: ErrorContext): Operation | undefined {
   return {
     operator,
     operands: [
-      { text: texts[0], typeName: leftType },
-      { text: texts[1], typeName: rightType },
+      createOperand(context, texts[0], leftType),
+      createOperand(context, texts[1], rightType),
     ],
   };
 }

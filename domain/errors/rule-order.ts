@@ -14,6 +14,7 @@ import { GROUPING_RULES } from './runtime-rules/grouping-rules';
 import { HIDDEN_NAME_RULES } from './runtime-rules/hidden-name-rules';
 import { IMPORT_RULES } from './runtime-rules/import-rules';
 import { INDEX_RULES } from './runtime-rules/index-rules';
+import { EXCESS_INPUT_RULES, UNSTORED_INPUT_RULES } from './runtime-rules/input-rules';
 import { ITERATION_RULES } from './runtime-rules/iteration-rules';
 import { KEY_RULES } from './runtime-rules/key-rules';
 import { LIBRARY_ARGUMENT_RULES } from './runtime-rules/library-argument-rules';
@@ -21,6 +22,7 @@ import { LIBRARY_NAME_RULES } from './runtime-rules/library-name-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
 import { EXCESS_OUTPUT_RULES, SLOW_CODE_RULES } from './runtime-rules/limit-rules';
 import { LINE_FORM_RULES } from './runtime-rules/line-form-rules';
+import { LOOP_UPDATE_RULES } from './runtime-rules/loop-update-rules';
 import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
 import { METHOD_CALL_RULES } from './runtime-rules/method-call-rules';
 import { MISSING_IMPORT_RULES } from './runtime-rules/missing-import-rules';
@@ -136,6 +138,16 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...RECURSION_RULES,
 ];
 
-export const TIMEOUT_RULES: ErrorRule[] = [...ENDLESS_LOOP_RULES, ...SLOW_CODE_RULES];
+const LOOP_RULES = [...ENDLESS_LOOP_RULES, ...LOOP_UPDATE_RULES];
 
-export const OUTPUT_LIMIT_RULES: ErrorRule[] = [...ENDLESS_LOOP_RULES, ...EXCESS_OUTPUT_RULES];
+export const TIMEOUT_RULES: ErrorRule[] = [...LOOP_RULES, ...SLOW_CODE_RULES];
+
+export const OUTPUT_LIMIT_RULES: ErrorRule[] = [...LOOP_RULES, ...EXCESS_OUTPUT_RULES];
+
+export const MEMORY_LIMIT_RULES: ErrorRule[] = [...LOOP_RULES, ...EXCEPTION_RULES];
+
+export const END_OF_INPUT_RULES: ErrorRule[] = [
+  ...UNSTORED_INPUT_RULES,
+  ...ENDLESS_LOOP_RULES,
+  ...EXCESS_INPUT_RULES,
+];

@@ -120,6 +120,16 @@ export function findLoopSource({ statement }: ErrorContext, name: string): strin
   return '';
 }
 
+/** Returns the variable of the enclosing `for` loop over `source`, or an empty string. */
+export function findLoopVariable({ statement }: ErrorContext, source: string): string {
+  const pattern = createNamePattern(/\bfor (\w+) in NAME(?![\w.[(])/, source);
+  for (let loop = statement; source && loop; loop = findEnclosing(loop, 'for')) {
+    const [name] = captureGroups(loop.text, pattern);
+    if (name) return name;
+  }
+  return '';
+}
+
 /** True when `expression` is the unconverted result of `input()`. */
 export function isFromInput(context: ErrorContext, expression: string): boolean {
   return /^input *\(/.test(findAssignment(context, expression)?.value ?? expression);

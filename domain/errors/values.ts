@@ -59,6 +59,8 @@ const LITERAL_TYPES: [RegExp, string][] = [
   [/^\{(?:[^{}]*:[^{}]*)?\}$/, 'dict'],
 ];
 
+const NUMERIC_TEXT = /^['"] *-?\d+\.?\d* *(?:\\n)?['"…]$/;
+
 export function isNumberType(typeName: string): boolean {
   return typeName === 'int' || typeName === 'float';
 }
@@ -125,6 +127,11 @@ export function getValue(context: ErrorContext, expression: string): KnownValue 
 
 export function getTypeName(context: ErrorContext, expression: string): string {
   return getValue(context, expression)?.typeName ?? '';
+}
+
+/** True when `expression` is known to be text that `float()` accepts. */
+export function isNumericText(context: ErrorContext, expression: string): boolean {
+  return NUMERIC_TEXT.test(getValue(context, expression)?.valueText ?? '');
 }
 
 /** Returns undefined when `value` is not a sequence or its text is shortened. */

@@ -1,3 +1,4 @@
+import { BUILTIN_ADVICE } from '@/domain/errors/builtin-advice';
 import { type Definition, findDefinition } from '@/domain/errors/definitions';
 import {
   getFirstArgument,
@@ -7,7 +8,7 @@ import {
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findStatement } from '@/domain/errors/statements';
-import { formatNames } from '@/domain/errors/values';
+import { formatNames, getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
 /** Returns the name that a call uses: `Dog` for `Dog.__init__`, `bark` for `Dog.bark`. */
@@ -18,37 +19,6 @@ function getCallName(qualifiedName: string): string {
 function listOwnParameters(definition: Definition | undefined): string[] {
   return (definition?.parameters ?? []).filter((name) => !/^(?:self|cls|[*/])$/.test(name));
 }
-
-const BUILTIN_ADVICE = new Map(
-  Object.entries({
-    input: 'Join the question into one piece of text, for example with an f-string.',
-    append: 'Give it exactly one item, or use `.extend([…])` for several.',
-    add: 'Give it exactly one item, or use `.update([…])` for several.',
-    insert: 'Give the position and then the item, as in `.insert(0, item)`.',
-    replace: 'Give the old text and the new text, as in `.replace("a", "b")`.',
-    join: 'Put the separator first and one list in the brackets, as in `", ".join(words)`.',
-    write: 'Join the pieces into one text, for example with an f-string.',
-    sum: 'Give it one list, as in `sum([1, 2, 3])`.',
-    len: 'Put one value in the brackets, as in `len(items)`.',
-    range: 'Use `range(stop)`, `range(start, stop)` or `range(start, stop, step)`.',
-    sort: 'Its options need their names, as in `.sort(reverse=True)` or `.sort(key=len)`.',
-    sorted: 'Give it one list, and name any options, as in `sorted(items, key=len)`.',
-    list: 'To list the items directly, use square brackets: `[1, 2, 3]`.',
-    set: 'To list the items directly, use curly brackets: `{1, 2, 3}`.',
-    tuple: 'To list the items directly, write `(1, 2, 3)`.',
-    choice: 'Give it one list, as in `choice(["a", "b"])`.',
-    randint: 'Give the lowest and the highest number, as in `randint(1, 6)`.',
-    random: 'For a whole number between two limits, use `randint(1, 6)`.',
-    count: 'Say what to count, as in `.count("a")`, or use `len()` to count everything.',
-    strip: 'Put all the characters in one piece of text, as in `.strip(".,")`.',
-    update: 'Give it one dictionary, as in `.update({key: value})`.',
-    mean: 'Give it one list, as in `mean([1, 2, 3])`.',
-    timedelta: 'Use `weeks`, `days`, `hours`, `minutes` or `seconds`.',
-    dumps: 'To write to a file, use `json.dump(data, file)`, without the s.',
-    dump: 'Give it the data and the open file, as in `json.dump(data, file)`.',
-    writerow: 'Give it one list, as in `writerow([name, age])`.',
-  }),
-);
 
 export const ARGUMENT_RULES: ErrorRule[] = [
   {
@@ -139,8 +109,13 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       );
       const cause = `\`${name}\` has no parameter called \`${keyword}\`.`;
       const parameters = listOwnParameters(findDefinition(context, qualifiedName));
+      const starred = parameters.find((parameter) => /^\*\w/.test(parameter));
+      if (starred && parameters.length === 1)
+        return `${cause} \`${starred}\` only collects unnamed values; for named ones, write \`*${starred}\`.`;
       if (context.lineNumber === 0)
         return `${cause} The check uses that name, so name your parameters as the task does.`;
+      if (name === 'print' && getValue(context, keyword))
+        return `In a call, one \`=\` names a parameter, and \`print\` has none called \`${keyword}\`. Write \`==\` to compare, or change \`${keyword}\` on a line of its own.`;
       if (suggestion) return `${cause} Write \`${suggestion}=\` instead.`;
       if (name === 'print')
         return `${cause} To show a value, leave out \`${keyword}=\`; to change the spacing, use \`sep=\` or \`end=\`.`;
@@ -170,6 +145,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
     explain: (_, qualifiedName, count, gotCount, givenCount) => {
       const name = getCallName(qualifiedName);
       const advice =
+        BUILTIN_ADVICE.get(qualifiedName) ??
         BUILTIN_ADVICE.get(name) ??
         (count === 'no'
           ? 'Leave its brackets empty.'

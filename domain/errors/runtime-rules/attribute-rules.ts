@@ -1,4 +1,3 @@
-import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, getReceiver } from '@/domain/errors/expressions';
 import { getTypeLessonId } from '@/domain/errors/lesson-links';
@@ -8,34 +7,19 @@ import { findEquivalent } from '@/domain/errors/method-equivalents';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
-import { describeExpression, describeType, getValue, isNumberType } from '@/domain/errors/values';
+import {
+  describeExpression,
+  describeType,
+  getTypeName,
+  getValue,
+  isNumberType,
+} from '@/domain/errors/values';
+import { getWrongTypeAdvice } from '@/domain/errors/wrong-type-advice';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Returns an empty string when a library call, not the marked expression, read `name`. */
 function getAttributeOwner({ marked }: ErrorContext, name: string): string {
   return marked.endsWith(name) ? getReceiver(marked) : '';
-}
-
-function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
-  const receiver = getReceiver(context.marked);
-  if (owner.startsWith('_io') && typeName === 'PosixPath')
-    return 'Use `.read_text()` or `.write_text()` on a path.';
-  if (typeName.startsWith('_io') && context.marked.endsWith('.append'))
-    return 'Open it with mode `"a"`, and add to it with `.write()`.';
-  if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
-  if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
-  if (typeName === 'tuple' && owner === 'list')
-    return `A tuple cannot change, so make a list with square brackets or \`list(${receiver})\`.`;
-  if (owner === 'str' && isNumberType(typeName))
-    return `Keep it as text, or convert it with \`str(${receiver})\`.`;
-  if (/^(?:list|tuple|set)$/.test(typeName) && owner !== 'list')
-    return 'Use it on one item at a time, for example in a loop.';
-  const line = findAssignment(context, receiver)?.lineNumber;
-  if (typeName === 'str' && owner === 'list')
-    return `Make it a list${line ? ` on line ${line}` : ''}, or build new text with \`+\` and slices.`;
-  return line
-    ? `Check the value that it gets on line ${line}.`
-    : 'Check where this value comes from.';
 }
 
 /** Missing attributes of built-in and library types. */
@@ -57,7 +41,8 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     lessonId: 'objects-everywhere',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
-      if (context.error.message.startsWith('type object')) return null;
+      const isVariable = getTypeName(context, name) === 'str' && !context.after.startsWith('(');
+      if (context.error.message.startsWith('type object') || isVariable) return null;
       const receiver = getReceiver(context.marked);
       const [separator] = captureGroups(context.after, /^\(("[^"]*"|'[^']*')\)/);
       const equivalent =
@@ -125,12 +110,14 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Dot instead of comma',
+    title: 'Dot between two values',
     lessonId: 'printing-several-things',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, _, name) => {
       const receiver = getReceiver(context.marked);
       const isInList = /[([,] *$/.test(context.before) && /^ *[,)\]]/.test(context.after);
+      if (!isInList && [receiver, name].every((text) => getTypeName(context, text) === 'str'))
+        return `A dot does not join \`${receiver}\` and \`${name}\`. Use \`+\`, with quotes for a dot that is text: \`${receiver} + "." + ${name}\`.`;
       return (
         isInList &&
         getValue(context, name) &&
@@ -143,9 +130,14 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     title: 'Dot on a dictionary',
     lessonId: 'dictionaries',
     pattern: /^'dict' object has no attribute '(\w+)'/,
-    explain: ({ marked, after }, name) =>
-      !after.startsWith('(') &&
-      `\`${getReceiver(marked)}\` is a dictionary, so its values are reached with square brackets. Write \`${getReceiver(marked)}["${name}"]\`.`,
+    explain: (context, name) => {
+      const receiver = getReceiver(context.marked);
+      const isKeyVariable = getValue(context, name) && getValue(context, `${receiver}[${name}]`);
+      return (
+        !context.after.startsWith('(') &&
+        `\`${receiver}\` is a dictionary, so its values are reached with square brackets. Write \`${receiver}[${isKeyVariable ? name : `"${name}"`}]\`.`
+      );
+    },
   },
   {
     title: 'Text needs converting first',

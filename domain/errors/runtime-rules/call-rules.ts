@@ -38,7 +38,7 @@ function findUncalledFunction(
         : !typeName &&
           (findDefinition(context, name) ||
             findMethodOwners(name).length > 0 ||
-            /^(?:now|today|random|randint|choice|sqrt|time|group|most_common)$/.test(name));
+            /^(?:now|today|random|randint|choice|sqrt|time|group|most_common|weekday)$/.test(name));
     if (isFunction) return { text };
   }
   return undefined;
@@ -77,6 +77,20 @@ export const CALL_RULES: ErrorRule[] = [
       return (
         isSwapped &&
         `\`${name}()\` takes the function first and the items second. Write \`${name}(${callback}, ${items})\`.`
+      );
+    },
+  },
+  {
+    title: 'Function needs key=',
+    lessonId: 'sorting',
+    pattern:
+      /^'[<>]' not supported between instances of '(?:builtin_)?function\w*' and '(?:list|dict|set|tuple)/,
+    explain: ({ marked }) => {
+      const [name] = splitTrailer(marked);
+      const [items, callback] = listArguments(marked);
+      return (
+        /^(?:max|min)$/.test(name) &&
+        `Without \`key=\`, \`${name}()\` treats the function as one more value to compare. Write \`${name}(${items}, key=${callback})\`.`
       );
     },
   },

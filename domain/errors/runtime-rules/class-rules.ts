@@ -77,6 +77,9 @@ export const CLASS_RULES: ErrorRule[] = [
     typePattern: /^TypeError$/,
     pattern: /argument|metaclass conflict/,
     explain: (context) => {
+      const [calledParent] = captureGroups(context.line, /^class \w+\(([A-Z]\w*)\(\)\)/);
+      if (calledParent)
+        return `\`${calledParent}()\` makes an object, but a parent must be the class itself. Write \`${calledParent}\` without its own brackets.`;
       const [parent] = captureGroups(context.marked, /^class \w+\(([^,()]+)\)/);
       return (
         getValue(context, parent)?.valueText.startsWith('<class') === false &&

@@ -1,3 +1,4 @@
+import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import {
   captureGroups,
@@ -14,6 +15,7 @@ import {
   getTypeName,
   getValue,
   isNumberType,
+  isNumericText,
 } from '@/domain/errors/values';
 
 /** Returns the value that is indexed, directly or by a library function that receives it. */
@@ -67,7 +69,17 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (indexType !== 'str') return `${cause} Check what is between the square brackets.`;
       if (/^.-?\d+.$/.test(getValue(context, index)?.valueText ?? '') || index.startsWith('input('))
         return `${cause} Write \`${target}[int(${index})]\`.`;
+      if (/^'[[{]/.test(getValue(context, target)?.valueText ?? ''))
+        return {
+          message: `\`${target}\` looks like JSON, but it is still plain text, which has no keys. Turn it into data first with \`json.loads(${target})\`.`,
+          lessonId: 'json',
+        };
       const source = findLoopSource(context, target);
+      if (/^(?:csv\.)?reader\(/.test(findAssignment(context, source)?.value ?? source))
+        return {
+          message: `\`csv.reader\` gives each row as a list, so \`${target}\` has no column names. Use \`csv.DictReader\` instead, or a position such as \`[0]\`.`,
+          lessonId: 'csv',
+        };
       if (getTypeName(context, source) === 'dict')
         return {
           message: `Looping over \`${source}\` gives its keys, so \`${target}\` is only text. Use \`${source}[${target}]\` for the value, or loop over \`${source}.values()\`.`,
@@ -83,10 +95,19 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     title: 'Slice needs whole numbers',
     lessonId: 'slicing-strings',
     pattern: /^slice indices must be integers/,
-    explain: ({ marked }) =>
-      marked.endsWith(')')
-        ? `In \`${marked}\`, any value after the first is read as a position. Look for one thing at a time.`
-        : `The positions in \`${marked}\` must be whole numbers. Divide with \`//\` instead of \`/\`, and convert text with \`int()\`.`,
+    explain: (context) => {
+      const { marked } = context;
+      if (marked.endsWith(')'))
+        return `In \`${marked}\`, any value after the first is read as a position. Look for one thing at a time.`;
+      const [target, bounds] = splitTrailer(marked);
+      const bound = splitItems(bounds, ':').find((text) => getTypeName(context, text) === 'str');
+      if (!bound)
+        return `The positions in \`${marked}\` must be whole numbers. Divide with \`//\` instead of \`/\`, and convert text with \`int()\`.`;
+      const advice = isNumericText(context, bound)
+        ? `Convert it with \`int(${bound})\``
+        : `Get its position with \`${target}.index(${bound})\``;
+      return `${describeExpression(context, bound, 'str')}, but a slice needs positions. ${advice}.`;
+    },
   },
   {
     title: 'Value cannot be changed',

@@ -40,6 +40,8 @@ export const CONVERSION_RULES: ErrorRule[] = [
         return `${cause} To convert the variable, leave out the quotes: \`${name}(${content})\`.`;
       if (isLiteral && /[a-z].*[:?] *$/.test(content))
         return `${cause} Ask first and convert the answer: \`${name}(input(${formatValue(text)}))\`.`;
+      if (isLiteral && !/\d/.test(content) && context.line.includes('+'))
+        return `${cause} To join it to a number, leave out \`${name}()\` and convert the number with \`str()\`.`;
       if (SEVERAL_NUMBERS.test(content))
         return {
           message: `${cause} It holds several numbers, so \`.split()\` it and convert each part.`,

@@ -1,4 +1,5 @@
 import { findAssignment } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
 import {
   captureGroups,
   getReceiver,
@@ -8,9 +9,15 @@ import {
 } from '@/domain/errors/expressions';
 import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { getValue, isNumberType } from '@/domain/errors/values';
+import { unmaskText } from '@/domain/errors/scan-program';
+import { findStatement } from '@/domain/errors/statements';
+import { getValue, isNumberType, isNumericText } from '@/domain/errors/values';
 
 const MAX_NAME_COUNT = 8;
+
+/** Whole statements whose result is lost; the group is the variable. */
+const DISCARDED_CONVERSION = /^(?:int|float|str)\((\w+)\)$/;
+const DISCARDED_TEXT_METHOD = /^(\w+)\.(?:replace|split|[lr]?strip(?!\(\)))\(.*\)$/;
 
 interface AssignedOperand {
   name: string;
@@ -21,13 +28,13 @@ interface AssignedOperand {
 
 /** Applies `explain` to each assigned name in the failing expression, and marks its assignment. */
 function matchAssignment(
-  explain: (operand: AssignedOperand) => string | false,
+  explain: (operand: AssignedOperand, context: ErrorContext) => string | false,
 ): ErrorRule['explain'] {
   return (context) => {
     const names = context.marked.match(/\b(?:self\.)?[A-Za-z_]\w*/g) ?? [];
     for (const name of [...new Set(names)].slice(0, MAX_NAME_COUNT)) {
       const assignment = findAssignment(context, name);
-      const message = assignment && explain({ name, ...assignment });
+      const message = assignment && explain({ name, ...assignment }, context);
       if (message) return { message, line: assignment.lineNumber };
     }
     return null;
@@ -126,11 +133,13 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
     title: 'Result was not stored',
     lessonId: 'converting-types',
     typePattern: /^(?:Type|Value)Error$/,
-    pattern: /\bstr(?:ing)?\b|^can't multiply sequence/,
-    explain: ({ statements, lineNumber, marked }) => {
+    pattern: /\bstr(?:ing)?\b|^can't multiply sequence|^invalid literal|values to unpack/,
+    explain: ({ statements, lineNumber, marked, error }) => {
       const names: string[] = marked.match(/\w+/g) ?? [];
       for (const { text, lineNumber: line } of statements) {
-        const [name] = captureGroups(text, /^(?:int|float|str)\((\w+)\)$/);
+        const name =
+          captureGroups(text, DISCARDED_CONVERSION)[0] ||
+          (error.typeName === 'ValueError' ? captureGroups(text, DISCARDED_TEXT_METHOD)[0] : '');
         if (line < lineNumber && names.includes(name))
           return {
             message: `\`${text}\` on line ${line} makes a new value, but leaves \`${name}\` as it was. Write \`${name} = ${text}\`.`,
@@ -139,6 +148,34 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
       }
       return null;
     },
+  },
+  {
+    title: 'Text repeated, not multiplied',
+    lessonId: 'converting-types',
+    typePattern: /^TypeError$/,
+    pattern: /\bstr\b/,
+    explain: matchAssignment(({ name, value, lineNumber }, context) => {
+      const factors = splitItems(value, '*');
+      const answer = factors.find((factor) =>
+        findStatement(context.statements, /^NAME *= *input\(/, factor),
+      );
+      return (
+        factors.length > 1 &&
+        answer !== undefined &&
+        isNumericText(context, name) &&
+        `\`${answer}\` is text from \`input()\`, so \`${value}\` on line ${lineNumber} only repeats it. Use \`int(${answer})\` there.`
+      );
+    }),
+  },
+  {
+    title: 'Items share their quotes',
+    lessonId: 'lists',
+    pattern: /^list index out of range|not in list/,
+    explain: matchAssignment(
+      ({ value, lineNumber }) =>
+        /^\[["'][^"']+,[^"']+["']\]$/.test(unmaskText(value)) &&
+        `\`${value}\` on line ${lineNumber} has only one item, because its commas are inside the quotes. Give each item its own pair of quotes.`,
+    ),
   },
   {
     title: 'Missing comma joins items',

@@ -1,19 +1,9 @@
+import { listBindings } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import {
-  hasSideEffect,
-  listConditionNames,
-  listRunningLoops,
-  listUpdates,
-  type Loop,
-} from '@/domain/errors/loops';
+import { hasSideEffect, listConditionNames, listUpdates, matchLoop } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
-import {
-  createNamePattern,
-  findEnclosing,
-  findStatement,
-  getFirstWord,
-} from '@/domain/errors/statements';
+import { findEnclosing, findStatement } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
 
 /** `x != a or x != b`. */
@@ -22,31 +12,40 @@ const TWO_INEQUALITIES_WITH_OR = /^(\S+) *!= *\S+ or \1 *!=/;
 /** `n + 1`, `n == n + 1` or `++n` as a whole statement. */
 const DISCARDED_UPDATE = /^(?:NAME *(?:[-+*/]+|==) *[^=]|(?:\+\+|--)NAME)/;
 
-const MAX_LOOP_COUNT = 20;
-const LOOP_EXIT = /\b(?:break|return|raise|yield|exit|quit)\b/;
+/** `name == 1`, `name != "1"` or `name in range(…)`; the groups are the name and the start of the value. */
+const LITERAL_COMPARISON = /(?:^|[ (])(\w+) *(?:[=!]=| (?:not )?in ) *[[(]?(-?\d|range|["'])/;
+const TEXT_ASSIGNMENT =
+  /^\w+ *= *(?:input\([^()]*\)(?:\.(?:strip|lower|upper)\(\))*|"[^"]*"|'[^']*')$/;
+const NUMBER_ASSIGNMENT = /^\w+ *= *(?:int\(|float\(|(?:random\.)?randint\(|-?\d)/;
 
-/** Applies `explain` to each running loop, and marks the header of the first one that it explains. */
-function matchLoop(
-  explain: (context: ErrorContext, loop: Loop) => string | false | undefined,
-): ErrorRule['explain'] {
-  return (context) => {
-    for (const loop of listRunningLoops(context).slice(0, MAX_LOOP_COUNT)) {
-      const message = explain(context, loop);
-      if (message) return { message, line: loop.header.lineNumber };
-    }
-    return null;
-  };
+/** A statement that makes a new value from an old one. */
+const STATE_CHANGE = /[-+*/%]=|^(\w+) *=(?!=).*\b\1\b|^\w+,/;
+
+const ALWAYS_TRUE = /^(?:True|1)$/;
+const LOOP_EXIT = /\b(?:break|return|raise|exit|quit)\b/;
+
+/** Explains a comparison in `condition` between a literal and a name that is always of another type. */
+function explainTypeMismatch(context: ErrorContext, condition: string): string | false {
+  const [name, literalStart] = captureGroups(condition, LITERAL_COMPARISON);
+  const isTextLiteral = /["']/.test(literalStart);
+  const bindings = listBindings(context, name);
+  const pattern = isTextLiteral ? NUMBER_ASSIGNMENT : TEXT_ASSIGNMENT;
+  if (bindings.length === 0 || !bindings.every(({ text }) => pattern.test(text))) return false;
+  return isTextLiteral
+    ? `\`${name}\` is a number, but \`${condition}\` compares it with text, which never matches. Leave out the quotes so that the loop can end.`
+    : `\`${name}\` is text, but \`${condition}\` compares it with a number, which never matches. Convert it with \`int()\` so that the loop can end.`;
 }
 
-/** Shared by the time limit and the output limit. */
+/** Loops that cannot end, whether they use up the time, the output, the memory or the input. */
 export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   {
     title: 'Loop has no exit',
     lessonId: 'break-and-continue',
     explain: matchLoop(
       (_, { condition, body }) =>
-        /^(?:True|1)$/.test(condition) &&
+        ALWAYS_TRUE.test(condition) &&
         !findStatement(body, LOOP_EXIT) &&
+        !findStatement(body, /\byield\b/) &&
         `\`while ${condition}:\` repeats for ever, and this loop has no \`break\`. Add an \`if\` with a \`break\` for when it should stop.`,
     ),
   },
@@ -70,7 +69,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
       const names = listConditionNames(loop);
       if (
         names.length === 0 ||
-        hasSideEffect(loop) ||
+        hasSideEffect(loop.condition) ||
         names.some((name) => listUpdates(context, loop, name).length > 0)
       )
         return false;
@@ -86,7 +85,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
       const isUpdateAfterLoop =
         nextStatement &&
         names.some((name) =>
-          findStatement([nextStatement], /^NAME *(?:[-+*/]+=|=.*\bNAME\b)/, name),
+          findStatement([nextStatement], /^NAME *(?:[-+*/]+=|=.*\b(?:NAME|input)\b)/, name),
         );
       const fix = isUpdateAfterLoop
         ? `Indent line ${nextStatement.lineNumber} so that it is inside the loop.`
@@ -98,59 +97,30 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
     }),
   },
   {
-    title: 'Loop never reaches end',
-    lessonId: 'while-loops',
-    explain: matchLoop((context, loop) => {
-      const [name, comparison] = captureGroups(loop.condition, /^(\w+) *([<>]|!=)=? *[\w.()]+$/);
-      const updates = listConditionNames(loop).flatMap((conditionName) =>
-        listUpdates(context, loop, conditionName),
-      );
-      const [update] = updates;
-      if (!name || !update) return false;
-      const reversed = findStatement(updates, /^NAME *=[-+] *[A-Za-z]/, name);
-      if (reversed)
-        return `\`${reversed.text}\` replaces \`${name}\` instead of changing it, so the loop never ends. Write \`${reversed.text.replace(/=([-+])/, '$1=')}\`.`;
-      const reset = findStatement(updates, /^NAME *= *[-+]? *\d+$/, name);
-      if (reset?.parent === loop.header)
-        return `\`${reset.text}\` gives \`${name}\` the same value on every round, so the loop never ends. ${/=[-+]/.test(reset.text) ? 'Put the sign before the `=`, as in `+=`.' : 'Set the starting value before the loop.'}`;
-      if (updates.length > 1) return false;
-      const [source] = captureGroups(
-        update.text,
-        createNamePattern(/^NAME *= *([A-Za-z_]\w*)$/, name),
-      );
-      if (source && listUpdates(context, loop, source).length === 0)
-        return `\`${update.text}\` gives \`${name}\` the same value on every round, so the loop never ends. To add to it, write \`${name} += ${source}\`.`;
-
-      const [sign] = captureGroups(
-        update.text,
-        createNamePattern(/^NAME *(?:= *NAME *)?([-+])=? *[\d.]+$/, name),
-      );
-      if (sign && comparison === (sign === '+' ? '>' : '<'))
-        return `\`${update.text}\` moves \`${name}\` away from the end, so \`${loop.condition}\` stays true. Change it in the other direction.`;
-      const skip = loop.body.find(
-        (statement) => statement.text === 'continue' && statement.lineNumber < update.lineNumber,
-      );
-      if (sign && skip)
-        return `\`continue\` on line ${skip.lineNumber} jumps back before \`${update.text}\` runs, so \`${name}\` gets stuck. Update \`${name}\` before the \`continue\`.`;
-      if (sign && /^(?:if|elif|else)$/.test(getFirstWord(update.parent)))
-        return `\`${update.text}\` only runs in one branch, so \`${name}\` gets stuck when that branch is skipped. Move it out so that it runs on every round.`;
-      return (
-        sign &&
-        comparison === '!=' &&
-        `\`${name}\` never lands exactly on the value that ends \`${loop.condition}\`. Compare with \`<\` or \`>\` instead.`
-      );
+    title: 'Text compared with number',
+    lessonId: 'converting-types',
+    explain: matchLoop((context, { condition, body }) => {
+      const conditions = ALWAYS_TRUE.test(condition)
+        ? body.map(({ text }) => captureGroups(text, /^(?:el)?if (.+?):/)[0])
+        : [condition];
+      return conditions.map((text) => explainTypeMismatch(context, text)).find(Boolean);
     }),
   },
   {
-    title: 'List grows while looping',
-    lessonId: 'changing-a-list',
-    explain: matchLoop((_, { header, body }) => {
-      const [items] = captureGroups(header.text, /^for .+ in ([\w.]+):/);
-      return (
-        items &&
-        findStatement(body, /^NAME\.(?:append|insert|extend)\(/, items) &&
-        `The loop adds to \`${items}\` while it goes through \`${items}\`, so it never reaches the end. Collect the new items in a separate list.`
+    title: 'Loop never asks again',
+    lessonId: 'validating-input',
+    explain: matchLoop(({ statements }, { condition, header, body }) => {
+      const canChange = body.some(
+        ({ text }) => hasSideEffect(text.replace(/^print\(/, '')) || STATE_CHANGE.test(text),
       );
+      if (!ALWAYS_TRUE.test(condition) || canChange) return false;
+      for (const { text, lineNumber, parent } of statements) {
+        const [name] = captureGroups(text, /^(\w+) *=.*\binput\(/);
+        const isBeforeLoop = parent === header.parent && lineNumber < header.lineNumber;
+        if (name && isBeforeLoop && findStatement(body, /\bNAME\b/, name))
+          return `\`${name}\` is read once, before the loop, so every round tests the same answer. Move line ${lineNumber} inside the loop.`;
+      }
+      return false;
     }),
   },
 ];

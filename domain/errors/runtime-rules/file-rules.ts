@@ -1,8 +1,8 @@
-import { captureGroups, listArguments } from '@/domain/errors/expressions';
-import { listConditionNames, listRunningLoops } from '@/domain/errors/loops';
+import { captureGroups, getFirstArgument, listArguments } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { findStatement } from '@/domain/errors/statements';
+import { findLoopSource } from '@/domain/errors/value-origins';
 import { formatValue, getTypeName } from '@/domain/errors/values';
 
 /** Templates for a statement that writes to, or reads from, the open file NAME. */
@@ -10,36 +10,6 @@ const FILE_WRITE = /\bNAME\.write|(?:dump|[wW]riter)\(.*\bNAME\b|\bfile *= *NAME
 const FILE_READ = /\bNAME\.read|(?:load|[rR]eader)\(NAME\b| in NAME\b/;
 
 export const FILE_RULES: ErrorRule[] = [
-  {
-    title: 'Answer was not stored',
-    lessonId: 'asking-with-input',
-    typePattern: /^EOFError$/,
-    explain: (context) => {
-      const [loop] = listRunningLoops(context);
-      const [name] = loop ? listConditionNames(loop) : [];
-      return (
-        name &&
-        /^(?:int\(|float\()?input\(/.test(context.line) &&
-        `This answer is not kept, so \`${name}\` never changes and the loop keeps asking. Write \`${name} = ${context.line}\`.`
-      );
-    },
-  },
-  {
-    title: 'No more input',
-    lessonId: 'asking-with-input',
-    typePattern: /^EOFError$/,
-    pattern: /^EOF when reading/,
-    explain: ({ statement }) => {
-      const loop =
-        getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');
-      const cause = '`input()` asked for an answer, but there were none left.';
-      if (loop && getFirstWord(loop) === 'for')
-        return `${cause} The loop on line ${loop.lineNumber} asks too many times, so count its rounds together with any other \`input()\`.`;
-      if (loop)
-        return `${cause} Check that the loop on line ${loop.lineNumber} stops when it should.`;
-      return `${cause} ${findEnclosing(statement, 'def') ? 'If the value arrives as a parameter, use that instead of asking.' : 'Ask only as often as the task says, and keep each answer in a variable.'}`;
-    },
-  },
   {
     title: 'File opened for reading',
     lessonId: 'writing-and-appending',
@@ -73,10 +43,18 @@ export const FILE_RULES: ErrorRule[] = [
     lessonId: 'missing-files-and-encodings',
     typePattern: /^FileNotFoundError$/,
     pattern: /directory: ('[^']*')/,
-    explain: ({ line }, path) =>
-      /["'][wax]b?["']|mkdir|write_text/.test(unmaskText(line)) && path.includes('/')
-        ? `The folder for \`${formatValue(path)}\` does not exist. Create it first, or use a plain file name.`
-        : `There is no file called \`${formatValue(path)}\` here. Check its spelling and its ending, or create it first with mode \`"w"\`.`,
+    explain: (context, path) => {
+      if (/["'][wax]b?["']|mkdir|write_text/.test(unmaskText(context.line)) && path.includes('/'))
+        return `The folder for \`${formatValue(path)}\` does not exist. Create it first, or use a plain file name.`;
+      const name = getFirstArgument(context.marked);
+      const [directory] = captureGroups(findLoopSource(context, name), /\blistdir\(([^()]+)\)/);
+      if (directory)
+        return `\`listdir()\` gives names without their folder, so Python looks for \`${formatValue(path)}\` in the wrong place. Write \`os.path.join(${directory}, ${name})\`.`;
+      const directoryAdvice = path.includes('/')
+        ? ''
+        : ` If it is inside a folder, name that too, as in \`"folder/${path.slice(1, -1)}"\`.`;
+      return `There is no file called \`${formatValue(path)}\` here, so check its spelling and its ending.${directoryAdvice}`;
+    },
   },
   {
     title: 'Name already taken',

@@ -59,6 +59,17 @@ export const GROUPING_RULES: ErrorRule[] = [
     }),
   },
   {
+    title: 'Comma makes a tuple',
+    lessonId: 'numbers-and-arithmetic',
+    explain: matchOperands(
+      /^tuple$/,
+      /^(?:int|float)$/,
+      (_, { text }) =>
+        /^\d+(?:,\d+)+$/.test(text) &&
+        `The comma makes \`${text}\` a group of separate numbers. Use a dot for decimals, and nothing between thousands.`,
+    ),
+  },
+  {
     title: 'Question converted, not answer',
     lessonId: 'converting-types',
     typePattern: /^ValueError$/,

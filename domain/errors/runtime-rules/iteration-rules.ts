@@ -6,6 +6,7 @@ import {
   splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
   describeExpression,
@@ -73,11 +74,30 @@ export const ITERATION_RULES: ErrorRule[] = [
           message: `${cause} \`${callee}()\` needs one test for each item, as in \`${callee}(item > 0 for item in items)\`.`,
           lessonId: 'any-and-all',
         };
+      if (/^(?:max|min)$/.test(callee) && isNumberType(typeName))
+        return {
+          message: `\`${callee}()\` was given only one number, \`${argumentList}\`, so it has nothing to compare. Give it a list, or several values with commas between them.`,
+          lessonId: 'min-max-abs',
+        };
+      if (callee === 'sum' && isNumberType(typeName) && !argumentList.includes(','))
+        return {
+          message: `${cause} Give \`sum()\` a whole list, or leave it out and add with \`+\`.`,
+          lessonId: 'searching-and-summing',
+        };
       return {
         message: `${cause} ${callee === 'sum' && argumentList.includes(',') ? `Put the values in a list: \`sum([${argumentList}])\`.` : 'Use a list or some text here.'}`,
         lessonId: 'lists',
       };
     },
+  },
+  {
+    title: 'Dash instead of range',
+    lessonId: 'comparisons',
+    pattern: /^argument of type 'int' is not/,
+    explain: matchLine([
+      /^.*?\b(?!not )(\w+) in \(?(\d+) *- *(\d+)\b.*$/,
+      '`$2-$3` is a subtraction, not a range of numbers. Write `$2 <= $1 <= $3`.',
+    ]),
   },
   {
     title: 'Nothing to search in',

@@ -134,7 +134,8 @@ export const KEY_RULES: ErrorRule[] = [
         keys.length > 0 && keys.length <= 4 && !keys.includes('…')
           ? `, only ${formatNames(keys.map(formatValue))}`
           : '';
-      return `${cause}${knownKeys}. Test first with \`if ${index} in ${target}:\`${/^del |\.pop\(/.test(context.line) ? '' : `, or use \`${target}.get(${index})\``}.`;
+      const keyText = parts.length > 1 ? `(${index})` : index;
+      return `${cause}${knownKeys}. Test first with \`if ${keyText} in ${target}:\`${/^del |\.pop\(/.test(context.line) ? '' : `, or use \`${target}.get(${keyText})\``}.`;
     },
   },
 ];

@@ -40,7 +40,10 @@ const PYTHON_EQUIVALENTS = new Map(
 /** These count only as a whole line. */
 const STATEMENT_EQUIVALENTS = new Map(Object.entries({ stop: 'break', skip: 'continue' }));
 
-/** These are also ordinary variable names, so they count only in a call or a type test. */
+/** The code before a type: in `isinstance()`, after `type(…) ==`, or in a function's type hints. */
+const TYPE_POSITION = /(?:isinstance\(.*,|type\(.*(?:==|is)|^def .*(?:\w:|->)) *$/;
+
+/** These are also ordinary variable names, so they count only in a call or in `TYPE_POSITION`. */
 const CALLED_EQUIVALENTS = new Map(
   Object.entries({
     length: 'len',
@@ -56,6 +59,11 @@ const CALLED_EQUIVALENTS = new Map(
     minimum: 'min',
     dictionary: 'dict',
     absolute: 'abs',
+    decimal: 'float',
+    power: 'pow',
+    average: 'sum(items) / len(items)',
+    roundup: 'math.ceil',
+    rounddown: 'math.floor',
   }),
 );
 
@@ -78,8 +86,7 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
     lessonId: 'reading-an-error',
     pattern: UNDEFINED_NAME,
     explain: ({ after, before, line }, name) => {
-      const isCalled =
-        after.startsWith('(') || /isinstance\(.*, *$|type\(.*(?:==|is) *$/.test(before);
+      const isCalled = after.startsWith('(') || TYPE_POSITION.test(before);
       const equivalent =
         PYTHON_EQUIVALENTS.get(name.toLowerCase()) ??
         STATEMENT_EQUIVALENTS.get(line) ??

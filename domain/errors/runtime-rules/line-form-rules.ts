@@ -113,10 +113,28 @@ export const LINE_FORM_RULES: ErrorRule[] = [
       const isParameter =
         /^(?:sep|end|key|reverse|start|encoding)$/.test(name) ||
         findStatement(statements, /^def .*[(, ]NAME *=/, name);
+      if (/^(?:sep|end)$/.test(name) && after.startsWith('('))
+        return `\`${name}\` is a setting, not a function. Give it its value with \`=\`, as in \`${name}="-"\`.`;
       return (
         isParameter &&
         /^ *==/.test(after) &&
         `Two equals signs compare, and one passes a value by name. Write \`${name}=\`.`
+      );
+    },
+  },
+  {
+    title: 'key needs a function',
+    lessonId: 'sorting',
+    pattern: MISSING_NAME,
+    explain: ({ before, after, tokens }, name) => {
+      const isInCall = tokens.some(({ text, opener }) => text === 'key' && opener);
+      const [part] = captureGroups(after, /^(\[[^[\]]+\]|\.\w+(?:\(\))?)/);
+      return (
+        part &&
+        isInCall &&
+        name !== 'operator' &&
+        /\bkey *= *$/.test(before) &&
+        `\`key=\` needs a function that picks the part to compare. Write \`key=lambda ${name}: ${name}${part}\`.`
       );
     },
   },

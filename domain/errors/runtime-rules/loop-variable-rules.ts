@@ -1,13 +1,32 @@
-import { captureGroups, splitTrailer } from '@/domain/errors/expressions';
-import { matchOperands, NUMBER_TYPE, TEXT_TYPE } from '@/domain/errors/operations';
+import { findDefinition } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import {
+  captureGroups,
+  getFirstArgument,
+  getReceiver,
+  splitTrailer,
+} from '@/domain/errors/expressions';
+import { findMethodOwners } from '@/domain/errors/library-names';
+import { MISSING_ATTRIBUTE, TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
+import { matchOperands, NUMBER_TYPE, parseOperation, TEXT_TYPE } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
-import { findLoopSource } from '@/domain/errors/value-origins';
-import { getTypeName } from '@/domain/errors/values';
+import { findLoopSource, findLoopVariable } from '@/domain/errors/value-origins';
+import { getTypeName, getValue } from '@/domain/errors/values';
 
 const PAIR_NAMES = new Map(Object.entries({ enumerate: 'position, item', zip: 'first, second' }));
 
 const INDEX_NAME = /^(?:[ijn]|idx|index|pos|position|num|number|place|rank)$/;
+
+/** Returns the list that the failing expression treats as a single item, or an empty string. */
+function findMisusedList(context: ErrorContext): string {
+  const { error, marked, line } = context;
+  if (/^list indices .* not str|^(?:int|float)\(\) argument .* 'list'/.test(error.message))
+    return marked.endsWith(']') ? splitTrailer(marked)[0] : getFirstArgument(marked);
+  if (error.message.startsWith("'list' object has no attribute")) return getReceiver(marked);
+  const list = parseOperation(context)?.operands.find(({ typeName }) => typeName === 'list');
+  return list && !line.startsWith(list.text) ? list.text : '';
+}
 
 /** Loop variables that hold something other than what the learner expects. */
 export const LOOP_VARIABLE_RULES: ErrorRule[] = [
@@ -26,6 +45,26 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
         isUsedWhole &&
         `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${names} in ${source}:\`.`
       );
+    },
+  },
+  {
+    title: 'Whole list, not item',
+    lessonId: 'lists',
+    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
+    explain: (context) => {
+      const list = findMisusedList(context);
+      const item = findLoopVariable(context, list);
+      const [, member] = captureGroups(context.error.message, MISSING_ATTRIBUTE);
+      const isItemMember =
+        findMethodOwners(member).includes(getTypeName(context, item)) ||
+        getValue(context, `${item}.${member}`) ||
+        findDefinition(context, member)?.className;
+      if (!item || context.marked.split(/\W/).includes(item) || (member && !isItemMember))
+        return null;
+      const alternative = parseOperation(context)
+        ? `, or \`len(${list})\` for how many there are`
+        : '';
+      return `\`${list}\` is the whole list, and the loop calls each of its items \`${item}\`. Use \`${item}\` here${alternative}.`;
     },
   },
   {

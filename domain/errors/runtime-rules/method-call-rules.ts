@@ -1,11 +1,12 @@
 import { findAssignment, findDefinition } from '@/domain/errors/definitions';
 import { getReceiver } from '@/domain/errors/expressions';
+import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
 import { findStatement, getDefinedName, listBody } from '@/domain/errors/statements';
 import { getValue } from '@/domain/errors/values';
 
-/** Argument errors caused by `self` or by a missing `__init__`. */
+/** Errors caused by `self` or by a missing `__init__`. */
 export const METHOD_CALL_RULES: ErrorRule[] = [
   {
     title: 'Method is missing self',
@@ -31,6 +32,20 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
         }
       );
     },
+  },
+  {
+    title: 'Parameter needs no self',
+    lessonId: 'methods',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, className, name) =>
+      context.marked === `self.${name}` &&
+      context.before !== '' &&
+      context.error.functionName !== '__init__' &&
+      findDefinition(context, `${className}.${context.error.functionName}`)?.parameters.includes(
+        name,
+      ) &&
+      !findStatement(context.statements, /^(?:self\.)?NAME *=/, name) &&
+      `\`${name}\` is a parameter of this method, not an attribute of the object. Write \`${name}\` without \`self.\`.`,
   },
   {
     title: 'Method needs an object',

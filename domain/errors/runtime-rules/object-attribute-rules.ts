@@ -13,6 +13,9 @@ import {
 } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
 
+/** `bike.colour = …`; the group is the attribute. */
+const OUTSIDE_ASSIGNMENT = /^(?!self\.)\w+\.(\w+) *=[^=]/;
+
 interface ClassFacts {
   className: string;
   /** The missing attribute. */
@@ -139,8 +142,11 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
     title: 'Attribute named differently',
     lessonId: 'methods',
     pattern: MISSING_ATTRIBUTE,
-    explain: matchOwnClass(({ lineNumber }, { className, name, body }) => {
-      const member = findSimilarName(name, listMemberNames(body));
+    explain: matchOwnClass(({ lineNumber, statements }, { className, name, body }) => {
+      const assignedNames = statements.map(
+        ({ text }) => captureGroups(text, OUTSIDE_ASSIGNMENT)[0],
+      );
+      const member = findSimilarName(name, [...listMemberNames(body), ...assignedNames]);
       return (
         member &&
         `\`${className}\` has \`${member}\`, but ${lineNumber ? 'this line' : 'the check'} asks for \`${name}\`. Use the same name in both places.`

@@ -1,8 +1,14 @@
+import { isName } from '@/domain/errors/expressions';
 import { describeOperand, matchOperands, parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
 import { getDefinedName, getFirstWord } from '@/domain/errors/statements';
-import { describeExpression, describeType, isNumberType } from '@/domain/errors/values';
+import {
+  describeExpression,
+  describeType,
+  getTypeName,
+  isNumberType,
+} from '@/domain/errors/values';
 
 const COLLECTION = /^(?:list|tuple|set|dict|range|dict_\w+)$/;
 const ANY_TYPE = /./;
@@ -84,7 +90,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
       (context, _, other, operator) =>
         operator === '+' &&
         !other.typeName.endsWith('Path') &&
-        `${describeOperand(context, other)}, and \`+\` only joins text to other text. Pick out the text that you need from it, or write \`str(${other.text})\`.`,
+        `${describeOperand(context, other)}, and \`+\` only joins text to other text. Pick out the text that you need from it, or write \`${other.typeName === 'list' && getTypeName(context, `${other.text}[0]`) === 'str' ? '" ".join' : 'str'}(${other.text})\`.`,
     ),
   },
   {
@@ -98,8 +104,11 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
         /^[-+]$/.test(operator)
       )
         return `${cause} Move it inside the brackets: \`${collection.text.slice(0, -1)} ${operator} ${other.text})\`.`;
-      if (collection.typeName === 'list' && other.typeName === 'str' && operator === '-')
+      const isRemoval = other.typeName === 'str' || /^(?:min|max)\(/.test(other.text);
+      if (collection.typeName === 'list' && isRemoval && operator === '-')
         return `${cause} To take an item out, write \`${collection.text}.remove(${other.text})\`.`;
+      if (collection.typeName === 'dict' && isNumberType(other.typeName))
+        return `${cause} Pick one value by its key, as in \`${collection.text}[key]\`.`;
       return COLLECTION.test(other.typeName)
         ? `${cause} Work on the items one by one in a loop${/^[-&|^]$/.test(operator) ? ', or turn both into sets with `set()`' : ''}.`
         : `${cause} Use one item, loop over the items, or use \`len(${collection.text})\` if you meant how many there are.`;
@@ -125,6 +134,9 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
           line: attempt.lineNumber,
         };
       }
+      const isSameClass = isName(object.text) && getTypeName(context, 'self') === object.typeName;
+      if (isSameClass && /^self\.\w+$/.test(other.text))
+        return `\`${object.text}\` is a whole \`${object.typeName}\` object, but \`${other.text}\` is one attribute. Write \`${other.text.replace('self', object.text)}\`.`;
       if (object.typeName.endsWith('Path'))
         return {
           message:

@@ -1,8 +1,18 @@
-import { captureGroups, getFirstArgument, splitTrailer } from '@/domain/errors/expressions';
-import { matchOperands } from '@/domain/errors/operations';
+import {
+  captureGroups,
+  getFirstArgument,
+  listArguments,
+  maskBrackets,
+  splitTrailer,
+} from '@/domain/errors/expressions';
+import { CONDITION_SIGN } from '@/domain/errors/line-repair';
+import { matchOperands, parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { describeType, getTypeName } from '@/domain/errors/values';
+import { describeType, getTypeName, isNumberType } from '@/domain/errors/values';
+
+/** Applies to the result of `maskBrackets`. */
+const NUMERIC_CALL = /^(?:round|abs|range|max|min|divmod|math\.\w+)\(_*\)$/;
 
 export const OPERATOR_RULES: ErrorRule[] = [
   {
@@ -15,6 +25,26 @@ export const OPERATOR_RULES: ErrorRule[] = [
       return (
         literal &&
         `The quotes make \`${literal}\` text, and a number is needed here. Write \`${digits}\` without them.`
+      );
+    },
+  },
+  {
+    title: 'Variable in quotes',
+    lessonId: 'variables',
+    typePattern: /^TypeError$/,
+    pattern: /\bstr\b|^can't multiply sequence/,
+    explain: (context) => {
+      const operation = parseOperation(context);
+      if (operation?.operator === '+') return null;
+      const texts = NUMERIC_CALL.test(maskBrackets(context.marked))
+        ? listArguments(context.marked)
+        : (operation?.operands.map(({ text }) => text) ?? []);
+      const name = texts
+        .map((text) => captureGroups(unmaskText(text), /^["']([A-Za-z_]\w*)["']$/)[0])
+        .find((candidate) => isNumberType(getTypeName(context, candidate)));
+      return (
+        name &&
+        `The quotes make \`"${name}"\` text. To use the variable, leave them out: \`${name}\`.`
       );
     },
   },
@@ -53,7 +83,13 @@ export const OPERATOR_RULES: ErrorRule[] = [
     explain: matchOperands(
       /^(?:str|float|int|bool)$/,
       /^(?:str|float|int|bool)$/,
-      (_, operand, other, operator) => {
+      ({ line }, left, right, operator) => {
+        const hasText = left.typeName === 'str' || right.typeName === 'str';
+        if (operator === '&' && hasText && !CONDITION_SIGN.test(line))
+          return {
+            message: `Python joins text with \`+\`, not \`&\`. Write \`${[left, right].map(({ text, typeName }) => (typeName === 'str' ? text : `str(${text})`)).join(' + ')}\`.`,
+            lessonId: 'joining-and-repeating',
+          };
         if (operator === '^')
           return {
             message: 'In Python, `^` does not mean "to the power of". Use `**`, as in `side ** 2`.',

@@ -1,4 +1,5 @@
 import { listBindings, listBoundNames, listInheritedBody } from '@/domain/errors/definitions';
+import { captureGroups } from '@/domain/errors/expressions';
 import { MISSING_NAME, UNBOUND_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
@@ -79,11 +80,16 @@ export const SCOPE_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Missing self parameter',
+    title: 'No self here',
     lessonId: 'init-and-self',
     pattern: /^name '(self|cls)' is not defined/,
     explain: ({ statement }, name) => {
       const method = findEnclosing(statement, 'def');
+      const [parameter] = captureGroups(method?.text ?? '', /\( *(\w+)/);
+      if (parameter === 'cls')
+        return `\`${getDefinedName(method)}\` is a class method, so it receives the class as \`cls\` and has no \`self\`. Write \`cls\` here.`;
+      if (method && !findEnclosing(method, 'class'))
+        return `\`${getDefinedName(method)}\` is a plain function outside any class, so it has no \`${name}\`. ${parameter ? `Use its parameter, \`${parameter}\`, if that is the object` : 'Pass the object in as a parameter'}, or make the function a method.`;
       return method
         ? {
             message: `\`${getDefinedName(method)}\` uses \`${name}\`, but has no parameter with that name. Make \`${name}\` its first parameter on line ${method.lineNumber}.`,

@@ -8,25 +8,27 @@ import {
   TEXT_TYPE,
 } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { isFromInput } from '@/domain/errors/value-origins';
-import { getTypeName, getValue, isNumberType } from '@/domain/errors/values';
+import { findLoopSource, isFromInput } from '@/domain/errors/value-origins';
+import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
 
 /** A run of operators and plain operands, such as ` + 1 * rate`. */
 const ARITHMETIC_TERMS = /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/;
 
-function isNumericText(context: ErrorContext, { text }: Operand): boolean {
-  return /^['"] *-?\d+\.?\d* *(?:\\n)?['"]$/.test(getValue(context, text)?.valueText ?? '');
+/** Advises on `text`, which is used as a number but does not hold one. */
+function getWordAdvice({ marked }: ErrorContext, text: string): string {
+  if (marked.startsWith(text) && /^ *-/.test(marked.slice(text.length)))
+    return `For its length, write \`len(${text})\`; to leave out characters, use a slice such as \`${text}[1:]\`.`;
+  return `This needs a number, so check that it is the value you meant, or use its length: \`len(${text})\`.`;
 }
 
 function explainTextAsNumber(context: ErrorContext, operand: Operand): string {
   const { text } = operand;
   const valueText = getValue(context, text)?.valueText;
   const cause = `${describeOperand(context, operand)}${isFromInput(context, text) && isName(text) ? ', because `input()` always gives text' : ''}.`;
-  if (valueText && !isNumericText(context, operand))
-    return `${cause} This needs a number, so check that it is the value you meant${/[^<>][<>][^<>]/.test(context.marked) ? `, or compare \`len(${text})\`` : ''}.`;
+  if (valueText && !isNumericText(context, text)) return `${cause} ${getWordAdvice(context, text)}`;
   if (!text) return `${cause} Turn it into a number with \`int()\` or \`float()\`.`;
   if (valueText && /^["']/.test(text)) return `${cause} Remove the quotes to make it a number.`;
-  return `${cause} Turn it into a number with \`${valueText?.includes('.') ? 'float' : 'int'}(${text})\`.`;
+  return `${cause} Turn it into a number with \`${/\d\.\d/.test(`${valueText} ${context.marked}`) ? 'float' : 'int'}(${text})\`.`;
 }
 
 /** Returns `operand` with the numeric terms that follow the failing operation, as in `age + 1`. */
@@ -41,12 +43,29 @@ function extendCalculation(context: ErrorContext, operand: Operand): string {
 /** Arithmetic and comparisons in which an operand is text. */
 export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
+    title: 'Format needs a colon',
+    lessonId: 'formatting-numbers',
+    typePattern: /^TypeError$/,
+    explain: ({ before, marked, after }) => {
+      const [value, format] = captureGroups(marked, /^([\w.]+) *([<>^]\d+)$/);
+      return (
+        before.endsWith('{') &&
+        after.startsWith('}') &&
+        value &&
+        `In an f-string, a colon comes before the format. Write \`{${value}:${format}}\`.`
+      );
+    },
+  },
+  {
     title: 'Text plus a number',
     lessonId: 'converting-types',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
       if (operator !== '+') return null;
       const isLabel = /["']|^str\(/.test(maskBrackets(text.text)) || getValue(context, text.text);
-      if (isNumericText(context, text) || text.text.startsWith('input('))
+      const isCharacter = getTypeName(context, findLoopSource(context, text.text)) === 'str';
+      if (isCharacter && isName(number.text) && getValue(context, number.text)?.valueText === '0')
+        return `${describeOperand(context, text)}, but \`${number.text}\` is a number. To collect text, start with \`${number.text} = ""\`; to ${isNumericText(context, text.text) ? `add it up, use \`int(${text.text})\`` : 'count, add `1`'}.`;
+      if (isNumericText(context, text.text) || text.text.startsWith('input('))
         return explainTextAsNumber(context, text);
       if (!number.text)
         return '`+` cannot join text and a number. Convert one of them with `str()` or `int()`.';
@@ -81,7 +100,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
       (context, count, sequence, operator) => {
         if (
           operator !== '*' ||
-          isNumericText(context, sequence) ||
+          isNumericText(context, sequence.text) ||
           !getValue(context, sequence.text)
         )
           return null;
@@ -95,10 +114,16 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
     lessonId: 'joining-and-repeating',
     explain: matchOperands(TEXT_TYPE, TEXT_TYPE, (context, left, right, operator) => {
       const [literal, count] = isName(left.text) ? [right, left] : [left, right];
-      if (operator !== '*' || !/^["']/.test(literal.text) || !isName(count.text)) return null;
-      if (isNumericText(context, literal) && !isNumericText(context, count))
+      if (operator !== '*' || !/^["']/.test(literal.text)) return null;
+      if (!isName(count.text))
+        return (
+          isNumericText(context, count.text) &&
+          !isNumericText(context, literal.text) &&
+          explainTextAsNumber(context, count)
+        );
+      if (isNumericText(context, literal.text) && !isNumericText(context, count.text))
         return explainTextAsNumber(context, literal);
-      const advice = isNumericText(context, count)
+      const advice = isNumericText(context, count.text)
         ? `Turn it into a number with \`int(${count.text})\``
         : `For one per character, write \`len(${count.text})\``;
       return `${describeOperand(context, count)}, but \`*\` needs to know how many times to repeat \`${literal.text}\`. ${advice}.`;
@@ -113,7 +138,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
       (context, left, right, operator) =>
         operator === '/' &&
         getValue(context, 'Path') &&
-        !isNumericText(context, left) &&
+        !isNumericText(context, left.text) &&
         `\`/\` only joins parts when one of them is a path, and both of these are text. Write \`Path(${left.text}) / ${right.text}\`.`,
     ),
   },
@@ -126,7 +151,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
       (context, text, other, operator) => {
         if (other.typeName !== 'str') return explainTextAsNumber(context, text);
         const isWord = [text, other].some(
-          (operand) => getValue(context, operand.text) && !isNumericText(context, operand),
+          (operand) => getValue(context, operand.text) && !isNumericText(context, operand.text),
         );
         if (isWord && operator === '-')
           return {

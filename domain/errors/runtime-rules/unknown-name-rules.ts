@@ -8,6 +8,19 @@ import { unmaskText } from '@/domain/errors/scan-program';
 import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
 import { formatNames, getTypeName } from '@/domain/errors/values';
 
+/** The comparison that an English word stands for, as in `number is even`. */
+const PROPERTY_TESTS = new Map(
+  Object.entries({
+    even: 'NAME % 2 == 0',
+    odd: 'NAME % 2 == 1',
+    empty: 'len(NAME) == 0',
+    blank: 'NAME == ""',
+    positive: 'NAME > 0',
+    digit: 'NAME.isdigit()',
+    negative: 'NAME < 0',
+  }),
+);
+
 function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   const { before, after, statement } = context;
   const [loopName] = captureGroups(after, /\bfor (\w+) in /);
@@ -24,8 +37,15 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
     return `If it is a module, add \`import ${name}\` at the top; if not, give it a value first.`;
   if (statement?.text === `self.${name} = ${name}`)
     return `Add \`${name}\` to the parameters of this method.`;
-  if (statement?.text.startsWith(`${name} - `))
-    return `To store a value, write \`${name} = ${after.slice(' - '.length)}\`.`;
+  const [value] = captureGroups(after, /^ (?:-|is|<-) (.+)/);
+  if (value && statement?.text.startsWith(name))
+    return `To store a value, write \`${name} = ${value}\`.`;
+  if (/\w\[$/.test(before) && after.startsWith(']') && /^(?:first|last|end)$/.test(name))
+    return 'Positions are numbers: `[0]` is the first item, and `[-1]` is the last.';
+  const [subject, negation] = captureGroups(before, /\b([A-Za-z_]\w*) (?:is|==) (not )?$/);
+  const test = PROPERTY_TESTS.get(name);
+  if (subject && test)
+    return `To test for that, write \`${negation}${test.replace('NAME', subject)}\`.`;
 
   const isWholeValue = /(?:[=([{,:+]|return) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
   const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
@@ -93,7 +113,10 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
     lessonId: 'reading-a-file',
     pattern: UNDEFINED_NAME,
     explain: ({ after }, name) => {
-      const [extension] = captureGroups(after, /^(\.(?:txt|csv|json|log|md|db|py))\b(?!\()/);
+      const [extension] = captureGroups(
+        after,
+        /^((?:[-/]\w+)*\.(?:txt|csv|json|log|md|db|py))\b(?!\()/,
+      );
       return (
         extension &&
         `Without quotes, Python reads \`${name}\` as a variable. A file name is text, so write \`"${name}${extension}"\`.`

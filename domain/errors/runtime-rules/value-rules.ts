@@ -55,6 +55,8 @@ export const VALUE_RULES: ErrorRule[] = [
         return `${cause} Check the separator, and how many parts \`${source}\` gives.`;
       if (source.startsWith('input(') || getTypeName(context, source) === 'str')
         return `${cause} Text unpacks letter by letter, so use \`.split()\` to get its words.`;
+      if (source.endsWith('.most_common(1)'))
+        return `${cause} \`most_common(1)\` gives a list with one pair in it, so add \`[0]\` after it.`;
       if (isLoop && splitItems(source).length > 1)
         return `${cause} To go through the lists side by side, write \`zip(${source})\`.`;
       if (isLoop)

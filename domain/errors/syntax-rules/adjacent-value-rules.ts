@@ -2,7 +2,7 @@ import { findAdjacentOperands } from '@/domain/errors/adjacent-operands';
 import { isUsedElsewhere } from '@/domain/errors/definitions';
 import { replaceTokens } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { repairCondition } from '@/domain/errors/line-repair';
+import { CONDITION_SIGN, repairCondition } from '@/domain/errors/line-repair';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperand, unmaskText } from '@/domain/errors/scan-program';
 
@@ -12,8 +12,19 @@ const GROUPED_NUMBER = /\b(\d+\.\d+\.[\d.]+|\d{1,3}(?: 000)+)/;
 /** Three or more words, or two of which the first is capitalised. */
 const SENTENCE = /^[A-Za-z]+,?(?: +[\w-]+[,.]?){2,}[.!:]?$|^[A-Z][a-z]+ \w+[.!:]?$/;
 
+const COMPARISON_WORD = /^(?:greater|less|more|bigger|smaller|equal|over|under|above|below)$/;
+
 const OPERATOR_WORDS = new Map(
-  Object.entries({ x: '*', times: '*', plus: '+', minus: '-', mod: '%', div: '//', equals: '==' }),
+  Object.entries({
+    x: '*',
+    times: '*',
+    plus: '+',
+    minus: '-',
+    mod: '%',
+    remainder: '%',
+    div: '//',
+    equals: '==',
+  }),
 );
 
 /** Mistakes that make Python see two values in a row, although no separator is missing. */
@@ -95,9 +106,19 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       const next = context.tokens[context.tokens.indexOf(right) + 1];
       if (/^(?:contains|has|includes)$/.test(right.text))
         return `Python tests this with \`in\`, and the part comes first. Write \`${next?.text ?? 'part'} in ${left.text}\`.`;
-      if ([left, right].some(({ text }) => text === 'between'))
-        return 'Python has no `between`. Chain two comparisons instead, as in `10 <= age <= 20`.';
-      if (/^(?:greater|less|more|bigger|smaller|equal)$/.test(left.text))
+      if (/^(?:isinstance|instanceof)$/.test(right.text))
+        return `\`isinstance\` is a function, so both values go in its brackets. Write \`isinstance(${left.text}, ${isOperand(next) ? next?.text : '…'})\`.`;
+      const rangeWord = [left, right].find(
+        ({ text }) =>
+          text === 'between' ||
+          (text === 'to' && /^(?:el)?if\b/.test(context.line) && left.kind === 'number'),
+      );
+      if (rangeWord)
+        return `Python has no \`${rangeWord.text}\`. Chain two comparisons instead, as in \`10 <= age <= 20\`.`;
+      if (
+        CONDITION_SIGN.test(context.line) &&
+        [left, right].some(({ text }) => COMPARISON_WORD.test(text))
+      )
         return 'Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.';
       const operator = OPERATOR_WORDS.get(right.text.toLowerCase());
       const isBesideText = left.kind === 'string' || next?.kind === 'string';

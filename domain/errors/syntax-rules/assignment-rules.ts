@@ -12,9 +12,11 @@ import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 const MULTI_WORD_TARGET =
   /^(?:for |\w+\.)?([A-Za-z_]\w*(?: +\w+){1,3}?) *(?:[-+*/]?=(?!=)| in .*:$)/;
 
-/** `a = 1 b = 2`, also with a comma or `and` between them. */
-const TWO_ASSIGNMENTS =
-  /^[\w.]+ *=[^=]*[\w"')\]](?:,| and|) +[A-Za-z_][\w.]* *=[^=]|^\w+ *=[^=]+,\w+ *=[^=]/;
+const TWO_ASSIGNMENTS = Object.values({
+  withSpace: /^[\w.]+ *[-+*/]?=[^=]*[\w"')\]](?:,| and|) +[A-Za-z_][\w.]* *[-+*/]?=[^=]/,
+  withComma: /^\w+ *=[^=]+,\w+ *=[^=]/,
+  withSharedValue: /^\w+ and \w+ *=[^=]/,
+});
 
 const NAME_WITH_SYMBOL = /^[A-Za-z]\w*(?:[-@&][A-Za-z]\w*|-\d)+$|^[A-Za-z]\w*[%@&]$/;
 
@@ -25,9 +27,13 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     explain: ({ tokens }) => {
       const token = tokens.find(({ text, opener }) => text === '=' && opener?.text === '{');
       const key = token?.previous?.text ?? '';
+      const isComprehension = tokens.some(({ text, opener }) => text === 'for' && opener);
+      const advice = isComprehension
+        ? 'Write `:` instead of `=`.'
+        : `Write \`${isName(key) ? `"${key}"` : key}:\` instead of \`${key} =\`.`;
       return (
         token && {
-          message: `In a dictionary, a colon joins each key to its value. Write \`${isName(key) ? `"${key}"` : key}:\` instead of \`${key} =\`.`,
+          message: `In a dictionary, a colon joins each key to its value. ${advice}`,
           line: token.lineNumber,
         }
       );
@@ -83,12 +89,13 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     explain: ({ line }) => {
       const [name] = captureGroups(line, MULTI_WORD_TARGET);
       const words = splitWords(name);
+      if (words[1] === 'and' && !line.startsWith('for ')) return null;
       const alternative = line.startsWith('for ')
         ? `, or \`${words.join(', ')}\` for separate names`
         : '';
       return (
         name &&
-        !KEYWORDS.has(words[0] ?? '') &&
+        (!KEYWORDS.has(words[0] ?? '') || /^(?:class|pass|break) /.test(name)) &&
         words[0] !== 'self' &&
         !(alternative && words.includes('in')) &&
         `A name cannot contain spaces. Write \`${words.join('_')}\` instead of \`${name}\`${alternative}.`
@@ -122,7 +129,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     title: 'Two assignments, one line',
     lessonId: 'variables',
     explain: ({ line }) =>
-      TWO_ASSIGNMENTS.test(maskBrackets(line)) &&
+      TWO_ASSIGNMENTS.some((pattern) => pattern.test(maskBrackets(line))) &&
       'This line has two assignments. Put each one on a line of its own, or use `==` if you meant to compare.',
   },
   {

@@ -11,12 +11,23 @@ import {
 /** A line that cannot continue an expression. */
 const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|else|for)\b.*:$/;
 
+/** A line that can follow a clause of a comprehension. */
+const COMPREHENSION_CONTINUATION = /^ *(?:[)\]}]|(?:if|for) )/;
+
 /** Finds a bracket that is still open where a new statement starts, or at the end of the program. */
-function findUnclosedBracket({ tokens, line, lineNumber }: ErrorContext): ProgramToken | null {
+function findUnclosedBracket({
+  tokens,
+  line,
+  lines,
+  lineNumber,
+}: ErrorContext): ProgramToken | null {
   const firstToken = tokens.find((token) => token.lineNumber === lineNumber);
-  if (firstToken?.opener && isOperandEnd(firstToken.previous) && STATEMENT_START.test(line))
-    return firstToken.opener;
-  return getOpenerAfter(tokens[tokens.length - 1]);
+  const finalOpener = getOpenerAfter(tokens[tokens.length - 1]);
+  const isClosedComprehension =
+    !finalOpener && COMPREHENSION_CONTINUATION.test(lines[lineNumber] ?? '');
+  const isNewStatement =
+    isOperandEnd(firstToken?.previous) && STATEMENT_START.test(line) && !isClosedComprehension;
+  return (isNewStatement && firstToken?.opener) || finalOpener;
 }
 
 function getClosingBracket(opening: string): string {
@@ -24,6 +35,18 @@ function getClosingBracket(opening: string): string {
 }
 
 export const BRACKET_RULES: ErrorRule[] = [
+  {
+    title: 'Comment hides the bracket',
+    lessonId: 'comments',
+    pattern: /^'(.)' was never closed/,
+    explain: ({ comment }, opening) => {
+      const closing = getClosingBracket(opening);
+      return (
+        comment.split(closing).length > comment.split(opening).length &&
+        `\`#\` starts a comment, so Python skips the rest of this line, including the \`${closing}\`. Put the \`#\` in quotes if it is text, or move it outside the brackets.`
+      );
+    },
+  },
   {
     title: 'Bracket never closed',
     lessonId: 'reading-an-error',

@@ -126,6 +126,8 @@ export const CHARACTER_RULES: ErrorRule[] = [
         };
       if (/\b\d[\d_]*(?:_\b|__)/.test(context.line))
         return 'An underscore in a number must sit between two digits, as in `1_000`. Remove the extra one.';
+      const [left, right] = captureGroups(context.line, /\b(\d[\d.]*)[xX] ?(\d[\d.]*)/);
+      if (left) return `Python multiplies with \`*\`, not \`x\`. Write \`${left} * ${right}\`.`;
       const [digits, word] = captureGroups(context.line, /\b(\d[\d.]*)([A-Za-z_]\w*)/);
       const isVariable = context.statements.some((statement) =>
         listBoundNames(statement).includes(word),

@@ -5,12 +5,19 @@ import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperand, isOperandEnd } from '@/domain/errors/scan-program';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
+/** `seats.add(key: value)`; the groups are the dictionary, the key and the value. */
+const PAIR_ADDED_BY_METHOD =
+  /^([\w.]+)\.(?:add|update|insert|put|set|append(?=\(\w))\(([^:,{[]+?) *: *([^:]+)\)$/;
+
 /** List, dictionary, comprehension and subscript syntax. */
 export const COLLECTION_RULES: ErrorRule[] = [
   {
     title: 'Dictionary needs curly brackets',
     lessonId: 'dictionaries',
-    explain: ({ tokens, marked }) => {
+    explain: ({ tokens, marked, line }) => {
+      const [target, key, value] = captureGroups(line, PAIR_ADDED_BY_METHOD);
+      if (target && marked === ':')
+        return `A \`key: value\` pair only works between curly brackets. To add one entry, write \`${target}[${key}] = ${value}\`.`;
       const colon = tokens.find(
         ({ text, previous, opener }) =>
           text === ':' &&
@@ -97,8 +104,9 @@ export const COLLECTION_RULES: ErrorRule[] = [
       const [word] = captureGroups(line, / for .* in .* (where|when|while|with) /);
       if (word) return `A comprehension filters with \`if\`, not \`${word}\`. Write it as ${form}.`;
       return (
-        (/[,:] *(?:for|if) /.test(line) || (marked === ':' && / for /.test(before))) &&
-        `A comprehension has no commas or colons between its parts. Write it as ${form}.`
+        (/[,:] *(?:for|if) /.test(line) ||
+          (/^[:,]$/.test(marked) && /\b(?:for|if) /.test(before))) &&
+        `A comprehension has no commas or colons between or after its parts. Write it as ${form}.`
       );
     },
   },

@@ -1,3 +1,4 @@
+import { isUsedElsewhere } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -6,19 +7,35 @@ import { getFirstWord } from '@/domain/errors/statements';
 /** `def f(age int)` or `def f(age -> int)`; the groups are the parameter and the type. */
 const HINT_WITHOUT_COLON = /^def .*?[(,] *(\w+)(?: +| *-> *)(int|float|str|bool|list|dict) *[,)]/;
 
+/** `f "text"` or `r "text"`; the groups are the code before the prefix, the prefix and the rest. */
+const DETACHED_STRING_PREFIX = /^(.*(?:[(=,+]|\breturn) *)(f|r|rf|fr) +(["'].*)$/;
+
 /** Expressions and type hints whose parts are recognisable but in the wrong form. */
 export const EXPRESSION_FORM_RULES: ErrorRule[] = [
+  {
+    title: 'Space before the quote',
+    lessonId: 'f-strings',
+    explain: (context) => {
+      const [head, prefix, rest] = captureGroups(context.line, DETACHED_STRING_PREFIX);
+      return (
+        prefix &&
+        (prefix === 'f' || !isUsedElsewhere(context, prefix)) && {
+          message: `The \`${prefix}\` must touch the opening quote. Write \`${head}${prefix}${rest}\`.`,
+          lessonId: prefix === 'r' ? 'regular-expressions' : undefined,
+        }
+      );
+    },
+  },
   {
     title: 'f-string written incorrectly',
     lessonId: 'f-strings',
     explain: matchLine(
-      [/^(.*[(=] *)f +(["'].*)$/, 'The `f` must touch the opening quote. Write `$1f$2`.'],
       [
         /^([^"']*)("[^"]*"|'[^']*')f(\)*)$/,
         'The `f` goes before the opening quote. Write `$1f$2$3`.',
       ],
       [
-        /^([^"']*[(=] *)f(\{[^"']*\})(\)*)$/,
+        /^([^"']*[(=] *)f(?=[ {A-Z]) *([^"']*\{[^"']*\}[^"'()]*)(\)*)$/,
         'An f-string still needs its quotes. Write `$1f"$2"$3`.',
       ],
     ),
@@ -27,7 +44,7 @@ export const EXPRESSION_FORM_RULES: ErrorRule[] = [
     title: 'Slice needs a colon',
     lessonId: 'slicing-strings',
     explain: matchLine([
-      /^(.*\w\[-?\w+)(?:\.\.| to | *; *)(-?\w+\].*)$/,
+      /^(.*\w\[[^[\];]*?)(?:\.\.| to | *; *)([^[\];]*\].*)$/,
       'A slice has a colon between its positions, and ends just before the second one. Write `$1:$2`.',
     ]),
   },
@@ -43,8 +60,16 @@ export const EXPRESSION_FORM_RULES: ErrorRule[] = [
     title: 'Setting outside the brackets',
     lessonId: 'printing-several-things',
     explain: matchLine([
-      /^((?:\w+ *= *)?\w+\([^()]+)\), *((?:sep|end|key|reverse) *=[^()]+)$/,
-      '`$2` is part of the call, so it goes inside the brackets. Write `$1, $2)`.',
+      /^([^()]*\w\([^()]+)\),? *((?:sep|end|key|reverse|start) *=[^()]+?)(:?)$/,
+      '`$2` is part of the call, so it goes inside the brackets. Write `$1, $2)$3`.',
+    ]),
+  },
+  {
+    title: 'Choice in wrong order',
+    lessonId: 'else-and-elif',
+    explain: matchLine([
+      /^(\w+ *= *|return )if\b.*$/,
+      'To choose between two values, put the first one before the `if`: `$1a if condition else b`.',
     ]),
   },
   {

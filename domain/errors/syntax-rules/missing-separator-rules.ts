@@ -62,12 +62,12 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       if (!left || !right) return null;
-      const [argument] = captureGroups(
+      const [edge, argument] = captureGroups(
         context.line,
-        /\w (?:starts|ends)with ("[^"]*"|'[^']*'|\w+)/,
+        /\w (starts|ends) ?with ("[^"]*"|'[^']*'|\w+)/,
       );
       if (argument)
-        return `\`${right.text}\` is a method, so it needs a dot and brackets. Write \`${left.text}.${right.text}(${argument})\`.`;
+        return `\`${edge}with\` is a method, so it needs a dot and brackets. Write \`${left.text}.${edge}with(${argument})\`.`;
       const isMethodCall =
         findMethodOwners(right.text).length > 0 && context.line.includes(`${right.text}(`);
       return (
@@ -107,13 +107,19 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
     lessonId: 'printing-several-things',
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
-      if (!left || !right) return null;
+      const isAfterStrayBraces = left?.text === '}' && isOperandEnd(left.opener?.previous);
+      if (!left || !right || isAfterStrayBraces) return null;
       const cause = `\`${getOperandText(context, left)}\` and \`${right.text}\` have nothing between them.`;
       const line = left.lineNumber;
       if (line !== right.lineNumber)
         return { message: `${cause} Add a comma at the end of line ${line}.`, line };
 
       const callee = right.opener?.previous;
+      const next = context.tokens[context.tokens.indexOf(right) + 1];
+      const isUnknownWord =
+        right.kind === 'name' && !BUILTINS.has(right.text) && !isUsedElsewhere(context, right.text);
+      if (isUnknownWord && callee?.text === 'print' && !/^[=(.[]$/.test(next?.text ?? ''))
+        return `${cause} Put a comma or an operator between two values, and quotes around any words that are text.`;
       const isGroup =
         right.opener?.text === '(' &&
         (callee?.kind === 'keyword' ||
@@ -134,11 +140,9 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
           message: `${cause} Add a comparison such as \`==\`, or join two conditions with \`and\` or \`or\`.`,
           lessonId: 'comparisons',
         };
-      if (
-        right.kind !== 'name' ||
-        BUILTINS.has(right.text) ||
-        isUsedElsewhere(context, right.text)
-      ) {
+      if (!isUnknownWord) {
+        if (left.opener?.previous?.text === 'print' && !right.opener)
+          return `${cause} To show both, put them inside the brackets with a comma between them.`;
         return `${cause} Add ${left.previous ? 'an operator such as `+` or `*`' : '`=` to store a value, or brackets to call a function'}.`;
       }
       return `${cause} ${left.kind === 'name' ? 'If they are text, put quotes around them' : `If \`${right.text}\` is a unit or a note, remove it or put \`#\` before it`}; if not, add an operator.`;

@@ -1,5 +1,6 @@
 import { captureGroups, isName } from '@/domain/errors/expressions';
 import {
+  CONDITION_SIGN,
   OPERATOR_REPLACEMENTS,
   repairCondition,
   replaceOperators,
@@ -10,6 +11,9 @@ import { isOperandEnd } from '@/domain/errors/scan-program';
 
 /** `(a, b) => …`; the group is the parameters. */
 const ARROW_FUNCTION = /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/;
+
+/** `a && b` or `a || b` between plain names that do not look like booleans; the group is the symbol. */
+const DOUBLED_SET_OPERATOR = /\b(?!is_|has_)\w+ *([&|])\1 *(?!is_|has_)\w+\b(?![.(])/;
 
 /** Operators written as in mathematics or in another language. */
 export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
@@ -39,11 +43,25 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
       const [pattern, operator = ''] =
         OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
       if (!pattern || /^(?:if |while )?not *=/.test(line)) return null;
+      const [symbol] = captureGroups(line, DOUBLED_SET_OPERATOR);
+      if (symbol && !CONDITION_SIGN.test(line))
+        return {
+          message: `Python has no \`${symbol}${symbol}\`. Write \`${symbol}\` between two sets, or \`${operator}\` between two conditions.`,
+          lessonId: 'set-operations',
+        };
       const correctedLine = repairCondition(replaceOperators(line));
       const message = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`. Try \`${correctedLine}\`.`;
       if (/^[-+*/]/.test(operator)) return { message, lessonId: 'changing-a-variable' };
       return isName(operator) ? { message, lessonId: 'and-or-not' } : message;
     },
+  },
+  {
+    title: 'Bars instead of abs()',
+    lessonId: 'min-max-abs',
+    explain: matchLine([
+      /^(.*(?:[-+*/=(,<>]|\b(?:if|elif|while|return)) *)\|([^|]+)\|(.*)$/,
+      'Python gets the size of a number with `abs()`, not with bars. Write `$1abs($2)$3`.',
+    ]),
   },
   {
     title: 'Extra word in comparison',

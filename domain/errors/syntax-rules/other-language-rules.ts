@@ -14,7 +14,7 @@ const DECLARATION =
 
 /** `for (i = 0; …)`, `for i = 1 to 5` or `for i in 1..5`; the group is the counter. */
 const COUNTING_LOOP =
-  /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\w+ *(?:to |\.\.))/;
+  /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\(?\w+ *(?:to |\.\.))/;
 
 const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, lessonId: string][] = [
   [/^(?:else +if|else?if)\b/i, 'elif', 'else-and-elif'],

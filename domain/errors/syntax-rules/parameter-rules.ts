@@ -63,6 +63,8 @@ export const PARAMETER_RULES: ErrorRule[] = [
       const [first, second] = captureGroups(parameter, /^([A-Za-z_]\w*) +([A-Za-z_]\w*)/);
       if (/^(?:int|str|float|bool|list|[Ss]tring|double)$/.test(first))
         return `A parameter needs no type in front of it. Write just \`${second}\`.`;
+      if (second === 'and')
+        return `Parameters are separated by commas, not by \`and\`. Write \`${parameter.replace(/ and /g, ', ')}\`.`;
       if (first)
         return `\`${parameter}\` is not one name. Put a comma between parameters, \`${first}, ${second}\`, or join the words: \`${first}_${second}\`.`;
       return `The brackets of a \`def\` line hold plain names, so \`${parameter}\` cannot go there. Use a name, and give the value when you call the function.`;

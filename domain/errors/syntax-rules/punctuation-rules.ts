@@ -84,7 +84,10 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     lessonId: 'reading-an-error',
     explain: ({ before, marked, line }) => {
       return (
-        (/\D\. *$/.test(before) || marked === '.' || /["')]\. *["'(]/.test(line)) &&
+        (/\D\. *$/.test(before) ||
+          marked === '.' ||
+          /\.\d+\.$/.test(line) ||
+          /["')]\. *["'(]/.test(line)) &&
         'A dot must sit between a value and a name, as in `name.upper()`. Add what is missing, remove the dot, or use a comma to separate two values.'
       );
     },
@@ -92,7 +95,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   {
     title: 'Colon in wrong place',
     lessonId: 'if-statements',
-    explain: ({ marked, line, error, tokens, before, statement }) => {
+    explain: ({ marked, line, error, tokens, before, after, statement }) => {
       const isHeader =
         /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/.test(
           line,
@@ -103,6 +106,8 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
         return `Only a line that starts a block, such as \`if\` or \`def\`, ends with a colon. Write \`${line.slice(0, -1)}\`.`;
       }
       if (marked !== ':' && !/for annotation|can be annotated/.test(error.message)) return null;
+      if (/[\d)] $/.test(before) && /^ \d/.test(after))
+        return 'Python divides with `/`, not with a colon. To separate two values, use a comma.';
       if (/\(_*$/.test(maskBrackets(before)))
         return 'A colon cannot go between round brackets. Separate values with a comma, or use square brackets for a slice.';
       if (isHeader)
@@ -160,6 +165,6 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     lessonId: 'naming-things',
     explain: ({ marked }) =>
       /^(?:as|from|async|lambda|yield|nonlocal|finally)$/.test(marked) &&
-      `\`${marked}\` is one of Python's own words, and it has no meaning in this position. Remove it, or choose another word if you meant a name.`,
+      `\`${marked}\` is one of Python's own words, and it has no meaning in this position. Put it in quotes if it is text, choose another word for a name, or remove it.`,
   },
 ];

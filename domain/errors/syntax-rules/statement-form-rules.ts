@@ -7,7 +7,7 @@ const OPTION_THEN_VALUE =
 
 /** A name that is not a keyword, followed by a literal or a common call: `age 30`. */
 const NAME_THEN_VALUE =
-  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|\d)[^=:]*)$/;
+  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|(?!\d+ [a-z])\d)[^=:]*)$/;
 
 /** Statements whose parts are recognisable but in the wrong form. */
 export const STATEMENT_FORM_RULES: ErrorRule[] = [

@@ -80,7 +80,7 @@ export const STRING_RULES: ErrorRule[] = [
     explain: ({ before, marked, after, lines, lineNumber }) => {
       const [quote, rest] = captureGroups(unmaskText(marked + after), /(["'])(.*)/);
       const isAtEnd = /^[)\]:\s]*$/.test(rest);
-      if (isAtEnd && before.endsWith(quote))
+      if (isAtEnd && /["']$/.test(unmaskText(before)))
         return `This line ends with a \`${quote}\` that has no partner. Remove it, or add the one that is missing.`;
       if (before.includes(quote))
         return `One \`${quote}\` on this line has no partner. Check that every piece of text has a quote at its start and another at its end.`;

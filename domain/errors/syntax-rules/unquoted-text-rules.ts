@@ -8,6 +8,10 @@ import { BUILTINS } from '@/domain/syntax/python-names';
 
 const CALL_WITH_BARE_WORDS = /\b(print|input|\w+Error|Exception) *\(([A-Za-z][^"'()[\]=+*/<>]*)\)/;
 
+/** `C:\notes`, `/home/notes`, `https://…` or `@example.com` as a value; the group is the path. */
+const UNQUOTED_PATH =
+  /^[^"']*[=(] *((?:[A-Za-z]:[\\/]|https?:\/\/|@(?=\w+\.)|[.~]+\/|\/\w+\/)[^"' ,()]*)(?:[,)].*)?$/;
+
 const SYMBOLS = /(?:[-+*/=.:;!?@&|%^~$£€<>]+?|,)/;
 
 /** Positions that expect text. The groups are the code before the text, and the text. */
@@ -20,6 +24,7 @@ const TEXT_POSITIONS = Object.values({
   joinedText: /^(.*? \+ )(SYMBOLS)(?= \+ |\)|$)/,
   comparedText: /^(.*? [=!]= )(SYMBOLS)(?=:$)/,
   searchedText: /^(.*?\b(?:if|elif|and|or|not) )(SYMBOLS)(?= (?:not )?in )/,
+  defaultValue: /^(def .*?\w *= *)([-+*/.~]{1,2})(?= *[,)])/,
   dateFormat: /^(.*?\.str[fp]time\((?:\w+, *)?)(%[^"')]*)(?=\))/,
 }).map(({ source }) => new RegExp(source.split('SYMBOLS').join(SYMBOLS.source)));
 
@@ -33,6 +38,16 @@ function findBareSymbol({
   return [head, symbol, line.slice(head.length + symbol.length)];
 }
 
+/** Quotes `text`, as an f-string if it has braces, and leaves out a last word in `variableNames`. */
+function quoteWords(text: string, variableNames: string[]): string {
+  if (/\{.+\}/.test(text)) return `f"${text.replace(/^f(?![a-z]) */, '')}"`;
+  const [label, lastWord] = captureGroups(text, /^(.+?),? +(\w+)$/);
+  const isNoun = /\b(?:your|my|the|an?)$/i.test(label);
+  return lastWord && variableNames.includes(lastWord) && !isNoun
+    ? `"${label}", ${lastWord}`
+    : `"${text}"`;
+}
+
 /** Words and symbols that were meant as text. */
 export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
   {
@@ -43,6 +58,17 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
       if (!bareSymbol) return null;
       const [head, symbol, rest] = bareSymbol;
       return `Without quotes, Python reads \`${symbol}\` as code. To use it as text, write \`${head}"${symbol}"${rest}\`.`;
+    },
+  },
+  {
+    title: 'Path without quotes',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ line }) => {
+      const [path] = captureGroups(line, UNQUOTED_PATH);
+      const escapedPath = path.replace(/\\+/g, '\\\\');
+      return (
+        path && `A path or an address is text, so it needs quotes. Write \`"${escapedPath}"\`.`
+      );
     },
   },
   {
@@ -69,7 +95,7 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
       return (
         !knownNames.includes(firstWord) &&
         !isBareCall &&
-        `Without quotes, Python reads these words as code. Put quotes around the text: \`${name}("${text}")\`.`
+        `Without quotes, Python reads these words as code. Put quotes around the text: \`${name}(${quoteWords(text, name === 'print' ? knownNames : [])})\`.`
       );
     },
   },

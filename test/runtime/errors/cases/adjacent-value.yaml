@@ -124,3 +124,43 @@
       in `print("…")` to show it.
     line: 2
     lessonId: comments
+
+- code: |
+    size = 3
+    if size instanceof int:
+        pass
+  expected:
+    title: Word instead of operator
+    message: '`isinstance` is a function, so both values go in its brackets. Write `isinstance(size, int)`.'
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    size = 3
+    if size is above 2:
+        pass
+  expected:
+    title: Word instead of operator
+    message: Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.
+    line: 2
+    lessonId: comparisons
+
+- code: |
+    if 1 to 5:
+        pass
+  expected:
+    title: Word instead of operator
+    message: Python has no `to`. Chain two comparisons instead, as in `10 <= age <= 20`.
+    line: 1
+    lessonId: comparisons
+
+- code: |
+    total = 0
+    add 5 to total
+  expected:
+    title: Sentence read as code
+    message:
+      Python tries to run these words as code. Start the line with `#` if it is a note, or put it
+      in `print("…")` to show it.
+    line: 2
+    lessonId: comments

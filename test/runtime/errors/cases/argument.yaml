@@ -141,8 +141,8 @@
     print(x = 5)
   expected:
     title: Unknown parameter name
-    message: '`print` has no parameter called `x`. To show a value, leave out `x=`; to change the
-      spacing, use `sep=` or `end=`.'
+    message: In a call, one `=` names a parameter, and `print` has none called `x`. Write `==` to
+      compare, or change `x` on a line of its own.
     line: 2
     lessonId: defaults-and-keywords
 
@@ -381,3 +381,25 @@
     message: The inner brackets make `(1, 2)` one value, so nothing is left for `b`. Write `f(1, 2)`.
     line: 3
     lessonId: parameters
+
+- code: |
+    from collections import deque
+    deque([1]).pop(0)
+  expected:
+    title: Wrong number of values
+    message: '`pop()` takes no values, but was given 1. To take the first item of a deque, use
+      `.popleft()`.'
+    line: 2
+    lessonId: parameters
+
+- code: |
+    def show(*details):
+        pass
+    show(age=3)
+  expected:
+    title: Unknown parameter name
+    message:
+      '`show` has no parameter called `age`. `*details` only collects unnamed values; for named
+      ones, write `**details`.'
+    line: 3
+    lessonId: defaults-and-keywords

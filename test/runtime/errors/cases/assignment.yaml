@@ -100,3 +100,40 @@
       calculation. Try `x_y`.
     line: 1
     lessonId: naming-things
+
+- code: |
+    pass mark = 40
+  expected:
+    title: Space in a name
+    message: A name cannot contain spaces. Write `pass_mark` instead of `pass mark`.
+    line: 1
+    lessonId: naming-things
+
+- code: |
+    a = b = 0
+    a += 1 and b += 2
+  expected:
+    title: Two assignments, one line
+    message:
+      This line has two assignments. Put each one on a line of its own, or use `==` if you meant
+      to compare.
+    line: 2
+    lessonId: variables
+
+- code: |
+    low and high = 0
+  expected:
+    title: Two assignments, one line
+    message:
+      This line has two assignments. Put each one on a line of its own, or use `==` if you meant
+      to compare.
+    line: 1
+    lessonId: variables
+
+- code: |
+    sizes = {word = len(word) for word in ["a"]}
+  expected:
+    title: Equals sign in dictionary
+    message: In a dictionary, a colon joins each key to its value. Write `:` instead of `=`.
+    line: 1
+    lessonId: dictionaries

@@ -184,7 +184,7 @@
     name = "Al"
     print("Hi". name)
   expected:
-    title: Dot instead of comma
+    title: Dot between two values
     message:
       '`"Hi"` and `name` are two separate values, with a dot between them. Use a comma: `"Hi",
       name`.'
@@ -302,3 +302,50 @@
     message: '`f` is an open file, which has no `.print`. Use `f.write(text + "\n")` instead.'
     line: 2
     lessonId: reading-a-file
+
+- code: |
+    user = "al"
+    host = "org"
+    address = user.host
+  expected:
+    title: Dot between two values
+    message:
+      'A dot does not join `user` and `host`. Use `+`, with quotes for a dot that is text: `user
+      + "." + host`.'
+    line: 3
+    lessonId: printing-several-things
+
+- code: |
+    ages = {"Al": 3}
+    name = "Al"
+    age = ages.name
+  expected:
+    title: Dot on a dictionary
+    message: '`ages` is a dictionary, so its values are reached with square brackets. Write `ages[name]`.'
+    line: 3
+    lessonId: dictionaries
+
+- code: |
+    class Log:
+        def __init__(self):
+            self.laps = []
+        def add(self, laps):
+            laps.append(laps)
+    Log().add(2)
+  expected:
+    title: Method of another type
+    message:
+      "`laps` holds the number `2`, but `.append()` works on a list. For the object's own `laps`,
+      write `self.laps`."
+    line: 5
+    lessonId: changing-a-list
+
+- code: |
+    names = ["Al"]
+    for name in names:
+        print(names.length)
+  expected:
+    title: Python does this differently
+    message: '`names` is a list, which has no `.length`. Use `len(names)` instead.'
+    line: 3
+    lessonId: changing-a-list

@@ -86,3 +86,22 @@
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
     lessonId: reading-an-error
+
+- code: |
+    width = 5
+    print(# * width)
+  expected:
+    title: Comment hides the bracket
+    message:
+      '`#` starts a comment, so Python skips the rest of this line, including the `)`. Put the
+      `#` in quotes if it is text, or move it outside the brackets.'
+    line: 2
+    lessonId: comments
+
+- code: |
+    print("a"  # the title (short)
+  expected:
+    title: Bracket never closed
+    message: The `(` after `print` is opened but never closed. Add the missing `)` where that part ends.
+    line: 1
+    lessonId: reading-an-error

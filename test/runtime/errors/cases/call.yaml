@@ -68,3 +68,13 @@
     message: '`xs.copy` is called with round brackets, not square ones. Write `xs.copy()[:]`.'
     line: 2
     lessonId: defining-a-function
+
+- code: |
+    print(max(["a", "bc"], len))
+  expected:
+    title: Function needs key=
+    message:
+      Without `key=`, `max()` treats the function as one more value to compare. Write `max(["a",
+      "bc"], key=len)`.
+    line: 1
+    lessonId: sorting

@@ -180,3 +180,11 @@
     message: Python does not know the symbol `½`. Write the number as a decimal, such as `1.5`.
     line: 1
     lessonId: numbers-and-arithmetic
+
+- code: |
+    print(4x12)
+  expected:
+    title: Letters touching a number
+    message: Python multiplies with `*`, not `x`. Write `4 * 12`.
+    line: 1
+    lessonId: numbers-and-arithmetic

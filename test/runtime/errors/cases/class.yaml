@@ -230,3 +230,16 @@
       `Colour["NAME"]` looks up by name.
     line: 4
     lessonId: enums-and-match
+
+- code: |
+    class Pet:
+        pass
+    class Cat(Pet()):
+        pass
+  expected:
+    title: Parent must be a class
+    message:
+      '`Pet()` makes an object, but a parent must be the class itself. Write `Pet` without its
+      own brackets.'
+    line: 3
+    lessonId: subclasses

@@ -44,10 +44,10 @@
     print(d["a"])
   expected:
     title: Position must be whole
-    message: '`d` holds the text `''{"a": 1}''`, which has numbered positions, not keys like a
-      dictionary. Use a position such as `[0]`, or check that this is the value you meant.'
+    message: '`d` looks like JSON, but it is still plain text, which has no keys. Turn it into data
+      first with `json.loads(d)`.'
     line: 3
-    lessonId: nested-data
+    lessonId: json
 
 - code: |
     people = [{"name": "Al"}]
@@ -200,3 +200,33 @@
       `sizes[0][2]` for an item inside an item.
     line: 2
     lessonId: slicing-strings
+
+- code: |
+    email = "al@b.org"
+    print(email[:"@"])
+  expected:
+    title: Slice needs whole numbers
+    message: '`"@"` is text, but a slice needs positions. Get its position with `email.index("@")`.'
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    stop = "2"
+    print("tea"[:stop])
+  expected:
+    title: Slice needs whole numbers
+    message: '`stop` holds the text `"2"`, but a slice needs positions. Convert it with `int(stop)`.'
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    import csv
+    for row in csv.reader(["name,age"]):
+        print(row["age"])
+  expected:
+    title: Position must be whole
+    message:
+      '`csv.reader` gives each row as a list, so `row` has no column names. Use `csv.DictReader`
+      instead, or a position such as `[0]`.'
+    line: 3
+    lessonId: csv

@@ -40,8 +40,8 @@
   expected:
     title: Comprehension out of order
     message:
-      A comprehension has no commas or colons between its parts. Write it as `[value for item in
-      items if condition]`.
+      A comprehension has no commas or colons between or after its parts. Write it as `[value for
+      item in items if condition]`.
     line: 1
     lessonId: list-comprehensions
 
@@ -98,3 +98,28 @@
     message: '`max` is called with round brackets, not square ones. Write `max(…)`.'
     line: 1
     lessonId: defining-a-function
+
+- code: |
+    squares = [
+        n * n
+        for n in range(4):
+    ]
+  expected:
+    title: Comprehension out of order
+    message:
+      A comprehension has no commas or colons between or after its parts. Write it as `[value for
+      item in items if condition]`.
+    line: 3
+    lessonId: list-comprehensions
+
+- code: |
+    ages = {}
+    name = "Al"
+    ages.update(name: 30)
+  expected:
+    title: Dictionary needs curly brackets
+    message:
+      'A `key: value` pair only works between curly brackets. To add one entry, write `ages[name]
+      = 30`.'
+    line: 3
+    lessonId: dictionaries

@@ -154,3 +154,14 @@
       exponent.'
     line: 1
     lessonId: converting-types
+
+- code: |
+    room = 4
+    print(int("Room ") + room)
+  expected:
+    title: Text is not numeric
+    message:
+      '`int()` cannot turn the text `"Room "` into a number. To join it to a number, leave out
+      `int()` and convert the number with `str()`.'
+    line: 2
+    lessonId: converting-types

@@ -95,3 +95,40 @@
       comma.
     line: 1
     lessonId: lists
+
+- code: |
+    price = "£4"
+    price.strip("£")
+    print(int(price))
+  expected:
+    title: Result was not stored
+    message:
+      '`price.strip("£")` on line 2 makes a new value, but leaves `price` as it was. Write `price
+      = price.strip("£")`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    weeks = input()
+    days = weeks * 7
+    print(days + 1)
+  stdin:
+    - '2'
+  expected:
+    title: Text repeated, not multiplied
+    message:
+      '`weeks` is text from `input()`, so `weeks * 7` on line 2 only repeats it. Use `int(weeks)`
+      there.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    days = ["Mon, Tue"]
+    print(days[1])
+  expected:
+    title: Items share their quotes
+    message:
+      '`["Mon, Tue"]` on line 1 has only one item, because its commas are inside the quotes. Give
+      each item its own pair of quotes.'
+    line: 1
+    lessonId: lists

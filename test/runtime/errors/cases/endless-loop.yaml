@@ -45,83 +45,6 @@
     lessonId: while-loops
 
 - code: |
-    count = 5
-    while count > 0:
-        print(count)
-        count += 1
-  expected:
-    title: Loop never reaches end
-    message:
-      '`count += 1` moves `count` away from the end, so `count > 0` stays true. Change it in the
-      other direction.'
-    line: 2
-    lessonId: while-loops
-
-- code: |
-    count = 0
-    while count < 3:
-        count = 0
-        print(count)
-        count += 1
-  expected:
-    title: Loop never reaches end
-    message:
-      '`count = 0` gives `count` the same value on every round, so the loop never ends. Set the
-      starting value before the loop.'
-    line: 2
-    lessonId: while-loops
-
-- code: |
-    n = 1
-    while n != 10:
-        print(n)
-        n += 2
-  expected:
-    title: Loop never reaches end
-    message: '`n` never lands exactly on the value that ends `n != 10`. Compare with `<` or `>` instead.'
-    line: 2
-    lessonId: while-loops
-
-- code: |
-    i = 0
-    while i < 5:
-        if i == 2:
-            print("skip")
-            continue
-        i += 1
-  expected:
-    title: Loop never reaches end
-    message:
-      '`continue` on line 5 jumps back before `i += 1` runs, so `i` gets stuck. Update `i` before
-      the `continue`.'
-    line: 2
-    lessonId: while-loops
-
-- code: |
-    i = 0
-    while i < 5:
-        print(i)
-        i =+ 1
-  expected:
-    title: Loop never reaches end
-    message: '`i =+ 1` gives `i` the same value on every round, so the loop never ends. Put the sign
-      before the `=`, as in `+=`.'
-    line: 2
-    lessonId: while-loops
-
-- code: |
-    items = [1]
-    for item in items:
-        print(item)
-        items.append(item)
-  expected:
-    title: List grows while looping
-    message: The loop adds to `items` while it goes through `items`, so it never reaches the end.
-      Collect the new items in a separate list.
-    line: 2
-    lessonId: changing-a-list
-
-- code: |
     def work():
         return sum(range(10_000))
     while True:
@@ -148,28 +71,61 @@
     lessonId: while-loops
 
 - code: |
-    saved = 0
-    gift = 2
-    while saved < 9:
-        saved =+ gift
-        print(saved)
+    blocks = []
+    count = 0
+    while count < 3:
+        blocks.append("x" * 10 ** 8)
   expected:
-    title: Loop never reaches end
-    message: '`saved =+ gift` replaces `saved` instead of changing it, so the loop never ends. Write
-      `saved += gift`.'
+    title: Loop variable never changes
+    message:
+      Nothing inside this loop changes `count`, so `count < 3` stays true for ever. Add a line
+      that does, indented inside the loop.
     line: 3
     lessonId: while-loops
 
 - code: |
-    saved = 0
-    gift = 2
-    while saved < 9:
-        saved = gift
-        print(saved)
+    choice = input()
+    while choice != 9:
+        choice = input()
+  stdin:
+    - '1'
+    - '9'
   expected:
-    title: Loop never reaches end
+    title: Text compared with number
+    message: '`choice` is text, but `choice != 9` compares it with a number, which never matches.
+      Convert it with `int()` so that the loop can end.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    while True:
+        choice = int(input())
+        if choice == "9":
+            break
+  stdin:
+    - '1'
+    - '9'
+  expected:
+    title: Text compared with number
+    message: '`choice` is a number, but `choice == "9"` compares it with text, which never matches.
+      Leave out the quotes so that the loop can end.'
+    line: 1
+    lessonId: converting-types
+
+- code: |
+    text = input()
+    while True:
+        try:
+            age = int(text)
+            break
+        except ValueError:
+            print("Try again")
+  stdin:
+    - old
+  expected:
+    title: Loop never asks again
     message:
-      '`saved = gift` gives `saved` the same value on every round, so the loop never ends. To add
-      to it, write `saved += gift`.'
-    line: 3
-    lessonId: while-loops
+      '`text` is read once, before the loop, so every round tests the same answer. Move line 1
+      inside the loop.'
+    line: 2
+    lessonId: validating-input

@@ -2,7 +2,7 @@
     name = "Al"
     print(f "Hi {name}")
   expected:
-    title: f-string written incorrectly
+    title: Space before the quote
     message: The `f` must touch the opening quote. Write `print(f"Hi {name}")`.
     line: 2
     lessonId: f-strings
@@ -113,3 +113,41 @@
     message: 'Each field has a line of its own, with no comma after it. Write `x: int`.'
     line: 4
     lessonId: dataclasses
+
+- code: |
+    digits = r "\d+"
+  expected:
+    title: Space before the quote
+    message: The `r` must touch the opening quote. Write `digits = r"\d+"`.
+    line: 1
+    lessonId: regular-expressions
+
+- code: |
+    word = "tea"
+    print(word[1;len(word) - 1])
+  expected:
+    title: Slice needs a colon
+    message: A slice has a colon between its positions, and ends just before the second one. Write
+      `print(word[1:len(word) - 1])`.
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    for n, word in enumerate(["a"]), start=1:
+        pass
+  expected:
+    title: Setting outside the brackets
+    message: '`start=1` is part of the call, so it goes inside the brackets. Write `for n, word in
+      enumerate(["a"], start=1):`.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    age = 4
+    fee = if age < 5 0 else 3
+  expected:
+    title: Choice in wrong order
+    message: 'To choose between two values, put the first one before the `if`: `fee = a if condition
+      else b`.'
+    line: 2
+    lessonId: else-and-elif

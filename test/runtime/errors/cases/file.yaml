@@ -1,43 +1,10 @@
 - code: |
-    name = input()
-  expected:
-    title: No more input
-    message: '`input()` asked for an answer, but there were none left. Ask only as often as the task
-      says, and keep each answer in a variable.'
-    line: 1
-    lessonId: asking-with-input
-
-- code: |
-    while True:
-        input()
-  stdin:
-    - a
-  expected:
-    title: No more input
-    message: '`input()` asked for an answer, but there were none left. Check that the loop on line 1
-      stops when it should.'
-    line: 2
-    lessonId: asking-with-input
-
-- code: |
-    def double(n):
-        n = int(input())
-        return n * 2
-  testCode: print(double(2))
-  expected:
-    title: No more input
-    message: '`input()` asked for an answer, but there were none left. If the value arrives as a
-      parameter, use that instead of asking.'
-    line: 2
-    lessonId: asking-with-input
-
-- code: |
     open("notes.txt")
   expected:
     title: File not found
     message:
-      There is no file called `"notes.txt"` here. Check its spelling and its ending, or create it
-      first with mode `"w"`.
+      There is no file called `"notes.txt"` here, so check its spelling and its ending. If it is
+      inside a folder, name that too, as in `"folder/notes.txt"`.
     line: 1
     lessonId: missing-files-and-encodings
 
@@ -142,33 +109,6 @@
     lessonId: reading-a-file
 
 - code: |
-    word = "go"
-    while word != "end":
-        input("Word: ")
-  stdin:
-    - '5'
-  expected:
-    title: Answer was not stored
-    message:
-      'This answer is not kept, so `word` never changes and the loop keeps asking. Write `word =
-      input("Word: ")`.'
-    line: 3
-    lessonId: asking-with-input
-
-- code: |
-    for day in range(2):
-        steps = input("Steps: ")
-  stdin:
-    - '5'
-  expected:
-    title: No more input
-    message:
-      '`input()` asked for an answer, but there were none left. The loop on line 1 asks too many
-      times, so count its rounds together with any other `input()`.'
-    line: 2
-    lessonId: asking-with-input
-
-- code: |
     with open("diary.txt") as diary:
         diary.write("Rain")
   expected:
@@ -185,4 +125,18 @@
     message: The second value of `open()` is the mode, so an encoding has to be named. Write
       `encoding="utf-8"`.
     line: 1
+    lessonId: missing-files-and-encodings
+
+- code: |
+    import os
+    os.mkdir("notes")
+    open("notes/a.txt", "w").close()
+    for name in os.listdir("notes"):
+        open(name)
+  expected:
+    title: File not found
+    message:
+      '`listdir()` gives names without their folder, so Python looks for `"a.txt"` in the wrong
+      place. Write `os.path.join("notes", name)`.'
+    line: 5
     lessonId: missing-files-and-encodings

@@ -123,3 +123,14 @@
     message: '`len` takes its value in round brackets, not after a dot. Write `len(pets)`.'
     line: 2
     lessonId: converting-types
+
+- code: |
+    pay = 10
+    pay += 1,250
+  expected:
+    title: Comma makes a tuple
+    message:
+      The comma makes `1,250` a group of separate numbers. Use a dot for decimals, and nothing
+      between thousands.
+    line: 2
+    lessonId: numbers-and-arithmetic

@@ -43,10 +43,10 @@
   expected:
     title: Nothing to go through
     message:
-      '`n` holds the decimal number `5.5`, which has no items to go through. Use a list or some
-      text here.'
+      '`max()` was given only one number, `n`, so it has nothing to compare. Give it a list, or
+      several values with commas between them.'
     line: 2
-    lessonId: lists
+    lessonId: min-max-abs
 
 - code: |
     print(sum(1, 2))
@@ -144,3 +144,23 @@
       `enumerate(xs)` to get pairs.'
     line: 2
     lessonId: unpacking
+
+- code: |
+    print(sum(3 + 4))
+  expected:
+    title: Nothing to go through
+    message:
+      '`3 + 4` is a whole number, which has no items to go through. Give `sum()` a whole list, or
+      leave it out and add with `+`.'
+    line: 1
+    lessonId: searching-and-summing
+
+- code: |
+    age = 4
+    if age in 1-9:
+        pass
+  expected:
+    title: Dash instead of range
+    message: '`1-9` is a subtraction, not a range of numbers. Write `1 <= age <= 9`.'
+    line: 2
+    lessonId: comparisons

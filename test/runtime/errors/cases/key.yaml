@@ -166,3 +166,14 @@
     message: Square brackets take one key and no default. For a default, write `d.get("b", 0)`.
     line: 2
     lessonId: missing-keys
+
+- code: |
+    board = {(0, 0): "x"}
+    print(board[1, 2])
+  expected:
+    title: Key not found
+    message:
+      '`board` has no key `(1, 2)`, only `(0, 0)`. Test first with `if (1, 2) in board:`, or use
+      `board.get((1, 2))`.'
+    line: 2
+    lessonId: missing-keys

@@ -86,3 +86,13 @@
     message: Python has nothing called `skip`. Use `continue` instead.
     line: 2
     lessonId: reading-an-error
+
+- code: |
+    def greet(name: string):
+        pass
+    print(greet.__annotations__)
+  expected:
+    title: Python uses another word
+    message: Python has nothing called `string`. Use `str` instead.
+    line: 1
+    lessonId: reading-an-error

@@ -167,3 +167,20 @@
     message: A comprehension filters with `if`, not `and`. Write `print([x for x in xs if x > 1])`.
     line: 2
     lessonId: filtering
+
+- code: |
+    print(1, 2, sep("/"))
+  expected:
+    title: Named value needs =
+    message: '`sep` is a setting, not a function. Give it its value with `=`, as in `sep="-"`.'
+    line: 1
+    lessonId: defaults-and-keywords
+
+- code: |
+    pets = [{"age": 3}]
+    print(sorted(pets, key=pet["age"]))
+  expected:
+    title: key needs a function
+    message: '`key=` needs a function that picks the part to compare. Write `key=lambda pet: pet["age"]`.'
+    line: 2
+    lessonId: sorting

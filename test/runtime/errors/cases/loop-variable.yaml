@@ -66,3 +66,36 @@
     message: '`i` is a position in `rows`, not the item there. Write `rows[i][0]`.'
     line: 3
     lessonId: looping-with-enumerate
+
+- code: |
+    ages = [3, 9]
+    for age in ages:
+        if ages > 5:
+            pass
+  expected:
+    title: Whole list, not item
+    message:
+      '`ages` is the whole list, and the loop calls each of its items `age`. Use `age` here, or
+      `len(ages)` for how many there are.'
+    line: 3
+    lessonId: lists
+
+- code: |
+    pets = [{"age": 3}]
+    for pet in pets:
+        print(pets["age"])
+  expected:
+    title: Whole list, not item
+    message: '`pets` is the whole list, and the loop calls each of its items `pet`. Use `pet` here.'
+    line: 3
+    lessonId: lists
+
+- code: |
+    names = ["Al"]
+    for name in names:
+        print(names.upper())
+  expected:
+    title: Whole list, not item
+    message: '`names` is the whole list, and the loop calls each of its items `name`. Use `name` here.'
+    line: 3
+    lessonId: lists

@@ -48,3 +48,15 @@
       Rename `_init_`.
     line: 2
     lessonId: init-and-self
+
+- code: |
+    class Jar:
+        def fill(self, grams):
+            print(self.grams)
+    Jar().fill(2)
+  expected:
+    title: Parameter needs no self
+    message: '`grams` is a parameter of this method, not an attribute of the object. Write `grams`
+      without `self.`.'
+    line: 3
+    lessonId: methods

@@ -135,3 +135,34 @@
     message: A name cannot contain spaces. Write `first_name`.
     line: 2
     lessonId: naming-things
+
+- code: |
+    cost = 4
+    print("Cost") cost
+  expected:
+    title: Missing comma or operator
+    message:
+      '`print("Cost")` and `cost` have nothing between them. To show both, put them inside the
+      brackets with a comma between them.'
+    line: 2
+    lessonId: printing-several-things
+
+- code: |
+    cost = 4
+    print(cost pounds)
+  expected:
+    title: Missing comma or operator
+    message: '`cost` and `pounds` have nothing between them. Put a comma or an operator between two
+      values, and quotes around any words that are text.'
+    line: 2
+    lessonId: printing-several-things
+
+- code: |
+    name = "Al"
+    if name ends with "l":
+        pass
+  expected:
+    title: Missing dot
+    message: '`endswith` is a method, so it needs a dot and brackets. Write `name.endswith("l")`.'
+    line: 2
+    lessonId: cleaning-up-text

@@ -172,3 +172,15 @@
       error:` and then `error.days`.'
     line: 7
     lessonId: custom-exceptions
+
+- code: |
+    class Pet:
+        pass
+    cat = Pet()
+    cat.weight = 4
+    print(cat.wieght)
+  expected:
+    title: Attribute named differently
+    message: '`Pet` has `weight`, but this line asks for `wieght`. Use the same name in both places.'
+    line: 5
+    lessonId: methods

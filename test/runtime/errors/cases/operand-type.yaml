@@ -209,3 +209,38 @@
       item out, write `xs.remove("a")`.'
     line: 2
     lessonId: lists
+
+- code: |
+    words = ["a", "b"]
+    print("Words: " + words)
+  expected:
+    title: Text plus another type
+    message:
+      '`words` holds the list `[''a'', ''b'']`, and `+` only joins text to other text. Pick out
+      the text that you need from it, or write `" ".join(words)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    class Rope:
+        def __init__(self):
+            self.cm = 5
+        def __add__(self, other):
+            return self.cm + other
+    Rope() + Rope()
+  expected:
+    title: Class lacks this operator
+    message: '`other` is a whole `Rope` object, but `self.cm` is one attribute. Write `other.cm`.'
+    line: 5
+    lessonId: operators
+
+- code: |
+    ages = {"Al": 3}
+    ages += 1
+  expected:
+    title: Whole collection, not item
+    message:
+      "`ages` holds the dictionary `{'Al': 3}`, and `+` does not work between that and a whole
+      number. Pick one value by its key, as in `ages[key]`."
+    line: 2
+    lessonId: lists

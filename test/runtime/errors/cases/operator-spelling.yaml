@@ -174,3 +174,32 @@
     message: Python writes `&&` as `and`. Try `if not done and tries % 2 == 0:`.
     line: 1
     lessonId: and-or-not
+
+- code: |
+    mine = {1}
+    yours = {1, 2}
+    print(mine && yours)
+  expected:
+    title: Not a Python operator
+    message: Python has no `&&`. Write `&` between two sets, or `and` between two conditions.
+    line: 3
+    lessonId: set-operations
+
+- code: |
+    low = 3
+    print(|low - 10|)
+  expected:
+    title: Bars instead of abs()
+    message: Python gets the size of a number with `abs()`, not with bars. Write `print(abs(low - 10))`.
+    line: 2
+    lessonId: min-max-abs
+
+- code: |
+    n = 1
+    if n is not = 2:
+        pass
+  expected:
+    title: Not a Python operator
+    message: Python writes `is not =` as `!=`. Try `if n != 2:`.
+    line: 2
+    lessonId: comparisons

@@ -93,3 +93,30 @@
       `or`.'
     line: 2
     lessonId: and-or-not
+
+- code: |
+    town = "Hull"
+    print("To " & town)
+  expected:
+    title: Symbol means something else
+    message: Python joins text with `+`, not `&`. Write `"To " + town`.
+    line: 2
+    lessonId: joining-and-repeating
+
+- code: |
+    width = 3
+    print("width" / 2)
+  expected:
+    title: Variable in quotes
+    message: 'The quotes make `"width"` text. To use the variable, leave them out: `width`.'
+    line: 2
+    lessonId: variables
+
+- code: |
+    cost = 2.345
+    print(round("cost", 1))
+  expected:
+    title: Variable in quotes
+    message: 'The quotes make `"cost"` text. To use the variable, leave them out: `cost`.'
+    line: 2
+    lessonId: variables

@@ -154,3 +154,12 @@
     message: Two equals signs compare, and one sets a default value. Write `def brew(size, milk=True):`.
     line: 1
     lessonId: defaults-and-keywords
+
+- code: |
+    def add(a and b):
+        pass
+  expected:
+    title: Parameter needs a name
+    message: Parameters are separated by commas, not by `and`. Write `a, b`.
+    line: 1
+    lessonId: parameters

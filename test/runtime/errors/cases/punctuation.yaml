@@ -152,9 +152,8 @@
     a = 1 as b
   expected:
     title: Keyword out of place
-    message:
-      "`as` is one of Python's own words, and it has no meaning in this position. Remove it, or
-      choose another word if you meant a name."
+    message: "`as` is one of Python's own words, and it has no meaning in this position. Put it in
+      quotes if it is text, choose another word for a name, or remove it."
     line: 1
     lessonId: naming-things
 
@@ -181,3 +180,30 @@
       on its own line.
     line: 1
     lessonId: printing-several-things
+
+- code: |
+    print(12 : 4)
+  expected:
+    title: Colon in wrong place
+    message: Python divides with `/`, not with a colon. To separate two values, use a comma.
+    line: 1
+    lessonId: if-statements
+
+- code: |
+    rate = 1.5.
+  expected:
+    title: Dot in wrong place
+    message: A dot must sit between a value and a name, as in `name.upper()`. Add what is missing,
+      remove the dot, or use a comma to separate two values.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    name = "Al"
+    print(f"Hi" {name} "!")
+  expected:
+    title: Wrong kind of brackets
+    message: Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello
+      {name}"`.
+    line: 2
+    lessonId: f-strings

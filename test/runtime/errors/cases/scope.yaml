@@ -44,7 +44,7 @@
             print(self)
     Dog().bark()
   expected:
-    title: Missing self parameter
+    title: No self here
     message:
       '`bark` uses `self`, but has no parameter with that name. Make `self` its first parameter
       on line 2.'
@@ -58,7 +58,7 @@
     d = Dog("a")
     print(self.name)
   expected:
-    title: Missing self parameter
+    title: No self here
     message: '`self` only exists inside a method. Indent this line into one, or use the name of your
       object instead.'
     line: 5
@@ -96,5 +96,30 @@
   expected:
     title: Missing self before name
     message: '`count` belongs to the class, so a method cannot use it by its bare name. Write `A.count`.'
+    line: 4
+    lessonId: init-and-self
+
+- code: |
+    def show_pet(pet):
+        print(self.name)
+    show_pet(1)
+  expected:
+    title: No self here
+    message:
+      '`show_pet` is a plain function outside any class, so it has no `self`. Use its parameter,
+      `pet`, if that is the object, or make the function a method.'
+    line: 2
+    lessonId: init-and-self
+
+- code: |
+    class Pet:
+        @classmethod
+        def create(cls):
+            return self()
+    Pet.create()
+  expected:
+    title: No self here
+    message: '`create` is a class method, so it receives the class as `cls` and has no `self`. Write
+      `cls` here.'
     line: 4
     lessonId: init-and-self

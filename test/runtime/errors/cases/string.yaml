@@ -188,3 +188,11 @@
     message: Text cannot have both `b` and `f` before its opening quote. Keep only one of them.
     line: 1
     lessonId: f-strings
+
+- code: |
+    print('tea'")
+  expected:
+    title: Missing quote
+    message: This line ends with a `"` that has no partner. Remove it, or add the one that is missing.
+    line: 1
+    lessonId: quotes-and-escapes

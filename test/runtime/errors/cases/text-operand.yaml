@@ -66,7 +66,7 @@
   expected:
     title: Text compared with number
     message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you
-      meant, or compare `len(name)`.'
+      meant, or use its length: `len(name)`.'
     line: 2
     lessonId: converting-types
 
@@ -141,7 +141,8 @@
     print(name / 2)
   expected:
     title: Maths with text
-    message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you meant.'
+    message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you
+      meant, or use its length: `len(name)`.'
     line: 2
     lessonId: converting-types
 
@@ -205,4 +206,82 @@
       '`code` holds the text `"AB"`, so `1` cannot be added to it. Check that `code` is the value
       you meant, or write `"1"` to join the two as text.'
     line: 2
+    lessonId: converting-types
+
+- code: |
+    weeks = "3"
+    print(weeks * 7 + 2)
+  expected:
+    title: Text plus a number
+    message: '`weeks` holds the text `"3"`. Turn it into a number with `int(weeks)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    weeks = "3"
+    print(2 + (weeks * 7))
+  expected:
+    title: Text plus a number
+    message: '`weeks` holds the text `"3"`. Turn it into a number with `int(weeks)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    town = "Hull"
+    print(town - 2)
+  expected:
+    title: Maths with text
+    message: '`town` holds the text `"Hull"`. For its length, write `len(town)`; to leave out
+      characters, use a slice such as `town[1:]`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    town = "Hull"
+    print(f"{town>12}")
+  expected:
+    title: Format needs a colon
+    message: In an f-string, a colon comes before the format. Write `{town:>12}`.
+    line: 2
+    lessonId: formatting-numbers
+
+- code: |
+    kept = 0
+    for letter in "tea":
+        kept += letter
+  expected:
+    title: Text plus a number
+    message:
+      '`letter` holds the text `"t"`, but `kept` is a number. To collect text, start with `kept =
+      ""`; to count, add `1`.'
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    print("=" * "8")
+  expected:
+    title: Repeat count is text
+    message: '`"8"` is text. Remove the quotes to make it a number.'
+    line: 1
+    lessonId: joining-and-repeating
+
+- code: |
+    miles = "3"
+    print(miles * 1.6)
+  expected:
+    title: Maths with text
+    message: '`miles` holds the text `"3"`. Turn it into a number with `float(miles)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    name = "Al"
+    name.replace("A", "a")
+    print(name + 1)
+  expected:
+    title: Text plus a number
+    message:
+      '`name` holds the text `"Al"`, so `1` cannot be added to it. Check that `name` is the value
+      you meant, or write `"1"` to join the two as text.'
+    line: 3
     lessonId: converting-types

@@ -173,3 +173,45 @@
       = …` before this line.
     line: 1
     lessonId: variables
+
+- code: |
+    n = 3
+    if n is odd:
+        pass
+  expected:
+    title: Name has no value
+    message:
+      Python reads `odd` as a variable, but nothing has that name. To test for that, write `n % 2
+      == 1`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    town is "Hull"
+  expected:
+    title: Name has no value
+    message:
+      Python reads `town` as a variable, but nothing has that name. To store a value, write `town
+      = "Hull"`.
+    line: 1
+    lessonId: variables
+
+- code: |
+    word = "tea"
+    print(word[last])
+  expected:
+    title: Name has no value
+    message:
+      'Python reads `last` as a variable, but nothing has that name. Positions are numbers: `[0]`
+      is the first item, and `[-1]` is the last.'
+    line: 2
+    lessonId: variables
+
+- code: |
+    open(data/notes.txt)
+  expected:
+    title: File name needs quotes
+    message: Without quotes, Python reads `data` as a variable. A file name is text, so write
+      `"data/notes.txt"`.
+    line: 1
+    lessonId: reading-a-file

@@ -1,4 +1,14 @@
 - code: |
+    age = 4
+    print(f{age} years old)
+  expected:
+    title: Text without quotes
+    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
+      `print(f"{age} years old")`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
     print(Hello, world!)
   expected:
     title: Text without quotes
@@ -123,5 +133,50 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `%B` as code. To use it as text, write
       `print(date.today().strftime("%B"))`.
+    line: 2
+    lessonId: first-program
+
+- code: |
+    path = /home/al/notes.txt
+  expected:
+    title: Path without quotes
+    message: A path or an address is text, so it needs quotes. Write `"/home/al/notes.txt"`.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    file = open(D:\notes.txt)
+  expected:
+    title: Path without quotes
+    message: A path or an address is text, so it needs quotes. Write `"D:\\notes.txt"`.
+    line: 1
+    lessonId: quotes-and-escapes
+
+- code: |
+    def draw_line(mark=-):
+        pass
+  expected:
+    title: Symbol without quotes
+    message: Without quotes, Python reads `-` as code. To use it as text, write `def draw_line(mark="-"):`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    cost = 4
+    print(Total cost: cost)
+  expected:
+    title: Text without quotes
+    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
+      `print("Total cost:", cost)`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    name = "Al"
+    print(Enter your name)
+  expected:
+    title: Text without quotes
+    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
+      `print("Enter your name")`.'
     line: 2
     lessonId: first-program

@@ -222,3 +222,14 @@
       gives.'
     line: 2
     lessonId: unpacking
+
+- code: |
+    from collections import Counter
+    letter, count = Counter("aab").most_common(1)
+  expected:
+    title: Names and values differ
+    message:
+      '`letter, count` needs 2 values, but got 1. `most_common(1)` gives a list with one pair in
+      it, so add `[0]` after it.'
+    line: 2
+    lessonId: unpacking
