@@ -1,4 +1,5 @@
 import type { ErrorRule } from './rule';
+import { ANNOTATION_RULES } from './runtime-rules/annotation-rules';
 import { ARGUMENT_RULES } from './runtime-rules/argument-rules';
 import { ARGUMENT_TYPE_RULES } from './runtime-rules/argument-type-rules';
 import { ATTRIBUTE_RULES } from './runtime-rules/attribute-rules';
@@ -102,6 +103,7 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...DECORATOR_RULES,
   ...TEST_CODE_RULES,
   ...LINE_FORM_RULES,
+  ...ANNOTATION_RULES,
   ...SCOPE_RULES,
   ...UNASSIGNED_NAME_RULES,
   ...HIDDEN_NAME_RULES,

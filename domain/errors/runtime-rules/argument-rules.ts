@@ -3,11 +3,12 @@ import { type Definition, findDefinition } from '@/domain/errors/definitions';
 import {
   getFirstArgument,
   getReceiver,
+  isName,
   listArguments,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement } from '@/domain/errors/statements';
+import { findEnclosing, findStatement } from '@/domain/errors/statements';
 import { formatNames, getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
@@ -52,6 +53,14 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       const [firstArgument = ''] = argumentTexts;
       if (argumentTexts.length === 1 && /^\(.*,.*\)$/.test(firstArgument))
         return `The inner brackets make \`${firstArgument}\` one value, so nothing is left for ${names}. Write \`${name}${firstArgument}\`.`;
+      if (
+        isName(firstArgument) &&
+        findEnclosing(context.statement, 'def')?.text.includes(`(*${firstArgument}`)
+      )
+        return {
+          message: `\`${firstArgument}\` passes all its values as one tuple, so nothing is left for ${names}. Write \`*${firstArgument}\` to spread them out.`,
+          lessonId: 'args-and-kwargs',
+        };
       const advice =
         kind === 'positional'
           ? 'Add what is missing between the brackets of the call.'

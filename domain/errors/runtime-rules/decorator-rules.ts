@@ -51,9 +51,9 @@ export const DECORATOR_RULES: ErrorRule[] = [
   {
     title: 'Setter without its property',
     lessonId: 'properties',
-    pattern: /^name '\w+' is not defined|no attribute 'setter'/,
+    pattern: /^name '\w+' is not defined|no attribute 'set(?:ter)?'/,
     explain: ({ line, statement }) => {
-      if (/^@(?:property\.)?setter$/.test(line))
+      if (/^@(?:(?:property\.)?setter|\w+\.set)$/.test(line))
         return `A setter is marked with the name of its property. Write \`@${getDefinedName(statement?.next)}.setter\`.`;
       const [name] = captureGroups(line, /^@(\w+)\.setter/);
       return (

@@ -26,6 +26,15 @@ export const GROUPING_RULES: ErrorRule[] = [
     }),
   },
   {
+    title: 'Calculation needs brackets',
+    lessonId: 'datetime',
+    pattern: /^'datetime\.date(?:time)?' object has no attribute 'days'/,
+    explain: matchLine([
+      /^.*?([\w.]+ *- *[\w.]+)\.days\b.*$/,
+      '`.days` belongs to the gap between two dates, not to one date. Write `($1).days`.',
+    ]),
+  },
+  {
     title: 'Bracket closes too late',
     lessonId: 'powers-and-precedence',
     explain: matchOperands(

@@ -5,7 +5,7 @@ import { findMethodOwners, findModulesWith, MODULE_NAMES } from '@/domain/errors
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { getTypeName } from '@/domain/errors/values';
+import { getTypeName, isNumberType } from '@/domain/errors/values';
 import { BUILTIN_EXCEPTIONS, BUILTIN_FUNCTIONS } from '@/domain/syntax/python-names';
 
 const PYTHON_EQUIVALENTS = new Map(
@@ -67,6 +67,9 @@ const CALLED_EQUIVALENTS = new Map(
   }),
 );
 
+/** Methods that need an argument besides their receiver. */
+const SEARCH_METHOD = /^(?:find|index|count|startswith|endswith)$/;
+
 /** Returns the value on which the method `name`, called as a function, should have been called. */
 function findReceiver(context: ErrorContext, name: string, argumentTexts: string[]): string {
   const owners = findMethodOwners(name);
@@ -76,6 +79,8 @@ function findReceiver(context: ErrorContext, name: string, argumentTexts: string
   }
   const candidates = argumentTexts.filter((text) => owners.includes(getTypeName(context, text)));
   if (name === 'join') return candidates[0] ?? '" "';
+  const isOwnArgument = argumentTexts.length === 1 && SEARCH_METHOD.test(name);
+  if (isOwnArgument) return 'value';
   return candidates.find(isName) ?? argumentTexts[0] ?? 'value';
 }
 
@@ -105,6 +110,13 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
       const argumentTexts = listArguments(
         name + after.slice(0, maskBrackets(after).indexOf(')') + 1),
       );
+      const [firstArgument = ''] = argumentTexts;
+      if (isNumberType(getTypeName(context, firstArgument)) && owner === 'set') return null;
+      if (name === 'count' && argumentTexts.length === 1 && isName(firstArgument))
+        return {
+          message: `Python has no \`count()\` function. To count everything in it, write \`len(${firstArgument})\`.`,
+          lessonId: 'length-and-indexing',
+        };
       const receiver = findReceiver(context, name, argumentTexts);
       const call = `${receiver}.${name}(${argumentTexts.filter((text) => text !== receiver).join(', ')})`;
       if (name === 'join')

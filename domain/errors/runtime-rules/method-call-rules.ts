@@ -54,12 +54,16 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
     explain: (context, className, method, parameter) => {
       const receiver = getReceiver(context.marked);
       const isOnClass =
-        getValue(context, receiver)?.valueText.startsWith('<class') &&
+        (getValue(context, receiver)?.valueText.startsWith('<class') ||
+          findAssignment(context, receiver)?.value === className) &&
         findDefinition(context, `${className}.${method}`)?.parameters[0] === 'self';
       if (parameter !== 'self' && !isOnClass) return null;
-      if (method === '__init__')
+      if (
+        method === '__init__' ||
+        (receiver === className && method === context.error.functionName)
+      )
         return {
-          message: `Called on the class, \`__init__\` does not receive \`self\`. Write \`super().__init__(…)\` instead.`,
+          message: `Called on the class, \`${method}\` does not receive \`self\`. Write \`super().${method}(…)\` instead.`,
           lessonId: 'super',
         };
       const line = findAssignment(context, receiver)?.lineNumber;

@@ -61,25 +61,6 @@ export const SCOPE_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Colon instead of =',
-    lessonId: 'variables',
-    pattern: MISSING_NAME,
-    explain: ({ statements }, name) => {
-      const annotation = findStatement(
-        statements.filter(({ parent }) => getFirstWord(parent) !== 'class'),
-        /^NAME *:[^=]+$/,
-        name,
-      );
-      const value = annotation?.text.replace(/^\w+ *: */, '') ?? '';
-      return (
-        annotation && {
-          message: `The colon on line ${annotation.lineNumber} only describes \`${name}\`, and gives it no value. Write \`${name} = ${BUILTINS.has(value) ? '…' : value}\`.`,
-          line: annotation.lineNumber,
-        }
-      );
-    },
-  },
-  {
     title: 'No self here',
     lessonId: 'init-and-self',
     pattern: /^name '(self|cls)' is not defined/,

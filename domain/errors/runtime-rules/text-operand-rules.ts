@@ -14,6 +14,8 @@ import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/err
 /** A run of operators and plain operands, such as ` + 1 * rate`. */
 const ARITHMETIC_TERMS = /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/;
 
+const ISO_DATE_TEXT = /^'\d{4}-\d\d-\d\d'$/;
+
 /** Advises on `text`, which is used as a number but does not hold one. */
 function getWordAdvice({ marked }: ErrorContext, text: string): string {
   if (marked.startsWith(text) && /^ *-/.test(marked.slice(text.length)))
@@ -153,6 +155,16 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
         const isWord = [text, other].some(
           (operand) => getValue(context, operand.text) && !isNumericText(context, operand.text),
         );
+        if (
+          operator === '-' &&
+          ISO_DATE_TEXT.test(getValue(context, text.text)?.valueText ?? '') &&
+          isName(other.text)
+        )
+          return {
+            message:
+              'These dates are still text, which cannot be subtracted. Convert each one with `date.fromisoformat()` first.',
+            lessonId: 'datetime',
+          };
         if (isWord && operator === '-')
           return {
             message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',

@@ -6,6 +6,7 @@ import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { findLoopVariable } from '@/domain/errors/value-origins';
 import { formatNames, getTypeName } from '@/domain/errors/values';
 
 /** The comparison that an English word stands for, as in `number is even`. */
@@ -47,11 +48,18 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   if (subject && test)
     return `To test for that, write \`${negation}${test.replace('NAME', subject)}\`.`;
 
+  const [container] = captureGroups(before, /([\w.]+)\[[^[\]]*$/);
+  const isPosition = /^(?:str|list|tuple)$/.test(getTypeName(context, container));
+  const item = isPosition && findLoopVariable(context, container);
+  if (item)
+    return `To get each position as well, write \`for ${name}, ${item} in enumerate(${container})\`.`;
+
   const isWholeValue = /(?:[=([{,:+]|return) *$/.test(before) && /^ *(?:$|[)\]},:+])/.test(after);
   const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
   const mayBeText =
     isWholeValue &&
     !isInFString &&
+    !isPosition &&
     !/\b(?:len|range|int|float|sum|max|min|sorted)\($|^for /.test(before);
   if (relatedName)
     return `If you meant \`${relatedName}\`, use that name; if not, give \`${name}\` a value first${mayBeText ? ', or put it in quotes as text' : ''}.`;

@@ -24,7 +24,9 @@ export const VALUE_RULES: ErrorRule[] = [
     lessonId: 'looping-over-items',
     pattern: /values to unpack/,
     explain: (context) => {
-      const source = getUnpackedSource(context).replace(
+      const iterable = getUnpackedSource(context);
+      const origin = findAssignment(context, iterable)?.value ?? '';
+      const source = (origin.startsWith('sorted(') ? origin : iterable).replace(
         /\.(?:keys|values)\(\)$|^sorted\((\w+)\)$/,
         '$1',
       );

@@ -48,7 +48,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
         return null;
       const quote = left.text.slice(-1);
       if (left.text.length === 2)
-        return `Two quotes in a row open and close an empty text. Use a single \`${quote}\` at each end.`;
+        return `Two quotes in a row open and close an empty text. Use a single \`${quote}\` at each end${left.previous ? '' : ', or three for a docstring'}.`;
       if (left.opener && left.opener.text !== '(' && /[,:] *.$/.test(unmaskText(left.text)))
         return 'A quote is missing on this line, so text and code have swapped places. Check that each piece of text has a quote at both ends.';
       const hasLaterText = context.tokens.some(

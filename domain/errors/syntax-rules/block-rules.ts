@@ -17,12 +17,18 @@ function explainDetachedClause({
   statements,
   marked,
   before,
+  after,
 }: ErrorContext): RuleResult {
   if (!statement || before !== '' || !/^(?:else|elif|except|finally)$/.test(marked)) return null;
   if (marked === 'else' && getFirstWord(statement.parent) === 'match')
     return {
       message: 'A `match` has no `else`. Write `case _:` for every other value.',
       lessonId: 'enums-and-match',
+    };
+  if (marked === 'elif' && /^ \w+Error:$/.test(after))
+    return {
+      message: `Each kind of error gets an \`except\` of its own, not an \`elif\`. Write \`except${after}\`.`,
+      lessonId: 'several-exceptions',
     };
   const opening = /^el/.test(marked) ? 'if' : 'try';
   const lessonId = getKeywordLessonId(marked);

@@ -78,13 +78,13 @@ export const CALL_FORM_RULES: ErrorRule[] = [
     ]),
   },
   {
-    title: 'Old way to raise',
+    title: 'raise written incorrectly',
     lessonId: 'raise',
-    explain: ({ line }) => {
-      const [name, argument] = captureGroups(line, /^raise (\w+) *[,:] *(.+)/);
+    explain: ({ statement }) => {
+      const [name, argument] = captureGroups(statement?.text ?? '', /^raise (\w+) *[,:=] *(.+)/);
       return (
         name &&
-        `The message goes in brackets after the exception's name. Write \`raise ${name}(${argument})\`.`
+        `The message goes in brackets after the exception's name. Write \`raise ${name}${argument.startsWith('(') ? argument : `(${argument})`}\`.`
       );
     },
   },

@@ -15,6 +15,9 @@ const ARROW_FUNCTION = /(?:= *\(|key *= *|lambda )([\w, ]*?)\)? *[=-]>/;
 /** `a && b` or `a || b` between plain names that do not look like booleans; the group is the symbol. */
 const DOUBLED_SET_OPERATOR = /\b(?!is_|has_)\w+ *([&|])\1 *(?!is_|has_)\w+\b(?![.(])/;
 
+/** `text does not contain part`; the groups are the text and the part. */
+const NEGATED_CONTAINS = /\b(\w+) (?:does )?not (?:contain|include)s? ("[^"]*"|'[^']*'|\w+)/;
+
 /** Operators written as in mathematics or in another language. */
 export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   {
@@ -75,6 +78,9 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
     title: 'not in wrong place',
     lessonId: 'and-or-not',
     explain: ({ tokens, line }) => {
+      const [whole, part] = captureGroups(line, NEGATED_CONTAINS);
+      if (whole)
+        return `Python tests this with \`not in\`, and the part comes first. Write \`${part} not in ${whole}\`.`;
       if (/\bin not\b/.test(line))
         return `The two words go the other way round. Write \`${line.replace(/\bin not\b/, 'not in')}\`.`;
       if (/(?:[<>]|[=!]=) *not\b/.test(line))

@@ -164,3 +164,14 @@
       in `print("…")` to show it.
     line: 2
     lessonId: comments
+
+- code: |
+    def greet():
+        ""Say hello""
+  expected:
+    title: Quote ends text early
+    message:
+      Two quotes in a row open and close an empty text. Use a single `"` at each end, or three
+      for a docstring.
+    line: 2
+    lessonId: quotes-and-escapes

@@ -403,3 +403,17 @@
       ones, write `**details`.'
     line: 3
     lessonId: defaults-and-keywords
+
+- code: |
+    def add(a, b):
+        pass
+    def relay(*values):
+        add(values)
+    relay(1, 2)
+  expected:
+    title: Too few values given
+    message:
+      '`values` passes all its values as one tuple, so nothing is left for `b`. Write `*values`
+      to spread them out.'
+    line: 4
+    lessonId: args-and-kwargs

@@ -349,3 +349,11 @@
     message: '`names` is a list, which has no `.length`. Use `len(names)` instead.'
     line: 3
     lessonId: changing-a-list
+
+- code: |
+    print("a1".findall("1"))
+  expected:
+    title: Python does this differently
+    message: '`"a1"` is text, which has no `.findall`. Use `re.findall(pattern, "a1")` instead.'
+    line: 1
+    lessonId: cleaning-up-text

@@ -203,3 +203,16 @@
       and n < 9:`.'
     line: 2
     lessonId: and-or-not
+
+- code: |
+    try:
+        pass
+    except ValueError:
+        pass
+    elif TypeError:
+        pass
+  expected:
+    title: Branch has no start
+    message: Each kind of error gets an `except` of its own, not an `elif`. Write `except TypeError:`.
+    line: 5
+    lessonId: several-exceptions

@@ -25,7 +25,7 @@
 - code: |
     raise ValueError, "bad"
   expected:
-    title: Old way to raise
+    title: raise written incorrectly
     message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
     line: 1
     lessonId: raise
@@ -84,3 +84,11 @@
     message: '`write` needs round brackets around what you give it. Write `f.write("a")`.'
     line: 2
     lessonId: first-program
+
+- code: |
+    raise ValueError = ("too big")
+  expected:
+    title: raise written incorrectly
+    message: The message goes in brackets after the exception's name. Write `raise ValueError("too big")`.
+    line: 1
+    lessonId: raise

@@ -230,3 +230,15 @@
       instead, or a position such as `[0]`.'
     line: 3
     lessonId: csv
+
+- code: |
+    towns = ["Hull"]
+    town = "Hull"
+    print(towns[town])
+  expected:
+    title: Position must be whole
+    message:
+      '`town` holds the text `"Hull"`, but a position must be a whole number. To find where that
+      item is, write `towns.index(town)`.'
+    line: 3
+    lessonId: length-and-indexing

@@ -92,3 +92,17 @@
     message: A setter is marked with the name of its property. Write `@age.setter`.
     line: 2
     lessonId: properties
+
+- code: |
+    class Oven:
+        @property
+        def heat(self):
+            return 1
+        @heat.set
+        def heat(self, value):
+            pass
+  expected:
+    title: Setter without its property
+    message: A setter is marked with the name of its property. Write `@heat.setter`.
+    line: 5
+    lessonId: properties

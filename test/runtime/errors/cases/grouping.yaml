@@ -134,3 +134,14 @@
       between thousands.
     line: 2
     lessonId: numbers-and-arithmetic
+
+- code: |
+    from datetime import date
+    first = date(2025, 3, 1)
+    last = date(2025, 3, 9)
+    print(last - first.days)
+  expected:
+    title: Calculation needs brackets
+    message: '`.days` belongs to the gap between two dates, not to one date. Write `(last - first).days`.'
+    line: 4
+    lessonId: datetime

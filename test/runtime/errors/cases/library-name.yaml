@@ -96,3 +96,20 @@
     message: Python has nothing called `string`. Use `str` instead.
     line: 1
     lessonId: reading-an-error
+
+- code: |
+    word = "tea"
+    print(count(word))
+  expected:
+    title: Method used as function
+    message: Python has no `count()` function. To count everything in it, write `len(word)`.
+    line: 2
+    lessonId: length-and-indexing
+
+- code: |
+    print(find("@"))
+  expected:
+    title: Method used as function
+    message: '`find` is a method, so it goes after a value and a dot. Try `value.find("@")`.'
+    line: 1
+    lessonId: cleaning-up-text

@@ -60,3 +60,34 @@
       without `self.`.'
     line: 3
     lessonId: methods
+
+- code: |
+    class Tank:
+        def fill(self, litres):
+            pass
+    class Car:
+        def __init__(self):
+            self.tank = Tank
+        def refuel(self):
+            self.tank.fill(5)
+    Car().refuel()
+  expected:
+    title: Method needs an object
+    message: '`self.tank` is the class itself, because line 6 has no brackets after `Tank`. Write
+      `self.tank = Tank(…)` to make an object.'
+    line: 6
+    lessonId: methods
+
+- code: |
+    class Pet:
+        def speak(self):
+            pass
+    class Cat(Pet):
+        def speak(self):
+            Pet.speak()
+    Cat().speak()
+  expected:
+    title: Method needs an object
+    message: Called on the class, `speak` does not receive `self`. Write `super().speak(…)` instead.
+    line: 6
+    lessonId: super

@@ -203,3 +203,13 @@
     message: Python writes `is not =` as `!=`. Try `if n != 2:`.
     line: 2
     lessonId: comparisons
+
+- code: |
+    word = "tea"
+    if word does not contain "x":
+        pass
+  expected:
+    title: not in wrong place
+    message: Python tests this with `not in`, and the part comes first. Write `"x" not in word`.
+    line: 2
+    lessonId: and-or-not

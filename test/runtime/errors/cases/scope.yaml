@@ -30,15 +30,6 @@
     lessonId: dictionaries
 
 - code: |
-    age: 5
-    print(age)
-  expected:
-    title: Colon instead of =
-    message: The colon on line 1 only describes `age`, and gives it no value. Write `age = 5`.
-    line: 1
-    lessonId: variables
-
-- code: |
     class Dog:
         def bark(dog):
             print(self)

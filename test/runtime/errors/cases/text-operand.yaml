@@ -285,3 +285,14 @@
       you meant, or write `"1"` to join the two as text.'
     line: 3
     lessonId: converting-types
+
+- code: |
+    start = "2025-03-01"
+    end = "2025-03-09"
+    print(end - start)
+  expected:
+    title: Maths with text
+    message: These dates are still text, which cannot be subtracted. Convert each one with
+      `date.fromisoformat()` first.
+    line: 3
+    lessonId: datetime

@@ -215,3 +215,35 @@
       `"data/notes.txt"`.
     line: 1
     lessonId: reading-a-file
+
+- code: |
+    print(difference(3, 4))
+  expected:
+    title: Function never defined
+    message: '`difference` is called here, but is not defined or imported anywhere. Create it with
+      `def`, or check its spelling.'
+    line: 1
+    lessonId: defining-a-function
+
+- code: |
+    ages = [1]
+    for age in ages:
+        ages[i] = 0
+  expected:
+    title: Name has no value
+    message:
+      Python reads `i` as a variable, but nothing has that name. To get each position as well,
+      write `for i, age in enumerate(ages)`.
+    line: 3
+    lessonId: variables
+
+- code: |
+    word = "tea"
+    print(word[:gap])
+  expected:
+    title: Name has no value
+    message:
+      Python reads `gap` as a variable, but nothing has that name. Give it a value with `gap = …`
+      before this line.
+    line: 2
+    lessonId: variables

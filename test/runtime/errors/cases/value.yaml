@@ -233,3 +233,15 @@
       it, so add `[0]` after it.'
     line: 2
     lessonId: unpacking
+
+- code: |
+    ages = {"Alan": 3}
+    pairs = sorted(ages)
+    for name, age in pairs:
+        pass
+  expected:
+    title: Dictionary loop needs items()
+    message: This loop gets one thing at a time from the dictionary. To get each key with its value,
+      loop over `ages.items()`.
+    line: 3
+    lessonId: looping-over-items

@@ -1,0 +1,28 @@
+- code: |
+    def double(int: size):
+        return size * 2
+    double(1)
+  expected:
+    title: Name and type swapped
+    message: "A parameter's name comes before the colon, and its type after it. Write `size: int`."
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    def greet(name: "you"):
+        pass
+    greet()
+  expected:
+    title: Colon instead of =
+    message: A colon gives `name` a type hint, not a default value. Write `name="you"`.
+    line: 1
+    lessonId: defaults-and-keywords
+
+- code: |
+    age: 5
+    print(age)
+  expected:
+    title: Colon instead of =
+    message: The colon on line 1 only describes `age`, and gives it no value. Write `age = 5`.
+    line: 1
+    lessonId: variables
