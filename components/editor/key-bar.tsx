@@ -46,14 +46,22 @@ type CompletionRowProps = Pick<CodeEditorController, 'state' | 'vocabulary' | 'd
 function CompletionRow({ state, vocabulary, dispatch }: CompletionRowProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isScrolledRef = useRef(false);
 
   // The best completion of each new list is its first.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ x: 0, animated: false });
   }, [state]);
 
   return (
-    <ScrollView ref={scrollViewRef} {...SCROLLING_ROW_PROPS} contentContainerStyle={styles.chips}>
+    <ScrollView
+      ref={scrollViewRef}
+      {...SCROLLING_ROW_PROPS}
+      contentContainerStyle={styles.chips}
+      onScroll={({ nativeEvent }) => {
+        isScrolledRef.current = nativeEvent.contentOffset.x > 0;
+      }}
+    >
       {getCompletions(state, vocabulary).map(({ label, operation }, index) => (
         <Chip
           key={index}
