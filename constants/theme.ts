@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16 };
 export const RADIUS = { sm: 6, md: 12, pill: 999 };
 
 export const OUTLINE_WIDTH = 2;

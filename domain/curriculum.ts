@@ -35,6 +35,10 @@ export function findAdjacentLesson(
 }
 
 /** Step and card ids have the form `<lesson id>/<local id>`. */
+export function qualifyId(lessonId: string, localId: string): string {
+  return `${lessonId}/${localId}`;
+}
+
 export function extractLessonId(stepOrCardId: string): string {
   return stepOrCardId.slice(0, stepOrCardId.indexOf('/'));
 }

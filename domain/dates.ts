@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { LocalDate, Timestamp } from '@/types/learner';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const STORED_TIME_FORMAT = 'HH:mm';
+export const STORED_TIME_FORMAT = 'HH:mm';
 const DISPLAY_TIME_FORMAT = 'h:mm A';
 const MS_PER_DAY = 86_400_000;
 

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { InlineText, toPlainText } from '@/components/markdown/inline-text';
+import { InlineText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { Footer } from '@/components/ui/footer';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { SlideIn } from '@/components/ui/slide-in';
 import { XpBadge } from '@/components/ui/xp-badge';
+import { joinSpanText } from '@/domain/inline-spans';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { InlineSpan } from '@/types/content';
 
@@ -41,7 +42,7 @@ export function FeedbackFooter({
 }: FeedbackFooterProps): ReactNode {
   const { surface, text, icon } = isCorrect ? CORRECT_APPEARANCE : INCORRECT_APPEARANCE;
   const maxHeight = useWindowDimensions().height * MAX_EXPLANATION_HEIGHT_RATIO;
-  useAnnouncement(`${title} ${earnedXp > 0 ? `${earnedXp} XP. ` : ''}${toPlainText(explanation)}`);
+  useAnnouncement(`${title} ${earnedXp > 0 ? `${earnedXp} XP. ` : ''}${joinSpanText(explanation)}`);
   return (
     <SlideIn from="bottom">
       <Footer color={surface}>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineText, toPlainText } from '@/components/markdown/inline-text';
+import { InlineText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { joinSpanText } from '@/domain/inline-spans';
 import { useTheme } from '@/hooks/use-theme';
 import type { InlineSpan } from '@/types/content';
 
@@ -30,7 +31,7 @@ interface QuizChoiceProps {
 export function QuizChoice({ index, spans, state, onSelect }: QuizChoiceProps): ReactNode {
   const { colors } = useTheme();
   const marker = MARKERS[state];
-  const text = toPlainText(spans);
+  const text = joinSpanText(spans);
   const isCode = spans.every((span) => span.style === 'code');
   return (
     <BevelPressable

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { HighlightedCode } from '@/components/code/highlighted-code';
 import { OutputPanel } from '@/components/console/output-panel';
+import { countWidestLineColumns } from '@/domain/syntax/columns';
 
-import { countWidestLineColumns, FittedCodeFrame } from './fitted-code-frame';
+import { FittedCodeFrame } from './fitted-code-frame';
 
 const GUTTER_COLUMN_COUNT = 3;
 

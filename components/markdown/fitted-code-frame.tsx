@@ -4,14 +4,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
-import { CHARACTER_WIDTH_RATIO, countColumns } from '@/domain/syntax/columns';
+import { CHARACTER_WIDTH_RATIO } from '@/domain/syntax/columns';
 import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
 const MIN_FONT_SIZE_RATIO = 0.8;
-
-export function countWidestLineColumns(text: string): number {
-  return text.split('\n').reduce((widest, line) => Math.max(widest, countColumns(line)), 0);
-}
 
 /** A card whose code shrinks a little when that saves scrolling sideways on a narrow phone. */
 export function FittedCodeFrame({
@@ -22,14 +18,12 @@ export function FittedCodeFrame({
   children: ReactNode;
 }): ReactNode {
   const theme = useTheme();
-  const window = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [cardWidth, setCardWidth] = useState(
-    Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg,
+    Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg,
   );
   const textWidth = cardWidth - 2 * SPACING.lg;
-  const fittingSize = Math.floor(
-    textWidth / (columnCount * CHARACTER_WIDTH_RATIO * window.fontScale),
-  );
+  const fittingSize = Math.floor(textWidth / (columnCount * CHARACTER_WIDTH_RATIO * fontScale));
   const codeFontSize = clamp(
     fittingSize,
     Math.ceil(theme.codeFontSize * MIN_FONT_SIZE_RATIO),

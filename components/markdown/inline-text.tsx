@@ -43,10 +43,6 @@ export function InlineText({
   );
 }
 
-export function toPlainText(spans: InlineSpan[]): string {
-  return spans.map((span) => span.text).join('');
-}
-
 const useStyles = createThemedStyles((colors) => ({
   bold: { fontFamily: FONTS.bold },
   code: { fontFamily: FONTS.code },

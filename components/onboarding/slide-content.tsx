@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
-import { ListGroup } from '@/components/ui/list-row';
+import { ListGroup } from '@/components/ui/list-group';
 import { ACCENT_COLORS } from '@/constants/colors';
 import { DAILY_GOALS } from '@/constants/rewards';
 import { CARD_PADDING, SPACING } from '@/constants/theme';

@@ -1,18 +1,19 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
-import { toPlainText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Mascot } from '@/components/ui/mascot';
 import { ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { MAX_DAILY_REVIEW_XP } from '@/constants/rewards';
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
+import { joinSpanText } from '@/domain/inline-spans';
 import { hasReachedReviewXpCap } from '@/domain/rewards/awards';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -71,7 +72,7 @@ function MissedCardRow({ cardId }: { cardId: string }): ReactNode {
   const lesson = getLesson(curriculum, extractLessonId(cardId));
   const { front, stepId } = getById(loadLessonContent(lesson.id).cards, cardId);
   const question = front
-    .flatMap((block) => (block.kind === 'paragraph' ? toPlainText(block.spans) : []))
+    .flatMap((block) => (block.kind === 'paragraph' ? joinSpanText(block.spans) : []))
     .join(' ');
   return (
     <ListRow

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { formatTimeOfDay } from '@/domain/dates';
+import { formatTimeOfDay, STORED_TIME_FORMAT } from '@/domain/dates';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { TimePickerProps } from './time-picker';
@@ -15,9 +15,9 @@ export function NativeTimePicker({ label, time, onChangeTime }: TimePickerProps)
   const pickerProps = {
     mode: 'time',
     timeZoneName: 'UTC',
-    value: moment.utc(time, moment.HTML5_FMT.TIME).toDate(),
+    value: moment.utc(time, STORED_TIME_FORMAT).toDate(),
     onValueChange: (_event: unknown, date: Date) =>
-      onChangeTime(moment.utc(date).format(moment.HTML5_FMT.TIME)),
+      onChangeTime(moment.utc(date).format(STORED_TIME_FORMAT)),
   } as const;
 
   if (Platform.OS === 'android') {

@@ -5,7 +5,8 @@ import { BackButton, SearchButton } from '@/components/navigation/header-buttons
 import { AppText } from '@/components/ui/app-text';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';

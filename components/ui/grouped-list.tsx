@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 
-import { GroupSegment } from './list-row';
+import { GroupSegment } from './list-group';
 import { SectionHeader } from './section-header';
 
 export interface ListSection<Item> {

@@ -10,12 +10,12 @@ import { Icon } from './icon';
 interface IconTileProps {
   /** Without one the tile is greyed, as for anything locked. */
   accentColor?: string;
-  size?: number;
+  size: number;
   icon?: IconName;
   children?: ReactNode;
 }
 
-export function IconTile({ accentColor, size = 40, icon, children }: IconTileProps): ReactNode {
+export function IconTile({ accentColor, size, icon, children }: IconTileProps): ReactNode {
   const styles = useStyles();
   return (
     <View

@@ -16,7 +16,7 @@ import { Overlay, type OverlayProps } from './overlay';
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 900;
 
-interface SheetProps extends OverlayProps {
+interface SheetProps extends Omit<OverlayProps, 'onShown'> {
   footer?: ReactNode;
   /** Gives a virtualised list the full height. Otherwise the sheet fits and scrolls its content. */
   hasList?: boolean;
@@ -42,7 +42,7 @@ function SheetPanel({
   footer,
   hasList = false,
   children,
-}: Omit<SheetProps, 'isVisible'>): ReactNode {
+}: Omit<SheetProps, 'isVisible' | 'onHidden'>): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);

@@ -6,7 +6,7 @@ export const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
   ['{', '}'],
 ]);
 
-export function isOpeningBracket(text: string): boolean {
+function isOpeningBracket(text: string): boolean {
   return CLOSING_BRACKETS.has(text);
 }
 

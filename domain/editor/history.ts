@@ -1,6 +1,6 @@
 import type { EditorState } from './editor-state';
 
-export const MAX_UNDO_STEP_COUNT = 100;
+const MAX_UNDO_STEP_COUNT = 100;
 
 /** A `command` is anything but a plain keystroke: a key bar key, a completion, a paste. */
 export type EditKind = 'character' | 'whitespace' | 'deletion' | 'command';

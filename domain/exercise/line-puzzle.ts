@@ -1,4 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
+
+import { getCommonPrefixLength } from '@/domain/common-prefix';
 
 const MIN_PUZZLE_LINE_COUNT = 3;
 
@@ -13,15 +16,10 @@ function isCodeLine(line: string): boolean {
   return line.trim() !== '';
 }
 
-function countEqualLines(first: string[], second: string[]): number {
-  const mismatchIndex = first.findIndex((line, index) => line !== second[index]);
-  return mismatchIndex === -1 ? first.length : mismatchIndex;
-}
-
-/** The same order at every visit, and never the solution's. */
+/** Sorts by reversed text, so the order is the same at every visit. Never the order of `lines`. */
 function shuffleLines(lines: string[]): string[] {
   const sortedLines = sortBy(lines, (line) => [...line].reverse().join(''));
-  return countEqualLines(sortedLines, lines) === lines.length ? sortedLines.reverse() : sortedLines;
+  return isEqual(sortedLines, lines) ? sortedLines.reverse() : sortedLines;
 }
 
 /**
@@ -31,8 +29,9 @@ function shuffleLines(lines: string[]): string[] {
 export function createLinePuzzle(starterCode: string, solution: string): LinePuzzle | null {
   const starterLines = starterCode.trimEnd().split('\n');
   const lines = solution.trimEnd().split('\n');
-  let start = countEqualLines(lines, starterLines);
-  let end = lines.length - countEqualLines(lines.slice(start).reverse(), starterLines.reverse());
+  let start = getCommonPrefixLength(lines, starterLines);
+  let end =
+    lines.length - getCommonPrefixLength(lines.slice(start).reverse(), starterLines.reverse());
 
   const getPuzzleLines = (): string[] => lines.slice(start, end).filter(isCodeLine);
   while (getPuzzleLines().length < MIN_PUZZLE_LINE_COUNT && end - start < lines.length) {

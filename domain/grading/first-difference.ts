@@ -1,5 +1,7 @@
 import { diffArrays } from 'diff';
 
+import { getCommonPrefixLength } from '@/domain/common-prefix';
+
 import { trimOutput } from './trim-output';
 
 export interface MarkedOutput {
@@ -22,12 +24,6 @@ const TOKEN_PATTERN = /\d+\.\d+|[\wÀ-ɏ]+| +|[^]/gu;
 
 function splitTokens(text: string): string[] {
   return text.match(TOKEN_PATTERN) ?? [];
-}
-
-function getCommonPrefixLength(left: ArrayLike<string>, right: ArrayLike<string>): number {
-  let length = 0;
-  while (length < left.length && left[length] === right[length]) length += 1;
-  return length;
 }
 
 /** Returns the first run of differing words on each side, or null when the outputs match. */

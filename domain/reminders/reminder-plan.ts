@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { STORED_TIME_FORMAT } from '@/domain/dates';
 import type { Timestamp } from '@/types/learner';
 
 /** `weekday` is 1 for Sunday to 7 for Saturday, as in both platforms' calendars. */
@@ -21,7 +22,7 @@ export function planReminders(
   now: Timestamp,
   shouldSkipToday: boolean,
 ): ReminderTrigger[] {
-  const { hours: hour, minutes: minute } = moment.utc(time, moment.HTML5_FMT.TIME).toObject();
+  const { hours: hour, minutes: minute } = moment.utc(time, STORED_TIME_FORMAT).toObject();
   const weeklyTriggers = WEEKDAYS.map(
     (weekday) => ({ kind: 'weekly', weekday, hour, minute }) as const,
   );

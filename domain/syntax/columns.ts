@@ -24,3 +24,7 @@ export function countColumns(text: string): number {
     0,
   );
 }
+
+export function countWidestLineColumns(text: string): number {
+  return text.split('\n').reduce((widest, line) => Math.max(widest, countColumns(line)), 0);
+}

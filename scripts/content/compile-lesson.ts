@@ -1,5 +1,6 @@
 import omit from 'lodash/omit';
 
+import { qualifyId } from '@/domain/curriculum';
 import type { LessonContent, Step } from '@/types/content';
 
 import type { LessonSource, StepSource } from './schemas';
@@ -29,7 +30,7 @@ export function findCaretOffset(starterCode: string, solution: string): number {
 }
 
 function compileStep(lessonId: string, step: StepSource): Step {
-  const id = `${lessonId}/${step.id}`;
+  const id = qualifyId(lessonId, step.id);
   switch (step.kind) {
     case 'text':
     case 'code':
@@ -50,9 +51,9 @@ export function compileLesson(lesson: LessonSource): LessonContent {
     steps: lesson.steps.map((step) => compileStep(lesson.id, step)),
     cards: lesson.cards.map((card) => ({
       ...card,
-      id: `${lesson.id}/${card.id}`,
+      id: qualifyId(lesson.id, card.id),
       lessonId: lesson.id,
-      stepId: `${lesson.id}/${card.stepId}`,
+      stepId: qualifyId(lesson.id, card.stepId),
     })),
   };
 }

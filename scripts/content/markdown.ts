@@ -117,7 +117,3 @@ export function parseInlineMarkdown(source: string, lineSeparator = ' '): Inline
     .parseInline(source.trim(), {})
     .flatMap((token) => convertInline(token, lineSeparator));
 }
-
-export function joinSpanText(spans: InlineSpan[]): string {
-  return spans.map((span) => span.text).join('');
-}

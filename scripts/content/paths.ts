@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 
-export const CONTENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'content');
-export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'generated/content');
+export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated/content');

@@ -1,3 +1,5 @@
+import { qualifyId } from '@/domain/curriculum';
+
 import type { ContentIssue } from './content-issue';
 import type { ReadResult } from './read-yaml-file';
 import type { ExerciseSource, LessonSource } from './schemas';
@@ -19,7 +21,9 @@ export function resolveBasedOn(lessons: LessonSource[]): ReadResult<LessonSource
 
   function resolveExercise(lesson: LessonSource, step: ExerciseSource): ExerciseSource {
     if (step.basedOn === undefined) return step;
-    const baseStepId = step.basedOn.includes('/') ? step.basedOn : `${lesson.id}/${step.basedOn}`;
+    const baseStepId = step.basedOn.includes('/')
+      ? step.basedOn
+      : qualifyId(lesson.id, step.basedOn);
     const baseProgram = solutionsByStepId.get(baseStepId);
     if (baseProgram !== undefined) return prependProgram(step, baseProgram);
     issues.push({
@@ -35,7 +39,7 @@ export function resolveBasedOn(lessons: LessonSource[]): ReadResult<LessonSource
     steps: lesson.steps.map((step) => {
       if (step.kind !== 'exercise') return step;
       const exercise = resolveExercise(lesson, step);
-      solutionsByStepId.set(`${lesson.id}/${step.id}`, exercise.solution);
+      solutionsByStepId.set(qualifyId(lesson.id, step.id), exercise.solution);
       return exercise;
     }),
   }));

@@ -1,6 +1,7 @@
+import { qualifyId } from '@/domain/curriculum';
+import { joinSpanText } from '@/domain/inline-spans';
 import type { MarkdownBlock, SearchDocument } from '@/types/content';
 
-import { joinSpanText } from './markdown';
 import type { LessonSource, StepSource } from './schemas';
 
 function getBlockText(block: MarkdownBlock): string {
@@ -39,21 +40,21 @@ export function createSearchDocuments(lesson: LessonSource): SearchDocument[] {
   const stepDocuments = lesson.steps.map((step): SearchDocument => ({
     kind: step.kind,
     lessonId: lesson.id,
-    stepId: `${lesson.id}/${step.id}`,
+    stepId: qualifyId(lesson.id, step.id),
     title: step.title,
     text: getPlainText(step.body, getSearchableCode(step)),
   }));
   const cardDocuments = lesson.cards.map((card): SearchDocument => ({
     kind: 'card',
     lessonId: lesson.id,
-    stepId: `${lesson.id}/${card.stepId}`,
+    stepId: qualifyId(lesson.id, card.stepId),
     title: getPlainText(card.front),
     text: getPlainText(card.back),
   }));
   const lessonDocument: SearchDocument = {
     kind: 'lesson',
     lessonId: lesson.id,
-    stepId: `${lesson.id}/${lesson.steps[0]?.id}`,
+    stepId: qualifyId(lesson.id, lesson.steps[0]?.id ?? ''),
     title: lesson.title,
     text: '',
   };

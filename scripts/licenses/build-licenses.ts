@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
+
 import { compileLicenses, listLibraries } from './compile-licenses';
 
-const projectDirectory = path.resolve(__dirname, '../..');
-const outputPath = path.join(projectDirectory, 'generated/licenses.json');
-const licenseFile = compileLicenses(listLibraries(projectDirectory));
+const outputPath = path.join(PROJECT_DIRECTORY, 'generated/licenses.json');
+const licenseFile = compileLicenses(listLibraries(PROJECT_DIRECTORY));
 
 fs.mkdirSync(path.dirname(outputPath), { recursive: true });
 fs.writeFileSync(outputPath, JSON.stringify(licenseFile));

@@ -4,13 +4,9 @@ import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import {
-  ASSET_PATHS,
-  OUTPUT_DIRECTORY,
-  PAGE_PATH,
-  PROJECT_DIRECTORY,
-  SOURCE_DIRECTORY,
-} from './runtime-files';
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
+
+import { ASSET_PATHS, OUTPUT_DIRECTORY, PAGE_PATH, SOURCE_DIRECTORY } from './runtime-files';
 
 const INPUT_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
 const WRITER_PATH = path.join(__dirname, 'write-runtime.ts');

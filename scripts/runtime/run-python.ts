@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import pick from 'lodash/pick';
 
 import { explainError } from '@/domain/errors/explain-error';
+import { splitStdin } from '@/domain/grading/run-options';
 import type { OutputChunk, PythonRunner, RunResult } from '@/types/python';
 
 import { launchHeadlessRunner } from './headless-runner';
@@ -28,9 +29,8 @@ function readProgram(filePath: string): Program {
   }
   const { dir, name } = path.parse(filePath);
   const stdinPath = path.join(dir, `${name}.stdin`);
-  const answers = existsSync(stdinPath) ? readText(stdinPath).split(/\r?\n/) : [];
-  if (answers.at(-1) === '') answers.pop();
-  return { filePath, code: readText(filePath), answers };
+  const stdin = existsSync(stdinPath) ? readText(stdinPath).replace(/\r\n/g, '\n') : '';
+  return { filePath, code: readText(filePath), answers: splitStdin(stdin) };
 }
 
 function runProgram(

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { AssetName } from '@/python-runtime/protocol';
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'python-runtime');
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated/runtime');
 export const PYODIDE_DIRECTORY = path.dirname(require.resolve('pyodide/package.json'));

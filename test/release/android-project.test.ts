@@ -5,8 +5,9 @@ import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 import { listShippedPackages } from '@/scripts/licenses/shipped-packages';
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 
-import { prebuildProject, PROJECT_DIRECTORY } from './run-expo';
+import { prebuildProject } from './run-expo';
 
 const { getMainActivity, getMainApplication, getMainApplicationMetaDataValue } =
   AndroidConfig.Manifest;

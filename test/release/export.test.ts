@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 import { loadLicenses } from '@/services/licenses';
 
-import { createTemporaryDirectory, PROJECT_DIRECTORY, runReleaseCommand } from './run-expo';
+import { createTemporaryDirectory, runReleaseCommand } from './run-expo';
 
 // The Hermes compiler has no binary for Linux on Arm.
 const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';

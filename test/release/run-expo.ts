@@ -2,9 +2,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 import { runExpo } from '@/scripts/run-expo';
-
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 /** The directory is deleted after the last test of the calling file. */
 export function createTemporaryDirectory() {

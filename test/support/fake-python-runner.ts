@@ -20,7 +20,7 @@ export type FakeRunScript =
   | Partial<RunResult>
   | ((run: FakeRun) => Partial<RunResult> | void | Promise<Partial<RunResult> | void>);
 
-export function createRunResult(overrides: Partial<RunResult> = {}): RunResult {
+function createRunResult(overrides: Partial<RunResult> = {}): RunResult {
   return {
     status: 'completed',
     stdout: '',

@@ -1,5 +1,5 @@
+import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import { joinSpanText } from '@/scripts/content/markdown';
 import type { LessonSource } from '@/scripts/content/schemas';
 import type { PythonRunner } from '@/types/python';
 

@@ -1,6 +1,6 @@
 import { PROJECTS_COURSE_ID } from '@/constants/courses';
+import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import { joinSpanText } from '@/scripts/content/markdown';
 import type { CourseSource, LessonSource, QuizSource } from '@/scripts/content/schemas';
 
 // A random guess among three or four choices is right 25% to 33% of the time.

@@ -1,13 +1,13 @@
 import { trimOutput } from '@/domain/grading/trim-output';
+import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import { joinSpanText } from '@/scripts/content/markdown';
 import type { ContentSource, QuizSource, StepSource } from '@/scripts/content/schemas';
 import type { CodeStep } from '@/types/content';
 import type { PythonRunner } from '@/types/python';
 
 import { checkGrading } from './exercise-rules';
 import { listLessonParts, type LessonPart } from './lesson-parts';
-import { compareOutput, describeStatus, getErrorLine, runProgram } from './run-program';
+import { compareOutput, describeStatus, getLastTracebackLine, runProgram } from './run-program';
 
 const FINISHED_STATUSES = ['completed', 'error'];
 
@@ -19,7 +19,7 @@ async function checkCodeStep(runner: PythonRunner, step: CodeStep): Promise<stri
   }
   return [
     ...compareOutput('expectedOutput', step.expectedOutput ?? '', result.transcript),
-    ...compareOutput('expectedError', step.expectedError ?? '', getErrorLine(result)),
+    ...compareOutput('expectedError', step.expectedError ?? '', getLastTracebackLine(result)),
   ];
 }
 
@@ -57,7 +57,9 @@ async function checkFences(runner: PythonRunner, { step, fences }: LessonPart): 
     if (output === undefined) continue;
     const result = await runProgram(runner, { code, inputFiles: step?.inputFiles });
     if (FINISHED_STATUSES.includes(result.status)) {
-      const errorText = output.includes('File "') ? (result.traceback ?? '') : getErrorLine(result);
+      const errorText = output.includes('File "')
+        ? (result.traceback ?? '')
+        : getLastTracebackLine(result);
       messages.push(...compareOutput('output fence', output, result.transcript + errorText));
     } else {
       messages.push(`python fence ${describeStatus(result)}`);

@@ -27,12 +27,14 @@ export async function runProgram(
   return { ...result, transcript };
 }
 
-export function getErrorLine({ traceback }: RunResult): string {
+export function getLastTracebackLine({ traceback }: RunResult): string {
   return traceback?.trimEnd().split('\n').at(-1) ?? '';
 }
 
 export function describeStatus(result: RunResult): string {
-  return [`ended with status "${result.status}"`, getErrorLine(result)].filter(Boolean).join(': ');
+  return [`ended with status "${result.status}"`, getLastTracebackLine(result)]
+    .filter(Boolean)
+    .join(': ');
 }
 
 export function compareOutput(fieldName: string, expected: string, actual: string): string[] {

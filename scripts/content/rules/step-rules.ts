@@ -1,5 +1,5 @@
 import { trimOutput } from '@/domain/grading/trim-output';
-import { joinSpanText } from '@/scripts/content/markdown';
+import { joinSpanText } from '@/domain/inline-spans';
 import type { ExerciseSource, QuizSource, StepSource } from '@/scripts/content/schemas';
 
 import { checkLineWidths, checkUniqueness } from './shared-rules';
