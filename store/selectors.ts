@@ -30,13 +30,19 @@ export function selectLessonProgress(state: AppState, lessonId: string): LessonP
   return state.progress[lessonId] ?? UNSTARTED_LESSON;
 }
 
-function hasSameOverview(first: LearnerData['progress'], second: LearnerData['progress']): boolean {
-  return isEqualWith(first, second, (_first, _second, key) => key === 'attempts' || undefined);
+function isEqualIgnoringAttempts(
+  first: LearnerData['progress'],
+  second: LearnerData['progress'],
+): boolean {
+  // A customizer result of `undefined` selects lodash's default comparison.
+  return isEqualWith(first, second, (_first, _second, key) =>
+    key === 'attempts' ? true : undefined,
+  );
 }
 
 /** Progress with stale `attempts`: typing in an exercise must not re-render the screens behind it. */
 export const selectProgressOverview = lruMemoize(selectProgress, {
-  resultEqualityCheck: hasSameOverview,
+  resultEqualityCheck: isEqualIgnoringAttempts,
 });
 
 export const selectLessonToContinue = createSelector([selectProgressOverview], (progress) =>

@@ -66,7 +66,7 @@ export interface ExerciseStep extends StepBase {
   tests: TestCase[];
   hints: MarkdownBlock[][];
   solution: string;
-  /** Set on the step that finishes a project, whose program can be saved as a snippet. */
+  /** Set on the step that finishes a project, whose program is saved as a snippet. */
   snippetTitle?: string;
 }
 

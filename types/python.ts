@@ -49,7 +49,7 @@ export interface ErrorVariable {
 }
 
 export interface PythonError {
-  /** Exception class name; `KeyboardInterrupt` for a timeout. */
+  /** Exception class name; `KeyboardInterrupt` for the statuses `timeout` and `output_limit`. */
   typeName: string;
   message: string;
   /** One-based line in main.py of the innermost learner frame; null when there is none. */
@@ -101,7 +101,7 @@ export interface TraceStep {
 
 export interface ExecutionTrace {
   steps: TraceStep[];
-  /** True when recording stopped at the step limit while the program continued. */
+  /** True when recording stopped at its step, size or time limit, before the program ended. */
   isTruncated: boolean;
 }
 

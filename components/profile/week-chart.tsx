@@ -61,6 +61,7 @@ function DayBar({ weekday, xp, maxXp, isGoalMet }: DayBarProps): ReactNode {
   const { colors } = useTheme();
   const height = Math.round(MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * xp) / maxXp);
   const animatedHeight = useAnimatedNumber(height, MIN_BAR_HEIGHT);
+  // `withTiming` can overshoot after a late frame, and a Rect rejects a negative height.
   const rectProps = useAnimatedProps(() => ({
     height: Math.max(MIN_BAR_HEIGHT, animatedHeight.get()) - OUTLINE_WIDTH,
   }));

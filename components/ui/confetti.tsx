@@ -15,6 +15,9 @@ import { DURATION_MS } from '@/constants/theme';
 
 const PARTICLE_COUNT = 36;
 const PARTICLE_DELAY_MS = 18;
+const RING_COUNT = 5;
+const INNER_RING_RADIUS = 110;
+const RING_SPACING = 22;
 const PARTICLE_COLORS = Object.values(ACCENT_COLORS);
 /** Successive multiples of this angle spread evenly without forming spokes. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -32,7 +35,7 @@ export function Confetti(): ReactNode {
 
 function Particle({ index }: { index: number }): ReactNode {
   const progress = useSharedValue(0);
-  const distance = 110 + (index % 5) * 22;
+  const distance = INNER_RING_RADIUS + (index % RING_COUNT) * RING_SPACING;
   const offsetX = Math.cos(index * GOLDEN_ANGLE) * distance;
   const offsetY = Math.sin(index * GOLDEN_ANGLE) * distance;
 

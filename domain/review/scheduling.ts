@@ -3,6 +3,7 @@ import round from 'lodash/round';
 import { addCalendarDays } from '@/domain/dates';
 import type { ReviewCard, Timestamp } from '@/types/learner';
 
+/** On SM-2's response quality scale of 0 to 5. */
 const GRADE_QUALITIES = { again: 1, hard: 3, good: 4, easy: 5 };
 export type ReviewGrade = keyof typeof GRADE_QUALITIES;
 
@@ -37,8 +38,9 @@ function calculateIntervalDays(card: ReviewCard, grade: ReviewGrade): number {
   return grade === 'easy' ? multiplyDays(intervalDays, EASY_BONUS) : intervalDays;
 }
 
+/** The ease formula of SM-2, with its published coefficients. */
 function calculateEase(ease: number, grade: ReviewGrade): number {
-  const qualityGap = 5 - GRADE_QUALITIES[grade];
+  const qualityGap = GRADE_QUALITIES.easy - GRADE_QUALITIES[grade];
   return Math.max(MIN_EASE, round(ease + 0.1 - qualityGap * (0.08 + qualityGap * 0.02), 2));
 }
 

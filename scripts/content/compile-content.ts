@@ -14,6 +14,8 @@ import { compileLesson } from './compile-lesson';
 import type { ContentSource, LessonSource } from './schemas';
 import { createSearchDocuments } from './search-documents';
 
+const CONTENT_VERSION_LENGTH = 12;
+
 export interface CompiledContent {
   outline: CurriculumOutline;
   /** Keyed by course id, then by lesson id. */
@@ -69,5 +71,8 @@ export function compileContent(source: ContentSource): CompiledContent {
     examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
   };
   const hash = createHash('sha256').update(JSON.stringify(content)).digest('hex');
-  return { ...content, outline: { contentVersion: hash.slice(0, 12), ...content.outline } };
+  return {
+    ...content,
+    outline: { contentVersion: hash.slice(0, CONTENT_VERSION_LENGTH), ...content.outline },
+  };
 }

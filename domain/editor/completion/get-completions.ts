@@ -11,6 +11,8 @@ import { createWordCompletion, type Completion } from './template';
 import { getWordTemplates } from './word-templates';
 
 const MAX_COMPLETION_COUNT = 10;
+/** Higher than MAX_COMPLETION_COUNT, because duplicate labels are removed afterwards. */
+const MAX_CANDIDATE_COUNT = 20;
 /** A known name up to this long, such as `i`, is as likely to be the start of another word. */
 const MAX_AMBIGUOUS_NAME_LENGTH = 2;
 
@@ -30,7 +32,7 @@ function getCodeCompletions(context: CompletionContext, vocabulary: string): Com
     : [...getWordTemplates(context), ...(prefix ? findVocabularyNames(vocabulary) : [])];
   const words = templates
     .filter((template) => template !== prefix && matchesPrefix(template, prefix))
-    .slice(0, 2 * MAX_COMPLETION_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map(createWordCompletion);
   if (isAfterOperand) return words;
 

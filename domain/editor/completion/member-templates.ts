@@ -10,7 +10,9 @@ import { createCallTemplate, type Template } from './template';
 /** Returns `name = name` for each parameter of `__init__` that is not stored above the caret. */
 function getParameterAssignments(context: CompletionContext): Template[] {
   const header = findEnclosingHeader(context, 'def') ?? '';
-  if (!header.includes('__init__') || context.precedingTokens.length !== 2) return [];
+  // The two tokens are `self` and the dot.
+  const isStatementStart = context.precedingTokens.length === 2;
+  if (!header.includes('__init__') || !isStatementStart) return [];
   const parameters = Array.from(header.matchAll(/, *(\w+)/g), ([, name]) => name);
   const { lines, lineIndex } = context;
   const previousLines = lines.slice(Math.max(0, lineIndex - parameters.length), lineIndex);
@@ -25,16 +27,16 @@ export function getMemberTemplates(context: CompletionContext): Template[] {
   if (!receiver) return [];
   if (receiver.kind === 'string') return ['join(|)', ...TYPE_MEMBERS.str];
 
-  const ownMembers = [
+  const userDefinedMembers = [
     ...getNamesInRole(context, 'attribute'),
     ...getNamesInRole(context, 'method').map(createCallTemplate),
   ].filter((template) => !isStandardMember(template));
-  if (receiver.text === 'self') return [...getParameterAssignments(context), ...ownMembers];
-  if (/super\(\)\.\w*$/.test(context.linePrefix)) return ['__init__(|)', ...ownMembers];
+  if (receiver.text === 'self') return [...getParameterAssignments(context), ...userDefinedMembers];
+  if (/super\(\)\.\w*$/.test(context.linePrefix)) return ['__init__(|)', ...userDefinedMembers];
 
   const valueType = getNameType(context, receiver.text);
   const typeMembers = valueType ? TYPE_MEMBERS[valueType] : MODULE_MEMBERS.get(receiver.text);
-  return [...(typeMembers ?? []), ...ownMembers, ...MEMBERS_OF_UNKNOWN_TYPE];
+  return [...(typeMembers ?? []), ...userDefinedMembers, ...MEMBERS_OF_UNKNOWN_TYPE];
 }
 
 function isStandardMember(template: Template): boolean {

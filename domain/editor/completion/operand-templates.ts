@@ -28,6 +28,8 @@ const IDIOMS = [
   { pattern: /(?:[<>]=?|[=!]=|\w \[)$/, leadingVariableCount: 1, list: '0' },
 ];
 
+const VARIABLE_RANKS = { unread: 0, read: 1, onCaretLine: 2 };
+
 export const STANDARD_OPERANDS = [
   ...parseTemplates('f"|" True False not· None'),
   ...BUILTIN_FUNCTIONS.map((name) => (name === 'super' ? 'super().' : createCallTemplate(name))),
@@ -42,16 +44,17 @@ export function getVariables(context: CompletionContext): Template[] {
   const namesOnLine = context.precedingTokens.map((token) => token.text);
   const variables = getNamesInRole(context, 'variable').filter((name) => name !== 'self');
   const isInMethod = findEnclosingHeader(context, 'def')?.includes('(self');
-  return [
-    ...(isInMethod ? ['self.'] : []),
-    ...sortBy(variables, (name) => {
-      if (namesOnLine.includes(name)) return 2;
-      return occurrenceCounts[name] === 1 ? 0 : 1;
-    }),
-  ];
+
+  function getRank(name: string): number {
+    if (namesOnLine.includes(name)) return VARIABLE_RANKS.onCaretLine;
+    return occurrenceCounts[name] === 1 ? VARIABLE_RANKS.unread : VARIABLE_RANKS.read;
+  }
+
+  return [...(isInMethod ? ['self.'] : []), ...sortBy(variables, getRank)];
 }
 
-export function getOtherOwnNames(context: CompletionContext): Template[] {
+/** The program's nearby functions and modules, then distant top-level names that match the prefix. */
+export function getDefinitionTemplates(context: CompletionContext): Template[] {
   const topLevelNames = context.prefix ? findTopLevelNames(context.lines, context.prefix) : [];
   return [
     ...getNamesInRole(context, 'function').map(createCallTemplate),
@@ -83,7 +86,7 @@ export function getOperandTemplates(context: CompletionContext): Template[] {
       ? [...variables.slice(0, idiom.leadingVariableCount), ...parseTemplates(idiom.list)]
       : []),
     ...variables,
-    ...getOtherOwnNames(context),
+    ...getDefinitionTemplates(context),
     ...STANDARD_OPERANDS,
   ];
 }

@@ -5,8 +5,8 @@ import { findEnclosingHeader, getNamesInRole, type CompletionContext } from './c
 import { getMemberTemplates } from './member-templates';
 import { MODULE_MEMBERS } from './members';
 import {
+  getDefinitionTemplates,
   getOperandTemplates,
-  getOtherOwnNames,
   getVariables,
   STANDARD_OPERANDS,
 } from './operand-templates';
@@ -32,7 +32,7 @@ const SPECIAL_METHODS = [
 const DECORATORS = parseTemplates('property dataclass staticmethod classmethod');
 
 /** Returns the clauses, such as `else:`, that continue the block which ends above the caret. */
-function getDueClauses({ outerStatements, indentWidth }: CompletionContext): Template[] {
+function getContinuationClauses({ outerStatements, indentWidth }: CompletionContext): Template[] {
   const header = outerStatements.slice(1).find((entry) => entry.indentWidth <= indentWidth);
   return CLAUSES.filter(
     (clause) =>
@@ -48,12 +48,12 @@ function getStatementTemplates(context: CompletionContext): Template[] {
     ...variables.filter((template) => template === 'self.'),
     ...(scopeHeader?.startsWith('def') ? ['return '] : []),
     ...COMMON_STATEMENTS.slice(0, 1),
-    ...getDueClauses(context),
+    ...getContinuationClauses(context),
     ...COMMON_STATEMENTS,
     ...variables,
     ...(findEnclosingHeader(context, 'for', 'while') ? ['break', 'continue'] : []),
     ...OTHER_STATEMENTS,
-    ...getOtherOwnNames(context),
+    ...getDefinitionTemplates(context),
     ...STANDARD_OPERANDS,
   ];
 }
@@ -99,7 +99,7 @@ export function getWordTemplates(context: CompletionContext): Template[] {
     case 'except':
       return [...BUILTIN_EXCEPTIONS, ...getNamesInRole(context, 'function')];
     case 'raise':
-      return [...BUILTIN_EXCEPTIONS.map(createCallTemplate), ...getOtherOwnNames(context)];
+      return [...BUILTIN_EXCEPTIONS.map(createCallTemplate), ...getDefinitionTemplates(context)];
     case '(':
     case ',':
       return firstWord === 'def'

@@ -1,6 +1,8 @@
 import { findMatches, isEqualAfter, type NearMissRule, type OutputMismatch } from './rule';
 
 const NUMBER_PATTERN = /\d+(?:\.\d+)?/g;
+/** In units of the last decimal place: one half, plus a margin for floating-point error. */
+const MAX_ROUNDING_ERROR = 0.500001;
 
 interface NumberPair {
   expected: string;
@@ -28,7 +30,7 @@ function isRoundedFrom(rounded: string, precise: string): boolean {
   const decimalCount = countDecimals(rounded);
   // A wrong formula often lands within half a unit of a one-digit answer by chance.
   if (rounded.length === 1 || decimalCount >= countDecimals(precise)) return false;
-  return Math.abs(Number(rounded) - Number(precise)) <= 0.500001 / 10 ** decimalCount;
+  return Math.abs(Number(rounded) - Number(precise)) <= MAX_ROUNDING_ERROR / 10 ** decimalCount;
 }
 
 function createNumberRule(isMatch: (pair: NumberPair) => boolean, advice: string): NearMissRule {
