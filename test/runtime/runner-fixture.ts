@@ -1,14 +1,9 @@
-import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
+import { setUpPython } from '@/test/support/real-python';
 
-/** Registers hooks that keep one real runner open for the calling test file. */
+/** `setUpPython` with shorthands for running programs. */
 export function setUpRunner(launchOptions = {}) {
-  let headlessRunner;
-  beforeAll(async () => {
-    headlessRunner = await launchHeadlessRunner(launchOptions);
-  });
-  afterAll(() => headlessRunner?.close());
-
-  const getRunner = () => headlessRunner.runner;
+  const fixture = setUpPython(launchOptions);
+  const getRunner = () => fixture.runner;
 
   const runCode = (code, { stdin = [], ...options } = {}) => getRunner().run(code, stdin, options);
 

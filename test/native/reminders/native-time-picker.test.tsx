@@ -1,18 +1,11 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 
+import { NativeTimePicker } from '@/components/settings/native-time-picker';
 import { DARK_COLORS } from '@/constants/colors';
 import { ThemeContext } from '@/hooks/use-theme';
 
-// The library resolves its Android modules on import.
-const openDialog = jest.fn();
-Object.assign(NativeModules, {
-  RNCTimePicker: { open: openDialog },
-  RNCDatePicker: {},
-  RNCMaterialDatePicker: {},
-  RNCMaterialTimePicker: {},
-});
-const { NativeTimePicker } = jest.requireActual('@/components/settings/native-time-picker');
+const openDialog = NativeModules.RNCTimePicker.open;
 
 const SELECTION = { timestamp: Date.parse('2027-03-14T02:05:00Z'), utcOffset: 0 };
 

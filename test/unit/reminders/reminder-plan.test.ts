@@ -1,5 +1,4 @@
-import { execFileSync } from 'node:child_process';
-
+/** @jest-environment ./test/support/time-zone-environment.js */
 import * as fc from 'fast-check';
 import moment from 'moment';
 
@@ -46,15 +45,9 @@ it('uses only weekly triggers when the goal is met after the reminder time', () 
 });
 
 it('keeps the local time of one-off triggers across a clock change', () => {
-  // Jest's copy of process.env cannot change the time zone, so the plan runs in a child process.
-  const script = `
-    const { planReminders } = require('./domain/reminders/reminder-plan');
-    JSON.stringify(planReminders('19:00', '2027-03-01T14:00:00.000Z', true))`;
-  const stdout = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--print', script], {
-    encoding: 'utf8',
-    env: { ...process.env, TZ: 'America/New_York' },
-  });
-  expect(listOneOffTimestamps(JSON.parse(stdout)).slice(0, 2)).toEqual([
+  setTimeZone('America/New_York');
+  const triggers = planReminders('19:00', '2027-03-01T14:00:00.000Z', true);
+  expect(listOneOffTimestamps(triggers).slice(0, 2)).toEqual([
     '2027-03-09T00:00:00.000Z',
     '2027-03-15T23:00:00.000Z',
   ]);
