@@ -10,8 +10,6 @@ import { Gutter } from './gutter';
 import { LineBand, type MarkedLine } from './line-band';
 import { CODE_PADDING, useCodeMetrics } from './use-code-metrics';
 
-export { useCodeMetrics };
-
 interface HighlightedCodeProps {
   code: string;
   hasLineNumbers?: boolean;

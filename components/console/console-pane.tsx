@@ -72,7 +72,10 @@ export function ConsolePane({ run, action, inputFiles, style }: ConsolePaneProps
   );
 }
 
-function ConsoleStatus({ run, inputFiles }: ConsolePaneProps): ReactNode {
+function ConsoleStatus({
+  run,
+  inputFiles,
+}: Pick<ConsolePaneProps, 'run' | 'inputFiles'>): ReactNode {
   const runnerState = useRunnerState();
   // The interpreter also restarts after a timeout or Stop, which should not hide that outcome.
   const isStartVisible =

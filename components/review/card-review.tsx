@@ -59,6 +59,11 @@ export function CardReview({ cardId, gradedCount, remainingCount }: CardReviewPr
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  content: {
+    ...CONTENT_COLUMN,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   revealButton: { minHeight: GRADE_BUTTON_HEIGHT },
 });

@@ -15,6 +15,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 
 const SHADOW_OFFSET = 5;
+const MAX_CARD_HEIGHT = 620;
 
 interface FlashcardProps {
   cardId: string;
@@ -40,7 +41,7 @@ export function Flashcard({ cardId, isRevealed, onReveal }: FlashcardProps): Rea
   );
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.card}>
       <CardFace angle={isRevealed ? 180 : 0} initialAngle={0}>
         {/* Screen readers read the question and use the "Show answer" button. */}
         <Pressable accessible={false} tabIndex={-1} onPress={onReveal} style={styles.content}>
@@ -100,6 +101,7 @@ function CardFace({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  card: { flex: 1, maxHeight: MAX_CARD_HEIGHT },
   fill: { flex: 1 },
   face: {
     position: 'absolute',

@@ -1,7 +1,8 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import sortBy from 'lodash/sortBy';
+
+import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
 
 import { formatIssue } from './content-issue';
 import { countLessonItems } from './count-content';
@@ -10,8 +11,7 @@ import { verifyContent } from './verify-content';
 
 async function main(): Promise<void> {
   const { positionals } = parseArgs({ allowPositionals: true });
-  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-  const paths = positionals.map((argument) => path.resolve(process.env.INIT_CWD ?? '', argument));
+  const paths = positionals.map(resolveArgumentPath);
   const selectedPaths = paths.length > 0 ? paths : [CONTENT_DIRECTORY];
   const { selection, issues } = await verifyContent(CONTENT_DIRECTORY, selectedPaths);
 

@@ -6,6 +6,7 @@ import pick from 'lodash/pick';
 
 import { explainError } from '@/domain/errors/explain-error';
 import { splitStdin } from '@/domain/grading/run-options';
+import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
 import type { OutputChunk, PythonRunner, RunResult } from '@/types/python';
 
 import { launchHeadlessRunner } from './headless-runner';
@@ -24,13 +25,14 @@ function readText(filePath: string): string {
 }
 
 function readProgram(filePath: string): Program {
-  if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
+  const absolutePath = resolveArgumentPath(filePath);
+  if (!statSync(absolutePath, { throwIfNoEntry: false })?.isFile()) {
     throw new Error(`File not found: ${filePath}`);
   }
-  const { dir, name } = path.parse(filePath);
+  const { dir, name } = path.parse(absolutePath);
   const stdinPath = path.join(dir, `${name}.stdin`);
   const stdin = existsSync(stdinPath) ? readText(stdinPath).replace(/\r\n/g, '\n') : '';
-  return { filePath, code: readText(filePath), answers: splitStdin(stdin) };
+  return { filePath, code: readText(absolutePath), answers: splitStdin(stdin) };
 }
 
 function runProgram(

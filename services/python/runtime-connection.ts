@@ -8,6 +8,7 @@ import {
 import type { RuntimeHost, RuntimePage } from './runtime-host';
 
 const START_TIMEOUT_MS = 30_000;
+const START_TICK_MS = 1_000;
 /** A multiple of 4, so that each chunk is valid base64 by itself. */
 const ASSET_CHUNK_LENGTH = 768 * 1024;
 
@@ -26,7 +27,7 @@ export interface ConnectionListener {
 /** The lifetime of one page: loads it, boots its interpreter and validates its messages. */
 export class RuntimeConnection {
   private readonly page: RuntimePage;
-  private readonly startTimer: ReturnType<typeof setTimeout>;
+  private readonly startTimer: ReturnType<typeof setInterval>;
   private onChunkReceived: (() => void) | null = null;
   private onPageLoaded: (() => void) | null = null;
   private isClosed = false;
@@ -36,10 +37,12 @@ export class RuntimeConnection {
     private readonly hashSeed: number | null,
     private readonly listener: ConnectionListener,
   ) {
-    this.startTimer = setTimeout(
-      () => this.fail(`Start-up exceeded ${START_TIMEOUT_MS} ms`),
-      START_TIMEOUT_MS,
-    );
+    // Counted in ticks, so that time for which the system suspends the app is not included.
+    let elapsedMs = 0;
+    this.startTimer = setInterval(() => {
+      elapsedMs += START_TICK_MS;
+      if (elapsedMs >= START_TIMEOUT_MS) this.fail(`Start-up exceeded ${START_TIMEOUT_MS} ms`);
+    }, START_TICK_MS);
     this.page = host.openPage({
       onMessage: (text) => this.receiveText(text),
       onTerminated: () => this.fail('The page was terminated'),
@@ -56,7 +59,7 @@ export class RuntimeConnection {
   close(): void {
     if (this.isClosed) return;
     this.isClosed = true;
-    clearTimeout(this.startTimer);
+    clearInterval(this.startTimer);
     this.page.close();
   }
 
@@ -81,7 +84,7 @@ export class RuntimeConnection {
       case 'chunkReceived':
         return this.onChunkReceived?.();
       case 'ready':
-        clearTimeout(this.startTimer);
+        clearInterval(this.startTimer);
         return this.listener.onReady();
       case 'fatalError':
         return this.fail(message.message);

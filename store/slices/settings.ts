@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import remove from 'lodash/remove';
 
 import { DEFAULT_CODE_FONT_SIZE } from '@/constants/limits';
-import { allDataDeleted, reminderFailed } from '@/store/events';
+import { allDataDeleted, progressReset, reminderFailed } from '@/store/events';
+import { isProgressKey } from '@/store/persistence/storage-keys';
 import type { Settings } from '@/types/learner';
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -27,6 +29,9 @@ export const settingsSlice = createSlice({
     builder
       .addCase(reminderFailed, (settings) => {
         settings.reminderOn = false;
+      })
+      .addCase(progressReset, (settings) => {
+        remove(settings.acknowledgedDamagedKeys, isProgressKey);
       })
       .addCase(allDataDeleted, () => DEFAULT_SETTINGS);
   },

@@ -97,6 +97,12 @@ describe('start-up', () => {
     expect([await resultPromise, getClosedFlags()]).toEqual(['failed', [true]]);
   });
 
+  it('keeps starting when overdue timers fire after a suspension', () => {
+    runner.start();
+    jest.runOnlyPendingTimers();
+    expect(runner.getState()).toBe('starting');
+  });
+
   it('retries on a new page after a failure', async () => {
     runner.start();
     emit({ type: 'fatalError', message: 'CompileError' });

@@ -125,3 +125,10 @@ describe('a value that becomes readable again', () => {
     expect((await restartApp(storage)).store.getState().settings.fontSize).toBe(12);
   });
 });
+
+it('forgets the acknowledgement of a damaged value that a reset removes', async () => {
+  const { store } = await launchWithUnreadableKey(JANUARY_KEY);
+  store.dispatch(settingsChanged({ acknowledgedDamagedKeys: [JANUARY_KEY, SNIPPET_KEY] }));
+  store.dispatch(progressReset());
+  expect(store.getState().settings.acknowledgedDamagedKeys).toEqual([SNIPPET_KEY]);
+});
