@@ -1,5 +1,6 @@
 import type { ErrorContext } from './error-context';
 import { captureGroups, isName, splitItems } from './expressions';
+import { isAbbreviation } from './spelling';
 import {
   createNamePattern,
   findEnclosing,
@@ -97,7 +98,10 @@ export function listInheritedBody({ statements }: ErrorContext, className: strin
   return body;
 }
 
-/** Finds a variable that shares a word or a prefix with `name`, or else an unused loop variable or parameter. */
+/**
+ * Finds a variable that shares a word, a prefix or an abbreviation with `name`, or else an unused
+ * loop variable or parameter.
+ */
 export function findRelatedName(context: ErrorContext, name: string): string | undefined {
   const words = name.split('_').filter((word) => word.length > 2);
   const variable = context.error.variables.find((candidate) => {
@@ -106,7 +110,10 @@ export function findRelatedName(context: ErrorContext, name: string): string | u
       (candidate.name.startsWith(name) || name.startsWith(candidate.name));
     return (
       !candidate.valueText.startsWith('<') &&
-      (hasSharedPrefix || candidate.name.split('_').some((word) => words.includes(word)))
+      (hasSharedPrefix ||
+        isAbbreviation(name, candidate.name) ||
+        isAbbreviation(candidate.name, name) ||
+        candidate.name.split('_').some((word) => words.includes(word)))
     );
   });
   const definition = findDefinition(

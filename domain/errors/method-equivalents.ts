@@ -11,6 +11,7 @@ const EQUIVALENTS: [RegExp, RegExp, string][] = [
   [/^(?:list|tuple|str)$/, /^first$/, 'VALUE[0]'],
   [/^(?:list|tuple|str)$/, /^last$/, 'VALUE[-1]'],
   [/^list$/, /^(?:forEach|map|filter)$/, 'for item in VALUE'],
+  [/^(?:list|dict|str)$/, /^most_common$/, 'Counter(VALUE).most_common()'],
   [/^set$/, /^(?:append|push|insert)$/, 'VALUE.add(item)'],
   [/^set$/, /^intersect$/, 'VALUE.intersection(other)'],
   [/^set$/, /^extend$/, 'VALUE.update(items)'],

@@ -2,6 +2,7 @@ import type { ErrorRule } from './rule';
 import { ANNOTATION_RULES } from './runtime-rules/annotation-rules';
 import { ARGUMENT_RULES } from './runtime-rules/argument-rules';
 import { ARGUMENT_TYPE_RULES } from './runtime-rules/argument-type-rules';
+import { ATTRIBUTE_OWNER_RULES } from './runtime-rules/attribute-owner-rules';
 import { ATTRIBUTE_RULES } from './runtime-rules/attribute-rules';
 import { CALL_RULES } from './runtime-rules/call-rules';
 import { CLASS_RULES } from './runtime-rules/class-rules';
@@ -23,6 +24,7 @@ import { LIBRARY_NAME_RULES } from './runtime-rules/library-name-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
 import { EXCESS_OUTPUT_RULES, SLOW_CODE_RULES } from './runtime-rules/limit-rules';
 import { LINE_FORM_RULES } from './runtime-rules/line-form-rules';
+import { LOOP_SOURCE_RULES } from './runtime-rules/loop-source-rules';
 import { LOOP_UPDATE_RULES } from './runtime-rules/loop-update-rules';
 import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
 import { METHOD_CALL_RULES } from './runtime-rules/method-call-rules';
@@ -117,6 +119,7 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...NONE_RULES,
   ...EARLIER_LINE_RULES,
   ...LOOP_VARIABLE_RULES,
+  ...LOOP_SOURCE_RULES,
   ...GROUPING_RULES,
   ...CALL_RULES,
   ...NOT_CALLABLE_RULES,
@@ -129,6 +132,7 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...LIBRARY_ARGUMENT_RULES,
   ...COLLECTION_TYPE_RULES,
   ...ITERATION_RULES,
+  ...ATTRIBUTE_OWNER_RULES,
   ...OBJECT_ATTRIBUTE_RULES,
   ...ATTRIBUTE_RULES,
   ...CONVERSION_RULES,

@@ -30,6 +30,15 @@ function isLikelyTypo(name: string, candidate: string): boolean {
   return editCount === 0;
 }
 
+/** True for `mins` and `minutes`, or `qty` and `quantity`: the same ends, with letters left out. */
+export function isAbbreviation(shortName: string, fullName: string): boolean {
+  return (
+    /^[a-z]{3,4}$/.test(shortName) &&
+    fullName.length > shortName.length + 1 &&
+    new RegExp(`^${Array.from(shortName).join('[a-z]*')}$`).test(fullName)
+  );
+}
+
 /** Returns the candidate of which `name` is most likely a misspelling. */
 export function findSimilarName(name: string, candidates: readonly string[]): string | undefined {
   if (candidates.includes(name)) return undefined;

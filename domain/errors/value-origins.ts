@@ -68,6 +68,15 @@ export function explainNoneOrigin(
       lessonId: 'truthy-values',
     };
   }
+  const [container] = expression.endsWith(']') ? splitTrailer(expression) : [];
+  const defaultCall =
+    container && findStatement(context.statements, /^NAME\.setdefault\([^,]+\)$/, container);
+  if (defaultCall) {
+    return {
+      message: `\`.setdefault()\` on line ${defaultCall.lineNumber} has no starting value to store. Add one after the key, such as \`[]\` or \`0\`.`,
+      lessonId: 'missing-keys',
+    };
+  }
   if (!source.endsWith(')')) return undefined;
 
   const [callee] = splitTrailer(source);

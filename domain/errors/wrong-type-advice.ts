@@ -1,7 +1,23 @@
 import { findAssignment } from './definitions';
 import type { ErrorContext } from './error-context';
-import { getReceiver } from './expressions';
+import { captureGroups, getReceiver } from './expressions';
+import { createNamePattern, findStatement } from './statements';
 import { getTypeName, isNumberType } from './values';
+
+/** Stores a value that is not a list in the dictionary `NAME`; either group is the value. */
+const ITEM_ASSIGNMENT = /^NAME\[.+\] *= *([^[= ].*)|^NAME\.setdefault\([^,]+, *([^[ ].*)\)$/;
+
+/** Advises on a dictionary value, such as `groups[key]`, that was not stored as a list. */
+function getListItemAdvice(context: ErrorContext, receiver: string): string | undefined {
+  const [dictionary] = captureGroups(receiver, /^([\w.]+)\[[^[]*\]$/);
+  const assignment = dictionary && findStatement(context.statements, ITEM_ASSIGNMENT, dictionary);
+  if (!assignment) return undefined;
+  const value = captureGroups(assignment.text, createNamePattern(ITEM_ASSIGNMENT, dictionary)).join(
+    '',
+  );
+  const items = value.replace(/^(?:0|""|''|\{\}|\(\))$/, '');
+  return `Store a list on line ${assignment.lineNumber}: \`[${items}]\` instead of \`${value}\`.`;
+}
 
 /** Advises on a method of the type `owner` that was called on a value of the type `typeName`. */
 export function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
@@ -14,6 +30,12 @@ export function getWrongTypeAdvice(context: ErrorContext, typeName: string, owne
     return 'Open it with mode `"a"`, and add to it with `.write()`.';
   if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
   if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
+  const itemAdvice = owner === 'list' && getListItemAdvice(context, receiver);
+  if (itemAdvice) return itemAdvice;
+  if (/^(?:zip|enumerate)$/.test(typeName) && context.marked.endsWith('.items'))
+    return 'It already gives pairs, so leave out `.items()`.';
+  if (owner === 'set' && findAssignment(context, receiver)?.value === '()')
+    return `For an empty set, write \`${receiver} = set()\`.`;
   if (typeName === 'tuple' && owner === 'list')
     return `A tuple cannot change, so make a list with square brackets or \`list(${receiver})\`.`;
   if (owner === 'str' && isNumberType(typeName))

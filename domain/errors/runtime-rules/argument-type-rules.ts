@@ -1,7 +1,7 @@
 import { describeArgument, describeCallee, findArgument } from '@/domain/errors/call-arguments';
 import { getFirstArgument, isName } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { isFromInput } from '@/domain/errors/value-origins';
+import { findLoopVariable, isFromInput } from '@/domain/errors/value-origins';
 import { describeExpression, describeType, getValue, isNumberType } from '@/domain/errors/values';
 
 /** Built-in functions and methods that receive a value of the wrong type. */
@@ -72,8 +72,13 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
     title: 'join needs text items',
     lessonId: 'split-and-join',
     pattern: /^sequence item (\d+): expected str instance, (\S+) found/,
-    explain: ({ marked }, index, typeName) =>
-      `\`join()\` only joins text, but the item at position ${index} is ${describeType(typeName)}. Convert the items: \`.join(str(item) for item in ${isName(getFirstArgument(marked)) ? getFirstArgument(marked) : 'items'})\`.`,
+    explain: (context, index, typeName) => {
+      const items = getFirstArgument(context.marked);
+      const cause = `\`join()\` only joins text, but the item at position ${index} is ${describeType(typeName)}.`;
+      return typeName === 'list'
+        ? `${cause} Join one inner list at a time in a loop: \`.join(${findLoopVariable(context, items) || 'row'})\`.`
+        : `${cause} Convert the items: \`.join(str(item) for item in ${isName(items) ? items : 'items'})\`.`;
+    },
   },
   {
     title: 'join needs a list',

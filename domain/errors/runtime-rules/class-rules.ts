@@ -30,8 +30,10 @@ export const CLASS_RULES: ErrorRule[] = [
     title: '__init__ returns a value',
     lessonId: 'init-and-self',
     pattern: /^__init__\(\) should return None/,
-    explain:
-      '`__init__` only sets up the object, so it must not return a value. Remove its `return`, and store the value on `self` instead.',
+    explain: ({ statements }) =>
+      findStatement(statements, /^return \w*(?:Error|Exception)\b/)
+        ? '`return` hands the exception back as an ordinary value, which `__init__` must not do. Use `raise` instead of `return`.'
+        : '`__init__` only sets up the object, so it must not return a value. Remove its `return`, and store the value on `self` instead.',
   },
   {
     title: 'Method returns wrong type',

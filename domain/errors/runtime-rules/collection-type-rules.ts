@@ -121,6 +121,11 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
     explain: (context, typeName) => {
       const target = getSubscriptTarget(context);
       const cause = `${describeExpression(context, target, typeName)}, and ${describeType(typeName)} cannot be changed once it is made.`;
+      if (getValue(context, target)?.valueText.startsWith('\'{"'))
+        return {
+          message: `\`${target}\` is still JSON text, not a dictionary. Convert it first with \`json.loads(${target})\`.`,
+          lessonId: 'json',
+        };
       return typeName === 'str' && context.marked.endsWith(']')
         ? {
             message: `${cause} Build new text instead, with slices and \`+\` or with \`.replace()\`.`,

@@ -9,8 +9,26 @@ const SEVERAL_NUMBERS = /^-?[\d.]+(?:,? +-?[\d.]+)+|^\d+(?:,\d{1,2}){2,}$/;
 const INVALID_NUMBER =
   /^(?:invalid literal for (int)\(\) with base 10|could not convert string to float): (.+)/;
 
+/** A condition that tests only the truth or the type of `CALL`. */
+const CONVERSION_TEST =
+  /^(?:if|elif|while) (?:.* (?:and|or) )?(?:not )?(?:CALL(?: == (?:True|False))? *(?::|and |or )|(?:type|isinstance)\(CALL)/;
+
 /** Converting text to numbers, and formatting numbers as text. */
 export const CONVERSION_RULES: ErrorRule[] = [
+  {
+    title: 'Conversion used as test',
+    lessonId: 'testing-text',
+    pattern: INVALID_NUMBER,
+    explain: ({ before, marked, after }, name, text) => {
+      const argument = getFirstArgument(marked);
+      return (
+        name &&
+        isName(argument) &&
+        CONVERSION_TEST.test(`${before}CALL${after}`) &&
+        `\`int()\` does not answer yes or no: it stops with an error on \`${formatValue(text)}\`. To test for digits, use \`${argument}.isdigit()\`.`
+      );
+    },
+  },
   {
     title: 'Empty text as number',
     lessonId: 'validating-input',

@@ -1,4 +1,6 @@
 import { findDefinition, findRelatedName, listBindings } from '@/domain/errors/definitions';
+import { captureGroups, splitItems } from '@/domain/errors/expressions';
+import { findInstance } from '@/domain/errors/instances';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
@@ -11,8 +13,26 @@ import {
   listBody,
 } from '@/domain/errors/statements';
 
+/** A one-parameter lambda that is still open; the groups are the parameter and the body so far. */
+const LAMBDA_START = /\blambda (\w+) *:([^,)]*)$/;
+
 /** Names that are bound only in a scope that the failing line cannot see. */
 export const HIDDEN_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Lambda uses another name',
+    lessonId: 'functions-as-values',
+    pattern: UNDEFINED_NAME,
+    explain: ({ before, after }, name) => {
+      const [parameter, bodyStart] = captureGroups(before, LAMBDA_START);
+      if (!parameter || after.startsWith('(')) return null;
+      const [body = ''] = splitItems(bodyStart + name + after);
+      const isIgnored = parameter !== '_' && !body.split(/\W/).includes(parameter);
+      return (
+        isIgnored &&
+        `This \`lambda\` calls its value \`${parameter}\`, but then uses \`${name}\`. After the colon, work with \`${parameter}\` instead.`
+      );
+    },
+  },
   {
     title: 'Name lives somewhere else',
     lessonId: 'local-and-global',
@@ -33,8 +53,7 @@ export const HIDDEN_NAME_RULES: ErrorRule[] = [
       )
         return null;
       if (getFirstWord(owner) === 'class') {
-        const objectName =
-          error.variables.find(({ typeName }) => typeName === ownerName)?.name ?? ownerName;
+        const objectName = findInstance(context, ownerName) || ownerName;
         return {
           message: `\`${name}\` belongs to the class \`${ownerName}\`, so it needs an object and a dot in front. Write \`${objectName}.${name}\`.`,
           lessonId: 'methods',

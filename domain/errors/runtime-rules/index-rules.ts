@@ -30,7 +30,7 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
     return 'To look one item ahead, stop the loop one step earlier.';
   const source = findAssignment(context, target)?.value ?? target;
   if (/^\d+$/.test(index) && source.includes('.split('))
-    return `\`${source}\` gave fewer parts than that, so check the separator and skip blank lines.`;
+    return `\`${source}\` gave fewer parts than that, so check the position and the separator.`;
   if (target === 'sys.argv') return 'No such argument was given, so check `len(sys.argv)` first.';
   if (loopSource.startsWith('range(')) return `Keep the loop within \`range(len(${target}))\`.`;
   const isOnePastEnd =
@@ -41,6 +41,19 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
 }
 
 export const INDEX_RULES: ErrorRule[] = [
+  {
+    title: 'Item used as position',
+    lessonId: 'looping-with-enumerate',
+    pattern: /^list assignment index out of range/,
+    explain: (context) => {
+      const [target, item] = splitLookup(context.marked);
+      return (
+        findLoopSource(context, item) === target &&
+        !context.line.startsWith('del ') &&
+        `\`${item}\` is an item of \`${target}\`, not its position. Loop with \`for position, ${item} in enumerate(${target}):\` and assign to \`${target}[position]\`.`
+      );
+    },
+  },
   {
     title: 'No slot to fill',
     lessonId: 'changing-a-list',

@@ -12,6 +12,7 @@ import {
   describeExpression,
   describeType,
   getTypeName,
+  getValue,
   isNumberType,
 } from '@/domain/errors/values';
 
@@ -52,6 +53,12 @@ export const ITERATION_RULES: ErrorRule[] = [
     explain: (context, typeName) => {
       const expression = findNonIterable(context, typeName);
       const cause = `${describeExpression(context, expression, typeName)}, which has no ${context.error.message.endsWith('reversible') ? 'order of items to reverse' : 'items to go through'}.`;
+      const [counter] = captureGroups(context.marked, /^(\w+) *\+= *1$/);
+      if (getValue(context, counter)?.valueText === '[]')
+        return {
+          message: `\`${counter}\` starts as a list, so \`1\` cannot be added to it. To count, start with \`${counter} = 0\`.`,
+          lessonId: 'changing-a-variable',
+        };
       if (/\+=|\.extend\(/.test(context.marked))
         return {
           message: `${cause} To add one item to a list, use \`.append(${expression})\`.`,

@@ -58,6 +58,12 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
     explain: (context, ...typeNames) => {
       const typeName =
         typeNames.find(Boolean) ?? getTypeName(context, getFirstArgument(context.marked));
+      if (typeName === 'dict' && context.marked.includes('.write('))
+        return {
+          message:
+            '`write()` needs text, not a dictionary. Save it with `json.dump(data, file)`, or write one value at a time.',
+          lessonId: 'json',
+        };
       const advice = /^(?:list|tuple|set)$/.test(typeName)
         ? 'Pass one item at a time, or `join` the items first.'
         : `Convert it with \`str(${findArgument(context, typeName)})\`.`;
@@ -76,8 +82,15 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
     title: 'isinstance needs a type',
     lessonId: 'objects-everywhere',
     pattern: /^(isinstance|issubclass)\(\) arg (\d) must be a/,
-    explain: ({ marked }, name, position) =>
-      `\`${listArguments(marked)[Number(position) - 1] ?? ''}\` is not a type, and \`${name}()\` needs one there. Use a bare class name such as \`int\`, or several in round brackets.`,
+    explain: (context, name, position) => {
+      const [first = '', second = ''] = listArguments(context.marked);
+      if (
+        name === 'isinstance' &&
+        (getTypeName(context, first) === 'type' || /^(?:int|float|str|list|dict)$/.test(first))
+      )
+        return `The value comes first and the type second. Write \`isinstance(${second}, ${first})\`.`;
+      return `\`${position === '1' ? first : second}\` is not a type, and \`${name}()\` needs one there. Use a bare class name such as \`int\`, or several in round brackets.`;
+    },
   },
   {
     title: 'Function needed',

@@ -82,7 +82,9 @@ export const LIBRARY_RULES: ErrorRule[] = [
     lessonId: 'regular-expressions',
     typePattern: /^PatternError$/,
     explain: ({ error }) =>
-      `This regular expression has a mistake: ${error.message}. Check its brackets, and put \`\\\` before a symbol such as \`(\`, \`[\`, \`*\`, \`+\` or \`?\` to match the symbol itself.`,
+      /^unknown extension \?(?:<\w|p)/.test(error.message)
+        ? 'A named group needs a capital `P` after the question mark. Write it as `(?P<name>…)`.'
+        : `This regular expression has a mistake: ${error.message}. Check its brackets, and put \`\\\` before a symbol such as \`(\`, \`[\`, \`*\`, \`+\` or \`?\` to match the symbol itself.`,
   },
   {
     title: 'No such group',

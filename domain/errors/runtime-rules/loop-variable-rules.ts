@@ -12,7 +12,7 @@ import { matchOperands, NUMBER_TYPE, parseOperation, TEXT_TYPE } from '@/domain/
 import type { ErrorRule } from '@/domain/errors/rule';
 import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
 import { findLoopSource, findLoopVariable } from '@/domain/errors/value-origins';
-import { getTypeName, getValue } from '@/domain/errors/values';
+import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
 
 const PAIR_NAMES = new Map(Object.entries({ enumerate: 'position, item', zip: 'first, second' }));
 
@@ -58,6 +58,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
       const isItemMember =
         findMethodOwners(member).includes(getTypeName(context, item)) ||
         getValue(context, `${item}.${member}`) ||
+        getValue(context, list)?.valueText.includes(`${member} = `) ||
         findDefinition(context, member)?.className;
       if (!item || context.marked.split(/\W/).includes(item) || (member && !isItemMember))
         return null;
@@ -68,10 +69,36 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Whole list, not row',
+    lessonId: 'grids',
+    pattern: /^list index out of range/,
+    explain: (context) => {
+      const [rows, index] = splitTrailer(context.marked);
+      const row = findLoopVariable(context, rows);
+      return (
+        /^(?:list|tuple)$/.test(getTypeName(context, row)) &&
+        /^\d+$/.test(index) &&
+        getValue(context, `${row}[${index}]`) &&
+        `\`${rows}\` is the whole list, and the loop calls each of its rows \`${row}\`. Write \`${row}[${index}]\`.`
+      );
+    },
+  },
+  {
     title: 'Loop names swapped',
     lessonId: 'looping-with-enumerate',
-    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, ({ statement }, { text }) => {
-      const loop = findEnclosing(statement, 'for');
+    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, _, operator) => {
+      const loop = findEnclosing(context.statement, 'for');
+      const [key, value] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in .+\.items\(\):/);
+      if (
+        text === key &&
+        operator !== '+' &&
+        isNumberType(getTypeName(context, value)) &&
+        !isNumericText(context, key)
+      )
+        return {
+          message: `\`.items()\` gives the key first and the value second, so \`${key}\` is text and \`${value}\` is the number. Swap the two names in the \`for\` line, or use \`${value}\` here.`,
+          lessonId: 'looping-over-items',
+        };
       const [first, second] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in enumerate\(/);
       return (
         text === second &&

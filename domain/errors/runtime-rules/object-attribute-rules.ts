@@ -1,6 +1,7 @@
 import { findDefinition, listBoundNames, listInheritedBody } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
+import { findInstance } from '@/domain/errors/instances';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
@@ -75,11 +76,16 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
     title: 'Class used as object',
     lessonId: 'first-class',
     pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
-    explain: matchOwnClass(
-      (_, { className, name, body }) =>
+    explain: matchOwnClass((context, { className, name, body }) => {
+      const instance = findInstance(context, className);
+      const advice = instance
+        ? `Write \`${instance}.${name}\`.`
+        : `Make an object with \`${className}(…)\` and use its \`.${name}\`.`;
+      return (
         listMemberNames(body).includes(name) &&
-        `\`${name}\` belongs to each object, but this is the class \`${className}\` itself. Make an object with \`${className}(…)\` and use its \`.${name}\`.`,
-    ),
+        `\`${name}\` belongs to each object, but this is the class \`${className}\` itself. ${advice}`
+      );
+    }),
   },
   {
     title: 'Attribute is private',

@@ -8,6 +8,7 @@ import {
   getDefinedName,
   getFirstWord,
 } from '@/domain/errors/statements';
+import { findLoopVariable } from '@/domain/errors/value-origins';
 import { getTypeName, getValue, isFunctionType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
@@ -64,13 +65,15 @@ export const SCOPE_RULES: ErrorRule[] = [
     title: 'No self here',
     lessonId: 'init-and-self',
     pattern: /^name '(self|cls)' is not defined/,
-    explain: ({ statement }, name) => {
-      const method = findEnclosing(statement, 'def');
+    explain: (context, name) => {
+      const method = findEnclosing(context.statement, 'def');
       const [parameter] = captureGroups(method?.text ?? '', /\( *(\w+)/);
       if (parameter === 'cls')
         return `\`${getDefinedName(method)}\` is a class method, so it receives the class as \`cls\` and has no \`self\`. Write \`cls\` here.`;
+      const item = findLoopVariable(context, parameter);
+      const candidate = item ? `the loop's item, \`${item}\`` : `its parameter, \`${parameter}\``;
       if (method && !findEnclosing(method, 'class'))
-        return `\`${getDefinedName(method)}\` is a plain function outside any class, so it has no \`${name}\`. ${parameter ? `Use its parameter, \`${parameter}\`, if that is the object` : 'Pass the object in as a parameter'}, or make the function a method.`;
+        return `\`${getDefinedName(method)}\` is a plain function outside any class, so it has no \`${name}\`. ${parameter ? `Use ${candidate}, if that is the object` : 'Pass the object in as a parameter'}, or make the function a method.`;
       return method
         ? {
             message: `\`${getDefinedName(method)}\` uses \`${name}\`, but has no parameter with that name. Make \`${name}\` its first parameter on line ${method.lineNumber}.`,

@@ -14,6 +14,9 @@ import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/err
 /** A run of operators and plain operands, such as ` + 1 * rate`. */
 const ARITHMETIC_TERMS = /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/;
 
+/** Such as a PIN or a phone number. */
+const LONG_DIGIT_TEXT = /^'\d{3,}'$/;
+
 const ISO_DATE_TEXT = /^'\d{4}-\d\d-\d\d'$/;
 
 /** Advises on `text`, which is used as a number but does not hold one. */
@@ -86,12 +89,16 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
     title: 'Text compared with number',
     lessonId: 'converting-types',
-    explain: matchOperands(
-      TEXT_TYPE,
-      NUMBER_TYPE,
-      (context, text, _, operator) =>
-        /^[<>]=?$/.test(operator) && explainTextAsNumber(context, text),
-    ),
+    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
+      if (!/^[<>]=?$/.test(operator)) return null;
+      const mayMeanLength =
+        LONG_DIGIT_TEXT.test(getValue(context, text.text)?.valueText ?? '') &&
+        /^\d\d?$/.test(getValue(context, number.text)?.valueText ?? '');
+      const lengthAdvice = mayMeanLength
+        ? ` If you meant its length, use \`len(${text.text})\`.`
+        : '';
+      return explainTextAsNumber(context, text) + lengthAdvice;
+    }),
   },
   {
     title: 'Repeating a fractional amount',

@@ -1,6 +1,7 @@
 import { findDefinition, findRelatedName } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
+import { listMemberExpressions } from '@/domain/errors/instances';
 import { findMethodOwners, MODULE_NAMES } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -31,7 +32,10 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   if (block && !block.text.includes(' as '))
     return `To name the file, end line ${block.lineNumber} with \`as ${name}:\`.`;
   const relatedName = findRelatedName(context, name);
-  if (after.startsWith('.append(') && getTypeName(context, relatedName ?? '') !== 'list')
+  if (
+    findStatement(context.statements, /(?:^|[^.\w])NAME\.append\(/, name) &&
+    getTypeName(context, relatedName ?? '') !== 'list'
+  )
     return `Create the list first with \`${name} = []\`.`;
   const [member] = captureGroups(after, /^\.(\w+)\(/);
   if (member && findMethodOwners(member).length === 0 && !findDefinition(context, member))
@@ -155,6 +159,19 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
     explain: ({ before }, name) =>
       /[(,] *key *= *$/.test(before) &&
       `Nothing is called \`${name}\` here. \`key=\` needs a function that picks the part to compare, such as \`lambda item: item[1]\`.`,
+  },
+  {
+    title: 'Name needs its owner',
+    lessonId: 'first-class',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const [expression] = listMemberExpressions(context, name);
+      if (!expression || unmaskText(context.before).includes(`${expression} `)) return null;
+      return {
+        message: `\`${name}\` is stored inside another value, so it cannot be used on its own. Say whose it is, as in \`${expression}\`.`,
+        lessonId: expression.endsWith(']') ? 'dictionaries' : undefined,
+      };
+    },
   },
   {
     title: 'Answer was not stored',

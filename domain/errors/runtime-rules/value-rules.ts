@@ -14,6 +14,8 @@ import type { ErrorRule } from '@/domain/errors/rule';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import { formatValue, getTypeName, getValue } from '@/domain/errors/values';
 
+const STAR_ADVICE = ' To collect the extra values in one name, put `*` before that name.';
+
 function getUnpackedSource({ line, after }: ErrorContext): string {
   return captureGroups(after, /^\)? in (.+?)[:\]}]?$/)[0] || captureGroups(line, /= *(.+)/)[0];
 }
@@ -53,8 +55,10 @@ export const VALUE_RULES: ErrorRule[] = [
       const source = getUnpackedSource(context);
       const isLoop = /\bfor /.test(context.before);
       const cause = `${context.marked ? `\`${context.marked}\`` : 'The check'} needs ${expectedCount} values, but got ${givenCount || 'more'}.`;
+      const starAdvice =
+        context.marked && context.error.message.startsWith('too many') ? STAR_ADVICE : '';
       if ((findAssignment(context, source)?.value ?? source).includes('.split(') && !isLoop)
-        return `${cause} Check the separator, and how many parts \`${source}\` gives.`;
+        return `${cause} Check the separator, and how many parts \`${source}\` gives.${starAdvice}`;
       if (source.startsWith('input(') || getTypeName(context, source) === 'str')
         return `${cause} Text unpacks letter by letter, so use \`.split()\` to get its words.`;
       if (source.endsWith('.most_common(1)'))
@@ -63,7 +67,7 @@ export const VALUE_RULES: ErrorRule[] = [
         return `${cause} To go through the lists side by side, write \`zip(${source})\`.`;
       if (isLoop)
         return `${cause} Use one name for each part of an item, \`enumerate()\` to number the items, or \`zip()\` to pair two lists.`;
-      return `${cause} There must be exactly one value for each name.`;
+      return `${cause} There must be exactly one value for each name.${givenCount && starAdvice}`;
     },
   },
   {

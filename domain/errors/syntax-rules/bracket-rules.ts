@@ -1,5 +1,5 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups } from '@/domain/errors/expressions';
+import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
   getOpenerAfter,
@@ -13,6 +13,11 @@ const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|el
 
 /** A line that can follow a clause of a comprehension. */
 const COMPREHENSION_CONTINUATION = /^ *(?:[)\]}]|(?:if|for) )/;
+
+/** As in `x = max(_), 20`; the groups are the text before the `)`, and the function's name. */
+const CALL_BEFORE_COMMA = /^([^,(]*?\b(\w+)\(_+)\) *,(?! *\2\()./;
+
+const SINGLE_ARGUMENT_BUILTIN = /^(?:len|int|float|str|input|abs|sum|list|sorted)$/;
 
 /** Finds a bracket that is still open where a new statement starts, or at the end of the program. */
 function findUnclosedBracket({
@@ -60,6 +65,20 @@ export const BRACKET_RULES: ErrorRule[] = [
         ? `Move the \`${closing}\` outside the quotes.`
         : `Add the missing \`${closing}\` where that part ends.`;
       return `The \`${opening}\` ${name ? `after \`${name}\`` : 'on this line'} is opened but never closed. ${advice}`;
+    },
+  },
+  {
+    title: 'Bracket closes too early',
+    lessonId: 'reading-an-error',
+    pattern: /^unmatched '\)'/,
+    explain: ({ before, after, statement, lineNumber }) => {
+      const [call, name] = captureGroups(maskBrackets(before), CALL_BEFORE_COMMA);
+      return (
+        call &&
+        !SINGLE_ARGUMENT_BUILTIN.test(name) &&
+        statement?.lineNumber === lineNumber &&
+        `\`${name}(\` is closed before the comma, so the last \`)\` has no partner. If the rest belongs inside, write \`${before.slice(0, call.length)}${before.slice(call.length + 1)})${after.trimEnd()}\`.`
+      );
     },
   },
   {

@@ -1,6 +1,6 @@
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { getFirstWord } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, getFirstWord } from '@/domain/errors/statements';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Clauses of `try`, `with`, `match` and conditional expressions. */
@@ -76,8 +76,12 @@ export const CLAUSE_RULES: ErrorRule[] = [
     title: 'case matches everything',
     lessonId: 'enums-and-match',
     pattern: /^(?:name capture '(\w+)'|wildcard) makes remaining/,
-    explain: (_, name) =>
-      `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`,
+    explain: ({ statements }, name) => {
+      const member = name ? findStatement(statements, /^NAME *=/, name) : undefined;
+      if (getFirstWord(member?.parent) === 'class')
+        return `A bare name after \`case\` matches any value. Write \`case ${getDefinedName(member?.parent)}.${name}:\`.`;
+      return `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`;
+    },
   },
   {
     title: 'case outside match',

@@ -143,6 +143,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
       const decorator = [statement?.previous, statement].find(
         (candidate) =>
           candidate?.text.startsWith('@') &&
+          !candidate.text.endsWith(':') &&
           !(
             candidate.next?.indent === candidate.indent &&
             /^(?:@|def|class|async)|:$/.test(candidate.next.text)

@@ -1,8 +1,17 @@
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { getDefinedName, getFirstWord } from '@/domain/errors/statements';
 
 /** Errors of the symbol table and the compiler: valid statements in the wrong block. */
 export const PLACEMENT_RULES: ErrorRule[] = [
+  {
+    title: 'dataclass is a decorator',
+    lessonId: 'dataclasses',
+    explain: matchLine([
+      /^@?dataclass +(?:class +)?(\w+) *:?$/,
+      'A dataclass takes two lines. Put `@dataclass` on a line of its own, and `class $1:` under it.',
+    ]),
+  },
   {
     title: 'Not inside a function',
     lessonId: 'return-values',

@@ -4,6 +4,9 @@ import { unmaskText } from '@/domain/errors/scan-program';
 
 const OPEN_F_STRING_FIELD = /\bf["'][^"']*\{[^{}]*$/;
 
+/** As in `f"Say "{word}""`; the group is the quote. */
+const QUOTED_F_STRING_FIELD = /\bf(["'])[^"']*\1\{[^{}]+\}[^"']*\1[^"']*\1/;
+
 /** As in it's, we're, o'clock and O'Neill. */
 const WORD_AFTER_APOSTROPHE = /^(?:[stmd]|re|ve|ll|clock|[A-Z][a-z]+)$/;
 
@@ -35,6 +38,14 @@ export const STRING_RULES: ErrorRule[] = [
           /^f?'.*[a-z]'$/i.test(unmaskText(previous.text)) &&
           WORD_AFTER_APOSTROPHE.test(text),
       ) && explainInnerQuote("'"),
+  },
+  {
+    title: 'Quote ends the text',
+    lessonId: 'quotes-and-escapes',
+    explain: ({ line }) => {
+      const [quote] = captureGroups(line, QUOTED_F_STRING_FIELD);
+      return quote && explainInnerQuote(quote);
+    },
   },
   {
     title: 'Backslash hides the quote',

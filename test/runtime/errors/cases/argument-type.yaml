@@ -173,3 +173,13 @@
       or measure one of its attributes.
     line: null
     lessonId: containers
+
+- code: |
+    board = [["x", "o"]]
+    for line in board:
+        print("|".join(board))
+  expected:
+    title: join needs text items
+    message: '`join()` only joins text, but the item at position 0 is a list. Join one inner list at a time in a loop: `.join(line)`.'
+    line: 3
+    lessonId: split-and-join

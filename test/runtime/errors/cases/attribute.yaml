@@ -357,3 +357,40 @@
     message: '`"a1"` is text, which has no `.findall`. Use `re.findall(pattern, "a1")` instead.'
     line: 1
     lessonId: cleaning-up-text
+
+- code: |
+    teams = {}
+    teams["red"] = "Ana"
+    teams["red"].append("Bo")
+  expected:
+    title: Method of another type
+    message: '`teams["red"]` holds the text `"Ana"`, but `.append()` works on a list. Store a list on line 2: `["Ana"]` instead of `"Ana"`.'
+    line: 3
+    lessonId: changing-a-list
+
+- code: |
+    for left, right in zip([1], [2]).items():
+        print(left)
+  expected:
+    title: Method of another type
+    message: '`zip([1], [2])` gives a `zip` object, but `.items()` works on a dictionary. It already gives pairs, so leave out `.items()`.'
+    line: 1
+    lessonId: dictionaries
+
+- code: |
+    tags = ()
+    tags.add("new")
+  expected:
+    title: Method of another type
+    message: '`tags` holds the tuple `()`, but `.add()` works on a set. For an empty set, write `tags = set()`.'
+    line: 2
+    lessonId: sets
+
+- code: |
+    words = ["a", "a"]
+    print(words.most_common(1))
+  expected:
+    title: Python does this differently
+    message: '`words` is a list, which has no `.most_common`. Use `Counter(words).most_common()` instead.'
+    line: 2
+    lessonId: changing-a-list

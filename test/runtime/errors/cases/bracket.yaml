@@ -105,3 +105,12 @@
     message: The `(` after `print` is opened but never closed. Add the missing `)` where that part ends.
     line: 1
     lessonId: reading-an-error
+
+- code: |
+    price = 3.456
+    shown = round(price * 2), 1)
+  expected:
+    title: Bracket closes too early
+    message: '`round(` is closed before the comma, so the last `)` has no partner. If the rest belongs inside, write `shown = round(price * 2, 1)`.'
+    line: 2
+    lessonId: reading-an-error

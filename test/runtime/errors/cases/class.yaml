@@ -243,3 +243,15 @@
       own brackets.'
     line: 3
     lessonId: subclasses
+
+- code: |
+    class Age:
+        def __init__(self, years):
+            if years < 0:
+                return ValueError("negative")
+    Age(-1)
+  expected:
+    title: __init__ returns a value
+    message: '`return` hands the exception back as an ordinary value, which `__init__` must not do. Use `raise` instead of `return`.'
+    line: 5
+    lessonId: init-and-self

@@ -149,3 +149,17 @@
       0]`. An `if` before the `for` needs an `else`.'
     line: 2
     lessonId: filtering
+
+- code: |
+    class Size:
+        SMALL = 1
+    match 1:
+        case SMALL:
+            pass
+        case _:
+            pass
+  expected:
+    title: case matches everything
+    message: A bare name after `case` matches any value. Write `case Size.SMALL:`.
+    line: 4
+    lessonId: enums-and-match

@@ -242,3 +242,12 @@
       item is, write `towns.index(town)`.'
     line: 3
     lessonId: length-and-indexing
+
+- code: |
+    profile = '{"age": 30}'
+    profile["age"] = 31
+  expected:
+    title: Value cannot be changed
+    message: '`profile` is still JSON text, not a dictionary. Convert it first with `json.loads(profile)`.'
+    line: 2
+    lessonId: json

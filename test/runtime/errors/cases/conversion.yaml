@@ -165,3 +165,13 @@
       `int()` and convert the number with `str()`.'
     line: 2
     lessonId: converting-types
+
+- code: |
+    age = "ten"
+    if int(age):
+        print("A number")
+  expected:
+    title: Conversion used as test
+    message: '`int()` does not answer yes or no: it stops with an error on `"ten"`. To test for digits, use `age.isdigit()`.'
+    line: 2
+    lessonId: testing-text

@@ -73,3 +73,26 @@
       instead.'
     line: 2
     lessonId: list-comprehensions
+
+- code: |
+    words = ["pear", "fig"]
+    print(sorted(words, key=lambda w: len(word)))
+  expected:
+    title: Lambda uses another name
+    message: This `lambda` calls its value `w`, but then uses `word`. After the colon, work with `w` instead.
+    line: 2
+    lessonId: functions-as-values
+
+- code: |
+    class Cat:
+        def __init__(self, age):
+            self.age = age
+    def find_old(cats):
+        return [cat for cat in cats if age > 9]
+    tom = Cat(3)
+    find_old([tom])
+  expected:
+    title: Name lives somewhere else
+    message: '`age` belongs to the class `Cat`, so it needs an object and a dot in front. Write `cat.age`.'
+    line: 5
+    lessonId: methods

@@ -114,7 +114,7 @@
     title: Position past the end
     message:
       '`nums` has 1 item, counted from `0`, so the last position is `0` and `1` is out of reach.
-      `input().split(",")` gave fewer parts than that, so check the separator and skip blank lines.'
+      `input().split(",")` gave fewer parts than that, so check the position and the separator.'
     line: 2
     lessonId: length-and-indexing
 
@@ -222,3 +222,13 @@
       of reach. `.pop()` takes a position; to remove by value, use `.remove()`.'
     line: 3
     lessonId: length-and-indexing
+
+- code: |
+    prices = [40, 75]
+    for price in prices:
+        prices[price] = price * 2
+  expected:
+    title: Item used as position
+    message: '`price` is an item of `prices`, not its position. Loop with `for position, price in enumerate(prices):` and assign to `prices[position]`.'
+    line: 3
+    lessonId: looping-with-enumerate

@@ -164,3 +164,12 @@
     message: '`1-9` is a subtraction, not a range of numbers. Write `1 <= age <= 9`.'
     line: 2
     lessonId: comparisons
+
+- code: |
+    wins = []
+    wins += 1
+  expected:
+    title: Nothing to go through
+    message: '`wins` starts as a list, so `1` cannot be added to it. To count, start with `wins = 0`.'
+    line: 2
+    lessonId: changing-a-variable

@@ -103,3 +103,21 @@
       value of the right type for each, in round brackets, or use an f-string.
     line: 1
     lessonId: f-strings
+
+- code: |
+    with open("a.json", "w") as file:
+        file.write({"age": 30})
+  expected:
+    title: Text needed
+    message: '`write()` needs text, not a dictionary. Save it with `json.dump(data, file)`, or write one value at a time.'
+    line: 2
+    lessonId: json
+
+- code: |
+    age = 30
+    print(isinstance(int, age))
+  expected:
+    title: isinstance needs a type
+    message: The value comes first and the type second. Write `isinstance(age, int)`.
+    line: 2
+    lessonId: objects-everywhere

@@ -197,3 +197,12 @@
       text, or a loop that keeps adding to one.
     line: 1
     lessonId: while-loops
+
+- code: |
+    import re
+    re.search(r"(?<year>\d+)", "2020")
+  expected:
+    title: Pattern cannot be read
+    message: A named group needs a capital `P` after the question mark. Write it as `(?P<name>…)`.
+    line: 2
+    lessonId: regular-expressions

@@ -99,3 +99,35 @@
     message: '`names` is the whole list, and the loop calls each of its items `name`. Use `name` here.'
     line: 3
     lessonId: lists
+
+- code: |
+    seats = [["a", "b", "c"]]
+    for line in seats:
+        print(seats[2])
+  expected:
+    title: Whole list, not row
+    message: '`seats` is the whole list, and the loop calls each of its rows `line`. Write `line[2]`.'
+    line: 3
+    lessonId: grids
+
+- code: |
+    ages = {"Ana": 30}
+    for age, name in ages.items():
+        print(age > 18)
+  expected:
+    title: Loop names swapped
+    message: '`.items()` gives the key first and the value second, so `age` is text and `name` is the number. Swap the two names in the `for` line, or use `name` here.'
+    line: 3
+    lessonId: looping-over-items
+
+- code: |
+    class Cat:
+        def __init__(self, age):
+            self.age = age
+    cats = [Cat(3)]
+    print([cats.age for cat in cats])
+  expected:
+    title: Whole list, not item
+    message: '`cats` is the whole list, and the loop calls each of its items `cat`. Use `cat` here.'
+    line: 5
+    lessonId: lists

@@ -149,3 +149,13 @@
       and gives nothing back. Write `ages.append(2)` on a line of its own.'
     line: 2
     lessonId: changing-a-list
+
+- code: |
+    teams = {}
+    teams.setdefault("red")
+    teams["red"].append("Bo")
+  expected:
+    title: The value is None
+    message: '`teams["red"]` is `None`, which means "no value". `.setdefault()` on line 2 has no starting value to store. Add one after the key, such as `[]` or `0`.'
+    line: 3
+    lessonId: missing-keys

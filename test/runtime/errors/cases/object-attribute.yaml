@@ -184,3 +184,16 @@
     message: '`Pet` has `weight`, but this line asks for `wieght`. Use the same name in both places.'
     line: 5
     lessonId: methods
+
+- code: |
+    class Tank:
+        def __init__(self):
+            self.litres = 0
+        def is_empty(self):
+            return Tank.litres == 0
+    Tank().is_empty()
+  expected:
+    title: Class used as object
+    message: '`litres` belongs to each object, but this is the class `Tank` itself. Write `self.litres`.'
+    line: 5
+    lessonId: first-class

@@ -86,3 +86,12 @@
       there.'
     line: 2
     lessonId: iterators-and-generators
+
+- code: |
+    @dataclass Book:
+        title: str
+  expected:
+    title: dataclass is a decorator
+    message: 'A dataclass takes two lines. Put `@dataclass` on a line of its own, and `class Book:` under it.'
+    line: 1
+    lessonId: dataclasses

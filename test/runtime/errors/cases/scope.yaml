@@ -114,3 +114,14 @@
       `cls` here.'
     line: 4
     lessonId: init-and-self
+
+- code: |
+    def print_ages(cats):
+        for cat in cats:
+            print(self.age)
+    print_ages([1])
+  expected:
+    title: No self here
+    message: "`print_ages` is a plain function outside any class, so it has no `self`. Use the loop's item, `cat`, if that is the object, or make the function a method."
+    line: 3
+    lessonId: init-and-self

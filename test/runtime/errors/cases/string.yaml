@@ -196,3 +196,12 @@
     message: This line ends with a `"` that has no partner. Remove it, or add the one that is missing.
     line: 1
     lessonId: quotes-and-escapes
+
+- code: |
+    word = "sale"
+    print(f"The sign says "{word}" today")
+  expected:
+    title: Quote ends the text
+    message: The `"` inside your text ends it too early. Put single quotes (`'`) around the whole text, or write `\"` inside it.
+    line: 2
+    lessonId: quotes-and-escapes

@@ -296,3 +296,12 @@
       `date.fromisoformat()` first.
     line: 3
     lessonId: datetime
+
+- code: |
+    code = "40721"
+    print(code > 4)
+  expected:
+    title: Text compared with number
+    message: '`code` holds the text `"40721"`. Turn it into a number with `int(code)`. If you meant its length, use `len(code)`.'
+    line: 2
+    lessonId: converting-types

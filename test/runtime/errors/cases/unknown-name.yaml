@@ -247,3 +247,43 @@
       before this line.
     line: 2
     lessonId: variables
+
+- code: |
+    quantity = 3
+    print(qty * 2)
+  expected:
+    title: Name has no value
+    message: Python reads `qty` as a variable, but nothing has that name. If you meant `quantity`, use that name; if not, give `qty` a value first.
+    line: 2
+    lessonId: variables
+
+- code: |
+    for word in ["a", "b"]:
+        if word not in kept:
+            kept.append(word)
+  expected:
+    title: Name has no value
+    message: Python reads `kept` as a variable, but nothing has that name. Create the list first with `kept = []`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    class Lamp:
+        pass
+    lamp = Lamp()
+    lamp.watts = 40
+    print(watts * 2)
+  expected:
+    title: Name needs its owner
+    message: '`watts` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `lamp.watts`.'
+    line: 5
+    lessonId: first-class
+
+- code: |
+    film = {"year": 1999}
+    print(year + 1)
+  expected:
+    title: Name needs its owner
+    message: '`year` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `film["year"]`.'
+    line: 2
+    lessonId: dictionaries

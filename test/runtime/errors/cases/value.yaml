@@ -219,7 +219,7 @@
     title: Names and values differ
     message:
       '`hour, minute` needs 2 values, but got 3. Check the separator, and how many parts `parts`
-      gives.'
+      gives. To collect the extra values in one name, put `*` before that name.'
     line: 2
     lessonId: unpacking
 
@@ -245,3 +245,11 @@
       loop over `ages.items()`.
     line: 3
     lessonId: looping-over-items
+
+- code: |
+    first, rest = [1, 2, 3]
+  expected:
+    title: Names and values differ
+    message: '`first, rest` needs 2 values, but got 3. There must be exactly one value for each name. To collect the extra values in one name, put `*` before that name.'
+    line: 1
+    lessonId: unpacking

@@ -1,0 +1,52 @@
+import { listInheritedBody } from '@/domain/errors/definitions';
+import { captureGroups } from '@/domain/errors/expressions';
+import { findInstance } from '@/domain/errors/instances';
+import { findMethodOwners } from '@/domain/errors/library-names';
+import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
+import type { ErrorRule } from '@/domain/errors/rule';
+import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
+import { getTypeName, getValue, listValueItems } from '@/domain/errors/values';
+
+const MEMBER_DEFINITION = /^def NAME\(|^self\.NAME *=[^=]/;
+
+/** Attributes that are read from the wrong object, or on the wrong side of an assignment. */
+export const ATTRIBUTE_OWNER_RULES: ErrorRule[] = [
+  {
+    title: 'Belongs to an attribute',
+    lessonId: 'methods',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, className, name) => {
+      const isOwnMember = findStatement(
+        listInheritedBody(context, className),
+        MEMBER_DEFINITION,
+        name,
+      );
+      if (context.marked !== `self.${name}` || isOwnMember) return null;
+      const definition = findStatement(context.statements, MEMBER_DEFINITION, name);
+      const ownerName = getDefinedName(findEnclosing(definition, 'class'));
+      const builtinOwners = listValueItems(getValue(context, 'self')?.valueText ?? '')
+        .map((item) => `self.${captureGroups(item, /^(\w+)/)[0]}`)
+        .filter((attribute) => findMethodOwners(name).includes(getTypeName(context, attribute)));
+      const isBuiltinCall =
+        !definition && builtinOwners.length === 1 && context.after.startsWith('(');
+      const owner = isBuiltinCall
+        ? builtinOwners[0]
+        : ownerName && findInstance(context, ownerName);
+      return (
+        owner?.startsWith('self.') &&
+        `\`${className}\` has no \`${name}\`, but \`${owner}\` does. Write \`${owner}.${name}\`.`
+      );
+    },
+  },
+  {
+    title: 'Assignment is backwards',
+    lessonId: 'first-class',
+    pattern: MISSING_ATTRIBUTE,
+    explain: (context, className, name) =>
+      context.line === `${name} = ${context.marked}` &&
+      !context.marked.startsWith('self.') &&
+      getValue(context, name) &&
+      findStatement(context.statements, /^class NAME\b/, className) &&
+      `\`${context.line}\` reads an attribute that was never set. To store a value on the object, the order is \`${context.marked} = ${name}\`.`,
+  },
+];

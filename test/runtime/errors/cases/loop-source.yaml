@@ -1,0 +1,28 @@
+- code: |
+    text = "a,1\nb,2"
+    for line in text:
+        print(line.split(",")[1])
+  expected:
+    title: Loop gives single characters
+    message: '`text` is one piece of text, so `line` holds one character at a time. For whole lines, loop over the open file itself, or use `.splitlines()` on its text.'
+    line: 2
+    lessonId: reading-a-file
+
+- code: |
+    for line in "a,1\n".split("\n"):
+        name, score = line.split(",")
+  expected:
+    title: Blank line in data
+    message: '`line` is blank this time round, so splitting it gives too few parts. Start the loop with `if not line.strip(): continue` to skip it.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    import csv
+    for row in csv.reader("marks.csv"):
+        print(row[1])
+  expected:
+    title: Open file needed
+    message: '`"marks.csv"` is text, so `csv.reader()` reads each of its characters as a row. Open the file with `open()`, and pass what that gives back.'
+    line: 2
+    lessonId: reading-a-file
