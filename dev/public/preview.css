@@ -31,17 +31,13 @@ html,
 /* A desktop window shows the app at phone size. The transform makes modals fill the body only. */
 @media (min-width: 900px) and (pointer: fine) {
   body {
-    position: relative;
+    position: fixed;
     top: 50%;
+    left: 50%;
     width: 390px;
     height: min(844px, 100% - 24px);
-    margin: 0 auto;
-    transform: translateY(-50%);
-  }
-
-  #root,
-  body > div > div {
-    clip-path: inset(0 round 20px);
+    outline: 2px solid light-dark(#16203c, #5468a8);
+    transform: translate(-50%, -50%);
   }
 
   #preview-controls {
