@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
@@ -8,7 +8,7 @@ const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
 function restrictImports(directories, forbiddenDirectories, forbiddenPackages = []) {
   const alternatives = [...forbiddenDirectories, ...TOOLING_DIRECTORIES].join('|');
   return {
-    files: directories.map((directory) => `${directory}{.ts,/**}`),
+    files: directories.map((directory) => `${directory}{,/**/*}.{ts,tsx}`),
     rules: {
       'no-restricted-imports': [
         'error',
