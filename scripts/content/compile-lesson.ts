@@ -3,31 +3,8 @@ import omit from 'lodash/omit';
 import { qualifyId } from '@/domain/curriculum';
 import type { LessonContent, Step } from '@/types/content';
 
+import { prepareStarter } from './prepare-starter';
 import type { LessonSource, StepSource } from './schemas';
-
-function isBlank(line: string | undefined): boolean {
-  return line?.trim() === '';
-}
-
-function isComment(line: string | undefined): boolean {
-  return line?.trimStart().startsWith('#') ?? false;
-}
-
-/**
- * Returns the end of the gap (comment lines, then at most one blank line) at which `starterCode`
- * first differs from `solution`, or the end of `starterCode` when it differs at a line of code.
- */
-export function findCaretOffset(starterCode: string, solution: string): number {
-  const lines = starterCode.split('\n');
-  const solutionLines = solution.split('\n');
-  const gapStart = lines.findIndex((line, index) => line !== solutionLines[index]);
-
-  let gapEnd = gapStart;
-  while (isComment(lines[gapEnd])) gapEnd += 1;
-  if (isBlank(lines[gapEnd])) gapEnd += 1;
-
-  return gapEnd === gapStart ? starterCode.length : lines.slice(0, gapEnd).join('\n').length;
-}
 
 function compileStep(lessonId: string, step: StepSource): Step {
   const id = qualifyId(lessonId, step.id);
@@ -41,7 +18,7 @@ function compileStep(lessonId: string, step: StepSource): Step {
       return {
         ...omit(step, 'basedOn', 'incorrectSolutions'),
         id,
-        caretOffset: findCaretOffset(step.starterCode, step.solution),
+        ...prepareStarter(step.starterCode, step.solution),
       };
   }
 }

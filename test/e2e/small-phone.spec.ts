@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 const FULL_VIEWPORT = { width: 360, height: 640 };
 const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 360 };
 
-/** What the learner types at the starter code's caret, relying on auto-indent. `\t` is Indent. */
+/** What the learner types at the starter code's caret, relying on auto-indent. */
 const KEYSTROKES_BY_STEP_ID = {
   'variables/weekly-pay': 'pay = hours * rate\nprint("Pay:", pay)',
   'length-and-indexing/crossword-clue': 'word = input()\nprint(word[0], word[-1], len(word))',
@@ -15,16 +15,16 @@ const KEYSTROKES_BY_STEP_ID = {
     'if wind > 20 or degrees < 5:\nprint(day, "off")\nelse:\nprint(day, "on")',
   'slicing-lists/recent-payments': 'def get_latest(payments):\nreturn payments[-3:]',
   'dictionaries/dialling-code': 'print(f"+{codes[country]}")',
-  'methods/top-up': '\tdef add_credit(self, amount):\nself.credit += amount',
-  'properties/holiday-left': '\t@property\ndef remaining(self):\nreturn self.allowed - self.taken',
+  'methods/top-up': 'def add_credit(self, amount):\nself.credit += amount',
+  'properties/holiday-left': '@property\ndef remaining(self):\nreturn self.allowed - self.taken',
   'reading-a-file/word-count':
     'with open("speech.txt") as file:\nprint(len(file.read().split()), "words")',
-  'tic-tac-toe-board/print-board': '\tfor i in 0, 3, 6:\nprint("|".join(labels[i:i + 3]))',
+  'tic-tac-toe-board/print-board': 'for i in 0, 3, 6:\nprint("|".join(labels[i:i + 3]))',
 };
 
 /** Uses the key bar for every character that it has, and the keyboard for the rest. */
 async function pressKey(app, character) {
-  const label = character === '\t' ? 'Indent' : KEYS.find((key) => key.symbol === character)?.label;
+  const label = KEYS.find((key) => key.symbol === character)?.label;
   if (label) await app.press(label);
   else await app.page.keyboard.type(character);
 }

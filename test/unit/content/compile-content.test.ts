@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import { compileContent } from '@/scripts/content/compile-content';
-import { findCaretOffset } from '@/scripts/content/compile-lesson';
+import { prepareStarter } from '@/scripts/content/prepare-starter';
 import { writeContent } from '@/scripts/content/write-content';
 import {
   createCard,
@@ -97,17 +97,26 @@ describe('search documents', () => {
   });
 });
 
-describe('findCaretOffset', () => {
+describe('prepareStarter', () => {
   it.each([
     ['empty starter code', '|'],
     ['a missing last line', 'if a:\n    b\n|'],
     ['an indented blank line', 'if a:\n    |\nc\n'],
     ['a comment', 'if a:\n    # Here|\nc\n'],
-    ['a blank line under comments', 'if a:\n    # One\n    # Two\n|\nc\n'],
+    ['a blank line under comments', 'if a:\n    # One\n    # Two\n    |\nc\n'],
     ['a line to fix', 'if a:\n    x\nc\n|'],
   ])('positions the caret for %s', (_, markedCode) => {
     const starterCode = markedCode.replace('|', '');
-    expect(findCaretOffset(starterCode, 'if a:\n    b\nc')).toBe(markedCode.indexOf('|'));
+    expect(prepareStarter(starterCode, 'if a:\n    b\nc').caretOffset).toBe(
+      markedCode.indexOf('|'),
+    );
+  });
+
+  it('indents the blank line on which a block continues', () => {
+    expect(prepareStarter('if a:\n    # Here\n', 'if a:\n    b\n')).toEqual({
+      starterCode: 'if a:\n    # Here\n    ',
+      caretOffset: 21,
+    });
   });
 });
 
