@@ -11,7 +11,14 @@ import { summarizeActivity } from '@/domain/rewards/activity-summary';
 import { calculateLevelProgress } from '@/domain/rewards/levels';
 import { getDisplayedStreak } from '@/domain/rewards/streak';
 import { curriculum } from '@/services/curriculum';
-import type { Activity, LearnerData, LessonProgress, Settings, Timestamp } from '@/types/learner';
+import type {
+  Activity,
+  LearnerData,
+  LessonProgress,
+  Settings,
+  Snippet,
+  Timestamp,
+} from '@/types/learner';
 
 import type { AppState } from './create-store';
 
@@ -81,3 +88,7 @@ export const selectDueCards = createSelector([selectCardQueue, selectNow], (card
 export const selectSnippets = createSelector([(state: AppState) => state.snippets], (snippets) =>
   orderBy(Object.values(snippets), 'updatedAt', 'desc'),
 );
+
+export function selectSnippetWithCode(state: AppState, code: string): Snippet | undefined {
+  return Object.values(state.snippets).find((snippet) => snippet.code === code);
+}

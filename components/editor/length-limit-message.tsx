@@ -5,19 +5,19 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { MAX_CODE_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
+import { formatCount } from '@/domain/format-count';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const MESSAGE = `That doesn’t fit, so nothing was added. A program can have up to ${MAX_CODE_LENGTH.toLocaleString('en-GB')} characters.`;
-
 export function LengthLimitMessage(): ReactNode {
   const styles = useStyles();
-  useAnnouncement(MESSAGE);
+  const message = `That doesn’t fit, so nothing was added. A program can have up to ${formatCount(MAX_CODE_LENGTH, 'character')}.`;
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.banner}>
       <Icon name="alert-circle" color="dangerText" />
       <AppText variant="caption" color="dangerText" isScaleCapped style={styles.message}>
-        {MESSAGE}
+        {message}
       </AppText>
     </View>
   );

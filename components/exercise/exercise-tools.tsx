@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { getRunOptions } from '@/domain/grading/run-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { selectSnippets } from '@/store/selectors';
+import { selectSnippetWithCode } from '@/store/selectors';
 import { saveSnippet } from '@/store/thunks/snippets';
 import type { Program } from '@/types/learner';
 
@@ -59,7 +59,9 @@ export function ExerciseTools({
 
 function SaveProjectChip({ program }: { program: Program }): ReactNode {
   const dispatch = useAppDispatch();
-  const isSaved = useAppSelector(selectSnippets).some((snippet) => snippet.code === program.code);
+  const isSaved = useAppSelector(
+    (state) => selectSnippetWithCode(state, program.code) !== undefined,
+  );
   return (
     <Chip
       label={isSaved ? 'Saved to My snippets' : 'Save to My snippets'}

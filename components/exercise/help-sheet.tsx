@@ -32,7 +32,7 @@ export function HelpSheet({ sheet, exercise }: HelpSheetProps): ReactNode {
 
   function submitCode(code: string): void {
     sheet.close();
-    editor.replaceCode(code, Math.min(step.caretOffset, code.length));
+    editor.replaceCode(code, step.caretOffset);
     exercise.checkCode(code);
   }
 

@@ -33,7 +33,7 @@ export function useExercise(step: ExerciseStep, progress: LessonProgress): Exerc
   const storedCode = attempt.code ?? step.starterCode;
   const editor = useCodeEditor({
     initialCode: storedCode,
-    initialCaretOffset: Math.min(step.caretOffset, storedCode.length),
+    initialCaretOffset: step.caretOffset,
     vocabulary: getTaskVocabulary(step.body),
     onChangeCode: (code) => dispatch(exerciseCodeEdited({ stepId: step.id, code })),
   });

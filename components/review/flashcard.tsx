@@ -7,12 +7,14 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Mascot } from '@/components/ui/mascot';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { extractLessonId, getById, getCourse, getLesson } from '@/domain/curriculum';
+import { getCourse } from '@/domain/curriculum';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { curriculum, loadLessonContent } from '@/services/curriculum';
+import { curriculum } from '@/services/curriculum';
+
+import { loadCard } from './load-card';
 
 const SHADOW_OFFSET = 5;
 const MAX_CARD_HEIGHT = 620;
@@ -26,8 +28,7 @@ interface FlashcardProps {
 export function Flashcard({ cardId, isRevealed, onReveal }: FlashcardProps): ReactNode {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const lesson = getLesson(curriculum, extractLessonId(cardId));
-  const card = getById(loadLessonContent(lesson.id).cards, cardId);
+  const { card, lesson } = loadCard(cardId);
   useAnnouncement(isRevealed ? 'Answer shown' : null);
 
   const question = (

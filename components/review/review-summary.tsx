@@ -12,16 +12,15 @@ import { ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { MAX_DAILY_REVIEW_XP } from '@/constants/rewards';
-import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
 import { joinSpanText } from '@/domain/inline-spans';
 import { hasReachedReviewXpCap } from '@/domain/rewards/awards';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { curriculum, loadLessonContent } from '@/services/curriculum';
 import { selectTodayActivity } from '@/store/selectors';
 import { reviewSessionEnded, type ReviewResult } from '@/store/slices/review-session';
 
+import { loadCard } from './load-card';
 import { UndoNotice } from './undo-notice';
 
 export function ReviewSummary({ results }: { results: ReviewResult[] }): ReactNode {
@@ -69,9 +68,8 @@ export function ReviewSummary({ results }: { results: ReviewResult[] }): ReactNo
 
 function MissedCardRow({ cardId }: { cardId: string }): ReactNode {
   const navigation = useAppNavigation();
-  const lesson = getLesson(curriculum, extractLessonId(cardId));
-  const { front, stepId } = getById(loadLessonContent(lesson.id).cards, cardId);
-  const question = front
+  const { card, lesson } = loadCard(cardId);
+  const question = card.front
     .flatMap((block) => (block.kind === 'paragraph' ? joinSpanText(block.spans) : []))
     .join(' ');
   return (
@@ -80,7 +78,7 @@ function MissedCardRow({ cardId }: { cardId: string }): ReactNode {
       title={question}
       subtitle={`Lesson: ${lesson.title}`}
       trailing={<Icon name="chevron-forward" />}
-      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id, stepId })}
+      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id, stepId: card.stepId })}
     />
   );
 }

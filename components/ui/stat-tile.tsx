@@ -4,6 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '@/constants/theme';
+import { formatNumber } from '@/domain/format-count';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
 
 import { AppText } from './app-text';
@@ -28,7 +29,7 @@ export function StatTile({ value, caption, prefix = '' }: StatTileProps): ReactN
   return (
     <Card accessible role="group" aria-label={`${prefix}${value} ${caption}`} style={styles.tile}>
       <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit isCentered isScaleCapped>
-        {prefix + displayedValue.toLocaleString('en-GB')}
+        {prefix + formatNumber(displayedValue)}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
         {caption}

@@ -5,6 +5,7 @@ import { getAttempt } from '@/domain/progress/lesson-progress';
 import { loadLessonContent } from '@/services/curriculum';
 import type { AppThunk } from '@/store/create-store';
 import { snippetRenamed, snippetSaved } from '@/store/events';
+import { selectSnippetWithCode } from '@/store/selectors';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import type { LessonProgress, Program } from '@/types/learner';
 
@@ -51,9 +52,7 @@ export function saveProjectProgram(
     const code = step && getAttempt(progress, step.id).code;
     if (!step?.snippetTitle || !code) return null;
 
-    const savedSnippet = Object.values(getState().snippets).find(
-      (snippet) => snippet.code === code,
-    );
+    const savedSnippet = selectSnippetWithCode(getState(), code);
     if (savedSnippet) return savedSnippet.title;
     dispatch(saveSnippet({ title: step.snippetTitle, code, inputFiles: step.inputFiles }));
     return step.snippetTitle;
