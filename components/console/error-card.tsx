@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { InlineText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { InlineText } from '@/components/ui/inline-text';
 import { Column } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';

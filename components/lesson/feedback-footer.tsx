@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { InlineText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { Footer } from '@/components/ui/footer';
 import { Icon } from '@/components/ui/icon';
+import { InlineText } from '@/components/ui/inline-text';
 import { Column, Row } from '@/components/ui/layout';
 import { SlideIn } from '@/components/ui/slide-in';
 import { XpBadge } from '@/components/ui/xp-badge';

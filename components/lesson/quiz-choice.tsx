@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineText } from '@/components/markdown/inline-text';
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
 import { Icon } from '@/components/ui/icon';
+import { InlineText } from '@/components/ui/inline-text';
 import { SPACING } from '@/constants/theme';
 import { joinSpanText } from '@/domain/inline-spans';
 import { useTheme } from '@/hooks/use-theme';

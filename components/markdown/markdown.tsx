@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { InlineText } from '@/components/ui/inline-text';
 import { Column, Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
@@ -9,7 +10,6 @@ import type { TextVariant } from '@/constants/theme';
 import type { MarkdownBlock } from '@/types/content';
 
 import { CodeCard, OutputCard } from './code-card';
-import { InlineText } from './inline-text';
 
 interface MarkdownProps {
   blocks: MarkdownBlock[];

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { AppText, type AppTextProps } from '@/components/ui/app-text';
 import { FONTS, TEXT_STYLES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { InlineSpan } from '@/types/content';
+
+import { AppText, type AppTextProps } from './app-text';
 
 const CODE_SIZE_RATIO = 0.9;
 const MAX_UNBROKEN_CODE_LENGTH = 18;
