@@ -14,86 +14,86 @@ async function passExercise(app) {
 }
 
 export const LESSON_STATES: Record<string, ScreenState> = {
-  'lesson-text': { reach: (app) => app.press('Continue') },
-  'lesson-example': { reach: (app) => app.openStep('dictionaries/look-up') },
-  'lesson-try-it': { reach: (app) => app.press('Continue', 'Continue', 'Try it') },
+  'lesson-text': { performActions: (app) => app.press('Continue') },
+  'lesson-example': { performActions: (app) => app.openStep('dictionaries/look-up') },
+  'lesson-try-it': { performActions: (app) => app.press('Continue', 'Continue', 'Try it') },
   'lesson-locked-preview': {
     query: 'learner=onboarded',
-    reach: (app) => app.openStep('dictionaries/look-up'),
+    performActions: (app) => app.openStep('dictionaries/look-up'),
   },
   'quiz-selected': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/add-a-pair');
       await app.page.getByRole('radio').nth(1).click();
     },
   },
   'quiz-incorrect': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/same-key-twice');
       await app.answerQuiz(1);
     },
   },
   'quiz-correct': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/same-key-twice');
       await app.answerQuiz(0);
     },
   },
-  exercise: { reach: (app) => app.openStep('dictionaries/restock') },
+  exercise: { performActions: (app) => app.openStep('dictionaries/restock') },
   'exercise-typing': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/dialling-code');
       await app.getEditor().press('Control+End');
       await app.page.keyboard.type('print(co');
     },
   },
   'exercise-failed': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/restock');
       await app.press('Check');
     },
     expectedText: '0 of 3 tests passed',
   },
   'exercise-near-miss': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('first-program/say-hello');
       await app.checkCode('print("hello python")');
     },
     expectedText: '0 of 1 test passed',
   },
   'exercise-error': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('first-program/say-hello');
       await app.checkCode('Print("Hello Python")');
     },
     expectedText: '0 of 1 test passed',
   },
   'exercise-running': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openStep('dictionaries/restock');
       await app.press('Run');
       await app.submitInput('pen');
     },
   },
-  'exercise-passed': { reach: passExercise },
+  'exercise-passed': { performActions: passExercise },
   'exercise-comparison': {
-    reach: (app) => passExercise(app).then(() => app.press('Compare with the solution')),
+    performActions: (app) => passExercise(app).then(() => app.press('Compare with the solution')),
   },
-  'exercise-hints': { reach: revealAllHints },
+  'exercise-hints': { performActions: revealAllHints },
   'exercise-line-puzzle': {
-    reach: (app) =>
+    performActions: (app) =>
       revealAllHints(app).then(() => app.press('Order the lines', /^Add line: amount/)),
   },
   'exercise-solution': {
-    reach: (app) => revealAllHints(app).then(() => app.press('Show solution')),
+    performActions: (app) => revealAllHints(app).then(() => app.press('Show solution')),
   },
   'exercise-python-failed': {
     query: 'learner=mid-course&fault=python',
     expectedText: /^Python could not start/,
-    reach: (app) => app.openStep('dictionaries/restock'),
+    performActions: (app) => app.openStep('dictionaries/restock'),
   },
   'goal-celebration': {
-    reach: async (app) => {
+    performActions: async (app) => {
       const step = await app.openStep('dictionaries/dialling-code');
       await app.checkCode(step.solution);
       await app.press('Continue', 'Close lesson', 'Back');
@@ -102,6 +102,7 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   },
   'lesson-complete': {
     query: 'learner=onboarded',
-    reach: (app) => app.press('Start Python Basics').then(() => app.finishLesson('first-program')),
+    performActions: (app) =>
+      app.press('Start Python Basics').then(() => app.finishLesson('first-program')),
   },
 };

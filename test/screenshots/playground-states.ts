@@ -25,20 +25,24 @@ async function runInPlayground(app, code) {
 }
 
 export const PLAYGROUND_STATES: Record<string, ScreenState> = {
-  'playground-empty': { reach: navigateFromTab('Playground'), expectedText: /^Python is ready/ },
+  'playground-empty': {
+    performActions: navigateFromTab('Playground'),
+    expectedText: /^Python is ready/,
+  },
   'playground-python-failed': {
     query: 'learner=onboarded&fault=python',
     expectedText: /^Python could not start/,
-    reach: navigateFromTab('Playground'),
+    performActions: navigateFromTab('Playground'),
   },
   'playground-typing': {
-    reach: (app) => app.openTab('Playground').then(() => app.getEditor().fill(`${CART_PROGRAM}\n`)),
+    performActions: (app) =>
+      app.openTab('Playground').then(() => app.getEditor().fill(`${CART_PROGRAM}\n`)),
   },
   'playground-input': {
-    reach: (app) => runInPlayground(app, AGE_PROGRAM).then(() => app.submitInput('Ana')),
+    performActions: (app) => runInPlayground(app, AGE_PROGRAM).then(() => app.submitInput('Ana')),
   },
   'playground-error': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await runInPlayground(app, AGE_PROGRAM);
       await app.submitInput('Ana');
       await app.submitInput('31');
@@ -46,39 +50,39 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
     },
   },
   'playground-output-limit': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await runInPlayground(app, 'count = 1\nwhile count < 5:\n    print(count)');
       await expect(app.getOutput()).toContainText('Stopped: output limit');
     },
   },
   'playground-file': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await runInPlayground(app, 'open("rota.csv", "w").write("day,name\\nMon,Ana\\nTue,Bo")');
       await app.press('Open rota.csv');
     },
   },
-  'playground-examples': { reach: navigateFromTab('Playground', 'Examples') },
-  'snippet-save': { reach: navigateFromTab('Playground', 'Save snippet') },
-  'snippets-empty': { reach: navigateFromTab('Playground', 'My snippets') },
+  'playground-examples': { performActions: navigateFromTab('Playground', 'Examples') },
+  'snippet-save': { performActions: navigateFromTab('Playground', 'Save snippet') },
+  'snippets-empty': { performActions: navigateFromTab('Playground', 'My snippets') },
   snippets: {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.openTab('Playground');
       await app.saveSnippet('Monthly report for the allotment society, second attempt', 'print(1)');
       await app.press('My snippets');
     },
   },
   'snippet-unsaved-changes': {
-    reach: (app) =>
+    performActions: (app) =>
       runInPlayground(app, 'print(1)').then(() => app.press('My snippets', 'New program')),
   },
   'step-through': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await runInPlayground(app, CART_PROGRAM);
       await app.press('Step', ...Array(12).fill('Next'));
     },
   },
   'step-through-syntax-error': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await runInPlayground(app, 'if 1 < 2\n    print("Yes")');
       await app.press('Step');
       await expect(app.getButton('Back to my code')).toBeVisible();

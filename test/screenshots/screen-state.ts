@@ -3,7 +3,7 @@ import type { AppDriver } from '@/test/e2e/support/app-driver';
 export interface ScreenState {
   /** The preview's parameters. The default is a mid-course learner. */
   query?: string;
-  reach?: (app: AppDriver) => Promise<unknown>;
+  performActions?: (app: AppDriver) => Promise<unknown>;
   /** Marks a state that appears only some time after the last action. */
   expectedText?: string | RegExp;
 }

@@ -21,10 +21,10 @@ async function reloadWithValue(app, key, value) {
 
 const NAVIGATION_STATES: Record<string, ScreenState> = {
   'onboarding-welcome': { query: 'learner=new' },
-  'onboarding-goal': { query: 'learner=new', reach: (app) => app.press('Continue') },
+  'onboarding-goal': { query: 'learner=new', performActions: (app) => app.press('Continue') },
   'onboarding-reminder-denied': {
     query: 'learner=new&fault=notifications',
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.press('Continue', 'Continue');
       await app.page.getByRole('switch').click();
     },
@@ -32,36 +32,43 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
   'home-new': { query: 'learner=onboarded' },
   home: {},
   'home-finished': { query: 'learner=finished' },
-  courses: { reach: navigateFromTab('Courses') },
-  'course-detail': { reach: navigateFromTab('Courses', /^Data Structures/) },
-  'course-detail-unstarted': { reach: navigateFromTab('Courses', /^Object-Oriented/) },
-  'search-empty': { reach: (app) => app.press('Search') },
-  'search-results': { reach: (app) => app.search('dict'), expectedText: /^Lesson · / },
-  'search-no-results': { reach: (app) => app.search('xylophone'), expectedText: /^No results/ },
-  profile: { reach: navigateFromTab('Profile') },
-  'profile-new': { query: 'learner=onboarded', reach: navigateFromTab('Profile') },
-  'achievement-locked': { reach: navigateFromTab('Profile', 'Well organised, locked') },
-  settings: { reach: navigateFromTab('Profile', 'Settings') },
-  'settings-delete': { reach: navigateFromTab('Profile', 'Settings', 'Delete all data') },
-  licenses: { reach: navigateFromTab('Profile', 'Settings', 'Open-source licences') },
+  courses: { performActions: navigateFromTab('Courses') },
+  'course-detail': { performActions: navigateFromTab('Courses', /^Data Structures/) },
+  'course-detail-unstarted': { performActions: navigateFromTab('Courses', /^Object-Oriented/) },
+  'search-empty': { performActions: (app) => app.press('Search') },
+  'search-results': { performActions: (app) => app.search('dict'), expectedText: /^Lesson · / },
+  'search-no-results': {
+    performActions: (app) => app.search('xylophone'),
+    expectedText: /^No results/,
+  },
+  profile: { performActions: navigateFromTab('Profile') },
+  'profile-new': { query: 'learner=onboarded', performActions: navigateFromTab('Profile') },
+  'achievement-locked': { performActions: navigateFromTab('Profile', 'Well organised, locked') },
+  settings: { performActions: navigateFromTab('Profile', 'Settings') },
+  'settings-delete': { performActions: navigateFromTab('Profile', 'Settings', 'Delete all data') },
+  licenses: { performActions: navigateFromTab('Profile', 'Settings', 'Open-source licences') },
   'storage-write-failure': {
-    reach: async (app) => {
+    performActions: async (app) => {
       await app.open('fault=storage');
       await app.press('Continue');
     },
   },
   'storage-damaged-record': {
-    reach: (app) => reloadWithValue(app, 'snakelet:v1:snippets:a:0', '{'),
+    performActions: (app) => reloadWithValue(app, 'snakelet:v1:snippets:a:0', '{'),
   },
-  'storage-newer-format': { reach: (app) => reloadWithValue(app, 'snakelet:v2:settings', '{}') },
+  'storage-newer-format': {
+    performActions: (app) => reloadWithValue(app, 'snakelet:v2:settings', '{}'),
+  },
 };
 
 const REVIEW_STATES: Record<string, ScreenState> = {
-  'review-no-cards': { query: 'learner=onboarded', reach: navigateFromTab('Review') },
-  'review-answer': { reach: navigateFromTab('Review', 'Show answer') },
-  'review-question': { reach: navigateFromTab('Review', 'Show answer', /^Good/) },
-  'review-summary': { reach: reviewAllCards },
-  'review-nothing-due': { reach: (app) => reviewAllCards(app).then(() => app.press('Done')) },
+  'review-no-cards': { query: 'learner=onboarded', performActions: navigateFromTab('Review') },
+  'review-answer': { performActions: navigateFromTab('Review', 'Show answer') },
+  'review-question': { performActions: navigateFromTab('Review', 'Show answer', /^Good/) },
+  'review-summary': { performActions: reviewAllCards },
+  'review-nothing-due': {
+    performActions: (app) => reviewAllCards(app).then(() => app.press('Done')),
+  },
 };
 
 /** Every screen and state, for screenshots and the accessibility audit. */
@@ -76,10 +83,10 @@ const ANIMATION_SETTLE_MS = 600;
 
 export async function openScreenState(
   app: AppDriver,
-  { query = 'learner=mid-course', reach, expectedText }: ScreenState,
+  { query = 'learner=mid-course', performActions, expectedText }: ScreenState,
 ) {
   await app.open(query);
-  await reach?.(app);
+  await performActions?.(app);
   if (expectedText) await expect(app.getText(expectedText).first()).toBeVisible();
   await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
 }

@@ -89,10 +89,10 @@ export const FILE_RULES: ErrorRule[] = [
     title: 'Wrong file mode',
     lessonId: 'writing-and-appending',
     pattern: /^not (writable|readable)$|^invalid mode|exactly one of create\/read\/write/,
-    explain: (_, ability) => {
-      if (ability === 'writable')
+    explain: (_, missingAccess) => {
+      if (missingAccess === 'writable')
         return 'This file was opened for reading only. Open it with mode `"w"` to replace its contents, or `"a"` to add to them.';
-      if (ability === 'readable')
+      if (missingAccess === 'readable')
         return 'This file was opened for writing only. Open it again with mode `"r"` to read it.';
       return 'Python does not know this file mode. Use `"r"` to read, `"w"` to write or `"a"` to add to the end.';
     },
