@@ -66,7 +66,7 @@ export const DARK_COLORS: Colors = {
   dangerText: '#FFAEA4',
   reward: '#FFDB4D',
   rewardBevel: '#C79412',
-  rewardSurface: '#3B3624',
+  rewardSurface: '#33296B',
   codeBackground: '#111C3F',
   codeText: '#F0F6FF',
   codeKeyword: '#D2A8FF',

@@ -9,6 +9,7 @@ export const BEVEL_HEIGHT = 5;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const DISABLED_OPACITY = 0.45;
+export const LOCKED_OPACITY = 0.6;
 
 /** Text in bars and buttons, which cannot scroll, grows with the system setting up to this. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
-import { COURSE_APPEARANCES } from '@/constants/courses';
+import { COURSE_APPEARANCES } from '@/constants/course-appearances';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Course } from '@/types/content';

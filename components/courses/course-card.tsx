@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/layout';
-import { COURSE_APPEARANCES } from '@/constants/courses';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { CARD_PADDING, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import type { Course } from '@/types/content';
 
 import { CourseProgressBar } from './course-progress-bar';
@@ -16,13 +16,14 @@ import { useCourseCompletion } from './use-course-completion';
 export function CourseCard({ course }: { course: Course }): ReactNode {
   const navigation = useAppNavigation();
   const { percent } = useCourseCompletion(course.id);
+  const { icon } = useCourseAppearance(course.id);
   return (
     <BevelPressable
       aria-label={`${course.title}, ${course.topics}, ${percent}% complete`}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
       faceStyle={styles.face}
     >
-      <IconTile {...COURSE_APPEARANCES[course.id]} size={56} />
+      <PixelIcon name={icon} size={56} />
       <Column gap="xs" isFlexible>
         <Column gap="none">
           <AppText variant="strong">{course.title}</AppText>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { COURSE_APPEARANCES } from '@/constants/courses';
+import { COURSE_APPEARANCES } from '@/constants/course-appearances';
 import type { Course } from '@/types/content';
 
 import { useCourseCompletion } from './use-course-completion';

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { COURSE_APPEARANCES } from '@/constants/courses';
 import { getCourse } from '@/domain/curriculum';
 import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { selectLessonToContinue, selectProgressOverview } from '@/store/selectors';
@@ -24,12 +24,13 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
   const navigation = useAppNavigation();
   const progress = useAppSelector(selectProgressOverview)[lesson.id];
   const course = getCourse(curriculum, lesson.courseId);
+  const { icon } = useCourseAppearance(course.id);
   const isStarted = progress?.state === 'in_progress';
   const stepIndex = getStepIndex(lesson, progress?.currentStepId ?? null);
   return (
     <Card>
       <Row>
-        <IconTile {...COURSE_APPEARANCES[course.id]} size={48} />
+        <PixelIcon name={icon} size={48} />
         <Column gap="none" isFlexible>
           <AppText
             variant="label"

@@ -4,7 +4,7 @@ import { Keyboard, Text } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { COURSE_APPEARANCES } from '@/constants/courses';
+import { COURSE_APPEARANCES } from '@/constants/course-appearances';
 import { getLessonState } from '@/domain/progress/unlocking';
 import { createExcerpt, markTerms } from '@/domain/search/excerpt';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
