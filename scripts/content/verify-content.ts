@@ -20,20 +20,29 @@ function isWithinPath(filePath: string, selectedPath: string): boolean {
   return filePath === selectedPath || filePath.startsWith(selectedPath + path.sep);
 }
 
+function filterFiles(
+  { lessons, examples }: Selection,
+  predicate: (file: { filePath: string }, index: number) => boolean,
+): Selection {
+  return { lessons: lessons.filter(predicate), examples: examples.filter(predicate) };
+}
+
+/** The interpreters divide the concept check between them, and with `isSingleSeed` the programs. */
 async function checkOnInterpreter(
   hashSeed: number,
   selection: Selection,
   allLessons: LessonSource[],
+  isSingleSeed: boolean,
 ): Promise<ContentIssue[]> {
-  // Concept order does not depend on the seed, so the interpreters share that work.
-  const assignedLessons = selection.lessons.filter(
+  const partition = filterFiles(
+    selection,
     (_, index) => HASH_SEEDS[index % HASH_SEEDS.length] === hashSeed,
   );
   const { runner, close } = await launchHeadlessRunner({ hashSeed });
   try {
     return [
-      ...(await checkDynamicRules(runner, selection)),
-      ...(await checkConceptOrder(runner, assignedLessons, allLessons)),
+      ...(await checkDynamicRules(runner, isSingleSeed ? partition : selection)),
+      ...(await checkConceptOrder(runner, partition.lessons, allLessons)),
     ];
   } finally {
     await close();
@@ -44,6 +53,7 @@ async function checkOnInterpreter(
 export async function verifyContent(
   contentDirectory: string,
   selectedPaths: string[],
+  { isSingleSeed = false } = {},
 ): Promise<{ selection: Selection; issues: ContentIssue[] }> {
   function isSelected({ filePath }: { filePath: string }): boolean {
     return selectedPaths.some((selectedPath) => isWithinPath(filePath, selectedPath));
@@ -55,12 +65,11 @@ export async function verifyContent(
     .filter((selected) => !knownFiles.some(({ filePath }) => isWithinPath(filePath, selected)))
     .map((filePath) => ({ filePath, message: 'Path matches no content file' }));
 
-  const selection = {
-    lessons: source.lessons.filter(isSelected),
-    examples: source.examples.filter(isSelected),
-  };
+  const selection = filterFiles(source, isSelected);
   const runIssues = await Promise.all(
-    HASH_SEEDS.map((hashSeed) => checkOnInterpreter(hashSeed, selection, source.lessons)),
+    HASH_SEEDS.map((hashSeed) =>
+      checkOnInterpreter(hashSeed, selection, source.lessons, isSingleSeed),
+    ),
   );
   const issues = [...pathIssues, ...readIssues, ...checkStaticRules(source), ...runIssues.flat()];
   return { selection, issues: uniqBy(issues.filter(isSelected), formatIssue) };
