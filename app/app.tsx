@@ -28,7 +28,7 @@ const FONT_ASSETS = {
 
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { store, failure, retry } = useStoreLoader(services.storage);
+  const { store, failure, retry } = useStoreLoader(services);
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { Appearance } from 'react-native';
 
 import { NativeCodeInput } from '@/components/editor/native-code-input';
@@ -11,6 +12,7 @@ export const deviceServices: Services = {
   ...createDevicePython(),
   reminders: deviceReminders,
   storage: AsyncStorage,
+  generateId: randomUUID,
   CodeInput: NativeCodeInput,
   TimePicker: NativeTimePicker,
   setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { AppFailure } from '@/components/status/recovery-screen';
-import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { Services } from '@/hooks/use-services';
+import { curriculum, loadLessonContent } from '@/services/curriculum';
 import type { AppStore } from '@/store/create-store';
 import { NewerFormatError } from '@/store/persistence/load-records';
 import { openStore } from '@/store/persistence/open-store';
@@ -12,8 +13,8 @@ interface LoadOutcome {
   failure?: AppFailure;
 }
 
-function loadStore(storage: KeyValueStorage): Promise<LoadOutcome> {
-  return openStore(storage).then(
+function loadStore({ storage, generateId }: Services): Promise<LoadOutcome> {
+  return openStore(storage, { curriculum, loadLessonContent, generateId }).then(
     (store) => ({ store }),
     (error) => ({
       failure: error instanceof NewerFormatError ? 'newer_format' : 'storage_unavailable',
@@ -21,10 +22,10 @@ function loadStore(storage: KeyValueStorage): Promise<LoadOutcome> {
   );
 }
 
-export function useStoreLoader(storage: KeyValueStorage): LoadOutcome & { retry: () => void } {
+export function useStoreLoader(services: Services): LoadOutcome & { retry: () => void } {
   const [outcome, setOutcome] = useState<LoadOutcome>({});
   useEffect(() => {
-    loadStore(storage).then(setOutcome);
-  }, [storage]);
-  return { ...outcome, retry: () => loadStore(storage).then(setOutcome) };
+    loadStore(services).then(setOutcome);
+  }, [services]);
+  return { ...outcome, retry: () => loadStore(services).then(setOutcome) };
 }

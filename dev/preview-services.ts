@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/hooks/use-services';
 
@@ -25,6 +26,7 @@ export function createPreviewServices(): Services {
           ? Promise.reject(new Error(`Simulated write failure for key "${key}"`))
           : AsyncStorage.setItem(key, value),
     },
+    generateId: randomUUID,
     CodeInput: BrowserCodeInput,
     TimePicker: BrowserTimePicker,
     setNativeTheme: (theme) => {

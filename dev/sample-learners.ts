@@ -68,7 +68,9 @@ export async function replaceStoredLearner(
   data: LearnerData,
 ): Promise<void> {
   await storage.multiRemove(await storage.getAllKeys());
-  await new RecordWriter(storage, await loadRecords(storage)).write(toCollections(data));
+  await new RecordWriter(storage, await loadRecords(storage)).write(
+    toCollections(data, curriculum.contentVersion),
+  );
 }
 
 /** Stores the sample that `?learner=` names, then drops the parameter so that a reload keeps data. */

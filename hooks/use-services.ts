@@ -12,6 +12,8 @@ export interface Services {
   pythonRunner: PythonRunner;
   reminders: Reminders;
   storage: KeyValueStorage;
+  /** Returns a new UUID. */
+  generateId: () => string;
   /** Themes what the system draws: the keyboard, pickers and text selection menus. */
   setNativeTheme: (theme: Settings['theme']) => void;
   PythonHost: ComponentType;

@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type { CurriculumOutline, LessonContent } from '@/types/content';
 import type { LearnerData } from '@/types/learner';
 
 import { reduceActivity } from './slices/activity';
@@ -33,20 +34,38 @@ const rootReducer = combineSlices(
   { activity: reduceActivity, reviewSession: reduceReviewSession },
 );
 
+/** The content that the store's rules apply to, and the source of record ids. */
+export interface StoreDependencies {
+  curriculum: CurriculumOutline;
+  loadLessonContent: (lessonId: string) => LessonContent;
+  generateId: () => string;
+}
+
+/** The third argument of every thunk. */
+interface ThunkContext extends StoreDependencies {
+  /** Resolves once the writes of every action so far have succeeded or failed. */
+  waitForWrites: () => Promise<void>;
+}
+
 export type AppState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, AppState, undefined, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, ThunkContext, UnknownAction>;
 export type AppStore = { dispatch: AppDispatch } & EnhancedStore<AppState>;
 
 export function createAppStore(
+  extraArgument: ThunkContext,
   data: Partial<LearnerData> = {},
   middleware: Middleware[] = [],
 ): AppStore {
   return configureStore({
     reducer: rootReducer,
     preloadedState: data,
-    // Both development checks walk the whole XP history on every keystroke.
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both development checks walk the whole XP history on every keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(middleware),
   });
 }

@@ -1,7 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
 import { summarizeActivity } from '@/domain/rewards/activity-summary';
-import { curriculum } from '@/services/curriculum';
 import { DEFAULT_SETTINGS } from '@/store/slices/settings';
 import type {
   Activity,
@@ -46,21 +45,19 @@ export function createEmptyCollections(): Collections {
   };
 }
 
-const getStatsCollection = lruMemoize((activity: Activity): Collections['stats'] => {
-  const { stats } = summarizeActivity(activity);
-  if (stats.totalXp === 0) return {};
-  return { [SINGLETON_ID]: { ...stats, contentVersion: curriculum.contentVersion } };
-});
+const getStatsCollection = lruMemoize(
+  (activity: Activity, contentVersion: string): Collections['stats'] => {
+    const { stats } = summarizeActivity(activity);
+    if (stats.totalXp === 0) return {};
+    return { [SINGLETON_ID]: { ...stats, contentVersion } };
+  },
+);
 
 /** Default settings and zero stats have no record, so "Delete all data" leaves storage empty. */
-export function toCollections({
-  cards,
-  activity,
-  progress,
-  snippets,
-  drafts,
-  settings,
-}: LearnerData): Collections {
+export function toCollections(
+  { cards, activity, progress, snippets, drafts, settings }: LearnerData,
+  contentVersion: string,
+): Collections {
   return {
     cards,
     activity,
@@ -68,7 +65,7 @@ export function toCollections({
     snippets,
     drafts,
     settings: settings === DEFAULT_SETTINGS ? {} : { [SINGLETON_ID]: settings },
-    stats: getStatsCollection(activity),
+    stats: getStatsCollection(activity, contentVersion),
   };
 }
 

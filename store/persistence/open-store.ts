@@ -2,9 +2,13 @@ import { createAction, type Middleware } from '@reduxjs/toolkit';
 
 import { detachMissingSnippets } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
-import { curriculum } from '@/services/curriculum';
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import { createAppStore, type AppState, type AppStore } from '@/store/create-store';
+import {
+  createAppStore,
+  type AppState,
+  type AppStore,
+  type StoreDependencies,
+} from '@/store/create-store';
 import { allDataDeleted, progressReset } from '@/store/events';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { damagedKeysFound, writeSettled } from '@/store/slices/device-status';
@@ -20,16 +24,21 @@ export const flushRequested = createAction('flushRequested');
 /** SQLITE_FULL on Android, NSFileWriteOutOfSpaceError (640) and ENOSPC on iOS. */
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|Code=640|out of space|no space left/i;
 
-/** Writes after every action, with no delay. Actions during a write share the next one. */
-function createPersistenceMiddleware(writer: RecordWriter): Middleware<object, AppState> {
-  return ({ dispatch, getState }) => {
-    let lastWrite = Promise.resolve();
-    let isWriteQueued = false;
+interface Persistence {
+  middleware: Middleware<object, AppState>;
+  waitForWrites: () => Promise<void>;
+}
 
+/** Writes after every action, with no delay. Actions during a write share the next one. */
+function createPersistence(writer: RecordWriter, contentVersion: string): Persistence {
+  let lastWrite = Promise.resolve();
+  let isWriteQueued = false;
+
+  const middleware: Persistence['middleware'] = ({ dispatch, getState }) => {
     async function writeState(): Promise<void> {
       isWriteQueued = false;
       try {
-        await writer.write(toCollections(getState()));
+        await writer.write(toCollections(getState(), contentVersion));
         if (getState().deviceStatus.writeFailure) dispatch(writeSettled(null));
       } catch (error) {
         dispatch(writeSettled(STORAGE_FULL_PATTERN.test(String(error)) ? 'storage_full' : 'other'));
@@ -46,10 +55,15 @@ function createPersistenceMiddleware(writer: RecordWriter): Middleware<object, A
       return next(action);
     };
   };
+  return { middleware, waitForWrites: () => lastWrite };
 }
 
 /** Loads the learner's records into a store that keeps them saved. Rejects as `loadRecords` does. */
-export async function openStore(storage: KeyValueStorage): Promise<AppStore> {
+export async function openStore(
+  storage: KeyValueStorage,
+  dependencies: StoreDependencies,
+): Promise<AppStore> {
+  const { curriculum } = dependencies;
   const records = await loadRecords(storage);
   const data = reconcileWithContent(
     toLearnerData(records.collections),
@@ -57,8 +71,12 @@ export async function openStore(storage: KeyValueStorage): Promise<AppStore> {
     getCurrentTimestamp(),
   );
   const drafts = detachMissingSnippets(data.drafts, data.snippets);
-  const store = createAppStore({ ...data, drafts }, [
-    createPersistenceMiddleware(new RecordWriter(storage, records)),
+  const { middleware, waitForWrites } = createPersistence(
+    new RecordWriter(storage, records),
+    curriculum.contentVersion,
+  );
+  const store = createAppStore({ ...dependencies, waitForWrites }, { ...data, drafts }, [
+    middleware,
   ]);
   store.dispatch(damagedKeysFound(records.damagedAddresses.map(formatStorageKey)));
   return store;

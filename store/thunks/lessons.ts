@@ -1,7 +1,6 @@
 import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
 import { findUnfinishedStepId } from '@/domain/progress/lesson-progress';
 import { calculatePassXp, createLessonAward, createStepAward } from '@/domain/rewards/awards';
-import { curriculum } from '@/services/curriculum';
 import type { AppThunk } from '@/store/create-store';
 import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
@@ -32,7 +31,7 @@ export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean):
 export function completeLesson(
   lesson: Lesson,
 ): AppThunk<LessonSummary | { unfinishedStepId: string }> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { curriculum }) => {
     const progress = selectLessonProgress(getState(), lesson.id);
     const unfinishedStepId = findUnfinishedStepId(lesson, progress);
     if (unfinishedStepId) return { unfinishedStepId };

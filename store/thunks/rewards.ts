@@ -1,5 +1,4 @@
 import { evaluateRewards } from '@/domain/rewards/milestones';
-import { curriculum } from '@/services/curriculum';
 import type { AppThunk } from '@/store/create-store';
 import { rewardsGranted } from '@/store/events';
 import { getCurrentTimestamp } from '@/store/slices/clock';
@@ -12,7 +11,7 @@ export function grantRewards(
   award: XpAward | null,
   { shouldQueueCelebrations = true } = {},
 ): AppThunk<Milestone[]> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { curriculum }) => {
     const now = getCurrentTimestamp();
     const { activity, milestones } = evaluateRewards(getState(), award, curriculum, now);
     dispatch(

@@ -1,8 +1,5 @@
-import { randomUUID } from 'expo-crypto';
-
 import { normalizeSnippetTitle } from '@/domain/playground/snippet-title';
 import { getAttempt } from '@/domain/progress/lesson-progress';
-import { loadLessonContent } from '@/services/curriculum';
 import type { AppThunk } from '@/store/create-store';
 import { snippetRenamed, snippetSaved } from '@/store/events';
 import { selectSnippetWithCode } from '@/store/selectors';
@@ -19,10 +16,10 @@ export function saveSnippet(
   { title, code, inputFiles }: Program,
   { snippetId, draftId }: SaveTarget = {},
 ): AppThunk {
-  return (dispatch) => {
+  return (dispatch, _getState, { generateId }) => {
     dispatch(
       snippetSaved({
-        snippetId: snippetId ?? randomUUID(),
+        snippetId: snippetId ?? generateId(),
         program: { title: normalizeSnippetTitle(title), code, inputFiles },
         draftId: draftId ?? null,
         now: getCurrentTimestamp(),
@@ -46,7 +43,7 @@ export function saveProjectProgram(
   lessonId: string,
   progress: LessonProgress,
 ): AppThunk<string | null> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { loadLessonContent }) => {
     const exercises = loadLessonContent(lessonId).steps.filter((step) => step.kind === 'exercise');
     const step = exercises.find((exercise) => exercise.snippetTitle);
     const code = step && getAttempt(progress, step.id).code;

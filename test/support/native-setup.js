@@ -22,7 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...listLayout, height: 100 }),
   };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 require('react-native-reanimated').setUpTests();
 

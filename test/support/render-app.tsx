@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, render } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
@@ -62,6 +64,7 @@ export async function renderApp({ completedLessonCount = 0, ...serviceOverrides 
     pythonRunner: new FakePythonRunner(),
     reminders: createFakeReminders(),
     storage: await createLearnerStorage(completedLessonCount),
+    generateId: randomUUID,
     setNativeTheme: jest.fn(),
     PythonHost: () => null,
     CodeInput: NativeCodeInput,

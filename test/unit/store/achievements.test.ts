@@ -5,9 +5,14 @@ import moment from 'moment';
 import { ACHIEVEMENTS } from '@/constants/achievements';
 import { getGradedSteps } from '@/domain/progress/lesson-progress';
 import { curriculum } from '@/services/curriculum';
-import { createAppStore } from '@/store/create-store';
 
-import { advanceClock, finishLesson, gradeDueCards, setUpClock } from './store-driver';
+import {
+  advanceClock,
+  createTestStore,
+  finishLesson,
+  gradeDueCards,
+  setUpClock,
+} from './store-driver';
 
 setUpClock();
 
@@ -24,12 +29,15 @@ it('has a graded step in every real lesson, so that bestScore is defined', () =>
 });
 
 it('unlocks only "First lesson" with the first real lesson', () => {
-  const { milestones } = finishLesson(createAppStore(), curriculum.lessons[0].id);
+  const { milestones } = finishLesson(
+    createTestStore({}, { curriculum }),
+    curriculum.lessons[0].id,
+  );
   expect(listAchievementIds(milestones)).toEqual(['lessons-1']);
 });
 
 it('reports every achievement once in 100 days of the real lessons and 11 reviews a day', () => {
-  const store = createAppStore();
+  const store = createTestStore({}, { curriculum });
   const lessonsByDay = chunk(curriculum.lessons, 3);
   const milestones = [];
   for (let dayIndex = 0; dayIndex < 100; dayIndex += 1) {

@@ -9,8 +9,6 @@ import { saveSnippet } from '@/store/thunks/snippets';
 
 import { launchApp, restartApp, setUpClock } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 setUpClock();
 
 const [, { sizeInMb }] = expo.plugins.find(([path]) => path.includes('with-async-storage-size'));

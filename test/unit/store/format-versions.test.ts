@@ -5,9 +5,14 @@ import { selectStats } from '@/store/selectors';
 import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 import { MemoryStorage } from '@/test/support/memory-storage';
 
-import { getLearnerData, launchApp, setUpClock, waitForWrites } from './store-driver';
+import {
+  getLearnerData,
+  launchApp,
+  setUpClock,
+  TEST_DEPENDENCIES,
+  waitForWrites,
+} from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 it('opens every record of format 1', async () => {
@@ -32,7 +37,7 @@ it('refuses a newer format and writes nothing, even with a removal journal prese
     'snakelet:v1:removal-journal': 'snakelet:v1:progress:print:0',
     'snakelet:v10:settings:current:0': '{}',
   });
-  await expect(openStore(storage)).rejects.toThrow(NewerFormatError);
+  await expect(openStore(storage, TEST_DEPENDENCIES)).rejects.toThrow(NewerFormatError);
   await waitForWrites();
   expect(storage.changedKeys).toEqual([]);
 });

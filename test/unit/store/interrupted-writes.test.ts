@@ -24,9 +24,6 @@ import {
   waitForWrites,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const [lesson] = curriculum.lessons;
 const [, quiz, exercise] = lesson.steps;
 const PROGRAM = { title: 'Dice', code: 'print(6)' };

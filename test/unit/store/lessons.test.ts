@@ -1,11 +1,11 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { createAppStore } from '@/store/create-store';
 import { selectDueCards } from '@/store/selectors';
 import { exerciseSkipped, hintRevealed, solutionRevealed } from '@/store/slices/progress';
 import { answerStep, completeLesson, openStep } from '@/store/thunks/lessons';
 import { curriculum } from '@/test/fixtures/curriculum';
 
 import {
+  createTestStore,
   finishLesson,
   getMilestoneName,
   getTotalXp,
@@ -16,7 +16,6 @@ import {
   setUpClock,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 const [lesson] = curriculum.lessons;
@@ -24,7 +23,7 @@ const [, quiz, exercise] = lesson.steps;
 
 let store;
 beforeEach(() => {
-  store = createAppStore();
+  store = createTestStore();
 });
 
 describe('a step', () => {

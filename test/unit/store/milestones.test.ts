@@ -1,11 +1,13 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { createAppStore } from '@/store/create-store';
-import { selectAchievementStatuses, selectTodayActivity } from '@/store/selectors';
+import { listAchievementStatuses } from '@/domain/rewards/achievements';
+import { selectTodayActivity } from '@/store/selectors';
 import { celebrationShown } from '@/store/slices/celebrations';
 import { changeDailyGoal } from '@/store/thunks/rewards';
+import { curriculum } from '@/test/fixtures/curriculum';
 
 import {
   advanceClock,
+  createTestStore,
   earnXp,
   finishLesson,
   getMilestoneName,
@@ -16,12 +18,11 @@ import {
   setUpClock,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 let store;
 beforeEach(() => {
-  store = createAppStore();
+  store = createTestStore();
 });
 
 describe('the daily goal', () => {
@@ -78,7 +79,7 @@ describe('achievements', () => {
     ['goal-7', { value: 1, target: 7, unlockedAt: null }],
   ])('report %s after one lesson as %j', (achievementId, expectedStatus) => {
     finishLesson(store, 'print');
-    const statuses = selectAchievementStatuses(store.getState());
+    const statuses = listAchievementStatuses(store.getState(), curriculum);
     expect(statuses.find(({ achievement }) => achievement.id === achievementId)).toMatchObject(
       expectedStatus,
     );

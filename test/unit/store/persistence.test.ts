@@ -15,7 +15,6 @@ import {
   waitForWrites,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 function typeCode(store, code) {

@@ -1,13 +1,11 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { createFakeReminders } from '@/dev/fake-reminders';
-import { createAppStore } from '@/store/create-store';
 import { allDataDeleted } from '@/store/events';
 import { settingsChanged } from '@/store/slices/settings';
 import { enableReminder, syncReminder } from '@/store/thunks/reminders';
 
-import { advanceClock, earnXp, setUpClock } from './store-driver';
+import { advanceClock, createTestStore, earnXp, setUpClock } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 const FAILED_STATE = { settings: { reminderOn: false }, deviceStatus: { hasReminderFailed: true } };
@@ -15,7 +13,7 @@ const FAILED_STATE = { settings: { reminderOn: false }, deviceStatus: { hasRemin
 let store;
 let reminders;
 beforeEach(() => {
-  store = createAppStore();
+  store = createTestStore();
   reminders = createFakeReminders();
 });
 

@@ -3,7 +3,6 @@ import keyBy from 'lodash/keyBy';
 import times from 'lodash/times';
 
 import { createReviewCard } from '@/domain/review/scheduling';
-import { createAppStore } from '@/store/create-store';
 import { progressReset } from '@/store/events';
 import { selectDueCards, selectStreak } from '@/store/selectors';
 import { answerRevealed } from '@/store/slices/review-session';
@@ -14,6 +13,7 @@ import { createCompletedProgress } from '@/test/fixtures/learner-records';
 
 import {
   advanceClock,
+  createTestStore,
   earnXp,
   getLearnerData,
   getTotalXp,
@@ -22,14 +22,13 @@ import {
   setUpClock,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 function createReviewStore(cardCount, progress = {}) {
   const cards = times(cardCount, (index) =>
     createReviewCard(`print/${index}`, '2027-01-11T08:00:00.000Z'),
   );
-  return createAppStore({ cards: keyBy(cards, 'cardId'), progress });
+  return createTestStore({ cards: keyBy(cards, 'cardId'), progress });
 }
 
 describe('grading', () => {

@@ -1,16 +1,14 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { createAppStore } from '@/store/create-store';
 import { selectDueCards, selectProgressOverview } from '@/store/selectors';
 import { exerciseCodeEdited } from '@/store/slices/progress';
 import { openStep } from '@/store/thunks/lessons';
 
-import { advanceClock, finishLesson, setUpClock } from './store-driver';
+import { advanceClock, createTestStore, finishLesson, setUpClock } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 it('keeps the progress overview identical while the learner types', () => {
-  const store = createAppStore();
+  const store = createTestStore();
   store.dispatch(openStep('print/exercise'));
   const overview = selectProgressOverview(store.getState());
   store.dispatch(exerciseCodeEdited({ stepId: 'print/exercise', code: 'p' }));
@@ -18,14 +16,14 @@ it('keeps the progress overview identical while the learner types', () => {
 });
 
 it('updates the progress overview when a lesson completes', () => {
-  const store = createAppStore();
+  const store = createTestStore();
   selectProgressOverview(store.getState());
   finishLesson(store, 'print');
   expect(selectProgressOverview(store.getState()).print.state).toBe('completed');
 });
 
 it('retains no cached result for an earlier clock value', () => {
-  const store = createAppStore();
+  const store = createTestStore();
   const results = ['2027-01-11T10:00', '2027-01-11T11:00', '2027-01-11T10:00'].map((localTime) => {
     advanceClock(store, localTime);
     return selectDueCards(store.getState());

@@ -1,14 +1,11 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { hasUnsavedCode } from '@/domain/playground/drafts';
-import { createAppStore } from '@/store/create-store';
 import { snippetDeleted } from '@/store/events';
 import { selectSnippets } from '@/store/selectors';
 import { renameSnippet, saveSnippet } from '@/store/thunks/snippets';
 
-import { setLocalTime, setUpClock } from './store-driver';
+import { createTestStore, setLocalTime, setUpClock } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 setUpClock();
 
 const PROGRAM = { title: '  ', code: 'print(1)', inputFiles: { 'a.txt': 'a' } };
@@ -16,7 +13,7 @@ const PROGRAM = { title: '  ', code: 'print(1)', inputFiles: { 'a.txt': 'a' } };
 let store;
 let snippetId;
 beforeEach(() => {
-  store = createAppStore();
+  store = createTestStore();
   store.dispatch(saveSnippet(PROGRAM, { draftId: 'playground' }));
   [snippetId] = Object.keys(store.getState().snippets);
   setLocalTime('2027-01-11T10:00');

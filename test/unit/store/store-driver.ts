@@ -1,15 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
 import pick from 'lodash/pick';
 
 import { getLesson } from '@/domain/curriculum';
 import { getGradedSteps } from '@/domain/progress/lesson-progress';
-import { curriculum } from '@/services/curriculum';
+import { createAppStore } from '@/store/create-store';
+import { createEmptyCollections, toLearnerData } from '@/store/persistence/collections';
 import { openStore } from '@/store/persistence/open-store';
 import { selectDueCards, selectStats } from '@/store/selectors';
 import { refreshClock } from '@/store/thunks/clock';
 import { answerStep, completeLesson } from '@/store/thunks/lessons';
 import { gradeCard } from '@/store/thunks/review';
 import { grantRewards } from '@/store/thunks/rewards';
+import { curriculum, loadLessonContent } from '@/test/fixtures/curriculum';
 import { MemoryStorage } from '@/test/support/memory-storage';
+
+export const TEST_DEPENDENCIES = { curriculum, loadLessonContent, generateId: randomUUID };
+
+/** A store without storage, on the fixture curriculum unless `dependencies` has another. */
+export function createTestStore(data = {}, dependencies = {}) {
+  return createAppStore({ ...TEST_DEPENDENCIES, waitForWrites, ...dependencies }, data);
+}
 
 /** Freezes the clock at `localTime`, given as YYYY-MM-DDTHH:mm in the current time zone. */
 export function setLocalTime(localTime) {
@@ -33,7 +44,9 @@ export function earnXp(store, amount) {
 
 /** Passes every graded step at the first attempt and returns the lesson's summary. */
 export function finishLesson(store, lessonId) {
-  const lesson = getLesson(curriculum, lessonId);
+  const lesson = store.dispatch((_dispatch, _getState, context) =>
+    getLesson(context.curriculum, lessonId),
+  );
   for (const step of getGradedSteps(lesson)) store.dispatch(answerStep(step, true));
   return store.dispatch(completeLesson(lesson));
 }
@@ -64,14 +77,7 @@ export function listCelebrations(store) {
 }
 
 export function getLearnerData(store) {
-  return pick(store.getState(), [
-    'settings',
-    'progress',
-    'cards',
-    'activity',
-    'snippets',
-    'drafts',
-  ]);
+  return pick(store.getState(), Object.keys(toLearnerData(createEmptyCollections())));
 }
 
 /** MemoryStorage settles in microtasks, which all run before the next macrotask. */
@@ -80,14 +86,14 @@ export function waitForWrites() {
 }
 
 /** Opens the app on a new storage that holds `entries`, and waits for its launch writes. */
-export async function launchApp(entries = {}, storageFaults = {}) {
+export async function launchApp(entries = {}, storageFaults = {}, dependencies = {}) {
   const storage = Object.assign(new MemoryStorage(entries), storageFaults);
-  const store = await openStore(storage);
+  const store = await openStore(storage, { ...TEST_DEPENDENCIES, ...dependencies });
   await waitForWrites();
   return { storage, store };
 }
 
-export async function restartApp(storage, storageFaults = {}) {
+export async function restartApp(storage, storageFaults = {}, dependencies = {}) {
   await waitForWrites();
-  return launchApp(storage.getEntries(), storageFaults);
+  return launchApp(storage.getEntries(), storageFaults, dependencies);
 }

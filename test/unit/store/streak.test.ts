@@ -1,15 +1,13 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { createAppStore } from '@/store/create-store';
 import { selectStats, selectStreak } from '@/store/selectors';
 
-import { advanceClock, earnXp, setLocalTime, setUpClock } from './store-driver';
+import { advanceClock, createTestStore, earnXp, setLocalTime, setUpClock } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 let store;
 beforeEach(() => {
-  store = createAppStore();
+  store = createTestStore();
 });
 
 function earnXpAt(timeZone, localTimes) {

@@ -2,6 +2,7 @@
 import { allDataDeleted, progressReset, snippetDeleted } from '@/store/events';
 import { flushRequested } from '@/store/persistence/open-store';
 import { openStep } from '@/store/thunks/lessons';
+import { waitUntilStored } from '@/store/thunks/storage';
 import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 
 import {
@@ -14,7 +15,6 @@ import {
   waitForWrites,
 } from './store-driver';
 
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 setUpClock();
 
 const JOURNAL_KEY = 'snakelet:v1:removal-journal';
@@ -23,6 +23,20 @@ let store;
 let storage;
 beforeEach(async () => {
   ({ store, storage } = await launchApp(entries));
+});
+
+describe('waitUntilStored', () => {
+  it('resolves to true only once storage holds the action', async () => {
+    store.dispatch(openStep('lists/text'));
+    expect(await store.dispatch(waitUntilStored())).toBe(true);
+    expect(storage.changedKeys).toEqual(['snakelet:v1:progress:lists:0']);
+  });
+
+  it('resolves to false when the write fails', async () => {
+    storage.shouldFailWrites = true;
+    store.dispatch(openStep('lists/text'));
+    expect(await store.dispatch(waitUntilStored())).toBe(false);
+  });
 });
 
 describe('a failed write', () => {
@@ -113,7 +127,7 @@ describe('a removal journal found at launch', () => {
 
   it('is dropped, and removes no record, when it is unreadable', async () => {
     const app = await launchApp(journaledEntries, { unreadableKeys: new Set([JOURNAL_KEY]) });
-    expect(getLearnerData(app.store)).toEqual(expectedData);
+    expect(getLearnerData(app.store)).toMatchObject(expectedData);
     expect(app.storage.getEntries()).toEqual(entries);
   });
 

@@ -3,7 +3,6 @@ import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import { createAppStore } from '@/store/create-store';
 import { hintRevealed } from '@/store/slices/progress';
 import { answerStep, completeLesson } from '@/store/thunks/lessons';
 import { undoGrade } from '@/store/thunks/review';
@@ -12,6 +11,7 @@ import { curriculum } from '@/test/fixtures/curriculum';
 
 import {
   advanceClock,
+  createTestStore,
   finishLesson,
   getLearnerData,
   getTotalXp,
@@ -19,8 +19,6 @@ import {
   listXpEvents,
   setLocalTime,
 } from './store-driver';
-
-jest.mock('@/services/curriculum', () => jest.requireActual('@/test/fixtures/curriculum'));
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -52,7 +50,7 @@ function assertAfterAnyHistory(checkStore) {
     actionArbitrary,
     (history, nextAction) => {
       setLocalTime('2027-01-30T09:00');
-      const store = createAppStore();
+      const store = createTestStore();
       for (const action of history) performAction(store, action);
       checkStore(store, nextAction);
     },
