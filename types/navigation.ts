@@ -24,7 +24,8 @@ export type TabParams = {
 export type StackParams = {
   Onboarding: { slideIndex: number };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  CourseDetail: { courseId: string };
+  /** `completedLessonId` names a lesson that has just been completed for the first time. */
+  CourseDetail: { courseId: string; completedLessonId?: string };
   /** Without `stepId` the lesson resumes at its current step. */
   Lesson: { lessonId: string; stepId?: string };
   LessonComplete: LessonSummary & { savedProjectTitle: string | null };

@@ -10,6 +10,8 @@ import { Icon } from './icon';
 
 interface ButtonProps {
   label: string;
+  /** The accessible name, where `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   onPress: () => void;
   tone?: BevelTone;
   icon?: IconName;
@@ -24,6 +26,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   tone = 'neutral',
   icon,
@@ -36,7 +39,7 @@ export function Button({
   const textColor = BEVEL_TONES[tone].text;
   return (
     <BevelPressable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       tone={tone}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -32,7 +32,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
       <AppText
         role="heading"
         variant="button"
-        numberOfLines={1}
+        numberOfLines={title.includes(' ') ? 2 : 1}
         isCentered
         isScaleCapped
         style={styles.title}
