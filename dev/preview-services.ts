@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import mapValues from 'lodash/mapValues';
 
 import type { Services } from '@/hooks/use-services';
+import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from '@/services/python/run-timeouts';
 
 import { BrowserCodeInput } from './browser-code-input';
 import { BrowserTimePicker } from './browser-time-picker';
@@ -13,9 +15,17 @@ function hasFault(name: 'notifications' | 'storage' | 'python'): boolean {
   return new URLSearchParams(location.search).getAll('fault').includes(name);
 }
 
+/** The URL parameters `runTimeoutMs` and `watchdogTimeoutMs` replace the app's values. */
+function getTimeouts(): RunTimeouts {
+  const parameters = new URLSearchParams(location.search);
+  return mapValues(DEFAULT_RUN_TIMEOUTS, (defaultMs, name) =>
+    Number(parameters.get(name) ?? defaultMs),
+  );
+}
+
 export function createPreviewServices(): Services {
   return {
-    ...createPreviewPython({ shouldFailToStart: () => hasFault('python') }),
+    ...createPreviewPython({ shouldFailToStart: () => hasFault('python'), getTimeouts }),
     reminders: Object.defineProperty(createFakeReminders(), 'permission', {
       get: () => (hasFault('notifications') ? 'denied' : 'granted'),
     }),

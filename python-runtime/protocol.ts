@@ -52,6 +52,7 @@ const runRequestSchema = z.object({
   testCode: z.nullable(z.string()),
   isInteractive: z.boolean(),
   shouldTrace: z.boolean(),
+  timeoutMs: z.number(),
 });
 
 const runOutcomeSchema = z.object({

@@ -76,7 +76,7 @@ class Tracer:
             self._send_step(event, format_result() if format_result else None)
         except Exception:
             # Typically the tracer's own calls reached the recursion limit. The worker aborts the
-            # pass on this message, so the program never sees the error.
+            # execution on this message, so the program never sees the error.
             sys.setrecursionlimit(sys.maxsize)
             send_message("traceFailed")
 

@@ -1,12 +1,13 @@
 import type { WasmImports } from 'pyodide/pyodide.asm.mjs';
 
-import { RUN_TIMEOUT_MS } from '@/constants/limits';
 import { getRealTimeMs } from '@/python-runtime/real-time';
 
 import { ProcessExit, type ProcessState } from './system-hooks';
 
 const MAX_HEAP_BYTES = 256 * 1024 * 1024;
 const POLLS_PER_DEADLINE_CHECK = 64;
+/** How far the sleep clock advances at each reading while sleeps are skipped. */
+const SKIPPED_SLEEP_STEP_MS = 5_000;
 /** The WASI error number, which Emscripten's libc uses. */
 const ENETUNREACH = 40;
 
@@ -30,7 +31,7 @@ export function replaceWasmImports(imports: WasmImports, state: ProcessState): v
     // libc sleeps by spinning on this clock. Python's own clocks use clock_time_get instead.
     emscripten_get_now(): number {
       state.hooks.checkDeadline();
-      if (state.hooks.shouldSkipSleep()) state.skippedSleepMs += RUN_TIMEOUT_MS;
+      if (state.hooks.shouldSkipSleep()) state.skippedSleepMs += SKIPPED_SLEEP_STEP_MS;
       return getRealTimeMs() + state.skippedSleepMs;
     },
     // byteCount is unsigned in C and arrives as a signed 32-bit integer.

@@ -1,4 +1,3 @@
-import { RUN_TIMEOUT_MS } from '@/constants/limits';
 import type {
   PackedTrace,
   RunOutcome,
@@ -9,7 +8,7 @@ import type { Interpreter } from '@/python-runtime/pyodide-adapter';
 import { getRealTimeMs } from '@/python-runtime/real-time';
 import type { OutputChunk } from '@/types/python';
 
-import { executePass } from './execute-pass';
+import { executeProgram } from './execute-program';
 import { LIVE_SOURCES } from './global-sources';
 import { collectOutputFiles } from './output-files';
 import { recordTrace } from './record-trace';
@@ -19,7 +18,7 @@ import { Transcript } from './transcript';
 
 /**
  * One run of a program. A worker cannot block for a message, so a read of empty stdin aborts the
- * pass, and the answer starts another pass that replays the program up to that read.
+ * execution, and the answer starts another that replays the program up to that read.
  */
 export class ProgramRun {
   private readonly replayLog = new ReplayLog(LIVE_SOURCES);
@@ -46,7 +45,7 @@ export class ProgramRun {
   execute(): void {
     this.stdinIndex = 0;
     this.startTimeMs = getRealTimeMs();
-    const { status, traceback, error } = executePass(this.interpreter, this.request, {
+    const { status, traceback, error } = executeProgram(this.interpreter, this.request, {
       sources: this.replayLog.createSources(),
       shouldTrace: false,
       readStdin: () => this.readStdin(),
@@ -63,8 +62,8 @@ export class ProgramRun {
     this.durationMs = getRealTimeMs() - this.startTimeMs;
     this.transcript.flush();
 
-    // A long C call can pass the deadline without a check.
-    if (this.durationMs >= RUN_TIMEOUT_MS && status !== 'timeout') {
+    // A long C call can overrun the deadline without a check.
+    if (this.durationMs >= this.request.timeoutMs && status !== 'timeout') {
       this.finish({ status: 'timeout', traceback: null, error: null });
     } else if (status === 'need_input') {
       this.sendMessage({ type: 'needInput', durationMs: this.durationMs });
@@ -119,7 +118,7 @@ export class ProgramRun {
 
   private checkDeadline(): void {
     this.transcript.flush();
-    if (getRealTimeMs() - this.startTimeMs >= RUN_TIMEOUT_MS) throw new RunAbort('timeout');
+    if (getRealTimeMs() - this.startTimeMs >= this.request.timeoutMs) throw new RunAbort('timeout');
   }
 
   private finish(result: Pick<RunOutcome, 'status' | 'traceback' | 'error'>): void {

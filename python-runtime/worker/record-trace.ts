@@ -1,9 +1,9 @@
-import { MAX_TRACE_STEPS, RUN_TIMEOUT_MS } from '@/constants/limits';
+import { MAX_TRACE_STEPS } from '@/constants/limits';
 import type { PackedTrace, RunRequest } from '@/python-runtime/protocol';
 import type { Interpreter } from '@/python-runtime/pyodide-adapter';
 import { getRealTimeMs } from '@/python-runtime/real-time';
 
-import { executePass } from './execute-pass';
+import { executeProgram } from './execute-program';
 import type { NondeterministicSources } from './replay-log';
 import { RunAbort } from './run-abort';
 
@@ -18,12 +18,12 @@ export interface FinishedRun {
 }
 
 /**
- * Replays a finished run under the tracer. The run's result comes from the untraced pass, so
+ * Replays a finished run under the tracer. The run's result comes from the untraced execution, so
  * recording can neither change it nor consume its time limit.
  */
 export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedTrace {
   const trace: PackedTrace = { variables: [], frames: [], steps: [], isTruncated: false };
-  const deadlineMs = getRealTimeMs() + RUN_TIMEOUT_MS;
+  const deadlineMs = getRealTimeMs() + run.request.timeoutMs;
   let stdinIndex = 0;
   let writeCount = 0;
   let totalJsonLength = 0;
@@ -34,7 +34,7 @@ export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedT
     writeCount++;
   }
 
-  executePass(interpreter, run.request, {
+  executeProgram(interpreter, run.request, {
     sources: run.sources,
     shouldTrace: true,
     writeChunk: countWrite,

@@ -14,7 +14,7 @@ export interface NondeterministicSources {
   fillRandomBytes(bytes: Uint8Array<ArrayBuffer>): void;
 }
 
-/** Records clock readings and random bytes, so that a later pass of a program sees the same ones. */
+/** Records clock readings and random bytes, so that a replay of a program sees the same ones. */
 export class ReplayLog {
   private readonly wallTimes: ClockEntry[] = [];
   private readonly monotonicTimes: ClockEntry[] = [];

@@ -1,4 +1,7 @@
-import { HostedPythonRunner } from '@/services/python/hosted-python-runner';
+import {
+  HostedPythonRunner,
+  type HostedRunnerOptions,
+} from '@/services/python/hosted-python-runner';
 import type { PythonRunner } from '@/types/python';
 
 import { buildRuntime } from './build-runtime';
@@ -8,11 +11,9 @@ import type { HeadlessEngine } from './headless-engine';
 import { readBuiltAsset, readPageHtml } from './runtime-files';
 import { createWebKitEngine } from './webkit-engine';
 
-export interface HeadlessRunnerOptions {
+export interface HeadlessRunnerOptions extends HostedRunnerOptions {
   /** Defaults to the PYTHON_ENGINE setting, or else to Chromium. */
   engine?: 'chromium' | 'webkit';
-  /** PYTHONHASHSEED; random by default. */
-  hashSeed?: number;
 }
 
 export interface HeadlessRunner {
@@ -37,7 +38,7 @@ export async function launchHeadlessRunner(
   await buildRuntime();
   const engine = await launchEngine(await readPageHtml(), options.engine);
   const host = { openPage: engine.openPage, readAsset: readBuiltAsset };
-  const runner = new HostedPythonRunner(host, options.hashSeed);
+  const runner = new HostedPythonRunner(host, options);
 
   async function close(): Promise<void> {
     runner.dispose();

@@ -1,6 +1,7 @@
 import type { RunOutcome, RunRequest } from '@/python-runtime/protocol';
 import type { OutputChunk, RunOptions, RunResult, RunStatus } from '@/types/python';
 
+import type { RunTimeouts } from './run-timeouts';
 import { unpackTrace } from './unpack-trace';
 
 /** The app's record of a run that has no result yet. It outlives a page that is destroyed. */
@@ -18,6 +19,7 @@ export class ActiveRun {
     code: string,
     stdin: string[],
     private readonly options: RunOptions,
+    readonly timeouts: RunTimeouts,
     private readonly resolve: (result: RunResult) => void,
   ) {
     this.request = {
@@ -28,6 +30,7 @@ export class ActiveRun {
       testCode: options.testCode ?? null,
       isInteractive: options.isInteractive ?? false,
       shouldTrace: options.shouldTrace ?? false,
+      timeoutMs: timeouts.runTimeoutMs,
     };
     this.isStdoutGraded = this.request.testCode === null;
   }

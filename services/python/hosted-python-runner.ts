@@ -1,15 +1,20 @@
-import { RUN_TIMEOUT_MS } from '@/constants/limits';
 import type { AppMessage } from '@/python-runtime/protocol';
 import type { PythonRunner, RunnerState, RunOptions, RunResult } from '@/types/python';
 
 import { ActiveRun } from './active-run';
+import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from './run-timeouts';
 import { RuntimeConnection, type RunMessage } from './runtime-connection';
 import type { RuntimeHost } from './runtime-host';
 
-/** Later than the worker's own deadline, whose report includes the line that was running. */
-const WATCHDOG_TIMEOUT_MS = RUN_TIMEOUT_MS + 1_000;
 /** WebAssembly memory never shrinks, so only a new page releases a heap above this size. */
 const MAX_RETAINED_HEAP_BYTES = 128 * 1024 * 1024;
+
+export interface HostedRunnerOptions {
+  /** PYTHONHASHSEED; random by default. */
+  hashSeed?: number;
+  /** Called once per run. The app omits it, and so uses `DEFAULT_RUN_TIMEOUTS`. */
+  getTimeouts?: () => RunTimeouts;
+}
 
 /** The app's `PythonRunner`: a state machine over successive pages of a `RuntimeHost`. */
 export class HostedPythonRunner implements PythonRunner {
@@ -22,7 +27,7 @@ export class HostedPythonRunner implements PythonRunner {
 
   constructor(
     private readonly host: RuntimeHost,
-    private readonly hashSeed: number | null = null,
+    private readonly options: HostedRunnerOptions = {},
   ) {}
 
   // Arrow functions, so that they can be passed unbound, as to useSyncExternalStore.
@@ -48,7 +53,8 @@ export class HostedPythonRunner implements PythonRunner {
   run = (code: string, stdin: string[], options: RunOptions = {}): Promise<RunResult> => {
     this.stop();
     return new Promise((resolve) => {
-      this.activeRun = new ActiveRun(code, stdin, options, resolve);
+      const timeouts = this.options.getTimeouts?.() ?? DEFAULT_RUN_TIMEOUTS;
+      this.activeRun = new ActiveRun(code, stdin, options, timeouts, resolve);
       void this.start();
       this.sendQueuedRun();
     });
@@ -86,7 +92,7 @@ export class HostedPythonRunner implements PythonRunner {
 
   private openConnection(): void {
     this.connection?.close();
-    this.connection = new RuntimeConnection(this.host, this.hashSeed, {
+    this.connection = new RuntimeConnection(this.host, this.options.hashSeed ?? null, {
       onReady: () => {
         this.setState('ready');
         this.sendQueuedRun();
@@ -115,16 +121,16 @@ export class HostedPythonRunner implements PythonRunner {
 
   private startExecution(run: ActiveRun, message: AppMessage): void {
     run.markExecuting();
-    this.restartWatchdog();
+    this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
     this.connection?.sendMessage(message);
   }
 
-  private restartWatchdog(): void {
+  private restartWatchdog(timeoutMs: number): void {
     clearTimeout(this.watchdogTimer);
     this.watchdogTimer = setTimeout(() => {
       this.takeActiveRun()?.abort('timeout');
       this.openConnection();
-    }, WATCHDOG_TIMEOUT_MS);
+    }, timeoutMs);
   }
 
   private takeActiveRun(): ActiveRun | null {
@@ -144,7 +150,7 @@ export class HostedPythonRunner implements PythonRunner {
         return run.markTestStarted();
       case 'traceStarted':
         run.markTraceStarted(message.outcome);
-        return this.restartWatchdog();
+        return this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
       case 'needInput':
         clearTimeout(this.watchdogTimer);
         return run.requestInput(message.durationMs);

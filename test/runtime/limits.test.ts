@@ -1,12 +1,16 @@
+import { SHORT_TIMEOUTS } from '@/test/support/real-python';
+
 import { python, setUpRunner } from './runner-fixture';
 
-const { getRunner, runCode, runWithAnswers } = setUpRunner();
+const { getRunner, runCode, runWithAnswers, setTimeouts } = setUpRunner();
 
 async function expectWorkingInterpreter() {
   expect(await runCode('print(1)')).toMatchObject({ status: 'completed', stdout: '1\n' });
 }
 
 describe('time limit', () => {
+  beforeEach(() => setTimeouts(SHORT_TIMEOUTS));
+
   it('stops a loop that catches every exception, and names the running function', async () => {
     const code = python`
       def spin():
@@ -24,13 +28,14 @@ describe('time limit', () => {
   });
 
   it('stops a C call that never polls, keeps the earlier output and recovers', async () => {
+    setTimeouts({ runTimeoutMs: 3_000, watchdogTimeoutMs: 3_000 });
     const code = 'for _ in range(3_000): print("x")\nsum(range(10**12))';
     expect(await runCode(code)).toMatchObject({ status: 'timeout', stdout: 'x\n'.repeat(3_000) });
     await expectWorkingInterpreter();
   });
 
   it('adds up the sleeps on both sides of a prompt', async () => {
-    const code = 'import time\ntime.sleep(3)\ninput()\ntime.sleep(3)';
+    const code = 'import time\ntime.sleep(0.2)\ninput()\ntime.sleep(0.4)';
     expect(await runWithAnswers(code, [''])).toMatchObject({
       status: 'timeout',
       error: { line: 4 },

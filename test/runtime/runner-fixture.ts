@@ -28,7 +28,7 @@ export function setUpRunner(launchOptions = {}) {
     return { ...result, chunks, shownText: getShownText() };
   }
 
-  return { getRunner, runCode, runWithAnswers };
+  return { getRunner, runCode, runWithAnswers, setTimeouts: fixture.setTimeouts };
 }
 
 /** A template tag for Python source: keeps backslashes and removes the first line's indentation. */

@@ -1,6 +1,8 @@
+import { SHORT_TIMEOUTS } from '@/test/support/real-python';
+
 import { python, setUpRunner } from './runner-fixture';
 
-const { runCode, runWithAnswers } = setUpRunner();
+const { runCode, runWithAnswers, setTimeouts } = setUpRunner();
 
 const traceCode = (code, answers = []) => runWithAnswers(code, answers, { shouldTrace: true });
 const recordSteps = async (code) => (await traceCode(code)).trace.steps;
@@ -142,6 +144,7 @@ describe('recording', () => {
   });
 
   it('ends at the line on which the run timed out', async () => {
+    setTimeouts(SHORT_TIMEOUTS);
     const { status, trace } = await traceCode('import time\ntime.sleep(60)\nn = 1');
     expect([status, trace.steps.at(-1).line, trace.isTruncated]).toEqual(['timeout', 2, true]);
   });

@@ -11,7 +11,7 @@ import { KEYWORD_LESSON_IDS, TYPE_LESSON_IDS } from '@/domain/errors/lesson-link
 import { matchRule } from '@/domain/errors/match-rule';
 import * as ruleLists from '@/domain/errors/rule-order';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
-import { setUpPython } from '@/test/support/real-python';
+import { LONG_TIMEOUTS, SHORT_TIMEOUTS, setUpPython } from '@/test/support/real-python';
 
 const CASE_DIRECTORY = path.join(__dirname, 'cases');
 const SUGGESTED_HEADER = /(?:[Ww]rite|Try) `((?:if|while|for|def|class|with) [^`…]*:)`/;
@@ -26,9 +26,10 @@ const families = readdirSync(CASE_DIRECTORY).map((fileName) => ({
 }));
 const allCases = families.flatMap(({ cases }) => cases);
 
-const runCase = memoize(({ code, stdin = [], testCode }) =>
-  python.runner.run(code, stdin, { testCode }),
-);
+const runCase = memoize(({ code, stdin = [], testCode, shouldTimeOut = false }) => {
+  python.setTimeouts(shouldTimeOut ? SHORT_TIMEOUTS : LONG_TIMEOUTS);
+  return python.runner.run(code, stdin, { testCode });
+});
 
 async function runAllCases() {
   const runs = [];

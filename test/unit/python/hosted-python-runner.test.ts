@@ -134,6 +134,23 @@ describe('watchdog', () => {
     expect(getClosedFlags()).toEqual([true, false]);
   });
 
+  it('uses the injected timeouts', async () => {
+    const getTimeouts = () => ({ runTimeoutMs: 200, watchdogTimeoutMs: 300 });
+    runner = new HostedPythonRunner({ openPage, readAsset }, { getTimeouts });
+    const resultPromise = startRun();
+    jest.advanceTimersByTime(300);
+    expect(pages[0].messages).toMatchObject([{ request: { timeoutMs: 200 } }]);
+    expect((await resultPromise).status).toBe('timeout');
+  });
+
+  it('leaves the worker 5 seconds by default', () => {
+    startRun();
+    jest.advanceTimersByTime(5_999);
+    expect(pages).toMatchObject([
+      { isClosed: false, messages: [{ request: { timeoutMs: 5_000 } }] },
+    ]);
+  });
+
   it('is suspended at a prompt', () => {
     startRun();
     emitNeedInput();
@@ -148,14 +165,14 @@ describe('watchdog', () => {
     expect((await resultPromise).status).toBe('timeout');
   });
 
-  it("keeps the program's result when the trace pass times out", async () => {
+  it("keeps the program's result when the recording times out", async () => {
     const resultPromise = startRun();
     emit({ type: 'traceStarted', outcome: COMPLETED_OUTCOME });
     jest.advanceTimersByTime(6_000);
     expect(await resultPromise).toMatchObject({ status: 'completed', trace: null });
   });
 
-  it('gives the trace pass its own time', () => {
+  it('gives the recording its own time', () => {
     startRun();
     jest.advanceTimersByTime(4_000);
     emit({ type: 'traceStarted', outcome: COMPLETED_OUTCOME });

@@ -36,6 +36,7 @@
     count = 0
     while count < 5:
         count + 1
+  shouldTimeOut: true
   expected:
     title: Loop variable never changes
     message:
@@ -49,6 +50,7 @@
         return sum(range(10_000))
     while True:
         work()
+  shouldTimeOut: true
   expected:
     title: Loop has no exit
     message:

@@ -23,6 +23,7 @@
 - code: |
     import time
     time.sleep(60)
+  shouldTimeOut: true
   expected:
     title: Waiting too long
     message:
@@ -33,6 +34,7 @@
 
 - code: |
     print(9 ** 9 ** 9)
+  shouldTimeOut: true
   expected:
     title: Number too large
     message:
@@ -45,6 +47,7 @@
     def fib(n):
         return n if n < 2 else fib(n - 1) + fib(n - 2)
     fib(60)
+  shouldTimeOut: true
   expected:
     title: Too many calls
     message:
@@ -57,6 +60,7 @@
     total = 0
     for n in range(10 ** 9):
         total += n
+  shouldTimeOut: true
   expected:
     title: Loop ran too long
     message:

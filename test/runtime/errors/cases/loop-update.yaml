@@ -106,6 +106,7 @@
     size = 0
     while size < 9:
         size *= 3
+  shouldTimeOut: true
   expected:
     title: Loop never reaches end
     message: '`size` is `0`, and `size *= 3` leaves it at `0`, so the loop never ends. Check its

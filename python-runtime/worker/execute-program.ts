@@ -17,7 +17,7 @@ import { LIVE_SOURCES, installGlobalSources } from './global-sources';
 import type { NondeterministicSources } from './replay-log';
 import { RunAbort, type AbortReason } from './run-abort';
 
-export interface PassOptions extends Pick<
+export interface ExecutionOptions extends Pick<
   SystemHooks,
   'readStdin' | 'checkDeadline' | 'shouldSkipSleep'
 > {
@@ -27,28 +27,28 @@ export interface PassOptions extends Pick<
   onDriverMessage(message: DriverMessage, jsonLength: number): void;
 }
 
-export interface PassResult {
+export interface ExecutionResult {
   status: 'completed' | 'error' | 'crashed' | AbortReason;
   traceback: string | null;
   error: PythonError | null;
 }
 
-type Report = Omit<PassResult, 'status'>;
+type Report = Omit<ExecutionResult, 'status'>;
 
 const EMPTY_REPORT: Report = { traceback: null, error: null };
 
 /** One execution of a program from its first line, on a freshly reset interpreter. */
-class Pass implements SystemHooks {
+class Execution implements SystemHooks {
   private report: Report | null = null;
   private expectedPrompt: { text: string | null } | null = null;
   private isAborted = false;
 
   constructor(
     private readonly interpreter: Interpreter,
-    private readonly options: PassOptions,
+    private readonly options: ExecutionOptions,
   ) {}
 
-  execute(request: RunRequest): PassResult {
+  execute(request: RunRequest): ExecutionResult {
     this.interpreter.reset(this);
     installGlobalSources(this.options.sources);
     try {
@@ -96,7 +96,7 @@ class Pass implements SystemHooks {
     return this.options.shouldSkipSleep();
   }
 
-  private createResult(status: PassResult['status']): PassResult {
+  private createResult(status: ExecutionResult['status']): ExecutionResult {
     return { status, ...(this.report ?? EMPTY_REPORT) };
   }
 
@@ -109,7 +109,7 @@ class Pass implements SystemHooks {
     this.interpreter.writeTextFile(REQUEST_PATH, JSON.stringify(driverRequest));
   }
 
-  private resolveAbort(error: unknown): PassResult['status'] {
+  private resolveAbort(error: unknown): ExecutionResult['status'] {
     this.isAborted = true;
     if (error instanceof RunAbort) {
       if (error.reason === 'timeout' || error.reason === 'output_limit') {
@@ -138,10 +138,10 @@ class Pass implements SystemHooks {
   }
 }
 
-export function executePass(
+export function executeProgram(
   interpreter: Interpreter,
   request: RunRequest,
-  options: PassOptions,
-): PassResult {
-  return new Pass(interpreter, options).execute(request);
+  options: ExecutionOptions,
+): ExecutionResult {
+  return new Execution(interpreter, options).execute(request);
 }
