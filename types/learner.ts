@@ -23,7 +23,7 @@ export interface StepAttempt {
   passed: boolean;
   /** Skipped while Python was unavailable: done, but without XP. */
   isSkipped: boolean;
-  /** The solution was shown, whole or as shuffled lines, before the pass. */
+  /** The solution was shown, whole or as shuffled lines, before the step passed. */
   hasUsedSolution: boolean;
   /** Null until the learner edits the starter code. */
   code: string | null;
@@ -33,15 +33,15 @@ export type LessonState = 'locked' | 'available' | 'in_progress' | 'completed';
 
 export interface LessonProgress {
   state: Exclude<LessonState, 'locked'>;
-  /** Null between passes. */
+  /** Null between lesson attempts. */
   currentStepId: string | null;
   lastOpenedAt: Timestamp | null;
   completedAt: Timestamp | null;
   completionCount: number;
   bestScore: number;
-  /** Some pass was completed without a hint, a solution or a skip. */
+  /** Some lesson attempt was completed without a hint, a solution or a skip. */
   hasUnaidedCompletion: boolean;
-  /** The current pass, keyed by step id. */
+  /** The current lesson attempt, keyed by step id. */
   attempts: Record<string, StepAttempt>;
 }
 

@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { PythonFailureNotice } from '@/components/console/python-failure-notice';
-import { FeedbackFooter } from '@/components/lesson/feedback-footer';
-import { ContinueButton, PreviousStepButton } from '@/components/lesson/paging-controls';
-import type { LessonPaging } from '@/components/lesson/use-lesson-paging';
+import { FeedbackFooter } from '@/components/step/feedback-footer';
+import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
+import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useRunnerState } from '@/hooks/use-runner-state';
-import { useAppDispatch } from '@/hooks/use-store';
-import { exerciseSkipped, hintRevealed } from '@/store/slices/progress';
 
 import type { Exercise } from './use-exercise';
 
@@ -20,26 +18,26 @@ const MIN_WIDTH_FOR_LABEL = { hint: 375, run: 310 };
 
 interface ExerciseFooterProps {
   exercise: Exercise;
-  paging: LessonPaging;
+  host: StepHost;
+  onSkip: () => void;
   onOpenHints: () => void;
 }
 
-export function ExerciseFooter({ exercise, paging, onOpenHints }: ExerciseFooterProps): ReactNode {
-  const { step, attempt, run, check } = exercise;
-  const dispatch = useAppDispatch();
+export function ExerciseFooter({
+  exercise,
+  host,
+  onSkip,
+  onOpenHints,
+}: ExerciseFooterProps): ReactNode {
+  const { attempt, run, check } = exercise;
   const runnerState = useRunnerState();
   const isBusy = useDelayedFlag(run.isActive || check.isActive);
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
 
   function openHints(): void {
-    dispatch(hintRevealed({ stepId: step.id, hintCount: 1 }));
+    exercise.revealHint(1);
     onOpenHints();
-  }
-
-  function skipExercise(): void {
-    dispatch(exerciseSkipped({ stepId: step.id }));
-    paging.goForward();
   }
 
   const isRunLabelHidden = scaledWidth < MIN_WIDTH_FOR_LABEL.run;
@@ -61,9 +59,9 @@ export function ExerciseFooter({ exercise, paging, onOpenHints }: ExerciseFooter
         title={check.report?.result.status === 'failed' ? 'Passed earlier' : 'Passed!'}
         earnedXp={exercise.xp}
       >
-        <PreviousStepButton paging={paging} />
+        <PreviousStepButton host={host} />
         {runButton}
-        <ContinueButton paging={paging} tone="success" />
+        <ContinueButton host={host} tone="success" />
       </FeedbackFooter>
     );
   }
@@ -73,8 +71,8 @@ export function ExerciseFooter({ exercise, paging, onOpenHints }: ExerciseFooter
       <Footer>
         {run.phase === 'idle' && <PythonFailureNotice />}
         <Row gap="sm">
-          <PreviousStepButton paging={paging} />
-          <Button label="Skip for now" tone="primary" isFlexible onPress={skipExercise} />
+          <PreviousStepButton host={host} />
+          <Button label="Skip for now" tone="primary" isFlexible onPress={onSkip} />
         </Row>
       </Footer>
     );
@@ -83,7 +81,7 @@ export function ExerciseFooter({ exercise, paging, onOpenHints }: ExerciseFooter
   return (
     <Footer>
       <Row gap="sm">
-        <PreviousStepButton paging={paging} />
+        <PreviousStepButton host={host} />
         <Button
           label="Hint"
           icon="bulb"

@@ -5,38 +5,34 @@ import { ConsolePane } from '@/components/console/console-pane';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
 import { CodeEditor } from '@/components/editor/code-editor';
 import { KeyBar } from '@/components/editor/key-bar';
-import { LessonHeader } from '@/components/lesson/lesson-header';
-import { RedirectNotice } from '@/components/lesson/paging-controls';
-import { StepContent } from '@/components/lesson/step-content';
-import type { LessonPaging } from '@/components/lesson/use-lesson-paging';
+import { StepContent } from '@/components/step/step-content';
+import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { XpBadge } from '@/components/ui/xp-badge';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
-import type { ExerciseStep } from '@/types/content';
-import type { LessonProgress } from '@/types/learner';
 
 import { CheckPanel } from './check-panel';
 import { ExerciseFooter } from './exercise-footer';
 import { ExerciseTools } from './exercise-tools';
 import { HelpSheet, type HelpPage } from './help-sheet';
 import { TaskPanel } from './task-panel';
-import { useExercise } from './use-exercise';
+import type { Exercise } from './use-exercise';
 import { useResultScroll } from './use-result-scroll';
 
 const MAX_EDITOR_HEIGHT_RATIO = 0.4;
 
 interface ExerciseViewProps {
-  step: ExerciseStep;
-  progress: LessonProgress;
-  paging: LessonPaging;
+  exercise: Exercise;
+  host: StepHost;
+  /** Offered while Python cannot start. */
+  onSkip: () => void;
 }
 
 /** While the learner types, only the task, the editor and the key bar stay on screen. */
-export function ExerciseView({ step, progress, paging }: ExerciseViewProps): ReactNode {
-  const exercise = useExercise(step, progress);
-  const { editor, run, check } = exercise;
+export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): ReactNode {
+  const { step, editor, run, check } = exercise;
   const helpSheet = useOverlay<HelpPage>();
   const maxEditorHeight = useWindowDimensions().height * MAX_EDITOR_HEIGHT_RATIO;
   const isTyping = editor.isFocused;
@@ -49,7 +45,7 @@ export function ExerciseView({ step, progress, paging }: ExerciseViewProps): Rea
 
   return (
     <>
-      {isTyping ? <TaskPanel step={step} /> : <LessonHeader paging={paging} />}
+      {isTyping ? <TaskPanel step={step} /> : host.header}
       <ScrollView
         {...scrollViewProps}
         scrollEnabled={!isTyping}
@@ -57,8 +53,10 @@ export function ExerciseView({ step, progress, paging }: ExerciseViewProps): Rea
         style={[styles.fill, isAnswering && styles.hidden]}
         contentContainerStyle={[styles.content, isTyping && styles.typingContent]}
       >
-        {!isTyping && <RedirectNotice paging={paging} />}
-        {!isTyping && <StepContent step={step} badge={<XpBadge xp={exercise.xp} />} />}
+        {!isTyping && host.notice}
+        {!isTyping && (
+          <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />} />
+        )}
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>
           <CodeEditor
             editor={editor}
@@ -90,7 +88,8 @@ export function ExerciseView({ step, progress, paging }: ExerciseViewProps): Rea
       {!isTyping && !isAnswering && (
         <ExerciseFooter
           exercise={exercise}
-          paging={paging}
+          host={host}
+          onSkip={onSkip}
           onOpenHints={() => helpSheet.open('hints')}
         />
       )}

@@ -5,11 +5,8 @@ import { Button } from '@/components/ui/button';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
-import { HINT_PENALTY_XP, MIN_EXERCISE_XP } from '@/constants/rewards';
 import { createLinePuzzle } from '@/domain/exercise/line-puzzle';
 import type { OverlayController } from '@/hooks/use-overlay';
-import { useAppDispatch } from '@/hooks/use-store';
-import { hintRevealed, solutionRevealed } from '@/store/slices/progress';
 
 import { HintPager } from './hint-pager';
 import { LinePuzzleBoard } from './line-puzzle-board';
@@ -74,11 +71,10 @@ function HintActions({
   exercise,
   hasPuzzle,
 }: HelpSheetProps & { hasPuzzle: boolean }): ReactNode {
-  const { step, attempt, isReplay } = exercise;
-  const dispatch = useAppDispatch();
+  const { step, attempt, nextHintCostXp, xpWithSolution } = exercise;
 
   function revealSolution(page: HelpPage): void {
-    dispatch(solutionRevealed({ stepId: step.id }));
+    exercise.revealSolution();
     sheet.open(page);
   }
 
@@ -86,18 +82,16 @@ function HintActions({
     <DoubleTapGuard key={attempt.hintsUsed} gap="sm">
       {attempt.hintsUsed < step.hints.length ? (
         <Button
-          label={isReplay ? 'Next hint' : `Next hint (−${HINT_PENALTY_XP} XP)`}
+          label={nextHintCostXp > 0 ? `Next hint (−${nextHintCostXp} XP)` : 'Next hint'}
           isCompact
-          onPress={() =>
-            dispatch(hintRevealed({ stepId: step.id, hintCount: attempt.hintsUsed + 1 }))
-          }
+          onPress={() => exercise.revealHint(attempt.hintsUsed + 1)}
         />
       ) : (
         <>
           <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
-            {isReplay
+            {xpWithSolution === 0
               ? 'Still stuck?'
-              : `Still stuck? You can get more help and earn ${MIN_EXERCISE_XP} XP.`}
+              : `Still stuck? You can get more help and earn ${xpWithSolution} XP.`}
           </AppText>
           <Row gap="sm" shouldWrap>
             {hasPuzzle && (

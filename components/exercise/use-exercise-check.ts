@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useRunnerTask } from '@/components/console/use-runner-task';
 import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
 import { useServices } from '@/hooks/use-services';
-import { useAppDispatch } from '@/hooks/use-store';
 import { playAnswerHaptic } from '@/services/haptics';
-import { answerStep } from '@/store/thunks/lessons';
 import type { ExerciseStep } from '@/types/content';
 
 export interface CheckReport {
@@ -21,8 +19,10 @@ export interface ExerciseCheck {
   clear: () => void;
 }
 
-export function useExerciseCheck(step: ExerciseStep): ExerciseCheck {
-  const dispatch = useAppDispatch();
+export function useExerciseCheck(
+  step: ExerciseStep,
+  onGraded: (isPassed: boolean, code: string) => void,
+): ExerciseCheck {
   const { pythonRunner } = useServices();
   const [state, setState] = useState<CheckReport | 'active' | null>(null);
   const task = useRunnerTask();
@@ -34,7 +34,7 @@ export function useExerciseCheck(step: ExerciseStep): ExerciseCheck {
     setState({ code, result });
     if (result.status === 'not_graded') return;
     playAnswerHaptic(result.status === 'passed');
-    dispatch(answerStep(step, result.status === 'passed'));
+    onGraded(result.status === 'passed', code);
   }
 
   function clear(): void {

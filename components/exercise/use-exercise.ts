@@ -4,49 +4,70 @@ import { useCodeEditor, type CodeEditorController } from '@/components/editor/us
 import { useStoredCode } from '@/components/editor/use-stored-code';
 import { getTaskVocabulary } from '@/domain/editor/completion/task-vocabulary';
 import { getRunOptions } from '@/domain/grading/run-options';
-import { getAttempt } from '@/domain/progress/lesson-progress';
-import { createStepAward } from '@/domain/rewards/awards';
-import { useAppDispatch } from '@/hooks/use-store';
-import { exerciseCodeEdited } from '@/store/slices/progress';
 import type { ExerciseStep } from '@/types/content';
-import type { LessonProgress, StepAttempt } from '@/types/learner';
+import type { StepAttempt } from '@/types/learner';
 
 import { useExerciseCheck, type ExerciseCheck } from './use-exercise-check';
+
+interface ExerciseOptions {
+  step: ExerciseStep;
+  attempt: StepAttempt;
+  /** The XP that passing earns after the help that `attempt` has used. */
+  calculateXp: (attempt: StepAttempt) => number;
+  onChangeCode: (code: string) => void;
+  /** Called when a Check of `code` has passed or failed. */
+  onGraded: (isPassed: boolean, code: string) => void;
+  onRevealHint: (hintCount: number) => void;
+  onRevealSolution: () => void;
+}
 
 export interface Exercise {
   step: ExerciseStep;
   attempt: StepAttempt;
-  /** What a pass earns now, or has earned. */
+  /** What passing earns now, or has earned. */
   xp: number;
-  isReplay: boolean;
+  nextHintCostXp: number;
+  /** What passing earns once the solution has been shown. */
+  xpWithSolution: number;
   editor: CodeEditorController;
   errorLine: number | null;
   run: PythonRun;
   check: ExerciseCheck;
   runCode: () => void;
   checkCode: (code?: string) => void;
+  revealHint: (hintCount: number) => void;
+  revealSolution: () => void;
 }
 
-export function useExercise(step: ExerciseStep, progress: LessonProgress): Exercise {
-  const dispatch = useAppDispatch();
-  const attempt = getAttempt(progress, step.id);
+/** The editor, Run and Check of one exercise. The caller stores `attempt`. */
+export function useExercise({
+  step,
+  attempt,
+  calculateXp,
+  onChangeCode,
+  onGraded,
+  onRevealHint,
+  onRevealSolution,
+}: ExerciseOptions): Exercise {
   const storedCode = attempt.code ?? step.starterCode;
   const editor = useCodeEditor({
     initialCode: storedCode,
     initialCaretOffset: step.caretOffset,
     vocabulary: getTaskVocabulary(step.body),
-    onChangeCode: (code) => dispatch(exerciseCodeEdited({ stepId: step.id, code })),
+    onChangeCode,
   });
   useStoredCode(editor, storedCode);
   const run = usePythonRun();
-  const check = useExerciseCheck(step);
+  const check = useExerciseCheck(step, onGraded);
   const failedCase = check.report?.result.caseResults.find((caseResult) => !caseResult.isPassed);
+  const xp = calculateXp(attempt);
 
   return {
     step,
     attempt,
-    xp: createStepAward(step, progress).amount,
-    isReplay: progress.completionCount > 0,
+    xp,
+    nextHintCostXp: xp - calculateXp({ ...attempt, hintsUsed: attempt.hintsUsed + 1 }),
+    xpWithSolution: calculateXp({ ...attempt, hasUsedSolution: true }),
     editor,
     errorLine: check.report
       ? getErrorLine(failedCase?.runResult, check.report.code, editor.code)
@@ -63,5 +84,7 @@ export function useExercise(step: ExerciseStep, progress: LessonProgress): Exerc
       run.clear();
       check.start(code ?? editor.code);
     },
+    revealHint: onRevealHint,
+    revealSolution: onRevealSolution,
   };
 }

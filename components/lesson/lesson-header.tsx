@@ -5,13 +5,12 @@ import { HeaderBar } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 
-import type { LessonPaging } from './use-lesson-paging';
+interface LessonHeaderProps {
+  stepIndex: number;
+  stepCount: number;
+}
 
-export function LessonHeader({
-  paging: { stepIndex, stepCount },
-}: {
-  paging: LessonPaging;
-}): ReactNode {
+export function LessonHeader({ stepIndex, stepCount }: LessonHeaderProps): ReactNode {
   const stepNumber = stepIndex + 1;
   return (
     <HeaderBar>

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { ExerciseView } from '@/components/exercise/exercise-view';
+import { QuizView } from '@/components/quiz/quiz-view';
+import type { StepHost } from '@/components/step/step-host';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { getLesson } from '@/domain/curriculum';
+import { getAttempt } from '@/domain/progress/lesson-progress';
 import { getLessonState } from '@/domain/progress/unlocking';
-import { useAppSelector } from '@/hooks/use-store';
+import { createStepAward } from '@/domain/rewards/awards';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 import { selectLessonProgress } from '@/store/selectors';
+import { answerStep } from '@/store/thunks/lessons';
 import type { Lesson } from '@/types/content';
 import type { ScreenProps } from '@/types/navigation';
 
+import { LessonExercise } from './lesson-exercise';
+import { LessonHeader } from './lesson-header';
 import { LockedPreview } from './locked-preview';
-import { QuizView } from './quiz-view';
 import { ReadingView } from './reading-view';
 import { useLessonPaging } from './use-lesson-paging';
 
@@ -33,18 +39,37 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
 }
 
 function CurrentStep({ lesson, stepId }: { lesson: Lesson; stepId?: string }): ReactNode {
+  const dispatch = useAppDispatch();
   const progress = useAppSelector((state) => selectLessonProgress(state, lesson.id));
   const paging = useLessonPaging(lesson, progress, stepId);
   const step = loadLessonContent(lesson.id).steps[paging.stepIndex];
-  switch (step?.kind) {
+  if (!step) throw new Error(`No step at stepIndex ${paging.stepIndex} of lessonId "${lesson.id}"`);
+
+  const host: StepHost = {
+    header: <LessonHeader stepIndex={paging.stepIndex} stepCount={paging.stepCount} />,
+    notice: paging.isRedirected && (
+      <Notice tone="info" message="Nearly there. Finish this step to complete the lesson." />
+    ),
+    continueLabel: paging.stepIndex === paging.stepCount - 1 ? 'Finish' : 'Continue',
+    onContinue: paging.goForward,
+    onBack: paging.stepIndex > 0 ? paging.goBack : undefined,
+  };
+  switch (step.kind) {
     case 'text':
     case 'code':
-      return <ReadingView key={step.id} step={step} paging={paging} />;
+      return <ReadingView key={step.id} step={step} host={host} />;
     case 'quiz':
-      return <QuizView key={step.id} step={step} progress={progress} paging={paging} />;
+      return (
+        <QuizView
+          key={step.id}
+          step={step}
+          attempt={getAttempt(progress, step.id)}
+          xp={createStepAward(step, progress).amount}
+          host={host}
+          onAnswer={(isCorrect) => dispatch(answerStep(step, isCorrect))}
+        />
+      );
     case 'exercise':
-      return <ExerciseView key={step.id} step={step} progress={progress} paging={paging} />;
-    default:
-      throw new Error(`No step at stepIndex ${paging.stepIndex} of lessonId "${lesson.id}"`);
+      return <LessonExercise key={step.id} step={step} progress={progress} host={host} />;
   }
 }

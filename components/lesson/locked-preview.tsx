@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { CodeCard } from '@/components/markdown/code-card';
 import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
+import { QuizChoice } from '@/components/quiz/quiz-choice';
+import { StepContent } from '@/components/step/step-content';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
@@ -13,9 +15,6 @@ import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 import type { Lesson } from '@/types/content';
-
-import { QuizChoice } from './quiz-choice';
-import { StepContent } from './step-content';
 
 /** One step of a locked lesson, read-only. */
 export function LockedPreview({ lesson, stepId }: { lesson: Lesson; stepId?: string }): ReactNode {

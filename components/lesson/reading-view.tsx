@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
+import { StepContent } from '@/components/step/step-content';
+import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
@@ -10,28 +13,23 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { draftChanged } from '@/store/slices/drafts';
 import type { CodeStep, TextStep } from '@/types/content';
 
-import { LessonHeader } from './lesson-header';
-import { ContinueButton, PreviousStepButton } from './paging-controls';
-import { StepContent } from './step-content';
-import type { LessonPaging } from './use-lesson-paging';
-
 export function ReadingView({
   step,
-  paging,
+  host,
 }: {
   step: TextStep | CodeStep;
-  paging: LessonPaging;
+  host: StepHost;
 }): ReactNode {
   return (
     <>
-      <LessonHeader paging={paging} />
+      {host.header}
       <ScreenBody>
         <StepContent step={step}>{step.kind === 'code' && <TryItButton step={step} />}</StepContent>
       </ScreenBody>
       <Footer>
         <Row gap="sm">
-          <PreviousStepButton paging={paging} />
-          <ContinueButton paging={paging} tone="primary" />
+          <PreviousStepButton host={host} />
+          <ContinueButton host={host} tone="primary" />
         </Row>
       </Footer>
     </>

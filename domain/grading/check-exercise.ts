@@ -1,7 +1,7 @@
 import type { TestCase } from '@/types/content';
 import type { PythonRunner, RunResult } from '@/types/python';
 
-import { getCaseOptions, splitStdin, type GradedStep } from './run-options';
+import { getCaseOptions, splitStdin, type TestedStep } from './run-options';
 import { trimOutput } from './trim-output';
 
 export interface CaseResult {
@@ -21,7 +21,7 @@ export type CheckResult =
 
 export async function checkExercise(
   runner: Pick<PythonRunner, 'run'>,
-  step: GradedStep,
+  step: TestedStep,
   code: string,
 ): Promise<CheckResult> {
   const caseResults: CaseResult[] = [];

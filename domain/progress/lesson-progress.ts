@@ -1,5 +1,12 @@
-import type { Lesson } from '@/types/content';
+import type { Lesson, Step } from '@/types/content';
 import type { LessonProgress, StepAttempt, Timestamp } from '@/types/learner';
+
+const IS_GRADED_BY_KIND: Record<Step['kind'], boolean> = {
+  text: false,
+  code: false,
+  quiz: true,
+  exercise: true,
+};
 
 export function createLessonProgress(): LessonProgress {
   return {
@@ -30,7 +37,7 @@ export function getAttempt(progress: LessonProgress, stepId: string): StepAttemp
 }
 
 export function getGradedSteps(lesson: Lesson): Lesson['steps'] {
-  return lesson.steps.filter((step) => step.kind === 'quiz' || step.kind === 'exercise');
+  return lesson.steps.filter((step) => IS_GRADED_BY_KIND[step.kind]);
 }
 
 /** The index of `stepId` in the lesson, or 0 when it is null or no longer exists. */
@@ -41,7 +48,7 @@ export function getStepIndex(lesson: Lesson, stepId: string | null): number {
   );
 }
 
-/** The first graded step that still blocks completion of the current pass. */
+/** The first graded step that still blocks completion of the lesson attempt. */
 export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): string | undefined {
   return getGradedSteps(lesson).find((step) => {
     const attempt = getAttempt(progress, step.id);
@@ -49,8 +56,8 @@ export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): 
   })?.id;
 }
 
-/** Ends the current pass and clears its attempts for a replay. */
-export function finishPass(
+/** Ends the lesson attempt and clears its step attempts for a replay. */
+export function finishLessonAttempt(
   lesson: Lesson,
   progress: LessonProgress,
   now: Timestamp,

@@ -26,16 +26,16 @@ function calculateQuizXp(attempt: StepAttempt): number {
   return attempt.attempts <= 1 ? FIRST_TRY_QUIZ_XP : RETRIED_QUIZ_XP;
 }
 
-function calculateExerciseXp(attempt: StepAttempt): number {
+export function calculateExerciseXp(attempt: StepAttempt): number {
   if (attempt.hasUsedSolution) return MIN_EXERCISE_XP;
   return Math.max(MIN_EXERCISE_XP, MAX_EXERCISE_XP - attempt.hintsUsed * HINT_PENALTY_XP);
 }
 
-function scaleForReplay(xp: number, progress: LessonProgress): number {
+export function scaleForReplay(xp: number, progress: LessonProgress): number {
   return progress.completionCount > 0 ? Math.round(xp * REPLAY_XP_FACTOR) : xp;
 }
 
-/** What a pass of this graded step earns, given the attempts recorded so far. */
+/** What passing this graded step earns, given the attempts recorded so far. */
 export function createStepAward(
   step: Pick<Step, 'id' | 'kind'>,
   progress: LessonProgress,
@@ -60,8 +60,8 @@ export function createLessonAward(lesson: Lesson, progress: LessonProgress): XpA
   };
 }
 
-/** The XP of the current pass: its passed steps and the completion award. */
-export function calculatePassXp(lesson: Lesson, progress: LessonProgress): number {
+/** The XP of the current lesson attempt: its passed steps and the completion award. */
+export function calculateLessonAttemptXp(lesson: Lesson, progress: LessonProgress): number {
   const passedSteps = getGradedSteps(lesson).filter((step) => getAttempt(progress, step.id).passed);
   const stepXp = sumBy(passedSteps, (step) => createStepAward(step, progress).amount);
   return stepXp + createLessonAward(lesson, progress).amount;

@@ -4,7 +4,7 @@ import { extractLessonId } from '@/domain/curriculum';
 import {
   createLessonProgress,
   createStepAttempt,
-  finishPass,
+  finishLessonAttempt,
 } from '@/domain/progress/lesson-progress';
 import { isProgressCleared, lessonCompleted } from '@/store/events';
 import type { LearnerData, LessonProgress, StepAttempt, Timestamp } from '@/types/learner';
@@ -62,7 +62,7 @@ export const progressSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(lessonCompleted, (state, { payload: { lesson, nextLessonId, now } }) => {
-        state[lesson.id] = finishPass(lesson, ensureLesson(state, lesson.id), now);
+        state[lesson.id] = finishLessonAttempt(lesson, ensureLesson(state, lesson.id), now);
         // The record keeps that lesson unlocked if an update inserts another one before it.
         if (nextLessonId) ensureLesson(state, nextLessonId);
       })

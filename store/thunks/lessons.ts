@@ -1,6 +1,10 @@
 import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
 import { findUnfinishedStepId } from '@/domain/progress/lesson-progress';
-import { calculatePassXp, createLessonAward, createStepAward } from '@/domain/rewards/awards';
+import {
+  calculateLessonAttemptXp,
+  createLessonAward,
+  createStepAward,
+} from '@/domain/rewards/awards';
 import type { AppThunk } from '@/store/create-store';
 import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
@@ -27,7 +31,7 @@ export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean):
   };
 }
 
-/** Changes nothing while a graded step of the current pass is unfinished, and returns its id. */
+/** Changes nothing while a graded step of the lesson attempt is unfinished, and returns its id. */
 export function completeLesson(
   lesson: Lesson,
 ): AppThunk<LessonSummary | { unfinishedStepId: string }> {
@@ -44,7 +48,7 @@ export function completeLesson(
     return {
       lessonId: lesson.id,
       isReplay: progress.completionCount > 0,
-      earnedXp: calculatePassXp(lesson, progress),
+      earnedXp: calculateLessonAttemptXp(lesson, progress),
       newCardCount,
       milestones,
     };

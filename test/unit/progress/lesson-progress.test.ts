@@ -1,4 +1,4 @@
-import { finishPass, getStepIndex } from '@/domain/progress/lesson-progress';
+import { finishLessonAttempt, getStepIndex } from '@/domain/progress/lesson-progress';
 import { curriculum } from '@/test/fixtures/curriculum';
 import { createProgress } from '@/test/fixtures/learner-records';
 
@@ -8,10 +8,10 @@ const FIRST_TRY = { attempts: 1, passed: true };
 
 function finishWithExercise(exerciseAttempt, fields = {}) {
   const attempts = { 'print/quiz': FIRST_TRY, 'print/exercise': exerciseAttempt };
-  return finishPass(lesson, createProgress({ attempts, ...fields }), NOW);
+  return finishLessonAttempt(lesson, createProgress({ attempts, ...fields }), NOW);
 }
 
-it('completes the lesson and clears the pass', () => {
+it('completes the lesson and clears its step attempts', () => {
   expect(finishWithExercise(FIRST_TRY)).toEqual({
     state: 'completed',
     currentStepId: null,
@@ -41,7 +41,7 @@ it.each([
   ['a hint', { ...FIRST_TRY, hintsUsed: 1 }],
   ['the solution', { ...FIRST_TRY, hasUsedSolution: true }],
   ['a skip', { isSkipped: true }],
-])('does not count a pass with %s as unaided', (_name, attempt) => {
+])('does not count a lesson attempt with %s as unaided', (_name, attempt) => {
   expect(finishWithExercise(attempt).hasUnaidedCompletion).toBe(false);
 });
 

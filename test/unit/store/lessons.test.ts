@@ -55,7 +55,7 @@ describe('a step', () => {
     expect(getTotalXp(store)).toBe(8);
   });
 
-  it('awards XP once per pass, even on a later day', () => {
+  it('awards XP once per lesson attempt, even on a later day', () => {
     store.dispatch(answerStep(quiz, true));
     setLocalTime('2027-02-01T09:00');
     store.dispatch(answerStep(quiz, true));
@@ -85,7 +85,7 @@ describe('completion', () => {
     expect(store.getState()).toBe(state);
   });
 
-  it('reports the XP of the pass and the new cards', () => {
+  it('reports the XP of the lesson attempt and the new cards', () => {
     expect(finishLesson(store, 'print')).toMatchObject({
       isReplay: false,
       earnedXp: 25,

@@ -1,28 +1,26 @@
 import { useState, type ReactNode } from 'react';
 
+import { FeedbackFooter } from '@/components/step/feedback-footer';
+import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
+import { StepContent } from '@/components/step/step-content';
+import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Column, Row } from '@/components/ui/layout';
 import { ScreenBody } from '@/components/ui/screen';
-import { getAttempt } from '@/domain/progress/lesson-progress';
-import { createStepAward } from '@/domain/rewards/awards';
-import { useAppDispatch } from '@/hooks/use-store';
 import { playAnswerHaptic, playSelectionHaptic } from '@/services/haptics';
-import { answerStep } from '@/store/thunks/lessons';
 import type { QuizStep } from '@/types/content';
-import type { LessonProgress } from '@/types/learner';
+import type { StepAttempt } from '@/types/learner';
 
-import { FeedbackFooter } from './feedback-footer';
-import { LessonHeader } from './lesson-header';
-import { ContinueButton, PreviousStepButton, RedirectNotice } from './paging-controls';
 import { QuizChoice, type ChoiceState } from './quiz-choice';
-import { StepContent } from './step-content';
-import type { LessonPaging } from './use-lesson-paging';
 
 interface QuizViewProps {
   step: QuizStep;
-  progress: LessonProgress;
-  paging: LessonPaging;
+  attempt: Pick<StepAttempt, 'passed'>;
+  /** The XP that the correct answer earned. */
+  xp: number;
+  host: StepHost;
+  onAnswer: (isCorrect: boolean) => void;
 }
 
 interface Answer {
@@ -30,11 +28,9 @@ interface Answer {
   state: ChoiceState;
 }
 
-export function QuizView({ step, progress, paging }: QuizViewProps): ReactNode {
-  const dispatch = useAppDispatch();
+export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): ReactNode {
   const [pendingAnswer, setPendingAnswer] = useState<Answer | null>(null);
-  const isPassed = getAttempt(progress, step.id).passed;
-  const answer: Answer | null = isPassed
+  const answer: Answer | null = attempt.passed
     ? { index: step.correctIndex, state: 'correct' }
     : pendingAnswer;
 
@@ -47,16 +43,16 @@ export function QuizView({ step, progress, paging }: QuizViewProps): ReactNode {
     if (!answer) return;
     const isCorrect = answer.index === step.correctIndex;
     playAnswerHaptic(isCorrect);
-    dispatch(answerStep(step, isCorrect));
+    onAnswer(isCorrect);
     setPendingAnswer({ index: answer.index, state: isCorrect ? 'correct' : 'incorrect' });
   }
 
   return (
     <>
-      <LessonHeader paging={paging} />
+      {host.header}
       <ScreenBody>
-        <RedirectNotice paging={paging} />
-        <StepContent step={step}>
+        {host.notice}
+        <StepContent step={step} label={host.label}>
           <Column role="radiogroup" aria-label="Choices" gap="sm">
             {step.choices.map((spans, index) => (
               <QuizChoice
@@ -64,21 +60,16 @@ export function QuizView({ step, progress, paging }: QuizViewProps): ReactNode {
                 index={index}
                 spans={spans}
                 state={answer?.index === index ? answer.state : 'neutral'}
-                onSelect={isPassed ? undefined : () => selectChoice(index)}
+                onSelect={attempt.passed ? undefined : () => selectChoice(index)}
               />
             ))}
           </Column>
         </StepContent>
       </ScreenBody>
       {answer?.state === 'correct' && (
-        <FeedbackFooter
-          isCorrect
-          title="Correct!"
-          explanation={step.explanation}
-          earnedXp={createStepAward(step, progress).amount}
-        >
-          <PreviousStepButton paging={paging} />
-          <ContinueButton paging={paging} tone="success" />
+        <FeedbackFooter isCorrect title="Correct!" explanation={step.explanation} earnedXp={xp}>
+          <PreviousStepButton host={host} />
+          <ContinueButton host={host} tone="success" />
         </FeedbackFooter>
       )}
       {answer?.state === 'incorrect' && (
@@ -98,7 +89,7 @@ export function QuizView({ step, progress, paging }: QuizViewProps): ReactNode {
       {(!answer || answer.state === 'selected') && (
         <Footer>
           <Row gap="sm">
-            <PreviousStepButton paging={paging} />
+            <PreviousStepButton host={host} />
             <Button
               label="Check"
               tone="primary"

@@ -13,21 +13,28 @@ const KIND_LABELS = { text: 'Learn', code: 'Example', quiz: 'Quiz', exercise: 'E
 
 interface StepContentProps {
   step: Step;
+  /** Defaults to the name of the step's kind. */
+  label?: string;
   badge?: ReactNode;
   /** Shown after the code and before the mascot's tip. */
   children?: ReactNode;
 }
 
 /** The read-only part of any step, as siblings for the parent to space. */
-export function StepContent({ step, badge, children }: StepContentProps): ReactNode {
+export function StepContent({
+  step,
+  label = KIND_LABELS[step.kind],
+  badge,
+  children,
+}: StepContentProps): ReactNode {
   const [tips, blocks] = partition(step.body, (block) => block.kind === 'tip');
-  useAnnouncement(`${KIND_LABELS[step.kind]}: ${step.title}`);
+  useAnnouncement(`${label}: ${step.title}`);
   return (
     <>
       <Column gap="xs">
         <Row isJustified>
           <AppText variant="label" color="textSecondary">
-            {KIND_LABELS[step.kind]}
+            {label}
           </AppText>
           {badge}
         </Row>
