@@ -1,10 +1,13 @@
+import range from 'lodash/range';
 import moment from 'moment';
 
 import type { LocalDate, Timestamp } from '@/types/learner';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 export const STORED_TIME_FORMAT = 'HH:mm';
-const DISPLAY_TIME_FORMAT = 'h:mm A';
+// U+00A0, the no-break space, keeps a time or a day and month on one line.
+const DISPLAY_TIME_FORMAT = 'h:mm\u00a0A';
+const DAYS_PER_WEEK = 7;
 const MS_PER_DAY = 86_400_000;
 
 export function toLocalDate(timestamp: Timestamp): LocalDate {
@@ -25,9 +28,15 @@ export function getNextMidnight(now: Timestamp): Timestamp {
   return moment(now).add(1, 'day').startOf('day').toISOString();
 }
 
+/** Monday to Sunday of the week that contains `now`. */
+export function listWeekDates(now: Timestamp): LocalDate[] {
+  const monday = moment(now).startOf('isoWeek').toISOString();
+  return range(DAYS_PER_WEEK).map((dayCount) => toLocalDate(addCalendarDays(monday, dayCount)));
+}
+
 /** "6:40 PM" for today; otherwise the day follows, as in "6:40 PM tomorrow". */
 export function formatDueTime(dueAt: Timestamp, now: Timestamp): string {
-  const dateFormat = moment(dueAt).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY';
+  const dateFormat = moment(dueAt).isSame(now, 'year') ? 'D\u00a0MMMM' : 'D\u00a0MMMM YYYY';
   return moment(dueAt).calendar(now, {
     sameDay: DISPLAY_TIME_FORMAT,
     nextDay: `${DISPLAY_TIME_FORMAT} [tomorrow]`,
@@ -42,7 +51,7 @@ export function formatTimeOfDay(time: string): string {
 }
 
 export function formatDate(timestamp: Timestamp): string {
-  return moment(timestamp).format('D MMM YYYY');
+  return moment(timestamp).format('D\u00a0MMM YYYY');
 }
 
 export function formatWeekday(date: LocalDate): string {

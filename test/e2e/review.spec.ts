@@ -40,9 +40,9 @@ test.describe('with the three cards of the first lesson', () => {
   }) => {
     await app.gradeCards('Good', 'Good', 'Good');
     await app.press('Done');
-    await expect(app.getHeading(/^Nothing due — next card at 9:0\d AM tomorrow$/)).toBeVisible();
+    await expect(app.getHeading(/^Nothing due — next card at 9:0\d\sAM tomorrow$/)).toBeVisible();
     await page.clock.fastForward(DAY_MS * 0.75);
-    await expect(app.getHeading(/^Nothing due — next card at 9:0\d AM$/)).toBeVisible();
+    await expect(app.getHeading(/^Nothing due — next card at 9:0\d\sAM$/)).toBeVisible();
     await page.clock.fastForward(DAY_MS * 0.25);
     await expect(app.getText('3 left')).toBeVisible();
   });

@@ -6,6 +6,7 @@ import {
   formatTimeOfDay,
   formatWeekday,
   getNextMidnight,
+  listWeekDates,
   toLocalDate,
 } from '@/domain/dates';
 
@@ -39,24 +40,36 @@ describe('formatting in Los Angeles', () => {
   beforeEach(() => setTimeZone('America/Los_Angeles'));
 
   it.each([
-    ['2027-01-12T02:40:00.000Z', '6:40 PM'],
-    ['2027-01-12T08:05:00.000Z', '12:05 AM tomorrow'],
-    ['2027-01-17T17:00:00.000Z', '9:00 AM on Sunday'],
-    ['2027-01-18T17:00:00.000Z', '9:00 AM on 18 January'],
-    ['2028-01-03T17:00:00.000Z', '9:00 AM on 3 January 2028'],
+    ['2027-01-12T02:40:00.000Z', '6:40\u00a0PM'],
+    ['2027-01-12T08:05:00.000Z', '12:05\u00a0AM tomorrow'],
+    ['2027-01-17T17:00:00.000Z', '9:00\u00a0AM on Sunday'],
+    ['2027-01-18T17:00:00.000Z', '9:00\u00a0AM on 18\u00a0January'],
+    ['2028-01-03T17:00:00.000Z', '9:00\u00a0AM on 3\u00a0January 2028'],
   ])('shows the due time %s on Monday 11 January as "%s"', (dueAt, expectedText) => {
     expect(formatDueTime(dueAt, '2027-01-11T17:00:00.000Z')).toBe(expectedText);
   });
 
   it('shows a stored time of day', () => {
-    expect(formatTimeOfDay('19:05')).toBe('7:05 PM');
+    expect(formatTimeOfDay('19:05')).toBe('7:05\u00a0PM');
   });
 
   it('shows the local date of an instant', () => {
-    expect(formatDate('2027-01-12T02:40:00.000Z')).toBe('11 Jan 2027');
+    expect(formatDate('2027-01-12T02:40:00.000Z')).toBe('11\u00a0Jan 2027');
   });
 
   it('shows the weekday of a local date', () => {
     expect(formatWeekday('2027-01-11')).toBe('Monday');
   });
+});
+
+it('ends the week on Sunday', () => {
+  expect(listWeekDates(new Date(2027, 0, 3, 23, 59).toISOString())).toEqual([
+    '2026-12-28',
+    '2026-12-29',
+    '2026-12-30',
+    '2026-12-31',
+    '2027-01-01',
+    '2027-01-02',
+    '2027-01-03',
+  ]);
 });
