@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Column } from './layout';
 
@@ -24,8 +24,14 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
 
 interface ScreenBodyProps {
   children: ReactNode;
-  /** A `Backdrop` that replaces the header and scrolls with the column. */
+  /** A full-width scene that scrolls with the column. */
   banner?: ReactNode;
+  /** The colour of the top edge of `banner`, which continues behind the status bar. */
+  skyColor?: string;
+  /** Gives the free height to `banner` instead of the column. */
+  isBannerFlexible?: boolean;
+  /** Set when a header keeps `banner` clear of the status bar. */
+  hasHeader?: boolean;
   /** Set when no footer or tab bar keeps the content clear of the home indicator. */
   hasBottomInset?: boolean;
 }
@@ -33,21 +39,27 @@ interface ScreenBodyProps {
 /** The scrolling content column of a screen. */
 export function ScreenBody({
   banner,
+  skyColor,
+  isBannerFlexible = false,
+  hasHeader = false,
   hasBottomInset = false,
   children,
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <>
-      {banner && <View style={[styles.statusBar, { height: top }]} />}
+      {banner && !hasHeader && (
+        <View style={{ height: top, backgroundColor: skyColor ?? colors.sky }} />
+      )}
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.scrollContent, hasBottomInset && { paddingBottom: bottom }]}
+        contentContainerStyle={[styles.flexible, hasBottomInset && { paddingBottom: bottom }]}
       >
         {banner}
-        <Column style={styles.column}>{children}</Column>
+        <Column style={[styles.column, !isBannerFlexible && styles.flexible]}>{children}</Column>
       </ScrollView>
     </>
   );
@@ -55,7 +67,6 @@ export function ScreenBody({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  statusBar: { backgroundColor: colors.sky },
-  scrollContent: { flexGrow: 1 },
-  column: { ...CONTENT_COLUMN, flexGrow: 1, padding: SPACING.lg },
+  flexible: { flexGrow: 1 },
+  column: { ...CONTENT_COLUMN, padding: SPACING.lg },
 }));
