@@ -17,6 +17,7 @@ import { SearchScreen } from '@/components/search/search-screen';
 import { LicensesScreen } from '@/components/settings/licenses-screen';
 import { SettingsScreen } from '@/components/settings/settings-screen';
 import { StepThroughScreen } from '@/components/step-through/step-through-screen';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/hooks/use-theme';
 import type { StackParams, TabParams } from '@/types/navigation';
 
@@ -50,7 +51,14 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
   };
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ children }) => (
+          <DoubleTapGuard isFlexible gap="none">
+            {children}
+          </DoubleTapGuard>
+        )}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

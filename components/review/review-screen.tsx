@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SearchButton } from '@/components/navigation/header-buttons';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useAppSelector } from '@/hooks/use-store';
@@ -14,6 +15,7 @@ export function ReviewScreen(): ReactNode {
   const dueCards = useAppSelector(selectDueCards);
   const results = useAppSelector((state) => state.reviewSession.results);
   const [dueCard] = dueCards;
+  const hasResults = results.length > 0;
   return (
     <Screen>
       <Header title="Review" trailing={<SearchButton />} />
@@ -25,7 +27,11 @@ export function ReviewScreen(): ReactNode {
           remainingCount={dueCards.length}
         />
       )}
-      {!dueCard && (results.length > 0 ? <ReviewSummary results={results} /> : <NothingDue />)}
+      {!dueCard && (
+        <DoubleTapGuard key={String(hasResults)} gap="none" isFlexible>
+          {hasResults ? <ReviewSummary results={results} /> : <NothingDue />}
+        </DoubleTapGuard>
+      )}
     </Screen>
   );
 }

@@ -58,6 +58,32 @@ it('keeps Undo available on a grade', async () => {
   expect(screen.getByText('Undo')).toBeOnTheScreen();
 });
 
+async function revealLastCard() {
+  await renderApp({ completedLessonCount: 1 });
+  await openTab('Review');
+  await pressButtons('Show answer', /^Good/, 'Show answer', /^Good/, 'Show answer');
+}
+
+it('keeps the summary on the grade of the last card', async () => {
+  await revealLastCard();
+  await doubleTapButton(/^Good/, 'Done');
+  expect(screen.getByText('Review complete!')).toBeOnTheScreen();
+});
+
+it('opens no lesson on the summary’s Done', async () => {
+  await revealLastCard();
+  await pressButtons(/^Good/);
+  await doubleTapButton('Done', 'Continue learning');
+  expect(screen.getByText(/^Nothing due/)).toBeOnTheScreen();
+});
+
+it('presses nothing on the screen that Back uncovers', async () => {
+  await renderApp();
+  await pressButtons('Start Python Basics', 'Search');
+  await doubleTapButton('Back', 'Close lesson');
+  expect(screen.getByRole('button', { name: 'Close lesson' })).toBeOnTheScreen();
+});
+
 it('does not confirm "Delete all data"', async () => {
   await renderApp();
   await openSettings();
