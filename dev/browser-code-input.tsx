@@ -11,10 +11,10 @@ import { Text, View } from 'react-native';
 
 import { ColoredRuns } from '@/components/code/colored-runs';
 import { CODE_PADDING, useCodeMetrics } from '@/components/code/use-code-metrics';
-import type { CodeInputProps } from '@/components/editor/code-input';
 import { FONTS } from '@/constants/theme';
 import { createEditorState } from '@/domain/editor/editor-state';
 import { useTheme } from '@/hooks/use-theme';
+import type { CodeInputProps } from '@/services/code-input';
 
 /** A transparent textarea over coloured text, since react-native-web's input takes no children. */
 export function BrowserCodeInput({

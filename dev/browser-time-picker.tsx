@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { TimePickerProps } from '@/components/settings/time-picker';
 import { FONTS, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import type { TimePickerProps } from '@/services/time-picker';
 
 export function BrowserTimePicker({ label, time, onChangeTime }: TimePickerProps): ReactNode {
   const { colors } = useTheme();

@@ -1,9 +1,9 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
-import type { CodeInputProps } from '@/components/editor/code-input';
-import type { TimePickerProps } from '@/components/settings/time-picker';
+import type { CodeInputProps } from '@/services/code-input';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Reminders } from '@/services/reminders';
+import type { TimePickerProps } from '@/services/time-picker';
 import type { Settings } from '@/types/learner';
 import type { PythonRunner } from '@/types/python';
 

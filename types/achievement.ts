@@ -1,6 +1,3 @@
-import type { ACCENT_COLORS } from '@/constants/colors';
-import type { ACHIEVEMENT_XP } from '@/constants/rewards';
-
 import type { IconName } from './icon';
 
 export type AchievementMetric =
@@ -19,8 +16,8 @@ export interface Achievement {
   /** The condition in the learner's words. */
   rule: string;
   icon: IconName;
-  accent: keyof typeof ACCENT_COLORS;
-  difficulty: keyof typeof ACHIEVEMENT_XP;
+  accent: 'blue' | 'green' | 'orange' | 'purple' | 'coral' | 'cyan';
+  difficulty: 'easy' | 'medium' | 'hard';
   condition: { metric: AchievementMetric; target: number } | { courseId: string };
 }
 

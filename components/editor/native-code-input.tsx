@@ -19,8 +19,7 @@ import {
   type TextRange,
 } from '@/domain/editor/editor-state';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-
-import type { CodeInputProps } from './code-input';
+import type { CodeInputProps } from '@/services/code-input';
 
 /** Both platforms send `selection`, which React Native's Flow types have and its .d.ts lacks. */
 interface ChangeEventData {

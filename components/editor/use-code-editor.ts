@@ -2,8 +2,7 @@ import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
 import { createEditorModel, reduceEditor, type EditorAction } from '@/domain/editor/editor-reducer';
 import { createEditorState, type EditorState } from '@/domain/editor/editor-state';
-
-import type { CodeInputHandle } from './code-input';
+import type { CodeInputHandle } from '@/services/code-input';
 
 interface CodeEditorOptions {
   initialCode: string;

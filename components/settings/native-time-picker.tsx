@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { formatTimeOfDay, STORED_TIME_FORMAT } from '@/domain/dates';
 import { useTheme } from '@/hooks/use-theme';
-
-import type { TimePickerProps } from './time-picker';
+import type { TimePickerProps } from '@/services/time-picker';
 
 export function NativeTimePicker({ label, time, onChangeTime }: TimePickerProps): ReactNode {
   const { colors, isDark } = useTheme();
