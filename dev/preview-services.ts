@@ -8,6 +8,7 @@ import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from '@/services/python/run-ti
 import { BrowserCodeInput } from './browser-code-input';
 import { BrowserTimePicker } from './browser-time-picker';
 import { createFakeReminders } from './fake-reminders';
+import { createLazyRunner } from './python/lazy-runner';
 import { createPreviewPython } from './python/preview-python';
 
 /** Read at each use, so that the preview page's checkboxes take effect without a reload. */
@@ -24,8 +25,14 @@ function getTimeouts(): RunTimeouts {
 }
 
 export function createPreviewServices(): Services {
+  const { pythonRunner, PythonHost } = createPreviewPython({
+    shouldFailToStart: () => hasFault('python'),
+    getTimeouts,
+  });
+  const isLazy = new URLSearchParams(location.search).get('pythonStart') === 'lazy';
   return {
-    ...createPreviewPython({ shouldFailToStart: () => hasFault('python'), getTimeouts }),
+    pythonRunner: isLazy && !hasFault('python') ? createLazyRunner(pythonRunner) : pythonRunner,
+    PythonHost,
     reminders: Object.defineProperty(createFakeReminders(), 'permission', {
       get: () => (hasFault('notifications') ? 'denied' : 'granted'),
     }),

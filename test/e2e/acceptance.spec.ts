@@ -1,6 +1,9 @@
 import { DAY_MS, MONDAY_MORNING } from './support/dates';
 import { expect, test } from './support/fixtures';
 
+// These checks use the app's own start-up and timeouts.
+test.use({ defaultQuery: '' });
+
 // The `app` fixture blocks every other origin, which is the preview's airplane mode.
 test('acceptance 1: a fresh install onboards offline and reaches Home', async ({ app }) => {
   await app.open('');

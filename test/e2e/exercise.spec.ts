@@ -31,6 +31,7 @@ test.describe('a failed Check', () => {
   });
 
   test('ends at the first case that reaches the time limit', async ({ app, page }) => {
+    await app.open('runTimeoutMs=200');
     await app.openStep('powers-and-precedence/oven-temperature');
     await app.checkCode('while True: pass');
     await expect(app.getText('Stopped: time limit')).toBeVisible();

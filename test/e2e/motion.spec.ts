@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 function listLoopPlayStates(page) {
   return page.evaluate(() =>
     document

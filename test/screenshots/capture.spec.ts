@@ -8,7 +8,6 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
 };
-const THEME_SWITCH_MS = 300;
 
 for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(deviceName, () => {
@@ -19,7 +18,8 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
         await openScreenState(app, state);
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(THEME_SWITCH_MS);
+          await app.expectTheme(colorScheme);
+          await app.waitUntilSettled();
           await page.screenshot({
             path: `build/screenshots/${deviceName}/${stateName}-${colorScheme}.png`,
           });

@@ -26,6 +26,7 @@ async function runInPlayground(app, code) {
 
 export const PLAYGROUND_STATES: Record<string, ScreenState> = {
   'playground-empty': {
+    query: 'learner=mid-course&pythonStart=eager',
     performActions: navigateFromTab('Playground'),
     expectedText: /^Python is ready/,
   },

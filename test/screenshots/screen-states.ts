@@ -79,8 +79,6 @@ export const SCREEN_STATES = {
   ...REVIEW_STATES,
 };
 
-const ANIMATION_SETTLE_MS = 600;
-
 export async function openScreenState(
   app: AppDriver,
   { query = 'learner=mid-course', performActions, expectedText }: ScreenState,
@@ -88,5 +86,5 @@ export async function openScreenState(
   await app.open(query);
   await performActions?.(app);
   if (expectedText) await expect(app.getText(expectedText).first()).toBeVisible();
-  await app.page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await app.waitUntilSettled();
 }

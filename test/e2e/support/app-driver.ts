@@ -3,17 +3,20 @@ import { expect, type Page } from '@playwright/test';
 import { curriculum, loadLessonContent, loadSearchDocuments } from '@/services/curriculum';
 
 const BACKGROUND_COLORS = { light: 'rgb(240, 246, 255)', dark: 'rgb(11, 20, 48)' };
+/** Longer than the delay of `useDelayedFlag`. */
+const QUIET_PERIOD_MS = 300;
 
 /** Performs a learner's actions through the screens of the preview. */
 export class AppDriver {
   constructor(
     readonly page: Page,
     private readonly previewUrl: string,
+    private readonly defaultQuery: string,
   ) {}
 
-  /** `query` holds the preview's `learner` and `fault` parameters. */
+  /** `query` holds the preview's URL parameters, which override those of `defaultQuery`. */
   async open(query = 'learner=onboarded') {
-    await this.page.goto(`${this.previewUrl}/?${query}`);
+    await this.page.goto(`${this.previewUrl}/?${query}&${this.defaultQuery}`);
     await expect(this.page.getByRole('heading').first()).toBeVisible();
   }
 
@@ -25,8 +28,24 @@ export class AppDriver {
 
   /** Switches the simulated fault without a reload; `null` ends it. */
   async setFault(faultName) {
-    const url = faultName ? `/?fault=${faultName}` : '/';
+    const url = `/?fault=${faultName ?? ''}&${this.defaultQuery}`;
     await this.page.evaluate((newUrl) => history.replaceState(null, '', newUrl), url);
+  }
+
+  /** Resolves once the images have loaded and the document has stopped changing. */
+  async waitUntilSettled() {
+    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.evaluate(
+      (quietPeriodMs) =>
+        new Promise((resolve) => {
+          let timer = setTimeout(resolve, quietPeriodMs);
+          new MutationObserver(() => {
+            clearTimeout(timer);
+            timer = setTimeout(resolve, quietPeriodMs);
+          }).observe(document, { subtree: true, childList: true, attributes: true });
+        }),
+      QUIET_PERIOD_MS,
+    );
   }
 
   getButton(name) {

@@ -1,8 +1,7 @@
 import axe from 'axe-core';
 
+import { expect, test } from '@/test/e2e/support/fixtures';
 import { openScreenState, SCREEN_STATES } from '@/test/screenshots/screen-states';
-
-import { expect, test } from './support/fixtures';
 
 async function findSeriousViolations(page) {
   // The only frame is the interpreter's hidden page.
@@ -13,9 +12,6 @@ async function findSeriousViolations(page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
-
-// Text that is fading in would fail the contrast rule.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [stateName, state] of Object.entries(SCREEN_STATES)) {
   test(`${stateName} has no serious axe violation in either theme`, async ({ app, page }) => {
