@@ -24,6 +24,8 @@ export interface TestCase {
   testCode?: string;
   /** Replaces or extends the step's files for this case. */
   inputFiles?: InputFiles;
+  /** On a large case: why a slow approach reaches the time limit. */
+  timeoutExplanation?: InlineSpan[];
 }
 
 interface StepBase {
@@ -48,15 +50,67 @@ export interface CodeStep extends StepBase {
   expectedError?: string;
 }
 
-export interface QuizStep extends StepBase {
+interface QuizBase extends StepBase {
   kind: 'quiz';
+  explanation: InlineSpan[];
+}
+
+export interface ChoiceQuiz extends QuizBase {
+  format: 'choice';
   code?: string;
   choices: InlineSpan[][];
   correctIndex: number;
-  explanation: InlineSpan[];
   /** Parallel to `choices`; the entry at `correctIndex` is empty. */
   choiceExplanations: InlineSpan[][];
 }
+
+interface ArrangementQuizBase extends QuizBase {
+  /** What the learner can place, unshuffled. */
+  tiles: string[];
+  /** Every sequence of tiles whose program gives `expectedOutput`, the author's first. */
+  answers: string[][];
+  expectedOutput: string;
+}
+
+export interface FillGapsQuiz extends ArrangementQuizBase {
+  format: 'fill-gaps';
+  code: string;
+}
+
+export interface OrderLinesQuiz extends ArrangementQuizBase {
+  format: 'order-lines';
+  leadingLines: string[];
+  trailingLines: string[];
+}
+
+export type ArrangementQuiz = FillGapsQuiz | OrderLinesQuiz;
+
+export interface LineCorrection {
+  /** One-based. */
+  line: number;
+  /** The whole corrected line, with its indentation. */
+  code: string;
+}
+
+export interface SelectLineQuiz extends QuizBase {
+  format: 'select-line';
+  code: string;
+  expectedOutput: string;
+  /** The console text of `code`, followed by the class name of its uncaught exception. */
+  actualOutput: string;
+  /** Each one alone corrects the program. */
+  corrections: LineCorrection[];
+}
+
+export interface MatchPairsQuiz extends QuizBase {
+  format: 'match-pairs';
+  code?: string;
+  pairs: { expression: string; result: string }[];
+}
+
+export type QuizStep = ChoiceQuiz;
+
+export type TapQuiz = ArrangementQuiz | SelectLineQuiz | MatchPairsQuiz;
 
 export interface ExerciseStep extends StepBase {
   kind: 'exercise';
@@ -97,6 +151,8 @@ export interface Lesson {
   xp: number;
   steps: Pick<Step, 'id' | 'kind'>[];
   cardIds: string[];
+  /** Of the same form as step ids, and distinct from them. */
+  drillItemIds: string[];
 }
 
 export interface CourseModule {
@@ -124,6 +180,7 @@ export interface CurriculumOutline {
   courses: Course[];
   modules: CourseModule[];
   lessons: Lesson[];
+  challengeIds: string[];
 }
 
 export interface ExampleProgram {

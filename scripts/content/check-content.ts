@@ -24,6 +24,8 @@ async function main(): Promise<void> {
   const totals = Object.entries({
     ...countLessonItems(selection.lessons),
     examples: selection.examples.length,
+    drillItems: selection.drills.flatMap(({ items }) => items).length,
+    challenges: selection.challenges.length,
     issues: issues.length,
   });
   console.log(totals.map(([name, count]) => `${name}: ${count}`).join(', '));

@@ -2,15 +2,18 @@ import { createHash } from 'node:crypto';
 
 import omit from 'lodash/omit';
 
+import type { Challenge } from '@/types/challenge';
 import type {
   CurriculumOutline,
   ExampleProgram,
   Lesson,
   LessonContent,
+  QuizStep,
   SearchDocument,
 } from '@/types/content';
 
 import { compileLesson } from './compile-lesson';
+import { compileChallenge, compileDrillItems } from './compile-practice';
 import type { ContentSource, LessonSource } from './schemas';
 import { createSearchDocuments } from './search-documents';
 
@@ -22,13 +25,15 @@ export interface CompiledContent {
   courseContents: Record<string, Record<string, LessonContent>>;
   searchDocuments: SearchDocument[];
   examples: ExampleProgram[];
+  drillItems: QuizStep[];
+  challenges: Challenge[];
 }
 
 function getCourseLessons(source: ContentSource, courseId: string): LessonSource[] {
   return source.lessons.filter((lesson) => lesson.courseId === courseId);
 }
 
-function createLessonOutline(lesson: LessonSource, index: number): Lesson {
+function createLessonOutline(source: ContentSource, lesson: LessonSource, index: number): Lesson {
   const { steps, cards } = compileLesson(lesson);
   return {
     id: lesson.id,
@@ -39,6 +44,7 @@ function createLessonOutline(lesson: LessonSource, index: number): Lesson {
     xp: lesson.xp,
     steps: steps.map(({ id, kind }) => ({ id, kind })),
     cardIds: cards.map((card) => card.id),
+    drillItemIds: compileDrillItems(source, lesson.id).map((item) => item.id),
   };
 }
 
@@ -52,8 +58,11 @@ function createOutline(source: ContentSource): Omit<CurriculumOutline, 'contentV
       modules.map(({ id, title }, index) => ({ id, courseId, order: index + 1, title })),
     ),
     lessons: source.courses.flatMap(({ id }) =>
-      getCourseLessons(source, id).map(createLessonOutline),
+      getCourseLessons(source, id).map((lesson, index) =>
+        createLessonOutline(source, lesson, index),
+      ),
     ),
+    challengeIds: source.challenges.map(({ id }) => id),
   };
 }
 
@@ -69,6 +78,8 @@ export function compileContent(source: ContentSource): CompiledContent {
     ),
     searchDocuments: source.lessons.flatMap(createSearchDocuments),
     examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
+    drillItems: source.lessons.flatMap(({ id }) => compileDrillItems(source, id)),
+    challenges: source.challenges.map((challenge) => compileChallenge(challenge, source.lessons)),
   };
   const hash = createHash('sha256').update(JSON.stringify(content)).digest('hex');
   return {

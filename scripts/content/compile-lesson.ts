@@ -1,10 +1,24 @@
 import omit from 'lodash/omit';
 
 import { qualifyId } from '@/domain/curriculum';
-import type { LessonContent, Step } from '@/types/content';
+import type { ExerciseStep, LessonContent, QuizStep, Step } from '@/types/content';
 
+import type { ExerciseSource } from './exercise-schemas';
 import { prepareStarter } from './prepare-starter';
+import type { QuizSource } from './quiz-schemas';
 import type { LessonSource, StepSource } from './schemas';
+
+export function compileQuiz(quiz: QuizSource, id: string): QuizStep {
+  return { ...(omit(quiz, 'stdin', 'isOutputPrediction') as QuizStep), id };
+}
+
+export function compileExercise(exercise: ExerciseSource, id: string): ExerciseStep {
+  return {
+    ...omit(exercise, 'basedOn', 'otherSolutions', 'incorrectSolutions'),
+    id,
+    ...prepareStarter(exercise.starterCode, exercise.solution),
+  };
+}
 
 function compileStep(lessonId: string, step: StepSource): Step {
   const id = qualifyId(lessonId, step.id);
@@ -13,13 +27,9 @@ function compileStep(lessonId: string, step: StepSource): Step {
     case 'code':
       return { ...step, id };
     case 'quiz':
-      return { ...omit(step, 'stdin', 'isOutputPrediction'), id };
+      return compileQuiz(step, id);
     case 'exercise':
-      return {
-        ...omit(step, 'basedOn', 'incorrectSolutions'),
-        id,
-        ...prepareStarter(step.starterCode, step.solution),
-      };
+      return compileExercise(step, id);
   }
 }
 

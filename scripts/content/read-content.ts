@@ -2,8 +2,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import sortBy from 'lodash/sortBy';
+import type { z } from 'zod';
 
 import type { ContentIssue } from './content-issue';
+import {
+  CHALLENGE_DIFFICULTIES,
+  CHALLENGE_TOPICS,
+  challengeSchema,
+  drillSchema,
+  type ChallengeSource,
+} from './practice-schemas';
 import { mergeReadResults, readYamlFile, type ReadResult } from './read-yaml-file';
 import { resolveBasedOn } from './resolve-based-on';
 import {
@@ -59,12 +67,33 @@ function findUnlistedFiles(course: CourseSource): ContentIssue[] {
     .map((filePath) => ({ filePath, message: 'File is not listed in course.yaml' }));
 }
 
-function readExamples(examplesDirectory: string): ReadResult<ExampleSource> {
-  const { values, issues } = mergeReadResults(
-    listDirectory(examplesDirectory).map((filePath) =>
-      readYamlFile(filePath, exampleSchema, path.basename(filePath, '.yaml')),
+/** Reads a directory whose files are named after their ids. */
+function readDirectory<Value extends { id: string }>(
+  directory: string,
+  schema: z.ZodType<Value>,
+): ReadResult<Value & { filePath: string }> {
+  return mergeReadResults(
+    listDirectory(directory).map((filePath) =>
+      readYamlFile(filePath, schema, path.basename(filePath, '.yaml')),
     ),
   );
+}
+
+function readChallenges(challengesDirectory: string): ReadResult<ChallengeSource> {
+  const { values, issues } = readDirectory(challengesDirectory, challengeSchema);
+  const topics = Object.values(CHALLENGE_TOPICS).flat();
+  return {
+    values: sortBy(values, [
+      ({ topic }) => topics.indexOf(topic),
+      ({ difficulty }) => CHALLENGE_DIFFICULTIES.indexOf(difficulty),
+      ({ solution }) => solution.length,
+    ]),
+    issues,
+  };
+}
+
+function readExamples(examplesDirectory: string): ReadResult<ExampleSource> {
+  const { values, issues } = readDirectory(examplesDirectory, exampleSchema);
   const themes = exampleSchema.shape.theme.options;
   return {
     values: sortBy(values, [({ theme }) => themes.indexOf(theme), ({ code }) => code.length]),
@@ -81,14 +110,24 @@ export function readContent(contentDirectory: string): {
   const lessonFiles = mergeReadResults(courses.values.flatMap(readLessons));
   const lessons = resolveBasedOn(lessonFiles.values);
   const examples = readExamples(path.join(contentDirectory, 'examples'));
+  const drills = readDirectory(path.join(contentDirectory, 'drills'), drillSchema);
+  const challenges = readChallenges(path.join(contentDirectory, 'challenges'));
   return {
-    source: { courses: courses.values, lessons: lessons.values, examples: examples.values },
+    source: {
+      courses: courses.values,
+      lessons: lessons.values,
+      examples: examples.values,
+      drills: drills.values,
+      challenges: challenges.values,
+    },
     issues: [
       ...courses.issues,
       ...courses.values.flatMap(findUnlistedFiles),
       ...lessonFiles.issues,
       ...lessons.issues,
       ...examples.issues,
+      ...drills.issues,
+      ...challenges.issues,
     ],
   };
 }

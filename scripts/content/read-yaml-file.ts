@@ -6,7 +6,7 @@ import type { z } from 'zod';
 
 import type { ContentIssue } from './content-issue';
 
-const ITEM_NAMES: Record<string, string> = { steps: 'step', cards: 'card' };
+const ITEM_NAMES: Record<string, string> = { steps: 'step', cards: 'card', items: 'item' };
 
 /** Replaces the index of a step or card with its id: `steps.3.hints` → `step "restock", hints`. */
 function formatFieldPath(document: unknown, fieldPath: PropertyKey[]): string {

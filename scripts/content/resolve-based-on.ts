@@ -1,8 +1,9 @@
 import { qualifyId } from '@/domain/curriculum';
 
 import type { ContentIssue } from './content-issue';
+import type { ExerciseSource } from './exercise-schemas';
 import type { ReadResult } from './read-yaml-file';
-import type { ExerciseSource, LessonSource } from './schemas';
+import type { LessonSource } from './schemas';
 
 function prependProgram(step: ExerciseSource, baseProgram: string): ExerciseSource {
   const prefix = `${baseProgram}\n\n`;
@@ -10,6 +11,7 @@ function prependProgram(step: ExerciseSource, baseProgram: string): ExerciseSour
     ...step,
     starterCode: prefix + step.starterCode,
     solution: prefix + step.solution,
+    otherSolutions: step.otherSolutions.map((code) => prefix + code),
     incorrectSolutions: step.incorrectSolutions.map((code) => prefix + code),
   };
 }

@@ -1,33 +1,13 @@
 import { z } from 'zod';
 
-import { parseInlineMarkdown, parseMarkdown } from './markdown';
+import { exerciseSchema } from './exercise-schemas';
+import { code, id, inputFiles, markdown, output, plainText, stepFields } from './field-schemas';
+import type { ChallengeSource, DrillSource } from './practice-schemas';
+import { quizSchema } from './quiz-schemas';
 
-/** Adapts a throwing parser to a zod transform, so that its error is reported with a field path. */
-function createTransform<Input, Output>(
-  parse: (input: Input) => Output,
-): (input: Input, context: z.RefinementCtx) => Output {
-  return (input, context) => {
-    try {
-      return parse(input);
-    } catch (error) {
-      context.addIssue(error instanceof Error ? error.message : String(error));
-      return z.NEVER;
-    }
-  };
-}
-
-const id = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Expected a kebab-case id');
-const plainText = z.string().trim().min(1);
-const output = z.string().overwrite((text) => text.trimEnd());
-const code = output.min(1);
-const markdown = plainText.transform(createTransform(parseMarkdown));
-const inlineMarkdown = z.string().transform(createTransform(parseInlineMarkdown));
-const inputFiles = z.record(z.string().min(1), z.string()).optional();
 const concept = z
   .string()
   .regex(/^(syntax|builtin|module|method):[\w-]+$/, 'Expected a concept such as "syntax:dict"');
-
-const stepFields = { id, title: plainText, body: markdown, inputFiles };
 
 const textStepSchema = z.strictObject({ ...stepFields, kind: z.literal('text') });
 
@@ -40,56 +20,11 @@ const codeStepSchema = z.strictObject({
   expectedError: plainText.optional(),
 });
 
-const quizStepSchema = z
-  .strictObject({
-    ...stepFields,
-    kind: z.literal('quiz'),
-    body: markdown.default([]),
-    code: code.optional(),
-    stdin: z.string().optional(),
-    isOutputPrediction: z.boolean().default(false),
-    choices: z.array(output.min(1)).min(3).max(4),
-    correctIndex: z.int().min(0),
-    explanation: plainText.pipe(inlineMarkdown),
-    choiceExplanations: z.array(inlineMarkdown),
-  })
-  .transform(
-    createTransform((step) => ({
-      ...step,
-      choices: step.choices.map((text) =>
-        step.isOutputPrediction
-          ? [{ text, style: 'code' as const }]
-          : parseInlineMarkdown(text, '\n'),
-      ),
-    })),
-  );
-
-const testCaseSchema = z.strictObject({
-  stdin: z.string().default(''),
-  expectedStdout: output,
-  hidden: z.boolean().default(false),
-  setupCode: code.optional(),
-  testCode: code.optional(),
-  inputFiles,
-});
-
-const exerciseStepSchema = z.strictObject({
-  ...stepFields,
-  kind: z.literal('exercise'),
-  basedOn: plainText.optional(),
-  starterCode: z.string(),
-  solution: code,
-  incorrectSolutions: z.array(code).min(1),
-  tests: z.array(testCaseSchema).min(1),
-  hints: z.array(markdown).length(3),
-  snippetTitle: plainText.optional(),
-});
-
 const stepSchema = z.discriminatedUnion('kind', [
   textStepSchema,
   codeStepSchema,
-  quizStepSchema,
-  exerciseStepSchema,
+  quizSchema,
+  exerciseSchema,
 ]);
 
 export const lessonSchema = z.strictObject({
@@ -121,8 +56,6 @@ export const exampleSchema = z.strictObject({
 });
 
 export type StepSource = z.output<typeof stepSchema>;
-export type QuizSource = z.output<typeof quizStepSchema>;
-export type ExerciseSource = z.output<typeof exerciseStepSchema>;
 export type CourseSource = z.output<typeof courseSchema> & { filePath: string };
 export type ExampleSource = z.output<typeof exampleSchema> & { filePath: string };
 export type LessonSource = z.output<typeof lessonSchema> & {
@@ -131,9 +64,14 @@ export type LessonSource = z.output<typeof lessonSchema> & {
   moduleId: string;
 };
 
-/** The valid files under content/, each array in curriculum order. */
-export interface ContentSource {
-  courses: CourseSource[];
+/** The valid files under content/ that hold code. Lessons are in curriculum order. */
+export interface ContentFiles {
   lessons: LessonSource[];
   examples: ExampleSource[];
+  drills: DrillSource[];
+  challenges: ChallengeSource[];
+}
+
+export interface ContentSource extends ContentFiles {
+  courses: CourseSource[];
 }

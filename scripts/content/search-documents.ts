@@ -29,7 +29,8 @@ function getSearchableCode(step: StepSource): string | undefined {
     case 'code':
       return `${step.code} ${step.expectedError ?? ''}`;
     case 'quiz':
-      return step.code;
+      // The lines of an `order-lines` quiz are its answer.
+      return step.format === 'order-lines' ? undefined : step.code;
     case 'exercise':
       // With `basedOn`, the starter code contains an earlier exercise's solution.
       return step.basedOn === undefined ? step.starterCode : undefined;

@@ -7,30 +7,34 @@ import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
 import { formatIssue, type ContentIssue } from './content-issue';
 import { readContent } from './read-content';
 import { checkConceptOrder } from './rules/concept-order';
+import { listContentParts } from './rules/content-parts';
 import { checkDynamicRules } from './rules/dynamic-rules';
 import { checkStaticRules } from './rules/static-rules';
-import type { ContentSource, LessonSource } from './schemas';
+import type { ContentFiles, LessonSource } from './schemas';
 
 // Output that depends on the order of a set of strings is likely to differ between two seeds.
 const HASH_SEEDS = [1, 2];
-
-type Selection = Pick<ContentSource, 'lessons' | 'examples'>;
 
 function isWithinPath(filePath: string, selectedPath: string): boolean {
   return filePath === selectedPath || filePath.startsWith(selectedPath + path.sep);
 }
 
 function filterFiles(
-  { lessons, examples }: Selection,
+  { lessons, examples, drills, challenges }: ContentFiles,
   predicate: (file: { filePath: string }, index: number) => boolean,
-): Selection {
-  return { lessons: lessons.filter(predicate), examples: examples.filter(predicate) };
+): ContentFiles {
+  return {
+    lessons: lessons.filter(predicate),
+    examples: examples.filter(predicate),
+    drills: drills.filter(predicate),
+    challenges: challenges.filter(predicate),
+  };
 }
 
 /** The interpreters divide the concept check between them, and with `isSingleSeed` the programs. */
 async function checkOnInterpreter(
   hashSeed: number,
-  selection: Selection,
+  selection: ContentFiles,
   allLessons: LessonSource[],
   isSingleSeed: boolean,
 ): Promise<ContentIssue[]> {
@@ -42,7 +46,7 @@ async function checkOnInterpreter(
   try {
     return [
       ...(await checkDynamicRules(runner, isSingleSeed ? partition : selection)),
-      ...(await checkConceptOrder(runner, partition.lessons, allLessons)),
+      ...(await checkConceptOrder(runner, listContentParts(partition), allLessons)),
     ];
   } finally {
     await close();
@@ -54,13 +58,13 @@ export async function verifyContent(
   contentDirectory: string,
   selectedPaths: string[],
   { isSingleSeed = false } = {},
-): Promise<{ selection: Selection; issues: ContentIssue[] }> {
+): Promise<{ selection: ContentFiles; issues: ContentIssue[] }> {
   function isSelected({ filePath }: { filePath: string }): boolean {
     return selectedPaths.some((selectedPath) => isWithinPath(filePath, selectedPath));
   }
 
   const { source, issues: readIssues } = readContent(contentDirectory);
-  const knownFiles = [...source.courses, ...source.lessons, ...source.examples, ...readIssues];
+  const knownFiles = [...Object.values({ ...source }).flat(), ...readIssues];
   const pathIssues = selectedPaths
     .filter((selected) => !knownFiles.some(({ filePath }) => isWithinPath(filePath, selected)))
     .map((filePath) => ({ filePath, message: 'Path matches no content file' }));

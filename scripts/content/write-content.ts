@@ -17,6 +17,8 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
   }
   writeJsonFile(path.join(outputDirectory, 'search.json'), content.searchDocuments);
   writeJsonFile(path.join(outputDirectory, 'examples.json'), content.examples);
+  writeJsonFile(path.join(outputDirectory, 'drills.json'), content.drillItems);
+  writeJsonFile(path.join(outputDirectory, 'challenges.json'), content.challenges);
   // Written last, so that it never lists a new lesson whose content is not there yet.
   writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);
 }

@@ -110,6 +110,10 @@ export function parseLesson(overrides = {}, courseId = 'basics') {
   return { ...lesson, filePath: `${lesson.id}.yaml`, courseId, moduleId: 'start' };
 }
 
+export function createContentFiles(overrides = {}) {
+  return { lessons: [], examples: [], drills: [], challenges: [], ...overrides };
+}
+
 /** Gives each test a temporary content directory that holds one valid course and lesson. */
 export function setUpContentDirectory() {
   let directory;
@@ -129,6 +133,8 @@ export function setUpContentDirectory() {
     writeFile('courses/basics/course.yaml', createCourse());
     writeFile('courses/basics/first.yaml', createLesson());
     writeFile('examples/dice.yaml', createExample());
+    fs.mkdirSync(getPath('drills'));
+    fs.mkdirSync(getPath('challenges'));
   });
   afterEach(() => fs.rmSync(directory, { recursive: true }));
 

@@ -1,4 +1,4 @@
-"""Prints, as JSON, the concepts that each program in queries.json uses."""
+"""Prints, as JSON, the concepts that each program in request.json uses."""
 
 import ast
 import json
@@ -26,7 +26,7 @@ def find_concepts(code: str, file_paths: list[str]) -> set[str]:
 
 
 def main() -> None:
-    queries = json.loads(Path("queries.json").read_text(encoding="utf-8"))
+    queries = json.loads(Path("request.json").read_text(encoding="utf-8"))
     results = [find_concepts(query["code"], query["filePaths"]) for query in queries]
     print(json.dumps([sorted(concepts) for concepts in results]))
 

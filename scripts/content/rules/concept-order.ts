@@ -1,25 +1,26 @@
+import groupBy from 'lodash/groupBy';
+
 import { joinSpanText } from '@/domain/inline-spans';
+import { GAP } from '@/domain/quiz/quiz-program';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
 import type { LessonSource } from '@/scripts/content/schemas';
 import type { PythonRunner } from '@/types/python';
 
-import { findConcepts } from './find-concepts';
-import { listCodeSamples, listLessonParts, type CodeSample, type LessonPart } from './lesson-parts';
+import { listCodeSamples, type CodeSample, type ContentPart } from './content-parts';
+import { findConcepts } from './python-scripts';
 
-const GAP = '____';
-
-function fillQuizGap({ step }: LessonPart): CodeSample[] {
-  if (step?.kind !== 'quiz' || !step.code?.includes(GAP)) return [];
+function fillQuizGap({ step }: ContentPart): CodeSample[] {
+  if (step?.kind !== 'quiz' || step.format !== 'choice' || !step.code?.includes(GAP)) return [];
   const answer = joinSpanText(step.choices[step.correctIndex] ?? []);
   return [{ fieldName: 'code with the correct choice', code: step.code.split(GAP).join(answer) }];
 }
 
-async function checkLessonConcepts(
+async function checkFileConcepts(
   runner: PythonRunner,
-  lesson: LessonSource,
+  parts: ContentPart[],
   allLessons: LessonSource[],
 ): Promise<ContentIssue[]> {
-  const samples = listLessonParts(lesson).flatMap((part) =>
+  const samples = parts.flatMap((part) =>
     [...listCodeSamples(part), ...fillQuizGap(part)].map((sample) => ({ ...sample, part })),
   );
   const conceptLists = await findConcepts(
@@ -30,30 +31,31 @@ async function checkLessonConcepts(
     })),
   );
 
-  function checkConcept(fieldName: string, concept: string): string[] {
-    const firstLesson = allLessons.find((other) => other.introducedConcepts.includes(concept));
+  function checkConcept(part: ContentPart, fieldName: string, concept: string): string[] {
+    const firstLesson = allLessons.find((lesson) => lesson.introducedConcepts.includes(concept));
     if (!firstLesson) return [`${fieldName} uses ${concept}, which no lesson introduces`];
-    return allLessons.indexOf(firstLesson) > allLessons.indexOf(lesson)
+    const lastKnownIndex = allLessons.findLastIndex(({ id }) => part.lessonIds.includes(id));
+    return allLessons.indexOf(firstLesson) > lastKnownIndex
       ? [`${fieldName} uses ${concept} before lesson "${firstLesson.id}" introduces it`]
       : [];
   }
 
   return samples.flatMap(({ part, fieldName }, index) => {
     const concepts = conceptLists[index] ?? [];
-    const messages = concepts.flatMap((concept) => checkConcept(fieldName, concept));
+    const messages = concepts.flatMap((concept) => checkConcept(part, fieldName, concept));
     return createIssues(part, messages);
   });
 }
 
-/** Checks `lessons`, a subset of `allLessons`, for concepts that are used before they are taught. */
+/** Checks `parts` for concepts that are used before they are taught. */
 export async function checkConceptOrder(
   runner: PythonRunner,
-  lessons: LessonSource[],
+  parts: ContentPart[],
   allLessons: LessonSource[],
 ): Promise<ContentIssue[]> {
   const issues: ContentIssue[] = [];
-  for (const lesson of lessons) {
-    issues.push(...(await checkLessonConcepts(runner, lesson, allLessons)));
+  for (const fileParts of Object.values(groupBy(parts, 'filePath'))) {
+    issues.push(...(await checkFileConcepts(runner, fileParts, allLessons)));
   }
   return issues;
 }

@@ -1,31 +1,34 @@
 import { PROJECTS_COURSE_ID } from '@/constants/courses';
 import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import type { CourseSource, LessonSource, QuizSource } from '@/scripts/content/schemas';
+import type { QuizSource } from '@/scripts/content/quiz-schemas';
+import type { CourseSource, LessonSource } from '@/scripts/content/schemas';
 
 // A random guess among three or four choices is right 25% to 33% of the time.
 const MAX_GUESS_SUCCESS_PERCENT = 40;
 const MIN_QUIZ_SAMPLE_SIZE = 15;
 
 /** The length of the correct choice minus that of each wrong choice. */
-function getLengthDifferences({ choices, correctIndex }: QuizSource): number[] {
+function getLengthDifferences({ choices, correctIndex }: QuizSource<'choice'>): number[] {
   const correctLength = joinSpanText(choices[correctIndex] ?? []).length;
   return choices
     .filter((_, index) => index !== correctIndex)
     .map((choice) => correctLength - joinSpanText(choice).length);
 }
 
-const GUESS_STRATEGIES: { name: string; isCorrect: (quiz: QuizSource) => boolean }[] = [
+const GUESS_STRATEGIES: { name: string; isCorrect: (quiz: QuizSource<'choice'>) => boolean }[] = [
   ...[0, 1, 2, 3].map((index) => ({
     name: `at index ${index}`,
-    isCorrect: (quiz: QuizSource) => quiz.correctIndex === index,
+    isCorrect: (quiz: QuizSource<'choice'>) => quiz.correctIndex === index,
   })),
   { name: 'the longest', isCorrect: (quiz) => Math.min(...getLengthDifferences(quiz)) > 0 },
   { name: 'the shortest', isCorrect: (quiz) => Math.max(...getLengthDifferences(quiz)) < 0 },
 ];
 
 function checkAnswerBias(lessons: LessonSource[]): string[] {
-  const quizzes = lessons.flatMap((lesson) => lesson.steps).filter((step) => step.kind === 'quiz');
+  const quizzes = lessons
+    .flatMap((lesson) => lesson.steps)
+    .filter((step) => step.kind === 'quiz' && step.format === 'choice');
   if (quizzes.length < MIN_QUIZ_SAMPLE_SIZE) return [];
 
   return GUESS_STRATEGIES.flatMap(({ name, isCorrect }) => {

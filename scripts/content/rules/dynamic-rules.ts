@@ -1,15 +1,18 @@
-import { trimOutput } from '@/domain/grading/trim-output';
-import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import type { ContentSource, QuizSource, StepSource } from '@/scripts/content/schemas';
+import type { ContentFiles, StepSource } from '@/scripts/content/schemas';
 import type { CodeStep } from '@/types/content';
 import type { PythonRunner } from '@/types/python';
 
-import { checkGrading } from './exercise-rules';
-import { listLessonParts, type LessonPart } from './lesson-parts';
-import { compareOutput, describeStatus, getLastTracebackLine, runProgram } from './run-program';
-
-const FINISHED_STATUSES = ['completed', 'error'];
+import { listContentParts, type ContentPart } from './content-parts';
+import { checkChallengeSolutions, checkGrading } from './exercise-rules';
+import { checkQuizAnswer } from './quiz-answer-rules';
+import {
+  compareOutput,
+  describeStatus,
+  FINISHED_STATUSES,
+  getLastTracebackLine,
+  runProgram,
+} from './run-program';
 
 async function checkCodeStep(runner: PythonRunner, step: CodeStep): Promise<string[]> {
   const result = await runProgram(runner, step);
@@ -23,20 +26,6 @@ async function checkCodeStep(runner: PythonRunner, step: CodeStep): Promise<stri
   ];
 }
 
-async function checkPrediction(runner: PythonRunner, quiz: QuizSource): Promise<string[]> {
-  if (!quiz.isOutputPrediction || quiz.code === undefined) return [];
-  const result = await runProgram(runner, { ...quiz, code: quiz.code });
-  if (!FINISHED_STATUSES.includes(result.status)) return [`code ${describeStatus(result)}`];
-
-  const answer = trimOutput(result.error?.typeName ?? result.stdout);
-  return quiz.choices.map(joinSpanText).flatMap((choice, index) => {
-    if (index === quiz.correctIndex) return compareOutput('The correct choice', choice, answer);
-    return trimOutput(choice) === answer
-      ? `choices.${index} is marked wrong but is the output`
-      : [];
-  });
-}
-
 async function checkStepCode(runner: PythonRunner, step: StepSource): Promise<string[]> {
   switch (step.kind) {
     case 'text':
@@ -44,14 +33,14 @@ async function checkStepCode(runner: PythonRunner, step: StepSource): Promise<st
     case 'code':
       return checkCodeStep(runner, step);
     case 'quiz':
-      return checkPrediction(runner, step);
+      return checkQuizAnswer(runner, step);
     case 'exercise':
       return checkGrading(runner, step);
   }
 }
 
 /** The output fence of a program that raises ends with its traceback, or with the last line of it. */
-async function checkFences(runner: PythonRunner, { step, fences }: LessonPart): Promise<string[]> {
+async function checkFences(runner: PythonRunner, { step, fences }: ContentPart): Promise<string[]> {
   const messages: string[] = [];
   for (const { code, output } of fences) {
     if (output === undefined) continue;
@@ -71,12 +60,15 @@ async function checkFences(runner: PythonRunner, { step, fences }: LessonPart): 
 /** Runs every program in `source` and compares the result with what the content states. */
 export async function checkDynamicRules(
   runner: PythonRunner,
-  source: Pick<ContentSource, 'lessons' | 'examples'>,
+  source: ContentFiles,
 ): Promise<ContentIssue[]> {
   const issues: ContentIssue[] = [];
-  for (const part of source.lessons.flatMap(listLessonParts)) {
+  for (const part of listContentParts(source)) {
     issues.push(...createIssues(part, await checkFences(runner, part)));
     if (part.step) issues.push(...createIssues(part, await checkStepCode(runner, part.step)));
+  }
+  for (const challenge of source.challenges) {
+    issues.push(...createIssues(challenge, await checkChallengeSolutions(runner, challenge)));
   }
   for (const example of source.examples) {
     const result = await runProgram(runner, example);

@@ -1,23 +1,28 @@
-import { checkExercise } from '@/domain/grading/check-exercise';
+import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
 import { getRunOptions, splitStdin } from '@/domain/grading/run-options';
-import type { ExerciseSource } from '@/scripts/content/schemas';
+import type { ExerciseSource } from '@/scripts/content/exercise-schemas';
+import type { ChallengeSource } from '@/scripts/content/practice-schemas';
 import type { PythonRunner } from '@/types/python';
 
-import type { CodeSample } from './lesson-parts';
+import { listFences, type CodeSample } from './content-parts';
 import { compareOutput, describeStatus } from './run-program';
 
 const MISSING_SETUP_ERRORS = ['NameError', 'FileNotFoundError', 'ModuleNotFoundError'];
 
-async function checkSolution(runner: PythonRunner, step: ExerciseSource): Promise<string[]> {
-  const result = await checkExercise(runner, step, step.solution);
-  if (result.status === 'not_graded') return [`solution was not graded: ${result.reason}`];
+async function checkAcceptance(
+  runner: PythonRunner,
+  step: ExerciseSource,
+  { fieldName, code }: CodeSample,
+): Promise<string[]> {
+  const result = await checkExercise(runner, step, code);
+  if (result.status === 'not_graded') return [`${fieldName} was not graded: ${result.reason}`];
 
   return result.caseResults.flatMap(({ testCase, runResult }, index) => {
     const causes =
       runResult.status === 'completed'
         ? compareOutput('expectedStdout', testCase.expectedStdout, runResult.stdout)
         : [describeStatus(runResult)];
-    return causes.map((cause) => `solution fails tests.${index}: ${cause}`);
+    return causes.map((cause) => `${fieldName} fails tests.${index}: ${cause}`);
   });
 }
 
@@ -33,29 +38,60 @@ async function checkInteractiveRun(runner: PythonRunner, step: ExerciseSource): 
     : [];
 }
 
+/** Returns the result of the first case that does not pass, which saves the remaining runs. */
+export async function gradeUntilFailure(
+  runner: PythonRunner,
+  step: ExerciseSource,
+  code: string,
+): Promise<CheckResult> {
+  for (const testCase of step.tests) {
+    const result = await checkExercise(runner, { ...step, tests: [testCase] }, code);
+    if (result.status !== 'passed') return result;
+  }
+  return { status: 'passed', caseResults: [] };
+}
+
 async function checkRejection(
   runner: PythonRunner,
   step: ExerciseSource,
   { fieldName, code }: CodeSample,
 ): Promise<string[]> {
-  // One failed case is proof enough, so grading case by case saves most of the runs.
-  for (const testCase of step.tests) {
-    const result = await checkExercise(runner, { ...step, tests: [testCase] }, code);
-    if (result.status === 'not_graded') return [`${fieldName} was not graded: ${result.reason}`];
-    if (result.status === 'failed') return [];
-  }
-  return [`${fieldName} passes every test case`];
+  const result = await gradeUntilFailure(runner, step, code);
+  if (result.status === 'not_graded') return [`${fieldName} was not graded: ${result.reason}`];
+  return result.status === 'passed' ? [`${fieldName} passes every test case`] : [];
 }
 
 export async function checkGrading(runner: PythonRunner, step: ExerciseSource): Promise<string[]> {
   const messages = [
-    ...(await checkSolution(runner, step)),
+    ...(await checkAcceptance(runner, step, { fieldName: 'solution', code: step.solution })),
     ...(await checkInteractiveRun(runner, step)),
     ...(await checkRejection(runner, step, { fieldName: 'starterCode', code: step.starterCode })),
   ];
+  for (const [index, code] of step.otherSolutions.entries()) {
+    const fieldName = `otherSolutions.${index}`;
+    messages.push(...(await checkAcceptance(runner, step, { fieldName, code })));
+  }
   for (const [index, code] of step.incorrectSolutions.entries()) {
     const fieldName = `incorrectSolutions.${index}`;
     messages.push(...(await checkRejection(runner, step, { fieldName, code })));
+  }
+  return messages;
+}
+
+/** The discussion's alternative passes every case, and `slowSolution` all but the large one. */
+export async function checkChallengeSolutions(
+  runner: PythonRunner,
+  challenge: ChallengeSource,
+): Promise<string[]> {
+  const messages: string[] = [];
+  for (const { code } of listFences(challenge.discussion.alternative)) {
+    const sample = { fieldName: 'discussion.alternative', code };
+    messages.push(...(await checkAcceptance(runner, challenge, sample)));
+  }
+  if (challenge.slowSolution !== undefined) {
+    const smallCasesOnly = { ...challenge, tests: challenge.tests.slice(0, -1) };
+    const sample = { fieldName: 'slowSolution', code: challenge.slowSolution };
+    messages.push(...(await checkAcceptance(runner, smallCasesOnly, sample)));
   }
   return messages;
 }

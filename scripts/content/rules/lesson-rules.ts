@@ -3,9 +3,9 @@ import { createIssues, type ContentIssue } from '@/scripts/content/content-issue
 import { countLessonItems } from '@/scripts/content/count-content';
 import type { LessonSource } from '@/scripts/content/schemas';
 
-import { listCodeSamples, listLessonParts } from './lesson-parts';
-import { checkLineWidths, checkUniqueness } from './shared-rules';
-import { checkStep } from './step-rules';
+import { listLessonParts } from './content-parts';
+import { checkUniqueness } from './shared-rules';
+import { checkPart } from './step-rules';
 
 const MIN_STEP_COUNT = 6;
 const MAX_STEP_COUNT = 9;
@@ -52,11 +52,6 @@ function checkIds({ steps, cards }: LessonSource): string[] {
 export function checkLesson(lesson: LessonSource, shouldVaryCases: boolean): ContentIssue[] {
   return [
     ...createIssues(lesson, [...checkCounts(lesson), ...checkXp(lesson), ...checkIds(lesson)]),
-    ...listLessonParts(lesson).flatMap((part) =>
-      createIssues(part, [
-        ...listCodeSamples(part).flatMap(checkLineWidths),
-        ...(part.step ? checkStep(part.step, shouldVaryCases) : []),
-      ]),
-    ),
+    ...listLessonParts(lesson).flatMap((part) => checkPart(part, shouldVaryCases)),
   ];
 }

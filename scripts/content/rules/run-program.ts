@@ -6,6 +6,8 @@ import type { InputFiles, PythonRunner, RunResult } from '@/types/python';
 
 const MAX_QUOTED_LENGTH = 1_000;
 
+export const FINISHED_STATUSES = ['completed', 'error'];
+
 export interface Program {
   code: string;
   stdin?: string;

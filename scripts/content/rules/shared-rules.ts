@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import type { CodeSample } from './lesson-parts';
+import type { CodeSample } from './content-parts';
 
 const MAX_COLUMN_COUNT = 60;
 

@@ -5,6 +5,7 @@ import type { ContentSource, CourseSource } from '@/scripts/content/schemas';
 
 import { checkCourse } from './course-rules';
 import { checkLesson } from './lesson-rules';
+import { checkChallenge, checkDrill } from './practice-rules';
 import { checkLineWidths, checkUniqueness } from './shared-rules';
 
 const FIRST_INPUT_LESSON_ID = 'asking-with-input';
@@ -33,7 +34,8 @@ function checkOutline(courses: CourseSource[]): ContentIssue[] {
 }
 
 /** Applies the rules that need no interpreter. */
-export function checkStaticRules({ courses, lessons, examples }: ContentSource): ContentIssue[] {
+export function checkStaticRules(source: ContentSource): ContentIssue[] {
+  const { courses, lessons, examples, drills, challenges } = source;
   const lessonIds = listLessonIds(courses);
   const firstInputIndex = lessonIds.indexOf(FIRST_INPUT_LESSON_ID);
   return [
@@ -42,6 +44,8 @@ export function checkStaticRules({ courses, lessons, examples }: ContentSource):
     ...lessons.flatMap((lesson) =>
       checkLesson(lesson, lessonIds.indexOf(lesson.id) >= firstInputIndex),
     ),
+    ...drills.flatMap((drill) => checkDrill(drill, lessons)),
+    ...challenges.flatMap((challenge) => checkChallenge(challenge, lessonIds)),
     ...examples.flatMap((example) =>
       createIssues(example, checkLineWidths({ fieldName: 'code', code: example.code })),
     ),

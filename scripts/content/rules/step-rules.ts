@@ -1,28 +1,13 @@
 import { trimOutput } from '@/domain/grading/trim-output';
-import { joinSpanText } from '@/domain/inline-spans';
-import type { ExerciseSource, QuizSource, StepSource } from '@/scripts/content/schemas';
+import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
+import type { ExerciseSource } from '@/scripts/content/exercise-schemas';
+import type { StepSource } from '@/scripts/content/schemas';
 
-import { checkLineWidths, checkUniqueness } from './shared-rules';
+import { listCodeSamples, type ContentPart } from './content-parts';
+import { checkQuiz } from './quiz-rules';
+import { checkLineWidths } from './shared-rules';
 
 const MIN_DISTINCT_RESULT_COUNT = 3;
-
-function checkQuiz(quiz: QuizSource): string[] {
-  const { choices, correctIndex, choiceExplanations } = quiz;
-  const messages = checkUniqueness('choice', choices.map(joinSpanText));
-  if (correctIndex >= choices.length) {
-    messages.push(`correctIndex ${correctIndex} is out of range for ${choices.length} choices`);
-  }
-  const isParallel =
-    choiceExplanations.length === choices.length &&
-    choiceExplanations.every((spans, index) => (spans.length === 0) === (index === correctIndex));
-  if (!isParallel) {
-    messages.push('choiceExplanations needs one entry per choice, empty only at correctIndex');
-  }
-  if (quiz.isOutputPrediction && quiz.code === undefined) {
-    messages.push('isOutputPrediction requires code');
-  }
-  return messages;
-}
 
 function checkTestCases({ tests }: ExerciseSource, shouldVaryCases: boolean): string[] {
   const messages = tests.flatMap(({ testCode = '' }, index) =>
@@ -41,11 +26,18 @@ function checkTestCases({ tests }: ExerciseSource, shouldVaryCases: boolean): st
   return messages;
 }
 
-/** `shouldVaryCases` is false while programs take no input and so have one possible result. */
-export function checkStep(step: StepSource, shouldVaryCases: boolean): string[] {
+function checkStep(step: StepSource, shouldVaryCases: boolean): string[] {
   const tipCount = step.body.filter((block) => block.kind === 'tip').length;
   const messages = tipCount > 1 ? [`body has ${tipCount} tips; the maximum is 1`] : [];
   if (step.kind === 'quiz') messages.push(...checkQuiz(step));
   if (step.kind === 'exercise') messages.push(...checkTestCases(step, shouldVaryCases));
   return messages;
+}
+
+/** `shouldVaryCases` is false while programs take no input and so have one possible result. */
+export function checkPart(part: ContentPart, shouldVaryCases = true): ContentIssue[] {
+  return createIssues(part, [
+    ...listCodeSamples(part).flatMap(checkLineWidths),
+    ...(part.step ? checkStep(part.step, shouldVaryCases) : []),
+  ]);
 }

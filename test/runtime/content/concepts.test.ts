@@ -1,6 +1,7 @@
 import { formatIssue } from '@/scripts/content/content-issue';
 import { checkConceptOrder } from '@/scripts/content/rules/concept-order';
-import { findConcepts } from '@/scripts/content/rules/find-concepts';
+import { listLessonParts } from '@/scripts/content/rules/content-parts';
+import { findConcepts } from '@/scripts/content/rules/python-scripts';
 import {
   createCodeStep,
   createExercise,
@@ -94,7 +95,8 @@ describe('checkConceptOrder', () => {
 
   async function checkFirstLesson(step) {
     const lessons = [parseLesson({ steps: [step] }), laterLesson];
-    return (await checkConceptOrder(python.runner, lessons, lessons)).map(formatIssue);
+    const parts = lessons.flatMap(listLessonParts);
+    return (await checkConceptOrder(python.runner, parts, lessons)).map(formatIssue);
   }
 
   it('accepts concepts of the same lesson and of earlier ones', async () => {

@@ -3,6 +3,7 @@ import { checkDynamicRules } from '@/scripts/content/rules/dynamic-rules';
 import {
   createCard,
   createCodeStep,
+  createContentFiles,
   createExample,
   createExercise,
   createQuiz,
@@ -22,10 +23,10 @@ function createFences(code, output) {
 }
 
 async function checkLesson(overrides, runner = python.runner) {
-  const issues = await checkDynamicRules(runner, {
-    lessons: [parseLesson(overrides)],
-    examples: [],
-  });
+  const issues = await checkDynamicRules(
+    runner,
+    createContentFiles({ lessons: [parseLesson(overrides)] }),
+  );
   return issues.map(formatIssue);
 }
 
@@ -99,7 +100,7 @@ it('does not take a crashed run as proof that code is rejected', async () => {
 
 it('reports a Playground example that does not complete on its sample stdin', async () => {
   const examples = [createExample({ filePath: 'dice.yaml', code: 'input()\ninput()', stdin: 'a' })];
-  expect(await checkDynamicRules(python.runner, { lessons: [], examples })).toEqual([
+  expect(await checkDynamicRules(python.runner, createContentFiles({ examples }))).toEqual([
     { filePath: 'dice.yaml', message: expect.stringContaining('EOFError') },
   ]);
 });

@@ -13,12 +13,15 @@ import {
   parseLesson,
   setUpContentDirectory,
 } from '@/test/support/content-fixtures';
+import { createFillGaps, parseChallenge, parseDrill } from '@/test/support/practice-fixtures';
 
 function compileWithLesson(overrides) {
   return compileContent({
     courses: [{ ...createCourse(), filePath: 'course.yaml' }],
     lessons: [parseLesson(overrides)],
     examples: [createExample({ filePath: 'dice.yaml' })],
+    drills: [parseDrill([createFillGaps()])],
+    challenges: [parseChallenge({ slowSolution: 'print(input())' })],
   });
 }
 
@@ -38,6 +41,7 @@ it('qualifies step and card ids with the lesson id in the outline', () => {
       xp: 10,
       steps: [{ id: 'first/intro', kind: 'text' }],
       cardIds: ['first/card'],
+      drillItemIds: ['first/item'],
     },
   ]);
 });
@@ -126,11 +130,20 @@ describe('writeContent', () => {
   it('writes one file per course and leaves no temporary file', () => {
     writeContent(compileWithLesson(), getPath('output'));
     expect(fs.readdirSync(getPath('output'), { recursive: true }).sort()).toEqual([
+      'challenges.json',
       'courses',
       'courses/basics.json',
+      'drills.json',
       'examples.json',
       'outline.json',
       'search.json',
     ]);
   });
 });
+
+it.each(['filePath', 'slowSolution', 'otherSolutions', 'incorrectSolutions'])(
+  'omits %s from a compiled challenge',
+  (fieldName) => {
+    expect(compileWithLesson().challenges[0]).not.toHaveProperty(fieldName);
+  },
+);

@@ -3,6 +3,7 @@ import { checkStaticRules } from '@/scripts/content/rules/static-rules';
 import {
   createCard,
   createCodeStep,
+  createContentFiles,
   createCourse,
   createExample,
   createExercise,
@@ -16,11 +17,10 @@ const { steps, cards } = createLesson();
 const [caseA, caseB, hiddenCase] = createExercise().tests;
 const WIDE_LINE = 'x'.repeat(61);
 
-function checkSource({ courses = [createCourse()], lessons = [], examples = [] }) {
+function checkSource({ courses = [createCourse()], ...files }) {
   return checkStaticRules({
     courses: courses.map((course) => ({ ...course, filePath: `${course.id}/course.yaml` })),
-    lessons,
-    examples,
+    ...createContentFiles(files),
   }).map(formatIssue);
 }
 

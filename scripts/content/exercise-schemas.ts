@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import {
+  code,
+  inlineMarkdown,
+  inputFiles,
+  markdown,
+  output,
+  plainText,
+  stepFields,
+} from './field-schemas';
+
+const testCaseSchema = z.strictObject({
+  stdin: z.string().default(''),
+  expectedStdout: output,
+  hidden: z.boolean().default(false),
+  setupCode: code.optional(),
+  testCode: code.optional(),
+  inputFiles,
+  timeoutExplanation: plainText.pipe(inlineMarkdown).optional(),
+});
+
+/** Shared by lesson exercises and challenges. */
+export const exerciseFields = {
+  ...stepFields,
+  kind: z.literal('exercise').default('exercise'),
+  starterCode: z.string(),
+  solution: code,
+  otherSolutions: z.array(code).default([]),
+  incorrectSolutions: z.array(code).min(1),
+  tests: z.array(testCaseSchema).min(1),
+  hints: z.array(markdown).length(3),
+};
+
+export const exerciseSchema = z.strictObject({
+  ...exerciseFields,
+  basedOn: plainText.optional(),
+  snippetTitle: plainText.optional(),
+});
+
+export type ExerciseSource = z.output<typeof exerciseSchema>;

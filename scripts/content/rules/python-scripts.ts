@@ -1,0 +1,69 @@
+// Calls the scripts in scripts/content/python/ on the shipped interpreter.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { splitStdin } from '@/domain/grading/run-options';
+import type { PythonRunner } from '@/types/python';
+
+import { describeStatus, type Program } from './run-program';
+
+const SCRIPT_DIRECTORY = path.join(__dirname, '../python');
+
+export interface ConceptQuery {
+  code: string;
+  /** Paths of the input files beside the program, which can shadow standard modules. */
+  filePaths: string[];
+}
+
+export interface Mutant {
+  /** The one-based line at which the edit starts. */
+  line: number;
+  /** The whole edited program. */
+  code: string;
+}
+
+export function readScript(fileName: string): string {
+  return fs.readFileSync(path.join(SCRIPT_DIRECTORY, fileName), 'utf8');
+}
+
+async function runScript(
+  runner: PythonRunner,
+  fileName: string,
+  moduleFileNames: string[],
+  request: unknown,
+): Promise<unknown> {
+  const modules = Object.fromEntries(moduleFileNames.map((name) => [name, readScript(name)]));
+  const inputFiles = { ...modules, 'request.json': JSON.stringify(request) };
+  const result = await runner.run(readScript(fileName), [], { inputFiles });
+  if (result.status !== 'completed') throw new Error(`${fileName} ${describeStatus(result)}`);
+  return JSON.parse(result.stdout);
+}
+
+/** Returns the sorted concept names that each query's code uses; none if it does not parse. */
+export async function findConcepts(
+  runner: PythonRunner,
+  queries: ConceptQuery[],
+): Promise<string[][]> {
+  const modules = ['name_concepts.py', 'syntax_concepts.py'];
+  const response = await runScript(runner, 'find_concepts.py', modules, queries);
+  return z.array(z.array(z.string())).length(queries.length).parse(response);
+}
+
+/** Returns the console text of each program, or null for one that raises or loops endlessly. */
+export async function runPrograms(
+  runner: PythonRunner,
+  programs: string[],
+  { stdin, inputFiles = {} }: Omit<Program, 'code'>,
+): Promise<(string | null)[]> {
+  const request = { programs, stdinLines: splitStdin(stdin), inputFiles };
+  const response = await runScript(runner, 'run_programs.py', ['iteration_limit.py'], request);
+  return z.array(z.string().nullable()).parse(response);
+}
+
+/** Returns no mutant for `code` that does not parse. */
+export async function listMutants(runner: PythonRunner, code: string): Promise<Mutant[]> {
+  const response = await runScript(runner, 'list_mutants.py', [], code);
+  return z.array(z.object({ line: z.int(), code: z.string() })).parse(response);
+}
