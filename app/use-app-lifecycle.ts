@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { flushRequested } from '@/store/persistence/open-store';
+import { flushRequested } from '@/store/persistence/persistence-middleware';
 import { selectSettings, selectTodayActivity } from '@/store/selectors';
 import { refreshClock } from '@/store/thunks/clock';
 import { syncReminder } from '@/store/thunks/reminders';

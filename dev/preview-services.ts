@@ -24,6 +24,10 @@ function getTimeouts(): RunTimeouts {
   );
 }
 
+function simulateStorageFault(keys: readonly string[]): void {
+  if (hasFault('storage')) throw new Error(`Simulated write failure for keys "${keys}"`);
+}
+
 export function createPreviewServices(): Services {
   const { pythonRunner, PythonHost } = createPreviewPython({
     shouldFailToStart: () => hasFault('python'),
@@ -38,10 +42,14 @@ export function createPreviewServices(): Services {
     }),
     storage: {
       ...AsyncStorage,
-      setItem: (key, value) =>
-        hasFault('storage')
-          ? Promise.reject(new Error(`Simulated write failure for key "${key}"`))
-          : AsyncStorage.setItem(key, value),
+      setItem: async (key, value) => {
+        simulateStorageFault([key]);
+        await AsyncStorage.setItem(key, value);
+      },
+      multiRemove: async (keys) => {
+        simulateStorageFault(keys);
+        await AsyncStorage.multiRemove(keys);
+      },
     },
     generateId: randomUUID,
     CodeInput: BrowserCodeInput,

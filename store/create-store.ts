@@ -43,8 +43,8 @@ export interface StoreDependencies {
 
 /** The third argument of every thunk. */
 interface ThunkContext extends StoreDependencies {
-  /** Resolves once the writes of every action so far have succeeded or failed. */
-  waitForWrites: () => Promise<void>;
+  /** Resolves to whether the writes of every action so far succeeded. */
+  waitForWrites: () => Promise<boolean>;
 }
 
 export type AppState = ReturnType<typeof rootReducer>;

@@ -6,19 +6,21 @@ import { Footer } from '@/components/ui/footer';
 import { Notice, type NoticeProps } from '@/components/ui/notice';
 import { formatCount } from '@/domain/format-count';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { flushRequested } from '@/store/persistence/open-store';
+import { flushRequested } from '@/store/persistence/persistence-middleware';
 import { selectSettings } from '@/store/selectors';
 import { settingsChanged } from '@/store/slices/settings';
 
 const WRITE_FAILURE_MESSAGES = {
   storage_full:
     'Storage is full, so your latest changes aren’t saved. Free some space, then retry.',
+  record_too_large:
+    'A program is too large to save. Shorten its code or files. Everything else is saved.',
   other: 'Your latest changes couldn’t be saved. They’re still here while the app is open.',
 };
 
 function useStorageNotice(): NoticeProps | null {
   const dispatch = useAppDispatch();
-  const { writeFailure, damagedKeys } = useAppSelector((state) => state.deviceStatus);
+  const { writeFailure, corruptKeys } = useAppSelector((state) => state.deviceStatus);
   const { acknowledgedDamagedKeys } = useAppSelector(selectSettings);
   if (writeFailure) {
     return {
@@ -28,14 +30,14 @@ function useStorageNotice(): NoticeProps | null {
     };
   }
 
-  const damagedCount = difference(damagedKeys, acknowledgedDamagedKeys).length;
-  if (damagedCount === 0) return null;
+  const corruptCount = difference(corruptKeys, acknowledgedDamagedKeys).length;
+  if (corruptCount === 0) return null;
   return {
     tone: 'info',
-    message: `${formatCount(damagedCount, 'saved record')} couldn’t be read. Nothing was deleted, and everything else has loaded.`,
+    message: `${formatCount(corruptCount, 'saved record')} couldn’t be read. Nothing was deleted, and everything else has loaded.`,
     action: {
       label: 'OK',
-      onPress: () => dispatch(settingsChanged({ acknowledgedDamagedKeys: damagedKeys })),
+      onPress: () => dispatch(settingsChanged({ acknowledgedDamagedKeys: corruptKeys })),
     },
   };
 }

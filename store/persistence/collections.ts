@@ -1,6 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
 import { summarizeActivity } from '@/domain/rewards/activity-summary';
+import type { CollectionName } from '@/domain/storage-keys';
 import { DEFAULT_SETTINGS } from '@/store/slices/settings';
 import type {
   Activity,
@@ -13,8 +14,6 @@ import type {
   Snippet,
   Stats,
 } from '@/types/learner';
-
-import type { CollectionName } from './storage-keys';
 
 /** The id of the only record in `settings` and in `stats`. */
 const SINGLETON_ID = 'current';

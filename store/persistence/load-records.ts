@@ -1,20 +1,20 @@
-import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import { chooseFurthestProgress } from '@/domain/progress/lesson-progress';
 import { mergeActivityMonths } from '@/domain/rewards/activity';
-import type { KeyValueStorage } from '@/services/key-value-storage';
-
-import { createEmptyCollections, type Collections, type RecordTypes } from './collections';
-import { RECORD_SCHEMAS } from './record-schemas';
-import { readRemovalJournal, REMOVAL_JOURNAL_KEY } from './removal-journal';
 import {
   formatStorageKey,
   isNewerFormatKey,
   parseStorageKey,
   type CollectionName,
   type RecordAddress,
-} from './storage-keys';
+} from '@/domain/storage-keys';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+import { createEmptyCollections, type Collections, type RecordTypes } from './collections';
+import { JOURNAL_KEY, readJournal, type StorageChanges } from './journal';
+import { RECORD_SCHEMAS } from './record-schemas';
 
 export class NewerFormatError extends Error {}
 
@@ -22,9 +22,9 @@ export interface LoadedRecords {
   collections: Collections;
   validAddresses: RecordAddress[];
   /** Values that are unreadable or invalid. */
-  damagedAddresses: RecordAddress[];
-  /** The keys of an interrupted removal, which are not loaded. Null when there is no journal. */
-  journaledKeys: string[] | null;
+  corruptAddresses: RecordAddress[];
+  /** The changes of an interrupted write, which `collections` includes. */
+  journal: StorageChanges | null;
 }
 
 /**
@@ -83,13 +83,11 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
   const newerKey = allKeys.find(isNewerFormatKey);
   if (newerKey) throw new NewerFormatError(`Storage key "${newerKey}" has a newer format version`);
 
-  const journaledKeys = allKeys.includes(REMOVAL_JOURNAL_KEY)
-    ? await readRemovalJournal(storage)
-    : null;
-  const addresses = difference(allKeys, journaledKeys ?? []).flatMap(
-    (key) => parseStorageKey(key) ?? [],
-  );
-  const keys = addresses.map(formatStorageKey);
+  const journal = allKeys.includes(JOURNAL_KEY) ? await readJournal(storage) : null;
+  const addresses = union(allKeys, [...(journal?.keys() ?? [])])
+    .filter((key) => journal?.get(key) !== null)
+    .flatMap((key) => parseStorageKey(key) ?? []);
+  const keys = addresses.map(formatStorageKey).filter((key) => !journal?.has(key));
   const values = await readValues(storage, keys);
   if (keys.length > 1 && keys.every((key) => typeof values.get(key) !== 'string')) {
     throw new Error(`None of the ${keys.length} stored values could be read`);
@@ -98,15 +96,16 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
   const loaded: LoadedRecords = {
     collections: createEmptyCollections(),
     validAddresses: [],
-    damagedAddresses: [],
-    journaledKeys,
+    corruptAddresses: [],
+    journal,
   };
   for (const address of sortBy(addresses, 'generation')) {
-    const json = values.get(formatStorageKey(address)) ?? '';
+    const key = formatStorageKey(address);
+    const json = journal?.get(key) ?? values.get(key) ?? '';
     if (addRecord(loaded.collections, address.collection, address.id, json)) {
       loaded.validAddresses.push(address);
     } else {
-      loaded.damagedAddresses.push(address);
+      loaded.corruptAddresses.push(address);
     }
   }
   return loaded;

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE } from '@/constants/limits';
+import type { CollectionName } from '@/domain/storage-keys';
 import type { ActivityDay, XpEvent } from '@/types/learner';
 
 import type { RecordTypes } from './collections';
-import type { CollectionName } from './storage-keys';
 
 const count = z.int().check(z.nonnegative());
 const timestamp = z.iso.datetime();

@@ -1,112 +1,134 @@
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import union from 'lodash/union';
 
-import type { KeyValueStorage } from '@/services/key-value-storage';
-
-import type { Collections } from './collections';
-import type { LoadedRecords } from './load-records';
-import { removeKeysAtomically } from './removal-journal';
 import {
   COLLECTION_NAMES,
   formatStorageKey,
   type CollectionName,
   type RecordAddress,
-} from './storage-keys';
+} from '@/domain/storage-keys';
+import type { KeyValueStorage } from '@/services/key-value-storage';
 
-interface StoredRecord {
-  /** The generations that hold a valid value. */
-  generations: number[];
-  /** The state value that storage holds; undefined when unknown. */
-  value: unknown;
+import type { Collections } from './collections';
+import { applyChanges, applyChangesAtomically, type StorageChanges } from './journal';
+import type { LoadedRecords } from './load-records';
+import { isValueTooLarge, MAX_VALUE_BYTES } from './value-size';
+
+export class RecordTooLargeError extends Error {}
+
+/** Identifies a record across its generations. */
+function formatRecordName(collection: CollectionName, id: string): string {
+  return `${collection}:${id}`;
 }
 
 /** Brings storage in line with the state, writing only the records that changed. */
 export class RecordWriter {
-  private readonly storedRecords = new Map<CollectionName, Map<string, StoredRecord>>();
-  private damagedAddresses: RecordAddress[];
-  private readonly discardedKeys: Set<string>;
-  /** A journal left in storage would remove, at the next launch, records written after it. */
-  private hasStoredJournal: boolean;
+  /** What storage holds once `pendingChanges` are applied, apart from `oversizedRecordNames`. */
+  private stagedCollections: Collections;
+  private readonly pendingChanges: StorageChanges;
+  private readonly oversizedRecordNames = new Set<string>();
+  /** For each record name, the generations that hold a valid value. */
+  private readonly validGenerations = new Map<string, number[]>();
+  private corruptAddresses: RecordAddress[];
+  /** The collections whose corrupt values the next `write` removes. */
+  private clearedCollectionNames: CollectionName[] = [];
+  /** A journal left in storage would overwrite, at the next launch, records written after it. */
+  private hasLaunchJournal: boolean;
 
   constructor(
     private readonly storage: KeyValueStorage,
-    { collections, validAddresses, damagedAddresses, journaledKeys }: LoadedRecords,
+    { collections, validAddresses, corruptAddresses, journal }: LoadedRecords,
   ) {
-    this.damagedAddresses = damagedAddresses;
-    this.discardedKeys = new Set(journaledKeys);
-    this.hasStoredJournal = journaledKeys !== null;
-    for (const address of validAddresses) {
-      this.markStored(address, collections[address.collection][address.id]);
-    }
+    this.stagedCollections = collections;
+    this.pendingChanges = new Map(journal);
+    this.hasLaunchJournal = journal !== null;
+    this.corruptAddresses = corruptAddresses;
+    for (const address of validAddresses) this.addValidGeneration(address);
   }
 
-  /** Marks the damaged values of these collections for removal by the next `write`. */
-  discardDamagedValues(names: readonly CollectionName[]): void {
-    for (const address of this.damagedAddresses) {
-      if (names.includes(address.collection)) this.discardedKeys.add(formatStorageKey(address));
-    }
+  discardCorruptValues(names: readonly CollectionName[]): void {
+    this.clearedCollectionNames.push(...names);
   }
 
-  /** Calls must not overlap. After a rejection, the next call continues where this one failed. */
+  /**
+   * Stores every change since the previous call, or none. Calls must not overlap, and each retries
+   * the changes of a rejected one. An oversized record is left out, and rejects after the rest.
+   */
   async write(collections: Collections): Promise<void> {
-    // Removals come first, so that they can free a full database.
-    this.discardObsoleteRecords(collections);
-    await this.removeDiscardedKeys();
-    for (const collection of COLLECTION_NAMES) {
-      const records = this.getStoredRecords(collection);
-      for (const [id, value] of Object.entries(collections[collection])) {
-        if (isEqual(records.get(id)?.value, value)) continue;
-        const address = { collection, id, generation: this.chooseGeneration(collection, id) };
-        // On iOS a rejected value stays in the in-memory manifest, and a later write persists it.
-        this.markStored(address, undefined);
-        await this.storage.setItem(formatStorageKey(address), JSON.stringify(value));
-        this.markStored(address, value);
-      }
+    this.stageCorruptValueRemovals();
+    for (const name of COLLECTION_NAMES) this.stageCollection(name, collections[name]);
+    this.stagedCollections = collections;
+
+    const isJournalNeeded = this.pendingChanges.size > 1 || this.hasLaunchJournal;
+    if (isJournalNeeded) await applyChangesAtomically(this.storage, this.pendingChanges);
+    else await applyChanges(this.storage, this.pendingChanges);
+    this.pendingChanges.clear();
+    this.hasLaunchJournal = false;
+
+    const [oversizedName] = this.oversizedRecordNames;
+    if (oversizedName) {
+      throw new RecordTooLargeError(`Record "${oversizedName}" exceeds ${MAX_VALUE_BYTES} bytes`);
     }
   }
 
-  private discardObsoleteRecords(collections: Collections): void {
-    for (const collection of COLLECTION_NAMES) {
-      const records = this.getStoredRecords(collection);
-      records.forEach(({ generations }, id) => {
-        if (id in collections[collection]) return;
-        for (const generation of generations) {
-          this.discardedKeys.add(formatStorageKey({ collection, id, generation }));
-        }
-        records.delete(id);
-      });
-    }
-  }
-
-  private async removeDiscardedKeys(): Promise<void> {
-    if (this.discardedKeys.size === 0 && !this.hasStoredJournal) return;
-    // A copy, because `discardDamagedValues` can add keys during the removal.
-    const keys = [...this.discardedKeys];
-    await removeKeysAtomically(this.storage, keys);
-    this.hasStoredJournal = false;
-    for (const key of keys) this.discardedKeys.delete(key);
-    this.damagedAddresses = this.damagedAddresses.filter(
-      (address) => !keys.includes(formatStorageKey(address)),
+  private stageCorruptValueRemovals(): void {
+    const [removedAddresses, keptAddresses] = partition(this.corruptAddresses, ({ collection }) =>
+      this.clearedCollectionNames.includes(collection),
     );
+    for (const address of removedAddresses)
+      this.pendingChanges.set(formatStorageKey(address), null);
+    this.corruptAddresses = keptAddresses;
+    this.clearedCollectionNames = [];
   }
 
-  /** The record's highest generation, or the next one when that value is damaged. */
+  private stageCollection(collection: CollectionName, records: Record<string, unknown>): void {
+    const previousRecords = this.stagedCollections[collection];
+    if (records === previousRecords) return;
+    for (const id of Object.keys(previousRecords)) {
+      if (!(id in records)) this.stageRemoval(collection, id);
+    }
+    for (const [id, record] of Object.entries(records)) {
+      if (!isEqual(previousRecords[id], record)) this.stageRecord(collection, id, record);
+    }
+  }
+
+  private stageRemoval(collection: CollectionName, id: string): void {
+    const recordName = formatRecordName(collection, id);
+    for (const generation of this.validGenerations.get(recordName) ?? []) {
+      this.pendingChanges.set(formatStorageKey({ collection, id, generation }), null);
+    }
+    this.validGenerations.delete(recordName);
+    this.oversizedRecordNames.delete(recordName);
+  }
+
+  private stageRecord(collection: CollectionName, id: string, record: unknown): void {
+    const recordName = formatRecordName(collection, id);
+    const json = JSON.stringify(record);
+    if (isValueTooLarge(json)) {
+      this.oversizedRecordNames.add(recordName);
+      return;
+    }
+    const address = { collection, id, generation: this.chooseGeneration(collection, id) };
+    this.pendingChanges.set(formatStorageKey(address), json);
+    this.addValidGeneration(address);
+    this.oversizedRecordNames.delete(recordName);
+  }
+
+  /** The record's highest generation, or the next one when that value is corrupt. */
   private chooseGeneration(collection: CollectionName, id: string): number {
-    const validGenerations = this.getStoredRecords(collection).get(id)?.generations ?? [];
-    const successorGenerations = this.damagedAddresses
+    const validGenerations = this.validGenerations.get(formatRecordName(collection, id)) ?? [];
+    const successorGenerations = this.corruptAddresses
       .filter((address) => address.collection === collection && address.id === id)
       .map((address) => address.generation + 1);
     return Math.max(0, ...validGenerations, ...successorGenerations);
   }
 
-  private markStored({ collection, id, generation }: RecordAddress, value: unknown): void {
-    const records = this.getStoredRecords(collection);
-    records.set(id, { generations: union(records.get(id)?.generations, [generation]), value });
-  }
-
-  private getStoredRecords(name: CollectionName): Map<string, StoredRecord> {
-    const records = this.storedRecords.get(name) ?? new Map<string, StoredRecord>();
-    this.storedRecords.set(name, records);
-    return records;
+  private addValidGeneration({ collection, id, generation }: RecordAddress): void {
+    const recordName = formatRecordName(collection, id);
+    this.validGenerations.set(
+      recordName,
+      union(this.validGenerations.get(recordName), [generation]),
+    );
   }
 }

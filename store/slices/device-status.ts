@@ -1,20 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isProgressKey } from '@/domain/storage-keys';
 import { allDataDeleted, progressReset, reminderFailed } from '@/store/events';
-import { isProgressKey } from '@/store/persistence/storage-keys';
 
 import { settingsChanged } from './settings';
 
+export type WriteFailure = 'storage_full' | 'record_too_large' | 'other';
+
 interface DeviceStatus {
-  writeFailure: 'storage_full' | 'other' | null;
+  writeFailure: WriteFailure | null;
+  /** "Reset progress" or "Delete all data" has not reached storage yet. */
+  isDeletionPending: boolean;
   /** Storage keys whose values were unreadable or invalid at launch. */
-  damagedKeys: string[];
+  corruptKeys: string[];
   hasReminderFailed: boolean;
 }
 
 const INITIAL_STATE: DeviceStatus = {
   writeFailure: null,
-  damagedKeys: [],
+  isDeletionPending: false,
+  corruptKeys: [],
   hasReminderFailed: false,
 };
 
@@ -23,11 +28,13 @@ export const deviceStatusSlice = createSlice({
   name: 'deviceStatus',
   initialState: INITIAL_STATE,
   reducers: {
-    writeSettled(status, { payload }: PayloadAction<DeviceStatus['writeFailure']>) {
+    writeSettled(status, { payload }: PayloadAction<WriteFailure | null>) {
       status.writeFailure = payload;
+      // An oversized record is reported after every other change is stored.
+      if (payload === null || payload === 'record_too_large') status.isDeletionPending = false;
     },
-    damagedKeysFound(status, { payload }: PayloadAction<string[]>) {
-      status.damagedKeys = payload;
+    corruptKeysFound(status, { payload }: PayloadAction<string[]>) {
+      status.corruptKeys = payload;
     },
   },
   extraReducers: (builder) => {
@@ -39,10 +46,11 @@ export const deviceStatusSlice = createSlice({
         if (payload.reminderOn) status.hasReminderFailed = false;
       })
       .addCase(progressReset, (status) => {
-        status.damagedKeys = status.damagedKeys.filter((key) => !isProgressKey(key));
+        status.isDeletionPending = true;
+        status.corruptKeys = status.corruptKeys.filter((key) => !isProgressKey(key));
       })
-      .addCase(allDataDeleted, () => INITIAL_STATE);
+      .addCase(allDataDeleted, () => ({ ...INITIAL_STATE, isDeletionPending: true }));
   },
 });
 
-export const { writeSettled, damagedKeysFound } = deviceStatusSlice.actions;
+export const { writeSettled, corruptKeysFound } = deviceStatusSlice.actions;

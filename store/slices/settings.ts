@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import remove from 'lodash/remove';
 
 import { DEFAULT_CODE_FONT_SIZE } from '@/constants/limits';
+import { isProgressKey } from '@/domain/storage-keys';
 import { allDataDeleted, progressReset, reminderFailed } from '@/store/events';
-import { isProgressKey } from '@/store/persistence/storage-keys';
 import type { Settings } from '@/types/learner';
 
 export const DEFAULT_SETTINGS: Settings = {

@@ -2,8 +2,5 @@ import type { AppThunk } from '@/store/create-store';
 
 /** Resolves to whether storage holds every action dispatched so far. The banner reports a failure. */
 export function waitUntilStored(): AppThunk<Promise<boolean>> {
-  return async (_dispatch, getState, { waitForWrites }) => {
-    await waitForWrites();
-    return getState().deviceStatus.writeFailure === null;
-  };
+  return (_dispatch, _getState, { waitForWrites }) => waitForWrites();
 }

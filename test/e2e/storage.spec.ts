@@ -13,13 +13,13 @@ test('a failed write keeps the state in memory, and Retry stores it', async ({ a
   await app.expectTotalXp(5);
 });
 
-test('a damaged record is reported and preserved while the rest loads', async ({ app, page }) => {
-  const damagedKey = 'snakelet:v1:snippets:damaged:0';
+test('a corrupt record is reported and preserved while the rest loads', async ({ app, page }) => {
+  const corruptKey = 'snakelet:v1:snippets:corrupt:0';
   await app.open('learner=mid-course');
-  await page.evaluate((key) => localStorage.setItem(key, '{'), damagedKey);
+  await page.evaluate((key) => localStorage.setItem(key, '{'), corruptKey);
   await app.restart();
   await expect(app.getText(/^1 saved record couldn’t be read/)).toBeVisible();
   await expect(app.getText('Dictionaries')).toBeVisible();
   await app.press('OK');
-  expect(await page.evaluate((key) => localStorage.getItem(key), damagedKey)).toBe('{');
+  expect(await page.evaluate((key) => localStorage.getItem(key), corruptKey)).toBe('{');
 });

@@ -43,7 +43,7 @@ it.each([
     store.dispatch(rewardsGranted({ activity, celebrations: [], now: store.getState().clock }));
 
     const state = (await restartApp(storage)).store.getState();
-    expect(state.deviceStatus).toMatchObject({ damagedKeys: [], writeFailure: null });
+    expect(state.deviceStatus).toMatchObject({ corruptKeys: [], writeFailure: null });
     expect(Object.values(state.snippets).filter((snippet) => snippet.code === code).length).toBe(
       snippetCount,
     );

@@ -17,7 +17,7 @@ setUpClock();
 
 it('opens every record of format 1', async () => {
   const { store } = await launchApp(entries);
-  expect(store.getState().deviceStatus.damagedKeys).toEqual([]);
+  expect(store.getState().deviceStatus.corruptKeys).toEqual([]);
   expect(getLearnerData(store)).toMatchObject(expectedData);
 });
 

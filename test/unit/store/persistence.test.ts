@@ -51,13 +51,15 @@ it('keeps the current step, attempts, hints and exercise code across a restart',
   });
 });
 
-it('writes only the records that changed', async () => {
+it('writes only the records that changed, inside a journal', async () => {
   const { store, storage } = await launchApp(entries);
   earnXp(store, 1);
   await waitForWrites();
   expect(storage.changedKeys).toEqual([
+    'snakelet:v1:removal-journal',
     'snakelet:v1:activity:2027-01:0',
     'snakelet:v1:stats:current:0',
+    'snakelet:v1:removal-journal',
   ]);
 });
 
@@ -103,7 +105,7 @@ it('keeps only snippets, drafts and settings after Reset progress', async () => 
 it('leaves storage empty and returns to onboarding after Delete all data', async () => {
   const { store, storage } = await launchApp({
     ...entries,
-    'snakelet:v1:snippets:damaged:0': '{',
+    'snakelet:v1:snippets:corrupt:0': '{',
     'snakelet:v1:settings:current:1': entries['snakelet:v1:settings:current:0'],
   });
   store.dispatch(allDataDeleted());

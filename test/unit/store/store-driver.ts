@@ -19,7 +19,10 @@ export const TEST_DEPENDENCIES = { curriculum, loadLessonContent, generateId: ra
 
 /** A store without storage, on the fixture curriculum unless `dependencies` has another. */
 export function createTestStore(data = {}, dependencies = {}) {
-  return createAppStore({ ...TEST_DEPENDENCIES, waitForWrites, ...dependencies }, data);
+  return createAppStore(
+    { ...TEST_DEPENDENCIES, waitForWrites: async () => true, ...dependencies },
+    data,
+  );
 }
 
 /** Freezes the clock at `localTime`, given as YYYY-MM-DDTHH:mm in the current time zone. */

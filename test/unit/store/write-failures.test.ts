@@ -1,6 +1,8 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { allDataDeleted, progressReset, snippetDeleted } from '@/store/events';
-import { flushRequested } from '@/store/persistence/open-store';
+import { flushRequested } from '@/store/persistence/persistence-middleware';
+import { draftChanged } from '@/store/slices/drafts';
+import { settingsChanged } from '@/store/slices/settings';
 import { openStep } from '@/store/thunks/lessons';
 import { waitUntilStored } from '@/store/thunks/storage';
 import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
@@ -105,7 +107,50 @@ describe('full storage', () => {
   });
 });
 
-describe('a removal journal found at launch', () => {
+describe('a record above the 2 MB that Android can read', () => {
+  const DRAFT_KEY = 'snakelet:v1:drafts:playground:0';
+
+  function attachFile(text) {
+    const draft = { ...store.getState().drafts.playground, inputFiles: { 'large.txt': text } };
+    store.dispatch(draftChanged({ draftId: 'playground', draft }));
+    return store.dispatch(waitUntilStored());
+  }
+
+  // Three bytes per character in UTF-8.
+  beforeEach(() => attachFile('語'.repeat(700_000)));
+
+  it('is refused, and its stored value stays', () => {
+    expect(store.getState().deviceStatus.writeFailure).toBe('record_too_large');
+    expect(storage.changedKeys).toEqual([]);
+  });
+
+  it('does not block other records', async () => {
+    store.dispatch(settingsChanged({ fontSize: 12 }));
+    expect((await restartApp(storage)).store.getState().settings.fontSize).toBe(12);
+  });
+
+  it('is stored once it is small enough', async () => {
+    expect(await attachFile('x'.repeat(1_900_000))).toBe(true);
+    expect(storage.changedKeys).toEqual([DRAFT_KEY]);
+  });
+
+  it('is no longer reported after Delete all data', async () => {
+    store.dispatch(allDataDeleted());
+    expect(await store.dispatch(waitUntilStored())).toBe(true);
+  });
+});
+
+it('does not replay the journal of a failed write over a later write whose journal did not fit', async () => {
+  storage.remainingWriteCount = 1;
+  earnXp(store, 5);
+  await waitForWrites();
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  storage.remainingWriteCount = 2;
+  earnXp(store, 1);
+  expect(getTotalXp((await restartApp(storage)).store)).toBe(45);
+});
+
+describe('a journal found at launch', () => {
   const journaledEntries = {
     ...entries,
     [JOURNAL_KEY]: 'snakelet:v1:activity:2026-12:0\nsnakelet:v1:activity:2027-01:0',
@@ -131,7 +176,13 @@ describe('a removal journal found at launch', () => {
     expect(app.storage.getEntries()).toEqual(entries);
   });
 
-  it.each(['', '{corrupt'])(
+  it('supplies its values even while they cannot be written', async () => {
+    storage.remainingWriteCount = 1;
+    earnXp(store, 5);
+    expect(getTotalXp((await restartApp(storage, { shouldFailWrites: true })).store)).toBe(44);
+  });
+
+  it.each(['', '{corrupt', 'snakelet:v1:progress:print:0\t{"state":"comp'])(
     'is dropped, and removes no record, when it holds %j',
     async (value) => {
       const app = await launchApp({ ...entries, [JOURNAL_KEY]: value });

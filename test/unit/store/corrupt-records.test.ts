@@ -34,10 +34,10 @@ it.each([
     JSON.stringify({ ...JSON.parse(entries[SNIPPET_KEY]), code: 'x'.repeat(2_200_000) }),
   ],
 ])('reports %s and loads the other records', async (_name, value) => {
-  const { store } = await launchApp({ ...entries, 'snakelet:v1:snippets:damaged:0': value });
-  expect(store.getState().deviceStatus.damagedKeys).toEqual(['snakelet:v1:snippets:damaged:0']);
+  const { store } = await launchApp({ ...entries, 'snakelet:v1:snippets:corrupt:0': value });
+  expect(store.getState().deviceStatus.corruptKeys).toEqual(['snakelet:v1:snippets:corrupt:0']);
   expect(getLearnerData(store)).toMatchObject(expectedData);
-  expect(store.getState().snippets).not.toHaveProperty('damaged');
+  expect(store.getState().snippets).not.toHaveProperty('corrupt');
 });
 
 it.each([
@@ -47,7 +47,7 @@ it.each([
   '{"2027-13-45":{"isGoalMet":false,"events":[]}}',
 ])('reports the activity record %s', async (value) => {
   const { store } = await launchApp({ ...entries, [JANUARY_KEY]: value });
-  expect(store.getState().deviceStatus.damagedKeys).toEqual([JANUARY_KEY]);
+  expect(store.getState().deviceStatus.corruptKeys).toEqual([JANUARY_KEY]);
 });
 
 it.each(Object.keys(entries))(
@@ -63,7 +63,7 @@ it.each(Object.keys(entries))(
   },
 );
 
-it('treats the draft of a damaged snippet as unsaved', async () => {
+it('treats the draft of a corrupt snippet as unsaved', async () => {
   const { store } = await launchWithUnreadableKey(SNIPPET_KEY);
   expect(hasUnsavedCode(store.getState().drafts.playground)).toBe(true);
 });
@@ -74,7 +74,7 @@ it('fails to open, rather than start as a new learner, when no value is readable
   ).rejects.toThrow('None of the 12 stored values could be read');
 });
 
-it('removes damaged progress, but not a damaged snippet, on Reset progress', async () => {
+it('removes corrupt progress, but not a corrupt snippet, on Reset progress', async () => {
   const { store, storage } = await launchApp({
     ...entries,
     [JANUARY_KEY]: '{',
@@ -82,8 +82,8 @@ it('removes damaged progress, but not a damaged snippet, on Reset progress', asy
   });
   store.dispatch(progressReset());
   const restarted = await restartApp(storage);
-  expect(store.getState().deviceStatus.damagedKeys).toEqual([SNIPPET_KEY]);
-  expect(restarted.store.getState().deviceStatus.damagedKeys).toEqual([SNIPPET_KEY]);
+  expect(store.getState().deviceStatus.corruptKeys).toEqual([SNIPPET_KEY]);
+  expect(restarted.store.getState().deviceStatus.corruptKeys).toEqual([SNIPPET_KEY]);
 });
 
 describe('a value that becomes readable again', () => {
@@ -128,7 +128,7 @@ describe('a value that becomes readable again', () => {
   });
 });
 
-it('forgets the acknowledgement of a damaged value that a reset removes', async () => {
+it('forgets the acknowledgement of a corrupt value that a reset removes', async () => {
   const { store } = await launchWithUnreadableKey(JANUARY_KEY);
   store.dispatch(settingsChanged({ acknowledgedDamagedKeys: [JANUARY_KEY, SNIPPET_KEY] }));
   store.dispatch(progressReset());

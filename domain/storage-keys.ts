@@ -1,14 +1,14 @@
 export const FORMAT_VERSION = 1;
 
 /**
- * In write order. XP precedes progress and cards, so an interrupted action is repeated against an
- * event that already exists and is neither lost nor awarded twice. A snippet precedes its draft.
+ * In write order, which matters when no journal fits. XP precedes progress and cards, so a repeated
+ * action finds its event. A snippet precedes the progress record or draft that gives up its code.
  */
 export const COLLECTION_NAMES = [
   'activity',
+  'snippets',
   'progress',
   'cards',
-  'snippets',
   'drafts',
   'settings',
   'stats',
@@ -26,7 +26,7 @@ export const PROGRESS_COLLECTION_NAMES: CollectionName[] = [
 export interface RecordAddress {
   collection: CollectionName;
   id: string;
-  /** Rises past a damaged value, which is never overwritten. */
+  /** Rises past a corrupt value, which is never overwritten. */
   generation: number;
 }
 
@@ -42,6 +42,11 @@ export function parseStorageKey(key: string): RecordAddress | null {
   const [, name, id, generation] = KEY_PATTERN.exec(key) ?? [];
   const collection = COLLECTION_NAMES.find((candidate) => candidate === name);
   return collection && id ? { collection, id, generation: Number(generation) } : null;
+}
+
+export function getWriteOrder(key: string): number {
+  const collection = parseStorageKey(key)?.collection;
+  return COLLECTION_NAMES.findIndex((name) => name === collection);
 }
 
 export function isProgressKey(key: string): boolean {
