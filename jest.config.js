@@ -1,5 +1,3 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
-
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -9,15 +7,23 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  '@ansi-tools/parser',
+  'get-east-asian-width',
 ];
+
+const MODULE_OPTIONS = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
 
 function createNodeProject(name) {
   return {
     displayName: name,
     testEnvironment: 'node',
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
-    modulePathIgnorePatterns: ['<rootDir>/build/'],
-    moduleNameMapper,
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    ...MODULE_OPTIONS,
   };
 }
 
@@ -26,10 +32,9 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-    modulePathIgnorePatterns: ['<rootDir>/build/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js'],
-    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
-    moduleNameMapper,
+    transform: { '\\.mjs$': 'babel-jest' },
+    ...MODULE_OPTIONS,
   };
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { readVendoredText } from './library';
 import { resolvePackage, type InstalledPackage } from './shipped-packages';
 
-const VENDORED_PACKAGE_NAMES = ['boolbase', 'pyodide'];
+const VENDORED_PACKAGE_NAMES = ['@ansi-tools/parser', 'boolbase', 'pyodide'];
 
 // Meta publishes these without a licence file, under the same MIT licence as react-native.
 const META_PACKAGE_PATTERN = /^(@react-native\/|metro-runtime$|hermes-compiler$)/;
