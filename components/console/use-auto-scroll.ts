@@ -2,7 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type Ref } from 'react';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
-import type { ConsoleRow } from '@/domain/console/console-rows';
+import type { ConsoleRow } from '@/domain/console/screen-buffer';
 
 import type { PythonRun } from './use-python-run';
 

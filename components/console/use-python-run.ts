@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { appendOutput, type ConsoleRow } from '@/domain/console/console-rows';
+import type { ConsoleRow } from '@/domain/console/screen-buffer';
+import { Terminal } from '@/domain/console/terminal';
 import { useServices } from '@/hooks/use-services';
-import type { RunEvent, RunOptions, RunResult } from '@/types/python';
+import type { OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
 
 import { useRunnerTask } from './use-runner-task';
 
@@ -11,8 +12,8 @@ interface RunState {
   /** The code that was run, which the editor may have changed since. */
   code: string;
   rows: ConsoleRow[];
-  /** All output chunks as one string. */
-  transcript: string;
+  /** The raw output, of which `rows` is the interpretation. */
+  chunks: OutputChunk[];
   /** True from the first `input()` until the run ends. */
   isInteracting: boolean;
   result: RunResult | null;
@@ -31,19 +32,10 @@ const IDLE_STATE: RunState = {
   phase: 'idle',
   code: '',
   rows: [],
-  transcript: '',
+  chunks: [],
   isInteracting: false,
   result: null,
 };
-
-function applyEvent(state: RunState, event: RunEvent): RunState {
-  if (event.type === 'needInput') return { ...state, phase: 'awaitingInput', isInteracting: true };
-  return {
-    ...state,
-    rows: appendOutput(state.rows, event.chunks),
-    transcript: state.transcript + event.chunks.map((chunk) => chunk.text).join(''),
-  };
-}
 
 /** One screen's interactive run on the shared runner. */
 export function usePythonRun(): PythonRun {
@@ -51,14 +43,24 @@ export function usePythonRun(): PythonRun {
   const [state, setState] = useState(IDLE_STATE);
   const task = useRunnerTask();
 
+  function applyEvent(event: RunEvent, terminal: Terminal): void {
+    if (event.type === 'needInput') {
+      setState((current) => ({ ...current, phase: 'awaitingInput', isInteracting: true }));
+    } else {
+      const rows = terminal.write(event.chunks);
+      setState((current) => ({ ...current, rows, chunks: current.chunks.concat(event.chunks) }));
+    }
+  }
+
   async function start(code: string, options?: RunOptions): Promise<void> {
+    const terminal = new Terminal();
     setState({ ...IDLE_STATE, phase: 'running', code });
     const result = await task.execute((isCurrent) =>
       pythonRunner.run(code, [], {
         ...options,
         isInteractive: true,
         onEvent: (event) => {
-          if (isCurrent()) setState((current) => applyEvent(current, event));
+          if (isCurrent()) applyEvent(event, terminal);
         },
       }),
     );

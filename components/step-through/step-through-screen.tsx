@@ -34,7 +34,12 @@ export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThroug
         trailing={<SearchButton />}
       />
       {run.result && trace && hasSteps && (
-        <TracePlayer code={code} trace={trace} result={run.result} transcript={run.transcript} />
+        <TracePlayer
+          code={code}
+          trace={trace}
+          result={run.result}
+          transcript={run.chunks.map(({ text }) => text).join('')}
+        />
       )}
       {!hasSteps && (isSlow || run.result) && (
         <>

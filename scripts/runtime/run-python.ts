@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import pick from 'lodash/pick';
 
+import { getConsoleText } from '@/domain/console/terminal';
 import { explainError } from '@/domain/errors/explain-error';
 import { splitStdin } from '@/domain/grading/run-options';
 import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
@@ -38,7 +39,7 @@ function readProgram(filePath: string): Program {
 function runProgram(
   runner: PythonRunner,
   { code, answers }: Program,
-  onOutput?: (chunk: OutputChunk) => void,
+  onOutput: (chunk: OutputChunk) => void,
 ): Promise<RunResult> {
   let answerIndex = 0;
   return runner.run(code, [], {
@@ -46,7 +47,7 @@ function runProgram(
     onEvent(event) {
       if (event.type === 'needInput') {
         runner.submitInput(answers[answerIndex++] ?? null);
-      } else if (onOutput) {
+      } else {
         event.chunks.forEach(onOutput);
       }
     },
@@ -54,12 +55,14 @@ function runProgram(
 }
 
 async function printJsonResult(runner: PythonRunner, program: Program): Promise<void> {
-  const result = await runProgram(runner, program);
+  const chunks: OutputChunk[] = [];
+  const result = await runProgram(runner, program, (chunk) => chunks.push(chunk));
   const explanation = explainError(result, program.code);
   console.log(
     JSON.stringify({
       filePath: program.filePath,
       ...pick(result, 'status', 'stdout', 'stderr', 'traceback', 'durationMs'),
+      consoleText: getConsoleText(chunks),
       explanation: explanation && pick(explanation, 'title', 'message', 'isFallback'),
     }),
   );

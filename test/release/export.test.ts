@@ -47,10 +47,11 @@ describe.each(['android', 'ios'])('%s export', (platform) => {
     expect(sentences.filter((sentence) => !bundle.includes(sentence))).toEqual([]);
   });
 
-  it('contains only the four fonts and Ionicons', () => {
+  it('contains only the five fonts and Ionicons', () => {
     const fonts = assets.filter(({ type }) => ['ttf', 'otf'].includes(type));
     expect(fonts.map(({ name }) => name).sort()).toEqual([
       'IBMPlexMono_500Medium',
+      'IBMPlexMono_700Bold',
       'Ionicons',
       'Rubik_400Regular',
       'Rubik_700Bold',

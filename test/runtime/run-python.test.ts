@@ -8,6 +8,7 @@ const FILES = {
   'greet.stdin': '\uFEFFAna\r\n\r\n',
   'eof.py': 'input()\ninput()\n',
   'eof.stdin': 'only line\n',
+  'backspace.py': 'print("\\033[32mcart\\b\\bke")',
 };
 
 let directory;
@@ -44,6 +45,13 @@ it('prints one JSON line per file, with answers from its .stdin file and then EO
       explanation: { title: expect.any(String), message: expect.any(String), isFallback: false },
     },
   ]);
+});
+
+it('reports the interpreted output as consoleText and the raw output as stdout', () => {
+  expect(JSON.parse(runCommand('--json', getPath('backspace.py')).stdout)).toMatchObject({
+    stdout: '\x1b[32mcart\b\bke\n',
+    consoleText: 'cake',
+  });
 });
 
 it('prints the transcript without --json', () => {

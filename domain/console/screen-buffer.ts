@@ -1,0 +1,134 @@
+import clamp from 'lodash/clamp';
+
+import {
+  BLANK_CELL,
+  isSingleWidthText,
+  joinCells,
+  setCell,
+  splitCells,
+  splitColumns,
+  type Cell,
+  type Segment,
+} from './cells';
+import type { CharacterStyle } from './character-style';
+
+/** A longer line wraps to a further row, which bounds the size of each `Text` in the list. */
+const MAX_ROW_COLUMN_COUNT = 1_000;
+/** Cursor moves reach this many of the last rows; the earlier ones are scrollback. */
+const SCREEN_ROW_COUNT = 100;
+const SCREEN_COLUMN_COUNT = 200;
+const TAB_COLUMN_COUNT = 8;
+
+export interface ConsoleRow {
+  segments: Segment[];
+  /** True when the line continues on the next row. */
+  isWrapped: boolean;
+}
+
+const EMPTY_ROW: ConsoleRow = { segments: [], isWrapped: false };
+
+/** A terminal's rows and its zero-based cursor. */
+export class ScreenBuffer {
+  rowIndex = 0;
+  column = 0;
+  private readonly rows = [EMPTY_ROW];
+  /** The rows that changed since the last `getRows`, as cells that take constant time to replace. */
+  private readonly editedRows = new Map<number, Cell[]>();
+
+  /** The index of the screen's top row. */
+  get homeRowIndex(): number {
+    return Math.max(0, this.rows.length - SCREEN_ROW_COUNT);
+  }
+
+  /** Returns a new array. Unchanged rows keep their identity, so they do not render again. */
+  getRows(): ConsoleRow[] {
+    this.editedRows.forEach((cells, index) => {
+      const isWrapped = this.rows[index]?.isWrapped ?? false;
+      this.rows[index] = { segments: joinCells(cells), isWrapped };
+    });
+    this.editedRows.clear();
+    let rowCount = this.rows.length;
+    while (rowCount > this.rowIndex && this.rows[rowCount - 1]?.segments.length === 0) rowCount--;
+    return this.rows.slice(0, rowCount);
+  }
+
+  /** `text` must hold no control character. */
+  writeText(text: string, style: CharacterStyle): void {
+    // Most rows are written whole and once, so they are never split into cells.
+    if (this.isAtUnusedRow() && text.length <= MAX_ROW_COLUMN_COUNT && isSingleWidthText(text)) {
+      this.rows[this.rowIndex] = { segments: [{ text, style }], isWrapped: false };
+      this.column = text.length;
+      return;
+    }
+    let cells = this.editCursorRow();
+    splitColumns(text).forEach((cellText) => {
+      if (this.column >= MAX_ROW_COLUMN_COUNT && cellText !== '') cells = this.wrapRow();
+      setCell(cells, this.column++, { text: cellText, style });
+    });
+  }
+
+  moveToNextLine(): void {
+    this.column = 0;
+    if (++this.rowIndex === this.rows.length) this.rows.push(EMPTY_ROW);
+  }
+
+  moveToNextTabStop(): void {
+    const tabStop = this.column - (this.column % TAB_COLUMN_COUNT) + TAB_COLUMN_COUNT;
+    this.column = Math.min(tabStop, MAX_ROW_COLUMN_COUNT);
+  }
+
+  /** Stops at the edges of the screen, so the cost does not depend on the distance. */
+  moveCursor(rowIndex: number, column: number): void {
+    this.rowIndex = clamp(rowIndex, this.homeRowIndex, this.homeRowIndex + SCREEN_ROW_COUNT - 1);
+    this.column = clamp(column, 0, Math.max(this.column, SCREEN_COLUMN_COUNT - 1));
+    while (this.rows.length <= this.rowIndex) this.rows.push(EMPTY_ROW);
+  }
+
+  eraseRowEnd(): void {
+    const cells = this.editCursorRow();
+    if (cells.length <= this.column) return;
+    setCell(cells, this.column, BLANK_CELL);
+    cells.length = this.column;
+  }
+
+  eraseRowStart(): void {
+    const cells = this.editCursorRow();
+    const endColumn = Math.min(this.column + 1, cells.length);
+    for (let column = 0; column < endColumn; column++) setCell(cells, column, BLANK_CELL);
+  }
+
+  /** `endIndex` is exclusive. */
+  eraseRows(startIndex: number, endIndex: number = this.rows.length): void {
+    for (let index = startIndex; index < endIndex; index++) this.editedRows.delete(index);
+    this.rows.fill(EMPTY_ROW, startIndex, endIndex);
+  }
+
+  /** Also moves the cursor home: the blank rows above it would fill a phone's small console. */
+  clear(): void {
+    this.editedRows.clear();
+    this.rows.splice(0, this.rows.length, EMPTY_ROW);
+    this.moveCursor(0, 0);
+  }
+
+  private isAtUnusedRow(): boolean {
+    return this.column === 0 && this.rows[this.rowIndex] === EMPTY_ROW;
+  }
+
+  private editCursorRow(): Cell[] {
+    let cells = this.editedRows.get(this.rowIndex);
+    if (!cells) {
+      const row = this.rows[this.rowIndex] ?? EMPTY_ROW;
+      cells = splitCells(row.segments);
+      this.rows[this.rowIndex] = { segments: [], isWrapped: row.isWrapped };
+      this.editedRows.set(this.rowIndex, cells);
+    }
+    return cells;
+  }
+
+  /** Returns the cells of the next row. */
+  private wrapRow(): Cell[] {
+    this.rows[this.rowIndex] = { segments: [], isWrapped: true };
+    this.moveToNextLine();
+    return this.editCursorRow();
+  }
+}
