@@ -59,6 +59,8 @@ export interface ChoiceQuiz extends QuizBase {
   format: 'choice';
   code?: string;
   choices: InlineSpan[][];
+  /** The choices are what `code` might print. */
+  isOutputPrediction: boolean;
   correctIndex: number;
   /** Parallel to `choices`; the entry at `correctIndex` is empty. */
   choiceExplanations: InlineSpan[][];
@@ -120,6 +122,8 @@ export interface ExerciseStep extends StepBase {
   tests: TestCase[];
   hints: MarkdownBlock[][];
   solution: string;
+  /** In a project, the id of the exercise whose solution starts `starterCode` and `solution`. */
+  basedOn?: string;
   /** Set on the step that finishes a project, whose program is saved as a snippet. */
   snippetTitle?: string;
 }

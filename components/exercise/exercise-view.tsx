@@ -5,6 +5,7 @@ import { ConsolePane } from '@/components/console/console-pane';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
 import { CodeEditor } from '@/components/editor/code-editor';
 import { KeyBar } from '@/components/editor/key-bar';
+import { MASCOT_OVERHANG } from '@/components/step/feedback-footer';
 import { StepContent } from '@/components/step/step-content';
 import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
@@ -101,7 +102,12 @@ export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): Rea
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  content: { ...CONTENT_COLUMN, gap: SPACING.md, padding: SPACING.lg },
+  content: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingBottom: MASCOT_OVERHANG,
+  },
   typingContent: { flex: 1, padding: 6 },
   results: { gap: SPACING.md },
 });

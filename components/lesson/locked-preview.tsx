@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import { CodeCard } from '@/components/markdown/code-card';
 import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
-import { QuizChoice } from '@/components/quiz/quiz-choice';
+import { ChoiceQuestion } from '@/components/quiz/choice-question';
 import { StepContent } from '@/components/step/step-content';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ScreenBody } from '@/components/ui/screen';
 import { findAdjacentLesson, getCourse } from '@/domain/curriculum';
@@ -37,13 +36,7 @@ export function LockedPreview({ lesson, stepId }: { lesson: Lesson; stepId?: str
         />
         {step && (
           <StepContent step={step}>
-            {step.kind === 'quiz' && (
-              <Column role="radiogroup" aria-label="Choices" gap="sm">
-                {step.choices.map((spans, index) => (
-                  <QuizChoice key={index} index={index} spans={spans} state="neutral" />
-                ))}
-              </Column>
-            )}
+            {step.kind === 'quiz' && <ChoiceQuestion quiz={step} />}
             {step.kind === 'exercise' && step.starterCode.trim() !== '' && (
               <CodeCard code={step.starterCode} hasLineNumbers />
             )}

@@ -4,9 +4,7 @@ import { HighlightedCode } from '@/components/code/highlighted-code';
 import { OutputPanel } from '@/components/console/output-panel';
 import { countWidestLineColumns } from '@/domain/syntax/columns';
 
-import { FittedCodeFrame } from './fitted-code-frame';
-
-const GUTTER_COLUMN_COUNT = 3;
+import { FittedCodeFrame, GUTTER_COLUMN_COUNT } from './fitted-code-frame';
 
 interface CodeCardProps {
   code: string;

@@ -7,6 +7,9 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { CHARACTER_WIDTH_RATIO } from '@/domain/syntax/columns';
 import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
+/** The columns to add to `columnCount` for code with line numbers. */
+export const GUTTER_COLUMN_COUNT = 3;
+
 const MIN_FONT_SIZE_RATIO = 0.8;
 
 /** A card whose code shrinks a little when that saves scrolling sideways on a narrow phone. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WrappedCode } from '@/components/code/wrapped-code';
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
 import { Icon } from '@/components/ui/icon';
@@ -23,20 +24,26 @@ export type ChoiceState = keyof typeof MARKERS;
 interface QuizChoiceProps {
   index: number;
   spans: InlineSpan[];
+  /** Set when `spans` is what a program prints, which is not highlighted as code. */
+  isOutput: boolean;
   state: ChoiceState;
   /** Without it the choice is disabled. */
   onSelect?: () => void;
 }
 
-export function QuizChoice({ index, spans, state, onSelect }: QuizChoiceProps): ReactNode {
+export function QuizChoice({
+  index,
+  spans,
+  isOutput,
+  state,
+  onSelect,
+}: QuizChoiceProps): ReactNode {
   const { colors } = useTheme();
   const marker = MARKERS[state];
-  const text = joinSpanText(spans);
-  const isCode = spans.every((span) => span.style === 'code');
   return (
     <BevelPressable
       role="radio"
-      aria-label={text}
+      aria-label={joinSpanText(spans)}
       aria-checked={state !== 'neutral'}
       tone={state}
       disabled={!onSelect}
@@ -52,19 +59,31 @@ export function QuizChoice({ index, spans, state, onSelect }: QuizChoiceProps): 
           </AppText>
         )}
       </View>
-      {isCode ? (
-        <AppText variant="code" style={styles.text}>
-          {text.trimEnd()}
-        </AppText>
-      ) : (
-        <InlineText spans={spans} style={styles.text} />
-      )}
+      <ChoiceText spans={spans} isOutput={isOutput} />
     </BevelPressable>
   );
 }
 
+function ChoiceText({ spans, isOutput }: Pick<QuizChoiceProps, 'spans' | 'isOutput'>): ReactNode {
+  if (spans.some((span) => span.style !== 'code'))
+    return <InlineText spans={spans} style={styles.text} />;
+  const text = joinSpanText(spans).trimEnd();
+  return isOutput ? (
+    <AppText variant="code" style={styles.text}>
+      {text}
+    </AppText>
+  ) : (
+    <WrappedCode code={text} variant="code" />
+  );
+}
+
 const styles = StyleSheet.create({
-  face: { gap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  face: {
+    justifyContent: 'flex-start',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
   marker: {
     alignItems: 'center',
     justifyContent: 'center',

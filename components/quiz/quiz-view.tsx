@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { View } from 'react-native';
 
 import { FeedbackFooter } from '@/components/step/feedback-footer';
 import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
@@ -6,13 +7,13 @@ import { StepContent } from '@/components/step/step-content';
 import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { Column, Row } from '@/components/ui/layout';
-import { ScreenBody } from '@/components/ui/screen';
+import { Row } from '@/components/ui/layout';
 import { playAnswerHaptic, playSelectionHaptic } from '@/services/haptics';
 import type { QuizStep } from '@/types/content';
 import type { StepAttempt } from '@/types/learner';
 
-import { QuizChoice, type ChoiceState } from './quiz-choice';
+import { ChoiceQuestion, type ChoiceAnswer } from './choice-question';
+import { QuizBody } from './quiz-body';
 
 interface QuizViewProps {
   step: QuizStep;
@@ -23,14 +24,10 @@ interface QuizViewProps {
   onAnswer: (isCorrect: boolean) => void;
 }
 
-interface Answer {
-  index: number;
-  state: ChoiceState;
-}
-
 export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): ReactNode {
-  const [pendingAnswer, setPendingAnswer] = useState<Answer | null>(null);
-  const answer: Answer | null = attempt.passed
+  const answerRef = useRef<View>(null);
+  const [pendingAnswer, setPendingAnswer] = useState<ChoiceAnswer | null>(null);
+  const answer: ChoiceAnswer | null = attempt.passed
     ? { index: step.correctIndex, state: 'correct' }
     : pendingAnswer;
 
@@ -50,22 +47,17 @@ export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): 
   return (
     <>
       {host.header}
-      <ScreenBody>
+      <QuizBody answerRef={answerRef}>
         {host.notice}
         <StepContent step={step} label={host.label}>
-          <Column role="radiogroup" aria-label="Choices" gap="sm">
-            {step.choices.map((spans, index) => (
-              <QuizChoice
-                key={index}
-                index={index}
-                spans={spans}
-                state={answer?.index === index ? answer.state : 'neutral'}
-                onSelect={attempt.passed ? undefined : () => selectChoice(index)}
-              />
-            ))}
-          </Column>
+          <ChoiceQuestion
+            quiz={step}
+            answer={answer}
+            answerRef={answerRef}
+            onSelect={attempt.passed ? undefined : selectChoice}
+          />
         </StepContent>
-      </ScreenBody>
+      </QuizBody>
       {answer?.state === 'correct' && (
         <FeedbackFooter isCorrect title="Correct!" explanation={step.explanation} earnedXp={xp}>
           <PreviousStepButton host={host} />

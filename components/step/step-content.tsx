@@ -16,7 +16,7 @@ interface StepContentProps {
   /** Defaults to the name of the step's kind. */
   label?: string;
   badge?: ReactNode;
-  /** Shown after the code and before the mascot's tip. */
+  /** Shown after the body and before the mascot's tip. */
   children?: ReactNode;
 }
 
@@ -51,9 +51,6 @@ export function StepContent({
           errorText={step.expectedError}
           hasLineNumbers
         />
-      )}
-      {step.kind === 'quiz' && step.code !== undefined && (
-        <CodeCard code={step.code} hasLineNumbers />
       )}
       {children}
       <Markdown blocks={tips} />

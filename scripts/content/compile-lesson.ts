@@ -9,12 +9,12 @@ import type { QuizSource } from './quiz-schemas';
 import type { LessonSource, StepSource } from './schemas';
 
 export function compileQuiz(quiz: QuizSource, id: string): QuizStep {
-  return { ...(omit(quiz, 'stdin', 'isOutputPrediction') as QuizStep), id };
+  return { ...(omit(quiz, 'stdin') as QuizStep), id };
 }
 
 export function compileExercise(exercise: ExerciseSource, id: string): ExerciseStep {
   return {
-    ...omit(exercise, 'basedOn', 'otherSolutions', 'incorrectSolutions'),
+    ...omit(exercise, 'otherSolutions', 'incorrectSolutions'),
     id,
     ...prepareStarter(exercise.starterCode, exercise.solution),
   };

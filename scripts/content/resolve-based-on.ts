@@ -27,7 +27,9 @@ export function resolveBasedOn(lessons: LessonSource[]): ReadResult<LessonSource
       ? step.basedOn
       : qualifyId(lesson.id, step.basedOn);
     const baseProgram = solutionsByStepId.get(baseStepId);
-    if (baseProgram !== undefined) return prependProgram(step, baseProgram);
+    if (baseProgram !== undefined) {
+      return { ...prependProgram(step, baseProgram), basedOn: baseStepId };
+    }
     issues.push({
       filePath: lesson.filePath,
       location: `step "${step.id}"`,

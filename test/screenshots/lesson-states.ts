@@ -21,6 +21,14 @@ export const LESSON_STATES: Record<string, ScreenState> = {
     query: 'learner=onboarded',
     performActions: (app) => app.openStep('dictionaries/look-up'),
   },
+  'quiz-gap': { performActions: (app) => app.openStep('dictionaries/add-a-pair') },
+  'quiz-last-choice-incorrect': {
+    performActions: async (app) => {
+      await app.openStep('dictionaries/add-a-pair');
+      await app.answerQuiz(-1);
+    },
+    expectedText: 'Not quite',
+  },
   'quiz-selected': {
     performActions: async (app) => {
       await app.openStep('dictionaries/add-a-pair');

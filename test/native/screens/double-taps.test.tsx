@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
 import {
+  fillField,
   openFirstExercise,
   openFirstQuiz,
   openSettings,
@@ -41,6 +42,21 @@ it('reveals one hint on "Next hint"', async () => {
   await pressButtons('Hint');
   await doubleTapButton(/^Next hint/);
   expect(screen.getByText('Hint 2 of 3')).toBeOnTheScreen();
+});
+
+it('places one line of the line puzzle', async () => {
+  await renderApp();
+  await pressButtons('Search');
+  await fillField('Search lessons', 'finish the shop sign');
+  await pressButtons(
+    /^Finish the shop sign,/,
+    /^Hint/,
+    /^Next hint/,
+    /^Next hint/,
+    'Order the lines',
+  );
+  await doubleTapButton(/^Add line: .*lunch/, /^Add line: .*Thanks/);
+  expect(screen.getAllByLabelText(/^Remove line/)).toHaveLength(1);
 });
 
 it('grades no card on "Show answer"', async () => {
