@@ -110,9 +110,7 @@ export interface MatchPairsQuiz extends QuizBase {
   pairs: { expression: string; result: string }[];
 }
 
-export type QuizStep = ChoiceQuiz;
-
-export type TapQuiz = ArrangementQuiz | SelectLineQuiz | MatchPairsQuiz;
+export type QuizStep = ChoiceQuiz | ArrangementQuiz | SelectLineQuiz | MatchPairsQuiz;
 
 export interface ExerciseStep extends StepBase {
   kind: 'exercise';

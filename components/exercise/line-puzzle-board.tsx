@@ -4,6 +4,7 @@ import { LineOrderBoard } from '@/components/step/line-order-board';
 import { Button } from '@/components/ui/button';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { assembleProgram, type LinePuzzle } from '@/domain/exercise/line-puzzle';
+import { playSelectionHaptic } from '@/services/haptics';
 
 const CONTEXT_LINE_COUNT = 3;
 
@@ -23,7 +24,10 @@ export function LinePuzzleBoard({ puzzle, onSubmit }: LinePuzzleBoardProps): Rea
           trailingLines: puzzle.trailingLines.slice(0, CONTEXT_LINE_COUNT),
         }}
         orderedIndexes={orderedIndexes}
-        onChange={setOrderedIndexes}
+        onChange={(indexes) => {
+          playSelectionHaptic();
+          setOrderedIndexes(indexes);
+        }}
       />
       {orderedIndexes.length === puzzle.shuffledLines.length && (
         <DoubleTapGuard>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CodeCard } from '@/components/markdown/code-card';
 import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
-import { ChoiceQuestion } from '@/components/quiz/choice-question';
+import { QuestionPreview } from '@/components/quiz/question';
 import { StepContent } from '@/components/step/step-content';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
@@ -36,7 +36,7 @@ export function LockedPreview({ lesson, stepId }: { lesson: Lesson; stepId?: str
         />
         {step && (
           <StepContent step={step}>
-            {step.kind === 'quiz' && <ChoiceQuestion quiz={step} />}
+            {step.kind === 'quiz' && <QuestionPreview key={step.id} quiz={step} />}
             {step.kind === 'exercise' && step.starterCode.trim() !== '' && (
               <CodeCard code={step.starterCode} hasLineNumbers />
             )}

@@ -32,6 +32,7 @@ export function QuizBody({ answerRef, children }: QuizBodyProps): ReactNode {
     <ScrollView
       ref={scrollViewRef}
       tabIndex={0}
+      contentContainerStyle={styles.container}
       scrollEventThrottle={16}
       onLayout={revealAnswer}
       onScroll={({ nativeEvent }) => {
@@ -46,8 +47,10 @@ export function QuizBody({ answerRef, children }: QuizBodyProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: {
     ...CONTENT_COLUMN,
+    flexGrow: 1,
     gap: SPACING.md,
     padding: SPACING.lg,
     paddingBottom: MASCOT_OVERHANG,

@@ -8,11 +8,20 @@ import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
+import { explainSelection } from '@/domain/quiz/feedback';
+import {
+  getCorrectSelection,
+  getRetrySelection,
+  gradeSelection,
+  shuffleTiles,
+  type QuizSelection,
+} from '@/domain/quiz/selection';
 import { playAnswerHaptic, playSelectionHaptic } from '@/services/haptics';
 import type { QuizStep } from '@/types/content';
 import type { StepAttempt } from '@/types/learner';
 
-import { ChoiceQuestion, type ChoiceAnswer } from './choice-question';
+import { Question } from './question';
+import type { SelectionState } from './question-props';
 import { QuizBody } from './quiz-body';
 
 interface QuizViewProps {
@@ -24,70 +33,86 @@ interface QuizViewProps {
   onAnswer: (isCorrect: boolean) => void;
 }
 
+/** Give it `step.id` as its key, because it holds the selection and the order of the tiles. */
 export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): ReactNode {
   const answerRef = useRef<View>(null);
-  const [pendingAnswer, setPendingAnswer] = useState<ChoiceAnswer | null>(null);
-  const answer: ChoiceAnswer | null = attempt.passed
-    ? { index: step.correctIndex, state: 'correct' }
-    : pendingAnswer;
+  const [quiz] = useState(() => shuffleTiles(step));
+  const [selection, setSelection] = useState<QuizSelection>(
+    attempt.passed ? getCorrectSelection(quiz) : [],
+  );
+  const [state, setState] = useState<SelectionState>(attempt.passed ? 'correct' : 'selected');
+  const isGradedOnTap = quiz.format === 'match-pairs';
 
-  function selectChoice(index: number): void {
+  function editSelection(newSelection: QuizSelection): void {
     playSelectionHaptic();
-    setPendingAnswer({ index, state: 'selected' });
+    setSelection(newSelection);
+    setState('selected');
   }
 
-  function checkAnswer(): void {
-    if (!answer) return;
-    const isCorrect = answer.index === step.correctIndex;
-    playAnswerHaptic(isCorrect);
-    onAnswer(isCorrect);
-    setPendingAnswer({ index: answer.index, state: isCorrect ? 'correct' : 'incorrect' });
+  function submitSelection(newSelection: QuizSelection): void {
+    const grade = gradeSelection(quiz, newSelection);
+    if (grade === 'incomplete') return editSelection(newSelection);
+    playAnswerHaptic(grade === 'correct');
+    setSelection(newSelection);
+    setState(grade);
+    onAnswer(grade === 'correct');
   }
 
+  const changeSelection = isGradedOnTap ? submitSelection : editSelection;
   return (
     <>
       {host.header}
       <QuizBody answerRef={answerRef}>
         {host.notice}
-        <StepContent step={step} label={host.label}>
-          <ChoiceQuestion
-            quiz={step}
-            answer={answer}
-            answerRef={answerRef}
-            onSelect={attempt.passed ? undefined : selectChoice}
+        <StepContent step={quiz} label={host.label}>
+          <Question
+            quiz={quiz}
+            selection={selection}
+            state={state}
+            answerRef={state === 'selected' ? undefined : answerRef}
+            onChange={state === 'correct' ? undefined : changeSelection}
           />
         </StepContent>
       </QuizBody>
-      {answer?.state === 'correct' && (
-        <FeedbackFooter isCorrect title="Correct!" explanation={step.explanation} earnedXp={xp}>
+      {state === 'correct' && (
+        <FeedbackFooter
+          isCorrect
+          title="Correct!"
+          explanation={explainSelection(quiz, selection)}
+          earnedXp={xp}
+        >
           <PreviousStepButton host={host} />
           <ContinueButton host={host} tone="success" />
         </FeedbackFooter>
       )}
-      {answer?.state === 'incorrect' && (
+      {state === 'incorrect' && (
         <FeedbackFooter
           isCorrect={false}
           title="Not quite"
-          explanation={step.choiceExplanations[answer.index]}
+          explanation={explainSelection(quiz, selection)}
         >
+          {/* Tiles have too many arrangements to find the answer by elimination. */}
+          {'tiles' in quiz && (
+            <Button label="Show answer" onPress={() => editSelection(getCorrectSelection(quiz))} />
+          )}
           <Button
             label="Try again"
             tone="danger"
             isFlexible
-            onPress={() => setPendingAnswer(null)}
+            onPress={() => editSelection(getRetrySelection(quiz, selection))}
           />
         </FeedbackFooter>
       )}
-      {(!answer || answer.state === 'selected') && (
+      {state === 'selected' && (
         <Footer>
           <Row gap="sm">
             <PreviousStepButton host={host} />
             <Button
-              label="Check"
+              label={isGradedOnTap ? host.continueLabel : 'Check'}
               tone="primary"
               isFlexible
-              isDisabled={!answer}
-              onPress={checkAnswer}
+              isDisabled={gradeSelection(quiz, selection) === 'incomplete'}
+              onPress={() => submitSelection(selection)}
             />
           </Row>
         </Footer>

@@ -10,7 +10,7 @@ import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Column } from '@/components/ui/layout';
 import { OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import type { LinePuzzle } from '@/domain/exercise/line-puzzle';
-import { playSelectionHaptic } from '@/services/haptics';
+import { describeIndentedLine } from '@/domain/syntax/indented-lines';
 
 interface LineOrderBoardProps {
   puzzle: LinePuzzle;
@@ -39,14 +39,11 @@ export function LineOrderBoard({
     return (
       <BevelPressable
         key={lineIndex}
-        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${line.trim()}`}
+        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${describeIndentedLine(line)}`}
         tone={isOrdered ? tone : 'neutral'}
         disabled={!onChange}
         faceStyle={styles.line}
-        onPress={() => {
-          playSelectionHaptic();
-          onChange?.(xor(orderedIndexes, [lineIndex]));
-        }}
+        onPress={() => onChange?.(xor(orderedIndexes, [lineIndex]))}
       >
         <WrappedCode code={line} />
       </BevelPressable>

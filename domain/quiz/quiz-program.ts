@@ -2,6 +2,10 @@ import type { ArrangementQuiz, LineCorrection } from '@/types/content';
 
 export const GAP = '____';
 
+export function countGaps(code: string): number {
+  return code.split(GAP).length - 1;
+}
+
 /** Replaces the gaps in `code` with `fillers`, in order. A gap without a filler stays. */
 export function fillGaps(code: string, fillers: (string | undefined)[]): string {
   let gapIndex = 0;

@@ -23,3 +23,9 @@ export function splitIndentedLines(code: string): IndentedLine[] {
     return { indentLength, runs: sliceRuns(getTextRuns([line]), indentLength) };
   });
 }
+
+/** For a screen reader, which skips leading spaces. */
+export function describeIndentedLine(line: string): string {
+  const indentLength = line.length - line.trimStart().length;
+  return indentLength === 0 ? line : `${line.trim()}, indented ${indentLength} spaces`;
+}

@@ -1,5 +1,5 @@
 import { joinSpanText } from '@/domain/inline-spans';
-import { GAP } from '@/domain/quiz/quiz-program';
+import { countGaps } from '@/domain/quiz/quiz-program';
 import type { QuizSource } from '@/scripts/content/quiz-schemas';
 
 import { checkUniqueness } from './shared-rules';
@@ -23,7 +23,7 @@ function checkChoices(quiz: QuizSource<'choice'>): string[] {
 }
 
 function checkGaps({ code, answers: [answer = []] }: QuizSource<'fill-gaps'>): string[] {
-  const gapCount = code.split(GAP).length - 1;
+  const gapCount = countGaps(code);
   return gapCount === answer.length
     ? []
     : [`code has ${gapCount} gaps, but answer has ${answer.length} tiles`];
