@@ -82,7 +82,7 @@ function OutputSummary({ label, text }: { label: string; text: string }): ReactN
 
 const styles = StyleSheet.create({
   outputs: { alignItems: 'stretch', flexWrap: 'wrap' },
-  output: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', gap: 2, paddingVertical: 10 },
+  output: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: 2, paddingVertical: 10 },
   line: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
