@@ -38,6 +38,7 @@ export const LIGHT_COLORS = {
   scrim: '#060B1D',
   thumb: '#FFFFFF',
   flame: '#F26B21',
+  mascotShade: '#2FA85A',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -83,6 +84,7 @@ export const DARK_COLORS: Colors = {
   scrim: '#060B1D',
   thumb: '#FFFFFF',
   flame: '#F26B21',
+  mascotShade: '#2FA85A',
 };
 
 /** Fills that are the same in both themes and carry `onAccent` text. */
@@ -94,3 +96,15 @@ export const ACCENT_COLORS = {
   coral: '#FF8A7D',
   cyan: '#6FDCF0',
 };
+
+export type CheckerColors = [string, string];
+
+/** The checker pattern under each course's lesson path, keyed by course id. */
+export const GROUND_COLORS = {
+  basics: { light: ['#FFF1CC', '#FCE9B9'], dark: ['#232C58', '#27315F'] },
+  'control-flow': { light: ['#DDF5C4', '#D2EFB5'], dark: ['#14343F', '#173A45'] },
+  'data-structures': { light: ['#FFE0AE', '#FBD69B'], dark: ['#322C50', '#383156'] },
+  'object-oriented': { light: ['#EEE3FF', '#E6D8FD'], dark: ['#26215A', '#2B2562'] },
+  'files-errors-modules': { light: ['#FFE5D6', '#FDDBC8'], dark: ['#35244A', '#3B2850'] },
+  projects: { light: ['#EAF8FF', '#DDF1FC'], dark: ['#16305A', '#193562'] },
+} satisfies Record<string, { light: CheckerColors; dark: CheckerColors }>;

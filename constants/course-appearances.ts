@@ -1,4 +1,4 @@
-import { ACCENT_COLORS } from './colors';
+import { ACCENT_COLORS, GROUND_COLORS, type CheckerColors } from './colors';
 import type { PixelIconName } from './pixel-icons';
 
 /** The module id that `require` returns for an image. */
@@ -8,8 +8,8 @@ export interface CourseTheme {
   sceneImage: ImageAsset;
   /** The colour of the top edge of `sceneImage`. */
   skyColor: string;
-  /** The two checker colours. The first continues the bottom edge of `sceneImage`. */
-  groundColors: [string, string];
+  /** The first colour continues the bottom edge of `sceneImage`. */
+  groundColors: CheckerColors;
 }
 
 export interface CourseAppearance {
@@ -32,12 +32,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/basics-day.png'),
       skyColor: '#6FA4FF',
-      groundColors: ['#FFF1CC', '#FCE9B9'],
+      groundColors: GROUND_COLORS.basics.light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/basics-night.png'),
       skyColor: '#162875',
-      groundColors: ['#232C58', '#27315F'],
+      groundColors: GROUND_COLORS.basics.dark,
     },
   },
   'control-flow': {
@@ -52,12 +52,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/control-flow-day.png'),
       skyColor: '#7CCBF0',
-      groundColors: ['#DDF5C4', '#D2EFB5'],
+      groundColors: GROUND_COLORS['control-flow'].light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/control-flow-night.png'),
       skyColor: '#172C74',
-      groundColors: ['#14343F', '#173A45'],
+      groundColors: GROUND_COLORS['control-flow'].dark,
     },
   },
   'data-structures': {
@@ -70,12 +70,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/data-structures-day.png'),
       skyColor: '#FFA45C',
-      groundColors: ['#FFE0AE', '#FBD69B'],
+      groundColors: GROUND_COLORS['data-structures'].light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/data-structures-night.png'),
       skyColor: '#242865',
-      groundColors: ['#322C50', '#383156'],
+      groundColors: GROUND_COLORS['data-structures'].dark,
     },
   },
   'object-oriented': {
@@ -88,12 +88,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/object-oriented-day.png'),
       skyColor: '#9B7BF0',
-      groundColors: ['#EEE3FF', '#E6D8FD'],
+      groundColors: GROUND_COLORS['object-oriented'].light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/object-oriented-night.png'),
       skyColor: '#1A2474',
-      groundColors: ['#26215A', '#2B2562'],
+      groundColors: GROUND_COLORS['object-oriented'].dark,
     },
   },
   'files-errors-modules': {
@@ -106,12 +106,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/files-errors-modules-day.png'),
       skyColor: '#FF8A7D',
-      groundColors: ['#FFE5D6', '#FDDBC8'],
+      groundColors: GROUND_COLORS['files-errors-modules'].light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/files-errors-modules-night.png'),
       skyColor: '#242568',
-      groundColors: ['#35244A', '#3B2850'],
+      groundColors: GROUND_COLORS['files-errors-modules'].dark,
     },
   },
   projects: {
@@ -124,12 +124,12 @@ export const COURSE_APPEARANCES: Record<string, CourseAppearance> = {
     light: {
       sceneImage: require('@/assets/images/scenes/projects-day.png'),
       skyColor: '#3FA9E0',
-      groundColors: ['#EAF8FF', '#DDF1FC'],
+      groundColors: GROUND_COLORS.projects.light,
     },
     dark: {
       sceneImage: require('@/assets/images/scenes/projects-night.png'),
       skyColor: '#112872',
-      groundColors: ['#16305A', '#193562'],
+      groundColors: GROUND_COLORS.projects.dark,
     },
   },
 };

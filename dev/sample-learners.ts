@@ -1,3 +1,6 @@
+import omitBy from 'lodash/omitBy';
+
+import { extractLessonId } from '@/domain/curriculum';
 import { addCalendarDays } from '@/domain/dates';
 import { createLessonProgress } from '@/domain/progress/lesson-progress';
 import { createReviewCard, scheduleCard } from '@/domain/review/scheduling';
@@ -14,7 +17,10 @@ import { RecordWriter } from '@/store/persistence/record-writer';
 import type { Lesson } from '@/types/content';
 import type { LearnerData, Timestamp } from '@/types/learner';
 
-const MID_COURSE_LESSON_INDEX = curriculum.lessons.findIndex(({ id }) => id === 'dictionaries');
+const MID_COURSE_LESSON_ID = 'dictionaries';
+const MID_COURSE_LESSON_INDEX = curriculum.lessons.findIndex(
+  ({ id }) => id === MID_COURSE_LESSON_ID,
+);
 const DAILY_XP_CYCLE = [32, 12, 45, 58, 24, 38, 41];
 const DUE_LESSON_COUNT = 2;
 
@@ -56,10 +62,19 @@ export function createSampleLearner(completedLessonCount: number, now: Timestamp
   return data;
 }
 
+/** A mid-course learner after a content update inserted a lesson among their completed ones. */
+function createUpdatedLearner(now: Timestamp): LearnerData {
+  const data = createSampleLearner(MID_COURSE_LESSON_INDEX + 2, now);
+  delete data.progress[MID_COURSE_LESSON_ID];
+  data.cards = omitBy(data.cards, ({ cardId }) => extractLessonId(cardId) === MID_COURSE_LESSON_ID);
+  return data;
+}
+
 const SAMPLE_LEARNERS: Record<string, (now: Timestamp) => LearnerData> = {
   new: () => toLearnerData(createEmptyCollections()),
   onboarded: (now) => createSampleLearner(0, now),
   'mid-course': (now) => createSampleLearner(MID_COURSE_LESSON_INDEX, now),
+  'content-update': createUpdatedLearner,
   finished: (now) => createSampleLearner(curriculum.lessons.length, now),
 };
 

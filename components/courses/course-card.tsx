@@ -1,42 +1,103 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
+import { CourseScene } from '@/components/ui/course-scene';
 import { Column } from '@/components/ui/layout';
+import { Mascot } from '@/components/ui/mascot';
 import { PixelIcon } from '@/components/ui/pixel-icon';
-import { CARD_PADDING, SPACING } from '@/constants/theme';
+import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCourseAppearance } from '@/hooks/use-course-appearance';
+import { useAppSelector } from '@/hooks/use-store';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { selectLessonToContinue } from '@/store/selectors';
 import type { Course } from '@/types/content';
 
 import { CourseProgressBar } from './course-progress-bar';
 import { useCourseCompletion } from './use-course-completion';
 
-export function CourseCard({ course }: { course: Course }): ReactNode {
+/** A card of this width has room for the course's topics and a taller scene. */
+const WIDE_CARD_WIDTH = 240;
+const BADGE_SIZE = 28;
+const BADGE_MARGIN = 6;
+
+interface CourseCardProps {
+  course: Course;
+  width: number;
+}
+
+export function CourseCard({ course, width }: CourseCardProps): ReactNode {
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { percent } = useCourseCompletion(course.id);
-  const { icon } = useCourseAppearance(course.id);
+  const isCurrent = useAppSelector(
+    (state) => selectLessonToContinue(state)?.courseId === course.id,
+  );
+  const isWide = width >= WIDE_CARD_WIDTH;
   return (
     <BevelPressable
       aria-label={`${course.title}, ${course.topics}, ${percent}% complete`}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+      style={styles.card}
       faceStyle={styles.face}
     >
-      <PixelIcon name={icon} size={56} />
-      <Column gap="xs" isFlexible>
-        <Column gap="none">
-          <AppText variant="strong">{course.title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {course.topics}
+      <View style={styles.scene}>
+        <CourseScene
+          courseId={course.id}
+          height={isWide ? 112 : 96}
+          cropPosition={isCurrent ? 1 : 0.1}
+        >
+          {isCurrent && <Mascot pose="idle" size={48} />}
+        </CourseScene>
+        <View style={styles.order}>
+          <AppText variant="captionStrong" color="onAccent" allowFontScaling={false}>
+            {course.order}
           </AppText>
-        </Column>
+        </View>
+        {percent === 100 && (
+          <View style={styles.award}>
+            <PixelIcon name="crown" size={32} />
+          </View>
+        )}
+      </View>
+      <Column gap="xs" style={styles.details}>
+        <View>
+          <AppText variant="strong">{course.title}</AppText>
+          {isWide && (
+            <AppText variant="caption" color="textSecondary">
+              {course.topics}
+            </AppText>
+          )}
+        </View>
         <CourseProgressBar course={course} />
       </Column>
     </BevelPressable>
   );
 }
 
-const styles = StyleSheet.create({
-  face: { gap: CARD_PADDING, paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.md },
-});
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexGrow: 1 },
+  face: { flexDirection: 'column', alignItems: 'stretch', overflow: 'hidden' },
+  scene: { borderBottomWidth: OUTLINE_WIDTH, borderColor: colors.outline },
+  order: {
+    position: 'absolute',
+    top: BADGE_MARGIN,
+    left: BADGE_MARGIN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADIUS.md - OUTLINE_WIDTH,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.thumb,
+  },
+  award: { position: 'absolute', top: SPACING.xs, right: BADGE_MARGIN },
+  details: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md - OUTLINE_WIDTH,
+    paddingVertical: SPACING.sm,
+  },
+}));

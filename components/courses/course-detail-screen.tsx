@@ -1,59 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { LessonPath } from '@/components/lesson-path/lesson-path';
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
-import { Button } from '@/components/ui/button';
-import { Footer } from '@/components/ui/footer';
-import { GroupedList } from '@/components/ui/grouped-list';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { getCourse, getCourseLessons, getModuleLessons } from '@/domain/curriculum';
-import { calculateCompletion, findFirstUnfinishedLesson } from '@/domain/progress/unlocking';
-import { useAppSelector } from '@/hooks/use-store';
+import { getCourse } from '@/domain/curriculum';
 import { curriculum } from '@/services/curriculum';
-import { selectProgressOverview } from '@/store/selectors';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps, StackParams } from '@/types/navigation';
 
-import { CourseBanner } from './course-banner';
-import { LessonRow } from './lesson-row';
+/** The scroll offset at which the header takes over the course title from the list's banner. */
+const HEADER_TITLE_OFFSET = 160;
 
-export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDetail'>): ReactNode {
-  const course = getCourse(curriculum, route.params.courseId);
-  const progress = useAppSelector(selectProgressOverview);
-  const nextLesson = findFirstUnfinishedLesson(getCourseLessons(curriculum, course.id), progress);
-  const sections = curriculum.modules
-    .filter(({ courseId }) => courseId === course.id)
-    .map(({ id, order, title }) => {
-      const lessons = getModuleLessons(curriculum, id);
-      const { completedCount, totalCount } = calculateCompletion(lessons, progress);
-      return {
-        title: `Module ${order} · ${title}`,
-        detail: `${completedCount}/${totalCount}`,
-        items: lessons,
-      };
-    });
+export function CourseDetailScreen({ route }: ScreenProps<'CourseDetail'>): ReactNode {
+  return <CourseDetail key={route.params.courseId} {...route.params} />;
+}
 
+function CourseDetail({ courseId, completedLessonId }: StackParams['CourseDetail']): ReactNode {
+  const course = getCourse(curriculum, courseId);
+  const [isBannerHidden, setIsBannerHidden] = useState(false);
   return (
     <Screen>
       <Header
-        title={`Course ${course.order}`}
+        title={isBannerHidden ? course.title : `Course ${course.order}`}
         leading={<BackButton />}
         trailing={<SearchButton />}
       />
-      <GroupedList
-        key={course.id}
-        banner={<CourseBanner course={course} />}
-        sections={sections}
-        renderItem={(lesson) => <LessonRow lesson={lesson} progress={progress} />}
+      <LessonPath
+        course={course}
+        completedLessonId={completedLessonId}
+        onScroll={(offset) => setIsBannerHidden(offset > HEADER_TITLE_OFFSET)}
       />
-      {nextLesson && (
-        <Footer>
-          <Button
-            label={`Next: ${nextLesson.title}`}
-            tone="primary"
-            onPress={() => navigation.navigate('Lesson', { lessonId: nextLesson.id })}
-          />
-        </Footer>
-      )}
     </Screen>
   );
 }

@@ -1,34 +1,47 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SearchButton } from '@/components/navigation/header-buttons';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { calculateCourseGrid } from '@/domain/course-grid';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { curriculum } from '@/services/curriculum';
 
 import { CourseCard } from './course-card';
 
+const CELL_PADDING = SPACING.md / 2;
+
 export function CoursesScreen(): ReactNode {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [listWidth, updateListWidth] = useLayoutSize('width', windowWidth);
+  const { columnCount, cardWidth, margin } = calculateCourseGrid(listWidth, fontScale);
   return (
     <Screen>
       <Header title="Courses" trailing={<SearchButton />} />
-      <FlashList
-        data={curriculum.courses}
-        keyExtractor={(course) => course.id}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <CourseCard course={item} />
-          </View>
-        )}
-        contentContainerStyle={styles.list}
-      />
+      <View onLayout={updateListWidth} style={styles.list}>
+        <FlashList
+          data={curriculum.courses}
+          numColumns={columnCount}
+          keyExtractor={(course) => course.id}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>
+              <CourseCard course={item} width={cardWidth} />
+            </View>
+          )}
+          contentContainerStyle={{
+            paddingHorizontal: margin - CELL_PADDING,
+            paddingVertical: SPACING.lg - CELL_PADDING,
+          }}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: SPACING.lg },
-  item: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  list: { flex: 1 },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useCourseCompletion } from '@/components/courses/use-course-completion';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/layout';
 import { PixelIcon } from '@/components/ui/pixel-icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -25,6 +27,7 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
   const progress = useAppSelector(selectProgressOverview)[lesson.id];
   const course = getCourse(curriculum, lesson.courseId);
   const { icon } = useCourseAppearance(course.id);
+  const { percent } = useCourseCompletion(course.id);
   const isStarted = progress?.state === 'in_progress';
   const stepIndex = getStepIndex(lesson, progress?.currentStepId ?? null);
   return (
@@ -35,9 +38,14 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
           <AppText
             variant="label"
             color="textSecondary"
-          >{`${course.title} · Lesson\u00a0${lesson.order}`}</AppText>
+          >{`${course.title}\u00a0· ${percent}%`}</AppText>
           <AppText variant="heading">{lesson.title}</AppText>
         </Column>
+        <IconButton
+          label={`${course.title}, ${percent}% complete, see all lessons`}
+          icon="map-outline"
+          onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+        />
       </Row>
       {isStarted && (
         <ProgressBar
@@ -59,7 +67,12 @@ function CurriculumCompleteCard(): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Card color="rewardSurface">
-      <AppText variant="heading">You’ve finished every lesson!</AppText>
+      <Row>
+        <PixelIcon name="trophy" size={48} />
+        <Column isFlexible>
+          <AppText variant="heading">You’ve finished every lesson!</AppText>
+        </Column>
+      </Row>
       <AppText variant="bodySmall" color="textSecondary">
         Keep it fresh with your flashcards, and build something of your own.
       </AppText>

@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { SPACING } from '@/constants/theme';
 import { sumDayXp } from '@/domain/rewards/activity';
@@ -14,18 +17,24 @@ import { selectDueCards, selectSettings, selectTodayActivity } from '@/store/sel
 export function DailyGoalCard(): ReactNode {
   const today = useAppSelector(selectTodayActivity);
   const { dailyGoalXp } = useAppSelector(selectSettings);
-  const todayXp = sumDayXp(today);
+  const { isGoalMet } = today;
+  // A met goal stays met when `dailyGoalXp` rises, so the fraction would contradict the title.
+  const xpText = isGoalMet ? `${sumDayXp(today)}` : `${sumDayXp(today)}/${dailyGoalXp}`;
+  const title = isGoalMet ? 'Goal met' : 'Daily goal';
   return (
-    <Card style={styles.card}>
-      <AppText variant="label" color="textSecondary" isCentered>
-        {today.isGoalMet ? 'Goal met' : 'Daily goal'}
-      </AppText>
+    <Card color={isGoalMet ? 'successSurface' : 'surface'} style={styles.card}>
+      <Row gap="xs">
+        {isGoalMet && <Icon name="checkmark-circle" size={15} color="successText" />}
+        <AppText variant="label" color={isGoalMet ? 'successText' : 'textSecondary'}>
+          {title}
+        </AppText>
+      </Row>
       <ProgressRing
-        label={`Daily goal: ${todayXp}/${dailyGoalXp} XP`}
-        fraction={today.isGoalMet ? 1 : todayXp / dailyGoalXp}
+        label={`${title}: ${xpText} XP`}
+        fraction={isGoalMet ? 1 : sumDayXp(today) / dailyGoalXp}
       >
-        <AppText variant="heading" allowFontScaling={false} isCentered>
-          {`${todayXp}/${dailyGoalXp}\n`}
+        <AppText variant="button" allowFontScaling={false} isCentered>
+          {`${xpText}\n`}
           <AppText variant="caption" color="textSecondary" allowFontScaling={false}>
             XP
           </AppText>
@@ -43,9 +52,12 @@ export function DueCardsCard(): ReactNode {
       <AppText variant="label" color="textSecondary" isCentered>
         Cards due
       </AppText>
-      <AppText variant="numeral" isScaleCapped>
-        {dueCardCount}
-      </AppText>
+      <Row gap="sm">
+        <PixelIcon name="cards" size={40} isLocked={dueCardCount === 0} />
+        <AppText variant="display" isScaleCapped>
+          {dueCardCount}
+        </AppText>
+      </Row>
       <Button
         label="Review"
         isCompact
@@ -58,7 +70,7 @@ export function DueCardsCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,

@@ -5,9 +5,9 @@ import { SearchButton } from '@/components/navigation/header-buttons';
 import { AppText } from '@/components/ui/app-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { sumDayXp } from '@/domain/rewards/activity';
@@ -38,7 +38,7 @@ export function HomeBanner(): ReactNode {
           Snakelet
         </AppText>
         <Card accessible role="group" aria-label={`Streak ${streak}`} style={styles.streak}>
-          <Icon name={today.events.length > 0 ? 'flame' : 'flame-outline'} color="flame" />
+          <PixelIcon name="flame" size={24} isLocked={today.events.length === 0} />
           <AppText variant="strong" isScaleCapped>
             {streak}
           </AppText>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
@@ -15,11 +15,7 @@ export function LevelCard(): ReactNode {
   return (
     <Card>
       <Row>
-        <IconTile accentColor={colors.reward} size={44}>
-          <AppText aria-hidden variant="heading" color="onAccent" allowFontScaling={false}>
-            {level}
-          </AppText>
-        </IconTile>
+        <PixelIcon name="star" size={48} />
         <Column gap="sm" isFlexible>
           <Row gap="none" isJustified shouldWrap>
             <AppText variant="strong">{`Level ${level}`}</AppText>

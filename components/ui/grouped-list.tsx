@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,7 +21,6 @@ type ListEntry<Item> =
 interface GroupedListProps<Item> {
   sections: ListSection<Item>[];
   renderItem: (item: Item) => ReactNode;
-  banner?: ReactElement;
 }
 
 function flattenSection<Item extends { id: string }>(
@@ -41,7 +40,6 @@ function flattenSection<Item extends { id: string }>(
 export function GroupedList<Item extends { id: string }>({
   sections,
   renderItem,
-  banner,
 }: GroupedListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -49,7 +47,6 @@ export function GroupedList<Item extends { id: string }>({
       data={sections.flatMap(flattenSection)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
-      ListHeaderComponent={banner}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -16,7 +16,6 @@ interface ListRowProps {
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
-  isHighlighted?: boolean;
 }
 
 export function ListRow({
@@ -27,7 +26,6 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
-  isHighlighted = false,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   return (
@@ -35,11 +33,7 @@ export function ListRow({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.row,
-        isHighlighted && styles.highlighted,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {leading}
       <Column gap="none" isFlexible>
@@ -66,6 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  highlighted: { backgroundColor: colors.surfaceSelected },
   pressed: { backgroundColor: colors.track },
 }));

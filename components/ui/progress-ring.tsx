@@ -8,8 +8,8 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { getProgressAccessibilityProps } from './progress-accessibility';
 
-const RING_SIZE = 104;
-const STROKE_WIDTH = 11;
+const RING_SIZE = 100;
+const STROKE_WIDTH = 10;
 const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const CIRCLE_PROPS = {

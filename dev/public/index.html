@@ -18,6 +18,7 @@
       <a href="?learner=new">A fresh install</a>
       <a href="?learner=onboarded">A learner who has just onboarded</a>
       <a href="?learner=mid-course">A mid-course learner</a>
+      <a href="?learner=content-update">A learner after a content update</a>
       <a href="?learner=finished">A finished learner</a>
       <h2>Simulate</h2>
       <label><input type="checkbox" value="notifications" /> Denied notifications</label>

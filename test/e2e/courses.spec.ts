@@ -8,12 +8,11 @@ test('a new learner completes the first module', async ({ app }) => {
   await app.press('Continue', 'Continue', 'Start learning');
   await app.press(/^Python Basics/);
   for (const lesson of curriculum.lessons.filter(({ moduleId }) => moduleId === 'first-programs')) {
-    await app.press(`Next: ${lesson.title}`);
+    await app.press(new RegExp(`^${lesson.title}, Ready to start`));
     await app.finishLesson(lesson.id);
     await app.press('Continue');
   }
-  await expect(app.getText('5/5')).toBeVisible();
-  await expect(app.getButton('Next: Variables')).toBeVisible();
+  await expect(app.getButton(/^Variables, Ready to start/)).toBeInViewport();
 });
 
 for (const course of curriculum.courses) {
@@ -25,14 +24,36 @@ for (const course of curriculum.courses) {
     await app.finishLesson(lesson.id);
     await expect(app.getHeading('Lesson complete!')).toBeVisible();
     await app.press('Continue');
-    await expect(app.getButton(`${lesson.title}, Completed`)).toBeVisible();
+    await expect(app.getButton(`${lesson.title}, Completed · no mistakes`)).toBeVisible();
   });
 }
+
+test('a course opens at the current lesson', async ({ app }) => {
+  await app.open('learner=mid-course');
+  await app.press(/^Data Structures/);
+  await expect(app.getButton(/^Dictionaries, Ready to start/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a course keeps its scroll position behind the preview of a locked lesson', async ({
+  app,
+}) => {
+  await app.open('learner=mid-course');
+  await app.press(/^Data Structures/, /^Missing keys, Locked/, 'Close preview');
+  await app.waitUntilSettled();
+  await expect(app.getButton(/^Missing keys, Locked/)).toBeInViewport();
+});
+
+test('a finished course leads to the next one', async ({ app }) => {
+  await app.open('learner=mid-course');
+  await app.openTab('Courses');
+  await app.press(/^Control Flow/, 'Next course');
+  await expect(app.getButton(/^Dictionaries, Ready to start/)).toBeInViewport();
+});
 
 test('Home continues the lesson that was last worked on', async ({ app }) => {
   await app.open('learner=mid-course');
   await app.openTab('Courses');
-  await app.press(/^Object-Oriented/, 'Next: Objects everywhere', 'Continue');
+  await app.press(/^Object-Oriented/, /^Objects everywhere/, 'Continue');
   await app.restart();
   await expect(app.getText('Objects everywhere')).toBeVisible();
   await app.press('Continue');

@@ -12,7 +12,7 @@ test('Lesson complete lists the XP, the new cards and the achievement', async ({
 test('a replay awards 20% of the XP and adds no cards', async ({ app }) => {
   await app.open();
   await app.finishFirstLesson();
-  await app.press('Continue', 'Your first program, Completed');
+  await app.press('Continue', /^Your first program, Completed/);
   await app.finishLesson('first-program');
   await expect(app.getGroup('+8 replay XP')).toBeVisible();
   await expect(app.getGroup('0 new cards')).toBeVisible();

@@ -36,7 +36,7 @@ test.describe('after meeting a goal of 10 XP on Monday', () => {
     page,
   }) => {
     await app.press('Close lesson', 'Back');
-    await expect(app.getProgressBar('Daily goal: 10/10 XP')).toBeVisible();
+    await expect(app.getProgressBar('Goal met: 10 XP')).toBeVisible();
     await page.clock.fastForward('15:00:00');
     await expect(app.getProgressBar('Daily goal: 0/10 XP')).toBeVisible();
     await expect(app.getGroup('Streak 1')).toBeVisible();

@@ -1,4 +1,4 @@
-import { ACCENT_COLORS, DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
+import { ACCENT_COLORS, DARK_COLORS, GROUND_COLORS, LIGHT_COLORS } from '@/constants/colors';
 
 const PAGE_SURFACES = [
   'background',
@@ -64,4 +64,15 @@ it.each([
     ),
   );
   expect(pairs.filter(({ contrast }) => contrast < 4.5)).toEqual([]);
+});
+
+it.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('keeps a text contrast of 4.5 on every %s ground', (themeName, { text, textSecondary }) => {
+  const groundColors = Object.values(GROUND_COLORS).flatMap((ground) => ground[themeName]);
+  const failingColors = groundColors.filter((groundColor) =>
+    [text, textSecondary].some((textColor) => calculateContrast(textColor, groundColor) < 4.5),
+  );
+  expect(failingColors).toEqual([]);
 });
