@@ -17,7 +17,10 @@ function loadStore({ storage, generateId }: Services): Promise<LoadOutcome> {
   return openStore(storage, { curriculum, loadLessonContent, generateId }).then(
     (store) => ({ store }),
     (error) => ({
-      failure: error instanceof NewerFormatError ? 'newer_format' : 'storage_unavailable',
+      failure: {
+        kind: error instanceof NewerFormatError ? 'newer_format' : 'storage_unavailable',
+        error,
+      },
     }),
   );
 }

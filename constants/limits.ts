@@ -10,3 +10,6 @@ export const MAX_SNIPPET_TITLE_LENGTH = 60;
 export const MIN_CODE_FONT_SIZE = 12;
 export const MAX_CODE_FONT_SIZE = 22;
 export const DEFAULT_CODE_FONT_SIZE = 15;
+
+/** The oldest Chrome and Android System WebView that Pyodide supports. */
+export const MIN_CHROME_VERSION = 112;

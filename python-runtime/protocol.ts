@@ -86,6 +86,10 @@ export const appMessageSchema = z.discriminatedUnion('type', [
 
 /** From the page, or from the worker through the page, to the app. */
 export const runtimeMessageSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('environment'),
+    environment: z.object({ userAgent: z.string(), hasWebAssembly: z.boolean() }),
+  }),
   z.object({ type: z.literal('pageLoaded') }),
   z.object({ type: z.literal('chunkReceived') }),
   z.object({ type: z.literal('ready') }),

@@ -118,6 +118,19 @@ export interface RunResult {
   durationMs: number;
 }
 
+/** What the runtime page reports about its engine. */
+export interface PageEnvironment {
+  userAgent: string;
+  hasWebAssembly: boolean;
+}
+
+export interface RunnerFailure {
+  /** The technical cause. */
+  reason: string;
+  /** Null when the failure preceded the page's report. */
+  environment: PageEnvironment | null;
+}
+
 export interface PythonRunner {
   /** Loads the interpreter. Idempotent; after a failure it retries. */
   start(): Promise<'ready' | 'failed'>;
@@ -127,6 +140,8 @@ export interface PythonRunner {
   submitInput(line: string | null): void;
   stop(): void;
   getState(): RunnerState;
+  /** The latest failed start or crash. */
+  getFailure(): RunnerFailure | null;
   /** Calls `listener` on each state change and returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }

@@ -1,17 +1,47 @@
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
+import { TechnicalDetails } from '@/components/ui/technical-details';
+import { findStartFailureCause, type StartFailureCause } from '@/domain/start-failure';
 import { useServices } from '@/hooks/use-services';
 
 import { PYTHON_FAILURE_MESSAGE } from './run-messages';
 
+const CAUSE_MESSAGES: Record<StartFailureCause, string> = {
+  lockdown_mode:
+    'Lockdown Mode is blocking it. In the Settings app, open Privacy & Security › Lockdown Mode › Configure Web Browsing, and switch Snakelet off.',
+  outdated_web_view:
+    'Android System WebView is too old. Update it and Google Chrome in the Play Store, then open Snakelet again.',
+};
+
+/** The notice also appears in a footer, which must leave room for its buttons. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.6;
+
 export function PythonFailureNotice(): ReactNode {
   const { pythonRunner } = useServices();
+  const { height } = useWindowDimensions();
+  const failure = useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getFailure);
+  if (!failure) return null;
+
+  const { reason, environment } = failure;
+  const cause = environment && findStartFailureCause(environment);
   return (
-    <Notice
-      tone="error"
-      message={PYTHON_FAILURE_MESSAGE}
-      action={{ label: 'Retry', onPress: () => pythonRunner.start() }}
-    />
+    <ScrollView
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
+    >
+      <Notice tone="error" message={PYTHON_FAILURE_MESSAGE}>
+        {cause && <AppText variant="caption">{CAUSE_MESSAGES[cause]}</AppText>}
+        <TechnicalDetails
+          text={environment ? `${reason}\n\n${environment.userAgent}` : reason}
+          trailing={<Chip label="Retry" onPress={() => pythonRunner.start()} />}
+        />
+      </Notice>
+    </ScrollView>
   );
 }

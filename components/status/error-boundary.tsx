@@ -1,23 +1,22 @@
 import { Component, type ReactNode } from 'react';
 
-import { RecoveryScreen } from './recovery-screen';
+import { RecoveryScreen, type AppFailure } from './recovery-screen';
 
 interface ErrorBoundaryState {
-  hasError: boolean;
+  failure: AppFailure | null;
 }
 
 /** Retrying remounts the children, which restarts navigation and keeps the store above. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
-  state: ErrorBoundaryState = { hasError: false };
+  state: ErrorBoundaryState = { failure: null };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { failure: { kind: 'render_error', error } };
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return (
-      <RecoveryScreen failure="render_error" onRetry={() => this.setState({ hasError: false })} />
-    );
+    const { failure } = this.state;
+    if (!failure) return this.props.children;
+    return <RecoveryScreen failure={failure} onRetry={() => this.setState({ failure: null })} />;
   }
 }

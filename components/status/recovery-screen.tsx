@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen, ScreenBody } from '@/components/ui/screen';
+import { TechnicalDetails } from '@/components/ui/technical-details';
 
 const FAILURES = {
   render_error: {
@@ -22,7 +23,15 @@ const FAILURES = {
   },
 };
 
-export type AppFailure = keyof typeof FAILURES;
+export interface AppFailure {
+  kind: keyof typeof FAILURES;
+  error: unknown;
+}
+
+/** On Hermes, a stack starts with the error's name and message. */
+function formatError(error: unknown): string {
+  return error instanceof Error && error.stack ? error.stack : String(error);
+}
 
 export function RecoveryScreen({
   failure,
@@ -36,8 +45,9 @@ export function RecoveryScreen({
     <Screen>
       <Header title="Snakelet" />
       <ScreenBody hasBottomInset>
-        <EmptyState pose="worried" {...FAILURES[failure]}>
+        <EmptyState pose="worried" {...FAILURES[failure.kind]}>
           <Button label="Try again" tone="primary" onPress={onRetry} />
+          <TechnicalDetails text={formatError(failure.error)} />
         </EmptyState>
       </ScreenBody>
     </Screen>

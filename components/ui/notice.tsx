@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 import { Card } from './card';
 import { Chip } from './chip';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 
 const NOTICE_TONES = {
   info: { surface: 'rewardSurface', icon: 'information-circle', iconColor: 'text' },
@@ -21,10 +21,12 @@ export interface NoticeProps {
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Shown below the message, at full width. */
+  children?: ReactNode;
 }
 
 /** An inline message, announced when it appears. */
-export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode {
+export function Notice({ tone, message, icon, action, children }: NoticeProps): ReactNode {
   const appearance = NOTICE_TONES[tone];
   useAnnouncement(message);
   return (
@@ -36,6 +38,11 @@ export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode 
         </AppText>
       </Row>
       {action && <Chip {...action} />}
+      {children && (
+        <Column gap="sm" style={styles.fullWidth}>
+          {children}
+        </Column>
+      )}
     </Card>
   );
 }
@@ -52,4 +59,5 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, flexBasis: 180 },
   message: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

@@ -47,7 +47,7 @@ export async function launchHeadlessRunner(
 
   if ((await runner.start()) === 'failed') {
     await close();
-    throw new Error(`The Python runtime failed to start: ${runner.getFailureReason()}`);
+    throw new Error(`The Python runtime failed to start: ${runner.getFailure()?.reason}`);
   }
   return { runner, close };
 }

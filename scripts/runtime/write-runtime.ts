@@ -18,12 +18,20 @@ import {
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:";
 
+/** The WebView that Android 7 was released with. */
+const OLDEST_WEB_VIEW_TARGET = 'chrome51';
+
 async function buildPage(): Promise<string> {
+  const environmentScript = await bundleScript(
+    path.join(SOURCE_DIRECTORY, 'page/report-environment.ts'),
+    [OLDEST_WEB_VIEW_TARGET],
+  );
   const script = await bundleScript(path.join(SOURCE_DIRECTORY, 'page/main.ts'));
   const html = [
     '<!doctype html><html><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
-    `</head><body><script>${script}</script></body></html>`,
+    `</head><body><script>${environmentScript}</script>`,
+    `<script>${script}</script></body></html>`,
   ].join('');
   return JSON.stringify({ html });
 }

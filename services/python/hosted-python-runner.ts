@@ -1,5 +1,11 @@
 import type { AppMessage } from '@/python-runtime/protocol';
-import type { PythonRunner, RunnerState, RunOptions, RunResult } from '@/types/python';
+import type {
+  PythonRunner,
+  RunnerFailure,
+  RunnerState,
+  RunOptions,
+  RunResult,
+} from '@/types/python';
 
 import { ActiveRun } from './active-run';
 import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from './run-timeouts';
@@ -23,7 +29,7 @@ export class HostedPythonRunner implements PythonRunner {
   private connection: RuntimeConnection | null = null;
   private activeRun: ActiveRun | null = null;
   private watchdogTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureReason: string | null = null;
+  private failure: RunnerFailure | null = null;
 
   constructor(
     private readonly host: RuntimeHost,
@@ -72,10 +78,7 @@ export class HostedPythonRunner implements PythonRunner {
     if (run?.phase === 'executing') this.openConnection();
   };
 
-  /** The technical cause of the latest failed start or crash. */
-  getFailureReason(): string | null {
-    return this.failureReason;
-  }
+  getFailure = (): RunnerFailure | null => this.failure;
 
   /** Closes the page and cancels all timers. */
   dispose(): void {
@@ -98,13 +101,13 @@ export class HostedPythonRunner implements PythonRunner {
         this.sendQueuedRun();
       },
       onRunMessage: (message) => this.receiveRunMessage(message),
-      onFailure: (reason) => this.recoverFromFailure(reason),
+      onFailure: (failure) => this.recoverFromFailure(failure),
     });
     this.setState('starting');
   }
 
-  private recoverFromFailure(reason: string): void {
-    this.failureReason = reason;
+  private recoverFromFailure(failure: RunnerFailure): void {
+    this.failure = failure;
     if (this.state === 'ready') {
       this.takeActiveRun()?.abort('crashed');
       this.openConnection();

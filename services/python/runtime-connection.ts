@@ -4,6 +4,7 @@ import {
   type AssetName,
   type RuntimeMessage,
 } from '@/python-runtime/protocol';
+import type { PageEnvironment, RunnerFailure } from '@/types/python';
 
 import type { RuntimeHost, RuntimePage } from './runtime-host';
 
@@ -14,14 +15,14 @@ const ASSET_CHUNK_LENGTH = 768 * 1024;
 
 export type RunMessage = Exclude<
   RuntimeMessage,
-  { type: 'pageLoaded' | 'chunkReceived' | 'ready' | 'fatalError' }
+  { type: 'environment' | 'pageLoaded' | 'chunkReceived' | 'ready' | 'fatalError' }
 >;
 
 export interface ConnectionListener {
   onReady(): void;
   onRunMessage(message: RunMessage): void;
   /** The connection has closed itself. */
-  onFailure(reason: string): void;
+  onFailure(failure: RunnerFailure): void;
 }
 
 /** The lifetime of one page: loads it, boots its interpreter and validates its messages. */
@@ -30,6 +31,7 @@ export class RuntimeConnection {
   private readonly startTimer: ReturnType<typeof setInterval>;
   private onChunkReceived: (() => void) | null = null;
   private onPageLoaded: (() => void) | null = null;
+  private environment: PageEnvironment | null = null;
   private isClosed = false;
 
   constructor(
@@ -66,7 +68,7 @@ export class RuntimeConnection {
   private fail(reason: string): void {
     if (this.isClosed) return;
     this.close();
-    this.listener.onFailure(reason);
+    this.listener.onFailure({ reason, environment: this.environment });
   }
 
   private receiveText(text: string): void {
@@ -79,6 +81,9 @@ export class RuntimeConnection {
     }
 
     switch (message.type) {
+      case 'environment':
+        this.environment = message.environment;
+        return;
       case 'pageLoaded':
         return this.markPageLoaded();
       case 'chunkReceived':

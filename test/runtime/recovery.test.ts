@@ -51,7 +51,7 @@ it.each(['worker', 'interpreter', 'stdlib'])(
   async (name) => {
     corruptAssetName = name;
     expect(await runner.start()).toBe('failed');
-    expect(runner.getFailureReason()).not.toContain('Start-up exceeded');
+    expect(runner.getFailure().reason).not.toContain('Start-up exceeded');
   },
 );
 
@@ -60,4 +60,31 @@ it('starts on a retry after a failed start', async () => {
   await runner.start();
   corruptAssetName = null;
   expect(await runner.start()).toBe('ready');
+});
+
+describe('in an unsuitable engine', () => {
+  /** Starts a runner on the page with its first `searchText` replaced, and returns the failure. */
+  async function startOnEditedPage(searchText, replacementText) {
+    const html = (await readPageHtml()).replace(searchText, replacementText);
+    const { openPage, close } = await launchEngine(html);
+    runner = new HostedPythonRunner({ openPage, readAsset: readBuiltAsset });
+    await runner.start();
+    await close();
+    return runner.getFailure();
+  }
+
+  it('reports that WebAssembly is missing', async () => {
+    const bodyStart = '<body><script>delete window.WebAssembly</script>';
+    expect(await startOnEditedPage('<body>', bodyStart)).toMatchObject({
+      reason: 'WebAssembly is not available',
+      environment: { hasWebAssembly: false },
+    });
+  });
+
+  it('reports the user agent when the main script cannot be parsed', async () => {
+    expect(await startOnEditedPage('</script></body>', '?.?</script></body>')).toMatchObject({
+      reason: expect.stringMatching(/error/i),
+      environment: { userAgent: expect.stringContaining('AppleWebKit') },
+    });
+  });
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from '@/test/e2e/support/app-driver';
 
+import { FAILURE_STATES } from './failure-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
 import { navigateFromTab, type ScreenState } from './screen-state';
@@ -74,6 +75,7 @@ const REVIEW_STATES: Record<string, ScreenState> = {
 /** Every screen and state, for screenshots and the accessibility audit. */
 export const SCREEN_STATES = {
   ...NAVIGATION_STATES,
+  ...FAILURE_STATES,
   ...LESSON_STATES,
   ...PLAYGROUND_STATES,
   ...REVIEW_STATES,

@@ -1,4 +1,11 @@
-import type { OutputChunk, PythonRunner, RunnerState, RunOptions, RunResult } from '@/types/python';
+import type {
+  OutputChunk,
+  PythonRunner,
+  RunnerFailure,
+  RunnerState,
+  RunOptions,
+  RunResult,
+} from '@/types/python';
 
 export interface FakeRunCall {
   code: string;
@@ -46,6 +53,8 @@ export class FakePythonRunner implements PythonRunner {
   defaultScript: FakeRunScript = {};
   /** How each start ends. Assign a promise to hold the runner in the `starting` state. */
   startResult: 'ready' | 'failed' | Promise<'ready' | 'failed'> = 'ready';
+  /** What a failed start reports. */
+  failure: RunnerFailure = { reason: 'Simulated start failure', environment: null };
 
   private readonly scripts: FakeRunScript[] = [];
   private readonly listeners = new Set<() => void>();
@@ -59,6 +68,8 @@ export class FakePythonRunner implements PythonRunner {
   }
 
   getState = (): RunnerState => this.state;
+
+  getFailure = (): RunnerFailure | null => (this.state === 'failed' ? this.failure : null);
 
   setState(state: RunnerState): void {
     if (state === this.state) return;

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { createAndroidUserAgent, IPHONE_USER_AGENT } from '@/test/fixtures/user-agents';
+import { FakePythonRunner } from '@/test/support/fake-python-runner';
 import { MemoryStorage } from '@/test/support/memory-storage';
 import { createLearnerStorage, renderApp } from '@/test/support/render-app';
 
-import { openFirstExercise, pressButtons } from './learner-actions';
+import { openFirstExercise, openTab, pressButtons } from './learner-actions';
 import { changeAppState, getAnnouncements } from './system-events';
 
 jest.mock('expo-splash-screen');
@@ -13,14 +15,58 @@ function FailingCodeInput() {
   throw new Error('Simulated render error');
 }
 
-it('recovers from a render error with the progress intact', async () => {
-  await renderApp({ CodeInput: FailingCodeInput });
-  await openFirstExercise();
-  // React logs each error that a boundary catches.
-  console.error.mockClear();
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await pressButtons('Try again');
-  expect(screen.getByLabelText('Daily goal: 5/20 XP')).toBeOnTheScreen();
+describe('after a render error', () => {
+  beforeEach(async () => {
+    await renderApp({ CodeInput: FailingCodeInput });
+    await openFirstExercise();
+    // React logs each error that a boundary catches.
+    console.error.mockClear();
+  });
+
+  it('shows the error as selectable text on Details', async () => {
+    await pressButtons('Details');
+    expect(screen.getByText(/^Error: Simulated render error/)).toHaveProp('selectable', true);
+  });
+
+  it('recovers with the progress intact', async () => {
+    await pressButtons('Try again');
+    expect(screen.getByLabelText('Daily goal: 5/20 XP')).toBeOnTheScreen();
+  });
+});
+
+describe('when Python cannot start', () => {
+  async function openPlaygroundWithFailure(environment) {
+    const pythonRunner = new FakePythonRunner();
+    pythonRunner.startResult = 'failed';
+    pythonRunner.failure = { reason: 'CompileError: invalid opcode', environment };
+    await renderApp({ pythonRunner });
+    await openTab('Playground');
+  }
+
+  it('says how to exempt the app from Lockdown Mode', async () => {
+    await openPlaygroundWithFailure({ userAgent: IPHONE_USER_AGENT, hasWebAssembly: false });
+    expect(screen.getByText(/^Lockdown Mode .* Configure Web Browsing/)).toBeOnTheScreen();
+  });
+
+  it('says where to update an old WebView', async () => {
+    await openPlaygroundWithFailure({
+      userAgent: createAndroidUserAgent(90),
+      hasWebAssembly: true,
+    });
+    expect(screen.getByText(/^Android System WebView .* Play Store/)).toBeOnTheScreen();
+  });
+
+  it('shows only the specified message without evidence of a cause', async () => {
+    await openPlaygroundWithFailure(null);
+    expect(screen.getByText('Python could not start. Restart the app.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Lockdown|WebView|CompileError/)).not.toBeOnTheScreen();
+  });
+
+  it('shows the reason and the user agent on Details', async () => {
+    await openPlaygroundWithFailure({ userAgent: 'Mozilla/5.0', hasWebAssembly: true });
+    await pressButtons('Details');
+    expect(screen.getByText(/^CompileError: invalid opcode Mozilla\/5\.0/)).toBeOnTheScreen();
+  });
 });
 
 describe('when storage cannot be opened', () => {
@@ -33,6 +79,11 @@ describe('when storage cannot be opened', () => {
   it('replaces the splash screen with a message', () => {
     expect(SplashScreen.hide).toHaveBeenCalled();
     expect(screen.getByText('Your data couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  it('shows the error on Details', async () => {
+    await pressButtons('Details');
+    expect(screen.getByText(/^Error: Database is locked/)).toBeOnTheScreen();
   });
 
   it('loads the data on "Try again"', async () => {
