@@ -15,6 +15,7 @@ import { ProfileScreen } from '@/components/profile/profile-screen';
 import { ReviewScreen } from '@/components/review/review-screen';
 import { SearchScreen } from '@/components/search/search-screen';
 import { LicensesScreen } from '@/components/settings/licenses-screen';
+import { PrivacyScreen } from '@/components/settings/privacy-screen';
 import { SettingsScreen } from '@/components/settings/settings-screen';
 import { StepThroughScreen } from '@/components/step-through/step-through-screen';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
@@ -78,6 +79,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
             />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
           </>
         ) : (

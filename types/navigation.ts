@@ -33,6 +33,7 @@ export type StackParams = {
   StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
   Search: undefined;
   Settings: undefined;
+  Privacy: undefined;
   Licenses: undefined;
 };
 

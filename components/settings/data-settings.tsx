@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/layout';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { PRIVACY_HEADLINE, PRIVACY_SUMMARY } from '@/constants/privacy-statement';
 import { SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -64,8 +65,7 @@ export function DataSettings(): ReactNode {
       <Row style={styles.privacy}>
         <Icon name="shield-checkmark" size={22} color="textSecondary" />
         <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
-          Nothing leaves this phone. Snakelet has no account, no ads and no analytics, and it never
-          uses the network. There is no cloud backup, so removing the app removes your data.
+          {`${PRIVACY_HEADLINE}. ${PRIVACY_SUMMARY}`}
         </AppText>
       </Row>
       <ConfirmDialog

@@ -49,6 +49,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <DataSettings />
         <ListGroup>
           <ListRow
+            label="Privacy"
+            title="Privacy"
+            leading={<Icon name="shield-checkmark-outline" />}
+            trailing={<Icon name="chevron-forward" />}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
             label="Open-source licences"
             title="Open-source licences"
             leading={<Icon name="document-text-outline" />}

@@ -47,6 +47,7 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
   'achievement-locked': { performActions: navigateFromTab('Profile', 'Well organised, locked') },
   settings: { performActions: navigateFromTab('Profile', 'Settings') },
   'settings-delete': { performActions: navigateFromTab('Profile', 'Settings', 'Delete all data') },
+  privacy: { performActions: navigateFromTab('Profile', 'Settings', 'Privacy') },
   licenses: { performActions: navigateFromTab('Profile', 'Settings', 'Open-source licences') },
   'storage-write-failure': {
     performActions: async (app) => {

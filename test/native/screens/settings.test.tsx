@@ -37,3 +37,10 @@ it('lists the open-source licences', async () => {
   await pressButtons('Open-source licences');
   expect(screen.getAllByLabelText(/ MIT$/)[0]).toBeOnTheScreen();
 });
+
+it('opens the full privacy statement', async () => {
+  await renderApp();
+  await openSettings();
+  await pressButtons('Privacy');
+  expect(screen.getByRole('heading', { name: 'Deleting your data' })).toBeOnTheScreen();
+});
