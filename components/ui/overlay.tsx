@@ -36,8 +36,12 @@ export function Overlay({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
   // react-native-animatable treats a duration of 0 as unset.
-  const durationMs = useReducedMotion() ? 1 : DURATION_MS.medium;
+  const durationMs = isMotionReduced ? 1 : DURATION_MS.medium;
+  // The modal renders again when its content has left. A backdrop that was still fading would
+  // flash then, because JavaScript learns a native animation's value only when it ends.
+  const backdropExitDurationMs = isMotionReduced ? 1 : DURATION_MS.fast;
   return (
     <ReactNativeModal
       aria-label={title}
@@ -50,7 +54,10 @@ export function Overlay({
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
-      backdropTransitionOutTiming={durationMs}
+      backdropTransitionOutTiming={backdropExitDurationMs}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      hideModalContentWhileAnimating
       customBackdrop={<View style={[styles.fill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={0.6}
       deviceWidth={frame.width}

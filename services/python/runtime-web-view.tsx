@@ -33,6 +33,10 @@ export function RuntimeWebView({ webViewRef, listener }: RuntimeWebViewProps): R
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isInitialPage}
         useSharedProcessPool={false}
+        // Pyodide avoids a WebKit crash only when the user agent names an iPhone or an iPad.
+        contentMode="mobile"
+        // Otherwise each window that opens or closes restores the status bar style of mount time.
+        autoManageStatusBarEnabled={false}
         onMessage={(event) => listener.onMessage(event.nativeEvent.data)}
         onError={listener.onTerminated}
         onContentProcessDidTerminate={listener.onTerminated}

@@ -52,6 +52,14 @@ describe('after start()', () => {
     });
   });
 
+  it('requests the mobile user agent, also on an iPad', () => {
+    expect(getWebView().props.contentMode).toBe('mobile');
+  });
+
+  it('leaves the status bar to the app', () => {
+    expect(getWebView().props.autoManageStatusBarEnabled).toBe(false);
+  });
+
   it('hands no URL to the system browser', () => {
     expect(getWebView().props.originWhitelist).toEqual(['*']);
   });
