@@ -29,11 +29,13 @@ function simulateStorageFault(keys: readonly string[]): void {
 }
 
 export function createPreviewServices(): Services {
+  const parameters = new URLSearchParams(location.search);
   const { pythonRunner, PythonHost } = createPreviewPython({
     shouldFailToStart: () => hasFault('python'),
+    engineName: parameters.get('engine') ?? '',
     getTimeouts,
   });
-  const isLazy = new URLSearchParams(location.search).get('pythonStart') === 'lazy';
+  const isLazy = parameters.get('pythonStart') === 'lazy';
   return {
     pythonRunner: isLazy && !hasFault('python') ? createLazyRunner(pythonRunner) : pythonRunner,
     PythonHost,

@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRunnerState } from '@/hooks/use-runner-state';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Program } from '@/types/learner';
 
@@ -38,6 +39,7 @@ export function ProgramEditor({
   const editor = useCodeEditor({ initialCode: program.code, onChangeCode });
   useStoredCode(editor, program.code);
   const run = usePythonRun();
+  const runnerState = useRunnerState();
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
   const isEditorHidden = !editor.isFocused && (isOutputExpanded || isPromptExpanded);
@@ -103,7 +105,7 @@ export function ProgramEditor({
             }}
             style={[
               run.phase === 'idle' ? styles.idleConsole : styles.activeConsole,
-              run.result?.error && styles.errorConsole,
+              (run.result?.error || runnerState === 'failed') && styles.errorConsole,
               hasBottomInset && { paddingBottom: bottom },
             ]}
           />

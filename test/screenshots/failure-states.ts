@@ -1,37 +1,21 @@
-import { createAndroidUserAgent, IPHONE_USER_AGENT } from '@/test/fixtures/user-agents';
+import { navigateFromTab, type ScreenState } from './screen-state';
 
-import type { ScreenState } from './screen-state';
-
-/** Restarts the app with a runtime page that has `userAgent` and lacks the global `missingName`. */
-async function restartWithEngine(app, engine: { userAgent: string; missingName: string }) {
-  await app.page.addInitScript(({ userAgent, missingName }) => {
-    if (window === window.top) return;
-    Object.defineProperty(navigator, 'userAgent', { value: userAgent });
-    delete window[missingName];
-  }, engine);
-  await app.open('pythonStart=eager');
-}
-
-async function openExerciseInLockdownMode(app) {
-  await restartWithEngine(app, { userAgent: IPHONE_USER_AGENT, missingName: 'WebAssembly' });
-  await app.openStep('dictionaries/restock');
-}
+const LOCKDOWN_QUERY = 'learner=mid-course&engine=lockdown&pythonStart=eager';
 
 export const FAILURE_STATES: Record<string, ScreenState> = {
   'python-lockdown-mode': {
-    performActions: openExerciseInLockdownMode,
+    query: LOCKDOWN_QUERY,
+    performActions: (app) => app.openStep('dictionaries/restock'),
     expectedText: /^Lockdown Mode is blocking it/,
   },
   'python-failure-details': {
-    performActions: (app) => openExerciseInLockdownMode(app).then(() => app.press('Details')),
+    query: LOCKDOWN_QUERY,
+    performActions: (app) => app.openStep('dictionaries/restock').then(() => app.press('Details')),
     expectedText: /^WebAssembly is not available/,
   },
   'python-outdated-web-view': {
-    performActions: async (app) => {
-      const userAgent = createAndroidUserAgent(79);
-      await restartWithEngine(app, { userAgent, missingName: 'DecompressionStream' });
-      await app.openTab('Playground');
-    },
+    query: 'learner=onboarded&engine=old-webview&pythonStart=eager',
+    performActions: navigateFromTab('Playground'),
     expectedText: /^Android System WebView is too old/,
   },
   'recovery-details': {
