@@ -8,7 +8,7 @@ export const STORED_TIME_FORMAT = 'HH:mm';
 // U+00A0, the no-break space, keeps a time or a day and month on one line.
 const DISPLAY_TIME_FORMAT = 'h:mm\u00a0A';
 const DAYS_PER_WEEK = 7;
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 export function toLocalDate(timestamp: Timestamp): LocalDate {
   return moment(timestamp).format(DATE_FORMAT);
@@ -17,6 +17,10 @@ export function toLocalDate(timestamp: Timestamp): LocalDate {
 /** Days since 1970-01-01. A date-only string parses as UTC, so clock changes cannot skew it. */
 export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Keeps the local time of day across a clock change. */

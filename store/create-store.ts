@@ -9,9 +9,8 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { CurriculumOutline, LessonContent } from '@/types/content';
-import type { LearnerData } from '@/types/learner';
 
-import { reduceActivity } from './slices/activity';
+import { reduceActivity, reduceUnreadableActivity } from './slices/activity';
 import { cardsSlice } from './slices/cards';
 import { celebrationsSlice } from './slices/celebrations';
 import { clockSlice } from './slices/clock';
@@ -31,7 +30,11 @@ const rootReducer = combineSlices(
   clockSlice,
   celebrationsSlice,
   deviceStatusSlice,
-  { activity: reduceActivity, reviewSession: reduceReviewSession },
+  {
+    activity: reduceActivity,
+    unreadableActivity: reduceUnreadableActivity,
+    reviewSession: reduceReviewSession,
+  },
 );
 
 /** The content that the store's rules apply to, and the source of record ids. */
@@ -54,7 +57,7 @@ export type AppStore = { dispatch: AppDispatch } & EnhancedStore<AppState>;
 
 export function createAppStore(
   extraArgument: ThunkContext,
-  data: Partial<LearnerData> = {},
+  data: Partial<AppState> = {},
   middleware: Middleware[] = [],
 ): AppStore {
   return configureStore({

@@ -29,6 +29,7 @@ export const cardGraded = createAction<{
   card: ReviewCard;
   grade: ReviewGrade;
   xp: number;
+  gradedAt: Timestamp;
   snapshot: GradeSnapshot;
 }>('cardGraded');
 

@@ -5,9 +5,10 @@ import orderBy from 'lodash/orderBy';
 import { toLocalDate } from '@/domain/dates';
 import { createLessonProgress } from '@/domain/progress/lesson-progress';
 import { findLessonToContinue } from '@/domain/progress/unlocking';
+import { isCardDue } from '@/domain/review/scheduling';
 import { listAchievementStatuses } from '@/domain/rewards/achievements';
 import { getActivityDay } from '@/domain/rewards/activity';
-import { summarizeActivity } from '@/domain/rewards/activity-summary';
+import { summarizeActivity, type UnreadableActivity } from '@/domain/rewards/activity-summary';
 import { calculateLevelProgress } from '@/domain/rewards/levels';
 import { getDisplayedStreak } from '@/domain/rewards/streak';
 import { curriculum } from '@/services/curriculum';
@@ -17,6 +18,7 @@ import type {
   LessonProgress,
   Settings,
   Snippet,
+  Stats,
   Timestamp,
 } from '@/types/learner';
 
@@ -60,20 +62,27 @@ const selectToday = createSelector([selectNow], toLocalDate);
 
 export const selectTodayActivity = createSelector([selectActivity, selectToday], getActivityDay);
 
-export const selectStats = createSelector(
-  [selectActivity],
-  (activity) => summarizeActivity(activity).stats,
+const selectUnreadableActivity = (state: AppState): UnreadableActivity => state.unreadableActivity;
+
+const selectActivitySummary = createSelector(
+  [selectActivity, selectUnreadableActivity],
+  summarizeActivity,
 );
 
-export const selectStreak = createSelector([selectStats, selectToday], getDisplayedStreak);
+export const selectStats = (state: AppState): Stats => selectActivitySummary(state).stats;
+
+export const selectStreak = createSelector([selectActivitySummary, selectToday], (summary, today) =>
+  getDisplayedStreak(summary.activeDates, today),
+);
 
 export const selectLevelProgress = createSelector([selectStats], (stats) =>
   calculateLevelProgress(stats.totalXp),
 );
 
 export const selectAchievementStatuses = createSelector(
-  [selectProgressOverview, selectCards, selectActivity],
-  (progress, cards, activity) => listAchievementStatuses({ progress, cards, activity }, curriculum),
+  [selectProgressOverview, selectCards, selectActivity, selectUnreadableActivity],
+  (progress, cards, activity, unreadableActivity) =>
+    listAchievementStatuses({ progress, cards, activity, unreadableActivity }, curriculum),
 );
 
 /** Every card, the earliest due first. */
@@ -82,7 +91,7 @@ export const selectCardQueue = createSelector([selectCards], (cards) =>
 );
 
 export const selectDueCards = createSelector([selectCardQueue, selectNow], (cards, now) =>
-  cards.filter((card) => card.dueAt <= now),
+  cards.filter((card) => isCardDue(card, now)),
 );
 
 export const selectSnippets = createSelector([(state: AppState) => state.snippets], (snippets) =>

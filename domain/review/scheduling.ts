@@ -1,6 +1,6 @@
 import round from 'lodash/round';
 
-import { addCalendarDays } from '@/domain/dates';
+import { addCalendarDays, MS_PER_DAY } from '@/domain/dates';
 import type { ReviewCard, Timestamp } from '@/types/learner';
 
 /** On SM-2's response quality scale of 0 to 5. */
@@ -23,6 +23,13 @@ export function createReviewCard(cardId: string, now: Timestamp): ReviewCard {
     lapses: 0,
     reviewCount: 0,
   };
+}
+
+/** A card scheduled over a day after `now`, by a clock that was set ahead, is due as well. */
+export function isCardDue(card: ReviewCard, now: Timestamp): boolean {
+  if (card.dueAt <= now) return true;
+  const scheduledAtMs = Date.parse(card.dueAt) - card.intervalDays * MS_PER_DAY;
+  return scheduledAtMs - Date.parse(now) > MS_PER_DAY;
 }
 
 // Every ease has two decimals. Rounding to them first removes the floating-point error that would

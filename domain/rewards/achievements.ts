@@ -8,11 +8,11 @@ import type { Achievement, AchievementMetric } from '@/types/achievement';
 import type { CurriculumOutline } from '@/types/content';
 import type { LearnerData, Timestamp } from '@/types/learner';
 
-import { summarizeActivity, type ActivitySummary } from './activity-summary';
+import { summarizeActivity, type ActivitySummary, type XpHistory } from './activity-summary';
 import { createAchievementAward } from './awards';
 import { calculateLevelProgress } from './levels';
 
-export type AchievementInputs = Pick<LearnerData, 'progress' | 'cards' | 'activity'>;
+export type AchievementInputs = Pick<LearnerData, 'progress' | 'cards'> & XpHistory;
 
 export interface AchievementStatus {
   achievement: Achievement;
@@ -49,7 +49,7 @@ export function listAchievementStatuses(
   inputs: AchievementInputs,
   curriculum: CurriculumOutline,
 ): AchievementStatus[] {
-  const summary = summarizeActivity(inputs.activity);
+  const summary = summarizeActivity(inputs.activity, inputs.unreadableActivity);
   const metrics = measureMetrics(inputs, summary, curriculum);
   return ACHIEVEMENTS.map((achievement) => {
     const { condition } = achievement;

@@ -12,8 +12,27 @@ interface MonthSummary {
   achievementEvents: XpEvent[];
 }
 
+/** What is still known of the XP events that could not be read at launch. */
+export interface UnreadableActivity {
+  xp: number;
+  longestStreak: number;
+  activeDates: LocalDate[];
+}
+
+export const NO_UNREADABLE_ACTIVITY: UnreadableActivity = {
+  xp: 0,
+  longestStreak: 0,
+  activeDates: [],
+};
+
+export interface XpHistory {
+  activity: Activity;
+  unreadableActivity?: UnreadableActivity;
+}
+
 export interface ActivitySummary {
   stats: Stats;
+  activeDates: LocalDate[];
   goalDayCount: number;
   achievementEvents: XpEvent[];
 }
@@ -42,17 +61,26 @@ function summarizeMonth(month: ActivityMonth): MonthSummary {
   return summary;
 }
 
-export function summarizeActivity(activity: Activity): ActivitySummary {
+export function summarizeActivity(
+  activity: Activity,
+  unreadableActivity = NO_UNREADABLE_ACTIVITY,
+): ActivitySummary {
   const months = Object.values(activity).map(summarizeMonth);
-  const streaks = calculateStreaks(months.flatMap((month) => month.activeDates));
+  const activeDates = [...months, unreadableActivity].flatMap((period) => period.activeDates);
+  const streaks = calculateStreaks(activeDates);
   // An achievement is awarded again while the month that holds its event is unreadable.
   const achievementEvents = uniqBy(
     months.flatMap((month) => month.achievementEvents),
     'id',
   );
-  const totalXp = sumBy(months, 'nonAchievementXp') + sumBy(achievementEvents, 'amount');
+  const readableXp = sumBy(months, 'nonAchievementXp') + sumBy(achievementEvents, 'amount');
   return {
-    stats: { ...streaks, totalXp },
+    stats: {
+      ...streaks,
+      longestStreak: Math.max(streaks.longestStreak, unreadableActivity.longestStreak),
+      totalXp: readableXp + unreadableActivity.xp,
+    },
+    activeDates,
     goalDayCount: sumBy(months, 'goalDayCount'),
     achievementEvents,
   };

@@ -8,6 +8,7 @@ import type {
   LocalDate,
   Timestamp,
   XpAward,
+  XpEvent,
 } from '@/types/learner';
 
 const INACTIVE_DAY: ActivityDay = { events: [], isGoalMet: false };
@@ -30,10 +31,16 @@ function updateDay(activity: Activity, date: LocalDate, changes: Partial<Activit
   return { ...activity, [month]: { ...activity[month], [date]: day } };
 }
 
-function hasEvent(activity: Activity, eventId: string): boolean {
-  return Object.values(activity)
-    .flatMap((month) => Object.values(month))
-    .some((day) => day.events.some((event) => event.id === eventId));
+function listDays(activity: Activity): ActivityDay[] {
+  return Object.values(activity).flatMap((month) => Object.values(month));
+}
+
+export function listEvents(activity: Activity): XpEvent[] {
+  return listDays(activity).flatMap((day) => day.events);
+}
+
+export function hasEvent(activity: Activity, eventId: string): boolean {
+  return listDays(activity).some((day) => day.events.some((event) => event.id === eventId));
 }
 
 /** An award of 0 XP, or one whose id is already recorded, changes nothing. */

@@ -1,4 +1,4 @@
-import { toDayNumber } from '@/domain/dates';
+import { fromDayNumber, toDayNumber } from '@/domain/dates';
 import type { LocalDate, Stats } from '@/types/learner';
 
 type StreakStats = Omit<Stats, 'totalXp'>;
@@ -17,11 +17,15 @@ export function calculateStreaks(activeDates: LocalDate[]): StreakStats {
   return { currentStreak, longestStreak, lastActiveDate: sortedDates.pop() ?? null };
 }
 
-/** The streak shows 0 once a whole day has been missed. */
-export function getDisplayedStreak(
-  { currentStreak, lastActiveDate }: StreakStats,
-  today: LocalDate,
-): number {
+/**
+ * The streak shows 0 once a whole day has been missed. Tomorrow counts, because travelling west
+ * leaves XP there. Later dates come from a wrong clock and do not count yet.
+ */
+export function getDisplayedStreak(activeDates: LocalDate[], today: LocalDate): number {
+  const tomorrow = fromDayNumber(toDayNumber(today) + 1);
+  const { currentStreak, lastActiveDate } = calculateStreaks(
+    activeDates.filter((date) => date <= tomorrow),
+  );
   if (lastActiveDate === null) return 0;
   return toDayNumber(today) - toDayNumber(lastActiveDate) <= 1 ? currentStreak : 0;
 }

@@ -1,6 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { summarizeActivity } from '@/domain/rewards/activity-summary';
+import {
+  summarizeActivity,
+  type UnreadableActivity,
+  type XpHistory,
+} from '@/domain/rewards/activity-summary';
 import type { CollectionName } from '@/domain/storage-keys';
 import { DEFAULT_SETTINGS } from '@/store/slices/settings';
 import type {
@@ -16,7 +20,7 @@ import type {
 } from '@/types/learner';
 
 /** The id of the only record in `settings` and in `stats`. */
-const SINGLETON_ID = 'current';
+export const SINGLETON_ID = 'current';
 
 export interface RecordTypes {
   cards: ReviewCard;
@@ -25,7 +29,7 @@ export interface RecordTypes {
   snippets: Snippet;
   drafts: Draft;
   settings: Settings;
-  /** A summary only: the app recomputes it from `activity`. */
+  /** A summary of `activity`, which the app reads only when an activity record is corrupt. */
   stats: Stats & { contentVersion: string };
 }
 
@@ -45,8 +49,12 @@ export function createEmptyCollections(): Collections {
 }
 
 const getStatsCollection = lruMemoize(
-  (activity: Activity, contentVersion: string): Collections['stats'] => {
-    const { stats } = summarizeActivity(activity);
+  (
+    activity: Activity,
+    unreadableActivity: UnreadableActivity | undefined,
+    contentVersion: string,
+  ): Collections['stats'] => {
+    const { stats } = summarizeActivity(activity, unreadableActivity);
     if (stats.totalXp === 0) return {};
     return { [SINGLETON_ID]: { ...stats, contentVersion } };
   },
@@ -54,7 +62,15 @@ const getStatsCollection = lruMemoize(
 
 /** Default settings and zero stats have no record, so "Delete all data" leaves storage empty. */
 export function toCollections(
-  { cards, activity, progress, snippets, drafts, settings }: LearnerData,
+  {
+    cards,
+    activity,
+    progress,
+    snippets,
+    drafts,
+    settings,
+    unreadableActivity,
+  }: LearnerData & XpHistory,
   contentVersion: string,
 ): Collections {
   return {
@@ -64,7 +80,7 @@ export function toCollections(
     snippets,
     drafts,
     settings: settings === DEFAULT_SETTINGS ? {} : { [SINGLETON_ID]: settings },
-    stats: getStatsCollection(activity, contentVersion),
+    stats: getStatsCollection(activity, unreadableActivity, contentVersion),
   };
 }
 

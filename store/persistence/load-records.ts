@@ -14,7 +14,7 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { createEmptyCollections, type Collections, type RecordTypes } from './collections';
 import { JOURNAL_KEY, readJournal, type StorageChanges } from './journal';
-import { RECORD_SCHEMAS } from './record-schemas';
+import { extractValidActivity, RECORD_SCHEMAS } from './record-schemas';
 
 export class NewerFormatError extends Error {}
 
@@ -39,7 +39,8 @@ const GENERATION_MERGERS: {
 } = {
   activity: mergeActivityMonths,
   progress: chooseFurthestProgress,
-  cards: (older, newer) => (older.reviewCount > newer.reviewCount ? older : newer),
+  cards: (older, newer) => (older.reviewCount >= newer.reviewCount ? older : newer),
+  stats: (older, newer) => (older.totalXp > newer.totalXp ? older : newer),
 };
 
 /** An unreadable key maps to null. */
@@ -57,24 +58,25 @@ async function readValues(
   }
 }
 
-/** Returns false when `json` is not a valid record of that collection. */
+/** Returns undefined, which no schema accepts, when `json` is malformed. */
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
 function addRecord<Name extends CollectionName>(
   collections: Collections,
   name: Name,
   id: string,
-  json: string,
-): boolean {
-  let record: RecordTypes[Name];
-  try {
-    record = RECORD_SCHEMAS[name].parse(JSON.parse(json));
-  } catch {
-    return false;
-  }
+  record: RecordTypes[Name],
+): void {
   const collection: Record<string, RecordTypes[Name]> = collections[name];
   const olderRecord = collection[id];
   const mergeGenerations = GENERATION_MERGERS[name];
   collection[id] = olderRecord && mergeGenerations ? mergeGenerations(olderRecord, record) : record;
-  return true;
 }
 
 /** Writes nothing. Rejects when storage is unavailable or has a newer format. */
@@ -101,11 +103,16 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
   };
   for (const address of sortBy(addresses, 'generation')) {
     const key = formatStorageKey(address);
-    const json = journal?.get(key) ?? values.get(key) ?? '';
-    if (addRecord(loaded.collections, address.collection, address.id, json)) {
+    const value = parseJson(journal?.get(key) ?? values.get(key) ?? '');
+    const { data: record } = RECORD_SCHEMAS[address.collection].safeParse(value);
+    if (record) {
       loaded.validAddresses.push(address);
-    } else {
-      loaded.corruptAddresses.push(address);
+      addRecord(loaded.collections, address.collection, address.id, record);
+      continue;
+    }
+    loaded.corruptAddresses.push(address);
+    if (address.collection === 'activity') {
+      addRecord(loaded.collections, 'activity', address.id, extractValidActivity(value));
     }
   }
   return loaded;

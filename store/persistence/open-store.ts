@@ -1,15 +1,37 @@
 import { detachMissingSnippets } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
+import { rebuildCorruptRecords } from '@/domain/progress/rebuild-records';
+import { inferUnreadableActivity } from '@/domain/rewards/unreadable-activity';
 import { formatStorageKey } from '@/domain/storage-keys';
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import { createAppStore, type AppStore, type StoreDependencies } from '@/store/create-store';
+import {
+  createAppStore,
+  type AppState,
+  type AppStore,
+  type StoreDependencies,
+} from '@/store/create-store';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { corruptKeysFound } from '@/store/slices/device-status';
 
-import { toLearnerData } from './collections';
-import { loadRecords } from './load-records';
+import { SINGLETON_ID, toLearnerData } from './collections';
+import { loadRecords, type LoadedRecords } from './load-records';
 import { createPersistence } from './persistence-middleware';
 import { RecordWriter } from './record-writer';
+
+function createInitialState(
+  { collections, corruptAddresses }: LoadedRecords,
+  curriculum: StoreDependencies['curriculum'],
+): Partial<AppState> {
+  const now = getCurrentTimestamp();
+  const storedData = rebuildCorruptRecords(toLearnerData(collections), corruptAddresses, now);
+  const data = reconcileWithContent(storedData, curriculum, now);
+  const state = { ...data, drafts: detachMissingSnippets(data.drafts, data.snippets) };
+
+  const storedStats = collections.stats[SINGLETON_ID];
+  const hasCorruptActivity = corruptAddresses.some(({ collection }) => collection === 'activity');
+  if (!hasCorruptActivity || !storedStats) return state;
+  return { ...state, unreadableActivity: inferUnreadableActivity(data.activity, storedStats) };
+}
 
 /** Loads the learner's records into a store that keeps them saved. Rejects as `loadRecords` does. */
 export async function openStore(
@@ -18,19 +40,12 @@ export async function openStore(
 ): Promise<AppStore> {
   const { curriculum } = dependencies;
   const records = await loadRecords(storage);
-  const data = reconcileWithContent(
-    toLearnerData(records.collections),
-    curriculum,
-    getCurrentTimestamp(),
-  );
-  const drafts = detachMissingSnippets(data.drafts, data.snippets);
   const { middleware, waitForWrites } = createPersistence(
     new RecordWriter(storage, records),
     curriculum.contentVersion,
   );
-  const store = createAppStore({ ...dependencies, waitForWrites }, { ...data, drafts }, [
-    middleware,
-  ]);
+  const state = createInitialState(records, curriculum);
+  const store = createAppStore({ ...dependencies, waitForWrites }, state, [middleware]);
   store.dispatch(corruptKeysFound(records.corruptAddresses.map(formatStorageKey)));
   return store;
 }

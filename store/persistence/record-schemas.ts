@@ -2,11 +2,12 @@ import * as z from 'zod/mini';
 
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE } from '@/constants/limits';
 import type { CollectionName } from '@/domain/storage-keys';
-import type { ActivityDay, XpEvent } from '@/types/learner';
+import type { ActivityDay, ActivityMonth, XpEvent } from '@/types/learner';
 
 import type { RecordTypes } from './collections';
 
 const count = z.int().check(z.nonnegative());
+const localDate = z.iso.date();
 const timestamp = z.iso.datetime();
 
 const programShape = {
@@ -18,7 +19,7 @@ const programShape = {
 function isXpEvent(event: Partial<XpEvent> | null): boolean {
   return (
     typeof event?.id === 'string' &&
-    typeof event.amount === 'number' &&
+    Number.isInteger(event.amount) &&
     typeof event.source === 'string' &&
     typeof event.at === 'string'
   );
@@ -31,6 +32,28 @@ const activityDay = z.custom<ActivityDay>((value) => {
     typeof day?.isGoalMet === 'boolean' && Array.isArray(day.events) && day.events.every(isXpEvent)
   );
 });
+
+const partialActivityMonth = z.catch(
+  z.record(
+    z.string(),
+    z.catch(
+      z.nullable(z.object({ events: z.array(z.any()), isGoalMet: z.catch(z.boolean(), false) })),
+      null,
+    ),
+  ),
+  {},
+);
+
+/** The valid days and XP events of a value that the activity schema rejects. */
+export function extractValidActivity(value: unknown): ActivityMonth {
+  const month: ActivityMonth = {};
+  for (const [date, day] of Object.entries(partialActivityMonth.parse(value))) {
+    if (day && localDate.safeParse(date).success) {
+      month[date] = { ...day, events: day.events.filter(isXpEvent) };
+    }
+  }
+  return month;
+}
 
 const stepAttempt = z.object({
   attempts: count,
@@ -51,7 +74,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     lapses: count,
     reviewCount: count,
   }),
-  activity: z.record(z.iso.date(), activityDay),
+  activity: z.record(localDate, activityDay),
   progress: z.object({
     state: z.enum(['available', 'in_progress', 'completed']),
     currentStepId: z.nullable(z.string()),
@@ -85,7 +108,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
   stats: z.object({
     currentStreak: count,
     longestStreak: count,
-    lastActiveDate: z.nullable(z.iso.date()),
+    lastActiveDate: z.nullable(localDate),
     totalXp: count,
     contentVersion: z.string(),
   }),

@@ -8,7 +8,7 @@ import {
   lessonCompleted,
   type GradeSnapshot,
 } from '@/store/events';
-import type { ReviewCard } from '@/types/learner';
+import type { ReviewCard, Timestamp } from '@/types/learner';
 
 import { stepAnswered } from './progress';
 import { settingsChanged } from './settings';
@@ -18,6 +18,7 @@ export interface ReviewResult {
   card: ReviewCard;
   grade: ReviewGrade;
   xp: number;
+  gradedAt: Timestamp;
 }
 
 export interface ReviewSession {

@@ -1,6 +1,6 @@
 import { toLocalDate } from '@/domain/dates';
-import { scheduleCard, type ReviewGrade } from '@/domain/review/scheduling';
-import { getActivityDay } from '@/domain/rewards/activity';
+import { isCardDue, scheduleCard, type ReviewGrade } from '@/domain/review/scheduling';
+import { getActivityDay, hasEvent } from '@/domain/rewards/activity';
 import { createReviewAward } from '@/domain/rewards/awards';
 import type { AppThunk } from '@/store/create-store';
 import { cardGraded, gradeUndone } from '@/store/events';
@@ -13,7 +13,7 @@ export function gradeCard(cardId: string, grade: ReviewGrade): AppThunk {
   return (dispatch, getState) => {
     const { cards, activity, clock } = getState();
     const card = cards[cardId];
-    if (!card || card.dueAt > clock) return;
+    if (!card || !isCardDue(card, clock)) return;
 
     const now = getCurrentTimestamp();
     const award = createReviewAward(card, getActivityDay(activity, toLocalDate(now)));
@@ -21,7 +21,8 @@ export function gradeCard(cardId: string, grade: ReviewGrade): AppThunk {
       cardGraded({
         card: scheduleCard(card, grade, now),
         grade,
-        xp: award.amount,
+        xp: hasEvent(activity, award.id) ? 0 : award.amount,
+        gradedAt: now,
         snapshot: { card, activity },
       }),
     );

@@ -17,7 +17,7 @@ function assertForAnyDates(checkDates) {
 }
 
 it('shows 0 before any activity', () => {
-  expect(getDisplayedStreak(calculateStreaks([]), '2027-01-11')).toBe(0);
+  expect(getDisplayedStreak([], '2027-01-11')).toBe(0);
 });
 
 it('keeps the longest streak after a gap', () => {

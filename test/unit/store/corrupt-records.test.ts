@@ -1,8 +1,10 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { hasUnsavedCode } from '@/domain/playground/drafts';
 import { progressReset } from '@/store/events';
+import { selectStats, selectStreak } from '@/store/selectors';
 import { settingsChanged } from '@/store/slices/settings';
 import { openStep } from '@/store/thunks/lessons';
+import { gradeCard } from '@/store/thunks/review';
 import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 
 import {
@@ -12,6 +14,7 @@ import {
   getTotalXp,
   launchApp,
   restartApp,
+  setLocalTime,
   setUpClock,
 } from './store-driver';
 
@@ -48,6 +51,78 @@ it.each([
 ])('reports the activity record %s', async (value) => {
   const { store } = await launchApp({ ...entries, [JANUARY_KEY]: value });
   expect(store.getState().deviceStatus.corruptKeys).toEqual([JANUARY_KEY]);
+});
+
+describe('a month with one XP event that has no `at`', () => {
+  const corruptValue = entries[JANUARY_KEY].replace(',"at":"2027-01-01T08:30:00.000Z"', '');
+  const corruptEntries = { ...entries, [JANUARY_KEY]: corruptValue };
+
+  it('loads its valid events', async () => {
+    const { store } = await launchApp(corruptEntries);
+    expect(store.getState().activity['2027-01']['2027-01-01'].events).toMatchObject([
+      { id: 'review:print/second-card:0' },
+      { id: 'step:variables/quiz:0' },
+    ]);
+  });
+
+  it('is reported', async () => {
+    const { store } = await launchApp(corruptEntries);
+    expect(store.getState().deviceStatus.corruptKeys).toEqual([JANUARY_KEY]);
+  });
+
+  it('is preserved, and each event counts once, when the month gains XP', async () => {
+    const { store, storage } = await launchApp(corruptEntries);
+    earnXp(store, 5);
+    expect(getTotalXp((await restartApp(storage)).store)).toBe(44);
+    expect(storage.getEntries()[JANUARY_KEY]).toBe(corruptValue);
+  });
+});
+
+describe('an unreadable month of XP', () => {
+  it('changes no stored value at launch', async () => {
+    const { storage } = await launchWithUnreadableKey(JANUARY_KEY);
+    expect(storage.changedKeys).toEqual([]);
+  });
+
+  it('keeps the total XP and the longest streak, also after more XP and a restart', async () => {
+    const { store, storage } = await launchApp({ ...entries, [JANUARY_KEY]: '{' });
+    earnXp(store, 5);
+    const state = (await restartApp(storage)).store.getState();
+    expect(selectStats(state)).toMatchObject({ totalXp: 44, longestStreak: 2 });
+  });
+
+  it('keeps the current streak going', async () => {
+    setLocalTime('2027-01-02T09:00');
+    const { store } = await launchWithUnreadableKey(JANUARY_KEY);
+    earnXp(store, 1);
+    expect(selectStreak(store.getState())).toBe(3);
+  });
+
+  it('no longer counts after Reset progress', async () => {
+    const { store } = await launchWithUnreadableKey(JANUARY_KEY);
+    store.dispatch(progressReset());
+    expect(getTotalXp(store)).toBe(0);
+  });
+});
+
+it('awards the XP that the summary counts for a card whose record is unreadable', async () => {
+  const { store } = await launchWithUnreadableKey('snakelet:v1:cards:print/first-card:0');
+  store.dispatch(gradeCard('print/first-card', 'good'));
+  expect(store.getState().reviewSession.results).toMatchObject([{ xp: 1 }]);
+  expect(getTotalXp(store)).toBe(40);
+});
+
+describe('a completed lesson whose record is unreadable', () => {
+  it('stays completed', async () => {
+    const { store } = await launchWithUnreadableKey('snakelet:v1:progress:print:0');
+    expect(store.getState().progress.print?.state).toBe('completed');
+  });
+
+  it('awards the XP that its summary counts', async () => {
+    const { store } = await launchWithUnreadableKey('snakelet:v1:progress:print:0');
+    expect(finishLesson(store, 'print').earnedXp).toBe(5);
+    expect(getTotalXp(store)).toBe(44);
+  });
 });
 
 it.each(Object.keys(entries))(

@@ -8,7 +8,7 @@ import { selectDueCards, selectStreak } from '@/store/selectors';
 import { answerRevealed } from '@/store/slices/review-session';
 import { answerStep } from '@/store/thunks/lessons';
 import { gradeCard, undoGrade } from '@/store/thunks/review';
-import { changeDailyGoal } from '@/store/thunks/rewards';
+import { changeDailyGoal, grantRewards } from '@/store/thunks/rewards';
 import { createCompletedProgress } from '@/test/fixtures/learner-records';
 
 import {
@@ -68,6 +68,61 @@ describe('grading', () => {
     advanceClock(store, '2027-01-12T00:00');
     gradeDueCards(store, 'good');
     expect(getTotalXp(store)).toBe(31);
+  });
+});
+
+describe('a card graded while the clock was a year ahead', () => {
+  let store;
+  beforeEach(() => {
+    store = createReviewStore(1);
+    advanceClock(store, '2028-01-11T09:00');
+    gradeDueCards(store, 'good');
+    advanceClock(store, '2027-01-11T10:00');
+  });
+
+  it('is due, with its stored schedule unchanged', () => {
+    expect(selectDueCards(store.getState())).toMatchObject([{ dueAt: '2028-01-12T09:00:00.000Z' }]);
+  });
+
+  it('is scheduled from today by its next grade', () => {
+    store.dispatch(gradeCard('print/0', 'good'));
+    expect(store.getState().cards['print/0'].dueAt).toBe('2027-01-17T10:00:00.000Z');
+  });
+});
+
+it('does not list a card that was just graded before a day of 25 hours', () => {
+  setTimeZone('America/New_York');
+  const store = createReviewStore(1);
+  advanceClock(store, '2027-11-06T09:00');
+  gradeDueCards(store, 'good');
+  expect(selectDueCards(store.getState())).toEqual([]);
+});
+
+describe('a session', () => {
+  it('counts two cards graded at 23:59 and one at 00:00', () => {
+    const store = createReviewStore(3);
+    advanceClock(store, '2027-01-11T23:59');
+    gradeDueCards(store, 'good', 2);
+    advanceClock(store, '2027-01-12T00:00');
+    gradeDueCards(store, 'good');
+    expect(store.getState().reviewSession.results).toHaveLength(3);
+  });
+
+  it('that ran past midnight has ended by the morning', () => {
+    const store = createReviewStore(3);
+    for (const localTime of ['2027-01-11T23:59', '2027-01-12T00:00']) {
+      advanceClock(store, localTime);
+      gradeDueCards(store, 'good', 1);
+    }
+    advanceClock(store, '2027-01-12T07:00');
+    expect(store.getState().reviewSession.results).toEqual([]);
+  });
+
+  it('counts no XP for a grade whose XP is already recorded', () => {
+    const store = createReviewStore(1);
+    store.dispatch(grantRewards({ id: 'review:print/0:0', amount: 1, source: 'review' }));
+    gradeDueCards(store, 'good');
+    expect(store.getState().reviewSession.results).toMatchObject([{ xp: 0 }]);
   });
 });
 

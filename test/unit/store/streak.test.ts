@@ -1,4 +1,6 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
+import range from 'lodash/range';
+
 import { selectStats, selectStreak } from '@/store/selectors';
 
 import { advanceClock, createTestStore, earnXp, setLocalTime, setUpClock } from './store-driver';
@@ -39,6 +41,12 @@ it('keeps the streak and lastActiveDate after travelling west across the date li
   expect(store.getState().clock).toBe('2027-01-12T08:00:00.000Z');
   expect(selectStreak(store.getState())).toBe(5);
   expect(selectStats(store.getState()).lastActiveDate).toBe('2027-01-12');
+});
+
+it('counts 15 days in a row despite XP earned while the clock was a year ahead', () => {
+  const listTimes = (days) => days.map((day) => `2027-01-${day}T09:00`);
+  earnXpAt('UTC', [...listTimes(range(11, 21)), '2028-01-20T09:00', ...listTimes(range(21, 26))]);
+  expect(selectStreak(store.getState())).toBe(15);
 });
 
 describe('a streak of 3', () => {
