@@ -1,7 +1,12 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
+import difference from 'lodash/difference';
+
+import { qualifyId } from '@/domain/curriculum';
+import { curriculum } from '@/services/curriculum';
 import { NewerFormatError } from '@/store/persistence/load-records';
 import { openStore } from '@/store/persistence/open-store';
 import { selectStats } from '@/store/selectors';
+import releasedIds from '@/test/fixtures/storage-format-1-ids.json';
 import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 import { MemoryStorage } from '@/test/support/memory-storage';
 
@@ -28,6 +33,32 @@ it('recomputes the stats of format 1 from its events', async () => {
     longestStreak: 2,
     lastActiveDate: '2027-01-01',
     totalXp: 39,
+  });
+});
+
+describe('the bundled content keeps', () => {
+  const { lessons } = curriculum;
+
+  /** The fixture maps each lesson id to its local ids, separated by spaces. */
+  function listQualifiedIds(localIdsByLesson) {
+    return Object.keys(localIdsByLesson).flatMap((lessonId) =>
+      localIdsByLesson[lessonId].split(' ').map((localId) => qualifyId(lessonId, localId)),
+    );
+  }
+
+  it('every released lesson id', () => {
+    const lessonIds = lessons.map((lesson) => lesson.id);
+    expect(difference(Object.keys(releasedIds.steps), lessonIds)).toEqual([]);
+  });
+
+  it('every released step id', () => {
+    const stepIds = lessons.flatMap((lesson) => lesson.steps.map((step) => step.id));
+    expect(difference(listQualifiedIds(releasedIds.steps), stepIds)).toEqual([]);
+  });
+
+  it('every released card id', () => {
+    const cardIds = lessons.flatMap((lesson) => lesson.cardIds);
+    expect(difference(listQualifiedIds(releasedIds.cards), cardIds)).toEqual([]);
   });
 });
 
