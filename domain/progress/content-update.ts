@@ -1,54 +1,95 @@
-import pick from 'lodash/pick';
+import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
 
 import { findAdjacentLesson } from '@/domain/curriculum';
-import { PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
+import { hasUnsavedCode, PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
 import { createReviewCard } from '@/domain/review/scheduling';
-import type { CurriculumOutline, Lesson } from '@/types/content';
-import type { LearnerData, LessonProgress, Timestamp } from '@/types/learner';
+import type { CurriculumOutline } from '@/types/content';
+import type { LearnerData, LessonProgress, Program, Timestamp } from '@/types/learner';
 
 import { createLessonProgress } from './lesson-progress';
 
-function dropOrphanedSteps(lesson: Lesson, progress: LessonProgress): LessonProgress {
-  const stepIds = lesson.steps.map((step) => step.id);
-  const hasCurrentStep =
-    progress.currentStepId === null || stepIds.includes(progress.currentStepId);
-  const hasEveryStep = Object.keys(progress.attempts).every((stepId) => stepIds.includes(stepId));
-  if (hasCurrentStep && hasEveryStep) return progress;
+const RECOVERED_SNIPPET_TITLE = 'Recovered code';
+
+/** Every id that can key a progress record, an attempt or a draft. */
+function collectContentIds({ lessons, challengeIds }: CurriculumOutline): Set<string> {
+  return new Set([
+    PLAYGROUND_DRAFT_ID,
+    ...challengeIds,
+    ...lessons.flatMap(({ id, steps, drillItemIds }) => [
+      id,
+      ...steps.map((step) => step.id),
+      ...drillItemIds,
+    ]),
+  ]);
+}
+
+function pickByIds<Value>(records: Record<string, Value>, ids: Set<string>): Record<string, Value> {
+  return pickBy(records, (_record, id) => ids.has(id));
+}
+
+function dropOrphanedSteps(progress: LessonProgress, contentIds: Set<string>): LessonProgress {
+  const { currentStepId, attempts } = progress;
+  const hasCurrentStep = currentStepId === null || contentIds.has(currentStepId);
+  if (hasCurrentStep && Object.keys(attempts).every((id) => contentIds.has(id))) return progress;
   return {
     ...progress,
-    currentStepId: hasCurrentStep ? progress.currentStepId : null,
-    attempts: pick(progress.attempts, stepIds),
+    currentStepId: hasCurrentStep ? currentStepId : null,
+    attempts: pickByIds(attempts, contentIds),
   };
 }
 
+/** The code that the learner typed into the attempts and drafts that `keptData` lacks. */
+function listOrphanedPrograms(data: LearnerData, keptData: LearnerData): Program[] {
+  const title = RECOVERED_SNIPPET_TITLE;
+  const programs: Program[] = [];
+  for (const [recordId, { attempts }] of Object.entries(data.progress)) {
+    for (const [stepId, { code }] of Object.entries(attempts)) {
+      const isKept = keptData.progress[recordId]?.attempts[stepId];
+      if (!isKept && code?.trim()) programs.push({ title, code });
+    }
+  }
+  for (const [draftId, draft] of Object.entries(data.drafts)) {
+    if (!keptData.drafts[draftId] && hasUnsavedCode(draft)) {
+      programs.push({ title, code: draft.code, inputFiles: draft.inputFiles });
+    }
+  }
+  return programs;
+}
+
 /**
- * Drops records whose ids left the curriculum, gives completed lessons their new cards and records
- * the lesson after each as available, so that a later update cannot lock it.
- * Unchanged records keep their identity, so they are not written again.
+ * Drops the records whose ids left the curriculum, and keeps their code as snippets. Gives completed
+ * lessons their new cards and records the lesson after each as available, so that a later update
+ * cannot lock it.
  */
 export function reconcileWithContent(
   data: LearnerData,
   curriculum: CurriculumOutline,
   now: Timestamp,
+  generateId: () => string,
 ): LearnerData {
-  const progress: LearnerData['progress'] = {};
+  const contentIds = collectContentIds(curriculum);
+  const progress = pickByIds(data.progress, contentIds);
   const cards: LearnerData['cards'] = {};
-  const draftIds = new Set([PLAYGROUND_DRAFT_ID]);
 
   for (const lesson of curriculum.lessons) {
-    const lessonProgress = data.progress[lesson.id];
-    if (lessonProgress) progress[lesson.id] = dropOrphanedSteps(lesson, lessonProgress);
+    const lessonProgress = progress[lesson.id];
+    if (lessonProgress) progress[lesson.id] = dropOrphanedSteps(lessonProgress, contentIds);
     const isCompleted = lessonProgress?.state === 'completed';
     const nextLesson = isCompleted && findAdjacentLesson(curriculum, lesson, 1);
     if (nextLesson) progress[nextLesson.id] ??= createLessonProgress();
-    for (const step of lesson.steps) draftIds.add(step.id);
     for (const cardId of lesson.cardIds) {
       const card = data.cards[cardId];
       if (card || isCompleted) cards[cardId] = card ?? createReviewCard(cardId, now);
     }
   }
 
-  const drafts = pickBy(data.drafts, (_draft, draftId) => draftIds.has(draftId));
-  return { ...data, progress, cards, drafts };
+  const keptData = { ...data, progress, cards, drafts: pickByIds(data.drafts, contentIds) };
+  const recoveredSnippets = listOrphanedPrograms(data, keptData).map((program) => ({
+    ...program,
+    id: generateId(),
+    createdAt: now,
+    updatedAt: now,
+  }));
+  return { ...keptData, snippets: { ...data.snippets, ...keyBy(recoveredSnippets, 'id') } };
 }

@@ -20,11 +20,11 @@ import { RecordWriter } from './record-writer';
 
 function createInitialState(
   { collections, corruptAddresses }: LoadedRecords,
-  curriculum: StoreDependencies['curriculum'],
+  { curriculum, generateId }: StoreDependencies,
 ): Partial<AppState> {
   const now = getCurrentTimestamp();
   const storedData = rebuildCorruptRecords(toLearnerData(collections), corruptAddresses, now);
-  const data = reconcileWithContent(storedData, curriculum, now);
+  const data = reconcileWithContent(storedData, curriculum, now, generateId);
   const state = { ...data, drafts: detachMissingSnippets(data.drafts, data.snippets) };
 
   const storedStats = collections.stats[SINGLETON_ID];
@@ -38,13 +38,12 @@ export async function openStore(
   storage: KeyValueStorage,
   dependencies: StoreDependencies,
 ): Promise<AppStore> {
-  const { curriculum } = dependencies;
   const records = await loadRecords(storage);
   const { middleware, waitForWrites } = createPersistence(
     new RecordWriter(storage, records),
-    curriculum.contentVersion,
+    dependencies.curriculum.contentVersion,
   );
-  const state = createInitialState(records, curriculum);
+  const state = createInitialState(records, dependencies);
   const store = createAppStore({ ...dependencies, waitForWrites }, state, [middleware]);
   store.dispatch(corruptKeysFound(records.corruptAddresses.map(formatStorageKey)));
   return store;

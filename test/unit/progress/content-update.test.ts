@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
+import uniqueId from 'lodash/uniqueId';
 
+import { createDraft } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
 import { findUnfinishedStepId, getStepIndex } from '@/domain/progress/lesson-progress';
 import { findLessonToContinue, getLessonState } from '@/domain/progress/unlocking';
@@ -7,6 +9,7 @@ import { createCurriculum } from '@/test/fixtures/curriculum';
 import { createCompletedProgress, createProgress } from '@/test/fixtures/learner-records';
 
 const NOW = '2027-01-11T09:00:00.000Z';
+const DRAFT = createDraft({ title: 'Example', code: 'print(1)' });
 
 /** A learner of the course a, b, c. */
 const DATA = {
@@ -20,12 +23,13 @@ const DATA = {
     }),
   },
   cards: { 'a/first-card': { cardId: 'a/first-card', repetitions: 3 }, 'a/removed-card': {} },
-  drafts: { playground: {}, 'a/text': {}, 'b/text': {} },
+  snippets: {},
+  drafts: { playground: DRAFT, 'a/text': DRAFT, 'b/text': DRAFT },
 };
 
 function updateLessons(lessonIds, previousData = DATA) {
   const curriculum = createCurriculum({ course: lessonIds });
-  const data = reconcileWithContent(previousData, curriculum, NOW);
+  const data = reconcileWithContent(previousData, curriculum, NOW, uniqueId);
   const states = Object.fromEntries(
     curriculum.lessons.map((lesson) => [
       lesson.id,
@@ -39,7 +43,8 @@ function updateSteps(lessonId, localStepIds) {
   const curriculum = createCurriculum({ course: [lessonId] });
   const [lesson] = curriculum.lessons;
   lesson.steps = localStepIds.map((id) => ({ id: `${lessonId}/${id}`, kind: 'quiz' }));
-  return { lesson, progress: reconcileWithContent(DATA, curriculum, NOW).progress[lessonId] };
+  const data = reconcileWithContent(DATA, curriculum, NOW, uniqueId);
+  return { lesson, data, progress: data.progress[lessonId] };
 }
 
 describe('lessons', () => {
@@ -60,7 +65,8 @@ describe('lessons', () => {
     expect(updateLessons(['b', 'c']).data).toEqual({
       progress: { b: DATA.progress.b },
       cards: {},
-      drafts: { playground: {}, 'b/text': {} },
+      snippets: {},
+      drafts: { playground: DRAFT, 'b/text': DRAFT },
     });
   });
 
@@ -69,6 +75,48 @@ describe('lessons', () => {
       'a/first-card': { cardId: 'a/first-card', repetitions: 3 },
       'a/second-card': expect.objectContaining({ repetitions: 0, dueAt: NOW }),
     });
+  });
+});
+
+describe('records that are not a lesson’s', () => {
+  function updateContent(records) {
+    return updateLessons(['a', 'b'], { ...DATA, ...records }).data;
+  }
+
+  it.each(['anagrams', 'a/drill-item'])('keeps the progress record of %s', (id) => {
+    const record = createProgress({ attempts: { [id]: { code: 'x' } } });
+    expect(updateContent({ progress: { [id]: record } }).progress).toEqual({ [id]: record });
+  });
+
+  it.each(['anagrams', 'a/drill-item'])('keeps the draft of %s', (id) => {
+    expect(updateContent({ drafts: { [id]: DRAFT } }).drafts).toEqual({ [id]: DRAFT });
+  });
+
+  it('keeps the attempt of a drill item in its lesson’s record', () => {
+    const record = createProgress({ attempts: { 'a/drill-item': { attempts: 1 } } });
+    expect(updateContent({ progress: { a: record } }).progress).toEqual({ a: record });
+  });
+});
+
+describe('code typed into content that was removed', () => {
+  function listSnippets(data) {
+    return Object.values(data.snippets);
+  }
+
+  it('becomes a snippet when its lesson is removed', () => {
+    expect(listSnippets(updateLessons(['a']).data)).toMatchObject([
+      { title: 'Recovered code', code: 'x' },
+    ]);
+  });
+
+  it('becomes a snippet when its step is removed', () => {
+    expect(listSnippets(updateSteps('b', ['quiz']).data)).toMatchObject([{ code: 'x' }]);
+  });
+
+  it('becomes a snippet, with its files, when it was an edited example', () => {
+    const draft = { ...DRAFT, code: 'print(2)', inputFiles: { 'a.txt': 'a' } };
+    const { data } = updateLessons(['b'], { ...DATA, drafts: { 'a/text': draft } });
+    expect(listSnippets(data)).toMatchObject([{ code: 'print(2)', inputFiles: { 'a.txt': 'a' } }]);
   });
 });
 
