@@ -11,9 +11,11 @@ export interface Settings {
   reminderOn: boolean;
   /** Local HH:mm. */
   reminderTime: string;
+  /** The app turned the reminder off, and the learner has not dismissed the message. */
+  hasUnseenReminderFailure: boolean;
   fontSize: number;
   onboarded: boolean;
-  /** Storage keys of damaged values that the learner has been told about. */
+  /** Storage keys of corrupt values that the learner has been told about. */
   acknowledgedDamagedKeys: string[];
 }
 

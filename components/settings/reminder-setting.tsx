@@ -13,7 +13,7 @@ import { SettingRow } from './setting-row';
 export function ReminderSetting(): ReactNode {
   const dispatch = useAppDispatch();
   const { reminders, TimePicker } = useServices();
-  const { reminderOn, reminderTime } = useAppSelector(selectSettings);
+  const { reminderOn, reminderTime, hasUnseenReminderFailure } = useAppSelector(selectSettings);
   const hasFailed = useAppSelector((state) => state.deviceStatus.hasReminderFailed);
 
   function toggleReminder(isOn: boolean): void {
@@ -35,7 +35,7 @@ export function ReminderSetting(): ReactNode {
         </>
       }
     >
-      {hasFailed && (
+      {(hasFailed || hasUnseenReminderFailure) && (
         <Notice
           tone="error"
           message="Allow notifications in system settings."

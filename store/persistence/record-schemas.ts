@@ -101,6 +101,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     dailyGoalXp: z.literal([10, 20, 50]),
     reminderOn: z.boolean(),
     reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+    hasUnseenReminderFailure: z._default(z.boolean(), false),
     fontSize: z.int().check(z.gte(MIN_CODE_FONT_SIZE), z.lte(MAX_CODE_FONT_SIZE)),
     onboarded: z.boolean(),
     acknowledgedDamagedKeys: z.array(z.string()),

@@ -11,6 +11,7 @@ export const DEFAULT_SETTINGS: Settings = {
   dailyGoalXp: 20,
   reminderOn: false,
   reminderTime: '19:00',
+  hasUnseenReminderFailure: false,
   fontSize: DEFAULT_CODE_FONT_SIZE,
   onboarded: false,
   acknowledgedDamagedKeys: [],
@@ -28,6 +29,8 @@ export const settingsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(reminderFailed, (settings) => {
+        // A refused request to turn the reminder on is reported beside its toggle instead.
+        if (settings.reminderOn) settings.hasUnseenReminderFailure = true;
         settings.reminderOn = false;
       })
       .addCase(progressReset, (settings) => {

@@ -8,7 +8,11 @@ import { settingsChanged } from '@/store/slices/settings';
 export function enableReminder(reminders: Reminders): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const permission = await reminders.requestPermission().catch(() => 'denied');
-    dispatch(permission === 'granted' ? settingsChanged({ reminderOn: true }) : reminderFailed());
+    dispatch(
+      permission === 'granted'
+        ? settingsChanged({ reminderOn: true, hasUnseenReminderFailure: false })
+        : reminderFailed(),
+    );
   };
 }
 

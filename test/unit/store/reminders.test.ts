@@ -61,6 +61,14 @@ describe('a scheduled reminder', () => {
     expect(store.getState()).toMatchObject(FAILED_STATE);
   });
 
+  it('withdraws the message about a revoked permission when it is turned on again', async () => {
+    reminders.permission = 'denied';
+    await store.dispatch(syncReminder(reminders));
+    reminders.permission = 'granted';
+    await enableAndSync();
+    expect(store.getState().settings.hasUnseenReminderFailure).toBe(false);
+  });
+
   it('skips today once the goal is met', async () => {
     earnXp(store, 20);
     await store.dispatch(syncReminder(reminders));
