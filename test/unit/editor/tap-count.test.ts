@@ -1,5 +1,5 @@
 import { countStockTaps } from '@/scripts/bench/tap-count-keyboard';
-import { typeWithKeyBar } from '@/scripts/bench/tap-count-typist';
+import { typeWithKeyBar } from '@/scripts/bench/tap-count-simulation';
 
 import { parseState } from './state-notation';
 
