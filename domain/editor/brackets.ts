@@ -1,4 +1,7 @@
+import { getLineTokens, type SourceLine } from '@/domain/syntax/source-lines';
 import type { Token } from '@/domain/syntax/token';
+
+import type { CaretContext } from './caret-context';
 
 export const CLOSING_BRACKETS: ReadonlyMap<string, string> = new Map([
   ['(', ')'],
@@ -28,4 +31,20 @@ export function findOpenBracketIndex(tokens: readonly Token[]): number {
     if (kind === 'operator' && isClosingBracket(text)) openIndexes.pop();
   });
   return openIndexes.pop() ?? -1;
+}
+
+/** Returns the line of the innermost bracket or replacement field that is open at the caret. */
+export function findOpenerLine({ lines, lineIndex, tokens }: CaretContext): SourceLine | null {
+  let closerCount = 0;
+  for (let index = lineIndex; index >= 0; index -= 1) {
+    const line = lines[index];
+    if (!line) break;
+    const lineTokens = index === lineIndex ? tokens : getLineTokens(line);
+    for (const { text } of lineTokens.filter((token) => token.kind !== 'string').reverse()) {
+      if (isClosingBracket(text)) closerCount += 1;
+      if (isOpeningBracket(text)) closerCount -= 1;
+      if (closerCount < 0) return line;
+    }
+  }
+  return null;
 }

@@ -10,6 +10,8 @@ import {
 } from './editor-state';
 import { createHistory, recordEdit, redoEdit, undoEdit, type History } from './history';
 import { inferEdit, type Edit } from './input-change';
+import { detectSmartQuotes, straightenQuote } from './smart-quotes';
+import { typeCharacter } from './typing';
 
 export interface EditorModel {
   history: History;
@@ -19,6 +21,8 @@ export interface EditorModel {
   revision: number;
   /** True from an edit that would pass `MAX_CODE_LENGTH` until the next accepted one. */
   isEditRefused: boolean;
+  /** The typographic quotes that the keyboard sends in place of `"` and `'`, if it does. */
+  smartQuotes: string;
 }
 
 export type EditorAction =
@@ -30,12 +34,13 @@ export type EditorAction =
 
 export function createEditorModel(code: string, caretOffset: number): EditorModel {
   const history = createHistory(createEditorState(code, caretOffset));
-  return { history, staleInputState: null, revision: 0, isEditRefused: false };
+  return { history, staleInputState: null, revision: 0, isEditRefused: false, smartQuotes: '' };
 }
 
 function acceptHistory(model: EditorModel, history: History, inputState: EditorState): EditorModel {
   const isInputStale = !areStatesEqual(history.present, inputState);
   return {
+    ...model,
     history,
     staleInputState: isInputStale ? inputState : null,
     revision: isInputStale ? model.revision + 1 : model.revision,
@@ -52,6 +57,19 @@ function applyEdit(model: EditorModel, edit: Edit, inputState: EditorState): Edi
   return acceptHistory(model, recordEdit(history, state, edit.kind), inputState);
 }
 
+function changeInput(model: EditorModel, inputState: EditorState): EditorModel {
+  const { present } = model.history;
+  const edit = inferEdit(present, inputState, model.staleInputState);
+  const { kind, typedCharacter } = edit;
+  if (!typedCharacter) return applyEdit(model, edit, inputState);
+
+  const smartQuotes = detectSmartQuotes(present, typedCharacter) ?? model.smartQuotes;
+  const operation: EditOperation = smartQuotes.includes(typedCharacter)
+    ? (state) => typeCharacter(state, straightenQuote(typedCharacter))
+    : edit.operation;
+  return applyEdit({ ...model, smartQuotes }, { kind, operation }, inputState);
+}
+
 function changeSelection(model: EditorModel, selection: TextRange): EditorModel {
   const { present } = model.history;
   if (selection.end > present.text.length || areRangesEqual(selection, present.selection)) {
@@ -62,12 +80,10 @@ function changeSelection(model: EditorModel, selection: TextRange): EditorModel 
 }
 
 export function reduceEditor(model: EditorModel, action: EditorAction): EditorModel {
-  const { history, staleInputState } = model;
+  const { history } = model;
   switch (action.type) {
-    case 'inputChanged': {
-      const edit = inferEdit(history.present, action.inputState, staleInputState);
-      return applyEdit(model, edit, action.inputState);
-    }
+    case 'inputChanged':
+      return changeInput(model, action.inputState);
     case 'selectionChanged':
       return changeSelection(model, action.selection);
     case 'operationRequested':

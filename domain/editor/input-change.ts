@@ -8,7 +8,7 @@ import {
   type TextRange,
 } from './editor-state';
 import type { EditKind } from './history';
-import { pasteText } from './paste';
+import { pasteText } from './paste/paste-text';
 import { deleteBackward, typeCharacter } from './typing';
 
 interface Replacement {
@@ -20,6 +20,8 @@ interface Replacement {
 export interface Edit {
   kind: EditKind;
   operation: EditOperation;
+  /** Set when the edit is one key of the system keyboard. */
+  typedCharacter?: string;
 }
 
 /** What iOS does to the character before the caret, and what the learner typed to cause it. */
@@ -71,6 +73,7 @@ function findKeystroke(before: EditorState, after: EditorState): Edit | null {
     return {
       kind: /\s/.test(insertedText) ? 'whitespace' : 'character',
       operation: (state) => typeCharacter(state, insertedText),
+      typedCharacter: insertedText,
     };
   }
   if (!isCollapsed(before.selection) || range.end !== before.selection.end) return null;

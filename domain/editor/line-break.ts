@@ -1,17 +1,15 @@
+import findLast from 'lodash/findLast';
+
 import { getLineTokens } from '@/domain/syntax/source-lines';
 
-import {
-  CLOSING_BRACKETS,
-  findOpenBracketIndex,
-  getBracketBalance,
-  isClosingBracket,
-} from './brackets';
+import { CLOSING_BRACKETS, findOpenBracketIndex, getBracketBalance } from './brackets';
 import { getCaretContext, type CaretContext } from './caret-context';
 import { moveCaretToLineEnd } from './caret-moves';
 import { insertText, replaceRange, type EditorState } from './editor-state';
 import { getIndentWidth, getPreviousIndentWidth, INDENT_WIDTH } from './indentation';
 
 const BLOCK_TERMINATOR = /^ *(?:return|break|continue|pass|raise)\b/;
+const ENDS_WITH_ESCAPE = /(?:^|[^\\])(?:\\\\)*\\$/;
 const MAX_STATEMENT_LINE_COUNT = 100;
 
 function createLineBreak(indentWidth: number): string {
@@ -33,34 +31,42 @@ function findStatementStart({ lines, lineIndex, linePrefix, tokens }: CaretConte
 function getNewLineIndentWidth(context: CaretContext): number {
   const { linePrefix, lineSuffix, tokens, region } = context;
   if (region === 'string') return getIndentWidth(linePrefix);
-  if (findOpenBracketIndex(tokens) !== -1) return getIndentWidth(linePrefix) + INDENT_WIDTH;
+  const lastText = tokens[tokens.length - 1]?.text;
+  if (lastText === '{' || findOpenBracketIndex(tokens) !== -1)
+    return getIndentWidth(linePrefix) + INDENT_WIDTH;
 
   const statementStart = findStatementStart(context);
   const width = getIndentWidth(statementStart);
-  if (tokens[tokens.length - 1]?.text === ':') return width + INDENT_WIDTH;
+  if (lastText === ':') return width + INDENT_WIDTH;
   const endsBlock = BLOCK_TERMINATOR.test(statementStart) && lineSuffix.trim() === '';
   return endsBlock ? getPreviousIndentWidth(width) : width;
 }
 
-/** True in `print("hi|")`, but not in `[|]` or `[1,|]`, where a line break starts the next item. */
-function isBeforeFinalClosers(context: CaretContext): boolean {
-  const { linePrefix, lineSuffix, lexerState, tokens, region } = context;
-  if (region === 'comment' || !/^[)\]}"']+$/.test(lineSuffix)) return false;
-  if (lexerState) return lexerState.quote.length === 1;
+/** True in `print("hi|")`, where a line break would be a syntax error. */
+function isAtEndOfOneLineString(context: CaretContext): boolean {
+  const { linePrefix, lineSuffix, lexerState, region } = context;
   return (
-    isClosingBracket(lineSuffix.charAt(0)) &&
-    findOpenBracketIndex(tokens) !== -1 &&
-    !/[([{,] *$/.test(linePrefix)
+    region === 'string' &&
+    lexerState?.quote.length === 1 &&
+    !ENDS_WITH_ESCAPE.test(linePrefix) &&
+    /^[)\]}"']+$/.test(lineSuffix)
   );
+}
+
+/** True in a string that starts its line. In any other, indentation would change a value. */
+function isInDocstring({ lines, lineIndex }: CaretContext): boolean {
+  const openerLine = findLast(lines, (line) => !line.startState, lineIndex);
+  return /^ *r?(?:"""|''')/.test(openerLine?.text ?? '');
 }
 
 /** The Return key. */
 export function insertLineBreak(selectedState: EditorState): EditorState {
   const state = insertText(selectedState, '');
   const context = getCaretContext(state);
-  if (isBeforeFinalClosers(context)) return insertLineBreak(moveCaretToLineEnd(state));
+  if (isAtEndOfOneLineString(context)) return insertLineBreak(moveCaretToLineEnd(state));
+  if (context.region === 'string' && !isInDocstring(context)) return insertText(state, '\n');
 
-  const { linePrefix, lineSuffix, region } = context;
+  const { linePrefix, lineSuffix, tokens, region } = context;
   const caret = state.selection.start;
   if (getIndentWidth(linePrefix) === linePrefix.length) {
     const indentRange = { start: caret - linePrefix.length, end: caret };
@@ -68,14 +74,11 @@ export function insertLineBreak(selectedState: EditorState): EditorState {
   }
 
   const lineBreak = createLineBreak(getNewLineIndentWidth(context));
-  if (region !== 'code') return insertText(state, lineBreak);
+  if (region === 'string') return insertText(state, lineBreak);
 
-  const trimmedPrefix = linePrefix.trimEnd();
-  const spaceRange = {
-    start: caret - (linePrefix.length - trimmedPrefix.length),
-    end: caret + getIndentWidth(lineSuffix),
-  };
-  const isInEmptyPair = CLOSING_BRACKETS.get(trimmedPrefix.slice(-1)) === lineSuffix.charAt(0);
+  const spaceRange = { start: caret, end: caret + getIndentWidth(lineSuffix) };
+  const isInEmptyPair =
+    CLOSING_BRACKETS.get(tokens[tokens.length - 1]?.text ?? '') === lineSuffix.charAt(0);
   const closerLineBreak = isInEmptyPair ? createLineBreak(getIndentWidth(linePrefix)) : '';
   return replaceRange(state.text, spaceRange, lineBreak, closerLineBreak);
 }

@@ -1,7 +1,8 @@
 import { alignClause } from './blocks';
 import { CLOSING_BRACKETS, isClosingBracket } from './brackets';
 import { getCaretContext, type CaretContext } from './caret-context';
-import { findCharacterBoundary, moveCaretRight } from './caret-moves';
+import { findCharacterBoundary } from './caret-moves';
+import { typeClosingBracket } from './closing-bracket';
 import {
   getLineStart,
   insertText,
@@ -11,23 +12,11 @@ import {
 } from './editor-state';
 import { getPreviousIndentWidth, indentLines } from './indentation';
 import { insertLineBreak } from './line-break';
-
-const ASCII_EQUIVALENTS: ReadonlyMap<string, string> = new Map([
-  ['“', '"'],
-  ['”', '"'],
-  ['„', '"'],
-  ['«', '"'],
-  ['»', '"'],
-  ['‘', "'"],
-  ['’', "'"],
-  ['‚', "'"],
-  ['\u00a0', ' '],
-]);
+import { straightenQuote } from './smart-quotes';
 
 const EMPTY_PAIRS = ['()', '[]', '{}', '""', "''"];
 const ENDS_WITH_OPERAND = /[\w)\]}"']$/;
 const ENDS_WITH_STRING_PREFIX = /\b(?:[bft]r|r[bft]|[rbuft])$/i;
-const ENDS_WITH_ESCAPE = /(?:^|[^\\])(?:\\\\)*\\$/;
 
 function canInsertPair({ region, lineSuffix }: CaretContext): boolean {
   return region === 'code' && /^(?:[\s)\]},:]|$)/.test(lineSuffix);
@@ -42,20 +31,21 @@ function wrapSelection(state: EditorState, opener: string, closer: string): Edit
 function typeQuote(state: EditorState, quote: string): EditorState {
   if (!isCollapsed(state.selection)) return wrapSelection(state, quote, quote);
   const context = getCaretContext(state);
-  const { linePrefix, lineSuffix, lexerState, region, tokens } = context;
+  const { linePrefix, lineSuffix, lexerState, region } = context;
+  const insertedState = insertText(state, quote);
+  const insertedContext = getCaretContext(insertedState);
 
-  if (region === 'string') {
-    const isAtCloser = lineSuffix[0] === quote && lexerState?.quote[0] === quote;
-    return isAtCloser && !ENDS_WITH_ESCAPE.test(linePrefix)
-      ? moveCaretRight(state)
-      : insertText(state, quote);
+  if (lexerState && region === 'string') {
+    // The quote that ends the string replaces the closer after it, which may be three quotes.
+    const isAtCloser = insertedContext.region === 'code' && lineSuffix.startsWith(lexerState.quote);
+    const { start } = state.selection;
+    const closerRange = { start, end: start + lexerState.quote.length };
+    return isAtCloser ? replaceRange(state.text, closerRange, quote) : insertedState;
   }
-  if (!canInsertPair(context)) return insertText(state, quote);
+  if (!canInsertPair(context)) return insertedState;
 
-  const lastLiteral = tokens[tokens.length - 1]?.text.replace(/^\w*/, '');
-  if (lastLiteral === quote.repeat(2) && linePrefix.endsWith(quote)) {
-    return insertText(state, quote, quote.repeat(3));
-  }
+  const newScope = insertedContext.lexerState;
+  if (newScope?.quote.length === 3) return insertText(state, quote, newScope.quote);
   const startsString =
     !ENDS_WITH_OPERAND.test(linePrefix) || ENDS_WITH_STRING_PREFIX.test(linePrefix);
   return insertText(state, quote, startsString ? quote : '');
@@ -77,17 +67,22 @@ function typeOpeningBracket(state: EditorState, opener: string, closer: string):
   return insertText(state, opener, canInsertPair(context) ? closer : '');
 }
 
-function typeClosingBracket(state: EditorState, closer: string): EditorState {
-  if (isCollapsed(state.selection) && state.text[state.selection.start] === closer) {
-    const { region, lexerState } = getCaretContext(state);
-    if (region === 'code' || lexerState?.kind === 'formatSpec') return moveCaretRight(state);
-  }
-  return insertText(state, closer);
+/** Outside strings and comments, Python accepts only the ASCII form of a quote or a space. */
+function normalizeCharacter(state: EditorState, character: string): string {
+  const asciiCharacter = character === '\u00a0' ? ' ' : straightenQuote(character);
+  return asciiCharacter !== character && getCaretContext(state).region === 'code'
+    ? asciiCharacter
+    : character;
+}
+
+function typeTab(state: EditorState): EditorState {
+  const isText = isCollapsed(state.selection) && getCaretContext(state).region !== 'code';
+  return isText ? insertText(state, '\t') : indentLines(state);
 }
 
 /** One key of the system keyboard or the key bar. */
 export function typeCharacter(state: EditorState, typedCharacter: string): EditorState {
-  const character = ASCII_EQUIVALENTS.get(typedCharacter) ?? typedCharacter;
+  const character = normalizeCharacter(state, typedCharacter);
   const closer = CLOSING_BRACKETS.get(character);
   if (closer) return typeOpeningBracket(state, character, closer);
   if (isClosingBracket(character)) return typeClosingBracket(state, character);
@@ -96,7 +91,7 @@ export function typeCharacter(state: EditorState, typedCharacter: string): Edito
     case '\n':
       return insertLineBreak(state);
     case '\t':
-      return indentLines(state);
+      return typeTab(state);
     case '"':
     case "'":
       return typeQuote(state, character);

@@ -130,6 +130,13 @@ function scanStringText(line: string, offset: number, scope: StringScope): Lexem
     : { kind: 'fieldDelimiter', text: '}', nextState: scope.parent };
 }
 
+/** Scans the one token, or part of a string, that starts at `offset`. */
+export function scanLexeme(line: string, offset: number, state: LexerState): Lexeme {
+  return state && isInStringText(state)
+    ? scanStringText(line, offset, state)
+    : scanCode(line, offset, state);
+}
+
 /**
  * Splits `line`, or the start of a line, into tokens that cover every character.
  * The returned `state` is the one after the last character, before any line break.
@@ -142,10 +149,7 @@ export function scanLine(
   let state = startState;
   let offset = 0;
   while (offset < line.length) {
-    const { kind, text, nextState }: Lexeme =
-      state && isInStringText(state)
-        ? scanStringText(line, offset, state)
-        : scanCode(line, offset, state);
+    const { kind, text, nextState } = scanLexeme(line, offset, state);
     const previousToken = tokens[tokens.length - 1];
     if (kind === 'string' && previousToken?.kind === 'string') previousToken.text += text;
     else tokens.push({ kind, text, start: offset });
@@ -155,11 +159,15 @@ export function scanLine(
   return { tokens, state };
 }
 
-/** Ends unfinished single-quoted strings at the line break, so that they colour one line only. */
+/**
+ * Ends unfinished single-quoted strings at the line break, so that they colour one line only.
+ * The code in a replacement field can span lines.
+ */
 export function getStateAfterLineBreak(line: string, state: LexerState): LexerState {
-  if (line.endsWith('\\')) return state;
-  let nextState = state;
-  for (let scope = state; scope; scope = scope.parent) {
+  const isInOneLineString = isInStringText(state) && state?.quote.length === 1;
+  if (!isInOneLineString || line.endsWith('\\')) return state;
+  let nextState: LexerState = state;
+  for (let scope: LexerState = state; scope; scope = scope.parent) {
     if (scope.quote.length === 1) nextState = scope.parent;
   }
   return nextState;

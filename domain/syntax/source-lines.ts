@@ -46,6 +46,7 @@ function getEndState(text: string, startState: LexerState): LexerState {
     (startState !== null && (startState.isInterpolated || startState.quote.length === 1)) ||
     text.includes('"""') ||
     text.includes("'''") ||
+    text.includes('{') ||
     text[text.length - 1] === '\\';
   return canChangeState
     ? getStateAfterLineBreak(text, scanLine(text, startState).state)

@@ -7,7 +7,7 @@ import { BUILTINS, KEYWORDS } from '@/domain/syntax/python-names';
 import { getCompletionContext, matchesPrefix, type CompletionContext } from './completion-context';
 import { getOperatorCompletions, INFIX_KEYWORDS, isOperandEnd } from './operator-completions';
 import { getStringCompletions } from './string-completions';
-import { createWordCompletion, type Completion } from './template';
+import { createWordCompletion, getWordAfter, type Completion } from './template';
 import { getWordTemplates } from './word-templates';
 
 const MAX_COMPLETION_COUNT = 10;
@@ -21,6 +21,15 @@ function findVocabularyNames(vocabulary: string): string[] {
   return names.filter((name) => !KEYWORDS.has(name) && !BUILTINS.has(name));
 }
 
+function isKnownWord({ names }: CompletionContext, word: string): boolean {
+  return (
+    /^\d/.test(word) ||
+    KEYWORDS.has(word) ||
+    BUILTINS.has(word) ||
+    names.some(({ name }) => name === word)
+  );
+}
+
 function getCodeCompletions(context: CompletionContext, vocabulary: string): Completion[] {
   const { prefix, tokens, precedingTokens, names } = context;
   const isAfterOperand = isOperandEnd(precedingTokens[precedingTokens.length - 1]);
@@ -30,10 +39,11 @@ function getCodeCompletions(context: CompletionContext, vocabulary: string): Com
   const templates = isAfterOperand
     ? INFIX_KEYWORDS
     : [...getWordTemplates(context), ...(prefix ? findVocabularyNames(vocabulary) : [])];
+  const isBeforeAnotherWord = isKnownWord(context, getWordAfter(context.lineSuffix, 0));
   const words = templates
     .filter((template) => template !== prefix && matchesPrefix(template, prefix))
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(createWordCompletion);
+    .map((template) => createWordCompletion(template, isBeforeAnotherWord));
   if (isAfterOperand) return words;
 
   if (!names.some((entry) => entry.name === prefix)) return [...words, ...operators];

@@ -8,6 +8,9 @@ import type { ValueType } from './members';
 const LINE_COUNT_ABOVE = 60;
 const LINE_COUNT_BELOW = 30;
 const MAX_DEFINITION_COUNT = 8;
+const MAX_EXPRESSION_TOKEN_COUNT = 50;
+
+const TOP_LEVEL_DEFINITION = /^(?:def|class) ([^\s(:]+)|^([^\s(.[]+) =/;
 
 export type NameRole = 'variable' | 'function' | 'module' | 'attribute' | 'method';
 
@@ -42,7 +45,7 @@ function inferValueType(tokens: readonly Token[], index: number): ValueType | un
   if (tokens[index - 1]?.text === 'as' && tokens[1]?.text === 'open') return 'file';
   if (tokens[index + 1]?.text !== '=') return undefined;
   const expression = tokens
-    .slice(index + 2)
+    .slice(index + 2, index + 2 + MAX_EXPRESSION_TOKEN_COUNT)
     .map((token) => token.text)
     .join('');
   return VALUE_PATTERNS.find(([pattern]) => pattern.test(expression))?.[1];
@@ -70,11 +73,12 @@ export function getNearbyLines({ lines, lineIndex }: CaretContext): SourceLine[]
 
 /** Finds the top-level functions, classes and variables that start with `prefix`. */
 export function findTopLevelNames(lines: readonly SourceLine[], prefix: string): NameOccurrence[] {
-  const definition = new RegExp(`^(?:(?:def|class) ${prefix}|${prefix}\\w* =)`, 'i');
+  const lowerCasePrefix = prefix.toLowerCase();
   return lines
-    .filter(
-      ({ text, startState }) => text && text[0] !== ' ' && !startState && definition.test(text),
-    )
+    .filter(({ text, startState }) => {
+      const match = text[0] !== ' ' && !startState ? TOP_LEVEL_DEFINITION.exec(text) : null;
+      return (match?.[1] ?? match?.[2])?.toLowerCase().startsWith(lowerCasePrefix);
+    })
     .slice(0, MAX_DEFINITION_COUNT)
     .flatMap((line) => getLineNames(line).slice(0, 1));
 }

@@ -30,6 +30,11 @@ const getLinePhrases = memoizeByLine((line) =>
     .map((token) => findWords(token.text.replace(/^\w{1,2}["']/, ''))),
 );
 
+/** Any letters after the caret may be a word of their own in prose. */
+function createProseCompletion(word: string): Completion {
+  return createWordCompletion(word, true);
+}
+
 function getFieldCompletions(context: CompletionContext): Completion[] {
   if (!context.lexerState?.isInterpolated) return [];
   const fields = getVariables(context).map((name) => (name === 'self.' ? '{self.|}' : `{${name}}`));
@@ -49,7 +54,7 @@ export function getStringCompletions(context: CompletionContext, vocabulary: str
     const words = phrases
       .flat()
       .filter((word) => matchesPrefix(word, prefix) && word.trimEnd() !== prefix);
-    return [...words.map(createWordCompletion), ...PUNCTUATION.map(createLiteralCompletion)];
+    return [...words.map(createProseCompletion), ...PUNCTUATION.map(createLiteralCompletion)];
   }
 
   const previousWord = findWords(linePrefix).pop() ?? '';
@@ -57,7 +62,7 @@ export function getStringCompletions(context: CompletionContext, vocabulary: str
     ? phrases.flatMap((words) => words.filter((_, index) => words[index - 1] === previousWord))
     : [];
   return [
-    ...nextWords.slice(0, MAX_NEXT_WORD_COUNT).map(createWordCompletion),
+    ...nextWords.slice(0, MAX_NEXT_WORD_COUNT).map(createProseCompletion),
     ...getFieldCompletions(context),
   ];
 }

@@ -6,6 +6,7 @@ import {
   replaceRange,
   type EditOperation,
   type EditorState,
+  type TextRange,
 } from '@/domain/editor/editor-state';
 import { insertLineBreak } from '@/domain/editor/line-break';
 import { LETTER_RANGES, splitWords } from '@/domain/syntax/python-names';
@@ -28,6 +29,13 @@ export function getWordBefore(text: string, offset: number): string {
   return text.slice(start, offset);
 }
 
+/** Returns the word characters from `offset`. */
+export function getWordAfter(text: string, offset: number): string {
+  let end = offset;
+  while (WORD_CHARACTER.test(text.charAt(end))) end += 1;
+  return text.slice(offset, end);
+}
+
 /** Parses a list in which `·` stands for a space. */
 export function parseTemplates(list: string): Template[] {
   return splitWords(list).map((template) => template.replace(/·/g, ' '));
@@ -41,11 +49,9 @@ function getLabel(template: Template): string {
   return template.replace('|', '').trim();
 }
 
-function insertTemplate(state: EditorState, start: number, template: Template): EditorState {
-  const { text, selection } = state;
+function insertTemplate(text: string, range: TextRange, template: Template): EditorState {
   const [beforeCaret = '', afterCaret = ''] = template.replace(/\n$/, '').split('|');
-  const range = { start, end: selection.end };
-  const nextCharacter = text.charAt(selection.end);
+  const nextCharacter = text.charAt(range.end);
   if (nextCharacter === '(') return replaceRange(text, range, beforeCaret.replace(/\(.*/, ''));
   // Before existing code, the closer belongs after that code and is left to the learner.
   if (WORD_CHARACTER.test(nextCharacter)) return replaceRange(text, range, beforeCaret);
@@ -55,13 +61,20 @@ function insertTemplate(state: EditorState, start: number, template: Template): 
   return template.endsWith('\n') && isAtLineEnd ? insertLineBreak(newState) : newState;
 }
 
-/** Replaces the word before the caret. */
-export function createWordCompletion(template: Template): Completion {
+/**
+ * Replaces the word that the caret is in. With `isBeforeAnotherWord`, as in `in|input()`, the
+ * letters after the caret stay, unless they are the rest of `template`.
+ */
+export function createWordCompletion(template: Template, isBeforeAnotherWord: boolean): Completion {
   return {
     label: getLabel(template),
-    operation: (state) => {
-      const { start } = state.selection;
-      return insertTemplate(state, start - getWordBefore(state.text, start).length, template);
+    operation: ({ text, selection }) => {
+      const prefix = getWordBefore(text, selection.start);
+      const suffix = prefix && getWordAfter(text, selection.end);
+      const isSuffixKept = isBeforeAnotherWord && !template.includes(suffix, prefix.length);
+      const start = selection.start - prefix.length;
+      const end = selection.end + (isSuffixKept ? 0 : suffix.length);
+      return insertTemplate(text, { start, end }, template);
     },
   };
 }
@@ -80,7 +93,7 @@ export function createOperatorCompletion(template: Template): Completion {
       const nextOperator = ASSIGNMENT_OR_COMPARISON.exec(text.slice(selection.end))?.[0] ?? '';
       const end =
         selection.end + (ASSIGNMENT_OR_COMPARISON.test(template) ? nextOperator.length : 0);
-      return insertTemplate({ text, selection: { start, end } }, start, template);
+      return insertTemplate(text, { start, end }, template);
     },
   };
 }
@@ -89,12 +102,12 @@ export function createOperatorCompletion(template: Template): Completion {
 export function createLiteralCompletion(template: Template): Completion {
   return {
     label: getLabel(template),
-    operation: (state) => insertTemplate(state, state.selection.start, template),
+    operation: ({ text, selection }) => insertTemplate(text, selection, template),
   };
 }
 
 /** Ends a block header from inside its last brackets, and starts the block. */
 export const OPEN_BLOCK_COMPLETION: Completion = {
   label: ':',
-  operation: (state) => insertLineBreak(insertText(moveCaretToLineEnd(state), ':')),
+  operation: (state) => insertLineBreak(alignClause(insertText(moveCaretToLineEnd(state), ':'))),
 };

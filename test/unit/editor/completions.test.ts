@@ -41,6 +41,10 @@ it('offers a function that is defined far away', () => {
   expect(getLabels(`def greet():\n${'    pass\n'.repeat(500)}gr|`)).toContain('greet()');
 });
 
+it('offers operators after a name of 40,000 letters', () => {
+  expect(getLabels(`${'a'.repeat(40_000)}|`)).toContain('=');
+});
+
 it.each(['# pri|', '|pri|'])('offers nothing at %s', (notation) => {
   expect(getLabels(notation)).toEqual([]);
 });
@@ -66,6 +70,12 @@ it.each([
   ['pr|(1)', 'print()', 'print|(1)'],
   ['a = in|input()', 'int()', 'a = int(|input()'],
   ['a = ""\na.up|', 'upper()', 'a = ""\na.upper()|'],
+  ['total = 0\ntot|l', 'total', 'total = 0\ntotal|'],
+  ['index = x = 0\ninde|x', 'index', 'index = x = 0\nindex|'],
+  ['score = 0\nsco|res + 1', 'score', 'score = 0\nscore| + 1'],
+  ['pr|nt(1)', 'print()', 'print|(1)'],
+  ['age = 1\na = st|age', 'str()', 'age = 1\na = str(|age'],
+  ['a = "Welcome"\nb = "Wel|ome"', 'Welcome', 'a = "Welcome"\nb = "Welcome|"'],
   ['score |', '=', 'score = |'],
   ['score |= 1', '+=', 'score += |1'],
   ['if a:\n    b\n    |', 'else:', 'if a:\n    b\nelse:\n    |'],

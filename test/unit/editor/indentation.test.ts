@@ -16,9 +16,12 @@ describe('Return', () => {
     ['leaves no spaces on a blank line', 'a\n    |', 'a\n\n    |'],
     ['moves a line down with its indentation', '|    a', '\n|    a'],
     ['expands empty brackets', 'a = [|]', 'a = [\n    |\n]'],
-    ['indents the next item in brackets', 'f(a, |)', 'f(a,\n    |)'],
+    ['indents the next item in brackets', 'f(a,|)', 'f(a,\n    |)'],
     ['returns to the start of a wrapped statement', 'f(a,\n    b)|', 'f(a,\n    b)\n|'],
-    ['steps over the closers that end the line', 'print(f"{a|}")', 'print(f"{a}")\n|'],
+    ['leaves a string that cannot hold a line break', 'print("a|")', 'print("a")\n|'],
+    ['keeps the indentation in a docstring', '    """a|"""', '    """a\n    |"""'],
+    ['adds no indentation to another string', '    a = """b|"""', '    a = """b\n|"""'],
+    ['keeps a line of spaces in a string', 'a = """\n  |"""', 'a = """\n  \n|"""'],
   ])('%s', (_title, before, after) => expect(typeText(before, '\n')).toBe(after));
 });
 
@@ -37,6 +40,11 @@ describe('clauses', () => {
       'if a:\n    while b:\n        c\n    |',
       'else:',
       'if a:\n    while b:\n        c\n    else:|',
+    ],
+    [
+      'match a:\n    case 1:\n        b\n        |',
+      'case 2:',
+      'match a:\n    case 1:\n        b\n    case 2:|',
     ],
     ['def f():\n    |', 'else:', 'def f():\n    else:|'],
   ])('in %j, aligns %j with its statement', (before, keys, after) => {

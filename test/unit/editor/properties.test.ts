@@ -7,11 +7,11 @@ import { insertText } from '@/domain/editor/editor-state';
 import { indentLines, outdentLines } from '@/domain/editor/indentation';
 import { inferEdit } from '@/domain/editor/input-change';
 import { insertLineBreak } from '@/domain/editor/line-break';
-import { normalizePastedCode } from '@/domain/editor/paste';
+import { pasteText } from '@/domain/editor/paste/paste-text';
 import { deleteBackward, typeCharacter } from '@/domain/editor/typing';
 import { assertProperty, codeArbitrary } from '@/test/unit/syntax/code-arbitraries';
 
-import { caretStateArbitrary, stateArbitrary } from './state-notation';
+import { caretStateArbitrary, parseState, stateArbitrary } from './state-notation';
 
 const OPERATIONS = [
   ...KEYS.flatMap(({ action }) => action.operation ?? []),
@@ -73,16 +73,17 @@ it('restores the text by undoing every edit', () => {
   });
 });
 
-it('leaves normalised code unchanged when it is pasted again', () => {
-  assertProperty(codeArbitrary, (pastedText) => {
-    const code = normalizePastedCode(pastedText);
-    expect(normalizePastedCode(code)).toBe(code);
+it('loses no letter of a paste', () => {
+  assertProperty(caretStateArbitrary, codeArbitrary, (state, pastedText) => {
+    expect(pasteText(state, pastedText).text.match(/\p{L}/gu)).toEqual(
+      insertText(state, pastedText).text.match(/\p{L}/gu),
+    );
   });
 });
 
 it('never rewrites the contents of a pasted string', () => {
   assertProperty(codeArbitrary, (contents) => {
     const code = `print("""${contents.replace(/["\\]/g, '\\$&')}""")`;
-    expect(normalizePastedCode(code)).toBe(code);
+    expect(pasteText(parseState('|'), code).text).toBe(code);
   });
 });
