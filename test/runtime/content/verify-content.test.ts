@@ -1,12 +1,8 @@
 import path from 'node:path';
 
 import { verifyContent } from '@/scripts/content/verify-content';
-import {
-  createCodeStep,
-  createCourse,
-  createLesson,
-  setUpContentDirectory,
-} from '@/test/support/content-fixtures';
+import { setUpContentDirectory } from '@/test/support/content-directory';
+import { createCodeStep, createCourse, createLesson } from '@/test/support/content-fixtures';
 
 const { getPath, writeFile } = setUpContentDirectory();
 

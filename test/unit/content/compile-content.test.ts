@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { compileContent } from '@/scripts/content/compile-content';
 import { prepareStarter } from '@/scripts/content/prepare-starter';
 import { writeContent } from '@/scripts/content/write-content';
+import { setUpContentDirectory } from '@/test/support/content-directory';
 import {
   createCard,
   createCourse,
@@ -11,7 +12,6 @@ import {
   createQuiz,
   createTextStep,
   parseLesson,
-  setUpContentDirectory,
 } from '@/test/support/content-fixtures';
 import { createFillGaps, parseChallenge, parseDrill } from '@/test/support/practice-fixtures';
 

@@ -1,10 +1,10 @@
 import { readContent } from '@/scripts/content/read-content';
+import { setUpContentDirectory } from '@/test/support/content-directory';
 import {
   createCourse,
   createExercise,
   createLesson,
   createTextStep,
-  setUpContentDirectory,
 } from '@/test/support/content-fixtures';
 
 const { getPath, writeFile } = setUpContentDirectory();
