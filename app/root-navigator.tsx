@@ -3,6 +3,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
+import { CelebrationScreen } from '@/components/celebration/celebration-screen';
 import { CourseDetailScreen } from '@/components/courses/course-detail-screen';
 import { CoursesScreen } from '@/components/courses/courses-screen';
 import { HomeScreen } from '@/components/home/home-screen';
@@ -70,6 +72,11 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
               component={LessonCompleteScreen}
               options={{ animation: 'none' }}
             />
+            <Stack.Screen
+              name="Celebration"
+              component={CelebrationScreen}
+              options={{ animation: 'fade' }}
+            />
             <Stack.Screen name="TryIt" component={TryItScreen} />
             {/* The swipe-back gesture would compete with the slider. */}
             <Stack.Screen
@@ -91,6 +98,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
           />
         )}
       </Stack.Navigator>
+      <CelebrationLauncher />
     </NavigationContainer>
   );
 }

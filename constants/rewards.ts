@@ -15,8 +15,12 @@ export const ACHIEVEMENT_XP = { easy: 10, medium: 25, hard: 50 };
 /** Level n needs LEVEL_XP_FACTOR · n · (n − 1) total XP. */
 export const LEVEL_XP_FACTOR = 50;
 
+/** The streak lengths that are celebrated: these, and every multiple of an interval. */
+export const STREAK_MILESTONE_DAYS = [3, 7, 14, 30];
+export const STREAK_MILESTONE_INTERVAL_DAYS = [50, 365];
+
 export const DAILY_GOALS = [
-  { xp: 10, title: 'Relaxed', description: 'A quiz or two' },
-  { xp: 20, title: 'Steady', description: 'About half a lesson' },
-  { xp: 50, title: 'Keen', description: 'A lesson and a review' },
+  { xp: 10, icon: 'turtle', title: 'Relaxed', description: 'A quiz or two' },
+  { xp: 20, icon: 'flame', title: 'Steady', description: 'About half a lesson' },
+  { xp: 50, icon: 'rocket', title: 'Keen', description: 'A lesson and a review' },
 ] as const;

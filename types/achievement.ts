@@ -1,4 +1,22 @@
-import type { IconName } from './icon';
+/** Keys of `PIXEL_ICONS`. */
+type AchievementIconName =
+  | 'book'
+  | 'briefcase'
+  | 'bulb'
+  | 'cards'
+  | 'chest'
+  | 'crown'
+  | 'egg'
+  | 'flag'
+  | 'flame'
+  | 'folder'
+  | 'gem'
+  | 'robot'
+  | 'rocket'
+  | 'signpost'
+  | 'star'
+  | 'target'
+  | 'trophy';
 
 export type AchievementMetric =
   | 'lessonCount'
@@ -15,14 +33,20 @@ export interface Achievement {
   title: string;
   /** The condition in the learner's words. */
   rule: string;
-  icon: IconName;
-  accent: 'blue' | 'green' | 'orange' | 'purple' | 'coral' | 'cyan';
+  icon: AchievementIconName;
   difficulty: 'easy' | 'medium' | 'hard';
   condition: { metric: AchievementMetric; target: number } | { courseId: string };
 }
 
-/** Something earned that is celebrated once. */
-export type Milestone =
-  | { kind: 'goal'; goalXp: number }
+/** Shown as a card. */
+export type MinorMilestone =
+  { kind: 'goal'; goalXp: number } | { kind: 'achievement'; achievement: Achievement };
+
+/** Shown as a full screen. */
+export type MajorMilestone =
+  | { kind: 'streak'; dayCount: number }
   | { kind: 'level'; level: number }
-  | { kind: 'achievement'; achievement: Achievement };
+  | { kind: 'course'; courseId: string };
+
+/** Something earned that is celebrated once. */
+export type Milestone = MinorMilestone | MajorMilestone;

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Milestone } from './achievement';
+import type { MajorMilestone, Milestone } from './achievement';
 import type { Program } from './learner';
 import type { RunOptions } from './python';
 
@@ -9,6 +9,8 @@ export interface LessonSummary {
   lessonId: string;
   isReplay: boolean;
   earnedXp: number;
+  /** From 0 to 1. */
+  firstTryShare: number;
   newCardCount: number;
   milestones: Milestone[];
 }
@@ -29,6 +31,7 @@ export type StackParams = {
   /** Without `stepId` the lesson resumes at its current step. */
   Lesson: { lessonId: string; stepId?: string };
   LessonComplete: LessonSummary & { savedProjectTitle: string | null };
+  Celebration: { milestones: MajorMilestone[] };
   TryIt: { stepId: string; program: Program };
   StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
   Search: undefined;

@@ -6,25 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Confetti } from '@/components/ui/confetti';
 import { SlideIn } from '@/components/ui/slide-in';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { isMinorMilestone } from '@/domain/rewards/milestones';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { celebrationShown } from '@/store/slices/celebrations';
+import { celebrationsShown } from '@/store/slices/celebrations';
 
 import { MilestoneCard } from './milestone-card';
 
 const DISPLAY_DURATION_MS = 3_000;
 
-/** Shows queued milestones in turn. It takes no touches and waits while the keyboard is open. */
+/** Shows queued minor milestones in turn. It takes no touches and waits for the keyboard to close. */
 export function CelebrationToast(): ReactNode {
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const milestone = useAppSelector((state) =>
-    isKeyboardVisible ? undefined : state.celebrations.queue[0],
+    isKeyboardVisible ? undefined : state.celebrations.queue.find(isMinorMilestone),
   );
 
   useEffect(() => {
     if (!milestone) return undefined;
-    const timer = setTimeout(() => dispatch(celebrationShown()), DISPLAY_DURATION_MS);
+    const timer = setTimeout(() => dispatch(celebrationsShown([milestone])), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, milestone]);
 

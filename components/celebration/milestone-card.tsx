@@ -3,43 +3,42 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/layout';
+import { PixelIcon } from '@/components/ui/pixel-icon';
+import { PopIn } from '@/components/ui/pop-in';
 import { ACHIEVEMENT_XP } from '@/constants/rewards';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useTheme } from '@/hooks/use-theme';
-import type { Milestone } from '@/types/achievement';
-import type { IconName } from '@/types/icon';
+import type { MinorMilestone } from '@/types/achievement';
 
-function describeMilestone(milestone: Milestone): { icon: IconName; label: string; title: string } {
-  switch (milestone.kind) {
-    case 'goal':
-      return {
-        icon: 'checkmark-circle',
-        label: 'Daily goal met',
-        title: `${milestone.goalXp} XP today!`,
-      };
-    case 'level':
-      return { icon: 'star', label: 'Level up', title: `You reached level ${milestone.level}` };
-    case 'achievement': {
-      const { icon, title, difficulty } = milestone.achievement;
-      return {
-        icon,
-        label: 'Achievement unlocked',
-        title: `${title} · +${ACHIEVEMENT_XP[difficulty]}\u00a0XP`,
-      };
-    }
+import { Medal } from './medal';
+
+function describeMilestone(milestone: MinorMilestone): {
+  image: ReactNode;
+  label: string;
+  title: string;
+} {
+  if (milestone.kind === 'goal') {
+    return {
+      image: <PixelIcon name="target" size={48} />,
+      label: 'Daily goal met',
+      title: `${milestone.goalXp} XP today!`,
+    };
   }
+  const { achievement } = milestone;
+  return {
+    image: <Medal achievement={achievement} size={60} />,
+    label: 'Achievement unlocked',
+    title: `${achievement.title} · +${ACHIEVEMENT_XP[achievement.difficulty]}\u00a0XP`,
+  };
 }
 
-export function MilestoneCard({ milestone }: { milestone: Milestone }): ReactNode {
-  const { colors } = useTheme();
-  const { icon, label, title } = describeMilestone(milestone);
+export function MilestoneCard({ milestone }: { milestone: MinorMilestone }): ReactNode {
+  const { image, label, title } = describeMilestone(milestone);
   useAnnouncement(`${label}. ${title}`);
   return (
     <Card color="rewardSurface" style={styles.card}>
-      <IconTile icon={icon} accentColor={colors.reward} size={48} />
+      <PopIn staggerIndex={2}>{image}</PopIn>
       <Column gap="none" isFlexible>
         <AppText variant="label" color="textSecondary">
           {label}
@@ -51,5 +50,10 @@ export function MilestoneCard({ milestone }: { milestone: Milestone }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -1,71 +1,46 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 
-import { MilestoneCard } from '@/components/celebration/milestone-card';
-import { CourseProgressBar } from '@/components/courses/course-progress-bar';
-import { AppText } from '@/components/ui/app-text';
+import { CelebrationSequence } from '@/components/celebration/celebration-sequence';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Footer } from '@/components/ui/footer';
-import { Column, Row } from '@/components/ui/layout';
-import { MascotScene } from '@/components/ui/mascot-scene';
-import { Notice } from '@/components/ui/notice';
-import { Screen, ScreenBody } from '@/components/ui/screen';
-import { StatTile } from '@/components/ui/stat-tile';
-import { getCourse, getLesson } from '@/domain/curriculum';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useAppSelector } from '@/hooks/use-store';
+import { Screen } from '@/components/ui/screen';
+import { getLesson } from '@/domain/curriculum';
+import { isMajorMilestone } from '@/domain/rewards/milestones';
 import { curriculum } from '@/services/curriculum';
-import { selectStreak } from '@/store/selectors';
 import type { ScreenProps } from '@/types/navigation';
 
+import { LessonResults } from './lesson-results';
+
+/** The lesson's results, followed by each major milestone that its completion earned. */
 export function LessonCompleteScreen({
   route,
   navigation,
 }: ScreenProps<'LessonComplete'>): ReactNode {
-  const { lessonId, isReplay, earnedXp, newCardCount, milestones, savedProjectTitle } =
-    route.params;
-  const lesson = getLesson(curriculum, lessonId);
-  const course = getCourse(curriculum, lesson.courseId);
-  const streak = useAppSelector(selectStreak);
-  useAnnouncement(`Lesson complete. ${earnedXp} XP earned.`);
+  const { lessonId, isReplay, milestones } = route.params;
+  const { courseId } = getLesson(curriculum, lessonId);
+  const majorMilestones = milestones.filter(isMajorMilestone);
+  const [isCelebrating, setIsCelebrating] = useState(false);
+  // Both Continue and the system's back action lead to the celebrations first.
+  usePreventRemove(majorMilestones.length > 0 && !isCelebrating, () => setIsCelebrating(true));
 
+  function openCourse(): void {
+    navigation.popTo('CourseDetail', {
+      courseId,
+      completedLessonId: isReplay ? undefined : lessonId,
+    });
+  }
+
+  if (isCelebrating) {
+    return (
+      <CelebrationSequence milestones={majorMilestones} courseId={courseId} onFinish={openCourse} />
+    );
+  }
   return (
     <Screen>
-      <ScreenBody banner={<MascotScene pose="happy" hasConfetti />}>
-        <Column gap="none">
-          <AppText role="heading" variant="display" isCentered>
-            Lesson complete!
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {lesson.title}
-          </AppText>
-        </Column>
-        <Row gap="sm">
-          <StatTile value={earnedXp} prefix="+" caption={isReplay ? 'replay XP' : 'XP earned'} />
-          <StatTile value={newCardCount} caption={newCardCount === 1 ? 'new card' : 'new cards'} />
-          <StatTile value={streak} caption="day streak" />
-        </Row>
-        {savedProjectTitle !== null && (
-          <Notice
-            tone="info"
-            icon="save"
-            message={`Your program, “${savedProjectTitle}”, is in the Playground under My snippets.`}
-          />
-        )}
-        {milestones.map((milestone, index) => (
-          <MilestoneCard key={index} milestone={milestone} />
-        ))}
-        <Card>
-          <AppText variant="strong">{course.title}</AppText>
-          <CourseProgressBar course={course} />
-        </Card>
-      </ScreenBody>
+      <LessonResults {...route.params} />
       <Footer color="background">
-        <Button
-          label="Continue"
-          tone="success"
-          onPress={() => navigation.popTo('CourseDetail', { courseId: course.id })}
-        />
+        <Button label="Continue" tone="success" onPress={openCourse} />
       </Footer>
     </Screen>
   );

@@ -1,58 +1,46 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
+import { CodeCard } from '@/components/markdown/code-card';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
-import { MascotScene } from '@/components/ui/mascot-scene';
-import { Screen, ScreenBody } from '@/components/ui/screen';
+import { PopIn } from '@/components/ui/pop-in';
+import { SceneBody } from '@/components/ui/scene-body';
+import { Screen } from '@/components/ui/screen';
 import { RADIUS } from '@/constants/theme';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { selectSettings } from '@/store/selectors';
 import { settingsChanged } from '@/store/slices/settings';
 import type { ScreenProps } from '@/types/navigation';
 
-import { FeatureList, GoalOptions, Preferences } from './slide-content';
+import { SLIDES } from './slides';
 
-const SLIDES = [
-  {
-    pose: 'happy',
-    title: 'Learn Python from zero',
-    message:
-      'Hi, I’m Snakelet. Give me five minutes a day and I’ll have you writing real programs.',
-    Content: FeatureList,
-  },
-  {
-    pose: 'idle',
-    title: 'Pick a daily goal',
-    message: 'A little every day beats a lot once a week. You can change this later.',
-    Content: GoalOptions,
-  },
-  {
-    pose: 'coding',
-    title: 'Make it yours',
-    message: 'Choose a look, and a daily nudge if that helps you keep going.',
-    Content: Preferences,
-  },
-] as const;
+/** In a lower safe area the example would push the slide's controls out of view. */
+const MIN_HEIGHT_FOR_EXAMPLE = 720;
 
 /** Each slide is its own route, so the system's back gesture returns to the previous one. */
 export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'>): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const { top, bottom } = useSafeAreaInsets();
+  const hasExample = useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_EXAMPLE;
   const { slideIndex } = route.params;
-  const { pose, title, message, Content } = SLIDES[slideIndex] ?? SLIDES[0];
+  const { createExample, content, ...sceneProps } = SLIDES[slideIndex] ?? SLIDES[0];
+  const example = (
+    <PopIn staggerIndex={3} style={styles.example}>
+      <CodeCard {...createExample(settings)} />
+    </PopIn>
+  );
 
   return (
     <Screen>
-      <ScreenBody banner={<MascotScene pose={pose} />}>
-        <AppText role="heading" variant="display">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{message}</AppText>
-        <Content />
-      </ScreenBody>
+      <SceneBody {...sceneProps} skyContent={hasExample && example}>
+        {content}
+      </SceneBody>
       <Footer color="background">
         <Row
           accessible
@@ -94,6 +82,7 @@ export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  example: { alignSelf: 'center', width: '84%', maxWidth: 400 },
   dots: { alignSelf: 'center' },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.track },
   currentDot: { width: 24, backgroundColor: colors.link },

@@ -1,53 +1,73 @@
+import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
+import { Medal } from '@/components/celebration/medal';
 import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress-bar';
+import { Row } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { XpBadge } from '@/components/ui/xp-badge';
-import { ACCENT_COLORS } from '@/constants/colors';
-import { ACHIEVEMENT_XP } from '@/constants/rewards';
-import { RADIUS, SPACING } from '@/constants/theme';
-import { formatDate } from '@/domain/dates';
+import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import type { AchievementStatus } from '@/domain/rewards/achievements';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectAchievementStatuses } from '@/store/selectors';
 
+import { AchievementDetails } from './achievement-details';
+
+const MEDAL_SIZE = 80;
+const MIN_CELL_WIDTH = MEDAL_SIZE + SPACING.sm;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.sm;
+  return Math.floor(gridWidth / (MIN_CELL_WIDTH * clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE)));
+}
+
 export function AchievementGrid(): ReactNode {
   const styles = useStyles();
+  const columnCount = useColumnCount();
   const statuses = useAppSelector(selectAchievementStatuses);
   const sheet = useOverlay<AchievementStatus>();
-  const unlockedCount = statuses.filter((status) => status.unlockedAt).length;
+  const [unlockedStatuses, lockedStatuses] = partition(statuses, 'unlockedAt');
   return (
     <>
-      <SectionHeader title="Achievements" detail={`${unlockedCount}/${statuses.length}`} />
-      <Card isFlush style={styles.grid}>
-        {statuses.map((status) => (
+      <SectionHeader
+        title="Achievements"
+        detail={`${unlockedStatuses.length}/${statuses.length}`}
+      />
+      <Row gap="none" shouldWrap style={styles.grid}>
+        {[...unlockedStatuses, ...lockedStatuses].map((status) => (
           <Pressable
             key={status.achievement.id}
             role="button"
             aria-label={`${status.achievement.title}, ${status.unlockedAt ? 'unlocked' : 'locked'}`}
             onPress={() => sheet.open(status)}
-            style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.cell,
+              { width: `${Math.floor(100 / columnCount)}%` },
+              pressed && styles.pressed,
+            ]}
           >
-            <AchievementTile status={status} />
+            <Medal
+              achievement={status.achievement}
+              size={MEDAL_SIZE}
+              isLocked={!status.unlockedAt}
+            />
             <AppText
               variant="caption"
               color={status.unlockedAt ? 'text' : 'textSecondary'}
               isCentered
               isScaleCapped
+              style={styles.title}
             >
               {status.achievement.title}
             </AppText>
           </Pressable>
         ))}
-      </Card>
+      </Row>
       <Sheet
         title={sheet.content?.achievement.title ?? ''}
         isVisible={sheet.isVisible}
@@ -59,57 +79,20 @@ export function AchievementGrid(): ReactNode {
   );
 }
 
-function AchievementTile({
-  status: { achievement, unlockedAt },
-}: {
-  status: AchievementStatus;
-}): ReactNode {
-  return (
-    <IconTile
-      icon={achievement.icon}
-      accentColor={unlockedAt ? ACCENT_COLORS[achievement.accent] : undefined}
-      size={52}
-    />
-  );
-}
-
-function AchievementDetails({ status }: { status: AchievementStatus }): ReactNode {
-  const { achievement, value, target, unlockedAt } = status;
-  return (
-    <Card>
-      <Row>
-        <AchievementTile status={status} />
-        <Column isFlexible>
-          <AppText>{achievement.rule}</AppText>
-        </Column>
-      </Row>
-      {!unlockedAt && (
-        <ProgressBar
-          label="Achievement progress"
-          fraction={Math.min(1, value / target)}
-          valueText={`${value} of ${target}`}
-          accentColor={ACCENT_COLORS[achievement.accent]}
-        />
-      )}
-      <Row isJustified shouldWrap>
-        <AppText variant="captionStrong" color={unlockedAt ? 'successText' : 'textSecondary'}>
-          {unlockedAt ? `Unlocked on ${formatDate(unlockedAt)}` : 'Locked'}
-        </AppText>
-        <XpBadge xp={ACHIEVEMENT_XP[achievement.difficulty]} isEarned={unlockedAt !== null} />
-      </Row>
-    </Card>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs },
+  grid: {
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.sm,
+    marginTop: -6,
+  },
   cell: {
     alignItems: 'center',
-    gap: 6,
-    width: '33.33%',
+    gap: SPACING.xs,
     paddingHorizontal: 2,
-    paddingVertical: 10,
+    paddingVertical: 6,
     borderRadius: RADIUS.md,
   },
   pressed: { backgroundColor: colors.surfaceSelected },
+  title: { fontSize: 13 },
 }));

@@ -6,16 +6,22 @@ import { Header } from '@/components/ui/header';
 import { Row } from '@/components/ui/layout';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
+import { calculateCompletion } from '@/domain/progress/unlocking';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectLevelProgress, selectStats } from '@/store/selectors';
+import { curriculum } from '@/services/curriculum';
+import { selectProgressOverview, selectStats } from '@/store/selectors';
 
 import { AchievementGrid } from './achievement-grid';
+import { ProfileBanner } from './profile-banner';
 import { WeekChart } from './week-chart';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { level } = useAppSelector(selectLevelProgress);
+  const { completedCount } = calculateCompletion(
+    curriculum.lessons,
+    useAppSelector(selectProgressOverview),
+  );
   const { totalXp, longestStreak } = useAppSelector(selectStats);
   return (
     <Screen>
@@ -30,11 +36,15 @@ export function ProfileScreen(): ReactNode {
         }
         trailing={<SearchButton />}
       />
-      <ScreenBody>
+      <ScreenBody banner={<ProfileBanner />} hasHeader>
         <Row gap="sm">
-          <StatTile value={level} caption="level" />
-          <StatTile value={totalXp} caption="total XP" />
-          <StatTile value={longestStreak} caption="longest streak" />
+          <StatTile icon="bolt" value={totalXp} caption="total XP" />
+          <StatTile icon="flame" value={longestStreak} caption="longest streak" />
+          <StatTile
+            icon="apple"
+            value={completedCount}
+            caption={completedCount === 1 ? 'lesson done' : 'lessons done'}
+          />
         </Row>
         <WeekChart />
         <AchievementGrid />

@@ -7,7 +7,8 @@ import { Rect, Svg } from 'react-native-svg';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
-import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
+import { WeekdayLabel } from '@/components/ui/weekday-label';
+import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { addCalendarDays, formatWeekday, toLocalDate } from '@/domain/dates';
 import { getActivityDay, sumDayXp } from '@/domain/rewards/activity';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
@@ -18,7 +19,7 @@ import { selectActivity, selectNow, selectSettings } from '@/store/selectors';
 const DAY_OFFSETS = range(-6, 1);
 const BAR_WIDTH = 32;
 const MIN_BAR_HEIGHT = 8;
-const MAX_BAR_HEIGHT = 100;
+const MAX_BAR_HEIGHT = 72;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
@@ -29,7 +30,12 @@ export function WeekChart(): ReactNode {
   const days = DAY_OFFSETS.map((offset) => {
     const date = toLocalDate(addCalendarDays(now, offset));
     const day = getActivityDay(activity, date);
-    return { weekday: formatWeekday(date), xp: sumDayXp(day), isGoalMet: day.isGoalMet };
+    return {
+      weekday: formatWeekday(date),
+      xp: sumDayXp(day),
+      isGoalMet: day.isGoalMet,
+      isToday: offset === 0,
+    };
   });
   const maxXp = Math.max(dailyGoalXp, ...days.map((day) => day.xp));
 
@@ -55,9 +61,10 @@ interface DayBarProps {
   xp: number;
   maxXp: number;
   isGoalMet: boolean;
+  isToday: boolean;
 }
 
-function DayBar({ weekday, xp, maxXp, isGoalMet }: DayBarProps): ReactNode {
+function DayBar({ weekday, xp, maxXp, isGoalMet, isToday }: DayBarProps): ReactNode {
   const { colors } = useTheme();
   const height = Math.round(MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * xp) / maxXp);
   const animatedHeight = useAnimatedNumber(height, MIN_BAR_HEIGHT);
@@ -90,16 +97,14 @@ function DayBar({ weekday, xp, maxXp, isGoalMet }: DayBarProps): ReactNode {
           />
         </Svg>
       </View>
-      <AppText variant="caption" color="textSecondary" isScaleCapped>
-        {weekday.charAt(0)}
-      </AppText>
+      <WeekdayLabel weekday={weekday} isToday={isToday} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bars: { alignItems: 'flex-end' },
-  day: { flex: 1, alignItems: 'center', gap: 2 },
+  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   // Upside down, the bar grows from its base when only its height is animated.
   flipped: { transform: [{ scaleY: -1 }] },
 });

@@ -13,7 +13,7 @@ import { gradeCard } from '@/store/thunks/review';
 
 import { Flashcard } from './flashcard';
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from './grade-buttons';
-import { UndoNotice } from './undo-notice';
+import { UndoRow } from './undo-row';
 
 interface CardReviewProps {
   cardId: string;
@@ -40,18 +40,25 @@ export function CardReview({ cardId, gradedCount, remainingCount }: CardReviewPr
         fraction={gradedCount / totalCount}
         valueText={`${remainingCount} left`}
       />
-      <Flashcard cardId={cardId} isRevealed={isRevealed} onReveal={revealAnswer} />
-      <UndoNotice />
+      <Flashcard
+        cardId={cardId}
+        followingCount={remainingCount - 1}
+        isRevealed={isRevealed}
+        onReveal={revealAnswer}
+      />
       <DoubleTapGuard key={String(isRevealed)}>
         {isRevealed ? (
           <GradeButtons onGrade={(grade) => dispatch(gradeCard(cardId, grade))} />
         ) : (
-          <Button
-            label="Show answer"
-            tone="primary"
-            style={styles.revealButton}
-            onPress={revealAnswer}
-          />
+          <UndoRow>
+            <Button
+              isFlexible
+              label="Show answer"
+              tone="primary"
+              style={styles.revealButton}
+              onPress={revealAnswer}
+            />
+          </UndoRow>
         )}
       </DoubleTapGuard>
     </Column>
@@ -61,7 +68,6 @@ export function CardReview({ cardId, gradedCount, remainingCount }: CardReviewPr
 const styles = StyleSheet.create({
   content: {
     ...CONTENT_COLUMN,
-    justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

@@ -18,7 +18,7 @@ const GRADE_OPTIONS = [
 
 export function GradeButtons({ onGrade }: { onGrade: (grade: ReviewGrade) => void }): ReactNode {
   return (
-    <Row gap="xs">
+    <Row style={styles.row}>
       {GRADE_OPTIONS.map(({ grade, title, caption, tone }) => (
         <BevelPressable
           key={grade}
@@ -50,6 +50,7 @@ export function GradeButtons({ onGrade }: { onGrade: (grade: ReviewGrade) => voi
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 6 },
   button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
   face: { flexDirection: 'column' },
 });

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
 
-const IMAGE_ASPECT_RATIO = 432 / 168;
+export const SCENE_ASPECT_RATIO = 432 / 168;
 /** A wider crop would remove more than the sky. */
 const MAX_ASPECT_RATIO = 432 / 120;
 
@@ -34,7 +34,7 @@ export function CourseScene({
         style={[
           styles.imagePosition,
           {
-            minWidth: height * IMAGE_ASPECT_RATIO,
+            minWidth: height * SCENE_ASPECT_RATIO,
             left: `${cropPercent}%`,
             transform: [{ translateX: `${-cropPercent}%` }],
           },
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   scene: { alignSelf: 'stretch', overflow: 'hidden' },
   spacer: { width: '100%', aspectRatio: MAX_ASPECT_RATIO },
   imagePosition: { position: 'absolute', bottom: 0, width: '100%' },
-  imageFrame: { width: '100%', aspectRatio: IMAGE_ASPECT_RATIO },
+  imageFrame: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO },
   image: { position: 'absolute', width: '100%', height: '100%' },
   content: { position: 'absolute', right: SPACING.md, bottom: SPACING.xs },
 });

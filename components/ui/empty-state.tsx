@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 import { AppText } from './app-text';
+import { Backdrop } from './backdrop';
+import { Card } from './card';
 import { Column } from './layout';
 import { Mascot, type MascotPose } from './mascot';
 
@@ -21,7 +23,13 @@ export function EmptyState({ pose, title, message, children }: EmptyStateProps):
   const isShortWindow = useIsShortWindow();
   return (
     <Column style={styles.container}>
-      <Mascot pose={pose} size={isShortWindow ? 96 : 192} />
+      <Card isFlush style={styles.fullWidth}>
+        <Backdrop>
+          <View style={styles.mascot}>
+            <Mascot pose={pose} size={isShortWindow ? 96 : 144} />
+          </View>
+        </Backdrop>
+      </Card>
       <AppText role="heading" variant="title" isCentered style={styles.fullWidth}>
         {title}
       </AppText>
@@ -44,5 +52,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   fullWidth: { alignSelf: 'stretch' },
+  mascot: { alignItems: 'center', paddingTop: SPACING.lg },
   actions: { paddingTop: SPACING.sm },
 });

@@ -8,9 +8,16 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { AppText } from './app-text';
 import { Row } from './layout';
 
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown above `label`. */
+  image?: ReactNode;
+}
+
 interface SegmentedControlProps<Value> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: SegmentOption<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -42,6 +49,7 @@ export function SegmentedControl<Value>({
               isSelected && styles.selected,
             ]}
           >
+            {option.image}
             <AppText variant="strong" color={isSelected ? 'onAccent' : 'text'} isScaleCapped>
               {option.label}
             </AppText>
@@ -58,7 +66,9 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
     borderRadius: 8,
   },
   pressed: { backgroundColor: colors.surfaceSelected },

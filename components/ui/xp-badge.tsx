@@ -5,7 +5,8 @@ import { RADIUS, SPACING } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Card } from './card';
-import { Icon } from './icon';
+import { PixelIcon } from './pixel-icon';
+import { PopIn } from './pop-in';
 
 interface XpBadgeProps {
   xp: number;
@@ -14,20 +15,22 @@ interface XpBadgeProps {
 }
 
 export function XpBadge({ xp, isEarned = false }: XpBadgeProps): ReactNode {
-  return (
+  const badge = (
     <Card color="rewardSurface" style={styles.badge}>
-      <Icon name="flash" size={14} />
+      <PixelIcon name="bolt" size={18} />
       <AppText variant="captionStrong" isScaleCapped>{`${isEarned ? '+' : ''}${xp} XP`}</AppText>
     </Card>
   );
+  return isEarned ? <PopIn>{badge}</PopIn> : badge;
 }
 
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 10,
+    gap: 2,
+    paddingLeft: SPACING.sm,
+    paddingRight: 10,
     paddingVertical: 2,
     borderRadius: RADIUS.pill,
   },

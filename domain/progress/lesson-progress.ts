@@ -56,6 +56,13 @@ export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): 
   })?.id;
 }
 
+/** The share of graded steps, from 0 to 1, that the lesson attempt passed at the first try. */
+export function calculateFirstTryShare(lesson: Lesson, progress: LessonProgress): number {
+  const attempts = getGradedSteps(lesson).map((step) => getAttempt(progress, step.id));
+  const firstTryAttempts = attempts.filter((attempt) => attempt.passed && attempt.attempts === 1);
+  return firstTryAttempts.length / attempts.length;
+}
+
 /** Ends the lesson attempt and clears its step attempts for a replay. */
 export function finishLessonAttempt(
   lesson: Lesson,
@@ -63,9 +70,6 @@ export function finishLessonAttempt(
   now: Timestamp,
 ): LessonProgress {
   const attempts = getGradedSteps(lesson).map((step) => getAttempt(progress, step.id));
-  const firstTryCount = attempts.filter(
-    (attempt) => attempt.passed && attempt.attempts === 1,
-  ).length;
   const isUnaided = attempts.every(
     (attempt) => attempt.passed && attempt.hintsUsed === 0 && !attempt.hasUsedSolution,
   );
@@ -75,7 +79,7 @@ export function finishLessonAttempt(
     lastOpenedAt: now,
     completedAt: progress.completedAt ?? now,
     completionCount: progress.completionCount + 1,
-    bestScore: Math.max(progress.bestScore, firstTryCount / attempts.length),
+    bestScore: Math.max(progress.bestScore, calculateFirstTryShare(lesson, progress)),
     hasUnaidedCompletion: progress.hasUnaidedCompletion || isUnaided,
     attempts: {},
   };

@@ -1,4 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
 
 import { gradeUndone, isProgressCleared, rewardsGranted } from '@/store/events';
 import type { Milestone } from '@/types/achievement';
@@ -6,31 +8,39 @@ import type { Milestone } from '@/types/achievement';
 interface CelebrationsState {
   /** Milestones that have not been shown yet, oldest first. */
   queue: Milestone[];
-  /** How many of them the latest award added. */
-  latestCount: number;
+  /** The milestones of the latest award. */
+  latest: Milestone[];
+  /** Shown before their grade was undone. The corrected grade earns them again, silently. */
+  suppressed: Milestone[];
 }
 
-const INITIAL_STATE: CelebrationsState = { queue: [], latestCount: 0 };
+const INITIAL_STATE: CelebrationsState = { queue: [], latest: [], suppressed: [] };
+
+function excludeMilestones(milestones: Milestone[], excluded: Milestone[]): Milestone[] {
+  return differenceWith(milestones, excluded, isEqual);
+}
 
 export const celebrationsSlice = createSlice({
   name: 'celebrations',
   initialState: INITIAL_STATE,
   reducers: {
-    celebrationShown(state) {
-      state.queue.shift();
+    celebrationsShown(state, { payload }: PayloadAction<Milestone[]>) {
+      state.queue = excludeMilestones(state.queue, payload);
     },
   },
   extraReducers: (builder) => {
     builder
       .addCase(rewardsGranted, (state, { payload }) => {
-        state.queue.push(...payload.celebrations);
-        state.latestCount = payload.celebrations.length;
+        state.queue.push(...excludeMilestones(payload.celebrations, state.suppressed));
+        state.latest = payload.celebrations;
+        state.suppressed = [];
       })
       .addCase(gradeUndone, (state) => {
-        state.queue.splice(Math.max(0, state.queue.length - state.latestCount));
+        state.suppressed = excludeMilestones(state.latest, state.queue);
+        state.queue = excludeMilestones(state.queue, state.latest);
       })
       .addMatcher(isProgressCleared, () => INITIAL_STATE);
   },
 });
 
-export const { celebrationShown } = celebrationsSlice.actions;
+export const { celebrationsShown } = celebrationsSlice.actions;

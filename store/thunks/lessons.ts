@@ -1,5 +1,5 @@
 import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
-import { findUnfinishedStepId } from '@/domain/progress/lesson-progress';
+import { calculateFirstTryShare, findUnfinishedStepId } from '@/domain/progress/lesson-progress';
 import {
   calculateLessonAttemptXp,
   createLessonAward,
@@ -49,6 +49,7 @@ export function completeLesson(
       lessonId: lesson.id,
       isReplay: progress.completionCount > 0,
       earnedXp: calculateLessonAttemptXp(lesson, progress),
+      firstTryShare: calculateFirstTryShare(lesson, progress),
       newCardCount,
       milestones,
     };

@@ -90,10 +90,10 @@ test('acceptance 8: Good schedules a new card for 1 day, then for 6 days', async
   await app.finishFirstLesson();
   await app.press('Continue', 'Back', 'Review');
   await app.gradeCards('Good', 'Good', 'Good');
-  await expect(app.getText('Back in 1 day')).toBeVisible();
+  await expect(app.getText('Previous card returns in 1 day')).toBeVisible();
   await page.clock.fastForward(DAY_MS);
   await app.gradeCards('Good');
-  await expect(app.getText('Back in 6 days')).toBeVisible();
+  await expect(app.getText('Previous card returns in 6 days')).toBeVisible();
 });
 
 test('acceptance 9: XP after a missed day resets a streak of 3 to 1', async ({ app, page }) => {

@@ -5,7 +5,13 @@ import { recordAward } from '@/domain/rewards/activity';
 import { MemoryStorage } from '@/test/support/memory-storage';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
-import { answerQuiz, openFirstExercise, openFirstQuiz, pressButtons } from './learner-actions';
+import {
+  answerQuiz,
+  openFirstExercise,
+  openFirstQuiz,
+  openTab,
+  pressButtons,
+} from './learner-actions';
 import { getAnnouncements, setKeyboardVisible } from './system-events';
 
 const TOAST_DURATION_MS = 3_000;
@@ -48,17 +54,48 @@ it('announces each milestone of a lesson once', async () => {
   ]);
 });
 
-it('shows a new level at the quiz that earned it', async () => {
+async function renderAppWithXp(amount) {
   const now = new Date().toISOString();
   const activity = recordAward(
     {},
-    { id: 'earlier', amount: 95, source: 'lesson' },
+    { id: 'earlier', amount, source: 'lesson' },
     '2027-01-04T12:00:00.000Z',
   );
   const storage = new MemoryStorage();
   await replaceStoredLearner(storage, { ...createSampleLearner(0, now), activity });
-  await renderApp({ storage });
+  return renderApp({ storage });
+}
+
+async function earnLevelInQuiz() {
+  await renderAppWithXp(95);
   await openFirstQuiz();
   await answerQuiz('Good morning');
+}
+
+it('shows a new level at the quiz that earned it', async () => {
+  await earnLevelInQuiz();
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
+});
+
+it('returns from a new level to the feedback of the quiz', async () => {
+  await earnLevelInQuiz();
+  await pressButtons('Keep going');
+  expect(screen.getByText(/\+5 XP/)).toBeOnTheScreen();
+});
+
+it('shows a level that the completion earned between the results and the course', async () => {
+  const { pythonRunner } = await renderAppWithXp(60);
+  await meetDailyGoal(pythonRunner);
+  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
+  await pressButtons('Continue', 'Check', 'Finish', 'Continue');
+  expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
+  await pressButtons('Keep going');
+  expect(screen.getByRole('button', { name: /^Your first program, Completed/ })).toBeOnTheScreen();
+});
+
+it('shows a streak milestone at the flashcard that earned it', async () => {
+  await renderApp({ completedLessonCount: 2 });
+  await openTab('Review');
+  await pressButtons('Show answer', /^Good/);
+  expect(screen.getByText('3 days in a row!')).toBeOnTheScreen();
 });

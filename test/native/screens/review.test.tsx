@@ -13,7 +13,7 @@ it('announces the revealed answer and the next interval', async () => {
   await renderApp({ completedLessonCount: 1 });
   await openTab('Review');
   await gradeCardsGood(1);
-  expect(getAnnouncements()).toEqual(['Answer shown', 'Back in 6 days']);
+  expect(getAnnouncements()).toEqual(['Answer shown', 'Previous card returns in 6 days']);
 });
 
 it('returns from the summary to the last card on Undo', async () => {

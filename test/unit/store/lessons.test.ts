@@ -93,6 +93,11 @@ describe('completion', () => {
     });
   });
 
+  it('reports the share of graded steps that passed at the first try', () => {
+    store.dispatch(answerStep({ id: 'print/quiz', kind: 'quiz' }, false));
+    expect(finishLesson(store, 'print').firstTryShare).toBe(0.5);
+  });
+
   it('returns its milestones instead of queueing them', () => {
     const { milestones } = finishLesson(store, 'print');
     expect(milestones.map(getMilestoneName)).toEqual(['goal', 'lessons-1']);

@@ -1,7 +1,10 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
+import range from 'lodash/range';
+
 import { listAchievementStatuses } from '@/domain/rewards/achievements';
 import { selectTodayActivity } from '@/store/selectors';
-import { celebrationShown } from '@/store/slices/celebrations';
+import { celebrationsShown } from '@/store/slices/celebrations';
+import { undoGrade } from '@/store/thunks/review';
 import { changeDailyGoal } from '@/store/thunks/rewards';
 import { curriculum } from '@/test/fixtures/curriculum';
 
@@ -12,6 +15,7 @@ import {
   finishLesson,
   getMilestoneName,
   getTotalXp,
+  gradeDueCards,
   launchApp,
   listCelebrations,
   restartApp,
@@ -69,6 +73,7 @@ describe('achievements', () => {
       'streak-3',
       'goal',
       'goal-3',
+      'streak',
       'level',
     ]);
   });
@@ -86,11 +91,57 @@ describe('achievements', () => {
   });
 });
 
+describe('a streak', () => {
+  function earnXpOnDay(dayOffset) {
+    advanceClock(store, new Date(2027, 0, 11 + dayOffset, 9));
+    return earnXp(store, 1).filter(({ kind }) => kind === 'streak');
+  }
+
+  it('is celebrated at 3, 7, 14, 30, 50 and 100 of its first 100 days', () => {
+    const milestones = range(100).flatMap(earnXpOnDay);
+    expect(milestones.map(({ dayCount }) => dayCount)).toEqual([3, 7, 14, 30, 50, 100]);
+  });
+
+  it('is celebrated only by the first award of the day', () => {
+    expect([0, 1, 2, 2].flatMap(earnXpOnDay)).toEqual([{ kind: 'streak', dayCount: 3 }]);
+  });
+
+  it('is celebrated again when it is rebuilt', () => {
+    expect([0, 1, 2, 4, 5, 6].flatMap(earnXpOnDay)).toHaveLength(2);
+  });
+});
+
+describe('a course', () => {
+  it('is celebrated by its last lesson', () => {
+    finishLesson(store, 'conditions');
+    expect(finishLesson(store, 'loops').milestones).toContainEqual({
+      kind: 'course',
+      courseId: 'control-flow',
+    });
+  });
+
+  it('is not celebrated by a replay', () => {
+    finishLesson(store, 'lists');
+    expect(finishLesson(store, 'lists').milestones).toEqual([]);
+  });
+});
+
 describe('celebrations', () => {
-  it('are shown oldest first', () => {
+  it('leave the queue once shown', () => {
     earnXp(store, 100);
-    store.dispatch(celebrationShown());
+    store.dispatch(celebrationsShown([{ kind: 'goal', goalXp: 20 }]));
     expect(store.getState().celebrations.queue).toEqual([{ kind: 'level', level: 2 }]);
+  });
+
+  it('do not repeat when the grade that earned them is corrected', () => {
+    finishLesson(store, 'print');
+    earnXp(store, 64);
+    gradeDueCards(store, 'good', 1);
+    expect(listCelebrations(store)).toEqual(['level']);
+    store.dispatch(celebrationsShown([{ kind: 'level', level: 2 }]));
+    store.dispatch(undoGrade());
+    gradeDueCards(store, 'hard', 1);
+    expect(listCelebrations(store)).toEqual([]);
   });
 
   it('do not repeat after a restart', async () => {

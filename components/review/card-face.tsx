@@ -1,0 +1,112 @@
+import range from 'lodash/range';
+import { useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Card } from '@/components/ui/card';
+import { CourseScene } from '@/components/ui/course-scene';
+import { Column } from '@/components/ui/layout';
+import { Mascot, type MascotPose } from '@/components/ui/mascot';
+import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { useAnimatedNumber } from '@/hooks/use-animated-number';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const STACK_LAYER_HEIGHT = 7;
+const MAX_STACK_LAYER_COUNT = 2;
+
+interface CardFaceProps {
+  courseId: string;
+  pose: MascotPose;
+  followingCount: number;
+  /** In degrees. The face turns to it, and is hidden while it faces away. */
+  angle: number;
+  initialAngle: number;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+/** One side of a flashcard, as high as its content. Without room it omits the scene, then scrolls. */
+export function CardFace({
+  courseId,
+  pose,
+  followingCount,
+  angle,
+  initialAngle,
+  onPress,
+  children,
+}: CardFaceProps): ReactNode {
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const [availableHeight, setAvailableHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const animatedAngle = useAnimatedNumber(angle, initialAngle);
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: Math.abs(animatedAngle.get()) < 90 ? 1 : 0,
+  }));
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 1400 }, { rotateY: `${animatedAngle.get()}deg` }],
+  }));
+
+  const isFacingAway = angle !== 0;
+  const layerCount = Math.min(followingCount, MAX_STACK_LAYER_COUNT);
+  const sceneHeight = isShortWindow ? 110 : 138;
+  const frameHeight = 3 * OUTLINE_WIDTH + layerCount * STACK_LAYER_HEIGHT;
+  const requiredHeight = sceneHeight + contentHeight + frameHeight;
+  const isMeasured = availableHeight > 0 && contentHeight > 0;
+  const hasScene = isMeasured ? requiredHeight <= availableHeight : !isShortWindow;
+
+  return (
+    <Animated.View
+      aria-hidden={isFacingAway}
+      style={[styles.face, visibilityStyle]}
+      onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+    >
+      <Animated.View style={[styles.shrinkable, rotationStyle]}>
+        <Card isFlush style={styles.shrinkable}>
+          <ScrollView
+            tabIndex={isFacingAway ? -1 : 0}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+          >
+            {/* Screen readers read the question and use the "Show answer" button. */}
+            <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+              {hasScene && (
+                <View style={styles.scene}>
+                  <CourseScene courseId={courseId} height={sceneHeight}>
+                    <Mascot pose={pose} size={96} />
+                  </CourseScene>
+                </View>
+              )}
+              <Column
+                style={styles.content}
+                onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+              >
+                {children}
+              </Column>
+            </Pressable>
+          </ScrollView>
+        </Card>
+      </Animated.View>
+      {range(1, layerCount + 1).map((depth) => (
+        <View key={depth} style={[styles.stackLayer, { marginHorizontal: depth * SPACING.md }]} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  face: { position: 'absolute', inset: 0, justifyContent: 'center' },
+  shrinkable: { flexShrink: 1 },
+  scene: { borderBottomWidth: OUTLINE_WIDTH, borderColor: colors.outline },
+  content: { padding: SPACING.lg },
+  stackLayer: {
+    height: STACK_LAYER_HEIGHT,
+    borderWidth: OUTLINE_WIDTH,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: RADIUS.md,
+    borderBottomRightRadius: RADIUS.md,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));
