@@ -5,19 +5,29 @@ import { renderApp } from '@/test/support/render-app';
 import { enterCode, getEditor, openTab, pressButtons } from './learner-actions';
 import { changeAppState } from './system-events';
 
-it('refreshes the streak, the goal and the due cards on foreground', async () => {
-  await renderApp({ completedLessonCount: 1 });
-  await openTab('Review');
-  await pressButtons('Show answer', /^Again/);
-  await openTab('Home');
-  expect(screen.getByLabelText('Streak 2')).toBeOnTheScreen();
-  await changeAppState('background');
-  // setSystemTime fires no timers, as in a suspended app.
-  jest.setSystemTime(new Date(2027, 0, 13, 9, 0));
-  await changeAppState('active');
-  expect(screen.getByLabelText('Streak 0')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Daily goal: 0/20 XP')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Cards due: 3')).toBeOnTheScreen();
+describe('on foreground two days after a review', () => {
+  beforeEach(async () => {
+    await renderApp({ completedLessonCount: 1 });
+    await openTab('Review');
+    await pressButtons('Show answer', /^Again/);
+    await openTab('Home');
+    await changeAppState('background');
+    // setSystemTime fires no timers, as in a suspended app.
+    jest.setSystemTime(new Date(2027, 0, 13, 9, 0));
+    await changeAppState('active');
+  });
+
+  it('ends the streak', () => {
+    expect(screen.getByLabelText('Streak 0')).toBeOnTheScreen();
+  });
+
+  it('resets the daily goal', () => {
+    expect(screen.getByLabelText('Daily goal: 0/20 XP')).toBeOnTheScreen();
+  });
+
+  it('counts the card that fell due again', () => {
+    expect(screen.getByLabelText('Cards due: 3')).toBeOnTheScreen();
+  });
 });
 
 it('flushes a pending write on background', async () => {

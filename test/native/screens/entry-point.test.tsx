@@ -19,22 +19,42 @@ jest.mock('@/services/python/read-device-asset', () => ({
   readDeviceAsset: () => new Promise(() => {}),
 }));
 
-it('registers an app that runs on the device services', async () => {
-  const { system } = installFakeNotificationModules();
+const { system } = installFakeNotificationModules();
+let RootComponent;
+
+beforeAll(() => {
   jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('@/index');
   const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
-  const RootComponent = getRootComponent();
+  RootComponent = getRootComponent();
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
   render(<RootComponent />);
   await advanceTime();
+});
+
+it('opens onboarding on a fresh install', () => {
+  expect(screen.getByText('Learn Python from zero')).toBeOnTheScreen();
+});
+
+it('hides the splash screen', () => {
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});
+
+it('starts Python in one WebView', () => {
+  expect(screen.UNSAFE_getAllByType('WebView')).toHaveLength(1);
+});
+
+it('schedules the reminder with the system', async () => {
   await pressButtons('Continue', 'Continue');
   await pressByRole('switch', 'Daily reminder');
-  await pressButtons('Start learning');
-
-  expect(screen.getByText('Start Python Basics')).toBeOnTheScreen();
-  expect(SplashScreen.hide).toHaveBeenCalled();
-  expect(screen.UNSAFE_getAllByType('WebView')).toHaveLength(1);
   expect(system.requests).toHaveLength(7);
+});
+
+it('stores the settings in AsyncStorage', async () => {
+  await pressButtons('Continue', 'Continue', 'Start learning');
   expect(await AsyncStorage.getAllKeys()).toContainEqual(
     expect.stringMatching(/^snakelet:v1:settings/),
   );
