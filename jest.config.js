@@ -14,7 +14,11 @@ const TRANSFORMED_PACKAGES = [
 const MODULE_OPTIONS = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    // React Native libraries ship these builds already compiled.
+    'node_modules/.*/lib/commonjs/.*\\.js$',
+  ],
 };
 
 function createNodeProject(name) {
@@ -33,7 +37,16 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: require.resolve('./test/support/babel.config.js'),
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
+      ],
+    },
     ...MODULE_OPTIONS,
   };
 }
