@@ -10,7 +10,7 @@ module.exports = {
     },
   ],
   options: {
-    exclude: '^(node_modules|generated|build|assets)/',
+    exclude: '^(node_modules|generated|build|assets|ios|android)/',
     tsConfig: { fileName: 'tsconfig.json' },
     // Type-only imports count too.
     tsPreCompilationDeps: true,

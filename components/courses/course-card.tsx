@@ -9,13 +9,13 @@ import { Mascot } from '@/components/ui/mascot';
 import { PixelIcon } from '@/components/ui/pixel-icon';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectLessonToContinue } from '@/store/selectors';
 import type { Course } from '@/types/content';
 
 import { CourseProgressBar } from './course-progress-bar';
-import { useCourseCompletion } from './use-course-completion';
 
 /** A card of this width has room for the course's topics and a taller scene. */
 const WIDE_CARD_WIDTH = 240;

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { COURSE_APPEARANCES } from '@/constants/course-appearances';
+import { useCourseCompletion } from '@/hooks/use-course-completion';
 import type { Course } from '@/types/content';
-
-import { useCourseCompletion } from './use-course-completion';
 
 export function CourseProgressBar({ course }: { course: Course }): ReactNode {
   const { percent } = useCourseCompletion(course.id);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useCourseCompletion } from '@/components/courses/use-course-completion';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,6 +11,7 @@ import { getCourse } from '@/domain/curriculum';
 import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
+import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { selectLessonToContinue, selectProgressOverview } from '@/store/selectors';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCourseCompletion } from '@/components/courses/use-course-completion';
 import { AppText } from '@/components/ui/app-text';
 import { CourseScene } from '@/components/ui/course-scene';
 import { Mascot } from '@/components/ui/mascot';
 import { SPACING } from '@/constants/theme';
 import { MAX_PATH_COLUMN_WIDTH } from '@/domain/lesson-path/geometry';
+import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 

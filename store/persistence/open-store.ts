@@ -1,6 +1,6 @@
 import { detachMissingSnippets } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
-import { rebuildCorruptRecords } from '@/domain/progress/rebuild-records';
+import { rebuildCorruptRecords } from '@/domain/recovery/rebuild-records';
 import { inferUnreadableActivity } from '@/domain/rewards/unreadable-activity';
 import { formatStorageKey } from '@/domain/storage-keys';
 import type { KeyValueStorage } from '@/services/key-value-storage';

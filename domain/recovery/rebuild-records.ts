@@ -1,9 +1,8 @@
+import { createLessonProgress } from '@/domain/progress/lesson-progress';
 import { createReviewCard } from '@/domain/review/scheduling';
 import { listEvents } from '@/domain/rewards/activity';
 import type { RecordAddress } from '@/domain/storage-keys';
 import type { Activity, LearnerData, Timestamp } from '@/types/learner';
-
-import { createLessonProgress } from './lesson-progress';
 
 /** The id of a lesson's or a card's XP event ends with the number of earlier occurrences. */
 function countOccurrences(activity: Activity, eventIdPrefix: string): number {
