@@ -3,6 +3,7 @@
 // and gives programs a route to browser APIs.
 import createPyodideModule, { type EmscriptenModule } from 'pyodide/pyodide.asm.mjs';
 
+import { limitDeallocationDepth } from './deallocation-depth';
 import { installDevices } from './devices';
 import { enforceFileQuota, listFiles, protectFile, writeFile, type StoredFile } from './file-tree';
 import { captureSnapshot } from './snapshot';
@@ -84,6 +85,7 @@ export async function bootInterpreter(options: InterpreterOptions): Promise<Inte
   if (execute(options.bootCommand) !== 0) throw new Error(`bootCommand failed: ${bootOutput}`);
   module.HEAPU8[module._Py_EMSCRIPTEN_SIGNAL_HANDLING] = 1;
   enforceFileQuota(module);
+  limitDeallocationDepth(module);
   const restoreSnapshot = captureSnapshot(module);
 
   return {

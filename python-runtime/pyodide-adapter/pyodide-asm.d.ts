@@ -61,11 +61,27 @@ declare module 'pyodide/pyodide.asm.mjs' {
     ENV: Record<string, string>;
     ERRNO_CODES: Record<'ENOSPC' | 'EROFS', number>;
     HEAPU8: Uint8Array;
+    wasmTable: WebAssembly.Table;
     ___stack_pointer: WebAssembly.Global;
     /** Address of the flag that makes the evaluation loop poll for signals. */
     _Py_EMSCRIPTEN_SIGNAL_HANDLING: number;
+    _PyBaseObject_Type: number;
+    _PyType_Type: number;
     _PyGILState_Ensure(): number;
+    _PyList_GetItem(listAddress: number, index: number): number;
+    _PyList_Size(listAddress: number): number;
+    _PyObject_CallOneArg(callableAddress: number, argumentAddress: number): number;
+    _PyObject_GetAttrString(objectAddress: number, nameAddress: number): number;
     _PyRun_SimpleString(address: number): number;
+    _PyThreadState_Get(): number;
+    _PyType_GetFlags(typeAddress: number): number;
+    _PyType_GetSlot(typeAddress: number, slotId: number): number;
+    _PyUnstable_ThreadState_SetStackProtection(
+      threadState: number,
+      lowAddress: number,
+      byteCount: number,
+    ): number;
+    _Py_DecRef(objectAddress: number): void;
     _Py_FinalizeEx(): number;
     _emscripten_stack_get_end(): number;
     _sbrk(increment: number): number;
