@@ -55,20 +55,21 @@ const runRequestSchema = z.object({
   timeoutMs: z.number(),
 });
 
+const outputFileSchema = z.object({
+  path: z.string(),
+  byteCount: z.number(),
+  text: z.nullable(z.string()),
+  isTruncated: z.boolean(),
+});
+
 const runOutcomeSchema = z.object({
   status: z.enum(['completed', 'error', 'timeout', 'output_limit', 'replay_failed', 'crashed']),
   traceback: z.nullable(z.string()),
   error: z.nullable(pythonErrorSchema),
-  outputFiles: z.array(
-    z.object({
-      path: z.string(),
-      byteCount: z.number(),
-      text: z.nullable(z.string()),
-      isTruncated: z.boolean(),
-    }),
-  ),
+  outputFiles: z.array(outputFileSchema),
   trace: z.nullable(packedTraceSchema),
   durationMs: z.number(),
+  hasRecentSleep: z.boolean(),
 });
 
 /** From the app to the page. */
@@ -102,7 +103,13 @@ export const runtimeMessageSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('testStarted') }),
   z.object({ type: z.literal('traceStarted'), outcome: runOutcomeSchema }),
-  z.object({ type: z.literal('needInput'), durationMs: z.number() }),
+  z.object({
+    type: z.literal('needInput'),
+    isSecret: z.boolean(),
+    outputFiles: z.array(outputFileSchema),
+    durationMs: z.number(),
+  }),
+  z.object({ type: z.literal('replayFinished') }),
   z.object({ type: z.literal('finished'), outcome: runOutcomeSchema, heapByteCount: z.number() }),
 ]);
 

@@ -4,12 +4,15 @@ export type InputFiles = Record<string, string>;
 export type RunnerState = 'idle' | 'starting' | 'ready' | 'failed';
 
 export interface OutputChunk {
-  /** `prompt` is the argument of `input()`; `stdin` is the echoed answer, with its newline. */
+  /** Not graded: `prompt` is `input()`'s argument or a clear command's output; `stdin` is the echo. */
   stream: 'stdout' | 'stderr' | 'prompt' | 'stdin';
   text: string;
 }
 
-export type RunEvent = { type: 'output'; chunks: OutputChunk[] } | { type: 'needInput' };
+export type RunEvent =
+  | { type: 'output'; chunks: OutputChunk[] }
+  /** `isSecret` is true for `getpass()`, whose answer is not shown. */
+  | { type: 'needInput'; isSecret: boolean };
 
 export interface RunOptions {
   inputFiles?: InputFiles;
@@ -114,8 +117,10 @@ export interface RunResult {
   error: PythonError | null;
   outputFiles: OutputFile[];
   trace: ExecutionTrace | null;
-  /** Execution time, without the time spent waiting for input. */
+  /** Execution time, without waits for input and without replays. */
   durationMs: number;
+  /** True when the program slept in the second half of its time limit. */
+  hasRecentSleep: boolean;
 }
 
 /** What the runtime page reports about its engine. */

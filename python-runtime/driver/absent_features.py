@@ -2,6 +2,7 @@
 
 import errno
 import sys
+from types import ModuleType
 
 WINDOWS_NOTE = "Programs in Snakelet cannot open windows or draw. Try this one on a computer."
 PACKAGES_NOTE = "Snakelet has Python's standard library only, so packages cannot be installed."
@@ -11,7 +12,7 @@ THREADS_NOTE = "Programs in Snakelet do one thing at a time, so they cannot star
 PROCESSES_NOTE = "Programs in Snakelet cannot start other programs."
 TIME_ZONES_NOTE = "Snakelet has no list of time zones. Use datetime.timezone with an offset."
 
-OPENSSL_FUNCTION_NAMES = ("pbkdf2_hmac", "scrypt")
+ABSENT_FUNCTIONS = ("hashlib.scrypt", "signal.alarm", "time.thread_time")
 MODULE_NAMES_BY_NOTE = {
     WINDOWS_NOTE: ("turtle", "tkinter", "_tkinter"),
     PROCESSES_NOTE: ("_multiprocessing", "_posixshmem"),
@@ -31,8 +32,8 @@ def explain_absent_feature(error: BaseException) -> str | None:
         return _explain_os_error(error)
     if type(error) is RuntimeError and error.args == ("can't start new thread",):
         return THREADS_NOTE
-    if isinstance(error, AttributeError) and error.name in OPENSSL_FUNCTION_NAMES:
-        return MODULE_NOTE
+    if isinstance(error, AttributeError) and isinstance(error.obj, ModuleType):
+        return MODULE_NOTE if f"{error.obj.__name__}.{error.name}" in ABSENT_FUNCTIONS else None
     if type(error).__name__ == "ZoneInfoNotFoundError":
         return TIME_ZONES_NOTE
     return None

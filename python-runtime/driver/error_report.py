@@ -3,11 +3,12 @@
 import linecache
 import sys
 from contextlib import redirect_stderr, redirect_stdout
-from traceback import FrameSummary, TracebackException, walk_tb
-from types import FrameType, TracebackType
+from traceback import FrameSummary, TracebackException, walk_stack, walk_tb
+from types import CodeType, FrameType, TracebackType
 
 from .absent_features import explain_absent_feature
 from .channel import send_message
+from .preloaded_modules import restore_preloaded_modules
 from .scope import (
     MAIN_NAMESPACE,
     PROGRAM_FILE_NAME,
@@ -21,6 +22,8 @@ from .value_text import format_value, shorten_text
 MAX_VARIABLES = 100
 MAX_MESSAGE_LENGTH = 2_000
 REPORT_STACK_DEPTH = 200
+RECURSION_MESSAGE = "maximum recursion depth exceeded"
+STACK_OVERFLOW_MESSAGE = "Stack overflow (Snakelet's stack is smaller than a computer's)"
 
 type ColumnRange = tuple[int, int]
 
@@ -30,12 +33,16 @@ def report_interruption() -> None:
 
 
 def report_stack_overflow() -> None:
-    _report_abandoned_frames(RecursionError("maximum recursion depth exceeded"))
+    """The engine's stack can overflow in a correct program, so the message tells the two apart."""
+    _report_abandoned_frames(
+        RecursionError(RECURSION_MESSAGE if _has_repeated_call() else STACK_OVERFLOW_MESSAGE)
+    )
 
 
 def report_error(error: BaseException) -> None:
     # The program may have lowered the limit, or left frames that come close to it.
     sys.setrecursionlimit(min(sys.getrecursionlimit() + REPORT_STACK_DEPTH, sys.maxsize))
+    restore_preloaded_modules()
     if note := explain_absent_feature(error):
         error.add_note(note)
     summary = summarize_exception(error)
@@ -56,6 +63,25 @@ def _report_abandoned_frames(error: BaseException) -> None:
             traceback = TracebackType(traceback, frame, frame.f_lasti, frame.f_lineno or 1)
         frame = frame.f_back
     report_error(error.with_traceback(traceback))
+
+
+def _has_repeated_call() -> bool:
+    """True when every function that recurses on the stack does so with unchanged arguments."""
+    calls: dict[CodeType, list[tuple[object, ...]]] = {}
+    for frame, _ in walk_stack(None):
+        if is_program_code(frame.f_code):
+            calls.setdefault(frame.f_code, []).append(_identify_arguments(frame))
+    # The innermost call of each function is omitted: it may not have reassigned its parameters yet.
+    recursions = [arguments[1:3] for arguments in calls.values() if len(arguments) > 2]
+    return bool(recursions) and all(inner == outer for inner, outer in recursions)
+
+
+def _identify_arguments(frame: FrameType) -> tuple[object, ...]:
+    code = frame.f_code
+    # The first argument of __init__ is a new object on every call.
+    names = code.co_varnames[int(code.co_name == "__init__") : code.co_argcount]
+    values = [frame.f_locals.get(name) for name in names]
+    return tuple(value if type(value) in (int, float, str) else id(value) for value in values)
 
 
 def _describe_error(error: BaseException, summary: TracebackException) -> dict[str, object]:

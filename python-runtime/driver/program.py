@@ -6,14 +6,18 @@ import json
 import linecache
 import os
 import sys
+import time
 from contextlib import suppress
 from importlib.machinery import SourceFileLoader
 from typing import Any
 
 from .channel import open_channel, send_message
 from .error_report import report_error
+from .preloaded_modules import hide_preloaded_modules
 from .prompt import announce_prompt
 from .scope import MAIN_NAMESPACE, PROGRAM_FILE_NAME, WORKING_DIRECTORY
+from .terminal import get_terminal_size, run_shell_command
+from .time_format import format_time
 from .tracer import Tracer
 
 REQUEST_PATH = "/tmp/request.json"
@@ -25,6 +29,8 @@ BLOCKED_MODULES = ("_ctypes", "_pyodide_core")
 def prepare_interpreter() -> None:
     """Runs once, before the snapshot from which every run starts."""
     open_channel()
+    _replace_system_functions()
+    hide_preloaded_modules()
     for module_name in BLOCKED_MODULES:
         sys.modules[module_name] = None  # pyright: ignore[reportArgumentType]
     sys.argv = [PROGRAM_FILE_NAME]
@@ -65,6 +71,14 @@ def run_program() -> None:
     else:
         _print_exit_output(error)
         report_error(error)
+
+
+def _replace_system_functions() -> None:
+    os.__dict__.update(system=run_shell_command, get_terminal_size=get_terminal_size)
+    # The build's process clock is the performance counter, truncated so that readings repeat.
+    time.__dict__.update(
+        strftime=format_time, process_time=time.perf_counter, process_time_ns=time.perf_counter_ns
+    )
 
 
 def _unfreeze_for_finalizers() -> None:

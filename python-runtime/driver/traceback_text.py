@@ -8,6 +8,7 @@ from .scope import WORKING_DIRECTORY
 from .value_text import shorten_text
 
 DRIVER_DIRECTORY = os.path.dirname(__file__)
+CACHE_FUNCTION_NAMES = ("wrapper", "_make_key")
 MAX_LINE_LENGTH = 2_000
 MAX_TRACEBACK_LENGTH = 20_000
 
@@ -45,5 +46,7 @@ def format_traceback(summary: TracebackException) -> str:
 
 def _is_hidden_frame(entry: FrameSummary) -> bool:
     """True for the frames that CPython would not have: its functools cache is written in C."""
-    is_cache_wrapper = entry.filename.endswith(".zip/functools.py") and entry.name == "wrapper"
+    is_cache_wrapper = (
+        entry.filename.endswith(".zip/functools.py") and entry.name in CACHE_FUNCTION_NAMES
+    )
     return is_cache_wrapper or entry.filename.startswith(DRIVER_DIRECTORY)

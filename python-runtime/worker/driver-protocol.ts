@@ -15,12 +15,15 @@ export const REQUEST_PATH = '/tmp/request.json';
 // These are expressions, so that they bind no name in the program's namespace.
 export const BOOT_COMMAND = '__import__("_snakelet").prepare_interpreter()';
 export const RUN_COMMAND = '__import__("_snakelet").run_program()';
+export const FLUSH_FILES_COMMAND = '__import__("_snakelet").flush_open_files()';
 export const REPORT_INTERRUPTION_COMMAND = '__import__("_snakelet").report_interruption()';
 export const REPORT_STACK_OVERFLOW_COMMAND = '__import__("_snakelet").report_stack_overflow()';
 
 const driverMessageSchema = z.discriminatedUnion('type', [
   /** `input()` is about to write its prompt. A null `text` matches any write. */
   z.object({ type: z.literal('prompt'), text: z.nullable(z.string()) }),
+  /** Each character of later answers is echoed as `mask`, which may be empty. Null ends this. */
+  z.object({ type: z.literal('inputMask'), mask: z.nullable(z.string()) }),
   z.object({ type: z.literal('testStarted') }),
   z.object({
     type: z.literal('report'),

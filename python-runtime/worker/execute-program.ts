@@ -4,6 +4,7 @@ import { ProcessExit, type SystemHooks } from '@/python-runtime/pyodide-adapter/
 import type { OutputChunk, PythonError } from '@/types/python';
 
 import {
+  FLUSH_FILES_COMMAND,
   PROGRAM_FILE_NAME,
   REPORT_STACK_OVERFLOW_COMMAND,
   REPORT_INTERRUPTION_COMMAND,
@@ -111,7 +112,10 @@ class Execution implements SystemHooks {
 
   private resolveAbort(error: unknown): ExecutionResult['status'] {
     this.isAborted = true;
+    // What the driver reads from now on must not enter the replay log.
+    installGlobalSources(LIVE_SOURCES);
     if (error instanceof RunAbort) {
+      this.executeAfterAbort(FLUSH_FILES_COMMAND);
       if (error.reason === 'timeout' || error.reason === 'output_limit') {
         this.requestReport(REPORT_INTERRUPTION_COMMAND);
       }
@@ -128,12 +132,15 @@ class Execution implements SystemHooks {
 
   /** Has the driver describe the abandoned frames, unless the program had already ended. */
   private requestReport(command: string): void {
-    if (this.report) return;
+    if (!this.report) this.executeAfterAbort(command);
+  }
+
+  private executeAfterAbort(command: string): void {
     try {
       this.interpreter.execute(command);
     } catch {
       // An abort can leave the interpreter inconsistent until the next reset. The run then ends
-      // without a report.
+      // without the effect of `command`.
     }
   }
 }

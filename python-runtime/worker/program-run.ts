@@ -5,15 +5,16 @@ import type {
   RuntimeMessage,
 } from '@/python-runtime/protocol';
 import type { Interpreter } from '@/python-runtime/pyodide-adapter';
-import { getRealTimeMs } from '@/python-runtime/real-time';
-import type { OutputChunk } from '@/types/python';
+import type { OutputChunk, OutputFile } from '@/types/python';
 
+import type { DriverMessage } from './driver-protocol';
 import { executeProgram } from './execute-program';
 import { LIVE_SOURCES } from './global-sources';
 import { collectOutputFiles } from './output-files';
 import { recordTrace } from './record-trace';
 import { ReplayLog } from './replay-log';
 import { RunAbort } from './run-abort';
+import { RunTimer } from './run-timer';
 import { Transcript } from './transcript';
 
 /**
@@ -23,13 +24,13 @@ import { Transcript } from './transcript';
 export class ProgramRun {
   private readonly replayLog = new ReplayLog(LIVE_SOURCES);
   private readonly transcript: Transcript;
+  private readonly timer: RunTimer;
   private readonly stdinLines: string[];
   private isStdinClosed: boolean;
   private stdinIndex = 0;
   /** The index of the read at which the current replay ends; null outside a replay. */
   private resumeStdinIndex: number | null = null;
-  private startTimeMs = 0;
-  private durationMs = 0;
+  private inputMask: string | null = null;
 
   constructor(
     private readonly interpreter: Interpreter,
@@ -37,6 +38,7 @@ export class ProgramRun {
     private readonly sendMessage: (message: RuntimeMessage) => void,
   ) {
     this.transcript = new Transcript((chunks) => sendMessage({ type: 'output', chunks }));
+    this.timer = new RunTimer(request.timeoutMs);
     this.stdinLines = [...request.stdin];
     this.isStdinClosed = !request.isInteractive;
   }
@@ -44,29 +46,34 @@ export class ProgramRun {
   /** Executes until the program ends or needs input, and sends the corresponding message. */
   execute(): void {
     this.stdinIndex = 0;
-    this.startTimeMs = getRealTimeMs();
+    this.inputMask = null;
+    if (!this.isReplaying) this.timer.startInterval();
     const { status, traceback, error } = executeProgram(this.interpreter, this.request, {
       sources: this.replayLog.createSources(),
       shouldTrace: false,
       readStdin: () => this.readStdin(),
       writeChunk: (chunk) => this.writeChunk(chunk),
       checkDeadline: () => this.checkDeadline(),
-      shouldSkipSleep: () => this.isReplaying,
-      onDriverMessage: (message) => {
-        if (message.type === 'testStarted' && !this.isReplaying) {
-          this.transcript.flush();
-          this.sendMessage(message);
-        }
+      shouldSkipSleep: () => {
+        this.timer.recordSleep();
+        return this.isReplaying;
       },
+      onDriverMessage: (message) => this.receiveDriverMessage(message),
     });
-    this.durationMs = getRealTimeMs() - this.startTimeMs;
+    const { hasExpired } = this.timer;
+    this.timer.finishInterval();
     this.transcript.flush();
 
     // A long C call can overrun the deadline without a check.
-    if (this.durationMs >= this.request.timeoutMs && status !== 'timeout') {
+    if (hasExpired && status !== 'timeout') {
       this.finish({ status: 'timeout', traceback: null, error: null });
     } else if (status === 'need_input') {
-      this.sendMessage({ type: 'needInput', durationMs: this.durationMs });
+      this.sendMessage({
+        type: 'needInput',
+        isSecret: this.inputMask !== null,
+        outputFiles: this.listOutputFiles(),
+        durationMs: this.timer.durationMs,
+      });
     } else if (this.isReplaying && (status === 'completed' || status === 'error')) {
       this.finish({ status: 'replay_failed', traceback: null, error: null });
     } else {
@@ -89,6 +96,15 @@ export class ProgramRun {
     return this.resumeStdinIndex !== null;
   }
 
+  private receiveDriverMessage(message: DriverMessage): void {
+    if (message.type === 'inputMask') {
+      this.inputMask = message.mask;
+    } else if (message.type === 'testStarted' && !this.isReplaying) {
+      this.transcript.flush();
+      this.sendMessage(message);
+    }
+  }
+
   private readStdin(): string {
     if (this.stdinIndex === this.resumeStdinIndex) this.finishReplay();
     const line = this.stdinLines[this.stdinIndex];
@@ -97,15 +113,16 @@ export class ProgramRun {
       throw new RunAbort(this.replayLog.hasOverflowed ? 'replay_failed' : 'need_input');
     }
     this.stdinIndex++;
-    this.writeChunk({ stream: 'stdin', text: `${line}\n` });
+    const echo = this.inputMask?.repeat([...line].length) ?? line;
+    this.writeChunk({ stream: 'stdin', text: `${echo}\n` });
     return `${line}\n`;
   }
 
   private finishReplay(): void {
     this.transcript.finishReplay();
     this.resumeStdinIndex = null;
-    // The replay skipped the sleeps, which still count towards the time limit.
-    this.startTimeMs = Math.min(this.startTimeMs, getRealTimeMs() - this.durationMs);
+    this.sendMessage({ type: 'replayFinished' });
+    this.timer.startInterval();
   }
 
   private writeChunk(chunk: OutputChunk): void {
@@ -118,12 +135,17 @@ export class ProgramRun {
 
   private checkDeadline(): void {
     this.transcript.flush();
-    if (getRealTimeMs() - this.startTimeMs >= this.request.timeoutMs) throw new RunAbort('timeout');
+    if (this.timer.hasExpired) throw new RunAbort('timeout');
+  }
+
+  private listOutputFiles(): OutputFile[] {
+    return collectOutputFiles(this.interpreter.listFiles(), this.request.inputFiles);
   }
 
   private finish(result: Pick<RunOutcome, 'status' | 'traceback' | 'error'>): void {
-    const outputFiles = collectOutputFiles(this.interpreter.listFiles(), this.request.inputFiles);
-    const outcome = { ...result, outputFiles, trace: null, durationMs: this.durationMs };
+    const { durationMs, hasRecentSleep } = this.timer;
+    const outputFiles = this.listOutputFiles();
+    const outcome = { ...result, outputFiles, trace: null, durationMs, hasRecentSleep };
     const trace = this.request.shouldTrace ? this.createTrace(outcome) : null;
     this.sendMessage({
       type: 'finished',

@@ -27,10 +27,38 @@ SOURCE_PATCHES = (
         b"_UnixDefaultEventLoopPolicy._loop_factory = SelectorEventLoop\n",
     ),
     # The C implementation exhausts Chromium's worker stack at about 400 levels of recursion.
-    ("functools.py", b"from _functools import _lru_cache_wrapper", b"pass"),
+    (
+        "functools.py",
+        b"from _functools import _lru_cache_wrapper",
+        b"from _snakelet.cached_call import call_cached_function as _call_cached_function",
+    ),
+    (
+        "functools.py",
+        b"user_function(*args, **kwds)",
+        b"_call_cached_function(user_function, args, kwds)",
+    ),
+    (
+        "getpass.py",
+        b"getpass = unix_getpass",
+        b"from _snakelet.terminal import read_secret as getpass",
+    ),
+    (
+        "hashlib.py",
+        b"from _hashlib import pbkdf2_hmac",
+        b"from _snakelet.key_derivation import pbkdf2_hmac",
+    ),
+    (
+        "subprocess.py",
+        b"def list2cmdline(",
+        b"from _snakelet.terminal import support_terminal_commands as _wrap\n"
+        b"call = _wrap(call, lambda args: 0)\n"
+        b"run = _wrap(run, lambda args: CompletedProcess(args, 0))\n"
+        b"def list2cmdline(",
+    ),
     # This branch of Pyodide's tells the reader to download a package.
     ("zoneinfo/_common.py", b'if "tzdata" not in sys.modules:', b"if False:"),
 )
+DBM_SOURCE = b"from _snakelet.key_value_file import KeyValueFile as open\nerror = (OSError,)\n"
 
 
 def read_sources() -> dict[str, bytes]:
@@ -41,9 +69,10 @@ def read_sources() -> dict[str, bytes]:
             if name.endswith(".py") and not name.startswith(EXCLUDED_PREFIXES)
         }
     for name, original, replacement in SOURCE_PATCHES:
-        if sources[name].count(original) != 1:
-            raise ValueError(f"Expected exactly one {original!r} in {name}")
+        if original not in sources[name]:
+            raise ValueError(f"Expected {original!r} in {name}")
         sources[name] = sources[name].replace(original, replacement)
+    sources["dbm.py"] = DBM_SOURCE
     for path in DRIVER_DIRECTORY.glob("*.py"):
         sources[f"_snakelet/{path.name}"] = path.read_bytes()
     return sources

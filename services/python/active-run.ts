@@ -1,8 +1,11 @@
-import type { RunOutcome, RunRequest } from '@/python-runtime/protocol';
-import type { OutputChunk, RunOptions, RunResult, RunStatus } from '@/types/python';
+import type { RunOutcome, RunRequest, RuntimeMessage } from '@/python-runtime/protocol';
+import type { OutputChunk, OutputFile, RunOptions, RunResult, RunStatus } from '@/types/python';
 
 import type { RunTimeouts } from './run-timeouts';
 import { unpackTrace } from './unpack-trace';
+
+/** How much slower than the original execution a replay may be before the watchdog ends it. */
+const MAX_REPLAY_SLOWDOWN = 2;
 
 /** The app's record of a run that has no result yet. It outlives a page that is destroyed. */
 export class ActiveRun {
@@ -12,6 +15,7 @@ export class ActiveRun {
   private stdout = '';
   private stderr = '';
   private durationAtPromptMs = 0;
+  private filesAtPrompt: OutputFile[] = [];
   private resumeTimeMs = 0;
   private untracedOutcome: RunOutcome | null = null;
 
@@ -35,6 +39,11 @@ export class ActiveRun {
     this.isStdoutGraded = this.request.testCode === null;
   }
 
+  /** The time that the worker may take to replay the program up to its latest prompt. */
+  get replayTimeoutMs(): number {
+    return this.durationAtPromptMs * MAX_REPLAY_SLOWDOWN;
+  }
+
   markExecuting(): void {
     this.phase = 'executing';
     this.resumeTimeMs = Date.now();
@@ -56,10 +65,15 @@ export class ActiveRun {
     this.options.onEvent?.({ type: 'output', chunks });
   }
 
-  requestInput(durationMs: number): void {
+  requestInput({
+    isSecret,
+    outputFiles,
+    durationMs,
+  }: RuntimeMessage & { type: 'needInput' }): void {
     this.phase = 'awaitingInput';
     this.durationAtPromptMs = durationMs;
-    this.options.onEvent?.({ type: 'needInput' });
+    this.filesAtPrompt = outputFiles;
+    this.options.onEvent?.({ type: 'needInput', isSecret });
   }
 
   /** Resolves the run with the worker's outcome. */
@@ -83,9 +97,10 @@ export class ActiveRun {
       status,
       traceback: null,
       error: null,
-      outputFiles: [],
+      outputFiles: this.filesAtPrompt,
       trace: null,
       durationMs,
+      hasRecentSleep: false,
     });
   }
 }

@@ -124,7 +124,7 @@ export class HostedPythonRunner implements PythonRunner {
 
   private startExecution(run: ActiveRun, message: AppMessage): void {
     run.markExecuting();
-    this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
+    this.restartWatchdog(run.replayTimeoutMs + run.timeouts.watchdogTimeoutMs);
     this.connection?.sendMessage(message);
   }
 
@@ -156,7 +156,10 @@ export class HostedPythonRunner implements PythonRunner {
         return this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
       case 'needInput':
         clearTimeout(this.watchdogTimer);
-        return run.requestInput(message.durationMs);
+        return run.requestInput(message);
+      case 'replayFinished':
+        run.markExecuting();
+        return this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
       case 'finished': {
         const { outcome, heapByteCount } = message;
         this.takeActiveRun()?.complete(outcome);

@@ -11,12 +11,14 @@ export function setUpRunner(launchOptions = {}) {
   async function runWithAnswers(code, answers, options = {}) {
     const remainingAnswers = [...answers];
     const chunks = [];
+    const inputRequests = [];
     const getShownText = () => chunks.map((chunk) => chunk.text).join('');
 
     async function onEvent(event) {
       if (event.type === 'output') {
         chunks.push(...event.chunks);
       } else {
+        inputRequests.push(event);
         const answer = remainingAnswers.shift() ?? null;
         getRunner().submitInput(
           typeof answer === 'function' ? await answer(getShownText()) : answer,
@@ -25,7 +27,7 @@ export function setUpRunner(launchOptions = {}) {
     }
 
     const result = await runCode(code, { ...options, isInteractive: true, onEvent });
-    return { ...result, chunks, shownText: getShownText() };
+    return { ...result, chunks, inputRequests, shownText: getShownText() };
   }
 
   return { getRunner, runCode, runWithAnswers, setTimeouts: fixture.setTimeouts };

@@ -1,11 +1,13 @@
 // The expected values are those of CPython 3.14.
 import { python, setUpRunner } from './runner-fixture';
 
-const { runCode } = setUpRunner();
+const { runCode, runWithAnswers } = setUpRunner();
 
 it.each([
   ['sys', '__name__, sys.argv, input', "__main__ ['main.py'] <built-in function input>"],
   ['sys', '[name for name in globals() if name[0] != "_"]', "['sys']"],
+  ['sys', '"json" in sys.modules, "os" in sys.modules', 'False True'],
+  ['os', 'os.get_terminal_size().columns', '80'],
   ['decimal', 'decimal.Decimal("0.1") * 3', '0.3'],
   ['fractions', 'fractions.Fraction(2, 6)', '1/3'],
   ['statistics', 'statistics.median([1, 2, 4, 5])', '3.0'],
@@ -13,6 +15,11 @@ it.each([
   ['json', 'json.dumps({"a": [None, 1.5]})', '{"a": [null, 1.5]}'],
   ['dataclasses', 'dataclasses.make_dataclass("Point", ["x"])(1)', 'Point(x=1)'],
   ['hashlib', 'hashlib.sha256(b"abc").hexdigest()[:8]', 'ba7816bf'],
+  [
+    'hashlib',
+    'hashlib.pbkdf2_hmac("sha1", b"password", b"salt", 2, 24).hex()',
+    'ea6c014dc72d6f8ccd1ed92ace1d41f0d8de8957cae93136',
+  ],
   ['datetime', 'datetime.datetime.strptime("2024-02-29", "%Y-%m-%d").strftime("%A")', 'Thursday'],
   ['argparse', 'argparse.ArgumentParser().format_usage().strip()', 'usage: main.py [-h]'],
   ['gzip', 'gzip.decompress(gzip.compress("€".encode("cp1252")))', "b'\\x80'"],
@@ -57,6 +64,28 @@ it('stores an SQLite database in a file', async () => {
   expect(stdout).toBe("[('tea',)]\n");
 });
 
+it.each([
+  ['r', "{'ana': [1, 2]}\n"],
+  ['c', "{'ana': [1, 2]}\n"],
+  ['n', '{}\n'],
+])('reopens a shelf with the flag "%s"', async (flag, expected) => {
+  const { stdout } = await runCode(python`
+    import shelve
+    with shelve.open("scores") as scores:
+        scores.update(ana=[1, 2], ben=[3])
+        del scores["ben"]
+    with shelve.open("scores", "${flag}") as scores:
+        print(dict(scores))`);
+  expect(stdout).toBe(expected);
+});
+
+it.each([
+  ['dbm.open("scores")', "db file doesn't exist"],
+  ['dbm.open("scores", "c").close(); dbm.open("scores")["a"] = "b"', 'readonly database'],
+])('rejects %s', async (statement, message) => {
+  expect((await runCode(`import dbm\n${statement}`)).error.message).toContain(message);
+});
+
 it('copies and removes directories', async () => {
   const code = python`
     import pathlib, shutil
@@ -70,6 +99,86 @@ it('copies and removes directories', async () => {
 it('imports a module from inputFiles', async () => {
   const inputFiles = { 'helper.py': 'print(__name__)' };
   expect((await runCode('import helper', { inputFiles })).stdout).toBe('helper\n');
+});
+
+it.each(['json', 're', 'token', 'random'])(
+  'imports a %s.py that the program wrote in place of the standard module',
+  async (name) => {
+    const code = `with open("${name}.py", "w") as file: file.write("print('own')")\nimport ${name}`;
+    expect((await runCode(code)).stdout).toBe('own\n');
+  },
+);
+
+it.each([
+  ['json/__init__.py', 'False\n'],
+  ['json/data.txt', 'True\n'],
+])('resolves "import json" beside %s', async (path, stdout) => {
+  const code = 'import json\nprint(hasattr(json, "dumps"))';
+  expect((await runCode(code, { inputFiles: { [path]: '' } })).stdout).toBe(stdout);
+});
+
+it('reports an error after the program replaced modules that format tracebacks', async () => {
+  const inputFiles = { 'ast.py': '', 'tokenize.py': '' };
+  const { traceback } = await runCode('import ast, tokenize\nprint(1 / 0)', { inputFiles });
+  expect(traceback).toContain('    print(1 / 0)\n          ~~^~~\nZeroDivisionError');
+});
+
+it('finds each module that the program writes between imports', async () => {
+  const code = python`
+    for index in range(100):
+        open(f"module_{index}.py", "w").close()
+        __import__(f"module_{index}")`;
+  expect((await runCode(code)).traceback).toBeNull();
+});
+
+it.each([
+  ['%d %B, %l:%M %p', '05 March,  7:04 AM'],
+  ['%-l%P, %k', '7am,  7'],
+  ['%-d/%_m/%0e', '5/ 3/05'],
+  ['%^a %#b %#p', 'TUE MAR am'],
+  ['%10A|%4d', '   Tuesday|0005'],
+  ['%Q é %%l 100%', '%Q é %l 100%'],
+])('formats a date with "%s"', async (format, expected) => {
+  const code = `import datetime\nprint(datetime.datetime(2024, 3, 5, 7, 4).strftime("${format}"))`;
+  expect((await runCode(code)).stdout).toBe(`${expected}\n`);
+});
+
+it.each([
+  'time.time()',
+  'time.time_ns()',
+  'time.perf_counter()',
+  'time.monotonic()',
+  'time.process_time()',
+  'datetime.datetime.now()',
+])('advances %s at every reading', async (expression) => {
+  const { stdout } = await runCode(python`
+    import datetime, time
+    readings = [${expression} for _ in range(20_000)]
+    print(readings == sorted(set(readings)))`);
+  expect(stdout).toBe('True\n');
+});
+
+it.each([
+  'os.system("clear")',
+  'os.system("CLS")',
+  'os.system("cls||clear")',
+  'os.system("tput reset")',
+  'subprocess.call("cls", shell=True)',
+  'subprocess.run(["cmd", "/c", "cls"], check=True).returncode',
+])('%s clears the console outside the graded output', async (expression) => {
+  expect(await runWithAnswers(`import os, subprocess\nprint(${expression})`, [])).toMatchObject({
+    shownText: '\x1b[H\x1b[2J\x1b[3J0\n',
+    stdout: '0\n',
+  });
+});
+
+it.each([
+  ['', ''],
+  ['color 0a', ''],
+  ['ls clear', 'ls clear: Programs in Snakelet cannot start other programs.\n'],
+])('continues after os.system("%s")', async (command, stderr) => {
+  const result = await runCode(`import os\nos.system("${command}")`);
+  expect(result).toMatchObject({ status: 'completed', stderr });
 });
 
 it('logs to stderr', async () => {

@@ -37,6 +37,7 @@ function createRunResult(overrides: Partial<RunResult> = {}): RunResult {
     outputFiles: [],
     trace: null,
     durationMs: 1,
+    hasRecentSleep: false,
     ...overrides,
   };
 }
@@ -119,7 +120,7 @@ export class FakePythonRunner implements PythonRunner {
       emitOutput(prompt, 'prompt');
       const line = await new Promise<string | null>((resolveInput) => {
         this.resolveInput = resolveInput;
-        if (!isFinished) call.options.onEvent?.({ type: 'needInput' });
+        if (!isFinished) call.options.onEvent?.({ type: 'needInput', isSecret: false });
       });
       if (line !== null) emitOutput(`${line}\n`, 'stdin');
       return line;

@@ -7,6 +7,7 @@ const COMPLETED_OUTCOME = {
   outputFiles: [],
   trace: null,
   durationMs: 1,
+  hasRecentSleep: false,
 };
 
 let pages;
@@ -31,7 +32,8 @@ function openPage(listener) {
 
 const emit = (message) => pages.at(-1).emit(message);
 const emitOutput = (text) => emit({ type: 'output', chunks: [{ stream: 'stdout', text }] });
-const emitNeedInput = () => emit({ type: 'needInput', durationMs: 1 });
+const emitNeedInput = (fields = {}) =>
+  emit({ type: 'needInput', isSecret: false, outputFiles: [], durationMs: 1, ...fields });
 const getClosedFlags = () => pages.map((page) => page.isClosed);
 
 function emitFinished(status = 'completed', heapByteCount = 30_000_000) {
@@ -161,7 +163,26 @@ describe('watchdog', () => {
     const resultPromise = startRun();
     emitNeedInput();
     runner.submitInput('a');
+    emit({ type: 'replayFinished' });
     jest.advanceTimersByTime(6_000);
+    expect((await resultPromise).status).toBe('timeout');
+  });
+
+  it('does not count the replay of earlier work', () => {
+    startRun();
+    emitNeedInput({ durationMs: 12_000 });
+    runner.submitInput('a');
+    jest.advanceTimersByTime(29_000);
+    emit({ type: 'replayFinished' });
+    jest.advanceTimersByTime(5_000);
+    expect(getClosedFlags()).toEqual([false]);
+  });
+
+  it('ends a replay that never finishes', async () => {
+    const resultPromise = startRun();
+    emitNeedInput({ durationMs: 12_000 });
+    runner.submitInput('a');
+    jest.advanceTimersByTime(30_000);
     expect((await resultPromise).status).toBe('timeout');
   });
 
