@@ -2,15 +2,11 @@ import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import truncate from 'lodash/truncate';
 
-import type { RunResult } from '@/types/python';
-
 import { getGeneralExplanation } from './general-explanations';
-import { matchRule } from './match-rule';
+import { matchRule, type RunOutcome } from './match-rule';
 import { unmaskText } from './scan-program';
 
 const MAX_CODE_SPAN_LENGTH = 100;
-
-type RunOutcome = Pick<RunResult, 'status' | 'error'>;
 
 export interface ErrorExplanation {
   title: string;
@@ -30,13 +26,15 @@ function formatMessage(message: string): string {
   );
 }
 
-function createExplanation(result: RunOutcome, code: string): ErrorExplanation {
+function createExplanation(result: RunOutcome, code: string): ErrorExplanation | null {
   const { status, error } = result;
   const line = error?.line ?? null;
   // Screens call this while rendering, so a fault in one rule must not replace the traceback with a crash.
   const match = attempt(matchRule, result, code);
   if (!match || isError(match)) {
-    const typeName = status === 'error' ? (error?.typeName ?? '') : status;
+    const typeName = status === 'error' ? error?.typeName : status;
+    // A general explanation refers to the traceback, and a program that exits has none.
+    if (typeName === undefined || typeName === 'SystemExit') return null;
     return { ...getGeneralExplanation(typeName), line, isFallback: true };
   }
   const { rule, diagnosis } = match;
@@ -50,9 +48,12 @@ function createExplanation(result: RunOutcome, code: string): ErrorExplanation {
 }
 
 /** The editor and the error card both explain the same result on each render. */
-const cache = new WeakMap<RunOutcome, { code: string; explanation: ErrorExplanation }>();
+const cache = new WeakMap<RunOutcome, { code: string; explanation: ErrorExplanation | null }>();
 
-/** Returns null unless `result.status` is `error`, `timeout` or `output_limit`. Never throws. */
+/**
+ * Returns null unless `result.status` is `error`, `timeout` or `output_limit`, and for an exit that
+ * needs no advice. Never throws.
+ */
 export function explainError(result: RunOutcome, code: string): ErrorExplanation | null {
   const { status } = result;
   if (status !== 'error' && status !== 'timeout' && status !== 'output_limit') return null;

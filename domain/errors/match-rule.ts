@@ -6,11 +6,16 @@ import type { Diagnosis, ErrorRule } from './rule';
 import {
   END_OF_INPUT_RULES,
   EXCEPTION_RULES,
+  EXIT_RULES,
   MEMORY_LIMIT_RULES,
   OUTPUT_LIMIT_RULES,
+  SLEEP_TIMEOUT_RULES,
   SYNTAX_RULES,
   TIMEOUT_RULES,
 } from './rule-order';
+import { SLEEP_NOTE } from './runtime-rules/limit-rules';
+
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep'>;
 
 /** Stands in for the error of a run that hit a limit outside any Python frame. */
 const UNLOCATED_ERROR: PythonError = {
@@ -22,9 +27,10 @@ const UNLOCATED_ERROR: PythonError = {
   variables: [],
 };
 
-function selectRules({ status, error }: Pick<RunResult, 'status' | 'error'>): ErrorRule[] {
-  if (status === 'timeout') return TIMEOUT_RULES;
+function selectRules({ status, error, hasRecentSleep }: RunOutcome): ErrorRule[] {
+  if (status === 'timeout') return hasRecentSleep ? SLEEP_TIMEOUT_RULES : TIMEOUT_RULES;
   if (status === 'output_limit') return OUTPUT_LIMIT_RULES;
+  if (error?.typeName === 'SystemExit') return EXIT_RULES;
   if (error?.typeName === 'MemoryError') return MEMORY_LIMIT_RULES;
   if (error?.message.startsWith('EOF when reading')) return END_OF_INPUT_RULES;
   return error && isSyntaxError(error) ? SYNTAX_RULES : EXCEPTION_RULES;
@@ -48,14 +54,16 @@ function applyRule(
 
 /** Returns the first rule that applies to `result`, with its diagnosis. */
 export function matchRule(
-  result: Pick<RunResult, 'status' | 'error'>,
+  result: RunOutcome,
   code: string,
 ): { rule: ErrorRule; diagnosis: Diagnosis } | null {
   const context = createErrorContext(result.error ?? UNLOCATED_ERROR, code);
-  for (const rule of selectRules(result)) {
+  const rules = selectRules(result);
+  for (const rule of rules) {
     const diagnosis = applyRule(rule, context);
     if (!diagnosis) continue;
-    const message = `${diagnosis.message} ${getHandlerNote(context)}`.trimEnd();
+    const note = rules === SLEEP_TIMEOUT_RULES ? SLEEP_NOTE : getHandlerNote(context);
+    const message = `${diagnosis.message} ${note}`.trimEnd();
     return { rule, diagnosis: { ...diagnosis, message } };
   }
   return null;

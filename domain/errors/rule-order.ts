@@ -10,7 +10,7 @@ import { COLLECTION_TYPE_RULES } from './runtime-rules/collection-type-rules';
 import { CONVERSION_RULES } from './runtime-rules/conversion-rules';
 import { DECORATOR_RULES } from './runtime-rules/decorator-rules';
 import { EARLIER_LINE_RULES } from './runtime-rules/earlier-line-rules';
-import { ENDLESS_LOOP_RULES } from './runtime-rules/endless-loop-rules';
+import { ENDLESS_LOOP_RULES, MISSING_BREAK_RULES } from './runtime-rules/endless-loop-rules';
 import { FILE_RULES } from './runtime-rules/file-rules';
 import { GROUPING_RULES } from './runtime-rules/grouping-rules';
 import { HIDDEN_NAME_RULES } from './runtime-rules/hidden-name-rules';
@@ -22,7 +22,12 @@ import { KEY_RULES } from './runtime-rules/key-rules';
 import { LIBRARY_ARGUMENT_RULES } from './runtime-rules/library-argument-rules';
 import { LIBRARY_NAME_RULES } from './runtime-rules/library-name-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
-import { EXCESS_OUTPUT_RULES, SLOW_CODE_RULES } from './runtime-rules/limit-rules';
+import {
+  EXCESS_OUTPUT_RULES,
+  INTEGER_WIDTH_RULES,
+  SLEEP_RULES,
+  SLOW_CODE_RULES,
+} from './runtime-rules/limit-rules';
 import { LINE_FORM_RULES } from './runtime-rules/line-form-rules';
 import { LOOP_SOURCE_RULES } from './runtime-rules/loop-source-rules';
 import { LOOP_UPDATE_RULES } from './runtime-rules/loop-update-rules';
@@ -35,7 +40,7 @@ import { NOT_CALLABLE_RULES } from './runtime-rules/not-callable-rules';
 import { OBJECT_ATTRIBUTE_RULES } from './runtime-rules/object-attribute-rules';
 import { OPERAND_TYPE_RULES } from './runtime-rules/operand-type-rules';
 import { OPERATOR_RULES } from './runtime-rules/operator-rules';
-import { RAISED_RULES } from './runtime-rules/raised-rules';
+import { FAILURE_EXIT_RULES, RAISED_RULES } from './runtime-rules/raised-rules';
 import { RECURSION_RULES } from './runtime-rules/recursion-rules';
 import { SCOPE_RULES } from './runtime-rules/scope-rules';
 import { SUPER_RULES } from './runtime-rules/super-rules';
@@ -102,6 +107,7 @@ export const SYNTAX_RULES: ErrorRule[] = [
 
 export const EXCEPTION_RULES: ErrorRule[] = [
   ...RAISED_RULES,
+  ...INTEGER_WIDTH_RULES,
   ...DECORATOR_RULES,
   ...TEST_CODE_RULES,
   ...LINE_FORM_RULES,
@@ -144,7 +150,12 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...RECURSION_RULES,
 ];
 
-const LOOP_RULES = [...ENDLESS_LOOP_RULES, ...LOOP_UPDATE_RULES];
+export const EXIT_RULES: ErrorRule[] = FAILURE_EXIT_RULES;
+
+const LOOP_MISTAKE_RULES = [...ENDLESS_LOOP_RULES, ...LOOP_UPDATE_RULES];
+const LOOP_RULES = [...MISSING_BREAK_RULES, ...LOOP_MISTAKE_RULES];
+
+export const SLEEP_TIMEOUT_RULES: ErrorRule[] = [...LOOP_MISTAKE_RULES, ...SLEEP_RULES];
 
 export const TIMEOUT_RULES: ErrorRule[] = [...LOOP_RULES, ...SLOW_CODE_RULES];
 
@@ -154,6 +165,7 @@ export const MEMORY_LIMIT_RULES: ErrorRule[] = [...LOOP_RULES, ...EXCEPTION_RULE
 
 export const END_OF_INPUT_RULES: ErrorRule[] = [
   ...UNSTORED_INPUT_RULES,
+  ...MISSING_BREAK_RULES,
   ...ENDLESS_LOOP_RULES,
   ...EXCESS_INPUT_RULES,
 ];

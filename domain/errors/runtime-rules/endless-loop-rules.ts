@@ -36,8 +36,8 @@ function explainTypeMismatch(context: ErrorContext, condition: string): string |
     : `\`${name}\` is text, but \`${condition}\` compares it with a number, which never matches. Convert it with \`int()\` so that the loop can end.`;
 }
 
-/** Loops that cannot end, whether they use up the time, the output, the memory or the input. */
-export const ENDLESS_LOOP_RULES: ErrorRule[] = [
+/** A mistake unless the loop sleeps: an animation or a clock is endless on purpose. */
+export const MISSING_BREAK_RULES: ErrorRule[] = [
   {
     title: 'Loop has no exit',
     lessonId: 'break-and-continue',
@@ -49,6 +49,10 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
         `\`while ${condition}:\` repeats for ever, and this loop has no \`break\`. Add an \`if\` with a \`break\` for when it should stop.`,
     ),
   },
+];
+
+/** Loops that cannot end, whether they use up the time, the output, the memory or the input. */
+export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   {
     title: 'Condition is always true',
     lessonId: 'and-or-not',

@@ -70,9 +70,9 @@ export const IMPORT_RULES: ErrorRule[] = [
     title: 'Not available in Snakelet',
     lessonId: 'moving-to-a-computer',
     pattern:
-      /^(?:No module named '|import of )_?(turtle|tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|lzma)\b/,
-    explain: (_, name) =>
-      `\`${name}\` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.`,
+      /^(?:No module named '|import of )_?(turtle|tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
+    explain: (_, moduleName, functionName) =>
+      `\`${moduleName || functionName}\` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.`,
   },
   {
     title: 'Not available in Snakelet',
@@ -87,6 +87,13 @@ export const IMPORT_RULES: ErrorRule[] = [
         'use the internet';
       return `Programs in Snakelet cannot ${action}. Try this one on a computer.`;
     },
+  },
+  {
+    title: 'Not available in Snakelet',
+    lessonId: 'moving-to-a-computer',
+    pattern: /^Currency formatting is not possible/,
+    explain:
+      'Python in Snakelet has no regional settings. Format the amount yourself, as in `f"{amount:,.2f}"`.',
   },
   {
     title: 'Not a module',

@@ -7,14 +7,29 @@ import { formatCount } from '@/domain/format-count';
 
 const TIME_LIMIT_TEXT = formatCount(RUN_TIMEOUT_MS / 1000, 'second');
 
-export const SLOW_CODE_RULES: ErrorRule[] = [
+/** Ends every explanation of a timeout in a program that was sleeping. */
+export const SLEEP_NOTE = `In Snakelet a program gets ${TIME_LIMIT_TEXT} at a time, pauses included. Each answer to \`input()\` starts them again.`;
+
+export const SLEEP_RULES: ErrorRule[] = [
   {
-    title: 'Waiting too long',
+    title: 'Pauses count as time',
     lessonId: null,
-    explain: ({ line }) =>
-      /\bsleep\(/.test(line) &&
-      `A program can run for ${TIME_LIMIT_TEXT}, and this one was still waiting in \`sleep()\`. Use shorter or fewer pauses.`,
+    explain: 'Use shorter or fewer pauses, or run this program on a computer.',
   },
+];
+
+export const INTEGER_WIDTH_RULES: ErrorRule[] = [
+  {
+    title: 'Too large for Snakelet',
+    lessonId: 'moving-to-a-computer',
+    typePattern: /^(?:Overflow|Value)Error$/,
+    pattern: /to convert to C (?:ssize_t|long$)|into an index-sized integer|<= sys\.maxsize/,
+    explain: ({ line }) =>
+      `Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647. A computer allows far more. ${/\b(?:sample|choices?)\(/.test(line) ? 'Pick each number with `random.randrange()`, which has no such limit.' : 'Use a smaller one here.'}`,
+  },
+];
+
+export const SLOW_CODE_RULES: ErrorRule[] = [
   {
     title: 'Number too large',
     lessonId: 'powers-and-precedence',

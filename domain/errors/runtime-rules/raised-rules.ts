@@ -67,13 +67,6 @@ export const RAISED_RULES: ErrorRule[] = [
       `\`${error.functionName ?? ''}\` is only a placeholder that raises this error. Write its code, or override it in the subclass under exactly the same name.`,
   },
   {
-    title: 'Program chose to exit',
-    lessonId: 'moving-to-a-computer',
-    typePattern: /^SystemExit$/,
-    explain: ({ error }) =>
-      `The program stopped itself with the exit value \`${error.message}\`, which signals a failure. Call \`sys.exit()\` with no value for a normal end.`,
-  },
-  {
     title: 'Nothing to raise',
     lessonId: 'raise',
     pattern: /^No active exception to reraise/,
@@ -86,5 +79,16 @@ export const RAISED_RULES: ErrorRule[] = [
     explain: ({ marked, error }) =>
       /^raise\b/.test(marked) &&
       `This \`raise\` ran${error.message ? ` with the message \`${error.message}\`` : ''}, and nothing caught it. If that is expected, catch it with \`except ${error.typeName}:\`; if not, check the condition that leads here.`,
+  },
+];
+
+/** `exit(input(…))` only waits for Return, and a library that exits has printed its own reason. */
+export const FAILURE_EXIT_RULES: ErrorRule[] = [
+  {
+    title: 'Program chose to exit',
+    lessonId: 'moving-to-a-computer',
+    explain: ({ error, line }) =>
+      /\b(?:exit|quit|SystemExit)\((?! *input\()/.test(line) &&
+      `The program stopped itself with the exit value \`${error.message}\`, which signals a failure. Call \`sys.exit()\` with no value for a normal end.`,
   },
 ];

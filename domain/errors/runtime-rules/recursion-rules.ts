@@ -9,6 +9,9 @@ import {
   listBody,
 } from '@/domain/errors/statements';
 
+/** The engine's stack overflowed, and the driver found no proof that the recursion is endless. */
+const STACK_OVERFLOW = /^Stack overflow/;
+
 function explainRecursion(context: ErrorContext): RuleResult {
   const header =
     getFirstWord(context.statement) === 'def'
@@ -64,6 +67,14 @@ function explainRecursion(context: ErrorContext): RuleResult {
 }
 
 export const RECURSION_RULES: ErrorRule[] = [
+  {
+    title: 'Too deep for Snakelet',
+    lessonId: 'recursion',
+    typePattern: /^RecursionError$/,
+    pattern: STACK_OVERFLOW,
+    explain:
+      'Snakelet has less room than a computer for calls nested through objects or built-in functions, and it ran out. If these calls do come to an end, use a loop or a plain function here, or run this program on a computer.',
+  },
   {
     title: 'Property calls itself',
     lessonId: 'properties',

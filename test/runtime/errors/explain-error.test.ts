@@ -101,6 +101,35 @@ describe('explainError', () => {
     },
   );
 
+  it.each([
+    ['exit(input("Press Enter"))', ''],
+    ['exit(input("Press Enter"))', 'ok'],
+    ['answer = input()\nexit(answer)', ''],
+    ['import os\nos._exit(1)', ''],
+    ['import argparse\nargparse.ArgumentParser().error("No file")', ''],
+  ])('returns null for %j with the answer %j', async (code, answer) => {
+    const result = await runCase({ code, stdin: [answer] });
+
+    expect([result.status, explainError(result, code)]).toEqual(['error', null]);
+  });
+
+  it.each([
+    [
+      'Too deep for Snakelet',
+      'class Memo:\n  def __init__(self, f): self.f, self.seen = f, {}\n  def __call__(self, n):\n    if n not in self.seen: self.seen[n] = self.f(n)\n    return self.seen[n]\n@Memo\ndef total(n): return n and n + total(n - 1)\ntotal(20_000)',
+    ],
+    ['Calls that never end', 'class Dog:\n  def __str__(self): return f"{self}"\nprint(Dog())'],
+    ['Calls that never end', 'class Dog:\n  def __init__(self, name): Dog(name)\nDog("Rex")'],
+    [
+      'Property calls itself',
+      'class Dog:\n  @property\n  def age(self): pass\n  @age.setter\n  def age(self, value):\n    self.age = value\nDog().age = 1',
+    ],
+  ])('says "%s" when the stack overflows in %j', async (title, code) => {
+    const explanation = await explainProgram(`import sys\nsys.setrecursionlimit(10**5)\n${code}`);
+
+    expect(explanation.title).toBe(title);
+  });
+
   it('falls back to the exception type when no rule applies', async () => {
     expect(await explainProgram('print(1 << -1)')).toMatchObject({
       title: 'A value does not fit',

@@ -142,3 +142,24 @@
     message: '`sqr` is not a module inside `math`. To get one name from it, write `from math import sqrt`.'
     line: 1
     lessonId: import
+
+- code: |
+    import signal
+    signal.alarm(1)
+  expected:
+    title: Not available in Snakelet
+    message: '`alarm` needs parts of a computer that programs in Snakelet cannot use. Try this
+      program on a computer.'
+    line: 2
+    lessonId: moving-to-a-computer
+
+- code: |
+    import locale
+    locale.setlocale(locale.LC_ALL, "en_US.UTF-8")
+    print(locale.currency(5))
+  expected:
+    title: Not available in Snakelet
+    message: Python in Snakelet has no regional settings. Format the amount yourself, as in
+      `f"{amount:,.2f}"`.
+    line: 3
+    lessonId: moving-to-a-computer

@@ -21,16 +21,33 @@
     lessonId: while-loops
 
 - code: |
-    import time
-    time.sleep(60)
+    from time import sleep as wait
+    while True:
+        print("*")
+        wait(1)
   shouldTimeOut: true
   expected:
-    title: Waiting too long
+    title: Pauses count as time
     message:
-      A program can run for 5 seconds, and this one was still waiting in `sleep()`. Use shorter
-      or fewer pauses.
-    line: 2
+      Use shorter or fewer pauses, or run this program on a computer. In Snakelet a program gets 5
+      seconds at a time, pauses included. Each answer to `input()` starts them again.
+    line: 4
     lessonId: null
+
+- code: |
+    import time
+    count = 10
+    while count > 0:
+        time.sleep(1)
+  shouldTimeOut: true
+  expected:
+    title: Loop variable never changes
+    message:
+      Nothing inside this loop changes `count`, so `count > 0` stays true for ever. Add a line that
+      does, indented inside the loop. In Snakelet a program gets 5 seconds at a time, pauses
+      included. Each answer to `input()` starts them again.
+    line: 3
+    lessonId: while-loops
 
 - code: |
     print(9 ** 9 ** 9)
@@ -68,3 +85,36 @@
       in each one.
     line: 3
     lessonId: while-loops
+
+- code: |
+    import random
+    print(random.sample(range(10**9, 10**10), 3))
+  expected:
+    title: Too large for Snakelet
+    message:
+      Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647.
+      A computer allows far more. Pick each number with `random.randrange()`, which has no such
+      limit.
+    line: 2
+    lessonId: moving-to-a-computer
+
+- code: |
+    print(len(range(10**10)))
+  expected:
+    title: Too large for Snakelet
+    message:
+      Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647.
+      A computer allows far more. Use a smaller one here.
+    line: 1
+    lessonId: moving-to-a-computer
+
+- code: |
+    from itertools import islice
+    islice("abc", 10**10)
+  expected:
+    title: Too large for Snakelet
+    message:
+      Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647.
+      A computer allows far more. Use a smaller one here.
+    line: 2
+    lessonId: moving-to-a-computer

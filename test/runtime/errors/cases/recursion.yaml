@@ -73,3 +73,16 @@
       time, as in `[1:]`.'
     line: 3
     lessonId: recursion
+
+- code: |
+    import sys
+    sys.setrecursionlimit(100_000)
+    def count(n): return n and 1 + min(count(n - step) for step in [1])
+    count(20_000)
+  expected:
+    title: Too deep for Snakelet
+    message: Snakelet has less room than a computer for calls nested through objects or built-in
+      functions, and it ran out. If these calls do come to an end, use a loop or a plain function
+      here, or run this program on a computer.
+    line: 3
+    lessonId: recursion
