@@ -17,7 +17,6 @@ import type {
   LearnerData,
   LessonProgress,
   Settings,
-  Snippet,
   Stats,
   Timestamp,
 } from '@/types/learner';
@@ -97,7 +96,3 @@ export const selectDueCards = createSelector([selectCardQueue, selectNow], (card
 export const selectSnippets = createSelector([(state: AppState) => state.snippets], (snippets) =>
   orderBy(Object.values(snippets), 'updatedAt', 'desc'),
 );
-
-export function selectSnippetWithCode(state: AppState, code: string): Snippet | undefined {
-  return Object.values(state.snippets).find((snippet) => snippet.code === code);
-}

@@ -29,6 +29,10 @@ export interface StepAttempt {
   hasUsedSolution: boolean;
   /** Null until the learner edits the starter code. */
   code: string | null;
+  /** In a project, `code` extends the reference solution instead of the learner's program. */
+  isUsingReference: boolean;
+  /** In a project, the code of the version that is not in the editor. */
+  inactiveCode: string | null;
 }
 
 export type LessonState = 'locked' | 'available' | 'in_progress' | 'completed';
@@ -45,6 +49,8 @@ export interface LessonProgress {
   hasUnaidedCompletion: boolean;
   /** The current lesson attempt, keyed by step id. */
   attempts: Record<string, StepAttempt>;
+  /** The last code that passed each exercise, in any lesson attempt, keyed by step id. */
+  passedCode: Record<string, string>;
 }
 
 export interface ReviewCard {

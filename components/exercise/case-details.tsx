@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { ErrorCard } from '@/components/console/error-card';
 import { STOP_MESSAGES } from '@/components/console/run-messages';
 import { TracebackText } from '@/components/console/traceback-text';
 import { InputFileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { InlineText } from '@/components/ui/inline-text';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { PreformattedText } from '@/components/ui/preformatted-text';
-import { CARD_PADDING } from '@/constants/theme';
 import { createOutputExcerpt } from '@/domain/console/output-excerpt';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { findFirstDifference, type MarkedOutput } from '@/domain/grading/first-difference';
@@ -40,11 +41,18 @@ export function CaseDetails({
   const nearMiss = describeNearMiss(caseResult, code);
 
   return (
-    <Column gap="sm" style={styles.details}>
+    <Column gap="sm">
+      {runResult.status === 'timeout' && testCase.timeoutExplanation ? (
+        <Card role="group" aria-label="Explanation" color="rewardSurface">
+          <InlineText spans={testCase.timeoutExplanation} variant="bodySmall" />
+        </Card>
+      ) : (
+        <ErrorCard result={runResult} code={code} />
+      )}
       {nearMiss !== null && <Notice tone="info" icon="bulb" message={nearMiss} />}
       <InputFileChips inputFiles={testCase.inputFiles} />
       {testCase.testCode !== undefined && (
-        <Field label="Call">
+        <Field label="Test code">
           <PreformattedText>{testCase.testCode.trimEnd()}</PreformattedText>
         </Field>
       )}
@@ -56,7 +64,6 @@ export function CaseDetails({
         </Field>
       )}
       {errorText !== null && <TracebackText traceback={errorText} color="dangerText" />}
-      <ErrorCard result={runResult} code={code} />
       {isComparable && (
         <Field label="Expected">
           <OutputText
@@ -114,5 +121,3 @@ function OutputText({
     </PreformattedText>
   );
 }
-
-const styles = StyleSheet.create({ details: { padding: CARD_PADDING } });

@@ -13,7 +13,11 @@ import { TestResults } from './test-results';
 import type { Exercise } from './use-exercise';
 
 /** The progress or outcome of the latest Check. */
-export function CheckPanel({ exercise: { step, check } }: { exercise: Exercise }): ReactNode {
+export function CheckPanel({
+  exercise: { step, editor, check },
+}: {
+  exercise: Exercise;
+}): ReactNode {
   const runnerState = useRunnerState();
   const isWaiting = useDelayedFlag(check.isActive);
   if (isWaiting) {
@@ -33,7 +37,12 @@ export function CheckPanel({ exercise: { step, check } }: { exercise: Exercise }
   const { code, result } = check.report;
   if (result.status !== 'not_graded') {
     return (
-      <TestResults code={code} caseResults={result.caseResults} caseCount={step.tests.length} />
+      <TestResults
+        code={code}
+        caseResults={result.caseResults}
+        testCases={step.tests}
+        isOutdated={code !== editor.code}
+      />
     );
   }
   return (

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/layout';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useRunnerState } from '@/hooks/use-runner-state';
 
+import { HintButton } from './hint-button';
 import type { Exercise } from './use-exercise';
 
 /** Window widths, at a font scale of 1, below which a button shows its icon alone. */
@@ -29,7 +30,7 @@ export function ExerciseFooter({
   onSkip,
   onOpenHints,
 }: ExerciseFooterProps): ReactNode {
-  const { attempt, run, check } = exercise;
+  const { attempt, passedCode, editor, run, check } = exercise;
   const runnerState = useRunnerState();
   const isBusy = useDelayedFlag(run.isActive || check.isActive);
   const { width, fontScale } = useWindowDimensions();
@@ -53,10 +54,12 @@ export function ExerciseFooter({
   );
 
   if (attempt.passed) {
+    const isCodePassing = editor.code === passedCode && check.report?.result.status !== 'failed';
     return (
       <FeedbackFooter
         isCorrect
-        title={check.report?.result.status === 'failed' ? 'Passed earlier' : 'Passed!'}
+        title={isCodePassing ? 'Passed!' : 'Passed earlier'}
+        isCompact={run.phase !== 'idle'}
         earnedXp={exercise.xp}
       >
         <PreviousStepButton host={host} />
@@ -82,9 +85,8 @@ export function ExerciseFooter({
     <Footer>
       <Row gap="sm">
         <PreviousStepButton host={host} />
-        <Button
-          label="Hint"
-          icon="bulb"
+        <HintButton
+          costXp={attempt.hintsUsed === 0 ? exercise.nextHintCostXp : 0}
           isLabelHidden={scaledWidth < MIN_WIDTH_FOR_LABEL.hint}
           onPress={openHints}
         />

@@ -4,29 +4,24 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { getRunOptions } from '@/domain/grading/run-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { selectSnippetWithCode } from '@/store/selectors';
-import { saveSnippet } from '@/store/thunks/snippets';
-import type { Program } from '@/types/learner';
 
 import type { Exercise } from './use-exercise';
 
-export function ExerciseTools({
-  exercise,
-  onCompare,
-}: {
+interface ExerciseToolsProps {
   exercise: Exercise;
   onCompare: () => void;
-}): ReactNode {
-  const { step, attempt, editor } = exercise;
+  /** Further chips, shown first. */
+  children?: ReactNode;
+}
+
+export function ExerciseTools({ exercise, onCompare, children }: ExerciseToolsProps): ReactNode {
+  const { step, attempt, passedCode, editor } = exercise;
   const navigation = useAppNavigation();
-  const isStarterCode = editor.code === step.starterCode;
   return (
     <Row gap="sm" shouldWrap>
-      {attempt.passed && step.snippetTitle !== undefined && (
-        <SaveProjectChip
-          program={{ title: step.snippetTitle, code: editor.code, inputFiles: step.inputFiles }}
-        />
+      {children}
+      {attempt.passed && editor.code !== passedCode && (
+        <Chip label="Check again" icon="checkmark-done" onPress={exercise.checkCode} />
       )}
       {attempt.passed && (
         <Chip
@@ -43,31 +38,20 @@ export function ExerciseTools({
           navigation.navigate('StepThrough', { code: editor.code, options: getRunOptions(step) })
         }
       />
-      {!isStarterCode && (
+      {editor.code !== step.starterCode && (
         <Chip
           label="Start over"
           icon="refresh"
-          onPress={() => editor.replaceCode(step.starterCode, step.caretOffset)}
+          onPress={() => exercise.replaceCode(step.starterCode, 'Back to the starting code.')}
         />
       )}
-      {isStarterCode && editor.canUndo && (
-        <Chip label="Undo" icon="arrow-undo" onPress={editor.undo} />
+      {passedCode !== null && editor.code !== passedCode && (
+        <Chip
+          label="Restore passing code"
+          icon="time-outline"
+          onPress={() => exercise.replaceCode(passedCode, 'Back to your last passing code.')}
+        />
       )}
     </Row>
-  );
-}
-
-function SaveProjectChip({ program }: { program: Program }): ReactNode {
-  const dispatch = useAppDispatch();
-  const isSaved = useAppSelector(
-    (state) => selectSnippetWithCode(state, program.code) !== undefined,
-  );
-  return (
-    <Chip
-      label={isSaved ? 'Saved to My snippets' : 'Save to My snippets'}
-      icon={isSaved ? 'checkmark' : 'save-outline'}
-      isDisabled={isSaved}
-      onPress={() => dispatch(saveSnippet(program))}
-    />
   );
 }

@@ -10,6 +10,7 @@ import { StepContent } from '@/components/step/step-content';
 import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { XpBadge } from '@/components/ui/xp-badge';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -29,11 +30,21 @@ interface ExerciseViewProps {
   host: StepHost;
   /** Offered while Python cannot start. */
   onSkip: () => void;
+  /** Shown between the task and the editor. */
+  editorHeader?: ReactNode;
+  /** Chips added to the tools under the editor. */
+  extraTools?: ReactNode;
 }
 
 /** While the learner types, only the task, the editor and the key bar stay on screen. */
-export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): ReactNode {
-  const { step, editor, run, check } = exercise;
+export function ExerciseView({
+  exercise,
+  host,
+  onSkip,
+  editorHeader,
+  extraTools,
+}: ExerciseViewProps): ReactNode {
+  const { step, editor, run, check, undoOffer } = exercise;
   const helpSheet = useOverlay<HelpPage>();
   const maxEditorHeight = useWindowDimensions().height * MAX_EDITOR_HEIGHT_RATIO;
   const isTyping = editor.isFocused;
@@ -41,7 +52,7 @@ export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): Rea
   const isConsoleVisible = run.phase !== 'idle' && !isTyping;
   const { scrollViewProps, resultProps } = useResultScroll({
     isTyping,
-    hasResult: isConsoleVisible || check.isActive || check.report !== null,
+    hasResult: isConsoleVisible || check.isActive || check.report !== null || undoOffer !== null,
   });
 
   return (
@@ -58,6 +69,7 @@ export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): Rea
         {!isTyping && (
           <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />} />
         )}
+        {!isTyping && editorHeader}
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>
           <CodeEditor
             editor={editor}
@@ -69,8 +81,18 @@ export function ExerciseView({ exercise, host, onSkip }: ExerciseViewProps): Rea
         </Card>
         {!isTyping && (
           <View {...resultProps} style={styles.results}>
+            {undoOffer && (
+              <Notice
+                tone="info"
+                icon="arrow-undo"
+                message={undoOffer.message}
+                action={{ label: 'Undo', onPress: undoOffer.undo }}
+              />
+            )}
             <CheckPanel exercise={exercise} />
-            <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')} />
+            <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')}>
+              {extraTools}
+            </ExerciseTools>
           </View>
         )}
       </ScrollView>

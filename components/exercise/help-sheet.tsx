@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/button';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
-import { createLinePuzzle } from '@/domain/exercise/line-puzzle';
 import type { OverlayController } from '@/hooks/use-overlay';
 
 import { HintPager } from './hint-pager';
-import { LinePuzzleBoard } from './line-puzzle-board';
+import { LinePuzzleFooter, LinePuzzlePage } from './line-puzzle-page';
 import { SolutionComparison } from './solution-comparison';
 import type { Exercise } from './use-exercise';
+import { useLinePuzzle } from './use-line-puzzle';
 
 const PAGE_TITLES = { hints: 'Hints', puzzle: 'Order the lines', solution: 'Solution' };
 export type HelpPage = keyof typeof PAGE_TITLES;
@@ -23,27 +23,23 @@ interface HelpSheetProps {
 
 /** Hints, and after the last one the line puzzle and the solution. */
 export function HelpSheet({ sheet, exercise }: HelpSheetProps): ReactNode {
-  const { step, attempt, editor } = exercise;
+  const { step, attempt, passedCode } = exercise;
   const page = sheet.content ?? 'hints';
-  const puzzle = createLinePuzzle(step.starterCode, step.solution);
+  const puzzle = useLinePuzzle(exercise, sheet.close);
 
-  function submitCode(code: string): void {
+  function submitSolution(): void {
     sheet.close();
-    editor.replaceCode(code, step.caretOffset);
-    exercise.checkCode(code);
+    exercise.replaceCode(step.solution, 'The solution replaced your code.');
+    exercise.checkCode(step.solution);
   }
 
   const footers: Record<HelpPage, ReactNode> = {
     hints: <HintActions sheet={sheet} exercise={exercise} hasPuzzle={puzzle !== null} />,
-    puzzle: null,
+    puzzle: puzzle && <LinePuzzleFooter controller={puzzle} />,
     solution: !attempt.passed && (
       <DoubleTapGuard gap="sm">
         <Button label="I’ll type it myself" isCompact onPress={sheet.close} />
-        <Button
-          label="Use this solution"
-          tone="primary"
-          onPress={() => submitCode(step.solution)}
-        />
+        <Button label="Use this solution" tone="primary" onPress={submitSolution} />
       </DoubleTapGuard>
     ),
   };
@@ -58,9 +54,9 @@ export function HelpSheet({ sheet, exercise }: HelpSheetProps): ReactNode {
       {page === 'hints' && (
         <HintPager key={attempt.hintsUsed} hints={step.hints} revealedCount={attempt.hintsUsed} />
       )}
-      {page === 'puzzle' && puzzle && <LinePuzzleBoard puzzle={puzzle} onSubmit={submitCode} />}
+      {page === 'puzzle' && puzzle && <LinePuzzlePage controller={puzzle} />}
       {page === 'solution' && (
-        <SolutionComparison step={step} learnerCode={attempt.passed ? editor.code : null} />
+        <SolutionComparison step={step} learnerCode={attempt.passed ? passedCode : null} />
       )}
     </Sheet>
   );

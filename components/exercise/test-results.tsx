@@ -1,24 +1,25 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
-import { TAB_ROLE } from '@/components/ui/tab-role';
-import { CARD_PADDING, MIN_TOUCH_SIZE } from '@/constants/theme';
-import { formatCount } from '@/domain/format-count';
+import { Column, Row } from '@/components/ui/layout';
 import type { CaseResult } from '@/domain/grading/check-exercise';
+import { listCaseLabels, summarizeResults } from '@/domain/grading/result-labels';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { createThemedStyles } from '@/hooks/use-theme';
+import type { TestCase } from '@/types/content';
 
+import { CaseChip } from './case-chip';
 import { CaseDetails } from './case-details';
 
 interface TestResultsProps {
+  /** The code that was checked. */
   code: string;
+  /** Set once the editor no longer holds `code`. */
+  isOutdated: boolean;
+  testCases: TestCase[];
+  /** Shorter than `testCases` when a timeout ended the check. */
   caseResults: CaseResult[];
-  /** Exceeds `caseResults.length` when a timeout ended the check. */
-  caseCount: number;
 }
 
 /** A visible failure is preferred, because it can show the expected output. */
@@ -27,62 +28,47 @@ function findInitialCase(caseResults: CaseResult[]): CaseResult | undefined {
   return failures.find((failure) => !failure.testCase.hidden) ?? failures[0] ?? caseResults[0];
 }
 
-export function TestResults({ code, caseResults, caseCount }: TestResultsProps): ReactNode {
-  const styles = useStyles();
-  const [tappedCase, setTappedCase] = useState<CaseResult | null>(null);
+export function TestResults({
+  code,
+  isOutdated,
+  testCases,
+  caseResults,
+}: TestResultsProps): ReactNode {
+  const [tappedCase, setTappedCase] = useState<CaseResult>();
   const selectedCase =
     caseResults.find((caseResult) => caseResult === tappedCase) ?? findInitialCase(caseResults);
-  const passedCount = caseResults.filter((caseResult) => caseResult.isPassed).length;
-  const isPassed = passedCount === caseCount;
-  const summary = `${passedCount} of ${formatCount(caseCount, 'test')} passed`;
+  const summaryColor = caseResults.every(({ isPassed }) => isPassed) ? 'successText' : 'dangerText';
+  const summary = summarizeResults(caseResults, testCases.length);
   useAnnouncement(summary);
 
   return (
-    <Card isFlush role="region" aria-label="Test results">
-      <Row gap="none" shouldWrap style={[styles.header, isPassed && styles.passedHeader]}>
-        <AppText
-          variant="strong"
-          color={isPassed ? 'successText' : 'dangerText'}
-          style={styles.summary}
-        >
-          {summary}
+    <Card role="region" aria-label="Test results">
+      <Column gap="xs">
+        <AppText variant="strong" color={isOutdated ? 'text' : summaryColor}>
+          {isOutdated ? 'Out of date' : summary}
         </AppText>
-        <Row role="tablist" gap="none" shouldWrap style={styles.tabs}>
-          {caseResults.map((caseResult, index) => (
-            <Pressable
-              key={index}
-              role={TAB_ROLE}
-              aria-label={`Test ${index + 1}, ${caseResult.isPassed ? 'passed' : 'failed'}`}
-              aria-selected={caseResult === selectedCase}
-              onPress={() => setTappedCase(caseResult)}
-              style={({ pressed }) => [
-                styles.tab,
-                (pressed || caseResult === selectedCase) && styles.selectedTab,
-              ]}
-            >
-              <Icon
-                name={caseResult.isPassed ? 'checkmark-circle' : 'close-circle'}
-                color={caseResult.isPassed ? 'successText' : 'dangerText'}
-              />
-            </Pressable>
+        {isOutdated && (
+          <AppText variant="caption" color="textSecondary">
+            Before your code changed: {summary}.
+          </AppText>
+        )}
+        <Row role="tablist" gap="xs" shouldWrap style={styles.chips}>
+          {listCaseLabels(testCases).map((label, index) => (
+            <CaseChip
+              key={label}
+              label={label}
+              caseResult={caseResults[index]}
+              isSelected={caseResults[index] === selectedCase}
+              isOutdated={isOutdated}
+              onSelect={() => setTappedCase(caseResults[index])}
+            />
           ))}
         </Row>
-      </Row>
-      {selectedCase && <CaseDetails caseResult={selectedCase} code={code} />}
+        {selectedCase && <CaseDetails caseResult={selectedCase} code={code} />}
+      </Column>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  header: { backgroundColor: colors.dangerSurface },
-  passedHeader: { backgroundColor: colors.successSurface },
-  summary: { flexGrow: 1, flexBasis: 120, paddingLeft: CARD_PADDING },
-  tabs: { flexShrink: 1 },
-  tab: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-  },
-  selectedTab: { backgroundColor: colors.surface },
-}));
+// The chips' touch targets already space the rows.
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

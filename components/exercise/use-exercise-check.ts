@@ -14,7 +14,8 @@ export interface CheckReport {
 export interface ExerciseCheck {
   isActive: boolean;
   report: CheckReport | null;
-  start: (code: string) => Promise<void>;
+  /** Resolves to null when the check is cancelled. */
+  start: (code: string) => Promise<CheckResult | null>;
   /** Stops an active check, without counting an attempt, and discards the report. */
   clear: () => void;
 }
@@ -27,14 +28,15 @@ export function useExerciseCheck(
   const [state, setState] = useState<CheckReport | 'active' | null>(null);
   const task = useRunnerTask();
 
-  async function start(code: string): Promise<void> {
+  async function start(code: string): Promise<CheckResult | null> {
     setState('active');
     const result = await task.execute(() => checkExercise(pythonRunner, step, code));
-    if (!result) return;
+    if (!result) return null;
     setState({ code, result });
-    if (result.status === 'not_graded') return;
+    if (result.status === 'not_graded') return result;
     playAnswerHaptic(result.status === 'passed');
     onGraded(result.status === 'passed', code);
+    return result;
   }
 
   function clear(): void {

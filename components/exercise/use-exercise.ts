@@ -3,15 +3,19 @@ import { usePythonRun, type PythonRun } from '@/components/console/use-python-ru
 import { useCodeEditor, type CodeEditorController } from '@/components/editor/use-code-editor';
 import { useStoredCode } from '@/components/editor/use-stored-code';
 import { getTaskVocabulary } from '@/domain/editor/completion/task-vocabulary';
+import type { CheckResult } from '@/domain/grading/check-exercise';
 import { getRunOptions } from '@/domain/grading/run-options';
 import type { ExerciseStep } from '@/types/content';
 import type { StepAttempt } from '@/types/learner';
 
+import { useCodeReplacement, type CodeReplacement } from './use-code-replacement';
 import { useExerciseCheck, type ExerciseCheck } from './use-exercise-check';
 
 interface ExerciseOptions {
   step: ExerciseStep;
   attempt: StepAttempt;
+  /** The last code that passed, which `attempt.code` may have changed since. */
+  passedCode: string | null;
   /** The XP that passing earns after the help that `attempt` has used. */
   calculateXp: (attempt: StepAttempt) => number;
   onChangeCode: (code: string) => void;
@@ -21,9 +25,10 @@ interface ExerciseOptions {
   onRevealSolution: () => void;
 }
 
-export interface Exercise {
+export interface Exercise extends CodeReplacement {
   step: ExerciseStep;
   attempt: StepAttempt;
+  passedCode: string | null;
   /** What passing earns now, or has earned. */
   xp: number;
   nextHintCostXp: number;
@@ -34,7 +39,8 @@ export interface Exercise {
   run: PythonRun;
   check: ExerciseCheck;
   runCode: () => void;
-  checkCode: (code?: string) => void;
+  /** `code` defaults to the editor's text. */
+  checkCode: (code?: string) => Promise<CheckResult | null>;
   revealHint: (hintCount: number) => void;
   revealSolution: () => void;
 }
@@ -43,6 +49,7 @@ export interface Exercise {
 export function useExercise({
   step,
   attempt,
+  passedCode,
   calculateXp,
   onChangeCode,
   onGraded,
@@ -57,14 +64,17 @@ export function useExercise({
     onChangeCode,
   });
   useStoredCode(editor, storedCode);
+  const replacement = useCodeReplacement(editor, step);
   const run = usePythonRun();
   const check = useExerciseCheck(step, onGraded);
   const failedCase = check.report?.result.caseResults.find((caseResult) => !caseResult.isPassed);
   const xp = calculateXp(attempt);
 
   return {
+    ...replacement,
     step,
     attempt,
+    passedCode,
     xp,
     nextHintCostXp: xp - calculateXp({ ...attempt, hintsUsed: attempt.hintsUsed + 1 }),
     xpWithSolution: calculateXp({ ...attempt, hasUsedSolution: true }),
@@ -82,7 +92,7 @@ export function useExercise({
     checkCode: (code) => {
       editor.blur();
       run.clear();
-      check.start(code ?? editor.code);
+      return check.start(code ?? editor.code);
     },
     revealHint: onRevealHint,
     revealSolution: onRevealSolution,

@@ -3,9 +3,10 @@ import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
-/** Keeps the editor's last lines visible above the result. */
-const EDITOR_CONTEXT_HEIGHT = 146;
+/** Keeps the editor's last lines visible above the result, where the window has room. */
+const EDITOR_CONTEXT_HEIGHTS = { shortWindow: 12, tallWindow: 146 };
 
 interface ResultScroll {
   scrollViewProps: Pick<ScrollViewProps, 'onLayout'> & { ref: Ref<ScrollView> };
@@ -22,6 +23,7 @@ export function useResultScroll({
 }): ResultScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const resultOffset = useRef(0);
+  const contextHeight = EDITOR_CONTEXT_HEIGHTS[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
   const isMotionReduced = useReducedMotion();
 
   // iOS keeps the scroll offset when the content shrinks, which would hide the editor.
@@ -31,7 +33,7 @@ export function useResultScroll({
 
   function scrollToResult(): void {
     if (isTyping || !hasResult) return;
-    const y = Math.max(0, resultOffset.current - EDITOR_CONTEXT_HEIGHT);
+    const y = Math.max(0, resultOffset.current - contextHeight);
     runAfterMount(() => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }));
   }
 

@@ -14,6 +14,7 @@ import { getCourse, getLesson } from '@/domain/curriculum';
 import { isMinorMilestone } from '@/domain/rewards/milestones';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
+import { useIsStored } from '@/hooks/use-is-stored';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { selectStreak } from '@/store/selectors';
@@ -32,6 +33,7 @@ export function LessonResults({
   const course = getCourse(curriculum, lesson.courseId);
   const { icon } = useCourseAppearance(course.id);
   const streak = useAppSelector(selectStreak);
+  const isProjectStored = useIsStored(savedProjectTitle);
   useAnnouncement(`Lesson complete. ${earnedXp} XP earned.`);
 
   return (
@@ -55,7 +57,7 @@ export function LessonResults({
           caption={newCardCount === 1 ? 'new card' : 'new cards'}
         />
       </Row>
-      {savedProjectTitle !== null && (
+      {isProjectStored && (
         <Notice
           tone="info"
           icon="save"

@@ -15,22 +15,36 @@ import { answerStep } from '@/store/thunks/lessons';
 import type { Lesson } from '@/types/content';
 import type { ScreenProps } from '@/types/navigation';
 
+import { ExampleActions } from './example-actions';
 import { LessonExercise } from './lesson-exercise';
 import { LessonHeader } from './lesson-header';
-import { LockedPreview } from './locked-preview';
+import { LessonPreview } from './lesson-preview';
+import { LockedLessonNotice, OpenLessonNotice } from './preview-notices';
 import { ReadingView } from './reading-view';
 import { useLessonPaging } from './use-lesson-paging';
+import { useOpenLessonDepth } from './use-open-lesson-depth';
 
-export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
-  const { lessonId, stepId } = route.params;
+export function LessonScreen(props: ScreenProps<'Lesson'>): ReactNode {
+  const { lessonId, stepId } = props.route.params;
   const lesson = getLesson(curriculum, lessonId);
   const isLocked = useAppSelector(
     (state) => getLessonState(curriculum, state.progress, lesson) === 'locked',
   );
+  const openLessonDepth = useOpenLessonDepth(props);
   return (
     <Screen>
-      {isLocked ? (
-        <LockedPreview lesson={lesson} stepId={stepId} />
+      {isLocked || openLessonDepth > 0 ? (
+        <LessonPreview
+          lesson={lesson}
+          stepId={stepId}
+          notice={
+            isLocked ? (
+              <LockedLessonNotice lesson={lesson} />
+            ) : (
+              <OpenLessonNotice depth={openLessonDepth} />
+            )
+          }
+        />
       ) : (
         <CurrentStep lesson={lesson} stepId={stepId} />
       )}
@@ -46,7 +60,7 @@ function CurrentStep({ lesson, stepId }: { lesson: Lesson; stepId?: string }): R
   if (!step) throw new Error(`No step at stepIndex ${paging.stepIndex} of lessonId "${lesson.id}"`);
 
   const host: StepHost = {
-    header: <LessonHeader stepIndex={paging.stepIndex} stepCount={paging.stepCount} />,
+    header: <LessonHeader lesson={lesson} progress={progress} stepIndex={paging.stepIndex} />,
     notice: paging.isRedirected && (
       <Notice tone="info" message="Nearly there. Finish this step to complete the lesson." />
     ),
@@ -57,7 +71,11 @@ function CurrentStep({ lesson, stepId }: { lesson: Lesson; stepId?: string }): R
   switch (step.kind) {
     case 'text':
     case 'code':
-      return <ReadingView key={step.id} step={step} host={host} />;
+      return (
+        <ReadingView key={step.id} step={step} host={host}>
+          {step.kind === 'code' && <ExampleActions step={step} />}
+        </ReadingView>
+      );
     case 'quiz':
       return (
         <QuizView

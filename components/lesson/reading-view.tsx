@@ -3,28 +3,25 @@ import type { ReactNode } from 'react';
 import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
 import { StepContent } from '@/components/step/step-content';
 import type { StepHost } from '@/components/step/step-host';
-import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
 import { ScreenBody } from '@/components/ui/screen';
-import { createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { draftChanged } from '@/store/slices/drafts';
-import type { CodeStep, TextStep } from '@/types/content';
+import type { Step } from '@/types/content';
 
-export function ReadingView({
-  step,
-  host,
-}: {
-  step: TextStep | CodeStep;
+interface ReadingViewProps {
+  step: Step;
   host: StepHost;
-}): ReactNode {
+  children?: ReactNode;
+}
+
+/** A step that asks for no answer. */
+export function ReadingView({ step, host, children }: ReadingViewProps): ReactNode {
   return (
     <>
       {host.header}
       <ScreenBody>
-        <StepContent step={step}>{step.kind === 'code' && <TryItButton step={step} />}</StepContent>
+        {host.notice}
+        <StepContent step={step}>{children}</StepContent>
       </ScreenBody>
       <Footer>
         <Row gap="sm">
@@ -33,27 +30,5 @@ export function ReadingView({
         </Row>
       </Footer>
     </>
-  );
-}
-
-function TryItButton({ step }: { step: CodeStep }): ReactNode {
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const hasReplaceableDraft = useAppSelector(({ drafts }) => {
-    const draft = drafts[step.id];
-    return draft !== undefined && !hasUnsavedCode(draft);
-  });
-
-  function openExample(): void {
-    const program = { title: step.title, code: step.code, inputFiles: step.inputFiles };
-    if (hasReplaceableDraft)
-      dispatch(draftChanged({ draftId: step.id, draft: createDraft(program) }));
-    navigation.navigate('TryIt', { stepId: step.id, program });
-  }
-
-  return (
-    <Row>
-      <Button label="Try it" icon="terminal" isCompact onPress={openExample} />
-    </Row>
   );
 }

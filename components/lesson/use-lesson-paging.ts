@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch } from '@/hooks/use-store';
+import { saveProjectProgram } from '@/store/thunks/exercises';
 import { completeLesson, openStep } from '@/store/thunks/lessons';
-import { saveProjectProgram } from '@/store/thunks/snippets';
 import type { Lesson } from '@/types/content';
 import type { LessonProgress } from '@/types/learner';
 
@@ -19,7 +19,7 @@ export interface LessonPaging {
 
 interface Position {
   stepIndex: number;
-  origin: 'link' | 'paging' | 'redirect';
+  isRedirected?: boolean;
 }
 
 export function useLessonPaging(
@@ -29,16 +29,15 @@ export function useLessonPaging(
 ): LessonPaging {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [{ stepIndex, origin }, setPosition] = useState<Position>({
+  const [{ stepIndex, isRedirected = false }, setPosition] = useState<Position>({
     stepIndex: getStepIndex(lesson, linkedStepId ?? progress.currentStepId),
-    origin: linkedStepId ? 'link' : 'paging',
   });
   const stepId = lesson.steps[stepIndex]?.id;
 
-  // Looking a step up, from Search for example, does not move the saved position.
+  // Paging from a link, such as a search result, does not move the saved position.
   useEffect(() => {
-    if (stepId && origin !== 'link') dispatch(openStep(stepId));
-  }, [dispatch, origin, stepId]);
+    if (stepId && !linkedStepId) dispatch(openStep(stepId));
+  }, [dispatch, linkedStepId, stepId]);
 
   function finishLesson(): void {
     // A second tap arrives after the completion screen has replaced this one.
@@ -47,10 +46,10 @@ export function useLessonPaging(
     if ('unfinishedStepId' in outcome) {
       setPosition({
         stepIndex: getStepIndex(lesson, outcome.unfinishedStepId),
-        origin: 'redirect',
+        isRedirected: true,
       });
     } else {
-      const savedProjectTitle = dispatch(saveProjectProgram(lesson.id, progress));
+      const savedProjectTitle = dispatch(saveProjectProgram(lesson.id));
       navigation.replace('LessonComplete', { ...outcome, savedProjectTitle });
     }
   }
@@ -59,11 +58,9 @@ export function useLessonPaging(
   return {
     stepIndex,
     stepCount,
-    isRedirected: origin === 'redirect',
-    goBack: () => setPosition({ stepIndex: stepIndex - 1, origin: 'paging' }),
+    isRedirected,
+    goBack: () => setPosition({ stepIndex: stepIndex - 1 }),
     goForward:
-      stepIndex === stepCount - 1
-        ? finishLesson
-        : () => setPosition({ stepIndex: stepIndex + 1, origin: 'paging' }),
+      stepIndex === stepCount - 1 ? finishLesson : () => setPosition({ stepIndex: stepIndex + 1 }),
   };
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { HighlightedCode } from '@/components/code/highlighted-code';
 import { OutputPanel } from '@/components/console/output-panel';
 import { countWidestLineColumns } from '@/domain/syntax/columns';
 
+import { CopyButton } from './copy-button';
 import { FittedCodeFrame, GUTTER_COLUMN_COUNT } from './fitted-code-frame';
 
 interface CodeCardProps {
@@ -22,10 +24,13 @@ export function CodeCard({
 }: CodeCardProps): ReactNode {
   const codeColumnCount = countWidestLineColumns(code) + (hasLineNumbers ? GUTTER_COLUMN_COUNT : 0);
   return (
-    <FittedCodeFrame columnCount={Math.max(codeColumnCount, countWidestLineColumns(output))}>
-      <HighlightedCode code={code.trimEnd()} hasLineNumbers={hasLineNumbers} />
-      {output || errorText ? <OutputPanel text={output} errorText={errorText} /> : null}
-    </FittedCodeFrame>
+    <View>
+      <FittedCodeFrame columnCount={Math.max(codeColumnCount, countWidestLineColumns(output))}>
+        <HighlightedCode code={code.trimEnd()} hasLineNumbers={hasLineNumbers} />
+        {output || errorText ? <OutputPanel text={output} errorText={errorText} /> : null}
+      </FittedCodeFrame>
+      <CopyButton code={code} />
+    </View>
   );
 }
 

@@ -1,5 +1,8 @@
+import compact from 'lodash/compact';
+import difference from 'lodash/difference';
 import keyBy from 'lodash/keyBy';
 import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
 
 import { findAdjacentLesson } from '@/domain/curriculum';
 import { hasUnsavedCode, PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
@@ -29,24 +32,35 @@ function pickByIds<Value>(records: Record<string, Value>, ids: Set<string>): Rec
 }
 
 function dropOrphanedSteps(progress: LessonProgress, contentIds: Set<string>): LessonProgress {
-  const { currentStepId, attempts } = progress;
+  const { currentStepId, attempts, passedCode } = progress;
+  const stepIds = Object.keys({ ...attempts, ...passedCode });
   const hasCurrentStep = currentStepId === null || contentIds.has(currentStepId);
-  if (hasCurrentStep && Object.keys(attempts).every((id) => contentIds.has(id))) return progress;
+  if (hasCurrentStep && stepIds.every((id) => contentIds.has(id))) return progress;
   return {
     ...progress,
     currentStepId: hasCurrentStep ? currentStepId : null,
     attempts: pickByIds(attempts, contentIds),
+    passedCode: pickByIds(passedCode, contentIds),
   };
+}
+
+function listExerciseCode({ attempts, passedCode }: LessonProgress): string[] {
+  const typedCode = Object.values(attempts).flatMap(({ code, inactiveCode }) => [
+    code,
+    inactiveCode,
+  ]);
+  return union(compact(typedCode), Object.values(passedCode)).filter((code) => code.trim() !== '');
 }
 
 /** The code that the learner typed into the attempts and drafts that `keptData` lacks. */
 function listOrphanedPrograms(data: LearnerData, keptData: LearnerData): Program[] {
   const title = RECOVERED_SNIPPET_TITLE;
   const programs: Program[] = [];
-  for (const [recordId, { attempts }] of Object.entries(data.progress)) {
-    for (const [stepId, { code }] of Object.entries(attempts)) {
-      const isKept = keptData.progress[recordId]?.attempts[stepId];
-      if (!isKept && code?.trim()) programs.push({ title, code });
+  for (const [recordId, progress] of Object.entries(data.progress)) {
+    const keptProgress = keptData.progress[recordId] ?? createLessonProgress();
+    if (keptProgress === progress) continue;
+    for (const code of difference(listExerciseCode(progress), listExerciseCode(keptProgress))) {
+      programs.push({ title, code });
     }
   }
   for (const [draftId, draft] of Object.entries(data.drafts)) {

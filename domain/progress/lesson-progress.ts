@@ -1,3 +1,6 @@
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
+
 import type { Lesson, Step } from '@/types/content';
 import type { LessonProgress, StepAttempt, Timestamp } from '@/types/learner';
 
@@ -18,6 +21,7 @@ export function createLessonProgress(): LessonProgress {
     bestScore: 0,
     hasUnaidedCompletion: false,
     attempts: {},
+    passedCode: {},
   };
 }
 
@@ -29,6 +33,8 @@ export function createStepAttempt(): StepAttempt {
     isSkipped: false,
     hasUsedSolution: false,
     code: null,
+    isUsingReference: false,
+    inactiveCode: null,
   };
 }
 
@@ -36,8 +42,12 @@ export function getAttempt(progress: LessonProgress, stepId: string): StepAttemp
   return progress.attempts[stepId] ?? createStepAttempt();
 }
 
+export function isGradedStep(step: Pick<Step, 'kind'>): boolean {
+  return IS_GRADED_BY_KIND[step.kind];
+}
+
 export function getGradedSteps(lesson: Lesson): Lesson['steps'] {
-  return lesson.steps.filter((step) => IS_GRADED_BY_KIND[step.kind]);
+  return lesson.steps.filter(isGradedStep);
 }
 
 /** The index of `stepId` in the lesson, or 0 when it is null or no longer exists. */
@@ -48,12 +58,24 @@ export function getStepIndex(lesson: Lesson, stepId: string | null): number {
   );
 }
 
+function isAttemptDone({ passed, isSkipped }: StepAttempt): boolean {
+  return passed || isSkipped;
+}
+
 /** The first graded step that still blocks completion of the lesson attempt. */
 export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): string | undefined {
-  return getGradedSteps(lesson).find((step) => {
-    const attempt = getAttempt(progress, step.id);
-    return !attempt.passed && !attempt.isSkipped;
-  })?.id;
+  return getGradedSteps(lesson).find((step) => !isAttemptDone(getAttempt(progress, step.id)))?.id;
+}
+
+/** Counts the graded steps that are done, and the other steps before `stepIndex`. */
+export function countFinishedSteps(
+  lesson: Lesson,
+  progress: LessonProgress,
+  stepIndex: number,
+): number {
+  return lesson.steps.filter((step, index) =>
+    isGradedStep(step) ? isAttemptDone(getAttempt(progress, step.id)) : index < stepIndex,
+  ).length;
 }
 
 /** The share of graded steps, from 0 to 1, that the lesson attempt passed at the first try. */
@@ -63,7 +85,18 @@ export function calculateFirstTryShare(lesson: Lesson, progress: LessonProgress)
   return firstTryAttempts.length / attempts.length;
 }
 
-/** Ends the lesson attempt and clears its step attempts for a replay. */
+/** Clears everything except the code that `passedCode` does not hold. */
+function resetAttempts({ attempts, passedCode }: LessonProgress): LessonProgress['attempts'] {
+  const newAttempts = mapValues(attempts, ({ code, isUsingReference, inactiveCode }, stepId) => ({
+    ...createStepAttempt(),
+    code: code === passedCode[stepId] ? null : code,
+    isUsingReference,
+    inactiveCode,
+  }));
+  return pickBy(newAttempts, ({ code, inactiveCode }) => code !== null || inactiveCode !== null);
+}
+
+/** Ends the lesson attempt and resets its step attempts for a replay. */
 export function finishLessonAttempt(
   lesson: Lesson,
   progress: LessonProgress,
@@ -81,7 +114,8 @@ export function finishLessonAttempt(
     completionCount: progress.completionCount + 1,
     bestScore: Math.max(progress.bestScore, calculateFirstTryShare(lesson, progress)),
     hasUnaidedCompletion: progress.hasUnaidedCompletion || isUnaided,
-    attempts: {},
+    attempts: resetAttempts(progress),
+    passedCode: progress.passedCode,
   };
 }
 

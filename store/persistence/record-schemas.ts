@@ -1,8 +1,11 @@
+import isString from 'lodash/isString';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import * as z from 'zod/mini';
 
 import { MAX_CODE_FONT_SIZE, MIN_CODE_FONT_SIZE } from '@/constants/limits';
 import type { CollectionName } from '@/domain/storage-keys';
-import type { ActivityDay, ActivityMonth, XpEvent } from '@/types/learner';
+import type { ActivityDay, ActivityMonth, LessonProgress, XpEvent } from '@/types/learner';
 
 import type { RecordTypes } from './collections';
 
@@ -62,7 +65,29 @@ const stepAttempt = z.object({
   isSkipped: z.boolean(),
   hasUsedSolution: z.boolean(),
   code: z.nullable(z.string()),
+  isUsingReference: z._default(z.boolean(), false),
+  inactiveCode: z._default(z.nullable(z.string()), null),
 });
+
+const lessonProgress = z.object({
+  state: z.enum(['available', 'in_progress', 'completed']),
+  currentStepId: z.nullable(z.string()),
+  lastOpenedAt: z.nullable(timestamp),
+  completedAt: z.nullable(timestamp),
+  completionCount: count,
+  bestScore: z.number(),
+  hasUnaidedCompletion: z.boolean(),
+  attempts: z.record(z.string(), stepAttempt),
+  passedCode: z.optional(z.record(z.string(), z.string())),
+});
+
+/** For a record without `passedCode`, the latest text of each passed exercise is the best estimate. */
+function inferPassedCode(attempts: LessonProgress['attempts']): LessonProgress['passedCode'] {
+  return pickBy(
+    mapValues(attempts, ({ passed, code }) => (passed ? code : null)),
+    isString,
+  );
+}
 
 export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTypes[Name]> } = {
   cards: z.object({
@@ -75,16 +100,13 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     reviewCount: count,
   }),
   activity: z.record(localDate, activityDay),
-  progress: z.object({
-    state: z.enum(['available', 'in_progress', 'completed']),
-    currentStepId: z.nullable(z.string()),
-    lastOpenedAt: z.nullable(timestamp),
-    completedAt: z.nullable(timestamp),
-    completionCount: count,
-    bestScore: z.number(),
-    hasUnaidedCompletion: z.boolean(),
-    attempts: z.record(z.string(), stepAttempt),
-  }),
+  progress: z.pipe(
+    lessonProgress,
+    z.transform((progress) => ({
+      ...progress,
+      passedCode: progress.passedCode ?? inferPassedCode(progress.attempts),
+    })),
+  ),
   snippets: z.object({
     ...programShape,
     id: z.string(),

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { extractLessonId } from '@/domain/curriculum';
+import { switchProjectBase, type ProjectBase } from '@/domain/exercise/project';
 import {
   createLessonProgress,
   createStepAttempt,
   finishLessonAttempt,
+  getAttempt,
 } from '@/domain/progress/lesson-progress';
 import { isProgressCleared, lessonCompleted } from '@/store/events';
 import type { LearnerData, LessonProgress, StepAttempt, Timestamp } from '@/types/learner';
@@ -58,6 +60,13 @@ export const progressSlice = createSlice({
     exerciseCodeEdited(state, { payload }: StepAction<{ code: string }>) {
       ensureAttempt(state, payload.stepId).code = payload.code;
     },
+    exercisePassed(state, { payload }: StepAction<{ code: string }>) {
+      startLesson(state, payload.stepId).passedCode[payload.stepId] = payload.code;
+    },
+    projectBaseSwitched(state, { payload: { stepId, base } }: StepAction<{ base: ProjectBase }>) {
+      const progress = startLesson(state, stepId);
+      progress.attempts[stepId] = switchProjectBase(getAttempt(progress, stepId), base);
+    },
   },
   extraReducers: (builder) => {
     builder
@@ -77,4 +86,6 @@ export const {
   solutionRevealed,
   exerciseSkipped,
   exerciseCodeEdited,
+  exercisePassed,
+  projectBaseSwitched,
 } = progressSlice.actions;

@@ -23,10 +23,14 @@ export function openStep(stepId: string): AppThunk {
 
 export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean): AppThunk {
   return (dispatch, getState) => {
-    dispatch(openStep(step.id));
+    const lessonId = extractLessonId(step.id);
+    // An answer in a completed lesson that was looked up must not move Home's Continue card.
+    if (selectLessonProgress(getState(), lessonId).state !== 'completed') {
+      dispatch(openStep(step.id));
+    }
     dispatch(stepAnswered({ stepId: step.id, isCorrect }));
     if (!isCorrect) return;
-    const progress = selectLessonProgress(getState(), extractLessonId(step.id));
+    const progress = selectLessonProgress(getState(), lessonId);
     dispatch(grantRewards(createStepAward(step, progress)));
   };
 }

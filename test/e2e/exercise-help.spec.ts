@@ -37,7 +37,7 @@ test.describe('with a working interpreter', () => {
     await app.press(/^Add line: .*Thanks/, /^Add line: .*two/, /^Add line: .*lunch/);
     await app.press('Check this order');
     await expect(
-      app.getText('You have all the right lines, but in the wrong order.'),
+      app.getText(/^You have all the right lines, but in the wrong order\./),
     ).toBeVisible();
   });
 

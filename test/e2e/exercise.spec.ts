@@ -27,7 +27,7 @@ test.describe('a failed Check', () => {
   test('shows the call that failed', async ({ app }) => {
     await app.openStep('slicing-lists/recent-payments');
     await app.checkCode('def get_latest(payments):\n    return payments[2:]');
-    await expect(app.getGroup('Call')).toContainText('get_latest([15, 8])');
+    await expect(app.getGroup('Test code')).toContainText('get_latest([15, 8])');
   });
 
   test('ends at the first case that reaches the time limit', async ({ app, page }) => {
@@ -35,7 +35,7 @@ test.describe('a failed Check', () => {
     await app.openStep('powers-and-precedence/oven-temperature');
     await app.checkCode('while True: pass');
     await expect(app.getText('Stopped: time limit')).toBeVisible();
-    await expect(page.getByRole('tab', { name: /^Test \d/ })).toHaveCount(1);
+    await expect(page.getByRole('tab', { name: /, not run$/ })).toHaveCount(2);
   });
 
   const NEAR_MISSES = [
@@ -98,13 +98,25 @@ test('a trial print does not fail a correct function', async ({ app }) => {
   await expect(app.getText('Passed!')).toBeVisible();
 });
 
-test('an exercise that is open twice shows the newer code in both', async ({ app }) => {
+test('following the lesson link of an error keeps the saved step', async ({ app, page }) => {
   await app.open();
-  await app.openStep('first-program/say-hello');
-  await app.openStep('first-program/say-hello');
-  await app.getEditor().fill('print("newer")');
-  await app.press('Hide keyboard', 'Close lesson', 'Back');
-  await expect(app.getEditor()).toHaveValue('print("newer")');
+  await app.press('Start Python Basics', 'Continue', 'Continue');
+  await app.answerQuiz(1);
+  await app.press('Continue');
+  await app.checkCode('print(Hello Python)');
+  await page.getByRole('link', { name: /^Lesson/ }).click();
+  await app.press('Continue', 'Close preview');
+  await app.restart();
+  await app.press('Continue');
+  await expect(app.getProgressBar('Step 4 of 7')).toBeVisible();
+});
+
+test('the explanation of a crash is in view on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('learner=mid-course');
+  await app.openStep('dictionaries/restock');
+  await app.checkCode('stock = {}\nprint(stock[input()])');
+  await expect(app.getGroup('Explanation')).toBeInViewport({ ratio: 1 });
 });
 
 test('the input file of an exercise can be read on the step', async ({ app }) => {
@@ -131,6 +143,16 @@ test.describe('the last step of a project', () => {
     await app.openTab('Playground');
     await app.press('My snippets');
     await expect(app.getButton(/^Open Expense report/)).toBeVisible();
+  });
+
+  test('asks before it replaces a snippet that has its title', async ({ app }) => {
+    await app.openTab('Playground');
+    await app.saveSnippet('Expense report', 'print("mine")');
+    await app.openStep(loadLessonContent('expense-report-layout').steps[0].id);
+    await app.finishLesson('expense-report-layout');
+    await expect(app.getHeading('Replace “Expense report”?')).toBeVisible();
+    await app.press('Replace the snippet');
+    await expect(app.getText(/^Your program, “Expense report”, is in/)).toBeVisible();
   });
 
   test('saves the program as a snippet that runs with its input files', async ({ app }) => {

@@ -13,6 +13,12 @@ async function passExercise(app) {
   await expect(app.getText('Passed!')).toBeVisible();
 }
 
+async function passProjectExercise(app, stepId) {
+  const step = await app.openStep(stepId);
+  await app.checkCode(`# Written by me\n${step.solution}`);
+  await expect(app.getText('Passed!')).toBeVisible();
+}
+
 export const LESSON_STATES: Record<string, ScreenState> = {
   'lesson-text': { performActions: (app) => app.press('Continue') },
   'lesson-example': { performActions: (app) => app.openStep('dictionaries/look-up') },
@@ -20,6 +26,9 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   'lesson-locked-preview': {
     query: 'learner=onboarded',
     performActions: (app) => app.openStep('dictionaries/look-up'),
+  },
+  'lesson-open-preview': {
+    performActions: (app) => app.press('Continue').then(() => app.openStep('dictionaries/look-up')),
   },
   'quiz-gap': { performActions: (app) => app.openStep('dictionaries/add-a-pair') },
   'quiz-last-choice-incorrect': {
@@ -84,6 +93,31 @@ export const LESSON_STATES: Record<string, ScreenState> = {
     },
   },
   'exercise-passed': { performActions: passExercise },
+  'exercise-outdated': {
+    performActions: (app) => passExercise(app).then(() => app.press('Start over')),
+  },
+  'exercise-timeout': {
+    query: 'learner=mid-course&runTimeoutMs=200',
+    performActions: (app) =>
+      app.openStep('dictionaries/restock').then(() => app.checkCode('while True: pass')),
+    expectedText: '0 passed, 1 failed, 2 not run',
+  },
+  'project-own-program': {
+    performActions: async (app) => {
+      await passProjectExercise(app, 'guessing-game-one-guess/compare-guess');
+      await app.press('Close lesson', 'Back');
+      await app.openStep('guessing-game-one-guess/parse-guess');
+    },
+  },
+  'project-replace-snippet': {
+    query: 'learner=finished',
+    performActions: async (app) => {
+      await app.openTab('Playground');
+      await app.saveSnippet('Guessing game', 'print("Guess")');
+      await passProjectExercise(app, 'guessing-game-rounds/whole-game');
+      await app.press('Finish');
+    },
+  },
   'exercise-comparison': {
     performActions: (app) => passExercise(app).then(() => app.press('Compare with the solution')),
   },
@@ -91,6 +125,14 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   'exercise-line-puzzle': {
     performActions: (app) =>
       revealAllHints(app).then(() => app.press('Order the lines', /^Add line: amount/)),
+  },
+  'exercise-line-puzzle-failed': {
+    performActions: async (app) => {
+      await revealAllHints(app);
+      await app.press('Order the lines', /^Add line: amount/, /^Add line: print/, /^Add line/);
+      await app.press('Check this order');
+    },
+    expectedText: /Tap a line to move it\.$/,
   },
   'exercise-solution': {
     performActions: (app) => revealAllHints(app).then(() => app.press('Show solution')),

@@ -16,7 +16,7 @@ steps:
       Each verb becomes a small function that you can test by itself.
       Three lessons from now, they will add up to a game.
 
-      > Each exercise starts from my version of the program so far. A comment near the bottom shows where your new piece goes.
+      > Each exercise starts from your own program so far. A comment near the bottom shows where your new piece goes.
 
   - id: compare-guess
     kind: exercise

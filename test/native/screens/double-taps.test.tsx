@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
 import {
-  fillField,
   openFirstExercise,
   openFirstQuiz,
   openSettings,
+  openStep,
   openTab,
   pressButtons,
   pressByRole,
@@ -46,15 +46,8 @@ it('reveals one hint on "Next hint"', async () => {
 
 it('places one line of the line puzzle', async () => {
   await renderApp();
-  await pressButtons('Search');
-  await fillField('Search lessons', 'finish the shop sign');
-  await pressButtons(
-    /^Finish the shop sign,/,
-    /^Hint/,
-    /^Next hint/,
-    /^Next hint/,
-    'Order the lines',
-  );
+  await openStep('first-program/finish-the-sign');
+  await pressButtons(/^Hint/, /^Next hint/, /^Next hint/, 'Order the lines');
   await doubleTapButton(/^Add line: .*lunch/, /^Add line: .*Thanks/);
   expect(screen.getAllByLabelText(/^Remove line/)).toHaveLength(1);
 });

@@ -1,6 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import escapeRegExp from 'lodash/escapeRegExp';
 
 import { TAB_ROLE } from '@/components/ui/tab-role';
+import { extractLessonId, getById } from '@/domain/curriculum';
+import { loadLessonContent } from '@/services/curriculum';
 import { performAction } from '@/test/support/render-app';
 
 export async function pressByRole(role, name) {
@@ -40,6 +43,15 @@ export async function enterCode(code) {
 export async function answerQuiz(choiceText) {
   await pressByRole('radio', choiceText);
   await pressButtons('Check');
+}
+
+/** Opens a step whose title is unique through Search, and returns the step. */
+export async function openStep(stepId) {
+  const step = getById(loadLessonContent(extractLessonId(stepId)).steps, stepId);
+  await pressButtons('Search');
+  await fillField('Search lessons', step.title);
+  await pressButtons(new RegExp(`^${escapeRegExp(step.title)},`));
+  return step;
 }
 
 /** From Home. The correct choice is "Good morning". */

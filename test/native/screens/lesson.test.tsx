@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 
 import { renderApp } from '@/test/support/render-app';
@@ -9,6 +10,8 @@ import {
   getEditor,
   openFirstExercise,
   openFirstQuiz,
+  openStep,
+  openTab,
   pressButtons,
 } from './learner-actions';
 import { getAnnouncements } from './system-events';
@@ -17,6 +20,8 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 describe('a quiz', () => {
   beforeEach(async () => {
@@ -103,4 +108,80 @@ describe('an exercise', () => {
     expect(screen.getByText('Lesson complete!')).toBeOnTheScreen();
     expect(getAnnouncements()).toContain('Lesson complete. 40 XP earned.');
   });
+});
+
+describe('an example', () => {
+  let pythonRunner;
+
+  beforeEach(async () => {
+    ({ pythonRunner } = await renderApp());
+    await pressButtons('Start Python Basics', 'Continue');
+  });
+
+  it('as the second of seven steps, shows one as finished', () => {
+    expect(screen.getByLabelText('Step 2 of 7')).toHaveAccessibilityValue({ now: 14 });
+  });
+
+  it('is traced by "Watch it run"', async () => {
+    await pressButtons('Watch it run');
+    expect(pythonRunner.calls).toMatchObject([
+      { code: 'print("The kettle is on")', options: { shouldTrace: true } },
+    ]);
+  });
+
+  it('is copied to the clipboard', async () => {
+    await pressButtons('Copy code');
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith('print("The kettle is on")');
+  });
+});
+
+describe('looking up', () => {
+  it('a step of the open lesson keeps the saved step', async () => {
+    await renderApp();
+    await openFirstExercise();
+    await openStep('first-program/parts-of-print');
+    await pressButtons('Continue', /^Close (lesson|preview)/, 'Back', 'Close lesson', 'Continue');
+    expect(screen.getByLabelText('Step 4 of 7')).toBeOnTheScreen();
+  });
+
+  it('a step of the open lesson shows a preview that leads back to it', async () => {
+    await renderApp();
+    await openFirstExercise();
+    await openStep('first-program/parts-of-print');
+    await pressButtons('Back to the lesson');
+    expect(screen.getByLabelText('Step 4 of 7')).toBeOnTheScreen();
+  });
+
+  it('a completed lesson of another course keeps the Continue card', async () => {
+    await renderApp({ completedLessonCount: 1 });
+    await openStep('guessing-game-one-guess/compare-guess');
+    await pressButtons('Check', 'Close lesson', 'Back');
+    await openStep('first-program/parts-of-print');
+    await pressButtons('Continue', 'Close lesson', 'Back');
+    expect(screen.getByText('Planning a guessing game')).toBeOnTheScreen();
+  });
+
+  it('a locked lesson returns from its course to the results', async () => {
+    await renderApp();
+    await openTab('Courses');
+    await pressButtons(/^Python Basics,/, /^Your first program,/);
+    await openStep('powers-and-precedence/oven-temperature');
+    await pressButtons('See the course', 'Back');
+    expect(screen.getByLabelText('Search lessons')).toBeOnTheScreen();
+  });
+
+  it('a locked lesson pages over its quizzes and exercises', async () => {
+    await renderApp();
+    await openStep('dictionaries/restock');
+    await pressButtons('Previous step');
+    expect(screen.getByText('Example')).toBeOnTheScreen();
+  });
+});
+
+it('keeps one copy of a lesson that is resumed above itself', async () => {
+  await renderApp();
+  await pressButtons('Start Python Basics');
+  await openStep('powers-and-precedence/oven-temperature');
+  await pressButtons('See the course', /^Your first program,/, 'Close lesson', 'Back', 'Back');
+  expect(screen.getByLabelText('Home')).toBeSelected();
 });

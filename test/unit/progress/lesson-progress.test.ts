@@ -21,6 +21,20 @@ it('completes the lesson and clears its step attempts', () => {
     bestScore: 1,
     hasUnaidedCompletion: true,
     attempts: {},
+    passedCode: {},
+  });
+});
+
+it('starts a replay without the code that passed', () => {
+  const passedCode = { 'print/exercise': 'print(1)' };
+  expect(finishWithExercise({ ...FIRST_TRY, code: 'print(1)' }, { passedCode }).attempts).toEqual(
+    {},
+  );
+});
+
+it('keeps the code of a skipped exercise for the replay', () => {
+  expect(finishWithExercise({ isSkipped: true, code: 'print(' }).attempts).toMatchObject({
+    'print/exercise': { isSkipped: false, code: 'print(' },
   });
 });
 

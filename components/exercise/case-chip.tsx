@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { TAB_ROLE } from '@/components/ui/tab-role';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import type { CaseResult } from '@/domain/grading/check-exercise';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const STATUS_ICONS = {
+  passed: { name: 'checkmark-circle', color: 'successText' },
+  failed: { name: 'close-circle', color: 'dangerText' },
+  'not run': { name: 'remove-circle-outline', color: 'textSecondary' },
+} as const;
+
+interface CaseChipProps {
+  label: string;
+  /** Undefined for a case that did not run. */
+  caseResult: CaseResult | undefined;
+  isSelected: boolean;
+  isOutdated: boolean;
+  onSelect: () => void;
+}
+
+function getStatus(caseResult: CaseResult | undefined): keyof typeof STATUS_ICONS {
+  if (!caseResult) return 'not run';
+  return caseResult.isPassed ? 'passed' : 'failed';
+}
+
+export function CaseChip({
+  label,
+  caseResult,
+  isSelected,
+  isOutdated,
+  onSelect,
+}: CaseChipProps): ReactNode {
+  const styles = useStyles();
+  const status = getStatus(caseResult);
+  const icon = STATUS_ICONS[status];
+  return (
+    <Pressable
+      role={TAB_ROLE}
+      aria-label={`${label}, ${status}`}
+      aria-selected={isSelected}
+      disabled={!caseResult}
+      onPress={onSelect}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <Row
+          gap="xs"
+          style={[
+            styles.chip,
+            (pressed || isSelected) && styles.selected,
+            !caseResult && styles.notRun,
+          ]}
+        >
+          <Icon name={icon.name} size={16} color={isOutdated ? 'textSecondary' : icon.color} />
+          <AppText
+            variant="captionStrong"
+            color={caseResult ? 'text' : 'textSecondary'}
+            isScaleCapped
+          >
+            {label}
+          </AppText>
+        </Row>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
+  chip: {
+    flexGrow: 1,
+    paddingLeft: 6,
+    paddingRight: SPACING.sm,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: RADIUS.pill,
+    borderColor: colors.divider,
+  },
+  selected: { borderColor: colors.outline, backgroundColor: colors.surfaceSelected },
+  notRun: { borderStyle: 'dashed' },
+}));

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { assembleProgram, createLinePuzzle, type LinePuzzle } from '@/domain/exercise/line-puzzle';
+import { describeNearMiss } from '@/domain/grading/near-miss';
+import { summarizeResults } from '@/domain/grading/result-labels';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import type { Exercise } from './use-exercise';
+
+export interface LinePuzzleController {
+  puzzle: LinePuzzle;
+  orderedIndexes: number[];
+  /** Why the current order failed its Check. */
+  failureMessage: string | null;
+  isChecking: boolean;
+  changeOrder: (orderedIndexes: number[]) => void;
+  checkOrder: () => Promise<void>;
+}
+
+/** Only an order that passes reaches the editor. Null when the exercise has no puzzle. */
+export function useLinePuzzle(exercise: Exercise, onDone: () => void): LinePuzzleController | null {
+  const { step, check } = exercise;
+  const [orderedIndexes, setOrderedIndexes] = useState<number[]>([]);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const puzzle = createLinePuzzle(step.starterCode, step.solution);
+  if (!puzzle) return null;
+
+  async function checkProgram(code: string): Promise<void> {
+    const result = await exercise.checkCode(code);
+    if (!result) return;
+    if (result.status === 'failed') {
+      const failedCase = result.caseResults.find((caseResult) => !caseResult.isPassed);
+      const nearMiss = failedCase && describeNearMiss(failedCase, code);
+      check.clear();
+      setFailureMessage(nearMiss ?? `${summarizeResults(result.caseResults, step.tests.length)}.`);
+      return;
+    }
+    if (result.status === 'passed')
+      exercise.replaceCode(code, 'The ordered lines replaced your code.');
+    onDone();
+  }
+
+  return {
+    puzzle,
+    orderedIndexes,
+    failureMessage,
+    isChecking: check.isActive,
+    changeOrder: (indexes) => {
+      playSelectionHaptic();
+      setOrderedIndexes(indexes);
+      setFailureMessage(null);
+    },
+    checkOrder: () => checkProgram(assembleProgram(puzzle, orderedIndexes)),
+  };
+}

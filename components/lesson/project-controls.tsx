@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Dialog } from '@/components/ui/dialog';
+import { Column } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+
+import type { ProjectSnippet } from './use-project-snippet';
+
+const BASE_OPTIONS = [
+  { value: false, label: 'My program' },
+  { value: true, label: 'Reference' },
+];
+
+const SAVE_CHIPS = {
+  missing: { label: 'Save to My snippets', icon: 'save-outline' },
+  conflict: { label: 'Save to My snippets', icon: 'save-outline' },
+  unstored: { label: 'Not saved yet', icon: 'save-outline', isDisabled: true },
+  stored: { label: 'Saved to My snippets', icon: 'checkmark', isDisabled: true },
+} as const;
+
+interface ProjectBaseSwitchProps {
+  isUsingReference: boolean;
+  onSwitch: () => void;
+}
+
+export function ProjectBaseSwitch({
+  isUsingReference,
+  onSwitch,
+}: ProjectBaseSwitchProps): ReactNode {
+  return (
+    <Column gap="xs">
+      <Card isFlush>
+        <SegmentedControl
+          label="Version of the program"
+          options={BASE_OPTIONS}
+          selectedValue={isUsingReference}
+          onSelect={(value) => {
+            if (value !== isUsingReference) onSwitch();
+          }}
+        />
+      </Card>
+      <AppText variant="caption" color="textSecondary">
+        {isUsingReference
+          ? 'Your own version is kept. The project carries on from whichever passes last.'
+          : 'If your earlier code gets in the way, try the reference. Both are kept.'}
+      </AppText>
+    </Column>
+  );
+}
+
+export function SaveProjectChip({ snippet }: { snippet: ProjectSnippet }): ReactNode {
+  const { status, dialog, save } = snippet;
+  return (
+    <Chip
+      {...SAVE_CHIPS[status]}
+      onPress={status === 'conflict' ? () => dialog.open('save') : save}
+    />
+  );
+}
+
+interface ReplaceSnippetDialogProps {
+  snippet: ProjectSnippet;
+  onContinue: () => void;
+}
+
+export function ReplaceSnippetDialog({
+  snippet,
+  onContinue,
+}: ReplaceSnippetDialogProps): ReactNode {
+  const { title, dialog } = snippet;
+  const [shouldContinue, setShouldContinue] = useState(false);
+  const isLeaving = dialog.content === 'continue';
+
+  function closeWithAnswer(shouldReplace: boolean): void {
+    if (shouldReplace) snippet.save();
+    setShouldContinue(isLeaving);
+    dialog.close();
+  }
+
+  return (
+    <Dialog
+      title={`Replace “${title}”?`}
+      isVisible={dialog.isVisible}
+      onClose={dialog.close}
+      onHidden={shouldContinue ? onContinue : undefined}
+      actions={
+        <>
+          <Button label="Replace the snippet" tone="danger" onPress={() => closeWithAnswer(true)} />
+          {isLeaving && <Button label="Keep the snippet" onPress={() => closeWithAnswer(false)} />}
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        Your snippet “{title}” has different code from the program that passed here.
+      </AppText>
+    </Dialog>
+  );
+}

@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+
+import { curriculum } from '@/services/curriculum';
+import { renderApp } from '@/test/support/render-app';
+
+import {
+  enterCode,
+  getEditor,
+  openStep,
+  openTab,
+  pressButtons,
+  pressByRole,
+} from './learner-actions';
+
+const ALL_HINT_BUTTONS = ['Hint', /^Next hint/, /^Next hint/];
+
+let services;
+
+function enqueuePassingRuns(step) {
+  services.pythonRunner.enqueueRuns(...step.tests.map((test) => ({ stdout: test.expectedStdout })));
+}
+
+async function passExercise(step, code) {
+  await enterCode(code);
+  enqueuePassingRuns(step);
+  await pressButtons(/^Check/);
+}
+
+describe('an exercise with typed code', () => {
+  let step;
+
+  beforeEach(async () => {
+    services = await renderApp();
+    step = await openStep('first-program/finish-the-sign');
+    await enterCode('mine = 1');
+  });
+
+  it('shows the price of the first hint', () => {
+    expect(screen.getByLabelText('The first hint costs 2 XP')).toBeOnTheScreen();
+  });
+
+  it('marks the results as out of date after an edit', async () => {
+    await passExercise(step, 'mine = 2');
+    await enterCode('x');
+    expect(screen.getByText(/^Out of date/)).toBeOnTheScreen();
+    expect(screen.getByText('Passed earlier')).toBeOnTheScreen();
+  });
+
+  it('restores the last code that passed', async () => {
+    await passExercise(step, 'mine = 2');
+    await enterCode('x');
+    await pressButtons('Restore passing code');
+    expect(getEditor()).toHaveTextContent('mine = 2');
+  });
+
+  it('offers Undo after "Use this solution"', async () => {
+    await pressButtons(...ALL_HINT_BUTTONS, 'Show solution', 'Use this solution', 'Undo');
+    expect(getEditor()).toHaveTextContent('mine = 1');
+  });
+
+  describe('and an ordered line puzzle', () => {
+    beforeEach(async () => {
+      await pressButtons(...ALL_HINT_BUTTONS, 'Order the lines');
+      await pressButtons(/^Add line: .*lunch/, /^Add line: .*two/, /^Add line: .*Thanks/);
+    });
+
+    it('keeps the code when the order fails', async () => {
+      await pressButtons('Check this order', 'Close');
+      expect(getEditor()).toHaveTextContent('mine = 1');
+    });
+
+    it('keeps the board when the order fails and the sheet is reopened', async () => {
+      await pressButtons('Check this order', 'Close', 'Hint', 'Order the lines');
+      expect(screen.getAllByLabelText(/^Remove line/)).toHaveLength(3);
+    });
+
+    it('offers Undo when the order passes', async () => {
+      enqueuePassingRuns(step);
+      await pressButtons('Check this order', 'Undo');
+      expect(getEditor()).toHaveTextContent('mine = 1');
+    });
+  });
+});
+
+it('shows the cases after a timeout as not run', async () => {
+  services = await renderApp({ completedLessonCount: 20 });
+  await openStep('powers-and-precedence/oven-temperature');
+  services.pythonRunner.enqueueRuns({ status: 'timeout' });
+  await pressButtons('Check');
+  expect(screen.getByText('0 passed, 1 failed, 2 not run')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/, not run$/)).toHaveLength(2);
+});
+
+describe('the second exercise of a project', () => {
+  beforeEach(async () => {
+    services = await renderApp();
+    await passExercise(await openStep('guessing-game-one-guess/compare-guess'), 'mine = 1');
+    await pressButtons('Close lesson', 'Back');
+    await openStep('guessing-game-one-guess/parse-guess');
+  });
+
+  it('starts from the code that passed the first', () => {
+    expect(getEditor()).toHaveTextContent(/^mine = 1\s+def parse_guess/);
+  });
+
+  it('switches to the reference version', async () => {
+    await pressByRole('radio', 'Reference');
+    expect(getEditor()).toHaveTextContent(/def compare_guess/);
+  });
+
+  it('keeps the edits of both versions', async () => {
+    await enterCode('own = 2');
+    await pressByRole('radio', 'Reference');
+    await enterCode('reference = 3');
+    await pressByRole('radio', 'My program');
+    expect(getEditor()).toHaveTextContent('own = 2');
+    await pressByRole('radio', 'Reference');
+    expect(getEditor()).toHaveTextContent('reference = 3');
+  });
+});
+
+describe('the last exercise of a project', () => {
+  let step;
+
+  beforeEach(async () => {
+    services = await renderApp({ completedLessonCount: curriculum.lessons.length });
+    step = await openStep('guessing-game-rounds/whole-game');
+    await passExercise(step, 'first = 1');
+  });
+
+  it('has one snippet after it is saved and passes again', async () => {
+    await pressButtons('Save to My snippets');
+    await passExercise(step, 'second = 2');
+    expect(screen.getByText('Saved to My snippets')).toBeOnTheScreen();
+    await pressButtons('Close lesson', 'Back');
+    await openTab('Playground');
+    await pressButtons('My snippets');
+    expect(screen.getAllByLabelText(/^Open Guessing game/)).toHaveLength(1);
+  });
+
+  it('does not say "Saved" while storage fails', async () => {
+    services.storage.shouldFailWrites = true;
+    await pressButtons('Save to My snippets');
+    expect(screen.queryByText('Saved to My snippets')).not.toBeOnTheScreen();
+  });
+});
