@@ -3,10 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 
 import { CelebrationToast } from '@/components/celebration/celebration-toast';
 import { ErrorBoundary } from '@/components/status/error-boundary';
-import { StorageBanner } from '@/components/status/storage-banner';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectSettings } from '@/store/selectors';
+import { selectIsDeletionPending } from '@/store/slices/device-status';
 
 import { RootNavigator } from './root-navigator';
 import { ThemeProvider } from './theme-provider';
@@ -16,6 +16,7 @@ import { useClockTimer } from './use-clock-timer';
 export function LoadedApp(): ReactNode {
   const { pythonRunner, PythonHost } = useServices();
   const settings = useAppSelector(selectSettings);
+  const isDeletionPending = useAppSelector(selectIsDeletionPending);
   useAppLifecycle();
   useClockTimer();
 
@@ -28,9 +29,8 @@ export function LoadedApp(): ReactNode {
   return (
     <ThemeProvider settings={settings}>
       <ErrorBoundary>
-        <StorageBanner>
-          <RootNavigator isOnboarded={settings.onboarded} />
-        </StorageBanner>
+        {/* The welcome screen confirms "Delete all data", so it waits for storage. */}
+        <RootNavigator isOnboarded={settings.onboarded || isDeletionPending} />
         <CelebrationToast />
       </ErrorBoundary>
       <PythonHost />

@@ -19,6 +19,7 @@ import { SearchScreen } from '@/components/search/search-screen';
 import { LicensesScreen } from '@/components/settings/licenses-screen';
 import { PrivacyScreen } from '@/components/settings/privacy-screen';
 import { SettingsScreen } from '@/components/settings/settings-screen';
+import { ScreenStatusBanner, TabStatusBanner } from '@/components/status/status-banner';
 import { StepThroughScreen } from '@/components/step-through/step-through-screen';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/hooks/use-theme';
@@ -33,7 +34,12 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <TabStatusBanner />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
@@ -56,9 +62,9 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
-        screenLayout={({ children }) => (
+        screenLayout={({ route, children }) => (
           <DoubleTapGuard isFlexible gap="none">
-            {children}
+            {route.name === 'Tabs' ? children : <ScreenStatusBanner>{children}</ScreenStatusBanner>}
           </DoubleTapGuard>
         )}
       >

@@ -11,8 +11,9 @@ import { Notice } from '@/components/ui/notice';
 import { PRIVACY_HEADLINE, PRIVACY_SUMMARY } from '@/constants/privacy-statement';
 import { SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { allDataDeleted, progressReset } from '@/store/events';
+import { selectIsDeletionPending } from '@/store/slices/device-status';
 
 const DATA_ACTIONS = [
   {
@@ -36,12 +37,13 @@ const DATA_ACTIONS = [
 export function DataSettings(): ReactNode {
   const dispatch = useAppDispatch();
   const dialog = useOverlay<(typeof DATA_ACTIONS)[number]>();
-  const [hasConfirmed, setHasConfirmed] = useState(false);
+  const [isResetConfirmed, setIsResetConfirmed] = useState(false);
+  const isDeletionPending = useAppSelector(selectIsDeletionPending);
   const selectedAction = dialog.content ?? DATA_ACTIONS[0];
 
   function confirmAction(): void {
     dialog.close();
-    setHasConfirmed(true);
+    setIsResetConfirmed(selectedAction.createAction === progressReset);
     dispatch(selectedAction.createAction());
   }
 
@@ -59,7 +61,7 @@ export function DataSettings(): ReactNode {
           />
         ))}
       </ListGroup>
-      {hasConfirmed && (
+      {isResetConfirmed && !isDeletionPending && (
         <Notice tone="info" icon="checkmark-circle" message="Your progress has been reset." />
       )}
       <Row style={styles.privacy}>

@@ -2,17 +2,23 @@ import { STREAK_MILESTONE_DAYS, STREAK_MILESTONE_INTERVAL_DAYS } from '@/constan
 import { toLocalDate } from '@/domain/dates';
 import type { MajorMilestone, Milestone, MinorMilestone } from '@/types/achievement';
 import type { CurriculumOutline } from '@/types/content';
-import type { Activity, LearnerData, Stats, Timestamp, XpAward } from '@/types/learner';
+import type { Activity, LearnerData, Timestamp, XpAward } from '@/types/learner';
 
 import { findNewAchievement } from './achievements';
 import { getActivityDay, markGoalMet, recordAward, sumDayXp } from './activity';
-import { summarizeActivity } from './activity-summary';
+import { summarizeActivity, type XpHistory } from './activity-summary';
 import { createAchievementAward } from './awards';
 import { calculateLevelProgress } from './levels';
+import { getDisplayedStreak } from './streak';
 
 export interface RewardOutcome {
   activity: Activity;
   milestones: Milestone[];
+}
+
+interface StreakAndLevel {
+  streak: number;
+  level: number;
 }
 
 export function isMinorMilestone(milestone: Milestone): milestone is MinorMilestone {
@@ -30,16 +36,26 @@ function isStreakMilestone(dayCount: number): boolean {
   );
 }
 
-function listStatsMilestones(previousStats: Stats, stats: Stats): MajorMilestone[] {
+function getStreakAndLevel(
+  { activity, unreadableActivity }: XpHistory,
+  now: Timestamp,
+): StreakAndLevel {
+  const { stats, activeDates } = summarizeActivity(activity, unreadableActivity);
+  return {
+    streak: getDisplayedStreak(activeDates, toLocalDate(now)),
+    level: calculateLevelProgress(stats.totalXp).level,
+  };
+}
+
+function listStatsMilestones(
+  previous: StreakAndLevel,
+  { streak, level }: StreakAndLevel,
+): MajorMilestone[] {
   const milestones: MajorMilestone[] = [];
-  const dayCount = stats.currentStreak;
-  if (dayCount > previousStats.currentStreak && isStreakMilestone(dayCount)) {
-    milestones.push({ kind: 'streak', dayCount });
+  if (streak > previous.streak && isStreakMilestone(streak)) {
+    milestones.push({ kind: 'streak', dayCount: streak });
   }
-  const { level } = calculateLevelProgress(stats.totalXp);
-  if (level > calculateLevelProgress(previousStats.totalXp).level) {
-    milestones.push({ kind: 'level', level });
-  }
+  if (level > previous.level) milestones.push({ kind: 'level', level });
   return milestones;
 }
 
@@ -54,7 +70,7 @@ function listCourseMilestones(milestones: MinorMilestone[]): MajorMilestone[] {
 
 /** Records one milestone that `data` has earned and does not hold yet. */
 function recordNextMilestone(
-  data: LearnerData,
+  data: LearnerData & XpHistory,
   curriculum: CurriculumOutline,
   now: Timestamp,
 ): { activity: Activity; milestone: MinorMilestone } | null {
@@ -75,7 +91,7 @@ function recordNextMilestone(
 
 /** Records `award`, if any, and every daily goal, achievement and level that follows from it. */
 export function evaluateRewards(
-  data: LearnerData,
+  data: LearnerData & XpHistory,
   award: XpAward | null,
   curriculum: CurriculumOutline,
   now: Timestamp,
@@ -92,8 +108,8 @@ export function evaluateRewards(
   }
 
   const statsMilestones = listStatsMilestones(
-    summarizeActivity(data.activity).stats,
-    summarizeActivity(activity).stats,
+    getStreakAndLevel(data, now),
+    getStreakAndLevel({ ...data, activity }, now),
   );
   return {
     activity,

@@ -37,6 +37,7 @@ export const deviceStatusSlice = createSlice({
       status.corruptKeys = payload;
     },
   },
+  selectors: { selectIsDeletionPending: (status) => status.isDeletionPending },
   extraReducers: (builder) => {
     builder
       .addCase(reminderFailed, (status) => {
@@ -54,3 +55,4 @@ export const deviceStatusSlice = createSlice({
 });
 
 export const { writeSettled, corruptKeysFound } = deviceStatusSlice.actions;
+export const { selectIsDeletionPending } = deviceStatusSlice.selectors;

@@ -18,8 +18,27 @@ test('a corrupt record is reported and preserved while the rest loads', async ({
   await app.open('learner=mid-course');
   await page.evaluate((key) => localStorage.setItem(key, '{'), corruptKey);
   await app.restart();
-  await expect(app.getText(/^1 saved record couldn’t be read/)).toBeVisible();
+  await expect(app.getText(/^Snakelet couldn’t read 1 snippet/)).toBeVisible();
   await expect(app.getText('Dictionaries')).toBeVisible();
   await app.press('OK');
   expect(await page.evaluate((key) => localStorage.getItem(key), corruptKey)).toBe('{');
+});
+
+test('the banner is above the tab bar', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => localStorage.setItem('snakelet:v1:snippets:corrupt:0', '{'));
+  await app.restart();
+  const buttonBox = await app.getButton('OK').boundingBox();
+  const tabBox = await page.getByRole('tab', { name: 'Home' }).boundingBox();
+  expect(buttonBox.y + buttonBox.height).toBeLessThan(tabBox.y);
+});
+
+test('a reset that storage rejects removes nothing', async ({ app }) => {
+  await app.open('learner=mid-course');
+  await app.setFault('storage');
+  await app.openTab('Profile');
+  await app.press('Settings', 'Reset progress', 'Reset');
+  await expect(app.getText(/^Your data couldn’t be removed/)).toBeVisible();
+  await app.restart();
+  await expect(app.getText('Dictionaries')).toBeVisible();
 });

@@ -18,6 +18,21 @@ export const FAILURE_STATES: Record<string, ScreenState> = {
     performActions: navigateFromTab('Playground'),
     expectedText: /^Android System WebView is too old/,
   },
+  'storage-reset-failure': {
+    performActions: async (app) => {
+      await app.open('fault=storage');
+      await navigateFromTab('Profile', 'Settings', 'Reset progress', 'Reset')(app);
+    },
+    expectedText: /^Your data couldn’t be removed/,
+  },
+  'reminder-revoked': {
+    performActions: async (app) => {
+      await navigateFromTab('Profile', 'Settings')(app);
+      await app.page.getByRole('switch').click();
+      await app.open('fault=notifications');
+    },
+    expectedText: /^Your daily reminder is off/,
+  },
   'recovery-details': {
     performActions: async (app) => {
       await app.page.evaluate(() => localStorage.setItem('snakelet:v2:settings', '{}'));

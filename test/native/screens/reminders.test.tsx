@@ -13,6 +13,7 @@ import { changeAppState, selectReminderTime } from './system-events';
 
 let reminders;
 let pythonRunner;
+let storage;
 
 function toggleReminder() {
   return pressByRole('switch', 'Daily reminder');
@@ -25,7 +26,7 @@ function expectReminderRefused() {
 }
 
 beforeEach(async () => {
-  ({ reminders, pythonRunner } = await renderApp());
+  ({ reminders, pythonRunner, storage } = await renderApp());
   await openSettings();
 });
 
@@ -66,6 +67,31 @@ describe('an enabled reminder', () => {
     reminders.permission = 'denied';
     await changeAppState('active');
     expectReminderRefused();
+  });
+
+  describe('whose permission is revoked while the app is closed', () => {
+    const MESSAGE_PATTERN = /^Your daily reminder is off/;
+
+    async function restartApp() {
+      screen.unmount();
+      await renderApp({ reminders, storage });
+    }
+
+    beforeEach(async () => {
+      reminders.permission = 'denied';
+      await restartApp();
+    });
+
+    it('is still reported on Home after another restart', async () => {
+      await restartApp();
+      expect(screen.getByText(MESSAGE_PATTERN)).toBeOnTheScreen();
+    });
+
+    it('is not reported again after OK', async () => {
+      await pressButtons('OK');
+      await restartApp();
+      expect(screen.queryByText(MESSAGE_PATTERN)).not.toBeOnTheScreen();
+    });
   });
 
   it('skips only the day on which the goal is met', async () => {

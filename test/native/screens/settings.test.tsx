@@ -44,3 +44,27 @@ it('opens the full privacy statement', async () => {
   await pressButtons('Privacy');
   expect(screen.getByRole('heading', { name: 'Deleting your data' })).toBeOnTheScreen();
 });
+
+describe.each([
+  { title: 'Reset progress', confirmLabel: 'Reset', successText: 'Your progress has been reset.' },
+  { title: 'Delete all data', confirmLabel: 'Delete everything', successText: 'Continue' },
+])('"$title" while storage fails', ({ title, confirmLabel, successText }) => {
+  let storage;
+  beforeEach(async () => {
+    ({ storage } = await renderApp({ completedLessonCount: 1 }));
+    await openSettings();
+    storage.shouldFailWrites = true;
+    await pressButtons(title, confirmLabel);
+  });
+
+  it('says that the data is still on the phone', () => {
+    expect(screen.getByText(/^Your data couldn’t be removed/)).toBeOnTheScreen();
+  });
+
+  it('shows its result only once Retry has stored it', async () => {
+    expect(screen.queryByText(successText)).not.toBeOnTheScreen();
+    storage.shouldFailWrites = false;
+    await pressButtons('Retry');
+    expect(screen.getByText(successText)).toBeOnTheScreen();
+  });
+});

@@ -98,6 +98,11 @@ describe('an unreadable month of XP', () => {
     expect(selectStreak(store.getState())).toBe(3);
   });
 
+  it('counts towards the next level', async () => {
+    const { store } = await launchWithUnreadableKey(JANUARY_KEY);
+    expect(earnXp(store, 61)).toContainEqual({ kind: 'level', level: 2 });
+  });
+
   it('no longer counts after Reset progress', async () => {
     const { store } = await launchWithUnreadableKey(JANUARY_KEY);
     store.dispatch(progressReset());

@@ -49,6 +49,12 @@ it('counts 15 days in a row despite XP earned while the clock was a year ahead',
   expect(selectStreak(store.getState())).toBe(15);
 });
 
+it('reaches a streak milestone despite XP earned while the clock was a year ahead', () => {
+  earnXpAt('UTC', ['2027-01-11T09:00', '2028-01-11T09:00', '2027-01-12T09:00']);
+  setLocalTime('2027-01-13T09:00');
+  expect(earnXp(store, 1)).toEqual([{ kind: 'streak', dayCount: 3 }]);
+});
+
 describe('a streak of 3', () => {
   beforeEach(() =>
     earnXpAt('Europe/Berlin', ['2027-01-11T09:00', '2027-01-12T09:00', '2027-01-13T09:00']),
