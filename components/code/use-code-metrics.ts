@@ -20,10 +20,10 @@ function snapToPixel(size: number): number {
 }
 
 /** Sizes in points with the system font scale applied, so text that uses them must not scale. */
-export function useCodeMetrics(): CodeMetrics {
+export function useCodeMetrics(baseFontSize?: number): CodeMetrics {
   const { codeFontSize } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const fontSize = snapToPixel(codeFontSize * fontScale);
+  const fontSize = snapToPixel((baseFontSize ?? codeFontSize) * fontScale);
   return {
     fontSize,
     lineHeight: snapToPixel(fontSize * LINE_HEIGHT_RATIO),

@@ -58,6 +58,11 @@ function LessonLink({ lessonId }: { lessonId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.sm, padding: 10 },
-  link: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginBottom: -10 },
+  link: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -10,
+    paddingVertical: SPACING.sm,
+  },
   pressed: { opacity: DISABLED_OPACITY },
 });

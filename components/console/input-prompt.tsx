@@ -10,12 +10,17 @@ import type { PythonRun } from './use-python-run';
 
 /** Stays mounted between a program's questions, so that the keyboard stays open. */
 export function InputPrompt({ run }: { run: PythonRun }): ReactNode {
-  const [line, setLine] = useState('');
+  const [line, setLine] = useState(run.getAnswerDraft);
+
+  function changeLine(text: string): void {
+    setLine(text);
+    run.setAnswerDraft(text);
+  }
 
   function submitLine(): void {
     if (run.phase !== 'awaitingInput') return;
     run.submitInput(line);
-    setLine('');
+    changeLine('');
   }
 
   return (
@@ -23,9 +28,10 @@ export function InputPrompt({ run }: { run: PythonRun }): ReactNode {
       <Column isFlexible>
         <TextField
           aria-label="Your answer"
-          placeholder="Type your answer"
+          placeholder={run.isAnswerSecret ? 'Hidden as you type' : 'Type your answer'}
+          secureTextEntry={run.isAnswerSecret}
           value={line}
-          onChangeText={setLine}
+          onChangeText={changeLine}
           onSubmitEditing={submitLine}
           autoFocus
           autoCapitalize="none"

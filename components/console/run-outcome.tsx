@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { FileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
-import { Column } from '@/components/ui/layout';
-import { MAX_OUTPUT_FILES } from '@/constants/limits';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { RunResult } from '@/types/python';
+import type { ConsoleRow } from '@/domain/console/screen-buffer';
+import { joinRows } from '@/domain/console/terminal';
 
 import { ErrorCard } from './error-card';
 import { STOP_MESSAGES } from './run-messages';
@@ -16,29 +15,31 @@ const ANNOUNCED_OUTPUT_LENGTH = 200;
 interface RunOutcomeProps {
   code: string;
   result: RunResult;
-  hasOutput: boolean;
+  rows: ConsoleRow[];
 }
 
-function describeResult({ status, error, stdout }: RunResult): string | null {
-  if (status === 'completed') return `Finished. ${stdout.slice(-ANNOUNCED_OUTPUT_LENGTH)}`;
+function describeResult({ status, error }: RunResult, rows: ConsoleRow[]): string | null {
+  if (status === 'completed') {
+    const outputEnd = joinRows(rows.slice(-ANNOUNCED_OUTPUT_LENGTH));
+    return `Finished. ${outputEnd.slice(-ANNOUNCED_OUTPUT_LENGTH)}`;
+  }
   return STOP_MESSAGES[status] ?? (error && `${error.typeName}: ${error.message}`);
 }
 
-/** What follows a finished run's output: why it stopped, its traceback and its files. */
-export function RunOutcome({ code, result, hasOutput }: RunOutcomeProps): ReactNode {
-  const { status, traceback, outputFiles } = result;
+/** Why a finished run ended. The explanation comes first, because a small console shows little. */
+export function RunOutcome({ code, result, rows }: RunOutcomeProps): ReactNode {
+  const { status, traceback, stdout } = result;
   const stopMessage = STOP_MESSAGES[status];
-  useAnnouncement(describeResult(result));
+  useAnnouncement(describeResult(result, rows));
 
   return (
-    <Column gap="sm">
-      {status === 'completed' && !hasOutput && (
+    <>
+      {status === 'completed' && rows.length === 0 && (
         <AppText variant="caption" color="consoleSecondary">
-          The program finished without printing anything.
+          {stdout === ''
+            ? 'The program finished without printing anything.'
+            : 'The program finished and left the screen clear.'}
         </AppText>
-      )}
-      {status === 'error' && traceback !== null && (
-        <TracebackText traceback={traceback} color="consoleError" />
       )}
       {stopMessage !== undefined && (
         <AppText variant="code" color="consoleError">
@@ -46,16 +47,9 @@ export function RunOutcome({ code, result, hasOutput }: RunOutcomeProps): ReactN
         </AppText>
       )}
       <ErrorCard result={result} code={code} />
-      {outputFiles.length > 0 && (
-        <>
-          <AppText variant="label" color="consoleSecondary">
-            {outputFiles.length < MAX_OUTPUT_FILES
-              ? 'Files written'
-              : `The first ${MAX_OUTPUT_FILES} files written`}
-          </AppText>
-          <FileChips files={outputFiles} />
-        </>
+      {status === 'error' && traceback !== null && (
+        <TracebackText traceback={traceback} color="consoleError" />
       )}
-    </Column>
+    </>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { TextLines } from '@/components/code/text-lines';
 import { AppText } from '@/components/ui/app-text';
 import type { ColorName } from '@/constants/colors';
+import { TEXT_STYLES } from '@/constants/theme';
 
 /** The frames scroll sideways, which keeps carets under their code. The final message wraps. */
 export function TracebackText({
@@ -17,11 +19,11 @@ export function TracebackText({
   return (
     <View>
       {frameLines.length > 0 && (
-        <ScrollView horizontal tabIndex={0}>
-          <AppText variant="codeSmall" color={color} selectable>
-            {frameLines.join('\n')}
-          </AppText>
-        </ScrollView>
+        <TextLines
+          text={frameLines.join('\n')}
+          fontSize={TEXT_STYLES.codeSmall.fontSize}
+          color={color}
+        />
       )}
       <AppText variant="codeSmall" color={color} selectable>
         {message}

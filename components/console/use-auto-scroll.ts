@@ -1,41 +1,57 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type Ref } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
-import { useRunnerState } from '@/hooks/use-runner-state';
 
-import type { PythonRun } from './use-python-run';
+interface AutoScroll {
+  listProps: Pick<
+    FlashListProps<ConsoleRow>,
+    'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
+  > & { ref: Ref<FlashListRef<ConsoleRow>> };
+  footerProps: Pick<ViewProps, 'onLayout'>;
+}
 
-type AutoScrollProps = Pick<
-  FlashListProps<ConsoleRow>,
-  'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
-> & {
-  ref: Ref<FlashListRef<ConsoleRow>>;
-};
+export interface AutoScrollOptions {
+  /** A drag pauses the scrolling until this changes. */
+  scrollKey: unknown;
+  /** How much of the last rows stays in view when the footer does not fit below them. */
+  minVisibleRowsHeight?: number;
+}
 
-/** Keeps the end of the output in view. A drag pauses that until the next run or answer. */
-export function useAutoScroll({ phase, rows }: PythonRun): AutoScrollProps {
+/** Scrolls towards the end of the list, but never past the start of its footer. */
+export function useAutoScroll({
+  scrollKey,
+  minVisibleRowsHeight = 0,
+}: AutoScrollOptions): AutoScroll {
   const listRef = useRef<FlashListRef<ConsoleRow>>(null);
+  const heights = useRef({ content: 0, footer: 0, viewport: 0 });
   const isPaused = useRef(false);
-  // The notice is read from its first line.
-  const hasOnlyFailureNotice = useRunnerState() === 'failed' && rows.length === 0;
 
   useEffect(() => {
-    if (phase === 'running') isPaused.current = false;
-  }, [phase]);
+    isPaused.current = false;
+  }, [scrollKey]);
 
-  function scrollToEnd(): void {
-    if (isPaused.current || hasOnlyFailureNotice) return;
-    runAfterMount(() => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }));
+  function updateHeight(name: keyof typeof heights.current, height: number): void {
+    heights.current[name] = height;
+    if (isPaused.current) return;
+    const { content, footer, viewport } = heights.current;
+    const y = Math.max(0, content - Math.max(viewport, footer + minVisibleRowsHeight));
+    runAfterMount(() => listRef.current?.getNativeScrollRef()?.scrollTo({ y, animated: false }));
   }
 
   return {
-    ref: listRef,
-    onContentSizeChange: scrollToEnd,
-    onLayout: scrollToEnd,
-    onScrollBeginDrag: () => {
-      isPaused.current = true;
+    listProps: {
+      ref: listRef,
+      onContentSizeChange: (_width, height) => updateHeight('content', height),
+      onLayout: ({ nativeEvent }) => updateHeight('viewport', nativeEvent.layout.height),
+      onScrollBeginDrag: () => {
+        isPaused.current = true;
+      },
+    },
+    footerProps: {
+      onLayout: ({ nativeEvent }) => updateHeight('footer', nativeEvent.layout.height),
     },
   };
 }

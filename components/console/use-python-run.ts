@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
 import { Terminal } from '@/domain/console/terminal';
 import { useServices } from '@/hooks/use-services';
-import type { OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
+import type { InputFiles, OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
 
 import { useRunnerTask } from './use-runner-task';
 
@@ -11,17 +11,25 @@ interface RunState {
   phase: 'idle' | 'running' | 'awaitingInput' | 'finished';
   /** The code that was run, which the editor may have changed since. */
   code: string;
+  inputFiles?: InputFiles;
   rows: ConsoleRow[];
   /** The raw output, of which `rows` is the interpretation. */
   chunks: OutputChunk[];
   /** True from the first `input()` until the run ends. */
   isInteracting: boolean;
+  /** True when the latest question came from `getpass()`. */
+  isAnswerSecret: boolean;
+  /** Grows with each run and each answer that the learner submits. */
+  submissionCount: number;
   result: RunResult | null;
 }
 
 export interface PythonRun extends RunState {
   isActive: boolean;
   start: (code: string, options?: RunOptions) => Promise<void>;
+  /** The unsent answer, which outlives the prompt field while the editor hides the console. */
+  getAnswerDraft: () => string;
+  setAnswerDraft: (text: string) => void;
   submitInput: (line: string) => void;
   stop: () => void;
   /** Stops the run and discards its output. */
@@ -34,6 +42,8 @@ const IDLE_STATE: RunState = {
   rows: [],
   chunks: [],
   isInteracting: false,
+  isAnswerSecret: false,
+  submissionCount: 0,
   result: null,
 };
 
@@ -41,11 +51,17 @@ const IDLE_STATE: RunState = {
 export function usePythonRun(): PythonRun {
   const { pythonRunner } = useServices();
   const [state, setState] = useState(IDLE_STATE);
+  const answerDraft = useRef('');
   const task = useRunnerTask();
 
   function applyEvent(event: RunEvent, terminal: Terminal): void {
     if (event.type === 'needInput') {
-      setState((current) => ({ ...current, phase: 'awaitingInput', isInteracting: true }));
+      setState((current) => ({
+        ...current,
+        phase: 'awaitingInput',
+        isInteracting: true,
+        isAnswerSecret: event.isSecret,
+      }));
     } else {
       const rows = terminal.write(event.chunks);
       setState((current) => ({ ...current, rows, chunks: current.chunks.concat(event.chunks) }));
@@ -54,7 +70,14 @@ export function usePythonRun(): PythonRun {
 
   async function start(code: string, options?: RunOptions): Promise<void> {
     const terminal = new Terminal();
-    setState({ ...IDLE_STATE, phase: 'running', code });
+    answerDraft.current = '';
+    setState((current) => ({
+      ...IDLE_STATE,
+      phase: 'running',
+      code,
+      inputFiles: options?.inputFiles,
+      submissionCount: current.submissionCount + 1,
+    }));
     const result = await task.execute((isCurrent) =>
       pythonRunner.run(code, [], {
         ...options,
@@ -69,7 +92,11 @@ export function usePythonRun(): PythonRun {
   }
 
   function submitInput(line: string): void {
-    setState((current) => ({ ...current, phase: 'running' }));
+    setState((current) => ({
+      ...current,
+      phase: 'running',
+      submissionCount: current.submissionCount + 1,
+    }));
     pythonRunner.submitInput(line);
   }
 
@@ -79,5 +106,16 @@ export function usePythonRun(): PythonRun {
   }
 
   const isActive = state.phase === 'running' || state.phase === 'awaitingInput';
-  return { ...state, isActive, start, submitInput, stop: task.stop, clear };
+  return {
+    ...state,
+    isActive,
+    start,
+    getAnswerDraft: () => answerDraft.current,
+    setAnswerDraft: (text) => {
+      answerDraft.current = text;
+    },
+    submitInput,
+    stop: task.stop,
+    clear,
+  };
 }

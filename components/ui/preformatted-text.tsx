@@ -6,8 +6,10 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText, type AppTextProps } from './app-text';
 
 const LINE_HEIGHT_RATIO = 1.5;
+/** iOS draws each `Text` into one bitmap, which is blank when too large, so longer lines wrap. */
+export const MAX_TEXT_WIDTH = 2_000;
 
-/** Monospaced text that scrolls sideways, because wrapping would misrepresent its lines. */
+/** A few monospaced lines that scroll sideways. Text of any length needs `TextLines`. */
 export function PreformattedText(textProps: AppTextProps): ReactNode {
   const { codeFontSize } = useTheme();
   return (
@@ -19,7 +21,11 @@ export function PreformattedText(textProps: AppTextProps): ReactNode {
     >
       <AppText
         variant="code"
-        style={{ fontSize: codeFontSize, lineHeight: Math.round(codeFontSize * LINE_HEIGHT_RATIO) }}
+        style={{
+          maxWidth: MAX_TEXT_WIDTH,
+          fontSize: codeFontSize,
+          lineHeight: Math.round(codeFontSize * LINE_HEIGHT_RATIO),
+        }}
         {...textProps}
       />
     </ScrollView>

@@ -17,7 +17,7 @@ const MAX_ROW_COLUMN_COUNT = 1_000;
 /** Cursor moves reach this many of the last rows; the earlier ones are scrollback. */
 const SCREEN_ROW_COUNT = 100;
 const SCREEN_COLUMN_COUNT = 200;
-const TAB_COLUMN_COUNT = 8;
+export const TAB_COLUMN_COUNT = 8;
 
 export interface ConsoleRow {
   segments: Segment[];

@@ -146,11 +146,13 @@ export class Terminal {
   }
 }
 
+export function joinRows(rows: ConsoleRow[]): string {
+  return rows
+    .map((row) => row.segments.map(({ text }) => text).join('') + (row.isWrapped ? '' : '\n'))
+    .join('');
+}
+
 /** The lines that the console shows once `chunks` are written, without their styles. */
 export function getConsoleText(chunks: OutputChunk[]): string {
-  return new Terminal()
-    .write(chunks)
-    .map((row) => row.segments.map(({ text }) => text).join('') + (row.isWrapped ? '' : '\n'))
-    .join('')
-    .replace(/\n$/, '');
+  return joinRows(new Terminal().write(chunks)).replace(/\n$/, '');
 }

@@ -45,6 +45,11 @@ it('has a licence name and a text for every library', () => {
   expect(licenses.filter(({ licenseName, text }) => !licenseName || !text)).toEqual([]);
 });
 
+it('has no paragraph too long for one Text, which iOS draws as one bitmap', () => {
+  const paragraphs = licenses.flatMap(({ text }) => text.split('\n\n'));
+  expect(paragraphs.filter((paragraph) => paragraph.length > 2_000)).toEqual([]);
+});
+
 it('gives every library a unique id', () => {
   expect(new Set(licenses.map(({ id }) => id)).size).toBe(licenses.length);
 });

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/types/icon';
+
+import type { PythonRun } from './use-python-run';
+
+interface StatusAppearance {
+  text: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+function getStatusAppearance({ phase, result }: PythonRun): StatusAppearance | null {
+  if (phase === 'running') return { text: 'Running', icon: 'play', color: 'consoleSecondary' };
+  if (phase === 'awaitingInput') {
+    return { text: 'Waiting for you', icon: 'chatbubble-ellipses', color: 'reward' };
+  }
+  switch (result?.status) {
+    case 'completed':
+      return { text: 'Finished', icon: 'checkmark-circle', color: 'consoleText' };
+    case 'timeout':
+      return { text: 'Time limit', icon: 'timer', color: 'consoleError' };
+    case 'output_limit':
+      return { text: 'Output limit', icon: 'stop-circle', color: 'consoleError' };
+    case 'error': {
+      const text = result.error?.line ? `Error on line ${result.error.line}` : 'Error';
+      return { text, icon: 'alert-circle', color: 'consoleError' };
+    }
+    default:
+      return null;
+  }
+}
+
+export function RunStatus({ run }: { run: PythonRun }): ReactNode {
+  const appearance = getStatusAppearance(run);
+  return (
+    appearance && (
+      <Row gap="xs">
+        <Icon name={appearance.icon} size={14} color={appearance.color} />
+        <AppText variant="label" color={appearance.color} isScaleCapped>
+          {appearance.text}
+        </AppText>
+      </Row>
+    )
+  );
+}
