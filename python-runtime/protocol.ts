@@ -20,16 +20,24 @@ export const traceVariableSchema = z.object({
     objectId: z.nullable(z.number()),
     items: z.nullable(z.array(z.string())),
     omittedItemCount: z.number(),
+    omittedContent: z.optional(
+      z.object({
+        hash: z.number(),
+        changedItems: z.array(z.object({ index: z.number(), text: z.string() })),
+      }),
+    ),
   }),
 });
 
 export const packedFrameSchema = z.object({
   functionName: z.nullable(z.string()),
+  isClassBody: z.boolean(),
+  generatorId: z.nullable(z.number()),
   variableIndexes: z.array(z.number()),
 });
 
 export const packedStepSchema = z.object({
-  event: z.enum(['line', 'return', 'exception', 'end']),
+  event: z.enum(['line', 'return', 'yield', 'await', 'exception', 'end']),
   line: z.number(),
   frameIndexes: z.array(z.number()),
   resultText: z.nullable(z.string()),

@@ -82,21 +82,31 @@ export interface TraceValue {
   /** Leading elements, `key: value` pairs or `attribute = value` pairs; null for scalars. */
   items: string[] | null;
   omittedItemCount: number;
+  /** Present when `text` or `items` leave part of the value out. */
+  omittedContent?: {
+    /** Differs between values that look alike. */
+    hash: number;
+    /** The omitted or shortened items that changed since the previous step. */
+    changedItems: { index: number; text: string }[];
+  };
 }
 
 export interface TraceFrame {
-  /** Null for the module frame. */
+  /** Null for the module frame; the name of the class for a class body. */
   functionName: string | null;
+  isClassBody: boolean;
+  /** Identifies a generator or coroutine across its suspensions; null for other frames. */
+  generatorId: number | null;
   variables: { name: string; value: TraceValue }[];
 }
 
 export interface TraceStep {
   /** `line`: about to execute `line`. `end`: the state after the program finished. */
-  event: 'line' | 'return' | 'exception' | 'end';
+  event: 'line' | 'return' | 'yield' | 'await' | 'exception' | 'end';
   line: number;
   /** Outermost first. */
   frames: TraceFrame[];
-  /** The returned value for `return`, `Type: message` for `exception`, otherwise null. */
+  /** The value for `return` and `yield`, `Type: message` for `exception`, otherwise null. */
   resultText: string | null;
   /** UTF-16 length of all output chunks emitted before this step. */
   outputLength: number;
@@ -104,7 +114,7 @@ export interface TraceStep {
 
 export interface ExecutionTrace {
   steps: TraceStep[];
-  /** True when recording stopped at its step, size or time limit, before the program ended. */
+  /** True when there is no `end` step, because the run or the recording reached a limit. */
   isTruncated: boolean;
 }
 

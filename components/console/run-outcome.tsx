@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import type { RunResult } from '@/types/python';
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
 import { joinRows } from '@/domain/console/terminal';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import type { RunResult } from '@/types/python';
 
 import { ErrorCard } from './error-card';
 import { STOP_MESSAGES } from './run-messages';

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
-import { RADIUS } from '@/constants/theme';
-import type { FrameView, VariableGroup } from '@/domain/trace/variable-groups';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { Column, Row } from '@/components/ui/layout';
+import { CARD_PADDING, SPACING } from '@/constants/theme';
+import { formatFunctionName } from '@/domain/trace/describe-step';
+import type { FrameView } from '@/domain/trace/variable-groups';
+import { createThemedStyles } from '@/hooks/use-theme';
 
-const MERGING_ARROW_PATH = 'M1 2C14 2 12 12 30 12M1 22C14 22 12 12 30 12M25 7l5 5-5 5';
+import { VariableRow } from './variable-row';
 
 interface FrameCardProps {
   frame: FrameView;
@@ -18,100 +17,68 @@ interface FrameCardProps {
   isSuspended: boolean;
 }
 
-export function FrameCard({
-  frame: { functionName, groups },
-  isSuspended,
-}: FrameCardProps): ReactNode {
+function getFrameLabel({ functionName, isClassBody }: FrameView): string {
+  if (functionName === null) return 'Variables';
+  return isClassBody
+    ? `Defining class ${functionName}`
+    : `Call to ${formatFunctionName(functionName)}`;
+}
+
+export function FrameCard({ frame, isSuspended }: FrameCardProps): ReactNode {
+  const styles = useStyles();
+  const { functionName, isClassBody, groups, definitions } = frame;
   return (
-    <Card role="group" aria-label={functionName === null ? 'Variables' : `Call to ${functionName}`}>
-      <Row isJustified shouldWrap>
-        {functionName === null ? (
+    <Card isFlush role="group" aria-label={getFrameLabel(frame)}>
+      <Row gap="sm" style={[styles.header, !isSuspended && styles.currentHeader]}>
+        <Row gap="sm" isFlexible shouldWrap>
           <AppText variant="label" color="textSecondary">
-            Variables
+            {functionName === null ? 'Variables' : isClassBody ? 'Defining class' : 'Call to'}
           </AppText>
-        ) : (
-          <AppText variant="code" color="link">{`${functionName}()`}</AppText>
-        )}
+          {functionName !== null && (
+            <AppText variant="code" color="link">
+              {formatFunctionName(functionName)}
+            </AppText>
+          )}
+        </Row>
         {isSuspended && (
-          <AppText variant="label" color="textSecondary">
-            Waiting
-          </AppText>
+          <Row gap="xs">
+            <Icon name="pause" size={12} color="textSecondary" />
+            <AppText variant="label" color="textSecondary">
+              Waiting
+            </AppText>
+          </Row>
         )}
       </Row>
-      {groups.length === 0 && (
-        <AppText variant="caption" color="textSecondary">
-          No variables yet
-        </AppText>
-      )}
-      {groups.map((group) => (
-        <VariableRow key={group.names[0]} group={group} />
-      ))}
+      <Column gap="sm" style={styles.body}>
+        {groups.map((group) => (
+          <VariableRow key={group.names[0]} group={group} />
+        ))}
+        {definitions.length > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            Defined:{' '}
+            <AppText variant="codeSmall" color="textSecondary">
+              {definitions.join(', ')}
+            </AppText>
+          </AppText>
+        )}
+        {groups.length === 0 && definitions.length === 0 && (
+          <AppText variant="caption" color="textSecondary">
+            No variables yet
+          </AppText>
+        )}
+      </Column>
     </Card>
   );
 }
 
-function VariableRow({
-  group: { names, value, parts, outerAlias },
-}: {
-  group: VariableGroup;
-}): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const isChanged = parts.some((part) => part.isChanged);
-  const notes = [
-    value.items && value.typeName,
-    outerAlias && `same object as ${outerAlias}`,
-  ].filter(Boolean);
-  const label = `${names.join(' and ')}: ${parts.map((part) => part.text).join(', ')}${isChanged ? ', changed' : ''}`;
-  return (
-    <Row accessible role="group" aria-label={label} gap="sm">
-      <Row gap="xs" isJustified style={styles.names}>
-        <AppText variant="code" style={styles.nameText}>
-          {names.join('\n')}
-        </AppText>
-        {names.length > 1 && (
-          <Svg width={32} height={24}>
-            <Path
-              d={MERGING_ARROW_PATH}
-              stroke={colors.link}
-              strokeWidth={2}
-              strokeLinecap="round"
-              fill="none"
-            />
-          </Svg>
-        )}
-      </Row>
-      <Row gap="xs" isFlexible shouldWrap>
-        {parts.map((part, index) => (
-          <View key={index} style={[styles.part, part.isChanged && styles.changedPart]}>
-            <AppText variant="code" color={part.isChanged ? 'onAccent' : 'text'}>
-              {part.text}
-            </AppText>
-          </View>
-        ))}
-        {notes.length > 0 && (
-          <AppText variant="caption" color="textSecondary">
-            {notes.join(' · ')}
-          </AppText>
-        )}
-      </Row>
-      <View style={styles.changeMarker}>
-        {isChanged && <Icon name="pencil" size={14} color="textSecondary" />}
-      </View>
-    </Row>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  names: { minWidth: 88, maxWidth: '50%' },
-  nameText: { flexShrink: 1 },
-  part: {
-    maxWidth: '100%',
-    paddingHorizontal: 6,
+  header: {
+    minHeight: 30,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 3,
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.surfaceSelected,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
   },
-  changedPart: { backgroundColor: colors.reward },
-  changeMarker: { width: 14 },
+  currentHeader: { backgroundColor: colors.surfaceSelected },
+  body: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm },
 }));

@@ -4,12 +4,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/app-text';
-import { Row } from '@/components/ui/layout';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const THUMB_SIZE = 26;
-const VALUE_CHARACTER_WIDTH = 8;
 
 interface StepSliderProps {
   stepIndex: number;
@@ -23,9 +21,6 @@ export function StepSlider({ stepIndex, stepCount, onChange }: StepSliderProps):
   const lastIndex = stepCount - 1;
   const thumbOffset = (travelWidth * stepIndex) / Math.max(1, lastIndex);
   const valueText = `Step ${stepIndex + 1} of ${stepCount}`;
-
-  // A fixed width keeps the track from resizing under the finger as the number grows.
-  const valueWidth = `Step ${stepCount} of ${stepCount}`.length * VALUE_CHARACTER_WIDTH;
 
   function selectStep(index: number): void {
     onChange(clamp(index, 0, lastIndex));
@@ -41,38 +36,40 @@ export function StepSlider({ stepIndex, stepCount, onChange }: StepSliderProps):
     .onBegin(selectStepAt)
     .onUpdate(selectStepAt);
   return (
-    <Row style={styles.container}>
-      <GestureDetector gesture={dragGesture}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label="Position in the run"
-          aria-valuemin={1}
-          aria-valuemax={stepCount}
-          aria-valuenow={stepIndex + 1}
-          aria-valuetext={valueText}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectStep(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)}
-          style={styles.slider}
-        >
+    <GestureDetector gesture={dragGesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Position in the run"
+        aria-valuemin={1}
+        aria-valuemax={stepCount}
+        aria-valuenow={stepIndex + 1}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectStep(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={({ nativeEvent }) => setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)}
+        style={styles.slider}
+      >
+        <View style={styles.rail}>
           <View style={styles.track}>
             <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
           </View>
           <View style={[styles.thumb, { left: thumbOffset }]} />
         </View>
-      </GestureDetector>
-      <AppText
-        variant="captionStrong"
-        color="textSecondary"
-        isScaleCapped
-        style={[styles.value, { minWidth: valueWidth }]}
-      >
-        {valueText}
-      </AppText>
-    </Row>
+        <AppText
+          variant="captionStrong"
+          color="textSecondary"
+          numberOfLines={1}
+          isCentered
+          isScaleCapped
+          style={styles.value}
+        >
+          {valueText}
+        </AppText>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -83,8 +80,8 @@ const useStyles = createThemedStyles((colors) => {
     borderColor: colors.outline,
   };
   return {
-    container: { marginVertical: -SPACING.sm },
-    slider: { flex: 1, justifyContent: 'center', height: MIN_TOUCH_SIZE },
+    slider: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+    rail: { justifyContent: 'center', height: THUMB_SIZE },
     track: { ...outlinedPill, height: 14, overflow: 'hidden', backgroundColor: colors.track },
     fill: { height: '100%', backgroundColor: colors.primary },
     thumb: {
@@ -94,6 +91,6 @@ const useStyles = createThemedStyles((colors) => {
       height: THUMB_SIZE,
       backgroundColor: colors.thumb,
     },
-    value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+    value: { userSelect: 'none', fontVariant: ['tabular-nums'] },
   };
 });

@@ -1,30 +1,41 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { ConsolePane } from '@/components/console/console-pane';
-import { usePythonRun } from '@/components/console/use-python-run';
+import { PYTHON_STARTING_MESSAGE } from '@/components/console/run-messages';
+import { usePythonRun, type PythonRun } from '@/components/console/use-python-run';
 import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
-import { Screen } from '@/components/ui/screen';
+import { Screen, ScreenBody } from '@/components/ui/screen';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useRunnerState } from '@/hooks/use-runner-state';
 import type { ScreenProps } from '@/types/navigation';
 
+import { NoStepsView } from './no-steps-view';
 import { TracePlayer } from './trace-player';
+
+const RECORDING_HINT = 'When the program ends, you can step through it.';
 
 /** Records one run, asking for its input, and then plays the recording. */
 export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThrough'>): ReactNode {
   const { code, options } = route.params;
   const run = usePythonRun();
+  const runnerState = useRunnerState();
   const isSlow = useDelayedFlag(run.isActive);
-  const trace = run.result?.trace;
-  const hasSteps = trace?.steps.some((step) => step.event === 'line') ?? false;
+  const { result } = run;
+  const isRetrying = result?.status === 'unavailable' && runnerState !== 'failed';
+  const shouldRecord = run.phase === 'idle' || isRetrying;
 
-  const startRecording = useEffectEvent(() => run.start(code, { ...options, shouldTrace: true }));
+  function startRecording(): void {
+    run.start(code, { ...options, shouldTrace: true });
+  }
+
+  const startPendingRecording = useEffectEvent(startRecording);
   useEffect(() => {
-    startRecording();
-  }, []);
+    if (shouldRecord) startPendingRecording();
+  }, [shouldRecord]);
 
   return (
     <Screen>
@@ -33,29 +44,40 @@ export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThroug
         leading={<CloseButton label="Close step through" />}
         trailing={<SearchButton />}
       />
-      {run.result && trace && hasSteps && (
-        <TracePlayer
-          code={code}
-          trace={trace}
-          result={run.result}
-          transcript={run.chunks.map(({ text }) => text).join('')}
-        />
-      )}
-      {!hasSteps && (isSlow || run.result) && (
-        <>
-          <ConsolePane run={run} />
-          <Footer>
-            <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
-              {run.isActive
-                ? 'Recording. When the program ends, you can step through it.'
-                : 'No steps were recorded, so there is nothing to step through yet.'}
-            </AppText>
-            {!run.isActive && (
-              <Button label="Back to my code" tone="primary" onPress={navigation.goBack} />
-            )}
-          </Footer>
-        </>
-      )}
+      {isSlow && <RecordingView run={run} />}
+      {result &&
+        (result.trace?.steps.some((step) => step.event === 'line') ? (
+          <TracePlayer code={code} trace={result.trace} result={result} chunks={run.chunks} />
+        ) : (
+          <NoStepsView
+            code={code}
+            result={result}
+            onRetry={startRecording}
+            onClose={navigation.goBack}
+          />
+        ))}
     </Screen>
+  );
+}
+
+function RecordingView({ run }: { run: PythonRun }): ReactNode {
+  const runnerState = useRunnerState();
+  if (run.chunks.length === 0 && !run.isInteracting) {
+    const title = runnerState === 'starting' ? PYTHON_STARTING_MESSAGE : 'Recording…';
+    return (
+      <ScreenBody hasBottomInset>
+        <EmptyState pose="coding" title={title} message={RECORDING_HINT} />
+      </ScreenBody>
+    );
+  }
+  return (
+    <>
+      <ConsolePane run={run} />
+      <Footer>
+        <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
+          Recording. {RECORDING_HINT}
+        </AppText>
+      </Footer>
+    </>
   );
 }

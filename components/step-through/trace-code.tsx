@@ -1,66 +1,67 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { HighlightedCode } from '@/components/code/highlighted-code';
-import { useCodeMetrics } from '@/components/code/use-code-metrics';
 import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { CARD_PADDING, CONTENT_COLUMN, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import type { ColorName } from '@/constants/colors';
+import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { describeStep } from '@/domain/trace/describe-step';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import type { IconName } from '@/types/icon';
 import type { TraceStep } from '@/types/python';
 
-const MAX_CODE_HEIGHT_RATIO = 0.29;
+const MAX_CODE_HEIGHT_RATIOS = { regular: 0.29, short: 0.22 };
 
-interface TraceCodeProps {
-  code: string;
-  step: TraceStep;
-  caption: string;
-}
+const EVENT_APPEARANCES: Record<TraceStep['event'], { icon: IconName; surface: ColorName }> = {
+  line: { icon: 'play', surface: 'rewardSurface' },
+  return: { icon: 'return-down-back', surface: 'successSurface' },
+  yield: { icon: 'arrow-redo', surface: 'successSurface' },
+  await: { icon: 'pause', surface: 'surfaceSelected' },
+  exception: { icon: 'alert-circle', surface: 'dangerSurface' },
+  end: { icon: 'flag', surface: 'surfaceSelected' },
+};
 
-/** The program, scrolled to keep the step's line in the middle. */
-export function TraceCode({ code, step, caption }: TraceCodeProps): ReactNode {
+/** The program, scrolled to keep the step's line in the middle, and what happens in the step. */
+export function TraceCode({ code, step }: { code: string; step: TraceStep }): ReactNode {
   const styles = useStyles();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const { lineHeight } = useCodeMetrics();
-  const maxHeight = useWindowDimensions().height * MAX_CODE_HEIGHT_RATIO;
-  const scrollOffset = Math.max(0, step.line * lineHeight - maxHeight / 2);
-
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
-  }, [scrollOffset]);
-
+  const { colors } = useTheme();
+  const heightRatio = MAX_CODE_HEIGHT_RATIOS[useIsShortWindow() ? 'short' : 'regular'];
+  const maxHeight = useWindowDimensions().height * heightRatio;
+  const { icon, surface } = EVENT_APPEARANCES[step.event];
   const tone = step.event === 'exception' ? 'error' : 'current';
   return (
     <View style={styles.container}>
-      <Card isFlush>
-        <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} style={{ maxHeight }}>
-          <HighlightedCode
-            code={code}
-            hasLineNumbers
-            markedLine={step.event === 'end' ? null : { line: step.line, tone }}
-          />
-        </ScrollView>
-        <View style={styles.caption}>
-          <AppText
-            variant="captionStrong"
-            color={tone === 'error' ? 'dangerText' : 'text'}
-            numberOfLines={3}
-            isScaleCapped
-          >
-            {caption}
+      <View style={CONTENT_COLUMN}>
+        <HighlightedCode
+          code={code}
+          hasLineNumbers
+          markedLine={step.event === 'end' ? null : { line: step.line, tone }}
+          centeredLine={step.line}
+          maxHeight={maxHeight}
+        />
+      </View>
+      <View style={[styles.captionBar, { backgroundColor: colors[surface] }]}>
+        <Row gap="sm" style={styles.caption}>
+          <Icon name={icon} size={16} />
+          <AppText variant="captionStrong" numberOfLines={3} isScaleCapped style={styles.text}>
+            {describeStep(step)}
           </AppText>
-        </View>
-      </Card>
+        </Row>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  caption: {
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: 6,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
+  container: { backgroundColor: colors.codeBackground },
+  captionBar: {
+    borderTopWidth: OUTLINE_WIDTH,
+    borderBottomWidth: OUTLINE_WIDTH,
+    borderColor: colors.outline,
   },
+  caption: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  text: { flex: 1 },
 }));

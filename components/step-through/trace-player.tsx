@@ -1,85 +1,71 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ErrorCard } from '@/components/console/error-card';
-import { OutputPanel } from '@/components/console/output-panel';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { ScreenBody } from '@/components/ui/screen';
-import { takeOutputEnd } from '@/domain/console/output-excerpt';
-import { formatCount } from '@/domain/format-count';
+import { describeStep } from '@/domain/trace/describe-step';
 import { describeFrames } from '@/domain/trace/variable-groups';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import type { ExecutionTrace, RunResult, TraceStep } from '@/types/python';
+import type { OutputChunk } from '@/types/python';
 
 import { FrameCard } from './frame-card';
 import { StepSlider } from './step-slider';
 import { TraceCode } from './trace-code';
+import { TraceEnding, type Recording } from './trace-ending';
+import { TraceOutput } from './trace-output';
 
-interface TracePlayerProps {
-  code: string;
-  trace: ExecutionTrace;
-  result: RunResult;
-  transcript: string;
+interface TracePlayerProps extends Recording {
+  chunks: OutputChunk[];
 }
 
-function describeStep({ event, line, frames, resultText }: TraceStep): string {
-  switch (event) {
-    case 'line':
-      return `Line ${line} is about to run`;
-    case 'return':
-      return `${frames[frames.length - 1]?.functionName} returns ${resultText}`;
-    case 'exception':
-      return `Line ${line} raised ${resultText}`;
-    case 'end':
-      return 'The program has ended';
-  }
-}
-
-export function TracePlayer({ code, trace, result, transcript }: TracePlayerProps): ReactNode {
+export function TracePlayer({ code, trace, result, chunks }: TracePlayerProps): ReactNode {
   const { steps } = trace;
   const [stepIndex, setStepIndex] = useState(0);
+  const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const step = steps[stepIndex];
   useAnnouncement(step ? describeStep(step) : null);
   if (!step) throw new Error(`stepIndex ${stepIndex} is outside a trace of ${steps.length} steps`);
-  const [currentFrame, ...suspendedFrames] = describeFrames(step, steps[stepIndex - 1]);
+  const frames = describeFrames(step, steps.slice(0, stepIndex));
   const isLastStep = stepIndex === steps.length - 1;
+  const hasEnding = isLastStep && (trace.isTruncated || result.status !== 'completed');
 
   return (
     <>
-      <TraceCode code={code} step={step} caption={describeStep(step)} />
-      <ScreenBody>
-        {isLastStep && trace.isTruncated && (
-          <Notice
-            tone="info"
-            message={`The recording stops here, at its limit of ${formatCount(steps.length, 'step')}. The program carried on.`}
-          />
-        )}
-        {isLastStep && <ErrorCard result={result} code={code} />}
-        {currentFrame && <FrameCard frame={currentFrame} isSuspended={false} />}
-        <Card isFlush role="region" aria-label="Output so far">
-          <OutputPanel text={takeOutputEnd(transcript.slice(0, step.outputLength).trimEnd())} />
-        </Card>
-        {suspendedFrames.map((frame, index) => (
-          <FrameCard key={index} frame={frame} isSuspended />
-        ))}
-      </ScreenBody>
+      <TraceCode code={code} step={step} />
+      {!isOutputExpanded && (
+        // The key resets the scroll offset, which brings the ending into view.
+        <ScreenBody key={String(hasEnding)}>
+          {hasEnding && <TraceEnding code={code} trace={trace} result={result} />}
+          {frames.map((frame, index) => (
+            <FrameCard key={index} frame={frame} isSuspended={index > 0} />
+          ))}
+        </ScreenBody>
+      )}
+      {chunks.length > 0 && (
+        <TraceOutput
+          chunks={chunks}
+          outputLength={step.outputLength}
+          isExpanded={isOutputExpanded}
+          onToggle={() => setIsOutputExpanded(!isOutputExpanded)}
+        />
+      )}
       <Footer>
-        <StepSlider stepIndex={stepIndex} stepCount={steps.length} onChange={setStepIndex} />
         <Row>
           <Button
             label="Back"
-            isFlexible
+            icon="arrow-back"
+            isLabelHidden
             isDisabled={stepIndex === 0}
             onPress={() => setStepIndex(stepIndex - 1)}
           />
+          <StepSlider stepIndex={stepIndex} stepCount={steps.length} onChange={setStepIndex} />
           <Button
             label="Next"
             tone="primary"
-            isFlexible
             isDisabled={isLastStep}
+            style={styles.nextButton}
             onPress={() => setStepIndex(stepIndex + 1)}
           />
         </Row>
@@ -87,3 +73,5 @@ export function TracePlayer({ code, trace, result, transcript }: TracePlayerProp
     </>
   );
 }
+
+const styles = StyleSheet.create({ nextButton: { minWidth: '26%' } });

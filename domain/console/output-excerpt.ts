@@ -14,7 +14,7 @@ function takeOutputStart(text: string): string {
   return start === text ? text : `${start}…`;
 }
 
-export function takeOutputEnd(text: string): string {
+function takeOutputEnd(text: string): string {
   const end = text.slice(-CONTEXT_LENGTH).split('\n').slice(-CONTEXT_LINE_COUNT).join('\n');
   return end === text ? text : `…${end}`;
 }

@@ -1,11 +1,14 @@
 """Sends the worker one message per step of main.py. The worker enforces the size limits."""
 
+import gc
 import sys
 from collections.abc import Callable, Mapping
-from inspect import CO_OPTIMIZED
+from dis import opmap
+from inspect import CO_GENERATOR, CO_OPTIMIZED
 from types import CodeType, FrameType
 
 from .channel import send_message
+from .omitted_content import OmittedContent, OmittedContentTracker
 from .scope import MAIN_NAMESPACE, get_function_name, is_program_code, list_variables
 from .value_text import ValueDescription, describe_value, format_value, shorten_text
 
@@ -14,6 +17,8 @@ TOOL_ID = 4
 MAX_FUNCTION_FRAMES = 30
 MAX_VARIABLES_PER_FRAME = 50
 MAX_EXCEPTION_TEXT_LENGTH = 200
+# The compiler generates these functions to evaluate annotations and type parameters.
+GENERATED_SCOPE_PREFIXES = ("__annotate__", "<generic parameters of ")
 VALUE_FIELDS = ("typeName", "text", "objectId", "items", "omittedItemCount")
 
 
@@ -21,8 +26,9 @@ class Tracer:
     """Sends each distinct variable and frame once; steps refer to them by index."""
 
     def __init__(self) -> None:
-        self._variable_indexes: dict[tuple[str, ValueDescription], int] = {}
-        self._frame_indexes: dict[tuple[str | None, tuple[int, ...]], int] = {}
+        self._variable_indexes: dict[tuple[str, ValueDescription, OmittedContent | None], int] = {}
+        self._frame_indexes: dict[tuple[object, ...], int] = {}
+        self._omitted_content = OmittedContentTracker()
         self._new_variables: list[object] = []
         self._new_frames: list[object] = []
         self._outermost_line = 1
@@ -33,7 +39,7 @@ class Tracer:
             events.LINE: self._record_line,
             events.JUMP: self._record_jump,
             events.PY_RETURN: self._record_return,
-            events.PY_YIELD: self._record_return,
+            events.PY_YIELD: self._record_suspension,
             events.RAISE: self._record_exception,
         }
         sys.monitoring.use_tool_id(TOOL_ID, "snakelet")
@@ -46,8 +52,9 @@ class Tracer:
         sys.monitoring.set_events(TOOL_ID, sys.monitoring.events.NO_EVENTS)
         self._record_step("end")
 
-    def _record_line(self, code: CodeType, _line: int) -> object:
-        if not _is_traced(code):
+    def _record_line(self, code: CodeType, line: int) -> object:
+        # A module without statements reports line 0.
+        if not _is_traced(code) or line == 0:
             return sys.monitoring.DISABLE
         return self._record_step("line")
 
@@ -67,8 +74,18 @@ class Tracer:
             return sys.monitoring.DISABLE
         return self._record_step("return", lambda: format_value(value))
 
-    def _record_exception(self, code: CodeType, _offset: int, error: BaseException) -> None:
-        if _is_traced(code) and type(error) is not GeneratorExit:
+    def _record_suspension(self, code: CodeType, _offset: int, value: object) -> object:
+        if not _is_traced(code):
+            return sys.monitoring.DISABLE
+        if code.co_flags & CO_GENERATOR:
+            return self._record_step("yield", lambda: format_value(value))
+        # An asynchronous generator wraps what it yields, to tell that from what it awaits.
+        if type(value).__name__ == "async_generator_wrapped_value":
+            return self._record_step("yield", lambda: format_value(gc.get_referents(value)[0]))
+        return self._record_step("await")
+
+    def _record_exception(self, code: CodeType, offset: int, error: BaseException) -> None:
+        if _is_traced(code) and not _is_control_flow(code, offset, error):
             self._record_step("exception", lambda: _format_exception(error))
 
     def _record_step(self, event: str, format_result: Callable[[], str] | None = None) -> None:
@@ -92,7 +109,8 @@ class Tracer:
 
         frame_indexes = [self._intern_frame(None, module_namespace)]
         for frame in frames[-MAX_FUNCTION_FRAMES:]:
-            frame_indexes.append(self._intern_frame(get_function_name(frame), frame.f_locals))
+            frame_indexes.append(self._intern_frame(frame, frame.f_locals))
+        self._omitted_content.finish_step()
         step = {
             "event": event,
             "line": line,
@@ -105,32 +123,52 @@ class Tracer:
         self._new_variables.clear()
         self._new_frames.clear()
 
-    def _intern_frame(self, function_name: str | None, namespace: Mapping[str, object]) -> int:
+    def _intern_frame(self, frame: FrameType | None, namespace: Mapping[str, object]) -> int:
+        """`frame` is None for the module."""
         variables = list_variables(namespace, should_include_modules=False)
         # The newest names are kept, because `from math import *` alone exceeds the limit.
         indexes = tuple(
             self._intern_variable(name, value)
             for name, value in variables[-MAX_VARIABLES_PER_FRAME:]
         )
-        key = (function_name, indexes)
+        fields = {
+            "functionName": get_function_name(frame) if frame else None,
+            "isClassBody": frame is not None and not frame.f_code.co_flags & CO_OPTIMIZED,
+            "generatorId": id(frame.f_generator) if frame and frame.f_generator else None,
+            "variableIndexes": indexes,
+        }
+        key = tuple(fields.values())
         if key not in self._frame_indexes:
             self._frame_indexes[key] = len(self._frame_indexes)
-            self._new_frames.append({"functionName": function_name, "variableIndexes": indexes})
+            self._new_frames.append(fields)
         return self._frame_indexes[key]
 
     def _intern_variable(self, name: str, value: object) -> int:
         description = describe_value(value)
-        key = (name, description)
+        omitted_content = self._omitted_content.describe_content(value, description)
+        key = (name, description, omitted_content)
         if key not in self._variable_indexes:
             self._variable_indexes[key] = len(self._variable_indexes)
-            fields = dict(zip(VALUE_FIELDS, description, strict=True))
+            fields: dict[str, object] = dict(zip(VALUE_FIELDS, description, strict=True))
+            if omitted_content:
+                content_hash, items = omitted_content
+                fields["omittedContent"] = {
+                    "hash": content_hash,
+                    "changedItems": [{"index": index, "text": text} for index, text in items],
+                }
             self._new_variables.append({"name": name, "value": fields})
         return self._variable_indexes[key]
 
 
 def _is_traced(code: CodeType) -> bool:
-    # __annotate__ is generated by the compiler to evaluate annotations lazily.
-    return is_program_code(code) and code.co_name != "__annotate__"
+    return is_program_code(code) and not code.co_name.startswith(GENERATED_SCOPE_PREFIXES)
+
+
+def _is_control_flow(code: CodeType, offset: int, error: BaseException) -> bool:
+    """True for the exceptions with which Python closes a generator or ends an `await`."""
+    if type(error) in (StopIteration, StopAsyncIteration):
+        return code.co_code[offset] == opmap["SEND"]
+    return type(error) is GeneratorExit
 
 
 def _find_line(code: CodeType, offset: int) -> int | None:

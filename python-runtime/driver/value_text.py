@@ -100,7 +100,7 @@ def _format_scalar(value: Any) -> str | None:
     if issubclass(value_type, type):
         return f"<class '{value.__name__}'>"
     if issubclass(value_type, Enum):
-        return f"{value_type.__name__}.{_get_attributes(value).get('_name_')}"
+        return f"{value_type.__name__}.{get_attributes(value).get('_name_')}"
     for base_type in (str, int, float):
         if issubclass(value_type, base_type):
             return base_type.__repr__(value)
@@ -138,7 +138,7 @@ def _open_composite(value: Any, depth: int) -> tuple[str, Iterator[str], int, st
     if issubclass(value_type, BaseException):
         arguments = vars(BaseException)["args"].__get__(value)
         return f"{type_name}(", _format_items(arguments, tuple, depth), len(arguments), ")"
-    attributes = _get_attributes(value)
+    attributes = get_attributes(value)
     if not attributes:
         return f"<{type_name} object", iter(()), 0, ">"
     items = (f"{name} = {format_value(item, depth)}" for name, item in attributes.items())
@@ -167,7 +167,7 @@ def _join_items(opening: str, items: Iterator[str], item_count: int, closing: st
     return opening + ", ".join(parts) + closing
 
 
-def _get_attributes(value: object) -> dict[str, object]:
+def get_attributes(value: object) -> dict[str, object]:
     """Reads the instance dictionary and the slots through their built-in descriptors."""
     attributes: dict[str, object] = {}
     for owner in type(value).__mro__:

@@ -38,8 +38,8 @@ export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedT
     sources: run.sources,
     shouldTrace: true,
     writeChunk: countWrite,
-    // Skipping the sleeps of a run that timed out would record lines that it never reached.
-    shouldSkipSleep: () => !run.hasTimedOut,
+    // Skipping the sleeps after a timed-out run's last answer would record lines it never reached.
+    shouldSkipSleep: () => !run.hasTimedOut || stdinIndex < run.request.stdin.length,
     checkDeadline() {
       if (getRealTimeMs() >= deadlineMs) throw new RunAbort('timeout');
     },

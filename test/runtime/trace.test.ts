@@ -26,6 +26,10 @@ describe('steps', () => {
     ]);
   });
 
+  it('hold no line of a program without statements', async () => {
+    expect((await recordSteps('# To do')).map(summarizeStep)).toEqual(['end 1']);
+  });
+
   it('cover main.py only', async () => {
     const steps = await recordSteps('import textwrap\ntextwrap.fill("a b")');
     expect(steps.map(summarizeStep)).toEqual(['line 1', 'line 2', 'end 2']);
@@ -43,16 +47,59 @@ describe('steps', () => {
     ]);
   });
 
-  it('show a yielded value as a return', async () => {
+  it('show a yielded value', async () => {
     const steps = await recordSteps('def count():\n  yield 7\nnumbers = count()\nnext(numbers)');
     expect(steps.map(summarizeStep)).toEqual([
       'line 1',
       'line 3',
       'line 4',
       'line 2',
-      'return 2 7',
+      'yield 2 7',
       'end 4',
     ]);
+  });
+
+  it('show an await as a pause and an asynchronous yield with its value', async () => {
+    const steps = await recordSteps(python`
+      import asyncio
+      async def count():
+          await asyncio.sleep(0)
+          yield 7
+      async def main():
+          async for n in count(): pass
+      asyncio.run(main())`);
+    const suspensions = steps.filter(({ event }) => event === 'await' || event === 'yield');
+    expect(suspensions.map(summarizeStep)).toEqual(['await 3', 'await 6', 'yield 4 7']);
+  });
+
+  it('omit the StopIteration that ends an await', async () => {
+    const steps = await recordSteps(python`
+      import asyncio
+      async def main():
+          await asyncio.gather(asyncio.sleep(0))
+      asyncio.run(main())`);
+    expect(steps.filter(({ event }) => event === 'exception')).toEqual([]);
+  });
+
+  it('identify the frames of one generator', async () => {
+    const steps = await recordSteps(
+      'def f():\n  yield 1\na, b = f(), f()\nnext(a), next(b), list(a)',
+    );
+    const ids = steps.flatMap((step) => step.frames[1]?.generatorId ?? []);
+    expect(ids.map((id) => id === ids[0])).toEqual([true, true, false, false, true]);
+  });
+
+  it('tell a class body from a call', async () => {
+    const steps = await recordSteps('class Dog:\n  def __init__(self): pass\nDog()');
+    const frames = steps.flatMap((step) => step.frames.slice(1));
+    expect(new Set(frames.map((frame) => `${frame.functionName} ${frame.isClassBody}`))).toEqual(
+      new Set(['Dog true', '__init__ false']),
+    );
+  });
+
+  it('omit the scope of type parameters', async () => {
+    const steps = await recordSteps('def first[T](items: list[T]): pass');
+    expect(steps.map(summarizeStep)).toEqual(['line 1', 'end 1']);
   });
 
   it('follow an uncaught exception through each frame', async () => {
@@ -95,6 +142,29 @@ describe('variables', () => {
   it('list the first 20 items of a container', async () => {
     const { squares } = await recordFinalValues('squares = dict.fromkeys(range(1000), 0)');
     expect([squares.items.at(-1), squares.omittedItemCount]).toEqual(['19: 0', 980]);
+  });
+
+  it.each([
+    ['a list', 'days = list(range(1, 32))', 'days[30] = 0', [{ index: 30, text: '[30] = 0' }]],
+    ['a long list', 'days = [0] * 365', 'days[300] += 1', [{ index: 300, text: '[300] = 1' }]],
+    ['a dict', 'days = dict.fromkeys(range(99))', 'days[90] = 1', [{ index: 90, text: '90: 1' }]],
+    ['an append', 'days = [0] * 25', 'days.append(7)', [{ index: 25, text: '[25] = 7' }]],
+    [
+      'a nested list',
+      'days = [[] for _ in range(31)]',
+      'days[30].append(1)',
+      [{ index: 30, text: '[30] = [1]' }],
+    ],
+    ['a long row', 'days = [[0] * 31, [0] * 31]', 'days[1][30] = 1', [{ index: 1 }]],
+    ['an unchanged list', 'days = [0] * 31', 'pass', []],
+  ])('name the change beyond the shown text of %s', async (_name, setup, change, expectedItems) => {
+    const { days } = await recordFinalValues(`${setup}\n${change}`);
+    expect(days.omittedContent.changedItems).toMatchObject(expectedItems);
+  });
+
+  it('tell apart long strings that start alike', async () => {
+    const { a, b } = await recordFinalValues('a = "x" * 100\nb = a + "y"');
+    expect(a.omittedContent.hash).not.toBe(b.omittedContent.hash);
   });
 
   it('hold the random value that the run printed', async () => {
@@ -147,6 +217,13 @@ describe('recording', () => {
     setTimeouts(SHORT_TIMEOUTS);
     const { status, trace } = await traceCode('import time\ntime.sleep(60)\nn = 1');
     expect([status, trace.steps.at(-1).line, trace.isTruncated]).toEqual(['timeout', 2, true]);
+  });
+
+  it('reaches a timeout that follows slept answers', async () => {
+    setTimeouts({ ...SHORT_TIMEOUTS, runTimeoutMs: 1_000 });
+    const code = 'import time\nwhile input():\n  time.sleep(0.3)\ntime.sleep(60)';
+    const { trace } = await traceCode(code, ['a', 'b', 'c', 'd', '']);
+    expect(trace.steps.at(-1).line).toBe(4);
   });
 
   it('bounds the stack of an endless recursion', async () => {

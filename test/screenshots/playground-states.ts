@@ -76,17 +76,4 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
     performActions: (app) =>
       runInPlayground(app, 'print(1)').then(() => app.press('My snippets', 'New program')),
   },
-  'step-through': {
-    performActions: async (app) => {
-      await runInPlayground(app, CART_PROGRAM);
-      await app.press('Step', ...Array(12).fill('Next'));
-    },
-  },
-  'step-through-syntax-error': {
-    performActions: async (app) => {
-      await runInPlayground(app, 'if 1 < 2\n    print("Yes")');
-      await app.press('Step');
-      await expect(app.getButton('Back to my code')).toBeVisible();
-    },
-  },
 };

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from '@/test/e2e/support/app-driver';
 
+import { CONSOLE_STATES } from './console-states';
 import { FAILURE_STATES } from './failure-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
@@ -79,6 +80,7 @@ export const SCREEN_STATES = {
   ...FAILURE_STATES,
   ...LESSON_STATES,
   ...PLAYGROUND_STATES,
+  ...CONSOLE_STATES,
   ...REVIEW_STATES,
 };
 

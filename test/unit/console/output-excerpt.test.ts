@@ -1,4 +1,4 @@
-import { createOutputExcerpt, takeOutputEnd } from '@/domain/console/output-excerpt';
+import { createOutputExcerpt } from '@/domain/console/output-excerpt';
 
 it('shows a marked line break as ↵', () => {
   expect(createOutputExcerpt({ text: 'a\nb', range: [1, 2] })).toEqual({
@@ -17,5 +17,7 @@ it('keeps 400 characters on each side of the mark', () => {
 });
 
 it('keeps the last 8 lines', () => {
-  expect(takeOutputEnd('1\n2\n3\n4\n5\n6\n7\n8\n9')).toBe('…2\n3\n4\n5\n6\n7\n8\n9');
+  expect(createOutputExcerpt({ text: '1\n2\n3\n4\n5\n6\n7\n8\n9', range: [17, 17] }).before).toBe(
+    '…2\n3\n4\n5\n6\n7\n8\n9',
+  );
 });
