@@ -1,10 +1,13 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import { createDraft } from '@/domain/playground/drafts';
 import { allDataDeleted, progressReset, snippetDeleted } from '@/store/events';
+import { loadRecords } from '@/store/persistence/load-records';
+import { RecordWriter } from '@/store/persistence/record-writer';
 import { draftChanged } from '@/store/slices/drafts';
 import { exerciseCodeEdited, hintRevealed } from '@/store/slices/progress';
 import { answerStep } from '@/store/thunks/lessons';
 import { entries } from '@/test/fixtures/storage-format-1.json';
+import { MemoryStorage } from '@/test/support/memory-storage';
 
 import {
   earnXp,
@@ -61,6 +64,15 @@ it('writes only the records that changed, inside a journal', async () => {
     'snakelet:v1:stats:current:0',
     'snakelet:v1:removal-journal',
   ]);
+});
+
+it('does not compare the records of an unchanged collection', async () => {
+  const storage = new MemoryStorage(entries);
+  const records = await loadRecords(storage);
+  const listCardIds = jest.fn(Reflect.ownKeys);
+  records.collections.cards = new Proxy(records.collections.cards, { ownKeys: listCardIds });
+  await new RecordWriter(storage, records).write({ ...records.collections, drafts: {} });
+  expect(listCardIds).not.toHaveBeenCalled();
 });
 
 it('combines the edits made during a write into one further write', async () => {
