@@ -56,7 +56,7 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
       await app.press('Continue');
     },
   },
-  'storage-damaged-record': {
+  'storage-corrupt-record': {
     performActions: (app) => reloadWithValue(app, 'snakelet:v1:snippets:a:0', '{'),
   },
   'storage-newer-format': {
