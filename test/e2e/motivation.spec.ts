@@ -31,14 +31,16 @@ test.describe('after meeting a goal of 10 XP on Monday', () => {
     await expect(page.getByRole('img', { name: 'Monday: 10 XP, goal met' })).toBeVisible();
   });
 
-  test('Home resets the goal at midnight, and the streak after a missed day', async ({
-    app,
-    page,
-  }) => {
+  test('Home resets the goal at midnight', async ({ app, page }) => {
     await app.press('Close lesson', 'Back');
     await expect(app.getProgressBar('Goal met: 10 XP')).toBeVisible();
     await page.clock.fastForward('15:00:00');
     await expect(app.getProgressBar('Daily goal: 0/10 XP')).toBeVisible();
+  });
+
+  test('Home resets the streak after a missed day', async ({ app, page }) => {
+    await app.press('Close lesson', 'Back');
+    await page.clock.fastForward(DAY_MS);
     await expect(app.getGroup('Streak 1')).toBeVisible();
     await page.clock.fastForward(DAY_MS);
     await expect(app.getGroup('Streak 0')).toBeVisible();

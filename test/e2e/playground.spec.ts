@@ -2,15 +2,23 @@ import type { Route } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 
-test('Stop ends a run, keeps its output and allows another run', async ({ app }) => {
-  await app.openPlayground();
-  await app.runCode('print("started")\nwhile True: pass');
-  await expect(app.getOutputLine('started')).toBeVisible();
-  await app.press('Stop');
-  await expect(app.getOutputLine('Stopped')).toBeVisible();
-  await expect(app.getOutputLine('started')).toBeVisible();
-  await app.runCode('print("again")');
-  await expect(app.getOutputLine('again')).toBeVisible();
+test.describe('after Stop', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openPlayground();
+    await app.runCode('print("started")\nwhile True: pass');
+    await expect(app.getOutputLine('started')).toBeVisible();
+    await app.press('Stop');
+    await expect(app.getOutputLine('Stopped')).toBeVisible();
+  });
+
+  test('the output stays', async ({ app }) => {
+    await expect(app.getOutputLine('started')).toBeVisible();
+  });
+
+  test('another program runs', async ({ app }) => {
+    await app.runCode('print("again")');
+    await expect(app.getOutputLine('again')).toBeVisible();
+  });
 });
 
 test('waiting an hour at a prompt does not reach the time limit', async ({ app, page }) => {

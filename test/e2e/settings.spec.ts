@@ -64,13 +64,19 @@ test.describe('with progress and a snippet', () => {
     await app.getRadio('50 XP').click();
   });
 
-  test('Reset progress clears progress and keeps snippets and settings', async ({ app }) => {
+  test('Reset progress clears the XP, achievements, lessons and cards', async ({ app }) => {
     await app.press('Reset progress', 'Reset');
     await app.expectTotalXp(0);
     await expect(app.getButton('First lesson, locked')).toBeVisible();
     await app.openTab('Home');
     await expect(app.getButton('Start Python Basics')).toBeVisible();
     await expect(app.getGroup('Cards due: 0')).toBeVisible();
+  });
+
+  test('Reset progress keeps settings and snippets', async ({ app }) => {
+    await app.press('Reset progress', 'Reset');
+    await app.expectTotalXp(0);
+    await app.openTab('Home');
     await expect(app.getProgressBar('Daily goal: 0/50 XP')).toBeVisible();
     await app.openTab('Playground');
     await app.press('My snippets');
