@@ -30,6 +30,8 @@ export default defineConfig({
       args: [
         ...CHROMIUM_LAUNCH_ARGUMENTS,
         `--disable-features=${OMNIBOX_FEATURES},${NETWORK_FEATURES}`,
+        // A test ends before optimised WebAssembly would repay its compilation.
+        '--js-flags=--liftoff-only',
       ],
     },
   },

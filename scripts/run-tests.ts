@@ -1,0 +1,27 @@
+// `npm test` after the build. .ci/run adds the sweeps that this leaves out.
+import { concurrently } from 'concurrently';
+
+/** The commands of one stage run concurrently, one per core. The slowest are listed first. */
+const STAGES: Record<string, string>[] = [
+  {
+    runtime: 'npm run test:runtime',
+    unit: 'jest --maxWorkers 2 --selectProjects unit ios',
+    content: 'npm run content:check -- --one-seed',
+    lint: 'npm run lint',
+    android: 'jest --runInBand --filter ./test/support/android-filter.js --selectProjects android',
+    preview: 'tsx scripts/preview/build-preview.ts',
+    types: 'npm run typecheck',
+    format: 'npm run format:check',
+  },
+  { e2e: 'playwright test --project=e2e --grep-invert @sweep' },
+];
+
+async function runStages(): Promise<void> {
+  for (const stage of STAGES) {
+    const commands = Object.entries(stage).map(([name, command]) => ({ name, command }));
+    await concurrently(commands, { maxProcesses: '100%', group: true, timings: true }).result;
+  }
+}
+
+// concurrently has already printed each failed command's output and exit code.
+runStages().catch(() => (process.exitCode = 1));
