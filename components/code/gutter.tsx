@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import { CODE_PADDING, useCodeMetrics } from './use-code-metrics';
 
-const NUMBER_SCALE = 0.85;
+export const LINE_NUMBER_SCALE = 0.85;
 const MIN_DIGIT_COUNT = 2;
 
 interface GutterProps {
@@ -31,7 +31,7 @@ export function Gutter({ lineCount, lineRange }: GutterProps): ReactNode {
           styles.numbers,
           {
             top: CODE_PADDING + startIndex * lineHeight,
-            fontSize: fontSize * NUMBER_SCALE,
+            fontSize: fontSize * LINE_NUMBER_SCALE,
             lineHeight,
           },
         ]}

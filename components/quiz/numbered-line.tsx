@@ -2,14 +2,13 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { ColoredRuns } from '@/components/code/colored-runs';
+import { LINE_NUMBER_SCALE } from '@/components/code/gutter';
 import { useCodeMetrics } from '@/components/code/use-code-metrics';
 import { Row } from '@/components/ui/layout';
 import { FONTS } from '@/constants/theme';
 import type { GapLine } from '@/domain/quiz/gap-lines';
 import type { TextRun } from '@/domain/syntax/text-runs';
 import { useTheme } from '@/hooks/use-theme';
-
-const NUMBER_SCALE = 0.85;
 
 /** `filler` is the highlighted text in the gap, or null while the gap is empty. */
 export type GapRenderer = (gapIndex: number, filler: ReactNode) => ReactNode;
@@ -34,7 +33,7 @@ export function NumberedLine({ line, lineNumber, renderGap }: NumberedLineProps)
           {
             minWidth: 2 * characterWidth,
             color: colors.codeComment,
-            fontSize: fontSize * NUMBER_SCALE,
+            fontSize: fontSize * LINE_NUMBER_SCALE,
             lineHeight,
           },
         ]}
