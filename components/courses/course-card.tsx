@@ -10,6 +10,7 @@ import { PixelIcon } from '@/components/ui/pixel-icon';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCourseCompletion } from '@/hooks/use-course-completion';
+import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectLessonToContinue } from '@/store/selectors';
@@ -35,6 +36,8 @@ export function CourseCard({ course, width }: CourseCardProps): ReactNode {
     (state) => selectLessonToContinue(state)?.courseId === course.id,
   );
   const isWide = width >= WIDE_CARD_WIDTH;
+  const isTallWindow = useIsTallWindow();
+  const phoneSceneHeight = isWide ? 112 : 96;
   return (
     <BevelPressable
       aria-label={`${course.title}, ${course.topics}, ${percent}% complete`}
@@ -45,10 +48,10 @@ export function CourseCard({ course, width }: CourseCardProps): ReactNode {
       <View style={styles.scene}>
         <CourseScene
           courseId={course.id}
-          height={isWide ? 112 : 96}
+          height={isTallWindow ? 168 : phoneSceneHeight}
           cropPosition={isCurrent ? 1 : 0.1}
         >
-          {isCurrent && <Mascot pose="idle" size={48} />}
+          {isCurrent && <Mascot pose="idle" size={isTallWindow ? 96 : 48} />}
         </CourseScene>
         <View style={styles.order}>
           <AppText variant="captionStrong" color="onAccent" allowFontScaling={false}>

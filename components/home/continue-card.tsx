@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/chip';
+import { CourseScene } from '@/components/ui/course-scene';
 import { Column, Row } from '@/components/ui/layout';
 import { PixelIcon } from '@/components/ui/pixel-icon';
+import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { SPACING } from '@/constants/theme';
 import { getCourse } from '@/domain/curriculum';
 import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import { useCourseCompletion } from '@/hooks/use-course-completion';
+import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { selectLessonToContinue, selectProgressOverview } from '@/store/selectors';
@@ -28,10 +32,16 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
   const course = getCourse(curriculum, lesson.courseId);
   const { icon } = useCourseAppearance(course.id);
   const { percent } = useCourseCompletion(course.id);
+  const isTallWindow = useIsTallWindow();
   const isStarted = progress?.state === 'in_progress';
   const stepIndex = getStepIndex(lesson, progress?.currentStepId ?? null);
   return (
     <Card>
+      {isTallWindow && (
+        <Card isFlush>
+          <CourseScene courseId={course.id} height={216} />
+        </Card>
+      )}
       <Row>
         <PixelIcon name={icon} size={48} />
         <Column gap="none" isFlexible>
@@ -41,11 +51,14 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
           >{`${course.title}\u00a0· ${percent}%`}</AppText>
           <AppText variant="heading">{lesson.title}</AppText>
         </Column>
-        <IconButton
-          label={`${course.title}, ${percent}% complete, see all lessons`}
-          icon="map-outline"
-          onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-        />
+        <View style={styles.courseButton}>
+          <PlainIconButton
+            label={`${course.title}, ${percent}% complete, see all lessons`}
+            icon="map-outline"
+            color="link"
+            onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+          />
+        </View>
       </Row>
       {isStarted && (
         <ProgressBar
@@ -84,3 +97,6 @@ function CurriculumCompleteCard(): ReactNode {
     </Card>
   );
 }
+
+// The touch target overlaps the adjacent gaps, which leaves more width for the titles.
+const styles = StyleSheet.create({ courseButton: { marginHorizontal: -SPACING.md } });

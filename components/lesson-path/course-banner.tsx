@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { MAX_PATH_COLUMN_WIDTH } from '@/domain/lesson-path/geometry';
 import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 import { useLessonPath } from './lesson-path-context';
@@ -18,12 +19,14 @@ const ESTIMATED_TEXT_HEIGHT = 96;
 export function CourseBanner(): ReactNode {
   const { course } = useLessonPath();
   const isShortWindow = useIsShortWindow();
+  const isTallWindow = useIsTallWindow();
+  const phoneSceneHeight = isShortWindow ? 112 : 152;
   const [textHeight, updateTextHeight] = useLayoutSize('height', ESTIMATED_TEXT_HEIGHT);
   const { completedCount, totalCount, percent } = useCourseCompletion(course.id);
   return (
     <>
-      <CourseScene courseId={course.id} height={isShortWindow ? 112 : 152}>
-        <Mascot pose={percent === 100 ? 'happy' : 'idle'} size={96} />
+      <CourseScene courseId={course.id} height={isTallWindow ? 300 : phoneSceneHeight}>
+        <Mascot pose={percent === 100 ? 'happy' : 'idle'} size={isTallWindow ? 192 : 96} />
       </CourseScene>
       <View onLayout={updateTextHeight}>
         <PathCanvas height={textHeight} />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,9 +30,6 @@ import { PathRow } from './path-row';
 import { usePathCursor } from './use-path-cursor';
 import { useScrollAnchor } from './use-scroll-anchor';
 
-/** By default FlashList mounts two rows per layout pass, so a screen of rows takes five passes. */
-const FIRST_PASS_OPTIONS = { initialDrawBatchSize: 10 };
-
 interface LessonPathProps {
   course: Course;
   /** The cursor moves on from this lesson after the first render. */
@@ -57,6 +54,8 @@ function renderRow({ item: row, index }: ListRenderItemInfo<PathRowData>): React
 /** A course's modules and lessons along one path, scrolled to the current lesson. */
 export function LessonPath({ course, completedLessonId, onScroll }: LessonPathProps): ReactNode {
   const listRef = useRef<FlashListRef<PathRowData>>(null);
+  // The screen transition starts with the first commit, so the rows mount in a second one.
+  const shouldMountList = useDeferredValue(true, false);
   const { bottom } = useSafeAreaInsets();
   const { groundColors } = useCourseAppearance(course.id);
   const [width, updateWidth] = useLayoutSize('width', useWindowDimensions().width);
@@ -81,23 +80,23 @@ export function LessonPath({ course, completedLessonId, onScroll }: LessonPathPr
   return (
     <LessonPathContext value={{ course, rows, width, cursor }}>
       <View onLayout={updateWidth} style={[styles.ground, { backgroundColor: groundColors[0] }]}>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={renderRow}
-          CellRendererComponent={PathCell}
-          ListHeaderComponent={CourseBanner}
-          overrideProps={FIRST_PASS_OPTIONS}
-          drawDistance={MIN_ROW_HEIGHTS.openLesson}
-          initialScrollIndex={initialScrollIndex}
-          onScroll={({ nativeEvent: { contentOffset } }) => {
-            recordScrollOffset(contentOffset.y);
-            onScroll(contentOffset.y);
-          }}
-          contentContainerStyle={{ paddingBottom: bottom }}
-        />
+        {shouldMountList && (
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={(row) => row.key}
+            getItemType={(row) => row.type}
+            renderItem={renderRow}
+            CellRendererComponent={PathCell}
+            ListHeaderComponent={CourseBanner}
+            initialScrollIndex={initialScrollIndex}
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+              recordScrollOffset(contentOffset.y);
+              onScroll(contentOffset.y);
+            }}
+            contentContainerStyle={{ paddingBottom: bottom }}
+          />
+        )}
       </View>
     </LessonPathContext>
   );

@@ -32,7 +32,7 @@ export const MAX_PATH_COLUMN_WIDTH = 600;
 
 const LANE_MARGIN = 64;
 const MIN_LANE_WIDTH = 20;
-const MAX_LANE_WIDTH = 96;
+const MAX_LANE_WIDTH = 72;
 /** The width that margins, a marker and its label need beside the lane. */
 const RESERVED_WIDTH = 340;
 /** Limits the vertical distance from a joint to its control point, to keep tall rows in the lane. */

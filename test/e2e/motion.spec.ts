@@ -29,3 +29,12 @@ test('nothing loops under Reduce Motion', async ({ app, page }) => {
   await expect(app.getButton('Start Python Basics')).toBeVisible();
   expect(await listLoopPlayStates(page)).toEqual([]);
 });
+
+test('the cursor skips its movement under Reduce Motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open('learner=onboarded');
+  await app.finishFirstLesson();
+  await app.press('Continue');
+  const cursorRow = page.getByTestId(/^lesson:/).filter({ has: page.getByTestId('path-cursor') });
+  expect(await cursorRow.getAttribute('data-testid')).toBe('lesson:printing-several-things');
+});

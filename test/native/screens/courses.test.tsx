@@ -52,15 +52,15 @@ describe('the cursor after a completion', () => {
     await renderLearner({ progress: { [id]: { ...progress, attempts } } });
   });
 
-  it.each([['the course', [/^Python Basics/, /^Your first program, Step 7 of 7/]]])(
-    'moves on from a lesson that was opened from %s',
-    async (_name, buttonNames) => {
-      await pressButtons(...buttonNames, 'Finish', 'Continue');
-      expectCursorAt('first-program');
-      await advanceTime(1_000);
-      expectCursorAt('printing-several-things');
-    },
-  );
+  it.each([
+    ['the course', [/^Python Basics/, /^Your first program, Step 7 of 7/]],
+    ['Home', ['Continue']],
+  ])('moves on from a lesson that was opened from %s', async (_name, buttonNames) => {
+    await pressButtons(...buttonNames, 'Finish', 'Continue');
+    expectCursorAt('first-program');
+    await advanceTime(1_000);
+    expectCursorAt('printing-several-things');
+  });
 
   it('ends its movement when the screen loses the focus', async () => {
     await pressButtons(/^Python Basics/, /^Your first program/, 'Finish', 'Continue');
