@@ -40,12 +40,12 @@ export function CourseCard({ course, width }: CourseCardProps): ReactNode {
   const phoneSceneHeight = isWide ? 112 : 96;
   return (
     <BevelPressable
-      aria-label={`${course.title}, ${course.topics}, ${percent}% complete`}
+      aria-label={`${course.title}, ${isWide ? `${course.topics}, ` : ''}${percent}% complete`}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
       style={styles.card}
       faceStyle={styles.face}
     >
-      <View style={styles.scene}>
+      <View aria-hidden style={styles.scene}>
         <CourseScene
           courseId={course.id}
           height={isTallWindow ? 168 : phoneSceneHeight}

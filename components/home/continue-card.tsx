@@ -42,7 +42,7 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
           <CourseScene courseId={course.id} height={216} />
         </Card>
       )}
-      <Row>
+      <Row gap="sm">
         <PixelIcon name={icon} size={48} />
         <Column gap="none" isFlexible>
           <AppText

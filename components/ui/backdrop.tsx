@@ -17,16 +17,16 @@ const GROUND_OFFSET = 14;
 export function Backdrop({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const tileCount = Math.ceil(useWindowDimensions().width / TILE_WIDTH);
+  const sideTileCount = Math.round(useWindowDimensions().width / TILE_WIDTH / 2);
   return (
     <View style={styles.sky}>
       <View aria-hidden style={styles.tiles}>
-        {range(tileCount).map((tileIndex) => (
+        {range(-sideTileCount, sideTileCount + 1).map((tileIndex) => (
           <Image
             key={tileIndex}
             source={isDark ? NIGHT_IMAGE : DAY_IMAGE}
             fadeDuration={0}
-            style={[styles.tile, tileIndex % 2 === 1 && styles.mirrored]}
+            style={[styles.tile, tileIndex % 2 !== 0 && styles.mirrored]}
           />
         ))}
       </View>
