@@ -39,43 +39,46 @@ export function CourseCard({ course, width }: CourseCardProps): ReactNode {
   const isTallWindow = useIsTallWindow();
   const phoneSceneHeight = isWide ? 112 : 96;
   return (
-    <BevelPressable
-      aria-label={`${course.title}, ${isWide ? `${course.topics}, ` : ''}${percent}% complete`}
-      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-      style={styles.card}
-      faceStyle={styles.face}
-    >
-      <View aria-hidden style={styles.scene}>
-        <CourseScene
-          courseId={course.id}
-          height={isTallWindow ? 168 : phoneSceneHeight}
-          cropPosition={isCurrent ? 1 : 0.1}
-        >
-          {isCurrent && <Mascot pose="idle" size={isTallWindow ? 96 : 48} />}
-        </CourseScene>
-        <View style={styles.order}>
-          <AppText variant="captionStrong" color="onAccent" allowFontScaling={false}>
-            {course.order}
-          </AppText>
-        </View>
-        {percent === 100 && (
-          <View style={styles.award}>
-            <PixelIcon name="crown" size={32} />
-          </View>
-        )}
-      </View>
-      <Column gap="xs" style={styles.details}>
-        <View>
-          <AppText variant="strong">{course.title}</AppText>
-          {isWide && (
-            <AppText variant="caption" color="textSecondary">
-              {course.topics}
-            </AppText>
+    <View style={styles.card}>
+      <BevelPressable
+        aria-label={`${course.title}, ${isWide ? `${course.topics}, ` : ''}${percent}% complete`}
+        onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+        style={styles.card}
+        faceStyle={styles.face}
+      >
+        <View style={styles.scene}>
+          <CourseScene
+            courseId={course.id}
+            height={isTallWindow ? 168 : phoneSceneHeight}
+            cropPosition={isCurrent ? 1 : 0.1}
+          >
+            {isCurrent && <Mascot pose="idle" size={isTallWindow ? 96 : 48} />}
+          </CourseScene>
+          {percent === 100 && (
+            <View style={styles.award}>
+              <PixelIcon name="crown" size={32} />
+            </View>
           )}
         </View>
-        <CourseProgressBar course={course} />
-      </Column>
-    </BevelPressable>
+        <Column gap="xs" style={styles.details}>
+          <View>
+            <AppText variant="strong">{course.title}</AppText>
+            {isWide && (
+              <AppText variant="caption" color="textSecondary">
+                {course.topics}
+              </AppText>
+            )}
+          </View>
+          <CourseProgressBar course={course} />
+        </Column>
+      </BevelPressable>
+      {/* Outside the button, whose accessible name must contain all of its visible text. */}
+      <View aria-hidden style={styles.order}>
+        <AppText variant="captionStrong" color="onAccent" allowFontScaling={false}>
+          {course.order}
+        </AppText>
+      </View>
+    </View>
   );
 }
 
@@ -95,6 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md - OUTLINE_WIDTH,
     borderColor: colors.onAccent,
     backgroundColor: colors.thumb,
+    pointerEvents: 'none',
   },
   award: { position: 'absolute', top: SPACING.xs, right: BADGE_MARGIN },
   details: {

@@ -11,6 +11,9 @@ test('a new learner completes the first module', async ({ app }) => {
     await app.press(new RegExp(`^${lesson.title}, Ready to start`));
     await app.finishLesson(lesson.id);
     await app.press('Continue');
+    const celebrationButton = app.getButton('Keep going');
+    await expect(celebrationButton.or(app.getButton('Back'))).toBeVisible();
+    if (await celebrationButton.isVisible()) await celebrationButton.click();
   }
   await expect(app.getButton(/^Variables, Ready to start/)).toBeInViewport();
 });
