@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import { Mascot, type MascotPose } from '@/components/ui/mascot';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const STACK_LAYER_HEIGHT = 7;
@@ -38,8 +39,8 @@ export function CardFace({
 }: CardFaceProps): ReactNode {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const [availableHeight, setAvailableHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [availableHeight, measureFace] = useLayoutSize('height', isShortWindow ? 0 : Infinity);
+  const [contentHeight, measureContent] = useLayoutSize('height', 0);
   const animatedAngle = useAnimatedNumber(angle, initialAngle);
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: Math.abs(animatedAngle.get()) < 90 ? 1 : 0,
@@ -52,15 +53,13 @@ export function CardFace({
   const layerCount = Math.min(followingCount, MAX_STACK_LAYER_COUNT);
   const sceneHeight = isShortWindow ? 110 : 138;
   const frameHeight = 3 * OUTLINE_WIDTH + layerCount * STACK_LAYER_HEIGHT;
-  const requiredHeight = sceneHeight + contentHeight + frameHeight;
-  const isMeasured = availableHeight > 0 && contentHeight > 0;
-  const hasScene = isMeasured ? requiredHeight <= availableHeight : !isShortWindow;
+  const hasScene = sceneHeight + contentHeight + frameHeight <= availableHeight;
 
   return (
     <Animated.View
       aria-hidden={isFacingAway}
       style={[styles.face, visibilityStyle]}
-      onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+      onLayout={measureFace}
     >
       <Animated.View style={[styles.shrinkable, rotationStyle]}>
         <Card isFlush style={styles.shrinkable}>
@@ -78,10 +77,7 @@ export function CardFace({
                   </CourseScene>
                 </View>
               )}
-              <Column
-                style={styles.content}
-                onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-              >
+              <Column style={styles.content} onLayout={measureContent}>
                 {children}
               </Column>
             </Pressable>

@@ -9,23 +9,15 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { DAILY_GOALS } from '@/constants/rewards';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { selectSettings } from '@/store/selectors';
-import { changeDailyGoal } from '@/store/thunks/rewards';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CodeSizeSetting } from './code-size-setting';
 import { DataSettings } from './data-settings';
+import { GoalSetting } from './goal-setting';
 import { ReminderSetting } from './reminder-setting';
 import { ThemeSetting } from './theme-setting';
 
-const GOAL_OPTIONS = DAILY_GOALS.map(({ xp }) => ({ value: xp, label: `${xp} XP` }));
-
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const dispatch = useAppDispatch();
-  const { dailyGoalXp } = useAppSelector(selectSettings);
   return (
     <Screen>
       <Header title="Settings" leading={<BackButton />} trailing={<SearchButton />} />
@@ -37,16 +29,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </ListGroup>
         <SectionHeader title="Daily goal" />
         <ListGroup>
-          <SegmentedControl
-            label="Daily goal"
-            options={GOAL_OPTIONS}
-            selectedValue={dailyGoalXp}
-            onSelect={(xp) => dispatch(changeDailyGoal(xp))}
-          />
+          <GoalSetting />
           <ReminderSetting />
         </ListGroup>
         <SectionHeader title="Your data" />
         <DataSettings />
+        <SectionHeader title="About" />
         <ListGroup>
           <ListRow
             label="Privacy"

@@ -1,5 +1,6 @@
 import { DAY_MS, MONDAY_MORNING } from './support/dates';
 import { expect, test } from './support/fixtures';
+import { revealLongCard } from './support/learner-scenarios';
 
 test('with no cards, Review explains where they come from', async ({ app }) => {
   await app.open();
@@ -56,4 +57,31 @@ test('tapping the card reveals its answer and ends the previous Undo', async ({ 
   await app.getText('Think of your answer, then tap').click();
   await expect(page.getByRole('region', { name: 'Answer' })).toBeVisible();
   await expect(app.getButton('Undo')).toBeHidden();
+});
+
+test.describe('at 320x568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the summary keeps Undo and Done in view under a list of missed cards', async ({ app }) => {
+    await app.open('learner=mid-course');
+    await app.openTab('Review');
+    const dueCardCount = Number.parseInt(await app.getText(/^\d+ left$/).textContent());
+    await app.gradeCards(...Array(dueCardCount).fill('Again'));
+    await expect(app.getButton('Undo')).toBeInViewport({ ratio: 1 });
+    await expect(app.getButton('Done')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a whole question fits between the storage banner and Undo', async ({ app }) => {
+    await app.open('learner=mid-course');
+    await app.openTab('Review');
+    await app.setFault('storage');
+    await app.gradeCards('Good');
+    await expect(app.getButton('Retry')).toBeVisible();
+    await expect(app.getText('Think of your answer, then tap')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a long answer leaves the grades in view', async ({ app }) => {
+    await revealLongCard(app);
+    await expect(app.getButton(/^Good/)).toBeInViewport({ ratio: 1 });
+  });
 });

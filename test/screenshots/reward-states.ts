@@ -2,7 +2,8 @@ import {
   earnSecondLevel,
   earnThreeDayStreak,
   finishFirstCourse,
-} from '@/test/e2e/support/milestone-learners';
+  revealLongCard,
+} from '@/test/e2e/support/learner-scenarios';
 
 import { navigateFromTab, type ScreenState } from './screen-state';
 
@@ -12,6 +13,14 @@ export const REWARD_STATES: Record<string, ScreenState> = {
   'celebration-course': {
     performActions: (app) => finishFirstCourse(app).then(() => app.press('Continue', 'Keep going')),
     expectedText: 'Course complete!',
+  },
+  'review-long-answer': { performActions: revealLongCard },
+  'review-storage-failure': {
+    performActions: async (app) => {
+      await app.openTab('Review');
+      await app.setFault('storage');
+      await app.gradeCards('Good');
+    },
   },
   'achievement-grid': {
     performActions: async (app) => {

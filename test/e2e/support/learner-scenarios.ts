@@ -1,8 +1,9 @@
-// Learners who are one action away from a major milestone.
+// States that none of the preview's sample learners reaches in a few actions.
 import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
 import { getCourseLessons } from '@/domain/curriculum';
 import { addCalendarDays } from '@/domain/dates';
 import { recordAward } from '@/domain/rewards/activity';
+import { createReviewCard } from '@/domain/review/scheduling';
 import { curriculum } from '@/services/curriculum';
 import { MemoryStorage } from '@/test/support/memory-storage';
 
@@ -42,4 +43,14 @@ export async function finishFirstCourse(app) {
   await openLearner(app, createSampleLearner(lessons.length - 1, new Date().toISOString()));
   await app.press('Continue');
   await app.finishLesson(lessons.at(-1).id);
+}
+
+export async function revealLongCard(app) {
+  const cardId = 'cleaning-up-text/title-or-capitalize';
+  const now = new Date().toISOString();
+  const learner = createSampleLearner(curriculum.lessons.length, now);
+  learner.cards[cardId] = createReviewCard(cardId, addCalendarDays(now, -7));
+  await openLearner(app, learner);
+  await app.openTab('Review');
+  await app.press('Show answer');
 }
