@@ -22,5 +22,5 @@ export const STREAK_MILESTONE_INTERVAL_DAYS = [50, 365];
 export const DAILY_GOALS = [
   { xp: 10, icon: 'turtle', title: 'Relaxed', description: 'A quiz or two' },
   { xp: 20, icon: 'flame', title: 'Steady', description: 'About half a lesson' },
-  { xp: 50, icon: 'rocket', title: 'Keen', description: 'A lesson and a review' },
+  { xp: 50, icon: 'rocket', title: 'Keen', description: 'Lesson + review' },
 ] as const;

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { PixelIcon } from '@/components/ui/pixel-icon';
 import { PopIn } from '@/components/ui/pop-in';
+import { XpBadge } from '@/components/ui/xp-badge';
 import { ACHIEVEMENT_XP } from '@/constants/rewards';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -17,6 +18,7 @@ function describeMilestone(milestone: MinorMilestone): {
   image: ReactNode;
   label: string;
   title: string;
+  xp?: number;
 } {
   if (milestone.kind === 'goal') {
     return {
@@ -29,12 +31,13 @@ function describeMilestone(milestone: MinorMilestone): {
   return {
     image: <Medal achievement={achievement} size={60} />,
     label: 'Achievement unlocked',
-    title: `${achievement.title} · +${ACHIEVEMENT_XP[achievement.difficulty]}\u00a0XP`,
+    title: achievement.title,
+    xp: ACHIEVEMENT_XP[achievement.difficulty],
   };
 }
 
 export function MilestoneCard({ milestone }: { milestone: MinorMilestone }): ReactNode {
-  const { image, label, title } = describeMilestone(milestone);
+  const { image, label, title, xp } = describeMilestone(milestone);
   useAnnouncement(`${label}. ${title}`);
   return (
     <Card color="rewardSurface" style={styles.card}>
@@ -43,7 +46,10 @@ export function MilestoneCard({ milestone }: { milestone: MinorMilestone }): Rea
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="heading">{title}</AppText>
+        <Row gap="xs" isJustified shouldWrap>
+          <AppText variant="heading">{title}</AppText>
+          {xp !== undefined && <XpBadge xp={xp} isEarned />}
+        </Row>
       </Column>
     </Card>
   );

@@ -52,7 +52,7 @@ export function GoalOptions(): ReactNode {
         })}
       </Column>
       <AppText variant="caption" color="textSecondary" isCentered>
-        {`At this pace, ${course.title} takes about ${dayCount}\u00a0days.`}
+        {`About ${dayCount} days to finish ${course.title}`}
       </AppText>
     </>
   );

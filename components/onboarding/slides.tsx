@@ -30,7 +30,7 @@ const FEATURES: Feature[] = [
   },
   {
     icon: 'robot',
-    title: 'Real Python in your pocket',
+    title: 'Real Python, offline',
     description: 'Run code, even with no signal',
   },
   { icon: 'lock', title: 'Completely private', description: 'No account, ads or tracking' },
@@ -60,7 +60,7 @@ export const SLIDES: [Slide, ...Slide[]] = [
     courseId: PROJECTS_COURSE_ID,
     pose: 'coding',
     title: 'Make it yours',
-    message: 'Choose a look, and a daily nudge if that helps you keep going.',
+    message: 'Choose a look and a daily nudge.',
     createExample: ({ theme }) => ({
       code: `look = "${theme}"\nprint(look.upper())`,
       output: theme.toUpperCase(),

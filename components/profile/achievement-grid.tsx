@@ -17,13 +17,15 @@ import { selectAchievementStatuses } from '@/store/selectors';
 
 import { AchievementDetails } from './achievement-details';
 
+const MAX_COLUMN_COUNT = 6;
 const MEDAL_SIZE = 80;
 const MIN_CELL_WIDTH = MEDAL_SIZE + SPACING.sm;
 
 function useColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.sm;
-  return Math.floor(gridWidth / (MIN_CELL_WIDTH * clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE)));
+  const cellWidth = MIN_CELL_WIDTH * clamp(fontScale, 1, MAX_CONTROL_FONT_SCALE);
+  return Math.min(Math.floor(gridWidth / cellWidth), MAX_COLUMN_COUNT);
 }
 
 export function AchievementGrid(): ReactNode {

@@ -43,7 +43,7 @@ export function ProfileScreen(): ReactNode {
           <StatTile
             icon="apple"
             value={completedCount}
-            caption={completedCount === 1 ? 'lesson done' : 'lessons done'}
+            caption={completedCount === 1 ? 'lesson' : 'lessons'}
           />
         </Row>
         <WeekChart />

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -13,6 +13,8 @@ import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+const SCENE_HEIGHT = 138;
+const COMPACT_SCENE_HEIGHT = 80;
 const STACK_LAYER_HEIGHT = 7;
 const MAX_STACK_LAYER_COUNT = 2;
 
@@ -38,8 +40,9 @@ export function CardFace({
   children,
 }: CardFaceProps): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const isShortWindow = useIsShortWindow();
-  const [availableHeight, measureFace] = useLayoutSize('height', isShortWindow ? 0 : Infinity);
+  const [availableHeight, measureFace] = useLayoutSize('height', Infinity);
   const [contentHeight, measureContent] = useLayoutSize('height', 0);
   const animatedAngle = useAnimatedNumber(angle, initialAngle);
   const visibilityStyle = useAnimatedStyle(() => ({
@@ -51,7 +54,7 @@ export function CardFace({
 
   const isFacingAway = angle !== 0;
   const layerCount = Math.min(followingCount, MAX_STACK_LAYER_COUNT);
-  const sceneHeight = isShortWindow ? 110 : 138;
+  const sceneHeight = isShortWindow ? COMPACT_SCENE_HEIGHT : SCENE_HEIGHT;
   const frameHeight = 3 * OUTLINE_WIDTH + layerCount * STACK_LAYER_HEIGHT;
   const hasScene = sceneHeight + contentHeight + frameHeight <= availableHeight;
 
@@ -64,20 +67,25 @@ export function CardFace({
       <Animated.View style={[styles.shrinkable, rotationStyle]}>
         <Card isFlush style={styles.shrinkable}>
           <ScrollView
+            ref={scrollRef}
             tabIndex={isFacingAway ? -1 : 0}
             alwaysBounceVertical={false}
             persistentScrollbar
+            onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
           >
             {/* Screen readers read the question and use the "Show answer" button. */}
             <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
               {hasScene && (
-                <View style={styles.scene}>
+                <View style={[styles.scene, isShortWindow && styles.compactScene]}>
                   <CourseScene courseId={courseId} height={sceneHeight}>
-                    <Mascot pose={pose} size={96} />
+                    <Mascot pose={pose} size={isShortWindow ? 48 : 96} />
                   </CourseScene>
                 </View>
               )}
-              <Column style={styles.content} onLayout={measureContent}>
+              <Column
+                style={[styles.content, isShortWindow && styles.compactContent]}
+                onLayout={measureContent}
+              >
                 {children}
               </Column>
             </Pressable>
@@ -95,7 +103,9 @@ const useStyles = createThemedStyles((colors) => ({
   face: { position: 'absolute', inset: 0, justifyContent: 'center' },
   shrinkable: { flexShrink: 1 },
   scene: { borderBottomWidth: OUTLINE_WIDTH, borderColor: colors.outline },
+  compactScene: { justifyContent: 'flex-end', height: COMPACT_SCENE_HEIGHT, overflow: 'hidden' },
   content: { padding: SPACING.lg },
+  compactContent: { gap: SPACING.sm, padding: SPACING.md },
   stackLayer: {
     height: STACK_LAYER_HEIGHT,
     borderWidth: OUTLINE_WIDTH,

@@ -12,7 +12,7 @@ import { answerRevealed } from '@/store/slices/review-session';
 import { gradeCard } from '@/store/thunks/review';
 
 import { Flashcard } from './flashcard';
-import { GRADE_BUTTON_HEIGHT, GradeButtons } from './grade-buttons';
+import { GradeButtons } from './grade-buttons';
 import { UndoRow } from './undo-row';
 
 interface CardReviewProps {
@@ -51,13 +51,7 @@ export function CardReview({ cardId, gradedCount, remainingCount }: CardReviewPr
           <GradeButtons onGrade={(grade) => dispatch(gradeCard(cardId, grade))} />
         ) : (
           <UndoRow>
-            <Button
-              isFlexible
-              label="Show answer"
-              tone="primary"
-              style={styles.revealButton}
-              onPress={revealAnswer}
-            />
+            <Button isFlexible label="Show answer" tone="primary" onPress={revealAnswer} />
           </UndoRow>
         )}
       </DoubleTapGuard>
@@ -71,5 +65,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  revealButton: { minHeight: GRADE_BUTTON_HEIGHT },
 });

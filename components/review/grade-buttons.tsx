@@ -7,8 +7,6 @@ import { Row } from '@/components/ui/layout';
 import type { ReviewGrade } from '@/domain/review/scheduling';
 import { playSelectionHaptic } from '@/services/haptics';
 
-export const GRADE_BUTTON_HEIGHT = 64;
-
 const GRADE_OPTIONS = [
   { grade: 'again', title: 'Again', caption: 'Forgot', tone: 'danger' },
   { grade: 'hard', title: 'Hard', caption: 'Struggled', tone: 'reward' },
@@ -51,6 +49,6 @@ export function GradeButtons({ onGrade }: { onGrade: (grade: ReviewGrade) => voi
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
+  button: { flex: 1, minHeight: 64 },
   face: { flexDirection: 'column' },
 });

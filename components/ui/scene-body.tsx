@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HEADER_RULE_WIDTH, SPACING } from '@/constants/theme';
+import { HEADER_RULE_WIDTH, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -14,6 +14,9 @@ import { Mascot, type MascotPose } from './mascot';
 import { ScreenBody } from './screen';
 import { SkyDecorations } from './sky-decorations';
 
+/** The banner's least height, as a multiple of the mascot's size, leaves room for its hop. */
+const MIN_HEIGHT_RATIO = 1.17;
+
 interface SceneBodyProps {
   courseId: string;
   /** `happy` adds confetti. */
@@ -24,6 +27,11 @@ interface SceneBodyProps {
   skyContent?: ReactNode;
   hasHeader?: boolean;
   children: ReactNode;
+}
+
+function getMascotSize(windowWidth: number, isShortWindow: boolean): 96 | 144 | 192 {
+  if (isShortWindow) return 96;
+  return windowWidth > MAX_CONTENT_WIDTH ? 192 : 144;
 }
 
 /** A screen body that opens with the mascot in a course's scene, whose sky takes the free height. */
@@ -40,12 +48,15 @@ export function SceneBody({
   const isShortWindow = useIsShortWindow();
   const { width } = useWindowDimensions();
   const { skyColor } = useCourseAppearance(courseId);
-  const mascotSize = isShortWindow ? 96 : 144;
+  const mascotSize = getMascotSize(width, isShortWindow);
   // A scene that is cropped at the top would not continue into `skyColor`.
   const sceneHeight = Math.max(isShortWindow ? 126 : 210, width / SCENE_ASPECT_RATIO);
   const banner = (
     <View
-      style={[styles.banner, { minHeight: mascotSize + SPACING.lg, backgroundColor: skyColor }]}
+      style={[
+        styles.banner,
+        { minHeight: Math.round(mascotSize * MIN_HEIGHT_RATIO), backgroundColor: skyColor },
+      ]}
     >
       <View style={styles.scene}>
         <SkyDecorations />

@@ -5,7 +5,7 @@ test('Lesson complete lists the XP, the new cards and the achievement', async ({
   await app.finishFirstLesson();
   await expect(app.getGroup('+40 XP earned')).toBeVisible();
   await expect(app.getGroup('3 new cards')).toBeVisible();
-  await expect(app.getText('First lesson · +10 XP')).toBeVisible();
+  await expect(app.getText('First lesson')).toBeVisible();
   await app.expectTotalXp(50);
 });
 

@@ -77,7 +77,7 @@ test.describe('at 320x568', () => {
     await app.setFault('storage');
     await app.gradeCards('Good');
     await expect(app.getButton('Retry')).toBeVisible();
-    await expect(app.getText('Think of your answer, then tap')).toBeInViewport({ ratio: 1 });
+    await expect(app.getText(/^How do you swap the values/)).toBeInViewport({ ratio: 1 });
   });
 
   test('a long answer leaves the grades in view', async ({ app }) => {
