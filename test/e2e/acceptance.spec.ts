@@ -101,6 +101,7 @@ test('acceptance 9: XP after a missed day resets a streak of 3 to 1', async ({ a
   await app.open();
   await app.finishFirstLesson();
   await app.press('Continue', 'Back');
+  await app.dismissCelebrations();
 
   async function earnXpAfterDays(dayCount) {
     await page.clock.fastForward(dayCount * DAY_MS);

@@ -6,6 +6,7 @@ import { CONSOLE_STATES } from './console-states';
 import { FAILURE_STATES } from './failure-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
+import { REWARD_STATES } from './reward-states';
 import { navigateFromTab, type ScreenState } from './screen-state';
 
 async function reviewAllCards(app) {
@@ -82,6 +83,7 @@ export const SCREEN_STATES = {
   ...PLAYGROUND_STATES,
   ...CONSOLE_STATES,
   ...REVIEW_STATES,
+  ...REWARD_STATES,
 };
 
 export async function openScreenState(

@@ -96,6 +96,13 @@ export class AppDriver {
     await expect(this.page.locator('[aria-modal]')).toHaveCount(0);
   }
 
+  /** From now on, closes each full-screen celebration that would block an action. */
+  async dismissCelebrations() {
+    await this.page.addLocatorHandler(this.getButton('Keep going'), (button) => button.click(), {
+      noWaitAfter: true,
+    });
+  }
+
   async openTab(name) {
     await this.page.getByRole('tab', { name }).click();
   }

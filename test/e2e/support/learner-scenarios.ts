@@ -2,8 +2,8 @@
 import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
 import { getCourseLessons } from '@/domain/curriculum';
 import { addCalendarDays } from '@/domain/dates';
-import { recordAward } from '@/domain/rewards/activity';
 import { createReviewCard } from '@/domain/review/scheduling';
+import { recordAward } from '@/domain/rewards/activity';
 import { curriculum } from '@/services/curriculum';
 import { MemoryStorage } from '@/test/support/memory-storage';
 
