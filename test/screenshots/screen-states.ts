@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from '@/test/e2e/support/app-driver';
 
 import { CONSOLE_STATES } from './console-states';
+import { COURSE_STATES } from './course-states';
 import { FAILURE_STATES } from './failure-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
@@ -32,12 +33,6 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
       await app.page.getByRole('switch').click();
     },
   },
-  'home-new': { query: 'learner=onboarded' },
-  home: {},
-  'home-finished': { query: 'learner=finished' },
-  courses: { performActions: navigateFromTab('Courses') },
-  'course-detail': { performActions: navigateFromTab('Courses', /^Data Structures/) },
-  'course-detail-unstarted': { performActions: navigateFromTab('Courses', /^Object-Oriented/) },
   'search-empty': { performActions: (app) => app.press('Search') },
   'search-results': { performActions: (app) => app.search('dict'), expectedText: /^Lesson · / },
   'search-no-results': {
@@ -78,6 +73,7 @@ const REVIEW_STATES: Record<string, ScreenState> = {
 /** Every screen and state, for screenshots and the accessibility audit. */
 export const SCREEN_STATES = {
   ...NAVIGATION_STATES,
+  ...COURSE_STATES,
   ...FAILURE_STATES,
   ...LESSON_STATES,
   ...PLAYGROUND_STATES,
