@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/layout';
 import { PreformattedText } from '@/components/ui/preformatted-text';
 import { CARD_PADDING } from '@/constants/theme';
+import { getConsoleText } from '@/domain/console/terminal';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 interface OutputPanelProps {
@@ -26,7 +27,11 @@ export function OutputPanel({
           Output
         </AppText>
       )}
-      {text ? <PreformattedText color="consoleText">{text.trimEnd()}</PreformattedText> : null}
+      {text ? (
+        <PreformattedText color="consoleText">
+          {getConsoleText([{ stream: 'stdout', text }]).trimEnd()}
+        </PreformattedText>
+      ) : null}
       {errorText ? (
         <AppText variant="codeSmall" color="consoleError">
           {errorText.trimEnd()}

@@ -8,6 +8,19 @@ test.describe('in the Playground', () => {
     await expect(app.getOutputLine('Starting in 1')).toBeVisible();
   });
 
+  test('os.system("clear") clears the console', async ({ app }) => {
+    await app.runCode('import os\nprint("old")\nos.system("clear")\nprint("new")');
+    await expect(app.getOutputLine('new')).toBeVisible();
+    await expect(app.getOutput()).not.toContainText('old');
+  });
+
+  test('getpass() hides the answer and does not echo it', async ({ app, page }) => {
+    await app.runCode('from getpass import getpass\nprint(len(getpass("PIN: ")), "digits")');
+    await expect(page.getByLabel('Your answer')).toHaveAttribute('type', 'password');
+    await app.submitInput('2580');
+    await expect(app.getOutput()).toContainText(/PIN:\s*4 digits/);
+  });
+
   test('a long file scrolls to its last line', async ({ app, page }) => {
     await app.runCode('print(*range(2000), "end", sep="\\n", file=open("log.txt", "w"))');
     await app.press('Open log.txt');

@@ -68,6 +68,16 @@ export const CONSOLE_STATES: Record<string, ScreenState> = {
     performActions: stepThrough('# To do'),
     expectedText: 'Nothing to step through yet',
   },
+  'step-through-time-limit': {
+    query: 'learner=mid-course&runTimeoutMs=500',
+    performActions: stepThrough('import time\nprint("Waiting")\ntime.sleep(60)', 2),
+    expectedText: 'Stopped: time limit',
+  },
+  'step-through-python-failed': {
+    query: 'learner=onboarded&fault=python',
+    performActions: stepThrough('print(1)'),
+    expectedText: 'Nothing was recorded',
+  },
   'step-through-recording': {
     performActions: stepThrough('import time\ntime.sleep(60)'),
     expectedText: 'Recording…',

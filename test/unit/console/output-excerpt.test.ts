@@ -8,6 +8,14 @@ it('shows a marked line break as ↵', () => {
   });
 });
 
+it('spells out control characters', () => {
+  expect(createOutputExcerpt({ text: '\r\x1b[1m\b', range: [1, 2] })).toEqual({
+    before: '\\r',
+    marked: '\\x1b',
+    after: '[1m\\b',
+  });
+});
+
 it('keeps 400 characters on each side of the mark', () => {
   expect(createOutputExcerpt({ text: 'x'.repeat(2_000), range: [1_000, 1_001] })).toEqual({
     before: `…${'x'.repeat(400)}`,
