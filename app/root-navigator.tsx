@@ -13,6 +13,10 @@ import { LessonCompleteScreen } from '@/components/lesson-complete/lesson-comple
 import { TabBar } from '@/components/navigation/tab-bar';
 import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
 import { PlaygroundScreen, TryItScreen } from '@/components/playground/playground-screen';
+import { DrillScreen } from '@/components/practice/drill-screen';
+import { MistakeSessionScreen, MistakesScreen } from '@/components/practice/mistakes-screen';
+import { PlacementScreen } from '@/components/practice/placement-screen';
+import { SkillsScreen } from '@/components/practice/skills-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
 import { ReviewScreen } from '@/components/review/review-screen';
 import { SearchScreen } from '@/components/search/search-screen';
@@ -90,6 +94,11 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
               component={StepThroughScreen}
               options={{ gestureEnabled: false }}
             />
+            <Stack.Screen name="Drill" component={DrillScreen} />
+            <Stack.Screen name="Mistakes" component={MistakesScreen} />
+            <Stack.Screen name="MistakeSession" component={MistakeSessionScreen} />
+            <Stack.Screen name="Skills" component={SkillsScreen} />
+            <Stack.Screen name="Placement" component={PlacementScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

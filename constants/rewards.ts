@@ -10,6 +10,9 @@ export const REPLAY_XP_FACTOR = 0.2;
 export const REVIEW_XP = 1;
 export const MAX_DAILY_REVIEW_XP = 30;
 
+export const PRACTICE_XP = 1;
+export const MAX_DAILY_PRACTICE_XP = 30;
+
 export const ACHIEVEMENT_XP = { easy: 10, medium: 25, hard: 50 };
 
 /** Level n needs LEVEL_XP_FACTOR · n · (n − 1) total XP. */

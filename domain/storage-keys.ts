@@ -9,6 +9,8 @@ export const COLLECTION_NAMES = [
   'snippets',
   'progress',
   'cards',
+  'answers',
+  'practice',
   'drafts',
   'settings',
   'stats',
@@ -20,6 +22,8 @@ export const PROGRESS_COLLECTION_NAMES: CollectionName[] = [
   'activity',
   'progress',
   'cards',
+  'answers',
+  'practice',
   'stats',
 ];
 

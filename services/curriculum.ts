@@ -5,6 +5,7 @@ import type {
   CurriculumOutline,
   ExampleProgram,
   LessonContent,
+  QuizStep,
   SearchDocument,
 } from '@/types/content';
 
@@ -35,4 +36,9 @@ export function loadSearchDocuments(): SearchDocument[] {
 /** Grouped by theme, shortest program first. */
 export function loadExamplePrograms(): ExampleProgram[] {
   return require('@/generated/content/examples.json');
+}
+
+/** In curriculum order. */
+export function loadDrillItems(): QuizStep[] {
+  return require('@/generated/content/drills.json');
 }

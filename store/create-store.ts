@@ -11,11 +11,13 @@ import {
 import type { CurriculumOutline, LessonContent } from '@/types/content';
 
 import { reduceActivity, reduceUnreadableActivity } from './slices/activity';
+import { answersSlice } from './slices/answers';
 import { cardsSlice } from './slices/cards';
 import { celebrationsSlice } from './slices/celebrations';
 import { clockSlice } from './slices/clock';
 import { deviceStatusSlice } from './slices/device-status';
 import { draftsSlice } from './slices/drafts';
+import { practiceSlice } from './slices/practice';
 import { progressSlice } from './slices/progress';
 import { reduceReviewSession } from './slices/review-session';
 import { settingsSlice } from './slices/settings';
@@ -25,6 +27,8 @@ const rootReducer = combineSlices(
   settingsSlice,
   progressSlice,
   cardsSlice,
+  answersSlice,
+  practiceSlice,
   snippetsSlice,
   draftsSlice,
   clockSlice,

@@ -24,7 +24,7 @@ import type {
 import type { AppState } from './create-store';
 
 // The default weakMapMemoize would retain one result for every timestamp that the clock has held.
-const createSelector = createSelectorCreator(lruMemoize);
+export const createSelector = createSelectorCreator(lruMemoize);
 
 const UNSTARTED_LESSON = createLessonProgress();
 
@@ -57,7 +57,7 @@ export const selectLessonToContinue = createSelector([selectProgressOverview], (
   findLessonToContinue(curriculum, progress),
 );
 
-const selectToday = createSelector([selectNow], toLocalDate);
+export const selectToday = createSelector([selectNow], toLocalDate);
 
 export const selectTodayActivity = createSelector([selectActivity, selectToday], getActivityDay);
 

@@ -1,15 +1,10 @@
-import type { ExerciseStep, MarkdownBlock } from './content';
+import type { ChallengeOutline, ExerciseStep, MarkdownBlock } from './content';
 
-export type ChallengeTrack = 'everyday' | 'work' | 'interview';
-export type ChallengeDifficulty = 'easy' | 'medium' | 'hard';
+export type ChallengeTrack = ChallengeOutline['track'];
 
-/** An exercise outside the courses. Its `id` is its file's name, with no lesson prefix. */
-export interface Challenge extends ExerciseStep {
-  track: ChallengeTrack;
+/** An exercise outside the courses. */
+export interface Challenge extends ChallengeOutline, ExerciseStep {
   topic: string;
-  difficulty: ChallengeDifficulty;
-  /** The lessons that it relies on, in curriculum order. */
-  lessonIds: string[];
   /** Shown once the challenge is solved. */
   discussion: Record<'approach' | 'cost' | 'alternative', MarkdownBlock[]>;
 }

@@ -176,13 +176,22 @@ export interface Course {
   moduleIds: string[];
 }
 
+export interface ChallengeOutline {
+  /** Its file's name, with no lesson prefix. */
+  id: string;
+  track: 'everyday' | 'work' | 'interview';
+  difficulty: 'easy' | 'medium' | 'hard';
+  /** The lessons that it relies on, in curriculum order. */
+  lessonIds: string[];
+}
+
 /** generated/content/outline.json. Every array is in curriculum order. */
 export interface CurriculumOutline {
   contentVersion: string;
   courses: Course[];
   modules: CourseModule[];
   lessons: Lesson[];
-  challengeIds: string[];
+  challenges: ChallengeOutline[];
 }
 
 export interface ExampleProgram {

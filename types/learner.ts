@@ -15,6 +15,8 @@ export interface Settings {
   hasUnseenReminderFailure: boolean;
   fontSize: number;
   onboarded: boolean;
+  /** The result of the placement quiz. */
+  recommendedCourseId: string | null;
   /** Storage keys of corrupt values that the learner has been told about. */
   acknowledgedDamagedKeys: string[];
 }
@@ -33,6 +35,20 @@ export interface StepAttempt {
   isUsingReference: boolean;
   /** In a project, the code of the version that is not in the editor. */
   inactiveCode: string | null;
+}
+
+/** An exercise outside a lesson attempt: a challenge, or a lesson's exercise that is a mistake. */
+export interface PracticeAttempt extends StepAttempt {
+  passedCode: string | null;
+}
+
+/** The latest first try at a quiz, a drill item or a lesson's exercise. */
+export interface AnswerRecord {
+  isCorrect: boolean;
+  answeredAt: Timestamp;
+  date: LocalDate;
+  /** Above zero while the item is a mistake: the correct answers that it still needs. */
+  pendingCorrectionCount: number;
 }
 
 export type LessonState = 'locked' | 'available' | 'in_progress' | 'completed';
@@ -119,6 +135,10 @@ export interface LearnerData {
   /** Keyed by lesson id. */
   progress: Record<string, LessonProgress>;
   cards: Record<string, ReviewCard>;
+  /** Keyed by lesson id, then by step or drill item id. */
+  answers: Record<string, Record<string, AnswerRecord>>;
+  /** Keyed by challenge id or step id. */
+  practice: Record<string, PracticeAttempt>;
   activity: Activity;
   snippets: Record<string, Snippet>;
   /** The Playground tab's draft, and one per edited "Try it" example, keyed by its step id. */

@@ -34,6 +34,12 @@ export type StackParams = {
   Celebration: { milestones: MajorMilestone[] };
   TryIt: { stepId: string; program: Program };
   StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
+  /** Without `moduleId` it draws from every completed lesson. */
+  Drill: { moduleId?: string } | undefined;
+  Mistakes: undefined;
+  MistakeSession: { itemIds: string[] };
+  Skills: undefined;
+  Placement: undefined;
   Search: undefined;
   Settings: undefined;
   Privacy: undefined;

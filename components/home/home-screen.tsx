@@ -7,6 +7,8 @@ import { ContinueCard } from './continue-card';
 import { DailyGoalCard, DueCardsCard } from './daily-cards';
 import { HomeBanner } from './home-banner';
 import { LevelCard } from './level-card';
+import { PlacementCard } from './placement-card';
+import { PracticeTiles } from './practice-tiles';
 
 export function HomeScreen(): ReactNode {
   return (
@@ -17,6 +19,8 @@ export function HomeScreen(): ReactNode {
           <DailyGoalCard />
           <DueCardsCard />
         </TileRow>
+        <PlacementCard />
+        <PracticeTiles />
         <LevelCard />
       </ScreenBody>
     </Screen>

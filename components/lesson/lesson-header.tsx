@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
-import { HeaderBar } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress-bar';
+import { StepHeader } from '@/components/step/step-header';
 import { countFinishedSteps } from '@/domain/progress/lesson-progress';
 import type { Lesson } from '@/types/content';
 import type { LessonProgress } from '@/types/learner';
@@ -15,20 +12,13 @@ interface LessonHeaderProps {
 }
 
 export function LessonHeader({ lesson, progress, stepIndex }: LessonHeaderProps): ReactNode {
-  const stepCount = lesson.steps.length;
-  const stepNumber = stepIndex + 1;
   return (
-    <HeaderBar>
-      <CloseButton label="Close lesson" />
-      <Column isFlexible>
-        <ProgressBar
-          label={`Step ${stepNumber} of ${stepCount}`}
-          initialFraction={countFinishedSteps(lesson, progress, stepIndex - 1) / stepCount}
-          fraction={countFinishedSteps(lesson, progress, stepIndex) / stepCount}
-          valueText={`${stepNumber}/${stepCount}`}
-        />
-      </Column>
-      <SearchButton />
-    </HeaderBar>
+    <StepHeader
+      closeLabel="Close lesson"
+      stepIndex={stepIndex}
+      stepCount={lesson.steps.length}
+      finishedCount={countFinishedSteps(lesson, progress, stepIndex)}
+      previousFinishedCount={countFinishedSteps(lesson, progress, stepIndex - 1)}
+    />
   );
 }

@@ -30,11 +30,20 @@ interface QuizViewProps {
   /** The XP that the correct answer earned. */
   xp: number;
   host: StepHost;
+  /** Offers Skip, and no retry after an incorrect answer. */
+  isSingleTry?: boolean;
   onAnswer: (isCorrect: boolean) => void;
 }
 
 /** Give it `step.id` as its key, because it holds the selection and the order of the tiles. */
-export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): ReactNode {
+export function QuizView({
+  step,
+  attempt,
+  xp,
+  host,
+  isSingleTry = false,
+  onAnswer,
+}: QuizViewProps): ReactNode {
   const answerRef = useRef<View>(null);
   const [quiz] = useState(() => shuffleTiles(step));
   const [selection, setSelection] = useState<QuizSelection>(
@@ -58,6 +67,7 @@ export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): 
     onAnswer(grade === 'correct');
   }
 
+  const isFinished = state === 'correct' || (state === 'incorrect' && isSingleTry);
   const changeSelection = isGradedOnTap ? submitSelection : editSelection;
   return (
     <>
@@ -70,43 +80,47 @@ export function QuizView({ step, attempt, xp, host, onAnswer }: QuizViewProps): 
             selection={selection}
             state={state}
             answerRef={state === 'selected' ? undefined : answerRef}
-            onChange={state === 'correct' ? undefined : changeSelection}
+            onChange={isFinished ? undefined : changeSelection}
           />
         </StepContent>
       </QuizBody>
-      {state === 'correct' && (
+      {state !== 'selected' && (
         <FeedbackFooter
-          isCorrect
-          title="Correct!"
+          key={state}
+          isCorrect={state === 'correct'}
+          title={state === 'correct' ? 'Correct!' : 'Not quite'}
           explanation={explainSelection(quiz, selection)}
-          earnedXp={xp}
+          earnedXp={state === 'correct' ? xp : 0}
         >
-          <PreviousStepButton host={host} />
-          <ContinueButton host={host} tone="success" />
-        </FeedbackFooter>
-      )}
-      {state === 'incorrect' && (
-        <FeedbackFooter
-          isCorrect={false}
-          title="Not quite"
-          explanation={explainSelection(quiz, selection)}
-        >
-          {/* Tiles have too many arrangements to find the answer by elimination. */}
-          {'tiles' in quiz && (
-            <Button label="Show answer" onPress={() => editSelection(getCorrectSelection(quiz))} />
+          {isFinished ? (
+            <>
+              <PreviousStepButton host={host} />
+              <ContinueButton host={host} tone={state === 'correct' ? 'success' : 'danger'} />
+            </>
+          ) : (
+            <>
+              {/* Tiles have too many arrangements to find the answer by elimination. */}
+              {'tiles' in quiz && (
+                <Button
+                  label="Show answer"
+                  onPress={() => editSelection(getCorrectSelection(quiz))}
+                />
+              )}
+              <Button
+                label="Try again"
+                tone="danger"
+                isFlexible
+                onPress={() => editSelection(getRetrySelection(quiz, selection))}
+              />
+            </>
           )}
-          <Button
-            label="Try again"
-            tone="danger"
-            isFlexible
-            onPress={() => editSelection(getRetrySelection(quiz, selection))}
-          />
         </FeedbackFooter>
       )}
       {state === 'selected' && (
         <Footer>
           <Row gap="sm">
             <PreviousStepButton host={host} />
+            {isSingleTry && <Button label="Skip" onPress={host.onContinue} />}
             <Button
               label={isGradedOnTap ? host.continueLabel : 'Check'}
               tone="primary"

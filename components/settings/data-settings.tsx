@@ -20,7 +20,7 @@ const DATA_ACTIONS = [
     title: 'Reset progress',
     icon: 'refresh',
     message:
-      'This clears your lessons, exercise code, flashcards, XP, streak and achievements. Your snippets and settings stay. It can’t be undone.',
+      'This clears your lessons, exercise code, flashcards, practice, XP, streak and achievements. Your snippets and settings stay. It can’t be undone.',
     confirmLabel: 'Reset',
     createAction: progressReset,
   },

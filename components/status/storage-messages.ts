@@ -24,6 +24,8 @@ const COLLECTION_DESCRIBERS: Record<CollectionName, ((recordCount: number) => st
   snippets: (recordCount) => formatCount(recordCount, 'snippet'),
   progress: (recordCount) => `your answers in ${formatCount(recordCount, 'lesson')}`,
   cards: (recordCount) => `the schedule of ${formatCount(recordCount, 'flashcard')}`,
+  answers: () => 'part of your practice history',
+  practice: (recordCount) => `your code for ${formatCount(recordCount, 'practice exercise')}`,
   drafts: (recordCount) => formatCount(recordCount, 'Playground draft'),
   settings: () => 'your settings',
   stats: null,

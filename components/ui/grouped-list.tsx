@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { PixelIconName } from '@/constants/pixel-icons';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 
 import { GroupSegment } from './list-group';
@@ -11,6 +12,7 @@ import { SectionHeader } from './section-header';
 export interface ListSection<Item> {
   title: string;
   detail?: string;
+  icon?: PixelIconName;
   items: Item[];
 }
 
@@ -21,6 +23,8 @@ type ListEntry<Item> =
 interface GroupedListProps<Item> {
   sections: ListSection<Item>[];
   renderItem: (item: Item) => ReactNode;
+  /** Scrolls with the list, above the first section. */
+  header?: ReactNode;
 }
 
 function flattenSection<Item extends { id: string }>(
@@ -40,6 +44,7 @@ function flattenSection<Item extends { id: string }>(
 export function GroupedList<Item extends { id: string }>({
   sections,
   renderItem,
+  header,
 }: GroupedListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -47,6 +52,9 @@ export function GroupedList<Item extends { id: string }>({
       data={sections.flatMap(flattenSection)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
+      ListHeaderComponent={
+        header ? <View style={[styles.entry, styles.listHeader]}>{header}</View> : null
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -54,7 +62,11 @@ export function GroupedList<Item extends { id: string }>({
       renderItem={({ item: entry }) =>
         entry.type === 'header' ? (
           <View style={[styles.entry, styles.header]}>
-            <SectionHeader title={entry.section.title} detail={entry.section.detail} />
+            <SectionHeader
+              title={entry.section.title}
+              detail={entry.section.detail}
+              icon={entry.section.icon}
+            />
           </View>
         ) : (
           <View style={styles.entry}>
@@ -70,5 +82,6 @@ export function GroupedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   entry: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg },
+  listHeader: { gap: SPACING.md, paddingTop: SPACING.lg },
   header: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 
@@ -14,11 +15,11 @@ import { createLessonProgress } from './lesson-progress';
 
 const RECOVERED_SNIPPET_TITLE = 'Recovered code';
 
-/** Every id that can key a progress record, an attempt or a draft. */
-function collectContentIds({ lessons, challengeIds }: CurriculumOutline): Set<string> {
+/** Every id that can key a progress record, an attempt, an answer or a draft. */
+function collectContentIds({ lessons, challenges }: CurriculumOutline): Set<string> {
   return new Set([
     PLAYGROUND_DRAFT_ID,
-    ...challengeIds,
+    ...challenges.map(({ id }) => id),
     ...lessons.flatMap(({ id, steps, drillItemIds }) => [
       id,
       ...steps.map((step) => step.id),
@@ -63,6 +64,10 @@ function listOrphanedPrograms(data: LearnerData, keptData: LearnerData): Program
       programs.push({ title, code });
     }
   }
+  for (const [exerciseId, { code, passedCode }] of Object.entries(data.practice)) {
+    if (keptData.practice[exerciseId]) continue;
+    for (const text of union(compact([code, passedCode]))) programs.push({ title, code: text });
+  }
   for (const [draftId, draft] of Object.entries(data.drafts)) {
     if (!keptData.drafts[draftId] && hasUnsavedCode(draft)) {
       programs.push({ title, code: draft.code, inputFiles: draft.inputFiles });
@@ -98,7 +103,18 @@ export function reconcileWithContent(
     }
   }
 
-  const keptData = { ...data, progress, cards, drafts: pickByIds(data.drafts, contentIds) };
+  const keptData = {
+    ...data,
+    progress,
+    cards,
+    answers: mapValues(pickByIds(data.answers, contentIds), (lessonAnswers) =>
+      Object.keys(lessonAnswers).every((id) => contentIds.has(id))
+        ? lessonAnswers
+        : pickByIds(lessonAnswers, contentIds),
+    ),
+    practice: pickByIds(data.practice, contentIds),
+    drafts: pickByIds(data.drafts, contentIds),
+  };
   const recoveredSnippets = listOrphanedPrograms(data, keptData).map((program) => ({
     ...program,
     id: generateId(),

@@ -4,9 +4,11 @@ import {
   ACHIEVEMENT_XP,
   FIRST_TRY_QUIZ_XP,
   HINT_PENALTY_XP,
+  MAX_DAILY_PRACTICE_XP,
   MAX_DAILY_REVIEW_XP,
   MAX_EXERCISE_XP,
   MIN_EXERCISE_XP,
+  PRACTICE_XP,
   REPLAY_XP_FACTOR,
   RETRIED_QUIZ_XP,
   REVIEW_XP,
@@ -17,6 +19,7 @@ import type { Lesson, Step } from '@/types/content';
 import type {
   ActivityDay,
   LessonProgress,
+  LocalDate,
   ReviewCard,
   StepAttempt,
   XpAward,
@@ -77,6 +80,23 @@ export function createReviewAward(card: ReviewCard, today: ActivityDay): XpAward
     id: `review:${card.cardId}:${card.reviewCount}`,
     amount: hasReachedReviewXpCap(today) ? 0 : REVIEW_XP,
     source: 'review',
+  };
+}
+
+function sumPracticeXp(day: ActivityDay): number {
+  return sumBy(day.events, ({ id, amount }) => (id.startsWith('practice:') ? amount : 0));
+}
+
+/** What the next drill item or mistake earns when its first try is correct. */
+export function calculatePracticeXp(today: ActivityDay): number {
+  return sumPracticeXp(today) < MAX_DAILY_PRACTICE_XP ? PRACTICE_XP : 0;
+}
+
+export function createPracticeAward(date: LocalDate, day: ActivityDay): XpAward {
+  return {
+    id: `practice:${date}:${sumPracticeXp(day)}`,
+    amount: calculatePracticeXp(day),
+    source: 'quiz',
   };
 }
 

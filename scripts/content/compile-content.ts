@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
 import type { Challenge } from '@/types/challenge';
 import type {
@@ -62,7 +63,9 @@ function createOutline(source: ContentSource): Omit<CurriculumOutline, 'contentV
         createLessonOutline(source, lesson, index),
       ),
     ),
-    challengeIds: source.challenges.map(({ id }) => id),
+    challenges: source.challenges.map((challenge) =>
+      pick(compileChallenge(challenge, source.lessons), 'id', 'track', 'difficulty', 'lessonIds'),
+    ),
   };
 }
 

@@ -10,9 +10,11 @@ import { DEFAULT_SETTINGS } from '@/store/slices/settings';
 import type {
   Activity,
   ActivityMonth,
+  AnswerRecord,
   Draft,
   LearnerData,
   LessonProgress,
+  PracticeAttempt,
   ReviewCard,
   Settings,
   Snippet,
@@ -26,6 +28,8 @@ export interface RecordTypes {
   cards: ReviewCard;
   activity: ActivityMonth;
   progress: LessonProgress;
+  answers: Record<string, AnswerRecord>;
+  practice: PracticeAttempt;
   snippets: Snippet;
   drafts: Draft;
   settings: Settings;
@@ -41,6 +45,8 @@ export function createEmptyCollections(): Collections {
     cards: {},
     activity: {},
     progress: {},
+    answers: {},
+    practice: {},
     snippets: {},
     drafts: {},
     settings: {},
@@ -66,6 +72,8 @@ export function toCollections(
     cards,
     activity,
     progress,
+    answers,
+    practice,
     snippets,
     drafts,
     settings,
@@ -77,6 +85,8 @@ export function toCollections(
     cards,
     activity,
     progress,
+    answers,
+    practice,
     snippets,
     drafts,
     settings: settings === DEFAULT_SETTINGS ? {} : { [SINGLETON_ID]: settings },

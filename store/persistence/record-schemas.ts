@@ -107,6 +107,16 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
       passedCode: progress.passedCode ?? inferPassedCode(progress.attempts),
     })),
   ),
+  answers: z.record(
+    z.string(),
+    z.object({
+      isCorrect: z.boolean(),
+      answeredAt: timestamp,
+      date: localDate,
+      pendingCorrectionCount: count,
+    }),
+  ),
+  practice: z.extend(stepAttempt, { passedCode: z.nullable(z.string()) }),
   snippets: z.object({
     ...programShape,
     id: z.string(),
@@ -126,6 +136,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     hasUnseenReminderFailure: z._default(z.boolean(), false),
     fontSize: z.int().check(z.gte(MIN_CODE_FONT_SIZE), z.lte(MAX_CODE_FONT_SIZE)),
     onboarded: z.boolean(),
+    recommendedCourseId: z._default(z.nullable(z.string()), null),
     acknowledgedDamagedKeys: z.array(z.string()),
   }),
   stats: z.object({

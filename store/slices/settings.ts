@@ -14,6 +14,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hasUnseenReminderFailure: false,
   fontSize: DEFAULT_CODE_FONT_SIZE,
   onboarded: false,
+  recommendedCourseId: null,
   acknowledgedDamagedKeys: [],
 };
 
@@ -35,6 +36,7 @@ export const settingsSlice = createSlice({
       })
       .addCase(progressReset, (settings) => {
         remove(settings.acknowledgedDamagedKeys, isProgressKey);
+        settings.recommendedCourseId = null;
       })
       .addCase(allDataDeleted, () => DEFAULT_SETTINGS);
   },

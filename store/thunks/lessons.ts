@@ -1,5 +1,10 @@
 import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
-import { calculateFirstTryShare, findUnfinishedStepId } from '@/domain/progress/lesson-progress';
+import { getFirstTryResult } from '@/domain/practice/answers';
+import {
+  calculateFirstTryShare,
+  findUnfinishedStepId,
+  getAttempt,
+} from '@/domain/progress/lesson-progress';
 import {
   calculateLessonAttemptXp,
   createLessonAward,
@@ -8,6 +13,7 @@ import {
 import type { AppThunk } from '@/store/create-store';
 import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
+import { firstTryAnswered } from '@/store/slices/answers';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { stepAnswered, stepOpened } from '@/store/slices/progress';
 import type { Lesson, Step } from '@/types/content';
@@ -27,6 +33,13 @@ export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean):
     // An answer in a completed lesson that was looked up must not move Home's Continue card.
     if (selectLessonProgress(getState(), lessonId).state !== 'completed') {
       dispatch(openStep(step.id));
+    }
+    const attempt = getAttempt(selectLessonProgress(getState(), lessonId), step.id);
+    const result = getFirstTryResult(step, attempt, isCorrect);
+    if (result !== null) {
+      dispatch(
+        firstTryAnswered({ itemId: step.id, isCorrect: result, now: getCurrentTimestamp() }),
+      );
     }
     dispatch(stepAnswered({ stepId: step.id, isCorrect }));
     if (!isCorrect) return;

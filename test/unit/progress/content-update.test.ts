@@ -23,6 +23,8 @@ const DATA = {
     }),
   },
   cards: { 'a/first-card': { cardId: 'a/first-card', repetitions: 3 }, 'a/removed-card': {} },
+  answers: {},
+  practice: {},
   snippets: {},
   drafts: { playground: DRAFT, 'a/text': DRAFT, 'b/text': DRAFT },
 };
@@ -65,6 +67,8 @@ describe('lessons', () => {
     expect(updateLessons(['b', 'c']).data).toEqual({
       progress: { b: DATA.progress.b },
       cards: {},
+      answers: {},
+      practice: {},
       snippets: {},
       drafts: { playground: DRAFT, 'b/text': DRAFT },
     });

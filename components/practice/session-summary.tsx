@@ -1,0 +1,88 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { Row } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
+import { SceneBody } from '@/components/ui/scene-body';
+import { SectionHeader } from '@/components/ui/section-header';
+import { StatTile } from '@/components/ui/stat-tile';
+import { MAX_DAILY_PRACTICE_XP } from '@/constants/rewards';
+import { extractLessonId, getLesson } from '@/domain/curriculum';
+import { calculatePracticeXp } from '@/domain/rewards/awards';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCurrentCourseId } from '@/hooks/use-current-course-id';
+import { useAppSelector } from '@/hooks/use-store';
+import { curriculum } from '@/services/curriculum';
+import { selectTodayActivity } from '@/store/selectors';
+
+import { ItemRow } from './item-row';
+import type { ItemResult } from './practice-session';
+
+interface SessionSummaryProps {
+  title: string;
+  results: ItemResult[];
+  /** A secondary button, beside Done. */
+  action?: ReactNode;
+}
+
+function describeResults(results: ItemResult[], isXpCapped: boolean): string {
+  if (results.length === 0) return 'What you skipped will be here next time.';
+  if (isXpCapped) return `You’ve earned all ${MAX_DAILY_PRACTICE_XP} of today’s practice XP.`;
+  return results.every(({ isCorrect }) => isCorrect)
+    ? 'All right at the first try.'
+    : 'What you missed comes back tomorrow.';
+}
+
+export function SessionSummary({ title, results, action }: SessionSummaryProps): ReactNode {
+  const navigation = useAppNavigation();
+  const courseId = useCurrentCourseId();
+  const isXpCapped = calculatePracticeXp(useAppSelector(selectTodayActivity)) === 0;
+  const incorrectResults = results.filter(({ isCorrect }) => !isCorrect);
+  const correctCount = results.length - incorrectResults.length;
+  useAnnouncement(title);
+
+  function openLesson(itemId: string): void {
+    const lesson = getLesson(curriculum, extractLessonId(itemId));
+    navigation.navigate('Lesson', { lessonId: lesson.id, stepId: lesson.steps[0]?.id });
+  }
+
+  return (
+    <>
+      <SceneBody
+        courseId={courseId}
+        pose={correctCount > 0 ? 'happy' : 'idle'}
+        title={title}
+        message={describeResults(results, isXpCapped)}
+      >
+        <Row gap="sm">
+          <StatTile
+            icon="target"
+            value={correctCount}
+            suffix={`/${results.length}`}
+            caption="first try"
+          />
+          <StatTile icon="bolt" value={sumBy(results, 'xp')} prefix="+" caption="XP earned" />
+        </Row>
+        {incorrectResults.length > 0 && (
+          <>
+            <SectionHeader title="Lessons worth another look" />
+            <ListGroup>
+              {incorrectResults.map(({ itemId }) => (
+                <ItemRow key={itemId} itemId={itemId} onPress={() => openLesson(itemId)} />
+              ))}
+            </ListGroup>
+          </>
+        )}
+      </SceneBody>
+      <Footer color="background">
+        <Row gap="sm">
+          {action}
+          <Button label="Done" tone="success" isFlexible onPress={navigation.goBack} />
+        </Row>
+      </Footer>
+    </>
+  );
+}
