@@ -8,7 +8,7 @@ export interface CodeInputHandle {
   blur: () => void;
 }
 
-/** A multiline input that neither scrolls nor applies any editing rule of its own. */
+/** A multiline input that applies no editing rule of its own. */
 export interface CodeInputProps {
   ref: Ref<CodeInputHandle>;
   state: EditorState;
@@ -23,4 +23,6 @@ export interface CodeInputProps {
   onChange: (inputState: EditorState) => void;
   onChangeSelection: (selection: TextRange) => void;
   onChangeFocus: (isFocused: boolean) => void;
+  /** Set only while the input is smaller than its text, and so scrolls itself. */
+  onChangeOffset?: (offset: number) => void;
 }

@@ -6,7 +6,7 @@ import { LineBand } from '@/components/code/line-band';
 import { CODE_PADDING, useCodeMetrics } from '@/components/code/use-code-metrics';
 import { getCaretContext, getSourceLines } from '@/domain/editor/caret-context';
 import { moveCaretToInsertionPoint, moveCaretToLine } from '@/domain/editor/caret-moves';
-import { getLineBlockIndex, getLinesNearViewport } from '@/domain/editor/viewport';
+import { getInputSize, getLineBlockIndex, getLinesNearViewport } from '@/domain/editor/viewport';
 import { countColumns } from '@/domain/syntax/columns';
 import { getMaxColumnCount } from '@/domain/syntax/source-lines';
 import { getTextRuns } from '@/domain/syntax/text-runs';
@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { LengthLimitMessage } from './length-limit-message';
 import { RevealingScrollView } from './revealing-scroll-view';
 import type { CodeEditorController } from './use-code-editor';
+import { useMaxInputArea } from './use-max-input-area';
 
 const MIN_LINE_COUNT = 4;
 const CARET_MARGIN_COLUMN_COUNT = 3;
@@ -46,8 +47,11 @@ export function CodeEditor({
   const { CodeInput } = useServices();
   const { lineHeight, characterWidth } = useCodeMetrics();
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [visibleLineCount, setVisibleLineCount] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
   const [blockIndex, setBlockIndex] = useState(0);
+  const [inputOffset, setInputOffset] = useState(0);
+  const maxInputArea = useMaxInputArea();
+  const visibleLineCount = Math.ceil(viewportHeight / lineHeight);
 
   // An input that unmounts sends no blur event.
   useEffect(() => () => setIsFocused(false), [setIsFocused]);
@@ -83,6 +87,22 @@ export function CodeEditor({
     focus();
   }
 
+  function recordOffset(offset: number): void {
+    setBlockIndex(getLineBlockIndex(offset / lineHeight));
+  }
+
+  function recordInputOffset(offset: number): void {
+    setInputOffset(offset);
+    recordOffset(offset);
+  }
+
+  const textSize = {
+    width: Math.max(viewportWidth, contentWidth),
+    height: getHeight(lines.length),
+  };
+  const inputSize = getInputSize(textSize, viewportHeight, maxInputArea);
+  const isInputScrollable = inputSize !== textSize;
+  const inputOffsetStyle = { transform: [{ translateY: isInputScrollable ? -inputOffset : 0 }] };
   const size =
     maxHeight === undefined
       ? styles.filling
@@ -95,10 +115,14 @@ export function CodeEditor({
         axis="y"
         targetStart={lineIndex * lineHeight}
         targetEnd={getHeight(lineIndex + 1)}
-        onChangeViewportSize={(height) => setVisibleLineCount(Math.ceil(height / lineHeight))}
-        onChangeOffset={(offset) => setBlockIndex(getLineBlockIndex(offset / lineHeight))}
+        onChangeViewportSize={setViewportHeight}
+        onChangeOffset={recordOffset}
       >
-        {markedLine && <LineBand line={markedLine} tone="error" />}
+        {markedLine && (
+          <View style={inputOffsetStyle}>
+            <LineBand line={markedLine} tone="error" />
+          </View>
+        )}
         <Pressable
           testID="editor-empty-area"
           accessible={false}
@@ -107,7 +131,9 @@ export function CodeEditor({
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.row}>
-          <Gutter lineCount={lines.length} lineRange={lineRange} />
+          <View testID="editor-gutter" style={inputOffsetStyle}>
+            <Gutter lineCount={lines.length} lineRange={lineRange} />
+          </View>
           <RevealingScrollView
             axis="x"
             targetStart={(revealedColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
@@ -119,13 +145,13 @@ export function CodeEditor({
               state={state}
               revision={revision}
               runs={runs}
-              width={Math.max(viewportWidth, contentWidth)}
-              height={getHeight(lines.length)}
+              {...inputSize}
               accessibilityLabel={accessibilityLabel}
               placeholder={placeholder}
               onChange={(inputState) => dispatch({ type: 'inputChanged', inputState })}
               onChangeSelection={(selection) => dispatch({ type: 'selectionChanged', selection })}
               onChangeFocus={setIsFocused}
+              onChangeOffset={isInputScrollable ? recordInputOffset : undefined}
             />
           </RevealingScrollView>
         </View>

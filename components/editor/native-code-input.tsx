@@ -21,6 +21,9 @@ import {
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { CodeInputProps } from '@/services/code-input';
 
+/** The ascent plus the descent of IBM Plex Mono, in em. */
+const FONT_LINE_HEIGHT_RATIO = 1.3;
+
 /** Both platforms send `selection`, which React Native's Flow types have and its .d.ts lacks. */
 interface ChangeEventData {
   text: string;
@@ -39,6 +42,7 @@ export function NativeCodeInput({
   onChange,
   onChangeSelection,
   onChangeFocus,
+  onChangeOffset,
 }: CodeInputProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
@@ -46,6 +50,10 @@ export function NativeCodeInput({
   const inputRef = useRef<TextInput>(null);
   const changeSelectionRef = useRef<TextRange | undefined>(undefined);
   const isSelectionPendingRef = useRef(false);
+
+  // iOS centres the lines of a Text, such as the gutter's, but sets an input's at the bottom.
+  const baselineOffset =
+    Platform.OS === 'ios' ? (lineHeight - fontSize * FONT_LINE_HEIGHT_RATIO) / 2 : 0;
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
@@ -100,6 +108,8 @@ export function NativeCodeInput({
       aria-label={accessibilityLabel}
       multiline
       scrollEnabled={false}
+      // Otherwise iOS treats the end of a scroll over the input as a press, which focuses it.
+      rejectResponderTermination={false}
       allowFontScaling={false}
       autoCapitalize="none"
       autoComplete="off"
@@ -119,7 +129,11 @@ export function NativeCodeInput({
       onSelectionChange={(event) => reportSelection(event.nativeEvent.selection)}
       onFocus={() => onChangeFocus(true)}
       onBlur={() => onChangeFocus(false)}
-      style={[styles.input, { width, height, fontSize, lineHeight }]}
+      onScroll={(event) => onChangeOffset?.(event.nativeEvent.contentOffset.y)}
+      style={[
+        styles.input,
+        { width, height, fontSize, lineHeight, paddingTop: CODE_PADDING - baselineOffset },
+      ]}
     >
       {/* The native text is replaced only if the children differ from the previous render's, which
           is not so after a type-over or a refused edit. This colour differs and is never drawn. */}
@@ -136,7 +150,6 @@ export function NativeCodeInput({
 const useStyles = createThemedStyles((colors) => ({
   input: {
     padding: 0,
-    paddingTop: CODE_PADDING,
     color: colors.codeText,
     fontFamily: FONTS.code,
     includeFontPadding: false,

@@ -30,3 +30,18 @@ export function getLinesNearViewport(
     endIndex: Math.min(lineCount, blockStart + visibleLineCount + 2 * LINE_BLOCK_SIZE),
   };
 }
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/**
+ * An input is as large as its `content`, up to `maxArea`. Beyond that it is as tall as the viewport
+ * and scrolls itself, and lines that are still too long wrap.
+ */
+export function getInputSize(content: Size, viewportHeight: number, maxArea: number): Size {
+  if (content.width * content.height <= maxArea) return content;
+  const height = Math.min(content.height, viewportHeight);
+  return { width: Math.min(content.width, Math.floor(maxArea / height)), height };
+}

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import {
   advanceTime,
@@ -95,4 +95,36 @@ it('takes the focus on a press below the code', () => {
   renderEditor('a|');
   fireEvent.press(screen.getByTestId('editor-empty-area'));
   expect(focus).toHaveBeenCalledTimes(1);
+});
+
+describe('a program that is larger than the screen of 750 by 1,334 points', () => {
+  function renderLargeProgram(apiLevel, columnCount = 100) {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    renderEditor(`|${'a'.repeat(columnCount)}${'\n'.repeat(199)}`, { errorLine: 1 });
+    resizeViewport('x', 300);
+    resizeViewport('y', 500);
+  }
+
+  it.each([25, 28])('has an input of its own size at API level %i', (apiLevel) => {
+    renderLargeProgram(apiLevel);
+    expect(getInput()).toHaveStyle({ width: 1_070, height: 4_020 });
+  });
+
+  it.each([26, 27])('has an input as tall as the viewport at Android API level %i', (apiLevel) => {
+    renderLargeProgram(apiLevel);
+    const height = Platform.select({ ios: 4_020, android: 500 });
+    expect(getInput()).toHaveStyle({ width: 1_070, height });
+  });
+
+  it('wraps a line that is too long for the input on Android 8', () => {
+    renderLargeProgram(26, 1_000);
+    expect(getInput()).toHaveStyle({ width: Platform.select({ ios: 10_340, android: 1_800 }) });
+  });
+
+  it('moves the line numbers when the input scrolls itself on Android 8', () => {
+    renderLargeProgram(26);
+    fireEvent.scroll(getInput(), { nativeEvent: { contentOffset: { x: 0, y: 2_000 } } });
+    const translateY = Platform.select({ ios: 0, android: -2_000 });
+    expect(screen.getByTestId('editor-gutter')).toHaveStyle({ transform: [{ translateY }] });
+  });
 });

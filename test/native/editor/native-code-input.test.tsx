@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import {
   advanceTime,
   blur,
   clear,
+  focusInput,
   getInput,
   getRenderedText,
   renderEditor,
@@ -137,4 +138,23 @@ it('gives up the focus when the Back button hides the keyboard on Android', () =
   renderEditor('|');
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(blur).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+});
+
+it('gives the touch to a scroll view that asks for it, so that scrolling does not focus', () => {
+  renderEditor('|');
+  expect(getInput()).toHaveProp('rejectResponderTermination', false);
+});
+
+it('raises the text on iOS by half of the space above each line', () => {
+  renderEditor('|');
+  const { paddingTop } = StyleSheet.flatten(getInput().props.style);
+  expect(paddingTop).toBeCloseTo(Platform.select({ ios: 9.5, android: 14 }));
+});
+
+// Android applies children that it skipped earlier as soon as the event count catches up.
+it('renders the current text after a key that changes no colour', async () => {
+  renderEditor('print(to|)');
+  await focusInput();
+  sendEdits('print(tot|)');
+  expect(getRenderedText()).toBe('print(tot)');
 });
