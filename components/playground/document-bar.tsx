@@ -5,36 +5,47 @@ import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/layout';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
-import { hasUnsavedCode } from '@/domain/playground/drafts';
-import type { Draft } from '@/types/learner';
 
 import type { ProgramMenuName } from './program-menu';
+import type { SaveStatus } from './use-draft';
+
+const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
+  edited: 'Edited',
+  pending: 'Saving…',
+  failed: 'Can’t save',
+  stored: 'Saved',
+};
 
 interface DocumentBarProps {
-  draft: Draft;
+  title: string;
+  saveStatus: SaveStatus | null;
   leading?: ReactNode;
   onOpenMenu: (name: ProgramMenuName) => void;
 }
 
-function describeSaveState(draft: Draft): string | null {
-  if (hasUnsavedCode(draft)) return 'Edited';
-  return draft.snippetId && draft.code === draft.baselineCode ? 'Saved' : null;
-}
-
-export function DocumentBar({ draft, leading, onOpenMenu }: DocumentBarProps): ReactNode {
-  const saveState = describeSaveState(draft);
+export function DocumentBar({
+  title,
+  saveStatus,
+  leading,
+  onOpenMenu,
+}: DocumentBarProps): ReactNode {
   return (
     <Row gap="xs" style={styles.bar}>
       {leading}
       <Column gap="none" isFlexible>
         {!leading && (
           <AppText variant="strong" numberOfLines={1} isScaleCapped>
-            {draft.title}
+            {title}
           </AppText>
         )}
-        {saveState && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} isScaleCapped>
-            {saveState}
+        {saveStatus && (
+          <AppText
+            variant="caption"
+            color={saveStatus === 'failed' ? 'dangerText' : 'textSecondary'}
+            numberOfLines={1}
+            isScaleCapped
+          >
+            {SAVE_STATUS_LABELS[saveStatus]}
           </AppText>
         )}
       </Column>

@@ -12,7 +12,7 @@ import { useCodeEditor } from '@/components/editor/use-code-editor';
 import { useStoredCode } from '@/components/editor/use-stored-code';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -23,6 +23,8 @@ interface ProgramEditorProps {
   onChangeCode: (code: string) => void;
   /** Shown above the editor, except while the learner types. */
   toolbar: ReactNode;
+  /** Shown below an empty editor, except while the learner types. */
+  suggestions: ReactNode;
   hasBottomInset: boolean;
 }
 
@@ -31,6 +33,7 @@ export function ProgramEditor({
   program,
   onChangeCode,
   toolbar,
+  suggestions,
   hasBottomInset,
 }: ProgramEditorProps): ReactNode {
   const styles = useStyles();
@@ -55,12 +58,15 @@ export function ProgramEditor({
       {!editor.isFocused && !isEditorHidden && toolbar}
       <View style={[styles.editor, isEditorHidden && styles.hidden]}>
         <View style={styles.editorColumn}>
-          <CodeEditor
-            editor={editor}
-            accessibilityLabel="Code editor"
-            placeholder="Tap here and write some Python"
-            errorLine={getErrorLine(run.result, run.code, editor.code)}
-          />
+          <View style={styles.codeArea}>
+            <CodeEditor
+              editor={editor}
+              accessibilityLabel="Code editor"
+              placeholder="Tap here and write some Python"
+              errorLine={getErrorLine(run.result, run.code, editor.code)}
+            />
+          </View>
+          {!editor.isFocused && editor.code.trim() === '' && suggestions}
         </View>
       </View>
       {editor.isFocused ? (
@@ -124,6 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.codeBackground,
   },
   editorColumn: { ...CONTENT_COLUMN, flex: 1 },
+  codeArea: { flex: 1, minHeight: MIN_TOUCH_SIZE },
   hidden: { display: 'none' },
   controls: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   runButton: { flexGrow: 3 },

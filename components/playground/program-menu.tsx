@@ -2,41 +2,36 @@ import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
+import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { BLANK_PROGRAM, createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
 import { useOverlay, type OverlayController } from '@/hooks/use-overlay';
-import { useAppDispatch } from '@/hooks/use-store';
-import { saveSnippet } from '@/store/thunks/snippets';
 import type { Draft, Program } from '@/types/learner';
 
+import { CodePreview } from './code-preview';
 import { ExampleList } from './example-list';
+import { SaveDraftDialog } from './save-draft-dialog';
 import { SnippetList } from './snippet-list';
+import type { DraftController } from './use-draft';
 
 export type ProgramMenuName = 'Examples' | 'My snippets';
 
 interface ProgramMenuProps {
   menu: OverlayController<ProgramMenuName>;
-  draft: Draft;
+  draftController: DraftController;
   lessonExample?: Program;
-  onOpenDraft: (draft: Draft) => void;
 }
 
 /** The Examples and My snippets sheets. Opening a program asks before it replaces unsaved code. */
-export function ProgramMenu({
-  menu,
-  draft,
-  lessonExample,
-  onOpenDraft,
-}: ProgramMenuProps): ReactNode {
-  const dispatch = useAppDispatch();
+export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMenuProps): ReactNode {
+  const { draft, openDraft, saveDraft } = draftController;
   const [pendingDraft, setPendingDraft] = useState<Draft | null>(null);
-  const unsavedDialog = useOverlay();
+  const unsavedDialog = useOverlay<Draft>();
 
   function selectDraft(nextDraft: Draft): void {
     menu.close();
     if (hasUnsavedCode(draft)) setPendingDraft(nextDraft);
-    else onOpenDraft(nextDraft);
+    else openDraft(nextDraft);
   }
 
   function closeDialog(): void {
@@ -44,12 +39,15 @@ export function ProgramMenu({
     setPendingDraft(null);
   }
 
-  function openPendingDraft({ shouldSaveFirst }: { shouldSaveFirst: boolean }): void {
-    if (!pendingDraft) return;
-    if (shouldSaveFirst) dispatch(saveSnippet(draft, { snippetId: draft.snippetId }));
-    // Reopening the snippet that was just saved would bring back its previous code.
-    const isSameSnippet = draft.snippetId !== null && draft.snippetId === pendingDraft.snippetId;
-    if (!(shouldSaveFirst && isSameSnippet)) onOpenDraft(pendingDraft);
+  function saveAndOpen(title: string, snippetId: string | null): void {
+    saveDraft(title, snippetId);
+    // Reopening the snippet that was just replaced would bring back its previous code.
+    const isSameSnippet = snippetId !== null && snippetId === pendingDraft?.snippetId;
+    if (pendingDraft && !isSameSnippet) openDraft(pendingDraft);
+  }
+
+  function discardAndOpen(): void {
+    if (pendingDraft) openDraft(pendingDraft);
     closeDialog();
   }
 
@@ -61,7 +59,7 @@ export function ProgramMenu({
         title={menu.content ?? ''}
         isVisible={menu.isVisible}
         onClose={menu.close}
-        onHidden={pendingDraft ? unsavedDialog.open : undefined}
+        onHidden={pendingDraft ? () => unsavedDialog.open(draft) : undefined}
         footer={
           isSnippetMenu && (
             <Button
@@ -85,30 +83,25 @@ export function ProgramMenu({
           />
         )}
       </Sheet>
-      <Dialog
-        title="Save your code first?"
-        isVisible={unsavedDialog.isVisible}
-        onClose={closeDialog}
-        actions={
-          <>
-            <Button
-              label="Save and open"
-              tone="primary"
-              onPress={() => openPendingDraft({ shouldSaveFirst: true })}
-            />
-            <Button
-              label="Discard and open"
-              tone="incorrect"
-              isCompact
-              onPress={() => openPendingDraft({ shouldSaveFirst: false })}
-            />
-          </>
+      <SaveDraftDialog
+        heading="Save your code first?"
+        message={
+          <Column gap="xs">
+            <AppText variant="bodySmall" color="textSecondary">
+              {unsavedDialog.content?.snippetId
+                ? 'Keep your changes as a new snippet, or replace the old one.'
+                : 'This program isn’t in My snippets yet.'}
+            </AppText>
+            <CodePreview code={unsavedDialog.content?.code ?? ''} />
+          </Column>
         }
-      >
-        <AppText color="textSecondary">
-          The editor has changes that aren’t in My snippets yet.
-        </AppText>
-      </Dialog>
+        saveLabel="Save and open"
+        extraAction={
+          <Button label="Discard and open" tone="incorrect" isCompact onPress={discardAndOpen} />
+        }
+        dialog={{ ...unsavedDialog, close: closeDialog }}
+        onSave={saveAndOpen}
+      />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ScreenBody } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import { formatDate } from '@/domain/dates';
 import { formatCount } from '@/domain/format-count';
+import { getPreviewLine } from '@/domain/playground/preview-line';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { snippetDeleted } from '@/store/events';
@@ -18,6 +19,7 @@ import { selectSnippets } from '@/store/selectors';
 import { renameSnippet } from '@/store/thunks/snippets';
 import type { Snippet } from '@/types/learner';
 
+import { CodePreview } from './code-preview';
 import { SnippetTitleDialog } from './snippet-title-dialog';
 
 interface SnippetListProps {
@@ -57,8 +59,9 @@ export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): Reac
             <Row gap="xs" style={styles.row}>
               <Column isFlexible>
                 <ListRow
-                  label={`Open ${snippet.title}, ${describeSnippet(snippet)}`}
+                  label={`Open ${snippet.title}, ${describeSnippet(snippet)}. ${getPreviewLine(snippet.code)}`}
                   title={snippet.title}
+                  detail={<CodePreview code={snippet.code} />}
                   subtitle={describeSnippet(snippet)}
                   onPress={() => onSelect(snippet)}
                 />

@@ -7,29 +7,43 @@ import { Dialog } from '@/components/ui/dialog';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
-import { DEFAULT_SNIPPET_TITLE, validateSnippetTitle } from '@/domain/playground/snippet-title';
+import {
+  DEFAULT_SNIPPET_TITLE,
+  normalizeSnippetTitle,
+  validateSnippetTitle,
+} from '@/domain/playground/snippet-title';
 
-interface SnippetTitleDialogProps {
+export interface SnippetTitleDialogProps {
   heading: string;
+  /** Shown above the field. With it the keyboard stays closed, so that it can be read. */
+  message?: ReactNode;
   initialTitle: string;
+  saveLabel?: string;
+  /** Offers to overwrite the snippet that is called `initialTitle`. */
+  onReplace?: (title: string) => void;
+  /** A further button, above Cancel. */
+  extraAction?: ReactNode;
   isVisible: boolean;
   onClose: () => void;
   onSave: (title: string) => void;
-  onSaveCopy?: (title: string) => void;
 }
 
 export function SnippetTitleDialog({
   heading,
+  message,
   initialTitle,
+  saveLabel = 'Save',
+  onReplace,
+  extraAction,
   isVisible,
   onClose,
   onSave,
-  onSaveCopy,
 }: SnippetTitleDialogProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const title = typedTitle ?? (initialTitle === DEFAULT_SNIPPET_TITLE ? '' : initialTitle);
   const errorMessage = validateSnippetTitle(title);
+  const isReplaceSuggested = onReplace && normalizeSnippetTitle(title) === initialTitle;
 
   function submitTitle(saveTitle: (title: string) => void): void {
     // The dialog can still be tapped while it fades out.
@@ -43,27 +57,31 @@ export function SnippetTitleDialog({
       title={heading}
       isVisible={isVisible}
       onClose={onClose}
-      onShown={() => inputRef.current?.focus()}
+      onShown={message ? undefined : () => inputRef.current?.focus()}
       onHidden={() => setTypedTitle(null)}
       actions={
         <>
           <Button
-            label="Save"
-            tone="primary"
+            label={saveLabel}
+            tone={isReplaceSuggested ? 'neutral' : 'primary'}
+            isCompact={onReplace !== undefined}
             isDisabled={errorMessage !== null}
             onPress={() => submitTitle(onSave)}
           />
-          {onSaveCopy && (
+          {onReplace && (
             <Button
-              label="Save as a new snippet"
+              label={`Replace “${initialTitle}”`}
+              tone={isReplaceSuggested ? 'primary' : 'neutral'}
               isCompact
               isDisabled={errorMessage !== null}
-              onPress={() => submitTitle(onSaveCopy)}
+              onPress={() => submitTitle(() => onReplace(title.trim() || initialTitle))}
             />
           )}
+          {extraAction}
         </>
       }
     >
+      {message}
       <Column gap="xs">
         <AppText variant="label" color="textSecondary">
           Title
@@ -73,8 +91,10 @@ export function SnippetTitleDialog({
           aria-label="Title"
           placeholder={DEFAULT_SNIPPET_TITLE}
           value={title}
+          selectTextOnFocus
           onChangeText={setTypedTitle}
-          onSubmitEditing={() => submitTitle(onSave)}
+          // Only the button that names a snippet replaces it.
+          onSubmitEditing={isReplaceSuggested ? undefined : () => submitTitle(onSave)}
           enterKeyHint="done"
         />
       </Column>

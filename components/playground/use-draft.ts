@@ -1,13 +1,18 @@
 import { useState } from 'react';
 
-import { createDraft } from '@/domain/playground/drafts';
+import { createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
+import { useIsStored } from '@/hooks/use-is-stored';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { draftChanged } from '@/store/slices/drafts';
 import { saveSnippet } from '@/store/thunks/snippets';
 import type { Draft, Program } from '@/types/learner';
 
+export type SaveStatus = 'edited' | 'pending' | 'failed' | 'stored';
+
 export interface DraftController {
   draft: Draft;
+  /** Null for a blank program or an unedited example. */
+  saveStatus: SaveStatus | null;
   /** Changes whenever another document is opened. */
   documentKey: number;
   changeCode: (code: string) => void;
@@ -21,8 +26,20 @@ export function useDraft(draftId: string, initialProgram: Program): DraftControl
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => state.drafts[draftId]) ?? createDraft(initialProgram);
   const [documentKey, setDocumentKey] = useState(0);
+  const snippet = useAppSelector((state) => draft.snippetId && state.snippets[draft.snippetId]);
+  const isSnippetStored = useIsStored(snippet);
+  const hasWriteFailed = useAppSelector((state) => state.deviceStatus.writeFailure !== null);
+
+  function getSaveStatus(): SaveStatus | null {
+    if (hasUnsavedCode(draft)) return 'edited';
+    if (!snippet || draft.code !== snippet.code) return null;
+    if (isSnippetStored) return 'stored';
+    return hasWriteFailed ? 'failed' : 'pending';
+  }
+
   return {
     draft,
+    saveStatus: getSaveStatus(),
     documentKey,
     changeCode: (code) => dispatch(draftChanged({ draftId, draft: { ...draft, code } })),
     openDraft: (nextDraft) => {

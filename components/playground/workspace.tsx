@@ -4,13 +4,15 @@ import { BackButton, SearchButton } from '@/components/navigation/header-buttons
 import { IconButton } from '@/components/ui/chip';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { createDraft } from '@/domain/playground/drafts';
 import { useOverlay } from '@/hooks/use-overlay';
-import type { Program } from '@/types/learner';
+import type { Draft, Program } from '@/types/learner';
 
 import { DocumentBar } from './document-bar';
 import { ProgramEditor } from './program-editor';
 import { ProgramMenu, type ProgramMenuName } from './program-menu';
-import { SnippetTitleDialog } from './snippet-title-dialog';
+import { SaveDraftDialog } from './save-draft-dialog';
+import { SuggestedExamples } from './suggested-examples';
 import type { DraftController } from './use-draft';
 
 interface WorkspaceProps {
@@ -20,11 +22,11 @@ interface WorkspaceProps {
 }
 
 export function Workspace({ draftController, lessonExample }: WorkspaceProps): ReactNode {
-  const { draft, documentKey, changeCode, openDraft, saveDraft } = draftController;
+  const { draft, saveStatus, documentKey, changeCode, openDraft, saveDraft } = draftController;
   const menu = useOverlay<ProgramMenuName>();
-  const saveDialog = useOverlay();
+  const saveDialog = useOverlay<Draft>();
   const saveButton = (
-    <IconButton label="Save snippet" icon="save-outline" onPress={saveDialog.open} />
+    <IconButton label="Save snippet" icon="save-outline" onPress={() => saveDialog.open(draft)} />
   );
 
   return (
@@ -39,23 +41,22 @@ export function Workspace({ draftController, lessonExample }: WorkspaceProps): R
         program={draft}
         onChangeCode={changeCode}
         hasBottomInset={lessonExample !== undefined}
+        suggestions={<SuggestedExamples onSelect={(example) => openDraft(createDraft(example))} />}
         toolbar={
-          <DocumentBar draft={draft} leading={lessonExample && saveButton} onOpenMenu={menu.open} />
+          <DocumentBar
+            title={draft.title}
+            saveStatus={saveStatus}
+            leading={lessonExample && saveButton}
+            onOpenMenu={menu.open}
+          />
         }
       />
-      <ProgramMenu
-        menu={menu}
-        draft={draft}
-        lessonExample={lessonExample}
-        onOpenDraft={openDraft}
-      />
-      <SnippetTitleDialog
+      <ProgramMenu menu={menu} draftController={draftController} lessonExample={lessonExample} />
+      <SaveDraftDialog
         heading="Save snippet"
-        initialTitle={draft.title}
-        isVisible={saveDialog.isVisible}
-        onClose={saveDialog.close}
-        onSave={(title) => saveDraft(title, draft.snippetId)}
-        onSaveCopy={draft.snippetId ? (title) => saveDraft(title, null) : undefined}
+        saveLabel={saveDialog.content?.snippetId ? 'Save as a new snippet' : 'Save'}
+        dialog={saveDialog}
+        onSave={saveDraft}
       />
     </Screen>
   );

@@ -13,6 +13,8 @@ interface ListRowProps {
   title: ReactNode;
   onPress: () => void;
   titleColor?: ColorName;
+  /** Shown between the title and the subtitle. */
+  detail?: ReactNode;
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export function ListRow({
   title,
   onPress,
   titleColor,
+  detail,
   subtitle,
   leading,
   trailing,
@@ -40,6 +43,7 @@ export function ListRow({
         <AppText variant="strong" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
+        {detail}
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}

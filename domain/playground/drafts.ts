@@ -20,6 +20,18 @@ export function hasUnsavedCode(draft: Draft): boolean {
   return draft.code !== draft.baselineCode && draft.code.trim() !== '';
 }
 
+/** Code that was typed over an example is no longer that example, so it gets no title. */
+export function getSuggestedTitle(draft: Draft): string {
+  return draft.snippetId === null && hasUnsavedCode(draft) ? '' : draft.title;
+}
+
+/** After its snippet is replaced from elsewhere, a draft shows `program` unless it has edits. */
+export function followSnippet(draft: Draft, program: Program): Draft {
+  return hasUnsavedCode(draft)
+    ? { ...draft, title: program.title, baselineCode: program.code }
+    : createDraft(program, draft.snippetId);
+}
+
 /** Without its snippet, a draft holds the only copy of the code, so it counts as unsaved. */
 export function detachSnippet(draft: Draft): Draft {
   return { ...draft, snippetId: null, baselineCode: '' };

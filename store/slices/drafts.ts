@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createDraft, detachSnippet } from '@/domain/playground/drafts';
+import { createDraft, detachSnippet, followSnippet } from '@/domain/playground/drafts';
 import { allDataDeleted, snippetDeleted, snippetRenamed, snippetSaved } from '@/store/events';
 import type { Draft, LearnerData } from '@/types/learner';
 
@@ -21,7 +21,9 @@ export const draftsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(snippetSaved, (drafts, { payload: { snippetId, program, draftId } }) => {
-        for (const draft of findSnippetDrafts(drafts, snippetId)) draft.baselineCode = program.code;
+        for (const draft of findSnippetDrafts(drafts, snippetId)) {
+          Object.assign(draft, followSnippet(draft, program));
+        }
         if (draftId) drafts[draftId] = createDraft(program, snippetId);
       })
       .addCase(snippetRenamed, (drafts, { payload: { snippetId, title } }) => {

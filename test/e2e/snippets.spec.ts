@@ -27,20 +27,22 @@ test('renaming updates the list and the open document', async ({ app }) => {
   await expect(app.getText('Final')).toBeVisible();
 });
 
-test('saving again overwrites the open snippet', async ({ app }) => {
+test('"Replace" overwrites the open snippet', async ({ app }) => {
   await app.saveSnippet('Counter', 'print(1)');
-  await app.saveSnippet('Counter', 'print(2)');
+  await app.getEditor().fill('print(2)');
+  await app.press('Hide keyboard', 'Save snippet');
+  await app.closeOverlay('Replace “Counter”');
   await app.press('My snippets', 'New program', 'My snippets');
   await expect(app.getHeading('1 snippet')).toBeVisible();
   await app.closeOverlay(/^Open Counter/);
   await expect(app.getEditor()).toHaveValue('print(2)');
 });
 
-test('reopening an edited snippet with "Save and open" shows the new code', async ({ app }) => {
+test('reopening an edited snippet with "Replace" shows the new code', async ({ app }) => {
   await app.saveSnippet('Counter', 'print(1)');
   await app.getEditor().fill('print(2)');
   await app.press('Hide keyboard', 'My snippets', /^Open Counter/);
-  await app.closeOverlay('Save and open');
+  await app.closeOverlay('Replace “Counter”');
   await expect(app.getEditor()).toHaveValue('print(2)');
 });
 
@@ -77,10 +79,11 @@ test.describe('opening an example over unsaved code', () => {
     await expect(app.getEditor()).toHaveValue(/random/);
   });
 
-  test('stores the code as a snippet on "Save and open"', async ({ app }) => {
+  test('stores the code as a snippet on "Save and open"', async ({ app, page }) => {
+    await page.getByRole('textbox', { name: 'Title' }).fill('Mine');
     await app.closeOverlay('Save and open');
     await expect(app.getEditor()).toHaveValue(/random/);
-    await app.press('My snippets', /^Open Untitled/);
+    await app.press('My snippets', /^Open Mine/);
     await expect(app.getEditor()).toHaveValue('print("unsaved")');
   });
 });

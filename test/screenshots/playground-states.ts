@@ -24,6 +24,13 @@ async function runInPlayground(app, code) {
   await app.runCode(code);
 }
 
+async function editSnippet(app) {
+  await app.openTab('Playground');
+  await app.saveSnippet('Shopping', CART_PROGRAM);
+  await app.getEditor().fill(AGE_PROGRAM);
+  await app.press('Hide keyboard');
+}
+
 export const PLAYGROUND_STATES: Record<string, ScreenState> = {
   'playground-empty': {
     query: 'learner=mid-course&pythonStart=eager',
@@ -68,9 +75,30 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
   snippets: {
     performActions: async (app) => {
       await app.openTab('Playground');
-      await app.saveSnippet('Monthly report for the allotment society, second attempt', 'print(1)');
+      await app.saveSnippet(
+        'Monthly report for the allotment society, second attempt',
+        AGE_PROGRAM,
+      );
+      await app.press('My snippets');
+      await app.closeOverlay('New program');
+      await app.saveSnippet('Shopping', CART_PROGRAM);
       await app.press('My snippets');
     },
+  },
+  'snippet-replace': {
+    performActions: (app) => editSnippet(app).then(() => app.press('Save snippet')),
+  },
+  'snippet-unsaved-edits': {
+    performActions: (app) => editSnippet(app).then(() => app.press('My snippets', 'New program')),
+    expectedText: /^Save your code first/,
+  },
+  'snippet-storage-failed': {
+    performActions: async (app) => {
+      await app.open('fault=storage');
+      await app.openTab('Playground');
+      await app.saveSnippet('Shopping', CART_PROGRAM);
+    },
+    expectedText: /^Can’t save/,
   },
   'snippet-unsaved-changes': {
     performActions: (app) =>

@@ -2,6 +2,7 @@
 import { hasUnsavedCode } from '@/domain/playground/drafts';
 import { snippetDeleted } from '@/store/events';
 import { selectSnippets } from '@/store/selectors';
+import { draftChanged } from '@/store/slices/drafts';
 import { renameSnippet, saveSnippet } from '@/store/thunks/snippets';
 
 import { createTestStore, setLocalTime, setUpClock } from './store-driver';
@@ -66,4 +67,30 @@ it('keeps the code of a deleted snippet in its draft, as unsaved', () => {
   store.dispatch(snippetDeleted({ snippetId }));
   expect(store.getState().snippets).toEqual({});
   expect(hasUnsavedCode(store.getState().drafts.playground)).toBe(true);
+});
+
+describe('when another draft replaces the snippet', () => {
+  const replaceSnippet = () =>
+    store.dispatch(saveSnippet({ title: 'Two', code: 'print(2)' }, { snippetId, draftId: 'step' }));
+
+  it('an unedited draft follows it', () => {
+    replaceSnippet();
+    expect(store.getState().drafts.playground).toEqual({
+      title: 'Two',
+      code: 'print(2)',
+      baselineCode: 'print(2)',
+      snippetId,
+    });
+  });
+
+  it('an edited draft keeps its code, as unsaved', () => {
+    const draft = { ...store.getState().drafts.playground, code: 'print(3)' };
+    store.dispatch(draftChanged({ draftId: 'playground', draft }));
+    replaceSnippet();
+    expect(store.getState().drafts.playground).toMatchObject({
+      title: 'Two',
+      code: 'print(3)',
+      baselineCode: 'print(2)',
+    });
+  });
 });
