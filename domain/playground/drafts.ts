@@ -37,7 +37,7 @@ export function detachSnippet(draft: Draft): Draft {
   return { ...draft, snippetId: null, baselineCode: '' };
 }
 
-/** A snippet is missing at launch when its record is damaged or its deletion was interrupted. */
+/** A snippet is missing at launch when its record is corrupt or its deletion was interrupted. */
 export function detachMissingSnippets(
   drafts: LearnerData['drafts'],
   snippets: LearnerData['snippets'],
