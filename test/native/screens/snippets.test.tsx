@@ -64,7 +64,7 @@ describe('with a snippet open', () => {
 });
 
 it("does not offer an example's title for code typed over it", async () => {
-  await pressButtons('Examples', /^Dice roller/);
+  await pressButtons(/^Start from Dice roller/);
   await enterCode('ask()');
   await pressButtons('My snippets', 'New program');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
