@@ -146,6 +146,15 @@ describe('explainError', () => {
     });
   });
 
+  it('blames the time limit for a correct ten-second countdown', () => {
+    const code = 'import time\ncount = 10\nwhile count > 0:\n    time.sleep(1)\n    count -= 1';
+    const error = { typeName: 'KeyboardInterrupt', message: '', line: 4, variables: [] };
+
+    expect(explainError({ status: 'timeout', error, hasRecentSleep: true }, code).title).toBe(
+      'Pauses count as time',
+    );
+  });
+
   it('ignores operators in strings and comments', async () => {
     const explanation = await explainProgram('if text == "a && b"  # => c\n    pass');
 
