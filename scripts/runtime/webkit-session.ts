@@ -6,6 +6,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 // Pyodide selects its iOS code path from the user agent.
 const IPHONE_USER_AGENT =
   'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/15E148';
+/** About the 512 KB that iOS gives a secondary thread. WebKitGTK's own stacks are larger. */
+const IOS_WORKER_STACK_BYTES = 540_000;
 const CONNECT_INTERVAL_MS = 50;
 
 /** Runs `script` in the page. Its last argument is the callback that returns the result. */
@@ -26,7 +28,11 @@ export async function startWebKitSession(signal: AbortSignal): Promise<ExecuteAs
   signal.throwIfAborted();
 
   // A process group of its own, so that one signal also ends a web process in a busy loop.
-  const driver = spawn('WebKitWebDriver', [`--port=${port}`], { detached: true, stdio: 'ignore' });
+  const driver = spawn('WebKitWebDriver', [`--port=${port}`], {
+    detached: true,
+    stdio: 'ignore',
+    env: { ...process.env, JSC_maxPerThreadStackUsage: String(IOS_WORKER_STACK_BYTES) },
+  });
   signal.addEventListener('abort', () => {
     if (driver.pid && driver.exitCode === null) process.kill(-driver.pid, 'SIGKILL');
   });
