@@ -6,36 +6,40 @@ import { Row } from '@/components/ui/layout';
 import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { IconName } from '@/types/icon';
 
-export interface ConsoleFrameProps {
-  title: string;
-  status?: ReactNode;
-  action?: { label: string; icon: IconName; onPress: () => void };
+import { ConsoleTabs, type ConsoleTabsProps } from './console-tabs';
+
+interface ConsoleFrameProps extends ConsoleTabsProps {
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
-/** The console's dark surface and its header. */
+/** The console's dark surface and its header, in which a single tab is a plain title. */
 export function ConsoleFrame({
-  title,
-  status,
-  action,
+  tabs,
+  selectedTabId,
+  onSelectTab,
   style,
-  children,
 }: ConsoleFrameProps): ReactNode {
   const styles = useStyles();
+  const { id, label, status, actions, content } =
+    tabs.find((tab) => tab.id === selectedTabId) ?? tabs[0];
   return (
-    <View role="region" aria-label={title} style={[styles.frame, style]}>
+    <View role="region" aria-label={label} style={[styles.frame, style]}>
       <View style={styles.column}>
-        <Row gap="none" style={[styles.header, !action && styles.headerWithoutAction]}>
-          <AppText variant="label" color="consoleSecondary" isScaleCapped style={styles.title}>
-            {title}
-          </AppText>
-          {status}
-          {action && <PlainIconButton {...action} color="consoleSecondary" />}
+        <Row gap="none" style={[styles.header, actions.length === 0 && styles.headerEnd]}>
+          {tabs.length > 1 ? (
+            <ConsoleTabs tabs={tabs} selectedTabId={id} onSelectTab={onSelectTab} />
+          ) : (
+            <AppText variant="label" color="consoleSecondary" isScaleCapped style={styles.title}>
+              {label}
+            </AppText>
+          )}
+          <View style={styles.status}>{status}</View>
+          {actions.map((action, index) => (
+            <PlainIconButton key={index} {...action} color="consoleSecondary" />
+          ))}
         </Row>
-        {children}
+        {content}
       </View>
     </View>
   );
@@ -44,7 +48,8 @@ export function ConsoleFrame({
 const useStyles = createThemedStyles((colors) => ({
   frame: { backgroundColor: colors.consoleBackground },
   column: { ...CONTENT_COLUMN, flex: 1 },
-  header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.lg },
-  headerWithoutAction: { paddingRight: SPACING.lg },
-  title: { flex: 1 },
+  header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.md },
+  headerEnd: { paddingRight: SPACING.lg },
+  title: { paddingLeft: SPACING.xs },
+  status: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 }));

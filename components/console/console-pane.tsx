@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/layout';
@@ -8,8 +8,9 @@ import { TEXT_STYLES } from '@/constants/theme';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import type { InputFiles } from '@/types/python';
 
-import { ConsoleFrame, type ConsoleFrameProps } from './console-frame';
+import { ConsoleFrame } from './console-frame';
 import { ConsoleList } from './console-list';
+import type { ConsoleAction, ConsoleTab } from './console-tabs';
 import { InputPrompt } from './input-prompt';
 import { PythonFailureNotice } from './python-failure-notice';
 import { RunFiles } from './run-files';
@@ -21,29 +22,49 @@ import type { PythonRun } from './use-python-run';
 /** A list of files never pushes the last three rows of a successful run out of view. */
 const FINAL_ROWS_HEIGHT = 3 * TEXT_STYLES.code.lineHeight;
 
-interface ConsolePaneProps extends Pick<ConsoleFrameProps, 'action' | 'style'> {
+interface ConsolePaneProps {
   run: PythonRun;
+  /** The Output tab's header action. */
+  action?: ConsoleAction;
+  /** Follow the tabs of the run. */
+  extraTabs?: ConsoleTab[];
+  style?: StyleProp<ViewStyle>;
   /** Listed until the first run, so that the learner can see what the program may read. */
   inputFiles?: InputFiles;
 }
 
 /** The live output of a run, with its input prompt. */
-export function ConsolePane({ run, action, inputFiles, style }: ConsolePaneProps): ReactNode {
+export function ConsolePane({
+  run,
+  action,
+  extraTabs = [],
+  inputFiles,
+  style,
+}: ConsolePaneProps): ReactNode {
+  const outputTab: ConsoleTab = {
+    id: 'output',
+    label: 'Output',
+    status: <RunStatus run={run} />,
+    actions: action ? [action] : [],
+    content: (
+      <>
+        <ConsoleList
+          rows={run.rows}
+          footer={<ConsoleFooter run={run} inputFiles={inputFiles} />}
+          scrollKey={run.submissionCount}
+          minVisibleRowsHeight={run.result?.status === 'completed' ? FINAL_ROWS_HEIGHT : 0}
+        />
+        {run.isInteracting && <InputPrompt run={run} />}
+      </>
+    ),
+  };
   return (
     <ConsoleFrame
-      title="Output"
-      status={<RunStatus run={run} />}
-      action={action}
+      tabs={[outputTab, ...extraTabs]}
+      selectedTabId={run.selectedTabId}
+      onSelectTab={run.selectTab}
       style={[styles.pane, style]}
-    >
-      <ConsoleList
-        rows={run.rows}
-        footer={<ConsoleFooter run={run} inputFiles={inputFiles} />}
-        scrollKey={run.submissionCount}
-        minVisibleRowsHeight={run.result?.status === 'completed' ? FINAL_ROWS_HEIGHT : 0}
-      />
-      {run.isInteracting && <InputPrompt run={run} />}
-    </ConsoleFrame>
+    />
   );
 }
 

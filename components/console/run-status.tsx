@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -39,12 +40,20 @@ export function RunStatus({ run }: { run: PythonRun }): ReactNode {
   const appearance = getStatusAppearance(run);
   return (
     appearance && (
-      <Row gap="xs">
+      <Row gap="xs" style={styles.shrinkable}>
         <Icon name={appearance.icon} size={14} color={appearance.color} />
-        <AppText variant="label" color={appearance.color} isScaleCapped>
+        <AppText
+          variant="label"
+          color={appearance.color}
+          numberOfLines={1}
+          isScaleCapped
+          style={styles.shrinkable}
+        >
           {appearance.text}
         </AppText>
       </Row>
     )
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

@@ -5,6 +5,7 @@ import { Terminal } from '@/domain/console/terminal';
 import { useServices } from '@/hooks/use-services';
 import type { InputFiles, OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
 
+import type { ConsoleTabId } from './console-tabs';
 import { useRunnerTask } from './use-runner-task';
 
 interface RunState {
@@ -22,6 +23,8 @@ interface RunState {
   /** Grows with each run and each answer that the learner submits. */
   submissionCount: number;
   result: RunResult | null;
+  /** The console's tab. Every run starts on Output. */
+  selectedTabId: ConsoleTabId;
 }
 
 export interface PythonRun extends RunState {
@@ -31,6 +34,7 @@ export interface PythonRun extends RunState {
   getAnswerDraft: () => string;
   setAnswerDraft: (text: string) => void;
   submitInput: (line: string) => void;
+  selectTab: (tabId: ConsoleTabId) => void;
   stop: () => void;
   /** Stops the run and discards its output. */
   clear: () => void;
@@ -45,6 +49,7 @@ const IDLE_STATE: RunState = {
   isAnswerSecret: false,
   submissionCount: 0,
   result: null,
+  selectedTabId: 'output',
 };
 
 /** One screen's interactive run on the shared runner. */
@@ -115,6 +120,7 @@ export function usePythonRun(): PythonRun {
       answerDraft.current = text;
     },
     submitInput,
+    selectTab: (selectedTabId) => setState((current) => ({ ...current, selectedTabId })),
     stop: task.stop,
     clear,
   };

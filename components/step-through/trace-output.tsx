@@ -1,8 +1,9 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ConsoleFrame } from '@/components/console/console-frame';
 import { ConsoleList } from '@/components/console/console-list';
+import type { ConsoleTab, ConsoleTabId } from '@/components/console/console-tabs';
 import { AppText } from '@/components/ui/app-text';
 import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { formatCount } from '@/domain/format-count';
@@ -36,23 +37,23 @@ export function TraceOutput({
   const height = MIN_TOUCH_SIZE + rowCount * TEXT_STYLES.code.lineHeight * fontScale + SPACING.md;
   const rows = useMemo(() => replayOutput(chunks, outputLength), [chunks, outputLength]);
   const lineCount = rows.filter((row) => !row.isWrapped).length;
-  return (
-    <ConsoleFrame
-      title="Output so far"
-      status={
-        lineCount > 1 && (
-          <AppText variant="label" color="consoleSecondary" isScaleCapped>
-            {formatCount(lineCount, 'line')}
-          </AppText>
-        )
-      }
-      action={{
+  const [selectedTabId, setSelectedTabId] = useState<ConsoleTabId>('output');
+  const outputTab: ConsoleTab = {
+    id: 'output',
+    label: 'Output so far',
+    status: lineCount > 1 && (
+      <AppText variant="label" color="consoleSecondary" isScaleCapped>
+        {formatCount(lineCount, 'line')}
+      </AppText>
+    ),
+    actions: [
+      {
         label: isExpanded ? 'Show variables' : 'Show all output',
         icon: isExpanded ? 'chevron-down' : 'chevron-up',
         onPress: onToggle,
-      }}
-      style={isExpanded ? styles.expanded : { height }}
-    >
+      },
+    ],
+    content: (
       <ConsoleList
         rows={rows}
         scrollKey={outputLength}
@@ -64,7 +65,15 @@ export function TraceOutput({
           )
         }
       />
-    </ConsoleFrame>
+    ),
+  };
+  return (
+    <ConsoleFrame
+      tabs={[outputTab]}
+      selectedTabId={selectedTabId}
+      onSelectTab={setSelectedTabId}
+      style={isExpanded ? styles.expanded : { height }}
+    />
   );
 }
 
