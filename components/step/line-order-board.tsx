@@ -39,7 +39,7 @@ export function LineOrderBoard({
     return (
       <BevelPressable
         key={lineIndex}
-        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${describeIndentedLine(line)}`}
+        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${line.split('\n').map(describeIndentedLine).join('; ')}`}
         tone={isOrdered ? tone : 'neutral'}
         disabled={!onChange}
         faceStyle={styles.line}

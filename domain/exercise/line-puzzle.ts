@@ -1,14 +1,17 @@
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import { getCommonPrefixLength } from '@/domain/common-prefix';
 
 const MIN_PUZZLE_LINE_COUNT = 3;
+const MAX_TILE_COUNT = 10;
 
 export interface LinePuzzle {
   /** Solution lines that stay fixed before and after the shuffled ones. */
   leadingLines: string[];
   trailingLines: string[];
+  /** One entry for each tile. In a long solution an entry holds several adjacent lines. */
   shuffledLines: string[];
 }
 
@@ -20,6 +23,10 @@ function isCodeLine(line: string): boolean {
 function shuffleLines(lines: string[]): string[] {
   const sortedLines = sortBy(lines, (line) => [...line].reverse().join(''));
   return isEqual(sortedLines, lines) ? sortedLines.reverse() : sortedLines;
+}
+
+function groupLines(lines: string[]): string[] {
+  return chunk(lines, Math.ceil(lines.length / MAX_TILE_COUNT)).map((group) => group.join('\n'));
 }
 
 /**
@@ -44,7 +51,7 @@ export function createLinePuzzle(starterCode: string, solution: string): LinePuz
   return {
     leadingLines: lines.slice(0, start),
     trailingLines: lines.slice(end),
-    shuffledLines: shuffleLines(puzzleLines),
+    shuffledLines: shuffleLines(groupLines(puzzleLines)),
   };
 }
 

@@ -1,8 +1,22 @@
+import range from 'lodash/range';
+
 import { assembleProgram, createLinePuzzle } from '@/domain/exercise/line-puzzle';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
 
 function listCodeLines(code) {
   return code.split('\n').filter((line) => line.trim() !== '');
+}
+
+function findTileOrder({ leadingLines, shuffledLines }, solutionLines) {
+  const remainingTiles = shuffledLines.map((tile) => `${tile}\n`);
+  const startIndex = listCodeLines(leadingLines.join('\n')).length;
+  let remainingCode = `${solutionLines.slice(startIndex).join('\n')}\n`;
+  return shuffledLines.map(() => {
+    const index = remainingTiles.findIndex((tile) => tile && remainingCode.startsWith(tile));
+    remainingCode = remainingCode.slice(remainingTiles[index].length);
+    remainingTiles[index] = null;
+    return index;
+  });
 }
 
 it('fixes the lines that the starter already has', () => {
@@ -19,6 +33,13 @@ it('extends a single changed line to three', () => {
     shuffledLines: ['d', 'c', 'b'],
     trailingLines: [],
   });
+});
+
+it('groups the lines of a 40-line solution into 10 tiles', () => {
+  const solution = range(40).join('\n');
+  const { shuffledLines } = createLinePuzzle('', solution);
+  expect(shuffledLines).toHaveLength(10);
+  expect(shuffledLines).toContain('4\n5\n6\n7');
 });
 
 it.each(['print(1)\n', 'print(1)\nprint(1)\n'])('has no puzzle for %j', (solution) => {
@@ -39,15 +60,7 @@ describe('the real exercises', () => {
   it('have an order of lines that rebuilds the solution', () => {
     expect(exercises).not.toEqual([]);
     for (const { id, solutionLines, puzzle } of exercises) {
-      const remainingLines = [...puzzle.shuffledLines];
-      const startIndex = listCodeLines(puzzle.leadingLines.join('\n')).length;
-      const lineIndexes = solutionLines
-        .slice(startIndex, startIndex + remainingLines.length)
-        .map((line) => {
-          const index = remainingLines.indexOf(line);
-          remainingLines[index] = null;
-          return index;
-        });
+      const lineIndexes = findTileOrder(puzzle, solutionLines);
       expect([id, listCodeLines(assembleProgram(puzzle, lineIndexes))]).toEqual([
         id,
         solutionLines,
