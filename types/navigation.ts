@@ -33,7 +33,8 @@ export type StackParams = {
   LessonComplete: LessonSummary & { savedProjectTitle: string | null };
   Celebration: { milestones: MajorMilestone[] };
   TryIt: { stepId: string; program: Program };
-  StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'> };
+  /** Without `stdin` the run asks the learner for its input. */
+  StepThrough: { code: string; options: Omit<RunOptions, 'onEvent'>; stdin?: string[] };
   /** Without `moduleId` it draws from every completed lesson. */
   Drill: { moduleId?: string } | undefined;
   Mistakes: undefined;

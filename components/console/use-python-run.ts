@@ -29,7 +29,8 @@ interface RunState {
 
 export interface PythonRun extends RunState {
   isActive: boolean;
-  start: (code: string, options?: RunOptions) => Promise<void>;
+  /** With `stdin` the run asks for no input, and reading past its last line raises `EOFError`. */
+  start: (code: string, options?: RunOptions, stdin?: string[]) => Promise<void>;
   /** The unsent answer, which outlives the prompt field while the editor hides the console. */
   getAnswerDraft: () => string;
   setAnswerDraft: (text: string) => void;
@@ -73,7 +74,7 @@ export function usePythonRun(): PythonRun {
     }
   }
 
-  async function start(code: string, options?: RunOptions): Promise<void> {
+  async function start(code: string, options?: RunOptions, stdin?: string[]): Promise<void> {
     const terminal = new Terminal();
     answerDraft.current = '';
     setState((current) => ({
@@ -84,9 +85,9 @@ export function usePythonRun(): PythonRun {
       submissionCount: current.submissionCount + 1,
     }));
     const result = await task.execute((isCurrent) =>
-      pythonRunner.run(code, [], {
+      pythonRunner.run(code, stdin ?? [], {
         ...options,
-        isInteractive: true,
+        isInteractive: stdin === undefined,
         onEvent: (event) => {
           if (isCurrent()) applyEvent(event, terminal);
         },

@@ -6,8 +6,11 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { Notice } from '@/components/ui/notice';
+import { getCaseOptions, splitStdin } from '@/domain/grading/run-options';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useRunnerState } from '@/hooks/use-runner-state';
+import type { TestCase } from '@/types/content';
 
 import { TestResults } from './test-results';
 import type { Exercise } from './use-exercise';
@@ -18,8 +21,18 @@ export function CheckPanel({
 }: {
   exercise: Exercise;
 }): ReactNode {
+  const navigation = useAppNavigation();
   const runnerState = useRunnerState();
   const isWaiting = useDelayedFlag(check.isActive);
+
+  function stepThroughCase(testCase: TestCase): void {
+    navigation.navigate('StepThrough', {
+      code: editor.code,
+      options: getCaseOptions(step, testCase),
+      stdin: splitStdin(testCase.stdin),
+    });
+  }
+
   if (isWaiting) {
     return (
       <Card>
@@ -42,6 +55,7 @@ export function CheckPanel({
         caseResults={result.caseResults}
         testCases={step.tests}
         isOutdated={code !== editor.code}
+        onStepThrough={stepThroughCase}
       />
     );
   }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/layout';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { listCaseLabels, summarizeResults } from '@/domain/grading/result-labels';
@@ -20,6 +21,7 @@ interface TestResultsProps {
   testCases: TestCase[];
   /** Shorter than `testCases` when a timeout ended the check. */
   caseResults: CaseResult[];
+  onStepThrough: (testCase: TestCase) => void;
 }
 
 /** A visible failure is preferred, because it can show the expected output. */
@@ -33,6 +35,7 @@ export function TestResults({
   isOutdated,
   testCases,
   caseResults,
+  onStepThrough,
 }: TestResultsProps): ReactNode {
   const [tappedCase, setTappedCase] = useState<CaseResult>();
   const selectedCase =
@@ -66,6 +69,13 @@ export function TestResults({
         </Row>
         {selectedCase && <CaseDetails caseResult={selectedCase} code={code} />}
       </Column>
+      {selectedCase && !selectedCase.isPassed && (
+        <Chip
+          label="Step through this test"
+          icon="footsteps"
+          onPress={() => onStepThrough(selectedCase.testCase)}
+        />
+      )}
     </Card>
   );
 }

@@ -18,9 +18,9 @@ import { TracePlayer } from './trace-player';
 
 const RECORDING_HINT = 'When the program ends, you can step through it.';
 
-/** Records one run, asking for its input, and then plays the recording. */
+/** Records one run, and then plays the recording. */
 export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThrough'>): ReactNode {
-  const { code, options } = route.params;
+  const { code, options, stdin } = route.params;
   const run = usePythonRun();
   const runnerState = useRunnerState();
   const isSlow = useDelayedFlag(run.isActive);
@@ -29,7 +29,7 @@ export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThroug
   const shouldRecord = run.phase === 'idle' || isRetrying;
 
   function startRecording(): void {
-    run.start(code, { ...options, shouldTrace: true });
+    run.start(code, { ...options, shouldTrace: true }, stdin);
   }
 
   const startPendingRecording = useEffectEvent(startRecording);
