@@ -44,3 +44,12 @@ items:
     distractors: ['"Order" #7', 'Order #7', '//']
     expectedOutput: 'Order #7'
     explanation: Between quotes, `#` is ordinary text. Anywhere else, it starts a comment.
+
+  - id: up-to-the-hash
+    format: match-pairs
+    body: Match each line to its output.
+    pairs:
+      - ['print(1) # + 2', '1']
+      - ['print(1 + 2) # - 1', '3']
+      - ['print(2) # - 1', '2']
+    explanation: Python runs the code before the `#` and skips everything after it.

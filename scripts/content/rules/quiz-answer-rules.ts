@@ -114,7 +114,8 @@ async function checkPairs(
 ): Promise<string[]> {
   const messages: string[] = [];
   for (const [index, { expression, result }] of quiz.pairs.entries()) {
-    const code = `${quiz.code ?? ''}\n__import__("sys").displayhook((${expression}))`;
+    // The newline after `expression` terminates a trailing comment.
+    const code = `${quiz.code ?? ''}\n__import__("sys").displayhook((${expression}\n))`;
     // The lessons write strings in double quotes.
     const outcome = (await getOutcome(runner, quiz, code)).replaceAll("'", '"');
     messages.push(...compareOutput(`pairs.${index}.1`, result.replaceAll("'", '"'), outcome));
