@@ -136,7 +136,7 @@ steps:
   - id: skip-then-stop
     kind: quiz
     title: What does this print?
-    body: This loop uses both.
+    body: This loop uses both `continue` and `break`.
     code: |
       for day in range(1, 6):
           if day == 2:

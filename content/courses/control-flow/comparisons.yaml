@@ -41,7 +41,7 @@ steps:
   - id: exactly-on-the-limit
     kind: quiz
     title: What does this print?
-    body: This suitcase is exactly on the limit.
+    body: This suitcase is exactly on the 23 kg limit.
     code: |
       weight = 23
       print(weight > 23, weight >= 23)

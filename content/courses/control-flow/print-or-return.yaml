@@ -41,7 +41,7 @@ steps:
   - id: quiet-return
     kind: quiz
     title: What does this print?
-    body: This time the function does return its answer.
+    body: This function returns its answer.
     code: |
       def get_forecast():
           return "Sunny"

@@ -22,7 +22,7 @@ steps:
   - id: easiest-to-reuse
     kind: quiz
     title: Which design is easiest to reuse?
-    body: Bea needs the cost at her till, and also for a price list covering 1 to 8 hours. What should the cost function do?
+    body: Bea hires out bikes by the hour. She needs the cost at her till, and also for a price list covering 1 to 8 hours. What should the cost function do?
     choices:
       - Take the hours as a parameter and return the cost
       - Ask for the hours with `input()` and return the cost

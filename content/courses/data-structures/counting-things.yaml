@@ -29,8 +29,8 @@ steps:
 
   - id: no-starting-count
     kind: quiz
-    title: Can we skip the if?
-    body: Here is a shorter attempt. What happens?
+    title: Can we just add 1?
+    body: This tries to count T-shirt sizes without checking for new ones. What happens?
     code: |
       counts = {}
       for size in ["M", "L", "M"]:

@@ -22,7 +22,7 @@ steps:
   - id: split-a-message
     kind: quiz
     title: A first cut
-    body: Before you clean anything, see what `split()` gives you. What does this print?
+    body: This cuts up a chat message with `split()`. What exactly does it print?
     code: |
       line = "Ana: Jaws, Up"
       name, rest = line.split(":")
@@ -95,8 +95,9 @@ steps:
     kind: quiz
     title: Ana changes her mind
     body: |
-      If a member sends a second message, it should **replace** their
-      first. Which way of storing the votes does that with no extra work?
+      Each member of a film club votes by sending a message that names
+      some films. A second message should **replace** their first. Which
+      way of storing the votes does that with no extra work?
     choices:
       - A list of tuples, each with a name and its films
       - A set of all the messages
