@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 
 import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { CelebrationScreen } from '@/components/celebration/celebration-screen';
+import { ChallengeScreen } from '@/components/challenges/challenge-screen';
+import { ChallengesScreen } from '@/components/challenges/challenges-screen';
 import { CourseDetailScreen } from '@/components/courses/course-detail-screen';
 import { CoursesScreen } from '@/components/courses/courses-screen';
 import { HomeScreen } from '@/components/home/home-screen';
@@ -99,6 +101,8 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
             <Stack.Screen name="MistakeSession" component={MistakeSessionScreen} />
             <Stack.Screen name="Skills" component={SkillsScreen} />
             <Stack.Screen name="Placement" component={PlacementScreen} />
+            <Stack.Screen name="Challenges" component={ChallengesScreen} />
+            <Stack.Screen name="Challenge" component={ChallengeScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

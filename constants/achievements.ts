@@ -107,6 +107,14 @@ export const ACHIEVEMENTS: Achievement[] = [
     condition: { courseId: 'control-flow' },
   },
   {
+    id: 'challenges-3',
+    title: 'Problem solver',
+    rule: 'Solve 3 challenges.',
+    icon: 'mountain',
+    difficulty: 'easy',
+    condition: { metric: 'challengeCount', target: 3 },
+  },
+  {
     id: 'lessons-50',
     title: '50 lessons',
     rule: 'Complete 50 lessons.',
@@ -121,6 +129,14 @@ export const ACHIEVEMENTS: Achievement[] = [
     icon: 'chest',
     difficulty: 'medium',
     condition: { courseId: 'data-structures' },
+  },
+  {
+    id: 'challenge-tracks-3',
+    title: 'All three tracks',
+    rule: 'Solve an Everyday, an At work and an Interview challenge.',
+    icon: 'dice',
+    difficulty: 'medium',
+    condition: { metric: 'challengeTrackCount', target: 3 },
   },
   {
     id: 'streak-30',
@@ -163,6 +179,14 @@ export const ACHIEVEMENTS: Achievement[] = [
     condition: { courseId: 'files-errors-modules' },
   },
   {
+    id: 'challenges-25',
+    title: '25 challenges',
+    rule: 'Solve 25 challenges.',
+    icon: 'mountain',
+    difficulty: 'medium',
+    condition: { metric: 'challengeCount', target: 25 },
+  },
+  {
     id: 'projects-1',
     title: 'First project',
     rule: 'Finish a project in Real Projects.',
@@ -195,6 +219,14 @@ export const ACHIEVEMENTS: Achievement[] = [
     condition: { courseId: 'projects' },
   },
   {
+    id: 'hard-challenges-10',
+    title: 'Tough nut',
+    rule: 'Solve 10 hard challenges.',
+    icon: 'bolt',
+    difficulty: 'hard',
+    condition: { metric: 'hardChallengeCount', target: 10 },
+  },
+  {
     id: 'streak-100',
     title: '100-day streak',
     rule: 'Earn XP on 100 days in a row.',
@@ -209,6 +241,14 @@ export const ACHIEVEMENTS: Achievement[] = [
     icon: 'gem',
     difficulty: 'hard',
     condition: { metric: 'level', target: 13 },
+  },
+  {
+    id: 'challenges-100',
+    title: 'Summit',
+    rule: 'Solve 100 challenges.',
+    icon: 'mountain',
+    difficulty: 'hard',
+    condition: { metric: 'challengeCount', target: 100 },
   },
   {
     id: 'lessons-150',

@@ -2,10 +2,11 @@ import omitBy from 'lodash/omitBy';
 
 import { extractLessonId } from '@/domain/curriculum';
 import { addCalendarDays } from '@/domain/dates';
+import { NEW_PRACTICE_ATTEMPT } from '@/domain/practice/attempts';
 import { createLessonProgress } from '@/domain/progress/lesson-progress';
 import { createReviewCard, scheduleCard } from '@/domain/review/scheduling';
 import { evaluateRewards } from '@/domain/rewards/milestones';
-import { curriculum } from '@/services/curriculum';
+import { curriculum, loadChallenge } from '@/services/curriculum';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import {
   createEmptyCollections,
@@ -70,12 +71,24 @@ function createUpdatedLearner(now: Timestamp): LearnerData {
   return data;
 }
 
+/** A learner who has completed every lesson and solved every challenge. */
+export function createAllSolvedLearner(now: Timestamp): LearnerData {
+  const data = createSampleLearner(curriculum.lessons.length, now);
+  for (const { id } of curriculum.challenges) {
+    const code = loadChallenge(id).solution;
+    data.practice[id] = { ...NEW_PRACTICE_ATTEMPT, passed: true, code, passedCode: code };
+  }
+  data.activity = evaluateRewards(data, null, curriculum, now).activity;
+  return data;
+}
+
 const SAMPLE_LEARNERS: Record<string, (now: Timestamp) => LearnerData> = {
   new: () => toLearnerData(createEmptyCollections()),
   onboarded: (now) => createSampleLearner(0, now),
   'mid-course': (now) => createSampleLearner(MID_COURSE_LESSON_INDEX, now),
   'content-update': createUpdatedLearner,
   finished: (now) => createSampleLearner(curriculum.lessons.length, now),
+  'all-solved': createAllSolvedLearner,
 };
 
 export async function replaceStoredLearner(

@@ -1,6 +1,8 @@
 // `npm run build:content` writes the required files. Metro evaluates a module on its first
 // `require`, so only the outline is loaded at start-up. Unlike `import`, `require` also keeps tsc
 // from inferring types from the JSON.
+import { getById } from '@/domain/curriculum';
+import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
   CurriculumOutline,
   ExampleProgram,
@@ -28,7 +30,7 @@ export function loadLessonContent(lessonId: string): LessonContent {
   return content;
 }
 
-/** In curriculum order: each lesson, then its steps, then its cards. */
+/** In curriculum order: each lesson, then its steps, then its cards. Challenges come last. */
 export function loadSearchDocuments(): SearchDocument[] {
   return require('@/generated/content/search.json');
 }
@@ -41,4 +43,13 @@ export function loadExamplePrograms(): ExampleProgram[] {
 /** In curriculum order. */
 export function loadDrillItems(): QuizStep[] {
   return require('@/generated/content/drills.json');
+}
+
+/** In the order of the challenge list: by track and topic, the easiest first. */
+export function loadChallengeSummaries(): ChallengeSummary[] {
+  return require('@/generated/content/challenge-summaries.json');
+}
+
+export function loadChallenge(challengeId: string): Challenge {
+  return getById<Challenge>(require('@/generated/content/challenges.json'), challengeId);
 }

@@ -1,8 +1,10 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import isEqualWith from 'lodash/isEqualWith';
 import orderBy from 'lodash/orderBy';
+import { shallowEqual } from 'react-redux';
 
 import { toLocalDate } from '@/domain/dates';
+import { listSolvedChallenges } from '@/domain/practice/attempts';
 import { createLessonProgress } from '@/domain/progress/lesson-progress';
 import { findLessonToContinue } from '@/domain/progress/unlocking';
 import { isCardDue } from '@/domain/review/scheduling';
@@ -78,10 +80,26 @@ export const selectLevelProgress = createSelector([selectStats], (stats) =>
   calculateLevelProgress(stats.totalXp),
 );
 
+/** Keeps its identity while the learner types in a challenge. */
+export const selectSolvedChallenges = createSelector(
+  [(state: AppState) => state.practice],
+  (practice) => listSolvedChallenges(curriculum, practice),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectAchievementStatuses = createSelector(
-  [selectProgressOverview, selectCards, selectActivity, selectUnreadableActivity],
-  (progress, cards, activity, unreadableActivity) =>
-    listAchievementStatuses({ progress, cards, activity, unreadableActivity }, curriculum),
+  [
+    selectProgressOverview,
+    selectCards,
+    selectSolvedChallenges,
+    selectActivity,
+    selectUnreadableActivity,
+  ],
+  (progress, cards, solvedChallenges, activity, unreadableActivity) =>
+    listAchievementStatuses(
+      { progress, cards, solvedChallenges, activity, unreadableActivity },
+      curriculum,
+    ),
 );
 
 /** Every card, the earliest due first. */

@@ -203,12 +203,14 @@ export interface ExampleProgram {
   inputFiles?: InputFiles;
 }
 
-/** One searchable lesson, step or card, as plain text. */
+/** What a search result opens. */
+export type SearchTarget =
+  { type: 'step'; lessonId: string; stepId: string } | { type: 'challenge'; challengeId: string };
+
+/** One searchable lesson, step, card or challenge, as plain text. */
 export interface SearchDocument {
-  kind: 'lesson' | Step['kind'] | 'card';
-  lessonId: string;
-  /** The step that the result opens. */
-  stepId: string;
+  kind: 'lesson' | Step['kind'] | 'card' | 'challenge';
+  target: SearchTarget;
   title: string;
   /** Prose and code with collapsed whitespace; never hints, solutions or quiz explanations. */
   text: string;

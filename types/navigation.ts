@@ -41,6 +41,8 @@ export type StackParams = {
   MistakeSession: { itemIds: string[] };
   Skills: undefined;
   Placement: undefined;
+  Challenges: undefined;
+  Challenge: { challengeId: string };
   Search: undefined;
   Settings: undefined;
   Privacy: undefined;

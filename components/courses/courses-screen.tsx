@@ -10,6 +10,7 @@ import { calculateCourseGrid } from '@/domain/course-grid';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { curriculum } from '@/services/curriculum';
 
+import { ChallengesTile } from './challenges-tile';
 import { CourseCard } from './course-card';
 
 const CELL_PADDING = SPACING.md / 2;
@@ -31,6 +32,8 @@ export function CoursesScreen(): ReactNode {
               <CourseCard course={item} width={cardWidth} />
             </View>
           )}
+          ListFooterComponent={ChallengesTile}
+          ListFooterComponentStyle={styles.footer}
           contentContainerStyle={{
             paddingHorizontal: margin - CELL_PADDING,
             paddingVertical: SPACING.lg - CELL_PADDING,
@@ -44,4 +47,5 @@ export function CoursesScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   cell: { flexGrow: 1, padding: CELL_PADDING },
+  footer: { padding: CELL_PADDING },
 });

@@ -18,7 +18,11 @@ import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
-import { selectLessonToContinue, selectProgressOverview } from '@/store/selectors';
+import {
+  selectLessonToContinue,
+  selectProgressOverview,
+  selectSolvedChallenges,
+} from '@/store/selectors';
 import type { Lesson } from '@/types/content';
 
 export function ContinueCard(): ReactNode {
@@ -78,6 +82,8 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
 
 function CurriculumCompleteCard(): ReactNode {
   const navigation = useAppNavigation();
+  const hasUnsolvedChallenges =
+    useAppSelector(selectSolvedChallenges).length < curriculum.challenges.length;
   return (
     <Card color="rewardSurface">
       <Row>
@@ -87,13 +93,23 @@ function CurriculumCompleteCard(): ReactNode {
         </Column>
       </Row>
       <AppText variant="bodySmall" color="textSecondary">
-        Keep it fresh with your flashcards, and build something of your own.
+        {hasUnsolvedChallenges
+          ? 'Now put it all together: whole problems, written by you from the first line.'
+          : 'Keep it fresh with your flashcards, and build something of your own.'}
       </AppText>
-      <Button
-        label="Open the Playground"
-        tone="primary"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Playground' })}
-      />
+      {hasUnsolvedChallenges ? (
+        <Button
+          label="Solve a challenge"
+          tone="primary"
+          onPress={() => navigation.navigate('Challenges')}
+        />
+      ) : (
+        <Button
+          label="Open the Playground"
+          tone="primary"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Playground' })}
+        />
+      )}
     </Card>
   );
 }

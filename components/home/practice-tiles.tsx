@@ -10,7 +10,9 @@ import { SPACING } from '@/constants/theme';
 import type { Mistake } from '@/domain/practice/answers';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
+import { curriculum } from '@/services/curriculum';
 import { selectMistakes } from '@/store/practice-selectors';
+import { selectSolvedChallenges } from '@/store/selectors';
 
 function describeMistakes(mistakes: Mistake[]): string {
   const dueCount = mistakes.filter(({ isDue }) => isDue).length;
@@ -21,6 +23,7 @@ function describeMistakes(mistakes: Mistake[]): string {
 export function PracticeTiles(): ReactNode {
   const navigation = useAppNavigation();
   const mistakesCaption = useAppSelector((state) => describeMistakes(selectMistakes(state)));
+  const solvedCount = useAppSelector(selectSolvedChallenges).length;
   return (
     <TileRow minTileWidth={86}>
       <PracticeTile
@@ -34,6 +37,14 @@ export function PracticeTiles(): ReactNode {
         title="Mistakes"
         caption={mistakesCaption}
         onPress={() => navigation.navigate('Mistakes')}
+      />
+      <PracticeTile
+        icon="mountain"
+        title="Challenges"
+        caption={
+          solvedCount > 0 ? `${solvedCount} solved` : `${curriculum.challenges.length} to try`
+        }
+        onPress={() => navigation.navigate('Challenges')}
       />
     </TileRow>
   );

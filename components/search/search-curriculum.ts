@@ -1,33 +1,40 @@
 import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
+import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
 import type { ListSection } from '@/components/ui/grouped-list';
-import { getCourse } from '@/domain/curriculum';
+import { getCourse, getLesson } from '@/domain/curriculum';
 import { createSearchIndex, findDocuments } from '@/domain/search/search-index';
 import { curriculum, loadSearchDocuments } from '@/services/curriculum';
-import type { Lesson, SearchDocument } from '@/types/content';
+import type { SearchDocument, SearchTarget } from '@/types/content';
 
-export interface SearchResult {
+interface SearchResult {
   id: string;
   document: SearchDocument;
-  lesson: Lesson;
 }
 
 const getSearchIndex = once(() => createSearchIndex(loadSearchDocuments()));
 
-/** Results grouped by course. The course with the best match comes first. */
+const getCourseTitle = memoize(
+  (lessonId: string) => getCourse(curriculum, getLesson(curriculum, lessonId).courseId).title,
+);
+
+function getSectionTitle(target: SearchTarget): string {
+  switch (target.type) {
+    case 'step':
+      return getCourseTitle(target.lessonId);
+    case 'challenge':
+      return 'Challenges';
+  }
+}
+
+/** One section for each course and one for challenges. The one with the best match comes first. */
 export function searchCurriculum(terms: string[]): ListSection<SearchResult>[] {
-  const lessonsById = keyBy(curriculum.lessons, 'id');
-  const results = findDocuments(getSearchIndex(), terms).flatMap((document, index) => {
-    const lesson = lessonsById[document.lessonId];
-    return lesson ? { id: String(index), document, lesson } : [];
-  });
-  return Object.entries(groupBy(results, (result) => result.lesson.courseId)).map(
-    ([courseId, items]) => ({
-      title: getCourse(curriculum, courseId).title,
-      detail: String(items.length),
-      items,
-    }),
+  const results = findDocuments(getSearchIndex(), terms).map((document, index) => ({
+    id: String(index),
+    document,
+  }));
+  return Object.entries(groupBy(results, ({ document }) => getSectionTitle(document.target))).map(
+    ([title, items]) => ({ title, detail: String(items.length), items }),
   );
 }

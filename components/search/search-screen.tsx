@@ -108,7 +108,7 @@ function SearchResults({ query, terms }: { query: string; terms: string[] }): Re
   return (
     <GroupedList
       sections={sections}
-      renderItem={(result) => <SearchResultRow result={result} terms={terms} />}
+      renderItem={({ document }) => <SearchResultRow document={document} terms={terms} />}
     />
   );
 }

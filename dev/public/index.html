@@ -20,6 +20,7 @@
       <a href="?learner=mid-course">A mid-course learner</a>
       <a href="?learner=content-update">A learner after a content update</a>
       <a href="?learner=finished">A finished learner</a>
+      <a href="?learner=all-solved">Every challenge solved</a>
       <h2>Simulate</h2>
       <label><input type="checkbox" value="notifications" /> Denied notifications</label>
       <label><input type="checkbox" value="storage" /> Failing storage</label>

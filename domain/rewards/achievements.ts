@@ -3,16 +3,19 @@ import sumBy from 'lodash/sumBy';
 import { ACHIEVEMENTS } from '@/constants/achievements';
 import { PROJECTS_COURSE_ID } from '@/constants/courses';
 import { getCourseLessons, getModuleLessons } from '@/domain/curriculum';
+import { listSolvedChallenges } from '@/domain/practice/attempts';
 import { calculateCompletion } from '@/domain/progress/unlocking';
 import type { Achievement, AchievementMetric } from '@/types/achievement';
-import type { CurriculumOutline } from '@/types/content';
+import type { ChallengeOutline, CurriculumOutline } from '@/types/content';
 import type { LearnerData, Timestamp } from '@/types/learner';
 
 import { summarizeActivity, type ActivitySummary, type XpHistory } from './activity-summary';
 import { createAchievementAward } from './awards';
 import { calculateLevelProgress } from './levels';
 
-export type AchievementInputs = Pick<LearnerData, 'progress' | 'cards'> & XpHistory;
+interface AchievementInputs extends Pick<LearnerData, 'progress' | 'cards'>, XpHistory {
+  solvedChallenges: ChallengeOutline[];
+}
 
 export interface AchievementStatus {
   achievement: Achievement;
@@ -23,7 +26,7 @@ export interface AchievementStatus {
 }
 
 function measureMetrics(
-  { progress, cards }: AchievementInputs,
+  { progress, cards, solvedChallenges }: AchievementInputs,
   summary: ActivitySummary,
   curriculum: CurriculumOutline,
 ): Record<AchievementMetric, number> {
@@ -38,6 +41,9 @@ function measureMetrics(
     perfectLessonCount: lessons.filter((lesson) => lesson.bestScore === 1).length,
     unaidedLessonCount: lessons.filter((lesson) => lesson.hasUnaidedCompletion).length,
     projectCount: finishedProjects.length,
+    challengeCount: solvedChallenges.length,
+    hardChallengeCount: solvedChallenges.filter(({ difficulty }) => difficulty === 'hard').length,
+    challengeTrackCount: new Set(solvedChallenges.map(({ track }) => track)).size,
     longestStreak: summary.stats.longestStreak,
     goalDayCount: summary.goalDayCount,
     reviewCount: sumBy(Object.values(cards), 'reviewCount'),
@@ -71,13 +77,14 @@ export function listAchievementStatuses(
 
 /** The first achievement whose condition holds and that has no XP event yet. */
 export function findNewAchievement(
-  inputs: AchievementInputs,
+  data: LearnerData & XpHistory,
   curriculum: CurriculumOutline,
 ): Achievement | undefined {
-  // Nothing unlocks before the first completed lesson, so the first answers award their XP alone.
-  if (calculateCompletion(curriculum.lessons, inputs.progress).completedCount === 0)
-    return undefined;
-  return listAchievementStatuses(inputs, curriculum).find(
+  const solvedChallenges = listSolvedChallenges(curriculum, data.practice);
+  const { completedCount } = calculateCompletion(curriculum.lessons, data.progress);
+  // The learner's first quiz, exercise or challenge awards its own XP alone.
+  if (completedCount === 0 && solvedChallenges.length <= 1) return undefined;
+  return listAchievementStatuses({ ...data, solvedChallenges }, curriculum).find(
     (status) => status.unlockedAt === null && status.value >= status.target,
   )?.achievement;
 }

@@ -100,6 +100,14 @@ export function createPracticeAward(date: LocalDate, day: ActivityDay): XpAward 
   };
 }
 
+export function createChallengeAward(challengeId: string, attempt: StepAttempt): XpAward {
+  return {
+    id: `challenge:${challengeId}`,
+    amount: calculateExerciseXp(attempt),
+    source: 'exercise',
+  };
+}
+
 export function createAchievementAward(achievement: Achievement): XpAward {
   return {
     id: `achievement:${achievement.id}`,

@@ -79,7 +79,7 @@ export function compileContent(source: ContentSource): CompiledContent {
     courseContents: Object.fromEntries(
       source.courses.map(({ id }) => [id, compileCourse(getCourseLessons(source, id))]),
     ),
-    searchDocuments: source.lessons.flatMap(createSearchDocuments),
+    searchDocuments: createSearchDocuments(source),
     examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
     drillItems: source.lessons.flatMap(({ id }) => compileDrillItems(source, id)),
     challenges: source.challenges.map((challenge) => compileChallenge(challenge, source.lessons)),

@@ -1,7 +1,8 @@
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
 import { qualifyId } from '@/domain/curriculum';
-import type { Challenge } from '@/types/challenge';
+import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type { QuizStep } from '@/types/content';
 
 import { compileExercise, compileQuiz } from './compile-lesson';
@@ -23,4 +24,8 @@ export function compileChallenge(challenge: ChallengeSource, lessons: LessonSour
     lessonIds: lessons.map(({ id }) => id).filter((id) => lessonIds.includes(id)),
     discussion,
   };
+}
+
+export function summarizeChallenge(challenge: Challenge): ChallengeSummary {
+  return pick(challenge, 'id', 'track', 'difficulty', 'lessonIds', 'title', 'topic', 'starterCode');
 }

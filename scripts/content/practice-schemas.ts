@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CHALLENGE_DIFFICULTIES } from '@/constants/challenges';
 import type { ChallengeTrack } from '@/types/challenge';
 
 import { exerciseFields } from './exercise-schemas';
@@ -21,8 +22,6 @@ export const CHALLENGE_TOPICS: Record<ChallengeTrack, string[]> = {
     'Dynamic programming',
   ],
 };
-
-export const CHALLENGE_DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 
 /** The drill items of the lesson `id`. */
 export const drillSchema = z.strictObject({ id, items: z.array(quizSchema).min(1) });

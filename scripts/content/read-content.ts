@@ -4,9 +4,10 @@ import path from 'node:path';
 import sortBy from 'lodash/sortBy';
 import type { z } from 'zod';
 
+import { CHALLENGE_DIFFICULTIES } from '@/constants/challenges';
+
 import type { ContentIssue } from './content-issue';
 import {
-  CHALLENGE_DIFFICULTIES,
   CHALLENGE_TOPICS,
   challengeSchema,
   drillSchema,

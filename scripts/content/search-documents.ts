@@ -1,8 +1,9 @@
 import { qualifyId } from '@/domain/curriculum';
 import { joinSpanText } from '@/domain/inline-spans';
-import type { MarkdownBlock, SearchDocument } from '@/types/content';
+import type { MarkdownBlock, SearchDocument, SearchTarget } from '@/types/content';
 
-import type { LessonSource, StepSource } from './schemas';
+import type { ChallengeSource } from './practice-schemas';
+import type { ContentSource, LessonSource, StepSource } from './schemas';
 
 function getBlockText(block: MarkdownBlock): string {
   switch (block.kind) {
@@ -37,27 +38,41 @@ function getSearchableCode(step: StepSource): string | undefined {
   }
 }
 
-export function createSearchDocuments(lesson: LessonSource): SearchDocument[] {
+function createStepTarget(lessonId: string, localStepId: string): SearchTarget {
+  return { type: 'step', lessonId, stepId: qualifyId(lessonId, localStepId) };
+}
+
+function createLessonDocuments(lesson: LessonSource): SearchDocument[] {
   const stepDocuments = lesson.steps.map((step): SearchDocument => ({
     kind: step.kind,
-    lessonId: lesson.id,
-    stepId: qualifyId(lesson.id, step.id),
+    target: createStepTarget(lesson.id, step.id),
     title: step.title,
     text: getPlainText(step.body, getSearchableCode(step)),
   }));
   const cardDocuments = lesson.cards.map((card): SearchDocument => ({
     kind: 'card',
-    lessonId: lesson.id,
-    stepId: qualifyId(lesson.id, card.stepId),
+    target: createStepTarget(lesson.id, card.stepId),
     title: getPlainText(card.front),
     text: getPlainText(card.back),
   }));
   const lessonDocument: SearchDocument = {
     kind: 'lesson',
-    lessonId: lesson.id,
-    stepId: qualifyId(lesson.id, lesson.steps[0]?.id ?? ''),
+    target: createStepTarget(lesson.id, lesson.steps[0]?.id ?? ''),
     title: lesson.title,
     text: '',
   };
   return [lessonDocument, ...stepDocuments, ...cardDocuments];
+}
+
+function createChallengeDocument({ id, title, topic, body }: ChallengeSource): SearchDocument {
+  return {
+    kind: 'challenge',
+    target: { type: 'challenge', challengeId: id },
+    title,
+    text: `${topic}: ${getPlainText(body)}`,
+  };
+}
+
+export function createSearchDocuments({ lessons, challenges }: ContentSource): SearchDocument[] {
+  return [...lessons.flatMap(createLessonDocuments), ...challenges.map(createChallengeDocument)];
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import type { CompiledContent } from './compile-content';
+import { summarizeChallenge } from './compile-practice';
 
 /** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
 function writeJsonFile(filePath: string, value: unknown): void {
@@ -19,6 +20,10 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
   writeJsonFile(path.join(outputDirectory, 'examples.json'), content.examples);
   writeJsonFile(path.join(outputDirectory, 'drills.json'), content.drillItems);
   writeJsonFile(path.join(outputDirectory, 'challenges.json'), content.challenges);
+  writeJsonFile(
+    path.join(outputDirectory, 'challenge-summaries.json'),
+    content.challenges.map(summarizeChallenge),
+  );
   // Written last, so that it never lists a new lesson whose content is not there yet.
   writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);
 }

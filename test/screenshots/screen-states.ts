@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from '@/test/e2e/support/app-driver';
 
+import { CHALLENGE_STATES } from './challenge-states';
 import { CONSOLE_STATES } from './console-states';
 import { COURSE_STATES } from './course-states';
 import { FAILURE_STATES } from './failure-states';
@@ -76,6 +77,7 @@ export const SCREEN_STATES = {
   ...COURSE_STATES,
   ...FAILURE_STATES,
   ...LESSON_STATES,
+  ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
   ...CONSOLE_STATES,
   ...REVIEW_STATES,

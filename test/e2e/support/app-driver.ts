@@ -190,7 +190,8 @@ export class AppDriver {
     const lesson = curriculum.lessons.find(({ id }) => stepId.startsWith(`${id}/`));
     const step = loadLessonContent(lesson.id).steps.find(({ id }) => id === stepId);
     const { text } = loadSearchDocuments().find(
-      (document) => document.stepId === stepId && document.kind === step.kind,
+      ({ kind, target }) =>
+        kind === step.kind && target.type === 'step' && target.stepId === stepId,
     );
     await this.search(`${step.title} ${text}`);
     await this.page
@@ -199,6 +200,16 @@ export class AppDriver {
       .click();
     await expect(this.page.getByRole('heading', { name: step.title })).toBeVisible();
     return step;
+  }
+
+  /** Opens it through Search. */
+  async openChallenge({ title, topic }) {
+    await this.search(`${title} ${topic}`);
+    await this.getButton(/Challenge · /)
+      .filter({ hasText: title })
+      .first()
+      .click();
+    await expect(this.getHeading(title)).toBeVisible();
   }
 
   /** From Home of a learner without progress to the Lesson complete screen. */

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { compileContent } from '@/scripts/content/compile-content';
 import { prepareStarter } from '@/scripts/content/prepare-starter';
+import { createSearchDocuments } from '@/scripts/content/search-documents';
 import { writeContent } from '@/scripts/content/write-content';
 import { setUpContentDirectory } from '@/test/support/content-directory';
 import {
@@ -88,10 +89,26 @@ describe('search documents', () => {
       cards: [createCard({ stepId: 'echo' })],
     });
     expect(searchDocuments).toMatchObject([
-      { kind: 'lesson', stepId: 'first/quiz', title: 'First', text: '' },
-      { kind: 'quiz', stepId: 'first/quiz', title: 'Quiz', text: 'print(1)' },
-      { kind: 'exercise', stepId: 'first/echo', title: 'Echo', text: 'Print the answer. if a: b' },
-      { kind: 'card', stepId: 'first/echo', title: 'Front?', text: 'Back.' },
+      { kind: 'lesson', target: { stepId: 'first/quiz' }, title: 'First', text: '' },
+      { kind: 'quiz', target: { stepId: 'first/quiz' }, title: 'Quiz', text: 'print(1)' },
+      {
+        kind: 'exercise',
+        target: { stepId: 'first/echo' },
+        title: 'Echo',
+        text: 'Print the answer. if a: b',
+      },
+      { kind: 'card', target: { stepId: 'first/echo' }, title: 'Front?', text: 'Back.' },
+    ]);
+  });
+
+  it('cover the title, topic and statement of a challenge, and nothing else', () => {
+    expect(createSearchDocuments({ lessons: [], challenges: [parseChallenge()] })).toEqual([
+      {
+        kind: 'challenge',
+        target: { type: 'challenge', challengeId: 'echo' },
+        title: 'Echo',
+        text: 'Text: Print the answer.',
+      },
     ]);
   });
 

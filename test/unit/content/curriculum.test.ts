@@ -28,9 +28,13 @@ it('starts with Python Basics', () => {
   expect(curriculum.courses[0].title).toBe('Python Basics');
 });
 
-it('points every search document at an existing step', () => {
+it('points every step target of search at an existing step', () => {
   const stepIds = new Set(lessonContents.flatMap(({ steps }) => steps.map((step) => step.id)));
-  expect(loadSearchDocuments().filter(({ stepId }) => !stepIds.has(stepId))).toEqual([]);
+  expect(
+    loadSearchDocuments().filter(
+      ({ target }) => target.type === 'step' && !stepIds.has(target.stepId),
+    ),
+  ).toEqual([]);
 });
 
 it('throws for an unknown lesson id', () => {

@@ -27,7 +27,10 @@ it('requires every word, in the title or the text', () => {
 
 describe('the real content', () => {
   it('lists the Dictionaries lesson first for "DICT"', () => {
-    expect(searchDocuments('DICT')[0]).toMatchObject({ kind: 'lesson', lessonId: 'dictionaries' });
+    expect(searchDocuments('DICT')[0]).toMatchObject({
+      kind: 'lesson',
+      target: { lessonId: 'dictionaries' },
+    });
   });
 
   it('is searched across lessons, steps and cards', () => {
@@ -35,6 +38,16 @@ describe('the real content', () => {
       expect.arrayContaining(['lesson', 'code', 'exercise', 'card']),
     );
   });
+
+  it.each(['spend the gift card', 'hashing', 'two items balance'])(
+    'finds a challenge by "%s"',
+    (query) => {
+      expect(searchDocuments(query).map(({ target }) => target)).toContainEqual({
+        type: 'challenge',
+        challengeId: 'gift-card-pair',
+      });
+    },
+  );
 
   it.each(['__init__', '+=', 'f"', '[::-1]', '\\n', '**'])('matches %s literally', (query) => {
     const expectedDocuments = loadSearchDocuments().filter(({ title, text }) =>

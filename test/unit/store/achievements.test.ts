@@ -1,10 +1,15 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import chunk from 'lodash/chunk';
+import range from 'lodash/range';
 import moment from 'moment';
 
 import { ACHIEVEMENTS } from '@/constants/achievements';
+import { NEW_PRACTICE_ATTEMPT } from '@/domain/practice/attempts';
 import { getGradedSteps } from '@/domain/progress/lesson-progress';
+import { createChallengeAward } from '@/domain/rewards/awards';
 import { curriculum } from '@/services/curriculum';
+import { practicePassed } from '@/store/slices/practice';
+import { grantRewards } from '@/store/thunks/rewards';
 
 import {
   advanceClock,
@@ -18,6 +23,22 @@ setUpClock();
 
 function listAchievementIds(milestones) {
   return milestones.flatMap((milestone) => milestone.achievement?.id ?? []);
+}
+
+const CHALLENGES = range(100).map((index) => ({
+  id: `challenge-${index}`,
+  track: ['everyday', 'work', 'interview'][Math.floor(index / 40)],
+  difficulty: 'hard',
+  lessonIds: [],
+}));
+
+function createStoreWithChallenges() {
+  return createTestStore({}, { curriculum: { ...curriculum, challenges: CHALLENGES } });
+}
+
+function solveChallenge(store, { id }) {
+  store.dispatch(practicePassed({ exerciseId: id, code: '' }));
+  return store.dispatch(grantRewards(createChallengeAward(id, NEW_PRACTICE_ATTEMPT)));
 }
 
 it('has at least 24 distinct achievements', () => {
@@ -36,8 +57,21 @@ it('unlocks only "First lesson" with the first real lesson', () => {
   expect(listAchievementIds(milestones)).toEqual(['lessons-1']);
 });
 
-it('reports every achievement once in 100 days of the real lessons and 11 reviews a day', () => {
-  const store = createTestStore({}, { curriculum });
+it('unlocks nothing when the first exercise is a challenge', () => {
+  expect(solveChallenge(createStoreWithChallenges(), CHALLENGES[0])).toEqual([]);
+});
+
+it('unlocks achievements for a learner who only solves challenges', () => {
+  const store = createStoreWithChallenges();
+  const milestones = [11, 12, 13].flatMap((day, index) => {
+    advanceClock(store, `2027-01-${day}T09:00`);
+    return solveChallenge(store, CHALLENGES[index]);
+  });
+  expect(listAchievementIds(milestones)).toEqual(['streak-3', 'challenges-3']);
+});
+
+it('reports every achievement once in 100 days of the real lessons, reviews and challenges', () => {
+  const store = createStoreWithChallenges();
   const lessonsByDay = chunk(curriculum.lessons, 3);
   const milestones = [];
   for (let dayIndex = 0; dayIndex < 100; dayIndex += 1) {
@@ -45,6 +79,7 @@ it('reports every achievement once in 100 days of the real lessons and 11 review
     for (const { id } of lessonsByDay[dayIndex] ?? [])
       milestones.push(...finishLesson(store, id).milestones);
     gradeDueCards(store, 'good', 11);
+    solveChallenge(store, CHALLENGES[dayIndex]);
   }
   milestones.push(...store.getState().celebrations.queue);
   expect(listAchievementIds(milestones).sort()).toEqual(ACHIEVEMENTS.map(({ id }) => id).sort());

@@ -84,7 +84,10 @@ describe('achievements', () => {
     ['goal-7', { value: 1, target: 7, unlockedAt: null }],
   ])('report %s after one lesson as %j', (achievementId, expectedStatus) => {
     finishLesson(store, 'print');
-    const statuses = listAchievementStatuses(store.getState(), curriculum);
+    const statuses = listAchievementStatuses(
+      { ...store.getState(), solvedChallenges: [] },
+      curriculum,
+    );
     expect(statuses.find(({ achievement }) => achievement.id === achievementId)).toMatchObject(
       expectedStatus,
     );
