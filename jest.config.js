@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   '@ansi-tools/parser',
   'get-east-asian-width',
+  'shlex',
 ];
 
 const MODULE_OPTIONS = {

@@ -2,6 +2,7 @@ export const RUN_TIMEOUT_MS = 5_000;
 export const MAX_OUTPUT_LINES = 10_000;
 export const MAX_OUTPUT_CHARACTERS = 1_000_000;
 export const MAX_OUTPUT_FILES = 50;
+export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_TRACE_STEPS = 2_000;
 
 export const MAX_CODE_LENGTH = 50_000;

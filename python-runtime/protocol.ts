@@ -3,6 +3,9 @@ import * as z from 'zod/mini';
 export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
 export type AssetName = (typeof ASSET_NAMES)[number];
 
+/** Bounds a bridge message. A multiple of 4, so that each chunk of base64 is valid by itself. */
+export const MAX_CHUNK_LENGTH = 768 * 1024;
+
 export const pythonErrorSchema = z.object({
   typeName: z.string(),
   message: z.string(),
@@ -55,7 +58,9 @@ const packedTraceSchema = z.object({
 const runRequestSchema = z.object({
   code: z.string(),
   stdin: z.array(z.string()),
-  inputFiles: z.record(z.string(), z.string()),
+  /** Their contents precede the request, or were sent for the previous one. */
+  inputFilePaths: z.array(z.string()),
+  commandLineArguments: z.array(z.string()),
   setupCode: z.nullable(z.string()),
   testCode: z.nullable(z.string()),
   isInteractive: z.boolean(),
@@ -88,6 +93,13 @@ export const appMessageSchema = z.discriminatedUnion('type', [
     base64: z.string(),
     isLast: z.boolean(),
   }),
+  z.object({
+    type: z.literal('inputFileChunk'),
+    path: z.string(),
+    text: z.string(),
+    isBase64: z.boolean(),
+    isLast: z.boolean(),
+  }),
   z.object({ type: z.literal('boot'), hashSeed: z.nullable(z.number()) }),
   z.object({ type: z.literal('run'), request: runRequestSchema }),
   z.object({ type: z.literal('input'), line: z.nullable(z.string()) }),
@@ -109,6 +121,12 @@ export const runtimeMessageSchema = z.discriminatedUnion('type', [
       z.object({ stream: z.enum(['stdout', 'stderr', 'prompt', 'stdin']), text: z.string() }),
     ),
   }),
+  z.object({
+    type: z.literal('outputFileChunk'),
+    path: z.string(),
+    base64: z.string(),
+    isFirst: z.boolean(),
+  }),
   z.object({ type: z.literal('testStarted') }),
   z.object({ type: z.literal('traceStarted'), outcome: runOutcomeSchema }),
   z.object({
@@ -122,12 +140,14 @@ export const runtimeMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 export type PackedTrace = z.infer<typeof packedTraceSchema>;
+export type OutputFileSummary = z.infer<typeof outputFileSchema>;
 export type RunRequest = z.infer<typeof runRequestSchema>;
 export type RunOutcome = z.infer<typeof runOutcomeSchema>;
 export type AppMessage = z.infer<typeof appMessageSchema>;
 export type RuntimeMessage = z.infer<typeof runtimeMessageSchema>;
 
-/** From the page to the worker: validated app messages, with each asset's chunks joined. */
+/** From the page to the worker: validated app messages, with the chunks of each asset and file joined. */
 export type WorkerCommand =
-  | Exclude<AppMessage, { type: 'assetChunk' }>
+  | Exclude<AppMessage, { type: 'assetChunk' | 'inputFileChunk' }>
+  | { type: 'inputFile'; path: string; bytes: Uint8Array<ArrayBuffer> }
   | { type: 'asset'; name: Exclude<AssetName, 'worker'>; bytes: Uint8Array<ArrayBuffer> };

@@ -1,6 +1,12 @@
 /** Text files present in the working directory when a program starts, keyed by relative path. */
 export type InputFiles = Record<string, string>;
 
+/** Text, which Python receives as UTF-8, or bytes. Bytes stay base64, the form that the bridge needs. */
+export type FileContent = string | { base64: string };
+
+/** Like `InputFiles`, with binary files allowed. */
+export type RunFiles = Record<string, FileContent>;
+
 export type RunnerState = 'idle' | 'starting' | 'ready' | 'failed';
 
 export interface OutputChunk {
@@ -15,7 +21,9 @@ export type RunEvent =
   | { type: 'needInput'; isSecret: boolean };
 
 export interface RunOptions {
-  inputFiles?: InputFiles;
+  inputFiles?: RunFiles;
+  /** `sys.argv[1:]`. */
+  commandLineArguments?: string[];
   /** Runs before the program, in its namespace. */
   setupCode?: string;
   /** Runs after the program, in its namespace. `RunResult.stdout` is then its output alone. */
@@ -70,7 +78,10 @@ export interface OutputFile {
   byteCount: number;
   /** The start of the content; null when it is not UTF-8 text. */
   text: string | null;
+  /** True when `text` is not the whole content. */
   isTruncated: boolean;
+  /** The whole content; null when `byteCount` exceeds `MAX_FILE_BYTES`. */
+  base64: string | null;
 }
 
 export interface TraceValue {

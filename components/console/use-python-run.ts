@@ -1,3 +1,5 @@
+import isString from 'lodash/isString';
+import pickBy from 'lodash/pickBy';
 import { useRef, useState } from 'react';
 
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
@@ -81,7 +83,7 @@ export function usePythonRun(): PythonRun {
       ...IDLE_STATE,
       phase: 'running',
       code,
-      inputFiles: options?.inputFiles,
+      inputFiles: pickBy(options?.inputFiles, isString),
       submissionCount: current.submissionCount + 1,
     }));
     const result = await task.execute((isCurrent) =>

@@ -49,6 +49,7 @@ def prepare_interpreter() -> None:
 
 def run_program() -> None:
     request = _read_request()
+    sys.argv.extend(request["commandLineArguments"])
     with open(PROGRAM_FILE_NAME, "rb") as program_file:
         source = program_file.read()
 

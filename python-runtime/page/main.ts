@@ -17,6 +17,7 @@ const sendToApp = createOutputBatcher((message) =>
 
 let workerPromise: Promise<Worker> | undefined;
 let assetParts: Uint8Array<ArrayBuffer>[] = [];
+let inputFileText = '';
 
 function reportFatalError(error: unknown): void {
   sendToApp({ type: 'fatalError', message: String(error) });
@@ -50,9 +51,26 @@ async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Pr
   }
 }
 
+async function receiveInputFileChunk(
+  chunk: AppMessage & { type: 'inputFileChunk' },
+): Promise<void> {
+  sendToApp({ type: 'chunkReceived' });
+  // Joined before it is encoded, because a chunk can end inside a surrogate pair.
+  inputFileText += chunk.text;
+  if (!chunk.isLast) return;
+
+  const bytes = chunk.isBase64
+    ? decodeBase64(inputFileText)
+    : new TextEncoder().encode(inputFileText);
+  inputFileText = '';
+  await sendToWorker({ type: 'inputFile', path: chunk.path, bytes }, [bytes.buffer]);
+}
+
 async function receiveMessage(event: Event): Promise<void> {
   const message = appMessageSchema.parse(JSON.parse((event as MessageEvent<string>).data));
-  await (message.type === 'assetChunk' ? receiveAssetChunk(message) : sendToWorker(message));
+  if (message.type === 'assetChunk') return receiveAssetChunk(message);
+  if (message.type === 'inputFileChunk') return receiveInputFileChunk(message);
+  return sendToWorker(message);
 }
 
 // react-native-webview dispatches on window on iOS and on document on Android.

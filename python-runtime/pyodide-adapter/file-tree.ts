@@ -1,6 +1,6 @@
 import type { EmscriptenModule, FileNode, FileSystem } from 'pyodide/pyodide.asm.mjs';
 
-const MAX_FILE_BYTES = 16 * 1024 * 1024;
+const QUOTA_BYTES = 16 * 1024 * 1024;
 /** Charged for each file and directory, so that the quota also bounds their number. */
 const BYTES_PER_NODE = 512;
 
@@ -61,8 +61,8 @@ export function enforceFileQuota({ FS, ERRNO_CODES }: EmscriptenModule): void {
 
   function reserveBytes(byteCount: number): void {
     if (byteCount <= 0) return;
-    if (reservedByteCount + byteCount > MAX_FILE_BYTES) reservedByteCount = countUsedBytes();
-    if (reservedByteCount + byteCount > MAX_FILE_BYTES) throw new FS.ErrnoError(ERRNO_CODES.ENOSPC);
+    if (reservedByteCount + byteCount > QUOTA_BYTES) reservedByteCount = countUsedBytes();
+    if (reservedByteCount + byteCount > QUOTA_BYTES) throw new FS.ErrnoError(ERRNO_CODES.ENOSPC);
     reservedByteCount += byteCount;
   }
 

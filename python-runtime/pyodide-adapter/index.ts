@@ -29,7 +29,8 @@ export interface Interpreter {
   execute(command: string): void;
   /** Shuts Python down as at process exit: `atexit` handlers, finalizers and file buffers. */
   finalize(): void;
-  writeTextFile(path: string, text: string): void;
+  /** Stores a copy of `content`, with text as UTF-8. */
+  writeFile(path: string, content: string | Uint8Array): void;
   listFiles(): StoredFile[];
   getHeapByteCount(): number;
 }
@@ -95,8 +96,11 @@ export async function bootInterpreter(options: InterpreterOptions): Promise<Inte
     },
     execute,
     finalize: () => module._Py_FinalizeEx(),
-    writeTextFile: (path, text) =>
-      writeFile(module.FS, { path, bytes: new TextEncoder().encode(text) }),
+    writeFile(path, content) {
+      const bytes =
+        typeof content === 'string' ? new TextEncoder().encode(content) : content.slice();
+      writeFile(module.FS, { path, bytes });
+    },
     listFiles: () => listFiles(module.FS),
     getHeapByteCount: () => module.HEAPU8.length,
   };

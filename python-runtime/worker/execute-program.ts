@@ -15,8 +15,11 @@ import {
   type DriverMessage,
 } from './driver-protocol';
 import { LIVE_SOURCES, installGlobalSources } from './global-sources';
+import type { FileContents } from './output-files';
 import type { NondeterministicSources } from './replay-log';
 import { RunAbort, type AbortReason } from './run-abort';
+
+export type ResolvedRequest = RunRequest & { inputFiles: FileContents };
 
 export interface ExecutionOptions extends Pick<
   SystemHooks,
@@ -49,7 +52,7 @@ class Execution implements SystemHooks {
     private readonly options: ExecutionOptions,
   ) {}
 
-  execute(request: RunRequest): ExecutionResult {
+  execute(request: ResolvedRequest): ExecutionResult {
     this.interpreter.reset(this);
     installGlobalSources(this.options.sources);
     try {
@@ -102,12 +105,15 @@ class Execution implements SystemHooks {
   }
 
   /** Learner text reaches Python only as file content, never as part of a command. */
-  private writeRequestFiles({ code, inputFiles, setupCode, testCode }: RunRequest): void {
-    for (const [path, text] of Object.entries({ ...inputFiles, [PROGRAM_FILE_NAME]: code })) {
-      this.interpreter.writeTextFile(`${WORKING_DIRECTORY}/${path}`, text);
+  private writeRequestFiles(request: ResolvedRequest): void {
+    const { code, inputFiles, commandLineArguments, setupCode, testCode } = request;
+    const { shouldTrace } = this.options;
+    for (const [path, bytes] of inputFiles) {
+      this.interpreter.writeFile(`${WORKING_DIRECTORY}/${path}`, bytes);
     }
-    const driverRequest = { setupCode, testCode, shouldTrace: this.options.shouldTrace };
-    this.interpreter.writeTextFile(REQUEST_PATH, JSON.stringify(driverRequest));
+    this.interpreter.writeFile(`${WORKING_DIRECTORY}/${PROGRAM_FILE_NAME}`, code);
+    const driverRequest = { commandLineArguments, setupCode, testCode, shouldTrace };
+    this.interpreter.writeFile(REQUEST_PATH, JSON.stringify(driverRequest));
   }
 
   private resolveAbort(error: unknown): ExecutionResult['status'] {
@@ -147,7 +153,7 @@ class Execution implements SystemHooks {
 
 export function executeProgram(
   interpreter: Interpreter,
-  request: RunRequest,
+  request: ResolvedRequest,
   options: ExecutionOptions,
 ): ExecutionResult {
   return new Execution(interpreter, options).execute(request);

@@ -1,11 +1,18 @@
 import { decompressGzip } from '@/python-runtime/bytes';
-import type { AssetName, RuntimeMessage, WorkerCommand } from '@/python-runtime/protocol';
+import type {
+  AssetName,
+  RunRequest,
+  RuntimeMessage,
+  WorkerCommand,
+} from '@/python-runtime/protocol';
 import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
 
 import { BOOT_COMMAND, WORKING_DIRECTORY } from './driver-protocol';
+import type { ResolvedRequest } from './execute-program';
 import { ProgramRun } from './program-run';
 
 const assetResolvers = new Map<AssetName, (bytes: Uint8Array<ArrayBuffer>) => void>();
+const inputFiles = new Map<string, Uint8Array>();
 let interpreter: Interpreter | undefined;
 let currentRun: ProgramRun | undefined;
 
@@ -38,15 +45,26 @@ async function startInterpreter(hashSeed: number | null): Promise<void> {
   sendMessage({ type: 'ready' });
 }
 
+/** Retains the files of `request` alone, as the app assumes when it sends the next request. */
+function resolveInputFiles(request: RunRequest): ResolvedRequest {
+  for (const path of inputFiles.keys()) {
+    if (!request.inputFilePaths.includes(path)) inputFiles.delete(path);
+  }
+  return { ...request, inputFiles };
+}
+
 async function executeCommand(command: WorkerCommand): Promise<void> {
   switch (command.type) {
     case 'boot':
       return startInterpreter(command.hashSeed);
     case 'asset':
       return assetResolvers.get(command.name)?.(command.bytes);
+    case 'inputFile':
+      inputFiles.set(command.path, command.bytes);
+      return;
     case 'run':
       if (!interpreter) throw new Error('Command "run" preceded "boot"');
-      currentRun = new ProgramRun(interpreter, command.request, sendMessage);
+      currentRun = new ProgramRun(interpreter, resolveInputFiles(command.request), sendMessage);
       return currentRun.execute();
     case 'input':
       if (!currentRun) throw new Error('Command "input" preceded "run"');

@@ -1,16 +1,16 @@
 import type {
+  OutputFileSummary,
   PackedTrace,
   RunOutcome,
-  RunRequest,
   RuntimeMessage,
 } from '@/python-runtime/protocol';
 import type { Interpreter } from '@/python-runtime/pyodide-adapter';
-import type { OutputChunk, OutputFile } from '@/types/python';
+import type { OutputChunk } from '@/types/python';
 
 import type { DriverMessage } from './driver-protocol';
-import { executeProgram } from './execute-program';
+import { executeProgram, type ResolvedRequest } from './execute-program';
 import { LIVE_SOURCES } from './global-sources';
-import { collectOutputFiles } from './output-files';
+import { OutputFileSender } from './output-files';
 import { recordTrace } from './record-trace';
 import { ReplayLog } from './replay-log';
 import { RunAbort } from './run-abort';
@@ -25,6 +25,7 @@ export class ProgramRun {
   private readonly replayLog = new ReplayLog(LIVE_SOURCES);
   private readonly transcript: Transcript;
   private readonly timer: RunTimer;
+  private readonly fileSender: OutputFileSender;
   private readonly stdinLines: string[];
   private isStdinClosed: boolean;
   private stdinIndex = 0;
@@ -34,11 +35,12 @@ export class ProgramRun {
 
   constructor(
     private readonly interpreter: Interpreter,
-    private readonly request: RunRequest,
+    private readonly request: ResolvedRequest,
     private readonly sendMessage: (message: RuntimeMessage) => void,
   ) {
     this.transcript = new Transcript((chunks) => sendMessage({ type: 'output', chunks }));
     this.timer = new RunTimer(request.timeoutMs);
+    this.fileSender = new OutputFileSender(request.inputFiles, sendMessage);
     this.stdinLines = [...request.stdin];
     this.isStdinClosed = !request.isInteractive;
   }
@@ -71,7 +73,7 @@ export class ProgramRun {
       this.sendMessage({
         type: 'needInput',
         isSecret: this.inputMask !== null,
-        outputFiles: this.listOutputFiles(),
+        outputFiles: this.sendOutputFiles(),
         durationMs: this.timer.durationMs,
       });
     } else if (this.isReplaying && (status === 'completed' || status === 'error')) {
@@ -138,13 +140,13 @@ export class ProgramRun {
     if (this.timer.hasExpired) throw new RunAbort('timeout');
   }
 
-  private listOutputFiles(): OutputFile[] {
-    return collectOutputFiles(this.interpreter.listFiles(), this.request.inputFiles);
+  private sendOutputFiles(): OutputFileSummary[] {
+    return this.fileSender.sendChangedFiles(this.interpreter.listFiles());
   }
 
   private finish(result: Pick<RunOutcome, 'status' | 'traceback' | 'error'>): void {
     const { durationMs, hasRecentSleep } = this.timer;
-    const outputFiles = this.listOutputFiles();
+    const outputFiles = this.sendOutputFiles();
     const outcome = { ...result, outputFiles, trace: null, durationMs, hasRecentSleep };
     const trace = this.request.shouldTrace ? this.createTrace(outcome) : null;
     this.sendMessage({

@@ -1,9 +1,9 @@
 import { MAX_TRACE_STEPS } from '@/constants/limits';
-import type { PackedTrace, RunRequest } from '@/python-runtime/protocol';
+import type { PackedTrace } from '@/python-runtime/protocol';
 import type { Interpreter } from '@/python-runtime/pyodide-adapter';
 import { getRealTimeMs } from '@/python-runtime/real-time';
 
-import { executeProgram } from './execute-program';
+import { executeProgram, type ResolvedRequest } from './execute-program';
 import type { NondeterministicSources } from './replay-log';
 import { RunAbort } from './run-abort';
 
@@ -11,7 +11,7 @@ const MAX_TRACE_JSON_LENGTH = 3_000_000;
 
 export interface FinishedRun {
   /** With the answers that the run received appended to `stdin`. */
-  request: RunRequest;
+  request: ResolvedRequest;
   sources: NondeterministicSources;
   writeEndOffsets: number[];
   hasTimedOut: boolean;

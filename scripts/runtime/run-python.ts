@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -7,8 +7,9 @@ import pick from 'lodash/pick';
 import { getConsoleText } from '@/domain/console/terminal';
 import { explainError } from '@/domain/errors/explain-error';
 import { splitStdin } from '@/domain/grading/run-options';
+import { parseArguments } from '@/domain/playground/parse-arguments';
 import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
-import type { OutputChunk, PythonRunner, RunResult } from '@/types/python';
+import type { OutputChunk, PythonRunner, RunFiles, RunResult } from '@/types/python';
 
 import { launchHeadlessRunner } from './headless-runner';
 
@@ -18,11 +19,34 @@ interface Program {
   filePath: string;
   code: string;
   answers: string[];
+  inputFiles: RunFiles;
+  commandLineArguments: string[];
 }
 
 /** TextDecoder drops a byte-order mark. */
 function readText(filePath: string): string {
   return new TextDecoder().decode(readFileSync(filePath));
+}
+
+function readOptionalText(filePath: string): string {
+  return existsSync(filePath) ? readText(filePath).replace(/\r\n/g, '\n') : '';
+}
+
+function readInputFiles(directory: string): RunFiles {
+  if (!existsSync(directory)) return {};
+  const entries = readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((relativePath) => statSync(path.join(directory, relativePath)).isFile())
+    .map((relativePath) => [
+      relativePath.replaceAll(path.sep, '/'),
+      { base64: readFileSync(path.join(directory, relativePath), 'base64') },
+    ]);
+  return Object.fromEntries(entries);
+}
+
+function readArguments(filePath: string): string[] {
+  const commandLineArguments = parseArguments(readOptionalText(filePath));
+  if (!commandLineArguments) throw new Error(`Unclosed quote or escape in ${filePath}`);
+  return commandLineArguments;
 }
 
 function readProgram(filePath: string): Program {
@@ -31,18 +55,25 @@ function readProgram(filePath: string): Program {
     throw new Error(`File not found: ${filePath}`);
   }
   const { dir, name } = path.parse(absolutePath);
-  const stdinPath = path.join(dir, `${name}.stdin`);
-  const stdin = existsSync(stdinPath) ? readText(stdinPath).replace(/\r\n/g, '\n') : '';
-  return { filePath, code: readText(absolutePath), answers: splitStdin(stdin) };
+  const basePath = path.join(dir, name);
+  return {
+    filePath,
+    code: readText(absolutePath),
+    answers: splitStdin(readOptionalText(`${basePath}.stdin`)),
+    inputFiles: readInputFiles(`${basePath}.files`),
+    commandLineArguments: readArguments(`${basePath}.args`),
+  };
 }
 
 function runProgram(
   runner: PythonRunner,
-  { code, answers }: Program,
+  { code, answers, inputFiles, commandLineArguments }: Program,
   onOutput: (chunk: OutputChunk) => void,
 ): Promise<RunResult> {
   let answerIndex = 0;
   return runner.run(code, [], {
+    inputFiles,
+    commandLineArguments,
     isInteractive: true,
     onEvent(event) {
       if (event.type === 'needInput') {

@@ -1,5 +1,18 @@
-import type { RunOutcome, RunRequest, RuntimeMessage } from '@/python-runtime/protocol';
-import type { OutputChunk, OutputFile, RunOptions, RunResult, RunStatus } from '@/types/python';
+import { MAX_FILE_BYTES } from '@/constants/limits';
+import type {
+  OutputFileSummary,
+  RunOutcome,
+  RunRequest,
+  RuntimeMessage,
+} from '@/python-runtime/protocol';
+import type {
+  OutputChunk,
+  OutputFile,
+  RunFiles,
+  RunOptions,
+  RunResult,
+  RunStatus,
+} from '@/types/python';
 
 import type { RunTimeouts } from './run-timeouts';
 import { unpackTrace } from './unpack-trace';
@@ -10,12 +23,15 @@ const MAX_REPLAY_SLOWDOWN = 2;
 /** The app's record of a run that has no result yet. It outlives a page that is destroyed. */
 export class ActiveRun {
   readonly request: RunRequest;
+  readonly inputFiles: RunFiles;
   phase: 'queued' | 'executing' | 'awaitingInput' = 'queued';
   private isStdoutGraded: boolean;
   private stdout = '';
   private stderr = '';
   private durationAtPromptMs = 0;
   private filesAtPrompt: OutputFile[] = [];
+  /** The latest content of each output file, as chunks of base64. */
+  private readonly fileChunks = new Map<string, string[]>();
   private resumeTimeMs = 0;
   private untracedOutcome: RunOutcome | null = null;
 
@@ -26,10 +42,12 @@ export class ActiveRun {
     readonly timeouts: RunTimeouts,
     private readonly resolve: (result: RunResult) => void,
   ) {
+    this.inputFiles = options.inputFiles ?? {};
     this.request = {
       code,
       stdin,
-      inputFiles: options.inputFiles ?? {},
+      inputFilePaths: Object.keys(this.inputFiles),
+      commandLineArguments: options.commandLineArguments ?? [],
       setupCode: options.setupCode ?? null,
       testCode: options.testCode ?? null,
       isInteractive: options.isInteractive ?? false,
@@ -65,6 +83,11 @@ export class ActiveRun {
     this.options.onEvent?.({ type: 'output', chunks });
   }
 
+  appendFileChunk({ path, base64, isFirst }: RuntimeMessage & { type: 'outputFileChunk' }): void {
+    if (isFirst) this.fileChunks.set(path, []);
+    this.fileChunks.get(path)?.push(base64);
+  }
+
   requestInput({
     isSecret,
     outputFiles,
@@ -72,14 +95,15 @@ export class ActiveRun {
   }: RuntimeMessage & { type: 'needInput' }): void {
     this.phase = 'awaitingInput';
     this.durationAtPromptMs = durationMs;
-    this.filesAtPrompt = outputFiles;
+    this.filesAtPrompt = this.attachContents(outputFiles);
     this.options.onEvent?.({ type: 'needInput', isSecret });
   }
 
   /** Resolves the run with the worker's outcome. */
-  complete(outcome: Omit<RunOutcome, 'status'> & { status: RunStatus }): void {
+  complete(outcome: RunOutcome): void {
     this.resolve({
       ...outcome,
+      outputFiles: this.attachContents(outcome.outputFiles),
       stdout: this.stdout,
       stderr: this.stderr,
       trace: outcome.trace && unpackTrace(outcome.trace),
@@ -92,15 +116,24 @@ export class ActiveRun {
     // A failure while recording costs the trace, not the program's result.
     if (this.untracedOutcome && status !== 'stopped') return this.complete(this.untracedOutcome);
     const executingMs = this.phase === 'executing' ? Date.now() - this.resumeTimeMs : 0;
-    const durationMs = this.durationAtPromptMs + executingMs;
-    this.complete({
+    const durationMs = Math.round(this.durationAtPromptMs + executingMs);
+    this.resolve({
       status,
+      stdout: this.stdout,
+      stderr: this.stderr,
       traceback: null,
       error: null,
       outputFiles: this.filesAtPrompt,
       trace: null,
       durationMs,
       hasRecentSleep: false,
+    });
+  }
+
+  private attachContents(summaries: OutputFileSummary[]): OutputFile[] {
+    return summaries.map((summary) => {
+      const chunks = summary.byteCount <= MAX_FILE_BYTES ? this.fileChunks.get(summary.path) : null;
+      return { ...summary, base64: chunks?.join('') ?? null };
     });
   }
 }

@@ -100,6 +100,7 @@ export class HostedPythonRunner implements PythonRunner {
         this.setState('ready');
         this.sendQueuedRun();
       },
+      onInputFileSent: () => this.sendQueuedRun(),
       onRunMessage: (message) => this.receiveRunMessage(message),
       onFailure: (failure) => this.recoverFromFailure(failure),
     });
@@ -119,6 +120,7 @@ export class HostedPythonRunner implements PythonRunner {
 
   private sendQueuedRun(): void {
     if (this.state !== 'ready' || this.activeRun?.phase !== 'queued') return;
+    if (!this.connection?.prepareInputFiles(this.activeRun.inputFiles)) return;
     this.startExecution(this.activeRun, { type: 'run', request: this.activeRun.request });
   }
 
@@ -149,6 +151,9 @@ export class HostedPythonRunner implements PythonRunner {
     switch (message.type) {
       case 'output':
         return run.appendOutput(message.chunks);
+      case 'outputFileChunk':
+        run.appendFileChunk(message);
+        return this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
       case 'testStarted':
         return run.markTestStarted();
       case 'traceStarted':

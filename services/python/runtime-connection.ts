@@ -1,17 +1,18 @@
+import isEqual from 'lodash/isEqual';
+
 import {
+  MAX_CHUNK_LENGTH,
   runtimeMessageSchema,
   type AppMessage,
   type AssetName,
   type RuntimeMessage,
 } from '@/python-runtime/protocol';
-import type { PageEnvironment, RunnerFailure } from '@/types/python';
+import type { FileContent, PageEnvironment, RunFiles, RunnerFailure } from '@/types/python';
 
 import type { RuntimeHost, RuntimePage } from './runtime-host';
 
 const START_TIMEOUT_MS = 30_000;
 const START_TICK_MS = 1_000;
-/** A multiple of 4, so that each chunk is valid base64 by itself. */
-const ASSET_CHUNK_LENGTH = 768 * 1024;
 
 export type RunMessage = Exclude<
   RuntimeMessage,
@@ -20,6 +21,8 @@ export type RunMessage = Exclude<
 
 export interface ConnectionListener {
   onReady(): void;
+  /** A transfer that `prepareInputFiles` started has ended. */
+  onInputFileSent(): void;
   onRunMessage(message: RunMessage): void;
   /** The connection has closed itself. */
   onFailure(failure: RunnerFailure): void;
@@ -32,6 +35,9 @@ export class RuntimeConnection {
   private onChunkReceived: (() => void) | null = null;
   private onPageLoaded: (() => void) | null = null;
   private environment: PageEnvironment | null = null;
+  /** The files that the worker holds. */
+  private sentFiles = new Map<string, FileContent>();
+  private isSendingFile = false;
   private isClosed = false;
 
   constructor(
@@ -56,6 +62,24 @@ export class RuntimeConnection {
 
   sendMessage(message: AppMessage): void {
     if (!this.isClosed) this.page.postMessage(JSON.stringify(message));
+  }
+
+  /**
+   * Returns true when the worker holds all of `files`, and their run request must then follow.
+   * Otherwise it transfers one file; call it again on `onInputFileSent`.
+   */
+  prepareInputFiles(files: RunFiles): boolean {
+    if (this.isSendingFile) return false;
+    const entries = Object.entries(files);
+    const missingEntry = entries.find(
+      ([path, content]) => !isEqual(content, this.sentFiles.get(path)),
+    );
+    if (missingEntry) {
+      void this.sendInputFile(...missingEntry);
+      return false;
+    }
+    this.sentFiles = new Map(entries);
+    return true;
   }
 
   close(): void {
@@ -118,14 +142,41 @@ export class RuntimeConnection {
     await this.sendAsset('stdlib', stdlib);
   }
 
+  private sendAsset(name: AssetName, content: string): Promise<void> {
+    return this.sendChunks(content, (base64, isLast) => ({
+      type: 'assetChunk',
+      name,
+      base64,
+      isLast,
+    }));
+  }
+
+  private async sendInputFile(path: string, content: FileContent): Promise<void> {
+    const isBase64 = typeof content !== 'string';
+    this.isSendingFile = true;
+    await this.sendChunks(isBase64 ? content.base64 : content, (text, isLast) => ({
+      type: 'inputFileChunk',
+      path,
+      text,
+      isBase64,
+      isLast,
+    }));
+    this.sentFiles.set(path, content);
+    this.isSendingFile = false;
+    this.listener.onInputFileSent();
+  }
+
   /** Waits for each chunk's acknowledgement, which leaves the app's threads free in between. */
-  private async sendAsset(name: AssetName, content: string): Promise<void> {
-    for (let start = 0; start < content.length; start += ASSET_CHUNK_LENGTH) {
-      const end = start + ASSET_CHUNK_LENGTH;
-      const base64 = content.slice(start, end);
+  private async sendChunks(
+    content: string,
+    createMessage: (chunk: string, isLast: boolean) => AppMessage,
+  ): Promise<void> {
+    // Empty `content` has one empty chunk.
+    for (let start = 0; start === 0 || start < content.length; start += MAX_CHUNK_LENGTH) {
+      const end = start + MAX_CHUNK_LENGTH;
       await new Promise<void>((resolve) => {
         this.onChunkReceived = resolve;
-        this.sendMessage({ type: 'assetChunk', name, base64, isLast: end >= content.length });
+        this.sendMessage(createMessage(content.slice(start, end), end >= content.length));
       });
     }
   }

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,6 +8,9 @@ const FILES = {
   'greet.stdin': '\uFEFFAna\r\n\r\n',
   'eof.py': 'input()\ninput()\n',
   'eof.stdin': 'only line\n',
+  'report.py': 'import sys\nprint(sys.argv[1:], open("data/a b.csv", "rb").read())',
+  'report.args': '\uFEFF--name "Ana Lee"\r\n',
+  'report.files/data/a b.csv': Buffer.from([0xe9, 0x0d, 0x0a]),
   'backspace.py': 'print("\\033[32mcart\\b\\bke")',
 };
 
@@ -21,6 +24,7 @@ const runCommand = (...args) =>
 
 beforeAll(() => {
   directory = mkdtempSync(path.join(tmpdir(), 'run-python-'));
+  mkdirSync(getPath('report.files/data'), { recursive: true });
   for (const [name, text] of Object.entries(FILES)) writeFileSync(getPath(name), text);
 });
 
@@ -52,6 +56,10 @@ it('reports the interpreted output as consoleText and the raw output as stdout',
     stdout: '\x1b[32mcart\b\bke\n',
     consoleText: 'cake',
   });
+});
+
+it('passes the .files directory and the .args file to the run', () => {
+  expect(runCommand(getPath('report.py')).stdout).toBe("['--name', 'Ana Lee'] b'\\xe9\\r\\n'\n");
 });
 
 it('prints the transcript without --json', () => {
