@@ -2,7 +2,6 @@ import fs from 'node:fs';
 
 import { compileContent } from '@/scripts/content/compile-content';
 import { prepareStarter } from '@/scripts/content/prepare-starter';
-import { createSearchDocuments } from '@/scripts/content/search-documents';
 import { writeContent } from '@/scripts/content/write-content';
 import { setUpContentDirectory } from '@/test/support/content-directory';
 import {
@@ -88,7 +87,7 @@ describe('search documents', () => {
       steps: [createQuiz(), createExercise({ starterCode: 'if a:\n    b\n' })],
       cards: [createCard({ stepId: 'echo' })],
     });
-    expect(searchDocuments).toMatchObject([
+    expect(searchDocuments.filter(({ target }) => target.type === 'step')).toMatchObject([
       { kind: 'lesson', target: { stepId: 'first/quiz' }, title: 'First', text: '' },
       { kind: 'quiz', target: { stepId: 'first/quiz' }, title: 'Quiz', text: 'print(1)' },
       {
@@ -102,7 +101,8 @@ describe('search documents', () => {
   });
 
   it('cover the title, topic and statement of a challenge, and nothing else', () => {
-    expect(createSearchDocuments({ lessons: [], challenges: [parseChallenge()] })).toEqual([
+    const { searchDocuments } = compileWithLesson();
+    expect(searchDocuments.filter(({ target }) => target.type === 'challenge')).toEqual([
       {
         kind: 'challenge',
         target: { type: 'challenge', challengeId: 'echo' },
@@ -147,6 +147,7 @@ describe('writeContent', () => {
   it('writes one file per course and leaves no temporary file', () => {
     writeContent(compileWithLesson(), getPath('output'));
     expect(fs.readdirSync(getPath('output'), { recursive: true }).sort()).toEqual([
+      'challenge-summaries.json',
       'challenges.json',
       'courses',
       'courses/basics.json',
