@@ -20,6 +20,7 @@ import { MistakeSessionScreen, MistakesScreen } from '@/components/practice/mist
 import { PlacementScreen } from '@/components/practice/placement-screen';
 import { SkillsScreen } from '@/components/practice/skills-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
+import { CardPracticeScreen } from '@/components/review/card-practice-screen';
 import { ReviewScreen } from '@/components/review/review-screen';
 import { SearchScreen } from '@/components/search/search-screen';
 import { LicensesScreen } from '@/components/settings/licenses-screen';
@@ -99,6 +100,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
             <Stack.Screen name="Drill" component={DrillScreen} />
             <Stack.Screen name="Mistakes" component={MistakesScreen} />
             <Stack.Screen name="MistakeSession" component={MistakeSessionScreen} />
+            <Stack.Screen name="CardPractice" component={CardPracticeScreen} />
             <Stack.Screen name="Skills" component={SkillsScreen} />
             <Stack.Screen name="Placement" component={PlacementScreen} />
             <Stack.Screen name="Challenges" component={ChallengesScreen} />

@@ -18,6 +18,8 @@ import { RecordWriter } from '@/store/persistence/record-writer';
 import type { Lesson } from '@/types/content';
 import type { LearnerData, Timestamp } from '@/types/learner';
 
+import { addSampleAnswers } from './sample-practice';
+
 const MID_COURSE_LESSON_ID = 'dictionaries';
 const MID_COURSE_LESSON_INDEX = curriculum.lessons.findIndex(
   ({ id }) => id === MID_COURSE_LESSON_ID,
@@ -86,6 +88,7 @@ const SAMPLE_LEARNERS: Record<string, (now: Timestamp) => LearnerData> = {
   new: () => toLearnerData(createEmptyCollections()),
   onboarded: (now) => createSampleLearner(0, now),
   'mid-course': (now) => createSampleLearner(MID_COURSE_LESSON_INDEX, now),
+  practising: (now) => addSampleAnswers(createSampleLearner(MID_COURSE_LESSON_INDEX + 4, now), now),
   'content-update': createUpdatedLearner,
   finished: (now) => createSampleLearner(curriculum.lessons.length, now),
   'all-solved': createAllSolvedLearner,

@@ -39,6 +39,7 @@ export type StackParams = {
   Drill: { moduleId?: string } | undefined;
   Mistakes: undefined;
   MistakeSession: { itemIds: string[] };
+  CardPractice: { cardIds: string[] };
   Skills: undefined;
   Placement: undefined;
   Challenges: undefined;

@@ -6,11 +6,11 @@ import { Header } from '@/components/ui/header';
 import { Row } from '@/components/ui/layout';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
-import { calculateCompletion } from '@/domain/progress/unlocking';
+import { MAX_SKILL_LEVEL } from '@/domain/practice/skills';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
-import { curriculum } from '@/services/curriculum';
-import { selectProgressOverview, selectStats } from '@/store/selectors';
+import { selectSkills } from '@/store/practice-selectors';
+import { selectStats } from '@/store/selectors';
 
 import { AchievementGrid } from './achievement-grid';
 import { ProfileBanner } from './profile-banner';
@@ -18,10 +18,9 @@ import { WeekChart } from './week-chart';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const { completedCount } = calculateCompletion(
-    curriculum.lessons,
-    useAppSelector(selectProgressOverview),
-  );
+  const strongSkillCount = useAppSelector(selectSkills).filter(
+    ({ level }) => level === MAX_SKILL_LEVEL,
+  ).length;
   const { totalXp, longestStreak } = useAppSelector(selectStats);
   return (
     <Screen>
@@ -41,9 +40,10 @@ export function ProfileScreen(): ReactNode {
           <StatTile icon="bolt" value={totalXp} caption="total XP" />
           <StatTile icon="flame" value={longestStreak} caption="longest streak" />
           <StatTile
-            icon="apple"
-            value={completedCount}
-            caption={completedCount === 1 ? 'lesson' : 'lessons'}
+            icon="dumbbell"
+            value={strongSkillCount}
+            caption={strongSkillCount === 1 ? 'strong skill' : 'strong skills'}
+            onPress={() => navigation.navigate('Skills')}
           />
         </Row>
         <WeekChart />

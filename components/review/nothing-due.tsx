@@ -12,6 +12,7 @@ import { useCurrentCourseId } from '@/hooks/use-current-course-id';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectCardQueue, selectLessonToContinue, selectNow } from '@/store/selectors';
 
+import { DrillButton } from './drill-button';
 import { ReviewActions } from './review-actions';
 
 const REVIEW_FEATURES: Feature[] = [
@@ -34,6 +35,7 @@ export function NothingDue(): ReactNode {
           title={`Nothing due — next card at ${formatDueTime(nextCard.dueAt, now)}`}
           message="You’ve reviewed everything for now."
         >
+          <DrillButton />
           <Row gap="sm">
             <StatTile icon="cards" value={cards.length} caption="cards collected" />
             <StatTile icon="bulb" value={sumBy(cards, 'reviewCount')} caption="reviews so far" />

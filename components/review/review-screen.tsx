@@ -23,7 +23,7 @@ export function ReviewScreen(): ReactNode {
         <CardReview
           key={dueCard.cardId}
           cardId={dueCard.cardId}
-          gradedCount={results.length}
+          finishedCount={results.length}
           remainingCount={dueCards.length}
         />
       )}

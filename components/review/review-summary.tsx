@@ -11,6 +11,7 @@ import { SceneBody } from '@/components/ui/scene-body';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { MAX_DAILY_REVIEW_XP } from '@/constants/rewards';
+import { formatCount } from '@/domain/format-count';
 import { joinSpanText } from '@/domain/inline-spans';
 import { hasReachedReviewXpCap } from '@/domain/rewards/awards';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -20,12 +21,14 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectTodayActivity } from '@/store/selectors';
 import { reviewSessionEnded, type ReviewResult } from '@/store/slices/review-session';
 
+import { DrillButton } from './drill-button';
 import { loadCard } from './load-card';
 import { ReviewActions } from './review-actions';
 import { UndoRow } from './undo-row';
 
 export function ReviewSummary({ results }: { results: ReviewResult[] }): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const courseId = useCurrentCourseId();
   const isCapped = hasReachedReviewXpCap(useAppSelector(selectTodayActivity));
   const missedResults = results.filter((result) => result.grade === 'again');
@@ -51,6 +54,15 @@ export function ReviewSummary({ results }: { results: ReviewResult[] }): ReactNo
         </Row>
         {missedResults.length > 0 && (
           <>
+            <Button
+              label={`Go over ${formatCount(missedResults.length, 'card')} again`}
+              icon="refresh"
+              onPress={() =>
+                navigation.navigate('CardPractice', {
+                  cardIds: missedResults.map(({ card }) => card.cardId),
+                })
+              }
+            />
             <SectionHeader title="Worth another look" />
             <ListGroup>
               {missedResults.map(({ card }, index) => (
@@ -59,6 +71,7 @@ export function ReviewSummary({ results }: { results: ReviewResult[] }): ReactNo
             </ListGroup>
           </>
         )}
+        <DrillButton />
       </SceneBody>
       <ReviewActions>
         <UndoRow>

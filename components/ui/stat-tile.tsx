@@ -4,11 +4,12 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { PixelIconName } from '@/constants/pixel-icons';
-import { SPACING } from '@/constants/theme';
+import { BEVEL_HEIGHT, SPACING } from '@/constants/theme';
 import { formatNumber } from '@/domain/format-count';
 import { useAnimatedNumber } from '@/hooks/use-animated-number';
 
 import { AppText } from './app-text';
+import { BevelPressable } from './bevel-pressable';
 import { Card } from './card';
 import { PixelIcon } from './pixel-icon';
 import { PopIn } from './pop-in';
@@ -19,6 +20,8 @@ interface StatTileProps {
   caption: string;
   prefix?: string;
   suffix?: string;
+  /** Makes the tile a button. */
+  onPress?: () => void;
 }
 
 /** A figure that counts up to `value`. */
@@ -28,6 +31,7 @@ export function StatTile({
   caption,
   prefix = '',
   suffix = '',
+  onPress,
 }: StatTileProps): ReactNode {
   const [displayedValue, setDisplayedValue] = useState(0);
   const animatedValue = useAnimatedNumber(value);
@@ -37,33 +41,48 @@ export function StatTile({
       if (current !== previous) scheduleOnRN(setDisplayedValue, current);
     },
   );
-  return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${prefix}${value}${suffix} ${caption}`}
-      style={styles.tile}
-    >
+  const label = `${prefix}${value}${suffix} ${caption}`;
+  const content = (
+    <>
       <PopIn>
         <PixelIcon name={icon} size={36} />
       </PopIn>
       <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit isCentered isScaleCapped>
         {prefix + formatNumber(displayedValue) + suffix}
       </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered isScaleCapped>
-        {caption}
+      <AppText
+        variant="caption"
+        color={onPress ? 'link' : 'textSecondary'}
+        isCentered
+        isScaleCapped
+      >
+        {onPress ? `${caption}\u00a0›` : caption}
       </AppText>
+    </>
+  );
+  return onPress ? (
+    <BevelPressable
+      aria-label={label}
+      onPress={onPress}
+      style={styles.tile}
+      faceStyle={[styles.content, styles.face]}
+    >
+      {content}
+    </BevelPressable>
+  ) : (
+    <Card accessible role="group" aria-label={label} style={[styles.tile, styles.content]}>
+      {content}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignSelf: 'stretch',
+  tile: { flexGrow: 1, flexBasis: '30%', alignSelf: 'stretch' },
+  content: {
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
   },
+  face: { flexDirection: 'column', justifyContent: 'flex-start', paddingBottom: 10 - BEVEL_HEIGHT },
 });

@@ -8,6 +8,7 @@ import { COURSE_STATES } from './course-states';
 import { FAILURE_STATES } from './failure-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
+import { PRACTICE_STATES } from './practice-states';
 import { REWARD_STATES } from './reward-states';
 import { navigateFromTab, type ScreenState } from './screen-state';
 
@@ -66,6 +67,9 @@ const REVIEW_STATES: Record<string, ScreenState> = {
   'review-answer': { performActions: navigateFromTab('Review', 'Show answer') },
   'review-question': { performActions: navigateFromTab('Review', 'Show answer', /^Good/) },
   'review-summary': { performActions: reviewAllCards },
+  'review-forgotten-cards': {
+    performActions: (app) => reviewAllCards(app).then(() => app.press(/^Go over/, 'Show answer')),
+  },
   'review-nothing-due': {
     performActions: (app) => reviewAllCards(app).then(() => app.press('Done')),
   },
@@ -80,6 +84,7 @@ export const SCREEN_STATES = {
   ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
   ...CONSOLE_STATES,
+  ...PRACTICE_STATES,
   ...REVIEW_STATES,
   ...REWARD_STATES,
 };
