@@ -69,7 +69,7 @@ steps:
   - id: where-the-try-goes
     kind: quiz
     title: Where does the try go?
-    body: You'll call `parse_kg` for each row. A bad row should be skipped, and all the later rows should still count. What do you put inside the `try`?
+    body: A loop calls `parse_kg` for each row of a file, and a bad row raises a `ValueError`. That row should be skipped, and all the later rows should still count. What do you put inside the `try`?
     choices:
       - The whole `for` loop
       - The call to `open()`
@@ -162,9 +162,9 @@ steps:
 
   - id: renamed-column
     kind: quiz
-    title: A call from Desmond
+    title: It worked last week
     body: |
-      It has worked for weeks. Today he sends you this. What has most likely happened?
+      A program that totals a CSV file has worked for weeks. Today it stops with this. What has most likely happened?
 
       ```output
       File "main.py", line 15, in load_totals
@@ -247,7 +247,7 @@ steps:
   - id: share-the-code
     kind: quiz
     title: Pass it on
-    body: Your three functions are in `donations.py`, with two lines at the bottom that make Desmond's report. Another food bank wants to import the functions without setting those lines off. Where should the lines go?
+    body: A food bank's functions are in `donations.py`, with two lines at the bottom that make a report. Another food bank wants to import the functions without setting those lines off. Where should the lines go?
     choices:
       - 'Under `if __name__ == "donations":`'
       - At the very top, above the imports

@@ -139,7 +139,7 @@ steps:
     kind: quiz
     title: Name that exception
     body: |
-      From the next lesson on, you'll need exceptions by name:
+      It helps to know the common exceptions by name:
 
       - `TypeError`: the wrong kind of value altogether
       - `ValueError`: the right kind, but with unusable contents

@@ -112,7 +112,7 @@ steps:
 
   - id: used-up
     kind: quiz
-    title: Once more?
+    title: Summed twice
     body: An iterator only ever moves forwards. What does this print?
     code: |
       def read_meter():

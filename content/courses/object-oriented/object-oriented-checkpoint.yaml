@@ -20,7 +20,7 @@ steps:
   - id: choose-the-design
     kind: quiz
     title: Choose the design
-    body: A power tool is a tool, and a hire has several tools. Which design says that?
+    body: In a hire shop, a power tool is a tool, and a customer's hire has several tools. Which design says that?
     choices:
       - '`Hire` and `PowerTool` both inherit from `Tool`'
       - '`PowerTool` inherits from `Tool`, and `Hire` holds a list'
@@ -149,7 +149,7 @@ steps:
   - id: martas-bug
     kind: quiz
     title: Spot the error
-    body: Marta has a go herself, but the last line gives a `TypeError`. What is wrong?
+    body: The last line gives a `TypeError`. What is wrong with the class?
     code: |
       class Deposit:
           def __init__(self, cost):
@@ -262,8 +262,8 @@ steps:
 
   - id: print-the-bill
     kind: quiz
-    title: One last touch
-    body: 'Marta would like to print the bill with `for tool in hire:`. Which line makes that give every tool in turn?'
+    title: Pick the missing line
+    body: A hire shop prints its bills with `for tool in hire:`. Which line makes that give every tool in turn?
     code: |
       class Hire:
           def __init__(self, tools):

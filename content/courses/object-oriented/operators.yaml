@@ -51,7 +51,7 @@ steps:
   - id: changed-by-adding
     kind: quiz
     title: What does this print?
-    body: This `__add__` was written less carefully.
+    body: Look closely at what this `__add__` changes.
     code: |
       class Walk:
           def __init__(self, km):

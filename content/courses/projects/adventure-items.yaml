@@ -170,7 +170,7 @@ steps:
   - id: locked-condition
     kind: quiz
     title: Pick the missing piece
-    body: '`needs` names an item, or is `""` for an open room. Which condition stops only the players who lack a required item?'
+    body: In a game, `bag` lists what the player carries. `needs` names the item that a room requires, or is `""` for an open room. Which condition stops only the players who lack a required item?
     code: |
       if ____:
           print(f"You need a {needs}.")

@@ -231,7 +231,7 @@ steps:
   - id: typo-in-data
     kind: quiz
     title: A typo in the map
-    body: You mistype an exit so that it leads to `"towr"`, a room that doesn't exist. When does Python complain?
+    body: In a text adventure, each `Room` stores its exits as directions that lead to room names. You mistype one as `"towr"`, a room that doesn't exist. When does Python complain?
     choices:
       - Before the program starts to run
       - When that `Room` object is created

@@ -20,7 +20,7 @@ steps:
   - id: phone-type
     kind: quiz
     title: What does this print?
-    body: Your first design decision is which type should hold a phone number. Try `int`.
+    body: Which type should hold a phone number? This program tries `int`.
     code: |
       phone = int("07700900123")
       print(phone)

@@ -170,7 +170,7 @@ steps:
   - id: round-trip
     kind: quiz
     title: What does this print?
-    body: The interviewer asks, "What if you stored contacts under ID numbers instead?"
+    body: This contact book stores its contacts under ID numbers, and is saved as JSON and loaded again.
     code: |
       import json
 

@@ -216,7 +216,7 @@ steps:
   - id: bad-row-policy
     kind: quiz
     title: One bad row in 500
-    body: An amount reads `ask Sam`. Which behaviour gives your colleague a report that they can trust?
+    body: You are totalling a colleague's expenses from a CSV file, and one amount reads `ask Sam`. Which behaviour gives them a report that they can trust?
     choices:
       - Count the row as zero and carry on
       - Skip the row without bothering anyone

@@ -94,7 +94,7 @@ steps:
   - id: pass-the-function
     kind: quiz
     title: Pick the missing piece
-    body: You're about to write `sum_groups(expenses, get_key)`. How will you ask it for monthly totals?
+    body: '`sum_groups(expenses, get_key)` calls `get_key` on each expense to find its group. The function `get_month` returns one expense''s month. How do you ask for monthly totals?'
     code: |
       totals = sum_groups(expenses, ____)
     choices: ['`get_month()`', '`get_month`', '`"get_month"`', '`get_month(expenses)`']

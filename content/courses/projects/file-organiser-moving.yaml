@@ -84,7 +84,7 @@ steps:
   - id: run-twice
     kind: quiz
     title: Run it twice
-    body: The organiser has just tidied `inbox`, and someone runs it again by accident. Think about what `list_files` finds. What happens?
+    body: An organiser plans a move for each file that is directly inside `inbox`, into directories such as `inbox/images` and `inbox/other`. It has just finished, and someone runs it again by accident. What happens?
     choices:
       - Every file gains `-2` in its name
       - The new directories move into `other`

@@ -83,7 +83,7 @@ steps:
   - id: double-the-range
     kind: quiz
     title: Twice the numbers
-    body: Seven tries are enough for 1 to 100. How many does binary search need for 1 to 200?
+    body: Binary search halves the possible numbers with each guess, so seven tries are enough for 1 to 100. How many does it need for 1 to 200?
     choices: ['8', '10', '14', '49']
     correctIndex: 0
     explanation: The first guess cuts 200 numbers down to 100, and seven more finish the job. Even a million takes only 20.
@@ -139,7 +139,7 @@ steps:
   - id: early-return
     kind: quiz
     title: What does this print?
-    body: Before you write the round itself, meet a classic slip. Watch the indentation.
+    body: Here is a classic slip. Watch the indentation.
     code: |
       def find_win(guesses, secret):
           for guess in guesses:

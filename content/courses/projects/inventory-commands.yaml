@@ -38,7 +38,7 @@ steps:
   - id: with-inside-loop
     kind: quiz
     title: Spot the error
-    body: The shop has 40 pens and 3 inks, so the ink breaks the `CHECK` rule. What is in stock afterwards?
+    body: A shop has 40 pens and 3 inks, and its database has a `CHECK` rule against negative stock. The ink in this order breaks that rule. What is in stock afterwards?
     code: |
       order = [("pen", 10), ("ink", 5)]
       for name, count in order:
@@ -115,7 +115,7 @@ steps:
   - id: negative-sale
     kind: quiz
     title: Think like a mischief-maker
-    body: There are 40 pens, and someone types an order for `-5` of them. What does your code do with it?
+    body: '`sell_order` has `change_stock` take each count off the stock. The only safeguard is the database''s `CHECK` rule against negative stock. There are 40 pens, and someone orders `-5`. What does this call do?'
     code: |
       sell_order(db, [("pen", -5)])
     choices:

@@ -19,7 +19,7 @@ steps:
   - id: where-it-belongs
     kind: quiz
     title: Whose date is it?
-    body: Each fact should live with the thing that it describes. Where does a **due date** belong?
+    body: In a library's program, each fact should live with the thing that it describes. Where does a **due date** belong?
     choices: [On the member, On the library, On the title, On the loan]
     correctIndex: 3
     explanation: It describes one member borrowing one title. A link between two things often turns out to be the class that you need.

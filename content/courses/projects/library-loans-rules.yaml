@@ -231,7 +231,7 @@ steps:
   - id: catch-too-much
     kind: quiz
     title: Catching too much
-    body: A colleague changes `except LoanError` to `except Exception`, "to be safe". What is the risk?
+    body: '`lend_book` raises a `LoanError` to refuse a loan. A colleague changes `except LoanError` to `except Exception`, "to be safe". What is the risk?'
     code: |
       try:
           library.lend_book(title, name, day)

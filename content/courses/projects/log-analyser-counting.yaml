@@ -6,7 +6,7 @@ steps:
     kind: quiz
     title: Which day was worse?
     body: |
-      You can read the log. Now choose what to measure.
+      A shop's website logs every request that it gets.
 
       On Monday, 50 of 10,000 requests failed. On Sunday, 20 of 100 failed.
       Which figure shows how likely a customer was to hit trouble?

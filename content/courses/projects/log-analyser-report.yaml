@@ -98,7 +98,7 @@ steps:
   - id: last-run
     kind: quiz
     title: What does this print?
-    body: This version updates the record whenever a run ends.
+    body: This looks for the longest run of server errors, and updates the record whenever a run ends.
     code: |
       current, longest = 0, 0
       for status in [500, 200, 500, 500]:
@@ -188,7 +188,7 @@ steps:
   - id: exhausted
     kind: quiz
     title: Is anything left?
-    body: Your report must notice an empty log, and go through the entries several times. An empty list is falsy. What about a generator that has run out?
+    body: An empty list is falsy. What about a generator that has run out? Choose what this prints.
     code: |
       def read_durations():
           yield 30

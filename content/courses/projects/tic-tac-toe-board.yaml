@@ -27,7 +27,7 @@ steps:
   - id: middle-row
     kind: quiz
     title: Pick the missing piece
-    body: The squares are stored row by row. Which slice is the **middle row**?
+    body: The nine squares of a tic-tac-toe board are stored row by row. Which slice is the **middle row**?
     code: |
       board = list("XX.OOO..X")
       middle = board[____]

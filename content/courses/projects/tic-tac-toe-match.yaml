@@ -21,7 +21,7 @@ steps:
   - id: index-zero
     kind: quiz
     title: What does this print?
-    body: Suppose `find_win` has found a win in the top left corner.
+    body: A tic-tac-toe program has found a winning move in the top left corner, which is index 0.
     code: |
       index = 0
       if index:
@@ -169,7 +169,7 @@ steps:
   - id: when-to-check
     kind: quiz
     title: Spot the error
-    body: Here is a first draft of the game loop. What happens when X fills the last square for a draw?
+    body: In this tic-tac-toe loop, `choose_move` ends by calling `random.choice` on the free squares. What happens when X fills the last square for a draw?
     code: |
       while get_result(board) is None:
           index = read_move(board)

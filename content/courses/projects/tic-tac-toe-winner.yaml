@@ -26,7 +26,7 @@ steps:
   - id: three-of-nothing
     kind: quiz
     title: What does this print?
-    body: Someone suggests a simpler test, which is that all three squares match.
+    body: This tests the top row of a tic-tac-toe board by asking whether all three squares match. A dot is an empty square.
     code: |
       board = list("...XO....")
       if board[0] == board[1] == board[2]:
@@ -153,7 +153,7 @@ steps:
   - id: keep-the-test
     kind: quiz
     title: After the fix
-    body: The bug is fixed and the test with the player's board passes. What should you do with that test?
+    body: A player reports a bug in your board game, and you write a test with their board. The bug is now fixed and the test passes. What should you do with that test?
     choices:
       - Delete it, since its job is done
       - Keep it, and run it again after each change

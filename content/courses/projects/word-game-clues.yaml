@@ -82,7 +82,7 @@ steps:
   - id: tempting-shortcut
     kind: quiz
     title: What does this print?
-    body: For the small letters, it is tempting just to ask whether each one is `in` the secret.
+    body: A word game shows which letters of a guess belong to the secret word. It is tempting just to ask whether each one is `in` the secret.
     code: |
       secret = "crane"
       clue = ""
@@ -172,7 +172,7 @@ steps:
   - id: why-a-list
     kind: quiz
     title: Why not a set?
-    body: Sets are good at `in` tests. Why would one be the wrong choice for the spare letters?
+    body: A word game keeps the secret word's unmatched letters, and removes one each time it earns a clue. Sets are good at `in` tests. Why would one be the wrong choice for these letters?
     choices:
       - A set can't have items removed from it
       - A set can't record that a letter appears twice
