@@ -201,6 +201,8 @@ export interface ExampleProgram {
   summary: string;
   code: string;
   inputFiles?: InputFiles;
+  /** Command-line arguments, with shell quoting. */
+  argumentText?: string;
 }
 
 /** What a search result opens. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parseArguments } from '@/domain/playground/parse-arguments';
+
 import { exerciseSchema } from './exercise-schemas';
 import { code, id, inputFiles, markdown, output, plainText, stepFields } from './field-schemas';
 import type { ChallengeSource, DrillSource } from './practice-schemas';
@@ -52,6 +54,10 @@ export const exampleSchema = z.strictObject({
   summary: plainText,
   code,
   inputFiles,
+  argumentText: z
+    .string()
+    .refine((text) => parseArguments(text) !== null, 'has an unclosed quote')
+    .optional(),
   stdin: z.string().optional(),
 });
 

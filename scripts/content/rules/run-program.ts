@@ -2,6 +2,7 @@ import truncate from 'lodash/truncate';
 
 import { splitStdin } from '@/domain/grading/run-options';
 import { trimOutput } from '@/domain/grading/trim-output';
+import { parseArguments } from '@/domain/playground/parse-arguments';
 import type { InputFiles, PythonRunner, RunResult } from '@/types/python';
 
 const MAX_QUOTED_LENGTH = 1_000;
@@ -12,16 +13,18 @@ export interface Program {
   code: string;
   stdin?: string;
   inputFiles?: InputFiles;
+  argumentText?: string;
 }
 
 /** `transcript` is the console text: output, prompts and echoed answers, without a traceback. */
 export async function runProgram(
   runner: PythonRunner,
-  { code, stdin, inputFiles }: Program,
+  { code, stdin, inputFiles, argumentText = '' }: Program,
 ): Promise<RunResult & { transcript: string }> {
   let transcript = '';
   const result = await runner.run(code, splitStdin(stdin), {
     inputFiles,
+    commandLineArguments: parseArguments(argumentText) ?? [],
     onEvent: (event) => {
       if (event.type === 'output') transcript += event.chunks.map(({ text }) => text).join('');
     },
