@@ -6,10 +6,13 @@ export type AssetName = (typeof ASSET_NAMES)[number];
 /** Bounds a bridge message. A multiple of 4, so that each chunk of base64 is valid by itself. */
 export const MAX_CHUNK_LENGTH = 768 * 1024;
 
+export const sourceModuleSchema = z.object({ path: z.string(), source: z.string() });
+
 export const pythonErrorSchema = z.object({
   typeName: z.string(),
   message: z.string(),
   line: z.nullable(z.number()),
+  module: z.optional(z.extend(sourceModuleSchema, { mainLine: z.nullable(z.number()) })),
   columnRange: z.nullable(z.tuple([z.number(), z.number()])),
   functionName: z.nullable(z.string()),
   variables: z.array(z.object({ name: z.string(), typeName: z.string(), valueText: z.string() })),
@@ -34,6 +37,7 @@ export const traceVariableSchema = z.object({
 
 export const packedFrameSchema = z.object({
   functionName: z.nullable(z.string()),
+  modulePath: z.optional(z.string()),
   isClassBody: z.boolean(),
   generatorId: z.nullable(z.number()),
   variableIndexes: z.array(z.number()),
@@ -52,6 +56,7 @@ const packedTraceSchema = z.object({
   variables: z.array(traceVariableSchema),
   frames: z.array(packedFrameSchema),
   steps: z.array(packedStepSchema),
+  modules: z.array(sourceModuleSchema),
   isTruncated: z.boolean(),
 });
 

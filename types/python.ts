@@ -59,12 +59,20 @@ export interface ErrorVariable {
   valueText: string;
 }
 
+/** One of the program's Python files other than main.py. */
+export interface SourceModule {
+  path: string;
+  source: string;
+}
+
 export interface PythonError {
   /** Exception class name; `KeyboardInterrupt` for the statuses `timeout` and `output_limit`. */
   typeName: string;
   message: string;
-  /** One-based line in main.py of the innermost learner frame; null when there is none. */
+  /** One-based line of the innermost learner frame; null when there is none. */
   line: number | null;
+  /** Present when `line` is not in main.py. `mainLine` is the line of main.py that led there. */
+  module?: SourceModule & { mainLine: number | null };
   /** Zero-based code point range of the failing expression on `line`, when Python reports it. */
   columnRange: [start: number, end: number] | null;
   /** Function of the innermost learner frame; null at module level and for syntax errors. */
@@ -103,8 +111,10 @@ export interface TraceValue {
 }
 
 export interface TraceFrame {
-  /** Null for the module frame; the name of the class for a class body. */
+  /** Null for a module's frame; the name of the class for a class body. */
   functionName: string | null;
+  /** Absent for main.py. */
+  modulePath?: string;
   isClassBody: boolean;
   /** Identifies a generator or coroutine across its suspensions; null for other frames. */
   generatorId: number | null;
@@ -114,6 +124,7 @@ export interface TraceFrame {
 export interface TraceStep {
   /** `line`: about to execute `line`. `end`: the state after the program finished. */
   event: 'line' | 'return' | 'yield' | 'await' | 'exception' | 'end';
+  /** In the file of the last frame. */
   line: number;
   /** Outermost first. */
   frames: TraceFrame[];
@@ -125,6 +136,8 @@ export interface TraceStep {
 
 export interface ExecutionTrace {
   steps: TraceStep[];
+  /** The files that `TraceFrame.modulePath` names. */
+  modules: SourceModule[];
   /** True when there is no `end` step, because the run or the recording reached a limit. */
   isTruncated: boolean;
 }

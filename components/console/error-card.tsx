@@ -26,11 +26,19 @@ export function ErrorCard({ result, code }: { result: RunResult; code: string })
   const isShortWindow = useIsShortWindow();
   const explanation = explainError(result, code);
   if (!explanation) return null;
+  const modulePath = result.error?.module?.path;
   return (
     <Card role="group" aria-label="Explanation" style={styles.card}>
       {!isShortWindow && <Mascot pose="thinking" size={48} />}
       <Column gap="none" isFlexible>
         <AppText variant="strong">{explanation.title}</AppText>
+        {modulePath !== undefined && (
+          <AppText variant="captionStrong" color="textSecondary">
+            {explanation.line === null
+              ? `In ${modulePath}`
+              : `In ${modulePath}, line ${explanation.line}`}
+          </AppText>
+        )}
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
         {explanation.lessonId !== null && <LessonLink lessonId={explanation.lessonId} />}
       </Column>

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/types/icon';
+import type { PythonError } from '@/types/python';
 
 import type { PythonRun } from './use-python-run';
 
@@ -13,6 +14,11 @@ interface StatusAppearance {
   text: string;
   icon: IconName;
   color: ColorName;
+}
+
+function describeError(error: PythonError | null): string {
+  if (error?.module) return `Error in ${error.module.path}`;
+  return error?.line ? `Error on line ${error.line}` : 'Error';
 }
 
 function getStatusAppearance({ phase, result }: PythonRun): StatusAppearance | null {
@@ -27,10 +33,8 @@ function getStatusAppearance({ phase, result }: PythonRun): StatusAppearance | n
       return { text: 'Time limit', icon: 'timer', color: 'consoleError' };
     case 'output_limit':
       return { text: 'Output limit', icon: 'stop-circle', color: 'consoleError' };
-    case 'error': {
-      const text = result.error?.line ? `Error on line ${result.error.line}` : 'Error';
-      return { text, icon: 'alert-circle', color: 'consoleError' };
-    }
+    case 'error':
+      return { text: describeError(result.error), icon: 'alert-circle', color: 'consoleError' };
     default:
       return null;
   }

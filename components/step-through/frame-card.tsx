@@ -17,26 +17,27 @@ interface FrameCardProps {
   isSuspended: boolean;
 }
 
-function getFrameLabel({ functionName, isClassBody }: FrameView): string {
-  if (functionName === null) return 'Variables';
-  return isClassBody
-    ? `Defining class ${functionName}`
-    : `Call to ${formatFunctionName(functionName)}`;
+function getFrameTitle(frame: FrameView): [caption: string, name?: string] {
+  const { functionName, modulePath, isClassBody } = frame;
+  if (functionName === null) return modulePath ? ['Variables in', modulePath] : ['Variables'];
+  return [isClassBody ? 'Defining class' : 'Call to', formatFunctionName(functionName)];
 }
 
 export function FrameCard({ frame, isSuspended }: FrameCardProps): ReactNode {
   const styles = useStyles();
-  const { functionName, isClassBody, groups, definitions } = frame;
+  const { groups, definitions } = frame;
+  const title = getFrameTitle(frame);
+  const [caption, name] = title;
   return (
-    <Card isFlush role="group" aria-label={getFrameLabel(frame)}>
+    <Card isFlush role="group" aria-label={title.join(' ')}>
       <Row gap="sm" style={[styles.header, !isSuspended && styles.currentHeader]}>
         <Row gap="sm" isFlexible shouldWrap>
           <AppText variant="label" color="textSecondary">
-            {functionName === null ? 'Variables' : isClassBody ? 'Defining class' : 'Call to'}
+            {caption}
           </AppText>
-          {functionName !== null && (
+          {name !== undefined && (
             <AppText variant="code" color="link">
-              {formatFunctionName(functionName)}
+              {name}
             </AppText>
           )}
         </Row>

@@ -11,7 +11,7 @@ import { describeStep } from '@/domain/trace/describe-step';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { IconName } from '@/types/icon';
-import type { TraceStep } from '@/types/python';
+import type { SourceModule, TraceStep } from '@/types/python';
 
 const MAX_CODE_HEIGHT_RATIOS = { regular: 0.29, short: 0.22 };
 
@@ -24,18 +24,35 @@ const EVENT_APPEARANCES: Record<TraceStep['event'], { icon: IconName; surface: C
   end: { icon: 'flag', surface: 'surfaceSelected' },
 };
 
-/** The program, scrolled to keep the step's line in the middle, and what happens in the step. */
-export function TraceCode({ code, step }: { code: string; step: TraceStep }): ReactNode {
+interface TraceCodeProps {
+  mainCode: string;
+  modules: SourceModule[];
+  step: TraceStep;
+}
+
+/** The step's file, scrolled to keep its line in the middle, and what happens in the step. */
+export function TraceCode({ mainCode, modules, step }: TraceCodeProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const heightRatio = MAX_CODE_HEIGHT_RATIOS[useIsShortWindow() ? 'short' : 'regular'];
   const maxHeight = useWindowDimensions().height * heightRatio;
   const { icon, surface } = EVENT_APPEARANCES[step.event];
   const tone = step.event === 'exception' ? 'error' : 'current';
+  const modulePath = step.frames[step.frames.length - 1]?.modulePath;
+  const code = modules.find(({ path }) => path === modulePath)?.source ?? mainCode;
   return (
     <View style={styles.container}>
       <View style={CONTENT_COLUMN}>
+        {modules.length > 0 && (
+          <Row gap="xs" style={styles.fileName}>
+            <Icon name="document-text-outline" size={14} color="textSecondary" />
+            <AppText variant="codeSmall" color="textSecondary" numberOfLines={1} isScaleCapped>
+              {modulePath ?? 'main.py'}
+            </AppText>
+          </Row>
+        )}
         <HighlightedCode
+          key={modulePath}
           code={code}
           hasLineNumbers
           markedLine={step.event === 'end' ? null : { line: step.line, tone }}
@@ -57,6 +74,7 @@ export function TraceCode({ code, step }: { code: string; step: TraceStep }): Re
 
 const useStyles = createThemedStyles((colors) => ({
   container: { backgroundColor: colors.codeBackground },
+  fileName: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   captionBar: {
     borderTopWidth: OUTLINE_WIDTH,
     borderBottomWidth: OUTLINE_WIDTH,

@@ -33,7 +33,7 @@ export function TracePlayer({ code, trace, result, chunks }: TracePlayerProps): 
 
   return (
     <>
-      <TraceCode code={code} step={step} />
+      <TraceCode mainCode={code} modules={trace.modules} step={step} />
       {!isOutputExpanded && (
         // The key resets the scroll offset, which brings the ending into view.
         <ScreenBody key={String(hasEnding)}>

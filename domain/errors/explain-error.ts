@@ -12,7 +12,7 @@ export interface ErrorExplanation {
   title: string;
   /** Plain text with code in backticks. */
   message: string;
-  /** One-based line to mark. It is the line of the cause, which may precede the failing line. */
+  /** One-based line of the cause in the failing file. It may precede the failing line. */
   line: number | null;
   lessonId: string | null;
   /** True when the explanation describes the exception type and not the cause. */
@@ -52,12 +52,13 @@ const cache = new WeakMap<RunOutcome, { code: string; explanation: ErrorExplanat
 
 /**
  * Returns null unless `result.status` is `error`, `timeout` or `output_limit`, and for an exit that
- * needs no advice. Never throws.
+ * needs no advice. An error in a module is explained from that module's source. Never throws.
  */
-export function explainError(result: RunOutcome, code: string): ErrorExplanation | null {
+export function explainError(result: RunOutcome, mainCode: string): ErrorExplanation | null {
   const { status } = result;
   if (status !== 'error' && status !== 'timeout' && status !== 'output_limit') return null;
 
+  const code = result.error?.module?.source ?? mainCode;
   const entry = cache.get(result);
   if (entry?.code === code) return entry.explanation;
   const explanation = createExplanation(result, code);

@@ -5,9 +5,10 @@ export function formatFunctionName(functionName: string): string {
   return functionName.replace('<lambda>', 'lambda').replace('<genexpr>', 'generator');
 }
 
-export function describeStep({ event, line, frames, resultText }: TraceStep): string {
+export function describeStep({ event, line: lineNumber, frames, resultText }: TraceStep): string {
   const frame = frames[frames.length - 1];
   const name = formatFunctionName(frame?.functionName ?? '');
+  const line = frame?.modulePath ? `${lineNumber} of ${frame.modulePath}` : lineNumber;
   switch (event) {
     case 'line':
       return frame?.isClassBody

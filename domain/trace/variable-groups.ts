@@ -20,7 +20,7 @@ export interface VariableGroup {
   outerAlias: string | null;
 }
 
-export interface FrameView extends Pick<TraceFrame, 'functionName' | 'isClassBody'> {
+export interface FrameView extends Pick<TraceFrame, 'functionName' | 'modulePath' | 'isClassBody'> {
   groups: VariableGroup[];
   /** The functions, as `greet()`, and the classes. They take no row among the variables. */
   definitions: string[];
@@ -126,6 +126,7 @@ export function describeFrames(step: TraceStep, earlierSteps: TraceStep[]): Fram
         : previousFrames[depth];
       return {
         functionName: frame.functionName,
+        modulePath: frame.modulePath,
         isClassBody: frame.isClassBody,
         groups: groupVariables(variables, previousFrame, step.frames.slice(0, depth)),
         definitions: definitions.map(formatDefinition),

@@ -12,7 +12,10 @@ from .preloaded_modules import restore_preloaded_modules
 from .scope import (
     MAIN_NAMESPACE,
     PROGRAM_FILE_NAME,
+    describe_module,
     get_function_name,
+    get_module_path,
+    get_program_path,
     is_program_code,
     list_variables,
 )
@@ -87,8 +90,8 @@ def _identify_arguments(frame: FrameType) -> tuple[object, ...]:
 def _describe_error(error: BaseException, summary: TracebackException) -> dict[str, object]:
     frames = [frame for frame, _ in walk_tb(error.__traceback__) if is_program_code(frame.f_code)]
     frame = frames[-1] if frames else None
-    line, column_range = _locate_error(error, summary)
-    return {
+    file_name, line, column_range = _locate_error(error, summary)
+    description: dict[str, object] = {
         "typeName": type(error).__name__,
         "message": shorten_text(_get_message(error), MAX_MESSAGE_LENGTH),
         "line": line,
@@ -96,6 +99,16 @@ def _describe_error(error: BaseException, summary: TracebackException) -> dict[s
         "functionName": get_function_name(frame) if frame else None,
         "variables": _describe_variables(frame),
     }
+    if module_path := get_module_path(file_name):
+        description["module"] = describe_module(module_path) | {
+            "mainLine": _find_main_line(summary)
+        }
+    return description
+
+
+def _find_main_line(summary: TracebackException) -> int | None:
+    lines = [entry.lineno for entry in summary.stack if entry.filename == PROGRAM_FILE_NAME]
+    return lines[-1] if lines else None
 
 
 def _get_message(error: BaseException) -> str:
@@ -109,20 +122,21 @@ def _get_message(error: BaseException) -> str:
 
 def _locate_error(
     error: BaseException, summary: TracebackException
-) -> tuple[int | None, ColumnRange | None]:
+) -> tuple[str, int | None, ColumnRange | None]:
+    """Returns the file name, the line and the columns of the innermost location in the program."""
+    if isinstance(error, SyntaxError) and get_program_path(file_name := str(error.filename)):
+        return file_name, error.lineno or None, _get_syntax_error_columns(error)
     for entry in reversed(summary.stack):
-        if entry.filename == PROGRAM_FILE_NAME:
-            return entry.lineno, _get_frame_columns(entry)
-    if isinstance(error, SyntaxError) and error.filename == PROGRAM_FILE_NAME:
-        return error.lineno or None, _get_syntax_error_columns(error)
-    return None, None
+        if get_program_path(entry.filename):
+            return entry.filename, entry.lineno, _get_frame_columns(entry)
+    return PROGRAM_FILE_NAME, None, None
 
 
 def _get_frame_columns(entry: FrameSummary) -> ColumnRange | None:
     if entry.lineno is None or entry.colno is None:
         return None
     # Code objects store columns as UTF-8 byte offsets.
-    line_bytes = linecache.getline(PROGRAM_FILE_NAME, entry.lineno).rstrip().encode()
+    line_bytes = linecache.getline(entry.filename, entry.lineno).rstrip().encode()
     end_offset = entry.end_colno if entry.end_lineno == entry.lineno else None
     return (
         len(line_bytes[: entry.colno].decode(errors="replace")),
@@ -135,7 +149,7 @@ def _get_syntax_error_columns(error: SyntaxError) -> ColumnRange | None:
         return None
     start = error.offset - 1
     if error.end_lineno is not None and error.end_lineno > error.lineno:
-        end = len(linecache.getline(PROGRAM_FILE_NAME, error.lineno).rstrip())
+        end = len(linecache.getline(str(error.filename), error.lineno).rstrip())
     else:
         end = (error.end_offset or 0) - 1
     return start, max(end, start + 1)
@@ -144,7 +158,7 @@ def _get_syntax_error_columns(error: SyntaxError) -> ColumnRange | None:
 def _describe_variables(frame: FrameType | None) -> list[dict[str, str]]:
     """Lists the locals of `frame`, then the globals that they do not shadow."""
     namespace = dict(frame.f_locals) if frame else {}
-    for name, value in MAIN_NAMESPACE.items():
+    for name, value in (frame.f_globals if frame else MAIN_NAMESPACE).items():
         namespace.setdefault(name, value)
     return [
         {"name": name, "typeName": type(value).__name__, "valueText": format_value(value)}

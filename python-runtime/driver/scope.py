@@ -3,16 +3,40 @@
 import os
 import sys
 from collections.abc import Mapping
+from contextlib import suppress
+from io import FileIO
 from types import CodeType, FrameType, ModuleType
 from typing import Any
 
 PROGRAM_FILE_NAME = "main.py"
 WORKING_DIRECTORY = os.getcwd()
 MAIN_NAMESPACE = vars(sys.modules["__main__"])
+MAX_SOURCE_BYTES = 200_000
+
+
+def get_program_path(file_name: str) -> str | None:
+    """Returns the relative path of one of the program's files, and None for any other."""
+    if file_name == PROGRAM_FILE_NAME or file_name.startswith(f"{WORKING_DIRECTORY}/"):
+        return file_name.removeprefix(f"{WORKING_DIRECTORY}/")
+    return None
+
+
+def get_module_path(file_name: str) -> str | None:
+    """Like `get_program_path`, with None for main.py."""
+    path = get_program_path(file_name)
+    return None if path == PROGRAM_FILE_NAME else path
 
 
 def is_program_code(code: CodeType) -> bool:
-    return code.co_filename == PROGRAM_FILE_NAME
+    return get_program_path(code.co_filename) is not None
+
+
+def describe_module(path: str) -> dict[str, object]:
+    """Returns a `SourceModule` (types/python.ts). A file that was deleted has an empty source."""
+    source = b""
+    with suppress(OSError), FileIO(f"{WORKING_DIRECTORY}/{path}") as source_file:
+        source = source_file.read(MAX_SOURCE_BYTES)
+    return {"path": path, "source": source.decode(errors="replace").removeprefix("\ufeff")}
 
 
 def get_function_name(frame: FrameType) -> str | None:

@@ -1,4 +1,4 @@
-"""Sends the worker one message per step of main.py. The worker enforces the size limits."""
+"""Sends the worker one message per step of the program. The worker enforces the size limits."""
 
 import gc
 import sys
@@ -9,7 +9,14 @@ from types import CodeType, FrameType
 
 from .channel import send_message
 from .omitted_content import OmittedContent, OmittedContentTracker
-from .scope import MAIN_NAMESPACE, get_function_name, is_program_code, list_variables
+from .scope import (
+    MAIN_NAMESPACE,
+    describe_module,
+    get_function_name,
+    get_module_path,
+    is_program_code,
+    list_variables,
+)
 from .value_text import ValueDescription, describe_value, format_value, shorten_text
 
 # An identifier that sys.monitoring does not reserve for debuggers, coverage or profilers.
@@ -31,6 +38,8 @@ class Tracer:
         self._omitted_content = OmittedContentTracker()
         self._new_variables: list[object] = []
         self._new_frames: list[object] = []
+        self._new_modules: list[object] = []
+        self._sent_module_paths: set[str] = set()
         self._outermost_line = 1
 
     def start(self) -> None:
@@ -99,17 +108,19 @@ class Tracer:
 
     def _send_step(self, event: str, result_text: str | None) -> None:
         frames = _list_traced_frames()
-        if frames:
+        is_main_running = bool(frames) and frames[0].f_globals is MAIN_NAMESPACE
+        if is_main_running:
             self._outermost_line = frames[0].f_lineno or self._outermost_line
         line = (frames[-1].f_lineno if frames else None) or self._outermost_line
         module_namespace = MAIN_NAMESPACE
-        if frames and get_function_name(frames[0]) is None:
+        if is_main_running and get_function_name(frames[0]) is None:
             # During a module-level comprehension, f_locals holds its loop variables.
             module_namespace = {**MAIN_NAMESPACE, **frames.pop(0).f_locals}
 
-        frame_indexes = [self._intern_frame(None, module_namespace)]
-        for frame in frames[-MAX_FUNCTION_FRAMES:]:
-            frame_indexes.append(self._intern_frame(frame, frame.f_locals))
+        frame_indexes = [
+            self._intern_frame(None, None, module_namespace),
+            *self._intern_stack(frames[-MAX_FUNCTION_FRAMES:]),
+        ]
         self._omitted_content.finish_step()
         step = {
             "event": event,
@@ -118,25 +129,53 @@ class Tracer:
             "resultText": result_text,
         }
         send_message(
-            "step", step=step, newVariables=self._new_variables, newFrames=self._new_frames
+            "step",
+            step=step,
+            newVariables=self._new_variables,
+            newFrames=self._new_frames,
+            newModules=self._new_modules,
         )
         self._new_variables.clear()
         self._new_frames.clear()
+        self._new_modules.clear()
 
-    def _intern_frame(self, frame: FrameType | None, namespace: Mapping[str, object]) -> int:
-        """`frame` is None for the module."""
+    def _intern_stack(self, frames: list[FrameType]) -> list[int]:
+        """Puts the variables of each module before the outermost call into it."""
+        frame_indexes: list[int] = []
+        shown_module_paths: set[str | None] = {None}
+        for frame in frames:
+            module_path = get_module_path(frame.f_code.co_filename)
+            if get_function_name(frame) is None:
+                namespace = {**frame.f_globals, **frame.f_locals}
+                frame_indexes.append(self._intern_frame(None, module_path, namespace))
+            else:
+                if module_path not in shown_module_paths:
+                    frame_indexes.append(self._intern_frame(None, module_path, frame.f_globals))
+                frame_indexes.append(self._intern_frame(frame, module_path, frame.f_locals))
+            shown_module_paths.add(module_path)
+        return frame_indexes
+
+    def _intern_frame(
+        self, frame: FrameType | None, module_path: str | None, namespace: Mapping[str, object]
+    ) -> int:
+        """`frame` is None for a module's variables, and `module_path` is None for main.py."""
         variables = list_variables(namespace, should_include_modules=False)
         # The newest names are kept, because `from math import *` alone exceeds the limit.
         indexes = tuple(
             self._intern_variable(name, value)
             for name, value in variables[-MAX_VARIABLES_PER_FRAME:]
         )
-        fields = {
+        fields: dict[str, object] = {
             "functionName": get_function_name(frame) if frame else None,
             "isClassBody": frame is not None and not frame.f_code.co_flags & CO_OPTIMIZED,
             "generatorId": id(frame.f_generator) if frame and frame.f_generator else None,
             "variableIndexes": indexes,
         }
+        if module_path:
+            fields["modulePath"] = module_path
+            if module_path not in self._sent_module_paths:
+                self._sent_module_paths.add(module_path)
+                self._new_modules.append(describe_module(module_path))
         key = tuple(fields.values())
         if key not in self._frame_indexes:
             self._frame_indexes[key] = len(self._frame_indexes)
@@ -176,7 +215,7 @@ def _find_line(code: CodeType, offset: int) -> int | None:
 
 
 def _list_traced_frames() -> list[FrameType]:
-    """Returns the frames of main.py on the current stack, outermost first."""
+    """Returns the program's frames on the current stack, outermost first."""
     frames: list[FrameType] = []
     # Starts at the caller: a reference to this frame would form a cycle that holds the others.
     frame = sys._getframe(1)  # pyright: ignore[reportPrivateUsage]

@@ -5,6 +5,7 @@ import {
   packedFrameSchema,
   packedStepSchema,
   pythonErrorSchema,
+  sourceModuleSchema,
   traceVariableSchema,
 } from '@/python-runtime/protocol';
 
@@ -35,6 +36,7 @@ const driverMessageSchema = z.discriminatedUnion('type', [
     step: z.omit(packedStepSchema, { outputLength: true }),
     newVariables: z.array(traceVariableSchema),
     newFrames: z.array(packedFrameSchema),
+    newModules: z.array(sourceModuleSchema),
   }),
   z.object({ type: z.literal('traceFailed') }),
 ]);

@@ -22,7 +22,13 @@ export interface FinishedRun {
  * recording can neither change it nor consume its time limit.
  */
 export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedTrace {
-  const trace: PackedTrace = { variables: [], frames: [], steps: [], isTruncated: false };
+  const trace: PackedTrace = {
+    variables: [],
+    frames: [],
+    steps: [],
+    modules: [],
+    isTruncated: false,
+  };
   const deadlineMs = getRealTimeMs() + run.request.timeoutMs;
   let stdinIndex = 0;
   let writeCount = 0;
@@ -58,6 +64,7 @@ export function recordTrace(interpreter: Interpreter, run: FinishedRun): PackedT
       }
       trace.variables.push(...message.newVariables);
       trace.frames.push(...message.newFrames);
+      trace.modules.push(...message.newModules);
       trace.steps.push({ ...message.step, outputLength: run.writeEndOffsets[writeCount - 1] ?? 0 });
     },
   });

@@ -11,5 +11,5 @@ export function unpackTrace(trace: PackedTrace): ExecutionTrace {
     ...step,
     frames: frameIndexes.flatMap((index) => frames[index] ?? []),
   }));
-  return { steps, isTruncated: trace.isTruncated };
+  return { steps, modules: trace.modules, isTruncated: trace.isTruncated };
 }

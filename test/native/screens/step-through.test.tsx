@@ -25,6 +25,7 @@ function createTrace(...steps) {
       outputLength: 0,
       ...step,
     })),
+    modules: [],
     isTruncated: steps.at(-1).event !== 'end',
   };
 }
@@ -42,6 +43,15 @@ it('lets a screen reader move the slider, and announces each step', async () => 
     }),
   );
   expect(getAnnouncements()).toEqual(['Line 1 is about to run', 'The program has ended']);
+});
+
+it('shows the file of each step', async () => {
+  const frames = [MODULE_FRAME, { ...MODULE_FRAME, modulePath: 'tax.py' }];
+  const modules = [{ path: 'tax.py', source: 'RATE = 2' }];
+  await recordRun({ trace: { ...createTrace({}, { frames }), modules } });
+  expect(screen.queryByLabelText(/RATE = 2/)).toBeNull();
+  await pressButtons('Next');
+  expect(screen.getByLabelText(/RATE = 2/)).toBeOnTheScreen();
 });
 
 it('blames the time limit, not the recording, when the run timed out', async () => {

@@ -11,6 +11,7 @@ it.each([
   ['greet returns None', 'return', 'None', { functionName: 'greet', generatorId: null }],
   ['main waits on line 2', 'await', null, { functionName: 'main', generatorId: 7 }],
   ['Defining class Dog: line 2 is next', 'line', null, { functionName: 'Dog', isClassBody: true }],
+  ['Line 2 of tax.py is about to run', 'line', null, { functionName: null, modulePath: 'tax.py' }],
 ])('says "%s"', (expectedText, event, resultText, frame) => {
   expect(describeStep(createStep(event, resultText, frame))).toBe(expectedText);
 });
