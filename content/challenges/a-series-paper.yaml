@@ -46,7 +46,7 @@ hints:
   - Let the function call itself for `number - 1`. Size 0 is the case that needs no call.
   - After `width, height = get_paper_size(number - 1)`, return `height // 2, width`.
 discussion:
-  approach: The rule defines each size by the one before, so the function can do the same. A0 is the **base case**, which stops the calls. Every other call asks for the next larger sheet and cuts it once.
+  approach: The rule defines each size by the one before, so the function can do the same. A0 is the **base case**, which stops the calls. Each of the other calls asks for the next larger sheet and cuts it once.
   cost: Size n takes n cuts, written O(n). Each call waits in memory until the one that it made has returned.
   alternative: |
     A function that calls itself just once can usually be a loop. Start

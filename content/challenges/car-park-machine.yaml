@@ -79,7 +79,7 @@ discussion:
   cost: Division counts the days in one step, however long the stay.
   alternative: |
     A loop can take off one day at a time. It is slower for a long stay,
-    but follows the sign word for word.
+    but follows the rules closely.
 
     ```python
     left = int(input())

@@ -130,7 +130,7 @@ hints:
   - 'Write a helper that returns the set of all results for a hand: its own numbers, plus the results of every hand that is one move away.'
   - For each pair and each `value` that it makes, add `collect_results(rest + [value])`. Subtract only the smaller from the larger, and divide only when `%` gives 0.
 discussion:
-  approach: Trying every pair at every step covers every way to put brackets in a calculation, including two separate ones such as `(5 + 6) * (4 + 9)`. Collecting all the results first keeps the search apart from the rule for choosing between them.
+  approach: Trying every pair at every step covers every way to put brackets in a calculation, including two separate ones such as `(5 + 6) * (4 + 9)`. Collecting all the results first keeps the search apart from the rule for choosing between them. `|=` adds everything in one set to another.
   cost: 'Four cards have 6 pairs with up to 4 results each, then 3 pairs, then 1: about a thousand endings at most. A fifth card would multiply that by 40.'
   alternative: |
     Split the cards into two groups in every possible way, and combine

@@ -113,7 +113,7 @@ hints:
   - Put the `(x, y)` of every damp square in a set. Then a neighbour beyond the edge is simply not in the set.
   - Keep a to-do list. Pop a square, count it, and move each of its four neighbours that is in the set out of it and on to the list.
 discussion:
-  approach: A grid is a graph in disguise, with each square joined to its four neighbours. Spreading through one patch is called **flood fill**, like the paint bucket in a drawing app. Taking each square out of the set as you reach it stops it from being counted twice.
+  approach: A grid is a graph in disguise, with each square joined to its four neighbours. Spreading through one patch is called **flood fill**, like the paint bucket in a drawing app. Taking each square out of the set as you reach it stops it from being counted twice. A set's `pop` removes and returns any one of its items, which is all that a new patch needs.
   cost: Each square is read once, and each damp one looks at four neighbours. A wall twice as large takes about twice the time, written O(n).
   alternative: |
     Read the wall once, and let each damp square merge the patches above

@@ -20,6 +20,9 @@ body: |
   12:55 peas, gravy
   13:00 serve
   ```
+
+  To pad a number with a zero, use `:02`, so that `f"{5:02}"` gives
+  `05`.
 starterCode: ''
 solution: |
   serve = input("Serve at: ")

@@ -8,8 +8,8 @@ body: |
   Write `Length(feet, inches)` for a woodworking plan. Both are whole
   numbers, 0 or more, and a foot is 12 inches.
 
-  A length prints as `4 ft 3 in`, always with both parts and under 12
-  inches. Make these work:
+  A length prints as `4 ft 3 in`, always with both parts, and with every
+  12 inches carried into a foot. Make these work:
 
   - `a + b`, and `a * 3` with a whole number, give a new length and leave the originals alone.
   - `a == b` and `a < b` compare how long they are.

@@ -15,7 +15,7 @@ body: |
 
   With `10` versions, of which 7 to 10 are broken, the answer is `7`.
 
-  There can be billions of versions, so you cannot try them all.
+  There can be two billion versions, so you cannot try them all.
 starterCode: |
   def find_break(count, is_broken):
 solution: |

@@ -7,7 +7,8 @@ lessonIds: [return-values, sets]
 body: |
   You want to use up a gift card exactly, on two items. Return the
   prices of two different items that add up to `balance`, in either
-  order, or `None` if there are none. At most one pair of prices fits.
+  order, or `None` if there are none. Items may share a price, and at
+  most one pair of prices fits.
 
   With the prices `[8, 3, 12, 5]` and a balance of `15`, the answer
   is `3` and `12`.

@@ -7,11 +7,11 @@ lessonIds: [searching-and-summing, sorting]
 body: |
   Score `dice`, a list of up to six rolls from 1 to 6.
 
-  - One of each number scores 150 in all.
+  - All six different numbers score 150 in all.
   - Three pairs of different numbers score 75 in all.
   - Otherwise, three of a kind score ten times their number, doubled for each extra matching die. Each 1 or 5 outside such a group adds 5.
 
-  Other dice score nothing, and no dice score `0`.
+  Other dice score nothing, and an empty list scores `0`.
 
   `[4, 4, 5, 4, 4, 2]` scores `85`: 40 doubled, plus 5.
 starterCode: |

@@ -52,23 +52,28 @@ tests:
           ("York", "Bath"),
           ("Bath", "York"),
       ]
-      print(count_swaps(offers))
+      result = count_swaps(offers)
+      print(f"{result:g}")
     expectedStdout: '1'
   - testCode: |
       offers = [
           ("Ely", "Rye"), ("Rye", "Ayr"),
           ("Ayr", "Ely"),
       ]
-      print(count_swaps(offers))
+      result = count_swaps(offers)
+      print(f"{result:g}")
     expectedStdout: '0'
   - testCode: |
       offers = [
           ("Ely", "Rye"), ("Ely", "Rye"),
           ("Rye", "Ely"), ("Rye", "Ely"),
       ]
-      print(count_swaps(offers))
+      result = count_swaps(offers)
+      print(f"{result:g}")
     expectedStdout: '2'
-  - testCode: print(count_swaps([]))
+  - testCode: |
+      result = count_swaps([])
+      print(f"{result:g}")
     expectedStdout: '0'
     hidden: true
   - testCode: |
@@ -76,7 +81,8 @@ tests:
           ("Ely", "Rye"), ("Rye", "Ely"),
           ("Rye", "Ely"), ("Rye", "Ely"),
       ]
-      print(count_swaps(offers))
+      result = count_swaps(offers)
+      print(f"{result:g}")
     expectedStdout: '1'
     hidden: true
   - testCode: |
@@ -85,7 +91,8 @@ tests:
           ("Rye", "Ayr"), ("Ely", "Ayr"),
           ("Rye", "Ayr"), ("Ayr", "Rye"),
       ]
-      print(count_swaps(offers))
+      result = count_swaps(offers)
+      print(f"{result:g}")
     expectedStdout: '3'
     hidden: true
 hints:

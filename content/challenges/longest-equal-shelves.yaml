@@ -10,7 +10,8 @@ body: |
   joined, and the saw wastes nothing.
 
   All lengths are whole numbers, and `count` is at least 1. Return the
-  greatest shelf length that gives enough shelves, or `0` if none does.
+  greatest shelf length that gives enough shelves, or `0` if none does
+  or there are no planks.
 
   With planks of `[200, 130, 50]`, the best for `5` shelves is `65`:
   three from the first plank and two from the second.
@@ -77,7 +78,7 @@ tests:
     timeoutExplanation: There are hundreds of millions of lengths to try. Test the middle one, and you can rule out all the longer or all the shorter ones.
 hints:
   - 'It is easy to check one length: each plank gives `plank // length` shelves.'
-  - If a length gives enough shelves, so does every shorter one. So you can binary search the lengths from 1 to the longest plank.
+  - If a length gives enough shelves, so does every shorter one. So you can binary search the lengths from 1 to the longest plank. `max(planks, default=0)` gives 0 for an empty list.
   - When the middle length gives enough, remember it and set `low = length + 1`. Otherwise set `high = length - 1`.
 discussion:
   approach: 'There is no sorted list here, but the possible answers are in order: short lengths work, long ones do not. So guess the middle, check it and halve the range. This is called **binary search on the answer**.'

@@ -17,6 +17,9 @@ body: |
 
   With just the opening above, `"Sat 01:15"` gives
   `"Open until Sat 02:00"`.
+
+  To pad a number with a zero, use `:02`, so that `f"{5:02}"` gives
+  `05`.
 starterCode: |
   def get_status(hours, now):
 solution: |

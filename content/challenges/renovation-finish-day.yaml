@@ -154,7 +154,7 @@ hints:
   - Count how many jobs each one is still waiting for, and keep a list of those that are ready. Finishing a job lowers the counts of the jobs that need it.
   - When `waiting[other]` reaches 0, append `other` to `ready`. If `ready` runs out with jobs unfinished, there is a circle.
 discussion:
-  approach: Take the jobs in an order where each comes after all that it needs, called a **topological order**, and store each finish day. Jobs in a circle never become ready, so they show up as missing at the end. Planners call the longest chain the critical path.
+  approach: Take the jobs in an order where each comes after all that it needs, called a **topological order**, and store each finish day. Jobs in a circle never become ready, so they show up as missing at the end. Planners call the longest chain the critical path. With no jobs at all, `max` returns its `default`.
   cost: Each job and each link is handled a fixed number of times. With n jobs and m links, that is written O(n + m).
   alternative: |
     The standard library's `graphlib` finds the order for you, and raises

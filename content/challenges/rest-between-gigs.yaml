@@ -2,7 +2,7 @@ id: rest-between-gigs
 title: Rest between gigs
 track: interview
 topic: Dynamic programming
-difficulty: easy
+difficulty: medium
 lessonIds: [return-values, changing-a-list, looping-with-enumerate]
 body: |
   A singer is offered a gig every night. `fees` lists what each night

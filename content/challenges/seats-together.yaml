@@ -68,7 +68,7 @@ hints:
   - A slice shows whether a group is free. A perfectly central group would start at index `(len(row) - size) / 2`.
   - Replace the best only when `abs(start - ideal)` is strictly smaller, and remember that the seat number is `start + 1`.
 discussion:
-  approach: Work out the ideal start once, and measure each free group against it. Searching from the left with a strict `<` settles ties without any extra code.
+  approach: Work out the ideal start once, and measure each free group against it. Searching from the left with a strict `<` settles ties without any extra code. `[0] * size` is a list of that many zeros, to compare with each slice.
   cost: Each start looks at up to `size` seats, so the work is the row's length times the group's size.
   alternative: |
     List the possible starts and let `min` choose. It returns the first of

@@ -13,8 +13,8 @@ body: |
   lost most in rounding. A tie goes to more hours, then to the name that
   sorts first.
 
-  Return a dictionary of everyone's pence. If nobody worked, everyone
-  gets `0`.
+  Return a dictionary of everyone's pence, as whole numbers. If nobody
+  worked, everyone gets `0`.
 
   `100` with `{"Al": 1, "Bo": 2}` gives Al `33` and Bo `67`.
 starterCode: |

@@ -126,7 +126,7 @@ hints:
   - Collect the squares in a set. A longer line is just overlapping threes. Falling is easiest if you store the board as columns.
   - Rebuild each column from the characters that are not in the set, then pad its top with `"." * gap`. Repeat until the set is empty.
 discussion:
-  approach: 'Each round has two phases: look, then change. Keeping them apart is what makes everything vanish at the same moment. Stored as columns, falling is only filtering and padding.'
+  approach: 'Each round has two phases: look, then change. Keeping them apart is what makes everything vanish at the same moment. Stored as columns, falling is only filtering and padding. `matches |= line` adds a whole set of squares to `matches`.'
   cost: Each round reads the whole board, and every round but the last removes at least three gems.
   alternative: |
     A regular expression can find runs in rows and columns alike. Mark

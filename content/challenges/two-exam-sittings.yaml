@@ -2,7 +2,7 @@ id: two-exam-sittings
 title: Morning or afternoon?
 track: interview
 topic: Graphs
-difficulty: medium
+difficulty: hard
 lessonIds: [while-loops, unpacking, counting-things]
 body: |
   A college holds all its exams in one day, each in the morning or the

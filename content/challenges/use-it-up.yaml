@@ -121,7 +121,7 @@ hints:
   - For each food, keep a sorted list with one last day for every item. A helper can return those that are still good.
   - In a second loop over the recipe, set `self.foods[name] = good[count:]`.
 discussion:
-  approach: Checking everything and only then changing anything makes a meal all or nothing, which programmers call atomic. With the items sorted by date, using the oldest is just a slice.
+  approach: Checking everything and only then changing anything makes a meal all or nothing, which programmers call atomic. With the items sorted by date, using those that expire soonest is just a slice. `[last_day] * count` repeats the day once for each item.
   cost: It stores one number for each item. That suits eggs, but not thousands of grams of flour.
   alternative: |
     Store a count for each last day. Large amounts then take no more room

@@ -8,7 +8,7 @@ body: |
   An invitation shows who has said yes. Return its line for the list
   `names`, keeping their order.
 
-  - None: `Nobody is coming`
+  - No names: `Nobody is coming`
   - One: `Ada is coming`
   - Two: `Ada and Raj are coming`
   - Three: `Ada, Raj and Mo are coming`
