@@ -3,6 +3,8 @@ import countBy from 'lodash/countBy';
 import { countLessonItems } from '@/scripts/content/count-content';
 import {
   curriculum,
+  loadChallenges,
+  loadDrillItems,
   loadExamplePrograms,
   loadLessonContent,
   loadSearchDocuments,
@@ -22,6 +24,21 @@ it.each([
 
 it.each(['games', 'text', 'numbers', 'work'])('ships at least 6 examples of %s', (theme) => {
   expect(countBy(loadExamplePrograms(), 'theme')[theme]).toBeGreaterThanOrEqual(6);
+});
+
+it.each(['fill-gaps', 'order-lines', 'select-line', 'match-pairs'])(
+  'ships at least 100 %s drill items',
+  (format) => {
+    expect(countBy(loadDrillItems(), 'format')[format]).toBeGreaterThanOrEqual(100);
+  },
+);
+
+it('ships at least 160 challenges', () => {
+  expect(loadChallenges().length).toBeGreaterThanOrEqual(160);
+});
+
+it('ships at least 30 hard challenges', () => {
+  expect(countBy(loadChallenges(), 'difficulty').hard).toBeGreaterThanOrEqual(30);
 });
 
 it('starts with Python Basics', () => {

@@ -68,8 +68,9 @@ const ACTIONS_BY_TIME = {
 const HISTORY = Object.entries(ACTIONS_BY_TIME).flatMap(([localTime, actions]) =>
   Object.entries(actions).map(([name, action]) => ({ name, action, localTime })),
 );
-// A restart ends the review session, so an undo cannot be repeated.
-const REPEATABLE_ENTRIES = HISTORY.filter(({ name }) => !name.startsWith('an undo'));
+// A restart ends the review session, so an undo cannot be repeated. A repeated wrong answer is a
+// second attempt.
+const REPEATABLE_ENTRIES = HISTORY.filter(({ name }) => !/^(an undo|a wrong answer)/.test(name));
 
 /** Runs HISTORY up to and including `lastEntry`, whose writes stop after `maxWriteCount` keys. */
 async function runHistory(lastEntry, maxWriteCount = Infinity) {
