@@ -123,20 +123,20 @@ steps:
                 return False
             return code[:2].isupper() and code[2:].isdigit()
     tests:
-      - { testCode: 'print(is_member("SW2041"))', expectedStdout: 'True' }
-      - { testCode: 'print(is_member("SW204"))', expectedStdout: 'False' }
-      - { testCode: 'print(is_member("SWX041"))', expectedStdout: 'False' }
+      - { testCode: 'print("Genuine:", is_member("SW2041"))', expectedStdout: 'Genuine: True' }
+      - { testCode: 'print("Short:", is_member("SW204"))', expectedStdout: 'Short: False' }
+      - { testCode: 'print("Letter:", is_member("SWX041"))', expectedStdout: 'Letter: False' }
       - testCode: |
-          print(is_member("sw0007"))
-          print(is_member("SW0007"))
-        expectedStdout: "False\nTrue"
+          print("Lower:", is_member("sw0007"))
+          print("Zeros:", is_member("SW0007"))
+        expectedStdout: "Lower: False\nZeros: True"
         hidden: true
       - testCode: |
-          print(is_member("SW20411"))
-          print(is_member(""))
-        expectedStdout: "False\nFalse"
+          print("Long:", is_member("SW20411"))
+          print("Empty:", is_member(""))
+        expectedStdout: "Long: False\nEmpty: False"
         hidden: true
-      - { testCode: 'print(is_member("SE2041"))', expectedStdout: 'False', hidden: true }
+      - { testCode: 'print("Not SW:", is_member("SE2041"))', expectedStdout: 'Not SW: False', hidden: true }
     hints:
       - Three things must all be true. They concern the length, the start, and the rest.
       - Use `len()` and `startswith()`. The slice `code[2:]` is everything after the letters.

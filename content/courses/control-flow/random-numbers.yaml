@@ -94,6 +94,12 @@ steps:
         first = random.randint(1, 7)
         second = random.randint(1, 7)
         print(first, second, first + second)
+      - |
+        import random
+
+        first = random.randint(1, 7)
+        second = random.randint(1, 7)
+        print(first, second, first + second)
     tests:
       - { setupCode: '__import__("random").seed(1)', expectedStdout: 2 5 7 }
       - { setupCode: '__import__("random").seed(5)', expectedStdout: 5 3 8 }
@@ -101,6 +107,7 @@ steps:
       - setupCode: __import__("random").seed(56)
         expectedStdout: 5 1 6
         hidden: true
+      - { setupCode: '__import__("random").seed(0)', expectedStdout: 4 4 8, hidden: true }
     hints:
       - Each roll is needed twice, once to show and once to add, so keep each in a variable.
       - Begin with `import random`. Then write `first = random.randint(1, 6)`.

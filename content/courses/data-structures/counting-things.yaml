@@ -94,6 +94,12 @@ steps:
               count = counts.get(word, 0)
               counts[word] = count + 1
           return counts
+    otherSolutions:
+      - |
+        from collections import Counter
+
+        def count_words(text):
+            return Counter(text.lower().split())
     incorrectSolutions:
       - |
         def count_words(text):
@@ -108,11 +114,17 @@ steps:
                 counts[word] = counts.get(word, 0) + 1
             return counts
     tests:
-      - testCode: print(count_words("Yes we can yes"))
+      - testCode: |
+          text = "Yes we can yes"
+          print(dict(count_words(text)))
         expectedStdout: "{'yes': 2, 'we': 1, 'can': 1}"
-      - testCode: print(count_words("no No NO not"))
+      - testCode: |
+          text = "no No NO not"
+          print(dict(count_words(text)))
         expectedStdout: "{'no': 3, 'not': 1}"
-      - testCode: print(count_words("Ask and ask"))
+      - testCode: |
+          text = "Ask and ask"
+          print(dict(count_words(text)))
         expectedStdout: "{'ask': 2, 'and': 1}"
         hidden: true
     hints:
@@ -247,6 +259,16 @@ steps:
               groups.setdefault(key, [])
               groups[key].append(name)
           return groups
+    otherSolutions:
+      - |
+        def group_names(names):
+            from collections import defaultdict
+            groups = defaultdict(list)
+            for name in names:
+                key = name[0]
+                groups.setdefault(key, [])
+                groups[key].append(name)
+            return groups
     incorrectSolutions:
       - |
         def group_names(names):
@@ -263,11 +285,13 @@ steps:
     tests:
       - testCode: |
           names = ["Mo", "Li", "Mia"]
-          print(group_names(names))
+          print(dict(group_names(names)))
         expectedStdout: "{'M': ['Mo', 'Mia'], 'L': ['Li']}"
-      - testCode: print(group_names(["Ed", "Ed"]))
+      - testCode: |
+          names = ["Ed", "Ed"]
+          print(dict(group_names(names)))
         expectedStdout: "{'E': ['Ed', 'Ed']}"
-      - testCode: print(group_names([]))
+      - testCode: print(dict(group_names([])))
         expectedStdout: '{}'
         hidden: true
     hints:

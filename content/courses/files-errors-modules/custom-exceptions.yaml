@@ -100,6 +100,15 @@ steps:
             if kg > 23:
                 raise ValueError(f"{kg - 23} kg over")
             return "OK"
+      - |
+        class TooHeavyError(Exception):
+            pass
+
+        def check_bag(kg):
+            if kg != 23:
+                message = f"{kg - 23} kg over"
+                raise TooHeavyError(message)
+            return "OK"
     tests:
       - testCode: |
           try:
@@ -115,6 +124,7 @@ steps:
               print("Caught:", error)
         expectedStdout: 'Caught: 1 kg over'
         hidden: true
+      - { testCode: 'print(check_bag(9))', expectedStdout: OK, hidden: true }
     hints:
       - First define the class. Then add a check at the top of the function.
       - '`class TooHeavyError(Exception):` needs only `pass` inside it.'

@@ -83,8 +83,8 @@ steps:
       `python3 hours.py 3` should print `180`, the number of minutes in 3 hours. Finish
       `print_minutes()`, which gets that whole number from `sys.argv`.
 
-      Unless there is exactly one argument after the script's name, print this reminder
-      instead:
+      Unless there is exactly one argument after the script's name, show this reminder with
+      `print()` instead, and don't exit:
 
       ```output
       Usage: hours.py HOURS

@@ -149,7 +149,7 @@ steps:
     body: |
       `code.txt` holds the code for the office door. The program should print
       `Welcome` when exactly that code is typed, and otherwise a message
-      like `1234 is wrong`.
+      like `1234 is wrong`. Either way it ends normally, with no error code.
 
       With the sample file, even `4071` is refused. Fix it.
     inputFiles:

@@ -210,10 +210,10 @@ steps:
                 test_class
             ).run(result)
             if result.testsRun == 0:
-                return "NO TESTS"
+                return "no test ran"
             if result.wasSuccessful():
-                return "OK"
-            return "FAILED"
+                return "your tests accept it"
+            return "your tests reject it"
     starterCode: |
       from unittest import TestCase
 
@@ -249,24 +249,24 @@ steps:
     tests:
       - testCode: |
           from verdict import get_verdict
-          print("Correct:", get_verdict(AgeTest))
-        expectedStdout: 'Correct: OK'
+          print("From 18:", get_verdict(AgeTest))
+        expectedStdout: 'From 18: your tests accept it'
       - testCode: |
           from verdict import get_verdict
 
           def is_adult(age):
               return age >= 19
 
-          print("Too high:", get_verdict(AgeTest))
-        expectedStdout: 'Too high: FAILED'
+          print("From 19:", get_verdict(AgeTest))
+        expectedStdout: 'From 19: your tests reject it'
       - testCode: |
           from verdict import get_verdict
 
           def is_adult(age):
               return age >= 17
 
-          print("Too low:", get_verdict(AgeTest))
-        expectedStdout: 'Too low: FAILED'
+          print("From 17:", get_verdict(AgeTest))
+        expectedStdout: 'From 17: your tests reject it'
         hidden: true
     hints:
       - Test the oldest age that isn't adult, and the youngest that is.

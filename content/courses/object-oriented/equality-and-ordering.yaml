@@ -136,6 +136,16 @@ steps:
                 self.name, self.phone = name, phone
             def __eq__(self, other):
                 return self.phone == other.phone
+      - |
+        class Contact:
+            def __init__(self, name, phone):
+                self.name = name
+                self.phone = phone
+
+            def __eq__(self, other):
+                if not isinstance(other, Contact):
+                    return NotImplemented
+                return self.phone >= other.phone
     tests:
       - testCode: |
           mum = Contact("Mum", "0113")
@@ -147,6 +157,11 @@ steps:
           print(ali == Contact("Ali", "0131"))
           print(ali in [None, Contact("A", "0121")])
         expectedStdout: "False\nTrue"
+        hidden: true
+      - testCode: |
+          vet = Contact("Vet", "0161")
+          print(vet == Contact("Vet", "0113"))
+        expectedStdout: 'False'
         hidden: true
     hints:
       - Check the class of `other` first. Only then compare the two phone numbers.

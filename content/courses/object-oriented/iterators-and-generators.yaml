@@ -200,6 +200,17 @@ steps:
                 while self.total > 0:
                     yield min(self.total, self.monthly)
                     self.total -= self.monthly
+      - |
+        class Plan:
+            def __init__(self, total, monthly):
+                self.total = total
+                self.monthly = monthly
+
+            def __iter__(self):
+                owed = self.total
+                while owed > 1:
+                    yield min(owed, self.monthly)
+                    owed -= self.monthly
     tests:
       - { testCode: 'print(list(Plan(100, 40)))', expectedStdout: '[40, 40, 20]' }
       - { testCode: 'print(list(Plan(50, 25)))', expectedStdout: '[25, 25]' }
@@ -208,6 +219,7 @@ steps:
           print(list(plan), list(plan))
         expectedStdout: '[15] [15]'
         hidden: true
+      - { testCode: 'print(list(Plan(41, 40)))', expectedStdout: '[40, 1]', hidden: true }
     hints:
       - While something is owed, yield a payment and take it off `owed`.
       - Each payment is the smaller of `owed` and `self.monthly`.

@@ -248,6 +248,18 @@ steps:
           def get_average(self):
               total = sum(self.stars)
               return total / len(self.stars)
+    otherSolutions:
+      - |
+        class Ratings:
+            def __init__(self):
+                self.stars = []
+
+            def add_stars(self, stars):
+                self.stars.append(stars)
+
+            def get_average(self):
+                from statistics import mean
+                return mean(self.stars)
     incorrectSolutions:
       - |
         class Ratings:
@@ -273,7 +285,7 @@ steps:
           rival = Ratings()
           cafe.add_stars(5)
           rival.add_stars(1)
-          print(cafe.get_average())
+          print(float(cafe.get_average()))
         expectedStdout: '5.0'
         hidden: true
     hints:

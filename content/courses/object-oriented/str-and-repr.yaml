@@ -102,10 +102,20 @@ steps:
             def __str__(self):
                 hours, minutes = divmod(self.minutes, 60)
                 print(f"{hours}h {minutes}m")
+      - |
+        class Duration:
+            def __init__(self, minutes):
+                self.minutes = minutes
+
+            def __str__(self):
+                hours = self.minutes // 59
+                minutes = self.minutes % 60
+                return f"{hours}h {minutes}m"
     tests:
       - { testCode: 'print(Duration(135))', expectedStdout: 2h 15m }
       - { testCode: 'print(Duration(5))', expectedStdout: 0h 5m }
       - { testCode: 'print(Duration(60))', expectedStdout: 1h 0m, hidden: true }
+      - { testCode: 'print(Duration(119))', expectedStdout: 1h 59m, hidden: true }
     hints:
       - Work out the whole hours and the minutes left over. Return the text, don't print it.
       - '`self.minutes // 60` gives the hours, and `self.minutes % 60` gives the rest.'

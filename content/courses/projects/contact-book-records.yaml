@@ -70,6 +70,21 @@ steps:
             if len(text) < 7:
                 raise ValueError("Number too short")
             return "".join(c for c in text if c in "+0123456789")
+      - |
+        import json
+        from pathlib import Path
+
+        def clean_phone(text):
+            """Return a normalised number."""
+            digits = "".join(
+                char for char in text
+                if char.isdigit()
+            )
+            if len(digits) < 7:
+                raise ValueError("Number too short")
+            if "+" in text:
+                return "+" + digits
+            return digits
     tests:
       - { testCode: 'print(clean_phone("+44 7700-900123"))', expectedStdout: '+447700900123' }
       - testCode: |
@@ -79,6 +94,7 @@ steps:
               print(error)
         expectedStdout: Number too short
       - { testCode: 'print(clean_phone("(055) 0199"))', expectedStdout: '0550199', hidden: true }
+      - { testCode: 'print(clean_phone("555+0199"))', expectedStdout: '5550199', hidden: true }
     hints:
       - It is easier to keep what you want than to remove everything that you don't.
       - '`"".join(char for char in text if char.isdigit())` keeps the digits. Check the length of that.'

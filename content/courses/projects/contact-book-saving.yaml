@@ -139,28 +139,33 @@ steps:
           book = load_book(path)
           add_contact(book, "Raj", "5550102")
           save_book(book, path)
-          print(load_book(path) == book)
-        expectedStdout: 'True'
+          loaded = load_book(path)
+          print("Loaded:", sorted(loaded))
+          print("Same book:", loaded == book)
+        expectedStdout: "Loaded: ['ana', 'raj']\nSame book: True"
       - testCode: |
           path = Path("book.json")
           try:
               save_book({"raj": {1, 2}}, path)
           except TypeError:
+              print("After a failed save:")
               print(list(load_book(path)))
-        expectedStdout: "['ana']"
+        expectedStdout: "After a failed save:\n['ana']"
       - testCode: |
           save_book({}, Path("new.json"))
-          print(Path("new.json").exists())
-          print(Path("new.tmp").exists())
-        expectedStdout: "True\nFalse"
+          for name in ["new.json", "new.tmp"]:
+              found = Path(name).exists()
+              print(name, "exists:", found)
+        expectedStdout: "new.json exists: True\nnew.tmp exists: False"
         hidden: true
       - inputFiles:
           book.tmp: left by an earlier crash
         testCode: |
           # The swap uses up an old book.tmp too
           save_book({}, Path("book.json"))
-          print("Left:", Path("book.tmp").exists())
-        expectedStdout: 'Left: False'
+          found = Path("book.tmp").exists()
+          print("book.tmp exists:", found)
+        expectedStdout: 'book.tmp exists: False'
         hidden: true
     hints:
       - Never write to `path` itself. It is touched only by the final swap.

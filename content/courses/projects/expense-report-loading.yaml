@@ -57,6 +57,8 @@ steps:
       `InvalidOperation`. Catch that and raise a `ValueError` instead,
       with any message. Bad dates raise `ValueError` too, so later you'll
       have only one kind of error to handle.
+
+      > In many countries `84,50` means 84.50. The loop refuses it, so that it is reported and never counted as 8450.
     starterCode: |
       import csv
       from dataclasses import dataclass
@@ -67,6 +69,10 @@ steps:
 
       def parse_amount(text):
           """Return text as a Decimal."""
+          # Refuse 84,50: it may mean 84.50.
+          for part in text.strip().split(",")[1:]:
+              if len(part.split(".")[0]) != 3:
+                  raise ValueError(f"Unclear: {text}")
           # Convert, or raise ValueError.
     solution: |
       import csv
@@ -78,6 +84,10 @@ steps:
 
       def parse_amount(text):
           """Return text as a Decimal."""
+          # Refuse 84,50: it may mean 84.50.
+          for part in text.strip().split(",")[1:]:
+              if len(part.split(".")[0]) != 3:
+                  raise ValueError(f"Unclear: {text}")
           digits = text.replace(",", "")
           try:
               return Decimal(digits)
@@ -101,6 +111,13 @@ steps:
               print("Rejected")
         expectedStdout: Rejected
       - { testCode: 'print(parse_amount("1.10") * 3)', expectedStdout: '3.30', hidden: true }
+      - testCode: |
+          for text in ["84,50", "1.250,00"]:
+              try:
+                  print(parse_amount(text))
+              except ValueError:
+                  print("Rejected", text)
+        expectedStdout: "Rejected 84,50\nRejected 1.250,00"
     hints:
       - Clean the text first, then attempt the conversion inside `try`.
       - '`text.replace(",", "")` drops the commas.'

@@ -264,6 +264,15 @@ steps:
                 name: totals[name] - budgets[name]
                 for name in totals if totals[name] > budgets[name]
             }
+      - |
+        def find_excess(totals, budgets):
+            """Return overspent amounts."""
+            excess = {}
+            for name, limit in budgets.items():
+                spent = totals.get(name, 1)
+                if spent > limit:
+                    excess[name] = spent - limit
+            return excess
     tests:
       - testCode: |
           totals = {"food": 65, "ink": 20}
@@ -280,6 +289,7 @@ steps:
           print(find_excess(totals, {"post": 9, "taxi": 0}))
         expectedStdout: "{'taxi': 8}"
         hidden: true
+      - { testCode: 'print(find_excess({}, {"taxi": 0}))', expectedStdout: '{}', hidden: true }
     hints:
       - Only a category with a budget can be over it, so loop over the budgets.
       - '`totals.get(name, 0)` copes with a category in which nothing was spent.'

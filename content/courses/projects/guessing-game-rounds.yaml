@@ -124,12 +124,34 @@ steps:
 
         def choose_level():
             return LEVELS.get(input().strip().lower())
+      - |
+        LEVELS = {
+            "easy": 10,
+            "normal": 100,
+            "hard": 1000,
+        }
+
+        def choose_level():
+            """Return a limit or None."""
+            menu = "/".join(LEVELS)
+            while True:
+                name = input(f"{menu}/quit: ")
+                name = name.strip().lower()
+                if name in LEVELS:
+                    return LEVELS[name]
+                if name <= "quit":
+                    return None
+                print("No such level")
     tests:
       - { stdin: easy, testCode: 'print(choose_level())', expectedStdout: '10' }
       - { stdin: quit, testCode: 'print(choose_level())', expectedStdout: None }
       - stdin: "tricky\nHard"
         testCode: print(choose_level())
         expectedStdout: "No such level\n1000"
+        hidden: true
+      - stdin: "expert\nnormal"
+        testCode: print(choose_level())
+        expectedStdout: "No such level\n100"
         hidden: true
     hints:
       - Two of the cases leave the function. The third only prints.

@@ -347,6 +347,9 @@ steps:
           Reorder tape
           Reorder ink
         hidden: true
+      - stdin: "buy ink 1\nreport\nquit"
+        expectedStdout: "Done\nink 4\npen 40\nValue: 6600p\nReorder ink"
+        hidden: true
     hints:
       - You need a loop, a single `print`, and then another loop.
       - 'Unpack each row with `for name, stock in db.execute(sql).fetchall():`.'
