@@ -19,6 +19,30 @@ export type CheckResult =
       caseResults: CaseResult[];
     };
 
+/** Makes `if __name__ == "__main__":` false, as it is in an imported file. */
+const IMPORT_SETUP_CODE = `__name__ = "main"
+__import__("sys").modules["main"] = __import__("__main__")`;
+
+/**
+ * A program that runs out of input before `testCode` gets a second run as an imported file, which
+ * skips a demonstration under its main guard. The first run is still needed, because `testCode` may
+ * inspect what the guarded code did.
+ */
+async function runCase(
+  runner: Pick<PythonRunner, 'run'>,
+  step: TestedStep,
+  testCase: TestCase,
+  code: string,
+): Promise<RunResult> {
+  const stdin = splitStdin(testCase.stdin);
+  const options = getCaseOptions(step, testCase);
+  const result = await runner.run(code, stdin, options);
+  const isOutOfInput = result.error?.typeName === 'EOFError';
+  if (!isOutOfInput || !testCase.testCode || !code.includes('__main__')) return result;
+  const setupCode = `${IMPORT_SETUP_CODE}\n${testCase.setupCode ?? ''}`;
+  return runner.run(code, stdin, { ...options, setupCode });
+}
+
 export async function checkExercise(
   runner: Pick<PythonRunner, 'run'>,
   step: TestedStep,
@@ -27,8 +51,7 @@ export async function checkExercise(
   const caseResults: CaseResult[] = [];
 
   for (const testCase of step.tests) {
-    const stdin = splitStdin(testCase.stdin);
-    const runResult = await runner.run(code, stdin, getCaseOptions(step, testCase));
+    const runResult = await runCase(runner, step, testCase, code);
     const { status, stdout } = runResult;
     if (status === 'stopped' || status === 'crashed' || status === 'unavailable') {
       return { status: 'not_graded', reason: status, caseResults };

@@ -254,7 +254,7 @@ steps:
       - 'Under `if __name__ == "__main__":`'
       - In the `finally` block of a `try`
     correctIndex: 2
-    explanation: Now one file is both a script and a module. You can read real data, survive its mistakes and share your work, so you're ready for whole projects.
+    explanation: Now one file is both a script and a module.
     choiceExplanations:
       - That is true only when the file **is** being imported.
       - An import runs the whole file, top included.

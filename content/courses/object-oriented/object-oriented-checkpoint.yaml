@@ -278,7 +278,7 @@ steps:
       - '`next(tool)`'
       - '`yield tool`'
     correctIndex: 3
-    explanation: '`yield` hands over one tool and pauses until the loop asks for the next. The shop is ready, and so are you.'
+    explanation: '`yield` hands over one tool and pauses until the loop asks for the next.'
     choiceExplanations:
       - That hands over the whole list, once for every tool in it.
       - That would end the method at the very first tool.

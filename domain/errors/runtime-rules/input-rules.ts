@@ -22,7 +22,7 @@ export const EXCESS_INPUT_RULES: ErrorRule[] = [
   {
     title: 'No more input',
     lessonId: 'asking-with-input',
-    explain: ({ statement }) => {
+    explain: ({ statement, statements, lineNumber }) => {
       const loop =
         getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');
       const cause = '`input()` asked for an answer, but there were none left.';
@@ -30,6 +30,9 @@ export const EXCESS_INPUT_RULES: ErrorRule[] = [
         return `${cause} The loop on line ${loop.lineNumber} asks too many times, so count its rounds together with any other \`input()\`.`;
       if (loop)
         return `${cause} Check that the loop on line ${loop.lineNumber} stops when it should.`;
+      const hasDefinition = statements.some((other) => getFirstWord(other) === 'def');
+      if (hasDefinition && !findEnclosing(statement, 'def'))
+        return `${cause} If the task asks only for a function, the tests call it for you. Remove line ${lineNumber}, and the lines that use its answer.`;
       return `${cause} ${findEnclosing(statement, 'def') ? 'If the value arrives as a parameter, use that instead of asking.' : 'Ask only as often as the task says, and keep each answer in a variable.'}`;
     },
   },

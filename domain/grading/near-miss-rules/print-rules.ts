@@ -2,8 +2,8 @@ import { findAddedLines, type NearMissRule, type OutputMismatch } from './rule';
 
 const PRINTED_CALL_PATTERN = /\bprint\([\w.]+\(/;
 
-// `print("text")`, with or without `end=`, on the line before an `input()` that has no prompt.
-const PRINTED_PROMPT_PATTERN = /\bprint\((["'])(.+?)\1(?:, *end *=.*)?\) *\n+.*\binput\(\)/g;
+// `print("text")`, with or without `end=`, on the line before an `input()`.
+const PRINTED_PROMPT_PATTERN = /\bprint\((["'])(.+?)\1(?:, *end *=.*)?\) *\n+.*\binput\(/g;
 
 function describeEmptyOutput({ actual, code, testCode }: OutputMismatch): string | null {
   if (actual !== '') return null;
@@ -38,14 +38,16 @@ function describeNoneResult({ expected, actual, testCode = '' }: OutputMismatch)
 }
 
 function describePrintedPrompt({ expected, actual, code }: OutputMismatch): string | null {
-  const prompts = Array.from(code.matchAll(PRINTED_PROMPT_PATTERN), ([, , text = '']) =>
-    text.trim(),
-  ).filter((prompt) => actual.includes(prompt) && !expected.includes(prompt));
-  if (prompts.length === 0) return null;
+  const prompts = Array.from(code.matchAll(PRINTED_PROMPT_PATTERN), ({ 2: text = '', index }) => ({
+    text: text.trim(),
+    lineNumber: code.slice(0, index).split('\n').length,
+  })).filter(({ text }) => actual.includes(text) && !expected.includes(text));
+  const [firstPrompt] = prompts;
+  if (!firstPrompt) return null;
 
-  const remainder = prompts.reduce((text, prompt) => text.split(prompt).join(''), actual);
+  const remainder = prompts.reduce((text, prompt) => text.split(prompt.text).join(''), actual);
   return remainder.replace(/\s/g, '') === expected.replace(/\s/g, '')
-    ? 'You ask your question with print(), so it counts as part of the answer. Put the question inside the brackets of input() instead.'
+    ? `Line ${firstPrompt.lineNumber} asks your question with print(), so it counts as part of the answer. Put the question inside the brackets of input() instead.`
     : null;
 }
 

@@ -50,3 +50,20 @@ it.each([
   const { caseResults } = await checkExercise(python.runner, step, code);
   expect(describeNearMiss(caseResults[0], code)).toContain(message);
 });
+
+it('passes a function whose demonstration under a main guard asks for input', async () => {
+  const code =
+    'def double(n): return n * 2\nif __name__ == "__main__":\n    print(double(input()))';
+  expect((await checkExercise(python.runner, functionStep, code)).status).toBe('passed');
+});
+
+it('runs code under a main guard that the test depends on', async () => {
+  const code = 'if __name__ == "__main__":\n    def double(n): return n * 2';
+  expect((await checkExercise(python.runner, functionStep, code)).status).toBe('passed');
+});
+
+it('names the line that prints a question before a short prompt', async () => {
+  const code = '\nprint("Which number?")\nprint(int(input("> ")) * 2)';
+  const { caseResults } = await checkExercise(python.runner, programStep, code);
+  expect(describeNearMiss(caseResults[0], code)).toMatch(/^Line 2 asks your question/);
+});

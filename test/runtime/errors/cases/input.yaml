@@ -73,3 +73,14 @@
       stops when it should.'
     line: 2
     lessonId: asking-with-input
+
+- code: |
+    def double(n):
+        return n * 2
+    print(double(int(input())))
+  testCode: print(double(2))
+  expected:
+    title: No more input
+    message: '`input()` asked for an answer, but there were none left. If the task asks only for a function, the tests call it for you. Remove line 3, and the lines that use its answer.'
+    line: 3
+    lessonId: asking-with-input
