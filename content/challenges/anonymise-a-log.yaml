@@ -14,7 +14,7 @@ body: |
 
   An address is one or more letters, digits or `._+-` characters, then
   `@`, then two or more parts joined by dots. Those parts have letters,
-  digits or dashes. Change nothing else, including a full stop after an
+  digits, `_` or `-`. Change nothing else, including a full stop after an
   address.
 
   `"Sent to jo@a.test."` becomes `"Sent to <user1>."`.
@@ -23,8 +23,7 @@ starterCode: |
 solution: |
   import re
 
-  PART = r"[A-Za-z0-9-]+"
-  EMAIL = rf"[\w.+-]+@{PART}(\.{PART})+"
+  EMAIL = r"[\w.+-]+@[\w-]+(\.[\w-]+)+"
 
   def hide_emails(lines):
       numbers = {}
@@ -43,8 +42,7 @@ incorrectSolutions:
   - |
     import re
 
-    PART = r"[A-Za-z0-9-]+"
-    EMAIL = rf"[\w.+-]+@[\w.-]+"
+    EMAIL = r"[\w.+-]+@[\w.-]+"
 
     def hide_emails(lines):
         numbers = {}

@@ -6,7 +6,7 @@ difficulty: hard
 lessonIds: [counting-things, dict-and-set-comprehensions, grids]
 body: |
   Write `build_pivot(sales)`. Each sale is `(shop, product, count)`, and a
-  pair can appear more than once.
+  pair can appear more than once. A refund has a negative count.
 
   Return a table as a list of rows, with a row for each shop and a column
   for each product, both in alphabetical order. Each cell is the sum of

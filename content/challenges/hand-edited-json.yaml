@@ -141,7 +141,7 @@ hints:
   - Build a clean copy for `json.loads()`. Copy each string whole, jumping two characters at a backslash, and skip each comment.
   - 'On reaching `]` or `}` outside a string, tidy the copy first: `clean = clean.rstrip().rstrip(",")`.'
 discussion:
-  approach: This is a small scanner, the first stage of any program that reads a language. It removes only the two extras, and leaves the real parsing to `json.loads()`. A plain `replace()` can't tell a comment from the `//` in a web address.
+  approach: This is a small scanner, the first stage of any program that reads a language. It removes only the two extras, and leaves the real parsing to `json.loads()`. A plain `replace()` can't tell a comment from the `//` in a web address. The second argument of `startswith()` and `find()` is the index to look from.
   cost: The file is read once. Trimming the copy at each closing bracket adds a little, which won't matter for a settings file.
   alternative: |
     A regex can match strings as well as the unwanted text, and put the

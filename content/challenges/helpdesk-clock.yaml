@@ -150,7 +150,7 @@ hints:
   - Keep the start times of running tickets in a dictionary. To measure, step through the days with `timedelta(days=1)`.
   - On each weekday, the time that counts runs from `max(start, opens)` to `min(end, closes)`, if that is the right way round.
 discussion:
-  approach: The overlap of two periods runs from the later start to the earlier end. Applying that to each day covers evenings, early mornings and weekends with a single rule.
+  approach: The overlap of two periods runs from the later start to the earlier end. Applying that to each day covers evenings, early mornings and weekends with a single rule. `replace()` copies a datetime with some parts changed, and `//` counts how many times one `timedelta` fits into another.
   cost: One step for each line, and one for each day that a clock was running.
   alternative: |
     Give every moment a reading: the working minutes since a Monday long

@@ -107,7 +107,7 @@ tests:
 hints:
   - First decide which positions to keep. Then build the result in a second loop.
   - A set of indexes takes care of overlaps. A set of the lines themselves wouldn't, as two lines can be identical.
-  - Before adding a kept line, add `"--"` `if result and index - 1 not in indexes`.
+  - Before adding a kept line, add `"--"` when `result and index - 1 not in indexes`.
 discussion:
   approach: Marking positions and then collecting them keeps each loop simple. Positions beyond either end do no harm, because the second loop visits only real lines. The terminal command `grep -C` does this job.
   cost: Two passes through the log, plus a few steps for each error.

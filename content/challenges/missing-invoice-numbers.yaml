@@ -14,6 +14,9 @@ body: |
   list has no gaps.
 
   `["INV-0011", "INV-0008", "INV-0009"]` gives `["INV-0010"]`.
+
+  To pad a number with zeros, use `:04`, so that `f"{5:04}"` gives
+  `0005`.
 starterCode: |
   def find_missing(invoices):
 solution: |

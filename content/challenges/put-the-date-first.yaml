@@ -160,7 +160,7 @@ hints:
   - Use `re.fullmatch()` on `path.stem` with four groups, then `target.exists()` and `path.rename(target)`.
   - Try `r"(.+) (\d\d?)[-.](\d\d?)[-.](\d{4})"`, and pad the day with `f"{int(day):02}"`.
 discussion:
-  approach: On many computers, `rename()` silently replaces a file with the same name, so the `exists()` check is what keeps this safe. `sorted()` reads the whole listing before anything changes, so no file is met twice.
+  approach: On many computers, `rename()` silently replaces a file with the same name, so the `exists()` check is what keeps this safe. `sorted()` reads the whole listing before anything changes, so no file is met twice. The format `:0>2` pads text on the left with zeros, to a width of two.
   cost: One check and at most one rename for each file. Renaming doesn't copy the contents, so size makes no difference.
   alternative: |
     `rpartition()` cuts at the last space, which leaves a simpler pattern

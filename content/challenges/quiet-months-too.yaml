@@ -20,6 +20,9 @@ body: |
    ("2026-02", 0),
    ("2026-03", 25)]
   ```
+
+  To pad a number with a zero, use `:02`, so that `f"{5:02}"` gives
+  `05`.
 starterCode: |
   def sum_by_month(sales):
 solution: |

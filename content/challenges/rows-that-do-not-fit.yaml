@@ -16,7 +16,8 @@ body: |
   Completely empty lines are fine, but they count in the numbering. An
   empty file has no bad rows.
 
-  The sample file gives `[4]`: its second row covers lines 2 and 3.
+  The sample file gives `[4]`. Al's row covers lines 2 and 3, so Bo's,
+  which has a cell too many, starts on line 4.
 inputFiles:
   upload.csv: |
     name,address

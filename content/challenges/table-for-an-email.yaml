@@ -16,6 +16,8 @@ body: |
   Under the header, add a line that fills each column with dashes. Spaces
   at the ends of lines don't matter.
 
+  `[["Item", "Qty"], ["Toner", 4], ["Labels", 120]]` gives:
+
   ```output
   Item    Qty
   ------  ---
