@@ -1,3 +1,4 @@
+import { extractLessonId } from '@/domain/curriculum';
 import { findProjectProgram, findProjectSnippet } from '@/domain/exercise/project';
 import type { AppThunk } from '@/store/create-store';
 import { exercisePassed } from '@/store/slices/progress';
@@ -13,7 +14,10 @@ export function replaceSnippetProgram(snippet: Snippet, program: Program): AppTh
   return saveSnippet({ ...program, inputFiles }, { snippetId: snippet.id });
 }
 
-/** A project's snippet follows the passing code until the learner edits or renames it. */
+/**
+ * A project's unedited snippet follows the learner's revisions of the code that passed.
+ * A replay or the reference version is another program, which replaces it only after a question.
+ */
 export function gradeExercise(step: ExerciseStep, isPassed: boolean, code: string): AppThunk {
   return (dispatch, getState, { loadLessonContent }) => {
     const { progress, snippets } = getState();
@@ -22,7 +26,9 @@ export function gradeExercise(step: ExerciseStep, isPassed: boolean, code: strin
     dispatch(exercisePassed({ stepId: step.id, code }));
 
     const oldProgram = findProjectProgram(step, { progress, loadLessonContent });
-    if (!oldProgram) return;
+    const oldAttempt = progress[extractLessonId(step.id)]?.attempts[step.id];
+    const isRevision = oldAttempt?.passed && !oldAttempt.isUsingReference;
+    if (!oldProgram || !isRevision) return;
     const uneditedSnippet = Object.values(snippets).find(
       (snippet) => snippet.title === oldProgram.title && snippet.code === oldProgram.code,
     );

@@ -172,6 +172,19 @@ describe('the snippet', () => {
       expect(listSnippetCode()).toEqual(['second = 2']);
     });
 
+    it('keeps its code when other code passes in a replay', () => {
+      finishProjectLesson();
+      passExercise(LAST_STEP, 'second = 2');
+      passExercise(LAST_STEP, 'third = 3');
+      expect(listSnippetCode()).toEqual(['first = 1']);
+    });
+
+    it('keeps its code when the reference version passes', () => {
+      store.dispatch(projectBaseSwitched({ stepId: LAST_STEP.id, base: getBase(LAST_STEP) }));
+      passExercise(LAST_STEP, LAST_STEP.solution);
+      expect(listSnippetCode()).toEqual(['first = 1']);
+    });
+
     it('keeps an edit made in the Playground', () => {
       store.dispatch(saveSnippet({ title: 'Guessing game', code: 'edited = 1' }, { snippetId }));
       passExercise(LAST_STEP, 'second = 2');
