@@ -32,6 +32,8 @@ interface ExerciseViewProps {
   onSkip: () => void;
   /** Shown between the task and the editor. */
   editorHeader?: ReactNode;
+  /** Shown between the editor and the test results. */
+  resultsHeader?: ReactNode;
   /** Chips added to the tools under the editor. */
   extraTools?: ReactNode;
 }
@@ -42,6 +44,7 @@ export function ExerciseView({
   host,
   onSkip,
   editorHeader,
+  resultsHeader,
   extraTools,
 }: ExerciseViewProps): ReactNode {
   const { step, editor, run, check, undoOffer } = exercise;
@@ -89,6 +92,7 @@ export function ExerciseView({
                 action={{ label: 'Undo', onPress: undoOffer.undo }}
               />
             )}
+            {resultsHeader}
             <CheckPanel exercise={exercise} />
             <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')}>
               {extraTools}

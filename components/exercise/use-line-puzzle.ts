@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { assembleProgram, createLinePuzzle, type LinePuzzle } from '@/domain/exercise/line-puzzle';
+import { isSolution } from '@/domain/exercise/project';
 import { describeNearMiss } from '@/domain/grading/near-miss';
 import { summarizeResults } from '@/domain/grading/result-labels';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -17,7 +18,7 @@ export interface LinePuzzleController {
   checkOrder: () => Promise<void>;
 }
 
-/** Only an order that passes reaches the editor. Null when the exercise has no puzzle. */
+/** Only a correct order reaches the editor. Null when the exercise has no puzzle. */
 export function useLinePuzzle(exercise: Exercise, onDone: () => void): LinePuzzleController | null {
   const { step, check } = exercise;
   const [orderedIndexes, setOrderedIndexes] = useState<number[]>([]);
@@ -28,14 +29,14 @@ export function useLinePuzzle(exercise: Exercise, onDone: () => void): LinePuzzl
   async function checkProgram(code: string): Promise<void> {
     const result = await exercise.checkCode(code);
     if (!result) return;
-    if (result.status === 'failed') {
+    if (result.status === 'failed' && !isSolution(step, code)) {
       const failedCase = result.caseResults.find((caseResult) => !caseResult.isPassed);
       const nearMiss = failedCase && describeNearMiss(failedCase, code);
       check.clear();
       setFailureMessage(nearMiss ?? `${summarizeResults(result.caseResults, step.tests.length)}.`);
       return;
     }
-    if (result.status === 'passed')
+    if (result.status !== 'not_graded')
       exercise.replaceCode(code, 'The ordered lines replaced your code.');
     onDone();
   }

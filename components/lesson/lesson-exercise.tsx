@@ -20,7 +20,12 @@ import { gradeExercise } from '@/store/thunks/exercises';
 import type { ExerciseStep } from '@/types/content';
 import type { LessonProgress } from '@/types/learner';
 
-import { ProjectBaseSwitch, ReplaceSnippetDialog, SaveProjectChip } from './project-controls';
+import {
+  EarlierCodeNotice,
+  ProjectBaseSwitch,
+  ReplaceSnippetDialog,
+  SaveProjectChip,
+} from './project-controls';
 import { useProjectSnippet } from './use-project-snippet';
 
 interface LessonExerciseProps {
@@ -56,6 +61,10 @@ function ExerciseVersion({ step, progress, host }: LessonExerciseProps): ReactNo
     onRevealSolution: () => dispatch(solutionRevealed({ stepId })),
   });
 
+  function switchBase(): void {
+    if (base) dispatch(projectBaseSwitched({ stepId, base }));
+  }
+
   function skipExercise(): void {
     dispatch(exerciseSkipped({ stepId }));
     host.onContinue();
@@ -75,10 +84,13 @@ function ExerciseVersion({ step, progress, host }: LessonExerciseProps): ReactNo
         editorHeader={
           base &&
           hasTwoVersions && (
-            <ProjectBaseSwitch
-              isUsingReference={isUsingReference}
-              onSwitch={() => dispatch(projectBaseSwitched({ stepId, base }))}
-            />
+            <ProjectBaseSwitch isUsingReference={isUsingReference} onSwitch={switchBase} />
+          )
+        }
+        resultsHeader={
+          base &&
+          !isUsingReference && (
+            <EarlierCodeNotice exercise={exercise} base={base} onUseReference={switchBase} />
           )
         }
         extraTools={snippet && attempt.passed && <SaveProjectChip snippet={snippet} />}

@@ -1,12 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
+import type { Exercise } from '@/components/exercise/use-exercise';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Dialog } from '@/components/ui/dialog';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { isSolution, type ProjectBase } from '@/domain/exercise/project';
+import { findTrialCallLine } from '@/domain/exercise/trial-calls';
 
 import type { ProjectSnippet } from './use-project-snippet';
 
@@ -49,6 +53,42 @@ export function ProjectBaseSwitch({
           : 'If your earlier code gets in the way, try the reference. Both are kept.'}
       </AppText>
     </Column>
+  );
+}
+
+interface EarlierCodeNoticeProps {
+  exercise: Exercise;
+  base: ProjectBase;
+  onUseReference: () => void;
+}
+
+/** After a failed Check, names a cause that lies in the learner's code from earlier exercises. */
+export function EarlierCodeNotice({
+  exercise: { step, editor, check },
+  base,
+  onUseReference,
+}: EarlierCodeNoticeProps): ReactNode {
+  if (check.report?.result.status !== 'failed' || check.report.code !== editor.code) return null;
+
+  const lineNumber = findTrialCallLine(editor.code, base);
+  if (lineNumber !== null) {
+    return (
+      <Notice
+        tone="info"
+        icon="bulb"
+        message={`Line ${lineNumber} is left from an earlier exercise, and it runs in every test. If it was only for trying things out, remove it.`}
+      />
+    );
+  }
+  return (
+    isSolution(step, editor.code) && (
+      <Notice
+        tone="info"
+        icon="bulb"
+        message="This part is right, so your earlier code is in the way."
+        action={{ label: 'Try the reference', onPress: onUseReference }}
+      />
+    )
   );
 }
 

@@ -48,6 +48,11 @@ export function applyLearnerBase(step: ExerciseStep, base: ProjectBase | null): 
   };
 }
 
+/** A solution that extends the learner's program can fail the tests because of their earlier code. */
+export function isSolution(step: ExerciseStep, code: string): boolean {
+  return code.trimEnd() === step.solution.trimEnd();
+}
+
 /**
  * Swaps the code of the two versions. A version that has no code yet takes over what the learner
  * wrote for this exercise, provided that it follows an unedited base.

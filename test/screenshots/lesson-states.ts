@@ -13,9 +13,9 @@ async function passExercise(app) {
   await expect(app.getText('Passed!')).toBeVisible();
 }
 
-async function passProjectExercise(app, stepId) {
+async function passProjectExercise(app, stepId, firstLine = '# Written by me') {
   const step = await app.openStep(stepId);
-  await app.checkCode(`# Written by me\n${step.solution}`);
+  await app.checkCode(`${firstLine}\n${step.solution}`);
   await expect(app.getText('Passed!')).toBeVisible();
 }
 
@@ -108,6 +108,15 @@ export const LESSON_STATES: Record<string, ScreenState> = {
       await app.press('Close lesson', 'Back');
       await app.openStep('guessing-game-one-guess/parse-guess');
     },
+  },
+  'project-trial-call': {
+    performActions: async (app) => {
+      await passProjectExercise(app, 'guessing-game-one-guess/compare-guess', 'print("Trying")');
+      await app.press('Close lesson', 'Back');
+      await app.openStep('guessing-game-one-guess/parse-guess');
+      await app.press('Check');
+    },
+    expectedText: /^Line 1 is left from an earlier exercise/,
   },
   'project-replace-snippet': {
     query: 'learner=finished',

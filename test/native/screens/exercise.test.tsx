@@ -61,7 +61,7 @@ describe('an exercise with typed code', () => {
   describe('and an ordered line puzzle', () => {
     beforeEach(async () => {
       await pressButtons(...ALL_HINT_BUTTONS, 'Order the lines');
-      await pressButtons(/^Add line: .*lunch/, /^Add line: .*two/, /^Add line: .*Thanks/);
+      await pressButtons(/^Add line: .*Thanks/, /^Add line: .*lunch/, /^Add line: .*two/);
     });
 
     it('keeps the code when the order fails', async () => {
@@ -91,13 +91,21 @@ it('shows the cases after a timeout as not run', async () => {
   expect(screen.getAllByLabelText(/, not run$/)).toHaveLength(2);
 });
 
+async function openSecondProjectExercise(firstCode) {
+  services = await renderApp();
+  await passExercise(await openStep('guessing-game-one-guess/compare-guess'), firstCode);
+  await pressButtons('Close lesson', 'Back');
+  await openStep('guessing-game-one-guess/parse-guess');
+}
+
+it('names a trial call from an earlier exercise when a Check fails', async () => {
+  await openSecondProjectExercise('mine = 1\nprint(mine)');
+  await pressButtons('Check');
+  expect(screen.getByText(/^Line 2 is left from an earlier exercise/)).toBeOnTheScreen();
+});
+
 describe('the second exercise of a project', () => {
-  beforeEach(async () => {
-    services = await renderApp();
-    await passExercise(await openStep('guessing-game-one-guess/compare-guess'), 'mine = 1');
-    await pressButtons('Close lesson', 'Back');
-    await openStep('guessing-game-one-guess/parse-guess');
-  });
+  beforeEach(() => openSecondProjectExercise('mine = 1'));
 
   it('starts from the code that passed the first', () => {
     expect(getEditor()).toHaveTextContent(/^mine = 1\s+def parse_guess/);
@@ -106,6 +114,19 @@ describe('the second exercise of a project', () => {
   it('switches to the reference version', async () => {
     await pressByRole('radio', 'Reference');
     expect(getEditor()).toHaveTextContent(/def compare_guess/);
+  });
+
+  it('offers the reference when the solution fails', async () => {
+    await pressButtons(...ALL_HINT_BUTTONS, 'Show solution', 'Use this solution');
+    await pressButtons('Try the reference');
+    expect(getEditor()).toHaveTextContent(/def compare_guess[^]*if 1 <= guess <= highest/);
+  });
+
+  it('offers the reference when the correct order of the line puzzle fails', async () => {
+    await pressButtons(...ALL_HINT_BUTTONS, 'Order the lines');
+    await pressButtons(/^Add line: .*if 1/, /^Add line: .*return guess/, /^Add line: .*None/);
+    await pressButtons('Check this order');
+    expect(screen.getByText('Try the reference')).toBeOnTheScreen();
   });
 
   it('keeps the edits of both versions', async () => {
