@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 
 import { isBlank, measureIndent, removeCommonMargin } from './pasted-indentation';
 
-const FENCED_CODE = /^(`{3,8}|~{3,8})[\w ]*\n([^]*?)\n[^\S\n]*\1$/;
+const FENCED_CODE = /^(`{3,8}|~{3,8})[^`\n]*\n([^]*?)(?:\n[^\S\n]*)?\1$/;
 const PROMPT = /^\s*(?:>>>|\.\.\.|…)(?:\s|$)/;
 /** Each captures the number and the code. The first that matches every line is used. */
 const NUMBERED_LINE_PATTERNS = [/^\s*(\d+)(?:[.:)]|\s?\|)\s?(.*)$/, /^\s*(\d+)\s?(.*)$/];

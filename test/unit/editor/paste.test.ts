@@ -45,6 +45,8 @@ it.each([
   ['uniform tabs', '\tif a:\n\t\tb\n\n\tc'],
   ['indentation that the first line lost', 'if a:\n        b\n\n    c'],
   ['a Markdown fence', '```python\nif a:\n    b\n\nc\n```\n'],
+  ['a fence with a title', '```python title="a.py"\nif a:\n    b\n\nc\n```'],
+  ['a fence that closes on the last line of code', '```py\nif a:\n    b\n\nc```'],
   ['an indented fence of tildes', '  ~~~\r\n  if a:\r\n      b\r\n\r\n  c\r\n  ~~~'],
   ['prompts', '>>> if a:\n...     b\n...\n>>> c'],
   ['prompts in a fence', '```pycon\n>>> if a:\n...     b\n... \n>>> c\n```'],
