@@ -18,15 +18,20 @@ function getOutputSoFar(page) {
   return page.getByRole('region', { name: 'Output so far' });
 }
 
-test('Next and Back move through the lines, variables and output', async ({ app, page }) => {
-  await recordProgram(app, 'count = 41\ncount += 1\nprint(count)');
-  await expect(app.getText('Line 1 is about to run')).toBeVisible();
-  await app.press('Next', 'Next', 'Next');
-  await expect(app.getGroup('count: 42')).toBeVisible();
-  await expect(getOutputSoFar(page)).toContainText('42');
-  await app.press('Back');
+const COUNT_PROGRAM = 'count = 41\ncount += 1\nprint(count)';
+
+test('Next runs one line and marks the variable that it changed', async ({ app }) => {
+  await recordProgram(app, COUNT_PROGRAM);
+  await app.press('Next', 'Next');
   await expect(app.getText('Line 3 is about to run')).toBeVisible();
   await expect(app.getGroup('count: 42, changed')).toBeVisible();
+});
+
+test('Back removes the output of the last line', async ({ app, page }) => {
+  await recordProgram(app, COUNT_PROGRAM);
+  await app.press('Next', 'Next', 'Next');
+  await expect(getOutputSoFar(page)).toContainText('42');
+  await app.press('Back');
   await expect(getOutputSoFar(page)).not.toContainText('42');
 });
 

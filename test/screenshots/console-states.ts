@@ -1,3 +1,4 @@
+import { CART_PROGRAM } from './sample-programs';
 import type { ScreenState } from './screen-state';
 
 const COLOR_PROGRAM = String.raw`for percent in (0, 50, 100):
@@ -12,16 +13,6 @@ const FILE_PROGRAM = String.raw`with open("squares.csv", "w") as file:
     for number in range(1000):
         file.write(f"{number},{number ** 2}\n")
 print("Saved 1,000 squares")`;
-
-const CART_PROGRAM = `def add_item(items, item):
-    items.append(item)
-    return len(items)
-
-cart = ["tea"]
-saved = cart
-for item in ["jam", "rice"]:
-    total = add_item(cart, item)
-    print(saved)`;
 
 const CLASS_PROGRAM = `def feed(pet):
     print("Feeding", pet)

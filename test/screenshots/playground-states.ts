@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { CART_PROGRAM } from './sample-programs';
 import { navigateFromTab, type ScreenState } from './screen-state';
 
 const AGE_PROGRAM = `name = input("Name? ")
@@ -8,16 +9,6 @@ age = input("Age? ")
 # One birthday from now
 next_age = age + 1
 print(f"{name} turns {next_age}")`;
-
-const CART_PROGRAM = `def add_item(items, item):
-    items.append(item)
-    return len(items)
-
-cart = ["tea"]
-saved = cart
-for item in ["jam", "rice"]:
-    total = add_item(cart, item)
-    print(saved)`;
 
 async function runInPlayground(app, code) {
   await app.openTab('Playground');

@@ -9,6 +9,7 @@ import {
   answerQuiz,
   openFirstExercise,
   openFirstQuiz,
+  openStep,
   openTab,
   pressButtons,
 } from './learner-actions';
@@ -40,6 +41,17 @@ it('disappears without a tap', async () => {
   expect(screen.getByText('Daily goal met')).toBeOnTheScreen();
   await advanceTime(TOAST_DURATION_MS);
   expect(screen.queryByText('Daily goal met')).not.toBeOnTheScreen();
+});
+
+it('is not repeated by more XP after a restart', async () => {
+  const { pythonRunner, storage } = await renderApp();
+  await meetDailyGoal(pythonRunner);
+  screen.unmount();
+  await renderApp({ pythonRunner, storage });
+  await openStep('first-program/finish-the-sign');
+  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
+  await pressButtons('Check');
+  expect(getAnnouncements().filter((text) => text.startsWith('Daily goal met'))).toHaveLength(1);
 });
 
 it('announces each milestone of a lesson once', async () => {
