@@ -5,6 +5,7 @@ import { Appearance } from 'react-native';
 import { NativeCodeInput } from '@/components/editor/native-code-input';
 import { NativeTimePicker } from '@/components/settings/native-time-picker';
 import type { Services } from '@/hooks/use-services';
+import { deviceFilePicker } from '@/services/device-file-picker';
 import { deviceReminders } from '@/services/device-reminders';
 import { createDevicePython } from '@/services/python/device-python';
 
@@ -12,6 +13,7 @@ export const deviceServices: Services = {
   ...createDevicePython(),
   reminders: deviceReminders,
   storage: AsyncStorage,
+  filePicker: deviceFilePicker,
   generateId: randomUUID,
   CodeInput: NativeCodeInput,
   TimePicker: NativeTimePicker,

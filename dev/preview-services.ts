@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import mapValues from 'lodash/mapValues';
 
@@ -6,6 +5,8 @@ import type { Services } from '@/hooks/use-services';
 import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from '@/services/python/run-timeouts';
 
 import { BrowserCodeInput } from './browser-code-input';
+import { browserFilePicker } from './browser-file-picker';
+import { browserStorage } from './browser-storage';
 import { BrowserTimePicker } from './browser-time-picker';
 import { createFakeReminders } from './fake-reminders';
 import { createLazyRunner } from './python/lazy-runner';
@@ -43,16 +44,17 @@ export function createPreviewServices(): Services {
       get: () => (hasFault('notifications') ? 'denied' : 'granted'),
     }),
     storage: {
-      ...AsyncStorage,
+      ...browserStorage,
       setItem: async (key, value) => {
         simulateStorageFault([key]);
-        await AsyncStorage.setItem(key, value);
+        await browserStorage.setItem(key, value);
       },
       multiRemove: async (keys) => {
         simulateStorageFault(keys);
-        await AsyncStorage.multiRemove(keys);
+        await browserStorage.multiRemove(keys);
       },
     },
+    filePicker: browserFilePicker,
     generateId: randomUUID,
     CodeInput: BrowserCodeInput,
     TimePicker: BrowserTimePicker,

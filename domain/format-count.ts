@@ -12,3 +12,11 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singularNoun: string): string {
   return `${formatNumber(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
+
+/** "12 bytes", "48 KB", "4.2 MB". */
+export function formatByteCount(byteCount: number): string {
+  if (byteCount < 1024) return formatCount(byteCount, 'byte');
+  const kilobyteCount = Math.round(byteCount / 1024);
+  if (kilobyteCount < 1000) return `${kilobyteCount} KB`;
+  return `${Number((kilobyteCount / 1024).toFixed(1))} MB`;
+}

@@ -36,6 +36,7 @@ export interface RecordAddress {
 
 const VERSION_PATTERN = /^snakelet:v(\d+):/;
 const KEY_PATTERN = new RegExp(`^snakelet:v${FORMAT_VERSION}:(\\w+):(.+):(\\d+)$`);
+const CHUNK_KEY_PREFIX = `snakelet:v${FORMAT_VERSION}:files:`;
 
 export function formatStorageKey({ collection, id, generation }: RecordAddress): string {
   return `snakelet:v${FORMAT_VERSION}:${collection}:${id}:${generation}`;
@@ -46,6 +47,16 @@ export function parseStorageKey(key: string): RecordAddress | null {
   const [, name, id, generation] = KEY_PATTERN.exec(key) ?? [];
   const collection = COLLECTION_NAMES.find((candidate) => candidate === name);
   return collection && id ? { collection, id, generation: Number(generation) } : null;
+}
+
+export function formatChunkKey(contentId: string, chunkIndex: number): string {
+  return `${CHUNK_KEY_PREFIX}${contentId}:${chunkIndex}`;
+}
+
+/** Returns null unless `key` is that of a file chunk. */
+export function parseContentId(key: string): string | null {
+  if (!key.startsWith(CHUNK_KEY_PREFIX)) return null;
+  return key.slice(CHUNK_KEY_PREFIX.length, key.lastIndexOf(':'));
 }
 
 export function getWriteOrder(key: string): number {

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
 import type { CodeInputProps } from '@/services/code-input';
+import type { FilePicker } from '@/services/file-picker';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { Reminders } from '@/services/reminders';
 import type { TimePickerProps } from '@/services/time-picker';
@@ -12,6 +13,7 @@ export interface Services {
   pythonRunner: PythonRunner;
   reminders: Reminders;
   storage: KeyValueStorage;
+  filePicker: FilePicker;
   /** Returns a new UUID. */
   generateId: () => string;
   /** Themes what the system draws: the keyboard, pickers and text selection menus. */

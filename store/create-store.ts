@@ -8,6 +8,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import type { FileStore } from '@/services/file-store';
 import type { CurriculumOutline, LessonContent } from '@/types/content';
 
 import { reduceActivity, reduceUnreadableActivity } from './slices/activity';
@@ -50,6 +51,7 @@ export interface StoreDependencies {
 
 /** The third argument of every thunk. */
 interface ThunkContext extends StoreDependencies {
+  fileStore: FileStore;
   /** Resolves to whether the writes of every action so far succeeded. */
   waitForWrites: () => Promise<boolean>;
 }

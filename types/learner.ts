@@ -1,3 +1,4 @@
+import type { ProgramFile } from './files';
 import type { InputFiles } from './python';
 
 /** An ISO 8601 instant in UTC, so that string order is time order. */
@@ -113,8 +114,15 @@ export interface Stats {
 export interface Program {
   title: string;
   code: string;
+  /** Text from bundled content or an older record. It becomes `files` on entering the store. */
   inputFiles?: InputFiles;
+  files?: ProgramFile[];
+  /** Command-line arguments, with shell quoting. */
+  argumentText?: string;
 }
+
+/** Returns the fields to change in `program`. */
+export type ProgramEdit = (program: Program) => Partial<Program>;
 
 export interface Snippet extends Program {
   id: string;
@@ -127,6 +135,9 @@ export interface Draft extends Program {
   snippetId: string | null;
   /** The code as it was opened or last saved. */
   baselineCode: string;
+  /** For comparison only: their contents may have left storage. */
+  baselineFiles?: ProgramFile[];
+  baselineArgumentText?: string;
 }
 
 /** Everything that is stored. */

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { TEXT_STYLES } from '@/constants/theme';
 import { useRunnerState } from '@/hooks/use-runner-state';
-import type { InputFiles } from '@/types/python';
+import type { OutputFile } from '@/types/python';
 
 import { ConsoleFrame } from './console-frame';
 import { ConsoleList } from './console-list';
@@ -29,8 +29,8 @@ interface ConsolePaneProps {
   /** Follow the tabs of the run. */
   extraTabs?: ConsoleTab[];
   style?: StyleProp<ViewStyle>;
-  /** Listed until the first run, so that the learner can see what the program may read. */
-  inputFiles?: InputFiles;
+  /** For a screen that shows the program's files itself, and so needs no list of input files. */
+  renderOutputFile?: (file: OutputFile) => ReactNode;
 }
 
 /** The live output of a run, with its input prompt. */
@@ -38,7 +38,7 @@ export function ConsolePane({
   run,
   action,
   extraTabs = [],
-  inputFiles,
+  renderOutputFile,
   style,
 }: ConsolePaneProps): ReactNode {
   const outputTab: ConsoleTab = {
@@ -50,7 +50,7 @@ export function ConsolePane({
       <>
         <ConsoleList
           rows={run.rows}
-          footer={<ConsoleFooter run={run} inputFiles={inputFiles} />}
+          footer={<ConsoleFooter run={run} renderOutputFile={renderOutputFile} />}
           scrollKey={run.submissionCount}
           minVisibleRowsHeight={run.result?.status === 'completed' ? FINAL_ROWS_HEIGHT : 0}
         />
@@ -68,7 +68,7 @@ export function ConsolePane({
   );
 }
 
-function ConsoleFooter({ run, inputFiles }: ConsolePaneProps): ReactNode {
+function ConsoleFooter({ run, renderOutputFile }: ConsolePaneProps): ReactNode {
   const runnerState = useRunnerState();
   // A run that found Python unavailable never started, so it has no outcome.
   const result = run.result?.status === 'unavailable' ? null : run.result;
@@ -92,7 +92,11 @@ function ConsoleFooter({ run, inputFiles }: ConsolePaneProps): ReactNode {
         </AppText>
       )}
       {!run.isActive && (
-        <RunFiles inputFiles={run.inputFiles ?? inputFiles} outputFiles={result?.outputFiles} />
+        <RunFiles
+          inputFiles={renderOutputFile ? undefined : run.inputFiles}
+          outputFiles={result?.outputFiles}
+          renderOutputFile={renderOutputFile}
+        />
       )}
     </>
   );

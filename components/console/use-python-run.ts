@@ -31,8 +31,11 @@ interface RunState {
 
 export interface PythonRun extends RunState {
   isActive: boolean;
-  /** With `stdin` the run asks for no input, and reading past its last line raises `EOFError`. */
-  start: (code: string, options?: RunOptions, stdin?: string[]) => Promise<void>;
+  /**
+   * With `stdin` the run asks for no input, and reading past its last line raises `EOFError`.
+   * Resolves to null when the run is cleared or replaced.
+   */
+  start: (code: string, options?: RunOptions, stdin?: string[]) => Promise<RunResult | null>;
   /** The unsent answer, which outlives the prompt field while the editor hides the console. */
   getAnswerDraft: () => string;
   setAnswerDraft: (text: string) => void;
@@ -76,7 +79,11 @@ export function usePythonRun(): PythonRun {
     }
   }
 
-  async function start(code: string, options?: RunOptions, stdin?: string[]): Promise<void> {
+  async function start(
+    code: string,
+    options?: RunOptions,
+    stdin?: string[],
+  ): Promise<RunResult | null> {
     const terminal = new Terminal();
     answerDraft.current = '';
     setState((current) => ({
@@ -95,8 +102,9 @@ export function usePythonRun(): PythonRun {
         },
       }),
     );
-    if (!result) return;
+    if (!result) return null;
     setState((current) => ({ ...current, phase: 'finished', isInteracting: false, result }));
+    return result;
   }
 
   function submitInput(line: string): void {

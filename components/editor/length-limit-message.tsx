@@ -9,9 +9,9 @@ import { formatCount } from '@/domain/format-count';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-export function LengthLimitMessage(): ReactNode {
+export function LengthLimitMessage({ subject = 'A program' }: { subject?: string }): ReactNode {
   const styles = useStyles();
-  const message = `That doesn’t fit, so nothing was added. A program can have up to ${formatCount(MAX_CODE_LENGTH, 'character')}.`;
+  const message = `That doesn’t fit, so nothing was added. ${subject} can have up to ${formatCount(MAX_CODE_LENGTH, 'character')}.`;
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.banner}>

@@ -11,8 +11,9 @@ interface RevealingScrollViewProps {
   /** The part of the content, in points along `axis`, to keep in view. */
   targetStart: number;
   targetEnd: number;
-  onChangeViewportSize: (viewportSize: number) => void;
+  onChangeViewportSize?: (viewportSize: number) => void;
   onChangeOffset?: (offset: number) => void;
+  testID?: string;
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function RevealingScrollView({
   targetEnd,
   onChangeViewportSize,
   onChangeOffset,
+  testID,
   children,
 }: RevealingScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -46,7 +48,7 @@ export function RevealingScrollView({
   function recordLayout({ width, height }: LayoutRectangle): void {
     const size = axis === 'x' ? width : height;
     setViewportSize(size);
-    onChangeViewportSize(size);
+    onChangeViewportSize?.(size);
   }
 
   function recordOffset(contentOffset: NativeScrollPoint): void {
@@ -57,7 +59,7 @@ export function RevealingScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
-      testID={`editor-scroll-${axis}`}
+      testID={testID ?? `editor-scroll-${axis}`}
       horizontal={axis === 'x'}
       nestedScrollEnabled
       bounces={false}

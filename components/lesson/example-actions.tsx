@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
+import { createDraft, hasUnsavedChanges } from '@/domain/playground/drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { draftChanged } from '@/store/slices/drafts';
@@ -13,7 +13,7 @@ export function ExampleActions({ step }: { step: CodeStep }): ReactNode {
   const navigation = useAppNavigation();
   const hasReplaceableDraft = useAppSelector(({ drafts }) => {
     const draft = drafts[step.id];
-    return draft !== undefined && !hasUnsavedCode(draft);
+    return draft !== undefined && !hasUnsavedChanges(draft);
   });
 
   function openExample(): void {

@@ -3,24 +3,27 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConsolePane } from '@/components/console/console-pane';
-import { getErrorLine } from '@/components/console/error-line';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
-import { usePythonRun } from '@/components/console/use-python-run';
-import { CodeEditor } from '@/components/editor/code-editor';
-import { KeyBar } from '@/components/editor/key-bar';
-import { useCodeEditor } from '@/components/editor/use-code-editor';
-import { useStoredCode } from '@/components/editor/use-stored-code';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
-import { CONTENT_COLUMN, MIN_TOUCH_SIZE, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { OUTLINE_WIDTH } from '@/constants/theme';
+import { isSourcePath, MAIN_PATH } from '@/domain/files/file-paths';
+import { isBlankProgram } from '@/domain/playground/drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Program } from '@/types/learner';
+import type { Program, ProgramEdit } from '@/types/learner';
+
+import { FileControls } from './file-controls';
+import { FilePane } from './file-pane';
+import { RunControls } from './run-controls';
+import { SourceEditor } from './source-editor';
+import { useProgramFiles } from './use-program-files';
+import { useProgramRun } from './use-program-run';
+import { WrittenFileRow } from './written-file-row';
 
 interface ProgramEditorProps {
   program: Program;
-  onChangeCode: (code: string) => void;
+  onEdit: (edit: ProgramEdit) => void;
   /** Shown above the editor, except while the learner types. */
   toolbar: ReactNode;
   /** Shown below an empty editor, except while the learner types. */
@@ -28,10 +31,10 @@ interface ProgramEditorProps {
   hasBottomInset: boolean;
 }
 
-/** The editor, run controls and console of one Playground document. */
+/** The files, run controls and console of one Playground document. */
 export function ProgramEditor({
   program,
-  onChangeCode,
+  onEdit,
   toolbar,
   suggestions,
   hasBottomInset,
@@ -39,71 +42,80 @@ export function ProgramEditor({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
-  const editor = useCodeEditor({ initialCode: program.code, onChangeCode });
-  useStoredCode(editor, program.code);
-  const run = usePythonRun();
+  const isShortWindow = useIsShortWindow();
+  const filesController = useProgramFiles(program.files, onEdit);
+  const { files, selectedFile, selectPath, changeText } = filesController;
+  const programRun = useProgramRun(program, filesController);
+  const { run, keptFiles, errorPath, getErrorLine, loadRunOptions } = programRun;
   const runnerState = useRunnerState();
+  const [isTyping, setIsTyping] = useState(false);
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
-  const isEditorHidden = !editor.isFocused && (isOutputExpanded || isPromptExpanded);
-  const options = { inputFiles: program.inputFiles };
+  const isEditorHidden = !isTyping && (isOutputExpanded || isPromptExpanded);
+  // A short window has room for a data file or for the console, but not for both.
+  const isDataFileFilling =
+    isShortWindow && selectedFile !== undefined && !isSourcePath(selectedFile.path);
 
   function runProgram(): void {
-    editor.blur();
-    run.start(editor.code, options);
+    if (isDataFileFilling) selectPath(MAIN_PATH);
+    programRun.runProgram();
   }
 
+  async function openStepThrough(): Promise<void> {
+    const options = await loadRunOptions();
+    if (options) navigation.navigate('StepThrough', { code: program.code, options });
+  }
+
+  const editorProps = { getErrorLine, onChangeFocus: setIsTyping, onRun: runProgram };
   return (
     <>
-      {!editor.isFocused && !isEditorHidden && toolbar}
-      <View style={[styles.editor, isEditorHidden && styles.hidden]}>
-        <View style={styles.editorColumn}>
-          <View style={styles.codeArea}>
-            <CodeEditor
-              editor={editor}
-              accessibilityLabel="Code editor"
-              placeholder="Tap here and write some Python"
-              errorLine={getErrorLine(run.result, run.code, editor.code)}
-            />
-          </View>
-          {!editor.isFocused && editor.code.trim() === '' && suggestions}
-        </View>
-      </View>
-      {editor.isFocused ? (
-        <KeyBar
-          editor={editor}
-          action={<Button label="Run" icon="play" tone="success" isCompact onPress={runProgram} />}
-        />
-      ) : (
+      {!isTyping && !isEditorHidden && (
         <>
-          <Row gap="sm" style={styles.controls}>
-            <Button
-              label="Step"
-              icon="footsteps"
-              isCompact
-              isFlexible
-              onPress={() => navigation.navigate('StepThrough', { code: editor.code, options })}
-            />
-            <Button
-              label="Stop"
-              icon="stop"
-              isCompact
-              isFlexible
-              isDisabled={!run.isActive}
-              onPress={run.stop}
-            />
-            <Button
-              label="Run"
-              icon="play"
-              tone="success"
-              isCompact
-              style={styles.runButton}
-              onPress={runProgram}
-            />
-          </Row>
+          {toolbar}
+          <FileControls
+            filesController={filesController}
+            errorPath={errorPath}
+            argumentText={program.argumentText ?? ''}
+            onChangeArguments={(argumentText) => onEdit(() => ({ argumentText }))}
+          />
+        </>
+      )}
+      <View
+        style={[styles.editor, isTyping && styles.typingEditor, isEditorHidden && styles.hidden]}
+      >
+        {/* main.py stays mounted, which keeps its undo history. */}
+        <View style={selectedFile ? styles.hidden : styles.filling}>
+          <SourceEditor
+            {...editorProps}
+            path={MAIN_PATH}
+            code={program.code}
+            onChangeCode={(code) => onEdit(() => ({ code }))}
+            footer={isBlankProgram(program) && suggestions}
+          />
+        </View>
+        {selectedFile && (
+          <FilePane
+            key={selectedFile.id}
+            {...editorProps}
+            file={selectedFile}
+            isTyping={isTyping}
+            onChangeText={changeText}
+          />
+        )}
+      </View>
+      {!isTyping && (
+        <>
+          <RunControls
+            isRunning={run.isActive}
+            onStep={openStepThrough}
+            onStop={run.stop}
+            onRun={runProgram}
+          />
           <ConsolePane
             run={run}
-            inputFiles={program.inputFiles}
+            renderOutputFile={(outputFile) => (
+              <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
+            )}
             action={{
               label: isOutputExpanded ? 'Shrink output' : 'Expand output',
               icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',
@@ -113,6 +125,7 @@ export function ProgramEditor({
               run.phase === 'idle' ? styles.idleConsole : styles.activeConsole,
               (run.result?.error || runnerState === 'failed') && styles.errorConsole,
               hasBottomInset && { paddingBottom: bottom },
+              isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
             ]}
           />
         </>
@@ -129,11 +142,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.codeBackground,
   },
-  editorColumn: { ...CONTENT_COLUMN, flex: 1 },
-  codeArea: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  typingEditor: { borderBottomWidth: 0 },
+  filling: { flex: 1 },
   hidden: { display: 'none' },
-  controls: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  runButton: { flexGrow: 3 },
   idleConsole: { flex: 0.5, minHeight: 120 },
   errorConsole: { flex: 2.2 },
   activeConsole: { flex: 1.4 },

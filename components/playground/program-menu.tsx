@@ -4,12 +4,20 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
-import { BLANK_PROGRAM, createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
+import {
+  BLANK_PROGRAM,
+  createDraft,
+  hasUnsavedChanges,
+  listChangedPaths,
+} from '@/domain/playground/drafts';
 import { useOverlay, type OverlayController } from '@/hooks/use-overlay';
+import { useAppDispatch } from '@/hooks/use-store';
+import { saveSnippet } from '@/store/thunks/snippets';
 import type { Draft, Program } from '@/types/learner';
 
 import { CodePreview } from './code-preview';
 import { ExampleList } from './example-list';
+import { ImportProgramButton } from './import-program-button';
 import { SaveDraftDialog } from './save-draft-dialog';
 import { SnippetList } from './snippet-list';
 import type { DraftController } from './use-draft';
@@ -22,16 +30,21 @@ interface ProgramMenuProps {
   lessonExample?: Program;
 }
 
-/** The Examples and My snippets sheets. Opening a program asks before it replaces unsaved code. */
+/** The Examples and My snippets sheets. Opening a program asks before it replaces unsaved work. */
 export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMenuProps): ReactNode {
   const { draft, openDraft, saveDraft } = draftController;
+  const dispatch = useAppDispatch();
   const [pendingDraft, setPendingDraft] = useState<Draft | null>(null);
   const unsavedDialog = useOverlay<Draft>();
 
   function selectDraft(nextDraft: Draft): void {
     menu.close();
-    if (hasUnsavedCode(draft)) setPendingDraft(nextDraft);
+    if (hasUnsavedChanges(draft)) setPendingDraft(nextDraft);
     else openDraft(nextDraft);
+  }
+
+  function importProgram(program: Program): void {
+    selectDraft(createDraft(program, dispatch(saveSnippet(program))));
   }
 
   function closeDialog(): void {
@@ -51,6 +64,7 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
     closeDialog();
   }
 
+  const changedPaths = unsavedDialog.content ? listChangedPaths(unsavedDialog.content) : [];
   const isSnippetMenu = menu.content === 'My snippets';
   return (
     <>
@@ -62,12 +76,15 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
         onHidden={pendingDraft ? () => unsavedDialog.open(draft) : undefined}
         footer={
           isSnippetMenu && (
-            <Button
-              label="New program"
-              icon="add"
-              tone="primary"
-              onPress={() => selectDraft(createDraft(BLANK_PROGRAM))}
-            />
+            <>
+              <ImportProgramButton onImport={importProgram} />
+              <Button
+                label="New program"
+                icon="add"
+                tone="primary"
+                onPress={() => selectDraft(createDraft(BLANK_PROGRAM))}
+              />
+            </>
           )
         }
       >
@@ -93,6 +110,12 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
                 : 'This program isn’t in My snippets yet.'}
             </AppText>
             <CodePreview code={unsavedDialog.content?.code ?? ''} />
+            {changedPaths.length > 0 && (
+              <AppText
+                variant="bodySmall"
+                numberOfLines={3}
+              >{`Changed files: ${changedPaths.join(', ')}`}</AppText>
+            )}
           </Column>
         }
         saveLabel="Save and open"

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import { createDraft, hasUnsavedCode } from '@/domain/playground/drafts';
+import { convertDraftInputFiles, createDraft, hasUnsavedChanges } from '@/domain/playground/drafts';
+import { useFileStore } from '@/hooks/use-file-store';
 import { useIsStored } from '@/hooks/use-is-stored';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { draftChanged } from '@/store/slices/drafts';
+import { editDraft } from '@/store/thunks/drafts';
 import { saveSnippet } from '@/store/thunks/snippets';
-import type { Draft, Program } from '@/types/learner';
+import type { Draft, Program, ProgramEdit } from '@/types/learner';
 
 export type SaveStatus = 'edited' | 'pending' | 'failed' | 'stored';
 
@@ -15,7 +17,7 @@ export interface DraftController {
   saveStatus: SaveStatus | null;
   /** Changes whenever another document is opened. */
   documentKey: number;
-  changeCode: (code: string) => void;
+  editProgram: (edit: ProgramEdit) => void;
   openDraft: (draft: Draft) => void;
   /** A null `snippetId` creates a snippet. */
   saveDraft: (title: string, snippetId: string | null) => void;
@@ -24,14 +26,18 @@ export interface DraftController {
 /** The stored draft `draftId`, which is `initialProgram` until the learner changes it. */
 export function useDraft(draftId: string, initialProgram: Program): DraftController {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => state.drafts[draftId]) ?? createDraft(initialProgram);
+  const { createFile } = useFileStore();
+  const [initialDraft] = useState(() =>
+    convertDraftInputFiles(createDraft(initialProgram), createFile),
+  );
+  const draft = useAppSelector((state) => state.drafts[draftId]) ?? initialDraft;
   const [documentKey, setDocumentKey] = useState(0);
   const snippet = useAppSelector((state) => draft.snippetId && state.snippets[draft.snippetId]);
   const isSnippetStored = useIsStored(snippet);
   const hasWriteFailed = useAppSelector((state) => state.deviceStatus.writeFailure !== null);
 
   function getSaveStatus(): SaveStatus | null {
-    if (hasUnsavedCode(draft)) return 'edited';
+    if (hasUnsavedChanges(draft)) return 'edited';
     if (!snippet || draft.code !== snippet.code) return null;
     if (isSnippetStored) return 'stored';
     return hasWriteFailed ? 'failed' : 'pending';
@@ -41,9 +47,9 @@ export function useDraft(draftId: string, initialProgram: Program): DraftControl
     draft,
     saveStatus: getSaveStatus(),
     documentKey,
-    changeCode: (code) => dispatch(draftChanged({ draftId, draft: { ...draft, code } })),
+    editProgram: (edit) => dispatch(editDraft(draftId, initialDraft, edit)),
     openDraft: (nextDraft) => {
-      dispatch(draftChanged({ draftId, draft: nextDraft }));
+      dispatch(draftChanged({ draftId, draft: convertDraftInputFiles(nextDraft, createFile) }));
       setDocumentKey(documentKey + 1);
     },
     saveDraft: (title, snippetId) =>

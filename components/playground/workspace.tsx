@@ -22,7 +22,7 @@ interface WorkspaceProps {
 }
 
 export function Workspace({ draftController, lessonExample }: WorkspaceProps): ReactNode {
-  const { draft, saveStatus, documentKey, changeCode, openDraft, saveDraft } = draftController;
+  const { draft, saveStatus, documentKey, editProgram, openDraft, saveDraft } = draftController;
   const menu = useOverlay<ProgramMenuName>();
   const saveDialog = useOverlay<Draft>();
   const saveButton = (
@@ -39,7 +39,7 @@ export function Workspace({ draftController, lessonExample }: WorkspaceProps): R
       <ProgramEditor
         key={documentKey}
         program={draft}
-        onChangeCode={changeCode}
+        onEdit={editProgram}
         hasBottomInset={lessonExample !== undefined}
         suggestions={<SuggestedExamples onSelect={(example) => openDraft(createDraft(example))} />}
         toolbar={

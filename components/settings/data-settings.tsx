@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { PRIVACY_HEADLINE, PRIVACY_SUMMARY } from '@/constants/privacy-statement';
 import { SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
+import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { allDataDeleted, progressReset } from '@/store/events';
 import { selectIsDeletionPending } from '@/store/slices/device-status';
@@ -28,7 +29,7 @@ const DATA_ACTIONS = [
     title: 'Delete all data',
     icon: 'trash-outline',
     message:
-      'This deletes your progress, snippets, drafts and settings, and takes you back to the welcome screen. It can’t be undone.',
+      'This deletes your progress, snippets, drafts, files and settings, and takes you back to the welcome screen. It can’t be undone.',
     confirmLabel: 'Delete everything',
     createAction: allDataDeleted,
   },
@@ -36,6 +37,7 @@ const DATA_ACTIONS = [
 
 export function DataSettings(): ReactNode {
   const dispatch = useAppDispatch();
+  const { filePicker } = useServices();
   const dialog = useOverlay<(typeof DATA_ACTIONS)[number]>();
   const [isResetConfirmed, setIsResetConfirmed] = useState(false);
   const isDeletionPending = useAppSelector(selectIsDeletionPending);
@@ -45,6 +47,7 @@ export function DataSettings(): ReactNode {
     dialog.close();
     setIsResetConfirmed(selectedAction.createAction === progressReset);
     dispatch(selectedAction.createAction());
+    if (selectedAction.createAction === allDataDeleted) filePicker.removeCopies();
   }
 
   return (

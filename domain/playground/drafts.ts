@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues';
+import xorBy from 'lodash/xorBy';
 
+import { convertInputFiles, type FileFactory } from '@/domain/files/program-files';
 import type { Draft, LearnerData, Program } from '@/types/learner';
 
 import { DEFAULT_SNIPPET_TITLE } from './snippet-title';
@@ -8,16 +10,51 @@ export const PLAYGROUND_DRAFT_ID = 'playground';
 
 export const BLANK_PROGRAM: Program = { title: DEFAULT_SNIPPET_TITLE, code: '' };
 
-export function createDraft(
-  { title, code, inputFiles }: Program,
-  snippetId: string | null = null,
-): Draft {
-  return { title, code, inputFiles, snippetId, baselineCode: code };
+export function isBlankProgram({ code, files = [], argumentText }: Program): boolean {
+  return code.trim() === '' && files.length === 0 && !argumentText;
 }
 
-/** True when replacing the draft would lose text that exists nowhere else. */
-export function hasUnsavedCode(draft: Draft): boolean {
+/** Drops the fields of a snippet, draft or example that are not part of its program. */
+export function extractProgram({ title, code, inputFiles, files, argumentText }: Program): Program {
+  return { title, code, inputFiles, files, argumentText };
+}
+
+function setBaseline(
+  draft: Omit<Draft, 'baselineCode'>,
+  { code, files, argumentText }: Program,
+): Draft {
+  return { ...draft, baselineCode: code, baselineFiles: files, baselineArgumentText: argumentText };
+}
+
+export function createDraft(program: Program, snippetId: string | null = null): Draft {
+  return setBaseline({ ...extractProgram(program), snippetId }, program);
+}
+
+/** The learner cannot have edited `inputFiles`, so they become the baseline too. */
+export function convertDraftInputFiles(draft: Draft, createFile: FileFactory): Draft {
+  if (!draft.inputFiles) return draft;
+  const convertedDraft = convertInputFiles(draft, createFile);
+  return { ...convertedDraft, baselineFiles: convertedDraft.files };
+}
+
+function hasUnsavedCode(draft: Draft): boolean {
   return draft.code !== draft.baselineCode && draft.code.trim() !== '';
+}
+
+/** The files that were added, changed or removed since the draft was opened or last saved. */
+export function listChangedPaths({ files = [], baselineFiles = [] }: Draft): string[] {
+  const changedFiles = xorBy(files, baselineFiles, ({ path, content }) => `${content.id}:${path}`);
+  return [...new Set(changedFiles.map(({ path }) => path))];
+}
+
+/** True when replacing the draft would lose work that exists nowhere else. */
+export function hasUnsavedChanges(draft: Draft): boolean {
+  const { argumentText = '', baselineArgumentText = '' } = draft;
+  return (
+    hasUnsavedCode(draft) ||
+    argumentText !== baselineArgumentText ||
+    listChangedPaths(draft).length > 0
+  );
 }
 
 /** Code that was typed over an example is no longer that example, so it gets no title. */
@@ -27,14 +64,14 @@ export function getSuggestedTitle(draft: Draft): string {
 
 /** After its snippet is replaced from elsewhere, a draft shows `program` unless it has edits. */
 export function followSnippet(draft: Draft, program: Program): Draft {
-  return hasUnsavedCode(draft)
-    ? { ...draft, title: program.title, baselineCode: program.code }
-    : createDraft(program, draft.snippetId);
+  if (!hasUnsavedChanges(draft)) return createDraft(program, draft.snippetId);
+  const code = hasUnsavedCode(draft) ? draft.code : program.code;
+  return setBaseline({ ...draft, title: program.title, code }, program);
 }
 
-/** Without its snippet, a draft holds the only copy of the code, so it counts as unsaved. */
+/** Without its snippet, a draft holds the only copy of the program, so it counts as unsaved. */
 export function detachSnippet(draft: Draft): Draft {
-  return { ...draft, snippetId: null, baselineCode: '' };
+  return setBaseline({ ...draft, snippetId: null }, BLANK_PROGRAM);
 }
 
 /** A snippet is missing at launch when its record is corrupt or its deletion was interrupted. */

@@ -6,7 +6,7 @@ import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 
 import { findAdjacentLesson } from '@/domain/curriculum';
-import { hasUnsavedCode, PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
+import { extractProgram, hasUnsavedChanges, PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
 import { createReviewCard } from '@/domain/review/scheduling';
 import type { CurriculumOutline } from '@/types/content';
 import type { LearnerData, LessonProgress, Program, Timestamp } from '@/types/learner';
@@ -69,8 +69,8 @@ function listOrphanedPrograms(data: LearnerData, keptData: LearnerData): Program
     for (const text of union(compact([code, passedCode]))) programs.push({ title, code: text });
   }
   for (const [draftId, draft] of Object.entries(data.drafts)) {
-    if (!keptData.drafts[draftId] && hasUnsavedCode(draft)) {
-      programs.push({ title, code: draft.code, inputFiles: draft.inputFiles });
+    if (!keptData.drafts[draftId] && hasUnsavedChanges(draft)) {
+      programs.push({ ...extractProgram(draft), title });
     }
   }
   return programs;

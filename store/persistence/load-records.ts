@@ -19,6 +19,7 @@ import { extractValidActivity, RECORD_SCHEMAS } from './record-schemas';
 export class NewerFormatError extends Error {}
 
 export interface LoadedRecords {
+  allKeys: readonly string[];
   collections: Collections;
   validAddresses: RecordAddress[];
   /** Values that are unreadable or invalid. */
@@ -96,6 +97,7 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
   }
 
   const loaded: LoadedRecords = {
+    allKeys,
     collections: createEmptyCollections(),
     validAddresses: [],
     corruptAddresses: [],

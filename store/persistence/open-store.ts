@@ -1,8 +1,12 @@
-import { detachMissingSnippets } from '@/domain/playground/drafts';
+import mapValues from 'lodash/mapValues';
+
+import { convertInputFiles } from '@/domain/files/program-files';
+import { convertDraftInputFiles, detachMissingSnippets } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
 import { rebuildCorruptRecords } from '@/domain/recovery/rebuild-records';
 import { inferUnreadableActivity } from '@/domain/rewards/unreadable-activity';
 import { formatStorageKey } from '@/domain/storage-keys';
+import { FileStore } from '@/services/file-store';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import {
   createAppStore,
@@ -16,16 +20,19 @@ import { corruptKeysFound } from '@/store/slices/device-status';
 import { SINGLETON_ID, toLearnerData } from './collections';
 import { loadRecords, type LoadedRecords } from './load-records';
 import { createPersistence } from './persistence-middleware';
-import { RecordWriter } from './record-writer';
+import { StateWriter } from './state-writer';
 
 function createInitialState(
   { collections, corruptAddresses }: LoadedRecords,
   { curriculum, generateId }: StoreDependencies,
+  { createFile }: FileStore,
 ): Partial<AppState> {
   const now = getCurrentTimestamp();
   const storedData = rebuildCorruptRecords(toLearnerData(collections), corruptAddresses, now);
   const data = reconcileWithContent(storedData, curriculum, now, generateId);
-  const state = { ...data, drafts: detachMissingSnippets(data.drafts, data.snippets) };
+  const snippets = mapValues(data.snippets, (snippet) => convertInputFiles(snippet, createFile));
+  const drafts = mapValues(data.drafts, (draft) => convertDraftInputFiles(draft, createFile));
+  const state = { ...data, snippets, drafts: detachMissingSnippets(drafts, snippets) };
 
   const storedStats = collections.stats[SINGLETON_ID];
   const hasCorruptActivity = corruptAddresses.some(({ collection }) => collection === 'activity');
@@ -39,12 +46,13 @@ export async function openStore(
   dependencies: StoreDependencies,
 ): Promise<AppStore> {
   const records = await loadRecords(storage);
+  const fileStore = new FileStore(storage, dependencies.generateId, records.allKeys);
   const { middleware, waitForWrites } = createPersistence(
-    new RecordWriter(storage, records),
+    new StateWriter(storage, fileStore, records),
     dependencies.curriculum.contentVersion,
   );
-  const state = createInitialState(records, dependencies);
-  const store = createAppStore({ ...dependencies, waitForWrites }, state, [middleware]);
+  const state = createInitialState(records, dependencies, fileStore);
+  const store = createAppStore({ ...dependencies, fileStore, waitForWrites }, state, [middleware]);
   store.dispatch(corruptKeysFound(records.corruptAddresses.map(formatStorageKey)));
   return store;
 }

@@ -6,7 +6,8 @@ import { allDataDeleted, progressReset } from '@/store/events';
 import { writeSettled, type WriteFailure } from '@/store/slices/device-status';
 
 import { toCollections } from './collections';
-import { RecordTooLargeError, type RecordWriter } from './record-writer';
+import { RecordTooLargeError } from './record-writer';
+import type { StateWriter } from './state-writer';
 
 /** Changes no state. Like every action, it writes whatever storage does not hold yet. */
 export const flushRequested = createAction('flushRequested');
@@ -28,7 +29,7 @@ interface Persistence {
  * Writes in a microtask after every action, so the actions of one thunk or event handler share a
  * write. Actions during a write share the next one.
  */
-export function createPersistence(writer: RecordWriter, contentVersion: string): Persistence {
+export function createPersistence(writer: StateWriter, contentVersion: string): Persistence {
   let lastWrite = Promise.resolve(true);
   let isWriteQueued = false;
 

@@ -13,10 +13,28 @@ const count = z.int().check(z.nonnegative());
 const localDate = z.iso.date();
 const timestamp = z.iso.datetime();
 
+const programFiles = z.optional(
+  z.array(
+    z.object({
+      id: z.string(),
+      path: z.string(),
+      content: z.object({
+        id: z.string(),
+        encoding: z.enum(['text', 'base64']),
+        byteCount: count,
+        chunkCount: count,
+      }),
+      isFollowingRuns: z.boolean(),
+    }),
+  ),
+);
+
 const programShape = {
   title: z.string(),
   code: z.string(),
   inputFiles: z.optional(z.record(z.string(), z.string())),
+  files: programFiles,
+  argumentText: z.optional(z.string()),
 };
 
 function isXpEvent(event: Partial<XpEvent> | null): boolean {
@@ -127,6 +145,8 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     ...programShape,
     snippetId: z.nullable(z.string()),
     baselineCode: z.string(),
+    baselineFiles: programFiles,
+    baselineArgumentText: z.optional(z.string()),
   }),
   settings: z.object({
     theme: z.enum(['system', 'light', 'dark']),

@@ -8,10 +8,10 @@ import type { Program, Snippet } from '@/types/learner';
 import { answerStep } from './lessons';
 import { saveSnippet } from './snippets';
 
-/** Keeps the files of `snippet`, which the learner may have changed. */
+/** Keeps the files and arguments of `snippet`, which the learner may have changed. */
 export function replaceSnippetProgram(snippet: Snippet, program: Program): AppThunk {
-  const inputFiles = { ...program.inputFiles, ...snippet.inputFiles };
-  return saveSnippet({ ...program, inputFiles }, { snippetId: snippet.id });
+  const { id, files, argumentText } = snippet;
+  return saveSnippet({ ...program, files, argumentText }, { snippetId: id });
 }
 
 /**

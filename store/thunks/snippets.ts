@@ -1,3 +1,5 @@
+import { convertInputFiles } from '@/domain/files/program-files';
+import { extractProgram } from '@/domain/playground/drafts';
 import { normalizeSnippetTitle } from '@/domain/playground/snippet-title';
 import type { AppThunk } from '@/store/create-store';
 import { snippetRenamed, snippetSaved } from '@/store/events';
@@ -10,19 +12,23 @@ interface SaveTarget {
   draftId?: string;
 }
 
+/** Returns the snippet's id. */
 export function saveSnippet(
-  { title, code, inputFiles }: Program,
+  program: Program,
   { snippetId, draftId }: SaveTarget = {},
-): AppThunk {
-  return (dispatch, _getState, { generateId }) => {
+): AppThunk<string> {
+  return (dispatch, _getState, { generateId, fileStore }) => {
+    const id = snippetId ?? generateId();
+    const title = normalizeSnippetTitle(program.title);
     dispatch(
       snippetSaved({
-        snippetId: snippetId ?? generateId(),
-        program: { title: normalizeSnippetTitle(title), code, inputFiles },
+        snippetId: id,
+        program: convertInputFiles({ ...extractProgram(program), title }, fileStore.createFile),
         draftId: draftId ?? null,
         now: getCurrentTimestamp(),
       }),
     );
+    return id;
   };
 }
 

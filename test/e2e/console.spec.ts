@@ -23,7 +23,7 @@ test.describe('in the Playground', () => {
 
   test('a long file scrolls to its last line', async ({ app, page }) => {
     await app.runCode('print(*range(2000), "end", sep="\\n", file=open("log.txt", "w"))');
-    await app.press('Open log.txt');
+    await app.press(/^Open log\.txt/);
     await page.getByTestId('line-viewport').hover();
     await page.mouse.wheel(0, 100_000);
     await expect(page.getByTestId('line-viewport').getByText('end')).toBeInViewport();

@@ -56,7 +56,7 @@ test('stderr appears beside stdout', async ({ app }) => {
 test('a file that the program wrote can be opened', async ({ app }) => {
   await app.openPlayground();
   await app.runCode('with open("total.txt", "w") as file:\n    print("Total", 6 * 7, file=file)');
-  await app.press('Open total.txt');
+  await app.press(/^Open total\.txt/);
   await expect(app.getText('Total 42')).toBeVisible();
 });
 

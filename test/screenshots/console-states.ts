@@ -44,7 +44,7 @@ function stepThrough(code, stepCount = 0) {
 export const CONSOLE_STATES: Record<string, ScreenState> = {
   'console-colors': { performActions: runProgram(COLOR_PROGRAM), expectedText: 'Finished' },
   'console-files': { performActions: runProgram(FILE_PROGRAM), expectedText: 'Finished' },
-  'console-long-file': { performActions: runProgram(FILE_PROGRAM, 'Open squares.csv') },
+  'console-long-file': { performActions: runProgram(FILE_PROGRAM, /^Open squares\.csv/) },
   'step-through': { performActions: stepThrough(CART_PROGRAM, 12) },
   'step-through-changed-item': { performActions: stepThrough(CLASS_PROGRAM, 3) },
   'step-through-class': { performActions: stepThrough(CLASS_PROGRAM, 6) },

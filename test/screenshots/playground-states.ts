@@ -57,7 +57,7 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
   'playground-file': {
     performActions: async (app) => {
       await runInPlayground(app, 'open("rota.csv", "w").write("day,name\\nMon,Ana\\nTue,Bo")');
-      await app.press('Open rota.csv');
+      await app.press(/^Open rota\.csv/);
     },
   },
   'playground-examples': { performActions: navigateFromTab('Playground', 'Examples') },

@@ -6,6 +6,7 @@ import { CHALLENGE_STATES } from './challenge-states';
 import { CONSOLE_STATES } from './console-states';
 import { COURSE_STATES } from './course-states';
 import { FAILURE_STATES } from './failure-states';
+import { FILE_STATES } from './file-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
 import { PRACTICE_STATES } from './practice-states';
@@ -83,6 +84,7 @@ export const SCREEN_STATES = {
   ...LESSON_STATES,
   ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
+  ...FILE_STATES,
   ...CONSOLE_STATES,
   ...PRACTICE_STATES,
   ...REVIEW_STATES,

@@ -64,6 +64,7 @@ export async function renderApp({ completedLessonCount = 0, ...serviceOverrides 
     pythonRunner: new FakePythonRunner(),
     reminders: createFakeReminders(),
     storage: await createLearnerStorage(completedLessonCount),
+    filePicker: { pickFile: jest.fn(async () => null), removeCopies: jest.fn() },
     generateId: randomUUID,
     setNativeTheme: jest.fn(),
     PythonHost: () => null,

@@ -140,6 +140,22 @@ export class AppDriver {
     await this.submitTitle(title);
   }
 
+  async importFile(name, content) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press('Add a file or arguments', /^Import a file/);
+    await (await fileChooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+  }
+
+  /** Creates the module and returns to main.py. */
+  async addModule(name, code) {
+    await this.press('Add a file or arguments', /^New module/);
+    await this.page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await this.closeOverlay('Create');
+    await this.page.getByRole('textbox', { name: `Code of ${name}.py` }).fill(code);
+    await this.press('Hide keyboard');
+    await this.openTab('main.py');
+  }
+
   async runCode(code) {
     await this.getEditor().fill(code);
     await this.press('Run');

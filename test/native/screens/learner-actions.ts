@@ -16,7 +16,9 @@ export async function pressButtons(...names) {
 }
 
 export async function openTab(name) {
-  const tab = within(screen.UNSAFE_getByProps({ role: 'tablist' })).getByRole(TAB_ROLE, { name });
+  // The tab bar follows the screens, which can have tab lists of their own.
+  const tabBar = screen.UNSAFE_getAllByProps({ role: 'tablist' }).at(-1);
+  const tab = within(tabBar).getByRole(TAB_ROLE, { name });
   await performAction(() => fireEvent.press(tab));
 }
 

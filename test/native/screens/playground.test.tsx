@@ -127,12 +127,12 @@ it('says that Python is ready once Retry succeeds after a failed run', async () 
 it('lists the written file and the input file after a run', async () => {
   pythonRunner.enqueueRuns({ outputFiles: [{ path: 'top.txt', byteCount: 1, text: 'a' }] });
   await pressButtons('Examples', /^Favourite words/, 'Discard and open', 'Run');
-  expect(screen.getAllByRole('button', { name: /^Open .*\.txt$/ })).toHaveLength(2);
+  expect(screen.getAllByText(/^(diary|top)\.txt$/)).toHaveLength(2);
 });
 
 it('shows a long file in several Texts', async () => {
   const file = { path: 'log.txt', byteCount: 3_000, text: 'entry\n'.repeat(500) };
   pythonRunner.enqueueRuns({ outputFiles: [file] });
-  await pressButtons('Run', 'Open log.txt');
+  await pressButtons('Run', /^Open log\.txt/);
   expect(screen.getAllByText(/^entry/)[0].children[0].split('\n').length).toBeLessThan(25);
 });

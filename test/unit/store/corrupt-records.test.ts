@@ -1,11 +1,10 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { hasUnsavedCode } from '@/domain/playground/drafts';
+import { hasUnsavedChanges } from '@/domain/playground/drafts';
 import { progressReset } from '@/store/events';
 import { selectStats, selectStreak } from '@/store/selectors';
 import { settingsChanged } from '@/store/slices/settings';
 import { openStep } from '@/store/thunks/lessons';
 import { gradeCard } from '@/store/thunks/review';
-import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 
 import {
   earnXp,
@@ -17,6 +16,7 @@ import {
   setLocalTime,
   setUpClock,
 } from './store-driver';
+import { entries, expectedData } from './stored-records';
 
 setUpClock();
 
@@ -145,7 +145,7 @@ it.each(Object.keys(entries))(
 
 it('treats the draft of a corrupt snippet as unsaved', async () => {
   const { store } = await launchWithUnreadableKey(SNIPPET_KEY);
-  expect(hasUnsavedCode(store.getState().drafts.playground)).toBe(true);
+  expect(hasUnsavedChanges(store.getState().drafts.playground)).toBe(true);
 });
 
 it('fails to open, rather than start as a new learner, when no value is readable', async () => {

@@ -1,5 +1,6 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
 import difference from 'lodash/difference';
+import mapValues from 'lodash/mapValues';
 
 import { qualifyId } from '@/domain/curriculum';
 import { curriculum } from '@/services/curriculum';
@@ -20,10 +21,20 @@ import {
 
 setUpClock();
 
+/** files.test.ts checks the migrated contents. */
+function toMigratedProgram({ inputFiles, ...program }) {
+  if (!inputFiles) return program;
+  return { ...program, files: Object.keys(inputFiles).map((path) => ({ path })) };
+}
+
 it('opens every record of format 1', async () => {
   const { store } = await launchApp(entries);
   expect(store.getState().deviceStatus.corruptKeys).toEqual([]);
-  expect(getLearnerData(store)).toMatchObject(expectedData);
+  expect(getLearnerData(store)).toMatchObject({
+    ...expectedData,
+    snippets: mapValues(expectedData.snippets, toMigratedProgram),
+    drafts: mapValues(expectedData.drafts, toMigratedProgram),
+  });
 });
 
 it('recomputes the stats of format 1 from its events', async () => {

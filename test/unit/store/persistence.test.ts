@@ -6,7 +6,6 @@ import { RecordWriter } from '@/store/persistence/record-writer';
 import { draftChanged } from '@/store/slices/drafts';
 import { exerciseCodeEdited, hintRevealed } from '@/store/slices/progress';
 import { answerStep } from '@/store/thunks/lessons';
-import { entries } from '@/test/fixtures/storage-format-1.json';
 import { MemoryStorage } from '@/test/support/memory-storage';
 
 import {
@@ -17,6 +16,7 @@ import {
   setUpClock,
   waitForWrites,
 } from './store-driver';
+import { entries } from './stored-records';
 
 setUpClock();
 

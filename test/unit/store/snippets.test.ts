@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/time-zone-environment.js */
-import { hasUnsavedCode } from '@/domain/playground/drafts';
+import { hasUnsavedChanges } from '@/domain/playground/drafts';
 import { snippetDeleted } from '@/store/events';
 import { selectSnippets } from '@/store/selectors';
 import { draftChanged } from '@/store/slices/drafts';
@@ -25,7 +25,7 @@ it('saves a snippet with a UUID, its input files and "Untitled" for a blank titl
     id: expect.stringMatching(/^[\da-f-]{36}$/),
     title: 'Untitled',
     code: 'print(1)',
-    inputFiles: { 'a.txt': 'a' },
+    files: [expect.objectContaining({ path: 'a.txt' })],
     createdAt: '2027-01-11T09:00:00.000Z',
     updatedAt: '2027-01-11T09:00:00.000Z',
   });
@@ -35,7 +35,7 @@ it('links the draft to the saved snippet', () => {
   expect(store.getState().drafts.playground).toMatchObject({
     snippetId,
     baselineCode: 'print(1)',
-    inputFiles: { 'a.txt': 'a' },
+    files: [{ path: 'a.txt' }],
   });
 });
 
@@ -66,7 +66,7 @@ it('renames the snippet and its draft', () => {
 it('keeps the code of a deleted snippet in its draft, as unsaved', () => {
   store.dispatch(snippetDeleted({ snippetId }));
   expect(store.getState().snippets).toEqual({});
-  expect(hasUnsavedCode(store.getState().drafts.playground)).toBe(true);
+  expect(hasUnsavedChanges(store.getState().drafts.playground)).toBe(true);
 });
 
 describe('when another draft replaces the snippet', () => {

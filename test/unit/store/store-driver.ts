@@ -4,6 +4,7 @@ import pick from 'lodash/pick';
 
 import { getLesson } from '@/domain/curriculum';
 import { getGradedSteps } from '@/domain/progress/lesson-progress';
+import { FileStore } from '@/services/file-store';
 import { createAppStore } from '@/store/create-store';
 import { createEmptyCollections, toLearnerData } from '@/store/persistence/collections';
 import { openStore } from '@/store/persistence/open-store';
@@ -19,8 +20,9 @@ export const TEST_DEPENDENCIES = { curriculum, loadLessonContent, generateId: ra
 
 /** A store without storage, on the fixture curriculum unless `dependencies` has another. */
 export function createTestStore(data = {}, dependencies = {}) {
+  const fileStore = new FileStore(new MemoryStorage(), randomUUID);
   return createAppStore(
-    { ...TEST_DEPENDENCIES, waitForWrites: async () => true, ...dependencies },
+    { ...TEST_DEPENDENCIES, fileStore, waitForWrites: async () => true, ...dependencies },
     data,
   );
 }

@@ -5,7 +5,6 @@ import { draftChanged } from '@/store/slices/drafts';
 import { settingsChanged } from '@/store/slices/settings';
 import { openStep } from '@/store/thunks/lessons';
 import { waitUntilStored } from '@/store/thunks/storage';
-import { entries, expectedData } from '@/test/fixtures/storage-format-1.json';
 
 import {
   earnXp,
@@ -16,6 +15,7 @@ import {
   setUpClock,
   waitForWrites,
 } from './store-driver';
+import { entries, expectedData } from './stored-records';
 
 setUpClock();
 
@@ -110,14 +110,14 @@ describe('full storage', () => {
 describe('a record above the 2 MB that Android can read', () => {
   const DRAFT_KEY = 'snakelet:v1:drafts:playground:0';
 
-  function attachFile(text) {
-    const draft = { ...store.getState().drafts.playground, inputFiles: { 'large.txt': text } };
+  function setCode(code) {
+    const draft = { ...store.getState().drafts.playground, code };
     store.dispatch(draftChanged({ draftId: 'playground', draft }));
     return store.dispatch(waitUntilStored());
   }
 
   // Three bytes per character in UTF-8.
-  beforeEach(() => attachFile('語'.repeat(700_000)));
+  beforeEach(() => setCode('語'.repeat(700_000)));
 
   it('is refused, and its stored value stays', () => {
     expect(store.getState().deviceStatus.writeFailure).toBe('record_too_large');
@@ -130,7 +130,7 @@ describe('a record above the 2 MB that Android can read', () => {
   });
 
   it('is stored once it is small enough', async () => {
-    expect(await attachFile('x'.repeat(1_900_000))).toBe(true);
+    expect(await setCode('x'.repeat(1_900_000))).toBe(true);
     expect(storage.changedKeys).toEqual([DRAFT_KEY]);
   });
 

@@ -1,0 +1,73 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CodeEditor } from '@/components/editor/code-editor';
+import { KeyBar } from '@/components/editor/key-bar';
+import { useCodeEditor } from '@/components/editor/use-code-editor';
+import { useStoredCode } from '@/components/editor/use-stored-code';
+import { Button } from '@/components/ui/button';
+import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MAIN_PATH } from '@/domain/files/file-paths';
+
+export interface SourceEditorProps {
+  path: string;
+  code: string;
+  onChangeCode: (code: string) => void;
+  getErrorLine: (path: string, code: string) => number | null;
+  onChangeFocus: (isFocused: boolean) => void;
+  onRun: () => void;
+  /** Shown below the editor, except while the learner types. */
+  footer?: ReactNode;
+}
+
+/** The editor and key bar of one Python file. */
+export function SourceEditor({
+  path,
+  code,
+  onChangeCode,
+  getErrorLine,
+  onChangeFocus,
+  onRun,
+  footer,
+}: SourceEditorProps): ReactNode {
+  const editor = useCodeEditor({ initialCode: code, onChangeCode });
+  const { isFocused } = editor;
+  useStoredCode(editor, code);
+  useLayoutEffect(() => {
+    if (!isFocused) return undefined;
+    onChangeFocus(true);
+    return () => onChangeFocus(false);
+  }, [isFocused, onChangeFocus]);
+
+  function runProgram(): void {
+    editor.blur();
+    onRun();
+  }
+
+  return (
+    <>
+      <View style={styles.column}>
+        <View style={styles.codeArea}>
+          <CodeEditor
+            editor={editor}
+            accessibilityLabel={path === MAIN_PATH ? 'Code editor' : `Code of ${path}`}
+            placeholder="Tap here and write some Python"
+            errorLine={getErrorLine(path, editor.code)}
+          />
+        </View>
+        {!isFocused && footer}
+      </View>
+      {isFocused && (
+        <KeyBar
+          editor={editor}
+          action={<Button label="Run" icon="play" tone="success" isCompact onPress={runProgram} />}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...CONTENT_COLUMN, flex: 1 },
+  codeArea: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { MAIN_PATH } from '@/domain/files/file-paths';
+import { findFile, upsertFile } from '@/domain/files/program-files';
+import { useFileStore } from '@/hooks/use-file-store';
+import type { ProgramFile } from '@/types/files';
+import type { ProgramEdit } from '@/types/learner';
+import type { FileContent } from '@/types/python';
+
+const NO_FILES: ProgramFile[] = [];
+
+export interface FilesController {
+  files: ProgramFile[];
+  /** Undefined while main.py is selected. */
+  selectedFile: ProgramFile | undefined;
+  selectPath: (path: string) => void;
+  /** `edit` receives the latest files, and is called before this returns. */
+  editFiles: (edit: (files: ProgramFile[]) => ProgramFile[]) => void;
+  /** Adds or replaces the file at `path`, and selects it. */
+  addFile: (path: string, content: FileContent) => void;
+  changeText: (fileId: string, text: string) => void;
+  renameFile: (fileId: string, path: string) => void;
+  deleteFile: (fileId: string) => void;
+}
+
+export function useProgramFiles(
+  programFiles: ProgramFile[] | undefined,
+  onEdit: (edit: ProgramEdit) => void,
+): FilesController {
+  const { createFile, createContent } = useFileStore();
+  const [selectedPath, selectPath] = useState(MAIN_PATH);
+  const files = programFiles ?? NO_FILES;
+
+  const editFiles: FilesController['editFiles'] = (edit) =>
+    onEdit((program) => ({ files: edit(program.files ?? NO_FILES) }));
+
+  function updateFile(fileId: string, changes: Partial<ProgramFile>): void {
+    editFiles((current) =>
+      current.map((file) => (file.id === fileId ? { ...file, ...changes } : file)),
+    );
+  }
+
+  return {
+    files,
+    selectedFile: findFile(files, selectedPath),
+    selectPath,
+    editFiles,
+    addFile: (path, content) => {
+      editFiles((current) => upsertFile(current, createFile(path, content)));
+      selectPath(path);
+    },
+    changeText: (fileId, text) =>
+      updateFile(fileId, { content: createContent(text), isFollowingRuns: false }),
+    renameFile: (fileId, path) => {
+      updateFile(fileId, { path });
+      selectPath(path);
+    },
+    deleteFile: (fileId) => {
+      editFiles((current) => current.filter((file) => file.id !== fileId));
+      selectPath(MAIN_PATH);
+    },
+  };
+}
