@@ -32,6 +32,7 @@ export function LineOrderBoard({
   const remainingIndexes = [...puzzle.shuffledLines.keys()].filter(
     (index) => !orderedIndexes.includes(index),
   );
+  const tileName = puzzle.shuffledLines.some((line) => line.includes('\n')) ? 'part' : 'line';
 
   function renderLine(lineIndex: number): ReactNode {
     const line = puzzle.shuffledLines[lineIndex] ?? '';
@@ -58,7 +59,7 @@ export function LineOrderBoard({
         {remainingIndexes.length > 0 && (
           <Card color="surfaceSelected" style={styles.emptySlot}>
             <AppText variant="caption" color="textSecondary" isCentered>
-              Tap the line that comes {orderedIndexes.length === 0 ? 'first' : 'next'}
+              Tap the {tileName} that comes {orderedIndexes.length === 0 ? 'first' : 'next'}
             </AppText>
           </Card>
         )}

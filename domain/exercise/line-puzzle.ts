@@ -1,11 +1,13 @@
-import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import { getCommonPrefixLength } from '@/domain/common-prefix';
+import { getIndentWidth } from '@/domain/editor/indentation';
 
 const MIN_PUZZLE_LINE_COUNT = 3;
 const MAX_TILE_COUNT = 10;
+/** In lines. See `calculateMergeCost`. */
+const INDENT_CHANGE_COST = 3;
 
 export interface LinePuzzle {
   /** Solution lines that stay fixed before and after the shuffled ones. */
@@ -25,8 +27,25 @@ function shuffleLines(lines: string[]): string[] {
   return isEqual(sortedLines, lines) ? sortedLines.reverse() : sortedLines;
 }
 
+/** Lowest for short groups where `second` starts a block's body, and highest across a dedent. */
+function calculateMergeCost(first: string[], second: string[]): number {
+  const dedentSign = Math.sign(
+    getIndentWidth(first.at(-1) ?? '') - getIndentWidth(second[0] ?? ''),
+  );
+  return first.length + second.length + dedentSign * INDENT_CHANGE_COST;
+}
+
+/** Merges adjacent lines until at most `MAX_TILE_COUNT` groups remain. */
 function groupLines(lines: string[]): string[] {
-  return chunk(lines, Math.ceil(lines.length / MAX_TILE_COUNT)).map((group) => group.join('\n'));
+  const groups = lines.map((line) => [line]);
+  while (groups.length > MAX_TILE_COUNT) {
+    const costs = groups
+      .slice(1)
+      .map((second, index) => calculateMergeCost(groups[index] ?? [], second));
+    const index = costs.indexOf(Math.min(...costs));
+    groups.splice(index, 2, groups.slice(index, index + 2).flat());
+  }
+  return groups.map((group) => group.join('\n'));
 }
 
 /**

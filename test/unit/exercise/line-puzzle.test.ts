@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 import { assembleProgram, createLinePuzzle } from '@/domain/exercise/line-puzzle';
-import { curriculum, loadLessonContent } from '@/services/curriculum';
+import { curriculum, loadChallenge, loadLessonContent } from '@/services/curriculum';
 
 function listCodeLines(code) {
   return code.split('\n').filter((line) => line.trim() !== '');
@@ -42,14 +42,20 @@ it('groups the lines of a 40-line solution into 10 tiles', () => {
   expect(shuffledLines).toContain('4\n5\n6\n7');
 });
 
+it('keeps a block with its header when it groups lines', () => {
+  const solution = `${range(9).join('\n')}\nif a:\n    b\n`;
+  expect(createLinePuzzle('', solution).shuffledLines).toContain('if a:\n    b');
+});
+
 it.each(['print(1)\n', 'print(1)\nprint(1)\n'])('has no puzzle for %j', (solution) => {
   expect(createLinePuzzle('', solution)).toBeNull();
 });
 
-describe('the real exercises', () => {
+describe('the real exercises and challenges', () => {
   const exercises = curriculum.lessons
     .flatMap(({ id }) => loadLessonContent(id).steps)
     .filter(({ kind }) => kind === 'exercise')
+    .concat(curriculum.challenges.map(({ id }) => loadChallenge(id)))
     .map(({ id, starterCode, solution }) => ({
       id,
       solutionLines: listCodeLines(solution),
