@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Markdown } from '@/components/markdown/markdown';
 import { Button } from '@/components/ui/button';
@@ -9,6 +10,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SceneBody } from '@/components/ui/scene-body';
 import { SectionHeader } from '@/components/ui/section-header';
 import { PROJECTS_COURSE_ID } from '@/constants/courses';
+import { SPACING } from '@/constants/theme';
 import { countSolvedChallenges, recommendNextChallenge } from '@/domain/practice/challenges';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -52,13 +54,13 @@ export function DiscussionView({ challenge, onShowCode }: DiscussionViewProps): 
         hasHeader
       >
         {SECTIONS.map(({ key, title, icon }) => (
-          <Column key={key} gap="sm">
+          <Column key={key} style={styles.section}>
             <SectionHeader title={title} icon={icon} />
             <Markdown blocks={challenge.discussion[key]} />
           </Column>
         ))}
         {nextChallenge && (
-          <Column gap="sm">
+          <Column style={styles.section}>
             <SectionHeader title="Up next" icon="mountain" />
             <ListGroup>
               <ChallengeRow challenge={nextChallenge} onOpen={openChallenge} />
@@ -80,3 +82,5 @@ export function DiscussionView({ challenge, onShowCode }: DiscussionViewProps): 
     </DoubleTapGuard>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.md } });
