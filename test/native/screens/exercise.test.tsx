@@ -165,3 +165,15 @@ describe('the last exercise of a project', () => {
     expect(screen.queryByText('Saved to My snippets')).not.toBeOnTheScreen();
   });
 });
+
+it('steps through a failed hidden case with its input, and without its expected output', async () => {
+  services = await renderApp({ completedLessonCount: 20 });
+  await openStep('asking-with-input/destination');
+  services.pythonRunner.enqueueRuns({ stdout: 'Ticket to Bath' }, { stdout: 'Ticket to Glasgow' });
+  await pressButtons('Check', 'Step through this test');
+  expect(services.pythonRunner.calls.at(-1)).toMatchObject({
+    stdin: ['St Albans'],
+    options: { isInteractive: false, shouldTrace: true },
+  });
+  expect(screen.queryByText(/Ticket to St Albans/, { includeHiddenElements: true })).toBeNull();
+});
