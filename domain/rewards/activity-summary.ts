@@ -17,13 +17,20 @@ export interface UnreadableActivity {
   xp: number;
   longestStreak: number;
   activeDates: LocalDate[];
+  achievementEvents: XpEvent[];
 }
 
 export const NO_UNREADABLE_ACTIVITY: UnreadableActivity = {
   xp: 0,
   longestStreak: 0,
   activeDates: [],
+  achievementEvents: [],
 };
+
+/** What is stored beside the XP events, so that a corrupt month costs none of it. */
+export interface StoredSummary extends Stats {
+  achievementEvents: XpEvent[];
+}
 
 export interface XpHistory {
   activity: Activity;
@@ -66,11 +73,12 @@ export function summarizeActivity(
   unreadableActivity = NO_UNREADABLE_ACTIVITY,
 ): ActivitySummary {
   const months = Object.values(activity).map(summarizeMonth);
-  const activeDates = [...months, unreadableActivity].flatMap((period) => period.activeDates);
+  const periods = [...months, unreadableActivity];
+  const activeDates = periods.flatMap((period) => period.activeDates);
   const streaks = calculateStreaks(activeDates);
-  // An achievement is awarded again while the month that holds its event is unreadable.
+  // `unreadableActivity` lists every achievement's event, including those that `activity` holds.
   const achievementEvents = uniqBy(
-    months.flatMap((month) => month.achievementEvents),
+    periods.flatMap((period) => period.achievementEvents),
     'id',
   );
   const readableXp = sumBy(months, 'nonAchievementXp') + sumBy(achievementEvents, 'amount');

@@ -2,6 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import {
   summarizeActivity,
+  type StoredSummary,
   type UnreadableActivity,
   type XpHistory,
 } from '@/domain/rewards/activity-summary';
@@ -18,7 +19,6 @@ import type {
   ReviewCard,
   Settings,
   Snippet,
-  Stats,
 } from '@/types/learner';
 
 /** The id of the only record in `settings` and in `stats`. */
@@ -34,7 +34,7 @@ export interface RecordTypes {
   drafts: Draft;
   settings: Settings;
   /** A summary of `activity`, which the app reads only when an activity record is corrupt. */
-  stats: Stats & { contentVersion: string };
+  stats: StoredSummary & { contentVersion: string };
 }
 
 /** Learner data as stored: each entry of each collection is one storage value. */
@@ -60,9 +60,9 @@ const getStatsCollection = lruMemoize(
     unreadableActivity: UnreadableActivity | undefined,
     contentVersion: string,
   ): Collections['stats'] => {
-    const { stats } = summarizeActivity(activity, unreadableActivity);
+    const { stats, achievementEvents } = summarizeActivity(activity, unreadableActivity);
     if (stats.totalXp === 0) return {};
-    return { [SINGLETON_ID]: { ...stats, contentVersion } };
+    return { [SINGLETON_ID]: { ...stats, achievementEvents, contentVersion } };
   },
 );
 

@@ -37,7 +37,8 @@ const programShape = {
   argumentText: z.optional(z.string()),
 };
 
-function isXpEvent(event: Partial<XpEvent> | null): boolean {
+function isXpEvent(value: unknown): boolean {
+  const event = value as Partial<XpEvent> | null;
   return (
     typeof event?.id === 'string' &&
     Number.isInteger(event.amount) &&
@@ -164,6 +165,7 @@ export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodMiniType<RecordTyp
     longestStreak: count,
     lastActiveDate: z.nullable(localDate),
     totalXp: count,
+    achievementEvents: z._default(z.array(z.custom<XpEvent>(isXpEvent)), []),
     contentVersion: z.string(),
   }),
 };

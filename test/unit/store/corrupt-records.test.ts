@@ -20,6 +20,7 @@ import { entries, expectedData } from './stored-records';
 
 setUpClock();
 
+const DECEMBER_KEY = 'snakelet:v1:activity:2026-12:0';
 const JANUARY_KEY = 'snakelet:v1:activity:2027-01:0';
 const SNIPPET_KEY = 'snakelet:v1:snippets:7b0e3c1a-52d4-4f6b-9a38-0c5d1e2f4a67:0';
 
@@ -108,6 +109,13 @@ describe('an unreadable month of XP', () => {
     store.dispatch(progressReset());
     expect(getTotalXp(store)).toBe(0);
   });
+});
+
+it('does not award an achievement again when its XP event is corrupt', async () => {
+  const { storage } = await launchApp(entries);
+  const { store } = await launchApp({ ...storage.getEntries(), [DECEMBER_KEY]: '{' });
+  earnXp(store, 1);
+  expect(getTotalXp(store)).toBe(40);
 });
 
 it('awards the XP that the summary counts for a card whose record is unreadable', async () => {
