@@ -26,6 +26,7 @@ async function main(): Promise<void> {
     examples: selection.examples.length,
     drillItems: selection.drills.flatMap(({ items }) => items).length,
     challenges: selection.challenges.length,
+    referenceEntries: selection.reference.length,
     issues: issues.length,
   });
   console.log(totals.map(([name, count]) => `${name}: ${count}`).join(', '));

@@ -12,6 +12,7 @@ import type {
   QuizStep,
   SearchDocument,
 } from '@/types/content';
+import type { ReferenceEntry } from '@/types/reference';
 
 import { compileLesson } from './compile-lesson';
 import { compileChallenge, compileDrillItems } from './compile-practice';
@@ -28,6 +29,7 @@ export interface CompiledContent {
   examples: ExampleProgram[];
   drillItems: QuizStep[];
   challenges: Challenge[];
+  reference: ReferenceEntry[];
 }
 
 function getCourseLessons(source: ContentSource, courseId: string): LessonSource[] {
@@ -83,6 +85,7 @@ export function compileContent(source: ContentSource): CompiledContent {
     examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
     drillItems: source.lessons.flatMap(({ id }) => compileDrillItems(source, id)),
     challenges: source.challenges.map((challenge) => compileChallenge(challenge, source.lessons)),
+    reference: source.reference.map((entry) => omit(entry, 'filePath', 'concepts')),
   };
   const hash = createHash('sha256').update(JSON.stringify(content)).digest('hex');
   return {

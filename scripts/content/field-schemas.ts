@@ -25,3 +25,16 @@ export const inlineMarkdown = z.string().transform(createTransform(parseInlineMa
 export const inputFiles = z.record(z.string().min(1), z.string()).optional();
 
 export const stepFields = { id, title: plainText, body: markdown, inputFiles };
+
+export const concept = z
+  .string()
+  .regex(/^(syntax|builtin|module|method):[\w-]+$/, 'Expected a concept such as "syntax:dict"');
+
+/** A whole program with the result that the content check verifies. */
+export const programFields = {
+  code,
+  inputFiles,
+  stdin: z.string().optional(),
+  expectedOutput: output.optional(),
+  expectedError: plainText.optional(),
+};

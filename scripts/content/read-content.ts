@@ -14,6 +14,7 @@ import {
   type ChallengeSource,
 } from './practice-schemas';
 import { mergeReadResults, readYamlFile, type ReadResult } from './read-yaml-file';
+import { REFERENCE_TOPICS, referenceSchema, type ReferenceSource } from './reference-schemas';
 import { resolveBasedOn } from './resolve-based-on';
 import {
   courseSchema,
@@ -93,6 +94,11 @@ function readChallenges(challengesDirectory: string): ReadResult<ChallengeSource
   };
 }
 
+function readReference(referenceDirectory: string): ReadResult<ReferenceSource> {
+  const { values, issues } = readDirectory(referenceDirectory, referenceSchema);
+  return { values: sortBy(values, ({ topic }) => REFERENCE_TOPICS.indexOf(topic)), issues };
+}
+
 function readExamples(examplesDirectory: string): ReadResult<ExampleSource> {
   const { values, issues } = readDirectory(examplesDirectory, exampleSchema);
   const themes = exampleSchema.shape.theme.options;
@@ -113,6 +119,7 @@ export function readContent(contentDirectory: string): {
   const examples = readExamples(path.join(contentDirectory, 'examples'));
   const drills = readDirectory(path.join(contentDirectory, 'drills'), drillSchema);
   const challenges = readChallenges(path.join(contentDirectory, 'challenges'));
+  const reference = readReference(path.join(contentDirectory, 'reference'));
   return {
     source: {
       courses: courses.values,
@@ -120,6 +127,7 @@ export function readContent(contentDirectory: string): {
       examples: examples.values,
       drills: drills.values,
       challenges: challenges.values,
+      reference: reference.values,
     },
     issues: [
       ...courses.issues,
@@ -129,6 +137,7 @@ export function readContent(contentDirectory: string): {
       ...examples.issues,
       ...drills.issues,
       ...challenges.issues,
+      ...reference.issues,
     ],
   };
 }

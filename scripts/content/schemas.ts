@@ -3,23 +3,26 @@ import { z } from 'zod';
 import { parseArguments } from '@/domain/playground/parse-arguments';
 
 import { exerciseSchema } from './exercise-schemas';
-import { code, id, inputFiles, markdown, output, plainText, stepFields } from './field-schemas';
+import {
+  code,
+  concept,
+  id,
+  inputFiles,
+  markdown,
+  plainText,
+  programFields,
+  stepFields,
+} from './field-schemas';
 import type { ChallengeSource, DrillSource } from './practice-schemas';
 import { quizSchema } from './quiz-schemas';
-
-const concept = z
-  .string()
-  .regex(/^(syntax|builtin|module|method):[\w-]+$/, 'Expected a concept such as "syntax:dict"');
+import type { ReferenceSource } from './reference-schemas';
 
 const textStepSchema = z.strictObject({ ...stepFields, kind: z.literal('text') });
 
 const codeStepSchema = z.strictObject({
   ...stepFields,
   kind: z.literal('code'),
-  code,
-  stdin: z.string().optional(),
-  expectedOutput: output.optional(),
-  expectedError: plainText.optional(),
+  ...programFields,
 });
 
 const stepSchema = z.discriminatedUnion('kind', [
@@ -76,6 +79,7 @@ export interface ContentFiles {
   examples: ExampleSource[];
   drills: DrillSource[];
   challenges: ChallengeSource[];
+  reference: ReferenceSource[];
 }
 
 export interface ContentSource extends ContentFiles {

@@ -20,7 +20,7 @@ function isWithinPath(filePath: string, selectedPath: string): boolean {
 }
 
 function filterFiles(
-  { lessons, examples, drills, challenges }: ContentFiles,
+  { lessons, examples, drills, challenges, reference }: ContentFiles,
   predicate: (file: { filePath: string }, index: number) => boolean,
 ): ContentFiles {
   return {
@@ -28,6 +28,7 @@ function filterFiles(
     examples: examples.filter(predicate),
     drills: drills.filter(predicate),
     challenges: challenges.filter(predicate),
+    reference: reference.filter(predicate),
   };
 }
 

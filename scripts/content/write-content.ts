@@ -24,6 +24,7 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
     path.join(outputDirectory, 'challenge-summaries.json'),
     content.challenges.map(summarizeChallenge),
   );
+  writeJsonFile(path.join(outputDirectory, 'reference.json'), content.reference);
   // Written last, so that it never lists a new lesson whose content is not there yet.
   writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);
 }

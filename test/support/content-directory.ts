@@ -25,8 +25,7 @@ export function setUpContentDirectory() {
     writeFile('courses/basics/course.yaml', createCourse());
     writeFile('courses/basics/first.yaml', createLesson());
     writeFile('examples/dice.yaml', createExample());
-    fs.mkdirSync(getPath('drills'));
-    fs.mkdirSync(getPath('challenges'));
+    for (const name of ['drills', 'challenges', 'reference']) fs.mkdirSync(getPath(name));
   });
   afterEach(() => fs.rmSync(directory, { recursive: true }));
 

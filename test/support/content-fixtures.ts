@@ -105,5 +105,5 @@ export function parseLesson(overrides = {}, courseId = 'basics') {
 }
 
 export function createContentFiles(overrides = {}) {
-  return { lessons: [], examples: [], drills: [], challenges: [], ...overrides };
+  return { lessons: [], examples: [], drills: [], challenges: [], reference: [], ...overrides };
 }

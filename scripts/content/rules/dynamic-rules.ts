@@ -1,11 +1,12 @@
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
 import type { ContentFiles, StepSource } from '@/scripts/content/schemas';
-import type { CodeStep } from '@/types/content';
 import type { PythonRunner } from '@/types/python';
+import type { ReferenceEntry } from '@/types/reference';
 
 import { listContentParts, type ContentPart } from './content-parts';
 import { checkChallengeSolutions, checkGrading } from './exercise-rules';
 import { checkQuizAnswer } from './quiz-answer-rules';
+import { checkLibraryNames } from './reference-rules';
 import {
   compareOutput,
   describeStatus,
@@ -14,7 +15,10 @@ import {
   runProgram,
 } from './run-program';
 
-async function checkCodeStep(runner: PythonRunner, step: CodeStep): Promise<string[]> {
+async function checkCodeStep(
+  runner: PythonRunner,
+  step: ReferenceEntry['example'],
+): Promise<string[]> {
   const result = await runProgram(runner, step);
   const expectedStatus = step.expectedError === undefined ? 'completed' : 'error';
   if (result.status !== expectedStatus) {
@@ -70,6 +74,10 @@ export async function checkDynamicRules(
   for (const challenge of source.challenges) {
     issues.push(...createIssues(challenge, await checkChallengeSolutions(runner, challenge)));
   }
+  for (const entry of source.reference) {
+    issues.push(...createIssues(entry, await checkCodeStep(runner, entry.example)));
+  }
+  issues.push(...(await checkLibraryNames(runner, source.reference)));
   for (const example of source.examples) {
     const result = await runProgram(runner, example);
     if (result.status !== 'completed') {

@@ -67,3 +67,12 @@ export async function listMutants(runner: PythonRunner, code: string): Promise<M
   const response = await runScript(runner, 'list_mutants.py', [], code);
   return z.array(z.object({ line: z.int(), code: z.string() })).parse(response);
 }
+
+/** For each query, the object or the keyword parameters that do not exist. */
+export async function findUnknownNames(
+  runner: PythonRunner,
+  queries: { qualifiedName: string; keywords: string[]; exampleCode: string }[],
+): Promise<string[][]> {
+  const response = await runScript(runner, 'find_unknown_names.py', [], queries);
+  return z.array(z.array(z.string())).parse(response);
+}

@@ -12,6 +12,7 @@ import {
 } from '@/test/support/content-fixtures';
 import { FakePythonRunner } from '@/test/support/fake-python-runner';
 import { setUpPython } from '@/test/support/real-python';
+import { parseReferenceEntry } from '@/test/support/reference-fixtures';
 
 const python = setUpPython();
 
@@ -103,4 +104,30 @@ it('reports a Playground example that does not complete on its sample stdin', as
   expect(await checkDynamicRules(python.runner, createContentFiles({ examples }))).toEqual([
     { filePath: 'dice.yaml', message: expect.stringContaining('EOFError') },
   ]);
+});
+
+describe('a reference entry', () => {
+  const maxEntry = { name: 'max', parameters: { 'key=None': 'The key.' } };
+
+  async function listMessages(overrides) {
+    const files = createContentFiles({ reference: [parseReferenceEntry(overrides)] });
+    return (await checkDynamicRules(python.runner, files)).map(({ message }) => message);
+  }
+
+  it('proves a keyword of a function without a signature by its example', async () => {
+    const example = { code: 'print(max(1, -2, key=abs))', expectedOutput: '-2' };
+    expect(await listMessages({ ...maxEntry, example })).toEqual([]);
+  });
+
+  it.each([
+    ['expectedOutput is "", but the program gave "2"', { example: { code: 'print(2)' } }],
+    ['Python has no math.print', { owner: 'math' }],
+    ['Python has no max(key=)', maxEntry],
+    [
+      'Python has no dict.get(default=)',
+      { owner: 'dict', name: 'get', parameters: { 'default=None': 'The default.' } },
+    ],
+  ])('reports: %s', async (message, overrides) => {
+    expect(await listMessages(overrides)).toEqual([message]);
+  });
 });

@@ -20,6 +20,7 @@ function compileWithLesson(overrides) {
     courses: [{ ...createCourse(), filePath: 'course.yaml' }],
     lessons: [parseLesson(overrides)],
     examples: [createExample({ filePath: 'dice.yaml' })],
+    reference: [],
     drills: [parseDrill([createFillGaps()])],
     challenges: [parseChallenge({ slowSolution: 'print(input())' })],
   });
@@ -154,6 +155,7 @@ describe('writeContent', () => {
       'drills.json',
       'examples.json',
       'outline.json',
+      'reference.json',
       'search.json',
     ]);
   });

@@ -1,0 +1,18 @@
+id: str-join
+kind: method
+topic: Strings
+name: join
+owner: str
+signature: glue.join(pieces)
+summary: Makes one string from many, with this text between them.
+parameters:
+  pieces: A list, or any other collection, of strings.
+example:
+  code: |
+    stops = ["Leeds", "York", "Hull"]
+    print(" > ".join(stops))
+  expectedOutput: Leeds > York > Hull
+mistake: 'The glue comes first: `", ".join(names)`, not `names.join(", ")`.'
+relatedIds: [str-split]
+stepId: split-and-join/join-items
+aliases: [implode, list to string, combine strings]
