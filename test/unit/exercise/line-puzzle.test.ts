@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 
 import { assembleProgram, createLinePuzzle } from '@/domain/exercise/line-puzzle';
@@ -7,16 +9,19 @@ function listCodeLines(code) {
   return code.split('\n').filter((line) => line.trim() !== '');
 }
 
-function findTileOrder({ leadingLines, shuffledLines }, solutionLines) {
-  const remainingTiles = shuffledLines.map((tile) => `${tile}\n`);
-  const startIndex = listCodeLines(leadingLines.join('\n')).length;
-  let remainingCode = `${solutionLines.slice(startIndex).join('\n')}\n`;
-  return shuffledLines.map(() => {
-    const index = remainingTiles.findIndex((tile) => tile && remainingCode.startsWith(tile));
-    remainingCode = remainingCode.slice(remainingTiles[index].length);
-    remainingTiles[index] = null;
-    return index;
-  });
+/** Backtracks, because one tile can be a prefix of another. */
+function canRebuildSolution(puzzle, solutionLines, tileIndexes = []) {
+  const remainingIndexes = difference([...puzzle.shuffledLines.keys()], tileIndexes);
+  if (remainingIndexes.length === 0) {
+    return isEqual(listCodeLines(assembleProgram(puzzle, tileIndexes)), solutionLines);
+  }
+  const prefixLines = listCodeLines(assembleProgram({ ...puzzle, trailingLines: [] }, tileIndexes));
+  return (
+    isEqual(prefixLines, solutionLines.slice(0, prefixLines.length)) &&
+    remainingIndexes.some((index) =>
+      canRebuildSolution(puzzle, solutionLines, [...tileIndexes, index]),
+    )
+  );
 }
 
 it('fixes the lines that the starter already has', () => {
@@ -66,11 +71,7 @@ describe('the real exercises and challenges', () => {
   it('have an order of lines that rebuilds the solution', () => {
     expect(exercises).not.toEqual([]);
     for (const { id, solutionLines, puzzle } of exercises) {
-      const lineIndexes = findTileOrder(puzzle, solutionLines);
-      expect([id, listCodeLines(assembleProgram(puzzle, lineIndexes))]).toEqual([
-        id,
-        solutionLines,
-      ]);
+      expect([id, canRebuildSolution(puzzle, solutionLines)]).toEqual([id, true]);
     }
   });
 
