@@ -7,7 +7,7 @@ export function describeLessonState({ lesson, state, progress }: LessonRowData):
     case 'locked':
       return `Locked · ${stepCount}\u00a0steps`;
     case 'available':
-      return `Ready to start · ${stepCount}\u00a0steps`;
+      return `Ready · ${stepCount}\u00a0steps`;
     case 'in_progress':
       return `Step ${getStepIndex(lesson, progress?.currentStepId ?? null) + 1} of ${stepCount}`;
     case 'completed':

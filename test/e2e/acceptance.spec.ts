@@ -72,7 +72,7 @@ test('acceptance 7: completing a lesson unlocks the next, adds due cards and rai
   await app.open();
   await app.finishFirstLesson();
   await app.press('Continue');
-  await expect(app.getButton(/^Printing several things, Ready to start/)).toBeVisible();
+  await expect(app.getButton(/^Printing several things, Ready/)).toBeVisible();
   await app.press('Back');
   await app.openTab('Courses');
   await expect(app.getButton(/^Python Basics,.* 4% complete/)).toBeVisible();

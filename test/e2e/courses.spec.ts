@@ -8,14 +8,14 @@ test('a new learner completes the first module', { tag: '@sweep' }, async ({ app
   await app.press('Continue', 'Continue', 'Start learning');
   await app.press(/^Python Basics/);
   for (const lesson of curriculum.lessons.filter(({ moduleId }) => moduleId === 'first-programs')) {
-    await app.press(new RegExp(`^${lesson.title}, Ready to start`));
+    await app.press(new RegExp(`^${lesson.title}, Ready`));
     await app.finishLesson(lesson.id);
     await app.press('Continue');
     const celebrationButton = app.getButton('Keep going');
     await expect(celebrationButton.or(app.getButton('Back'))).toBeVisible();
     if (await celebrationButton.isVisible()) await celebrationButton.click();
   }
-  await expect(app.getButton(/^Variables, Ready to start/)).toBeInViewport();
+  await expect(app.getButton(/^Variables, Ready/)).toBeInViewport();
 });
 
 for (const course of curriculum.courses) {
@@ -26,7 +26,7 @@ for (const course of curriculum.courses) {
       const lesson = curriculum.lessons.find(({ courseId }) => courseId === course.id);
       await app.open();
       await app.openTab('Courses');
-      await app.press(new RegExp(`^${course.title}`), /, Ready to start/);
+      await app.press(new RegExp(`^${course.title}`), /, Ready/);
       await app.finishLesson(lesson.id);
       await expect(app.getHeading('Lesson complete!')).toBeVisible();
       await app.press('Continue');
@@ -38,7 +38,7 @@ for (const course of curriculum.courses) {
 test('a course opens at the current lesson', async ({ app }) => {
   await app.open('learner=mid-course');
   await app.press(/^Data Structures/);
-  await expect(app.getButton(/^Dictionaries, Ready to start/)).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton(/^Dictionaries, Ready/)).toBeInViewport({ ratio: 1 });
 });
 
 test('a course keeps its scroll position behind the preview of a locked lesson', async ({
@@ -54,7 +54,7 @@ test('a finished course leads to the next one', async ({ app }) => {
   await app.open('learner=mid-course');
   await app.openTab('Courses');
   await app.press(/^Control Flow/, 'Next course');
-  await expect(app.getButton(/^Dictionaries, Ready to start/)).toBeInViewport();
+  await expect(app.getButton(/^Dictionaries, Ready/)).toBeInViewport();
 });
 
 test('Home continues the lesson that was last worked on', async ({ app }) => {

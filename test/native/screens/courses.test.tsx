@@ -24,7 +24,7 @@ it('names the state of each lesson in a course', async () => {
   await openTab('Courses');
   await pressButtons(/^Python Basics,.* 4% complete/);
   expect(screen.getByLabelText('Your first program, Completed')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Printing several things, Ready to start/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Printing several things, Ready/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Numbers and arithmetic, Locked/)).toBeOnTheScreen();
 });
 
