@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
@@ -35,7 +35,9 @@ export function Overlay({
 }: OverlayProps & { position: 'center' | 'bottom' }): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  // The backdrop covers both: `frame` can lag a resize, and `window` can exclude Android's system bars.
   const frame = useSafeAreaFrame();
+  const window = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   // react-native-animatable treats a duration of 0 as unset.
   const durationMs = isMotionReduced ? 1 : DURATION_MS.medium;
@@ -60,8 +62,8 @@ export function Overlay({
       hideModalContentWhileAnimating
       customBackdrop={<View style={[styles.fill, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={0.6}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={Math.max(frame.width, window.width)}
+      deviceHeight={Math.max(frame.height, window.height)}
       statusBarTranslucent
       style={styles.modal}
     >
