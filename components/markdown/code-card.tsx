@@ -13,6 +13,7 @@ interface CodeCardProps {
   output?: string;
   errorText?: string;
   hasLineNumbers?: boolean;
+  isCopyable?: boolean;
 }
 
 /** Read-only code, with what it prints underneath. */
@@ -21,6 +22,7 @@ export function CodeCard({
   output = '',
   errorText,
   hasLineNumbers,
+  isCopyable = true,
 }: CodeCardProps): ReactNode {
   const codeColumnCount = countWidestLineColumns(code) + (hasLineNumbers ? GUTTER_COLUMN_COUNT : 0);
   return (
@@ -29,7 +31,7 @@ export function CodeCard({
         <HighlightedCode code={code.trimEnd()} hasLineNumbers={hasLineNumbers} />
         {output || errorText ? <OutputPanel text={output} errorText={errorText} /> : null}
       </FittedCodeFrame>
-      <CopyButton code={code} />
+      {isCopyable && <CopyButton code={code} />}
     </View>
   );
 }

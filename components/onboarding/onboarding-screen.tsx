@@ -32,7 +32,7 @@ export function OnboardingScreen({ route, navigation }: ScreenProps<'Onboarding'
   const { createExample, content, ...sceneProps } = SLIDES[slideIndex] ?? SLIDES[0];
   const example = (
     <PopIn staggerIndex={3} style={styles.example}>
-      <CodeCard {...createExample(settings)} />
+      <CodeCard {...createExample(settings)} isCopyable={false} />
     </PopIn>
   );
 

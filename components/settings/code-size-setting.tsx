@@ -41,7 +41,7 @@ export function CodeSizeSetting(): ReactNode {
         </>
       }
     >
-      <CodeCard code={'print("Hi", 42)'} />
+      <CodeCard code={'print("Hi", 42)'} isCopyable={false} />
     </SettingRow>
   );
 }

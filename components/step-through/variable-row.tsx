@@ -35,7 +35,7 @@ export function VariableRow({ group }: { group: VariableGroup }): ReactNode {
           )}
         </Row>
         <View style={styles.changeMarker}>
-          {isChanged && <Icon name="pencil" size={14} color="textSecondary" />}
+          {isChanged && <Icon name="sparkles" size={14} color="textSecondary" />}
         </View>
       </Row>
       {value.items && (
