@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { CelebrationScreen } from '@/components/celebration/celebration-screen';
 import { ChallengeScreen } from '@/components/challenges/challenge-screen';
 import { ChallengesScreen } from '@/components/challenges/challenges-screen';
@@ -119,7 +118,6 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
           />
         )}
       </Stack.Navigator>
-      <CelebrationLauncher />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { GroupedList, type ListSection } from '@/components/ui/grouped-list';
@@ -68,6 +69,7 @@ export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>): Rea
         sections={groupByTopic(challenges)}
         renderItem={(challenge) => <ChallengeRow challenge={challenge} onOpen={openChallenge} />}
       />
+      <CelebrationLauncher />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { LessonPath } from '@/components/lesson-path/lesson-path';
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
 import { Header } from '@/components/ui/header';
@@ -30,6 +31,7 @@ function CourseDetail({ courseId, completedLessonId }: StackParams['CourseDetail
         completedLessonId={completedLessonId}
         onScroll={(offset) => setIsBannerHidden(offset > HEADER_TITLE_OFFSET)}
       />
+      <CelebrationLauncher />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { SearchButton } from '@/components/navigation/header-buttons';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
@@ -40,6 +41,7 @@ export function CoursesScreen(): ReactNode {
           }}
         />
       </View>
+      <CelebrationLauncher />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { TileRow } from '@/components/ui/tile-row';
 
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
         <PracticeTiles />
         <LevelCard />
       </ScreenBody>
+      <CelebrationLauncher />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
@@ -83,6 +84,7 @@ export function SessionSummary({ title, results, action }: SessionSummaryProps):
           <Button label="Done" tone="success" isFlexible onPress={navigation.goBack} />
         </Row>
       </Footer>
+      <CelebrationLauncher />
     </>
   );
 }

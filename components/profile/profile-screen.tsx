@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { SearchButton } from '@/components/navigation/header-buttons';
 import { IconButton } from '@/components/ui/chip';
 import { Header } from '@/components/ui/header';
@@ -49,6 +50,7 @@ export function ProfileScreen(): ReactNode {
         <WeekChart />
         <AchievementGrid />
       </ScreenBody>
+      <CelebrationLauncher />
     </Screen>
   );
 }

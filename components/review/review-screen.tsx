@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
 import { SearchButton } from '@/components/navigation/header-buttons';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { Header } from '@/components/ui/header';
@@ -32,6 +33,7 @@ export function ReviewScreen(): ReactNode {
           {hasResults ? <ReviewSummary results={results} /> : <NothingDue />}
         </DoubleTapGuard>
       )}
+      {!dueCard && <CelebrationLauncher />}
     </Screen>
   );
 }

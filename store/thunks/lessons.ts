@@ -10,10 +10,12 @@ import {
   createLessonAward,
   createStepAward,
 } from '@/domain/rewards/awards';
+import { isMajorMilestone } from '@/domain/rewards/milestones';
 import type { AppThunk } from '@/store/create-store';
 import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
 import { firstTryAnswered } from '@/store/slices/answers';
+import { celebrationsShown } from '@/store/slices/celebrations';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { stepAnswered, stepOpened } from '@/store/slices/progress';
 import type { Lesson, Step } from '@/types/content';
@@ -60,6 +62,9 @@ export function completeLesson(
     const newCardCount = lesson.cardIds.filter((cardId) => !getState().cards[cardId]).length;
     const nextLessonId = findAdjacentLesson(curriculum, lesson, 1)?.id ?? null;
     dispatch(lessonCompleted({ lesson, nextLessonId, now: getCurrentTimestamp() }));
+    // The major milestones that the lesson's steps earned have waited for its summary.
+    const queuedMilestones = getState().celebrations.queue.filter(isMajorMilestone);
+    dispatch(celebrationsShown(queuedMilestones));
     const award = createLessonAward(lesson, progress);
     const milestones = dispatch(grantRewards(award, { shouldQueueCelebrations: false }));
     return {
@@ -68,7 +73,7 @@ export function completeLesson(
       earnedXp: calculateLessonAttemptXp(lesson, progress),
       firstTryShare: calculateFirstTryShare(lesson, progress),
       newCardCount,
-      milestones,
+      milestones: [...queuedMilestones, ...milestones],
     };
   };
 }

@@ -161,7 +161,9 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   },
   'lesson-complete': {
     query: 'learner=onboarded',
-    performActions: (app) =>
-      app.press('Start Python Basics').then(() => app.finishLesson('first-program')),
+    performActions: async (app) => {
+      await app.finishFirstLesson();
+      await expect(app.getText('Daily goal met')).toBeHidden();
+    },
   },
 };

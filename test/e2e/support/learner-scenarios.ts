@@ -19,6 +19,7 @@ async function gradeFirstCard(app, learner) {
   await openLearner(app, learner);
   await app.openTab('Review');
   await app.gradeCards('Good');
+  await app.openTab('Home');
 }
 
 export function earnThreeDayStreak(app) {

@@ -84,19 +84,22 @@ async function earnLevelInQuiz() {
   await answerQuiz('Good morning');
 }
 
-it('shows a new level at the quiz that earned it', async () => {
+it('does not cover the feedback of a quiz with a new level', async () => {
   await earnLevelInQuiz();
+  expect(screen.queryByText('You reached level 2')).not.toBeOnTheScreen();
+});
+
+it('shows a new level once the lesson is closed', async () => {
+  await earnLevelInQuiz();
+  await pressButtons('Close lesson');
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
 });
 
-it('returns from a new level to the feedback of the quiz', async () => {
-  await earnLevelInQuiz();
-  await pressButtons('Keep going');
-  expect(screen.getByText(/\+5 XP/)).toBeOnTheScreen();
-});
-
-it('shows a level that the completion earned between the results and the course', async () => {
-  const { pythonRunner } = await renderAppWithXp(60);
+it.each([
+  ['a step', 95],
+  ['the completion', 60],
+])('shows a level that %s earned between the results and the course', async (_source, xp) => {
+  const { pythonRunner } = await renderAppWithXp(xp);
   await meetDailyGoal(pythonRunner);
   pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
   await pressButtons('Continue', 'Check', 'Finish', 'Continue');
@@ -105,9 +108,19 @@ it('shows a level that the completion earned between the results and the course'
   expect(screen.getByRole('button', { name: /^Your first program, Completed/ })).toBeOnTheScreen();
 });
 
-it('shows a streak milestone at the flashcard that earned it', async () => {
+async function earnStreakInReview() {
   await renderApp({ completedLessonCount: 2 });
   await openTab('Review');
   await pressButtons('Show answer', /^Good/);
+}
+
+it('does not interrupt a review with a streak milestone', async () => {
+  await earnStreakInReview();
+  expect(screen.queryByText('3 days in a row!')).not.toBeOnTheScreen();
+});
+
+it('shows a streak milestone after the last card', async () => {
+  await earnStreakInReview();
+  while (screen.queryByText('Show answer')) await pressButtons('Show answer', /^Good/);
   expect(screen.getByText('3 days in a row!')).toBeOnTheScreen();
 });
