@@ -60,4 +60,4 @@ items:
       - [a.days, '8']
       - [b.days, '30']
       - [a.zone, AttributeError]
-    explanation: '`a` got its own `days`, which hides the later change to the class. `b` still reads the class''s value, and its `zone` is its alone.'
+    explanation: '`a` got its own `days`, which hides the later change to the class. `b` still reads the class''s value, and only `b` has a `zone`.'

@@ -26,7 +26,7 @@ items:
       recent.append("c")
       print(list(recent))
     expectedOutput: '[''b'', ''c'']'
-    explanation: A deque with a `maxlen` pushes its oldest item out when a new one joins the back.
+    explanation: 'Once a deque has reached its `maxlen`, each item that joins the back pushes the oldest one out.'
 
   - id: last-in-served-first
     format: select-line

@@ -48,3 +48,29 @@ items:
       - ['print(n<=5, 1<n<9)', 'True True']
       - ['print(n<5, n=="5")', 'False False']
     explanation: '`<` and `>` leave out the boundary, while `<=` and `>=` include it. A number never equals a string.'
+
+  - id: same-or-different
+    format: fill-gaps
+    body: Ask whether the two PINs are the same, then whether they differ.
+    code: |
+      saved = 4821
+      typed = 4812
+      print(typed ____ saved)
+      print(typed ____ saved)
+    answer: ['==', '!=']
+    distractors: ['=', '=!']
+    expectedOutput: "False\nTrue"
+    explanation: '`==` asks "equal?" and `!=` asks "different?". A single `=` assigns, and asks nothing.'
+
+  - id: assigned-not-compared
+    format: select-line
+    body: This should say whether all 40 seats on the coach are taken.
+    code: |
+      taken = 38
+      is_full = taken = 40
+      print("Full:", is_full)
+    expectedOutput: 'Full: False'
+    actualOutput: 'Full: 40'
+    corrections:
+      - { line: 2, code: 'is_full = taken == 40' }
+    explanation: A single `=` assigns, so both variables became 40. Asking whether two values are equal takes `==`.

@@ -5,14 +5,14 @@ items:
     body: Count how often each name appears.
     code: |
       votes = {}
-      for name in ["Al", "Bo", "Al"]:
-          old = votes.____(name, ____)
-          votes[name] = old + ____
+      for who in ["Al", "Bo", "Al"]:
+          n = votes.____(who, ____)
+          votes[who] = n + ____
       print(votes)
     answer: [get, '0', '1']
-    distractors: [count, None, name]
+    distractors: [count, None, who]
     expectedOutput: "{'Al': 2, 'Bo': 1}"
-    explanation: '`get(name, 0)` gives 0 for a name that has no votes yet, so its first vote makes 1.'
+    explanation: '`get(who, 0)` gives 0 for a name that has no votes yet, so its first vote makes 1.'
 
   - id: count-the-letters
     format: order-lines

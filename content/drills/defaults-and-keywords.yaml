@@ -24,7 +24,7 @@ items:
       print_job()
       print_job(copies=3)
     expectedOutput: "3 2\n1 2\n1 3"
-    explanation: An unnamed argument fills the first parameter. Whatever a call leaves out gets its default, afresh each time.
+    explanation: 'An unnamed argument fills the first parameter. Whatever a call leaves out gets its default.'
 
   - id: default-too-early
     format: select-line

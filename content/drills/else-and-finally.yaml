@@ -39,7 +39,7 @@ items:
 
   - id: tap-left-running
     format: select-line
-    body: The tap should be turned off whatever happens.
+    body: The tap should be turned off whatever happens. One keyword is wrong.
     code: |
       try:
           litres = int("full")

@@ -60,10 +60,10 @@ items:
     body: There are no files here.
     code: |
       from json import loads
-      row = {"kg": "2.5"}
+      kg = {"a": "2.5"}
     pairs:
-      - ['int(row["kg"])', ValueError]
-      - ['loads(row["kg"])', '2.5']
-      - ['float(row["Kg"])', KeyError]
-      - ['open(row["kg"])', FileNotFoundError]
+      - ['int(kg["a"])', ValueError]
+      - ['loads(kg["a"])', '2.5']
+      - ['float(kg["A"])', KeyError]
+      - ['open(kg["a"])', FileNotFoundError]
     explanation: Each failure has its own exception, which lets you catch the one that you expect and still see the others.

@@ -35,12 +35,12 @@ items:
 
   - id: what-reaches-the-screen
     format: match-pairs
-    body: Match each line to its output.
+    body: Match each line to its output or its error.
     pairs:
+      - ['print("Print")', Print]
+      - ['Print("print")', NameError]
       - ['print("print")', print]
-      - ['print("(print)")', '(print)']
-      - ['print("print()")', 'print()']
-    explanation: Only what is between the quotes is shown. In there, brackets and even the word `print` are ordinary text.
+    explanation: Between quotes, any word is ordinary text. Outside them, Python knows `print` but not `Print`, and says so with a NameError.
 
   - id: wrap-the-warning
     format: fill-gaps
@@ -76,11 +76,15 @@ items:
       - { line: 3, code: 'print("Back soon")' }
     explanation: A string needs a quote at each end. Without the second, Python can't tell where the text stops.
 
-  - id: copied-exactly
-    format: match-pairs
-    body: Match each line to its output.
-    pairs:
-      - ['print("No where")', 'No where']
-      - ['print("Now here")', 'Now here']
-      - ['print("Nowhere")', Nowhere]
-    explanation: Python shows a string exactly as you typed it, spaces included, and leaves off the quotes.
+  - id: mind-the-step
+    format: select-line
+    body: This should print a sign for a shop door.
+    code: |
+      print "Welcome"
+      print("Mind the step")
+      print("Push (hard)")
+    expectedOutput: "Welcome\nMind the step\nPush (hard)"
+    actualOutput: SyntaxError
+    corrections:
+      - { line: 1, code: 'print("Welcome")' }
+    explanation: '`print` needs round brackets to hold the thing to show. Between quotes, brackets are ordinary text.'

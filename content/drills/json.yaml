@@ -53,4 +53,4 @@ items:
       - ['data["2"] * 2', '"55"']
       - ['data[1]', KeyError]
       - ['text["1"]', TypeError]
-    explanation: Values keep their types, but every key comes back as a string. The JSON text itself is a string, with no keys at all.
+    explanation: 'These values keep their types, but every key comes back as a string. The JSON text itself is a string, with no keys at all.'

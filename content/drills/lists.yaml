@@ -47,3 +47,27 @@ items:
       - ['len(buses)', '4']
       - ['buses[4]', IndexError]
     explanation: The number in square brackets is a position, counted from 0. Four items end at index 3.
+
+  - id: pack-a-bag
+    format: fill-gaps
+    body: Make a list of two things to pack.
+    code: |
+      bag = ____"map"____ "hat"]
+      print(bag[____])
+    answer: ['[', ',', '-1']
+    distractors: ['(', '+', '2']
+    expectedOutput: hat
+    explanation: A list has square brackets around it and commas between its items. Two items end at index 1, and `-1` is always the last.
+
+  - id: one-string-not-three
+    format: select-line
+    body: This should count the guests, then greet the first.
+    code: |
+      guests = ["Ana, Raj, Mo"]
+      print(len(guests), "coming")
+      print("Hi", guests[0])
+    expectedOutput: "3 coming\nHi Ana"
+    actualOutput: "1 coming\nHi Ana, Raj, Mo"
+    corrections:
+      - { line: 1, code: 'guests = ["Ana", "Raj", "Mo"]' }
+    explanation: Commas inside quotes are just text, so the list held one long string. Each item needs quotes of its own.

@@ -23,7 +23,7 @@ items:
       average = mean(waits)
       print(average)
     expectedOutput: '3'
-    explanation: 'One extreme value drags a mean a long way: with the 90 it is 32, and without it just 3.'
+    explanation: 'Sorting puts the 90 last, where `pop()` removes it. That one value would have dragged the mean from 3 up to 32.'
 
   - id: floats-nearly-equal
     format: select-line

@@ -46,6 +46,7 @@ items:
 
   - id: characters-and-bytes
     format: match-pairs
+    body: With no argument, `decode()` uses UTF-8.
     code: |
       word = "été"
       a = word.encode("utf-8")
@@ -53,6 +54,6 @@ items:
     pairs:
       - [len(a), '5']
       - [len(b), '3']
-      - [a.decode("utf-8"), '"été"']
-      - [b.decode("utf-8"), UnicodeDecodeError]
+      - [a.decode(), '"été"']
+      - [b.decode(), UnicodeDecodeError]
     explanation: UTF-8 uses two bytes for `é`, and Latin-1 uses one. That single byte isn't valid UTF-8 here.

@@ -37,6 +37,7 @@ items:
     actualOutput: TypeError
     corrections:
       - { line: 2, code: 'old = points.get("Sam", 0)' }
+      - { line: 3, code: 'points["Sam"] = (old or 0) + 5' }
     explanation: Without a default, `get()` gives `None` for a missing key, and you can't add to that.
 
   - id: four-ways-to-ask

@@ -53,4 +53,4 @@ items:
       - ['b', '2']
       - [day, '4']
       - [week, '1']
-    explanation: The inner block runs 2 times 5 times, and the outer one only twice. Each loop variable ends one short of its stop.
+    explanation: 'The outer block runs twice, and each time the inner one runs 5 times. Each loop variable ends one short of its stop.'

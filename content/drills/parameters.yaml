@@ -41,7 +41,8 @@ items:
     actualOutput: "Thanks, Uma\nThanks, Uma"
     corrections:
       - { line: 2, code: '    print("Thanks,", name)' }
-    explanation: Each call's argument arrives in the parameter, `name`. The body has to use it.
+      - { line: 1, code: 'def thank_helper(helper):' }
+    explanation: 'Each call''s argument arrives in the parameter, so the body has to use the parameter''s name.'
 
   - id: arguments-by-position
     format: match-pairs

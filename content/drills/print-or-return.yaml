@@ -24,7 +24,7 @@ items:
       total = get_total()
       print("Total", total)
     expectedOutput: "Adding\nTotal 7"
-    explanation: '`print()` shows something and carries on. `return` ends the call, so it must come last in the body.'
+    explanation: '`print()` shows something and carries on. `return` ends the call, so a `print()` below it would never run.'
 
   - id: printed-not-returned
     format: select-line

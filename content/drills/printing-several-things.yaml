@@ -40,4 +40,5 @@ items:
       - ['print(4, 2)', '4 2']
       - ['print("4, 2")', '4, 2']
       - ['print(4,2,sep="")', '42']
+      - ['print(4,2,sep=",")', '4,2']
     explanation: A comma between arguments prints as a space, unless `sep=` says otherwise. A comma inside quotes is just text.

@@ -32,14 +32,15 @@ items:
     body: This should pick a compass direction and confirm that it is one of the four.
     code: |
       import random
+      random.seed(7)
       ways = "NESW"
       way = choice(ways)
       print(way in ways)
     expectedOutput: 'True'
     actualOutput: NameError
     corrections:
-      - { line: 3, code: 'way = random.choice(ways)' }
-    explanation: To use a module's tool, write the module's name and a dot in front of it.
+      - { line: 4, code: 'way = random.choice(ways)' }
+    explanation: 'After `import random`, a tool needs the module''s name and a dot in front of it.'
 
   - id: no-luck-needed
     format: match-pairs

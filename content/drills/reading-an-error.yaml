@@ -8,7 +8,7 @@ items:
     answer: [',', '"Leeds"']
     distractors: [Leeds, '"Leeds', ':']
     expectedOutput: Next stop Leeds
-    explanation: A word without quotes causes a NameError. Leaving a quote unclosed causes a SyntaxError.
+    explanation: 'Without quotes, `Leeds` is an unknown name, which causes a NameError. Leaving a quote unclosed causes a SyntaxError.'
 
   - id: stray-space
     format: select-line

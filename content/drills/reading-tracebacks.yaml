@@ -64,7 +64,6 @@ items:
     corrections:
       - {line: 3, code: lunch = 20}
       - {line: 4, code: print(add_tip(int(lunch)))}
-      - {line: 2, code: '    return int(bill) + 3'}
     explanation: A traceback ends where the exception was raised. The bad value often comes from further up the chain of calls.
 
   - id: one-past-the-end

@@ -65,5 +65,5 @@ items:
     pairs:
       - [check_six(2 * 3), '"Passed"']
       - [check_six("6"), AssertionError]
-      - [check_six("3" + 3), TypeError]
+      - [check_six("3"+3), TypeError]
     explanation: '`assertEqual()` is silent when the values are equal, and raises an `AssertionError` when they differ. Code that crashes never reaches the check.'

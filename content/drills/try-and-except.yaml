@@ -43,7 +43,7 @@ items:
     corrections:
       - {line: 4, code: 'except KeyError:'}
       - {line: 3, code: '    print(rooms.get("Raj", "Unknown"))'}
-    explanation: An `except` catches only the class that it names. A missing key raises a `KeyError`.
+    explanation: 'A missing key raises a `KeyError`, and `except ValueError` lets that through.'
 
   - id: caught-or-not
     format: match-pairs

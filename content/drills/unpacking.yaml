@@ -37,7 +37,6 @@ items:
     corrections:
       - { line: 3, code: 'day, month, year = parts' }
       - { line: 2, code: 'parts = date.split("/")[:2]' }
-      - { line: 1, code: 'date = "14/03"' }
     explanation: Unpacking needs exactly one name for each item, and this date has three parts.
 
   - id: who-gets-what

@@ -15,7 +15,7 @@ import { parseInlineMarkdown } from './markdown';
 const MAX_GAP_COUNT = 3;
 const MAX_DISTRACTOR_COUNT = 3;
 const MAX_MOVABLE_LINE_COUNT = 5;
-// Two tiles of this length fit side by side in a 320 pt window.
+
 const MAX_TILE_LENGTH = 18;
 
 const tile = plainText.max(MAX_TILE_LENGTH).regex(/^.*$/, 'Expected one line');

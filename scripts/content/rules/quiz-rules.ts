@@ -4,6 +4,9 @@ import type { QuizSource } from '@/scripts/content/quiz-schemas';
 
 import { checkUniqueness } from './shared-rules';
 
+/** The characters that fit in two tiles side by side in a 320 pt window. */
+const MAX_PAIR_ROW_LENGTH = 31;
+
 function checkChoices(quiz: QuizSource<'choice'>): string[] {
   const { choices, correctIndex, choiceExplanations } = quiz;
   const messages = checkUniqueness('choice', choices.map(joinSpanText));
@@ -35,7 +38,16 @@ function checkOutputs({ actualOutput, expectedOutput }: QuizSource<'select-line'
 
 function checkPairs({ pairs }: QuizSource<'match-pairs'>): string[] {
   const results = pairs.map(({ result }) => result);
-  return checkUniqueness('result', results);
+  const messages = checkUniqueness('result', results);
+  const rowLength =
+    Math.max(...pairs.map(({ expression }) => expression.length)) +
+    Math.max(...results.map((result) => result.length));
+  if (rowLength > MAX_PAIR_ROW_LENGTH) {
+    messages.push(
+      `The longest expression and result total ${rowLength} characters; the maximum is ${MAX_PAIR_ROW_LENGTH}`,
+    );
+  }
+  return messages;
 }
 
 export function checkQuiz(quiz: QuizSource): string[] {

@@ -1,9 +1,9 @@
 import countBy from 'lodash/countBy';
 
+import { getCourseLessons } from '@/domain/curriculum';
 import { countLessonItems } from '@/scripts/content/count-content';
 import {
   curriculum,
-  loadChallenges,
   loadDrillItems,
   loadExamplePrograms,
   loadLessonContent,
@@ -33,12 +33,17 @@ it.each(['fill-gaps', 'order-lines', 'select-line', 'match-pairs'])(
   },
 );
 
+it.each(curriculum.courses.slice(0, 5))('fills a drill from the first lesson of $id', ({ id }) => {
+  const [{ drillItemIds, steps }] = getCourseLessons(curriculum, id);
+  expect(drillItemIds.length + countBy(steps, 'kind').quiz).toBeGreaterThanOrEqual(8);
+});
+
 it('ships at least 160 challenges', () => {
-  expect(loadChallenges().length).toBeGreaterThanOrEqual(160);
+  expect(curriculum.challenges.length).toBeGreaterThanOrEqual(160);
 });
 
 it('ships at least 30 hard challenges', () => {
-  expect(countBy(loadChallenges(), 'difficulty').hard).toBeGreaterThanOrEqual(30);
+  expect(countBy(curriculum.challenges, 'difficulty').hard).toBeGreaterThanOrEqual(30);
 });
 
 it('starts with Python Basics', () => {

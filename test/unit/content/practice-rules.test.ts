@@ -31,6 +31,10 @@ describe('checkDrill', () => {
     ['code has 2 gaps, but answer has 1 tiles', createFillGaps({ answer: ['5'] })],
     ['actualOutput equals expectedOutput', createSelectLine({ actualOutput: 'x' })],
     ['Duplicate result "1"', createMatchPairs({ pairs: [...'abc'].map((name) => [name, '1']) })],
+    [
+      'The longest expression and result total 32 characters; the maximum is 31',
+      createMatchPairs({ pairs: [...'abc'].map((name) => [name.repeat(16), name.repeat(16)]) }),
+    ],
   ])('reports: %s', (message, item) => {
     expect(listMessages(item)).toEqual([message]);
   });
