@@ -31,7 +31,7 @@ function simulateStorageFault(keys: readonly string[]): void {
 
 export function createPreviewServices(): Services {
   const parameters = new URLSearchParams(location.search);
-  const { pythonRunner, PythonHost } = createPreviewPython({
+  const { pythonRunner, shellRunner, PythonHost } = createPreviewPython({
     shouldFailToStart: () => hasFault('python'),
     engineName: parameters.get('engine') ?? '',
     getTimeouts,
@@ -39,6 +39,7 @@ export function createPreviewServices(): Services {
   const isLazy = parameters.get('pythonStart') === 'lazy';
   return {
     pythonRunner: isLazy && !hasFault('python') ? createLazyRunner(pythonRunner) : pythonRunner,
+    shellRunner,
     PythonHost,
     reminders: Object.defineProperty(createFakeReminders(), 'permission', {
       get: () => (hasFault('notifications') ? 'denied' : 'granted'),

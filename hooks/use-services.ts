@@ -11,6 +11,8 @@ import type { PythonRunner } from '@/types/python';
 /** Everything that an entry point supplies to the app. */
 export interface Services {
   pythonRunner: PythonRunner;
+  /** A second interpreter, which starts when the shell is first opened. */
+  shellRunner: PythonRunner;
   reminders: Reminders;
   storage: KeyValueStorage;
   filePicker: FilePicker;

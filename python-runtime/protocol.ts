@@ -70,6 +70,7 @@ const runRequestSchema = z.object({
   testCode: z.nullable(z.string()),
   isInteractive: z.boolean(),
   shouldTrace: z.boolean(),
+  shell: z.nullable(z.object({ sessionId: z.number(), isProgram: z.boolean() })),
   timeoutMs: z.number(),
 });
 
@@ -88,6 +89,7 @@ const runOutcomeSchema = z.object({
   trace: z.nullable(packedTraceSchema),
   durationMs: z.number(),
   hasRecentSleep: z.boolean(),
+  namespaceOutline: z.optional(z.string()),
 });
 
 /** From the app to the page. */

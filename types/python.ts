@@ -32,6 +32,11 @@ export interface RunOptions {
   isInteractive?: boolean;
   /** Records `RunResult.trace`. */
   shouldTrace?: boolean;
+  /**
+   * Runs `code` as a shell entry, in the state that the runner's previous entries of `sessionId`
+   * left. It echoes values unless `isProgram`, and has no `outputFiles`.
+   */
+  shell?: { sessionId: number; isProgram: boolean };
   /** The run's output stream and input requests. Tracebacks arrive in the result only. */
   onEvent?: (event: RunEvent) => void;
 }
@@ -155,6 +160,8 @@ export interface RunResult {
   durationMs: number;
   /** True when the program slept in the second half of its time limit. */
   hasRecentSleep: boolean;
+  /** The shell's names as Python source, for completions. Absent when the entry was undone. */
+  namespaceOutline?: string;
 }
 
 /** What the runtime page reports about its engine. */

@@ -16,7 +16,7 @@ interface ConsoleListProps extends AutoScrollOptions {
 
 /** A terminal's rows, which follow the latest output. */
 export function ConsoleList({ rows, footer, ...scrollOptions }: ConsoleListProps): ReactNode {
-  const { listProps, footerProps } = useAutoScroll(scrollOptions);
+  const { listProps, footerProps } = useAutoScroll<ConsoleRow>(scrollOptions);
   return (
     <FlashList
       {...listProps}

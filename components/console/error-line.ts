@@ -1,4 +1,5 @@
 import { explainError } from '@/domain/errors/explain-error';
+import { MAIN_PATH } from '@/domain/files/file-paths';
 import type { RunResult } from '@/types/python';
 
 /**
@@ -9,7 +10,7 @@ export function getErrorLine(
   result: RunResult | null | undefined,
   executedCode: string,
   editorCode: string,
-  path = 'main.py',
+  path = MAIN_PATH,
 ): number | null {
   const explanation = result && explainError(result, executedCode);
   if (!explanation) return null;
@@ -19,6 +20,6 @@ export function getErrorLine(
       ? explanation.line
       : null;
   }
-  if (path !== 'main.py' || executedCode !== editorCode) return null;
+  if (path !== MAIN_PATH || executedCode !== editorCode) return null;
   return module ? module.mainLine : explanation.line;
 }

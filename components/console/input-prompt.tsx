@@ -8,8 +8,13 @@ import { FONTS, SPACING } from '@/constants/theme';
 
 import type { PythonRun } from './use-python-run';
 
+type PromptingRun = Pick<
+  PythonRun,
+  'phase' | 'isAnswerSecret' | 'getAnswerDraft' | 'setAnswerDraft' | 'submitInput'
+>;
+
 /** Stays mounted between a program's questions, so that the keyboard stays open. */
-export function InputPrompt({ run }: { run: PythonRun }): ReactNode {
+export function InputPrompt({ run }: { run: PromptingRun }): ReactNode {
   const [line, setLine] = useState(run.getAnswerDraft);
 
   function changeLine(text: string): void {

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { TechnicalDetails } from '@/components/ui/technical-details';
 import { findStartFailureCause, type StartFailureCause } from '@/domain/start-failure';
 import { useServices } from '@/hooks/use-services';
+import type { PythonRunner } from '@/types/python';
 
 import { PYTHON_FAILURE_MESSAGE } from './run-messages';
 
@@ -20,8 +21,10 @@ const CAUSE_MESSAGES: Record<StartFailureCause, string> = {
 /** The notice also appears in a footer, which must leave room for its buttons. */
 const MAX_WINDOW_HEIGHT_RATIO = 0.6;
 
-export function PythonFailureNotice(): ReactNode {
-  const { pythonRunner } = useServices();
+/** `runner` defaults to the one that runs programs. */
+export function PythonFailureNotice({ runner }: { runner?: PythonRunner }): ReactNode {
+  const services = useServices();
+  const pythonRunner = runner ?? services.pythonRunner;
   const { height } = useWindowDimensions();
   const failure = useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getFailure);
   if (!failure) return null;

@@ -19,17 +19,16 @@ interface RunOutcomeProps {
 }
 
 function describeResult({ status, error }: RunResult, rows: ConsoleRow[]): string | null {
-  if (status === 'completed') {
+  if (status === 'completed' || error?.typeName === 'SystemExit') {
     const outputEnd = joinRows(rows.slice(-ANNOUNCED_OUTPUT_LENGTH));
     return `Finished. ${outputEnd.slice(-ANNOUNCED_OUTPUT_LENGTH)}`;
   }
   return STOP_MESSAGES[status] ?? (error && `${error.typeName}: ${error.message}`);
 }
 
-/** Why a finished run ended. The explanation comes first, because a small console shows little. */
+/** Why a finished run ended. */
 export function RunOutcome({ code, result, rows }: RunOutcomeProps): ReactNode {
-  const { status, traceback, stdout } = result;
-  const stopMessage = STOP_MESSAGES[status];
+  const { status, stdout } = result;
   useAnnouncement(describeResult(result, rows));
 
   return (
@@ -41,6 +40,17 @@ export function RunOutcome({ code, result, rows }: RunOutcomeProps): ReactNode {
             : 'The program finished and left the screen clear.'}
         </AppText>
       )}
+      <RunFailure code={code} result={result} />
+    </>
+  );
+}
+
+/** The explanation precedes the traceback, because a small console shows little. */
+export function RunFailure({ code, result }: Omit<RunOutcomeProps, 'rows'>): ReactNode {
+  const { status, traceback } = result;
+  const stopMessage = STOP_MESSAGES[status];
+  return (
+    <>
       {stopMessage !== undefined && (
         <AppText variant="code" color="consoleError">
           {stopMessage}

@@ -3,13 +3,12 @@ import { useEffect, useRef, type Ref } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
-import type { ConsoleRow } from '@/domain/console/screen-buffer';
 
-interface AutoScroll {
+interface AutoScroll<Item> {
   listProps: Pick<
-    FlashListProps<ConsoleRow>,
+    FlashListProps<Item>,
     'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
-  > & { ref: Ref<FlashListRef<ConsoleRow>> };
+  > & { ref: Ref<FlashListRef<Item>> };
   footerProps: Pick<ViewProps, 'onLayout'>;
 }
 
@@ -21,11 +20,11 @@ export interface AutoScrollOptions {
 }
 
 /** Scrolls towards the end of the list, but never past the start of its footer. */
-export function useAutoScroll({
+export function useAutoScroll<Item>({
   scrollKey,
   minVisibleRowsHeight = 0,
-}: AutoScrollOptions): AutoScroll {
-  const listRef = useRef<FlashListRef<ConsoleRow>>(null);
+}: AutoScrollOptions): AutoScroll<Item> {
+  const listRef = useRef<FlashListRef<Item>>(null);
   const heights = useRef({ content: 0, footer: 0, viewport: 0 });
   const isPaused = useRef(false);
 

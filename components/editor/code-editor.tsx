@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Gutter } from '@/components/code/gutter';
 import { LineBand } from '@/components/code/line-band';
@@ -33,6 +33,9 @@ interface CodeEditorProps {
   /** With it the editor is as tall as its content, up to this; without it, it fills its parent. */
   maxHeight?: number;
   placeholder?: string;
+  /** Replaces the line numbers. */
+  gutter?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function CodeEditor({
@@ -41,6 +44,8 @@ export function CodeEditor({
   errorLine,
   maxHeight,
   placeholder,
+  gutter,
+  style,
 }: CodeEditorProps): ReactNode {
   const { code, state, revision, isFocused, inputRef, dispatch, focus, setIsFocused } = editor;
   const styles = useStyles();
@@ -109,7 +114,7 @@ export function CodeEditor({
       : { height: Math.min(maxHeight, getHeight(Math.max(MIN_LINE_COUNT, lines.length))) };
 
   return (
-    <View style={[styles.container, size]}>
+    <View style={[styles.container, size, style]}>
       {editor.isEditRefused && <LengthLimitMessage />}
       <RevealingScrollView
         axis="y"
@@ -132,7 +137,7 @@ export function CodeEditor({
         />
         <View style={styles.row}>
           <View testID="editor-gutter" style={inputOffsetStyle}>
-            <Gutter lineCount={lines.length} lineRange={lineRange} />
+            {gutter ?? <Gutter lineCount={lines.length} lineRange={lineRange} />}
           </View>
           <RevealingScrollView
             axis="x"

@@ -1,6 +1,11 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
-import { createEditorModel, reduceEditor, type EditorAction } from '@/domain/editor/editor-reducer';
+import {
+  createEditorModel,
+  isReturnKey,
+  reduceEditor,
+  type EditorAction,
+} from '@/domain/editor/editor-reducer';
 import { createEditorState, type EditorState } from '@/domain/editor/editor-state';
 import type { CodeInputHandle } from '@/services/code-input';
 
@@ -10,6 +15,8 @@ interface CodeEditorOptions {
   /** Names and output from the exercise's task, to be offered as completions. */
   vocabulary?: string;
   onChangeCode: (code: string) => void;
+  /** Lets Return submit the text, and empty the editor, instead of adding a line. */
+  returnKey?: { shouldSubmit: (state: EditorState) => boolean; onSubmit: (code: string) => void };
 }
 
 export interface CodeEditorController {
@@ -39,6 +46,7 @@ export function useCodeEditor({
   initialCaretOffset = 0,
   vocabulary = '',
   onChangeCode,
+  returnKey,
 }: CodeEditorOptions): CodeEditorController {
   const [model, setModel] = useState(() => createEditorModel(initialCode, initialCaretOffset));
   const [isFocused, setIsFocused] = useState(false);
@@ -47,18 +55,29 @@ export function useCodeEditor({
   const inputRef = useRef<CodeInputHandle>(null);
 
   // A stable `dispatch` keeps the key bar's keys from rendering on every keystroke.
-  const onChangeCodeRef = useRef(onChangeCode);
+  const callbacksRef = useRef({ onChangeCode, returnKey });
   useLayoutEffect(() => {
-    onChangeCodeRef.current = onChangeCode;
-  }, [onChangeCode]);
+    callbacksRef.current = { onChangeCode, returnKey };
+  }, [onChangeCode, returnKey]);
 
   function dispatch(action: EditorAction): void {
-    const previousCode = latestModelRef.current.history.present.text;
-    const nextModel = reduceEditor(latestModelRef.current, action);
+    const callbacks = callbacksRef.current;
+    const previousModel = latestModelRef.current;
+    const previousCode = previousModel.history.present.text;
+    const isSubmitted =
+      action.type === 'inputChanged' &&
+      callbacks.returnKey !== undefined &&
+      isReturnKey(previousModel, action.inputState) &&
+      callbacks.returnKey.shouldSubmit(previousModel.history.present);
+    const nextModel = reduceEditor(
+      previousModel,
+      isSubmitted ? { ...action, type: 'inputSubmitted' } : action,
+    );
     latestModelRef.current = nextModel;
     setModel(nextModel);
     const code = nextModel.history.present.text;
-    if (code !== previousCode) onChangeCodeRef.current(code);
+    if (code !== previousCode) callbacks.onChangeCode(code);
+    if (isSubmitted) callbacks.returnKey?.onSubmit(previousCode);
   }
 
   function replaceCode(code: string, caretOffset = 0): void {

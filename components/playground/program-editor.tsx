@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConsolePane } from '@/components/console/console-pane';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
+import { useShellTab } from '@/components/shell/use-shell-tab';
 import { OUTLINE_WIDTH } from '@/constants/theme';
 import { isSourcePath, MAIN_PATH } from '@/domain/files/file-paths';
 import { isBlankProgram } from '@/domain/playground/drafts';
@@ -29,6 +30,9 @@ interface ProgramEditorProps {
   /** Shown below an empty editor, except while the learner types. */
   suggestions: ReactNode;
   hasBottomInset: boolean;
+  /** The console takes the whole screen while the learner types in the shell. */
+  isShellFocused: boolean;
+  onChangeShellFocus: (isFocused: boolean) => void;
 }
 
 /** The files, run controls and console of one Playground document. */
@@ -38,6 +42,8 @@ export function ProgramEditor({
   toolbar,
   suggestions,
   hasBottomInset,
+  isShellFocused,
+  onChangeShellFocus,
 }: ProgramEditorProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -47,11 +53,16 @@ export function ProgramEditor({
   const { files, selectedFile, selectPath, changeText } = filesController;
   const programRun = useProgramRun(program, filesController);
   const { run, keptFiles, errorPath, getErrorLine, loadRunOptions } = programRun;
+  const shellTab = useShellTab({
+    code: program.code,
+    loadRunOptions,
+    onChangeFocus: onChangeShellFocus,
+  });
   const runnerState = useRunnerState();
   const [isTyping, setIsTyping] = useState(false);
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
-  const isEditorHidden = !isTyping && (isOutputExpanded || isPromptExpanded);
+  const isEditorHidden = !isTyping && (isOutputExpanded || isPromptExpanded || isShellFocused);
   // A short window has room for a data file or for the console, but not for both.
   const isDataFileFilling =
     isShortWindow && selectedFile !== undefined && !isSourcePath(selectedFile.path);
@@ -105,14 +116,17 @@ export function ProgramEditor({
       </View>
       {!isTyping && (
         <>
-          <RunControls
-            isRunning={run.isActive}
-            onStep={openStepThrough}
-            onStop={run.stop}
-            onRun={runProgram}
-          />
+          {!isShellFocused && (
+            <RunControls
+              isRunning={run.isActive}
+              onStep={openStepThrough}
+              onStop={run.stop}
+              onRun={runProgram}
+            />
+          )}
           <ConsolePane
             run={run}
+            extraTabs={[shellTab]}
             renderOutputFile={(outputFile) => (
               <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
             )}
@@ -122,9 +136,11 @@ export function ProgramEditor({
               onPress: () => setIsOutputExpanded(!isOutputExpanded),
             }}
             style={[
-              run.phase === 'idle' ? styles.idleConsole : styles.activeConsole,
+              run.phase === 'idle' && run.selectedTabId === 'output'
+                ? styles.idleConsole
+                : styles.activeConsole,
               (run.result?.error || runnerState === 'failed') && styles.errorConsole,
-              hasBottomInset && { paddingBottom: bottom },
+              hasBottomInset && !isShellFocused && { paddingBottom: bottom },
               isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
             ]}
           />

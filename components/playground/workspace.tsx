@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
 import { IconButton } from '@/components/ui/chip';
@@ -25,21 +27,29 @@ export function Workspace({ draftController, lessonExample }: WorkspaceProps): R
   const { draft, saveStatus, documentKey, editProgram, openDraft, saveDraft } = draftController;
   const menu = useOverlay<ProgramMenuName>();
   const saveDialog = useOverlay<Draft>();
+  const [isShellFocused, setIsShellFocused] = useState(false);
+  const { top } = useSafeAreaInsets();
   const saveButton = (
     <IconButton label="Save snippet" icon="save-outline" onPress={() => saveDialog.open(draft)} />
   );
 
   return (
     <Screen>
-      <Header
-        title="Playground"
-        leading={lessonExample ? <BackButton /> : saveButton}
-        trailing={<SearchButton />}
-      />
+      {isShellFocused ? (
+        <View style={{ height: top }} />
+      ) : (
+        <Header
+          title="Playground"
+          leading={lessonExample ? <BackButton /> : saveButton}
+          trailing={<SearchButton />}
+        />
+      )}
       <ProgramEditor
         key={documentKey}
         program={draft}
         onEdit={editProgram}
+        isShellFocused={isShellFocused}
+        onChangeShellFocus={setIsShellFocused}
         hasBottomInset={lessonExample !== undefined}
         suggestions={<SuggestedExamples onSelect={(example) => openDraft(createDraft(example))} />}
         toolbar={

@@ -12,6 +12,7 @@ import { PRIVACY_HEADLINE, PRIVACY_SUMMARY } from '@/constants/privacy-statement
 import { SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useServices } from '@/hooks/use-services';
+import { useShellSession } from '@/hooks/use-shell-session';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { allDataDeleted, progressReset } from '@/store/events';
 import { selectIsDeletionPending } from '@/store/slices/device-status';
@@ -38,6 +39,7 @@ const DATA_ACTIONS = [
 export function DataSettings(): ReactNode {
   const dispatch = useAppDispatch();
   const { filePicker } = useServices();
+  const shellSession = useShellSession();
   const dialog = useOverlay<(typeof DATA_ACTIONS)[number]>();
   const [isResetConfirmed, setIsResetConfirmed] = useState(false);
   const isDeletionPending = useAppSelector(selectIsDeletionPending);
@@ -47,7 +49,10 @@ export function DataSettings(): ReactNode {
     dialog.close();
     setIsResetConfirmed(selectedAction.createAction === progressReset);
     dispatch(selectedAction.createAction());
-    if (selectedAction.createAction === allDataDeleted) filePicker.removeCopies();
+    if (selectedAction.createAction === allDataDeleted) {
+      filePicker.removeCopies();
+      shellSession.reset();
+    }
   }
 
   return (

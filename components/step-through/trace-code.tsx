@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import type { ColorName } from '@/constants/colors';
 import { CONTENT_COLUMN, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
+import { MAIN_PATH } from '@/domain/files/file-paths';
 import { describeStep } from '@/domain/trace/describe-step';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -47,7 +48,7 @@ export function TraceCode({ mainCode, modules, step }: TraceCodeProps): ReactNod
           <Row gap="xs" style={styles.fileName}>
             <Icon name="document-text-outline" size={14} color="textSecondary" />
             <AppText variant="codeSmall" color="textSecondary" numberOfLines={1} isScaleCapped>
-              {modulePath ?? 'main.py'}
+              {modulePath ?? MAIN_PATH}
             </AppText>
           </Row>
         )}

@@ -44,5 +44,9 @@ export function createPreviewPython({
     return getRuntimeAsset(name).uri;
   });
   // The iframe is attached to the document directly, so there is nothing for React to render.
-  return { pythonRunner: new HostedPythonRunner(host, runnerOptions), PythonHost: () => null };
+  return {
+    pythonRunner: new HostedPythonRunner(host, runnerOptions),
+    shellRunner: new HostedPythonRunner(host, runnerOptions),
+    PythonHost: () => null,
+  };
 }

@@ -27,10 +27,14 @@ export interface EditorModel {
 
 export type EditorAction =
   | { type: 'inputChanged'; inputState: EditorState }
+  /** The Return key that led to `inputState` submits the text, which empties the editor. */
+  | { type: 'inputSubmitted'; inputState: EditorState }
   | { type: 'selectionChanged'; selection: TextRange }
   | { type: 'operationRequested'; operation: EditOperation }
   | { type: 'undoRequested' }
   | { type: 'redoRequested' };
+
+const CLEARING_EDIT: Edit = { kind: 'command', operation: () => createEditorState('', 0) };
 
 export function createEditorModel(code: string, caretOffset: number): EditorModel {
   const history = createHistory(createEditorState(code, caretOffset));
@@ -70,6 +74,12 @@ function changeInput(model: EditorModel, inputState: EditorState): EditorModel {
   return applyEdit({ ...model, smartQuotes }, { kind, operation }, inputState);
 }
 
+export function isReturnKey(model: EditorModel, inputState: EditorState): boolean {
+  return (
+    inferEdit(model.history.present, inputState, model.staleInputState).typedCharacter === '\n'
+  );
+}
+
 function changeSelection(model: EditorModel, selection: TextRange): EditorModel {
   const { present } = model.history;
   if (selection.end > present.text.length || areRangesEqual(selection, present.selection)) {
@@ -84,6 +94,8 @@ export function reduceEditor(model: EditorModel, action: EditorAction): EditorMo
   switch (action.type) {
     case 'inputChanged':
       return changeInput(model, action.inputState);
+    case 'inputSubmitted':
+      return applyEdit(model, CLEARING_EDIT, action.inputState);
     case 'selectionChanged':
       return changeSelection(model, action.selection);
     case 'operationRequested':

@@ -3,6 +3,7 @@
 from .error_report import report_interruption, report_stack_overflow
 from .open_files import flush_open_files
 from .program import prepare_interpreter, run_program
+from .shell import run_shell_entry
 
 __all__ = [
     "flush_open_files",
@@ -10,4 +11,5 @@ __all__ = [
     "report_interruption",
     "report_stack_overflow",
     "run_program",
+    "run_shell_entry",
 ]

@@ -7,8 +7,10 @@ import linecache
 import os
 import sys
 import time
+from collections.abc import Callable
 from contextlib import suppress
 from importlib.machinery import SourceFileLoader
+from types import CodeType
 from typing import Any
 
 from .channel import open_channel, send_message
@@ -48,7 +50,7 @@ def prepare_interpreter() -> None:
 
 
 def run_program() -> None:
-    request = _read_request()
+    request = read_request()
     sys.argv.extend(request["commandLineArguments"])
     with open(PROGRAM_FILE_NAME, "rb") as program_file:
         source = program_file.read()
@@ -58,15 +60,18 @@ def run_program() -> None:
         tracer.start()
     error = None
     if request["setupCode"] is not None:
-        error = _execute_source(request["setupCode"], "<setup>")
+        error = execute_source(request["setupCode"], "<setup>")
     if error is None:
-        error = _execute_source(source, PROGRAM_FILE_NAME)
+        error = execute_source(source, PROGRAM_FILE_NAME)
     if error is None and request["testCode"] is not None:
         send_message("testStarted")
-        error = _execute_source(request["testCode"], "<test>")
+        error = execute_source(request["testCode"], "<test>")
     if tracer:
         tracer.finish()
+    report_result(error)
 
+
+def report_result(error: BaseException | None) -> None:
     if error is None:
         send_message("report", traceback=None, error=None)
     else:
@@ -90,21 +95,29 @@ def _unfreeze_for_finalizers() -> None:
             gc.unfreeze()
 
 
-def _read_request() -> dict[str, Any]:
+def read_request() -> dict[str, Any]:
     with open(REQUEST_PATH, encoding="utf-8") as request_file:
         request = json.load(request_file)
     os.remove(REQUEST_PATH)
     return request
 
 
-def _execute_source(source: str | bytes, file_name: str) -> BaseException | None:
+def _compile_module(source: str | bytes, file_name: str) -> CodeType:
+    return compile(source, file_name, "exec")
+
+
+def execute_source(
+    source: str | bytes,
+    file_name: str,
+    compile_source: Callable[[str | bytes, str], CodeType] = _compile_module,
+) -> BaseException | None:
     """Returns the uncaught exception, unless it is a successful `SystemExit`."""
     if isinstance(source, str):
         linecache.cache[file_name] = (len(source), None, source.splitlines(True), file_name)
     # Freed on return, which leaves enough memory to report a MemoryError.
     memory_reserve = bytearray(MEMORY_RESERVE_BYTES)
     try:
-        exec(compile(source, file_name, "exec"), MAIN_NAMESPACE)
+        exec(compile_source(source, file_name), MAIN_NAMESPACE)
     except SystemExit as error:
         return None if error.code is None or error.code == 0 else error
     except BaseException as error:

@@ -1,5 +1,6 @@
 """Identifies the program's frames and the variables that are shown for them."""
 
+import linecache
 import os
 import sys
 from collections.abc import Mapping
@@ -9,14 +10,17 @@ from types import CodeType, FrameType, ModuleType
 from typing import Any
 
 PROGRAM_FILE_NAME = "main.py"
+# A shell entry's file name continues with its index.
+ENTRY_FILE_PREFIX = "<python-input-"
 WORKING_DIRECTORY = os.getcwd()
 MAIN_NAMESPACE = vars(sys.modules["__main__"])
+PROGRAM_FILE_PREFIXES = (f"{WORKING_DIRECTORY}/", ENTRY_FILE_PREFIX)
 MAX_SOURCE_BYTES = 200_000
 
 
 def get_program_path(file_name: str) -> str | None:
     """Returns the relative path of one of the program's files, and None for any other."""
-    if file_name == PROGRAM_FILE_NAME or file_name.startswith(f"{WORKING_DIRECTORY}/"):
+    if file_name == PROGRAM_FILE_NAME or file_name.startswith(PROGRAM_FILE_PREFIXES):
         return file_name.removeprefix(f"{WORKING_DIRECTORY}/")
     return None
 
@@ -33,6 +37,8 @@ def is_program_code(code: CodeType) -> bool:
 
 def describe_module(path: str) -> dict[str, object]:
     """Returns a `SourceModule` (types/python.ts). A file that was deleted has an empty source."""
+    if path.startswith(ENTRY_FILE_PREFIX):
+        return {"path": path, "source": "".join(linecache.getlines(path))}
     source = b""
     with suppress(OSError), FileIO(f"{WORKING_DIRECTORY}/{path}") as source_file:
         source = source_file.read(MAX_SOURCE_BYTES)

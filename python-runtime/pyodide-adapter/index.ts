@@ -23,8 +23,12 @@ export interface InterpreterOptions {
 }
 
 export interface Interpreter {
-  /** Restores the state that followed `bootCommand` and directs system calls to `hooks`. */
+  /** Restores the snapshot and directs system calls to `hooks`. */
   reset(hooks: SystemHooks): void;
+  /** Makes the present state the snapshot. No Python frame may be on the stack. */
+  saveSnapshot(): void;
+  /** Makes the state that followed `bootCommand` the snapshot again. */
+  discardSnapshot(): void;
   /** Runs Python source in `__main__`. After an abort it runs on top of the abandoned frames. */
   execute(command: string): void;
   /** Shuts Python down as at process exit: `atexit` handlers, finalizers and file buffers. */
@@ -87,12 +91,20 @@ export async function bootInterpreter(options: InterpreterOptions): Promise<Inte
   module.HEAPU8[module._Py_EMSCRIPTEN_SIGNAL_HANDLING] = 1;
   enforceFileQuota(module);
   limitDeallocationDepth(module);
-  const restoreSnapshot = captureSnapshot(module);
+  const stdlibNode = module.FS.lookupPath(STDLIB_PATH).node;
+  const restoreBootSnapshot = captureSnapshot(module, stdlibNode);
+  let restoreSnapshot = restoreBootSnapshot;
 
   return {
     reset(hooks) {
       Object.assign(state, createProcessState(hooks));
       restoreSnapshot();
+    },
+    saveSnapshot() {
+      restoreSnapshot = captureSnapshot(module, stdlibNode);
+    },
+    discardSnapshot() {
+      restoreSnapshot = restoreBootSnapshot;
     },
     execute,
     finalize: () => module._Py_FinalizeEx(),

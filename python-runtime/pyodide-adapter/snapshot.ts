@@ -1,4 +1,4 @@
-import type { EmscriptenModule, FileSystem } from 'pyodide/pyodide.asm.mjs';
+import type { EmscriptenModule, FileNode, FileSystem } from 'pyodide/pyodide.asm.mjs';
 
 import { getChildren, listNodes } from './file-tree';
 
@@ -21,19 +21,33 @@ function captureProperties(target: object): Restore {
   return () => Object.assign(target, properties);
 }
 
-function captureFileSystem(fileSystem: FileSystem): Restore {
-  const nodes = listNodes(fileSystem.root).map(({ node }) => node);
+/** A write can change a file's array in place. */
+function captureContent({ contents }: FileNode): Restore[] {
+  if (!ArrayBuffer.isView(contents)) return [];
+  const bytes = contents.slice();
+  return [() => contents.set(bytes)];
+}
+
+function captureFileSystem(fileSystem: FileSystem, readOnlyNode: FileNode): Restore {
+  // A temporary file is open without being in the tree.
+  const openStreams = fileSystem.streams.filter((stream) => stream !== null);
+  const nodes = [
+    ...new Set([...listNodes(fileSystem.root), ...openStreams].map(({ node }) => node)),
+  ];
   const directories = nodes
     .filter(getChildren)
     .map((node) => ({ node, children: { ...getChildren(node) } }));
   const streams = fileSystem.streams.slice();
   const nameTable = fileSystem.nameTable.slice();
   const { nextInode, currentPath } = fileSystem;
-  const streamObjects = streams.flatMap((stream) => (stream ? [stream, stream.shared] : []));
-  const propertyRestorers = [...nodes, ...streamObjects].map(captureProperties);
+  const streamObjects = openStreams.flatMap((stream) => [stream, stream.shared]);
+  const restorers = [
+    ...[...nodes, ...streamObjects].map(captureProperties),
+    ...nodes.filter((node) => node !== readOnlyNode).flatMap(captureContent),
+  ];
 
   return () => {
-    for (const restoreProperties of propertyRestorers) restoreProperties();
+    for (const restore of restorers) restore();
     for (const { node, children } of directories) node.contents = { ...children };
     fileSystem.streams = streams.slice();
     fileSystem.nameTable = nameTable.slice();
@@ -43,9 +57,9 @@ function captureFileSystem(fileSystem: FileSystem): Restore {
 }
 
 /** Returns a function that restores the memory and the file system to their present state. */
-export function captureSnapshot(module: EmscriptenModule): Restore {
+export function captureSnapshot(module: EmscriptenModule, readOnlyNode: FileNode): Restore {
   const restoreMemory = captureMemory(module);
-  const restoreFileSystem = captureFileSystem(module.FS);
+  const restoreFileSystem = captureFileSystem(module.FS, readOnlyNode);
   return () => {
     restoreMemory();
     restoreFileSystem();

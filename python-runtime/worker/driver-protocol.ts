@@ -16,6 +16,7 @@ export const REQUEST_PATH = '/tmp/request.json';
 // These are expressions, so that they bind no name in the program's namespace.
 export const BOOT_COMMAND = '__import__("_snakelet").prepare_interpreter()';
 export const RUN_COMMAND = '__import__("_snakelet").run_program()';
+export const RUN_SHELL_ENTRY_COMMAND = '__import__("_snakelet").run_shell_entry()';
 export const FLUSH_FILES_COMMAND = '__import__("_snakelet").flush_open_files()';
 export const REPORT_INTERRUPTION_COMMAND = '__import__("_snakelet").report_interruption()';
 export const REPORT_STACK_OVERFLOW_COMMAND = '__import__("_snakelet").report_stack_overflow()';
@@ -39,6 +40,8 @@ const driverMessageSchema = z.discriminatedUnion('type', [
     newModules: z.array(sourceModuleSchema),
   }),
   z.object({ type: z.literal('traceFailed') }),
+  /** A shell entry ended without an abort. */
+  z.object({ type: z.literal('entryFinished'), namespaceOutline: z.string() }),
 ]);
 
 export type DriverMessage = z.infer<typeof driverMessageSchema>;

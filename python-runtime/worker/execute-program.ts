@@ -10,6 +10,7 @@ import {
   REPORT_INTERRUPTION_COMMAND,
   REQUEST_PATH,
   RUN_COMMAND,
+  RUN_SHELL_ENTRY_COMMAND,
   WORKING_DIRECTORY,
   parseDriverMessage,
   type DriverMessage,
@@ -57,8 +58,8 @@ class Execution implements SystemHooks {
     installGlobalSources(this.options.sources);
     try {
       this.writeRequestFiles(request);
-      this.interpreter.execute(RUN_COMMAND);
-      this.interpreter.finalize();
+      this.interpreter.execute(request.shell ? RUN_SHELL_ENTRY_COMMAND : RUN_COMMAND);
+      if (!request.shell) this.interpreter.finalize();
       // The report is missing only if the program broke the driver, whose error is then on stderr.
       return this.createResult(this.report?.error === null ? 'completed' : 'error');
     } catch (error) {
@@ -106,13 +107,15 @@ class Execution implements SystemHooks {
 
   /** Learner text reaches Python only as file content, never as part of a command. */
   private writeRequestFiles(request: ResolvedRequest): void {
-    const { code, inputFiles, commandLineArguments, setupCode, testCode } = request;
+    const { code, inputFiles, commandLineArguments, setupCode, testCode, shell } = request;
     const { shouldTrace } = this.options;
     for (const [path, bytes] of inputFiles) {
       this.interpreter.writeFile(`${WORKING_DIRECTORY}/${path}`, bytes);
     }
-    this.interpreter.writeFile(`${WORKING_DIRECTORY}/${PROGRAM_FILE_NAME}`, code);
-    const driverRequest = { commandLineArguments, setupCode, testCode, shouldTrace };
+    if (!shell || shell.isProgram) {
+      this.interpreter.writeFile(`${WORKING_DIRECTORY}/${PROGRAM_FILE_NAME}`, code);
+    }
+    const driverRequest = { code, shell, commandLineArguments, setupCode, testCode, shouldTrace };
     this.interpreter.writeFile(REQUEST_PATH, JSON.stringify(driverRequest));
   }
 

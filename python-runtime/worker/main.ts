@@ -15,6 +15,7 @@ const assetResolvers = new Map<AssetName, (bytes: Uint8Array<ArrayBuffer>) => vo
 const inputFiles = new Map<string, Uint8Array>();
 let interpreter: Interpreter | undefined;
 let currentRun: ProgramRun | undefined;
+let shellSessionId: number | undefined;
 
 function sendMessage(message: RuntimeMessage): void {
   self.postMessage(message);
@@ -64,6 +65,8 @@ async function executeCommand(command: WorkerCommand): Promise<void> {
       return;
     case 'run':
       if (!interpreter) throw new Error('Command "run" preceded "boot"');
+      if (command.request.shell?.sessionId !== shellSessionId) interpreter.discardSnapshot();
+      shellSessionId = command.request.shell?.sessionId;
       currentRun = new ProgramRun(interpreter, resolveInputFiles(command.request), sendMessage);
       return currentRun.execute();
     case 'input':

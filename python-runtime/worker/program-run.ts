@@ -32,6 +32,7 @@ export class ProgramRun {
   /** The index of the read at which the current replay ends; null outside a replay. */
   private resumeStdinIndex: number | null = null;
   private inputMask: string | null = null;
+  private namespaceOutline: string | undefined;
 
   constructor(
     private readonly interpreter: Interpreter,
@@ -101,6 +102,8 @@ export class ProgramRun {
   private receiveDriverMessage(message: DriverMessage): void {
     if (message.type === 'inputMask') {
       this.inputMask = message.mask;
+    } else if (message.type === 'entryFinished') {
+      this.namespaceOutline = message.namespaceOutline;
     } else if (message.type === 'testStarted' && !this.isReplaying) {
       this.transcript.flush();
       this.sendMessage(message);
@@ -141,7 +144,15 @@ export class ProgramRun {
   }
 
   private sendOutputFiles(): OutputFileSummary[] {
-    return this.fileSender.sendChangedFiles(this.interpreter.listFiles());
+    return this.request.shell ? [] : this.fileSender.sendChangedFiles(this.interpreter.listFiles());
+  }
+
+  /** Keeps a shell entry's effects if it ran to its end. The next reset undoes any other entry. */
+  private commitEntry(status: RunOutcome['status']): Pick<RunOutcome, 'namespaceOutline'> {
+    const { namespaceOutline } = this;
+    if (namespaceOutline === undefined || (status !== 'completed' && status !== 'error')) return {};
+    this.interpreter.saveSnapshot();
+    return { namespaceOutline };
   }
 
   private finish(result: Pick<RunOutcome, 'status' | 'traceback' | 'error'>): void {
@@ -151,7 +162,7 @@ export class ProgramRun {
     const trace = this.request.shouldTrace ? this.createTrace(outcome) : null;
     this.sendMessage({
       type: 'finished',
-      outcome: { ...outcome, trace },
+      outcome: { ...outcome, ...this.commitEntry(result.status), trace },
       heapByteCount: this.interpreter.getHeapByteCount(),
     });
   }

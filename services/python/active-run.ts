@@ -52,6 +52,7 @@ export class ActiveRun {
       testCode: options.testCode ?? null,
       isInteractive: options.isInteractive ?? false,
       shouldTrace: options.shouldTrace ?? false,
+      shell: options.shell ?? null,
       timeoutMs: timeouts.runTimeoutMs,
     };
     this.isStdoutGraded = this.request.testCode === null;

@@ -16,7 +16,8 @@ import { RuntimeWebView } from './runtime-web-view';
 
 export interface PythonService {
   pythonRunner: PythonRunner;
-  /** Mount once at the root; the runner cannot start without it. */
+  shellRunner: PythonRunner;
+  /** Mount once at the root; the runners cannot start without it. */
   PythonHost: ComponentType;
 }
 
@@ -62,10 +63,21 @@ function CurrentPage({ store }: { store: PageStore }): ReactElement | null {
   );
 }
 
+function createRunner({ openPage }: PageStore): PythonRunner {
+  return new HostedPythonRunner({ openPage, readAsset: readDeviceAsset });
+}
+
 export function createDevicePython(): PythonService {
-  const store = new PageStore();
+  const programStore = new PageStore();
+  const shellStore = new PageStore();
   return {
-    pythonRunner: new HostedPythonRunner({ openPage: store.openPage, readAsset: readDeviceAsset }),
-    PythonHost: () => <CurrentPage store={store} />,
+    pythonRunner: createRunner(programStore),
+    shellRunner: createRunner(shellStore),
+    PythonHost: () => (
+      <>
+        <CurrentPage store={programStore} />
+        <CurrentPage store={shellStore} />
+      </>
+    ),
   };
 }

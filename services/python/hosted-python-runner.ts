@@ -168,7 +168,9 @@ export class HostedPythonRunner implements PythonRunner {
       case 'finished': {
         const { outcome, heapByteCount } = message;
         this.takeActiveRun()?.complete(outcome);
-        const isPageUnusable = outcome.status === 'timeout' || outcome.status === 'crashed';
+        // The worker undoes a shell entry that timed out, and a new page would lose its variables.
+        const isPageUnusable =
+          outcome.status === 'crashed' || (outcome.status === 'timeout' && !run.request.shell);
         if (isPageUnusable || heapByteCount > MAX_RETAINED_HEAP_BYTES) this.openConnection();
       }
     }

@@ -12,6 +12,7 @@ import { PLAYGROUND_STATES } from './playground-states';
 import { PRACTICE_STATES } from './practice-states';
 import { REWARD_STATES } from './reward-states';
 import { navigateFromTab, type ScreenState } from './screen-state';
+import { SHELL_STATES } from './shell-states';
 
 async function reviewAllCards(app) {
   await app.openTab('Review');
@@ -86,6 +87,7 @@ export const SCREEN_STATES = {
   ...PLAYGROUND_STATES,
   ...FILE_STATES,
   ...CONSOLE_STATES,
+  ...SHELL_STATES,
   ...PRACTICE_STATES,
   ...REVIEW_STATES,
   ...REWARD_STATES,

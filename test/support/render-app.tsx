@@ -62,6 +62,7 @@ export async function createLearnerStorage(completedLessonCount = 0) {
 export async function renderApp({ completedLessonCount = 0, ...serviceOverrides } = {}) {
   const services = {
     pythonRunner: new FakePythonRunner(),
+    shellRunner: new FakePythonRunner(),
     reminders: createFakeReminders(),
     storage: await createLearnerStorage(completedLessonCount),
     filePicker: { pickFile: jest.fn(async () => null), removeCopies: jest.fn() },

@@ -77,6 +77,10 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: /^(Code editor|Your code)$/ });
   }
 
+  getShellEntry() {
+    return this.page.getByRole('textbox', { name: 'Shell entry' });
+  }
+
   getOutput() {
     return this.page.getByRole('region', { name: 'Output', exact: true });
   }

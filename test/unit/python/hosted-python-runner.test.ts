@@ -22,7 +22,7 @@ function openPage(listener) {
     terminate: listener.onTerminated,
     postMessage(text) {
       page.messages.push(JSON.parse(text));
-      if (page.messages.at(-1).type === 'assetChunk') page.emit({ type: 'chunkReceived' });
+      if (page.messages.at(-1).type.endsWith('Chunk')) page.emit({ type: 'chunkReceived' });
     },
     close: () => (page.isClosed = true),
   };
@@ -264,5 +264,34 @@ describe('pages', () => {
     runner.submitInput('a');
     runner.submitInput('b');
     expect(pages[0].messages.slice(1)).toEqual([{ type: 'input', line: 'a' }]);
+  });
+});
+
+describe('input files', () => {
+  async function runWithFiles(inputFiles) {
+    runner.run('pass', [], { inputFiles });
+    emit({ type: 'ready' });
+    await jest.advanceTimersByTimeAsync(0);
+    emitFinished();
+    return pages
+      .at(-1)
+      .messages.splice(0)
+      .filter(({ type }) => type === 'inputFileChunk');
+  }
+
+  it('are sent in chunks of 768 KB', async () => {
+    const chunks = await runWithFiles({ a: { base64: 'A'.repeat(1_000_000) } });
+    expect(chunks.map(({ text }) => text.length)).toEqual([786_432, 213_568]);
+  });
+
+  it('are sent again only when they have changed', async () => {
+    await runWithFiles({ a: { base64: 'AAAA' }, b: 'old' });
+    expect(await runWithFiles({ a: { base64: 'AAAA' }, b: 'new' })).toMatchObject([{ path: 'b' }]);
+  });
+
+  it('are sent again to a new page', async () => {
+    await runWithFiles({ a: 'text' });
+    pages.at(-1).terminate();
+    expect(await runWithFiles({ a: 'text' })).toMatchObject([{ path: 'a' }]);
   });
 });
