@@ -13,6 +13,6 @@ example:
     print(" > ".join(stops))
   expectedOutput: Leeds > York > Hull
 mistake: 'The glue comes first: `", ".join(names)`, not `names.join(", ")`.'
-relatedIds: [str-split]
+relatedIds: [str-split, addition]
 stepId: split-and-join/join-items
-aliases: [implode, list to string, combine strings]
+aliases: [implode, list to string, combine strings, TEXTJOIN, comma separated, print a list without brackets]

@@ -17,6 +17,6 @@ example:
     ['tea', 'jam', 'rice']
     ['tea', 'jam,rice']
 mistake: The pieces are text, even when they look like numbers.
-relatedIds: [str-join]
+relatedIds: [str-join, str-splitlines, str-partition, str-strip]
 stepId: split-and-join/split-text
-aliases: [explode, separate, cut text, string to list, break into words]
+aliases: [explode, separate, cut text, string to list, break into words, tokenise, strtok, TEXTSPLIT, text to columns, delimiter]

@@ -1,0 +1,22 @@
+id: open
+kind: builtin
+topic: Files
+name: open
+signature: open(file, mode="r", encoding=None, newline=None)
+summary: Opens a file for reading or writing.
+parameters:
+  file: The file's name or path.
+  mode="r": '`"r"` reads, `"w"` writes from scratch and `"a"` adds to the end.'
+  encoding=None: How the text is stored. `"utf-8"` is the usual choice.
+  newline=None: Give `""` for a CSV file.
+example:
+  code: |
+    with open("note.txt", "w") as file:
+        file.write("Feed the cat")
+    with open("note.txt") as file:
+        print(file.read())
+  expectedOutput: Feed the cat
+mistake: Mode `"w"` empties an existing file as soon as it opens.
+relatedIds: [with]
+stepId: reading-a-file/open-and-read
+aliases: [open a file, read a file, write to a file, append to a file, create a file, fopen, file mode, FileReader]

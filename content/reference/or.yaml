@@ -1,0 +1,15 @@
+id: or
+kind: keyword
+topic: Conditions
+name: or
+signature: a or b
+summary: True when at least one side is true.
+example:
+  code: |
+    day = "Sun"
+    print(day == "Sat" or day == "Sun")
+  expectedOutput: 'True'
+mistake: 'Each side needs a whole comparison: `day == "Sat" or "Sun"` always counts as true.'
+relatedIds: [and, not, any]
+stepId: and-or-not/either-and-opposite
+aliases: ['||', either, logical or, one or the other, at least one condition]
