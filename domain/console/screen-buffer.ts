@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
 
 import {
+  appendText,
   BLANK_CELL,
-  isSingleWidthText,
+  countCells,
   joinCells,
   setCell,
   splitCells,
@@ -21,19 +22,22 @@ export const TAB_COLUMN_COUNT = 8;
 
 export interface ConsoleRow {
   segments: Segment[];
+  columnCount: number;
   /** True when the line continues on the next row. */
   isWrapped: boolean;
 }
 
-const EMPTY_ROW: ConsoleRow = { segments: [], isWrapped: false };
+const EMPTY_ROW: ConsoleRow = { segments: [], columnCount: 0, isWrapped: false };
 
 /** A terminal's rows and its zero-based cursor. */
 export class ScreenBuffer {
   rowIndex = 0;
   column = 0;
   private readonly rows = [EMPTY_ROW];
-  /** The rows that changed since the last `getRows`, as cells that take constant time to replace. */
+  /** The rows overwritten since the last `getRows`, as cells that take constant time to replace. */
   private readonly editedRows = new Map<number, Cell[]>();
+  /** A row that `getRows` has not returned yet, so that it may be extended without a copy. */
+  private mutableRow: ConsoleRow | null = null;
 
   /** The index of the screen's top row. */
   get homeRowIndex(): number {
@@ -44,9 +48,10 @@ export class ScreenBuffer {
   getRows(): ConsoleRow[] {
     this.editedRows.forEach((cells, index) => {
       const isWrapped = this.rows[index]?.isWrapped ?? false;
-      this.rows[index] = { segments: joinCells(cells), isWrapped };
+      this.rows[index] = { segments: joinCells(cells), columnCount: cells.length, isWrapped };
     });
     this.editedRows.clear();
+    this.mutableRow = null;
     let rowCount = this.rows.length;
     while (rowCount > this.rowIndex && this.rows[rowCount - 1]?.segments.length === 0) rowCount--;
     return this.rows.slice(0, rowCount);
@@ -54,10 +59,15 @@ export class ScreenBuffer {
 
   /** `text` must hold no control character. */
   writeText(text: string, style: CharacterStyle): void {
-    // Most rows are written whole and once, so they are never split into cells.
-    if (this.isAtUnusedRow() && text.length <= MAX_ROW_COLUMN_COUNT && isSingleWidthText(text)) {
-      this.rows[this.rowIndex] = { segments: [{ text, style }], isWrapped: false };
-      this.column = text.length;
+    const endColumn = this.column + countCells(text);
+    // Most rows are written from left to right, so they are never split into cells.
+    if (this.isPastRowEnd() && endColumn <= MAX_ROW_COLUMN_COUNT) {
+      const row = this.getMutableRow();
+      if (this.column > row.columnCount) {
+        appendText(row.segments, ' '.repeat(this.column - row.columnCount), BLANK_CELL.style);
+      }
+      appendText(row.segments, text, style);
+      row.columnCount = this.column = endColumn;
       return;
     }
     let cells = this.editCursorRow();
@@ -85,6 +95,7 @@ export class ScreenBuffer {
   }
 
   eraseRowEnd(): void {
+    if (this.isPastRowEnd()) return;
     const cells = this.editCursorRow();
     if (cells.length <= this.column) return;
     setCell(cells, this.column, BLANK_CELL);
@@ -110,16 +121,27 @@ export class ScreenBuffer {
     this.moveCursor(0, 0);
   }
 
-  private isAtUnusedRow(): boolean {
-    return this.column === 0 && this.rows[this.rowIndex] === EMPTY_ROW;
+  private getCursorRow(): ConsoleRow {
+    return this.rows[this.rowIndex] ?? EMPTY_ROW;
+  }
+
+  private isPastRowEnd(): boolean {
+    return !this.editedRows.has(this.rowIndex) && this.column >= this.getCursorRow().columnCount;
+  }
+
+  private getMutableRow(): ConsoleRow {
+    const row = this.getCursorRow();
+    if (row === this.mutableRow) return row;
+    const { segments, columnCount, isWrapped } = row;
+    this.mutableRow = { segments: segments.slice(), columnCount, isWrapped };
+    this.rows[this.rowIndex] = this.mutableRow;
+    return this.mutableRow;
   }
 
   private editCursorRow(): Cell[] {
     let cells = this.editedRows.get(this.rowIndex);
     if (!cells) {
-      const row = this.rows[this.rowIndex] ?? EMPTY_ROW;
-      cells = splitCells(row.segments);
-      this.rows[this.rowIndex] = { segments: [], isWrapped: row.isWrapped };
+      cells = splitCells(this.getCursorRow().segments);
       this.editedRows.set(this.rowIndex, cells);
     }
     return cells;
@@ -127,7 +149,7 @@ export class ScreenBuffer {
 
   /** Returns the cells of the next row. */
   private wrapRow(): Cell[] {
-    this.rows[this.rowIndex] = { segments: [], isWrapped: true };
+    this.rows[this.rowIndex] = { ...EMPTY_ROW, isWrapped: true };
     this.moveToNextLine();
     return this.editCursorRow();
   }

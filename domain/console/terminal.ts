@@ -131,10 +131,11 @@ export class Terminal {
 
   private eraseInDisplay(mode: number): void {
     const { screen } = this;
+    const isCursorAtHome = screen.rowIndex === screen.homeRowIndex && screen.column === 0;
+    if (mode === 2 || (mode === 0 && isCursorAtHome)) return screen.clear();
     this.eraseInLine(mode);
     if (mode === 0) screen.eraseRows(screen.rowIndex + 1);
     else if (mode === 1) screen.eraseRows(screen.homeRowIndex, screen.rowIndex);
-    else if (mode === 2) screen.clear();
   }
 
   private saveCursor(): void {

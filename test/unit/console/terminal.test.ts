@@ -65,6 +65,8 @@ it.each([
   ['a tab after double-width text', '日本\tx', '日本    x'],
   ['a tab after a combining accent', 'e\u0301\tx', 'e\u0301       x'],
   ['a tab after a narrow symbol', '✓\tx', '✓       x'],
+  ['a tab after separate emoji', '🐍a👍🏽b\tx', '🐍a👍🏽b  x'],
+  ['a letter over the gap of a tab', 'a\tb\rxy', 'xy      b'],
   ['an emoji over two letters', 'abc\r🐍', '🐍c'],
   ['a letter over the left half of an emoji', '🐍c\ra', 'a c'],
   ['a letter over the right half of an emoji', '👍🏽\ba', ' a'],
@@ -86,6 +88,7 @@ it.each([
   ['clear, then home', 'old\n\x1b[2J\x1b[Hnew', 'new'],
   ['the clear command', 'old\n\x1b[H\x1b[2J\x1b[3Jnew', 'new'],
   ['home, then erase below', 'old\nold\n\x1b[H\x1b[Jnew', 'new'],
+  ['home, then erase below, after 150 lines', `${'old\n'.repeat(150)}\x1b[H\x1b[Jnew`, 'new'],
   ['a full reset', 'old\n\x1bcnew', 'new'],
 ])('interprets %s', (_name, output, expectedText) => {
   expect(getText(output)).toBe(expectedText);
