@@ -34,6 +34,9 @@ function getStatusAppearance({ phase, result }: PythonRun): StatusAppearance | n
     case 'output_limit':
       return { text: 'Output limit', icon: 'stop-circle', color: 'consoleError' };
     case 'error':
+      if (result.error?.typeName === 'SystemExit') {
+        return { text: 'Exited', icon: 'stop-circle', color: 'consoleSecondary' };
+      }
       return { text: describeError(result.error), icon: 'alert-circle', color: 'consoleError' };
     default:
       return null;

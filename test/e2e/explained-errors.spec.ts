@@ -31,6 +31,12 @@ test.describe('in the Playground', () => {
     await expect(app.getOutput()).toContainText('Error on line 1');
   });
 
+  test('exit(input()) is not reported as an error', async ({ app }) => {
+    await app.runCode('exit(input("Press Enter"))');
+    await app.submitInput('');
+    await expect(app.getOutput()).toContainText('Exited');
+  });
+
   test('editing the code removes the line mark', async ({ app, page }) => {
     await app.runCode('print(1 / 0)');
     await expect(page.getByTestId('error-line-band')).toBeVisible();
