@@ -8,6 +8,8 @@ const MAX_HEAP_BYTES = 256 * 1024 * 1024;
 const POLLS_PER_DEADLINE_CHECK = 64;
 /** How far the sleep clock advances at each reading while sleeps are skipped. */
 const SKIPPED_SLEEP_STEP_MS = 5_000;
+/** Adds 2 ms to each second of sleep, so that the rounded clocks never measure less than 1 s. */
+const SLEEP_CLOCK_RATE = 0.998;
 /** The WASI error number, which Emscripten's libc uses. */
 const ENETUNREACH = 40;
 
@@ -32,7 +34,7 @@ export function replaceWasmImports(imports: WasmImports, state: ProcessState): v
     emscripten_get_now(): number {
       state.hooks.checkDeadline();
       if (state.hooks.shouldSkipSleep()) state.skippedSleepMs += SKIPPED_SLEEP_STEP_MS;
-      return getRealTimeMs() + state.skippedSleepMs;
+      return getRealTimeMs() * SLEEP_CLOCK_RATE + state.skippedSleepMs;
     },
     // byteCount is unsigned in C and arrives as a signed 32-bit integer.
     emscripten_resize_heap: (byteCount: number): boolean =>

@@ -66,3 +66,8 @@ it('stops a C call that never polls, and recovers', async () => {
   setTimeouts(LONG_TIMEOUTS);
   expect((await runCode('print(1)')).stdout).toBe('1\n');
 });
+
+it('measures more than 1 second across sleep(1)', async () => {
+  const code = 'import time\nstart = time.time()\ntime.sleep(1)\nprint(time.time() - start > 1)';
+  expect((await runCode(code)).stdout).toBe('True\n');
+});
