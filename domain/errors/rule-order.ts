@@ -43,6 +43,7 @@ import { OPERATOR_RULES } from './runtime-rules/operator-rules';
 import { FAILURE_EXIT_RULES, RAISED_RULES } from './runtime-rules/raised-rules';
 import { RECURSION_RULES } from './runtime-rules/recursion-rules';
 import { SCOPE_RULES } from './runtime-rules/scope-rules';
+import { SHADOWED_MODULE_RULES } from './runtime-rules/shadowed-module-rules';
 import { SUPER_RULES } from './runtime-rules/super-rules';
 import { TEST_CODE_RULES } from './runtime-rules/test-code-rules';
 import { TEXT_OPERAND_RULES } from './runtime-rules/text-operand-rules';
@@ -108,6 +109,7 @@ export const SYNTAX_RULES: ErrorRule[] = [
 export const EXCEPTION_RULES: ErrorRule[] = [
   ...RAISED_RULES,
   ...INTEGER_WIDTH_RULES,
+  ...SHADOWED_MODULE_RULES,
   ...DECORATOR_RULES,
   ...TEST_CODE_RULES,
   ...LINE_FORM_RULES,

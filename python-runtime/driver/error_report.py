@@ -19,6 +19,7 @@ from .scope import (
     is_program_code,
     list_variables,
 )
+from .shadowed_modules import add_shadowing_hint
 from .traceback_text import format_traceback, summarize_exception
 from .value_text import format_value, shorten_text
 
@@ -46,6 +47,7 @@ def report_error(error: BaseException) -> None:
     # The program may have lowered the limit, or left frames that come close to it.
     sys.setrecursionlimit(min(sys.getrecursionlimit() + REPORT_STACK_DEPTH, sys.maxsize))
     restore_preloaded_modules()
+    add_shadowing_hint(error)
     if note := explain_absent_feature(error):
         error.add_note(note)
     summary = summarize_exception(error)
