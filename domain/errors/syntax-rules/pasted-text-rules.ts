@@ -5,23 +5,10 @@ import type { ErrorRule } from '@/domain/errors/rule';
 export const PASTED_TEXT_RULES: ErrorRule[] = [
   {
     title: 'Mistake in other code',
-    lessonId: 'own-module',
-    explain: ({ marked, line, error }) => {
-      if (/^(?:eval|exec)\(_*\)$/.test(maskBrackets(marked)))
-        return {
-          message: `The text given to \`${splitTrailer(marked)[0]}()\` is not valid Python. To read a number, use \`int()\` or \`float()\` instead.`,
-          lessonId: 'converting-types',
-        };
-      const [moduleName] = captureGroups(
-        marked,
-        /^(?:import|from) (?!__future__)([\w.]+)(?: import .+| as \w+)?$/,
-      );
-      return (
-        moduleName &&
-        marked === line &&
-        `The mistake is in \`${moduleName}.py\`, which this line imports. Python reports \`${error.message}\` there.`
-      );
-    },
+    lessonId: 'converting-types',
+    explain: ({ marked }) =>
+      /^(?:eval|exec)\(_*\)$/.test(maskBrackets(marked)) &&
+      `The text given to \`${splitTrailer(marked)[0]}()\` is not valid Python. To read a number, use \`int()\` or \`float()\` instead.`,
   },
   {
     title: 'Copied prompt marks',
