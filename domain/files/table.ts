@@ -68,7 +68,7 @@ export function* readRowPages(content: FileContent): Generator<Page<TableRow[]>>
       },
     });
     // The next page may continue the last row, unless an unclosed quote has made it a page long.
-    const lastRowOffset = rowEndOffsets.at(-2);
+    const lastRowOffset = rowEndOffsets[rows.length - 2];
     const isLastRowDeferred = !isLast && lastRowOffset !== undefined;
     unfinishedText = isLastRowDeferred ? text.slice(lastRowOffset) : '';
     if (isLastRowDeferred) rows.pop();
