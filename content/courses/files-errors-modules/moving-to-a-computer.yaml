@@ -47,12 +47,12 @@ steps:
       ```
 
       Python puts them in a list of strings, `sys.argv`, with the script's own name
-      first. There's no terminal here, so this example fills in the list just as that
-      command would.
+      first. This example fills in the list just as that command would. In the Playground,
+      tap **+**, then **Arguments**, to give real ones.
     code: |
       import sys
 
-      # On a computer, leave this line out
+      # With real arguments, leave this line out
       sys.argv = ["invite.py", "Noor", "Felix"]
 
       print("Running", sys.argv[0])

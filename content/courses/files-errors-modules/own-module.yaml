@@ -11,8 +11,8 @@ steps:
       Any program in the same directory can import it. That's how big programs are
       organised: several small files, each with one subject.
 
-      In this app your code is always `main.py`, so we've supplied the second file.
-      Have a look inside it, and you'll find nothing but ordinary Python.
+      In a lesson your code is `main.py`, so we've supplied the second file. Look
+      inside: it's ordinary Python. In the Playground, tap **+** to add your own.
     inputFiles:
       kitchen.py: |
         CUP_ML = 240

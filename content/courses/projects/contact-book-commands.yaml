@@ -209,7 +209,7 @@ steps:
 
       One `try` here serves every command, even those that you add later.
 
-      > In this app, each run starts from the sample file again. On a computer, your contacts would still be there tomorrow.
+      > Here, each run starts from the sample file. Run your snippet in the Playground and tap **Keep** on `book.json`, and your contacts will still be there tomorrow.
     inputFiles: *book
     starterCode: |
       HANDLERS = {

@@ -190,7 +190,7 @@ steps:
       Check line 5
       ```
 
-      > Here, saved files last only until the run ends. On a computer, `report.txt` would be ready to send.
+      > Here, each run starts afresh. In the Playground, tap **+** to import your own expenses, and **Keep** to hold on to `report.txt`.
     inputFiles:
       expenses.csv: |
         date,category,amount

@@ -210,7 +210,7 @@ steps:
       Reorder ink
       ```
 
-      > Here, `shop.db` starts afresh with every run. On a computer, it would keep your stock for years.
+      > Here, `shop.db` starts afresh with every run. Run your snippet in the Playground and tap **Keep** on it, and the shop will remember its stock.
     starterCode: |
       def print_report(db):
           sql = """SELECT name, stock
