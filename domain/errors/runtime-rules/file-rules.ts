@@ -53,7 +53,7 @@ export const FILE_RULES: ErrorRule[] = [
       const directoryAdvice = path.includes('/')
         ? ''
         : ` If it is inside a folder, name that too, as in \`"folder/${path.slice(1, -1)}"\`.`;
-      return `There is no file called \`${formatValue(path)}\` here, so check its spelling and its ending.${directoryAdvice}`;
+      return `There is no file called \`${formatValue(path)}\` here, so check its spelling and its ending.${directoryAdvice} If an earlier run wrote it, it was not kept; the Playground has Keep for that.`;
     },
   },
   {

@@ -4,7 +4,8 @@
     title: File not found
     message:
       There is no file called `"notes.txt"` here, so check its spelling and its ending. If it is
-      inside a folder, name that too, as in `"folder/notes.txt"`.
+      inside a folder, name that too, as in `"folder/notes.txt"`. If an earlier run wrote it, it was
+      not kept; the Playground has Keep for that.
     line: 1
     lessonId: missing-files-and-encodings
 
