@@ -83,7 +83,7 @@ export function AddFileMenu({
         <ListGroup>
           <MenuRow
             title="Import a file"
-            subtitle={`A table, text or picture, up to ${formatByteCount(MAX_FILE_BYTES)}`}
+            subtitle={`Any kind, up to ${formatByteCount(MAX_FILE_BYTES)}`}
             icon="download"
             accent="orange"
             trailing={isImporting && <ActivityIndicator aria-label="Importing" />}

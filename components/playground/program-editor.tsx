@@ -50,7 +50,7 @@ export function ProgramEditor({
   const { bottom } = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
   const filesController = useProgramFiles(program.files, onEdit);
-  const { files, selectedFile, selectPath, changeText } = filesController;
+  const { files, selectedFile, selectPath, isTyping, setIsTyping, changeText } = filesController;
   const programRun = useProgramRun(program, filesController);
   const { run, keptFiles, errorPath, getErrorLine, loadRunOptions } = programRun;
   const shellTab = useShellTab({
@@ -59,7 +59,6 @@ export function ProgramEditor({
     onChangeFocus: onChangeShellFocus,
   });
   const runnerState = useRunnerState();
-  const [isTyping, setIsTyping] = useState(false);
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
   const isEditorHidden = !isTyping && (isOutputExpanded || isPromptExpanded || isShellFocused);

@@ -27,6 +27,11 @@ interface SnippetListProps {
   onSelect: (snippet: Snippet) => void;
 }
 
+function describeDeletion({ title, files = [] }: Snippet): string {
+  const filesText = files.length > 0 ? ` and its ${formatCount(files.length, 'file')}` : '';
+  return `“${title}”${filesText} will be gone for good.`;
+}
+
 export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): ReactNode {
   const dispatch = useAppDispatch();
   const snippets = useAppSelector(selectSnippets);
@@ -91,7 +96,7 @@ export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): Reac
       />
       <ConfirmDialog
         title="Delete this snippet?"
-        message={`“${deleteDialog.content?.title}” will be gone for good.`}
+        message={deleteDialog.content ? describeDeletion(deleteDialog.content) : ''}
         confirmLabel="Delete"
         isVisible={deleteDialog.isVisible}
         onClose={deleteDialog.close}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { MAIN_PATH } from '@/domain/files/file-paths';
 import { findFile, upsertFile } from '@/domain/files/program-files';
@@ -13,7 +13,10 @@ export interface FilesController {
   files: ProgramFile[];
   /** Undefined while main.py is selected. */
   selectedFile: ProgramFile | undefined;
+  /** Does nothing while the learner types, which they can do when a run ends. */
   selectPath: (path: string) => void;
+  isTyping: boolean;
+  setIsTyping: (isTyping: boolean) => void;
   /** `edit` receives the latest files, and is called before this returns. */
   editFiles: (edit: (files: ProgramFile[]) => ProgramFile[]) => void;
   /** Adds or replaces the file at `path`, and selects it. */
@@ -28,8 +31,21 @@ export function useProgramFiles(
   onEdit: (edit: ProgramEdit) => void,
 ): FilesController {
   const { createFile, createContent } = useFileStore();
-  const [selectedPath, selectPath] = useState(MAIN_PATH);
+  const [{ selectedPath, isTyping }, setView] = useState({
+    selectedPath: MAIN_PATH,
+    isTyping: false,
+  });
   const files = programFiles ?? NO_FILES;
+
+  // The editors report a blur whenever this function changes.
+  const setIsTyping = useCallback(
+    (isFocused: boolean) => setView((view) => ({ ...view, isTyping: isFocused })),
+    [],
+  );
+
+  function selectPath(path: string): void {
+    setView((view) => (view.isTyping ? view : { ...view, selectedPath: path }));
+  }
 
   const editFiles: FilesController['editFiles'] = (edit) =>
     onEdit((program) => ({ files: edit(program.files ?? NO_FILES) }));
@@ -44,6 +60,8 @@ export function useProgramFiles(
     files,
     selectedFile: findFile(files, selectedPath),
     selectPath,
+    isTyping,
+    setIsTyping,
     editFiles,
     addFile: (path, content) => {
       editFiles((current) => upsertFile(current, createFile(path, content)));
