@@ -45,7 +45,10 @@ test('a course keeps its scroll position behind the preview of a locked lesson',
   app,
 }) => {
   await app.open('learner=mid-course');
-  await app.press(/^Data Structures/, /^Missing keys, Locked/, 'Close preview');
+  await app.press(/^Data Structures/);
+  // Until then the list can recycle the located element for another lesson.
+  await app.waitUntilSettled();
+  await app.press(/^Missing keys, Locked/, 'Close preview');
   await app.waitUntilSettled();
   await expect(app.getButton(/^Missing keys, Locked/)).toBeInViewport();
 });
