@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import type { DrawingCommand } from '@/types/drawing';
+
 export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
 export type AssetName = (typeof ASSET_NAMES)[number];
 
@@ -49,6 +51,7 @@ export const packedStepSchema = z.object({
   frameIndexes: z.array(z.number()),
   resultText: z.nullable(z.string()),
   outputLength: z.number(),
+  drawingLength: z.number(),
 });
 
 /** An `ExecutionTrace` in which each distinct variable and frame is stored once. */
@@ -134,6 +137,8 @@ export const runtimeMessageSchema = z.discriminatedUnion('type', [
     base64: z.string(),
     isFirst: z.boolean(),
   }),
+  // The worker has validated each command, which would take seconds in Hermes.
+  z.object({ type: z.literal('drawing'), commands: z.custom<DrawingCommand[]>(Array.isArray) }),
   z.object({ type: z.literal('testStarted') }),
   z.object({ type: z.literal('traceStarted'), outcome: runOutcomeSchema }),
   z.object({

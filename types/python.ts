@@ -1,3 +1,5 @@
+import type { DrawingCommand } from './drawing';
+
 /** Text files present in the working directory when a program starts, keyed by relative path. */
 export type InputFiles = Record<string, string>;
 
@@ -17,6 +19,7 @@ export interface OutputChunk {
 
 export type RunEvent =
   | { type: 'output'; chunks: OutputChunk[] }
+  | { type: 'drawing'; commands: DrawingCommand[] }
   /** `isSecret` is true for `getpass()`, whose answer is not shown. */
   | { type: 'needInput'; isSecret: boolean };
 
@@ -137,6 +140,8 @@ export interface TraceStep {
   resultText: string | null;
   /** UTF-16 length of all output chunks emitted before this step. */
   outputLength: number;
+  /** The number of drawing commands before this step. */
+  drawingLength: number;
 }
 
 export interface ExecutionTrace {

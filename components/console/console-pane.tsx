@@ -17,6 +17,7 @@ import { RunFiles } from './run-files';
 import { PYTHON_STARTING_MESSAGE } from './run-messages';
 import { RunOutcome } from './run-outcome';
 import { RunStatus } from './run-status';
+import { useDrawingTab } from './use-drawing-tab';
 import type { PythonRun } from './use-python-run';
 
 /** A list of files never pushes the last three rows of a successful run out of view. */
@@ -41,10 +42,13 @@ export function ConsolePane({
   renderOutputFile,
   style,
 }: ConsolePaneProps): ReactNode {
+  const drawingTab = useDrawingTab(run);
+  const otherTabs = drawingTab ? [drawingTab, ...extraTabs] : extraTabs;
   const outputTab: ConsoleTab = {
     id: 'output',
     label: 'Output',
-    status: <RunStatus run={run} />,
+    // Three tabs leave no room for it on a phone.
+    status: otherTabs.length < 2 && <RunStatus run={run} />,
     actions: action ? [action] : [],
     content: (
       <>
@@ -60,7 +64,7 @@ export function ConsolePane({
   };
   return (
     <ConsoleFrame
-      tabs={[outputTab, ...extraTabs]}
+      tabs={[outputTab, ...otherTabs]}
       selectedTabId={run.selectedTabId}
       onSelectTab={run.selectTab}
       style={[styles.pane, style]}

@@ -4,10 +4,12 @@ import { useRef, useState } from 'react';
 
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
 import { Terminal } from '@/domain/console/terminal';
+import { DrawingRecorder, type Drawing } from '@/domain/drawing/recorder';
 import { useServices } from '@/hooks/use-services';
 import type { InputFiles, OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
 
 import type { ConsoleTabId } from './console-tabs';
+import { selectTabAfterDrawing, selectTabAfterResult } from './select-run-tab';
 import { useRunnerTask } from './use-runner-task';
 
 interface RunState {
@@ -18,6 +20,8 @@ interface RunState {
   rows: ConsoleRow[];
   /** The raw output, of which `rows` is the interpretation. */
   chunks: OutputChunk[];
+  /** Null until the program uses turtle. */
+  drawing: Drawing | null;
   /** True from the first `input()` until the run ends. */
   isInteracting: boolean;
   /** True when the latest question came from `getpass()`. */
@@ -51,6 +55,7 @@ const IDLE_STATE: RunState = {
   code: '',
   rows: [],
   chunks: [],
+  drawing: null,
   isInteracting: false,
   isAnswerSecret: false,
   submissionCount: 0,
@@ -65,13 +70,20 @@ export function usePythonRun(): PythonRun {
   const answerDraft = useRef('');
   const task = useRunnerTask();
 
-  function applyEvent(event: RunEvent, terminal: Terminal): void {
+  function applyEvent(event: RunEvent, terminal: Terminal, recorder: DrawingRecorder): void {
     if (event.type === 'needInput') {
       setState((current) => ({
         ...current,
         phase: 'awaitingInput',
         isInteracting: true,
         isAnswerSecret: event.isSecret,
+      }));
+    } else if (event.type === 'drawing') {
+      const drawing = recorder.append(event.commands);
+      setState((current) => ({
+        ...current,
+        drawing,
+        selectedTabId: selectTabAfterDrawing(current, drawing),
       }));
     } else {
       const rows = terminal.write(event.chunks);
@@ -85,6 +97,7 @@ export function usePythonRun(): PythonRun {
     stdin?: string[],
   ): Promise<RunResult | null> {
     const terminal = new Terminal();
+    const recorder = new DrawingRecorder();
     answerDraft.current = '';
     setState((current) => ({
       ...IDLE_STATE,
@@ -98,12 +111,18 @@ export function usePythonRun(): PythonRun {
         ...options,
         isInteractive: stdin === undefined,
         onEvent: (event) => {
-          if (isCurrent()) applyEvent(event, terminal);
+          if (isCurrent()) applyEvent(event, terminal, recorder);
         },
       }),
     );
     if (!result) return null;
-    setState((current) => ({ ...current, phase: 'finished', isInteracting: false, result }));
+    setState((current) => ({
+      ...current,
+      phase: 'finished',
+      isInteracting: false,
+      result,
+      selectedTabId: selectTabAfterResult(current, result),
+    }));
     return result;
   }
 

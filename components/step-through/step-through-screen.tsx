@@ -47,7 +47,13 @@ export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThroug
       {isSlow && <RecordingView run={run} />}
       {result &&
         (result.trace?.steps.some((step) => step.event === 'line') ? (
-          <TracePlayer code={code} trace={result.trace} result={result} chunks={run.chunks} />
+          <TracePlayer
+            code={code}
+            trace={result.trace}
+            result={result}
+            chunks={run.chunks}
+            drawing={run.drawing}
+          />
         ) : (
           <NoStepsView
             code={code}

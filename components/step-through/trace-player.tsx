@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { Row } from '@/components/ui/layout';
 import { ScreenBody } from '@/components/ui/screen';
+import type { Drawing } from '@/domain/drawing/recorder';
 import { describeStep } from '@/domain/trace/describe-step';
 import { describeFrames } from '@/domain/trace/variable-groups';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -18,9 +19,10 @@ import { TraceOutput } from './trace-output';
 
 interface TracePlayerProps extends Recording {
   chunks: OutputChunk[];
+  drawing: Drawing | null;
 }
 
-export function TracePlayer({ code, trace, result, chunks }: TracePlayerProps): ReactNode {
+export function TracePlayer({ code, trace, result, chunks, drawing }: TracePlayerProps): ReactNode {
   const { steps } = trace;
   const [stepIndex, setStepIndex] = useState(0);
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
@@ -43,10 +45,11 @@ export function TracePlayer({ code, trace, result, chunks }: TracePlayerProps): 
           ))}
         </ScreenBody>
       )}
-      {chunks.length > 0 && (
+      {(chunks.length > 0 || drawing) && (
         <TraceOutput
           chunks={chunks}
-          outputLength={step.outputLength}
+          drawing={drawing}
+          step={step}
           isExpanded={isOutputExpanded}
           onToggle={() => setIsOutputExpanded(!isOutputExpanded)}
         />

@@ -58,6 +58,8 @@ export const MODULE_MEMBERS = createNameTable({
   'os.path': 'abspath basename dirname exists getsize isdir isfile splitext',
   sys: 'argv exit maxsize stderr stdin stdout version',
   pprint: 'pprint',
+  turtle: `Screen Turtle backward begin_fill bgcolor end_fill exitonclick fillcolor forward
+    hideturtle pencolor pendown pensize penup setheading`,
 });
 
 export const MODULE_NAMES = [

@@ -47,6 +47,7 @@ import { SHADOWED_MODULE_RULES } from './runtime-rules/shadowed-module-rules';
 import { SUPER_RULES } from './runtime-rules/super-rules';
 import { TEST_CODE_RULES } from './runtime-rules/test-code-rules';
 import { TEXT_OPERAND_RULES } from './runtime-rules/text-operand-rules';
+import { TURTLE_RULES } from './runtime-rules/turtle-rules';
 import { UNASSIGNED_NAME_RULES } from './runtime-rules/unassigned-name-rules';
 import { UNKNOWN_NAME_RULES } from './runtime-rules/unknown-name-rules';
 import { VALUE_RULES } from './runtime-rules/value-rules';
@@ -108,6 +109,7 @@ export const SYNTAX_RULES: ErrorRule[] = [
 
 export const EXCEPTION_RULES: ErrorRule[] = [
   ...RAISED_RULES,
+  ...TURTLE_RULES,
   ...INTEGER_WIDTH_RULES,
   ...SHADOWED_MODULE_RULES,
   ...DECORATOR_RULES,

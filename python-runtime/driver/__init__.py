@@ -1,11 +1,13 @@
 """Runs a learner's program. The worker calls these functions; see worker/driver-protocol.ts."""
 
+from .drawing import flush_drawing
 from .error_report import report_interruption, report_stack_overflow
 from .open_files import flush_open_files
 from .program import prepare_interpreter, run_program
 from .shell import run_shell_entry
 
 __all__ = [
+    "flush_drawing",
     "flush_open_files",
     "prepare_interpreter",
     "report_interruption",

@@ -4,7 +4,7 @@ import errno
 import sys
 from types import ModuleType
 
-WINDOWS_NOTE = "Programs in Snakelet cannot open windows or draw. Try this one on a computer."
+WINDOWS_NOTE = "Programs in Snakelet cannot open windows. Try this one on a computer."
 PACKAGES_NOTE = "Snakelet has Python's standard library only, so packages cannot be installed."
 MODULE_NOTE = "This part of Python is not included in Snakelet. Try this program on a computer."
 NETWORK_NOTE = "Programs in Snakelet run offline, so they cannot use the internet."
@@ -14,7 +14,7 @@ TIME_ZONES_NOTE = "Snakelet has no list of time zones. Use datetime.timezone wit
 
 ABSENT_FUNCTIONS = ("hashlib.scrypt", "signal.alarm", "time.thread_time")
 MODULE_NAMES_BY_NOTE = {
-    WINDOWS_NOTE: ("turtle", "tkinter", "_tkinter"),
+    WINDOWS_NOTE: ("tkinter", "_tkinter"),
     PROCESSES_NOTE: ("_multiprocessing", "_posixshmem"),
     TIME_ZONES_NOTE: ("tzdata",),
     PACKAGES_NOTE: (

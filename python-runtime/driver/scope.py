@@ -9,6 +9,8 @@ from io import FileIO
 from types import CodeType, FrameType, ModuleType
 from typing import Any
 
+from .turtle_values import is_turtle_definition
+
 PROGRAM_FILE_NAME = "main.py"
 # A shell entry's file name continues with its index.
 ENTRY_FILE_PREFIX = "<python-input-"
@@ -61,4 +63,5 @@ def list_variables(
         and name.isidentifier()
         and not (name.startswith("__") and name.endswith("__"))
         and (should_include_modules or type(value) is not ModuleType)
+        and not is_turtle_definition(value)
     ]

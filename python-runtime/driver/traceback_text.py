@@ -8,6 +8,7 @@ from .scope import WORKING_DIRECTORY
 from .value_text import shorten_text
 
 DRIVER_DIRECTORY = os.path.dirname(__file__)
+HIDDEN_DIRECTORIES = (DRIVER_DIRECTORY, f"{os.path.dirname(DRIVER_DIRECTORY)}/turtle/")
 CACHE_FUNCTION_NAMES = ("wrapper", "_make_key")
 MAX_LINE_LENGTH = 2_000
 MAX_TRACEBACK_LENGTH = 20_000
@@ -49,4 +50,4 @@ def _is_hidden_frame(entry: FrameSummary) -> bool:
     is_cache_wrapper = (
         entry.filename.endswith(".zip/functools.py") and entry.name in CACHE_FUNCTION_NAMES
     )
-    return is_cache_wrapper or entry.filename.startswith(DRIVER_DIRECTORY)
+    return is_cache_wrapper or entry.filename.startswith(HIDDEN_DIRECTORIES)

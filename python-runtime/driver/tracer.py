@@ -8,6 +8,7 @@ from inspect import CO_GENERATOR, CO_OPTIMIZED
 from types import CodeType, FrameType
 
 from .channel import send_message
+from .drawing import get_command_count
 from .omitted_content import OmittedContent, OmittedContentTracker
 from .scope import (
     MAIN_NAMESPACE,
@@ -127,6 +128,7 @@ class Tracer:
             "line": line,
             "frameIndexes": frame_indexes,
             "resultText": result_text,
+            "drawingLength": get_command_count(),
         }
         send_message(
             "step",

@@ -21,6 +21,8 @@ from types import (
 )
 from typing import Any
 
+from .turtle_values import simplify_turtle_attributes
+
 MAX_TEXT_LENGTH = 80
 MAX_ITEMS = 20
 MAX_DEPTH = 3
@@ -182,4 +184,4 @@ def get_attributes(value: object) -> dict[str, object]:
                     attributes[name] = member.__get__(value)
                 except AttributeError:
                     continue  # The slot has no value yet.
-    return attributes
+    return simplify_turtle_attributes(value, attributes)

@@ -8,6 +8,7 @@ import {
   sourceModuleSchema,
   traceVariableSchema,
 } from '@/python-runtime/protocol';
+import { drawingCommandSchema } from '@/types/drawing';
 
 export const WORKING_DIRECTORY = '/home/learner';
 export const PROGRAM_FILE_NAME = 'main.py';
@@ -17,6 +18,7 @@ export const REQUEST_PATH = '/tmp/request.json';
 export const BOOT_COMMAND = '__import__("_snakelet").prepare_interpreter()';
 export const RUN_COMMAND = '__import__("_snakelet").run_program()';
 export const RUN_SHELL_ENTRY_COMMAND = '__import__("_snakelet").run_shell_entry()';
+export const FLUSH_DRAWING_COMMAND = '__import__("_snakelet").flush_drawing()';
 export const FLUSH_FILES_COMMAND = '__import__("_snakelet").flush_open_files()';
 export const REPORT_INTERRUPTION_COMMAND = '__import__("_snakelet").report_interruption()';
 export const REPORT_STACK_OVERFLOW_COMMAND = '__import__("_snakelet").report_stack_overflow()';
@@ -26,6 +28,12 @@ const driverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('prompt'), text: z.nullable(z.string()) }),
   /** Each character of later answers is echoed as `mask`, which may be empty. Null ends this. */
   z.object({ type: z.literal('inputMask'), mask: z.nullable(z.string()) }),
+  /** `startIndex` counts the execution's earlier commands. */
+  z.object({
+    type: z.literal('drawing'),
+    startIndex: z.number(),
+    commands: z.array(drawingCommandSchema),
+  }),
   z.object({ type: z.literal('testStarted') }),
   z.object({
     type: z.literal('report'),

@@ -4,6 +4,7 @@ import { ProcessExit, type SystemHooks } from '@/python-runtime/pyodide-adapter/
 import type { OutputChunk, PythonError } from '@/types/python';
 
 import {
+  FLUSH_DRAWING_COMMAND,
   FLUSH_FILES_COMMAND,
   PROGRAM_FILE_NAME,
   REPORT_STACK_OVERFLOW_COMMAND,
@@ -123,6 +124,7 @@ class Execution implements SystemHooks {
     this.isAborted = true;
     // What the driver reads from now on must not enter the replay log.
     installGlobalSources(LIVE_SOURCES);
+    this.executeAfterAbort(FLUSH_DRAWING_COMMAND);
     if (error instanceof RunAbort) {
       this.executeAfterAbort(FLUSH_FILES_COMMAND);
       if (error.reason === 'timeout' || error.reason === 'output_limit') {

@@ -7,7 +7,7 @@ import type {
 } from '@/python-runtime/protocol';
 import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
 
-import { BOOT_COMMAND, WORKING_DIRECTORY } from './driver-protocol';
+import { createBootOptions } from './boot-options';
 import type { ResolvedRequest } from './execute-program';
 import { ProgramRun } from './program-run';
 
@@ -31,17 +31,7 @@ async function startInterpreter(hashSeed: number | null): Promise<void> {
   interpreter = await bootInterpreter({
     wasmModule: await WebAssembly.compile(wasmBytes),
     stdlibPromise,
-    workingDirectory: WORKING_DIRECTORY,
-    bootCommand: BOOT_COMMAND,
-    environment: {
-      HOME: WORKING_DIRECTORY,
-      USER: 'learner',
-      LOGNAME: 'learner',
-      LANG: 'C.UTF-8',
-      PYTHONUNBUFFERED: '1',
-      PYTHONDONTWRITEBYTECODE: '1',
-      PYTHONHASHSEED: String(hashSeed ?? 'random'),
-    },
+    ...createBootOptions(hashSeed),
   });
   sendMessage({ type: 'ready' });
 }

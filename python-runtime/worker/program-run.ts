@@ -31,6 +31,7 @@ export class ProgramRun {
   private stdinIndex = 0;
   /** The index of the read at which the current replay ends; null outside a replay. */
   private resumeStdinIndex: number | null = null;
+  private sentCommandCount = 0;
   private inputMask: string | null = null;
   private namespaceOutline: string | undefined;
 
@@ -104,10 +105,19 @@ export class ProgramRun {
       this.inputMask = message.mask;
     } else if (message.type === 'entryFinished') {
       this.namespaceOutline = message.namespaceOutline;
+    } else if (message.type === 'drawing') {
+      this.sendDrawing(message);
     } else if (message.type === 'testStarted' && !this.isReplaying) {
       this.transcript.flush();
       this.sendMessage(message);
     }
+  }
+
+  /** A replay repeats the commands that the app already has. */
+  private sendDrawing({ startIndex, commands }: DriverMessage & { type: 'drawing' }): void {
+    const newCommands = commands.slice(this.sentCommandCount - startIndex);
+    this.sentCommandCount += newCommands.length;
+    if (newCommands.length > 0) this.sendMessage({ type: 'drawing', commands: newCommands });
   }
 
   private readStdin(): string {

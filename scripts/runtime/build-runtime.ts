@@ -19,6 +19,7 @@ function calculateInputHash(): string {
       .map((name) => path.join(SOURCE_DIRECTORY, name)),
     ...['pyodide', 'zod', 'esbuild'].map((name) => require.resolve(`${name}/package.json`)),
     path.join(PROJECT_DIRECTORY, 'constants/limits.ts'),
+    path.join(PROJECT_DIRECTORY, 'types/drawing.ts'),
     path.join(__dirname, 'bundle-script.ts'),
     path.join(__dirname, 'compile_stdlib.py'),
     WRITER_PATH,

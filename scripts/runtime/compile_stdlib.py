@@ -5,7 +5,8 @@ from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 STDLIB_PATH = "/lib/python314.zip"
-DRIVER_DIRECTORY = Path("/driver")
+SOURCE_DIRECTORY = Path("/source")
+PACKAGE_NAMES_BY_DIRECTORY = {"driver": "_snakelet", "turtle": "turtle"}
 OUTPUT_PATH = "/stdlib.zip"
 
 # Routes to JavaScript, and modules that depend on one.
@@ -73,8 +74,9 @@ def read_sources() -> dict[str, bytes]:
             raise ValueError(f"Expected {original!r} in {name}")
         sources[name] = sources[name].replace(original, replacement)
     sources["dbm.py"] = DBM_SOURCE
-    for path in DRIVER_DIRECTORY.glob("*.py"):
-        sources[f"_snakelet/{path.name}"] = path.read_bytes()
+    for directory, package_name in PACKAGE_NAMES_BY_DIRECTORY.items():
+        for path in (SOURCE_DIRECTORY / directory).glob("*.py"):
+            sources[f"{package_name}/{path.name}"] = path.read_bytes()
     return sources
 
 

@@ -5,15 +5,18 @@ import { parseArgs } from 'node:util';
 import pick from 'lodash/pick';
 
 import { getConsoleText } from '@/domain/console/terminal';
+import { createPicture, formatSvg } from '@/domain/drawing/format-svg';
 import { explainError } from '@/domain/errors/explain-error';
 import { splitStdin } from '@/domain/grading/run-options';
 import { parseArguments } from '@/domain/playground/parse-arguments';
 import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
+import type { DrawingCommand } from '@/types/drawing';
 import type { OutputChunk, PythonRunner, RunFiles, RunResult } from '@/types/python';
 
 import { launchHeadlessRunner } from './headless-runner';
 
 const USAGE = 'Usage: npm run python:run -- [--json] FILE...';
+const SVG_SIZE = { width: 600, height: 600 };
 
 interface Program {
   filePath: string;
@@ -65,24 +68,28 @@ function readProgram(filePath: string): Program {
   };
 }
 
-function runProgram(
+async function runProgram(
   runner: PythonRunner,
   { code, answers, inputFiles, commandLineArguments }: Program,
   onOutput: (chunk: OutputChunk) => void,
-): Promise<RunResult> {
+): Promise<RunResult & { drawingCommands: DrawingCommand[] }> {
   let answerIndex = 0;
-  return runner.run(code, [], {
+  const commandBatches: DrawingCommand[][] = [];
+  const result = await runner.run(code, [], {
     inputFiles,
     commandLineArguments,
     isInteractive: true,
     onEvent(event) {
       if (event.type === 'needInput') {
         runner.submitInput(answers[answerIndex++] ?? null);
+      } else if (event.type === 'drawing') {
+        commandBatches.push(event.commands);
       } else {
         event.chunks.forEach(onOutput);
       }
     },
   });
+  return { ...result, drawingCommands: commandBatches.flat() };
 }
 
 async function printJsonResult(runner: PythonRunner, program: Program): Promise<void> {
@@ -95,6 +102,9 @@ async function printJsonResult(runner: PythonRunner, program: Program): Promise<
       ...pick(result, 'status', 'stdout', 'stderr', 'traceback', 'durationMs'),
       consoleText: getConsoleText(chunks),
       explanation: explanation && pick(explanation, 'title', 'message', 'isFallback'),
+      ...(result.drawingCommands.length > 0 && {
+        drawingSvg: formatSvg(createPicture(result.drawingCommands), SVG_SIZE),
+      }),
     }),
   );
 }

@@ -38,7 +38,7 @@ async function buildPage(): Promise<string> {
 
 async function compileStdlib(): Promise<Uint8Array> {
   const pyodide = await loadPyodide({ indexURL: PYODIDE_DIRECTORY, env: { PYTHONHASHSEED: '0' } });
-  pyodide.mountNodeFS('/driver', path.join(SOURCE_DIRECTORY, 'driver'));
+  pyodide.mountNodeFS('/source', SOURCE_DIRECTORY);
   pyodide.runPython(await readFile(path.join(__dirname, 'compile_stdlib.py'), 'utf8'));
   return pyodide.FS.readFile('/stdlib.zip');
 }

@@ -89,6 +89,10 @@ export class ActiveRun {
     this.fileChunks.get(path)?.push(base64);
   }
 
+  reportDrawing(event: RuntimeMessage & { type: 'drawing' }): void {
+    this.options.onEvent?.(event);
+  }
+
   requestInput({
     isSecret,
     outputFiles,

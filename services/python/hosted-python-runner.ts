@@ -154,6 +154,8 @@ export class HostedPythonRunner implements PythonRunner {
       case 'outputFileChunk':
         run.appendFileChunk(message);
         return this.restartWatchdog(run.timeouts.watchdogTimeoutMs);
+      case 'drawing':
+        return run.reportDrawing(message);
       case 'testStarted':
         return run.markTestStarted();
       case 'traceStarted':

@@ -11,6 +11,7 @@ const FILES = {
   'report.py': 'import sys\nprint(sys.argv[1:], open("data/a b.csv", "rb").read())',
   'report.args': '\uFEFF--name "Ana Lee"\r\n',
   'report.files/data/a b.csv': Buffer.from([0xe9, 0x0d, 0x0a]),
+  'line.py': 'import turtle\nturtle.forward(50)',
   'backspace.py': 'print("\\033[32mcart\\b\\bke")',
 };
 
@@ -72,4 +73,13 @@ it('names a missing file and runs nothing', () => {
     stdout: '',
     stderr: 'File not found: missing.py\n',
   });
+});
+
+it('gives drawingSvg only for a program that drew', () => {
+  const { stdout } = runCommand('--json', getPath('line.py'), getPath('greet.py'));
+  const svgs = stdout
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line).drawingSvg);
+  expect(svgs).toEqual([expect.stringContaining('<path d="M0 0L50 0"'), undefined]);
 });

@@ -12,11 +12,14 @@ export function setUpRunner(launchOptions = {}) {
     const remainingAnswers = [...answers];
     const chunks = [];
     const inputRequests = [];
+    const commandBatches = [];
     const getShownText = () => chunks.map((chunk) => chunk.text).join('');
 
     async function onEvent(event) {
       if (event.type === 'output') {
         chunks.push(...event.chunks);
+      } else if (event.type === 'drawing') {
+        commandBatches.push(event.commands);
       } else {
         inputRequests.push(event);
         const answer = remainingAnswers.shift() ?? null;
@@ -27,7 +30,13 @@ export function setUpRunner(launchOptions = {}) {
     }
 
     const result = await runCode(code, { ...options, isInteractive: true, onEvent });
-    return { ...result, chunks, inputRequests, shownText: getShownText() };
+    return {
+      ...result,
+      chunks,
+      inputRequests,
+      commands: commandBatches.flat(),
+      shownText: getShownText(),
+    };
   }
 
   return { getRunner, runCode, runWithAnswers, setTimeouts: fixture.setTimeouts };

@@ -239,7 +239,7 @@ it('accepts a byte-order mark and CRLF', async () => {
 });
 
 it.each([
-  ['import turtle', 'cannot open windows'],
+  ['from tkinter import Tk', 'cannot open windows'],
   ['from tkinter import ttk', 'cannot open windows'],
   ['import pip', 'packages cannot be installed'],
   ['import numpy', 'packages cannot be installed'],

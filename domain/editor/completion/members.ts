@@ -1,6 +1,7 @@
 import { parseTemplates, type Template } from './template';
 
-export type ValueType = 'str' | 'list' | 'dict' | 'set' | 'file' | 'number' | 'object';
+export type ValueType =
+  'str' | 'list' | 'dict' | 'set' | 'file' | 'turtle' | 'screen' | 'number' | 'object';
 
 /** Each list starts with what a beginner uses most. */
 export const TYPE_MEMBERS: Record<ValueType, Template[]> = {
@@ -20,13 +21,21 @@ export const TYPE_MEMBERS: Record<ValueType, Template[]> = {
     add(|) discard(|) remove(|) union(|) intersection(|) difference(|) issubset(|) update(|)
   `),
   file: parseTemplates('read() write(|) readlines() readline() writelines(|) close()'),
+  turtle: parseTemplates(`
+    forward(|) left(|) right(|) color(|) penup() pendown() goto(|) circle(|) backward(|) pensize(|)
+    speed(|) shape(|) begin_fill() end_fill() fillcolor(|) pencolor(|) dot(|) write(|) stamp()
+    setheading(|) teleport(|) hideturtle() showturtle() home() clear() xcor() ycor() distance(|)
+  `),
+  screen: parseTemplates(`
+    bgcolor(|) setup(|) colormode(|) tracer(|) update() textinput(|) numinput(|) exitonclick()
+  `),
   number: [],
   object: [],
 };
 
 export const MEMBERS_OF_UNKNOWN_TYPE: Template[] = [
   ...parseTemplates('append(|) split(|) strip() items() get(|) lower()'),
-  ...Object.values(TYPE_MEMBERS).flat(),
+  ...(['str', 'list', 'dict', 'set', 'file'] as const).flatMap((type) => TYPE_MEMBERS[type]),
   ...parseTemplates(`
     __init__(|) most_common(|) read_text(|) write_text(|) exists() writerow(|) strftime(|)
     isoformat() assertEqual(|) assertTrue(|) assertRaises(|)
@@ -37,6 +46,9 @@ export const MODULE_MEMBERS: ReadonlyMap<string, Template[]> = new Map(
   Object.entries({
     random: 'randint(|) choice(|) shuffle(|) random() sample(|) seed(|) uniform(|) randrange(|)',
     math: 'sqrt(|) pi floor(|) ceil(|) hypot(|) gcd(|) factorial(|) isclose(|) sin(|) cos(|) inf',
+    turtle: ['Turtle()', ...TYPE_MEMBERS.turtle, 'Screen()', 'done()', ...TYPE_MEMBERS.screen].join(
+      ' ',
+    ),
     json: 'load(|) dump(|) loads(|) dumps(|) JSONDecodeError',
     csv: 'reader(|) writer(|) DictReader(|) DictWriter(|)',
     datetime: 'date datetime timedelta(|) now() strptime(|)',

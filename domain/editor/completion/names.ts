@@ -29,6 +29,8 @@ const VALUE_PATTERNS: readonly (readonly [RegExp, ValueType])[] = [
   [/^-?\d|^(?:int|float|len|sum|round)\(/, 'number'],
   [/^f?["']|^(?:input|str)\(|\.(?:strip|lower|upper|read)\(\)$/, 'str'],
   [/^open\(/, 'file'],
+  [/^(?:\w+\.)?(?:Turtle|Pen)\(/, 'turtle'],
+  [/^(?:\w+\.)?Screen\(/, 'screen'],
   [/^[A-Z]\w*\(/, 'object'],
 ];
 

@@ -70,7 +70,7 @@ export const IMPORT_RULES: ErrorRule[] = [
     title: 'Not available in Snakelet',
     lessonId: 'moving-to-a-computer',
     pattern:
-      /^(?:No module named '|import of )_?(turtle|tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
+      /^(?:No module named '|import of )_?(tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
     explain: (_, moduleName, functionName) =>
       `\`${moduleName || functionName}\` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.`,
   },

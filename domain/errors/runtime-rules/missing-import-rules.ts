@@ -38,7 +38,7 @@ export const MISSING_IMPORT_RULES: ErrorRule[] = [
     pattern: UNDEFINED_NAME,
     explain: ({ after }, name) =>
       after.startsWith('.') &&
-      [...PACKAGE_NAMES, 'turtle'].includes(name) &&
+      PACKAGE_NAMES.includes(name) &&
       `\`${name}\` comes from a package that is not imported, and Snakelet does not include it. Try this program on a computer.`,
   },
   {

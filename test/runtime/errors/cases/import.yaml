@@ -9,11 +9,11 @@
     lessonId: moving-to-a-computer
 
 - code: |
-    import turtle
+    import tkinter
   expected:
     title: Not available in Snakelet
     message:
-      '`turtle` needs parts of a computer that programs in Snakelet cannot use. Try this program
+      '`tkinter` needs parts of a computer that programs in Snakelet cannot use. Try this program
       on a computer.'
     line: 1
     lessonId: moving-to-a-computer
