@@ -5,6 +5,7 @@ import { getById } from '@/domain/curriculum';
 import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
   CurriculumOutline,
+  ExamplePreview,
   ExampleProgram,
   LessonContent,
   QuizStep,
@@ -38,6 +39,11 @@ export function loadSearchDocuments(): SearchDocument[] {
 /** Grouped by theme, shortest program first. */
 export function loadExamplePrograms(): ExampleProgram[] {
   return require('@/generated/content/examples.json');
+}
+
+/** Keyed by example id. */
+export function loadExamplePreviews(): Record<string, ExamplePreview> {
+  return require('@/generated/content/example-previews.json');
 }
 
 /** In curriculum order. */

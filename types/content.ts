@@ -194,9 +194,13 @@ export interface CurriculumOutline {
   challenges: ChallengeOutline[];
 }
 
+/** What an example drew, or the start of what it printed, at build time. */
+export type ExamplePreview =
+  { type: 'drawing'; background: string; svg: string } | { type: 'text'; lines: string[] };
+
 export interface ExampleProgram {
   id: string;
-  theme: 'games' | 'text' | 'numbers' | 'work';
+  theme: 'drawing' | 'games' | 'text' | 'numbers' | 'work' | 'files';
   title: string;
   summary: string;
   code: string;

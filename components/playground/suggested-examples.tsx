@@ -19,8 +19,8 @@ const MIN_TILE_WIDTH = 130;
 
 /** Keyed by example id. */
 const SUGGESTION_ICONS: Partial<Record<string, PixelIconName>> = {
+  'colour-spiral': 'turtle',
   'dice-roller': 'dice',
-  'maze-maker': 'signpost',
   'sales-chart': 'briefcase',
   'secret-message': 'chest',
 };

@@ -52,7 +52,7 @@ export const courseSchema = z.strictObject({
 
 export const exampleSchema = z.strictObject({
   id,
-  theme: z.enum(['games', 'text', 'numbers', 'work']),
+  theme: z.enum(['drawing', 'games', 'text', 'numbers', 'work', 'files']),
   title: plainText,
   summary: plainText,
   code,

@@ -5,7 +5,7 @@ import type { CompiledContent } from './compile-content';
 import { summarizeChallenge } from './compile-practice';
 
 /** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
-function writeJsonFile(filePath: string, value: unknown): void {
+export function writeJsonFile(filePath: string, value: unknown): void {
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
   fs.mkdirSync(path.dirname(filePath), { recursive: true });
   fs.writeFileSync(temporaryPath, JSON.stringify(value));

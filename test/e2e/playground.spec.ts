@@ -70,7 +70,14 @@ test('the draft survives a force quit during typing', async ({ app }) => {
 
 test('an example keeps its input files in the draft across a restart', async ({ app }) => {
   await app.openPlayground();
-  await app.press('Examples', /^Favourite words/);
+  await app.press('Examples');
+  await app.getButton(/^Colour spiral/).hover();
+  // The gallery mounts only the tiles near its viewport.
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 400);
+    expect(await app.getButton(/^Favourite words/).count()).toBe(1);
+  }).toPass();
+  await app.press(/^Favourite words/);
   await app.restart();
   await app.openTab('Playground');
   await expect(app.getEditor()).toHaveValue(/open\("diary\.txt"/);

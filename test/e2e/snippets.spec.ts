@@ -65,7 +65,7 @@ test('cancelling the confirmation keeps the snippet', async ({ app }) => {
 test.describe('opening an example over unsaved code', () => {
   test.beforeEach(async ({ app }) => {
     await app.getEditor().fill('print("unsaved")');
-    await app.press('Hide keyboard', 'Examples', /^Dice roller/);
+    await app.press('Hide keyboard', 'Examples', /^Starry night/);
     await expect(app.getHeading('Save your code first?')).toBeVisible();
   });
 

@@ -5,6 +5,7 @@ import type { AppDriver } from '@/test/e2e/support/app-driver';
 import { CHALLENGE_STATES } from './challenge-states';
 import { CONSOLE_STATES } from './console-states';
 import { COURSE_STATES } from './course-states';
+import { DRAWING_STATES } from './drawing-states';
 import { FAILURE_STATES } from './failure-states';
 import { FILE_STATES } from './file-states';
 import { LESSON_STATES } from './lesson-states';
@@ -86,6 +87,7 @@ export const SCREEN_STATES = {
   ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
   ...FILE_STATES,
+  ...DRAWING_STATES,
   ...CONSOLE_STATES,
   ...SHELL_STATES,
   ...PRACTICE_STATES,

@@ -1,0 +1,105 @@
+// Runs the examples on the shipped interpreter under Node. build-example-previews.ts starts it as a
+// child process, because the worker's code replaces the process's clocks and random source.
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+
+import { splitStdin } from '@/domain/grading/run-options';
+import { parseArguments } from '@/domain/playground/parse-arguments';
+import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
+import { getRealTimeMs } from '@/python-runtime/real-time';
+import { createBootOptions } from '@/python-runtime/worker/boot-options';
+import { executeProgram, type ResolvedRequest } from '@/python-runtime/worker/execute-program';
+import type { NondeterministicSources } from '@/python-runtime/worker/replay-log';
+import { RunAbort } from '@/python-runtime/worker/run-abort';
+import { ASSET_PATHS } from '@/scripts/runtime/runtime-files';
+import type { ExamplePreview } from '@/types/content';
+import type { DrawingCommand } from '@/types/drawing';
+import type { OutputChunk } from '@/types/python';
+
+import { createDrawingPreview, createTextPreview } from './example-preview';
+import type { ExampleSource } from './schemas';
+
+/** Ends an endless example. `content:check` enforces the app's own limit. */
+const TIMEOUT_MS = 60_000;
+
+function createFixedSources(): NondeterministicSources {
+  let requestCount = 0;
+  return {
+    getWallTime: () => Date.UTC(2026, 2, 2, 9),
+    getMonotonicTime: () => 0,
+    fillRandomBytes: (bytes) => {
+      const hash = createHash('shake128', { outputLength: bytes.length });
+      bytes.set(hash.update(String(requestCount++)).digest());
+    },
+  };
+}
+
+function createRequest({
+  code,
+  inputFiles = {},
+  argumentText = '',
+}: ExampleSource): ResolvedRequest {
+  return {
+    code,
+    stdin: [],
+    inputFilePaths: Object.keys(inputFiles),
+    inputFiles: new Map(
+      Object.entries(inputFiles).map(([path, text]) => [path, Buffer.from(text)]),
+    ),
+    commandLineArguments: parseArguments(argumentText) ?? [],
+    setupCode: null,
+    testCode: null,
+    shell: null,
+    isInteractive: false,
+    shouldTrace: false,
+    timeoutMs: TIMEOUT_MS,
+  };
+}
+
+function runExample(interpreter: Interpreter, example: ExampleSource): ExamplePreview {
+  const chunks: OutputChunk[] = [];
+  const commands: DrawingCommand[] = [];
+  const answers = splitStdin(example.stdin).map((line) => `${line}\n`);
+  const deadlineMs = getRealTimeMs() + TIMEOUT_MS;
+  const { status, traceback } = executeProgram(interpreter, createRequest(example), {
+    sources: createFixedSources(),
+    shouldTrace: false,
+    shouldSkipSleep: () => true,
+    writeChunk: (chunk) => chunks.push(chunk),
+    readStdin() {
+      const text = answers.shift() ?? '';
+      chunks.push({ stream: 'stdin', text });
+      return text;
+    },
+    checkDeadline() {
+      if (getRealTimeMs() >= deadlineMs) throw new RunAbort('timeout');
+    },
+    onDriverMessage(message) {
+      if (message.type === 'drawing') commands.push(...message.commands);
+    },
+  });
+  if (status !== 'completed') {
+    throw new Error(`${example.filePath}: code ended with status "${status}"\n${traceback ?? ''}`);
+  }
+  return commands.length > 0 ? createDrawingPreview(commands) : createTextPreview(chunks);
+}
+
+/** Reads the examples as JSON from stdin, and returns their previews, keyed by id. */
+async function createPreviews(): Promise<Record<string, ExamplePreview>> {
+  const examples: ExampleSource[] = JSON.parse(readFileSync(0, 'utf8'));
+  const interpreter = await bootInterpreter({
+    ...createBootOptions(0),
+    wasmModule: await WebAssembly.compile(gunzipSync(readFileSync(ASSET_PATHS.interpreter))),
+    stdlibPromise: readFile(ASSET_PATHS.stdlib),
+  });
+  const previews = examples.map((example) => [example.id, runExample(interpreter, example)]);
+  return Object.fromEntries(previews);
+}
+
+// Pyodide opens a MessageChannel, which would keep the process alive.
+createPreviews().then(
+  (previews) => process.stdout.write(JSON.stringify(previews), () => process.exit(0)),
+  (error: unknown) => process.stderr.write(String(error), () => process.exit(1)),
+);
