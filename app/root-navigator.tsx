@@ -19,6 +19,8 @@ import { MistakeSessionScreen, MistakesScreen } from '@/components/practice/mist
 import { PlacementScreen } from '@/components/practice/placement-screen';
 import { SkillsScreen } from '@/components/practice/skills-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
+import { ReferenceEntryScreen } from '@/components/reference/entry-screen';
+import { ReferenceScreen, ReferenceTopicScreen } from '@/components/reference/topic-screens';
 import { CardPracticeScreen } from '@/components/review/card-practice-screen';
 import { ReviewScreen } from '@/components/review/review-screen';
 import { SearchScreen } from '@/components/search/search-screen';
@@ -104,6 +106,9 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
             <Stack.Screen name="Placement" component={PlacementScreen} />
             <Stack.Screen name="Challenges" component={ChallengesScreen} />
             <Stack.Screen name="Challenge" component={ChallengeScreen} />
+            <Stack.Screen name="Reference" component={ReferenceScreen} />
+            <Stack.Screen name="ReferenceTopic" component={ReferenceTopicScreen} />
+            <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

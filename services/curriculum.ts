@@ -1,7 +1,10 @@
 // `npm run build:content` writes the required files. Metro evaluates a module on its first
 // `require`, so only the outline is loaded at start-up. Unlike `import`, `require` also keeps tsc
 // from inferring types from the JSON.
+import once from 'lodash/once';
+
 import { getById } from '@/domain/curriculum';
+import { createReferenceIndex } from '@/domain/reference/lookup';
 import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
   CurriculumOutline,
@@ -11,6 +14,7 @@ import type {
   QuizStep,
   SearchDocument,
 } from '@/types/content';
+import type { ReferenceEntry } from '@/types/reference';
 
 export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
 
@@ -59,3 +63,10 @@ export function loadChallengeSummaries(): ChallengeSummary[] {
 export function loadChallenge(challengeId: string): Challenge {
   return getById<Challenge>(require('@/generated/content/challenges.json'), challengeId);
 }
+
+/** Grouped by topic. */
+export function loadReference(): ReferenceEntry[] {
+  return require('@/generated/content/reference.json');
+}
+
+export const loadReferenceIndex = once(() => createReferenceIndex(loadReference()));

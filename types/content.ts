@@ -192,6 +192,7 @@ export interface CurriculumOutline {
   modules: CourseModule[];
   lessons: Lesson[];
   challenges: ChallengeOutline[];
+  referenceIds: string[];
 }
 
 /** What an example drew, or the start of what it printed, at build time. */

@@ -44,6 +44,9 @@ export type StackParams = {
   Placement: undefined;
   Challenges: undefined;
   Challenge: { challengeId: string };
+  Reference: undefined;
+  ReferenceTopic: { topic: string };
+  ReferenceEntry: { entryId: string };
   Search: undefined;
   Settings: undefined;
   Privacy: undefined;

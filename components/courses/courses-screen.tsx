@@ -11,8 +11,8 @@ import { calculateCourseGrid } from '@/domain/course-grid';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { curriculum } from '@/services/curriculum';
 
-import { ChallengesTile } from './challenges-tile';
 import { CourseCard } from './course-card';
+import { LinkTiles } from './link-tiles';
 
 const CELL_PADDING = SPACING.md / 2;
 
@@ -33,7 +33,7 @@ export function CoursesScreen(): ReactNode {
               <CourseCard course={item} width={cardWidth} />
             </View>
           )}
-          ListFooterComponent={ChallengesTile}
+          ListFooterComponent={LinkTiles}
           ListFooterComponentStyle={styles.footer}
           contentContainerStyle={{
             paddingHorizontal: margin - CELL_PADDING,

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { draftChanged } from '@/store/slices/drafts';
 import type { CodeStep } from '@/types/content';
 
-export function ExampleActions({ step }: { step: CodeStep }): ReactNode {
+export function ExampleActions({ step }: { step: Omit<CodeStep, 'kind' | 'body'> }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const hasReplaceableDraft = useAppSelector(({ drafts }) => {

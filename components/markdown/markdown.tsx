@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { SpeechBubble } from '@/components/ui/speech-bubble';
 import type { TextVariant } from '@/constants/theme';
+import type { CodeLinkResolver } from '@/hooks/use-reference-links';
 import type { MarkdownBlock } from '@/types/content';
 
 import { CodeCard, OutputCard } from './code-card';
@@ -14,17 +15,20 @@ import { CodeCard, OutputCard } from './code-card';
 interface MarkdownProps {
   blocks: MarkdownBlock[];
   variant?: TextVariant;
+  resolveCodeLink?: CodeLinkResolver;
 }
 
 /** Renders its blocks as siblings; the parent's gap spaces them. */
-export function Markdown({ blocks, variant = 'body' }: MarkdownProps): ReactNode {
-  return blocks.map((block, index) => <Block key={index} block={block} variant={variant} />);
+export function Markdown({ blocks, ...blockProps }: MarkdownProps): ReactNode {
+  return blocks.map((block, index) => <Block key={index} block={block} {...blockProps} />);
 }
 
-function Block({ block, variant }: { block: MarkdownBlock; variant: TextVariant }): ReactNode {
+type BlockProps = Omit<MarkdownProps, 'blocks'> & { block: MarkdownBlock };
+
+function Block({ block, variant = 'body', resolveCodeLink }: BlockProps): ReactNode {
   switch (block.kind) {
     case 'paragraph':
-      return <InlineText spans={block.spans} variant={variant} />;
+      return <InlineText spans={block.spans} variant={variant} resolveCodeLink={resolveCodeLink} />;
     case 'list':
       return (
         <Column gap="xs">
@@ -33,7 +37,12 @@ function Block({ block, variant }: { block: MarkdownBlock; variant: TextVariant 
               <AppText variant={variant} color="link">
                 {block.isOrdered ? `${index + 1}.` : '•'}
               </AppText>
-              <InlineText spans={spans} variant={variant} style={styles.listText} />
+              <InlineText
+                spans={spans}
+                variant={variant}
+                resolveCodeLink={resolveCodeLink}
+                style={styles.listText}
+              />
             </Row>
           ))}
         </Column>
@@ -43,7 +52,7 @@ function Block({ block, variant }: { block: MarkdownBlock; variant: TextVariant 
         <Row gap="sm">
           <Mascot pose="thinking" size={96} />
           <SpeechBubble tailSide="left">
-            <InlineText spans={block.spans} variant="bodySmall" />
+            <InlineText spans={block.spans} variant="bodySmall" resolveCodeLink={resolveCodeLink} />
           </SpeechBubble>
         </Row>
       );

@@ -1,6 +1,7 @@
 import debounce from 'lodash/debounce';
 import sumBy from 'lodash/sumBy';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { BackButton } from '@/components/navigation/header-buttons';
 import { Chip } from '@/components/ui/chip';
@@ -9,6 +10,9 @@ import { GroupedList } from '@/components/ui/grouped-list';
 import { HeaderBar } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { PixelIcon } from '@/components/ui/pixel-icon';
 import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -16,6 +20,7 @@ import { TextField } from '@/components/ui/text-field';
 import { formatCount } from '@/domain/format-count';
 import { MIN_QUERY_LENGTH, parseQuery } from '@/domain/search/query';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import type { ScreenProps } from '@/types/navigation';
 
 import { searchCurriculum } from './search-curriculum';
 import { SearchResultRow } from './search-result-row';
@@ -23,7 +28,7 @@ import { SearchResultRow } from './search-result-row';
 const SEARCH_DEBOUNCE_MS = 60;
 const SUGGESTED_QUERIES = ['input', 'f-string', 'while', 'dict', '+=', '__init__', 'CSV'];
 
-export function SearchScreen(): ReactNode {
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const [typedQuery, setTypedQuery] = useState('');
   const [query, setQuery] = useState('');
   const [setQueryDebounced] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
@@ -68,6 +73,19 @@ export function SearchScreen(): ReactNode {
         <SearchResults key={query} query={query.trim()} terms={terms} />
       ) : (
         <ScreenBody hasBottomInset>
+          <ListGroup>
+            <ListRow
+              label="Browse the reference"
+              title="Browse the reference"
+              subtitle="Functions, keywords and terms, by topic"
+              leading={<PixelIcon name="book" size={36} />}
+              trailing={<Icon name="chevron-forward" size={18} />}
+              onPress={() => {
+                Keyboard.dismiss();
+                navigation.navigate('Reference');
+              }}
+            />
+          </ListGroup>
           <SectionHeader title="Try searching for" />
           <Row gap="sm" shouldWrap>
             {SUGGESTED_QUERIES.map((suggestion) => (

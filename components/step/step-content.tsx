@@ -7,6 +7,7 @@ import { Markdown } from '@/components/markdown/markdown';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useReferenceLinks } from '@/hooks/use-reference-links';
 import type { Step } from '@/types/content';
 
 const KIND_LABELS = { text: 'Learn', code: 'Example', quiz: 'Quiz', exercise: 'Exercise' };
@@ -28,6 +29,7 @@ export function StepContent({
   children,
 }: StepContentProps): ReactNode {
   const [tips, blocks] = partition(step.body, (block) => block.kind === 'tip');
+  const resolveCodeLink = useReferenceLinks();
   useAnnouncement(`${label}: ${step.title}`);
   return (
     <>
@@ -42,7 +44,7 @@ export function StepContent({
           {step.title}
         </AppText>
       </Column>
-      <Markdown blocks={blocks} />
+      <Markdown blocks={blocks} resolveCodeLink={resolveCodeLink} />
       <InputFileChips inputFiles={step.inputFiles} />
       {step.kind === 'code' && (
         <CodeCard
@@ -53,7 +55,7 @@ export function StepContent({
         />
       )}
       {children}
-      <Markdown blocks={tips} />
+      <Markdown blocks={tips} resolveCodeLink={resolveCodeLink} />
     </>
   );
 }

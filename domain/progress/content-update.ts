@@ -7,6 +7,7 @@ import union from 'lodash/union';
 
 import { findAdjacentLesson } from '@/domain/curriculum';
 import { extractProgram, hasUnsavedChanges, PLAYGROUND_DRAFT_ID } from '@/domain/playground/drafts';
+import { getEntryDraftId } from '@/domain/reference/entry';
 import { createReviewCard } from '@/domain/review/scheduling';
 import type { CurriculumOutline } from '@/types/content';
 import type { LearnerData, LessonProgress, Program, Timestamp } from '@/types/learner';
@@ -16,9 +17,10 @@ import { createLessonProgress } from './lesson-progress';
 const RECOVERED_SNIPPET_TITLE = 'Recovered code';
 
 /** Every id that can key a progress record, an attempt, an answer or a draft. */
-function collectContentIds({ lessons, challenges }: CurriculumOutline): Set<string> {
+function collectContentIds({ lessons, challenges, referenceIds }: CurriculumOutline): Set<string> {
   return new Set([
     PLAYGROUND_DRAFT_ID,
+    ...referenceIds.map(getEntryDraftId),
     ...challenges.map(({ id }) => id),
     ...lessons.flatMap(({ id, steps, drillItemIds }) => [
       id,

@@ -15,3 +15,18 @@ export function getQualifiedName({ owner, name }: Pick<ReferenceEntry, 'owner' |
 export function getKeywordName({ label }: Pick<ReferenceParameter, 'label'>): string | null {
   return /^(\w+)=/.exec(label)?.[1] ?? null;
 }
+
+/** How a list names the entry: `text.split()`, `math.pi`, `for`. */
+export function getEntryTitle(entry: ReferenceEntry): string {
+  const signature = isLibraryEntry(entry) ? entry.signature : undefined;
+  return signature?.endsWith(')') ? signature.replace(/\(.*/, '()') : getQualifiedName(entry);
+}
+
+export function hasCodeTitle({ kind }: Pick<ReferenceEntry, 'kind'>): boolean {
+  return kind !== 'term' && kind !== 'syntax';
+}
+
+/** Keys the "Try it" draft. No other content id has a colon. */
+export function getEntryDraftId(entryId: string): string {
+  return `reference:${entryId}`;
+}

@@ -68,6 +68,7 @@ function createOutline(source: ContentSource): Omit<CurriculumOutline, 'contentV
     challenges: source.challenges.map((challenge) =>
       pick(compileChallenge(challenge, source.lessons), 'id', 'track', 'difficulty', 'lessonIds'),
     ),
+    referenceIds: source.reference.map(({ id }) => id),
   };
 }
 
