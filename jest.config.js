@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@ansi-tools/parser',
   'get-east-asian-width',
   'shlex',
+  'stemmer',
 ];
 
 const MODULE_OPTIONS = {

@@ -5,6 +5,7 @@ import once from 'lodash/once';
 
 import { getById } from '@/domain/curriculum';
 import { createReferenceIndex } from '@/domain/reference/lookup';
+import type { SearchIndex } from '@/domain/search/search-index';
 import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
   CurriculumOutline,
@@ -35,9 +36,13 @@ export function loadLessonContent(lessonId: string): LessonContent {
   return content;
 }
 
-/** In curriculum order: each lesson, then its steps, then its cards. Challenges come last. */
+/** In curriculum order: each lesson, then its steps, then its cards. Then challenges and entries. */
 export function loadSearchDocuments(): SearchDocument[] {
   return require('@/generated/content/search.json');
+}
+
+export function loadSearchIndex(): SearchIndex {
+  return require('@/generated/content/search-index.json');
 }
 
 /** Grouped by theme, shortest program first. */

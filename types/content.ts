@@ -212,11 +212,13 @@ export interface ExampleProgram {
 
 /** What a search result opens. */
 export type SearchTarget =
-  { type: 'step'; lessonId: string; stepId: string } | { type: 'challenge'; challengeId: string };
+  | { type: 'step'; lessonId: string; stepId: string }
+  | { type: 'challenge'; challengeId: string }
+  | { type: 'reference'; entryId: string; teachingStepId?: string };
 
-/** One searchable lesson, step, card or challenge, as plain text. */
+/** One searchable lesson, step, card, challenge or reference entry. Backticks enclose code. */
 export interface SearchDocument {
-  kind: 'lesson' | Step['kind'] | 'card' | 'challenge';
+  kind: 'lesson' | Step['kind'] | 'card' | 'challenge' | 'reference';
   target: SearchTarget;
   title: string;
   /** Prose and code with collapsed whitespace; never hints, solutions or quiz explanations. */

@@ -1,40 +1,32 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import once from 'lodash/once';
 
-import type { ListSection } from '@/components/ui/grouped-list';
-import { getCourse, getLesson } from '@/domain/curriculum';
-import { createSearchIndex, findDocuments } from '@/domain/search/search-index';
-import { curriculum, loadSearchDocuments } from '@/services/curriculum';
-import type { SearchDocument, SearchTarget } from '@/types/content';
+import { getLesson } from '@/domain/curriculum';
+import type { Highlights } from '@/domain/search/excerpt';
+import { rankDocuments } from '@/domain/search/rank-documents';
+import { curriculum, loadSearchDocuments, loadSearchIndex } from '@/services/curriculum';
+import type { SearchDocument } from '@/types/content';
 
-interface SearchResult {
-  id: string;
-  document: SearchDocument;
+export interface SearchResults {
+  /** `id` is `reference`, `challenge` or a course id. */
+  groups: { id: string; documents: SearchDocument[] }[];
+  highlights: Highlights;
 }
 
-const getSearchIndex = once(() => createSearchIndex(loadSearchDocuments()));
+const getCourseId = memoize((lessonId: string) => getLesson(curriculum, lessonId).courseId);
 
-const getCourseTitle = memoize(
-  (lessonId: string) => getCourse(curriculum, getLesson(curriculum, lessonId).courseId).title,
-);
-
-function getSectionTitle(target: SearchTarget): string {
-  switch (target.type) {
-    case 'step':
-      return getCourseTitle(target.lessonId);
-    case 'challenge':
-      return 'Challenges';
-  }
-}
-
-/** One section for each course and one for challenges. The one with the best match comes first. */
-export function searchCurriculum(terms: string[]): ListSection<SearchResult>[] {
-  const results = findDocuments(getSearchIndex(), terms).map((document, index) => ({
-    id: String(index),
-    document,
-  }));
-  return Object.entries(groupBy(results, ({ document }) => getSectionTitle(document.target))).map(
-    ([title, items]) => ({ title, detail: String(items.length), items }),
+/** The reference comes first, then the group with the best match. */
+export function searchCurriculum(query: string): SearchResults {
+  const { documents, ...highlights } = rankDocuments(
+    loadSearchIndex(),
+    loadSearchDocuments(),
+    query,
   );
+  const documentsByGroup = groupBy(documents, ({ target }) =>
+    target.type === 'step' ? getCourseId(target.lessonId) : target.type,
+  );
+  return {
+    groups: Object.entries(documentsByGroup).map(([id, group]) => ({ id, documents: group })),
+    highlights,
+  };
 }

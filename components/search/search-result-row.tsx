@@ -1,36 +1,35 @@
 import type { ReactNode } from 'react';
 import { Keyboard, Text } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { TRACK_NAMES } from '@/constants/challenges';
-import { ACCENT_COLORS } from '@/constants/colors';
-import { COURSE_APPEARANCES } from '@/constants/course-appearances';
+import { FONTS } from '@/constants/theme';
 import { getById, getLesson } from '@/domain/curriculum';
 import { getLessonState } from '@/domain/progress/unlocking';
-import { createExcerpt, markTerms } from '@/domain/search/excerpt';
+import { createExcerpt, markMatches, type Highlights } from '@/domain/search/excerpt';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { curriculum } from '@/services/curriculum';
+import { curriculum, loadReference } from '@/services/curriculum';
 import { selectProgressOverview } from '@/store/selectors';
 import type { SearchDocument } from '@/types/content';
 
-const DOCUMENT_KINDS = {
-  lesson: { icon: 'book', name: 'Lesson' },
-  text: { icon: 'reader', name: 'Reading' },
-  code: { icon: 'code-slash', name: 'Example' },
-  quiz: { icon: 'help', name: 'Quiz' },
-  exercise: { icon: 'create', name: 'Exercise' },
-  card: { icon: 'albums', name: 'Flashcard' },
-  challenge: { icon: 'flag', name: 'Challenge' },
-} as const;
+const KIND_NAMES = {
+  lesson: 'Lesson',
+  text: 'Reading',
+  code: 'Example',
+  quiz: 'Quiz',
+  exercise: 'Exercise',
+  card: 'Flashcard',
+  challenge: 'Challenge',
+  reference: 'Reference',
+};
 
 interface TargetLink {
   /** Follows the name of the document's kind. */
   location: string;
-  accentColor: string | undefined;
   isLocked: boolean;
   open: () => void;
 }
@@ -44,7 +43,6 @@ function useTargetLink({ kind, target }: SearchDocument): TargetLink {
       const lesson = getLesson(curriculum, lessonId);
       return {
         location: kind === 'lesson' ? `${lesson.steps.length} steps` : lesson.title,
-        accentColor: COURSE_APPEARANCES[lesson.courseId]?.accentColor,
         isLocked: getLessonState(curriculum, progress, lesson) === 'locked',
         open: () => navigation.navigate('Lesson', { lessonId, stepId }),
       };
@@ -53,9 +51,16 @@ function useTargetLink({ kind, target }: SearchDocument): TargetLink {
       const { challengeId } = target;
       return {
         location: TRACK_NAMES[getById(curriculum.challenges, challengeId).track],
-        accentColor: ACCENT_COLORS.purple,
         isLocked: false,
         open: () => navigation.navigate('Challenge', { challengeId }),
+      };
+    }
+    case 'reference': {
+      const { entryId } = target;
+      return {
+        location: getById(loadReference(), entryId).topic,
+        isLocked: false,
+        open: () => navigation.navigate('ReferenceEntry', { entryId }),
       };
     }
   }
@@ -63,22 +68,32 @@ function useTargetLink({ kind, target }: SearchDocument): TargetLink {
 
 interface SearchResultRowProps {
   document: SearchDocument;
-  terms: string[];
+  highlights: Highlights;
 }
 
-export function SearchResultRow({ document, terms }: SearchResultRowProps): ReactNode {
-  const { location, accentColor, isLocked, open } = useTargetLink(document);
-  const kind = DOCUMENT_KINDS[document.kind];
-  const context = `${kind.name} · ${location}`;
-  const excerpt = createExcerpt(document.text, terms);
+export function SearchResultRow({ document, highlights }: SearchResultRowProps): ReactNode {
+  const { kind, title, text } = document;
+  const { location, isLocked, open } = useTargetLink(document);
+  const isEntry = kind === 'reference';
+  const context = `${KIND_NAMES[kind]} · ${location}`;
+  const excerpt = isEntry ? text : createExcerpt(text, highlights);
+  const label = [title, excerpt, context, isLocked && 'locked'].filter(Boolean).join(', ');
 
   return (
     <ListRow
-      label={[document.title, excerpt, context, isLocked && 'locked'].filter(Boolean).join(', ')}
-      title={<MarkedText text={document.title} terms={terms} />}
-      subtitle={excerpt ? <MarkedText text={excerpt} terms={terms} /> : context}
-      leading={<IconTile icon={kind.icon} accentColor={accentColor} size={36} />}
-      trailing={isLocked && <Icon name="lock-closed" size={16} color="textSecondary" />}
+      label={label.replace(/`/g, '')}
+      title={<MarkedText text={title} highlights={highlights} />}
+      detail={
+        excerpt && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={isEntry ? 2 : 1}>
+            <MarkedText text={excerpt} highlights={highlights} />
+          </AppText>
+        )
+      }
+      subtitle={isEntry ? undefined : context}
+      trailing={
+        <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={16} color="textSecondary" />
+      }
       onPress={() => {
         Keyboard.dismiss();
         open();
@@ -87,15 +102,16 @@ export function SearchResultRow({ document, terms }: SearchResultRowProps): Reac
   );
 }
 
-function MarkedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
+function MarkedText({ text, highlights }: { text: string; highlights: Highlights }): ReactNode {
   const styles = useStyles();
-  return markTerms(text, terms).map((segment, index) => (
-    <Text key={index} style={segment.isMarked && styles.mark}>
+  return markMatches(text, highlights).map((segment, index) => (
+    <Text key={index} style={[segment.isCode && styles.code, segment.isMarked && styles.mark]}>
       {segment.text}
     </Text>
   ));
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  code: { fontFamily: FONTS.code },
   mark: { color: colors.onAccent, backgroundColor: colors.reward },
 }));

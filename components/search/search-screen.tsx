@@ -17,9 +17,13 @@ import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
+import { COURSE_APPEARANCES } from '@/constants/course-appearances';
+import type { PixelIconName } from '@/constants/pixel-icons';
+import { getCourse } from '@/domain/curriculum';
 import { formatCount } from '@/domain/format-count';
-import { MIN_QUERY_LENGTH, parseQuery } from '@/domain/search/query';
+import { isSearchable, MIN_QUERY_LENGTH } from '@/domain/search/query';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { curriculum } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 
 import { searchCurriculum } from './search-curriculum';
@@ -33,7 +37,6 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const [query, setQuery] = useState('');
   const [setQueryDebounced] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
-  const terms = parseQuery(query);
 
   function changeQuery(text: string): void {
     setTypedQuery(text);
@@ -48,7 +51,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           <TextField
             role="searchbox"
             aria-label="Search lessons"
-            placeholder="Lessons, code, cards"
+            placeholder="A word, code or a question"
             value={typedQuery}
             onChangeText={changeQuery}
             autoFocus
@@ -69,8 +72,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           />
         </Column>
       </HeaderBar>
-      {terms.length > 0 ? (
-        <SearchResults key={query} query={query.trim()} terms={terms} />
+      {isSearchable(query) ? (
+        <SearchResults key={query} query={query.trim()} />
       ) : (
         <ScreenBody hasBottomInset>
           <ListGroup>
@@ -108,8 +111,18 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   );
 }
 
-function SearchResults({ query, terms }: { query: string; terms: string[] }): ReactNode {
-  const sections = searchCurriculum(terms);
+function describeGroup(groupId: string): { title: string; icon?: PixelIconName } {
+  if (groupId === 'reference') return { title: 'Reference', icon: 'book' };
+  if (groupId === 'challenge') return { title: 'Challenges', icon: 'mountain' };
+  return { title: getCourse(curriculum, groupId).title, icon: COURSE_APPEARANCES[groupId]?.icon };
+}
+
+function SearchResults({ query }: { query: string }): ReactNode {
+  const { groups, highlights } = searchCurriculum(query);
+  const sections = groups.map(({ id, documents }) => ({
+    ...describeGroup(id),
+    items: documents.map((document, index) => ({ id: `${id}:${index}`, document })),
+  }));
   const resultCount = sumBy(sections, (section) => section.items.length);
   useAnnouncement(formatCount(resultCount, 'result'));
   if (resultCount === 0) {
@@ -118,7 +131,7 @@ function SearchResults({ query, terms }: { query: string; terms: string[] }): Re
         <EmptyState
           pose="worried"
           title={`No results for '${query}'`}
-          message="Check the spelling, or try fewer words."
+          message="Check the spelling, or try other words."
         />
       </ScreenBody>
     );
@@ -126,7 +139,7 @@ function SearchResults({ query, terms }: { query: string; terms: string[] }): Re
   return (
     <GroupedList
       sections={sections}
-      renderItem={({ document }) => <SearchResultRow document={document} terms={terms} />}
+      renderItem={({ document }) => <SearchResultRow document={document} highlights={highlights} />}
     />
   );
 }

@@ -1,36 +1,62 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-import { findWordStart } from './search-index';
+import { getTerm } from './terms';
 
 const LEADING_CONTEXT_LENGTH = 22;
 const EXCERPT_LENGTH = 90;
+const MIN_MARKED_PREFIX_LENGTH = 2;
+
+export interface Highlights {
+  terms: string[];
+  symbols: string[];
+}
 
 export interface MarkedSegment {
   text: string;
   isMarked: boolean;
+  isCode: boolean;
 }
 
-/** The part of `text` around its first match, or null when no term occurs in it. */
-export function createExcerpt(text: string, terms: string[]): string | null {
-  const lowerCaseText = text.toLowerCase();
-  const matchIndex = [
-    ...terms.map((term) => findWordStart(lowerCaseText, term)),
-    ...terms.map((term) => lowerCaseText.indexOf(term)),
-  ].find((index) => index !== -1);
+/** The symbols in `text`, and the words whose term starts with one of `terms`. */
+function findMatches(text: string, { terms, symbols }: Highlights): RegExpExecArray[] {
+  const pattern = new RegExp([...symbols.map(escapeRegExp), '[a-z\\d]+'].join('|'), 'gi');
+  return [...text.matchAll(pattern)].filter(([match]) => {
+    const word = match.toLowerCase();
+    return (
+      symbols.includes(word) ||
+      terms.some(
+        (term) => term.length >= MIN_MARKED_PREFIX_LENGTH && getTerm(word).startsWith(term),
+      )
+    );
+  });
+}
+
+/** The part of `text` around its first match, or null when it has none. */
+export function createExcerpt(text: string, highlights: Highlights): string | null {
+  const matchIndex = findMatches(text, highlights)[0]?.index;
   if (matchIndex === undefined) return null;
 
   let start = Math.max(0, matchIndex - LEADING_CONTEXT_LENGTH);
   while (start > 0 && start < matchIndex && text[start - 1] !== ' ') start += 1;
   const end = start + EXCERPT_LENGTH;
-  return `${start > 0 ? '…' : ''}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
+  const isStartInCode = text.slice(0, start).split('`').length % 2 === 0;
+  const prefix = `${start > 0 ? '…' : ''}${isStartInCode ? '`' : ''}`;
+  return `${prefix}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
 }
 
-export function markTerms(text: string, terms: string[]): MarkedSegment[] {
-  const longestFirst = [...terms].sort((first, second) => second.length - first.length);
-  // The capturing group makes split() return the matches at the odd indexes.
-  const pattern = new RegExp(`(${longestFirst.map(escapeRegExp).join('|')})`, 'i');
-  return text
-    .split(pattern)
-    .map((part, index) => ({ text: part, isMarked: index % 2 === 1 }))
-    .filter((segment) => segment.text !== '');
+/** Splits `text` at its backticks, which it removes, and around its matches. */
+export function markMatches(text: string, highlights: Highlights): MarkedSegment[] {
+  return text.split('`').flatMap((part, partIndex) => {
+    const matchOffsets = findMatches(part, highlights).flatMap((match) => [
+      match.index,
+      match.index + match[0].length,
+    ]);
+    return [0, ...matchOffsets]
+      .map((start, index) => ({
+        text: part.slice(start, matchOffsets[index]),
+        isMarked: index % 2 === 1,
+        isCode: partIndex % 2 === 1,
+      }))
+      .filter((segment) => segment.text !== '');
+  });
 }

@@ -1,62 +1,83 @@
-import type { SearchDocument } from '@/types/content';
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
+import sortedIndexOf from 'lodash/sortedIndexOf';
+import uniq from 'lodash/uniq';
+import MiniSearch, { type Options } from 'minisearch';
 
-interface IndexEntry {
-  document: SearchDocument;
-  lowerCaseTitle: string;
-  lowerCaseText: string;
+import { parseQuery } from './query';
+import { extractWords, getPhraseTerms, getTerm, isContentWord } from './terms';
+
+export interface IndexedFields {
+  /** The index of the document in the list of search documents. */
+  id: number;
+  /** What the document is called, one name on each line. Each is matched as a whole. */
+  names?: string;
+  /** Other names, in the form of `names`. */
+  aliases?: string;
+  title: string;
+  keywords?: string;
+  text: string;
 }
 
-export type SearchIndex = IndexEntry[];
-
-/** Best first. "dict" starts a word in "dictionary" and is only part of one in "predict". */
-const MATCH_RANKS = ['lessonTitle', 'titleWord', 'titlePart', 'textWord', 'textPart'] as const;
-type MatchRank = (typeof MATCH_RANKS)[number];
-
-export function createSearchIndex(documents: SearchDocument[]): SearchIndex {
-  return documents.map((document) => ({
-    document,
-    lowerCaseTitle: document.title.toLowerCase(),
-    lowerCaseText: document.text.toLowerCase(),
-  }));
+/**
+ * A serialised MiniSearch index. Loading all of it takes Hermes several frames, so a query loads
+ * only the postings of its own terms.
+ */
+export interface SearchIndex {
+  /** The JSON of the index without its postings. */
+  statistics: string;
+  /** Sorted. */
+  terms: string[];
+  /** The JSON of each term's postings, parallel to `terms`. */
+  postings: string[];
+  /** What a misspelling can be corrected to, the most frequent word first. */
+  vocabulary: string[];
 }
 
-function isLetter(character: string): boolean {
-  return character >= 'a' && character <= 'z';
+export const PHRASE_FIELDS = ['names', 'aliases'];
+export const WORD_FIELDS = ['title', 'keywords', 'text'];
+
+function tokenizePhrase(phrase: string): string[] {
+  const { words, symbols } = parseQuery(phrase);
+  return [...getPhraseTerms(words), ...symbols];
 }
 
-/** The index of the first occurrence of `term` that is not in the middle of a word, or -1. */
-export function findWordStart(lowerCaseText: string, term: string): number {
-  let index = lowerCaseText.indexOf(term);
-  while (index > 0 && isLetter(term.charAt(0)) && isLetter(lowerCaseText.charAt(index - 1))) {
-    index = lowerCaseText.indexOf(term, index + 1);
-  }
-  return index;
-}
+const INDEX_OPTIONS: Options<IndexedFields> = {
+  fields: [...PHRASE_FIELDS, ...WORD_FIELDS],
+  tokenize: (text, fieldName = '') =>
+    PHRASE_FIELDS.includes(fieldName)
+      ? text.split('\n').flatMap(tokenizePhrase)
+      : extractWords(text).filter(isContentWord).map(getTerm),
+  // Queries arrive as single terms.
+  searchOptions: { tokenize: (term) => [term] },
+};
 
-function rankEntry(
-  { document, lowerCaseTitle, lowerCaseText }: IndexEntry,
-  terms: string[],
-): MatchRank | null {
-  const remainingTerms = terms.filter((term) => !lowerCaseTitle.includes(term));
-  if (remainingTerms.length === 0) {
-    if (terms.some((term) => findWordStart(lowerCaseTitle, term) === -1)) return 'titlePart';
-    return document.kind === 'lesson' ? 'lessonTitle' : 'titleWord';
-  }
-  if (!remainingTerms.every((term) => lowerCaseText.includes(term))) return null;
-  return remainingTerms.some((term) => findWordStart(lowerCaseText, term) === -1)
-    ? 'textPart'
-    : 'textWord';
-}
-
-/** The documents that contain every term, by rank and then in curriculum order. */
-export function findDocuments(index: SearchIndex, terms: string[]): SearchDocument[] {
-  if (terms.length === 0) return [];
-  const documentsByRank = new Map<MatchRank, SearchDocument[]>(
-    MATCH_RANKS.map((rank) => [rank, []]),
+export function createSearchIndex(documents: IndexedFields[]): SearchIndex {
+  const miniSearch = new MiniSearch(INDEX_OPTIONS);
+  miniSearch.addAll(documents);
+  const { index, ...statistics } = miniSearch.toJSON();
+  const sortedEntries = sortBy(index, ([term]) => term);
+  const words = documents.flatMap(({ title, keywords = '' }) =>
+    extractWords(`${title} ${keywords}`),
   );
-  for (const entry of index) {
-    const rank = rankEntry(entry, terms);
-    if (rank) documentsByRank.get(rank)?.push(entry.document);
-  }
-  return [...documentsByRank.values()].flat();
+  return {
+    statistics: JSON.stringify(statistics),
+    terms: sortedEntries.map(([term]) => term),
+    postings: sortedEntries.map(([, postings]) => JSON.stringify(postings)),
+    vocabulary: sortBy(Object.entries(countBy(words)), ([, count]) => -count).map(([word]) => word),
+  };
+}
+
+export function listTermsWithPrefix({ terms }: SearchIndex, prefix: string): string[] {
+  return terms.slice(sortedIndex(terms, prefix), sortedIndex(terms, `${prefix}\uffff`));
+}
+
+/** Returns a MiniSearch that scores `terms` as the whole index would, and has no other term. */
+export function loadTerms(index: SearchIndex, terms: string[]): MiniSearch<IndexedFields> {
+  const entries = uniq(terms).flatMap((term) => {
+    const postings = index.postings[sortedIndexOf(index.terms, term)];
+    return postings ? [[term, JSON.parse(postings)]] : [];
+  });
+  return MiniSearch.loadJS({ ...JSON.parse(index.statistics), index: entries }, INDEX_OPTIONS);
 }

@@ -1,26 +1,35 @@
 import { qualifyId } from '@/domain/curriculum';
-import { joinSpanText } from '@/domain/inline-spans';
-import type { MarkdownBlock, SearchDocument, SearchTarget } from '@/types/content';
+import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
+import type { InlineSpan, MarkdownBlock, SearchDocument, SearchTarget } from '@/types/content';
+import type { ReferenceEntry } from '@/types/reference';
 
 import type { ChallengeSource } from './practice-schemas';
 import type { ContentSource, LessonSource, StepSource } from './schemas';
+
+function quoteCode(code: string): string {
+  return code.trim() === '' ? '' : `\`${code.trim()}\``;
+}
+
+function formatSpans(spans: InlineSpan[]): string {
+  return spans.map(({ text, style }) => (style === 'code' ? quoteCode(text) : text)).join('');
+}
 
 function getBlockText(block: MarkdownBlock): string {
   switch (block.kind) {
     case 'paragraph':
     case 'tip':
-      return joinSpanText(block.spans);
+      return formatSpans(block.spans);
     case 'list':
-      return block.items.map(joinSpanText).join(' ');
+      return block.items.map(formatSpans).join(' ');
     case 'code':
-      return `${block.code} ${block.output ?? ''}`;
+      return quoteCode(`${block.code} ${block.output ?? ''}`);
     case 'output':
-      return block.text;
+      return quoteCode(block.text);
   }
 }
 
-function getPlainText(blocks: MarkdownBlock[], code = ''): string {
-  return [...blocks.map(getBlockText), code].join(' ').replace(/\s+/g, ' ').trim();
+function formatBlocks(blocks: MarkdownBlock[], code = ''): string {
+  return [...blocks.map(getBlockText), quoteCode(code)].join(' ').replace(/\s+/g, ' ').trim();
 }
 
 function getSearchableCode(step: StepSource): string | undefined {
@@ -47,13 +56,13 @@ function createLessonDocuments(lesson: LessonSource): SearchDocument[] {
     kind: step.kind,
     target: createStepTarget(lesson.id, step.id),
     title: step.title,
-    text: getPlainText(step.body, getSearchableCode(step)),
+    text: formatBlocks(step.body, getSearchableCode(step)),
   }));
   const cardDocuments = lesson.cards.map((card): SearchDocument => ({
     kind: 'card',
     target: createStepTarget(lesson.id, card.stepId),
-    title: getPlainText(card.front),
-    text: getPlainText(card.back),
+    title: formatBlocks(card.front),
+    text: formatBlocks(card.back),
   }));
   const lessonDocument: SearchDocument = {
     kind: 'lesson',
@@ -69,10 +78,28 @@ function createChallengeDocument({ id, title, topic, body }: ChallengeSource): S
     kind: 'challenge',
     target: { type: 'challenge', challengeId: id },
     title,
-    text: `${topic}: ${getPlainText(body)}`,
+    text: `${topic}: ${formatBlocks(body)}`,
   };
 }
 
-export function createSearchDocuments({ lessons, challenges }: ContentSource): SearchDocument[] {
-  return [...lessons.flatMap(createLessonDocuments), ...challenges.map(createChallengeDocument)];
+function createEntryDocument(entry: ReferenceEntry): SearchDocument {
+  const title = getEntryTitle(entry);
+  return {
+    kind: 'reference',
+    target: { type: 'reference', entryId: entry.id, teachingStepId: entry.stepId },
+    title: hasCodeTitle(entry) ? quoteCode(title) : title,
+    text: formatSpans(entry.summary),
+  };
+}
+
+export function createSearchDocuments({
+  lessons,
+  challenges,
+  reference,
+}: ContentSource): SearchDocument[] {
+  return [
+    ...lessons.flatMap(createLessonDocuments),
+    ...challenges.map(createChallengeDocument),
+    ...reference.map(createEntryDocument),
+  ];
 }

@@ -1,8 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { createSearchIndex } from '@/domain/search/search-index';
+
 import type { CompiledContent } from './compile-content';
 import { summarizeChallenge } from './compile-practice';
+import { listIndexedFields } from './search-fields';
 
 /** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
 export function writeJsonFile(filePath: string, value: unknown): void {
@@ -17,6 +20,10 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
     writeJsonFile(path.join(outputDirectory, 'courses', `${courseId}.json`), courseContent);
   }
   writeJsonFile(path.join(outputDirectory, 'search.json'), content.searchDocuments);
+  writeJsonFile(
+    path.join(outputDirectory, 'search-index.json'),
+    createSearchIndex(listIndexedFields(content)),
+  );
   writeJsonFile(path.join(outputDirectory, 'examples.json'), content.examples);
   writeJsonFile(path.join(outputDirectory, 'drills.json'), content.drillItems);
   writeJsonFile(path.join(outputDirectory, 'challenges.json'), content.challenges);

@@ -9,6 +9,19 @@ test('results need two characters', async ({ app, page }) => {
   await expect(app.getHeading('What are you looking for?')).toBeVisible();
 });
 
+test('Back restores the scroll position', async ({ app, page }) => {
+  await app.search('loop');
+  await app
+    .getButton(/, Lesson · /)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 2_000);
+  await expect(app.getHeading('Reference')).not.toBeInViewport();
+  const label = await app.getButton(/ · /).nth(4).getAttribute('aria-label');
+  await app.press(label, /^(Back|Close)/);
+  await expect(app.getButton(label)).toBeInViewport();
+});
+
 test('a query without matches is quoted back', async ({ app }) => {
   await app.search('xylophone');
   await expect(app.getHeading("No results for 'xylophone'")).toBeVisible();

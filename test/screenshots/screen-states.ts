@@ -38,6 +38,11 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
       await app.page.getByRole('switch').click();
     },
   },
+  reference: { performActions: navigateFromTab('Courses', /^Reference,/) },
+  'reference-topic': { performActions: navigateFromTab('Courses', /^Reference,/, /^Strings,/) },
+  'reference-entry': {
+    performActions: (app) => app.search('str.split').then(() => app.press(/^text\.split\(\),/)),
+  },
   'search-empty': { performActions: (app) => app.press('Search') },
   'search-results': { performActions: (app) => app.search('dict'), expectedText: /^Lesson · / },
   'search-no-results': {

@@ -216,6 +216,7 @@ export class AppDriver {
     await this.search(`${step.title} ${text}`);
     await this.page
       .getByRole('button', { name: `· ${lesson.title}` })
+      .filter({ has: this.page.getByText(step.title, { exact: true }) })
       .first()
       .click();
     await expect(this.page.getByRole('heading', { name: step.title })).toBeVisible();

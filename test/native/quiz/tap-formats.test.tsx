@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { QuizView } from '@/components/quiz/quiz-view';
@@ -15,7 +16,9 @@ const onAnswer = jest.fn();
 
 async function renderQuiz(item, attempt = { passed: false }) {
   const [step] = parseDrill([item]).items;
-  render(<QuizView step={step} attempt={attempt} xp={1} host={HOST} onAnswer={onAnswer} />);
+  render(<QuizView step={step} attempt={attempt} xp={1} host={HOST} onAnswer={onAnswer} />, {
+    wrapper: NavigationContainer,
+  });
   await advanceTime();
 }
 

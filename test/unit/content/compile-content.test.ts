@@ -90,12 +90,12 @@ describe('search documents', () => {
     });
     expect(searchDocuments.filter(({ target }) => target.type === 'step')).toMatchObject([
       { kind: 'lesson', target: { stepId: 'first/quiz' }, title: 'First', text: '' },
-      { kind: 'quiz', target: { stepId: 'first/quiz' }, title: 'Quiz', text: 'print(1)' },
+      { kind: 'quiz', target: { stepId: 'first/quiz' }, title: 'Quiz', text: '`print(1)`' },
       {
         kind: 'exercise',
         target: { stepId: 'first/echo' },
         title: 'Echo',
-        text: 'Print the answer. if a: b',
+        text: 'Print the answer. `if a: b`',
       },
       { kind: 'card', target: { stepId: 'first/echo' }, title: 'Front?', text: 'Back.' },
     ]);
@@ -156,6 +156,7 @@ describe('writeContent', () => {
       'examples.json',
       'outline.json',
       'reference.json',
+      'search-index.json',
       'search.json',
     ]);
   });

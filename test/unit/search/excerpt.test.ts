@@ -1,27 +1,29 @@
-import { createExcerpt, markTerms } from '@/domain/search/excerpt';
+import { createExcerpt, markMatches } from '@/domain/search/excerpt';
+
+const SORT = { terms: ['sort'], symbols: [] };
 
 it('has no excerpt without a match', () => {
-  expect(createExcerpt('A list.', ['dict'])).toBeNull();
+  expect(createExcerpt('A list.', SORT)).toBeNull();
 });
 
-it('starts at a whole word shortly before the first match at a word start', () => {
-  expect(createExcerpt('Predict what happens when you loop over a Dict.', ['dict'])).toBe(
-    '…when you loop over a Dict.',
+it('starts at a whole word shortly before the first matching word', () => {
+  expect(createExcerpt('A resort is where you go when you are done Sorting.', SORT)).toBe(
+    '…go when you are done Sorting.',
   );
 });
 
 it('cuts the excerpt after 90 characters', () => {
-  expect(createExcerpt(`dict ${'x'.repeat(100)}`, ['dict'])).toBe(`dict ${'x'.repeat(85)}…`);
+  expect(createExcerpt(`sort ${'x'.repeat(100)}`, SORT)).toBe(`sort ${'x'.repeat(85)}…`);
 });
 
-it('marks a term literally', () => {
-  expect(markTerms('text[::-1] is 1', ['[::-1]'])).toEqual([
-    { text: 'text', isMarked: false },
-    { text: '[::-1]', isMarked: true },
-    { text: ' is 1', isMarked: false },
+it('reopens the code in which the excerpt starts', () => {
+  expect(createExcerpt('`a_very_long_variable_name = sorted(x)`', SORT)).toBe('…`= sorted(x)`');
+});
+
+it('marks a symbol literally and keeps code formatting', () => {
+  expect(markMatches('`text[::-1]` is 1', { terms: [], symbols: ['[::-1]'] })).toEqual([
+    { text: 'text', isMarked: false, isCode: true },
+    { text: '[::-1]', isMarked: true, isCode: true },
+    { text: ' is 1', isMarked: false, isCode: false },
   ]);
-});
-
-it('marks the longest term, in any letter case', () => {
-  expect(markTerms('Input', ['in', 'input'])).toEqual([{ text: 'Input', isMarked: true }]);
 });
