@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { LevelCard } from '@/components/home/level-card';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { SceneBody } from '@/components/ui/scene-body';
@@ -13,6 +12,7 @@ import type { MajorMilestone } from '@/types/achievement';
 
 import { CourseResults } from './course-results';
 import { Emblem } from './emblem';
+import { LevelCard } from './level-card';
 import { StreakWeek } from './streak-week';
 
 interface CelebrationContent {

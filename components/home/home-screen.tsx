@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { CelebrationLauncher } from '@/components/celebration/celebration-launcher';
+import { LevelCard } from '@/components/celebration/level-card';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { TileRow } from '@/components/ui/tile-row';
 
 import { ContinueCard } from './continue-card';
 import { DailyGoalCard, DueCardsCard } from './daily-cards';
 import { HomeBanner } from './home-banner';
-import { LevelCard } from './level-card';
 import { PlacementCard } from './placement-card';
 import { PracticeTiles } from './practice-tiles';
 
