@@ -32,10 +32,18 @@ export function TracePlayer({ code, trace, result, chunks, drawing }: TracePlaye
   const frames = describeFrames(step, steps.slice(0, stepIndex));
   const isLastStep = stepIndex === steps.length - 1;
   const hasEnding = isLastStep && (trace.isTruncated || result.status !== 'completed');
+  const previousStep = steps[stepIndex - 1];
+  // The line that raised an uncaught exception stays marked above its explanation.
+  const hasUncaughtException =
+    step.event === 'end' && result.status === 'error' && previousStep?.event === 'exception';
 
   return (
     <>
-      <TraceCode mainCode={code} modules={trace.modules} step={step} />
+      <TraceCode
+        mainCode={code}
+        modules={trace.modules}
+        step={hasUncaughtException ? previousStep : step}
+      />
       {!isOutputExpanded && (
         // The key resets the scroll offset, which brings the ending into view.
         <ScreenBody key={String(hasEnding)}>

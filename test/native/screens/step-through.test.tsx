@@ -54,6 +54,13 @@ it('shows the file of each step', async () => {
   expect(screen.getByLabelText(/RATE = 2/)).toBeOnTheScreen();
 });
 
+it('keeps an uncaught exception in view at the last step', async () => {
+  const exceptionStep = { event: 'exception', line: 2, resultText: 'NameError' };
+  await recordRun({ status: 'error', trace: createTrace({}, exceptionStep, { event: 'end' }) });
+  await pressButtons('Next', 'Next');
+  expect(screen.getByText('Line 2 raised NameError')).toBeOnTheScreen();
+});
+
 it('blames the time limit, not the recording, when the run timed out', async () => {
   await recordRun({ status: 'timeout', trace: createTrace({}) });
   expect(screen.getByText('Stopped: time limit')).toBeOnTheScreen();
