@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
-import { BevelPressable } from '@/components/ui/bevel-pressable';
+import { BevelPressable, PRESS_DEPTH } from '@/components/ui/bevel-pressable';
 import { OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { loadExamplePreviews } from '@/services/curriculum';
@@ -24,19 +24,29 @@ interface ExampleTileProps {
 /** An example's real output above its title. */
 export function ExampleTile({ example, width, onPress }: ExampleTileProps): ReactNode {
   const styles = useStyles();
+  const [isPressed, setIsPressed] = useState(false);
   const preview = loadExamplePreviews()[example.id];
   if (!preview) throw new Error(`No preview for example "${example.id}"`);
   return (
-    <BevelPressable
-      aria-label={`${example.title}. ${example.summary}`}
-      onPress={onPress}
-      style={{ width }}
-      faceStyle={styles.face}
-    >
+    <View style={{ width }}>
+      <BevelPressable
+        aria-label={`${example.title}. ${example.summary}`}
+        onPress={onPress}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={styles.button}
+        faceStyle={styles.face}
+      >
+        <View style={styles.caption}>
+          <AppText variant="strong">{example.title}</AppText>
+        </View>
+      </BevelPressable>
+      {/* Outside the button, whose visible text must be part of its label. */}
       <View
         aria-hidden
         style={[
           styles.preview,
+          isPressed && styles.pressedPreview,
           preview.type === 'drawing' && { backgroundColor: preview.background },
         ]}
       >
@@ -46,10 +56,7 @@ export function ExampleTile({ example, width, onPress }: ExampleTileProps): Reac
           <FittedOutput lines={preview.lines} width={width} />
         )}
       </View>
-      <View style={styles.caption}>
-        <AppText variant="strong">{example.title}</AppText>
-      </View>
-    </BevelPressable>
+    </View>
   );
 }
 
@@ -73,8 +80,14 @@ function FittedOutput({ lines, width }: { lines: string[]; width: number }): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  button: { flexGrow: 1 },
   face: { flexDirection: 'column', alignItems: 'stretch', justifyContent: 'flex-start' },
   preview: {
+    position: 'absolute',
+    top: OUTLINE_WIDTH,
+    left: OUTLINE_WIDTH,
+    right: OUTLINE_WIDTH,
+    pointerEvents: 'none',
     height: PREVIEW_HEIGHT,
     justifyContent: 'center',
     overflow: 'hidden',
@@ -82,7 +95,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.md - OUTLINE_WIDTH,
     backgroundColor: colors.consoleBackground,
   },
+  pressedPreview: { top: OUTLINE_WIDTH + PRESS_DEPTH },
   caption: {
+    marginTop: PREVIEW_HEIGHT,
     paddingHorizontal: PADDING,
     paddingVertical: SPACING.sm,
     borderTopWidth: OUTLINE_WIDTH,

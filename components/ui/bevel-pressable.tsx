@@ -12,7 +12,7 @@ import type { ColorName } from '@/constants/colors';
 import { BEVEL_HEIGHT, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const PRESS_DEPTH = 3;
+export const PRESS_DEPTH = 3;
 
 export const BEVEL_TONES = {
   neutral: { face: 'surface', bevel: 'track', outline: 'outline', text: 'text' },

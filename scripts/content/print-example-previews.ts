@@ -1,6 +1,5 @@
 // Runs the examples on the shipped interpreter under Node. build-example-previews.ts starts it as a
 // child process, because the worker's code replaces the process's clocks and random source.
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
@@ -11,6 +10,7 @@ import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adap
 import { getRealTimeMs } from '@/python-runtime/real-time';
 import { createBootOptions } from '@/python-runtime/worker/boot-options';
 import { executeProgram, type ResolvedRequest } from '@/python-runtime/worker/execute-program';
+import { LIVE_SOURCES } from '@/python-runtime/worker/global-sources';
 import type { NondeterministicSources } from '@/python-runtime/worker/replay-log';
 import { RunAbort } from '@/python-runtime/worker/run-abort';
 import { ASSET_PATHS } from '@/scripts/runtime/runtime-files';
@@ -24,17 +24,11 @@ import type { ExampleSource } from './schemas';
 /** Ends an endless example. `content:check` enforces the app's own limit. */
 const TIMEOUT_MS = 60_000;
 
-function createFixedSources(): NondeterministicSources {
-  let requestCount = 0;
-  return {
-    getWallTime: () => Date.UTC(2026, 2, 2, 9),
-    getMonotonicTime: () => 0,
-    fillRandomBytes: (bytes) => {
-      const hash = createHash('shake128', { outputLength: bytes.length });
-      bytes.set(hash.update(String(requestCount++)).digest());
-    },
-  };
-}
+const SOURCES: NondeterministicSources = {
+  ...LIVE_SOURCES,
+  getWallTime: () => Date.UTC(2026, 2, 2, 9),
+  getMonotonicTime: () => 0,
+};
 
 function createRequest({
   code,
@@ -49,7 +43,7 @@ function createRequest({
       Object.entries(inputFiles).map(([path, text]) => [path, Buffer.from(text)]),
     ),
     commandLineArguments: parseArguments(argumentText) ?? [],
-    setupCode: null,
+    setupCode: '__import__("random").seed(0)',
     testCode: null,
     shell: null,
     isInteractive: false,
@@ -64,7 +58,7 @@ function runExample(interpreter: Interpreter, example: ExampleSource): ExamplePr
   const answers = splitStdin(example.stdin).map((line) => `${line}\n`);
   const deadlineMs = getRealTimeMs() + TIMEOUT_MS;
   const { status, traceback } = executeProgram(interpreter, createRequest(example), {
-    sources: createFixedSources(),
+    sources: SOURCES,
     shouldTrace: false,
     shouldSkipSleep: () => true,
     writeChunk: (chunk) => chunks.push(chunk),
