@@ -10,6 +10,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 interface OutputPanelProps {
   text: string;
   errorText?: string;
+  label?: string;
   isLabelHidden?: boolean;
 }
 
@@ -17,6 +18,7 @@ interface OutputPanelProps {
 export function OutputPanel({
   text,
   errorText,
+  label = 'Output',
   isLabelHidden = false,
 }: OutputPanelProps): ReactNode {
   const styles = useStyles();
@@ -24,7 +26,7 @@ export function OutputPanel({
     <Column gap="xs" style={styles.panel}>
       {!isLabelHidden && (
         <AppText variant="label" color="consoleSecondary">
-          Output
+          {label}
         </AppText>
       )}
       {text ? (

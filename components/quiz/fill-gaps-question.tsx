@@ -1,20 +1,17 @@
-import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { WrappedCode } from '@/components/code/wrapped-code';
 import { OutputPanel } from '@/components/console/output-panel';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
-import { Row } from '@/components/ui/layout';
-import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { countGaps } from '@/domain/quiz/quiz-program';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
+import { listGapTileIndexes } from '@/domain/quiz/selection';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { FillGapsQuiz } from '@/types/content';
 
 import { GapCode } from './gap-code';
 import type { QuestionProps } from './question-props';
 
-/** A tap moves a tile into the first empty gap, or back out of its gap. */
+/** The code, whose gaps `GapTiles` fills. A tap on a filled gap empties it. */
 export function FillGapsQuestion({
   quiz,
   selection,
@@ -23,12 +20,12 @@ export function FillGapsQuestion({
   onChange,
 }: QuestionProps<FillGapsQuiz>): ReactNode {
   const styles = useStyles();
-  const tileIndexes = range(countGaps(quiz.code)).map((gapIndex) => selection[gapIndex] ?? null);
+  const tileIndexes = listGapTileIndexes(quiz, selection);
   const fillers = tileIndexes.map((index) => (index === null ? undefined : quiz.tiles[index]));
   const nextGapIndex = tileIndexes.indexOf(null);
 
-  function setGap(gapIndex: number, tileIndex: number | null): void {
-    onChange?.(tileIndexes.map((value, index) => (index === gapIndex ? tileIndex : value)));
+  function clearGap(gapIndex: number): void {
+    onChange?.(tileIndexes.map((value, index) => (index === gapIndex ? null : value)));
   }
 
   function renderGap(gapIndex: number, fillerText: ReactNode): ReactNode {
@@ -37,7 +34,7 @@ export function FillGapsQuestion({
         aria-label={`Remove ${fillers[gapIndex]} from gap ${gapIndex + 1}`}
         tone={state}
         disabled={!onChange}
-        onPress={() => setGap(gapIndex, null)}
+        onPress={() => clearGap(gapIndex)}
         style={styles.gap}
         faceStyle={styles.gapFace}
       >
@@ -54,35 +51,11 @@ export function FillGapsQuestion({
   }
 
   return (
-    <>
-      <View ref={answerRef} collapsable={false}>
-        <GapCode code={quiz.code} fillers={fillers} renderGap={renderGap}>
-          <OutputPanel text={quiz.expectedOutput} />
-        </GapCode>
-      </View>
-      <Row role="group" aria-label="Tiles" gap="sm" shouldWrap style={styles.tiles}>
-        {quiz.tiles.map((tile, index) => {
-          const isPlaced = tileIndexes.includes(index);
-          // A placed tile stays as an invisible spacer, so that the others do not move.
-          return (
-            <View key={index} aria-hidden={isPlaced} style={styles.tileSlot}>
-              <BevelPressable
-                aria-label={`Place ${tile}`}
-                disabled={!onChange || isPlaced}
-                // With every gap filled, the tile replaces the last one.
-                onPress={() =>
-                  setGap(nextGapIndex === -1 ? fillers.length - 1 : nextGapIndex, index)
-                }
-                style={[styles.tile, isPlaced && styles.placedTile]}
-                faceStyle={styles.tileFace}
-              >
-                <WrappedCode code={tile} variant="code" />
-              </BevelPressable>
-            </View>
-          );
-        })}
-      </Row>
-    </>
+    <View ref={answerRef} collapsable={false}>
+      <GapCode code={quiz.code} fillers={fillers} renderGap={renderGap}>
+        <OutputPanel label="Should print" text={quiz.expectedOutput} />
+      </GapCode>
+    </View>
   );
 }
 
@@ -96,9 +69,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.textSecondary,
   },
   nextGap: { borderColor: colors.link, backgroundColor: colors.surfaceSelected },
-  tiles: { justifyContent: 'center', marginTop: 'auto' },
-  tileSlot: { maxWidth: '100%', borderRadius: RADIUS.md, backgroundColor: colors.track },
-  tile: { minWidth: 68, minHeight: 50 },
-  tileFace: { paddingHorizontal: SPACING.md },
-  placedTile: { opacity: 0 },
 }));

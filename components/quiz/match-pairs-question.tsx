@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { SPACING } from '@/constants/theme';
 import { shuffleUnsolved } from '@/domain/quiz/selection';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { MatchPairsQuiz } from '@/types/content';
 
@@ -39,6 +40,7 @@ export function MatchPairsQuestion({
     shuffleUnsolved(pairIndexes, (order) => isEqual(order, pairIndexes)),
   );
   const [firstTile, setFirstTile] = useState<Partial<Record<Side, number>>>({});
+  const canDismissFeedback = useDelayedFlag(state === 'incorrect');
   const matches = pairIndexes.map((index) => (selection[index] === index ? index : null));
   const hasLongText = quiz.pairs.some(
     ({ expression, result }) =>
@@ -46,6 +48,8 @@ export function MatchPairsQuestion({
   );
 
   function selectTile(side: Side, pairIndex: number): void {
+    // The second tap of a double tap would dismiss the feedback on a wrong pair.
+    if (state === 'incorrect' && !canDismissFeedback) return;
     const tiles = { ...firstTile, [side]: pairIndex };
     const { expression, result } = tiles;
     const isPair = expression !== undefined && result !== undefined;

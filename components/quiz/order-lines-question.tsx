@@ -19,7 +19,7 @@ export function OrderLinesQuestion({
   return (
     <>
       <Card isFlush>
-        <OutputPanel text={quiz.expectedOutput} />
+        <OutputPanel label="Should print" text={quiz.expectedOutput} />
       </Card>
       <View ref={answerRef} collapsable={false}>
         <LineOrderBoard

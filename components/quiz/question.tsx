@@ -5,6 +5,7 @@ import type { QuizStep } from '@/types/content';
 
 import { ChoiceQuestion } from './choice-question';
 import { FillGapsQuestion } from './fill-gaps-question';
+import { GapTiles } from './gap-tiles';
 import { MatchPairsQuestion } from './match-pairs-question';
 import { OrderLinesQuestion } from './order-lines-question';
 import type { QuestionProps } from './question-props';
@@ -28,5 +29,10 @@ export function Question({ quiz, ...props }: QuestionProps<QuizStep>): NonNullab
 /** An unanswered, read-only question. Its tiles are shuffled, because their order is the answer. */
 export function QuestionPreview({ quiz }: { quiz: QuizStep }): ReactNode {
   const [shuffledQuiz] = useState(() => shuffleTiles(quiz));
-  return <Question quiz={shuffledQuiz} selection={[]} state="selected" />;
+  return (
+    <>
+      <Question quiz={shuffledQuiz} selection={[]} state="selected" />
+      {shuffledQuiz.format === 'fill-gaps' && <GapTiles quiz={shuffledQuiz} selection={[]} />}
+    </>
+  );
 }

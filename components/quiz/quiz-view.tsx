@@ -20,6 +20,7 @@ import { playAnswerHaptic, playSelectionHaptic } from '@/services/haptics';
 import type { QuizStep } from '@/types/content';
 import type { StepAttempt } from '@/types/learner';
 
+import { GapTileTray } from './gap-tiles';
 import { Question } from './question';
 import type { SelectionState } from './question-props';
 import { QuizBody } from './quiz-body';
@@ -30,6 +31,8 @@ interface QuizViewProps {
   /** The XP that the correct answer earned. */
   xp: number;
   host: StepHost;
+  /** The heading of the feedback on a correct answer. */
+  correctTitle?: string;
   /** Offers Skip, and no retry after an incorrect answer. */
   isSingleTry?: boolean;
   onAnswer: (isCorrect: boolean) => void;
@@ -41,6 +44,7 @@ export function QuizView({
   attempt,
   xp,
   host,
+  correctTitle = 'Correct!',
   isSingleTry = false,
   onAnswer,
 }: QuizViewProps): ReactNode {
@@ -84,11 +88,14 @@ export function QuizView({
           />
         </StepContent>
       </QuizBody>
+      {quiz.format === 'fill-gaps' && state === 'selected' && (
+        <GapTileTray quiz={quiz} selection={selection} onChange={editSelection} />
+      )}
       {state !== 'selected' && (
         <FeedbackFooter
           key={state}
           isCorrect={state === 'correct'}
-          title={state === 'correct' ? 'Correct!' : 'Not quite'}
+          title={state === 'correct' ? correctTitle : 'Not quite'}
           explanation={explainSelection(quiz, selection)}
           earnedXp={state === 'correct' ? xp : 0}
         >

@@ -2,13 +2,13 @@ id: counting-things
 items:
   - id: tally-the-votes
     format: fill-gaps
-    body: Count how often each name appears.
+    body: Count the votes for each name.
     code: |
-      votes = {}
+      box = {}
       for who in ["Al", "Bo", "Al"]:
-          n = votes.____(who, ____)
-          votes[who] = n + ____
-      print(votes)
+          n = box.____(who, ____)
+          box[who] = n + ____
+      print(box)
     answer: [get, '0', '1']
     distractors: [count, None, who]
     expectedOutput: "{'Al': 2, 'Bo': 1}"

@@ -9,7 +9,9 @@ function describeLine(quiz: SelectLineQuiz, [line]: QuizSelection): InlineSpan[]
   if (code === quiz.code.split('\n')[correction.line - 1]?.trim()) {
     return [{ text: `Line ${line} has the wrong indentation. ` }];
   }
-  return [{ text: 'The line should be ' }, { text: code, style: 'code' }, { text: '. ' }];
+  // The explanation is written for the first correction.
+  const prefix = correction === quiz.corrections[0] ? 'The line should be ' : 'One fix is ';
+  return [{ text: prefix }, { text: code, style: 'code' }, { text: '. ' }];
 }
 
 function describeWrongPair({ pairs }: MatchPairsQuiz, selection: QuizSelection): InlineSpan[] {

@@ -1,7 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import shuffle from 'lodash/shuffle';
+import times from 'lodash/times';
 
-import type { ArrangementQuiz, QuizStep } from '@/types/content';
+import type { ArrangementQuiz, FillGapsQuiz, QuizStep } from '@/types/content';
+
+import { countGaps } from './quiz-program';
 
 /**
  * What the learner has tapped. Null is an open position.
@@ -17,6 +20,11 @@ export type QuizGrade = 'incomplete' | 'correct' | 'incorrect';
 
 function isAcceptedArrangement(quiz: ArrangementQuiz, tiles: (string | undefined)[]): boolean {
   return quiz.answers.some((answer) => isEqual(answer, tiles));
+}
+
+/** Pads `selection` to one entry for each gap. */
+export function listGapTileIndexes(quiz: FillGapsQuiz, selection: QuizSelection): QuizSelection {
+  return times(countGaps(quiz.code), (gapIndex) => selection[gapIndex] ?? null);
 }
 
 export function getCorrectSelection(quiz: QuizStep): number[] {

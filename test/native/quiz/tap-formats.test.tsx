@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 
+import { QuizBody } from '@/components/quiz/quiz-body';
 import { QuizView } from '@/components/quiz/quiz-view';
+import { getAnnouncements } from '@/test/native/screens/system-events';
 import {
   createFillGaps,
   createMatchPairs,
@@ -45,6 +47,15 @@ describe('fill-gaps', () => {
     expect(screen.getByLabelText('Remove 5 from gap 1')).toBeOnTheScreen();
   });
 
+  it('keeps the tiles out of the scrolling body', () => {
+    expect(within(screen.UNSAFE_getByType(QuizBody)).queryByLabelText('Tiles')).toBeNull();
+  });
+
+  it('announces a placed tile to a screen reader', async () => {
+    await pressLabels('Place 5');
+    expect(getAnnouncements()).toContain('5 in gap 1');
+  });
+
   it('places the answer on request after a wrong one', async () => {
     await pressLabels('Place 1', 'Place 2', 'Check', 'Show answer', 'Check');
     expect(onAnswer.mock.calls).toEqual([[false], [true]]);
@@ -81,6 +92,13 @@ describe('match-pairs', () => {
   it('reports a wrong pair at once', async () => {
     await pressLabels('word[0]', 'ab');
     expect(onAnswer.mock.calls).toEqual([[false]]);
+  });
+
+  it('keeps the feedback when a wrong result is double-tapped', async () => {
+    await pressLabels('word[0]');
+    fireEvent.press(screen.getByLabelText('ab'));
+    await pressLabels('ab');
+    expect(screen.getByText('Not quite')).toBeOnTheScreen();
   });
 
   it('keeps a right pair after a wrong one', async () => {

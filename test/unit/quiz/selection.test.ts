@@ -23,10 +23,11 @@ const [choice, gaps, repeatedGaps, lines, faultyLine, pairs] = parseDrill([
   createFillGaps({ answer: ['5', '5'] }),
   createOrderLines({ otherAnswers: [[2, 1, 3]] }),
   createSelectLine({
-    code: 'a = "x"\nprint("a")\npass',
+    code: 'a = "x"\nprint("a")\npass\nb = 1',
     corrections: [
       { line: 2, code: 'print(a)' },
       { line: 3, code: '    pass' },
+      { line: 4, code: 'b = 2' },
     ],
   }),
   createMatchPairs(),
@@ -68,6 +69,7 @@ it('never shuffles lines into a correct order', () => {
 it.each([
   ['Not two.', choice, [1]],
   ['The line should be print(a). Because.', faultyLine, [2]],
+  ['One fix is b = 2. Because.', faultyLine, [4]],
   ['Line 3 has the wrong indentation. Because.', faultyLine, [3]],
   ['Line 1 can stay as it is. Because.', faultyLine, [1]],
   ['print(word) does not give IndexError. Because.', pairs, [0, 2, null]],
