@@ -3,6 +3,8 @@ import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
 
+import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
+import { addSampleAnswers } from '@/dev/sample-practice';
 import { installFakeNotificationModules } from '@/test/native/reminders/fake-notification-modules';
 import { advanceTime } from '@/test/support/render-app';
 
@@ -18,6 +20,15 @@ jest.mock('@/generated/runtime/stdlib.zip', () => 3);
 jest.mock('@/services/python/read-device-asset', () => ({
   readDeviceAsset: () => new Promise(() => {}),
 }));
+
+// Jest calls a factory when the module is first required, as Metro does.
+const mockLoadedFileNames = [];
+jest.mock('@/generated/content/drills.json', () => mockLoadedFileNames.push('drills'));
+jest.mock('@/generated/content/challenges.json', () => mockLoadedFileNames.push('challenges'));
+jest.mock('@/generated/content/challenge-summaries.json', () =>
+  mockLoadedFileNames.push('challenge-summaries'),
+);
+jest.mock('@/generated/content/search.json', () => mockLoadedFileNames.push('search'));
 
 const { system } = installFakeNotificationModules();
 let RootComponent;
@@ -58,4 +69,15 @@ it('stores the settings in AsyncStorage', async () => {
   expect(await AsyncStorage.getAllKeys()).toContainEqual(
     expect.stringMatching(/^snakelet:v1:settings/),
   );
+});
+
+it('shows Home without loading a drill item or a challenge', async () => {
+  screen.unmount();
+  const now = new Date().toISOString();
+  await replaceStoredLearner(AsyncStorage, addSampleAnswers(createSampleLearner(1, now), now));
+  render(<RootComponent />);
+  await advanceTime();
+
+  expect(screen.getByLabelText('Mistakes, 6 to fix')).toBeOnTheScreen();
+  expect(mockLoadedFileNames).toEqual([]);
 });
