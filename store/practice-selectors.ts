@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { listMistakes } from '@/domain/practice/answers';
 import { NEW_PRACTICE_ATTEMPT } from '@/domain/practice/attempts';
 import { listSkills } from '@/domain/practice/skills';
@@ -15,7 +17,14 @@ export function selectPracticeAttempt(state: AppState, exerciseId: string): Prac
 
 export const selectMistakes = createSelector([selectAnswers, selectToday], listMistakes);
 
+/** Keeps its identity while the learner types in a challenge. */
+const selectUnaidedChallenges = createSelector(
+  [selectSolvedChallenges, (state: AppState) => state.practice],
+  (challenges, practice) => challenges.filter(({ id }) => !practice[id]?.hasUsedSolution),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectSkills = createSelector(
-  [selectAnswers, selectSolvedChallenges],
-  (answers, solvedChallenges) => listSkills(curriculum, answers, solvedChallenges),
+  [selectAnswers, selectUnaidedChallenges],
+  (answers, challenges) => listSkills(curriculum, answers, challenges),
 );

@@ -7,11 +7,10 @@ import { FeatureList, type Feature } from '@/components/ui/feature-list';
 import { Footer } from '@/components/ui/footer';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { Header } from '@/components/ui/header';
-import { LevelMeter } from '@/components/ui/level-meter';
 import { SceneBody } from '@/components/ui/scene-body';
 import { Screen } from '@/components/ui/screen';
 import { formatCount } from '@/domain/format-count';
-import { REQUIRED_CORRECTION_COUNT, type Mistake } from '@/domain/practice/answers';
+import type { Mistake } from '@/domain/practice/answers';
 import { DRILL_ITEM_COUNT } from '@/domain/practice/drill';
 import { useCurrentCourseId } from '@/hooks/use-current-course-id';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -19,8 +18,8 @@ import { selectMistakes } from '@/store/practice-selectors';
 import { practiceRestarted } from '@/store/slices/practice';
 import type { ScreenProps } from '@/types/navigation';
 
-import { ItemRow } from './item-row';
 import { MascotMessage } from './mascot-message';
+import { MistakeRow } from './mistake-row';
 import { PracticeSession } from './practice-session';
 import { RecordedItem } from './recorded-item';
 import { SessionSummary } from './session-summary';
@@ -49,18 +48,6 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
     navigation.navigate('MistakeSession', { itemIds });
   }
 
-  function renderMistake(mistake: Mistake): ReactNode {
-    const correctionCount = REQUIRED_CORRECTION_COUNT - mistake.pendingCorrectionCount;
-    return (
-      <ItemRow
-        itemId={mistake.id}
-        statusText={`right on ${correctionCount} of ${REQUIRED_CORRECTION_COUNT} days`}
-        indicator={<LevelMeter level={correctionCount} maxLevel={REQUIRED_CORRECTION_COUNT} />}
-        onPress={() => startSession([mistake])}
-      />
-    );
-  }
-
   return (
     <Screen>
       <Header title="Mistakes" leading={<BackButton />} trailing={<SearchButton />} />
@@ -70,7 +57,9 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
             <MascotMessage>Get one right on two later days, and it leaves this list.</MascotMessage>
           }
           sections={sections}
-          renderItem={renderMistake}
+          renderItem={(mistake) => (
+            <MistakeRow mistake={mistake} onPress={() => startSession([mistake])} />
+          )}
         />
       ) : (
         <SceneBody

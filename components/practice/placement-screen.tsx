@@ -93,8 +93,8 @@ function PlacementResult({
 }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
-  const { id: courseId, title, summary, order } = recommendCourse(curriculum, correctCount);
+  const correctItemIds = results.filter(({ isCorrect }) => isCorrect).map(({ itemId }) => itemId);
+  const { id: courseId, title, summary, order } = recommendCourse(curriculum, correctItemIds);
   const { icon } = useCourseAppearance(courseId);
   useAnnouncement(`Start with ${title}`);
   useEffect(() => {
@@ -107,7 +107,7 @@ function PlacementResult({
         courseId={courseId}
         pose="happy"
         title={`Start with ${title}`}
-        message={`You got ${correctCount} of ${itemCount} right.`}
+        message={`You got ${correctItemIds.length} of ${itemCount} right.`}
       >
         <FeatureList
           features={[

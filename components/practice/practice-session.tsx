@@ -1,3 +1,4 @@
+import takeRightWhile from 'lodash/takeRightWhile';
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { StepHeader } from '@/components/step/step-header';
@@ -17,6 +18,8 @@ export interface SessionItemProps<Step = PracticeItem['step']> {
   host: StepHost;
   /** Undefined until the first try. */
   result: ItemResult | undefined;
+  /** The correct first tries since the last incorrect one, including `result`. */
+  consecutiveCorrectCount: number;
   onResult: (result: ItemResult) => void;
 }
 
@@ -62,6 +65,7 @@ export function PracticeSession({
         step,
         host,
         result,
+        consecutiveCorrectCount: takeRightWhile(results, 'isCorrect').length,
         onResult: (newResult) => setResults([...results, newResult]),
       })}
     </Fragment>

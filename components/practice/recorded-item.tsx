@@ -11,8 +11,16 @@ import type { ExerciseStep } from '@/types/content';
 import type { SessionItemProps } from './practice-session';
 import { usePracticeExercise } from './use-practice-exercise';
 
+const MIN_DISPLAYED_CONSECUTIVE_COUNT = 3;
+
 /** An item whose first try counts towards XP, skills and the mistakes list. */
-export function RecordedItem({ step, host, result, onResult }: SessionItemProps): ReactNode {
+export function RecordedItem({
+  step,
+  host,
+  result,
+  consecutiveCorrectCount,
+  onResult,
+}: SessionItemProps): ReactNode {
   const dispatch = useAppDispatch();
 
   function recordFirstTry(isCorrect: boolean): void {
@@ -26,6 +34,11 @@ export function RecordedItem({ step, host, result, onResult }: SessionItemProps)
       attempt={{ passed: false }}
       xp={result?.xp ?? 0}
       host={host}
+      correctTitle={
+        consecutiveCorrectCount >= MIN_DISPLAYED_CONSECUTIVE_COUNT
+          ? `${consecutiveCorrectCount} in a row!`
+          : undefined
+      }
       onAnswer={recordFirstTry}
     />
   ) : (
@@ -33,7 +46,10 @@ export function RecordedItem({ step, host, result, onResult }: SessionItemProps)
   );
 }
 
-interface RepeatedExerciseProps extends Omit<SessionItemProps<ExerciseStep>, 'onResult'> {
+interface RepeatedExerciseProps extends Pick<
+  SessionItemProps<ExerciseStep>,
+  'step' | 'host' | 'result'
+> {
   onAnswer: (isCorrect: boolean) => void;
 }
 

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
@@ -10,16 +11,15 @@ import { SceneBody } from '@/components/ui/scene-body';
 import { SectionHeader } from '@/components/ui/section-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { MAX_DAILY_PRACTICE_XP } from '@/constants/rewards';
-import { extractLessonId, getLesson } from '@/domain/curriculum';
+import { extractLessonId } from '@/domain/curriculum';
 import { calculatePracticeXp } from '@/domain/rewards/awards';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentCourseId } from '@/hooks/use-current-course-id';
 import { useAppSelector } from '@/hooks/use-store';
-import { curriculum } from '@/services/curriculum';
 import { selectTodayActivity } from '@/store/selectors';
 
-import { ItemRow } from './item-row';
+import { MissedLessonRow } from './missed-lesson-row';
 import type { ItemResult } from './practice-session';
 
 interface SessionSummaryProps {
@@ -43,12 +43,8 @@ export function SessionSummary({ title, results, action }: SessionSummaryProps):
   const isXpCapped = calculatePracticeXp(useAppSelector(selectTodayActivity)) === 0;
   const incorrectResults = results.filter(({ isCorrect }) => !isCorrect);
   const correctCount = results.length - incorrectResults.length;
+  const incorrectCounts = countBy(incorrectResults, ({ itemId }) => extractLessonId(itemId));
   useAnnouncement(title);
-
-  function openLesson(itemId: string): void {
-    const lesson = getLesson(curriculum, extractLessonId(itemId));
-    navigation.navigate('Lesson', { lessonId: lesson.id, stepId: lesson.steps[0]?.id });
-  }
 
   return (
     <>
@@ -71,8 +67,12 @@ export function SessionSummary({ title, results, action }: SessionSummaryProps):
           <>
             <SectionHeader title="Lessons worth another look" />
             <ListGroup>
-              {incorrectResults.map(({ itemId }) => (
-                <ItemRow key={itemId} itemId={itemId} onPress={() => openLesson(itemId)} />
+              {Object.entries(incorrectCounts).map(([lessonId, incorrectCount]) => (
+                <MissedLessonRow
+                  key={lessonId}
+                  lessonId={lessonId}
+                  incorrectCount={incorrectCount}
+                />
               ))}
             </ListGroup>
           </>

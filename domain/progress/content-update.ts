@@ -12,7 +12,7 @@ import { createReviewCard } from '@/domain/review/scheduling';
 import type { CurriculumOutline } from '@/types/content';
 import type { LearnerData, LessonProgress, Program, Timestamp } from '@/types/learner';
 
-import { createLessonProgress } from './lesson-progress';
+import { createLessonProgress, isGradedStep } from './lesson-progress';
 
 const RECOVERED_SNIPPET_TITLE = 'Recovered code';
 
@@ -28,6 +28,16 @@ function collectContentIds({ lessons, challenges, referenceIds }: CurriculumOutl
       ...drillItemIds,
     ]),
   ]);
+}
+
+/** A step that an update turns into a text keeps its id, but cannot be asked again. */
+function collectAnswerableIds({ lessons }: CurriculumOutline): Set<string> {
+  return new Set(
+    lessons.flatMap(({ steps, drillItemIds }) => [
+      ...steps.filter(isGradedStep).map(({ id }) => id),
+      ...drillItemIds,
+    ]),
+  );
 }
 
 function pickByIds<Value>(records: Record<string, Value>, ids: Set<string>): Record<string, Value> {
@@ -90,6 +100,7 @@ export function reconcileWithContent(
   generateId: () => string,
 ): LearnerData {
   const contentIds = collectContentIds(curriculum);
+  const answerableIds = collectAnswerableIds(curriculum);
   const progress = pickByIds(data.progress, contentIds);
   const cards: LearnerData['cards'] = {};
 
@@ -110,9 +121,9 @@ export function reconcileWithContent(
     progress,
     cards,
     answers: mapValues(pickByIds(data.answers, contentIds), (lessonAnswers) =>
-      Object.keys(lessonAnswers).every((id) => contentIds.has(id))
+      Object.keys(lessonAnswers).every((id) => answerableIds.has(id))
         ? lessonAnswers
-        : pickByIds(lessonAnswers, contentIds),
+        : pickByIds(lessonAnswers, answerableIds),
     ),
     practice: pickByIds(data.practice, contentIds),
     drafts: pickByIds(data.drafts, contentIds),

@@ -1,18 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Question } from '@/components/quiz/question';
+import { QuizView } from '@/components/quiz/quiz-view';
 import { getCorrectSelection } from '@/domain/quiz/selection';
 import { performAction, renderApp } from '@/test/support/render-app';
 
 import { answerQuiz, openFirstQuiz, openTab, pressButtons } from './learner-actions';
 
 /** The items are random, so this selects through `Question`; the formats have their own tests. */
+async function answerItemCorrectly() {
+  const question = screen.UNSAFE_getByType(Question);
+  const { quiz } = question.props;
+  await performAction(() => fireEvent(question, 'change', getCorrectSelection(quiz)));
+  if (quiz.format !== 'match-pairs') await pressButtons('Check');
+}
+
 async function answerItemsCorrectly(itemCount) {
   for (let index = 0; index < itemCount; index += 1) {
-    const question = screen.UNSAFE_getByType(Question);
-    const { quiz } = question.props;
-    await performAction(() => fireEvent(question, 'change', getCorrectSelection(quiz)));
-    if (quiz.format !== 'match-pairs') await pressButtons('Check');
+    await answerItemCorrectly();
     await pressButtons(/^(Continue|Finish)$/);
   }
 }
@@ -23,6 +28,25 @@ describe('a drill', () => {
     await pressButtons(/^Drill/);
     await answerItemsCorrectly(8);
     expect(screen.getByLabelText('+8 XP earned')).toBeOnTheScreen();
+  });
+
+  it('counts consecutive correct answers from the third', async () => {
+    await renderApp({ completedLessonCount: 1 });
+    await pressButtons(/^Drill/);
+    await answerItemsCorrectly(2);
+    await answerItemCorrectly();
+    expect(screen.getByText('3 in a row!')).toBeOnTheScreen();
+  });
+
+  it('lists a lesson once, however many of its items were missed', async () => {
+    await renderApp({ completedLessonCount: 1 });
+    await pressButtons(/^Drill/);
+    for (let index = 0; index < 2; index += 1) {
+      await performAction(() => fireEvent(screen.UNSAFE_getByType(QuizView), 'answer', false));
+      await answerItemsCorrectly(1);
+    }
+    await answerItemsCorrectly(6);
+    expect(screen.getByLabelText('Your first program, 2 mistakes')).toBeOnTheScreen();
   });
 
   it('asks for a lesson while none is completed', async () => {

@@ -71,17 +71,21 @@ describe('drawDrillItemIds', () => {
 });
 
 describe('placement', () => {
+  const courses = createCurriculum({ first: ['a', 'b'], second: ['c', 'd'], projects: ['e'] });
+  const listItemIds = (lessonIds) => [...lessonIds].map((id) => `${id}/drill-item`);
+
   it('draws from each half of every course but the projects', () => {
-    const courses = createCurriculum({ first: ['a', 'b'], second: ['c', 'd'], projects: ['e'] });
-    expect(drawPlacementItemIds(courses)).toEqual([...'abcd'].map((id) => `${id}/drill-item`));
+    expect(drawPlacementItemIds(courses)).toEqual(listItemIds('abcd'));
   });
 
   it.each([
-    ['basics', 1],
-    ['control-flow', 2],
-    ['files-errors-modules', 9],
-    ['projects', 10],
-  ])('recommends %s for %d correct answers', (expectedId, correctCount) => {
-    expect(recommendCourse(curriculum, correctCount).id).toBe(expectedId);
+    ['first', 'no correct answer', ''],
+    ['first', 'one correct answer in each course', 'ac'],
+    ['first', 'two misses in the first course', 'cd'],
+    ['second', 'one miss in the second course', 'abc'],
+    ['projects', 'one miss before a course without any', 'acd'],
+    ['projects', 'no miss', 'abcd'],
+  ])('recommends %s after %s', (expectedId, _, lessonIds) => {
+    expect(recommendCourse(courses, listItemIds(lessonIds)).id).toBe(expectedId);
   });
 });

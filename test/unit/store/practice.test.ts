@@ -2,9 +2,15 @@ import range from 'lodash/range';
 
 import { listMistakes } from '@/domain/practice/answers';
 import { progressReset } from '@/store/events';
+import { selectSkills } from '@/store/practice-selectors';
 import { selectToday } from '@/store/selectors';
 import { firstTryAnswered } from '@/store/slices/answers';
-import { practiceCodeEdited, practicePassed, practiceRestarted } from '@/store/slices/practice';
+import {
+  practiceCodeEdited,
+  practicePassed,
+  practiceRestarted,
+  practiceSolutionRevealed,
+} from '@/store/slices/practice';
 import { solutionRevealed } from '@/store/slices/progress';
 import { settingsChanged } from '@/store/slices/settings';
 import { answerStep } from '@/store/thunks/lessons';
@@ -110,6 +116,24 @@ it.each(['cards', 'progress'])('leaves %s unchanged', (sliceName) => {
   expect(store.getState()[sliceName]).toBe(expectedSlice);
 });
 
+describe('a solved challenge', () => {
+  const pass = { exerciseId: 'gift-card-pair', code: '' };
+
+  function countCorrectSetAnswers(...actions) {
+    const store = createTestStore();
+    for (const action of actions) store.dispatch(action);
+    return selectSkills(store.getState()).find(({ title }) => title === 'Sets').correctCount;
+  }
+
+  it('counts towards a skill', () => {
+    expect(countCorrectSetAnswers(practicePassed(pass))).toBe(1);
+  });
+
+  it('does not count when it needed the solution', () => {
+    expect(countCorrectSetAnswers(practiceSolutionRevealed(pass), practicePassed(pass))).toBe(0);
+  });
+});
+
 describe('restarting an exercise', () => {
   const edit = { exerciseId: EXERCISE.id, code: 'print(1)' };
 
@@ -161,6 +185,15 @@ describe('records', () => {
     const lessons = curriculum.lessons.map((lesson) => ({ ...lesson, drillItemIds: [] }));
     const { store } = await restartApp(storage, {}, { curriculum: { ...curriculum, lessons } });
     expect(getMistakes(store)).toEqual([]);
+  });
+
+  it('lose the mistake of a step that is no longer graded', async () => {
+    const { storage, store } = await launchApp();
+    store.dispatch(answerStep(QUIZ, false));
+    const steps = [{ id: QUIZ.id, kind: 'text' }];
+    const lessons = curriculum.lessons.with(0, { ...curriculum.lessons[0], steps });
+    const restartedApp = await restartApp(storage, {}, { curriculum: { ...curriculum, lessons } });
+    expect(getMistakes(restartedApp.store)).toEqual([]);
   });
 
   it('keep the code of a removed challenge as a snippet', async () => {
