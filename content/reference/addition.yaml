@@ -14,7 +14,7 @@ example:
     teapot
     [1, 2, 3]
 mistake: 'Text and numbers don''t mix: write `"Room " + str(4)`.'
-relatedIds: [subtraction, sum, augmented-assignment]
+relatedIds: [subtraction, sum, augmented-assignment, f-string]
 stepId: numbers-and-arithmetic/four-operators
 aliases: [plus, add numbers, addition, concatenate, concat, join two strings, combine two lists, strcat, arithmetic]
 concepts: ['syntax:arithmetic']

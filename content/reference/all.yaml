@@ -12,6 +12,6 @@ example:
     print(all(age > 17 for age in ages))
   expectedOutput: 'False'
 mistake: With no items at all, the answer is `True`.
-relatedIds: [any, and]
+relatedIds: [any, and, generator-expression]
 stepId: any-and-all/one-answer
 aliases: [every, allMatch, check every item, are they all true]

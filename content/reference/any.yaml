@@ -11,6 +11,6 @@ example:
     ages = [34, 15, 41]
     print(any(age < 18 for age in ages))
   expectedOutput: 'True'
-relatedIds: [all, or]
+relatedIds: [all, or, generator-expression]
 stepId: any-and-all/one-answer
 aliases: [some, anyMatch, at least one, does any item match]

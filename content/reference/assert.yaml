@@ -11,7 +11,7 @@ example:
     print("All good")
   expectedOutput: All good
 mistake: 'Put no brackets around both parts: `assert (ok, "why")` tests a tuple, and always passes.'
-relatedIds: [raise]
+relatedIds: [assertion-error, raise, unittest]
 stepId: tracking-down-a-bug/assert
 aliases: [sanity check, check an assumption, assertion, verify, expect, quick test]
 concepts: ['syntax:assert']

@@ -11,7 +11,7 @@ example:
     print(total)
   expectedOutput: '12'
 mistake: 'The name goes on the left: `price = 4`, not `4 = price`.'
-relatedIds: [augmented-assignment, equal]
+relatedIds: [variable, augmented-assignment, equal]
 stepId: variables/name-a-value
 aliases: [assign, assignment, set a variable, store a value, declare a variable, let, var, equals sign]
 concepts: ['syntax:assignment']

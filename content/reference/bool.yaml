@@ -14,6 +14,6 @@ example:
     False True
     False True
 mistake: Any text that isn't empty is true, even `"False"` and `"0"`.
-relatedIds: ['true', 'false']
+relatedIds: [truthy, 'true', 'false']
 stepId: truthy-values/ask-bool
 aliases: [boolean, convert to true or false, truth value, logical]

@@ -16,6 +16,6 @@ example:
   expectedOutput: |
     café
     cafÃ©
-relatedIds: [str-encode]
+relatedIds: [str-encode, unicode-decode-error]
 stepId: missing-files-and-encodings/text-is-numbers
 aliases: [bytes to string, TextDecoder, garbled characters]

@@ -15,6 +15,6 @@ example:
             print("Pardon?")
   expectedOutput: Heading north
 mistake: A bare name, as in `case north:`, fits every value and stores it. Put text in quotes.
-relatedIds: [match]
+relatedIds: [match, unpacking]
 stepId: enums-and-match/or-and-otherwise
 aliases: [default case, wildcard, switch branch, case _, capture pattern]

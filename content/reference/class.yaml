@@ -14,7 +14,7 @@ example:
     print(cat.name)
   expectedOutput: Miso
 mistake: 'Brackets make an object: `Pet("Miso")`. On its own, `Pet` is the class itself.'
-relatedIds: [type]
+relatedIds: [object-init, self, object, inheritance, type]
 stepId: first-class/a-type-of-your-own
 aliases: [define a class, create an object, own type, struct, blueprint, OOP, object oriented, new]
 concepts: ['syntax:class']

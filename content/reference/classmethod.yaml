@@ -14,6 +14,6 @@ example:
 
     print(Ticket.add_fee(10))
   expectedOutput: '12'
-relatedIds: [staticmethod]
+relatedIds: [staticmethod, decorator]
 stepId: class-and-static-methods/class-method
 aliases: [class method, cls, alternative constructor, factory method]

@@ -15,7 +15,7 @@ example:
     Hello, Ana
     Hello, Ben
 mistake: 'Defining a function does not run it. Call it with brackets: `greet("Ana")`.'
-relatedIds: [return, lambda]
+relatedIds: [return, parameter, function, lambda]
 stepId: defining-a-function/name-some-steps
 aliases: [define a function, create a function, make a function, declare function, func, subroutine, procedure, void]
 concepts: ['syntax:def']

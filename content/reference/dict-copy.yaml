@@ -13,6 +13,6 @@ example:
     print(prices, sale)
   expectedOutput: '{''tea'': 2} {''tea'': 1}'
 mistake: Lists inside it are still shared. `copy.deepcopy()` copies those too.
-relatedIds: [list-copy]
+relatedIds: [list-copy, copy-deepcopy]
 stepId: nested-data/change-nested-data
 aliases: [clone a dictionary, duplicate a dictionary]

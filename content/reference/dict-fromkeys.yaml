@@ -14,5 +14,5 @@ example:
     print(dict.fromkeys(names, 0))
   expectedOutput: '{''Ana'': 0, ''Ben'': 0}'
 mistake: With `[]` as the value, every key shares one list. Use a dict comprehension instead.
-relatedIds: [dict, set]
+relatedIds: [dict, dict-comprehension, set]
 aliases: [dictionary from a list, same value for every key, remove duplicates and keep order]

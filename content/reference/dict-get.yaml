@@ -19,6 +19,6 @@ example:
     None
     0
 mistake: 'It takes round brackets: `prices.get("tea")`, not `prices.get["tea"]`.'
-relatedIds: [dict-setdefault, in]
+relatedIds: [dict-setdefault, key-error, in]
 stepId: missing-keys/get-with-default
 aliases: [getOrDefault, look up a key safely, default for a missing key, VLOOKUP, XLOOKUP, avoid KeyError]

@@ -15,6 +15,6 @@ example:
     rota.setdefault("Mon", []).append(2)
     print(rota)
   expectedOutput: '{''Mon'': [9, 2]}'
-relatedIds: [dict-get]
+relatedIds: [dict-get, collections-defaultdict]
 stepId: counting-things/group-with-setdefault
 aliases: [putIfAbsent, computeIfAbsent, add a key if missing, group items]

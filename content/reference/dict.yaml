@@ -12,6 +12,6 @@ example:
     prices = [2, 6]
     print(dict(zip(names, prices)))
   expectedOutput: '{''tea'': 2, ''pie'': 6}'
-relatedIds: [zip, dict-fromkeys]
+relatedIds: [dictionary, zip, dict-fromkeys]
 stepId: looping-over-items/pairs-to-dictionary
 aliases: [two lists to a dictionary, pairs to dictionary, Object.fromEntries, new Map, convert to a dictionary]

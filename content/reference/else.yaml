@@ -13,7 +13,7 @@ example:
         print("Sold out")
   expectedOutput: Sold out
 mistake: '`else` takes no condition. To test something more, use `elif`.'
-relatedIds: [if, elif, conditional-expression, try]
+relatedIds: [if, elif, conditional-expression, try-else, loop-else]
 stepId: else-and-elif/otherwise
-aliases: [otherwise, if else, if not, fallback branch, for else]
+aliases: [otherwise, if else, if not, fallback branch]
 concepts: ['syntax:else']

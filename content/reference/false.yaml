@@ -12,6 +12,6 @@ example:
     False
     False
 mistake: In quotes, `"False"` is ordinary text, and it counts as true.
-relatedIds: ['true', bool]
+relatedIds: ['true', bool, truthy]
 stepId: types-of-values/four-types
 aliases: ['no', 'off', boolean value, untrue]

@@ -14,5 +14,5 @@ example:
     print(list(digits))
   expectedOutput: '[''4'', ''7'']'
 mistake: The result is not a list. Wrap it in `list()` to print it.
-relatedIds: [map]
+relatedIds: [comprehension-filter, map]
 aliases: [keep matching items, select items, where, Array.filter]

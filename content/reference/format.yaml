@@ -14,5 +14,5 @@ example:
   expectedOutput: |
     3.50
     1,250,000
-relatedIds: [str-format]
+relatedIds: [format-spec, f-string, str-format]
 aliases: [format one value, TEXT, number to formatted text]

@@ -17,5 +17,5 @@ example:
   expectedOutput: |
     17
     5
-relatedIds: [hasattr]
+relatedIds: [hasattr, attribute]
 aliases: [attribute by name, dynamic attribute, reflection]

@@ -15,7 +15,7 @@ example:
     print(ticket)
   expectedOutput: '1'
 mistake: Reading a global needs no `global` line. Only assigning does.
-relatedIds: [nonlocal]
+relatedIds: [scope, nonlocal, unbound-local-error]
 stepId: local-and-global/global-statement
 aliases: [global variable, change a variable outside a function, shared variable]
 concepts: ['syntax:global']

@@ -14,5 +14,5 @@ example:
   expectedOutput: |
     True
     False
-relatedIds: [getattr]
+relatedIds: [getattr, attribute]
 aliases: [has an attribute, check if a method exists, property exists]

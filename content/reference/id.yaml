@@ -12,5 +12,5 @@ example:
     yours = mine
     print(id(mine) == id(yours))
   expectedOutput: 'True'
-relatedIds: [is]
+relatedIds: [is, alias]
 aliases: [object identity, memory address, pointer]

@@ -11,7 +11,7 @@ example:
         print("Time to charge")
   expectedOutput: Time to charge
 mistake: The line ends with a colon, and it compares with `==`, not `=`.
-relatedIds: [else, elif, equal]
+relatedIds: [else, elif, equal, indentation]
 stepId: if-statements/only-when
 aliases: [condition, decision, only when, check whether, branch, if then, if statement]
 concepts: ['syntax:if']

@@ -10,7 +10,7 @@ example:
     print(math.sqrt(81))
   expectedOutput: '9.0'
 mistake: 'Don''t give your own file a module''s name, such as `random.py`: Python may import yours instead.'
-relatedIds: [from, as]
+relatedIds: [from, as, module]
 stepId: random-numbers/borrow-a-module
 aliases: [require, include, '#include', using, load a library, use a module]
 concepts: ['syntax:import']

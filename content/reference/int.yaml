@@ -17,6 +17,6 @@ example:
     7
     5
 mistake: '`int("9.5")` raises a `ValueError`. Use `float()` for text with a decimal point.'
-relatedIds: [float, str, round]
+relatedIds: [float, str, round, value-error]
 stepId: converting-types/string-to-int
 aliases: [integer, whole number, string to number, convert text to a number, parseInt, atoi, cast, long, VALUE, drop decimals]

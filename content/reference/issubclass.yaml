@@ -18,6 +18,6 @@ example:
     True
     False
 mistake: It takes classes. For an object, use `isinstance()`.
-relatedIds: [isinstance]
+relatedIds: [isinstance, inheritance]
 stepId: subclasses/family-tree
 aliases: [check inheritance, is a child class, isAssignableFrom]

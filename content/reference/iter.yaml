@@ -14,6 +14,6 @@ example:
   expectedOutput: |
     Ana
     Ben
-relatedIds: [next]
+relatedIds: [next, iterator, dunder-iter]
 stepId: iterators-and-generators/inside-a-for-loop
 aliases: [make an iterator, Symbol.iterator, step through by hand]

@@ -14,6 +14,6 @@ example:
     9
     3
 mistake: 'It is a function: `len(name)`, not `name.len()` or `name.length`.'
-relatedIds: [range, str-count]
+relatedIds: [index, range, str-count]
 stepId: length-and-indexing/count-characters
 aliases: [length, size, how many items, number of characters, strlen, .length, length of a list, length of a string, COUNTA]

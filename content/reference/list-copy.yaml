@@ -13,6 +13,6 @@ example:
     print(mine, yours)
   expectedOutput: '[''ham''] [''ham'', ''olives'']'
 mistake: '`yours = mine` copies nothing: both names share one list.'
-relatedIds: [list]
+relatedIds: [alias, copy-deepcopy, list]
 stepId: aliases-and-copies/two-names-one-list
 aliases: [clone a list, duplicate a list, copy a list, shallow copy]

@@ -13,6 +13,6 @@ example:
     print(rolls.count(6))
   expectedOutput: '2'
 mistake: For the number of items altogether, use `len(items)`.
-relatedIds: [len, list-index]
+relatedIds: [len, list-index, collections-counter]
 stepId: searching-and-summing/search-a-list
 aliases: [COUNTIF, occurrences in a list, how many times an item appears]

@@ -14,6 +14,6 @@ example:
     print(basket)
   expectedOutput: '[''jam'', ''tea'']'
 mistake: A missing value raises a `ValueError`. Check with `in` first.
-relatedIds: [list-pop, del]
+relatedIds: [list-pop, del, comprehension-filter]
 stepId: changing-a-list/take-items-out
 aliases: [delete from a list, remove an item by value, take out of a list]

@@ -12,6 +12,6 @@ example:
     print(stops)
   expectedOutput: '[''Hull'', ''York'', ''Leeds'']'
 mistake: It returns `None`. For a reversed copy, use `items[::-1]`.
-relatedIds: [reversed, list-sort]
+relatedIds: [reversed, list-sort, slicing]
 stepId: sorting/sort-in-place
 aliases: [reverse a list, flip a list, back to front]

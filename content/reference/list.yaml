@@ -14,6 +14,6 @@ example:
     ['t', 'e', 'a']
     [0, 1, 2]
 mistake: 'Don''t call a variable `list`: it hides this function.'
-relatedIds: [tuple, list-append]
+relatedIds: [list-literal, tuple, list-append]
 stepId: lists/loop-over-items
 aliases: [convert to a list, Array.from, toArray, string to characters, toCharArray]

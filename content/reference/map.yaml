@@ -13,5 +13,5 @@ example:
     print(list(map(int, pieces)))
   expectedOutput: '[4, 10, 7]'
 mistake: The result is not a list, and is used up after one loop. Wrap it in `list()` to keep it.
-relatedIds: [filter]
+relatedIds: [list-comprehension, filter]
 aliases: [apply a function to each item, convert every item, transform a list, strings to numbers]

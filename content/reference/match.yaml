@@ -13,7 +13,7 @@ example:
         case "red":
             print("Stop")
   expectedOutput: Stop
-relatedIds: [case, elif]
+relatedIds: [case, elif, enum-enum]
 stepId: enums-and-match/first-match
 aliases: [switch, switch case, select case, pattern matching, match statement]
 concepts: ['syntax:match']

@@ -12,6 +12,6 @@ example:
         main()
   expectedOutput: Run, not imported
 mistake: Both `__name__` and `"__main__"` have two underscores on each side.
-relatedIds: [import]
+relatedIds: [import, module]
 stepId: own-module/main-guard
 aliases: [__main__, main guard, if name equals main, entry point, public static void main, run as a script]

@@ -16,6 +16,6 @@ example:
     Ana
     nobody
 mistake: A list is not an iterator. Pass it through `iter()` first.
-relatedIds: [iter, yield]
+relatedIds: [iter, yield, stop-iteration]
 stepId: iterators-and-generators/inside-a-for-loop
 aliases: [next item, first match, skip the header row, advance an iterator]

@@ -10,7 +10,7 @@ example:
         print("No winner yet")
   expectedOutput: No winner yet
 mistake: A surprise `None` often comes from a function with no `return`, or from a method such as `sort()`.
-relatedIds: [is, return]
+relatedIds: [is, return, truthy]
 stepId: truthy-values/no-value-yet
 aliases: ['null', nil, undefined, nothing, no value, NoneType, nullptr, blank]
 concepts: ['syntax:none']

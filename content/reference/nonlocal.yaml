@@ -15,5 +15,5 @@ example:
         return score
     print(play())
   expectedOutput: '1'
-relatedIds: [global]
+relatedIds: [global, scope]
 aliases: [closure, outer function variable, enclosing scope, nested function]

@@ -13,7 +13,7 @@ example:
 
     print(Coin() == "heads")
   expectedOutput: 'False'
-mistake: Return it, don't raise it. The exception is `NotImplementedError`.
-relatedIds: [isinstance]
+mistake: Return it, don't raise it. It is not the same as `NotImplementedError`.
+relatedIds: [dunder-eq, dunder-add, isinstance]
 stepId: equality-and-ordering/not-implemented
 aliases: [unsupported operand, decline a comparison, cannot compare]

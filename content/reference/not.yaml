@@ -10,6 +10,6 @@ example:
     if not is_raining:
         print("Leave the umbrella")
   expectedOutput: Leave the umbrella
-relatedIds: [and, or]
+relatedIds: [and, or, truthy]
 stepId: and-or-not/either-and-opposite
 aliases: ['!', opposite, negate, invert, logical not, flip a boolean, toggle]

@@ -8,7 +8,11 @@ example:
   code: |
     day = "Sun"
     print(day == "Sat" or day == "Sun")
-  expectedOutput: 'True'
+    nickname = ""
+    print(nickname or "Guest")
+  expectedOutput: |
+    True
+    Guest
 mistake: 'Each side needs a whole comparison: `day == "Sat" or "Sun"` always counts as true.'
 relatedIds: [and, not, any]
 stepId: and-or-not/either-and-opposite

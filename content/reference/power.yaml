@@ -12,7 +12,7 @@ example:
     25
     1024
 mistake: '`^` is not a power in Python: `5 ^ 2` is `7`.'
-relatedIds: [pow, multiplication]
+relatedIds: [math-sqrt, pow, precedence, multiplication]
 stepId: powers-and-precedence/power-operator
 aliases: [power, exponent, squared, cubed, to the power of, square a number, double star]
 concepts: ['syntax:power']

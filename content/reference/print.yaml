@@ -20,6 +20,6 @@ example:
     9:30
     Wait...done
 mistake: 'Text needs quotes: `print("Hello")`, not `print(Hello)`.'
-relatedIds: [input, return]
+relatedIds: [input, f-string, return]
 stepId: first-program/parts-of-print
 aliases: [console.log, System.out.println, printf, echo, puts, show, display, output, hello world, print without a newline, same line]

@@ -15,6 +15,6 @@ example:
     print(Tile().area)
   expectedOutput: '9'
 mistake: 'Read it without brackets: `tile.area`, not `tile.area()`.'
-relatedIds: [property-setter]
+relatedIds: [property-setter, decorator, attribute]
 stepId: properties/first-property
 aliases: [getter, computed attribute, read-only attribute, accessor, calculated field]

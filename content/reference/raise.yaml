@@ -12,7 +12,7 @@ example:
         print("Refused:", error)
   expectedOutput: 'Refused: Too low'
 mistake: 'Text alone cannot be raised. Wrap it: `raise ValueError("Too low")`.'
-relatedIds: [try, assert]
+relatedIds: [try, exception, value-error, assert]
 stepId: raise/first-raise
 aliases: [throw, throw new Error, throw an exception, signal an error, reject bad input]
 concepts: ['syntax:raise']

@@ -12,6 +12,6 @@ example:
     print(answer)
     print(repr(answer))
   expectedOutput: "12 \n'12 '\n"
-relatedIds: [str]
+relatedIds: [str, dunder-repr, f-string-conversion]
 stepId: tracking-down-a-bug/see-the-invisible
 aliases: [show hidden characters, debug print, inspect a value, representation, show quotes]

@@ -12,6 +12,6 @@ example:
     print(list(reversed(stops)))
   expectedOutput: '[''Hull'', ''York'', ''Leeds'']'
 mistake: The result is not a list. Wrap it in `list()` to print it.
-relatedIds: [list-reverse, sorted]
+relatedIds: [list-reverse, slicing, sorted]
 stepId: sorting/sort-in-place
 aliases: [loop backwards, reverse order, last to first, toReversed]

@@ -15,6 +15,6 @@ example:
     8
     3.14
 mistake: 'An exact half goes to the even neighbour: `round(2.5)` is `2`.'
-relatedIds: [int]
+relatedIds: [format-spec, math-ceil, math-floor, int]
 stepId: floats-and-rounding/round-to-places
 aliases: [Math.round, round a number, nearest whole number, round to 2 decimal places, rounding]

@@ -12,6 +12,6 @@ example:
     print(sorted(set(votes)))
   expectedOutput: '[''pop'', ''tea'']'
 mistake: '`{}` is an empty dictionary. An empty set is `set()`.'
-relatedIds: [set-add, dict-fromkeys]
+relatedIds: [set-literal, set-add, dict-fromkeys]
 stepId: sets/remove-duplicates
 aliases: [remove duplicates, unique values, distinct, UNIQUE, dedupe, empty set, HashSet]

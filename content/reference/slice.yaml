@@ -13,5 +13,5 @@ example:
     year = slice(0, 4)
     print("2031-05-17"[year])
   expectedOutput: '2031'
-relatedIds: [range]
+relatedIds: [slicing, range]
 aliases: [slice object, named slice, reusable slice]

@@ -13,6 +13,6 @@ example:
 
     print(Alarm.is_valid(25))
   expectedOutput: 'False'
-relatedIds: [classmethod]
+relatedIds: [classmethod, decorator]
 stepId: class-and-static-methods/static-method
 aliases: [static method, static, method without self, utility method]

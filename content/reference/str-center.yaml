@@ -13,5 +13,5 @@ example:
     title = "MENU"
     print(title.center(12, "*"))
   expectedOutput: '****MENU****'
-relatedIds: [str-ljust, str-rjust]
+relatedIds: [str-ljust, str-rjust, format-spec]
 aliases: [centre text, pad both sides, align in the middle, heading]

@@ -14,5 +14,5 @@ example:
   expectedOutput: |
     tea     2
     scone   3
-relatedIds: [str-replace]
+relatedIds: [str-replace, escape-sequence]
 aliases: [tabs to spaces, tab stops]

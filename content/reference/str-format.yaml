@@ -13,5 +13,5 @@ example:
     template = "{} owes {debt:.2f}"
     print(template.format("Al", debt=4))
   expectedOutput: Al owes 4.00
-relatedIds: [format]
+relatedIds: [f-string, format-spec, format]
 aliases: [String.format, sprintf, fill in a template, placeholders in text]

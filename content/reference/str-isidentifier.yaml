@@ -13,5 +13,5 @@ example:
     True
     False
 mistake: Keywords such as `"for"` pass too, though they cannot name a variable.
-relatedIds: [str-isalnum]
+relatedIds: [str-isalnum, variable]
 aliases: [valid variable name, legal name]

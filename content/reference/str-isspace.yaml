@@ -4,7 +4,7 @@ topic: Strings
 name: isspace
 owner: str
 signature: text.isspace()
-summary: True when text has only spaces, tabs or newlines, and at least one.
+summary: True when text is all whitespace, such as spaces, and is not empty.
 example:
   code: |
     print(" \n".isspace())

@@ -15,5 +15,5 @@ example:
   expectedOutput: |
     Tea...... 2
     Scone.... 3
-relatedIds: [str-rjust, str-center]
+relatedIds: [str-rjust, str-center, format-spec]
 aliases: [padEnd, left align, pad on the right, left justify]

@@ -18,6 +18,6 @@ example:
     0113-496-0000
     0113496 0000
 mistake: 'The original stays as it is. Keep the result: `text = text.replace("a", "b")`.'
-relatedIds: [str-translate, str-strip]
+relatedIds: [str-translate, str-strip, re-sub]
 stepId: finding-and-replacing/replace
 aliases: [SUBSTITUTE, replaceAll, find and replace, swap text, remove a character from a string, change a word]

@@ -15,5 +15,5 @@ example:
   expectedOutput: |
     .....7
     ..1250
-relatedIds: [str-ljust, str-zfill]
+relatedIds: [str-ljust, str-zfill, format-spec]
 aliases: [padStart, right align, pad on the left, right justify]

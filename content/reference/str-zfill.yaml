@@ -13,5 +13,5 @@ example:
     print(str(ticket).zfill(5))
   expectedOutput: '00042'
 mistake: 'It works on text, so convert a number first: `str(7).zfill(3)`.'
-relatedIds: [str-rjust]
+relatedIds: [str-rjust, format-spec]
 aliases: [leading zeros, pad with zeros, zero pad]

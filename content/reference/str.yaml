@@ -11,6 +11,6 @@ example:
     room = 12
     print("Room " + str(room))
   expectedOutput: Room 12
-relatedIds: [int, repr]
+relatedIds: [int, f-string, repr, string-literal]
 stepId: converting-types/other-conversions
 aliases: [string, text, toString, number to string, convert to text, String.valueOf, itoa, int to string]

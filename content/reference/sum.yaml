@@ -16,6 +16,6 @@ example:
     21
     7.0
 mistake: 'It takes one collection: `sum([1, 2, 3])`, not `sum(1, 2, 3)`.'
-relatedIds: [len]
+relatedIds: [len, statistics-mean, generator-expression]
 stepId: searching-and-summing/sum-min-max
 aliases: [total, add up a list, add all numbers, SUMIF, grand total]

@@ -16,6 +16,6 @@ example:
     print(Return().get_cost())
   expectedOutput: '20'
 mistake: 'It needs its brackets, and no `self`: `super().__init__(name)`.'
-relatedIds: [class]
+relatedIds: [inheritance, overriding, object-init, class]
 stepId: super/build-on-the-parent
 aliases: [call the parent method, parent constructor, base class, superclass]

@@ -12,7 +12,7 @@ example:
     True
     True
 mistake: It needs a capital T and no quotes.
-relatedIds: ['false', bool]
+relatedIds: ['false', bool, truthy]
 stepId: types-of-values/four-types
 aliases: ['yes', 'on', boolean value, flag]
 concepts: ['syntax:boolean']

@@ -11,6 +11,6 @@ example:
     size = [1920, 1080]
     print(tuple(size))
   expectedOutput: (1920, 1080)
-relatedIds: [list]
+relatedIds: [tuple-literal, list]
 stepId: tuples/commas-make-tuples
 aliases: [convert to a tuple, list to tuple, freeze a list]

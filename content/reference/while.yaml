@@ -14,8 +14,8 @@ example:
     Lives: 3
     Lives: 2
     Lives: 1
-mistake: Something in the block must make the condition false, or `break`, or the loop never ends.
-relatedIds: [for, break]
+mistake: Something in the block must make the condition false or leave the loop. Otherwise it never ends.
+relatedIds: [for, break, infinite-loop]
 stepId: while-loops/as-long-as
 aliases: [while loop, repeat until, do while, keep asking, as long as, loop until]
 concepts: ['syntax:while']

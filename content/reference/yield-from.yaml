@@ -12,5 +12,5 @@ example:
 
     print(list(list_courses()))
   expectedOutput: '[''soup'', ''pie'', ''cake'']'
-relatedIds: [yield]
+relatedIds: [yield, itertools-chain]
 aliases: [yield*, delegate to a generator, yield every item]

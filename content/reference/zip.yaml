@@ -17,6 +17,6 @@ example:
     Ana 31
     Ben 28
 mistake: It stops at the end of the shortest one, without a warning.
-relatedIds: [enumerate, dict]
+relatedIds: [enumerate, dict, itertools-zip-longest]
 stepId: zip/side-by-side
 aliases: [loop over two lists, pair up, side by side, parallel lists, transpose]

@@ -1,0 +1,16 @@
+id: binary-search
+kind: term
+topic: Algorithms
+name: binary search
+summary: Finds a value in sorted data by ruling out half of it each time.
+example:
+  code: |
+    left, guesses = 1000, 0
+    while left > 0:
+        left //= 2
+        guesses += 1
+    print("At most", guesses, "guesses")
+  expectedOutput: At most 10 guesses
+relatedIds: [bisect-bisect-left, sorted]
+stepId: guessing-game-loop/halving
+aliases: [halving, bisection, search a sorted list, log n]

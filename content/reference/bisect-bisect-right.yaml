@@ -1,0 +1,18 @@
+id: bisect-bisect-right
+kind: function
+topic: Algorithms
+name: bisect_right
+owner: bisect
+signature: bisect_right(items, value)
+summary: Finds where a value belongs in a sorted list, after any equal ones.
+parameters:
+  items: A list that is already sorted.
+  value: The value to place.
+example:
+  code: |
+    from bisect import bisect_right
+    band = bisect_right([50, 70], 70)
+    print(["C", "B", "A"][band])
+  expectedOutput: A
+relatedIds: [bisect-bisect-left, binary-search]
+aliases: [upper_bound, grade boundaries, approximate match, which band]

@@ -1,0 +1,14 @@
+id: itertools
+kind: module
+topic: Algorithms
+name: itertools
+signature: import itertools
+summary: Ready-made loops that pair, group and combine items.
+example:
+  code: |
+    from itertools import pairwise
+    print(list(pairwise([1, 2, 3])))
+  expectedOutput: '[(1, 2), (2, 3)]'
+mistake: Its tools give iterators. Wrap one that ends in `list()` to see its items.
+relatedIds: [itertools-product, itertools-combinations, itertools-groupby, itertools-accumulate, itertools-pairwise]
+aliases: [iterator tools, combinatorics, looping helpers]
