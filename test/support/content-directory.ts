@@ -5,6 +5,7 @@ import path from 'node:path';
 import { stringify } from 'yaml';
 
 import { createCourse, createExample, createLesson } from './content-fixtures';
+import { createReferenceEntry } from './reference-fixtures';
 
 /** Gives each test a temporary content directory that holds one valid course and lesson. */
 export function setUpContentDirectory() {
@@ -25,7 +26,8 @@ export function setUpContentDirectory() {
     writeFile('courses/basics/course.yaml', createCourse());
     writeFile('courses/basics/first.yaml', createLesson());
     writeFile('examples/dice.yaml', createExample());
-    for (const name of ['drills', 'challenges', 'reference']) fs.mkdirSync(getPath(name));
+    writeFile('reference/print.yaml', createReferenceEntry());
+    for (const name of ['drills', 'challenges']) fs.mkdirSync(getPath(name));
   });
   afterEach(() => fs.rmSync(directory, { recursive: true }));
 

@@ -1,8 +1,8 @@
 import { referenceSchema } from '@/scripts/content/reference-schemas';
 
-/** Returns an entry that satisfies every content rule, as `readContent` would. */
-export function parseReferenceEntry(overrides = {}) {
-  const entry = referenceSchema.parse({
+/** Returns an entry that satisfies every content rule and covers the concepts of `createLesson`. */
+export function createReferenceEntry(overrides = {}) {
+  return {
     id: 'print',
     kind: 'builtin',
     topic: 'Input and output',
@@ -13,7 +13,12 @@ export function parseReferenceEntry(overrides = {}) {
     example: { code: 'print(1)', expectedOutput: '1' },
     relatedIds: ['print'],
     stepId: 'first/intro',
+    concepts: ['builtin:input'],
     ...overrides,
-  });
-  return { ...entry, filePath: 'print.yaml' };
+  };
+}
+
+/** Returns the entry as `readContent` would. */
+export function parseReferenceEntry(overrides = {}) {
+  return { ...referenceSchema.parse(createReferenceEntry(overrides)), filePath: 'print.yaml' };
 }

@@ -6,7 +6,7 @@ import type { ContentSource, CourseSource } from '@/scripts/content/schemas';
 import { checkCourse } from './course-rules';
 import { checkLesson } from './lesson-rules';
 import { checkChallenge, checkDrill } from './practice-rules';
-import { checkReferenceEntries } from './reference-rules';
+import { checkConceptCoverage, checkReferenceEntries } from './reference-rules';
 import { checkLineWidths, checkUniqueness } from './shared-rules';
 
 const FIRST_INPUT_LESSON_ID = 'asking-with-input';
@@ -48,6 +48,7 @@ export function checkStaticRules(source: ContentSource): ContentIssue[] {
     ...drills.flatMap((drill) => checkDrill(drill, lessons)),
     ...challenges.flatMap((challenge) => checkChallenge(challenge, lessonIds)),
     ...checkReferenceEntries(source),
+    ...checkConceptCoverage(source),
     ...examples.flatMap((example) =>
       createIssues(example, checkLineWidths({ fieldName: 'code', code: example.code })),
     ),

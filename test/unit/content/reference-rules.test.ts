@@ -22,7 +22,9 @@ it.each([
 });
 
 it('reports a taught concept without an entry', () => {
-  expect(listMessages(checkConceptCoverage, {})).toEqual(['builtin:input has no reference entry']);
+  expect(listMessages(checkConceptCoverage, { concepts: [] })).toEqual([
+    'builtin:input has no reference entry',
+  ]);
 });
 
 it("counts an entry's further concepts as covered", () => {

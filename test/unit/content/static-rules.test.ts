@@ -12,6 +12,7 @@ import {
   createTextStep,
   parseLesson,
 } from '@/test/support/content-fixtures';
+import { parseReferenceEntry } from '@/test/support/reference-fixtures';
 
 const { steps, cards } = createLesson();
 const [caseA, caseB, hiddenCase] = createExercise().tests;
@@ -20,7 +21,7 @@ const WIDE_LINE = 'x'.repeat(61);
 function checkSource({ courses = [createCourse()], ...files }) {
   return checkStaticRules({
     courses: courses.map((course) => ({ ...course, filePath: `${course.id}/course.yaml` })),
-    ...createContentFiles(files),
+    ...createContentFiles({ reference: [parseReferenceEntry({ stepId: undefined })], ...files }),
   }).map(formatIssue);
 }
 
@@ -108,6 +109,12 @@ it('reports a wide line in a Playground example', () => {
   const examples = [createExample({ filePath: 'dice.yaml', code: WIDE_LINE })];
   expect(checkSource({ examples })).toEqual([
     'dice.yaml: code line 1 has 61 columns; the maximum is 60',
+  ]);
+});
+
+it('reports an introduced concept that has no reference entry', () => {
+  expect(checkSource({ lessons: [parseLesson({ introducedConcepts: ['builtin:len'] })] })).toEqual([
+    'first.yaml: builtin:len has no reference entry',
   ]);
 });
 
