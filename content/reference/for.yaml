@@ -15,5 +15,5 @@ example:
 mistake: A number cannot be looped over. Write `for i in range(3):`, not `for i in 3:`.
 relatedIds: [range, while, enumerate, break]
 stepId: for-and-range/say-it-three-times
-aliases: [for loop, foreach, for each, for of, repeat, iterate, loop through a list, go through every item]
+aliases: [loop, for loop, foreach, for each, for of, repeat, iterate, loop through a list, go through every item]
 concepts: ['syntax:for']

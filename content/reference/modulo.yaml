@@ -15,5 +15,5 @@ example:
 mistake: It does not mean per cent. For 20% of a price, write `price * 0.2`.
 relatedIds: [floor-division, divmod]
 stepId: division-and-remainders/what-is-left
-aliases: [modulo, remainder, mod, modulus, even or odd, divisible by, left over, percent sign]
+aliases: [modulo, remainder, mod, modulus, even, odd, even or odd, divisible by, left over, percent sign]
 concepts: ['syntax:modulo']

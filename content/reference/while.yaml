@@ -17,5 +17,5 @@ example:
 mistake: Something in the block must make the condition false or leave the loop. Otherwise it never ends.
 relatedIds: [for, break, infinite-loop]
 stepId: while-loops/as-long-as
-aliases: [while loop, repeat until, do while, keep asking, as long as, loop until]
+aliases: [loop, while loop, repeat until, do while, keep asking, as long as, loop until]
 concepts: ['syntax:while']
