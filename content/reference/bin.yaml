@@ -3,7 +3,7 @@ kind: builtin
 topic: Numbers
 name: bin
 signature: bin(number)
-summary: Writes a whole number in binary, as text that starts with `0b`.
+summary: Writes a whole number in binary, as text marked with `0b`.
 parameters:
   number: A whole number.
 example:

@@ -4,7 +4,7 @@ topic: Dates and times
 name: monthrange
 owner: calendar
 signature: calendar.monthrange(year, month)
-summary: Gives a month's first weekday (Monday is 0) and its number of days.
+summary: Gives the weekday that a month starts on (Monday is 0), and its length.
 parameters:
   year: The year, in full.
   month: From 1 to 12.

@@ -3,7 +3,7 @@ kind: syntax
 topic: Input and output
 name: comment
 signature: '# note'
-summary: 'A note for people: Python ignores the rest of the line after `#`.'
+summary: A note for people, from a `#` outside quotes to the end of the line.
 example:
   code: |
     # Rent for a whole year

@@ -3,7 +3,7 @@ kind: syntax
 topic: Classes
 name: __rmul__
 signature: 'def __rmul__(self, other):'
-summary: Decides what `*` does when your object is on the right.
+summary: Handles `*` with your object on the right, if the left value cannot.
 example:
   code: |
     class Bag:

@@ -11,7 +11,7 @@ example:
     except ZeroDivisionError as error:
         print("Sorry:", error)
   expectedOutput: 'Sorry: division by zero'
-mistake: A bare `except:` catches everything, even your typing mistakes. Name the error that you expect.
+mistake: A bare `except:` catches everything, even a misspelt name. Name the error that you expect.
 relatedIds: [try, finally, exception]
 stepId: try-and-except/plan-b
 aliases: [catch, rescue, catch an exception, get the error message, catch several errors]

@@ -3,7 +3,7 @@ kind: builtin
 topic: Numbers
 name: hex
 signature: hex(number)
-summary: Writes a whole number in base 16, as text that starts with `0x`.
+summary: Writes a whole number in base 16, as text marked with `0x`.
 parameters:
   number: A whole number.
 example:

@@ -9,6 +9,6 @@ example:
     from itertools import pairwise
     print(list(pairwise([1, 2, 3])))
   expectedOutput: '[(1, 2), (2, 3)]'
-mistake: Its tools give iterators. Wrap one that ends in `list()` to see its items.
+mistake: Its tools give iterators, not lists, and those from `count()` and `cycle()` never end.
 relatedIds: [itertools-product, itertools-combinations, itertools-groupby, itertools-accumulate, itertools-pairwise]
 aliases: [iterator tools, combinatorics, looping helpers]

@@ -6,7 +6,7 @@ owner: str
 signature: text.rsplit(sep=None, maxsplit=-1)
 summary: Cuts text into a list, making its cuts from the right.
 parameters:
-  sep=None: Where to cut. Leave it out to cut at any run of spaces.
+  sep=None: Where to cut. Leave it out to cut at any run of spaces, tabs or newlines.
   maxsplit=-1: The most cuts to make. Leave it out for no limit.
 example:
   code: |

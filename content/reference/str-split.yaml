@@ -6,7 +6,7 @@ owner: str
 signature: text.split(sep=None, maxsplit=-1)
 summary: Cuts text into a list of pieces.
 parameters:
-  sep=None: Where to cut. Leave it out to cut at any run of spaces.
+  sep=None: Where to cut. Leave it out to cut at any run of spaces, tabs or newlines.
   maxsplit=-1: The most cuts to make. Leave it out for no limit.
 example:
   code: |

@@ -10,7 +10,7 @@ example:
     width, height = height, width
     print(width, height)
   expectedOutput: 9 16
-mistake: The number of names must match the number of items.
+mistake: Unless one has a star, the number of names must match the number of items.
 relatedIds: [starred-target, tuple-literal]
 stepId: unpacking/name-the-parts
 aliases: [destructuring, multiple assignment, swap two variables, split a tuple into variables]

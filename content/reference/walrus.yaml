@@ -10,6 +10,6 @@ example:
     if (size := len(name)) > 5:
         print(size, "is too long")
   expectedOutput: 9 is too long
-mistake: Without its brackets, `size := len(name) > 5` stores `True` or `False`.
+mistake: Keep the brackets. `if size := len(name) > 5:` stores `True` or `False`.
 relatedIds: [assignment, while]
 aliases: [walrus operator, assignment expression, assign inside a condition]
