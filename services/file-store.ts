@@ -52,6 +52,10 @@ export class FileStore {
     return this.cache.get(reference);
   }
 
+  isContentStored(reference: ContentReference): boolean {
+    return reference.chunkCount === 0 || this.storedIds.has(reference.id);
+  }
+
   /** Rejects when a chunk is missing or unreadable. */
   async readContent(reference: ContentReference): Promise<FileContent> {
     const cachedContent = this.cache.get(reference);
@@ -71,7 +75,7 @@ export class FileStore {
   /** Stores those of `references` that storage lacks. A later call retries a rejected one. */
   async writeContents(references: ContentReference[]): Promise<void> {
     for (const reference of references) {
-      const content = this.storedIds.has(reference.id) ? undefined : this.cache.get(reference);
+      const content = this.isContentStored(reference) ? undefined : this.cache.get(reference);
       if (content === undefined) continue;
       for (let index = 0; index < reference.chunkCount; index++) {
         const key = formatChunkKey(reference.id, index);

@@ -47,14 +47,13 @@ export function listChangedPaths({ files = [], baselineFiles = [] }: Draft): str
   return [...new Set(changedFiles.map(({ path }) => path))];
 }
 
+function hasUnsavedArguments({ argumentText = '', baselineArgumentText = '' }: Draft): boolean {
+  return argumentText !== baselineArgumentText;
+}
+
 /** True when replacing the draft would lose work that exists nowhere else. */
 export function hasUnsavedChanges(draft: Draft): boolean {
-  const { argumentText = '', baselineArgumentText = '' } = draft;
-  return (
-    hasUnsavedCode(draft) ||
-    argumentText !== baselineArgumentText ||
-    listChangedPaths(draft).length > 0
-  );
+  return hasUnsavedCode(draft) || hasUnsavedArguments(draft) || listChangedPaths(draft).length > 0;
 }
 
 /** Code that was typed over an example is no longer that example, so it gets no title. */
@@ -62,11 +61,17 @@ export function getSuggestedTitle(draft: Draft): string {
   return draft.snippetId === null && hasUnsavedCode(draft) ? '' : draft.title;
 }
 
-/** After its snippet is replaced from elsewhere, a draft shows `program` unless it has edits. */
+/** After its snippet is replaced from elsewhere, a draft is `program` plus its own edits. */
 export function followSnippet(draft: Draft, program: Program): Draft {
   if (!hasUnsavedChanges(draft)) return createDraft(program, draft.snippetId);
   const code = hasUnsavedCode(draft) ? draft.code : program.code;
-  return setBaseline({ ...draft, title: program.title, code }, program);
+  const { argumentText } = hasUnsavedArguments(draft) ? draft : program;
+  const changedPaths = listChangedPaths(draft);
+  const files = [
+    ...(program.files ?? []).filter(({ path }) => !changedPaths.includes(path)),
+    ...(draft.files ?? []).filter(({ path }) => changedPaths.includes(path)),
+  ];
+  return setBaseline({ ...draft, title: program.title, code, files, argumentText }, program);
 }
 
 /** Without its snippet, a draft holds the only copy of the program, so it counts as unsaved. */

@@ -24,6 +24,8 @@ export interface LoadedRecords {
   validAddresses: RecordAddress[];
   /** Values that are unreadable or invalid. */
   corruptAddresses: RecordAddress[];
+  /** Those of `corruptAddresses` that a later launch may be able to read. */
+  unreadableAddresses: RecordAddress[];
   /** The changes of an interrupted write, which `collections` includes. */
   journal: StorageChanges | null;
 }
@@ -101,6 +103,7 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
     collections: createEmptyCollections(),
     validAddresses: [],
     corruptAddresses: [],
+    unreadableAddresses: [],
     journal,
   };
   for (const address of sortBy(addresses, 'generation')) {
@@ -113,6 +116,7 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
       continue;
     }
     loaded.corruptAddresses.push(address);
+    if (values.get(key) === null) loaded.unreadableAddresses.push(address);
     if (address.collection === 'activity') {
       addRecord(loaded.collections, 'activity', address.id, extractValidActivity(value));
     }

@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 import pickBy from 'lodash/pickBy';
 
-import type { CollectionName } from '@/domain/storage-keys';
+import type { CollectionName, RecordAddress } from '@/domain/storage-keys';
 import type { FileStore } from '@/services/file-store';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { ContentReference } from '@/types/files';
@@ -16,6 +16,17 @@ function listReferences({ snippets, drafts }: Programs): ContentReference[] {
   return [...Object.values(snippets), ...Object.values(drafts)]
     .flatMap(({ files }) => files ?? [])
     .map(({ content }) => content);
+}
+
+function isProgramAddress({ collection }: RecordAddress): boolean {
+  return collection === 'snippets' || collection === 'drafts';
+}
+
+/** An unreadable program can load at a later launch, and may share a content with any other. */
+function listRetainedIds(fileStore: FileStore, records: LoadedRecords): string[] {
+  if (records.unreadableAddresses.some(isProgramAddress)) return fileStore.listUnreferencedIds([]);
+  if (!records.corruptAddresses.some(isProgramAddress)) return [];
+  return fileStore.listUnreferencedIds(listReferences(records.collections));
 }
 
 /**
@@ -36,12 +47,7 @@ export class StateWriter {
   ) {
     this.recordWriter = new RecordWriter(storage, records);
     this.storablePrograms = records.collections;
-    const hasCorruptProgram = records.corruptAddresses.some(
-      ({ collection }) => collection === 'snippets' || collection === 'drafts',
-    );
-    this.retainedIds = hasCorruptProgram
-      ? fileStore.listUnreferencedIds(listReferences(records.collections))
-      : [];
+    this.retainedIds = listRetainedIds(fileStore, records);
   }
 
   discardCorruptValues(names: readonly CollectionName[]): void {
@@ -57,9 +63,16 @@ export class StateWriter {
     } catch (error) {
       // The other collections are still written, and so are deletions, which can free storage.
       const { snippets, drafts } = this.storablePrograms;
+      const completeSnippets = pickBy(collections.snippets, ({ files = [] }) =>
+        files.every(({ content }) => this.fileStore.isContentStored(content)),
+      );
       const storableCollections = {
         ...collections,
-        snippets: pickBy(snippets, (_snippet, id) => id in collections.snippets),
+        snippets: {
+          ...pickBy(snippets, (_snippet, id) => id in collections.snippets),
+          ...completeSnippets,
+        },
+        // A stored draft can hold the only copy of the code of a snippet that is held back.
         drafts: pickBy(drafts, (_draft, id) => id in collections.drafts),
       };
       references.push(...listReferences(storableCollections));

@@ -160,6 +160,42 @@ describe('a snippet saved from a draft', () => {
     expect(storage.getEntries()).toEqual({});
   });
 
+  it('keeps a file that the draft drops while the snippet is unreadable', async () => {
+    await restart({ unreadableKeys: new Set([`snakelet:v1:snippets:${snippetId}:0`]) });
+    openBlankDraft();
+    expect(await readFiles((await restart()).snippet)).toEqual({ 'a.txt': 'saved' });
+  });
+
+  describe('and replaced from a second draft', () => {
+    function replaceSnippet(inputFiles, argumentText?) {
+      const program = { title: 'Second', code: '', inputFiles, argumentText };
+      store.dispatch(saveSnippet(program, { snippetId, draftId: 'step' }));
+      return store.getState().drafts.playground;
+    }
+
+    it('gives its new files to a draft with unsaved code', async () => {
+      await editProgram(() => ({ code: 'typed = 1' }));
+      const draft = replaceSnippet({ 'a.txt': 'newer', 'b.txt': 'added' });
+      expect(await readFiles(draft)).toEqual({ 'a.txt': 'newer', 'b.txt': 'added' });
+    });
+
+    it('gives its new arguments to a draft with unsaved code', async () => {
+      await editProgram(() => ({ code: 'typed = 1' }));
+      expect(replaceSnippet({}, '--top 3').argumentText).toBe('--top 3');
+    });
+
+    it('leaves the draft its unsaved file', async () => {
+      await setFile('a.txt', 'typed');
+      const draft = replaceSnippet({ 'a.txt': 'newer', 'b.txt': 'added' });
+      expect(await readFiles(draft)).toEqual({ 'a.txt': 'typed', 'b.txt': 'added' });
+    });
+
+    it('leaves the draft its unsaved arguments', async () => {
+      await editProgram(() => ({ argumentText: 'typed' }));
+      expect(replaceSnippet({}, '--top 3').argumentText).toBe('typed');
+    });
+  });
+
   describe('and unreadable at one launch', () => {
     beforeEach(async () => {
       openBlankDraft();
@@ -198,6 +234,17 @@ describe('a file that does not fit in storage', () => {
     store.dispatch(settingsChanged({ fontSize: 12 }));
     await restart();
     expect(store.getState().settings.fontSize).toBe(12);
+  });
+
+  it('does not block a snippet that lacks it', async () => {
+    const projectId = store.dispatch(saveSnippet({ title: 'Project', code: 'print(1)' }));
+    await restart();
+    expect(store.getState().snippets[projectId]).toMatchObject({ code: 'print(1)' });
+  });
+
+  it('leaves the stored value of a snippet that has it', async () => {
+    store.dispatch(saveSnippet(store.getState().drafts.playground, { snippetId }));
+    expect(Object.keys(await readFiles((await restart()).snippet))).toEqual(['old']);
   });
 
   it('is stored by the retry after a deletion frees space', async () => {
