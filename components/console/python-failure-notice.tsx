@@ -3,9 +3,12 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { TechnicalDetails } from '@/components/ui/technical-details';
+import { Sheet } from '@/components/ui/sheet';
+import { TechnicalDetailsCard } from '@/components/ui/technical-details';
 import { findStartFailureCause, type StartFailureCause } from '@/domain/start-failure';
+import { useOverlay } from '@/hooks/use-overlay';
 import { useServices } from '@/hooks/use-services';
 import type { PythonRunner } from '@/types/python';
 
@@ -27,6 +30,7 @@ export function PythonFailureNotice({ runner }: { runner?: PythonRunner }): Reac
   const pythonRunner = runner ?? services.pythonRunner;
   const { height } = useWindowDimensions();
   const failure = useSyncExternalStore(pythonRunner.subscribe, pythonRunner.getFailure);
+  const detailsSheet = useOverlay();
   if (!failure) return null;
 
   const { reason, environment } = failure;
@@ -40,11 +44,16 @@ export function PythonFailureNotice({ runner }: { runner?: PythonRunner }): Reac
     >
       <Notice tone="error" message={PYTHON_FAILURE_MESSAGE}>
         {cause && <AppText variant="caption">{CAUSE_MESSAGES[cause]}</AppText>}
-        <TechnicalDetails
-          text={environment ? `${reason}\n\n${environment.userAgent}` : reason}
-          trailing={<Chip label="Retry" onPress={() => pythonRunner.start()} />}
-        />
+        <Row isJustified shouldWrap>
+          <Chip label="Details" onPress={() => detailsSheet.open()} />
+          <Chip label="Retry" onPress={() => pythonRunner.start()} />
+        </Row>
       </Notice>
+      <Sheet title="Details" isVisible={detailsSheet.isVisible} onClose={detailsSheet.close}>
+        <TechnicalDetailsCard
+          text={environment ? `${reason}\n\n${environment.userAgent}` : reason}
+        />
+      </Sheet>
     </ScrollView>
   );
 }

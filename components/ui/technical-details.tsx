@@ -9,18 +9,23 @@ import { Card } from './card';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 
-interface TechnicalDetailsProps {
-  text: string;
-  /** Shares the row of the Details button, which is otherwise centred. */
-  trailing?: ReactNode;
+/** The technical cause of a failure, as text that the learner can copy. */
+export function TechnicalDetailsCard({ text }: { text: string }): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <AppText variant="codeSmall" selectable>
+        {`${text}\n\nSnakelet ${appConfig.expo.version}, ${Platform.OS} ${Platform.Version}`}
+      </AppText>
+    </Card>
+  );
 }
 
-/** Discloses the technical cause of a failure, as text that the learner can copy. */
-export function TechnicalDetails({ text, trailing }: TechnicalDetailsProps): ReactNode {
+/** Discloses a `TechnicalDetailsCard` below its button. */
+export function TechnicalDetails({ text }: { text: string }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Column gap="sm">
-      <Row style={{ justifyContent: trailing ? 'space-between' : 'center' }}>
+      <Row style={styles.row}>
         <Pressable
           role="button"
           aria-label="Details"
@@ -33,20 +38,14 @@ export function TechnicalDetails({ text, trailing }: TechnicalDetailsProps): Rea
           </AppText>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
         </Pressable>
-        {trailing}
       </Row>
-      {isExpanded && (
-        <Card style={styles.card}>
-          <AppText variant="codeSmall" selectable>
-            {`${text}\n\nSnakelet ${appConfig.expo.version}, ${Platform.OS} ${Platform.Version}`}
-          </AppText>
-        </Card>
-      )}
+      {isExpanded && <TechnicalDetailsCard text={text} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -93,6 +93,13 @@ test('Retry starts Python after a failed start', async ({ app }) => {
   await expect(app.getOutput()).toContainText('Python is ready.');
 });
 
+test("a failed start's details are in view on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openPlayground('learner=onboarded&fault=python');
+  await app.press('Details');
+  await expect(app.getText(/Snakelet \d+\.\d+/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a run waits behind "Starting Python…" until the interpreter is ready', async ({
   app,
   page,
