@@ -21,6 +21,11 @@ export const NOTICES: Record<ShellNotice, { text: string; icon: IconName; color:
     icon: 'checkmark-circle',
     color: 'consoleSecondary',
   },
+  exitIgnored: {
+    text: 'The shell stays open. Tap Output to leave it.',
+    icon: 'information-circle',
+    color: 'consoleSecondary',
+  },
   stopped: { text: 'Stopped', icon: 'stop-circle', color: 'consoleError' },
   undone: {
     text: 'Your variables are back as they were before this entry.',
@@ -50,6 +55,8 @@ function describeItem(item: TranscriptItem): string {
       return item.text;
     case 'output':
       return joinRows([item.row]).trimEnd();
+    case 'drawing':
+      return 'The drawing changed.';
     case 'failure': {
       const { status, error } = item.result;
       return STOP_MESSAGES[status] ?? (error ? `${error.typeName}: ${error.message}` : 'Error');

@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import type { TranscriptItem } from '@/domain/shell/transcript';
 
 import { NOTICES } from './shell-messages';
+import { TranscriptDrawing } from './transcript-drawing';
 
 export function TranscriptItemView({ item }: { item: TranscriptItem }): ReactNode {
   switch (item.type) {
@@ -24,6 +25,8 @@ export function TranscriptItemView({ item }: { item: TranscriptItem }): ReactNod
       );
     case 'output':
       return <ConsoleRowText row={item.row} />;
+    case 'drawing':
+      return <TranscriptDrawing drawing={item.drawing} />;
     case 'failure':
       return (
         <Column gap="sm" style={styles.block}>

@@ -3,6 +3,7 @@ import { Terminal } from '@/domain/console/terminal';
 import type { PythonRunner, RunEvent, RunOptions, RunResult } from '@/types/python';
 
 import { normalizeEntry } from './entry-syntax';
+import { SessionDrawing } from './session-drawing';
 import {
   createCodeItems,
   createNoticeItem,
@@ -11,6 +12,7 @@ import {
 } from './transcript';
 
 const MAX_HISTORY_LENGTH = 500;
+const EXIT_CALL = /^(?:sys\.exit|exit|quit)\(\)$/;
 
 export interface ShellState {
   items: TranscriptItem[];
@@ -54,6 +56,7 @@ export class ShellSession {
   private queue: Entry[] = [];
   private finishedItems: TranscriptItem[] = [];
   private outputItems: TranscriptItem[] = [];
+  private drawing = new SessionDrawing();
   private sessionId = 0;
   private programCode = '';
   /** True from the end of an entry until the interpreter that holds its effects is replaced. */
@@ -110,6 +113,7 @@ export class ShellSession {
   restart = (): void => {
     this.sessionId++;
     this.hasNamespace = false;
+    this.drawing = new SessionDrawing();
     this.queue = [];
     this.outputItems = [];
     this.finishedItems = [createNoticeItem('restarted')];
@@ -163,16 +167,24 @@ export class ShellSession {
         isInteracting: true,
         isAnswerSecret: event.isSecret,
       });
-    } else if (event.type === 'output') {
+    } else if (event.type === 'drawing') {
+      this.drawing.appendCommands(event.commands);
+    } else {
       this.outputItems = terminal.write(event.chunks).map((row) => ({ type: 'output', row }));
       this.updateState({});
     }
   }
 
   private finishEntry(entry: Entry, result: RunResult): void {
+    if (result.namespaceOutline === undefined) this.drawing.undoEntry();
     this.finishedItems = this.finishedItems
       .slice(-MAX_OUTPUT_LINES)
-      .concat(createEntryItems(entry), this.outputItems, this.describeResult(entry, result));
+      .concat(
+        createEntryItems(entry),
+        this.outputItems,
+        this.drawing.commitEntry(),
+        this.describeResult(entry, result),
+      );
     this.queue.shift();
     this.outputItems = [];
     this.drafts.answer = '';
@@ -196,6 +208,8 @@ export class ShellSession {
       items.push({ type: 'failure', ...locateFailure(result, code, this.programCode) });
     } else if (programOptions) {
       items.push(createNoticeItem('loaded'));
+    } else if (EXIT_CALL.test(code)) {
+      items.push(createNoticeItem('exitIgnored'));
     }
     const isUndone = namespaceOutline === undefined && this.runner.getState() === 'ready';
     return isUndone ? [...items, createNoticeItem('undone')] : items;
@@ -205,6 +219,7 @@ export class ShellSession {
   private reportLostNamespace(): void {
     if (!this.hasNamespace || this.runner.getState() === 'ready') return;
     this.hasNamespace = false;
+    this.drawing = new SessionDrawing();
     this.finishedItems.push(createNoticeItem('lost'));
     this.state = { ...this.state, namespaceOutline: '' };
   }

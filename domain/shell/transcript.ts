@@ -1,6 +1,7 @@
 import findLastIndex from 'lodash/findLastIndex';
 
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
+import type { Drawing } from '@/domain/drawing/recorder';
 import { MAIN_PATH } from '@/domain/files/file-paths';
 import type { RunResult } from '@/types/python';
 
@@ -14,6 +15,7 @@ export type ShellNotice =
   | 'empty'
   | 'loading'
   | 'loaded'
+  | 'exitIgnored'
   | 'stopped'
   | 'undone'
   | 'lost'
@@ -29,6 +31,7 @@ export interface ShellFailure {
 export type TranscriptItem =
   | { type: 'code'; prompt: string; text: string }
   | { type: 'output'; row: ConsoleRow }
+  | { type: 'drawing'; drawing: Drawing }
   | ({ type: 'failure' } & ShellFailure)
   | { type: 'notice'; notice: ShellNotice };
 

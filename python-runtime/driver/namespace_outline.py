@@ -22,7 +22,7 @@ PLACEHOLDERS: dict[type, str] = {
 
 
 def outline_namespace(namespace: Mapping[str, object]) -> str:
-    """Returns one line for each of the newest names. It calls none of the program's methods."""
+    """Returns one line for each of the newest names."""
     variables = list_variables(namespace, should_include_modules=True)[-MAX_NAMES:]
     return "".join(f"{_outline_variable(name, value)}\n" for name, value in variables)
 

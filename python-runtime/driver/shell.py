@@ -8,6 +8,7 @@ from types import CodeType
 from typing import cast
 
 from .channel import send_message
+from .drawing import flush_drawing
 from .namespace_outline import outline_namespace
 from .program import execute_source, read_request, report_result
 from .scope import ENTRY_FILE_PREFIX, MAIN_NAMESPACE, PROGRAM_FILE_NAME, get_module_path
@@ -38,6 +39,7 @@ def run_shell_entry() -> None:
     else:
         file_name = f"{ENTRY_FILE_PREFIX}{next(_entry_indexes)}>"
         error = execute_source(request["code"], file_name, _compile_entry)
+    flush_drawing()
     recursion_limit = sys.getrecursionlimit()
     report_result(error)
     send_message("entryFinished", namespaceOutline=outline_namespace(MAIN_NAMESPACE))

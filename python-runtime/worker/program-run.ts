@@ -31,7 +31,8 @@ export class ProgramRun {
   private stdinIndex = 0;
   /** The index of the read at which the current replay ends; null outside a replay. */
   private resumeStdinIndex: number | null = null;
-  private sentCommandCount = 0;
+  /** Includes the commands of a shell's earlier entries. */
+  private sentCommandCount: number | undefined;
   private inputMask: string | null = null;
   private namespaceOutline: string | undefined;
 
@@ -115,6 +116,7 @@ export class ProgramRun {
 
   /** A replay repeats the commands that the app already has. */
   private sendDrawing({ startIndex, commands }: DriverMessage & { type: 'drawing' }): void {
+    this.sentCommandCount ??= startIndex;
     const newCommands = commands.slice(this.sentCommandCount - startIndex);
     this.sentCommandCount += newCommands.length;
     if (newCommands.length > 0) this.sendMessage({ type: 'drawing', commands: newCommands });

@@ -16,6 +16,7 @@ beforeAll(() => {
 beforeEach(() => session.restart());
 
 function formatItem(item) {
+  if (item.type === 'drawing') return '[drawing]';
   if (item.type === 'output') return joinRows([item.row]).replace('\n', '');
   return `[${item.notice ?? (item.result.status === 'error' ? item.result.error?.typeName : item.result.status)}]`;
 }
@@ -46,6 +47,7 @@ it.each([
   ['echoes nothing for None', ['None'], []],
   ['binds _ to the latest value', ['6 * 7', 'x = 1', '_ + x'], ['43']],
   ['echoes each expression of an entry', ['1\ndef f():\n\n    return 2\nf()'], ['1', '2']],
+  ['stays open after exit()', ['exit()'], ['[exitIgnored]']],
   ['accepts a comment', ['# note'], []],
   ['keeps what an entry did before its error', ['x = 1; 1 / 0', 'x'], ['1']],
   ['keeps a generator', ['g = (n for n in range(3))', 'next(g)', 'next(g)'], ['1']],
@@ -148,6 +150,30 @@ describe('limits', () => {
     session.stop();
     expect(await waitForResponse()).toEqual(['[stopped]', '[lost]']);
     expect(await submitEntries('x')).toEqual(['[NameError]']);
+  });
+});
+
+describe('turtle', () => {
+  const LONG_PATH = 'for n in range(1200): dot(2); forward(1)';
+
+  function getCommands() {
+    const { drawing } = session.getState().items.findLast(({ type }) => type === 'drawing');
+    return drawing.commands.slice(0, drawing.commandCount);
+  }
+
+  it('draws the same in several entries, with an answer and an undone entry, as in one', async () => {
+    await submitEntries(`from turtle import *\n${LONG_PATH}\nleft(90); dot(9); back(5)`);
+    const expectedCommands = getCommands();
+    session.restart();
+    await submitEntries('from turtle import *', LONG_PATH, 'circle(9); print("\\n" * 20_000)');
+    await submitEntries('left(90); dot(9); name = input(); back(5)');
+    await submitAnswer('');
+    expect(getCommands()).toEqual(expectedCommands);
+  });
+
+  it('shows the picture only after an entry that draws', async () => {
+    expect(await submitEntries('from turtle import *', 'forward(5)')).toEqual(['[drawing]']);
+    expect(await submitEntries('xcor()')).toEqual(['5.0']);
   });
 });
 

@@ -25,6 +25,11 @@ class Dog:
     def bark(self):
         print("Woof")`;
 
+const MODULE_PROGRAM = String.raw`with open("tax.py", "w") as file:
+    file.write("RATE = 1.2\n\ndef add_tax(price):\n    return prise * RATE")
+import tax
+print(tax.add_tax(10))`;
+
 function runProgram(code, ...buttonNames) {
   return async (app) => {
     await app.openTab('Playground');
@@ -48,6 +53,8 @@ export const CONSOLE_STATES: Record<string, ScreenState> = {
   'step-through': { performActions: stepThrough(CART_PROGRAM, 12) },
   'step-through-changed-item': { performActions: stepThrough(CLASS_PROGRAM, 3) },
   'step-through-class': { performActions: stepThrough(CLASS_PROGRAM, 6) },
+  'step-through-module': { performActions: stepThrough(MODULE_PROGRAM, 7) },
+  'step-through-module-error': { performActions: stepThrough(MODULE_PROGRAM, 10) },
   'step-through-error': {
     performActions: stepThrough('guests = 0\nprint("Each pays")\nprint(10 / guests)', 4),
   },

@@ -15,6 +15,17 @@ export const SHELL_STATES: Record<string, ScreenState> = {
     ),
     expectedText: '18446744073709551616',
   },
+  'shell-drawing': {
+    async performActions(app) {
+      await app.openTab('Playground');
+      await app.runCode('from turtle import *\ncircle(50)');
+      await app.openTab('Drawing');
+      await app.openTab('Shell');
+      await app.press('Load program');
+      await app.getShellEntry().pressSequentially('forward(80)\nround(xcor())\n');
+    },
+    expectedText: '80',
+  },
   'shell-empty': { performActions: typeInShell(''), expectedText: /^Try a line of Python/ },
   'shell-error': {
     performActions: typeInShell('age = "31"\nage + 1\n'),
