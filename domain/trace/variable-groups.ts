@@ -114,6 +114,17 @@ function findGeneratorFrame(generatorId: number, steps: TraceStep[]): TraceFrame
   return frames?.find(hasGeneratorId);
 }
 
+/** The latest state of an imported module, which keeps its variables between calls into it. */
+function findModuleFrame(
+  { functionName, modulePath }: TraceFrame,
+  steps: TraceStep[],
+): TraceFrame | undefined {
+  if (functionName !== null || modulePath === undefined) return undefined;
+  const isSameModule = (frame: TraceFrame): boolean =>
+    frame.functionName === null && frame.modulePath === modulePath;
+  return findLast(steps, ({ frames }) => frames.some(isSameModule))?.frames.find(isSameModule);
+}
+
 /** The call stack of `step`, innermost first, with the latest changes in each frame marked. */
 export function describeFrames(step: TraceStep, earlierSteps: TraceStep[]): FrameView[] {
   const previousStep = earlierSteps[earlierSteps.length - 1];
@@ -123,7 +134,7 @@ export function describeFrames(step: TraceStep, earlierSteps: TraceStep[]): Fram
       const [definitions, variables] = partition(frame.variables, isDefinition);
       const previousFrame = frame.generatorId
         ? findGeneratorFrame(frame.generatorId, earlierSteps)
-        : previousFrames[depth];
+        : (findModuleFrame(frame, earlierSteps) ?? previousFrames[depth]);
       return {
         functionName: frame.functionName,
         modulePath: frame.modulePath,

@@ -74,6 +74,12 @@ it('marks no variable of a generator that resumes', () => {
   expect(listChangedParts(step, { ...step, event: 'yield' }, createStep({}))).toEqual([]);
 });
 
+it('marks no variable of a module that is entered again', () => {
+  const step = createStep({}, { RATE: createInt('2') });
+  Object.assign(step.frames[1], { functionName: null, modulePath: 'tax.py' });
+  expect(listChangedParts(step, step, createStep({}))).toEqual([]);
+});
+
 it('lists functions and classes apart from the variables, unless they have another name', () => {
   const greet = { ...createInt('<function greet>'), typeName: 'function' };
   const Dog = { ...createInt("<class 'Dog'>"), typeName: 'type' };
