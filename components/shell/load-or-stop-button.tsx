@@ -5,12 +5,14 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useShellSession, useShellState } from '@/hooks/use-shell-session';
 
 /** Loads the program, or stops an entry that takes a while. `onLoad` is null without a program. */
 export function LoadOrStopButton({ onLoad }: { onLoad: (() => void) | null }): ReactNode {
   const session = useShellSession();
   const isBusy = useDelayedFlag(useShellState().phase !== 'idle');
+  const loadText = useIsShortWindow() ? 'Load' : 'Load program';
   const onPress = isBusy ? session.stop : onLoad;
   if (!onPress) return null;
   return (
@@ -30,7 +32,7 @@ export function LoadOrStopButton({ onLoad }: { onLoad: (() => void) | null }): R
         isScaleCapped
         style={styles.text}
       >
-        {isBusy ? 'Stop' : 'Load program'}
+        {isBusy ? 'Stop' : loadText}
       </AppText>
     </Pressable>
   );
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
