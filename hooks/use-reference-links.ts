@@ -1,5 +1,5 @@
 import { findEntryForCode } from '@/domain/reference/lookup';
-import { loadReferenceIndex } from '@/services/curriculum';
+import { loadReferenceIndex } from '@/domain/reference/load-reference';
 
 import { useAppNavigation } from './use-app-navigation';
 

@@ -1,10 +1,7 @@
 // `npm run build:content` writes the required files. Metro evaluates a module on its first
 // `require`, so only the outline is loaded at start-up. Unlike `import`, `require` also keeps tsc
 // from inferring types from the JSON.
-import once from 'lodash/once';
-
 import { getById } from '@/domain/curriculum';
-import { createReferenceIndex } from '@/domain/reference/lookup';
 import type { SearchIndex } from '@/domain/search/search-index';
 import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
@@ -15,7 +12,6 @@ import type {
   QuizStep,
   SearchDocument,
 } from '@/types/content';
-import type { ReferenceEntry } from '@/types/reference';
 
 export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
 
@@ -68,10 +64,3 @@ export function loadChallengeSummaries(): ChallengeSummary[] {
 export function loadChallenge(challengeId: string): Challenge {
   return getById<Challenge>(require('@/generated/content/challenges.json'), challengeId);
 }
-
-/** Grouped by topic. */
-export function loadReference(): ReferenceEntry[] {
-  return require('@/generated/content/reference.json');
-}
-
-export const loadReferenceIndex = once(() => createReferenceIndex(loadReference()));

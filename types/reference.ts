@@ -39,4 +39,6 @@ export interface ReferenceEntry {
   stepId?: string;
   /** Further words that find it in Search. */
   aliases: string[];
+  /** How often solutions and examples use `name` as a member or module. It orders completions. */
+  usageCount?: number;
 }

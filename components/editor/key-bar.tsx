@@ -3,11 +3,14 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH } from '@/constants/theme';
+import { getCaretContext } from '@/domain/editor/caret-context';
 import { getCompletions } from '@/domain/editor/completion/get-completions';
+import { getSignatureHelp } from '@/domain/editor/completion/signature-help';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { BAR_PADDING, CHIP_GAP, CHIP_TEXT_VARIANT, KEYS } from './key-bar-layout';
 import { KeyButton } from './key-button';
+import { SignatureStrip } from './signature-strip';
 import type { CodeEditorController } from './use-code-editor';
 
 const HIDE_KEYBOARD_KEY = { label: 'Hide keyboard', icon: 'chevron-down' } as const;
@@ -27,8 +30,16 @@ interface KeyBarProps {
 export function KeyBar({ editor, action }: KeyBarProps): ReactNode {
   const { state, vocabulary, canUndo, canRedo, dispatch, blur } = editor;
   const styles = useStyles();
+  const help = getSignatureHelp(getCaretContext(state));
   return (
     <View role="toolbar" aria-label="Coding keys" style={styles.bar}>
+      {help && (
+        <SignatureStrip
+          entry={help.entry}
+          parameterLabel={help.currentParameter?.label}
+          onOpen={blur}
+        />
+      )}
       <View style={styles.row}>
         <CompletionRow state={state} vocabulary={vocabulary} dispatch={dispatch} />
         {action}

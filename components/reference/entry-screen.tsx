@@ -17,7 +17,7 @@ import { getById } from '@/domain/curriculum';
 import { getEntryDraftId, getQualifiedName } from '@/domain/reference/entry';
 import { partitionSignature } from '@/domain/reference/signature';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { loadReference } from '@/services/curriculum';
+import { loadReference } from '@/domain/reference/load-reference';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 

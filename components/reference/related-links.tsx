@@ -5,7 +5,8 @@ import { Row } from '@/components/ui/layout';
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
 import { getQualifiedName } from '@/domain/reference/entry';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { curriculum, loadReference } from '@/services/curriculum';
+import { loadReference } from '@/domain/reference/load-reference';
+import { curriculum } from '@/services/curriculum';
 import type { ReferenceEntry } from '@/types/reference';
 
 export function RelatedLinks({ entry }: { entry: ReferenceEntry }): ReactNode {

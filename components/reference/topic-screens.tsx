@@ -16,7 +16,7 @@ import { Screen, ScreenBody } from '@/components/ui/screen';
 import { KIND_SECTION_TITLES, TOPIC_ICONS } from '@/constants/reference';
 import { joinSpanText } from '@/domain/inline-spans';
 import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
-import { loadReference } from '@/services/curriculum';
+import { loadReference } from '@/domain/reference/load-reference';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 

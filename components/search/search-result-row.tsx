@@ -12,7 +12,8 @@ import { createExcerpt, markMatches, type Highlights } from '@/domain/search/exc
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { curriculum, loadReference } from '@/services/curriculum';
+import { loadReference } from '@/domain/reference/load-reference';
+import { curriculum } from '@/services/curriculum';
 import { selectProgressOverview } from '@/store/selectors';
 import type { SearchDocument } from '@/types/content';
 

@@ -13,6 +13,11 @@ export function createReferenceIndex(entries: ReferenceEntry[]): ReferenceIndex 
   return new Map(Object.entries(groupBy(codeEntries, 'name')));
 }
 
+/** `receiver` can omit the owner's module, as `Path` does. */
+export function hasOwner({ owner }: ReferenceEntry, receiver: string | undefined): boolean {
+  return owner === receiver || (owner?.endsWith(`.${receiver}`) ?? false);
+}
+
 /**
  * The entries that `name` or `receiver.name` can mean. A `receiver` that is no known type or module
  * leaves every member of that name.
@@ -23,9 +28,7 @@ export function findEntries(
   receiver?: string,
 ): ReferenceEntry[] {
   const entries = index.get(name) ?? [];
-  const exactEntries = entries.filter(
-    ({ owner }) => owner === receiver || owner?.endsWith(`.${receiver}`),
-  );
+  const exactEntries = entries.filter((entry) => hasOwner(entry, receiver));
   return exactEntries.length > 0 ? exactEntries : entries.filter(({ owner }) => owner);
 }
 

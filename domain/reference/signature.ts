@@ -11,3 +11,17 @@ export function partitionSignature(signature: string, part: string): [string, st
     ? [signature, '', '']
     : [signature.slice(0, index), part, signature.slice(index + part.length)];
 }
+
+/** Splits a call's `signature` around a parameter, eliding the earlier ones if it would not fit. */
+export function fitSignature(
+  signature: string,
+  parameterLabel: string | undefined,
+  columnCount: number,
+): [string, string, string] {
+  if (!parameterLabel) return [signature, '', ''];
+  const callee = signature.slice(0, signature.indexOf('(') + 1);
+  const [before, match, after] = partitionSignature(signature.slice(callee.length), parameterLabel);
+  const shouldElide =
+    before !== '' && match !== '' && (callee + before + match).length >= columnCount;
+  return [callee + (shouldElide ? '…, ' : before), match, after];
+}

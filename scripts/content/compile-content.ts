@@ -16,6 +16,7 @@ import type { ReferenceEntry } from '@/types/reference';
 
 import { compileLesson } from './compile-lesson';
 import { compileChallenge, compileDrillItems } from './compile-practice';
+import { compileReference } from './compile-reference';
 import type { ContentSource, LessonSource } from './schemas';
 import { createSearchDocuments } from './search-documents';
 
@@ -86,7 +87,7 @@ export function compileContent(source: ContentSource): CompiledContent {
     examples: source.examples.map((example) => omit(example, 'filePath', 'stdin')),
     drillItems: source.lessons.flatMap(({ id }) => compileDrillItems(source, id)),
     challenges: source.challenges.map((challenge) => compileChallenge(challenge, source.lessons)),
-    reference: source.reference.map((entry) => omit(entry, 'filePath', 'concepts')),
+    reference: compileReference(source),
   };
   const hash = createHash('sha256').update(JSON.stringify(content)).digest('hex');
   return {

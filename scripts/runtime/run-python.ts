@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -9,6 +10,7 @@ import { createPicture, formatSvg } from '@/domain/drawing/format-svg';
 import { explainError } from '@/domain/errors/explain-error';
 import { splitStdin } from '@/domain/grading/run-options';
 import { parseArguments } from '@/domain/playground/parse-arguments';
+import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 import { resolveArgumentPath } from '@/scripts/resolve-argument-path';
 import type { DrawingCommand } from '@/types/drawing';
 import type { OutputChunk, PythonRunner, RunFiles, RunResult } from '@/types/python';
@@ -130,6 +132,10 @@ async function runFiles(): Promise<void> {
   if (positionals.length === 0) throw new Error(USAGE);
 
   const programs = positionals.map(readProgram);
+  // Explanations read member names from the compiled reference.
+  if (!existsSync(path.join(PROJECT_DIRECTORY, 'generated/content/reference.json'))) {
+    execSync('npm run build:content', { cwd: PROJECT_DIRECTORY });
+  }
   const printResult = values.json ? printJsonResult : printTranscript;
   const { runner, close } = await launchHeadlessRunner();
   try {

@@ -37,6 +37,10 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
     performActions: (app) =>
       app.openTab('Playground').then(() => app.getEditor().fill(`${CART_PROGRAM}\n`)),
   },
+  'playground-signature': {
+    performActions: (app) =>
+      app.openTab('Playground').then(() => app.getEditor().fill('names = []\nsorted(names, ')),
+  },
   'playground-input': {
     performActions: (app) => runInPlayground(app, AGE_PROGRAM).then(() => app.submitInput('Ana')),
   },

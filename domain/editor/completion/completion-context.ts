@@ -47,7 +47,7 @@ export function getNamesInRole(context: CompletionContext, role: NameRole): stri
 }
 
 export function getNameType(context: CompletionContext, name: string): ValueType | undefined {
-  if (name === 'self') return 'object';
+  if (name === 'self') return 'instance';
   return context.names.find((entry) => entry.name === name && entry.valueType)?.valueType;
 }
 

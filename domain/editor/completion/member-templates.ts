@@ -4,7 +4,7 @@ import {
   getNameType,
   type CompletionContext,
 } from './completion-context';
-import { MEMBERS_OF_UNKNOWN_TYPE, MODULE_MEMBERS, TYPE_MEMBERS } from './members';
+import { getMethodTemplates, getOwnerTemplates } from './members';
 import { createCallTemplate, type Template } from './template';
 
 /** Returns `name = name` for each parameter of `__init__` that is not stored above the caret. */
@@ -25,7 +25,7 @@ function getParameterAssignments(context: CompletionContext): Template[] {
 export function getMemberTemplates(context: CompletionContext): Template[] {
   const receiver = context.precedingTokens[context.precedingTokens.length - 2];
   if (!receiver) return [];
-  if (receiver.kind === 'string') return ['join(|)', ...TYPE_MEMBERS.str];
+  if (receiver.kind === 'string') return ['join(|)', ...getOwnerTemplates('str')];
 
   const userDefinedMembers = [
     ...getNamesInRole(context, 'attribute'),
@@ -34,14 +34,13 @@ export function getMemberTemplates(context: CompletionContext): Template[] {
   if (receiver.text === 'self') return [...getParameterAssignments(context), ...userDefinedMembers];
   if (/super\(\)\.\w*$/.test(context.linePrefix)) return ['__init__(|)', ...userDefinedMembers];
 
-  const valueType = getNameType(context, receiver.text);
-  const typeMembers = valueType ? TYPE_MEMBERS[valueType] : MODULE_MEMBERS.get(receiver.text);
-  return [...(typeMembers ?? []), ...userDefinedMembers, ...MEMBERS_OF_UNKNOWN_TYPE];
+  const owner = getNameType(context, receiver.text) ?? receiver.text;
+  return [...getOwnerTemplates(owner), ...userDefinedMembers, ...getMethodTemplates()];
 }
 
 function isStandardMember(template: Template): boolean {
   return (
-    MEMBERS_OF_UNKNOWN_TYPE.includes(template) ||
-    MEMBERS_OF_UNKNOWN_TYPE.includes(template.replace('|', ''))
+    getMethodTemplates().includes(template) ||
+    getMethodTemplates().includes(template.replace('|', ''))
   );
 }

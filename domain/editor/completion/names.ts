@@ -28,10 +28,10 @@ const VALUE_PATTERNS: readonly (readonly [RegExp, ValueType])[] = [
   [/^\{|^set\(/, 'set'],
   [/^-?\d|^(?:int|float|len|sum|round)\(/, 'number'],
   [/^f?["']|^(?:input|str)\(|\.(?:strip|lower|upper|read)\(\)$/, 'str'],
-  [/^open\(/, 'file'],
+  [/^open\(/, 'io.TextIOWrapper'],
   [/^(?:\w+\.)?(?:Turtle|Pen)\(/, 'turtle'],
-  [/^(?:\w+\.)?Screen\(/, 'screen'],
-  [/^[A-Z]\w*\(/, 'object'],
+  [/^(?:\w+\.)?Screen\(/, 'turtle.TurtleScreen'],
+  [/^[A-Z]\w*\(/, 'instance'],
 ];
 
 function getRole(tokens: readonly Token[], index: number): NameRole {
@@ -44,7 +44,7 @@ function getRole(tokens: readonly Token[], index: number): NameRole {
 }
 
 function inferValueType(tokens: readonly Token[], index: number): ValueType | undefined {
-  if (tokens[index - 1]?.text === 'as' && tokens[1]?.text === 'open') return 'file';
+  if (tokens[index - 1]?.text === 'as' && tokens[1]?.text === 'open') return 'io.TextIOWrapper';
   if (tokens[index + 1]?.text !== '=') return undefined;
   const expression = tokens
     .slice(index + 2, index + 2 + MAX_EXPRESSION_TOKEN_COUNT)

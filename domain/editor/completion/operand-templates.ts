@@ -30,10 +30,16 @@ const IDIOMS = [
 
 const VARIABLE_RANKS = { unread: 0, read: 1, onCaretLine: 2 };
 
+/** The common keywords, each with its usual value. */
+export const KEYWORD_ARGUMENTS = parseTemplates(
+  'key= reverse=True end="|" sep="|" encoding="utf-8"',
+);
+
 export const STANDARD_OPERANDS = [
   ...parseTemplates('f"|" True False not· None'),
   ...BUILTIN_FUNCTIONS.map((name) => (name === 'super' ? 'super().' : createCallTemplate(name))),
-  ...parseTemplates('lambda· await· key= reverse=True end="|" sep="|" encoding="utf-8"'),
+  ...parseTemplates('lambda· await·'),
+  ...KEYWORD_ARGUMENTS,
   ...BUILTIN_CONSTANTS,
   ...BUILTIN_EXCEPTIONS,
 ];

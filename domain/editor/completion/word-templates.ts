@@ -1,17 +1,22 @@
 import { PRECEDING_CLAUSES } from '@/domain/editor/blocks';
+import { findOpenBracketIndex } from '@/domain/editor/brackets';
+import { getKeywordName } from '@/domain/reference/entry';
 import { BUILTIN_EXCEPTIONS } from '@/domain/syntax/python-names';
 
 import { findEnclosingHeader, getNamesInRole, type CompletionContext } from './completion-context';
 import { getMemberTemplates } from './member-templates';
-import { MODULE_MEMBERS } from './members';
+import { getImportableNames } from './members';
 import {
   getDefinitionTemplates,
   getOperandTemplates,
   getVariables,
+  KEYWORD_ARGUMENTS,
   STANDARD_OPERANDS,
 } from './operand-templates';
+import { getSignatureHelp } from './signature-help';
 import { createCallTemplate, parseTemplates, type Template } from './template';
 
+const LEADING_OPERAND_COUNT = 4;
 const CLAUSES = ['else:\n', 'elif ', 'except ', 'finally:\n', 'case '];
 const COMMON_STATEMENTS = parseTemplates('print(|) if· for·');
 const OTHER_STATEMENTS = [
@@ -66,11 +71,23 @@ function getLoopVariables(context: CompletionContext): Template[] {
 }
 
 function getImportTemplates({ precedingTokens }: CompletionContext): Template[] {
-  if (precedingTokens[0]?.text === 'import' || precedingTokens.length === 1) {
-    return Array.from(MODULE_MEMBERS.keys());
-  }
-  const members = MODULE_MEMBERS.get(precedingTokens[1]?.text ?? '') ?? [];
-  return members.map((template) => template.replace(/\(.*/, ''));
+  const isModuleName = precedingTokens[0]?.text === 'import' || precedingTokens.length === 1;
+  return getImportableNames(isModuleName ? undefined : precedingTokens[1]?.text);
+}
+
+/** The call's unused keywords come first once its positional arguments are given. */
+function getArgumentTemplates(context: CompletionContext): Template[] {
+  const operands = getOperandTemplates(context);
+  const { precedingTokens } = context;
+  const openBracket = precedingTokens[findOpenBracketIndex(precedingTokens)]?.text ?? '(';
+  const help = openBracket === '(' && getSignatureHelp(context);
+  if (!help) return operands;
+  const keywords = help.unusedKeywords.map(
+    (name) => KEYWORD_ARGUMENTS.find((template) => template.startsWith(`${name}=`)) ?? `${name}=`,
+  );
+  const isKeywordNext = help.currentParameter && getKeywordName(help.currentParameter);
+  const leadingOperands = isKeywordNext ? [] : operands.slice(0, LEADING_OPERAND_COUNT);
+  return [...leadingOperands, ...keywords, ...operands];
 }
 
 /** Returns the words that may start at the caret's word, most likely first. */
@@ -101,10 +118,13 @@ export function getWordTemplates(context: CompletionContext): Template[] {
     case 'raise':
       return [...BUILTIN_EXCEPTIONS.map(createCallTemplate), ...getDefinitionTemplates(context)];
     case '(':
-    case ',':
       return firstWord === 'def'
         ? getNamesInRole(context, 'variable')
         : getOperandTemplates(context);
+    case ',':
+      return firstWord === 'def'
+        ? getNamesInRole(context, 'variable')
+        : getArgumentTemplates(context);
     default:
       return getOperandTemplates(context);
   }

@@ -1,7 +1,7 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, getReceiver } from '@/domain/errors/expressions';
 import { getTypeLessonId } from '@/domain/errors/lesson-links';
-import { findMethodOwners, findModulesWith, TYPE_MEMBERS } from '@/domain/errors/library-names';
+import { findMethodOwners, findModulesWith, listMemberNames } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import { findEquivalent } from '@/domain/errors/method-equivalents';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -100,7 +100,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     lessonId: 'reading-an-error',
     pattern: MISSING_ATTRIBUTE,
     explain: (_, typeName, name) => {
-      const member = findSimilarName(name, TYPE_MEMBERS.get(typeName) ?? []);
+      const member = findSimilarName(name, listMemberNames(typeName));
       return (
         member && {
           message: `There is no \`.${name}\` for ${describeType(typeName)}. Write \`.${member}\`.`,

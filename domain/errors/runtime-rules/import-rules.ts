@@ -2,8 +2,8 @@ import { findAssignment } from '@/domain/errors/definitions';
 import { getReceiver } from '@/domain/errors/expressions';
 import {
   findModulesWith,
-  MODULE_MEMBERS,
-  MODULE_NAMES,
+  listMemberNames,
+  listModuleNames,
   PACKAGE_NAMES,
 } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -39,7 +39,7 @@ const MEMBER_ALIASES = new Map(
 function explainMissingMember(internalName: string, name: string): string {
   const moduleName = internalName.replace('posixpath', 'os.path');
   const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
-  const members = MODULE_MEMBERS.get(moduleName) ?? [];
+  const members = listMemberNames(moduleName);
   const [otherModule] = findModulesWith(name);
   if (BUILTINS.has(name) && moduleName === 'math')
     return `${cause} It is built in, so write \`${name}()\` on its own.`;
@@ -102,7 +102,7 @@ export const IMPORT_RULES: ErrorRule[] = [
     explain: (_, moduleName, name) =>
       name === 'py'
         ? `Leave out \`.py\` when you import. Write \`import ${moduleName}\`.`
-        : `\`${name}\` is not a module inside \`${moduleName}\`. To get one name from it, write \`from ${moduleName} import ${findSimilarName(name, MODULE_MEMBERS.get(moduleName) ?? []) ?? name}\`.`,
+        : `\`${name}\` is not a module inside \`${moduleName}\`. To get one name from it, write \`from ${moduleName} import ${findSimilarName(name, listMemberNames(moduleName)) ?? name}\`.`,
   },
   {
     title: 'Module not found',
@@ -112,7 +112,7 @@ export const IMPORT_RULES: ErrorRule[] = [
       const [owner] = findModulesWith(name);
       if (owner)
         return `\`${name}\` is not a module, but a name inside \`${owner}\`. Write \`from ${owner} import ${name}\`.`;
-      const moduleName = findSimilarName(name, MODULE_NAMES) ?? MODULE_ALIASES.get(name);
+      const moduleName = findSimilarName(name, listModuleNames()) ?? MODULE_ALIASES.get(name);
       return moduleName
         ? `There is no module called \`${name}\`. Write \`${moduleName}\`.`
         : `Snakelet has no module called \`${name}\`, and there is no file \`${name}.py\`. Check the spelling; extra packages cannot be installed here.`;
@@ -141,7 +141,7 @@ export const IMPORT_RULES: ErrorRule[] = [
     pattern: /^'(\w+)' object has no attribute/,
     explain: (context, typeName) => {
       const name = getReceiver(context.marked);
-      if (!MODULE_NAMES.includes(name) || getTypeName(context, name) !== typeName) return null;
+      if (!listModuleNames().includes(name) || getTypeName(context, name) !== typeName) return null;
       if (isFunctionType(typeName) && findStatement(context.statements, /^from NAME import/, name))
         return `After \`from ${name} import …\`, \`${name}\` is one function, not the module. Write \`import ${name}\` instead.`;
       return (

@@ -1,12 +1,12 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { isName, listArguments, maskBrackets } from '@/domain/errors/expressions';
 import { getTypeLessonId } from '@/domain/errors/lesson-links';
-import { findMethodOwners, findModulesWith, MODULE_NAMES } from '@/domain/errors/library-names';
+import { findMethodOwners, findModulesWith, listModuleNames } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { getTypeName, isNumberType } from '@/domain/errors/values';
-import { BUILTIN_EXCEPTIONS, BUILTIN_FUNCTIONS } from '@/domain/syntax/python-names';
+import { BUILTIN_EXCEPTIONS, BUILTIN_FUNCTIONS, splitWords } from '@/domain/syntax/python-names';
 
 const PYTHON_EQUIVALENTS = new Map(
   Object.entries({
@@ -85,6 +85,12 @@ function findReceiver(context: ErrorContext, name: string, argumentTexts: string
 }
 
 /** Undefined names that stand for one of Python's own functions, methods or modules. */
+/** Module members that are as likely to be the name of a learner's own function. */
+const COMMON_WORDS = splitWords(`
+  add circle color connect count done dot home join left load log main match month mul path product
+  rename right search shape speed stamp sub time wrap write
+`);
+
 export const LIBRARY_NAME_RULES: ErrorRule[] = [
   {
     title: 'Python uses another word',
@@ -138,13 +144,10 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
       const [moduleName] = findModulesWith(name);
       const isLibraryUse =
         after.startsWith('(') || before === '@' || /^(?:[A-Z]|pi$|ascii_)/.test(name);
-      const isCommonWord = /^(?:search|match|sub|product|load|log|connect|rename|path|time)$/.test(
-        name,
-      );
       return (
         moduleName &&
         isLibraryUse &&
-        !isCommonWord &&
+        !COMMON_WORDS.includes(name) &&
         `\`${name}\` comes from the \`${moduleName}\` module. Add \`from ${moduleName} import ${name}\` at the top of your program.`
       );
     },
@@ -159,7 +162,7 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
           ...(/^ *\(/.test(after) || before === '@' ? [...BUILTIN_FUNCTIONS, 'return'] : []),
           ...(line === name ? ['break', 'continue', 'pass', 'return'] : []),
           ...(after.startsWith('.')
-            ? MODULE_NAMES.filter((moduleName) => moduleName.length > 3)
+            ? listModuleNames().filter((moduleName) => moduleName.length > 3)
             : []),
           ...(/^[A-Z]/.test(name)
             ? ['True', 'False', 'None'].filter((word) => word[0] === name[0])

@@ -2,7 +2,7 @@ import { captureGroups } from '@/domain/errors/expressions';
 import {
   findMethodOwners,
   findModulesWith,
-  MODULE_NAMES,
+  listModuleNames,
   PACKAGE_NAMES,
 } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
@@ -21,7 +21,7 @@ export const MISSING_IMPORT_RULES: ErrorRule[] = [
         return `You imported \`${name}\` under the name \`${alias.name}\`. Write \`${alias.name}\` here.`;
       const moduleName = name.toLowerCase();
       const partialImport = findStatement(statements, /^from NAME import/, name);
-      if (!after.startsWith('.') || !(partialImport || MODULE_NAMES.includes(moduleName)))
+      if (!after.startsWith('.') || !(partialImport || listModuleNames().includes(moduleName)))
         return null;
       if (name !== moduleName)
         return `The module is called \`${moduleName}\`, in small letters. Write it that way, with \`import ${moduleName}\` at the top of your program.`;

@@ -1,5 +1,5 @@
 import { captureGroups } from '@/domain/errors/expressions';
-import { MODULE_MEMBERS, TYPE_MEMBERS } from '@/domain/errors/library-names';
+import { listMemberNames } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
@@ -48,9 +48,9 @@ export const NAME_RULES: ErrorRule[] = [
           : '';
         const isMethod =
           context.after.startsWith('(') &&
-          (TYPE_MEMBERS.get(variable.typeName) ?? MODULE_MEMBERS.get(variable.name))?.includes(
-            member,
-          );
+          listMemberNames(
+            variable.typeName === 'module' ? variable.name : variable.typeName,
+          ).includes(member);
         const isAttribute =
           variable.name === 'self' &&
           member &&

@@ -1,6 +1,6 @@
 import { findAssignment, findDefinition } from '@/domain/errors/definitions';
 import { listArguments, splitTrailer } from '@/domain/errors/expressions';
-import { MODULE_MEMBERS } from '@/domain/errors/library-names';
+import { listMemberNames } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { getDefinedName } from '@/domain/errors/statements';
 import { describeExpression, describeType, getTypeName } from '@/domain/errors/values';
@@ -36,7 +36,7 @@ export const NOT_CALLABLE_RULES: ErrorRule[] = [
     pattern: /^'module' object is not callable/,
     explain: ({ marked }) => {
       const [name] = splitTrailer(marked);
-      const members = MODULE_MEMBERS.get(name) ?? [];
+      const members = listMemberNames(name);
       const member =
         name === 'random' && listArguments(marked).length === 2
           ? 'randint'

@@ -2,7 +2,7 @@ import { findDefinition, findRelatedName } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { listMemberExpressions } from '@/domain/errors/instances';
-import { findMethodOwners, MODULE_NAMES } from '@/domain/errors/library-names';
+import { findMethodOwners, listModuleNames } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
@@ -106,7 +106,8 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
         .map((variable) => variable.name);
       const ownModule = error.variables.find(
         ({ typeName, valueText }) =>
-          typeName === 'module' && !MODULE_NAMES.includes(valueText.slice('<module '.length, -1)),
+          typeName === 'module' &&
+          !listModuleNames().includes(valueText.slice('<module '.length, -1)),
       );
       if (ownModule && after.startsWith('('))
         return `\`${name}\` is not defined in this program. If it is in \`${ownModule.name}\`, write \`${ownModule.name}.${name}\`.`;

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
@@ -44,7 +45,7 @@ export function renderEditor(notation, editorProps = {}) {
   jest.useFakeTimers();
   jest.clearAllMocks();
   const props = { initialState: parseState(notation), onChangeCode: jest.fn() };
-  render(<EditorScreen {...props} {...editorProps} />);
+  render(<EditorScreen {...props} {...editorProps} />, { wrapper: NavigationContainer });
   advanceTime();
   return {
     onChangeCode: props.onChangeCode,

@@ -7,7 +7,14 @@ import {
   renderApp,
 } from '@/test/support/render-app';
 
-import { enterCode, fillField, getEditor, openTab, pressButtons } from './learner-actions';
+import {
+  enterCode,
+  fillField,
+  getEditor,
+  openFirstExercise,
+  openTab,
+  pressButtons,
+} from './learner-actions';
 
 async function openSplitEntry() {
   await pressButtons('Search');
@@ -55,4 +62,13 @@ it('keeps the "Try it" draft of an entry after a restart', async () => {
   await openSplitEntry();
   await pressButtons('Try it');
   expect(getEditor()).toHaveTextContent('print(42)');
+});
+
+it('opens an entry from signature help and returns to the code of the exercise', async () => {
+  await renderApp();
+  await openFirstExercise();
+  await enterCode('print(1, 2');
+  await performAction(() => fireEvent(getEditor(), 'focus'));
+  await pressButtons(/^Look up print\(/, 'Back');
+  expect(getEditor()).toHaveTextContent('print(1, 2');
 });

@@ -20,8 +20,8 @@ it.each([
   ['dictionary methods', 'a = {}\na.|', ['items()']],
   ['module members', 'import random\nrandom.|', ['randint()']],
   ['modules', 'import ma|', ['math']],
-  ['turtle methods', 't = turtle.Turtle()\nt.|', ['forward()', 'left()']],
-  ['the turtle module', 'import turtle\nturtle.|', ['Turtle()', 'forward()']],
+  ['turtle methods', 't = turtle.Turtle()\nt.|', ['left()', 'forward()']],
+  ['the turtle module', 'import turtle\nturtle.|', ['left()', 'forward()']],
   [
     'the next parameter to store',
     'def __init__(self, a, b):\n    self.a = a\n    self.|',

@@ -1,0 +1,62 @@
+import compact from 'lodash/compact';
+import difference from 'lodash/difference';
+
+import type { CaretContext } from '@/domain/editor/caret-context';
+import { getKeywordName } from '@/domain/reference/entry';
+import { loadReferenceIndex } from '@/domain/reference/load-reference';
+import { findEntries } from '@/domain/reference/lookup';
+import { memoizeByLine } from '@/domain/syntax/source-lines';
+import type { ReferenceEntry, ReferenceParameter } from '@/types/reference';
+
+import { getCompletionContext, getNameType } from './completion-context';
+import { findEnclosingCall, type EnclosingCall } from './enclosing-call';
+
+export interface SignatureHelp {
+  entry: ReferenceEntry;
+  currentParameter: ReferenceParameter | undefined;
+  /** The keywords that no earlier argument has filled. */
+  unusedKeywords: string[];
+}
+
+const getDefinedName = memoizeByLine(({ text }) => /^ *(?:def|class) (\w+)/.exec(text)?.[1] ?? '');
+
+/** Null when the call could mean several entries, or the program defines `name` itself. */
+function findCalledEntry(
+  context: CaretContext,
+  { name, receiver }: EnclosingCall,
+): ReferenceEntry | null {
+  const index = loadReferenceIndex();
+  const receiverType =
+    receiver?.kind === 'string'
+      ? 'str'
+      : receiver && (getNameType(getCompletionContext(context), receiver.text) ?? receiver.text);
+  const [entry, ...otherEntries] = findEntries(index, name, receiverType).filter(
+    ({ kind, signature }) => signature?.includes(`${name}(`) && (receiver || kind !== 'method'),
+  );
+  if (!entry || otherEntries.length > 0) return null;
+  return context.lines.some((line) => getDefinedName(line) === name) ? null : entry;
+}
+
+export function getSignatureHelp(context: CaretContext): SignatureHelp | null {
+  const call = findEnclosingCall(context);
+  const entry = call && findCalledEntry(context, call);
+  if (!call || !entry) return null;
+
+  const { parameters } = entry;
+  const earlierKeywords = compact(call.keywords.slice(0, -1));
+  const keyword = call.keywords[call.keywords.length - 1];
+  const positionalCount = call.keywords.length - 1 - earlierKeywords.length;
+  const variadicIndex = parameters.findIndex(({ label }) => label.startsWith('*'));
+  const filledCount =
+    variadicIndex === -1 ? positionalCount : Math.min(positionalCount, variadicIndex);
+  const unusedKeywords = difference(
+    compact(parameters.slice(filledCount).map(getKeywordName)),
+    earlierKeywords,
+  );
+  // No positional argument can follow a keyword argument.
+  const isPositional = !keyword && earlierKeywords.length === 0;
+  const currentParameter = isPositional
+    ? parameters[filledCount]
+    : parameters.find((parameter) => getKeywordName(parameter) === (keyword ?? unusedKeywords[0]));
+  return { entry, currentParameter, unusedKeywords };
+}
