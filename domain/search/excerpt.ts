@@ -1,6 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-import { getTerm } from './terms';
+import { getTerm, WORD_PATTERN } from './terms';
 
 const LEADING_CONTEXT_LENGTH = 22;
 const EXCERPT_LENGTH = 90;
@@ -19,7 +19,7 @@ export interface MarkedSegment {
 
 /** The symbols in `text`, and the words whose term starts with one of `terms`. */
 function findMatches(text: string, { terms, symbols }: Highlights): RegExpExecArray[] {
-  const pattern = new RegExp([...symbols.map(escapeRegExp), '[a-z\\d]+'].join('|'), 'gi');
+  const pattern = new RegExp([...symbols.map(escapeRegExp), WORD_PATTERN.source].join('|'), 'gi');
   return [...text.matchAll(pattern)].filter(([match]) => {
     const word = match.toLowerCase();
     return (

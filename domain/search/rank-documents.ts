@@ -14,6 +14,7 @@ const MIN_ENTRY_SCORE_SHARE = 0.3;
 const MIN_PARTIAL_MATCH_SCORE_SHARE = 0.4;
 /** The lesson that teaches the best entry ranks at this share of that entry's score. */
 const TEACHING_SCORE_SHARE = 0.4;
+const UNTAUGHT_ENTRY_WEIGHT = 0.7;
 
 /** `weight` scales the score, and `order` sorts the documents of one lesson. */
 const KIND_RANKS: Record<SearchDocument['kind'], { weight: number; order: number }> = {
@@ -40,6 +41,11 @@ export interface RankedDocuments {
   /** What to mark in the documents. */
   terms: string[];
   symbols: string[];
+}
+
+function getWeight({ kind, target }: SearchDocument): number {
+  const isUntaughtEntry = target.type === 'reference' && !target.teachingStepId;
+  return isUntaughtEntry ? UNTAUGHT_ENTRY_WEIGHT : KIND_RANKS[kind].weight;
 }
 
 function isEntry({ document }: ScoredDocument): boolean {
@@ -120,7 +126,7 @@ export function rankDocuments(
       if (!document) throw new RangeError(`No search document at index ${id}`);
       return {
         document,
-        score: score * KIND_RANKS[document.kind].weight,
+        score: score * getWeight(document),
         hasEveryTerm: terms.every((term) => queryTerms.includes(term)),
         isNamedLesson: document.kind === 'lesson' && Object.values(match).flat().includes('names'),
       };

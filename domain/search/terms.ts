@@ -45,13 +45,16 @@ const CANONICAL_STEMS = new Map(
   }),
 );
 
-/** The lower-case words of `text`. Dots and underscores separate words, and apostrophes do not. */
+/** Dots and underscores separate words, except in a special name such as `__len__`. */
+export const WORD_PATTERN = /__[a-z]+__|[a-z\d]+/g;
+
+/** The lower-case words of `text`, without apostrophes. */
 export function extractWords(text: string): string[] {
   return (
     text
       .toLowerCase()
       .replace(/(\w)'(\w)/g, '$1$2')
-      .match(/[a-z\d]+/g) ?? []
+      .match(WORD_PATTERN) ?? []
   );
 }
 

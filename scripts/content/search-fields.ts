@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import { getById } from '@/domain/curriculum';
 import { joinSpanText } from '@/domain/inline-spans';
 import { getKeywordName, getQualifiedName } from '@/domain/reference/entry';
@@ -11,10 +13,11 @@ type Fields = Partial<IndexedFields>;
 function getEntryFields(entry: ReferenceEntry): Fields {
   const { name, kind, aliases, owner, topic, summary, parameters, mistake = [] } = entry;
   const nameWithKind = `${name} ${kind === 'builtin' ? 'function' : kind}`;
+  const bareName = name.replace(/__/g, '');
   return {
     names: [getQualifiedName(entry), nameWithKind].join('\n'),
-    aliases: [name, ...aliases].join('\n'),
-    title: getQualifiedName(entry),
+    aliases: [bareName, ...aliases].join('\n'),
+    title: uniq([owner, name, bareName]).join(' '),
     keywords: [...aliases, ...parameters.map(getKeywordName), joinSpanText(summary)].join(' '),
     text: [topic, owner, kind, joinSpanText(mistake)].join(' '),
   };

@@ -8,6 +8,7 @@ function searchDocuments(query) {
 it.each([
   ['str.split', 'str-split'],
   ['len()', 'len'],
+  ['what is pass', 'pass'],
   ['for loops', 'for'],
   ['enumarate', 'enumerate'],
   ['whiel', 'while'],
