@@ -1,5 +1,5 @@
-import { findEntryForCode } from '@/domain/reference/lookup';
 import { loadReferenceIndex } from '@/domain/reference/load-reference';
+import { findEntryForCode } from '@/domain/reference/lookup';
 
 import { useAppNavigation } from './use-app-navigation';
 

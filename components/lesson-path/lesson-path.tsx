@@ -15,6 +15,7 @@ import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
 import { selectProgressOverview } from '@/store/selectors';
@@ -29,7 +30,6 @@ import { ModuleRow } from './module-row';
 import { PathCell } from './path-cell';
 import { PathRow } from './path-row';
 import { usePathCursor } from './use-path-cursor';
-import { useScrollAnchor } from './use-scroll-anchor';
 
 /** Not 0: FlashList corrects the offsets after `initialScrollIndex` by measuring a row before it. */
 const INITIAL_DRAW_DISTANCE = 10;

@@ -4,8 +4,8 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
 import { getQualifiedName } from '@/domain/reference/entry';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { loadReference } from '@/domain/reference/load-reference';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { curriculum } from '@/services/curriculum';
 import type { ReferenceEntry } from '@/types/reference';
 

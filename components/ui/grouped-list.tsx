@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PixelIconName } from '@/constants/pixel-icons';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
 
 import { GroupSegment } from './list-group';
 import { SectionHeader } from './section-header';
@@ -47,8 +48,12 @@ export function GroupedList<Item extends { id: string }>({
   header,
 }: GroupedListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const { recordScrollOffset } = useScrollAnchor(listRef);
   return (
     <FlashList
+      ref={listRef}
+      onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
       data={sections.flatMap(flattenSection)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 interface ScrollAnchor {
   initialScrollIndex: number | undefined;
@@ -13,9 +14,9 @@ interface ScrollAnchor {
  */
 export function useScrollAnchor<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  scrollIndex: number | undefined,
+  scrollIndex?: number,
 ): ScrollAnchor {
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const [initialScrollIndex] = useState(scrollIndex);
   const appliedIndexRef = useRef(scrollIndex);
   const anchorRef = useRef<{ index: number; viewOffset: number }>(null);
