@@ -16,7 +16,7 @@ it.each([
   ['return in a function', 'def f():\n    |', ['return']],
   ['the clauses of an if', 'if a:\n    b\n    |', ['print()', 'else:', 'elif']],
   ['list methods', 'a = []\na.|', ['append()']],
-  ['string methods', 'a = input()\na.|', ['split()']],
+  ['string methods', 'a = input()\na.|', ['lower()', 'strip()', 'split()']],
   ['dictionary methods', 'a = {}\na.|', ['items()']],
   ['module members', 'import random\nrandom.|', ['randint()']],
   ['modules', 'import ma|', ['math']],
