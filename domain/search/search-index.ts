@@ -38,6 +38,13 @@ export interface SearchIndex {
 export const PHRASE_FIELDS = ['names', 'aliases'];
 export const WORD_FIELDS = ['title', 'keywords', 'text'];
 
+/** A term in more texts than this, such as `print`, is slow to match and tells none apart. */
+const MAX_TEXT_COUNT = 400;
+
+function tokenizeWords(text: string): string[] {
+  return extractWords(text).filter(isContentWord).map(getTerm);
+}
+
 function tokenizePhrase(phrase: string): string[] {
   const { words, symbols } = parseQuery(phrase);
   return [...getPhraseTerms(words), ...symbols];
@@ -48,13 +55,18 @@ const INDEX_OPTIONS: Options<IndexedFields> = {
   tokenize: (text, fieldName = '') =>
     PHRASE_FIELDS.includes(fieldName)
       ? text.split('\n').flatMap(tokenizePhrase)
-      : extractWords(text).filter(isContentWord).map(getTerm),
+      : tokenizeWords(text),
   // Queries arrive as single terms.
   searchOptions: { tokenize: (term) => [term] },
 };
 
 export function createSearchIndex(documents: IndexedFields[]): SearchIndex {
-  const miniSearch = new MiniSearch(INDEX_OPTIONS);
+  const textCounts = countBy(documents.flatMap(({ text }) => uniq(tokenizeWords(text))));
+  const isCommon = (term: string): boolean => (textCounts[term] ?? 0) > MAX_TEXT_COUNT;
+  const miniSearch = new MiniSearch({
+    ...INDEX_OPTIONS,
+    processTerm: (term, fieldName) => (fieldName === 'text' && isCommon(term) ? null : term),
+  });
   miniSearch.addAll(documents);
   const { index, ...statistics } = miniSearch.toJSON();
   const sortedEntries = sortBy(index, ([term]) => term);
