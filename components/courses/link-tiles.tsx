@@ -62,5 +62,5 @@ function LinkTile({ title, caption, icon, onPress }: LinkTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  face: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.sm },
+  face: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.sm },
 });

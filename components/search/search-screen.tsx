@@ -51,7 +51,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           <TextField
             role="searchbox"
             aria-label="Search lessons"
-            placeholder="A word, code or a question"
+            placeholder="Ask, or type code"
             value={typedQuery}
             onChangeText={changeQuery}
             autoFocus
