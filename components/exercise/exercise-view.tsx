@@ -134,6 +134,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: MASCOT_OVERHANG,
   },
-  typingContent: { flex: 1, padding: 6 },
+  typingContent: { flex: 1, padding: 6, paddingBottom: 6 },
   results: { gap: SPACING.md },
 });
