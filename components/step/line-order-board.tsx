@@ -37,10 +37,12 @@ export function LineOrderBoard({
   function renderLine(lineIndex: number): ReactNode {
     const line = puzzle.shuffledLines[lineIndex] ?? '';
     const isOrdered = orderedIndexes.includes(lineIndex);
+    // The label of a multi-line part holds its visible text unbroken, as voice control requires.
+    const description = describeIndentedLine(line.replaceAll(/\n\s*/g, '; '));
     return (
       <BevelPressable
         key={lineIndex}
-        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${line.split('\n').map(describeIndentedLine).join('; ')}`}
+        aria-label={`${isOrdered ? 'Remove' : 'Add'} line: ${description}`}
         tone={isOrdered ? tone : 'neutral'}
         disabled={!onChange}
         faceStyle={styles.line}
