@@ -6,7 +6,7 @@ const STAGES: Record<string, string>[] = [
   {
     runtime: 'npm run test:runtime',
     unit: 'jest --maxWorkers 2 --selectProjects unit ios',
-    content: 'npm run content:check -- --one-seed',
+    content: 'npm run content:check -- --one-seed content/courses content/examples',
     lint: 'npm run lint',
     android: 'jest --runInBand --filter ./test/support/android-filter.js --selectProjects android',
     preview: 'tsx scripts/preview/build-preview.ts',

@@ -23,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 require('react-native-reanimated').setUpTests();
 
 // The time picker library resolves its Android modules on import.
