@@ -35,7 +35,7 @@ export function SignatureStrip({ entry, parameterLabel, onOpen }: SignatureStrip
   return (
     <Pressable
       role="button"
-      aria-label={`Look up ${signature}`}
+      aria-label={`Look up ${before}${parameter}${after}, ${joinSpanText(summary)}`}
       hitSlop={isCompact ? { top: MIN_TOUCH_SIZE - COMPACT_HEIGHT } : undefined}
       onPress={() => {
         onOpen();

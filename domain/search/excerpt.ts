@@ -38,7 +38,8 @@ export function createExcerpt(text: string, highlights: Highlights): string | nu
 
   let start = Math.max(0, matchIndex - LEADING_CONTEXT_LENGTH);
   while (start > 0 && start < matchIndex && text[start - 1] !== ' ') start += 1;
-  const end = start + EXCERPT_LENGTH;
+  const spaceIndex = text.indexOf(' ', start + EXCERPT_LENGTH);
+  const end = spaceIndex === -1 ? text.length : spaceIndex;
   const isStartInCode = text.slice(0, start).split('`').length % 2 === 0;
   const prefix = `${start > 0 ? '…' : ''}${isStartInCode ? '`' : ''}`;
   return `${prefix}${text.slice(start, end)}${end < text.length ? '…' : ''}`;

@@ -12,8 +12,8 @@ it('starts at a whole word shortly before the first matching word', () => {
   );
 });
 
-it('cuts the excerpt after 90 characters', () => {
-  expect(createExcerpt(`sort ${'x'.repeat(100)}`, SORT)).toBe(`sort ${'x'.repeat(85)}…`);
+it('cuts the excerpt at the first space after 90 characters', () => {
+  expect(createExcerpt(`sort ${'x'.repeat(100)} more`, SORT)).toBe(`sort ${'x'.repeat(100)}…`);
 });
 
 it('reopens the code in which the excerpt starts', () => {
