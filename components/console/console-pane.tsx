@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { TEXT_STYLES } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import type { OutputFile } from '@/types/python';
 
@@ -19,9 +20,6 @@ import { RunOutcome } from './run-outcome';
 import { RunStatus } from './run-status';
 import { useDrawingTab } from './use-drawing-tab';
 import type { PythonRun } from './use-python-run';
-
-/** A list of files never pushes the last three rows of a successful run out of view. */
-const FINAL_ROWS_HEIGHT = 3 * TEXT_STYLES.code.lineHeight;
 
 interface ConsolePaneProps {
   run: PythonRun;
@@ -43,6 +41,8 @@ export function ConsolePane({
   style,
 }: ConsolePaneProps): ReactNode {
   const drawingTab = useDrawingTab(run);
+  // A list of files never pushes the last rows of a successful run out of view.
+  const finalRowsHeight = (useIsShortWindow() ? 1 : 3) * TEXT_STYLES.code.lineHeight;
   const otherTabs = drawingTab ? [drawingTab, ...extraTabs] : extraTabs;
   const outputTab: ConsoleTab = {
     id: 'output',
@@ -56,7 +56,7 @@ export function ConsolePane({
           rows={run.rows}
           footer={<ConsoleFooter run={run} renderOutputFile={renderOutputFile} />}
           scrollKey={run.submissionCount}
-          minVisibleRowsHeight={run.result?.status === 'completed' ? FINAL_ROWS_HEIGHT : 0}
+          minVisibleRowsHeight={run.result?.status === 'completed' ? finalRowsHeight : 0}
         />
         {run.isInteracting && <InputPrompt run={run} />}
       </>

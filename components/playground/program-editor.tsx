@@ -65,6 +65,10 @@ export function ProgramEditor({
   // A short window has room for a data file or for the console, but not for both.
   const isDataFileFilling =
     isShortWindow && selectedFile !== undefined && !isSourcePath(selectedFile.path);
+  const isConsoleTall =
+    Boolean(run.result?.error || run.result?.outputFiles.length) ||
+    runnerState === 'failed' ||
+    (isShortWindow && run.drawing !== null);
 
   function runProgram(): void {
     if (isDataFileFilling) selectPath(MAIN_PATH);
@@ -138,7 +142,7 @@ export function ProgramEditor({
               run.phase === 'idle' && run.selectedTabId === 'output'
                 ? styles.idleConsole
                 : styles.activeConsole,
-              (run.result?.error || runnerState === 'failed') && styles.errorConsole,
+              isConsoleTall && styles.tallConsole,
               hasBottomInset && !isShellFocused && { paddingBottom: bottom },
               isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
             ]}
@@ -161,6 +165,6 @@ const useStyles = createThemedStyles((colors) => ({
   filling: { flex: 1 },
   hidden: { display: 'none' },
   idleConsole: { flex: 0.5, minHeight: 120 },
-  errorConsole: { flex: 2.2 },
+  tallConsole: { flex: 2.2 },
   activeConsole: { flex: 1.4 },
 }));

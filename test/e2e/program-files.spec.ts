@@ -35,6 +35,14 @@ test('sums an imported 4 MB export with two files, and keeps the result across a
   await expect(app.getOutputLine('4350022 efbbbf')).toBeVisible();
 });
 
+test('a small phone shows the last line of output and Keep together', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openPlayground();
+  await app.runCode('print(*range(20), sep="\\n")\nopen("log.txt", "w").close()');
+  await expect(app.getButton('Keep log.txt')).toBeInViewport({ ratio: 1 });
+  await expect(app.getOutputLine('19')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('an error in a module opens its tab at the line', async ({ app }) => {
   await app.openPlayground();
   await app.addModule('money', MONEY_MODULE);
