@@ -40,6 +40,7 @@ function summarizeFile({ path, bytes }: StoredFile): OutputFileSummary {
   return { path, byteCount: bytes.length, text, isTruncated };
 }
 
+/** Changed `inputFiles` come first, so that `MAX_OUTPUT_FILES` never omits a kept file's update. */
 function selectChangedFiles(files: StoredFile[], inputFiles: FileContents): StoredFile[] {
   const prefix = `${WORKING_DIRECTORY}/`;
   return files
@@ -48,6 +49,9 @@ function selectChangedFiles(files: StoredFile[], inputFiles: FileContents): Stor
     .filter(({ path }) => path !== PROGRAM_FILE_NAME)
     .filter(({ path, bytes }) => !areBytesEqual(bytes, inputFiles.get(path)))
     .sort((first, second) => (first.path < second.path ? -1 : 1))
+    .sort(
+      (first, second) => Number(inputFiles.has(second.path)) - Number(inputFiles.has(first.path)),
+    )
     .slice(0, MAX_OUTPUT_FILES);
 }
 

@@ -100,6 +100,12 @@ describe('the content of outputFiles', () => {
   });
 });
 
+it('lists a changed input file among more than 50 new files', async () => {
+  const code = 'for n in range(60): open(f"letter{n}", "w")\nopen("sent.log", "a").write("b")';
+  const { outputFiles } = await runCode(code, { inputFiles: { 'sent.log': 'a' } });
+  expect(outputFiles[0]).toMatchObject({ path: 'sent.log', text: 'ab' });
+});
+
 it('passes commandLineArguments to every replay as sys.argv', async () => {
   const { stdout } = await runWithAnswers('import sys\ninput()\nprint(sys.argv)', [''], {
     commandLineArguments: ['-n', 'Zoë "Z"', ''],
