@@ -6,8 +6,8 @@ test('a mistake that is corrected without Python stays corrected after a restart
   app,
 }) => {
   await app.open('learner=practising&fault=python&pythonStart=eager');
-  await app.press('Mistakes, 6 to fix', 'Fix 6 mistakes');
-  await app.press('Place get', 'Place 0', 'Place 1', 'Check', 'Continue');
+  await app.press('Mistakes, 6 to fix', /Fill the gaps/);
+  await app.press('Place get', 'Place 0', 'Place 1', 'Check', 'Finish');
   await app.restart();
   await expect(app.getButton('Mistakes, 5 to fix')).toBeVisible();
 });
