@@ -10,6 +10,21 @@ export const MAX_CHUNK_LENGTH = 768 * 1024;
 
 export const sourceModuleSchema = z.object({ path: z.string(), source: z.string() });
 
+const errorVariableSchema = z.object({
+  name: z.string(),
+  typeName: z.string(),
+  valueText: z.string(),
+  length: z.optional(z.number()),
+  keys: z.optional(z.array(z.string())),
+  attributes: z.optional(z.array(z.object({ name: z.string(), typeName: z.string() }))),
+});
+
+const failingNodeSchema = z.object({
+  kind: z.string(),
+  source: z.string(),
+  operands: z.array(z.object({ source: z.string(), typeName: z.nullable(z.string()) })),
+});
+
 export const pythonErrorSchema = z.object({
   typeName: z.string(),
   message: z.string(),
@@ -17,7 +32,10 @@ export const pythonErrorSchema = z.object({
   module: z.optional(z.extend(sourceModuleSchema, { mainLine: z.nullable(z.number()) })),
   columnRange: z.nullable(z.tuple([z.number(), z.number()])),
   functionName: z.nullable(z.string()),
-  variables: z.array(z.object({ name: z.string(), typeName: z.string(), valueText: z.string() })),
+  variables: z.array(errorVariableSchema),
+  node: z.optional(failingNodeSchema),
+  expressions: z.optional(z.array(errorVariableSchema)),
+  suggestion: z.optional(z.string()),
 });
 
 export const traceVariableSchema = z.object({

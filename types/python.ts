@@ -65,6 +65,24 @@ export interface ErrorVariable {
   typeName: string;
   /** Shortened `repr`. */
   valueText: string;
+  /** Of a string or a built-in container. */
+  length?: number;
+  /** The `repr` of a dictionary's first keys. */
+  keys?: string[];
+  /** An instance's first attributes. */
+  attributes?: { name: string; typeName: string }[];
+}
+
+/** The expression or augmented assignment that raised an exception. */
+export interface FailingNode {
+  /** The `ast` class name, such as `BinOp`. */
+  kind: string;
+  source: string;
+  /**
+   * In source order: the arguments of a call, or the failing pair of a chained comparison.
+   * `typeName` is null when only running learner code could tell it.
+   */
+  operands: { source: string; typeName: string | null }[];
 }
 
 /** One of the program's Python files other than main.py. */
@@ -86,6 +104,11 @@ export interface PythonError {
   /** Function of the innermost learner frame; null at module level and for syntax errors. */
   functionName: string | null;
   variables: ErrorVariable[];
+  node?: FailingNode;
+  /** The values of the operands and of nearby attributes and items, each named by its source. */
+  expressions?: ErrorVariable[];
+  /** The name in Python's "Did you mean". */
+  suggestion?: string;
 }
 
 /** A file that the program created or modified. */

@@ -2,12 +2,13 @@
 
 import linecache
 import sys
-from contextlib import redirect_stderr, redirect_stdout
-from traceback import FrameSummary, TracebackException, walk_stack, walk_tb
+from contextlib import redirect_stderr, redirect_stdout, suppress
+from traceback import FrameSummary, TracebackException, walk_stack
 from types import CodeType, FrameType, TracebackType
 
 from .absent_features import explain_absent_feature
 from .channel import send_message
+from .error_values import describe_named_value
 from .preloaded_modules import restore_preloaded_modules
 from .scope import (
     MAIN_NAMESPACE,
@@ -21,7 +22,7 @@ from .scope import (
 )
 from .shadowed_modules import add_shadowing_hint
 from .traceback_text import format_traceback, summarize_exception
-from .value_text import format_value, shorten_text
+from .value_text import shorten_text
 
 MAX_VARIABLES = 100
 MAX_MESSAGE_LENGTH = 2_000
@@ -90,8 +91,10 @@ def _identify_arguments(frame: FrameType) -> tuple[object, ...]:
 
 
 def _describe_error(error: BaseException, summary: TracebackException) -> dict[str, object]:
-    frames = [frame for frame, _ in walk_tb(error.__traceback__) if is_program_code(frame.f_code)]
-    frame = frames[-1] if frames else None
+    traceback = _find_program_traceback(error)
+    frame = traceback.tb_frame if traceback else None
+    namespace = _get_namespace(frame)
+    variables = list_variables(namespace, should_include_modules=True)[:MAX_VARIABLES]
     file_name, line, column_range = _locate_error(error, summary)
     description: dict[str, object] = {
         "typeName": type(error).__name__,
@@ -99,8 +102,18 @@ def _describe_error(error: BaseException, summary: TracebackException) -> dict[s
         "line": line,
         "columnRange": column_range,
         "functionName": get_function_name(frame) if frame else None,
-        "variables": _describe_variables(frame),
+        "variables": [describe_named_value(*variable) for variable in variables],
     }
+    if suggestion := str(summary).partition(". Did you mean: '")[2].partition("'")[0]:
+        description["suggestion"] = shorten_text(suggestion)
+    entries = [entry for entry in summary.stack if get_program_path(entry.filename)]
+    if traceback and entries and not isinstance(error, (SyntaxError, SystemExit)):
+        # The report must survive a source file that was overwritten, or too little memory to parse.
+        with suppress(Exception), redirect_stderr(None):
+            # Imported here to keep `ast` out of the interpreter's start-up.
+            from .error_facts import describe_failure
+
+            description |= describe_failure(entries[-1], traceback, namespace)
     if module_path := get_module_path(file_name):
         description["module"] = describe_module(module_path) | {
             "mainLine": _find_main_line(summary)
@@ -157,12 +170,20 @@ def _get_syntax_error_columns(error: SyntaxError) -> ColumnRange | None:
     return start, max(end, start + 1)
 
 
-def _describe_variables(frame: FrameType | None) -> list[dict[str, str]]:
-    """Lists the locals of `frame`, then the globals that they do not shadow."""
-    namespace = dict(frame.f_locals) if frame else {}
+def _find_program_traceback(error: BaseException) -> TracebackType | None:
+    """Returns the traceback entry of the innermost frame in the program."""
+    innermost = None
+    traceback = error.__traceback__
+    while traceback:
+        if is_program_code(traceback.tb_frame.f_code):
+            innermost = traceback
+        traceback = traceback.tb_next
+    return innermost
+
+
+def _get_namespace(frame: FrameType | None) -> dict[str, object]:
+    """Returns the locals of `frame`, then the globals that they do not shadow."""
+    namespace: dict[str, object] = dict(frame.f_locals) if frame else {}
     for name, value in (frame.f_globals if frame else MAIN_NAMESPACE).items():
         namespace.setdefault(name, value)
-    return [
-        {"name": name, "typeName": type(value).__name__, "valueText": format_value(value)}
-        for name, value in list_variables(namespace, should_include_modules=True)[:MAX_VARIABLES]
-    ]
+    return namespace
