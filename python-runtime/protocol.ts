@@ -15,6 +15,7 @@ const errorVariableSchema = z.object({
   typeName: z.string(),
   valueText: z.string(),
   length: z.optional(z.number()),
+  firstItemTypeName: z.optional(z.string()),
   keys: z.optional(z.array(z.string())),
   attributes: z.optional(z.array(z.object({ name: z.string(), typeName: z.string() }))),
 });

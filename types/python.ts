@@ -67,6 +67,8 @@ export interface ErrorVariable {
   valueText: string;
   /** Of a string or a built-in container. */
   length?: number;
+  /** Of a list or tuple that is not empty. */
+  firstItemTypeName?: string;
   /** The `repr` of a dictionary's first keys. */
   keys?: string[];
   /** An instance's first attributes. */

@@ -9,11 +9,11 @@ import { Mascot } from '@/components/ui/mascot';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { getLesson } from '@/domain/curriculum';
 import { explainError } from '@/domain/errors/explain-error';
+import type { RunOutcome } from '@/domain/errors/match-rule';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { curriculum } from '@/services/curriculum';
 import type { InlineSpan } from '@/types/content';
-import type { RunResult } from '@/types/python';
 
 function splitCodeSpans(message: string): InlineSpan[] {
   return message
@@ -22,7 +22,7 @@ function splitCodeSpans(message: string): InlineSpan[] {
 }
 
 /** The mascot's explanation of a failed run. Renders nothing for any other result. */
-export function ErrorCard({ result, code }: { result: RunResult; code: string }): ReactNode {
+export function ErrorCard({ result, code }: { result: RunOutcome; code: string }): ReactNode {
   const isShortWindow = useIsShortWindow();
   const explanation = explainError(result, code);
   if (!explanation) return null;

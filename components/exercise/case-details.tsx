@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Text } from 'react-native';
 
 import { ErrorCard } from '@/components/console/error-card';
@@ -31,6 +31,7 @@ export function CaseDetails({
   code: string;
 }): ReactNode {
   const { testCase, runResult, isPassed } = caseResult;
+  const testOutcome = useMemo(() => ({ ...runResult, isTestRun: true }), [runResult]);
   const stdinLines = splitStdin(testCase.stdin);
   const isComparable = !isPassed && !testCase.hidden;
   const difference =
@@ -47,7 +48,7 @@ export function CaseDetails({
           <InlineText spans={testCase.timeoutExplanation} variant="bodySmall" />
         </Card>
       ) : (
-        <ErrorCard result={runResult} code={code} />
+        <ErrorCard result={testOutcome} code={code} />
       )}
       {nearMiss !== null && <Notice tone="info" icon="bulb" message={nearMiss} />}
       <InputFileChips inputFiles={testCase.inputFiles} />

@@ -1,8 +1,16 @@
-import type { PythonError } from '@/types/python';
+import type { ErrorVariable, PythonError } from '@/types/python';
 
 import { maskBrackets } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, scanProgram } from './scan-program';
 import { listStatements, type Statement } from './statements';
+
+const BINARY_NODE_KINDS = ['BinOp', 'AugAssign', 'Compare'];
+
+/** Each field is empty when it is unknown. */
+export interface Operand {
+  text: string;
+  typeName: string;
+}
 
 /** The facts that rules read. All source text but `comment` is masked and has no comments. */
 export interface ErrorContext {
@@ -15,6 +23,10 @@ export interface ErrorContext {
   /** What Python underlines. A run-time expression includes its continuation lines. */
   marked: string;
   after: string;
+  /** The two sides of the operator or comparison that failed at run time. */
+  operands: [left: Operand, right: Operand];
+  /** True when an exercise's test case supplied the input. */
+  isTestRun: boolean;
   /** The comment on the failing line, from its `#`, or an empty string. */
   comment: string;
   lines: string[];
@@ -30,40 +42,49 @@ function replaceBackticks(text: string): string {
   return text.replace(/[`\ue060]/g, 'ˋ');
 }
 
+/** Masks the source of an expression and joins its lines. */
+function formatSource(source: string): string {
+  return scanProgram(replaceBackticks(source))
+    .lines.join('\n')
+    .replace(/([([])\n\s*/g, '$1')
+    .replace(/,?\n\s*([)\]])/g, '$1')
+    .replace(/\n\s*/g, ' ')
+    .slice(0, MAX_TEXT_LENGTH);
+}
+
+function normalizeVariable(variable: ErrorVariable): ErrorVariable {
+  return {
+    ...variable,
+    name: formatSource(variable.name),
+    valueText: replaceBackticks(variable.valueText),
+    keys: variable.keys?.map(replaceBackticks),
+  };
+}
+
 function normalizeError(error: PythonError): PythonError {
   return {
     ...error,
     message: replaceBackticks(error.message.slice(0, MAX_TEXT_LENGTH)).replace(/\n/g, ' '),
-    variables: error.variables.map((variable) => ({
-      ...variable,
-      valueText: replaceBackticks(variable.valueText),
-    })),
+    variables: error.variables.map(normalizeVariable),
+    expressions: error.expressions?.map(normalizeVariable),
+    suggestion: error.suggestion && replaceBackticks(error.suggestion),
   };
 }
 
-/** Appends to `text` a next line that starts with an operator, or the rest of an open bracket. */
-function completeExpression(text: string, followingLines: string[]): string {
-  const nextLine = followingLines[0]?.trim() ?? '';
-  if (/^[-+*/%<>]+ /.test(nextLine) && !maskBrackets(text).endsWith('_'))
-    return `${text} ${nextLine}`;
-  const joinedText = [text, ...followingLines.map((line) => line.trim())]
-    .join(' ')
-    .slice(0, MAX_TEXT_LENGTH);
-  const remainder = maskBrackets(joinedText).slice(text.length);
-  const closingIndex = remainder.search(/[^_]/);
-  return closingIndex > 0
-    ? joinedText
-        .slice(0, text.length + closingIndex + 1)
-        .replace(/([([]) /g, '$1')
-        .replace(/,? ([)\]])/g, '$1')
-    : text;
+function getOperand({ node }: PythonError, index: number): Operand {
+  const operand = node && BINARY_NODE_KINDS.includes(node.kind) ? node.operands[index] : undefined;
+  return { text: formatSource(operand?.source ?? ''), typeName: operand?.typeName ?? '' };
 }
 
 export function isSyntaxError({ typeName }: PythonError): boolean {
   return /^(?:Syntax|Indentation|Tab)Error$/.test(typeName);
 }
 
-export function createErrorContext(error: PythonError, code: string): ErrorContext {
+export function createErrorContext(
+  error: PythonError,
+  code: string,
+  isTestRun: boolean,
+): ErrorContext {
   const source = replaceBackticks(code).replace(/\r\n?/g, '\n');
   const program = scanProgram(source);
   const statements = listStatements(program);
@@ -73,17 +94,15 @@ export function createErrorContext(error: PythonError, code: string): ErrorConte
   const sourceLine = source.split('\n')[lineNumber - 1] ?? '';
   const characters = Array.from(maskedLine);
   const [start, end] = error.columnRange ?? [0, 0];
-  const marked = characters.slice(start, end).join('');
   return {
     error: normalizeError(error),
     lineNumber,
     line: characters.join('').trim(),
     before: characters.slice(0, start).join('').trimStart(),
-    marked:
-      isSyntaxError(error) || !marked || end < characters.length
-        ? marked
-        : completeExpression(marked, program.lines.slice(lineNumber)),
+    marked: error.node ? formatSource(error.node.source) : characters.slice(start, end).join(''),
     after: characters.slice(end).join(''),
+    operands: [getOperand(error, 0), getOperand(error, 1)],
+    isTestRun,
     comment: sourceLine.slice(maskedLine.length, MAX_TEXT_LENGTH).trim(),
     lines: program.lines,
     statements,

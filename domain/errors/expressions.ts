@@ -38,21 +38,6 @@ export function splitItems(text: string, separator = ','): string[] {
     .filter(Boolean);
 }
 
-/** Splits a binary operation or augmented assignment. Both operands are empty on failure. */
-export function splitOperands(text: string, operator: string): [string, string] {
-  const outerText = maskBrackets(text);
-  const augmentedIndex = outerText.indexOf(`${operator}=`);
-  const index = augmentedIndex > 0 ? augmentedIndex : outerText.lastIndexOf(operator);
-  if (index <= 0) return ['', ''];
-  return [
-    text.slice(0, index).trim(),
-    text
-      .slice(index + operator.length)
-      .replace(/^=/, '')
-      .trim(),
-  ];
-}
-
 /** Splits `target(inner)` or `target[inner]` at its last bracket pair. Empty on failure. */
 export function splitTrailer(text: string): [target: string, inner: string] {
   const index = maskBrackets(text).search(/[([]_*[)\]]$/);

@@ -1,7 +1,7 @@
 import type { ErrorContext } from './error-context';
 import { captureGroups } from './expressions';
 import { findEnclosing, findStatement, getDefinedName, listBody } from './statements';
-import { getValue, listValueItems } from './values';
+import { getValue } from './values';
 
 /** The groups are the variable and the iterable. */
 const FOR_CLAUSE = /\bfor (\w+) in (\w+)/;
@@ -39,9 +39,8 @@ export function findInstance(context: ErrorContext, className: string): string {
 /** Lists `owner.name` and `owner["name"]` for the local variables with that attribute or key. */
 export function listMemberExpressions(context: ErrorContext, name: string): string[] {
   return listLocalVariables(context).flatMap((variable) => {
-    const items = listValueItems(variable.valueText);
-    if (items.some((item) => item.startsWith(`${name} = `))) return `${variable.name}.${name}`;
-    const lookup = `${variable.name}["${name}"]`;
-    return variable.typeName === 'dict' && getValue(context, lookup) ? lookup : [];
+    if (variable.attributes?.some((attribute) => attribute.name === name))
+      return `${variable.name}.${name}`;
+    return variable.keys?.includes(`'${name}'`) ? `${variable.name}["${name}"]` : [];
   });
 }

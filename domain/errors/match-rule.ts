@@ -2,6 +2,7 @@ import type { PythonError, RunResult } from '@/types/python';
 
 import { createErrorContext, type ErrorContext, isSyntaxError } from './error-context';
 import { getHandlerNote } from './handler-note';
+import { aliasNonAsciiNames } from './name-aliases';
 import type { Diagnosis, ErrorRule } from './rule';
 import {
   END_OF_INPUT_RULES,
@@ -15,7 +16,10 @@ import {
 } from './rule-order';
 import { SLEEP_NOTE } from './runtime-rules/limit-rules';
 
-export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep'>;
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep'> & {
+  /** True when an exercise's test case supplied the input. */
+  isTestRun?: boolean;
+};
 
 /** Stands in for the error of a run that hit a limit outside any Python frame. */
 const UNLOCATED_ERROR: PythonError = {
@@ -52,18 +56,30 @@ function applyRule(
   return diagnosis.message.includes('``') ? null : diagnosis;
 }
 
+/** Names both lines when the editor marks the cause and the traceback names another line. */
+function getLineNote({ lineNumber }: ErrorContext, { line, message }: Diagnosis): string {
+  if (!line || !lineNumber || line === lineNumber) return '';
+  return new RegExp(`\\bline ${line}\\b`, 'i').test(message)
+    ? `Python noticed it on line ${lineNumber}.`
+    : `Python stopped on line ${lineNumber}, but the cause is on line ${line}.`;
+}
+
 /** Returns the first rule that applies to `result`, with its diagnosis. */
 export function matchRule(
   result: RunOutcome,
   code: string,
 ): { rule: ErrorRule; diagnosis: Diagnosis } | null {
-  const context = createErrorContext(result.error ?? UNLOCATED_ERROR, code);
+  const program = aliasNonAsciiNames(code, result.error ?? UNLOCATED_ERROR);
+  const context = createErrorContext(program.error, program.code, result.isTestRun ?? false);
   const rules = selectRules(result);
   for (const rule of rules) {
     const diagnosis = applyRule(rule, context);
     if (!diagnosis) continue;
     const note = rules === SLEEP_TIMEOUT_RULES ? SLEEP_NOTE : getHandlerNote(context);
-    const message = `${diagnosis.message} ${note}`.trimEnd();
+    const lineNote = result.status === 'error' ? getLineNote(context, diagnosis) : '';
+    const message = program.restoreNames(
+      [diagnosis.message, note, lineNote].filter(Boolean).join(' '),
+    );
     return { rule, diagnosis: { ...diagnosis, message } };
   }
   return null;

@@ -1,13 +1,7 @@
-import type { ErrorContext } from './error-context';
-import { captureGroups, splitItems, splitOperands } from './expressions';
+import type { ErrorContext, Operand } from './error-context';
+import { splitItems } from './expressions';
 import type { ErrorRule, RuleResult } from './rule';
-import { describeExpression, getTypeName, isNumericText } from './values';
-
-export interface Operand {
-  /** Empty when the source does not show it. */
-  text: string;
-  typeName: string;
-}
+import { describeExpression, isNumericText } from './values';
 
 export interface Operation {
   operator: string;
@@ -16,6 +10,7 @@ export interface Operation {
 
 export const TEXT_TYPE = /^str$/;
 export const NUMBER_TYPE = /^(?:int|float|bool)$/;
+const SEQUENCE_TYPE = /^(?:str|list|tuple|bytes|deque)$/;
 
 /** Each TypeError message about a binary operator, and its rewrite as "left operator right". */
 const OPERATION_MESSAGES: [RegExp, string][] = [
@@ -25,24 +20,14 @@ const OPERATION_MESSAGES: [RegExp, string][] = [
   [/^can't multiply sequence by non-int of type '(.+)'/, 'sequence * $1'],
 ];
 
-function splitComparison(text: string, operator: string): [string, string] {
-  const [left, right] = splitOperands(text, operator);
-  // In a chain such as `1 <= x <= 5`, the first comparison is taken as the failing one.
-  const [first, second] = captureGroups(left, /^([\w.]+) *[<>]=? *(.+)$/);
-  return first ? [first, second] : [left, right.replace(/ *[<>].*/, '')];
-}
-
-/** The message about `*` names only the operand that is not the sequence, on either side. */
-function inferProductTypes(
-  context: ErrorContext,
-  texts: [string, string],
-  otherType: string,
-): [string, string] {
-  const [leftType, rightType] = texts.map((text) => getTypeName(context, text));
-  const isRightSequence =
-    otherType !== rightType &&
-    (leftType === otherType || rightType !== '' || texts[1].startsWith('input('));
-  return isRightSequence ? [otherType, rightType || 'str'] : [leftType || 'str', otherType];
+/** The message about `*` names only the type of the operand that is not the sequence. */
+function getProductTypes([left, right]: [Operand, Operand], countType: string): [string, string] {
+  const isLeftSequence = left.typeName
+    ? SEQUENCE_TYPE.test(left.typeName)
+    : right.typeName === '' || right.typeName === countType;
+  return isLeftSequence
+    ? [left.typeName || 'str', countType]
+    : [countType, right.typeName || 'str'];
 }
 
 /** In `hours * 60 + 1`, the operand at fault is the unconverted `hours`, which `*` only repeated. */
@@ -55,24 +40,19 @@ function createOperand(context: ErrorContext, text: string, typeName: string): O
 
 /** Reads the operator and the operands of a TypeError about a binary operation. */
 export function parseOperation(context: ErrorContext): Operation | undefined {
-  const { error, marked } = context;
+  const { error, operands } = context;
   const entry = OPERATION_MESSAGES.find(([pattern]) => pattern.test(error.message));
   if (!entry) return undefined;
   const [firstType = '', operator = '', secondType = ''] = error.message
     .replace(...entry)
     .split(' ');
-  const texts = /^[<>]=?$/.test(operator)
-    ? splitComparison(marked, operator)
-    : splitOperands(marked, operator);
   const [leftType, rightType] =
-    firstType === 'sequence'
-      ? inferProductTypes(context, texts, secondType)
-      : [firstType, secondType];
+    firstType === 'sequence' ? getProductTypes(operands, secondType) : [firstType, secondType];
   return {
     operator,
     operands: [
-      createOperand(context, texts[0], leftType),
-      createOperand(context, texts[1], rightType),
+      createOperand(context, operands[0].text, leftType),
+      createOperand(context, operands[1].text, rightType),
     ],
   };
 }

@@ -1,10 +1,9 @@
 import type { ErrorVariable } from '@/types/python';
 
 import type { ErrorContext } from './error-context';
-import { captureGroups, splitItems, splitTrailer } from './expressions';
-import { scanProgram, unmaskText } from './scan-program';
+import { unmaskText } from './scan-program';
 
-export type KnownValue = Pick<ErrorVariable, 'typeName' | 'valueText'>;
+export type KnownValue = Omit<ErrorVariable, 'name'>;
 
 const TYPE_DESCRIPTIONS = new Map(
   Object.entries({
@@ -86,43 +85,18 @@ export function formatNames(names: string[]): string {
   return spans.length > 0 ? `${spans.join(', ')} and ${lastSpan}` : lastSpan;
 }
 
-/** Lists the masked items between the outer brackets of a `repr`. */
-export function listValueItems(valueText: string): string[] {
-  const [maskedText = ''] = scanProgram(valueText).lines;
-  return splitItems(captureGroups(maskedText, /^\w*[([{](.*)[)\]}]$/)[0]);
-}
-
 function parseLiteral(text: string): KnownValue | undefined {
   const typeName = LITERAL_TYPES.find(([pattern]) => pattern.test(text))?.[1];
   return typeName && !/ for /.test(text) ? { typeName, valueText: unmaskText(text) } : undefined;
 }
 
-function getItemValue(container: KnownValue, key: KnownValue): KnownValue | undefined {
-  const items = listValueItems(container.valueText);
-  if (container.typeName !== 'dict') return parseLiteral(items[Number(key.valueText)] ?? '');
-  const entries = items.map((item) => splitItems(item, ':'));
-  const entry = entries.find(
-    ([text = '']) => formatValue(unmaskText(text)) === formatValue(key.valueText),
-  );
-  return parseLiteral(entry?.[1] ?? '');
-}
-
-/** Evaluates a literal, a variable, or an attribute or item that the variable's `repr` shows. */
-export function getValue(context: ErrorContext, expression: string): KnownValue | undefined {
-  const value =
-    context.error.variables.find(({ name }) => name === expression) ?? parseLiteral(expression);
-  if (value) return value;
-
-  const [ownerName, attribute] = captureGroups(expression, /^(\w+)\.(\w+)$/);
-  if (ownerName) {
-    const items = listValueItems(getValue(context, ownerName)?.valueText ?? '');
-    const item = items.find((text) => text.startsWith(`${attribute} = `));
-    return parseLiteral(item?.slice(`${attribute} = `.length) ?? '');
-  }
-  const [target, index] = splitTrailer(expression);
-  const container = expression.endsWith(']') ? getValue(context, target) : undefined;
-  const key = container && getValue(context, index);
-  return key && getItemValue(container, key);
+/** Returns the value of a variable, a literal, or an attribute or item that the runtime reported. */
+export function getValue({ error }: ErrorContext, expression: string): KnownValue | undefined {
+  const values = [...error.variables, ...(error.expressions ?? [])];
+  const value = values.find(({ name }) => name === expression);
+  const literal = parseLiteral(expression);
+  // A literal keeps the learner's spelling.
+  return literal ? { ...value, ...literal } : value;
 }
 
 export function getTypeName(context: ErrorContext, expression: string): string {
@@ -132,15 +106,6 @@ export function getTypeName(context: ErrorContext, expression: string): string {
 /** True when `expression` is known to be text that `float()` accepts. */
 export function isNumericText(context: ErrorContext, expression: string): boolean {
   return NUMERIC_TEXT.test(getValue(context, expression)?.valueText ?? '');
-}
-
-/** Returns undefined when `value` is not a sequence or its text is shortened. */
-export function getLength(value: KnownValue | undefined): number | undefined {
-  if (!value || /[…\\]/.test(value.valueText)) return undefined;
-  if (value.typeName === 'str') return Array.from(value.valueText).length - 2;
-  return /^(?:list|tuple)$/.test(value.typeName)
-    ? listValueItems(value.valueText).length
-    : undefined;
 }
 
 /** Returns the start of a sentence, such as "`age` holds the text `"31"`". */

@@ -6,7 +6,7 @@ from contextlib import suppress
 from opcode import opname
 from traceback import FrameSummary
 from types import TracebackType
-from typing import Any
+from typing import Any, cast
 
 from .error_values import describe_named_value
 from .value_text import get_attributes
@@ -133,10 +133,10 @@ def _evaluate_node(node: ast.expr, namespace: Namespace) -> object:
 
 def _get_item(container: Any, key: object) -> object:
     if type(container) in (list, tuple, str) and type(key) is int:
-        return container[key]
-    if type(container) in (dict,) and type(key) in (str, int):
+        return cast(Any, container)[key]
+    if type(container) is dict and type(key) in (str, int):
         # A hash lookup could call the __eq__ of a learner-defined key.
-        for candidate, item in container.items():
+        for candidate, item in cast(dict[object, object], container).items():
             if type(candidate) is type(key) and candidate == key:
                 return item
     raise LookupError("container has no item that can be read without running learner code")

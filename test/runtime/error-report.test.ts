@@ -51,9 +51,40 @@ describe('error', () => {
         { name: 'total', typeName: 'int', valueText: '10' },
         { name: 'people', typeName: 'int', valueText: '0' },
         { name: 'share', typeName: 'function', valueText: '<function share>' },
-        { name: 'names', typeName: 'list', valueText: "['Ana']" },
+        {
+          name: 'names',
+          typeName: 'list',
+          valueText: "['Ana']",
+          length: 1,
+          firstItemTypeName: 'str',
+        },
       ],
+      node: {
+        kind: 'BinOp',
+        source: 'total / people',
+        operands: [
+          { source: 'total', typeName: 'int' },
+          { source: 'people', typeName: 'int' },
+        ],
+      },
+      expressions: [],
     });
+  });
+
+  it('does not run a property or __getitem__ to find the type of an operand', async () => {
+    const { error, stdout } = await runCode(
+      'class Box:\n  @property\n  def size(self): print("size")\n  def __getitem__(self, key): print("item")\nbox = Box()\nbox.size + box[0]',
+    );
+
+    expect(stdout).toBe('size\nitem\n');
+    expect(error.node.operands).toEqual([
+      { source: 'box.size', typeName: null },
+      { source: 'box[0]', typeName: null },
+    ]);
+  });
+
+  it("has Python's own suggestion", async () => {
+    expect((await runCode('import random\nrandom.gaus')).error.suggestion).toBe('gauss');
   });
 
   it.each([

@@ -1,11 +1,10 @@
 import { listInheritedBody } from '@/domain/errors/definitions';
-import { captureGroups } from '@/domain/errors/expressions';
 import { findInstance } from '@/domain/errors/instances';
 import { findMethodOwners } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
-import { getTypeName, getValue, listValueItems } from '@/domain/errors/values';
+import { getValue } from '@/domain/errors/values';
 
 const MEMBER_DEFINITION = /^def NAME\(|^self\.NAME *=[^=]/;
 
@@ -24,9 +23,9 @@ export const ATTRIBUTE_OWNER_RULES: ErrorRule[] = [
       if (context.marked !== `self.${name}` || isOwnMember) return null;
       const definition = findStatement(context.statements, MEMBER_DEFINITION, name);
       const ownerName = getDefinedName(findEnclosing(definition, 'class'));
-      const builtinOwners = listValueItems(getValue(context, 'self')?.valueText ?? '')
-        .map((item) => `self.${captureGroups(item, /^(\w+)/)[0]}`)
-        .filter((attribute) => findMethodOwners(name).includes(getTypeName(context, attribute)));
+      const builtinOwners = (getValue(context, 'self')?.attributes ?? [])
+        .filter(({ typeName }) => findMethodOwners(name).includes(typeName))
+        .map((attribute) => `self.${attribute.name}`);
       const isBuiltinCall =
         !definition && builtinOwners.length === 1 && context.after.startsWith('(');
       const owner = isBuiltinCall

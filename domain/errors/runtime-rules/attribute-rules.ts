@@ -132,7 +132,9 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
     pattern: /^'dict' object has no attribute '(\w+)'/,
     explain: (context, name) => {
       const receiver = getReceiver(context.marked);
-      const isKeyVariable = getValue(context, name) && getValue(context, `${receiver}[${name}]`);
+      const isKeyVariable = getValue(context, receiver)?.keys?.includes(
+        getValue(context, name)?.valueText ?? '',
+      );
       return (
         !context.after.startsWith('(') &&
         `\`${receiver}\` is a dictionary, so its values are reached with square brackets. Write \`${receiver}[${isKeyVariable ? name : `"${name}"`}]\`.`
@@ -175,6 +177,8 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
         return `${cause} That belongs to \`${className}\` objects, so use one of those here.`;
       if (member && receiver)
         return `${cause} \`${name}\` is your own function, so write \`${name}(${receiver})\`.`;
+      if (context.error.suggestion)
+        return `${cause} The closest name is \`.${context.error.suggestion}\`.`;
       return `${cause} Check that it is the value you meant; \`print(dir(${receiver || 'value'}))\` lists what it has.`;
     },
   },

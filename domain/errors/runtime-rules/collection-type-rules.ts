@@ -17,7 +17,6 @@ import {
   getValue,
   isNumberType,
   isNumericText,
-  listValueItems,
 } from '@/domain/errors/values';
 
 /** Returns the value that is indexed, directly or by a library function that receives it. */
@@ -76,8 +75,9 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
           message: `\`${target}\` looks like JSON, but it is still plain text, which has no keys. Turn it into data first with \`json.loads(${target})\`.`,
           lessonId: 'json',
         };
-      const items = listValueItems(getValue(context, target)?.valueText ?? '').map(unmaskText);
-      if (isName(index) && items.includes(getValue(context, index)?.valueText ?? ''))
+      const itemText = isName(index) && getValue(context, index)?.valueText;
+      const sequence = getValue(context, target);
+      if (itemText && sequence?.typeName !== 'str' && sequence?.valueText.includes(itemText))
         return `${cause} To find where that item is, write \`${target}.index(${index})\`.`;
       const source = findLoopSource(context, target);
       if (/^(?:csv\.)?reader\(/.test(findAssignment(context, source)?.value ?? source))

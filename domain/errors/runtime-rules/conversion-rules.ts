@@ -82,8 +82,11 @@ export const CONVERSION_RULES: ErrorRule[] = [
       if (/\d/.test(content))
         return `${cause} Remove everything that is not part of the number first, for example with \`.replace()\` or \`.split()\`.`;
       const isAnswer = isFromInput(context, getFirstArgument(context.marked));
+      const answerAdvice = context.isTestRun
+        ? 'The test supplies this input, so your program must handle it. Check the answer before you convert it.'
+        : 'Answer with digits, or check the answer before you convert it.';
       return {
-        message: `${cause} ${isAnswer ? 'Answer with digits, or check the answer before you convert it.' : 'Check that this is the value you meant, and skip any heading or other text.'}`,
+        message: `${cause} ${isAnswer ? answerAdvice : 'Check that this is the value you meant, and skip any heading or other text.'}`,
         lessonId: isAnswer ? 'validating-input' : undefined,
       };
     },

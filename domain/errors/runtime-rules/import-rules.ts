@@ -36,7 +36,7 @@ const MEMBER_ALIASES = new Map(
   }),
 );
 
-function explainMissingMember(internalName: string, name: string): string {
+function explainMissingMember(internalName: string, name: string, suggestion?: string): string {
   const moduleName = internalName.replace('posixpath', 'os.path');
   const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
   const members = listMemberNames(moduleName);
@@ -54,7 +54,8 @@ function explainMissingMember(internalName: string, name: string): string {
           candidate.startsWith(name)),
     );
   if (otherModule && !member) return `${cause} It is in the \`${otherModule}\` module.`;
-  return `${cause} ${member ? `The closest name is \`${member}\`.` : `Check the name: \`print(dir(${moduleName}))\` lists what the module has.`}`;
+  const closestName = member ?? suggestion;
+  return `${cause} ${closestName ? `The closest name is \`${closestName}\`.` : `Check the name: \`print(dir(${moduleName}))\` lists what the module has.`}`;
 }
 
 export const IMPORT_RULES: ErrorRule[] = [
@@ -132,8 +133,8 @@ export const IMPORT_RULES: ErrorRule[] = [
     title: 'Name not in module',
     lessonId: 'import',
     pattern: MISSING_MEMBER,
-    explain: (_, moduleName, attribute, importedName, sourceModule) =>
-      explainMissingMember(moduleName || sourceModule, attribute || importedName),
+    explain: ({ error }, moduleName, attribute, importedName, sourceModule) =>
+      explainMissingMember(moduleName || sourceModule, attribute || importedName, error.suggestion),
   },
   {
     title: 'Module name was reused',

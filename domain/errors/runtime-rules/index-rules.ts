@@ -4,7 +4,7 @@ import { isName, splitLookup } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
 import { findLoopSource } from '@/domain/errors/value-origins';
-import { getLength, getValue } from '@/domain/errors/values';
+import { getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
 const POP_ADVICE = '`.pop()` takes a position; to remove by value, use `.remove()`.';
@@ -34,7 +34,7 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
   if (target === 'sys.argv') return 'No such argument was given, so check `len(sys.argv)` first.';
   if (loopSource.startsWith('range(')) return `Keep the loop within \`range(len(${target}))\`.`;
   const isOnePastEnd =
-    getValue(context, index)?.valueText === String(getLength(getValue(context, target)));
+    getValue(context, index)?.valueText === String(getValue(context, target)?.length);
   if (isOnePastEnd && isName(index) && !loop && !context.line.startsWith('while'))
     return `If \`${index}\` counts from 1, write \`${target}[${index} - 1]\`.`;
   return `Check the position against \`len(${target})\` first.`;
@@ -70,7 +70,9 @@ export const INDEX_RULES: ErrorRule[] = [
       const [target] = splitLookup(context.marked);
       const isEmpty =
         /^'?pop.* empty/.test(context.error.message) ||
-        (context.marked.endsWith(']') && getLength(getValue(context, target)) === 0);
+        (context.error.typeName === 'IndexError' &&
+          context.marked.endsWith(']') &&
+          getValue(context, target)?.length === 0);
       return (
         isEmpty &&
         `\`${target}\` is empty here, so there is no item to get. Fill it first, or test it with \`if ${target}:\`.`
@@ -86,7 +88,7 @@ export const INDEX_RULES: ErrorRule[] = [
         return 'The check asked for an item that your result does not have. Make sure that the result holds every item that the task describes.';
       const [target, index] = splitLookup(context.marked);
       const value = getValue(context, target);
-      const length = getLength(value);
+      const length = value?.length;
       const position = getValue(context, index)?.valueText ?? index;
       const request =
         position === index ? `\`${index}\`` : `\`${index}\`, which is \`${position}\`,`;

@@ -3,7 +3,6 @@ import {
   captureGroups,
   getFirstArgument,
   listArguments,
-  splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
@@ -21,7 +20,7 @@ const ITERABLE_CONSUMER =
 
 function findNonIterable(context: ErrorContext, typeName: string): string {
   const { marked } = context;
-  if (marked.includes('+=')) return splitOperands(marked, '+')[1];
+  if (context.error.node?.kind === 'AugAssign') return context.operands[1].text;
   const [callee] = splitTrailer(marked);
   const isConsumer = ITERABLE_CONSUMER.test(callee);
   if (!isConsumer) return marked;
@@ -111,7 +110,7 @@ export const ITERATION_RULES: ErrorRule[] = [
     lessonId: 'testing-text',
     pattern: /^argument of type '(.+)' is not/,
     explain: (context, typeName) =>
-      `${describeExpression(context, splitOperands(context.marked, ' in ')[1], typeName)}, but \`in\` needs text or a collection on its right. ${/^[A-Z]/.test(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'Make that value a list, or use `==` to compare two values.'}`,
+      `${describeExpression(context, context.operands[1].text, typeName)}, but \`in\` needs text or a collection on its right. ${/^[A-Z]/.test(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'Make that value a list, or use `==` to compare two values.'}`,
   },
   {
     title: 'Not an iterator',

@@ -7,20 +7,8 @@ import {
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { unmaskText } from '@/domain/errors/scan-program';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
-import {
-  formatNames,
-  formatValue,
-  getValue,
-  type KnownValue,
-  listValueItems,
-} from '@/domain/errors/values';
-
-function listKeys(value: KnownValue | undefined): string[] {
-  const items = value?.typeName === 'dict' ? listValueItems(value.valueText) : [];
-  return items.map((item) => unmaskText(splitItems(item, ':')[0] ?? ''));
-}
+import { formatNames, formatValue, getValue } from '@/domain/errors/values';
 
 /** Missing keys and placeholders. */
 export const KEY_RULES: ErrorRule[] = [
@@ -49,7 +37,7 @@ export const KEY_RULES: ErrorRule[] = [
     explain: (context) => {
       const [target] = splitLookup(context.marked);
       const key = context.error.message;
-      const keys = listKeys(getValue(context, target));
+      const keys = getValue(context, target)?.keys ?? [];
       const [word, ...words] = [key, ...keys].map((text) =>
         text.replace(/^'|(?:\\n)?'$/g, '').trim(),
       );
@@ -112,7 +100,7 @@ export const KEY_RULES: ErrorRule[] = [
         return 'A dictionary has no numbered positions to pick from. Turn its keys into a list first with `list()`.';
       if (context.marked.endsWith(')') && !context.marked.includes('.pop(')) return null;
       const value = getValue(context, target);
-      const keys = listKeys(value);
+      const keys = value?.keys ?? [];
       const cause = `\`${target}\` has no key \`${formatValue(key)}\``;
       const word = key.slice(1, -1);
       if (
@@ -131,9 +119,7 @@ export const KEY_RULES: ErrorRule[] = [
       if (value?.valueText.replace(/\}$/, ',').includes(`: ${key},`) && key.startsWith("'"))
         return `${cause}: that is one of its values. Square brackets only look up keys, so loop over \`.items()\` to search the values.`;
       const knownKeys =
-        keys.length > 0 && keys.length <= 4 && !keys.includes('…')
-          ? `, only ${formatNames(keys.map(formatValue))}`
-          : '';
+        keys.length > 0 && keys.length <= 4 ? `, only ${formatNames(keys.map(formatValue))}` : '';
       const keyText = parts.length > 1 ? `(${index})` : index;
       return `${cause}${knownKeys}. Test first with \`if ${keyText} in ${target}:\`${/^del |\.pop\(/.test(context.line) ? '' : `, or use \`${target}.get(${keyText})\``}.`;
     },

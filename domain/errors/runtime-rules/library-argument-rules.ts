@@ -1,5 +1,5 @@
 import { describeArgument, describeCallee, findArgument } from '@/domain/errors/call-arguments';
-import { getFirstArgument, listArguments, splitOperands } from '@/domain/errors/expressions';
+import { getFirstArgument, listArguments } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
   describeExpression,
@@ -45,7 +45,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
     lessonId: 'testing-text',
     pattern: /^'in <string>' requires string as left operand, not (\S+)/,
     explain: (context, typeName) => {
-      const [item] = splitOperands(context.marked.replace(' not in ', ' in '), ' in ');
+      const item = context.operands[0].text;
       return `${describeExpression(context, item, typeName)}, but \`in\` can only look for text inside text. ${isNumberType(typeName) ? `Write \`str(${item})\`.` : 'Test one item at a time, or swap the two sides.'}`;
     },
   },

@@ -3,7 +3,7 @@ import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
-import { getLength, getTypeName, getValue, type KnownValue } from '@/domain/errors/values';
+import { getTypeName, getValue, type KnownValue } from '@/domain/errors/values';
 
 const MISSING_PART = /^not enough values to unpack|^list index out of range/;
 const BLANK_TEXT = /^' *(?:\\n)?'$/;
@@ -41,7 +41,7 @@ export const LOOP_SOURCE_RULES: ErrorRule[] = [
     explain: matchLoopItem(
       ({ name, value, source, isSplit }, context) =>
         isSplit &&
-        getLength(value) === 1 &&
+        value?.length === 1 &&
         (source.endsWith('.read()') || getTypeName(context, source) === 'str') &&
         `\`${source}\` is one piece of text, so \`${name}\` holds one character at a time. For whole lines, loop over the open file itself, or use \`.splitlines()\` on its text.`,
     ),

@@ -57,7 +57,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
       const [, member] = captureGroups(context.error.message, MISSING_ATTRIBUTE);
       const isItemMember =
         findMethodOwners(member).includes(getTypeName(context, item)) ||
-        getValue(context, `${item}.${member}`) ||
+        getValue(context, item)?.attributes?.some(({ name }) => name === member) ||
         getValue(context, list)?.valueText.includes(`${member} = `) ||
         findDefinition(context, member)?.className;
       if (!item || context.marked.split(/\W/).includes(item) || (member && !isItemMember))
@@ -78,7 +78,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
       return (
         /^(?:list|tuple)$/.test(getTypeName(context, row)) &&
         /^\d+$/.test(index) &&
-        getValue(context, `${row}[${index}]`) &&
+        Number(index) < (getValue(context, row)?.length ?? 0) &&
         `\`${rows}\` is the whole list, and the loop calls each of its rows \`${row}\`. Write \`${row}[${index}]\`.`
       );
     },

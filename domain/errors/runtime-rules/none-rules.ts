@@ -3,7 +3,6 @@ import {
   captureGroups,
   getReceiver,
   listArguments,
-  splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
@@ -20,11 +19,11 @@ function findNoneExpression(context: ErrorContext): string {
     return splitTrailer(marked)[0];
   if (error.message.startsWith('cannot unpack')) return captureGroups(line, /=(.+)/)[0].trim();
   if (error.message.startsWith('unsupported format')) return captureGroups(marked, /^\{(.+):/)[0];
-  if (error.message.startsWith('argument of type')) return splitOperands(marked, ' in ')[1];
+  if (error.message.startsWith('argument of type')) return context.operands[1].text;
 
   const operand = parseOperation(context)?.operands.find(({ typeName }) => typeName === 'NoneType');
   if (operand) return operand.text;
-  const value = marked.includes('+=') ? splitOperands(marked, '+')[1] : marked;
+  const value = error.node?.kind === 'AugAssign' ? context.operands[1].text : marked;
   const candidates = [value, ...listArguments(value)];
   return (
     candidates.find((text) => getTypeName(context, text) === 'NoneType') ??

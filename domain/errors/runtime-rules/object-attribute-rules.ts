@@ -181,18 +181,26 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
     title: 'Class lacks this name',
     lessonId: 'init-and-self',
     pattern: MISSING_ATTRIBUTE,
-    explain: matchOwnClass(({ after, lineNumber, error }, { className, name, body }) => {
-      const cause = `\`${className}\` has nothing called \`${name}\`.`;
-      if (error.message.startsWith('type object'))
-        return `${cause} Add it to the class${body.length > 1 ? `, or use one of ${formatNames(listMemberNames(body).slice(0, 4))}` : ''}.`;
-      if (error.message.includes('no __dict__'))
-        return `${cause} Its \`__slots__\` lists the only attributes allowed, so add \`"${name}"\` there.`;
-      if (after.startsWith('('))
-        return {
-          message: `${cause} Add the method to the class with \`def ${name}(self):\`, or check its name.`,
-          lessonId: 'methods',
-        };
-      return `${cause} Set it in \`__init__\` with \`self.${name} = …\`${lineNumber ? '' : ', or define it as a method, as the task describes'}.`;
-    }),
+    explain: matchOwnClass(
+      ({ after, lineNumber, error, statements }, { className, name, body }) => {
+        const cause = `\`${className}\` has nothing called \`${name}\`.`;
+        if (error.message.startsWith('type object'))
+          return `${cause} Add it to the class${body.length > 1 ? `, or use one of ${formatNames(listMemberNames(body).slice(0, 4))}` : ''}.`;
+        if (error.message.includes('no __dict__'))
+          return `${cause} Its \`__slots__\` lists the only attributes allowed, so add \`"${name}"\` there.`;
+        if (after.startsWith('('))
+          return {
+            message: `${cause} Add the method to the class with \`def ${name}(self):\`, or check its name.`,
+            lessonId: 'methods',
+          };
+        const header = findStatement(statements, /^class NAME\b/, className);
+        if (/^@(?:dataclasses\.)?dataclass\b/.test(header?.previous?.text ?? ''))
+          return {
+            message: `${cause} Add it to the fields of the dataclass, with its type: \`${name}: …\`.`,
+            lessonId: 'dataclasses',
+          };
+        return `${cause} Set it in \`__init__\` with \`self.${name} = …\`${lineNumber ? '' : ', or define it as a method, as the task describes'}.`;
+      },
+    ),
   },
 ];

@@ -7,6 +7,7 @@ import {
   describeExpression,
   describeType,
   getTypeName,
+  getValue,
   isNumberType,
 } from '@/domain/errors/values';
 
@@ -90,7 +91,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
       (context, _, other, operator) =>
         operator === '+' &&
         !other.typeName.endsWith('Path') &&
-        `${describeOperand(context, other)}, and \`+\` only joins text to other text. Pick out the text that you need from it, or write \`${other.typeName === 'list' && getTypeName(context, `${other.text}[0]`) === 'str' ? '" ".join' : 'str'}(${other.text})\`.`,
+        `${describeOperand(context, other)}, and \`+\` only joins text to other text. Pick out the text that you need from it, or write \`${other.typeName === 'list' && getValue(context, other.text)?.firstItemTypeName === 'str' ? '" ".join' : 'str'}(${other.text})\`.`,
     ),
   },
   {

@@ -111,6 +111,19 @@ export const SCOPE_RULES: ErrorRule[] = [
       );
       const assignment = findStatement(body, /^self\.NAME *=/, name);
       if (assignment && assignment === statement) return null;
+      const decorator = findEnclosing(statement, 'def')?.previous?.text;
+      if (
+        (member ?? assignment) &&
+        (decorator === '@classmethod' || decorator === '@staticmethod')
+      ) {
+        const isClassMember = member && !member.text.startsWith(`${name}:`);
+        return {
+          message: isClassMember
+            ? `\`${name}\` belongs to the class, so a method cannot use it by its bare name. Write \`${decorator === '@classmethod' ? 'cls' : getDefinedName(owner)}.${name}\`.`
+            : `\`${name}\` belongs to each object, and a method under \`${decorator}\` has no object. Give \`${name}\` a value in this method, or make it a parameter.`,
+          lessonId: 'class-and-static-methods',
+        };
+      }
       const prefix =
         member && getFirstWord(member) !== 'def' && !member.text.includes(':')
           ? getDefinedName(owner)

@@ -1,12 +1,6 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups, isName, maskBrackets, splitOperands } from '@/domain/errors/expressions';
-import {
-  describeOperand,
-  matchOperands,
-  NUMBER_TYPE,
-  type Operand,
-  TEXT_TYPE,
-} from '@/domain/errors/operations';
+import type { ErrorContext, Operand } from '@/domain/errors/error-context';
+import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
+import { describeOperand, matchOperands, NUMBER_TYPE, TEXT_TYPE } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findLoopSource, isFromInput } from '@/domain/errors/value-origins';
 import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
@@ -186,7 +180,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
     lessonId: 'converting-types',
     pattern: /^not all arguments converted/,
     explain: (context) => {
-      const [text] = splitOperands(context.marked, '%');
+      const { text } = context.operands[0];
       return text && !/^["']/.test(text) && explainTextAsNumber(context, { text, typeName: 'str' });
     },
   },

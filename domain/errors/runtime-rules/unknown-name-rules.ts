@@ -8,7 +8,7 @@ import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
 import { findLoopVariable } from '@/domain/errors/value-origins';
-import { formatNames, getTypeName } from '@/domain/errors/values';
+import { formatNames, getTypeName, isNumberType } from '@/domain/errors/values';
 
 /** The comparison that an English word stands for, as in `number is even`. */
 const PROPERTY_TESTS = new Map(
@@ -62,14 +62,17 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
   const isInFString = /["'][^"']*\{$/.test(before) && /\bf["']/.test(before);
   const mayBeText =
     isWholeValue &&
+    !/[_\d]/.test(name) &&
+    !isNumberType(getTypeName(context, captureGroups(before, /([\w.]+) *\+ *$/)[0])) &&
     !isInFString &&
     !isPosition &&
     !/\b(?:len|range|int|float|sum|max|min|sorted)\($|^for /.test(before);
   if (relatedName)
     return `If you meant \`${relatedName}\`, use that name; if not, give \`${name}\` a value first${mayBeText ? ', or put it in quotes as text' : ''}.`;
-  return mayBeText
-    ? `If it is text, put it in quotes: \`"${name}"\`. If it is a variable, give it a value first.`
-    : `Give it a value with \`${name} = …\` before this line${findEnclosing(statement, 'def') ? ', or make it a parameter' : ''}.`;
+  if (mayBeText && /^[A-Z][a-z]/.test(name))
+    return `If it is text, put it in quotes: \`"${name}"\`. If it is a variable, give it a value first.`;
+  const advice = `Give it a value with \`${name} = …\` before this line${findEnclosing(statement, 'def') ? ', or make it a parameter' : ''}.`;
+  return mayBeText ? `${advice} If you meant the word itself, write \`"${name}"\`.` : advice;
 }
 
 /** Names that resemble nothing known, diagnosed by how the line uses them. */

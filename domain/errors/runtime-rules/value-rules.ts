@@ -4,10 +4,8 @@ import {
   captureGroups,
   getFirstArgument,
   getReceiver,
-  maskBrackets,
   splitItems,
   splitLookup,
-  splitOperands,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -78,7 +76,7 @@ export const VALUE_RULES: ErrorRule[] = [
       const [receiver, item] = splitLookup(context.marked);
       return (
         getTypeName(context, item) === 'int' &&
-        getTypeName(context, `${receiver}[0]`) === 'str' &&
+        getValue(context, receiver)?.firstItemTypeName === 'str' &&
         `\`.remove(${item})\` looks for that number among the items, not for a position. To remove by position, write \`${receiver}.pop(${item})\`.`
       );
     },
@@ -153,10 +151,7 @@ export const VALUE_RULES: ErrorRule[] = [
     lessonId: 'division-and-remainders',
     typePattern: /^(?:ZeroDivisionError|DivisionByZero)$/,
     explain: (context) => {
-      const operator = maskBrackets(context.marked)
-        .match(/\/\/|[/%]/g)
-        ?.pop();
-      const divisor = operator ? splitOperands(context.marked, operator)[1] : '';
+      const divisor = context.operands[1].text;
       const [items] = captureGroups(
         findAssignment(context, divisor)?.value ?? divisor,
         /^len\(([\w.]+)\)$/,

@@ -14,7 +14,7 @@ const MULTI_WORD_TARGET =
 
 const TWO_ASSIGNMENTS = Object.values({
   withSpace: /^[\w.]+ *[-+*/]?=[^=]*[\w"')\]](?:,| and|) +[A-Za-z_][\w.]* *[-+*/]?=[^=]/,
-  withComma: /^\w+ *=[^=]+,\w+ *=[^=]/,
+  withComma: /^\w+ *=[^=]+, *\w+ *=[^=]/,
   withSharedValue: /^\w+ and \w+ *=[^=]/,
 });
 
@@ -135,7 +135,8 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   {
     title: 'Assignment inside brackets',
     lessonId: 'variables',
-    explain: ({ tokens, line, marked, error }) => {
+    explain: (context) => {
+      const { tokens, line, marked, error } = context;
       if (!`${marked}${error.message}`.includes('=')) return null;
       const token = tokens.find(({ text, opener, previous }) => {
         const isKeywordArgument =
@@ -153,6 +154,19 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
       const name = token?.previous?.text ?? '';
       if (/^(?:end|sep|key|reverse)$/.test(name))
         return `\`${name}=\` is a separate part of the call. Put a comma, and nothing else, in front of it.`;
+      const adjacentKinds = token
+        ? [token.previous?.kind, tokens[tokens.indexOf(token) + 1]?.kind]
+        : [];
+      if (
+        token &&
+        line.startsWith('print(') &&
+        adjacentKinds.includes('string') &&
+        !adjacentKinds.includes('number')
+      )
+        return {
+          message: `\`=\` stores a value, and \`+\` joins text. Write \`${replaceEachToken(context, [token], () => '+')}\`, or use \`==\` to compare.`,
+          lessonId: 'joining-and-repeating',
+        };
       return (
         token &&
         !/^def |lambda/.test(line) &&

@@ -35,6 +35,17 @@ function findUnclosedBracket({
   return (isNewStatement && firstToken?.opener) || finalOpener;
 }
 
+/** Finds the outermost bracket that is never closed, if a line after it starts a new statement. */
+function findFirstUnclosedBracket({ tokens }: ErrorContext): ProgramToken | null {
+  let opener = getOpenerAfter(tokens[tokens.length - 1]);
+  while (opener?.opener) opener = opener.opener;
+  const hasLaterStatement = tokens.some(
+    ({ kind, lineNumber, previous }) =>
+      kind === 'name' && isOperandEnd(previous) && previous?.lineNumber !== lineNumber,
+  );
+  return hasLaterStatement ? opener : null;
+}
+
 function getClosingBracket(opening: string): string {
   return ')]}'.charAt('([{'.indexOf(opening));
 }
@@ -99,10 +110,11 @@ export const BRACKET_RULES: ErrorRule[] = [
     title: 'Bracket never closed',
     lessonId: 'reading-an-error',
     explain: (context) => {
-      const opener = findUnclosedBracket(context);
+      const opener = [findUnclosedBracket(context), findFirstUnclosedBracket(context)].find(
+        (bracket) => bracket && bracket.lineNumber <= context.lineNumber,
+      );
       return (
-        opener &&
-        opener.lineNumber <= context.lineNumber && {
+        opener && {
           message: `The \`${opener.text}\` on line ${opener.lineNumber} is never closed, so Python reads on past it. Add the missing \`${getClosingBracket(opener.text)}\`.`,
           line: opener.lineNumber,
         }

@@ -1,6 +1,6 @@
 import { findDefinition, isUsedElsewhere } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups, hasOpenBracket } from '@/domain/errors/expressions';
+import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
@@ -9,6 +9,8 @@ import { createNamePattern } from '@/domain/errors/statements';
 const COMMON_CALLABLE =
   /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|type|enumerate|zip|append|write|\w+Error|Exception)$/;
 const HEADER_WITHOUT_COLON = /^(?:if|elif|else|for|while)\b[^:]*$/;
+const TEST_OPERATOR = / *(?:[<>]|[=!]=)| (?:and|or|not|in|is|if) /;
+const ANY_OPERATOR = / *(?:[-+*/%<>]|[=!]=)| (?:and|or|not|in|is|if) /;
 const SEVERAL_BARE_WORDS = /^[A-Za-z]+,? (?!(?:if|and|or|in|is|not)\b)[\w ,]+[.!?]*$/;
 
 /** Returns a name that is directly followed by a value, or an empty string. */
@@ -42,6 +44,9 @@ function explainBareCall(context: ErrorContext): RuleResult {
   const isEndUnknown =
     hasOpenBracket(head) || tokens.some((token) => token.lineNumber > lineNumber);
   if (isEndUnknown) return `${cause}. Write \`${name}(…)\`.`;
+  const argumentEnd = maskBrackets(rest).search(name === 'len' ? ANY_OPERATOR : TEST_OPERATOR);
+  if (head && name !== 'print' && argumentEnd > 0)
+    return `${cause}. Write \`${head}${name}(${rest.slice(0, argumentEnd)})${rest.slice(argumentEnd)}${colon}\`.`;
   const [firstWord] = captureGroups(rest, /^(\w+)/);
   return SEVERAL_BARE_WORDS.test(rest) && !isUsedElsewhere(context, firstWord)
     ? `${cause}, and text needs quotes. Write \`${head}${name}("${rest}${colon}")\`.`

@@ -2,8 +2,9 @@ import { listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 
-/** A defined or assigned name; the groups are its digits and the rest. */
-const NAME_WITH_LEADING_DIGITS = /^(?:(?:def|class|for) +|(?=\w+ *=[^=]))(\d+)(\w+)/;
+/** A defined or assigned name, or a parameter; the groups are its digits and the rest. */
+const NAME_WITH_LEADING_DIGITS =
+  /^(?:(?:def|class|for) +|def \w+\((?:[^()]*,)? *|for [\w, ]+, *|(?=\w+ *=[^=]))(\d+)(\w+)/;
 
 const SYMBOL_REPLACEMENTS = new Map(
   Object.entries({

@@ -23,8 +23,9 @@ export const COLLECTION_RULES: ErrorRule[] = [
           text === ':' &&
           opener &&
           opener.text !== '{' &&
-          previous?.kind === 'string' &&
-          previous.previous === opener,
+          previous?.previous === opener &&
+          (previous.kind === 'string' ||
+            (previous.kind === 'name' && opener.text === '(' && opener.previous?.text === '=')),
       );
       const owner = colon?.opener?.previous;
       const isPair =

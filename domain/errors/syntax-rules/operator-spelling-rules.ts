@@ -59,6 +59,14 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Name in angle brackets',
+    lessonId: 'variables',
+    explain: matchLine([
+      /^.*(?:[(,=+[]|\b(?:if|in|return)) *<(\w[\w ]*)>.*$/,
+      'In an example, `<$1>` stands for a name or a value of your own. Write yours without the `<` and `>`.',
+    ]),
+  },
+  {
     title: 'Bars instead of abs()',
     lessonId: 'min-max-abs',
     explain: matchLine([

@@ -1,4 +1,4 @@
-import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import { captureGroups, maskBrackets, splitItems } from '@/domain/errors/expressions';
 import { repairCondition } from '@/domain/errors/line-repair';
 import type { ErrorRule } from '@/domain/errors/rule';
 
@@ -10,7 +10,7 @@ const BLOCK_START =
 
 /** `let x = 1`; the groups are the first word and the rest. */
 const DECLARATION =
-  /^(var|let|const|int|integer|float|double|[Ss]tring|str|char|bool|boolean|long|[Dd]im|val|set) +([A-Za-z_]\w* *(?:=.*|;?))$/;
+  /^(var|let|const|int|integer|float|double|[Ss]tring|str|char|bool|boolean|long|[Dd]im|val|set) +([A-Za-z_]\w* *(?:=.*|(?:, *\w+)*;?))$/;
 
 /** `for (i = 0; …)`, `for i = 1 to 5` or `for i in 1..5`; the group is the counter. */
 const COUNTING_LOOP =
@@ -96,6 +96,12 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     lessonId: 'variables',
     explain: ({ line }) => {
       const [word, rest] = captureGroups(line, DECLARATION);
+      const [first = '', ...others] = splitItems(rest);
+      if (
+        others.length > 0 &&
+        others.every((text) => /^\w+ *=[^=]/.test(text) || !rest.includes('='))
+      )
+        return `Python needs no \`${word}\` in front of a variable, and takes one assignment a line. Write \`${first}${rest.includes('=') ? '' : ' = …'}\`, and put the next one on a new line.`;
       return (
         word &&
         `Python creates a variable when you give it a value, so it needs no \`${word}\` in front. Write \`${rest.replace(/;$/, '')}${rest.includes('=') ? '' : ' = …'}\`.`

@@ -26,9 +26,9 @@ const families = readdirSync(CASE_DIRECTORY).map((fileName) => ({
 }));
 const allCases = families.flatMap(({ cases }) => cases);
 
-const runCase = memoize(({ code, stdin = [], testCode, shouldTimeOut = false }) => {
+const runCase = memoize(async ({ code, stdin = [], testCode, shouldTimeOut, isTestRun }) => {
   python.setTimeouts(shouldTimeOut ? SHORT_TIMEOUTS : LONG_TIMEOUTS);
-  return python.runner.run(code, stdin, { testCode });
+  return { ...(await python.runner.run(code, stdin, { testCode })), isTestRun };
 });
 
 async function runAllCases() {

@@ -4,7 +4,8 @@
     double(1)
   expected:
     title: Name and type swapped
-    message: "A parameter's name comes before the colon, and its type after it. Write `size: int`."
+    message: "A parameter's name comes before the colon, and its type after it. Write `size: int`.
+      Python stopped on line 2, but the cause is on line 1."
     line: 1
     lessonId: docstrings-and-type-hints
 
@@ -14,7 +15,8 @@
     greet()
   expected:
     title: Colon instead of =
-    message: A colon gives `name` a type hint, not a default value. Write `name="you"`.
+    message: A colon gives `name` a type hint, not a default value. Write `name="you"`. Python
+      stopped on line 3, but the cause is on line 1.
     line: 1
     lessonId: defaults-and-keywords
 
@@ -24,5 +26,6 @@
   expected:
     title: Colon instead of =
     message: The colon on line 1 only describes `age`, and gives it no value. Write `age = 5`.
+      Python noticed it on line 2.
     line: 1
     lessonId: variables

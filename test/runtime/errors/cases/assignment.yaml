@@ -137,3 +137,41 @@
     message: In a dictionary, a colon joins each key to its value. Write `:` instead of `=`.
     line: 1
     lessonId: dictionaries
+
+- code: |
+    low=0 , high=9
+  expected:
+    title: Two assignments, one line
+    message: This line has two assignments. Put each one on a line of its own, or use `==` if you
+      meant to compare.
+    line: 1
+    lessonId: variables
+
+- code: |
+    low = 0 ,high = 9
+  expected:
+    title: Two assignments, one line
+    message: This line has two assignments. Put each one on a line of its own, or use `==` if you
+      meant to compare.
+    line: 1
+    lessonId: variables
+
+- code: |
+    n = 3
+    print(str(n) = "!")
+  expected:
+    title: Assignment inside brackets
+    message: '`=` stores a value, and `+` joins text. Write `print(str(n) + "!")`, or use `==` to
+      compare.'
+    line: 2
+    lessonId: joining-and-repeating
+
+- code: |
+    name = "Ana"
+    print("Hello " = name)
+  expected:
+    title: Assignment inside brackets
+    message: '`=` stores a value, and `+` joins text. Write `print("Hello " + name)`, or use `==` to
+      compare.'
+    line: 2
+    lessonId: joining-and-repeating

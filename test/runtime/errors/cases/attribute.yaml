@@ -394,3 +394,13 @@
     message: '`words` is a list, which has no `.most_common`. Use `Counter(words).most_common()` instead.'
     line: 2
     lessonId: changing-a-list
+
+- code: |
+    from fractions import Fraction
+    print(Fraction(1, 2).as_integer_rato())
+  expected:
+    title: No such attribute
+    message: '`Fraction(1, 2)` gives a `Fraction` object, which has no `.as_integer_rato`. The
+      closest name is `.as_integer_ratio`.'
+    line: 2
+    lessonId: objects-everywhere

@@ -84,6 +84,7 @@
   expected:
     title: Bracket never closed
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+      Python noticed it on line 2.
     line: 1
     lessonId: reading-an-error
 
@@ -113,4 +114,43 @@
     title: Bracket closes too early
     message: '`round(` is closed before the comma, so the last `)` has no partner. If the rest belongs inside, write `shown = round(price * 2, 1)`.'
     line: 2
+    lessonId: reading-an-error
+
+- code: |
+    width = int(input("Width: ")
+    height = int(input("Height: ")
+    print(width * height)
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    width = int(input("Width: ")
+    height = int(input("Height: ")
+    area = width * height
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    width = int(input("Width: ")
+    height = int(input("Height: ")
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    print(len("a")
+    print(len("b")
+    print(len("c")
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
+    line: 1
     lessonId: reading-an-error

@@ -92,3 +92,31 @@
     message: The message goes in brackets after the exception's name. Write `raise ValueError("too big")`.
     line: 1
     lessonId: raise
+
+- code: |
+    word, ok = "cat", True
+    if len word > 2 and ok:
+        pass
+  expected:
+    title: Call without brackets
+    message: '`len` needs round brackets around what you give it. Write `if len(word) > 2 and ok:`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    word = "cat"
+    last = len word - 1
+  expected:
+    title: Call without brackets
+    message: '`len` needs round brackets around what you give it. Write `last = len(word) - 1`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    a = 1
+    print a > 2 and a
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it. Write `print(a > 2 and a)`.'
+    line: 2
+    lessonId: first-program

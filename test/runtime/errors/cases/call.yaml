@@ -34,7 +34,7 @@
   expected:
     title: Function not called
     message: 'Without brackets, `input` on line 1 is the function itself, not its result. Call it:
-      `input()`.'
+      `input()`. Python noticed it on line 2.'
     line: 1
     lessonId: defining-a-function
 
@@ -54,9 +54,8 @@
     print(len(words))
   expected:
     title: Function not called
-    message:
-      'Without brackets, `text.split` on line 2 is the function itself, not its result. Call it:
-      `text.split()`.'
+    message: 'Without brackets, `text.split` on line 2 is the function itself, not its result. Call
+      it: `text.split()`. Python noticed it on line 3.'
     line: 2
     lessonId: defining-a-function
 

@@ -188,3 +188,23 @@
     message: Python multiplies with `*`, not `x`. Write `4 * 12`.
     line: 1
     lessonId: numbers-and-arithmetic
+
+- code: |
+    def add_all(1st):
+        pass
+  expected:
+    title: Name starts with digit
+    message: A name cannot start with a digit, so `1st` is not allowed. Start it with a letter, as
+      in `item_1`.
+    line: 1
+    lessonId: naming-things
+
+- code: |
+    def add_all(first, 2nd):
+        pass
+  expected:
+    title: Name starts with digit
+    message: A name cannot start with a digit, so `2nd` is not allowed. Start it with a letter, as
+      in `item_2`.
+    line: 1
+    lessonId: naming-things

@@ -5,9 +5,9 @@
     Dog("Rex")
   expected:
     title: self must come first
-    message:
-      Python always passes the object as the first value, whatever the parameter is called. Move
-      `self` to the front in `def __init__(name, self):`.
+    message: Python always passes the object as the first value, whatever the parameter is called.
+      Move `self` to the front in `def __init__(name, self):`. Python stopped on line 3, but the
+      cause is on line 2.
     line: 2
     lessonId: init-and-self
 
@@ -32,7 +32,8 @@
   expected:
     title: Method returns wrong type
     message: '`__str__` must return text, but yours gave back `None`. Hand the result back with
-      `return`; printing it is not enough.'
+      `return`; printing it is not enough. Python stopped on line 4, but the cause is on line
+      2.'
     line: 2
     lessonId: str-and-repr
 
@@ -43,9 +44,9 @@
     print(Acc())
   expected:
     title: Method returns wrong type
-    message:
-      '`__str__` must return text, but yours gave back a whole number. Return a single value of
-      that type, such as an f-string for text.'
+    message: '`__str__` must return text, but yours gave back a whole number. Return a single value
+      of that type, such as an f-string for text. Python stopped on line 4, but the cause is on
+      line 2.'
     line: 2
     lessonId: str-and-repr
 
@@ -56,9 +57,8 @@
     len(A())
   expected:
     title: Method returns wrong type
-    message:
-      '`__len__` must return a whole number, but yours gave back text. End it with `return` and
-      the count.'
+    message: '`__len__` must return a whole number, but yours gave back text. End it with `return`
+      and the count. Python stopped on line 4, but the cause is on line 2.'
     line: 2
     lessonId: containers
 
@@ -143,9 +143,8 @@
         name: str
   expected:
     title: Field order in dataclass
-    message:
-      The field `name` has no default, but comes after one that has. Put the fields with defaults
-      last.
+    message: The field `name` has no default, but comes after one that has. Put the fields with
+      defaults last. Python stopped on line 2, but the cause is on line 5.
     line: 5
     lessonId: dataclasses
 
@@ -156,9 +155,9 @@
         items: list = []
   expected:
     title: Shared default in dataclass
-    message:
-      Every object would share one default `items`. Import `field` from `dataclasses` and write
-      `= field(default_factory=list)`.
+    message: Every object would share one default `items`. Import `field` from `dataclasses` and
+      write `= field(default_factory=list)`. Python stopped on line 2, but the cause is on line
+      4.
     line: 4
     lessonId: dataclasses
 

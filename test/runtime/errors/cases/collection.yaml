@@ -123,3 +123,20 @@
       = 30`.'
     line: 3
     lessonId: dictionaries
+
+- code: |
+    name, price = "tea", 2
+    menu = (name: price)
+  expected:
+    title: Dictionary needs curly brackets
+    message: 'A `key: value` pair only works between curly brackets. Write `{name: …}`.'
+    line: 2
+    lessonId: dictionaries
+
+- code: |
+    menu = ("tea": 2, "cake": 3)
+  expected:
+    title: Dictionary needs curly brackets
+    message: 'A `key: value` pair only works between curly brackets. Write `{"tea": …}`.'
+    line: 1
+    lessonId: dictionaries

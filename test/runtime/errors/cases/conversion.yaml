@@ -175,3 +175,28 @@
     message: '`int()` does not answer yes or no: it stops with an error on `"ten"`. To test for digits, use `age.isdigit()`.'
     line: 2
     lessonId: testing-text
+
+- code: |
+    age = int(input())
+  stdin:
+    - ten
+  isTestRun: true
+  expected:
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"ten"` into a number. The test supplies this input, so
+      your program must handle it. Check the answer before you convert it.'
+    line: 1
+    lessonId: validating-input
+
+- code: |
+    answer = input()
+    price = float(answer)
+  stdin:
+    - quit
+  isTestRun: true
+  expected:
+    title: Text is not numeric
+    message: '`float()` cannot turn the text `"quit"` into a number. The test supplies this input,
+      so your program must handle it. Check the answer before you convert it.'
+    line: 2
+    lessonId: validating-input

@@ -42,7 +42,8 @@
   expected:
     title: Wrapper must pass values
     message: The call goes to `w` inside `deco`, which does not accept these values. Give it `*args,
-      **kwargs`, and pass both on to the function.
+      **kwargs`, and pass both on to the function. Python stopped on line 8, but the cause is on
+      line 2.
     line: 2
     lessonId: decorators
 
@@ -68,6 +69,7 @@
   expected:
     title: Decorator does not fit
     message: A static method is not given the object. Remove either `self` or `@staticmethod`.
+      Python stopped on line 5, but the cause is on line 3.
     line: 3
     lessonId: class-and-static-methods
 
@@ -78,7 +80,8 @@
     A.f()
   expected:
     title: Decorator does not fit
-    message: Python only fills in `cls` for a class method. Put `@classmethod` above `f`.
+    message: Python only fills in `cls` for a class method. Put `@classmethod` above `f`. Python
+      stopped on line 4, but the cause is on line 2.
     line: 2
     lessonId: class-and-static-methods
 

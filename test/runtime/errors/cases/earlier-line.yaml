@@ -17,9 +17,8 @@
     - '20'
   expected:
     title: Comma makes a tuple
-    message:
-      The comma in `bill * 0,15` on line 2 makes `tip` a group of separate numbers. Use a dot for
-      decimals, and nothing between thousands.
+    message: The comma in `bill * 0,15` on line 2 makes `tip` a group of separate numbers. Use a dot
+      for decimals, and nothing between thousands. Python noticed it on line 3.
     line: 2
     lessonId: tuples
 
@@ -32,7 +31,8 @@
     A().f()
   expected:
     title: Comma makes a tuple
-    message: The comma at the end of line 3 turns `self.n` into a tuple. Remove it.
+    message: The comma at the end of line 3 turns `self.n` into a tuple. Remove it. Python noticed
+      it on line 5.
     line: 3
     lessonId: tuples
 
@@ -42,6 +42,7 @@
   expected:
     title: Tuple needs a comma
     message: Brackets alone do not make a tuple, so `(1)` on line 1 is just a number. Write `(1,)`.
+      Python noticed it on line 2.
     line: 1
     lessonId: tuples
 
@@ -51,7 +52,7 @@
   expected:
     title: Empty set needs set()
     message: '`{}` makes an empty dictionary, not a set. For a set, write `s = set()`; to fill a
-      dictionary, write `s[key] = value`.'
+      dictionary, write `s[key] = value`. Python stopped on line 2, but the cause is on line 1.'
     line: 1
     lessonId: sets
 
@@ -60,7 +61,8 @@
     d["a"] = 1
   expected:
     title: List used as dictionary
-    message: '`[]` on line 1 makes a list, but `d` is used with keys. For a dictionary, write `d = {}`.'
+    message: '`[]` on line 1 makes a list, but `d` is used with keys. For a dictionary, write `d =
+      {}`. Python noticed it on line 2.'
     line: 1
     lessonId: dictionaries
 
@@ -69,7 +71,8 @@
     xs.append(3)
   expected:
     title: Type stored, not called
-    message: Without round brackets, line 1 stores the type `list` itself in `xs`. Write `xs = [1, 2]`.
+    message: Without round brackets, line 1 stores the type `list` itself in `xs`. Write `xs = [1,
+      2]`. Python noticed it on line 2.
     line: 1
     lessonId: converting-types
 
@@ -81,7 +84,8 @@
     - '5'
   expected:
     title: Result was not stored
-    message: '`int(age)` on line 2 makes a new value, but leaves `age` as it was. Write `age = int(age)`.'
+    message: '`int(age)` on line 2 makes a new value, but leaves `age` as it was. Write `age =
+      int(age)`. Python noticed it on line 3.'
     line: 2
     lessonId: converting-types
 
@@ -90,9 +94,8 @@
     print(fruits[1])
   expected:
     title: Missing comma joins items
-    message:
-      Without a comma between them, `"apple"` and `"banana"` on line 1 become one item. Add the
-      comma.
+    message: Without a comma between them, `"apple"` and `"banana"` on line 1 become one item. Add
+      the comma. Python noticed it on line 2.
     line: 1
     lessonId: lists
 
@@ -102,9 +105,8 @@
     print(int(price))
   expected:
     title: Result was not stored
-    message:
-      '`price.strip("£")` on line 2 makes a new value, but leaves `price` as it was. Write `price
-      = price.strip("£")`.'
+    message: '`price.strip("£")` on line 2 makes a new value, but leaves `price` as it was. Write
+      `price = price.strip("£")`. Python noticed it on line 3.'
     line: 2
     lessonId: converting-types
 
@@ -116,9 +118,8 @@
     - '2'
   expected:
     title: Text repeated, not multiplied
-    message:
-      '`weeks` is text from `input()`, so `weeks * 7` on line 2 only repeats it. Use `int(weeks)`
-      there.'
+    message: '`weeks` is text from `input()`, so `weeks * 7` on line 2 only repeats it. Use
+      `int(weeks)` there. Python noticed it on line 3.'
     line: 2
     lessonId: converting-types
 
@@ -127,8 +128,7 @@
     print(days[1])
   expected:
     title: Items share their quotes
-    message:
-      '`["Mon, Tue"]` on line 1 has only one item, because its commas are inside the quotes. Give
-      each item its own pair of quotes.'
+    message: '`["Mon, Tue"]` on line 1 has only one item, because its commas are inside the quotes.
+      Give each item its own pair of quotes. Python noticed it on line 2.'
     line: 1
     lessonId: lists

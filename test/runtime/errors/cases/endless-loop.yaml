@@ -79,9 +79,9 @@
         blocks.append("x" * 10 ** 8)
   expected:
     title: Loop variable never changes
-    message:
-      Nothing inside this loop changes `count`, so `count < 3` stays true for ever. Add a line
-      that does, indented inside the loop.
+    message: Nothing inside this loop changes `count`, so `count < 3` stays true for ever. Add a
+      line that does, indented inside the loop. Python stopped on line 4, but the cause is on
+      line 3.
     line: 3
     lessonId: while-loops
 
@@ -95,7 +95,8 @@
   expected:
     title: Text compared with number
     message: '`choice` is text, but `choice != 9` compares it with a number, which never matches.
-      Convert it with `int()` so that the loop can end.'
+      Convert it with `int()` so that the loop can end. Python stopped on line 3, but the cause
+      is on line 2.'
     line: 2
     lessonId: converting-types
 
@@ -110,7 +111,8 @@
   expected:
     title: Text compared with number
     message: '`choice` is a number, but `choice == "9"` compares it with text, which never matches.
-      Leave out the quotes so that the loop can end.'
+      Leave out the quotes so that the loop can end. Python stopped on line 2, but the cause is
+      on line 1.'
     line: 1
     lessonId: converting-types
 
@@ -131,3 +133,39 @@
       inside the loop.'
     line: 2
     lessonId: validating-input
+
+- code: |
+    año = 0
+    while año < 3:
+        pass
+  shouldTimeOut: true
+  expected:
+    title: Loop variable never changes
+    message: Nothing inside this loop changes `año`, so `año < 3` stays true for ever. Add a line
+      that does, indented inside the loop.
+    line: 2
+    lessonId: while-loops
+
+- code: |
+    счёт = 0
+    while счёт < 3:
+        pass
+  shouldTimeOut: true
+  expected:
+    title: Loop variable never changes
+    message: Nothing inside this loop changes `счёт`, so `счёт < 3` stays true for ever. Add a line
+      that does, indented inside the loop.
+    line: 2
+    lessonId: while-loops
+
+- code: |
+    été = 0
+    while été < 3:
+        été -= 1
+  shouldTimeOut: true
+  expected:
+    title: Loop never reaches end
+    message: '`été -= 1` moves `été` away from the end, so `été < 3` stays true. Change it in the
+      other direction.'
+    line: 2
+    lessonId: while-loops

@@ -163,3 +163,20 @@
       `f"{amount:,.2f}"`.
     line: 3
     lessonId: moving-to-a-computer
+
+- code: |
+    import random
+    print(random.gaus(0, 1))
+  expected:
+    title: Name not in module
+    message: The `random` module has nothing called `gaus`. The closest name is `gauss`.
+    line: 2
+    lessonId: import
+
+- code: |
+    from random import betavariat
+  expected:
+    title: Name not in module
+    message: The `random` module has nothing called `betavariat`. The closest name is `betavariate`.
+    line: 1
+    lessonId: import

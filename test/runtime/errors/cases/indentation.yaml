@@ -25,9 +25,8 @@
         # later
   expected:
     title: Block needs indented lines
-    message:
-      The `def` on line 1 has no code under it, and comments do not count. Add an indented line,
-      or `pass` if there is nothing to do yet.
+    message: The `def` on line 1 has no code under it, and comments do not count. Add an indented
+      line, or `pass` if there is nothing to do yet. Python noticed it on line 2.
     line: 1
     lessonId: defining-a-function
 
@@ -58,7 +57,8 @@
         print("small")
   expected:
     title: Unexpected indentation
-    message: On line 4, the colon ends the `else` before `x < 3`. Write `elif x < 3:`.
+    message: On line 4, the colon ends the `else` before `x < 3`. Write `elif x < 3:`. Python
+      noticed it on line 5.
     line: 4
     lessonId: if-statements
 
@@ -128,7 +128,7 @@
   expected:
     title: Block needs indented lines
     message: The `class` on line 1 has no code under it, and comments do not count. Add an indented
-      line, or `pass` if there is nothing to do yet.
+      line, or `pass` if there is nothing to do yet. Python noticed it on line 2.
     line: 1
     lessonId: first-class
 
@@ -138,7 +138,8 @@
         print(2)
   expected:
     title: Unexpected indentation
-    message: Line 2 starts with 3 spaces, but the next line of its block has 4. Add the missing space.
+    message: Line 2 starts with 3 spaces, but the next line of its block has 4. Add the missing
+      space. Python noticed it on line 3.
     line: 2
     lessonId: if-statements
 
@@ -148,7 +149,7 @@
   expected:
     title: Keyword spelt differently
     message: Line 1 only starts a block with `while` in small letters and a colon at the end. Write
-      `while (1 > 2):`.
+      `while (1 > 2):`. Python noticed it on line 2.
     line: 1
     lessonId: if-statements
 
@@ -160,6 +161,6 @@
   expected:
     title: Unexpected indentation
     message: The colon on line 3 ends the class too early, because a parent goes in brackets. Write
-      `class B(A):`.
+      `class B(A):`. Python noticed it on line 4.
     line: 3
     lessonId: subclasses

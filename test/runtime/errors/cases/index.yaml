@@ -232,3 +232,13 @@
     message: '`price` is an item of `prices`, not its position. Loop with `for position, price in enumerate(prices):` and assign to `prices[position]`.'
     line: 3
     lessonId: looping-with-enumerate
+
+- code: |
+    items = list(range(100))
+    print(items[100])
+  expected:
+    title: Position past the end
+    message: '`items` has 100 items, counted from `0`, so the last position is `99` and `100` is out
+      of reach. Check the position against `len(items)` first.'
+    line: 2
+    lessonId: length-and-indexing

@@ -14,9 +14,8 @@
     - a
   expected:
     title: Loop has no exit
-    message:
-      '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a `break`
-      for when it should stop.'
+    message: '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a
+      `break` for when it should stop. Python stopped on line 2, but the cause is on line 1.'
     line: 1
     lessonId: break-and-continue
 

@@ -4,7 +4,9 @@
         print(line.split(",")[1])
   expected:
     title: Loop gives single characters
-    message: '`text` is one piece of text, so `line` holds one character at a time. For whole lines, loop over the open file itself, or use `.splitlines()` on its text.'
+    message: '`text` is one piece of text, so `line` holds one character at a time. For whole lines,
+      loop over the open file itself, or use `.splitlines()` on its text. Python stopped on line
+      3, but the cause is on line 2.'
     line: 2
     lessonId: reading-a-file
 
@@ -13,7 +15,9 @@
         name, score = line.split(",")
   expected:
     title: Blank line in data
-    message: '`line` is blank this time round, so splitting it gives too few parts. Start the loop with `if not line.strip(): continue` to skip it.'
+    message: '`line` is blank this time round, so splitting it gives too few parts. Start the loop
+      with `if not line.strip(): continue` to skip it. Python stopped on line 2, but the cause
+      is on line 1.'
     line: 1
     lessonId: reading-a-file
 
@@ -23,6 +27,8 @@
         print(row[1])
   expected:
     title: Open file needed
-    message: '`"marks.csv"` is text, so `csv.reader()` reads each of its characters as a row. Open the file with `open()`, and pass what that gives back.'
+    message: '`"marks.csv"` is text, so `csv.reader()` reads each of its characters as a row. Open
+      the file with `open()`, and pass what that gives back. Python stopped on line 3, but the
+      cause is on line 2.'
     line: 2
     lessonId: reading-a-file

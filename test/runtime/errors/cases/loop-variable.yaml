@@ -16,9 +16,8 @@
         print(i + 1)
   expected:
     title: Loop names swapped
-    message:
-      '`enumerate()` gives the position first and the item second, so `i` holds the item. Write
-      `for i, x in …`.'
+    message: '`enumerate()` gives the position first and the item second, so `i` holds the item.
+      Write `for i, x in …`. Python stopped on line 3, but the cause is on line 2.'
     line: 2
     lessonId: looping-with-enumerate
 
@@ -51,9 +50,9 @@
         print(names[i - 1])
   expected:
     title: Item used as position
-    message:
-      '`for i in names` gives you the items themselves, not their positions. For the positions,
-      write `for i in range(len(names)):`.'
+    message: '`for i in names` gives you the items themselves, not their positions. For the
+      positions, write `for i in range(len(names)):`. Python stopped on line 3, but the cause is
+      on line 2.'
     line: 2
     lessonId: looping-with-enumerate
 

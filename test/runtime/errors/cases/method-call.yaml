@@ -5,9 +5,8 @@
     Dog().bark()
   expected:
     title: Method is missing self
-    message:
-      'Python passes the object itself to a method as an extra first value. Add a parameter for
-      it: `def bark(self):`.'
+    message: 'Python passes the object itself to a method as an extra first value. Add a parameter
+      for it: `def bark(self):`. Python stopped on line 4, but the cause is on line 2.'
     line: 2
     lessonId: init-and-self
 
@@ -20,7 +19,7 @@
   expected:
     title: Method needs an object
     message: '`rex` is the class itself, because line 4 has no brackets after `Dog`. Write `rex =
-      Dog(…)` to make an object.'
+      Dog(…)` to make an object. Python noticed it on line 5.'
     line: 4
     lessonId: methods
 
@@ -45,7 +44,7 @@
   expected:
     title: Class has no __init__
     message: Python looks for a method called exactly `__init__`, with two underscores on each side.
-      Rename `_init_`.
+      Rename `_init_`. Python stopped on line 4, but the cause is on line 2.
     line: 2
     lessonId: init-and-self
 
@@ -74,7 +73,7 @@
   expected:
     title: Method needs an object
     message: '`self.tank` is the class itself, because line 6 has no brackets after `Tank`. Write
-      `self.tank = Tank(…)` to make an object.'
+      `self.tank = Tank(…)` to make an object. Python noticed it on line 8.'
     line: 6
     lessonId: methods
 

@@ -105,7 +105,8 @@
     )
   expected:
     title: Missing comma or operator
-    message: '`n` and `"items"` have nothing between them. Add a comma at the end of line 4.'
+    message: '`n` and `"items"` have nothing between them. Add a comma at the end of line 4. Python
+      noticed it on line 5.'
     line: 4
     lessonId: printing-several-things
 

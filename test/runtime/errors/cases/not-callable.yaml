@@ -3,9 +3,8 @@
     print(sum([1, 2]))
   expected:
     title: Variable hides a function
-    message:
-      Line 1 uses `sum` as the name for a whole number, which hides the function `sum()`. Give
-      your variable another name.
+    message: Line 1 uses `sum` as the name for a whole number, which hides the function `sum()`.
+      Give your variable another name. Python noticed it on line 2.
     line: 1
     lessonId: naming-things
 
@@ -15,7 +14,7 @@
   expected:
     title: Variable hides a function
     message: Line 1 uses `str` as the name for text, which hides the function `str()`. Give your
-      variable another name.
+      variable another name. Python noticed it on line 2.
     line: 1
     lessonId: naming-things
 
@@ -25,7 +24,7 @@
   expected:
     title: Variable hides a function
     message: Line 1 uses `list` as the name for a list, which hides the function `list()`. Give your
-      variable another name.
+      variable another name. Python noticed it on line 2.
     line: 1
     lessonId: naming-things
 

@@ -33,9 +33,9 @@
     print(Dog().name)
   expected:
     title: Attribute not set yet
-    message:
-      '`name` is set by the `__init__` of `Pet`, which did not run. Call `super().__init__(…)` in
-      the `__init__` of `Dog`.'
+    message: '`name` is set by the `__init__` of `Pet`, which did not run. Call
+      `super().__init__(…)` in the `__init__` of `Dog`. Python stopped on line 7, but the cause
+      is on line 5.'
     line: 5
     lessonId: super
 
@@ -47,7 +47,7 @@
   expected:
     title: Attribute not set yet
     message: '`__innit__` never ran, so `balance` was not set. Name it exactly `__init__`, with two
-      underscores on each side.'
+      underscores on each side. Python stopped on line 4, but the cause is on line 2.'
     line: 2
     lessonId: init-and-self
 
@@ -59,7 +59,7 @@
   expected:
     title: Not stored on self
     message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
-      `self.name = …` to keep it on the object.
+      `self.name = …` to keep it on the object. Python noticed it on line 4.
     line: 3
     lessonId: init-and-self
 
@@ -96,7 +96,8 @@
   expected:
     title: Method outside its class
     message: '`def bark` is not directly inside `Dog`, so it is not one of its methods. Indent it
-      exactly one level under the `class` line.'
+      exactly one level under the `class` line. Python stopped on line 5, but the cause is on
+      line 3.'
     line: 3
     lessonId: methods
 
@@ -154,7 +155,7 @@
   expected:
     title: Not stored on self
     message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
-      `self.name = …` to keep it on the object.
+      `self.name = …` to keep it on the object. Python noticed it on line 4.
     line: 3
     lessonId: init-and-self
 
@@ -197,3 +198,16 @@
     message: '`litres` belongs to each object, but this is the class `Tank` itself. Write `self.litres`.'
     line: 5
     lessonId: first-class
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass
+    class Book:
+        title: str
+    print(Book("Emma").pages)
+  expected:
+    title: Class lacks this name
+    message: '`Book` has nothing called `pages`. Add it to the fields of the dataclass, with its
+      type: `pages: …`.'
+    line: 5
+    lessonId: dataclasses

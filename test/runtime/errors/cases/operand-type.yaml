@@ -185,7 +185,7 @@
   expected:
     title: Class lacks this operator
     message: '`+` does not find the method on line 2. It must be called exactly `__add__` and be
-      indented directly inside the class.'
+      indented directly inside the class. Python noticed it on line 4.'
     line: 2
     lessonId: operators
 

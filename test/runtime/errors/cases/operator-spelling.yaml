@@ -213,3 +213,21 @@
     message: Python tests this with `not in`, and the part comes first. Write `"x" not in word`.
     line: 2
     lessonId: and-or-not
+
+- code: |
+    count = 0
+    count =+= 1
+  expected:
+    title: Not a Python operator
+    message: Python writes `=+=` as `+=`. Try `count += 1`.
+    line: 2
+    lessonId: changing-a-variable
+
+- code: |
+    count = 0
+    count =-= 1
+  expected:
+    title: Not a Python operator
+    message: Python writes `=-=` as `-=`. Try `count -= 1`.
+    line: 2
+    lessonId: changing-a-variable

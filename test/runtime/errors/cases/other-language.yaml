@@ -116,3 +116,21 @@
     message: Python makes an object when you call its class, without `new`. Write `return Box()`.
     line: 2
     lessonId: first-class
+
+- code: |
+    int x = 5, y = 6
+  expected:
+    title: No declaration needed
+    message: Python needs no `int` in front of a variable, and takes one assignment a line. Write `x
+      = 5`, and put the next one on a new line.
+    line: 1
+    lessonId: variables
+
+- code: |
+    int x, y;
+  expected:
+    title: No declaration needed
+    message: Python needs no `int` in front of a variable, and takes one assignment a line. Write `x
+      = …`, and put the next one on a new line.
+    line: 1
+    lessonId: variables

@@ -207,3 +207,22 @@
       {name}"`.
     line: 2
     lessonId: f-strings
+
+- code: |
+    city = "Oslo"
+    print(<city>)
+  expected:
+    title: Name in angle brackets
+    message: In an example, `<city>` stands for a name or a value of your own. Write yours without
+      the `<` and `>`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    name = <your name>
+  expected:
+    title: Name in angle brackets
+    message: In an example, `<your name>` stands for a name or a value of your own. Write yours
+      without the `<` and `>`.
+    line: 1
+    lessonId: variables

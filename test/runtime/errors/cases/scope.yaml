@@ -125,3 +125,49 @@
     message: "`print_ages` is a plain function outside any class, so it has no `self`. Use the loop's item, `cat`, if that is the object, or make the function a method."
     line: 3
     lessonId: init-and-self
+
+- code: |
+    class Team:
+        def __init__(self, home):
+            self.home = home
+        @classmethod
+        def parse(cls, text):
+            return cls(home)
+    Team.parse("Leeds")
+  expected:
+    title: Missing self before name
+    message: '`home` belongs to each object, and a method under `@classmethod` has no object. Give
+      `home` a value in this method, or make it a parameter.'
+    line: 6
+    lessonId: class-and-static-methods
+
+- code: |
+    class Team:
+        def __init__(self, home):
+            self.home = home
+        @staticmethod
+        def show():
+            print(home)
+    Team.show()
+  expected:
+    title: Missing self before name
+    message: '`home` belongs to each object, and a method under `@staticmethod` has no object. Give
+      `home` a value in this method, or make it a parameter.'
+    line: 6
+    lessonId: class-and-static-methods
+
+- code: |
+    class Team:
+        @staticmethod
+        def clean(text):
+            return text.strip()
+        @classmethod
+        def parse(cls, text):
+            return clean(text)
+    Team.parse("Leeds")
+  expected:
+    title: Missing self before name
+    message: '`clean` belongs to the class, so a method cannot use it by its bare name. Write
+      `cls.clean`.'
+    line: 7
+    lessonId: class-and-static-methods

@@ -27,8 +27,7 @@
     print(code[2] + 1)
   expected:
     title: Text plus a number
-    message: '`code[2]` is text, but `1` is a number. Use `int(code[2])` to add them, or `str(1)` to
-      join them.'
+    message: '`code[2]` holds the text `"3"`. Turn it into a number with `int(code[2])`.'
     line: 2
     lessonId: converting-types
 
@@ -74,9 +73,8 @@
     print("-" * (10 / 2))
   expected:
     title: Repeating a fractional amount
-    message:
-      '`(10 / 2)` is a decimal number, and `*` can only repeat something a whole number of times.
-      Use `int()`, or divide with `//` instead of `/`.'
+    message: '`10 / 2` is a decimal number, and `*` can only repeat something a whole number of
+      times. Use `int()`, or divide with `//` instead of `/`.'
     line: 1
     lessonId: joining-and-repeating
 
@@ -303,5 +301,54 @@
   expected:
     title: Text compared with number
     message: '`code` holds the text `"40721"`. Turn it into a number with `int(code)`. If you meant its length, use `len(code)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    pi = "3.14"
+    r = 2.5
+    print(pi * r ** 2)
+  expected:
+    title: Maths with text
+    message: '`pi` holds the text `"3.14"`. Turn it into a number with `float(pi)`.'
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    pi = "3.14"
+    r = 2.5
+    print(r ** 2 * pi)
+  expected:
+    title: Maths with text
+    message: '`pi` holds the text `"3.14"`. Turn it into a number with `float(pi)`.'
+    line: 3
+    lessonId: converting-types
+
+- code: |
+    low, x, high = 1, 5, "9"
+    print(low <= x <= high)
+  expected:
+    title: Text compared with number
+    message: '`high` holds the text `"9"`. Turn it into a number with `int(high)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    low, x, high = "1", 5, 9
+    if low <= x <= high:
+        pass
+  expected:
+    title: Text compared with number
+    message: '`low` holds the text `"1"`. Turn it into a number with `int(low)`.'
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    low, x, high = 1, 5, "9"
+    while 0 < low < x <= high:
+        x += 1
+  expected:
+    title: Text compared with number
+    message: '`high` holds the text `"9"`. Turn it into a number with `int(high)`.'
     line: 2
     lessonId: converting-types

@@ -88,9 +88,8 @@
     print(hello)
   expected:
     title: Name has no value
-    message:
-      'Python reads `hello` as a variable, but nothing has that name. If it is text, put it in
-      quotes: `"hello"`. If it is a variable, give it a value first.'
+    message: Python reads `hello` as a variable, but nothing has that name. Give it a value with
+      `hello = …` before this line. If you meant the word itself, write `"hello"`.
     line: 1
     lessonId: variables
 
@@ -287,3 +286,41 @@
     message: '`year` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `film["year"]`.'
     line: 2
     lessonId: dictionaries
+
+- code: |
+    price = 3
+    print(total)
+  expected:
+    title: Name has no value
+    message: Python reads `total` as a variable, but nothing has that name. Give it a value with
+      `total = …` before this line. If you meant the word itself, write `"total"`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    price = 3
+    print(price + tax)
+  expected:
+    title: Name has no value
+    message: Python reads `tax` as a variable, but nothing has that name. Give it a value with `tax
+      = …` before this line.
+    line: 2
+    lessonId: variables
+
+- code: |
+    print("Total:", total_cost)
+  expected:
+    title: Name has no value
+    message: Python reads `total_cost` as a variable, but nothing has that name. Give it a value
+      with `total_cost = …` before this line.
+    line: 1
+    lessonId: variables
+
+- code: |
+    print(Hello)
+  expected:
+    title: Name has no value
+    message: 'Python reads `Hello` as a variable, but nothing has that name. If it is text, put it
+      in quotes: `"Hello"`. If it is a variable, give it a value first.'
+    line: 1
+    lessonId: variables
