@@ -28,7 +28,6 @@ import {
   SLEEP_RULES,
   SLOW_CODE_RULES,
 } from './runtime-rules/limit-rules';
-import { LINE_FORM_RULES } from './runtime-rules/line-form-rules';
 import { LOOP_SOURCE_RULES } from './runtime-rules/loop-source-rules';
 import { LOOP_UPDATE_RULES } from './runtime-rules/loop-update-rules';
 import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
@@ -56,16 +55,13 @@ import { ASSIGNMENT_RULES } from './syntax-rules/assignment-rules';
 import { ASSIGNMENT_TARGET_RULES } from './syntax-rules/assignment-target-rules';
 import { BLOCK_RULES } from './syntax-rules/block-rules';
 import { BRACKET_RULES } from './syntax-rules/bracket-rules';
-import { CALL_FORM_RULES } from './syntax-rules/call-form-rules';
 import { CHARACTER_RULES } from './syntax-rules/character-rules';
 import { CLAUSE_RULES } from './syntax-rules/clause-rules';
 import { COLLECTION_RULES } from './syntax-rules/collection-rules';
 import { DEFINITION_RULES } from './syntax-rules/definition-rules';
-import { EXPRESSION_FORM_RULES } from './syntax-rules/expression-form-rules';
 import { INDENTATION_RULES } from './syntax-rules/indentation-rules';
 import { KEYWORD_RULES } from './syntax-rules/keyword-rules';
 import { LEADING_KEYWORD_RULES } from './syntax-rules/leading-keyword-rules';
-import { LOOP_FORM_RULES } from './syntax-rules/loop-form-rules';
 import { MISSING_SEPARATOR_RULES } from './syntax-rules/missing-separator-rules';
 import { OPERATOR_SPELLING_RULES } from './syntax-rules/operator-spelling-rules';
 import { OTHER_LANGUAGE_RULES } from './syntax-rules/other-language-rules';
@@ -73,7 +69,6 @@ import { PARAMETER_RULES } from './syntax-rules/parameter-rules';
 import { PASTED_TEXT_RULES } from './syntax-rules/pasted-text-rules';
 import { PLACEMENT_RULES } from './syntax-rules/placement-rules';
 import { PUNCTUATION_RULES } from './syntax-rules/punctuation-rules';
-import { STATEMENT_FORM_RULES } from './syntax-rules/statement-form-rules';
 import { STRING_RULES } from './syntax-rules/string-rules';
 import { UNQUOTED_TEXT_RULES } from './syntax-rules/unquoted-text-rules';
 
@@ -86,14 +81,10 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...UNQUOTED_TEXT_RULES,
   ...CHARACTER_RULES,
   ...OTHER_LANGUAGE_RULES,
-  ...CALL_FORM_RULES,
   ...OPERATOR_SPELLING_RULES,
   ...BRACKET_RULES,
   ...PLACEMENT_RULES,
   ...LEADING_KEYWORD_RULES,
-  ...LOOP_FORM_RULES,
-  ...STATEMENT_FORM_RULES,
-  ...EXPRESSION_FORM_RULES,
   ...KEYWORD_RULES,
   ...DEFINITION_RULES,
   ...PARAMETER_RULES,
@@ -114,7 +105,6 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...SHADOWED_MODULE_RULES,
   ...DECORATOR_RULES,
   ...TEST_CODE_RULES,
-  ...LINE_FORM_RULES,
   ...ANNOTATION_RULES,
   ...SCOPE_RULES,
   ...UNASSIGNED_NAME_RULES,

@@ -8,6 +8,16 @@ import { BUILTINS } from '@/domain/syntax/python-names';
 /** Colons that Python reads as type hints, although they were not meant that way. */
 export const ANNOTATION_RULES: ErrorRule[] = [
   {
+    title: 'Double == when storing',
+    lessonId: 'variables',
+    typePattern: /^(?:Name|UnboundLocal|Key|Attribute)Error$/,
+    explain: ({ before, after, line, statement }) =>
+      before === '' &&
+      statement?.text.startsWith(line) &&
+      /^ *==/.test(after) &&
+      `Two equals signs compare, and one stores a value. Write \`${line.replace('==', '=')}\`.`,
+  },
+  {
     title: 'Name and type swapped',
     lessonId: 'docstrings-and-type-hints',
     pattern: UNDEFINED_NAME,

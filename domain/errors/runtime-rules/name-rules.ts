@@ -1,14 +1,54 @@
 import { captureGroups } from '@/domain/errors/expressions';
-import { listMemberNames } from '@/domain/errors/library-names';
+import { findMethodOwners, listMemberNames } from '@/domain/errors/library-names';
+import { matchLine } from '@/domain/errors/match-line';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { createNamePattern, findEnclosing, findStatement } from '@/domain/errors/statements';
-import { getValue } from '@/domain/errors/values';
+import { getTypeName, getValue } from '@/domain/errors/values';
 import { BUILTINS, splitWords } from '@/domain/syntax/python-names';
 
 /** Undefined names that closely resemble a defined one. */
 export const NAME_RULES: ErrorRule[] = [
+  {
+    title: 'f-string written incorrectly',
+    lessonId: 'f-strings',
+    pattern: /^name 'f' is not defined/,
+    explain: matchLine(
+      [
+        /^(.*)\bf\(("[^"]*"|'[^']*')\)(.*)$/,
+        'The `f` of an f-string must touch the opening quote. Write `$1f$2$3`.',
+      ],
+      [
+        /^(.*\()f *[,+] *(["'].*)$/,
+        'The `f` of an f-string must touch the opening quote. Write `$1f$2`.',
+      ],
+    ),
+  },
+  {
+    title: 'Method before its value',
+    lessonId: 'cleaning-up-text',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const [receiver] = captureGroups(context.after, /^\.(\w+)/);
+      return (
+        findMethodOwners(name).includes(getTypeName(context, receiver)) &&
+        `The value comes first, then the dot, then the method. Write \`${receiver}.${name}\` instead of \`${name}.${receiver}\`.`
+      );
+    },
+  },
+  {
+    title: 'Comma instead of dot',
+    lessonId: 'cleaning-up-text',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) => {
+      const [receiver] = captureGroups(context.before, /\b(\w+),$/);
+      return (
+        findMethodOwners(name).includes(getTypeName(context, receiver)) &&
+        `A dot joins a method to its value, not a comma. Write \`${receiver}.${name}\`.`
+      );
+    },
+  },
   {
     title: 'Capital letters matter',
     lessonId: 'naming-things',

@@ -1,6 +1,6 @@
 import { listBindings, listBoundNames, listInheritedBody } from '@/domain/errors/definitions';
-import { captureGroups } from '@/domain/errors/expressions';
-import { MISSING_NAME, UNBOUND_NAME } from '@/domain/errors/message-patterns';
+import { captureGroups, hasOpenBracket } from '@/domain/errors/expressions';
+import { MISSING_NAME, UNBOUND_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
   findEnclosing,
@@ -14,6 +14,42 @@ import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Missing names whose cause is a specific construct: `global`, `self`, `del` or a key. */
 export const SCOPE_RULES: ErrorRule[] = [
+  {
+    title: 'Named value needs =',
+    lessonId: 'defaults-and-keywords',
+    pattern: UNDEFINED_NAME,
+    explain: ({ before, after, statements }, name) => {
+      if (!hasOpenBracket(before) || !/(?:\.sort\(|, *)$/.test(before)) return null;
+      if (name === 'reverse' && after.startsWith(')'))
+        return '`reverse` is a setting, so it needs a value. Write `reverse=True`.';
+      const isParameter =
+        /^(?:sep|end|key|reverse|start|encoding)$/.test(name) ||
+        findStatement(statements, /^def .*[(, ]NAME *=/, name);
+      if (/^(?:sep|end)$/.test(name) && after.startsWith('('))
+        return `\`${name}\` is a setting, not a function. Give it its value with \`=\`, as in \`${name}="-"\`.`;
+      return (
+        isParameter &&
+        /^ *==/.test(after) &&
+        `Two equals signs compare, and one passes a value by name. Write \`${name}=\`.`
+      );
+    },
+  },
+  {
+    title: 'key needs a function',
+    lessonId: 'sorting',
+    pattern: MISSING_NAME,
+    explain: ({ before, after, tokens }, name) => {
+      const isInCall = tokens.some(({ text, opener }) => text === 'key' && opener);
+      const [part] = captureGroups(after, /^(\[[^[\]]+\]|\.\w+(?:\(\))?)/);
+      return (
+        part &&
+        isInCall &&
+        name !== 'operator' &&
+        /\bkey *= *$/.test(before) &&
+        `\`key=\` needs a function that picks the part to compare. Write \`key=lambda ${name}: ${name}${part}\`.`
+      );
+    },
+  },
   {
     title: 'Variable hides a function',
     lessonId: 'naming-things',

@@ -1,9 +1,11 @@
 import minBy from 'lodash/minBy';
 
-import { listBindings } from '@/domain/errors/definitions';
+import { isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups } from '@/domain/errors/expressions';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
-import { MISSING_NAME, UNBOUND_NAME } from '@/domain/errors/message-patterns';
+import { matchLine } from '@/domain/errors/match-line';
+import { MISSING_NAME, UNBOUND_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import {
@@ -13,6 +15,7 @@ import {
   getFirstWord,
   type Statement,
 } from '@/domain/errors/statements';
+import { getTypeName } from '@/domain/errors/values';
 
 /** Lists the statements that bind `name` where the failing line can see it. */
 function listVisibleBindings(context: ErrorContext, name: string): Statement[] {
@@ -29,6 +32,75 @@ function listVisibleBindings(context: ErrorContext, name: string): Statement[] {
 
 /** Names whose assignment is in scope, but has not run. */
 export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
+  {
+    title: 'Two loops, one line',
+    lessonId: 'zip',
+    pattern: MISSING_NAME,
+    explain: matchLine([
+      /^for (\w+) in ([\w.]+)(?:,| and) (\w+) in ([\w.]+):$/,
+      'A `for` line has only one `in`, so pair the two lists first. Write `for $1, $3 in zip($2, $4):`.',
+    ]),
+  },
+  {
+    title: 'Loop parts swapped',
+    lessonId: 'for-and-range',
+    pattern: MISSING_NAME,
+    explain: (context, name) => {
+      const [items] = captureGroups(context.line, createNamePattern(/^for (\w+) in NAME:$/, name));
+      return (
+        /^(?:str|list|tuple|dict|set)$/.test(getTypeName(context, items)) &&
+        isUsedElsewhere(context, name) &&
+        `The new name comes first, and what it goes through comes after \`in\`. Write \`for ${name} in ${items}:\`.`
+      );
+    },
+  },
+  {
+    title: 'while instead of for',
+    lessonId: 'for-and-range',
+    pattern: UNDEFINED_NAME,
+    explain: (context, name) =>
+      context.line.startsWith(`while ${name} in `) &&
+      listBindings(context, name).length === 0 &&
+      `\`while\` only tests a condition, and does not give \`${name}\` its values. Write \`${context.line.replace('while', 'for')}\`.`,
+  },
+  {
+    title: 'Filter needs if',
+    lessonId: 'filtering',
+    pattern: UNDEFINED_NAME,
+    explain: matchLine([
+      /^(.* for (\w+) in [\w.]+) and (.*\b\2\b.*)$/,
+      'A comprehension filters with `if`, not `and`. Write `$1 if $3`.',
+    ]),
+  },
+  {
+    title: 'Comprehension without for',
+    lessonId: 'list-comprehensions',
+    pattern: UNDEFINED_NAME,
+    explain: ({ line }, name) => {
+      const [value, source] = captureGroups(line, /(?:^|[ (=])\[([^[\]]+?) in ([^[\]]+)\]/);
+      return (
+        value.split(/\W/).includes(name) &&
+        !/ (?:for|if) /.test(value) &&
+        !line.includes(' for ') &&
+        `A comprehension needs \`for\` and a name before \`in\`. Write \`[${value} for ${name} in ${source}]\`.`
+      );
+    },
+  },
+  {
+    title: 'Text without quotes',
+    lessonId: 'first-program',
+    pattern: UNDEFINED_NAME,
+    explain: matchLine(
+      [
+        /^.*\bencoding *= *(\w+-\d+).*$/,
+        'The name of an encoding is text, so it needs quotes. Write `encoding="$1"`.',
+      ],
+      [
+        /^(\w+) *= *(?:\w+\()?input\(\1\)+$/,
+        'The brackets of `input()` hold the question to show, which needs quotes. Write `input("$1")`.',
+      ],
+    ),
+  },
   {
     title: 'Assignment never ran',
     lessonId: 'if-statements',

@@ -8,13 +8,30 @@ import {
   isName,
   splitTrailer,
 } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import { INVALID_TARGET } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 import { BUILTINS, KEYWORDS } from '@/domain/syntax/python-names';
 
+/** A common keyword argument without its `=`: `print(a, end "")`. */
+const OPTION_THEN_VALUE =
+  /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/;
+
+/** A name that is not a keyword, followed by a literal or a common call: `age 30`. */
+const NAME_THEN_VALUE =
+  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|(?!\d+ [a-z])\d)[^=:]*)$/;
+
 /** Expressions that cannot be assigned to, updated, deleted or unpacked. */
 export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
+  {
+    title: 'Missing equals sign',
+    lessonId: 'variables',
+    explain: matchLine(
+      [OPTION_THEN_VALUE, 'A named setting needs `=` before its value. Write `$1=$2`.'],
+      [NAME_THEN_VALUE, 'To store a value, put `=` after the name. Write `$1 = $2`.'],
+    ),
+  },
   {
     title: 'Cannot store value there',
     lessonId: 'variables',

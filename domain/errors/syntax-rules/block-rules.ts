@@ -2,6 +2,7 @@ import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { repairCondition } from '@/domain/errors/line-repair';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import {
   findEnclosing,
@@ -67,6 +68,51 @@ function explainDetachedClause({
 }
 
 export const BLOCK_RULES: ErrorRule[] = [
+  {
+    title: 'Colon comes too early',
+    lessonId: 'if-statements',
+    explain: matchLine(
+      [
+        /^(if|elif|while|for|def|class) *: *(.+?):?$/,
+        'The colon goes at the end of the line. Write `$1 $2:`.',
+      ],
+      [
+        /^((?:if|elif|while) [^:]+): *((?:and|or) .+?):?$/,
+        'The colon goes after the whole condition. Write `$1 $2:`.',
+      ],
+      [
+        /^((?:if|elif|while|for|def)\b[^:]+): *(\)+)$/,
+        'The colon goes after the closing bracket. Write `$1$2:`.',
+      ],
+    ),
+  },
+  {
+    title: 'Two loops, one line',
+    lessonId: 'zip',
+    explain: matchLine([
+      /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
+      'To go through two lists side by side, pair them with `zip()`. Write `for $1, $3 in zip($2, $4):`.',
+    ]),
+  },
+  {
+    title: 'for written incorrectly',
+    lessonId: 'for-and-range',
+    explain: matchLine(
+      [
+        /^for *\(([\w, ]+ in .+)\) *:?$/,
+        'A `for` line has no brackets around its parts. Write `for $1:`.',
+      ],
+      [/^(for \w+) range in *(\(.*\)):?$/, '`in` comes before `range`. Write `$1 in range$2:`.'],
+      [
+        /^(for .* in range\(\w+)(?: to | *: *| *; *)(\w+\)):?$/,
+        '`range` takes its start and its stop with a comma between them, and ends just before the stop. Write `$1, $2:`.',
+      ],
+      [
+        /^(for .+? in [^[]+?):? +(?:if|where|while) (?!.* else )(.+):$/,
+        'A `for` line cannot also test a condition. End it as `$1:` and put `if $2:` on an indented line below.',
+      ],
+    ),
+  },
   {
     title: 'elif after else',
     lessonId: 'else-and-elif',

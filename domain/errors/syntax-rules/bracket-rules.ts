@@ -1,12 +1,14 @@
+import { findDefinition, isUsedElsewhere } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
+import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import {
   getOpenerAfter,
   isOperandEnd,
   type ProgramToken,
   unmaskText,
 } from '@/domain/errors/scan-program';
+import { createNamePattern } from '@/domain/errors/statements';
 
 /** A line that cannot continue an expression. */
 const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|else|for)\b.*:$/;
@@ -50,7 +52,63 @@ function getClosingBracket(opening: string): string {
   return ')]}'.charAt('([{'.indexOf(opening));
 }
 
+const COMMON_CALLABLE =
+  /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|type|enumerate|zip|append|write|\w+Error|Exception)$/;
+
+const HEADER_WITHOUT_COLON = /^(?:if|elif|else|for|while)\b[^:]*$/;
+
+const TEST_OPERATOR = / *(?:[<>]|[=!]=)| (?:and|or|not|in|is|if) /;
+
+const ANY_OPERATOR = / *(?:[-+*/%<>]|[=!]=)| (?:and|or|not|in|is|if) /;
+
+const SEVERAL_BARE_WORDS = /^[A-Za-z]+,? (?!(?:if|and|or|in|is|not)\b)[\w ,]+[.!?]*$/;
+
+/** Returns a name that is directly followed by a value, or an empty string. */
+function findBareCallee({ tokens, error }: ErrorContext): string {
+  const argument = tokens.find(
+    ({ kind, previous }) =>
+      /^(?:name|string|number)$/.test(kind) &&
+      previous?.kind === 'name' &&
+      !/^(?:def|class|for)$/.test(previous.previous?.text ?? ''),
+  );
+  return argument?.previous?.text ?? captureGroups(error.message, /call to '(\w+)'/)[0];
+}
+
+function explainBareCall(context: ErrorContext): RuleResult {
+  const { line, before, marked, error, tokens, lineNumber } = context;
+  const name = findBareCallee(context);
+  if (!COMMON_CALLABLE.test(name) && !findDefinition(context, name)) return null;
+
+  const [head, rest, colon] = captureGroups(
+    line,
+    createNamePattern(/^(.*?)\bNAME\b *(.+?)(:?);?$/, name),
+  );
+  const isOtherStatement = /^(?:def|except)\b/.test(head) || /^[\w ]+=[^=]|^[({]/.test(rest);
+  const hasEarlierMistake =
+    (before + marked).length < head.length || (name === 'print' && HEADER_WITHOUT_COLON.test(head));
+  if (isOtherStatement || hasEarlierMistake) return null;
+  if (error.message.startsWith('unmatched'))
+    return `The \`(\` after \`${name}\` is missing. Write \`${head}${name}(${rest}${colon}\`.`;
+
+  const cause = `\`${name}\` needs round brackets around what you give it`;
+  const isEndUnknown =
+    hasOpenBracket(head) || tokens.some((token) => token.lineNumber > lineNumber);
+  if (isEndUnknown) return `${cause}. Write \`${name}(…)\`.`;
+  const argumentEnd = maskBrackets(rest).search(name === 'len' ? ANY_OPERATOR : TEST_OPERATOR);
+  if (head && name !== 'print' && argumentEnd > 0)
+    return `${cause}. Write \`${head}${name}(${rest.slice(0, argumentEnd)})${rest.slice(argumentEnd)}${colon}\`.`;
+  const [firstWord] = captureGroups(rest, /^(\w+)/);
+  return SEVERAL_BARE_WORDS.test(rest) && !isUsedElsewhere(context, firstWord)
+    ? `${cause}, and text needs quotes. Write \`${head}${name}("${rest}${colon}")\`.`
+    : `${cause}. Write \`${head}${name}(${rest})${colon}\`.`;
+}
+
 export const BRACKET_RULES: ErrorRule[] = [
+  {
+    title: 'Call without brackets',
+    lessonId: 'first-program',
+    explain: explainBareCall,
+  },
   {
     title: 'Comment hides the bracket',
     lessonId: 'comments',

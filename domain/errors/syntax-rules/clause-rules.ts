@@ -1,10 +1,51 @@
 import { captureGroups } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findStatement, getDefinedName, getFirstWord } from '@/domain/errors/statements';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Clauses of `try`, `with`, `match` and conditional expressions. */
 export const CLAUSE_RULES: ErrorRule[] = [
+  {
+    title: 'Choice in wrong order',
+    lessonId: 'else-and-elif',
+    explain: matchLine([
+      /^(\w+ *= *|return )if\b.*$/,
+      'To choose between two values, put the first one before the `if`: `$1a if condition else b`.',
+    ]),
+  },
+  {
+    title: 'with written incorrectly',
+    lessonId: 'reading-a-file',
+    explain: matchLine(
+      [
+        /^(?:\w+ *= *)?(open\(.*\)) +as +(\w+):?$/,
+        '`as` needs `with` at the start of the line. Write `with $1 as $2:`.',
+      ],
+      [
+        /^with +(\w+) *= *(.+?):?$/,
+        '`with` names its file with `as`, not `=`. Write `with $2 as $1:`.',
+      ],
+      [
+        /^with +(\w.*\))(?: +| *= *)(?!as\b)(\w+):?$/,
+        '`with` needs `as` before the name. Write `with $1 as $2:`.',
+      ],
+    ),
+  },
+  {
+    title: 'case written incorrectly',
+    lessonId: 'enums-and-match',
+    explain: matchLine(
+      [
+        /^case +(?:\w+ *)?([<>]=?|[=!]=)(.+):$/,
+        'A `case` holds a value to match, not a comparison. Add a guard instead: `case value if value $1$2:`.',
+      ],
+      [
+        /^case (?!.* if )(.+) or (.+):$/,
+        'In a `case`, alternatives are joined with `|`. Write `case $1 | $2:`.',
+      ],
+    ),
+  },
   {
     title: 'Words before the colon',
     lessonId: 'try-and-except',

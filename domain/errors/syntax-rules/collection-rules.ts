@@ -1,6 +1,7 @@
 import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
 import { findMethodOwners } from '@/domain/errors/library-names';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { isOperand, isOperandEnd } from '@/domain/errors/scan-program';
 import { BUILTINS } from '@/domain/syntax/python-names';
@@ -11,6 +12,14 @@ const PAIR_ADDED_BY_METHOD =
 
 /** List, dictionary, comprehension and subscript syntax. */
 export const COLLECTION_RULES: ErrorRule[] = [
+  {
+    title: 'Slice needs a colon',
+    lessonId: 'slicing-strings',
+    explain: matchLine([
+      /^(.*\w\[[^[\];]*?)(?:\.\.| to | *; *)([^[\];]*\].*)$/,
+      'A slice has a colon between its positions, and ends just before the second one. Write `$1:$2`.',
+    ]),
+  },
   {
     title: 'Dictionary needs curly brackets',
     lessonId: 'dictionaries',

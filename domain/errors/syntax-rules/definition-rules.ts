@@ -3,13 +3,30 @@ import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findStatement, getDefinedName, hasBody } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, getFirstWord, hasBody } from '@/domain/errors/statements';
 
 /** `def f a, b:`, `def f[a]:` or `def f = (a):`; the groups are the name and the parameters. */
 const DEF_WITHOUT_BRACKETS = /\bdef +(\w+)\b(?: *[=:] *\(|[ [{=]*)(\w[\w, ]*|)[)\]}]?:?$/;
 
 /** Function headers and class headers. */
 export const DEFINITION_RULES: ErrorRule[] = [
+  {
+    title: 'Comma after a field',
+    lessonId: 'dataclasses',
+    explain: ({ line, statement }) =>
+      getFirstWord(statement?.parent) === 'class' &&
+      line === statement?.text &&
+      /^\w+ *:.*,$/.test(line) &&
+      `Each field has a line of its own, with no comma after it. Write \`${line.slice(0, -1)}\`.`,
+  },
+  {
+    title: 'def before a variable',
+    lessonId: 'variables',
+    explain: matchLine([
+      /^def (\w+ *= *[\d"'].*)$/,
+      '`def` only creates functions. To create a variable, write `$1`.',
+    ]),
+  },
   {
     title: 'Parent class needs brackets',
     lessonId: 'subclasses',

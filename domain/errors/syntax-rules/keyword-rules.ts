@@ -1,5 +1,6 @@
 import { replaceEachToken } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import {
   isOperand,
@@ -36,6 +37,86 @@ function findInnerKeyword(
 }
 
 export const KEYWORD_RULES: ErrorRule[] = [
+  {
+    title: 'raise written incorrectly',
+    lessonId: 'raise',
+    explain: ({ statement }) => {
+      const [name, argument] = captureGroups(statement?.text ?? '', /^raise (\w+) *[,:=] *(.+)/);
+      return (
+        name &&
+        `The message goes in brackets after the exception's name. Write \`raise ${name}${argument.startsWith('(') ? argument : `(${argument})`}\`.`
+      );
+    },
+  },
+  {
+    title: 'Word instead of comma',
+    lessonId: 'finding-and-replacing',
+    explain: matchLine([
+      /^(.*\.replace\((?:"[^"]*"|'[^']*')) *(with|to|by|for) (.*)$/,
+      '`replace()` takes the old text and the new text with a comma between them, not `$2`. Write `$1, $3`.',
+    ]),
+  },
+  {
+    title: 'Extra symbol after return',
+    lessonId: 'return-values',
+    explain: matchLine([
+      /^return *(==?|:|,) *(.+)$/,
+      '`return` is followed directly by its value, with no `$1`. Write `return $2`.',
+    ]),
+  },
+  {
+    title: 'Word must stand alone',
+    lessonId: 'break-and-continue',
+    explain: matchLine([
+      /^(break|continue|pass)(?: *\(\)| *:|(?: +\w+)+)$/,
+      '`$1` is a whole instruction by itself. Remove everything after it.',
+    ]),
+  },
+  {
+    title: 'global with a value',
+    lessonId: 'local-and-global',
+    explain: matchLine(
+      [
+        /^(global|nonlocal) (\w+)( *[-+*/]?=.+)$/,
+        '`$1` only names the variable. Write `$1 $2`, and `$2$3` on the next line.',
+      ],
+      [/^(global|nonlocal) *\((\w+)\)$/, '`$1` needs no brackets. Write `$1 $2`.'],
+    ),
+  },
+  {
+    title: 'lambda needs no return',
+    lessonId: 'functions-as-values',
+    explain: matchLine([
+      /^(.*\blambda\b[\w, ]*:) *return (.+)$/,
+      'A `lambda` hands back its result by itself, without `return`. Write `$1 $2`.',
+    ]),
+  },
+  {
+    title: 'Keyword written twice',
+    lessonId: 'if-statements',
+    explain: matchLine(
+      [
+        /^((?:if|elif|while) .*\b(?:and|or)|elif|while) if (.+)$/,
+        'A condition needs only the keyword at its start, so leave out the inner `if`. Write `$1 $2`.',
+      ],
+      [/^def (class \w.*)$/, 'A class starts with `class` alone, without `def`. Write `$1`.'],
+    ),
+  },
+  {
+    title: 'Keyword needs something more',
+    lessonId: 'reading-an-error',
+    explain: matchLine(
+      [
+        /^(del|assert|global|nonlocal|with):?$/,
+        '`$1` cannot stand alone. Add the name or value that it should work on.',
+      ],
+      [
+        /^raise from\b.*/,
+        '`raise` needs an exception before `from`, as in `raise ValueError("…") from error`.',
+      ],
+      [/^async (\w+\(.*:)$/, '`async` needs `def` after it. Write `async def $1`.'],
+    ),
+  },
   {
     title: 'Keyword used as name',
     lessonId: 'naming-things',

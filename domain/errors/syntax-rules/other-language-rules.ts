@@ -1,6 +1,8 @@
 import { captureGroups, maskBrackets, splitItems } from '@/domain/errors/expressions';
 import { repairCondition } from '@/domain/errors/line-repair';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { countEdits } from '@/domain/errors/spelling';
 
 /** Applies to the result of `maskBrackets`. */
 const TRAILING_BRACE = /[\w)"':] *\{(?:_*\}|_*)$/;
@@ -132,5 +134,35 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     explain: ({ line }) =>
       /^end +(?:if|for|while|def|function)$/i.test(line) &&
       `A Python block ends where its indentation ends. Delete \`${line}\`.`,
+  },
+  {
+    title: 'Conversion written incorrectly',
+    lessonId: 'converting-types',
+    explain: matchLine([
+      /^(.*[(=, ])\((int|float|str)\) *(\w+(?:\([^()]*\))?)(.*)$/,
+      'The brackets go around the value, not around `$2`. Write `$1$2($3)$4`.',
+    ]),
+  },
+  {
+    title: 'Printing needs print()',
+    lessonId: 'first-program',
+    explain: ({ line }) => {
+      const [word, value] = captureGroups(line, /^(\w+) +(["'].*|\w+)$/);
+      const isPrintWord =
+        /^(?:echo|puts|say|display|output|write)$/i.test(word) ||
+        (word !== 'print' && countEdits(word, 'print') <= 1);
+      return (
+        isPrintWord &&
+        `Python shows text with \`print\`, in small letters and with brackets. Write \`print(${value})\`.`
+      );
+    },
+  },
+  {
+    title: 'Extra word before call',
+    lessonId: 'defining-a-function',
+    explain: matchLine([
+      /^(call|run) (\w+\(.*\))$/i,
+      'A function runs when you write its name and brackets, without `$1`. Write `$2`.',
+    ]),
   },
 ];

@@ -13,8 +13,27 @@ import { findStatement } from '@/domain/errors/statements';
 const MALFORMED_KEYWORD_ARGUMENT = /, *(\w+) *:|[(,] *["'](\w+)["'] *=(?!=)/;
 const VALID_PARAMETER = /^(?:\*{0,2}[A-Za-z_]\w* *(?:[:=](?!=).*)?|[*/])$/;
 
+/** `def f(age int)` or `def f(age -> int)`; the groups are the parameter and the type. */
+const HINT_WITHOUT_COLON = /^def .*?[(,] *(\w+)(?: +| *-> *)(int|float|str|bool|list|dict) *[,)]/;
+
 /** The parameter lists of functions and the argument lists of calls. */
 export const PARAMETER_RULES: ErrorRule[] = [
+  {
+    title: 'Setting outside the brackets',
+    lessonId: 'printing-several-things',
+    explain: matchLine([
+      /^([^()]*\w\([^()]+)\),? *((?:sep|end|key|reverse|start) *=[^()]+?)(:?)$/,
+      '`$2` is part of the call, so it goes inside the brackets. Write `$1, $2)$3`.',
+    ]),
+  },
+  {
+    title: 'Type hint needs colon',
+    lessonId: 'docstrings-and-type-hints',
+    explain: ({ line }) => {
+      const [name, typeName] = captureGroups(line, HINT_WITHOUT_COLON);
+      return name && `A colon joins a parameter to its type. Write \`${name}: ${typeName}\`.`;
+    },
+  },
   {
     title: 'Default needs one =',
     lessonId: 'defaults-and-keywords',

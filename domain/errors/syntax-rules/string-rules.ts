@@ -1,4 +1,6 @@
+import { isUsedElsewhere } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 
@@ -18,7 +20,38 @@ function explainInnerQuote(quote: string): string {
   return `The \`${quote}\` inside your text ends it too early. Put ${name} quotes (\`${otherQuote}\`) around the whole text, or write \`\\${quote}\` inside it.`;
 }
 
+/** `f "text"` or `r "text"`; the groups are the code before the prefix, the prefix and the rest. */
+const DETACHED_STRING_PREFIX = /^(.*(?:[(=,+]|\breturn) *)(f|r|rf|fr) +(["'].*)$/;
+
 export const STRING_RULES: ErrorRule[] = [
+  {
+    title: 'Space before the quote',
+    lessonId: 'f-strings',
+    explain: (context) => {
+      const [head, prefix, rest] = captureGroups(context.line, DETACHED_STRING_PREFIX);
+      return (
+        prefix &&
+        (prefix === 'f' || !isUsedElsewhere(context, prefix)) && {
+          message: `The \`${prefix}\` must touch the opening quote. Write \`${head}${prefix}${rest}\`.`,
+          lessonId: prefix === 'r' ? 'regular-expressions' : undefined,
+        }
+      );
+    },
+  },
+  {
+    title: 'f-string written incorrectly',
+    lessonId: 'f-strings',
+    explain: matchLine(
+      [
+        /^([^"']*)("[^"]*"|'[^']*')f(\)*)$/,
+        'The `f` goes before the opening quote. Write `$1f$2$3`.',
+      ],
+      [
+        /^([^"']*[(=] *)f(?=[ {A-Z]) *([^"']*\{[^"']*\}[^"'()]*)(\)*)$/,
+        'An f-string still needs its quotes. Write `$1f"$2"$3`.',
+      ],
+    ),
+  },
   {
     title: 'Curly quotes',
     lessonId: 'quotes-and-escapes',

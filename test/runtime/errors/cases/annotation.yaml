@@ -29,3 +29,31 @@
       Python noticed it on line 2.
     line: 1
     lessonId: variables
+
+- code: |
+    total == 0
+  expected:
+    title: Double == when storing
+    message: Two equals signs compare, and one stores a value. Write `total = 0`.
+    line: 1
+    lessonId: variables
+
+- code: |
+    d = {"a": 1}
+    d["b"] == 2
+  expected:
+    title: Double == when storing
+    message: Two equals signs compare, and one stores a value. Write `d["b"] = 2`.
+    line: 2
+    lessonId: variables
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            self.name == name
+    Dog("a")
+  expected:
+    title: Double == when storing
+    message: Two equals signs compare, and one stores a value. Write `self.name = name`.
+    line: 3
+    lessonId: variables

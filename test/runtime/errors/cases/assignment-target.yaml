@@ -142,3 +142,19 @@
     message: '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.'
     line: 1
     lessonId: variables
+
+- code: |
+    print("Age: ", end "")
+  expected:
+    title: Missing equals sign
+    message: 'A named setting needs `=` before its value. Write `print("Age: ", end="")`.'
+    line: 1
+    lessonId: variables
+
+- code: |
+    name input("Name: ")
+  expected:
+    title: Missing equals sign
+    message: 'To store a value, put `=` after the name. Write `name = input("Name: ")`.'
+    line: 1
+    lessonId: variables

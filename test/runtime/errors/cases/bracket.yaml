@@ -154,3 +154,84 @@
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
     lessonId: reading-an-error
+
+- code: |
+    print "hello"
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it. Write `print("hello")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    name = input "Name? "
+  expected:
+    title: Call without brackets
+    message: '`input` needs round brackets around what you give it. Write `name = input("Name? ")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    print good morning
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it, and text needs quotes. Write
+      `print("good morning")`.'
+    line: 1
+    lessonId: first-program
+
+- code: |
+    x = 5
+    print(type x)
+  expected:
+    title: Call without brackets
+    message: '`type` needs round brackets around what you give it. Write `type(…)`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    xs = [1]
+    for i, x in enumerate xs:
+        print(i)
+  expected:
+    title: Call without brackets
+    message: '`enumerate` needs round brackets around what you give it. Write `for i, x in enumerate(xs):`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.write "a"
+  expected:
+    title: Call without brackets
+    message: '`write` needs round brackets around what you give it. Write `f.write("a")`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    word, ok = "cat", True
+    if len word > 2 and ok:
+        pass
+  expected:
+    title: Call without brackets
+    message: '`len` needs round brackets around what you give it. Write `if len(word) > 2 and ok:`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    word = "cat"
+    last = len word - 1
+  expected:
+    title: Call without brackets
+    message: '`len` needs round brackets around what you give it. Write `last = len(word) - 1`.'
+    line: 2
+    lessonId: first-program
+
+- code: |
+    a = 1
+    print a > 2 and a
+  expected:
+    title: Call without brackets
+    message: '`print` needs round brackets around what you give it. Write `print(a > 2 and a)`.'
+    line: 2
+    lessonId: first-program

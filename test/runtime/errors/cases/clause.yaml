@@ -163,3 +163,63 @@
     message: A bare name after `case` matches any value. Write `case Size.SMALL:`.
     line: 4
     lessonId: enums-and-match
+
+- code: |
+    with open("a") f:
+        pass
+  expected:
+    title: with written incorrectly
+    message: '`with` needs `as` before the name. Write `with open("a") as f:`.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    open("a") as f:
+        pass
+  expected:
+    title: with written incorrectly
+    message: '`as` needs `with` at the start of the line. Write `with open("a") as f:`.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    with f = open("a"):
+        pass
+  expected:
+    title: with written incorrectly
+    message: '`with` names its file with `as`, not `=`. Write `with open("a") as f:`.'
+    line: 1
+    lessonId: reading-a-file
+
+- code: |
+    x = 5
+    match x:
+        case > 1:
+            pass
+  expected:
+    title: case written incorrectly
+    message: 'A `case` holds a value to match, not a comparison. Add a guard instead: `case value if
+      value > 1:`.'
+    line: 3
+    lessonId: enums-and-match
+
+- code: |
+    x = 5
+    match x:
+        case 1 or 2:
+            pass
+  expected:
+    title: case written incorrectly
+    message: In a `case`, alternatives are joined with `|`. Write `case 1 | 2:`.
+    line: 3
+    lessonId: enums-and-match
+
+- code: |
+    age = 4
+    fee = if age < 5 0 else 3
+  expected:
+    title: Choice in wrong order
+    message: 'To choose between two values, put the first one before the `if`: `fee = a if condition
+      else b`.'
+    line: 2
+    lessonId: else-and-elif

@@ -140,3 +140,44 @@
     message: 'A `key: value` pair only works between curly brackets. Write `{"tea": …}`.'
     line: 1
     lessonId: dictionaries
+
+- code: |
+    w = "abc"
+    print(w[0-2:])
+    print(w[1;2])
+  expected:
+    title: Slice needs a colon
+    message: A slice has a colon between its positions, and ends just before the second one. Write
+      `print(w[1:2])`.
+    line: 3
+    lessonId: slicing-strings
+
+- code: |
+    w = "abc"
+    print(w[0..2])
+  expected:
+    title: Slice needs a colon
+    message: A slice has a colon between its positions, and ends just before the second one. Write
+      `print(w[0:2])`.
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    w = "abc"
+    print(w[0 to 2])
+  expected:
+    title: Slice needs a colon
+    message: A slice has a colon between its positions, and ends just before the second one. Write
+      `print(w[0:2])`.
+    line: 2
+    lessonId: slicing-strings
+
+- code: |
+    word = "tea"
+    print(word[1;len(word) - 1])
+  expected:
+    title: Slice needs a colon
+    message: A slice has a colon between its positions, and ends just before the second one. Write
+      `print(word[1:len(word) - 1])`.
+    line: 2
+    lessonId: slicing-strings

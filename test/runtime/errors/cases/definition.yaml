@@ -56,3 +56,23 @@
     message: '`def` is only for creating a function. To run it, write just `greet()`.'
     line: 3
     lessonId: defining-a-function
+
+- code: |
+    def score = 10
+  expected:
+    title: def before a variable
+    message: '`def` only creates functions. To create a variable, write `score = 10`.'
+    line: 1
+    lessonId: variables
+
+- code: |
+    from dataclasses import dataclass
+    @dataclass
+    class P:
+        x: int,
+        y: int
+  expected:
+    title: Comma after a field
+    message: 'Each field has a line of its own, with no comma after it. Write `x: int`.'
+    line: 4
+    lessonId: dataclasses

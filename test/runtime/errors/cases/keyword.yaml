@@ -89,3 +89,110 @@
       be a name. Put it at the start of a new line.'
     line: 2
     lessonId: reading-an-error
+
+- code: |
+    def add(a, b):
+        return = a + b
+  expected:
+    title: Extra symbol after return
+    message: '`return` is followed directly by its value, with no `=`. Write `return a + b`.'
+    line: 2
+    lessonId: return-values
+
+- code: |
+    while True:
+        break()
+  expected:
+    title: Word must stand alone
+    message: '`break` is a whole instruction by itself. Remove everything after it.'
+    line: 2
+    lessonId: break-and-continue
+
+- code: |
+    def f():
+        global x = 5
+  expected:
+    title: global with a value
+    message: '`global` only names the variable. Write `global x`, and `x = 5` on the next line.'
+    line: 2
+    lessonId: local-and-global
+
+- code: |
+    x = 1
+    if x > 1 and if x < 5:
+        pass
+  expected:
+    title: Keyword written twice
+    message:
+      A condition needs only the keyword at its start, so leave out the inner `if`. Write `if x >
+      1 and x < 5:`.
+    line: 2
+    lessonId: if-statements
+
+- code: |
+    def class Dog:
+        pass
+  expected:
+    title: Keyword written twice
+    message: A class starts with `class` alone, without `def`. Write `class Dog:`.
+    line: 1
+    lessonId: if-statements
+
+- code: |
+    async f():
+        pass
+  expected:
+    title: Keyword needs something more
+    message: '`async` needs `def` after it. Write `async def f():`.'
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    del
+  expected:
+    title: Keyword needs something more
+    message: '`del` cannot stand alone. Add the name or value that it should work on.'
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    raise from e
+  expected:
+    title: Keyword needs something more
+    message: '`raise` needs an exception before `from`, as in `raise ValueError("…") from error`.'
+    line: 1
+    lessonId: reading-an-error
+
+- code: |
+    f = lambda x: return x
+  expected:
+    title: lambda needs no return
+    message: 'A `lambda` hands back its result by itself, without `return`. Write `f = lambda x: x`.'
+    line: 1
+    lessonId: functions-as-values
+
+- code: |
+    w = "abc"
+    print(w.replace("a" with "b"))
+  expected:
+    title: Word instead of comma
+    message: '`replace()` takes the old text and the new text with a comma between them, not `with`.
+      Write `print(w.replace("a", "b"))`.'
+    line: 2
+    lessonId: finding-and-replacing
+
+- code: |
+    raise ValueError, "bad"
+  expected:
+    title: raise written incorrectly
+    message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
+    line: 1
+    lessonId: raise
+
+- code: |
+    raise ValueError = ("too big")
+  expected:
+    title: raise written incorrectly
+    message: The message goes in brackets after the exception's name. Write `raise ValueError("too big")`.
+    line: 1
+    lessonId: raise

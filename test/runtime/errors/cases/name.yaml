@@ -54,3 +54,48 @@
     message: To Python, `valueerror` and `ValueError` are different words. Write `ValueError`.
     line: 3
     lessonId: naming-things
+
+- code: |
+    name = "a"
+    print(f("Hi {name}"))
+  expected:
+    title: f-string written incorrectly
+    message: The `f` of an f-string must touch the opening quote. Write `print(f"Hi {name}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    w = "abc"
+    print(upper.w())
+  expected:
+    title: Method before its value
+    message: The value comes first, then the dot, then the method. Write `w.upper` instead of `upper.w`.
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    w = "abc"
+    print(w,upper())
+  expected:
+    title: Comma instead of dot
+    message: A dot joins a method to its value, not a comma. Write `w.upper`.
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    xs = [1, 2]
+    append.xs(3)
+  expected:
+    title: Method before its value
+    message: The value comes first, then the dot, then the method. Write `xs.append` instead of `append.xs`.
+    line: 2
+    lessonId: cleaning-up-text
+
+- code: |
+    x = 2.5
+    print(f, "{x}")
+  expected:
+    title: f-string written incorrectly
+    message: The `f` of an f-string must touch the opening quote. Write `print(f"{x}")`.
+    line: 2
+    lessonId: f-strings

@@ -134,3 +134,38 @@
       = …`, and put the next one on a new line.
     line: 1
     lessonId: variables
+
+- code: |
+    x = "5"
+    y = (int)x
+  expected:
+    title: Conversion written incorrectly
+    message: The brackets go around the value, not around `int`. Write `y = int(x)`.
+    line: 2
+    lessonId: converting-types
+
+- code: |
+    pritn "hi"
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print("hi")`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    def greet(name):
+        print(name)
+    call greet("a")
+  expected:
+    title: Extra word before call
+    message: A function runs when you write its name and brackets, without `call`. Write `greet("a")`.
+    line: 3
+    lessonId: defining-a-function
+
+- code: |
+    PRINT total
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print(total)`.
+    line: 1
+    lessonId: first-program

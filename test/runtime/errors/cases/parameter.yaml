@@ -163,3 +163,40 @@
     message: Parameters are separated by commas, not by `and`. Write `a, b`.
     line: 1
     lessonId: parameters
+
+- code: |
+    print("a", "b"), sep="-"
+  expected:
+    title: Setting outside the brackets
+    message: '`sep="-"` is part of the call, so it goes inside the brackets. Write `print("a", "b",
+      sep="-")`.'
+    line: 1
+    lessonId: printing-several-things
+
+- code: |
+    def f(a int):
+        return a
+  expected:
+    title: Type hint needs colon
+    message: 'A colon joins a parameter to its type. Write `a: int`.'
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    def f(a -> int):
+        return a
+  expected:
+    title: Type hint needs colon
+    message: 'A colon joins a parameter to its type. Write `a: int`.'
+    line: 1
+    lessonId: docstrings-and-type-hints
+
+- code: |
+    for n, word in enumerate(["a"]), start=1:
+        pass
+  expected:
+    title: Setting outside the brackets
+    message: '`start=1` is part of the call, so it goes inside the brackets. Write `for n, word in
+      enumerate(["a"], start=1):`.'
+    line: 1
+    lessonId: printing-several-things

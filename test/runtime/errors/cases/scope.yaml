@@ -171,3 +171,39 @@
       `cls.clean`.'
     line: 7
     lessonId: class-and-static-methods
+
+- code: |
+    def f(a, b=2):
+        return a
+    f(1, b==3)
+  expected:
+    title: Named value needs =
+    message: Two equals signs compare, and one passes a value by name. Write `b=`.
+    line: 3
+    lessonId: defaults-and-keywords
+
+- code: |
+    xs = [1, 2]
+    xs.sort(reverse)
+  expected:
+    title: Named value needs =
+    message: '`reverse` is a setting, so it needs a value. Write `reverse=True`.'
+    line: 2
+    lessonId: defaults-and-keywords
+
+- code: |
+    print(1, 2, sep("/"))
+  expected:
+    title: Named value needs =
+    message: '`sep` is a setting, not a function. Give it its value with `=`, as in `sep="-"`.'
+    line: 1
+    lessonId: defaults-and-keywords
+
+- code: |
+    pets = [{"age": 3}]
+    print(sorted(pets, key=pet["age"]))
+  expected:
+    title: key needs a function
+    message: '`key=` needs a function that picks the part to compare. Write `key=lambda pet: pet["age"]`.'
+    line: 2
+    lessonId: sorting

@@ -205,3 +205,38 @@
     message: The `"` inside your text ends it too early. Put single quotes (`'`) around the whole text, or write `\"` inside it.
     line: 2
     lessonId: quotes-and-escapes
+
+- code: |
+    name = "Al"
+    print(f "Hi {name}")
+  expected:
+    title: Space before the quote
+    message: The `f` must touch the opening quote. Write `print(f"Hi {name}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    x = 2.5
+    print(f{x})
+  expected:
+    title: f-string written incorrectly
+    message: An f-string still needs its quotes. Write `print(f"{x}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    x = 2.5
+    print("Total {x}"f)
+  expected:
+    title: f-string written incorrectly
+    message: The `f` goes before the opening quote. Write `print(f"Total {x}")`.
+    line: 2
+    lessonId: f-strings
+
+- code: |
+    digits = r "\d+"
+  expected:
+    title: Space before the quote
+    message: The `r` must touch the opening quote. Write `digits = r"\d+"`.
+    line: 1
+    lessonId: regular-expressions

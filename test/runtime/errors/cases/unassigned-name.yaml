@@ -122,3 +122,81 @@
       `last` a value in every case, for example before that block.'
     line: 5
     lessonId: for-and-range
+
+- code: |
+    name = input(name)
+  stdin:
+    - '5'
+  expected:
+    title: Text without quotes
+    message: The brackets of `input()` hold the question to show, which needs quotes. Write `input("name")`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    xs = ["a"]
+    ys = [1]
+    for x in xs and y in ys:
+        print(x)
+  expected:
+    title: Two loops, one line
+    message: A `for` line has only one `in`, so pair the two lists first. Write `for x, y in zip(xs, ys):`.
+    line: 3
+    lessonId: zip
+
+- code: |
+    xs = ["a"]
+    ys = [1]
+    for x in xs, y in ys:
+        print(x)
+  expected:
+    title: Two loops, one line
+    message: A `for` line has only one `in`, so pair the two lists first. Write `for x, y in zip(xs, ys):`.
+    line: 3
+    lessonId: zip
+
+- code: |
+    xs = [1]
+    print([x * 2 in xs])
+  expected:
+    title: Comprehension without for
+    message: A comprehension needs `for` and a name before `in`. Write `[x * 2 for x in xs]`.
+    line: 2
+    lessonId: list-comprehensions
+
+- code: |
+    with open("a.txt", "w", encoding=utf-8) as f:
+        pass
+  expected:
+    title: Text without quotes
+    message: The name of an encoding is text, so it needs quotes. Write `encoding="utf-8"`.
+    line: 1
+    lessonId: first-program
+
+- code: |
+    xs = [1]
+    for xs in x:
+        print(x)
+  expected:
+    title: Loop parts swapped
+    message: The new name comes first, and what it goes through comes after `in`. Write `for x in xs:`.
+    line: 2
+    lessonId: for-and-range
+
+- code: |
+    while i in range(3):
+        print(i)
+  expected:
+    title: while instead of for
+    message: '`while` only tests a condition, and does not give `i` its values. Write `for i in range(3):`.'
+    line: 1
+    lessonId: for-and-range
+
+- code: |
+    xs = [1]
+    print([x for x in xs and x > 1])
+  expected:
+    title: Filter needs if
+    message: A comprehension filters with `if`, not `and`. Write `print([x for x in xs if x > 1])`.
+    line: 2
+    lessonId: filtering

@@ -2,11 +2,10 @@
     age = 4
     print(f{age} years old)
   expected:
-    title: Text without quotes
-    message: 'Without quotes, Python reads these words as code. Put quotes around the text:
-      `print(f"{age} years old")`.'
+    title: f-string written incorrectly
+    message: An f-string still needs its quotes. Write `print(f"{age} years old")`.
     line: 2
-    lessonId: first-program
+    lessonId: f-strings
 
 - code: |
     print(Hello, world!)
