@@ -7,12 +7,14 @@ import { InlineText } from '@/components/ui/inline-text';
 import { Column } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { getLesson } from '@/domain/curriculum';
+import { getById } from '@/domain/curriculum';
+import { findEntryId } from '@/domain/errors/entry-links';
 import { explainError } from '@/domain/errors/explain-error';
 import type { RunOutcome } from '@/domain/errors/match-rule';
+import { getEntryTitle } from '@/domain/reference/entry';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { curriculum } from '@/services/curriculum';
+import { loadReference } from '@/services/curriculum';
 import type { InlineSpan } from '@/types/content';
 
 function splitCodeSpans(message: string): InlineSpan[] {
@@ -27,6 +29,7 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
   const explanation = explainError(result, code);
   if (!explanation) return null;
   const modulePath = result.error?.module?.path;
+  const entryId = findEntryId(explanation);
   return (
     <Card role="group" aria-label="Explanation" style={styles.card}>
       {!isShortWindow && <Mascot pose="thinking" size={48} />}
@@ -40,21 +43,20 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
           </AppText>
         )}
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
-        {explanation.lessonId !== null && <LessonLink lessonId={explanation.lessonId} />}
+        {entryId !== undefined && <EntryLink entryId={entryId} />}
       </Column>
     </Card>
   );
 }
 
-function LessonLink({ lessonId }: { lessonId: string }): ReactNode {
+function EntryLink({ entryId }: { entryId: string }): ReactNode {
   const navigation = useAppNavigation();
-  const lesson = getLesson(curriculum, lessonId);
-  const label = `Lesson: ${lesson.title}`;
+  const label = `Reference: ${getEntryTitle(getById(loadReference(), entryId))}`;
   return (
     <Pressable
       role="link"
       aria-label={label}
-      onPress={() => navigation.push('Lesson', { lessonId, stepId: lesson.steps[0]?.id })}
+      onPress={() => navigation.push('ReferenceEntry', { entryId })}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       <AppText variant="strong" color="link">

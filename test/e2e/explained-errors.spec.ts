@@ -19,15 +19,15 @@ test.describe('in the Playground', () => {
     expect(await getMarkedLine(app)).toBe(3);
   });
 
-  test('the lesson link opens the lesson, and closing it returns to the error', async ({
+  test('the link opens the reference entry, and Back returns to the error', async ({
     app,
     page,
   }) => {
     await app.runCode('if 1 < 2\n    print("Yes")');
     await expect(app.getGroup('Explanation')).toContainText('colon');
-    await page.getByRole('link', { name: 'Lesson: Deciding with if' }).click();
-    await expect(app.getText(/^To unlock “Deciding with if”/)).toBeVisible();
-    await app.press('Close preview');
+    await page.getByRole('link', { name: 'Reference: if' }).click();
+    await expect(page.getByRole('button', { name: 'Lesson: Deciding with if' })).toBeVisible();
+    await app.press('Back');
     await expect(app.getOutput()).toContainText('Error on line 1');
   });
 
@@ -60,13 +60,13 @@ test.describe('in an exercise', () => {
     await expect.poll(() => getMarkedLine(app)).toBe(2);
   });
 
-  test('the lesson link opens the lesson, and closing it returns to the code', async ({
+  test('the link opens the reference entry, and Back returns to the code', async ({
     app,
     page,
   }) => {
-    await page.getByRole('link', { name: /^Lesson: Converting/ }).click();
-    await expect(app.getProgressBar(/^Step 1 of/)).toBeVisible();
-    await app.press('Close lesson');
+    await page.getByRole('link', { name: 'Reference: int()' }).click();
+    await expect(page.getByRole('button', { name: /^Lesson: / })).toBeVisible();
+    await app.press('Back');
     await expect(app.getEditor()).toHaveValue(FAULTY_CODE);
   });
 });

@@ -5,11 +5,13 @@ import * as fc from 'fast-check';
 import memoize from 'lodash/memoize';
 import { parse } from 'yaml';
 
+import { findEntryId, TITLES_BY_ENTRY_ID } from '@/domain/errors/entry-links';
 import { explainError } from '@/domain/errors/explain-error';
-import { GENERAL_EXPLANATIONS } from '@/domain/errors/general-explanations';
+import { GENERAL_EXPLANATIONS, getGeneralExplanation } from '@/domain/errors/general-explanations';
 import { KEYWORD_LESSON_IDS, TYPE_LESSON_IDS } from '@/domain/errors/lesson-links';
 import { matchRule } from '@/domain/errors/match-rule';
 import * as ruleLists from '@/domain/errors/rule-order';
+import { TURTLE_RULES } from '@/domain/errors/runtime-rules/turtle-rules';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { LONG_TIMEOUTS, SHORT_TIMEOUTS, setUpPython } from '@/test/support/real-python';
 
@@ -72,6 +74,40 @@ describe('the rule tables', () => {
       .concat([...KEYWORD_LESSON_IDS.values(), ...TYPE_LESSON_IDS.values()]);
 
     expect(linkedIds.filter((id) => id !== null && !lessonIds.includes(id))).toEqual([]);
+  });
+
+  it('link every explanation outside turtle graphics to a reference entry that exists', () => {
+    const fileNames = readdirSync(path.join(CONTENT_DIRECTORY, 'reference'));
+    const explanations = [
+      ...GENERAL_EXPLANATIONS.values(),
+      ...allCases.map(({ expected }) => expected),
+    ].filter(({ title }) => !TURTLE_RULES.some((rule) => rule.title === title));
+
+    expect(
+      explanations.filter((explanation) => !fileNames.includes(`${findEntryId(explanation)}.yaml`)),
+    ).toEqual([]);
+  });
+
+  it('have every title that selects a reference entry', () => {
+    const titles = [...rules, ...GENERAL_EXPLANATIONS.values(), getGeneralExplanation('')].map(
+      ({ title }) => title,
+    );
+
+    expect(
+      Object.values(TITLES_BY_ENTRY_ID)
+        .flat()
+        .filter((title) => !titles.includes(title)),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['print(Name)', 'name-error'],
+    ['name = "Ana"\nprint(Name)', 'name-error'],
+    ['items = [1]\nprint(items[1])', 'index-error'],
+    ['print(1 / 0)', 'zero-division-error'],
+    ['ages = {"Ana": 31}\nprint(ages["Tom"])', 'key-error'],
+  ])('link %j to the entry %s', async (code, entryId) => {
+    expect(findEntryId(await explainProgram(code))).toBe(entryId);
   });
 
   it('suggest only block headers that compile', async () => {
