@@ -133,7 +133,7 @@ def _evaluate_node(node: ast.expr, namespace: Namespace) -> object:
 
 def _get_item(container: Any, key: object) -> object:
     if type(container) in (list, tuple, str) and type(key) is int:
-        return cast(Any, container)[key]
+        return container[key]
     if type(container) is dict and type(key) in (str, int):
         # A hash lookup could call the __eq__ of a learner-defined key.
         for candidate, item in cast(dict[object, object], container).items():
