@@ -12,9 +12,9 @@ import { findEntryId } from '@/domain/errors/entry-links';
 import { explainError } from '@/domain/errors/explain-error';
 import type { RunOutcome } from '@/domain/errors/match-rule';
 import { getEntryTitle } from '@/domain/reference/entry';
+import { loadReference } from '@/domain/reference/load-reference';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
-import { loadReference } from '@/services/curriculum';
 import type { InlineSpan } from '@/types/content';
 
 function splitCodeSpans(message: string): InlineSpan[] {

@@ -162,6 +162,13 @@ export const TITLES_BY_ENTRY_ID: Record<string, string[]> = {
   not: ['not in wrong place', 'Exclamation mark in code'],
   'time-sleep': ['Pauses count as time'],
   'sys-exit': ['Program chose to exit'],
+  turtle: [
+    'Drawing limit reached',
+    'Unknown shape',
+    'The turtle needs a number',
+    'The turtle needs a position',
+  ],
+  'turtle-color': ['Unknown colour', 'Colour numbers out of range', 'Not a colour'],
   sqlite3: ['Database refused the SQL'],
   asyncio: ['Needs an async function'],
 };

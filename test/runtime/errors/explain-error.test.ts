@@ -11,7 +11,6 @@ import { GENERAL_EXPLANATIONS, getGeneralExplanation } from '@/domain/errors/gen
 import { KEYWORD_LESSON_IDS, TYPE_LESSON_IDS } from '@/domain/errors/lesson-links';
 import { matchRule } from '@/domain/errors/match-rule';
 import * as ruleLists from '@/domain/errors/rule-order';
-import { TURTLE_RULES } from '@/domain/errors/runtime-rules/turtle-rules';
 import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
 import { LONG_TIMEOUTS, SHORT_TIMEOUTS, setUpPython } from '@/test/support/real-python';
 
@@ -76,12 +75,12 @@ describe('the rule tables', () => {
     expect(linkedIds.filter((id) => id !== null && !lessonIds.includes(id))).toEqual([]);
   });
 
-  it('link every explanation outside turtle graphics to a reference entry that exists', () => {
+  it('link every explanation to a reference entry that exists', () => {
     const fileNames = readdirSync(path.join(CONTENT_DIRECTORY, 'reference'));
     const explanations = [
       ...GENERAL_EXPLANATIONS.values(),
       ...allCases.map(({ expected }) => expected),
-    ].filter(({ title }) => !TURTLE_RULES.some((rule) => rule.title === title));
+    ];
 
     expect(
       explanations.filter((explanation) => !fileNames.includes(`${findEntryId(explanation)}.yaml`)),
