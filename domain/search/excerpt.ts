@@ -3,7 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import { getTerm, WORD_PATTERN } from './terms';
 
 const LEADING_CONTEXT_LENGTH = 22;
-const EXCERPT_LENGTH = 90;
+const EXCERPT_LENGTH = 70;
 const MIN_MARKED_PREFIX_LENGTH = 2;
 
 export interface Highlights {

@@ -12,7 +12,7 @@ it('starts at a whole word shortly before the first matching word', () => {
   );
 });
 
-it('cuts the excerpt at the first space after 90 characters', () => {
+it('cuts the excerpt at the first space after 70 characters', () => {
   expect(createExcerpt(`sort ${'x'.repeat(100)} more`, SORT)).toBe(`sort ${'x'.repeat(100)}…`);
 });
 
