@@ -20,8 +20,8 @@ export interface KeptFilesController {
   findKeptFile: (outputFile: OutputFile) => KeptFile | undefined;
   keepFile: (outputFile: OutputFile) => void;
   undoKeep: (keptFile: KeptFile) => void;
-  /** After a successful run, updates the files that follow runs. */
-  followRun: (result: RunResult) => void;
+  /** After a successful run, updates the files that follow runs. Returns whether there were any. */
+  followRun: (result: RunResult) => boolean;
 }
 
 export function useKeptFiles({ files, editFiles }: FilesController): KeptFilesController {
@@ -67,10 +67,12 @@ export function useKeptFiles({ files, editFiles }: FilesController): KeptFilesCo
         return upsertFile(latestFiles, { ...fileStore.createFile(path, content), isFollowingRuns });
       }),
     followRun: ({ status, outputFiles }) => {
-      if (status !== 'completed') return;
-      for (const outputFile of outputFiles) {
-        if (findFile(files, outputFile.path)?.isFollowingRuns) keepFile(outputFile);
-      }
+      if (status !== 'completed') return false;
+      const followedFiles = outputFiles.filter(
+        ({ path }) => findFile(files, path)?.isFollowingRuns,
+      );
+      for (const outputFile of followedFiles) keepFile(outputFile);
+      return followedFiles.length > 0;
     },
   };
 }

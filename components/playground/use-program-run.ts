@@ -52,7 +52,8 @@ export function useProgramRun(program: Program, filesController: FilesController
     const options = await loadRunOptions();
     const result = options && (await run.start(program.code, options));
     if (!result) return;
-    keptFiles.followRun(result);
+    // Undo is in the Output tab, which a drawing would hide.
+    if (keptFiles.followRun(result)) run.selectTab('output');
     const errorPath = getErrorPath(result);
     if (errorPath) selectPath(errorPath);
   }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { CORNER_COMMANDS } from '@/test/support/drawing-fixtures';
 import { encodeContent } from '@/test/support/encode-content';
 import { performAction, renderApp } from '@/test/support/render-app';
 
@@ -21,9 +22,12 @@ function importFile(name, text, encoding) {
   return pressButtons(ADD_BUTTON, /^Import a file/);
 }
 
+function createOutputFile(path, text) {
+  return { path, text, byteCount: text.length, ...encodeContent(text) };
+}
+
 function writeFileInRun(path, text, status = 'completed') {
-  const outputFile = { path, text, byteCount: text.length, ...encodeContent(text) };
-  pythonRunner.enqueueRuns({ status, outputFiles: [outputFile] });
+  pythonRunner.enqueueRuns({ status, outputFiles: [createOutputFile(path, text)] });
   return pressButtons('Run');
 }
 
@@ -141,6 +145,15 @@ describe('a kept file', () => {
     await writeFileInRun('log.txt', 'second');
     await pressButtons('Undo keeping log.txt');
     await expectNextRunFiles(keptFiles);
+  });
+
+  it('shows its Undo after a run that also draws', async () => {
+    pythonRunner.enqueueRuns((run) => {
+      run.options.onEvent({ type: 'drawing', commands: CORNER_COMMANDS });
+      return { outputFiles: [createOutputFile('log.txt', 'second')] };
+    });
+    await pressButtons('Run');
+    expect(screen.getByLabelText('Undo keeping log.txt')).toBeOnTheScreen();
   });
 
   it.each(['error', 'stopped', 'timeout'])('ignores a run that ends with %s', async (status) => {
