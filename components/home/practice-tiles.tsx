@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { BevelPressable } from '@/components/ui/bevel-pressable';
-import { PixelIcon } from '@/components/ui/pixel-icon';
+import { LinkTile } from '@/components/ui/link-tile';
 import { TileRow } from '@/components/ui/tile-row';
-import type { PixelIconName } from '@/constants/pixel-icons';
-import { SPACING } from '@/constants/theme';
 import type { Mistake } from '@/domain/practice/answers';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
@@ -26,19 +21,19 @@ export function PracticeTiles(): ReactNode {
   const solvedCount = useAppSelector(selectSolvedChallenges).length;
   return (
     <TileRow minTileWidth={86}>
-      <PracticeTile
+      <LinkTile isStacked
         icon="dumbbell"
         title="Drill"
         caption="2 minutes"
         onPress={() => navigation.navigate('Drill')}
       />
-      <PracticeTile
+      <LinkTile isStacked
         icon="bug"
         title="Mistakes"
         caption={mistakesCaption}
         onPress={() => navigation.navigate('Mistakes')}
       />
-      <PracticeTile
+      <LinkTile isStacked
         icon="mountain"
         title="Challenges"
         caption={
@@ -50,33 +45,3 @@ export function PracticeTiles(): ReactNode {
   );
 }
 
-interface PracticeTileProps {
-  icon: PixelIconName;
-  title: string;
-  caption: string;
-  onPress: () => void;
-}
-
-function PracticeTile({ icon, title, caption, onPress }: PracticeTileProps): ReactNode {
-  return (
-    <BevelPressable
-      aria-label={`${title}, ${caption}`}
-      onPress={onPress}
-      style={styles.tile}
-      faceStyle={styles.face}
-    >
-      <PixelIcon name={icon} size={48} />
-      <AppText variant="captionStrong" isCentered>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {caption}
-      </AppText>
-    </BevelPressable>
-  );
-}
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  face: { flexDirection: 'column', paddingVertical: SPACING.sm },
-});

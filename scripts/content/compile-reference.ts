@@ -13,10 +13,10 @@ export function compileReference({
   examples,
   reference,
 }: ContentSource): ReferenceEntry[] {
-  const solutions = lessons.flatMap(({ steps }) =>
-    steps.flatMap((step) => (step.kind === 'exercise' ? step.solution : [])),
-  );
-  const code = [...solutions, ...examples.map((example) => example.code)].join('\n');
+  const steps = lessons.flatMap((lesson) => lesson.steps);
+  const solutions = steps.filter((step) => step.kind === 'exercise').map((step) => step.solution);
+  const programs = [...steps.filter((step) => step.kind === 'code'), ...examples];
+  const code = [...solutions, ...programs.map((program) => program.code)].join('\n');
   const moduleNames: string[] = code.match(MODULE_NAME) ?? [];
   const memberNames: string[] = code.match(MEMBER_NAME) ?? [];
   return reference.map((entry) => {
