@@ -1,4 +1,4 @@
-// `npm test` after the build. .ci/run adds the sweeps that this leaves out.
+// `npm test` after the build. .ci/run adds the other browser flows and the sweeps.
 import { concurrently } from 'concurrently';
 
 /** The commands of one stage run concurrently, one per core. The slowest are listed first. */
@@ -13,7 +13,7 @@ const STAGES: Record<string, string>[] = [
     types: 'npm run typecheck',
     format: 'npm run format:check',
   },
-  { e2e: 'playwright test --project=e2e --grep-invert @sweep' },
+  { acceptance: 'playwright test --project=e2e --grep acceptance' },
 ];
 
 async function runStages(): Promise<void> {

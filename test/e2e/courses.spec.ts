@@ -2,7 +2,7 @@ import { curriculum } from '@/services/curriculum';
 
 import { expect, test } from './support/fixtures';
 
-test('a new learner completes the first module', { tag: '@sweep' }, async ({ app }) => {
+test('a new learner completes the first module', async ({ app }) => {
   test.slow();
   await app.open('');
   await app.press('Continue', 'Continue', 'Start learning');
@@ -21,7 +21,6 @@ test('a new learner completes the first module', { tag: '@sweep' }, async ({ app
 for (const course of curriculum.courses) {
   test(
     `the first lesson of ${course.title} is open and can be completed`,
-    { tag: '@sweep' },
     async ({ app }) => {
       const lesson = curriculum.lessons.find(({ courseId }) => courseId === course.id);
       await app.open();

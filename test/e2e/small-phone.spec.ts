@@ -41,7 +41,6 @@ test.use({ viewport: FULL_VIEWPORT });
 
 test(
   'ten exercises are solved with the task, the caret and Check above the keyboard',
-  { tag: '@sweep' },
   async ({ app, page }, testInfo) => {
     test.slow();
     await app.open('learner=finished');
