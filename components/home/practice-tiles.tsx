@@ -21,19 +21,22 @@ export function PracticeTiles(): ReactNode {
   const solvedCount = useAppSelector(selectSolvedChallenges).length;
   return (
     <TileRow minTileWidth={86}>
-      <LinkTile isStacked
+      <LinkTile
+        isStacked
         icon="dumbbell"
         title="Drill"
         caption="2 minutes"
         onPress={() => navigation.navigate('Drill')}
       />
-      <LinkTile isStacked
+      <LinkTile
+        isStacked
         icon="bug"
         title="Mistakes"
         caption={mistakesCaption}
         onPress={() => navigation.navigate('Mistakes')}
       />
-      <LinkTile isStacked
+      <LinkTile
+        isStacked
         icon="mountain"
         title="Challenges"
         caption={
@@ -44,4 +47,3 @@ export function PracticeTiles(): ReactNode {
     </TileRow>
   );
 }
-

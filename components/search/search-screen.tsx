@@ -78,7 +78,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         <ScreenBody hasBottomInset>
           <ListGroup>
             <ListRow
-              label="Browse the reference"
+              label="Browse the reference, Functions, keywords and terms, by topic"
               title="Browse the reference"
               subtitle="Functions, keywords and terms, by topic"
               leading={<PixelIcon name="book" size={36} />}

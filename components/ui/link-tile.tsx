@@ -19,13 +19,28 @@ interface LinkTileProps {
 }
 
 /** A button for a `TileRow` that opens another screen. */
-export function LinkTile({ icon, title, caption, isStacked = false, onPress }: LinkTileProps): ReactNode {
+export function LinkTile({
+  icon,
+  title,
+  caption,
+  isStacked = false,
+  onPress,
+}: LinkTileProps): ReactNode {
   return (
-    <BevelPressable aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.tile} faceStyle={isStacked ? styles.stackedFace : styles.face}>
+    <BevelPressable
+      aria-label={`${title}, ${caption}`}
+      onPress={onPress}
+      style={styles.tile}
+      faceStyle={isStacked ? styles.stackedFace : styles.face}
+    >
       <PixelIcon name={icon} size={isStacked ? 48 : 40} />
       <Column gap="none" isFlexible={!isStacked}>
-        <AppText variant={isStacked ? 'captionStrong' : 'strong'} isCentered={isStacked}>{title}</AppText>
-        <AppText variant="caption" color="textSecondary" isCentered={isStacked}>{caption}</AppText>
+        <AppText variant={isStacked ? 'captionStrong' : 'strong'} isCentered={isStacked}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCentered={isStacked}>
+          {caption}
+        </AppText>
       </Column>
     </BevelPressable>
   );

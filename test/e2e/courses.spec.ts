@@ -19,19 +19,16 @@ test('a new learner completes the first module', async ({ app }) => {
 });
 
 for (const course of curriculum.courses) {
-  test(
-    `the first lesson of ${course.title} is open and can be completed`,
-    async ({ app }) => {
-      const lesson = curriculum.lessons.find(({ courseId }) => courseId === course.id);
-      await app.open();
-      await app.openTab('Courses');
-      await app.press(new RegExp(`^${course.title}`), /, Ready/);
-      await app.finishLesson(lesson.id);
-      await expect(app.getHeading('Lesson complete!')).toBeVisible();
-      await app.press('Continue');
-      await expect(app.getButton(`${lesson.title}, Completed · no mistakes`)).toBeVisible();
-    },
-  );
+  test(`the first lesson of ${course.title} is open and can be completed`, async ({ app }) => {
+    const lesson = curriculum.lessons.find(({ courseId }) => courseId === course.id);
+    await app.open();
+    await app.openTab('Courses');
+    await app.press(new RegExp(`^${course.title}`), /, Ready/);
+    await app.finishLesson(lesson.id);
+    await expect(app.getHeading('Lesson complete!')).toBeVisible();
+    await app.press('Continue');
+    await expect(app.getButton(`${lesson.title}, Completed · no mistakes`)).toBeVisible();
+  });
 }
 
 test('a course opens at the current lesson', async ({ app }) => {

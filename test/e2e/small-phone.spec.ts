@@ -39,27 +39,27 @@ async function expectTypingControlsInViewport(app) {
 
 test.use({ viewport: FULL_VIEWPORT });
 
-test(
-  'ten exercises are solved with the task, the caret and Check above the keyboard',
-  async ({ app, page }, testInfo) => {
-    test.slow();
-    await app.open('learner=finished');
-    for (const [stepId, keystrokes] of Object.entries(KEYSTROKES_BY_STEP_ID)) {
-      await test.step(stepId, async () => {
-        await app.openStep(stepId);
-        await app.getEditor().focus();
-        await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+test('ten exercises are solved with the task, the caret and Check above the keyboard', async ({
+  app,
+  page,
+}, testInfo) => {
+  test.slow();
+  await app.open('learner=finished');
+  for (const [stepId, keystrokes] of Object.entries(KEYSTROKES_BY_STEP_ID)) {
+    await test.step(stepId, async () => {
+      await app.openStep(stepId);
+      await app.getEditor().focus();
+      await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+      await expectTypingControlsInViewport(app);
+      for (const line of keystrokes.split(/(?<=\n)/)) {
+        for (const character of line) await pressKey(app, character);
         await expectTypingControlsInViewport(app);
-        for (const line of keystrokes.split(/(?<=\n)/)) {
-          for (const character of line) await pressKey(app, character);
-          await expectTypingControlsInViewport(app);
-        }
-        await page.screenshot({ path: testInfo.outputPath(`${stepId}.png`) });
-        await app.press('Check');
-        await page.setViewportSize(FULL_VIEWPORT);
-        await expect(app.getText('Passed!')).toBeInViewport();
-        await app.press('Close lesson', 'Back');
-      });
-    }
-  },
-);
+      }
+      await page.screenshot({ path: testInfo.outputPath(`${stepId}.png`) });
+      await app.press('Check');
+      await page.setViewportSize(FULL_VIEWPORT);
+      await expect(app.getText('Passed!')).toBeInViewport();
+      await app.press('Close lesson', 'Back');
+    });
+  }
+});

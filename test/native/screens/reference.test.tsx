@@ -31,7 +31,7 @@ it('opens the topics from Courses', async () => {
 
 it('opens the topics from the empty state of Search', async () => {
   await renderApp();
-  await pressButtons('Search', 'Browse the reference');
+  await pressButtons('Search', /^Browse the reference/);
   expect(screen.getByRole('button', { name: /^Strings,/ })).toBeOnTheScreen();
 });
 
