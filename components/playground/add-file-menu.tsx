@@ -74,7 +74,6 @@ export function AddFileMenu({
           />
           <Button
             label="Replace it"
-            accessibilityLabel={`Replace ${duplicateFile.name}`}
             tone="danger"
             onPress={() => addPickedFile(duplicateFile.name, duplicateFile)}
           />
