@@ -64,7 +64,7 @@ export function SnippetList({ openSnippetId, onSelect }: SnippetListProps): Reac
             <Row gap="xs" style={styles.row}>
               <Column isFlexible>
                 <ListRow
-label={`Open ${snippet.title}, ${getPreviewLine(snippet.code)}, ${describeSnippet(snippet)}`}
+                  label={`Open ${snippet.title}, ${getPreviewLine(snippet.code)}, ${describeSnippet(snippet)}`}
                   title={snippet.title}
                   detail={<CodePreview code={snippet.code} />}
                   subtitle={describeSnippet(snippet)}

@@ -9,6 +9,7 @@ const IPHONE_USER_AGENT =
 /** About the 512 KB that iOS gives a secondary thread. WebKitGTK's own stacks are larger. */
 const IOS_WORKER_STACK_BYTES = 540_000;
 const CONNECT_INTERVAL_MS = 50;
+const LAUNCH_TIMEOUT_MS = 10_000;
 
 /** Runs `script` in the page. Its last argument is the callback that returns the result. */
 export type ExecuteAsyncScript = <Result>(script: string, ...args: unknown[]) => Promise<Result>;
@@ -21,8 +22,7 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Starts WebKitGTK's MiniBrowser under its own WebDriver server. Aborting `signal` kills both. */
-export async function startWebKitSession(signal: AbortSignal): Promise<ExecuteAsyncScript> {
+async function launchBrowser(signal: AbortSignal): Promise<ExecuteAsyncScript> {
   const port = await findFreePort();
   const origin = `http://127.0.0.1:${port}`;
   signal.throwIfAborted();
@@ -42,17 +42,33 @@ export async function startWebKitSession(signal: AbortSignal): Promise<ExecuteAs
     await sleep(CONNECT_INTERVAL_MS, undefined, { signal });
   }
 
-  async function postCommand<Result>(route: string, parameters: object): Promise<Result> {
+  async function postCommand<Result>(
+    route: string,
+    parameters: object,
+    requestSignal?: AbortSignal,
+  ): Promise<Result> {
     const body = JSON.stringify(parameters);
-    const response = await fetch(origin + route, { method: 'POST', body });
+    const response = await fetch(origin + route, { method: 'POST', body, signal: requestSignal });
     const { value } = await response.json();
     if (!response.ok) throw new Error(`WebDriver ${route} failed: ${JSON.stringify(value)}`);
     return value;
   }
 
   const browserOptions = { args: ['--automation', `--user-agent=${IPHONE_USER_AGENT}`] };
-  const { sessionId } = await postCommand<{ sessionId: string }>('/session', {
-    capabilities: { alwaysMatch: { 'webkitgtk:browserOptions': browserOptions } },
-  });
+  const { sessionId } = await postCommand<{ sessionId: string }>(
+    '/session',
+    {
+      capabilities: { alwaysMatch: { 'webkitgtk:browserOptions': browserOptions } },
+    },
+    AbortSignal.timeout(LAUNCH_TIMEOUT_MS),
+  );
   return (script, ...args) => postCommand(`/session/${sessionId}/execute/async`, { script, args });
+}
+
+/**
+ * Starts WebKitGTK's MiniBrowser under its own WebDriver server. Aborting `signal` kills both.
+ * WebDriver does not answer when the browser fails to start, so a second launch follows a timeout.
+ */
+export function startWebKitSession(signal: AbortSignal): Promise<ExecuteAsyncScript> {
+  return launchBrowser(signal).catch(() => launchBrowser(signal));
 }
