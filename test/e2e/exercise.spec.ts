@@ -104,8 +104,8 @@ test('following the lesson link of an error keeps the saved step', async ({ app,
   await app.answerQuiz(1);
   await app.press('Continue');
   await app.checkCode('print(Hello Python)');
-  await page.getByRole('link', { name: /^Lesson/ }).click();
-  await app.press('Continue', 'Close preview');
+  await page.getByRole('link', { name: /^Reference/ }).click();
+  await app.press(/^Lesson: /, 'Continue', 'Close preview');
   await app.restart();
   await app.press('Continue');
   await expect(app.getProgressBar('Step 4 of 7')).toBeVisible();
