@@ -100,10 +100,20 @@ export const SCREEN_STATES = {
   ...REWARD_STATES,
 };
 
+/** Runs in the page, so that a drill draws the same items at every visit. */
+function seedRandom() {
+  let state = 2027;
+  Math.random = () => {
+    state = (state * 48_271) % 2_147_483_647;
+    return state / 2_147_483_647;
+  };
+}
+
 export async function openScreenState(
   app: AppDriver,
   { query = 'learner=mid-course', performActions, expectedText }: ScreenState,
 ) {
+  await app.page.addInitScript(seedRandom);
   await app.open(query);
   await performActions?.(app);
   if (expectedText) await expect(app.getText(expectedText).first()).toBeVisible();
