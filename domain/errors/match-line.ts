@@ -1,12 +1,23 @@
-import type { ErrorRule } from './rule';
+import { adviseRewrite, type ErrorRule } from './rule';
 
-/** A pattern for a whole line, and its message, in which `$1` is the pattern's first group. */
-type LineCorrection = [pattern: RegExp, message: string];
+/** In `message` and `replacement`, `$1` is the pattern's first group. */
+type LineForm = [pattern: RegExp, message: string, replacement?: string];
 
-/** Explains the failing line with the first of `corrections` that matches it. */
-export function matchLine(...corrections: LineCorrection[]): ErrorRule['explain'] {
+/**
+ * Explains the failing line with the first of `forms` that matches it. A form with a `replacement`
+ * advises writing that in place of the matched text.
+ */
+export function matchLine(...forms: LineForm[]): ErrorRule['explain'] {
   return ({ line }) => {
-    const correction = corrections.find(([pattern]) => pattern.test(line));
-    return correction && line.replace(...correction);
+    for (const [pattern, message, replacement] of forms) {
+      const match = pattern.exec(line);
+      if (!match) continue;
+      const insertGroups = (template: string): string =>
+        template.replace(/\$(\d)/g, (_, index: string) => match[Number(index)] ?? '');
+      return replacement === undefined
+        ? insertGroups(message)
+        : adviseRewrite(insertGroups(message), match[0], insertGroups(replacement));
+    }
+    return null;
   };
 }

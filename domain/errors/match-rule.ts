@@ -78,7 +78,7 @@ export function matchRule(
     const note = rules === SLEEP_TIMEOUT_RULES ? SLEEP_NOTE : getHandlerNote(context);
     const lineNote = result.status === 'error' ? getLineNote(context, diagnosis) : '';
     const message = program.restoreNames(
-      [diagnosis.message, note, lineNote].filter(Boolean).join(' '),
+      [diagnosis.message, diagnosis.advice, note, lineNote].filter(Boolean).join(' '),
     );
     return { rule, diagnosis: { ...diagnosis, message } };
   }
