@@ -1,4 +1,4 @@
-// Runs the examples on the shipped interpreter under Node. build-example-previews.ts starts it as a
+// Runs programs on the shipped interpreter under Node. run-cached-programs.ts starts it as a
 // child process, because the worker's code replaces the process's clocks and random source.
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
@@ -14,14 +14,12 @@ import { LIVE_SOURCES } from '@/python-runtime/worker/global-sources';
 import type { NondeterministicSources } from '@/python-runtime/worker/replay-log';
 import { RunAbort } from '@/python-runtime/worker/run-abort';
 import { ASSET_PATHS } from '@/scripts/runtime/runtime-files';
-import type { ExamplePreview } from '@/types/content';
 import type { DrawingCommand } from '@/types/drawing';
 import type { OutputChunk } from '@/types/python';
 
-import { createDrawingPreview, createTextPreview } from './example-preview';
-import type { ExampleSource } from './schemas';
+import type { BuildProgram, BuildProgramResult } from './build-program';
 
-/** Ends an endless example. `content:check` enforces the app's own limit. */
+/** Ends an endless program. `content:check` enforces the app's own limit. */
 const TIMEOUT_MS = 60_000;
 
 const SOURCES: NondeterministicSources = {
@@ -34,7 +32,9 @@ function createRequest({
   code,
   inputFiles = {},
   argumentText = '',
-}: ExampleSource): ResolvedRequest {
+  setupCode = '',
+  testCode,
+}: BuildProgram): ResolvedRequest {
   return {
     code,
     stdin: [],
@@ -43,8 +43,8 @@ function createRequest({
       Object.entries(inputFiles).map(([path, text]) => [path, Buffer.from(text)]),
     ),
     commandLineArguments: parseArguments(argumentText) ?? [],
-    setupCode: '__import__("random").seed(0)',
-    testCode: null,
+    setupCode: `__import__("random").seed(0)\n${setupCode}`,
+    testCode: testCode ?? null,
     shell: null,
     isInteractive: false,
     shouldTrace: false,
@@ -52,12 +52,12 @@ function createRequest({
   };
 }
 
-function runExample(interpreter: Interpreter, example: ExampleSource): ExamplePreview {
+function runProgram(interpreter: Interpreter, program: BuildProgram): BuildProgramResult {
   const chunks: OutputChunk[] = [];
   const commands: DrawingCommand[] = [];
-  const answers = splitStdin(example.stdin).map((line) => `${line}\n`);
+  const answers = splitStdin(program.stdin).map((line) => `${line}\n`);
   const deadlineMs = getRealTimeMs() + TIMEOUT_MS;
-  const { status, traceback } = executeProgram(interpreter, createRequest(example), {
+  const { status, traceback } = executeProgram(interpreter, createRequest(program), {
     sources: SOURCES,
     shouldTrace: false,
     shouldSkipSleep: () => true,
@@ -74,26 +74,23 @@ function runExample(interpreter: Interpreter, example: ExampleSource): ExamplePr
       if (message.type === 'drawing') commands.push(...message.commands);
     },
   });
-  if (status !== 'completed') {
-    throw new Error(`${example.filePath}: code ended with status "${status}"\n${traceback ?? ''}`);
-  }
-  return commands.length > 0 ? createDrawingPreview(commands) : createTextPreview(chunks);
+  if (status === 'completed') return { chunks, commands };
+  return { chunks, commands, error: `code ended with status "${status}"\n${traceback ?? ''}` };
 }
 
-/** Reads the examples as JSON from stdin, and returns their previews, keyed by id. */
-async function createPreviews(): Promise<Record<string, ExamplePreview>> {
-  const examples: ExampleSource[] = JSON.parse(readFileSync(0, 'utf8'));
+/** Reads the programs as JSON from stdin, and returns their results in the same order. */
+async function runPrograms(): Promise<BuildProgramResult[]> {
+  const programs: BuildProgram[] = JSON.parse(readFileSync(0, 'utf8'));
   const interpreter = await bootInterpreter({
     ...createBootOptions(0),
     wasmModule: await WebAssembly.compile(gunzipSync(readFileSync(ASSET_PATHS.interpreter))),
     stdlibPromise: readFile(ASSET_PATHS.stdlib),
   });
-  const previews = examples.map((example) => [example.id, runExample(interpreter, example)]);
-  return Object.fromEntries(previews);
+  return programs.map((program) => runProgram(interpreter, program));
 }
 
 // Pyodide opens a MessageChannel, which would keep the process alive.
-createPreviews().then(
-  (previews) => process.stdout.write(JSON.stringify(previews), () => process.exit(0)),
+runPrograms().then(
+  (results) => process.stdout.write(JSON.stringify(results), () => process.exit(0)),
   (error: unknown) => process.stderr.write(String(error), () => process.exit(1)),
 );
