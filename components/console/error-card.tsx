@@ -8,7 +8,6 @@ import { Column } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { getById } from '@/domain/curriculum';
-import { findEntryId } from '@/domain/errors/entry-links';
 import { explainError } from '@/domain/errors/explain-error';
 import type { RunOutcome } from '@/domain/errors/match-rule';
 import { getEntryTitle } from '@/domain/reference/entry';
@@ -29,7 +28,6 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
   const explanation = explainError(result, code);
   if (!explanation) return null;
   const modulePath = result.error?.module?.path;
-  const entryId = findEntryId(explanation);
   return (
     <Card role="group" aria-label="Explanation" style={styles.card}>
       {!isShortWindow && <Mascot pose="thinking" size={48} />}
@@ -43,7 +41,7 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
           </AppText>
         )}
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
-        {entryId !== undefined && <EntryLink entryId={entryId} />}
+        <EntryLink entryId={explanation.entryId} />
       </Column>
     </Card>
   );

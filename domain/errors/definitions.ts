@@ -2,12 +2,12 @@ import type { ErrorContext } from './error-context';
 import { captureGroups, isName, splitItems } from './expressions';
 import { isAbbreviation } from './spelling';
 import {
-  createNamePattern,
   findEnclosing,
   findStatement,
   getDefinedName,
   getFirstWord,
   listBody,
+  regex,
   type Statement,
 } from './statements';
 
@@ -52,11 +52,11 @@ export function findAssignment(
   context: ErrorContext,
   name: string,
 ): { value: string; lineNumber: number } | undefined {
-  const pattern = createNamePattern(/^NAME *=(?!=) *(.+)/, name);
+  const pattern = regex`^${name} *=(?!=) *(.+)`;
   const scope = findEnclosing(context.statement, 'def');
   const candidates = context.statements.filter(({ text }) => name && pattern.test(text));
   const local = candidates.filter((candidate) => findEnclosing(candidate, 'def') === scope);
-  const isParameter = scope && findStatement([scope], /[(, *]NAME\b/, name);
+  const isParameter = scope && findStatement([scope], regex`[(, *]${name}\b`);
   const visible = candidates.filter(
     (candidate) => !isParameter && (name.includes('.') || !findEnclosing(candidate, 'def')),
   );
@@ -89,11 +89,11 @@ export function listBoundNames({ text }: Statement): string[] {
 /** Lists the statements of the class `className`, followed by those of its first ancestors. */
 export function listInheritedBody({ statements }: ErrorContext, className: string): Statement[] {
   const body: Statement[] = [];
-  let header = findStatement(statements, /^class NAME\b/, className);
+  let header = findStatement(statements, regex`^class ${className}\b`);
   for (let depth = 0; header && depth < MAX_INHERITANCE_DEPTH; depth += 1) {
     body.push(...listBody(header));
     const [parentName] = captureGroups(header.text, /\((\w+)/);
-    header = parentName ? findStatement(statements, /^class NAME\b/, parentName) : undefined;
+    header = parentName ? findStatement(statements, regex`^class ${parentName}\b`) : undefined;
   }
   return body;
 }
@@ -125,7 +125,7 @@ export function findRelatedName(context: ErrorContext, name: string): string | u
     loop &&
     listBoundNames(loop)
       .filter(
-        (candidate) => candidate !== '_' && !findStatement(listBody(loop), /\bNAME\b/, candidate),
+        (candidate) => candidate !== '_' && !findStatement(listBody(loop), regex`\b${candidate}\b`),
       )
       .pop();
   const isCounterLoop = loop?.text.includes(' range(');
@@ -136,7 +136,7 @@ export function findRelatedName(context: ErrorContext, name: string): string | u
       (parameter) =>
         parameter !== 'self' &&
         isName(parameter) &&
-        !findStatement(definition.body, /\bNAME\b/, parameter),
+        !findStatement(definition.body, regex`\b${parameter}\b`),
     )
   );
 }

@@ -14,7 +14,8 @@ export interface ErrorExplanation {
   message: string;
   /** One-based line of the cause in the failing file. It may precede the failing line. */
   line: number | null;
-  lessonId: string | null;
+  /** The reference entry about the mistake. */
+  entryId: string;
   /** True when the explanation describes the exception type and not the cause. */
   isFallback: boolean;
 }
@@ -42,7 +43,7 @@ function createExplanation(result: RunOutcome, code: string): ErrorExplanation |
     title: rule.title,
     message: formatMessage(diagnosis.message),
     line: diagnosis.line ?? line,
-    lessonId: diagnosis.lessonId ?? rule.lessonId,
+    entryId: diagnosis.entryId ?? rule.entryId,
     isFallback: false,
   };
 }

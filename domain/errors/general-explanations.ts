@@ -1,74 +1,74 @@
 interface GeneralExplanation {
   title: string;
   message: string;
-  lessonId: string;
+  entryId: string;
 }
 
 const UNKNOWN_ERROR: GeneralExplanation = {
   title: 'The program stopped',
   message: 'Python could not finish running your code. The last line of the error says why.',
-  lessonId: 'reading-an-error',
+  entryId: 'traceback',
 };
 
 export const GENERAL_EXPLANATIONS: ReadonlyMap<string, GeneralExplanation> = new Map(
   Object.entries({
     SyntaxError: {
       title: 'Python cannot read this',
-      lessonId: 'reading-an-error',
+      entryId: 'syntax-error',
       message:
         'Something at or just before the marked place breaks the rules of Python. Look for a missing or extra bracket, quote, comma or colon, or a misspelt word.',
     },
     IndentationError: {
       title: 'Indentation problem',
-      lessonId: 'if-statements',
+      entryId: 'indentation',
       message:
         'The spaces at the start of this line do not fit the lines around it. Indent each block by four spaces.',
     },
     NameError: {
       title: 'Unknown name',
-      lessonId: 'variables',
+      entryId: 'name-error',
       message:
         'A name here has no value yet. Check its spelling, and that it gets a value before this line.',
     },
     TypeError: {
       title: 'Wrong type of value',
-      lessonId: 'types-of-values',
+      entryId: 'type-error',
       message:
         'A value here is not the kind that this operation needs. Print `type()` of each value to see what it really is.',
     },
     ValueError: {
       title: 'A value does not fit',
-      lessonId: 'tracking-down-a-bug',
+      entryId: 'value-error',
       message:
         'A value here is the right kind, but cannot be used in this way. Print it just before this line to see what it holds.',
     },
     IndexError: {
       title: 'Position does not exist',
-      lessonId: 'length-and-indexing',
+      entryId: 'index-error',
       message:
         'The code asks for an item that is not there. Positions start at `0` and end one below the length.',
     },
     AttributeError: {
       title: 'Attribute cannot be used',
-      lessonId: 'objects-everywhere',
+      entryId: 'attribute-error',
       message:
         'The name after the dot does not work on this value. Check its spelling and the type of the value.',
     },
     OSError: {
       title: 'File or system problem',
-      lessonId: 'missing-files-and-encodings',
+      entryId: 'os-error',
       message:
         'Python asked the system for something that it could not do. Check the file name and how it is opened.',
     },
     timeout: {
       title: 'Out of time',
-      lessonId: 'while-loops',
+      entryId: 'infinite-loop',
       message:
         'The program was stopped because it ran for too long. Look for a loop that never ends or a very large calculation.',
     },
     output_limit: {
       title: 'Too much output',
-      lessonId: 'while-loops',
+      entryId: 'infinite-loop',
       message:
         'The program was stopped because it printed more than Snakelet can show. Print less, and check that every loop ends.',
     },

@@ -1,6 +1,6 @@
 import type { ErrorContext } from './error-context';
 import { captureGroups } from './expressions';
-import { findEnclosing, findStatement, getDefinedName, listBody } from './statements';
+import { findEnclosing, findStatement, getDefinedName, listBody, regex } from './statements';
 import { getValue } from './values';
 
 /** The groups are the variable and the iterable. */
@@ -14,7 +14,7 @@ export function listLocalVariables({
   const scope = findEnclosing(statement, 'def');
   if (!scope) return error.variables;
   const statements = [scope, ...listBody(scope)];
-  return error.variables.filter(({ name }) => findStatement(statements, /\bNAME\b/, name));
+  return error.variables.filter(({ name }) => findStatement(statements, regex`\b${name}\b`));
 }
 
 /** Returns an expression for an instance of `className` at the failing line, or an empty string. */
@@ -32,7 +32,7 @@ export function findInstance(context: ErrorContext, className: string): string {
   );
   if (variable) return variable.name;
 
-  const assignment = owner && findStatement(listBody(owner), /^self\.\w+ *= *NAME\(/, className);
+  const assignment = owner && findStatement(listBody(owner), regex`^self\.\w+ *= *${className}\(`);
   return captureGroups(assignment?.text ?? '', /^(self\.\w+)/)[0];
 }
 

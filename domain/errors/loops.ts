@@ -4,7 +4,7 @@ import { listBoundNames } from './definitions';
 import type { ErrorContext } from './error-context';
 import { captureGroups, splitItems } from './expressions';
 import type { ErrorRule } from './rule';
-import { createNamePattern, findStatement, listBody, type Statement } from './statements';
+import { findStatement, listBody, regex, type Statement } from './statements';
 import { getTypeName } from './values';
 
 /** A plain or dotted name that is not called, or the receiver of a method call. */
@@ -30,12 +30,9 @@ function listLoopHeaders({ statement, statements, error }: ErrorContext): Statem
     if (isLoopHeader(block)) headers.push(block);
   }
   if (headers.length > 0 || (statement && !error.functionName)) return headers;
-  const [template, callee] = statement
-    ? [/\bNAME\(/, error.functionName ?? '']
-    : [/\bprint\(|\byield\b/, ''];
+  const pattern = statement ? regex`\b${error.functionName ?? ''}\(` : /\bprint\(|\byield\b/;
   return statements.filter(
-    (header) =>
-      isLoopHeader(header) && findStatement([header, ...listBody(header)], template, callee),
+    (header) => isLoopHeader(header) && findStatement([header, ...listBody(header)], pattern),
   );
 }
 
@@ -63,7 +60,7 @@ export function listConditionNames({ condition }: Loop): string[] {
 
 /** Lists the statements of `loop` that may change `name`, by assignment, mutation or a call. */
 export function listUpdates(context: ErrorContext, { body }: Loop, name: string): Statement[] {
-  const initialValue = findStatement(context.statements, /^NAME *=/, name)?.text.replace(
+  const initialValue = findStatement(context.statements, regex`^${name} *=`)?.text.replace(
     /^[^=]*= */,
     '',
   );
@@ -71,12 +68,9 @@ export function listUpdates(context: ErrorContext, { body }: Loop, name: string)
   const isImmutable = /^(?:int|float|str|bool)$/.test(typeName);
   const isShared =
     name.includes('.') ||
-    findStatement(context.statements, /^(?:global|nonlocal) .*\bNAME\b/, name);
-  const assignment = createNamePattern(/(?:^|[:;(] *)NAME(?:\[.*\])? *[-+*/%:]*=(?!=)/, name);
-  const mutation = createNamePattern(
-    /\bNAME\.\w+\(|^del NAME\b|^(?!print\().*\w\(.*\bNAME\b/,
-    name,
-  );
+    findStatement(context.statements, regex`^(?:global|nonlocal) .*\b${name}\b`);
+  const assignment = regex`(?:^|[:;(] *)${name}(?:\[.*\])? *[-+*/%:]*=(?!=)`;
+  const mutation = regex`\b${name}\.\w+\(|^del ${name}\b|^(?!print\().*\w\(.*\b${name}\b`;
   return body.filter(
     (statement) =>
       listBoundNames(statement).includes(name) ||

@@ -8,14 +8,14 @@ export interface Correction {
   hasAlternative?: boolean;
 }
 
-/** A message, with a line or lesson that replaces the error's line or the rule's lesson. */
+/** A message, with a line or entry that replaces the error's line or the rule's entry. */
 export interface Diagnosis {
   message: string;
   /** A sentence after `message` that quotes `correction`, and is dropped if that does not compile. */
   advice?: string;
   correction?: Correction;
   line?: number;
-  lessonId?: string;
+  entryId?: string;
 }
 
 /** A falsy result means that the rule does not apply. */
@@ -23,7 +23,8 @@ export type RuleResult = Diagnosis | string | false | null | undefined;
 
 export interface ErrorRule {
   title: string;
-  lessonId: string | null;
+  /** The reference entry about the mistake. A keyword's entry has the keyword as its id. */
+  entryId: string;
   /** Must match the exception's class name. */
   typePattern?: RegExp;
   /** Must match the exception's message. Its groups are passed to `explain`. */

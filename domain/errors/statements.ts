@@ -84,17 +84,11 @@ export function findPreviousSibling(statement: Statement | undefined): Statement
   return sibling;
 }
 
-/** Builds a pattern from `template` with the word `NAME` replaced by the literal text `name`. */
-export function createNamePattern(template: RegExp, name: string): RegExp {
-  return new RegExp(template.source.split('NAME').join(escapeRegExp(name)));
+/** A template tag for a regular expression in which each `${…}` matches its text literally. */
+export function regex(template: TemplateStringsArray, ...texts: string[]): RegExp {
+  return new RegExp(String.raw(template, ...texts.map(escapeRegExp)));
 }
 
-/** Returns the first statement that matches `template`; see `createNamePattern`. */
-export function findStatement(
-  statements: Statement[],
-  template: RegExp,
-  name = '',
-): Statement | undefined {
-  const pattern = createNamePattern(template, name);
-  return statements.find(({ text }) => text.includes(name) && pattern.test(text));
+export function findStatement(statements: Statement[], pattern: RegExp): Statement | undefined {
+  return statements.find(({ text }) => pattern.test(text));
 }

@@ -2,13 +2,7 @@ import { type Definition, findAssignment, findDefinition } from './definitions';
 import type { ErrorContext } from './error-context';
 import { captureGroups, getReceiver, splitTrailer } from './expressions';
 import type { Diagnosis } from './rule';
-import {
-  createNamePattern,
-  findEnclosing,
-  findStatement,
-  getDefinedName,
-  getFirstWord,
-} from './statements';
+import { findEnclosing, findStatement, getDefinedName, getFirstWord, regex } from './statements';
 
 const IN_PLACE_METHOD =
   /^(?:append|extend|insert|remove|sort|reverse|clear|add|discard|update|shuffle)$/;
@@ -21,29 +15,29 @@ function explainMissingReturn({ statement, body }: Definition): Diagnosis {
   if (returnedCall) {
     return {
       message: `\`${name}\` returns the result of \`${returnedCall}()\`, which is always \`None\`. Call that on its own line if you need it, and return the value itself.`,
-      lessonId: 'return-values',
+      entryId: 'return',
     };
   }
   if (findStatement(body, /\breturn None$/)) {
     return {
       message: `\`${name}\` can return \`None\`, so check its result with \`is None\` before you use it.`,
-      lessonId: 'truthy-values',
+      entryId: 'none',
     };
   }
   if (findStatement(body, /\breturn\b./)) {
     return {
       message: `\`${name}\` ended without returning a value this time. Make sure that every path through it reaches a \`return\` with a value.`,
-      lessonId: 'return-values',
+      entryId: 'return',
     };
   }
   return findStatement(body, /^print\(/)
     ? {
         message: `\`${name}\` prints its result but does not hand it back. Use \`return\` in it.`,
-        lessonId: 'print-or-return',
+        entryId: 'return',
       }
     : {
         message: `\`${name}\` does not return a value. End it with \`return\` and the result.`,
-        lessonId: 'return-values',
+        entryId: 'return',
       };
 }
 
@@ -55,7 +49,10 @@ export function explainNoneOrigin(
   const lastAssignment = findAssignment(context, expression);
   const initialization =
     expression &&
-    findStatement(context.statements, /^NAME *= *None$|^def .*\bNAME *= *None\b/, expression);
+    findStatement(
+      context.statements,
+      regex`^${expression} *= *None$|^def .*\b${expression} *= *None\b`,
+    );
   const assignment =
     initialization && !lastAssignment?.value.endsWith(')')
       ? { value: 'None', lineNumber: initialization.lineNumber }
@@ -65,16 +62,16 @@ export function explainNoneOrigin(
   if (assignment && source === 'None') {
     return {
       message: `It was set to \`None\`${location}. Give it a real value first, or check it with \`is None\`.`,
-      lessonId: 'truthy-values',
+      entryId: 'none',
     };
   }
   const [container] = expression.endsWith(']') ? splitTrailer(expression) : [];
   const defaultCall =
-    container && findStatement(context.statements, /^NAME\.setdefault\([^,]+\)$/, container);
+    container && findStatement(context.statements, regex`^${container}\.setdefault\([^,]+\)$`);
   if (defaultCall) {
     return {
       message: `\`.setdefault()\` on line ${defaultCall.lineNumber} has no starting value to store. Add one after the key, such as \`[]\` or \`0\`.`,
-      lessonId: 'missing-keys',
+      entryId: 'dict-get',
     };
   }
   if (!source.endsWith(')')) return undefined;
@@ -87,25 +84,25 @@ export function explainNoneOrigin(
     const collection = name === 'shuffle' ? 'the list' : `\`${getReceiver(source)}\``;
     return {
       message: `\`${name}()\`${location} changes ${collection} itself and gives nothing back. Write \`${source}\` on a line of its own.`,
-      lessonId: name === 'sort' ? 'sorting' : 'changing-a-list',
+      entryId: name === 'sort' ? 'sorted' : 'list-append',
     };
   }
   if (name === 'print') {
     return {
       message: `\`print()\`${location} shows a value but gives nothing back. ${assignment ? 'Store the value itself, or use `input()` to ask for one.' : 'Work out the whole value inside its brackets.'}`,
-      lessonId: 'print-or-return',
+      entryId: 'return',
     };
   }
   if (name === 'get') {
     return {
       message: `\`.get()\`${location} gives \`None\` for a missing key. Pass it a default, as in \`.get(key, 0)\`.`,
-      lessonId: 'missing-keys',
+      entryId: 'dict-get',
     };
   }
   if (!/^(?:match|search|fullmatch|fetchone)$/.test(name)) return undefined;
   return {
     message: `\`${callee}()\`${location} found nothing. Check its result with \`if\` before you use it.`,
-    lessonId: name === 'fetchone' ? 'truthy-values' : 'regular-expressions',
+    entryId: name === 'fetchone' ? 'none' : 're',
   };
 }
 
@@ -121,7 +118,7 @@ export function explainNoneResult(context: ErrorContext): Diagnosis | undefined 
 
 /** Returns what the enclosing `for` loop with the variable `name` iterates over, or an empty string. */
 export function findLoopSource({ statement }: ErrorContext, name: string): string {
-  const pattern = createNamePattern(/\bfor NAME in (.+?)(?: *:$| if |[)\]]+$)/, name);
+  const pattern = regex`\bfor ${name} in (.+?)(?: *:$| if |[)\]]+$)`;
   for (let loop = statement; name && loop; loop = findEnclosing(loop, 'for')) {
     const [source] = captureGroups(loop.text, pattern);
     if (source) return source;
@@ -131,7 +128,7 @@ export function findLoopSource({ statement }: ErrorContext, name: string): strin
 
 /** Returns the variable of the enclosing `for` loop over `source`, or an empty string. */
 export function findLoopVariable({ statement }: ErrorContext, source: string): string {
-  const pattern = createNamePattern(/\bfor (\w+) in NAME(?![\w.[(])/, source);
+  const pattern = regex`\bfor (\w+) in ${source}(?![\w.[(])`;
   for (let loop = statement; source && loop; loop = findEnclosing(loop, 'for')) {
     const [name] = captureGroups(loop.text, pattern);
     if (name) return name;

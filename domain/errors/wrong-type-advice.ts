@@ -1,20 +1,16 @@
 import { findAssignment } from './definitions';
 import type { ErrorContext } from './error-context';
 import { captureGroups, getReceiver } from './expressions';
-import { createNamePattern, findStatement } from './statements';
+import { findStatement, regex } from './statements';
 import { getTypeName, isNumberType } from './values';
-
-/** Stores a value that is not a list in the dictionary `NAME`; either group is the value. */
-const ITEM_ASSIGNMENT = /^NAME\[.+\] *= *([^[= ].*)|^NAME\.setdefault\([^,]+, *([^[ ].*)\)$/;
 
 /** Advises on a dictionary value, such as `groups[key]`, that was not stored as a list. */
 function getListItemAdvice(context: ErrorContext, receiver: string): string | undefined {
   const [dictionary] = captureGroups(receiver, /^([\w.]+)\[[^[]*\]$/);
-  const assignment = dictionary && findStatement(context.statements, ITEM_ASSIGNMENT, dictionary);
+  const pattern = regex`^${dictionary}(?:\[.+\] *= *([^[= ].*)|\.setdefault\([^,]+, *([^[ ].*)\)$)`;
+  const assignment = dictionary && findStatement(context.statements, pattern);
   if (!assignment) return undefined;
-  const value = captureGroups(assignment.text, createNamePattern(ITEM_ASSIGNMENT, dictionary)).join(
-    '',
-  );
+  const value = captureGroups(assignment.text, pattern).join('');
   const items = value.replace(/^(?:0|""|''|\{\}|\(\))$/, '');
   return `Store a list on line ${assignment.lineNumber}: \`[${items}]\` instead of \`${value}\`.`;
 }

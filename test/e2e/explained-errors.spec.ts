@@ -25,7 +25,7 @@ test.describe('in the Playground', () => {
   }) => {
     await app.runCode('if 1 < 2\n    print("Yes")');
     await expect(app.getGroup('Explanation')).toContainText('colon');
-    await page.getByRole('link', { name: 'Reference: if' }).click();
+    await page.getByRole('link', { name: 'Reference: colon' }).click();
     await expect(page.getByRole('button', { name: 'Lesson: Deciding with if' })).toBeVisible();
     await app.press('Back');
     await expect(app.getOutput()).toContainText('Error on line 1');
@@ -64,7 +64,7 @@ test.describe('in an exercise', () => {
     app,
     page,
   }) => {
-    await page.getByRole('link', { name: 'Reference: int()' }).click();
+    await page.getByRole('link', { name: 'Reference: type conversion' }).click();
     await expect(page.getByRole('button', { name: /^Lesson: / })).toBeVisible();
     await app.press('Back');
     await expect(app.getEditor()).toHaveValue(FAULTY_CODE);

@@ -2,14 +2,14 @@ import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import { MISSING_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { findStatement, getFirstWord, regex } from '@/domain/errors/statements';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Colons that Python reads as type hints, although they were not meant that way. */
 export const ANNOTATION_RULES: ErrorRule[] = [
   {
     title: 'Double == when storing',
-    lessonId: 'variables',
+    entryId: 'assignment',
     typePattern: /^(?:Name|UnboundLocal|Key|Attribute)Error$/,
     explain: ({ before, after, line, statement }) =>
       before === '' &&
@@ -19,12 +19,12 @@ export const ANNOTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Name and type swapped',
-    lessonId: 'docstrings-and-type-hints',
+    entryId: 'type-hint',
     pattern: UNDEFINED_NAME,
     explain: ({ statements }, name) => {
-      const template = /^def .*\b(int|float|str|bool|list|dict) *: *NAME\b/;
-      const header = findStatement(statements, template, name);
-      const [typeName] = captureGroups(header?.text ?? '', createNamePattern(template, name));
+      const pattern = regex`^def .*\b(int|float|str|bool|list|dict) *: *${name}\b`;
+      const header = findStatement(statements, pattern);
+      const [typeName] = captureGroups(header?.text ?? '', pattern);
       return (
         header && {
           message: `A parameter's name comes before the colon, and its type after it. Write \`${name}: ${typeName}\`.`,
@@ -35,13 +35,13 @@ export const ANNOTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Colon instead of =',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^(\S+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
     explain: (context, functionName, name) => {
       const header = findDefinition(context, functionName)?.statement;
       const [value] = captureGroups(
         header?.text ?? '',
-        createNamePattern(/\bNAME *: *(\d[\d.]*|"[^"]*"|'[^']*'|True|False) *[,)]/, name),
+        regex`\b${name} *: *(\d[\d.]*|"[^"]*"|'[^']*'|True|False) *[,)]`,
       );
       return (
         value && {
@@ -53,13 +53,12 @@ export const ANNOTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Colon instead of =',
-    lessonId: 'variables',
+    entryId: 'assignment',
     pattern: MISSING_NAME,
     explain: ({ statements }, name) => {
       const annotation = findStatement(
         statements.filter(({ parent }) => getFirstWord(parent) !== 'class'),
-        /^NAME *:[^=]+$/,
-        name,
+        regex`^${name} *:[^=]+$`,
       );
       const value = annotation?.text.replace(/^\w+ *: */, '') ?? '';
       return (

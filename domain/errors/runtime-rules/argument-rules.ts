@@ -8,7 +8,7 @@ import {
   splitTrailer,
 } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, regex } from '@/domain/errors/statements';
 import { formatNames, getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
@@ -24,7 +24,7 @@ function listOwnParameters(definition: Definition | undefined): string[] {
 export const ARGUMENT_RULES: ErrorRule[] = [
   {
     title: 'Function called too early',
-    lessonId: 'functions-as-values',
+    entryId: 'lambda',
     pattern: /missing \d+ required|got 0$|\(0 given\)|needs an argument/,
     explain: ({ before, marked }) =>
       /(?:\bkey *= *|\b(?:map|filter)\(|^@)$/.test(before) &&
@@ -33,7 +33,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Too few values given',
-    lessonId: 'parameters',
+    entryId: 'argument',
     pattern: /^(\S+)\(\) missing \d+ required (positional|keyword-only) arguments?: (.+)/,
     explain: (context, qualifiedName, kind, quotedNames) => {
       const name = getCallName(qualifiedName);
@@ -47,7 +47,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       if (/\bkey *=|^(?:map|filter)\(/.test(context.marked) && !context.marked.startsWith(name))
         return {
           message: `This function is given one item at a time, so nothing is left for ${names}. Give it exactly one parameter.`,
-          lessonId: 'functions-as-values',
+          entryId: 'lambda',
         };
       const argumentTexts = listArguments(context.marked);
       const [firstArgument = ''] = argumentTexts;
@@ -59,7 +59,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       )
         return {
           message: `\`${firstArgument}\` passes all its values as one tuple, so nothing is left for ${names}. Write \`*${firstArgument}\` to spread them out.`,
-          lessonId: 'args-and-kwargs',
+          entryId: 'args',
         };
       const advice =
         kind === 'positional'
@@ -70,7 +70,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Too many values given',
-    lessonId: 'parameters',
+    entryId: 'argument',
     pattern: /^(\S+)\(\) takes (?:from \d+ to )?(\d+) positional arguments? but (\d+)/,
     explain: (context, qualifiedName, maxCount, givenCount) => {
       const name = getCallName(qualifiedName);
@@ -80,13 +80,12 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       const cause = `\`${name}\` takes ${formatCount(Number(maxCount) - selfCount, 'value')}, but ${context.lineNumber ? 'this call' : 'the check'} gives it ${Number(givenCount) - selfCount}.`;
       const isDataclass = findStatement(
         context.statements,
-        /^class NAME\b/,
-        name,
+        regex`^class ${name}\b`,
       )?.previous?.text.includes('dataclass');
       if (isDataclass)
         return {
           message: `${cause} In a dataclass, every field needs a type, as in \`name: str\`.`,
-          lessonId: 'dataclasses',
+          entryId: 'dataclasses-dataclass',
         };
       if (definition?.parameters.includes('*'))
         return `${cause} Pass the values after \`*\` by name, in the form \`name=value\`.`;
@@ -98,7 +97,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
       )
         return {
           message: `Python passes the object to a method by itself, so here it arrives twice. Leave \`${firstArgument}\` out of the brackets.`,
-          lessonId: 'methods',
+          entryId: 'method',
         };
       if (context.lineNumber === 0)
         return {
@@ -110,7 +109,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Unknown parameter name',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^(\S+)\(\) got an unexpected keyword argument '(\w+)'(?:\. Did you mean '(\w+)')?/,
     explain: (context, qualifiedName, keyword, suggestion) => {
       const name = getCallName(
@@ -133,21 +132,21 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Value given twice',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^(\S+)\(\) got multiple values for (?:keyword )?argument '(\w+)'/,
     explain: (_, name, parameter) =>
       `\`${getCallName(name)}\` gets \`${parameter}\` twice: once by its position and once as \`${parameter}=\`. Remove one, or check the order of the values.`,
   },
   {
     title: 'Names not accepted here',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^(\S+)\(\) (?:takes no keyword arguments|got some positional-only)/,
     explain: (_, name) =>
       `\`${getCallName(name)}()\` takes its values by position only. Leave out the \`name=\` part and pass just the value.`,
   },
   {
     title: 'Wrong number of values',
-    lessonId: 'parameters',
+    entryId: 'argument',
     typePattern: /^TypeError$/,
     pattern:
       /^([\w.]+)(?:\(\))? (?:takes|expected|must have) ((?:exactly |at least |at most )?(?:no|one|two|\d+))(?: positional)? arguments?(?:, got (\d+)| \((\d+) given\))?/,
@@ -165,7 +164,7 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Too few values given',
-    lessonId: 'parameters',
+    entryId: 'argument',
     pattern: /missing required argument '(\w+)'|^type\(\) takes 1 or 3/,
     explain: ({ marked }, parameter) =>
       parameter

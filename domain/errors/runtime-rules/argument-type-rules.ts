@@ -8,7 +8,7 @@ import { describeExpression, describeType, getValue, isNumberType } from '@/doma
 export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
   {
     title: 'Whole number needed',
-    lessonId: 'converting-types',
+    entryId: 'int',
     pattern: /^'(.+)' object cannot be interpreted as an integer/,
     explain: (context, typeName) => {
       const argument = findArgument(context, typeName);
@@ -17,18 +17,18 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
       if (callee === '`pop()`' && typeName === 'str' && !isFromInput(context, argument))
         return {
           message: `${cause} To remove an item by its value, use \`.remove(${argument})\`.`,
-          lessonId: 'changing-a-list',
+          entryId: 'list-append',
         };
       if (callee === '`insert()`')
         return {
           message: `${cause} The position comes first, as in \`.insert(0, item)\`.`,
-          lessonId: 'changing-a-list',
+          entryId: 'list-append',
         };
       if (callee === '`open()`') return `${cause} Name the setting: \`encoding=${argument}\`.`;
       if (/date/.test(callee))
         return {
           message: `${cause} Give the year, month and day as numbers, or read text with \`date.fromisoformat()\`.`,
-          lessonId: 'datetime',
+          entryId: 'datetime',
         };
       if (/split|replace/.test(callee))
         return `${cause} That last value is a count, so handle one piece of text per call.`;
@@ -44,14 +44,14 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
       return callee === '`range()`'
         ? {
             message: `${cause} Use \`range(len(${argument}))\` for the positions, or loop over it without \`range\`.`,
-            lessonId: 'for-and-range',
+            entryId: 'for',
           }
         : `${cause} Check that it is the value you meant.`;
     },
   },
   {
     title: 'Converting a whole collection',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     pattern: /^(int|float)\(\) argument must be .*not '(.+)'/,
     explain: (context, name, typeName) => {
       const advice = /^(?:list|tuple|set|map|generator)$/.test(typeName)
@@ -62,7 +62,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Converting two values',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     pattern:
       /^int\(\) (?:can't convert non-string with explicit base|base must be)|^str\(\) argument 'encoding'|^decoding (?:str is not|to str)/,
     explain: (context) =>
@@ -70,7 +70,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'join needs text items',
-    lessonId: 'split-and-join',
+    entryId: 'str-join',
     pattern: /^sequence item (\d+): expected str instance, (\S+) found/,
     explain: (context, index, typeName) => {
       const items = getFirstArgument(context.marked);
@@ -82,14 +82,14 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'join needs a list',
-    lessonId: 'split-and-join',
+    entryId: 'str-join',
     pattern: /^can only join an iterable/,
     explain: ({ marked }) =>
       `\`join()\` needs a list of text, and \`${getFirstArgument(marked)}\` is not one. ${/\.(?:sort|reverse)\(/.test(marked) ? 'That method changes the list and gives `None`, so call it on the line before.' : 'Check what it holds, and pass a list.'}`,
   },
   {
     title: 'Value has no length',
-    lessonId: 'length-and-indexing',
+    entryId: 'len',
     pattern: /^object of type '(.+)' has no len/,
     explain: (context, typeName) => {
       const argument = getFirstArgument(context.marked);
@@ -101,7 +101,7 @@ export const ARGUMENT_TYPE_RULES: ErrorRule[] = [
       if (/^[A-Z]/.test(typeName))
         return {
           message: `${cause} Give the class a \`__len__\` method, or measure one of its attributes.`,
-          lessonId: 'containers',
+          entryId: 'dunder-len',
         };
       return `${cause} Collect its items first: \`len(list(${argument}))\`.`;
     },

@@ -3,25 +3,25 @@ import { findInstance } from '@/domain/errors/instances';
 import { findMethodOwners } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import { getValue } from '@/domain/errors/values';
-
-const MEMBER_DEFINITION = /^def NAME\(|^self\.NAME *=[^=]/;
 
 /** Attributes that are read from the wrong object, or on the wrong side of an assignment. */
 export const ATTRIBUTE_OWNER_RULES: ErrorRule[] = [
   {
     title: 'Belongs to an attribute',
-    lessonId: 'methods',
+    entryId: 'composition',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, className, name) => {
       const isOwnMember = findStatement(
         listInheritedBody(context, className),
-        MEMBER_DEFINITION,
-        name,
+        regex`^def ${name}\(|^self\.${name} *=[^=]`,
       );
       if (context.marked !== `self.${name}` || isOwnMember) return null;
-      const definition = findStatement(context.statements, MEMBER_DEFINITION, name);
+      const definition = findStatement(
+        context.statements,
+        regex`^def ${name}\(|^self\.${name} *=[^=]`,
+      );
       const ownerName = getDefinedName(findEnclosing(definition, 'class'));
       const builtinOwners = (getValue(context, 'self')?.attributes ?? [])
         .filter(({ typeName }) => findMethodOwners(name).includes(typeName))
@@ -39,13 +39,13 @@ export const ATTRIBUTE_OWNER_RULES: ErrorRule[] = [
   },
   {
     title: 'Assignment is backwards',
-    lessonId: 'first-class',
+    entryId: 'attribute',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, className, name) =>
       context.line === `${name} = ${context.marked}` &&
       !context.marked.startsWith('self.') &&
       getValue(context, name) &&
-      findStatement(context.statements, /^class NAME\b/, className) &&
+      findStatement(context.statements, regex`^class ${className}\b`) &&
       `\`${context.line}\` reads an attribute that was never set. To store a value on the object, the order is \`${context.marked} = ${name}\`.`,
   },
 ];

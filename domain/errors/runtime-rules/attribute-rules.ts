@@ -1,12 +1,11 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, getReceiver } from '@/domain/errors/expressions';
-import { getTypeLessonId } from '@/domain/errors/lesson-links';
 import { findMethodOwners, findModulesWith, listMemberNames } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import { findEquivalent } from '@/domain/errors/method-equivalents';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import {
   describeExpression,
   describeType,
@@ -26,7 +25,7 @@ function getAttributeOwner({ marked }: ErrorContext, name: string): string {
 export const ATTRIBUTE_RULES: ErrorRule[] = [
   {
     title: 'Open file needed',
-    lessonId: 'json',
+    entryId: 'json',
     pattern: /^'(\w+)' object has no attribute '(?:read|write)'/,
     explain: ({ marked }, typeName) => {
       const [name] = captureGroups(marked, /^json\.(load|dump)\(/);
@@ -38,7 +37,7 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Python does this differently',
-    lessonId: 'objects-everywhere',
+    entryId: 'attribute-error',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       const isVariable = getTypeName(context, name) === 'str' && !context.after.startsWith('(');
@@ -53,14 +52,13 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
         equivalent &&
         receiver && {
           message: `\`${receiver}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${equivalent}\` instead.`,
-          lessonId: getTypeLessonId(typeName),
         }
       );
     },
   },
   {
     title: 'Function used as method',
-    lessonId: 'objects-everywhere',
+    entryId: 'dot-notation',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       const receiver = getReceiver(context.marked);
@@ -75,14 +73,13 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
         name !== 'format' &&
         !getValue(context, name) && {
           message: `\`${name}\` is a function, so the value goes inside its brackets. Write \`${prefix}${name}(${[receiver, argumentList].filter(Boolean).join(', ')})\`.`,
-          lessonId: getTypeLessonId(typeName),
         }
       );
     },
   },
   {
     title: 'Method of another type',
-    lessonId: 'types-of-values',
+    entryId: 'attribute-error',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       const [owner] = findMethodOwners(name);
@@ -90,28 +87,26 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
       return (
         owner && {
           message: `${describeExpression(context, receiver, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`,
-          lessonId: getTypeLessonId(owner),
         }
       );
     },
   },
   {
     title: 'Misspelt method',
-    lessonId: 'reading-an-error',
+    entryId: 'attribute-error',
     pattern: MISSING_ATTRIBUTE,
     explain: (_, typeName, name) => {
       const member = findSimilarName(name, listMemberNames(typeName));
       return (
         member && {
           message: `There is no \`.${name}\` for ${describeType(typeName)}. Write \`.${member}\`.`,
-          lessonId: getTypeLessonId(typeName),
         }
       );
     },
   },
   {
     title: 'Dot between two values',
-    lessonId: 'printing-several-things',
+    entryId: 'comma',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, _, name) => {
       const receiver = getReceiver(context.marked);
@@ -121,14 +116,14 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
       return (
         isInList &&
         getValue(context, name) &&
-        !findStatement(context.statements, /self\.NAME\b/, name) &&
+        !findStatement(context.statements, regex`self\.${name}\b`) &&
         `\`${receiver}\` and \`${name}\` are two separate values, with a dot between them. Use a comma: \`${receiver}, ${name}\`.`
       );
     },
   },
   {
     title: 'Dot on a dictionary',
-    lessonId: 'dictionaries',
+    entryId: 'key',
     pattern: /^'dict' object has no attribute '(\w+)'/,
     explain: (context, name) => {
       const receiver = getReceiver(context.marked);
@@ -143,33 +138,36 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Text needs converting first',
-    lessonId: 'datetime',
+    entryId: 'type-conversion',
     pattern:
       /^'str' object has no attribute '(strftime|weekday|isoformat|year|month|(exists|read_text|write_text|suffix|stem|iterdir|glob))'/,
     explain: (context, name, pathName) => {
       const receiver = getReceiver(context.marked);
       const cause = `${describeExpression(context, receiver, 'str')}, but \`.${name}\` belongs to ${pathName ? 'a path' : 'a date'}.`;
-      if (findStatement(context.statements, /self\.NAME\b/, name)) return null;
+      if (findStatement(context.statements, regex`self\.${name}\b`)) return null;
       return pathName
-        ? { message: `${cause} Write \`Path(${receiver}).${name}\`.`, lessonId: 'pathlib' }
+        ? { message: `${cause} Write \`Path(${receiver}).${name}\`.`, entryId: 'pathlib' }
         : `${cause} Convert it with \`date.fromisoformat()\` or \`datetime.strptime()\`.`;
     },
   },
   {
     title: 'Exception has no message',
-    lessonId: 'try-and-except',
+    entryId: 'except',
     pattern: /^'\w*(?:Error|Exception)' object has no attribute 'message'/,
     explain: ({ marked }) =>
       `This exception has no \`.message\`. Get its text with \`str(${getReceiver(marked)})\`.`,
   },
   {
     title: 'No such attribute',
-    lessonId: 'objects-everywhere',
+    entryId: 'attribute-error',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       if (context.error.message.startsWith('type object'))
         return `The type \`${getReceiver(context.marked)}\` has no \`.${name}\`. ${name === 'now' ? 'Use `date.today()` or `datetime.now()`.' : 'Check the name, and whether you meant one of your own values before the dot.'}`;
-      const member = findStatement(context.statements, /^(?:def |self\.)NAME\b|^NAME *:/, name);
+      const member = findStatement(
+        context.statements,
+        regex`^(?:def |self\.)${name}\b|^${name} *:`,
+      );
       const className = getDefinedName(findEnclosing(member, 'class'));
       const receiver = getAttributeOwner(context, name);
       const cause = `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`.`;

@@ -4,7 +4,7 @@ import { getReceiver, listArguments, splitTrailer } from '@/domain/errors/expres
 import { findMethodOwners } from '@/domain/errors/library-names';
 import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern } from '@/domain/errors/statements';
+import { regex } from '@/domain/errors/statements';
 import { getTypeName, getValue, isFunctionType } from '@/domain/errors/values';
 import { BUILTIN_FUNCTIONS, BUILTINS } from '@/domain/syntax/python-names';
 
@@ -48,7 +48,7 @@ function findUncalledFunction(
 export const CALL_RULES: ErrorRule[] = [
   {
     title: 'Square brackets on function',
-    lessonId: 'defining-a-function',
+    entryId: 'brackets',
     pattern:
       /^(?:'(?:function|method|builtin_function_or_method|type)' object|type '\w+') is not subscriptable/,
     explain: (context) => {
@@ -64,7 +64,7 @@ export const CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Function must come first',
-    lessonId: 'functions-as-values',
+    entryId: 'map',
     pattern: /^'(?:function|type|builtin_function_or_method)' object is not iterable/,
     explain: ({ marked }) => {
       const [name] = splitTrailer(marked);
@@ -82,7 +82,7 @@ export const CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Function needs key=',
-    lessonId: 'sorting',
+    entryId: 'sorted',
     pattern:
       /^'[<>]' not supported between instances of '(?:builtin_)?function\w*' and '(?:list|dict|set|tuple)/,
     explain: ({ marked }) => {
@@ -96,7 +96,7 @@ export const CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Built-in used as variable',
-    lessonId: 'naming-things',
+    entryId: 'shadowing',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /builtin_function_or_method|['"]type['"]|types\.GenericAlias/,
     explain: (context) => {
@@ -104,7 +104,7 @@ export const CALL_RULES: ErrorRule[] = [
       const name = names
         .map((text) => text.replace(/^\W/, ''))
         .find((text) => !getValue(context, text));
-      if (name && createNamePattern(/^NAME *[-+*]?=/, name).test(context.line))
+      if (name && regex`^${name} *[-+*]?=`.test(context.line))
         return `\`${name}\` has no starting value, so here it is still Python's own \`${name}()\`. Give it one earlier, preferably under another name, such as \`total = 0\`.`;
       return (
         name &&
@@ -114,7 +114,7 @@ export const CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Function not called',
-    lessonId: 'defining-a-function',
+    entryId: 'function',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: FUNCTION_TYPE,
     explain: (context) => {
@@ -125,7 +125,7 @@ export const CALL_RULES: ErrorRule[] = [
         return {
           message:
             '`print` needs round brackets around everything that it shows, as in `print(total)`.',
-          lessonId: 'first-program',
+          entryId: 'print',
         };
       const definition = findDefinition(context, text);
       const hasParameters = definition

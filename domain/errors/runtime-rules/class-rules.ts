@@ -1,7 +1,7 @@
 import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups, getReceiver, isName } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, getDefinedName } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import {
   describeExpression,
   describeType,
@@ -13,7 +13,7 @@ import {
 export const CLASS_RULES: ErrorRule[] = [
   {
     title: 'self must come first',
-    lessonId: 'init-and-self',
+    entryId: 'self',
     typePattern: /^AttributeError$/,
     explain: (context) => {
       const header = findEnclosing(context.statement, 'def');
@@ -28,7 +28,7 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: '__init__ returns a value',
-    lessonId: 'init-and-self',
+    entryId: 'object-init',
     pattern: /^__init__\(\) should return None/,
     explain: ({ statements }) =>
       findStatement(statements, /^return \w*(?:Error|Exception)\b/)
@@ -37,7 +37,7 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Method returns wrong type',
-    lessonId: 'str-and-repr',
+    entryId: 'dunder-str',
     pattern: /^(__\w+__) (?:returned non-string \(type|should return bool, returned) (\w+)/,
     explain: (context, method, typeName) => ({
       message: `\`${method}\` must return ${method === '__bool__' ? '`True` or `False`' : 'text'}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Hand the result back with `return`; printing it is not enough.' : 'Return a single value of that type, such as an f-string for text.'}`,
@@ -46,7 +46,7 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Method returns wrong type',
-    lessonId: 'containers',
+    entryId: 'dunder-len',
     pattern: /^'(.+)' object cannot be interpreted as an integer/,
     explain: (context, typeName) => {
       const line = findDefinition(context, '__len__')?.statement.lineNumber;
@@ -61,21 +61,21 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: '__iter__ needs an iterator',
-    lessonId: 'iterators-and-generators',
+    entryId: 'dunder-iter',
     pattern: /^iter\(\) returned non-iterator/,
     explain:
       '`__iter__` must give back an iterator. Return `iter(…)` of your items, use `yield`, or add a `__next__` method.',
   },
   {
     title: 'Abstract method not written',
-    lessonId: 'overriding',
+    entryId: 'abc-abstractmethod',
     pattern: /^Can't instantiate abstract class (\w+) .*methods? (.+)/,
     explain: (_, className, names) =>
       `\`${className}\` has no code of its own for ${names.replace(/'/g, '`')}, so it cannot make objects. Use a subclass that defines every abstract method.`,
   },
   {
     title: 'Parent must be a class',
-    lessonId: 'subclasses',
+    entryId: 'inheritance',
     typePattern: /^TypeError$/,
     pattern: /argument|metaclass conflict/,
     explain: (context) => {
@@ -91,7 +91,7 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Compared with another type',
-    lessonId: 'equality-and-ordering',
+    entryId: 'not-implemented',
     pattern: /^'(.+)' object has no attribute '(\w+)'/,
     explain: (context, typeName, name) => {
       const className = getDefinedName(findEnclosing(context.statement, 'class'));
@@ -110,32 +110,32 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Parents in wrong order',
-    lessonId: 'subclasses',
+    entryId: 'inheritance',
     pattern: /^Cannot create a consistent method resolution|^duplicate base class/,
     explain:
       'One parent of this class is already included through another. List only the most specific parent.',
   },
   {
     title: 'Field order in dataclass',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-dataclass',
     pattern: /^non-default argument '(\w+)' follows default/,
     explain: ({ statements }, name) => ({
       message: `The field \`${name}\` has no default, but comes after one that has. Put the fields with defaults last.`,
-      line: findStatement(statements, /^NAME *:/, name)?.lineNumber,
+      line: findStatement(statements, regex`^${name} *:`)?.lineNumber,
     }),
   },
   {
     title: 'Shared default in dataclass',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-field',
     pattern: /^mutable default <class '(?:\w+\.)*(\w+)'> for field (\w+)/,
     explain: ({ statements }, typeName, name) => ({
       message: `Every object would share one default \`${name}\`. Import \`field\` from \`dataclasses\` and write \`= field(default_factory=${typeName})\`.`,
-      line: findStatement(statements, /^NAME *:/, name)?.lineNumber,
+      line: findStatement(statements, regex`^${name} *:`)?.lineNumber,
     }),
   },
   {
     title: 'Frozen object cannot change',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-dataclass',
     typePattern: /^FrozenInstanceError$/,
     pattern: /field '(\w+)'/,
     explain: (_, name) =>
@@ -143,14 +143,14 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Property has no setter',
-    lessonId: 'properties',
+    entryId: 'property-setter',
     pattern: /^property '(\w+)' of '.+' object has no setter/,
     explain: (_, name) =>
       `\`${name}\` is a property that can only be read. Add a method marked \`@${name}.setter\`, or store the value under another name, such as \`self._${name}\`.`,
   },
   {
     title: 'Attribute cannot be changed',
-    lessonId: 'objects-everywhere',
+    entryId: 'immutable',
     pattern:
       /is read-only|is not writable|^can't set attribute|^readonly attribute|^cannot reassign member|attribute of immutable type/,
     explain: ({ marked, after, error }) =>
@@ -160,14 +160,14 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Not usable in with',
-    lessonId: 'reading-a-file',
+    entryId: 'with',
     pattern: /^'(.+)' object does not support the context manager/,
     explain: (context, typeName) =>
       `${describeExpression(context, context.marked, typeName)}, but \`with\` needs something that can be opened and closed. For a file, write \`with open(name) as file:\`.`,
   },
   {
     title: 'No such enum value',
-    lessonId: 'enums-and-match',
+    entryId: 'enum',
     typePattern: /^ValueError$/,
     pattern: /^(.+) is not a valid (\w+)$/,
     explain: (_, value, name) =>

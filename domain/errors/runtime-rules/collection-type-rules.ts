@@ -28,7 +28,7 @@ function getSubscriptTarget({ marked }: ErrorContext): string {
 export const COLLECTION_TYPE_RULES: ErrorRule[] = [
   {
     title: 'Comma and square brackets',
-    lessonId: 'slicing-strings',
+    entryId: 'slicing',
     pattern: /indices must be integers.*not '?tuple/,
     explain: (context) => {
       const [target, index] = splitTrailer(context.marked);
@@ -36,12 +36,12 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (target.startsWith('['))
         return {
           message: `A comma is missing between \`${target}\` and \`[${index}]\`. Add one so that they are two separate lists.`,
-          lessonId: 'grids',
+          entryId: 'grid',
         };
       if (parts.length > 1 && getValue(context, target)?.valueText.startsWith('[['))
         return {
           message: `Each position needs its own square brackets. Write \`${target}[${parts.join('][')}]\`.`,
-          lessonId: 'grids',
+          entryId: 'grid',
         };
       if (parts.length > 1 && getTypeName(context, target) === 'str')
         return `A slice has a colon between its positions, not a comma. Write \`${target}[${parts.join(':')}]\`.`;
@@ -53,7 +53,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Position must be whole',
-    lessonId: 'length-and-indexing',
+    entryId: 'index',
     pattern: /^(list|tuple|string|range) indices must be integers.*not '?(\w+)/,
     explain: (context, container, indexType) => {
       const [target, index] = splitTrailer(context.marked);
@@ -63,7 +63,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (loopSource && loopSource === target)
         return {
           message: `\`for ${index} in ${target}\` gives you the items themselves, not their positions. Use \`${index}\` on its own instead of \`${context.marked}\`.`,
-          lessonId: 'looping-with-enumerate',
+          entryId: 'enumerate',
         };
       if (indexType === 'float')
         return `${cause} Divide with \`//\` instead of \`/\`, or use \`int()\`.`;
@@ -73,7 +73,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (/^'[[{]/.test(getValue(context, target)?.valueText ?? ''))
         return {
           message: `\`${target}\` looks like JSON, but it is still plain text, which has no keys. Turn it into data first with \`json.loads(${target})\`.`,
-          lessonId: 'json',
+          entryId: 'json',
         };
       const itemText = isName(index) && getValue(context, index)?.valueText;
       const sequence = getValue(context, target);
@@ -83,22 +83,22 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (/^(?:csv\.)?reader\(/.test(findAssignment(context, source)?.value ?? source))
         return {
           message: `\`csv.reader\` gives each row as a list, so \`${target}\` has no column names. Use \`csv.DictReader\` instead, or a position such as \`[0]\`.`,
-          lessonId: 'csv',
+          entryId: 'csv',
         };
       if (getTypeName(context, source) === 'dict')
         return {
           message: `Looping over \`${source}\` gives its keys, so \`${target}\` is only text. Use \`${source}[${target}]\` for the value, or loop over \`${source}.values()\`.`,
-          lessonId: 'looping-over-items',
+          entryId: 'dict-items',
         };
       return {
         message: `${describeExpression(context, target, containerType)}, which has numbered positions, not keys like a dictionary. Use a position such as \`[0]\`${containerType === 'str' ? ', or check that this is the value you meant' : ' to get an item first'}.`,
-        lessonId: 'nested-data',
+        entryId: 'key',
       };
     },
   },
   {
     title: 'Slice needs whole numbers',
-    lessonId: 'slicing-strings',
+    entryId: 'slicing',
     pattern: /^slice indices must be integers/,
     explain: (context) => {
       const { marked } = context;
@@ -116,7 +116,7 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Value cannot be changed',
-    lessonId: 'tuples',
+    entryId: 'immutable',
     pattern: /^'(str|tuple|range)' object (?:does not|doesn't) support item/,
     explain: (context, typeName) => {
       const target = getSubscriptTarget(context);
@@ -124,19 +124,19 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (getValue(context, target)?.valueText.startsWith('\'{"'))
         return {
           message: `\`${target}\` is still JSON text, not a dictionary. Convert it first with \`json.loads(${target})\`.`,
-          lessonId: 'json',
+          entryId: 'json',
         };
       return typeName === 'str' && context.marked.endsWith(']')
         ? {
             message: `${cause} Build new text instead, with slices and \`+\` or with \`.replace()\`.`,
-            lessonId: 'slicing-strings',
+            entryId: 'slicing',
           }
         : `${cause} Use a list if the items need to change.`;
     },
   },
   {
     title: 'Value has no positions',
-    lessonId: 'length-and-indexing',
+    entryId: 'index',
     pattern: /^'(.+)' object (?:is not subscriptable|(?:does not|doesn't) support (item))/,
     explain: (context, typeName, isAssignment) => {
       const target = getSubscriptTarget(context);
@@ -149,17 +149,17 @@ export const COLLECTION_TYPE_RULES: ErrorRule[] = [
       if (attribute && /^(?!DictReader)[A-Z]|^module$/.test(typeName))
         return {
           message: `\`${target}\` is ${describeType(typeName)}, not a dictionary, so it takes a dot. Write \`${target}.${attribute}\`.`,
-          lessonId: 'objects-everywhere',
+          entryId: 'object',
         };
       if (/^[A-Z]/.test(typeName) && typeName !== 'DictReader')
         return {
           message: `${cause} Use a dot for an attribute, or give the class a \`__${isAssignment ? 'set' : 'get'}item__\` method.`,
-          lessonId: 'containers',
+          entryId: 'dunder-len',
         };
       if (typeName === 'module') return `${cause} Use a dot to reach something inside it.`;
       return {
         message: `${cause} Turn it into a list first with \`list(${target})\`${typeName === 'set' ? ', or write `{key: value}` if it should be a dictionary' : ''}.`,
-        lessonId: typeName === 'set' ? 'sets' : 'lists',
+        entryId: typeName === 'set' ? 'set' : 'list-literal',
       };
     },
   },

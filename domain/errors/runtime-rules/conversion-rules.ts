@@ -1,6 +1,6 @@
 import { captureGroups, getFirstArgument, isName } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { isFromInput } from '@/domain/errors/value-origins';
 import { describeExpression, formatValue, getValue, isNumberType } from '@/domain/errors/values';
 
@@ -17,7 +17,7 @@ const CONVERSION_TEST =
 export const CONVERSION_RULES: ErrorRule[] = [
   {
     title: 'Conversion used as test',
-    lessonId: 'testing-text',
+    entryId: 'str-isdigit',
     pattern: INVALID_NUMBER,
     explain: ({ before, marked, after }, name, text) => {
       const argument = getFirstArgument(marked);
@@ -31,7 +31,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Empty text as number',
-    lessonId: 'validating-input',
+    entryId: 'value-error',
     pattern: INVALID_NUMBER,
     explain: (_, name, text) =>
       /^'(?: |\\[nt])*'$/.test(text) &&
@@ -39,7 +39,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Decimal text in int()',
-    lessonId: 'converting-types',
+    entryId: 'int',
     pattern: INVALID_NUMBER,
     explain: (_, name, text) =>
       /^' *-?\d*\.\d+(?: |\\n)*'$/.test(text) &&
@@ -47,7 +47,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Text is not numeric',
-    lessonId: 'converting-types',
+    entryId: 'value-error',
     pattern: INVALID_NUMBER,
     explain: (context, intName, text) => {
       const name = intName || 'float';
@@ -63,14 +63,13 @@ export const CONVERSION_RULES: ErrorRule[] = [
       if (SEVERAL_NUMBERS.test(content))
         return {
           message: `${cause} It holds several numbers, so \`.split()\` it and convert each part.`,
-          lessonId: 'split-and-join',
+          entryId: 'str-split',
         };
       if (/^\d+,[\d,.]+$/.test(content))
         return `${cause} A number cannot contain a comma, so remove it, swap it for a dot, or split the text there.`;
       const question = findStatement(
         context.statements,
-        /^NAME *= *\(["']/,
-        getFirstArgument(context.marked),
+        regex`^${getFirstArgument(context.marked)} *= *\(["']`,
       );
       if (question)
         return {
@@ -87,20 +86,20 @@ export const CONVERSION_RULES: ErrorRule[] = [
         : 'Answer with digits, or check the answer before you convert it.';
       return {
         message: `${cause} ${isAnswer ? answerAdvice : 'Check that this is the value you meant, and skip any heading or other text.'}`,
-        lessonId: isAnswer ? 'validating-input' : undefined,
+        entryId: isAnswer ? 'input' : undefined,
       };
     },
   },
   {
     title: 'Wrong digit for base',
-    lessonId: 'converting-types',
+    entryId: 'int',
     pattern: /^invalid literal for int\(\) with base (\d+): (.+)/,
     explain: (_, base, text) =>
       `The second value of \`int()\` is a number base, and \`${formatValue(text)}\` is not a number in base ${base}. For an ordinary number, leave the base out.`,
   },
   {
     title: 'Format does not fit',
-    lessonId: 'formatting-numbers',
+    entryId: 'format-spec',
     pattern:
       /^Unknown format code '(.)' for object of type '(\w+)'|^unsupported format string passed to (\w+)|^Cannot specify ',' with 's'|in string format specifier/,
     explain: (context, letter, codeType, otherType) => {
@@ -114,7 +113,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Format written incorrectly',
-    lessonId: 'formatting-numbers',
+    entryId: 'format-spec',
     pattern:
       /^Invalid format specifier|^Format specifier missing precision|^Precision not allowed|^Cannot specify|^Single '[{}]' encountered|before end of string|^unmatched '\{' in format/,
     explain: ({ marked }) =>

@@ -1,13 +1,13 @@
 import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement, getDefinedName } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import { describeType, getTypeName } from '@/domain/errors/values';
 
 export const DECORATOR_RULES: ErrorRule[] = [
   {
     title: 'Decorator returns no function',
-    lessonId: 'decorators',
+    entryId: 'decorator',
     pattern: /^'(.+)' object is not callable/,
     explain: (context, typeName) => {
       const header = context.statements.find(
@@ -23,7 +23,7 @@ export const DECORATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Wrapper must pass values',
-    lessonId: 'decorators',
+    entryId: 'decorator',
     pattern:
       /^(\w+)\.<locals>\.(\w+)\(\) (?:takes|got an unexpected)|^(\w+)\(\) (?:takes 0|got an unexpected)/,
     explain: (context, outerName, innerName, wrappedName) => {
@@ -36,12 +36,11 @@ export const DECORATOR_RULES: ErrorRule[] = [
         )[0];
       const wrapper = findStatement(
         findDefinition(context, decoratorName)?.body ?? [],
-        /^def NAME(?!.*\*\*)/,
-        innerName,
+        regex`^def ${innerName}(?!.*\*\*)`,
       );
       return (
         wrapper &&
-        findStatement(context.statements, /^@NAME\b/, decoratorName) && {
+        findStatement(context.statements, regex`^@${decoratorName}\b`) && {
           message: `The call goes to \`${getDefinedName(wrapper)}\` inside \`${decoratorName}\`, which does not accept these values. Give it \`*args, **kwargs\`, and pass both on to the function.`,
           line: wrapper.lineNumber,
         }
@@ -50,7 +49,7 @@ export const DECORATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Setter without its property',
-    lessonId: 'properties',
+    entryId: 'property-setter',
     pattern: /^name '\w+' is not defined|no attribute 'set(?:ter)?'/,
     explain: ({ line, statement }) => {
       if (/^@(?:(?:property\.)?setter|\w+\.set)$/.test(line))
@@ -64,7 +63,7 @@ export const DECORATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Decorator does not fit',
-    lessonId: 'class-and-static-methods',
+    entryId: 'classmethod',
     pattern: /^(\S+)\(\) missing \d+ required positional/,
     explain: (context, name) => {
       const { statement, parameters = [] } = findDefinition(context, name) ?? {};

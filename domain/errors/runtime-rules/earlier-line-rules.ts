@@ -10,7 +10,7 @@ import {
 import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { getValue, isNumberType, isNumericText } from '@/domain/errors/values';
 
 const MAX_NAME_COUNT = 8;
@@ -45,7 +45,7 @@ function matchAssignment(
 export const EARLIER_LINE_RULES: ErrorRule[] = [
   {
     title: 'Missing comma between rows',
-    lessonId: 'grids',
+    entryId: 'comma',
     pattern: /^'tuple' object is not callable|^list indices must be/,
     explain: ({ tokens }) => {
       const row = tokens.find(
@@ -63,7 +63,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma makes a tuple',
-    lessonId: 'tuples',
+    entryId: 'tuple-literal',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /tuple|^can't multiply sequence/,
     explain: matchAssignment(({ name, value, lineNumber }) => {
@@ -78,7 +78,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Tuple needs a comma',
-    lessonId: 'tuples',
+    entryId: 'tuple-literal',
     pattern: /^'(?:int|float)' object is not (?:subscriptable|iterable)|'(?:int|float)' has no len/,
     explain: matchAssignment(
       ({ value, lineNumber }) =>
@@ -88,7 +88,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Empty set needs set()',
-    lessonId: 'sets',
+    entryId: 'set',
     pattern: /^'dict' object has no attribute '(?:add|discard|union|intersection)'/,
     explain: matchAssignment(
       ({ name, value }) =>
@@ -98,7 +98,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'List used as dictionary',
-    lessonId: 'dictionaries',
+    entryId: 'dictionary',
     pattern:
       /^list indices must be integers or slices, not str|^'list' object has no attribute '(?:get|items|keys|values|setdefault)'/,
     explain: (context) => {
@@ -115,7 +115,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Type stored, not called',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /^descriptor |^unbound method|['"]type['"]|GenericAlias|not a generic class/,
     explain: matchAssignment(({ name, value, lineNumber }) => {
@@ -131,7 +131,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Result was not stored',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     typePattern: /^(?:Type|Value)Error$/,
     pattern: /\bstr(?:ing)?\b|^can't multiply sequence|^invalid literal|values to unpack/,
     explain: ({ statements, lineNumber, marked, error }) => {
@@ -151,13 +151,13 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Text repeated, not multiplied',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     typePattern: /^TypeError$/,
     pattern: /\bstr\b/,
     explain: matchAssignment(({ name, value, lineNumber }, context) => {
       const factors = splitItems(value, '*');
       const answer = factors.find((factor) =>
-        findStatement(context.statements, /^NAME *= *input\(/, factor),
+        findStatement(context.statements, regex`^${factor} *= *input\(`),
       );
       return (
         factors.length > 1 &&
@@ -169,7 +169,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Items share their quotes',
-    lessonId: 'lists',
+    entryId: 'list-literal',
     pattern: /^list index out of range|not in list/,
     explain: matchAssignment(
       ({ value, lineNumber }) =>
@@ -179,7 +179,7 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing comma joins items',
-    lessonId: 'lists',
+    entryId: 'comma',
     pattern: /index out of range|not in list|^not enough values/,
     explain: matchAssignment(({ value, lineNumber }) => {
       const [first, second] = captureGroups(

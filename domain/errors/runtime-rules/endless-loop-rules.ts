@@ -3,14 +3,11 @@ import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { hasSideEffect, listConditionNames, listUpdates, matchLoop } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, regex } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
 
 /** `x != a or x != b`. */
 const TWO_INEQUALITIES_WITH_OR = /^(\S+) *!= *\S+ or \1 *!=/;
-
-/** `n + 1`, `n == n + 1` or `++n` as a whole statement. */
-const DISCARDED_UPDATE = /^(?:NAME *(?:[-+*/]+|==) *[^=]|(?:\+\+|--)NAME)/;
 
 /** `name == 1`, `name != "1"` or `name in range(…)`; the groups are the name and the start of the value. */
 const LITERAL_COMPARISON = /(?:^|[ (])(\w+) *(?:[=!]=| (?:not )?in ) *[[(]?(-?\d|range|["'])/;
@@ -40,7 +37,7 @@ function explainTypeMismatch(context: ErrorContext, condition: string): string |
 export const MISSING_BREAK_RULES: ErrorRule[] = [
   {
     title: 'Loop has no exit',
-    lessonId: 'break-and-continue',
+    entryId: 'infinite-loop',
     explain: matchLoop(
       (_, { condition, body }) =>
         ALWAYS_TRUE.test(condition) &&
@@ -55,7 +52,7 @@ export const MISSING_BREAK_RULES: ErrorRule[] = [
 export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   {
     title: 'Condition is always true',
-    lessonId: 'and-or-not',
+    entryId: 'or',
     explain: matchLoop((_, { condition }) => {
       if (TWO_INEQUALITIES_WITH_OR.test(condition))
         return `\`${condition}\` is always true, because a value cannot equal both at once. Use \`and\` instead of \`or\`.`;
@@ -68,7 +65,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop variable never changes',
-    lessonId: 'while-loops',
+    entryId: 'infinite-loop',
     explain: matchLoop((context, loop) => {
       const names = listConditionNames(loop);
       if (
@@ -83,13 +80,15 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
       ].includes(loop.header);
       if (!isInnermost && findStatement(loop.body, LOOP_EXIT)) return false;
       const attempt = names
-        .map((name) => findStatement(loop.body, DISCARDED_UPDATE, name))
+        .map((name) =>
+          findStatement(loop.body, regex`^(?:${name} *(?:[-+*/]+|==) *[^=]|(?:\+\+|--)${name})`),
+        )
         .find(Boolean);
       const nextStatement = loop.body[loop.body.length - 1]?.next;
       const isUpdateAfterLoop =
         nextStatement &&
         names.some((name) =>
-          findStatement([nextStatement], /^NAME *(?:[-+*/]+=|=.*\b(?:NAME|input)\b)/, name),
+          findStatement([nextStatement], regex`^${name} *(?:[-+*/]+=|=.*\b(?:${name}|input)\b)`),
         );
       const fix = isUpdateAfterLoop
         ? `Indent line ${nextStatement.lineNumber} so that it is inside the loop.`
@@ -102,7 +101,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   },
   {
     title: 'Text compared with number',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     explain: matchLoop((context, { condition, body }) => {
       const conditions = ALWAYS_TRUE.test(condition)
         ? body.map(({ text }) => captureGroups(text, /^(?:el)?if (.+?):/)[0])
@@ -112,7 +111,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop never asks again',
-    lessonId: 'validating-input',
+    entryId: 'infinite-loop',
     explain: matchLoop(({ statements }, { condition, header, body }) => {
       const canChange = body.some(
         ({ text }) => hasSideEffect(text.replace(/^print\(/, '')) || STATE_CHANGE.test(text),
@@ -121,7 +120,7 @@ export const ENDLESS_LOOP_RULES: ErrorRule[] = [
       for (const { text, lineNumber, parent } of statements) {
         const [name] = captureGroups(text, /^(\w+) *=.*\binput\(/);
         const isBeforeLoop = parent === header.parent && lineNumber < header.lineNumber;
-        if (name && isBeforeLoop && findStatement(body, /\bNAME\b/, name))
+        if (name && isBeforeLoop && findStatement(body, regex`\b${name}\b`))
           return `\`${name}\` is read once, before the loop, so every round tests the same answer. Move line ${lineNumber} inside the loop.`;
       }
       return false;

@@ -1,18 +1,14 @@
 import { captureGroups, getFirstArgument, listArguments } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import { formatValue, getTypeName } from '@/domain/errors/values';
-
-/** Templates for a statement that writes to, or reads from, the open file NAME. */
-const FILE_WRITE = /\bNAME\.write|(?:dump|[wW]riter)\(.*\bNAME\b|\bfile *= *NAME\b/;
-const FILE_READ = /\bNAME\.read|(?:load|[rR]eader)\(NAME\b| in NAME\b/;
 
 export const FILE_RULES: ErrorRule[] = [
   {
     title: 'File opened for reading',
-    lessonId: 'writing-and-appending',
+    entryId: 'file-mode',
     typePattern: /^FileNotFoundError$/,
     explain: ({ line, marked, statements }) => {
       const fileName = captureGroups(line, / as (\w+)|^(\w+) *= *open\(/).join('');
@@ -22,15 +18,21 @@ export const FILE_RULES: ErrorRule[] = [
       return (
         fileName &&
         !hasMode &&
-        findStatement(statements, FILE_WRITE, fileName) &&
-        !findStatement(statements, FILE_READ, fileName) &&
+        findStatement(
+          statements,
+          regex`\b${fileName}\.write|(?:(?:dump|[wW]riter)\(.*|\bfile *= *)\b${fileName}\b`,
+        ) &&
+        !findStatement(
+          statements,
+          regex`\b${fileName}\.read|(?:load\(|[rR]eader\(| in )${fileName}\b`,
+        ) &&
         'Without a mode, `open()` reads a file that must already exist. To create it, add `"w"` after the file name, with a comma between them.'
       );
     },
   },
   {
     title: 'Variable in quotes',
-    lessonId: 'reading-a-file',
+    entryId: 'variable',
     typePattern: /^FileNotFoundError$/,
     pattern: /directory: '([A-Za-z_]\w*)'/,
     explain: (context, name) =>
@@ -40,7 +42,7 @@ export const FILE_RULES: ErrorRule[] = [
   },
   {
     title: 'File not found',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'file-not-found-error',
     typePattern: /^FileNotFoundError$/,
     pattern: /directory: ('[^']*')/,
     explain: (context, path) => {
@@ -58,7 +60,7 @@ export const FILE_RULES: ErrorRule[] = [
   },
   {
     title: 'Name already taken',
-    lessonId: 'writing-and-appending',
+    entryId: 'file-exists-error',
     typePattern: /^FileExistsError$/,
     pattern: /: ('.*')/,
     explain: ({ line }, path) =>
@@ -66,28 +68,28 @@ export const FILE_RULES: ErrorRule[] = [
   },
   {
     title: 'File and folder confused',
-    lessonId: 'pathlib',
+    entryId: 'os-error',
     pattern: /(Is|Not) a directory: ('.*')/,
     explain: (_, verb, path) =>
       `\`${formatValue(path)}\` ${verb === 'Is' ? 'is a folder, but a file' : 'leads to a file, but a folder'} is needed here. Check the path.`,
   },
   {
     title: 'File already closed',
-    lessonId: 'reading-a-file',
+    entryId: 'with',
     pattern: /^I\/O operation on closed file/,
     explain:
       'A file closes when its `with` block ends or `.close()` runs, and this line uses it after that. Move the line inside the block, or before `.close()`.',
   },
   {
     title: 'Encoding needs its name',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'encoding',
     pattern: /^invalid mode: '((?:utf|latin|ascii|cp|iso)[-\w]*)'/i,
     explain: (_, encoding) =>
       `The second value of \`open()\` is the mode, so an encoding has to be named. Write \`encoding="${encoding}"\`.`,
   },
   {
     title: 'Wrong file mode',
-    lessonId: 'writing-and-appending',
+    entryId: 'file-mode',
     pattern: /^not (writable|readable)$|^invalid mode|exactly one of create\/read\/write/,
     explain: (_, missingAccess) => {
       if (missingAccess === 'writable')
@@ -99,7 +101,7 @@ export const FILE_RULES: ErrorRule[] = [
   },
   {
     title: 'Wrong text encoding',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'encoding',
     pattern: /^'(.+)' codec can't (en|de)code/,
     explain: (_, encoding, direction) =>
       direction === 'en'
@@ -108,7 +110,7 @@ export const FILE_RULES: ErrorRule[] = [
   },
   {
     title: 'Unknown text encoding',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'encoding',
     pattern: /^unknown encoding: (.+)/,
     explain: (_, name) =>
       `Python has no encoding called \`${name}\`. The usual one is \`"utf-8"\`.`,

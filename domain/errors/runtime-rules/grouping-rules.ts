@@ -14,7 +14,7 @@ const BRACKETED_CALCULATION = /^[[{](\w[^,"'[\]]*[-+*/][^,"'[\]]+)[\]}]$/;
 export const GROUPING_RULES: ErrorRule[] = [
   {
     title: 'Calculation needs brackets',
-    lessonId: 'powers-and-precedence',
+    entryId: 'precedence',
     explain: matchOperands(TEXT_TYPE, /^int$/, ({ marked }, text, number, operator) => {
       const [repeatedText, count] = captureGroups(text.text, TRAILING_REPETITION);
       return (
@@ -27,7 +27,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Calculation needs brackets',
-    lessonId: 'datetime',
+    entryId: 'datetime',
     pattern: /^'datetime\.date(?:time)?' object has no attribute 'days'/,
     explain: matchLine([
       /^.*?([\w.]+ *- *[\w.]+)\.days\b.*$/,
@@ -36,7 +36,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Bracket closes too late',
-    lessonId: 'powers-and-precedence',
+    entryId: 'brackets',
     explain: matchOperands(
       /^(?:str|list|tuple)$/,
       /^(?:int|float)$/,
@@ -57,7 +57,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Maths needs round brackets',
-    lessonId: 'powers-and-precedence',
+    entryId: 'brackets',
     explain: matchOperands(/^(?:list|set)$/, /^(?:int|float)$/, (_, { text, typeName }) => {
       const [calculation] = captureGroups(text, BRACKETED_CALCULATION);
       return (
@@ -69,7 +69,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma makes a tuple',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'number-literal',
     explain: matchOperands(
       /^tuple$/,
       /^(?:int|float)$/,
@@ -80,7 +80,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Question converted, not answer',
-    lessonId: 'converting-types',
+    entryId: 'input',
     typePattern: /^ValueError$/,
     explain: matchLine([
       /^.*\binput\((int|float)\(([^()]*)\)\).*$/,
@@ -89,7 +89,7 @@ export const GROUPING_RULES: ErrorRule[] = [
   },
   {
     title: 'Dot instead of brackets',
-    lessonId: 'converting-types',
+    entryId: 'brackets',
     typePattern: /^AttributeError$/,
     explain: (context) => {
       const [name, argument] = captureGroups(context.marked, /^(\w+)\.(\w+)$/);

@@ -11,6 +11,7 @@ import {
   getDefinedName,
   getFirstWord,
   listBody,
+  regex,
 } from '@/domain/errors/statements';
 
 /** A one-parameter lambda that is still open; the groups are the parameter and the body so far. */
@@ -20,7 +21,7 @@ const LAMBDA_START = /\blambda (\w+) *:([^,)]*)$/;
 export const HIDDEN_NAME_RULES: ErrorRule[] = [
   {
     title: 'Lambda uses another name',
-    lessonId: 'functions-as-values',
+    entryId: 'lambda',
     pattern: UNDEFINED_NAME,
     explain: ({ before, after }, name) => {
       const [parameter, bodyStart] = captureGroups(before, LAMBDA_START);
@@ -35,16 +36,16 @@ export const HIDDEN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Name lives somewhere else',
-    lessonId: 'local-and-global',
+    entryId: 'scope',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const { statements, statement, error } = context;
       const [binding] = listBindings(context, name).filter((candidate) => candidate !== statement);
-      const attribute = findStatement(statements, /^self\.NAME *=/, name);
+      const attribute = findStatement(statements, regex`^self\.${name} *=`);
       const owner =
         findEnclosing(attribute === statement ? undefined : attribute, 'class') ??
         findEnclosing(binding, 'def', 'class') ??
-        findStatement(statements, /^def \w+ *\((?:.*[ ,*])?NAME *[,:=)]/, name);
+        findStatement(statements, regex`^def \w+ *\((?:.*[ ,*])?${name} *[,:=)]`);
       const ownerName = getDefinedName(owner);
       if (
         !owner ||
@@ -56,10 +57,10 @@ export const HIDDEN_NAME_RULES: ErrorRule[] = [
         const objectName = findInstance(context, ownerName) || ownerName;
         return {
           message: `\`${name}\` belongs to the class \`${ownerName}\`, so it needs an object and a dot in front. Write \`${objectName}.${name}\`.`,
-          lessonId: 'methods',
+          entryId: 'method',
         };
       }
-      if (findStatement(listBody(owner), /^global .*\bNAME\b/, name))
+      if (findStatement(listBody(owner), regex`^global .*\b${name}\b`))
         return `\`${name}\` is only created when \`${ownerName}\` runs, and that has not happened yet. Call it first.`;
       const isJustAfterBody =
         findPreviousSibling(statement) === owner && !statement?.text.includes(`${ownerName}(`);
@@ -68,23 +69,23 @@ export const HIDDEN_NAME_RULES: ErrorRule[] = [
       const functionName = getDefinedName(findEnclosing(statement, 'def'));
       if (
         functionName &&
-        !findStatement(findDefinition(context, functionName)?.body ?? [], /\bNAME\(/, ownerName)
+        !findStatement(findDefinition(context, functionName)?.body ?? [], regex`\b${ownerName}\(`)
       ) {
         const relatedName = findRelatedName(context, name);
         return `\`${name}\` only exists inside \`${ownerName}\`, so \`${functionName}\` cannot see it. Pass it in as a parameter${relatedName ? `, or use \`${relatedName}\` if you meant that` : ', or create it here'}.`;
       }
       if (!binding)
         return `\`${name}\` is a parameter of \`${ownerName}\`, so it only exists inside that function. Here, use a real value or a variable of your own.`;
-      const isReturned = findStatement(listBody(owner), /^return NAME$/, name);
+      const isReturned = findStatement(listBody(owner), regex`^return ${name}$`);
       return `\`${name}\` is created inside \`${ownerName}\`, so it only exists there. ${isReturned ? 'Store' : 'Return it, and store'} the result of the call: \`${name} = ${ownerName}(${owner.text.includes('()') ? '' : '…'})\`.`;
     },
   },
   {
     title: 'Name only inside comprehension',
-    lessonId: 'list-comprehensions',
+    entryId: 'list-comprehension',
     pattern: UNDEFINED_NAME,
     explain: ({ statements, statement }, name) => {
-      const comprehension = findStatement(statements, /. for NAME in /, name);
+      const comprehension = findStatement(statements, regex`. for ${name} in `);
       if (comprehension && comprehension === statement)
         return `\`${name}\` is used outside the reach of its \`for\`. In a comprehension, write the \`for\` parts in the same order as nested loops.`;
       return (

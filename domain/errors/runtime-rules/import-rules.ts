@@ -8,7 +8,7 @@ import {
 } from '@/domain/errors/library-names';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { describeType, getTypeName, isFunctionType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
@@ -61,7 +61,7 @@ function explainMissingMember(internalName: string, name: string, suggestion?: s
 export const IMPORT_RULES: ErrorRule[] = [
   {
     title: 'Package not available',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'package',
     pattern: MISSING_MODULE,
     explain: (_, name) =>
       PACKAGE_NAMES.includes(name) &&
@@ -69,7 +69,7 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Not available in Snakelet',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'limits',
     pattern:
       /^(?:No module named '|import of )_?(tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
     explain: (_, moduleName, functionName) =>
@@ -77,7 +77,7 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Not available in Snakelet',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'limits',
     pattern:
       /(can't start new thread)|(does not support processes)|(No time zone found)|Network is unreachable|urlopen error/,
     explain: (_, thread, process, timeZone) => {
@@ -91,14 +91,14 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Not available in Snakelet',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'limits',
     pattern: /^Currency formatting is not possible/,
     explain:
       'Python in Snakelet has no regional settings. Format the amount yourself, as in `f"{amount:,.2f}"`.',
   },
   {
     title: 'Not a module',
-    lessonId: 'import',
+    entryId: 'from',
     pattern: /^No module named '([\w.]+)\.(\w+)'/,
     explain: (_, moduleName, name) =>
       name === 'py'
@@ -107,7 +107,7 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Module not found',
-    lessonId: 'import',
+    entryId: 'module-not-found-error',
     pattern: MISSING_MODULE,
     explain: (_, name) => {
       const [owner] = findModulesWith(name);
@@ -121,7 +121,7 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'datetime module or class',
-    lessonId: 'datetime',
+    entryId: 'datetime-datetime',
     pattern:
       /^module 'datetime' has no attribute '(now|today|strptime|strftime|fromisoformat)'|^type object 'datetime.datetime' has no attribute '(datetime|timedelta)'|^'method_descriptor' object has no attribute '(today)'/,
     explain: (_, method, member) =>
@@ -131,22 +131,25 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Name not in module',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: MISSING_MEMBER,
     explain: ({ error }, moduleName, attribute, importedName, sourceModule) =>
       explainMissingMember(moduleName || sourceModule, attribute || importedName, error.suggestion),
   },
   {
     title: 'Module name was reused',
-    lessonId: 'import',
+    entryId: 'shadowing',
     pattern: /^'(\w+)' object has no attribute/,
     explain: (context, typeName) => {
       const name = getReceiver(context.marked);
       if (!listModuleNames().includes(name) || getTypeName(context, name) !== typeName) return null;
-      if (isFunctionType(typeName) && findStatement(context.statements, /^from NAME import/, name))
+      if (
+        isFunctionType(typeName) &&
+        findStatement(context.statements, regex`^from ${name} import`)
+      )
         return `After \`from ${name} import …\`, \`${name}\` is one function, not the module. Write \`import ${name}\` instead.`;
       return (
-        findStatement(context.statements, /^import NAME$/, name) && {
+        findStatement(context.statements, regex`^import ${name}$`) && {
           message: `Your program also uses \`${name}\` as the name for ${describeType(typeName)}, which hides the module. Give that another name.`,
           line: findAssignment(context, name)?.lineNumber,
         }
@@ -155,7 +158,7 @@ export const IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Dot before module name',
-    lessonId: 'own-module',
+    entryId: 'module',
     pattern: /^attempted relative import/,
     explain:
       'A dot before a module name only works inside a package. Leave it out, as in `import helpers`.',

@@ -2,7 +2,7 @@ import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { isName, splitLookup } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, listBody, regex } from '@/domain/errors/statements';
 import { findLoopSource } from '@/domain/errors/value-origins';
 import { getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
@@ -16,7 +16,7 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
   const loop = findEnclosing(context.statement, 'for', 'while');
   const loopSource = findLoopSource(context, index);
   if (/\.pop\((?:max|min)\(/.test(context.marked)) return POP_ADVICE;
-  if (loop && findStatement(listBody(loop), /\bNAME\.(?:pop|remove)\(|^del NAME\[/, target))
+  if (loop && findStatement(listBody(loop), regex`\b${target}\.(?:pop|remove)\(|^del ${target}\[`))
     return 'It gets shorter as the loop removes items, so build a new list instead.';
   if (loopSource === target)
     return `The loop already gives you the items, so use \`${index}\` on its own.`;
@@ -43,7 +43,7 @@ function getIndexAdvice(context: ErrorContext, target: string, index: string): s
 export const INDEX_RULES: ErrorRule[] = [
   {
     title: 'Item used as position',
-    lessonId: 'looping-with-enumerate',
+    entryId: 'enumerate',
     pattern: /^list assignment index out of range/,
     explain: (context) => {
       const [target, item] = splitLookup(context.marked);
@@ -56,7 +56,7 @@ export const INDEX_RULES: ErrorRule[] = [
   },
   {
     title: 'No slot to fill',
-    lessonId: 'changing-a-list',
+    entryId: 'list-append',
     pattern: /^list assignment index out of range/,
     explain: (context) =>
       !context.line.startsWith('del ') &&
@@ -64,7 +64,7 @@ export const INDEX_RULES: ErrorRule[] = [
   },
   {
     title: 'Nothing in it',
-    lessonId: 'truthy-values',
+    entryId: 'index-error',
     typePattern: /^(?:Index|Key)Error$/,
     explain: (context) => {
       const [target] = splitLookup(context.marked);
@@ -81,7 +81,7 @@ export const INDEX_RULES: ErrorRule[] = [
   },
   {
     title: 'Position past the end',
-    lessonId: 'length-and-indexing',
+    entryId: 'index-error',
     pattern: OUT_OF_RANGE,
     explain: (context) => {
       if (context.lineNumber === 0)

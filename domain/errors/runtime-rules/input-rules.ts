@@ -5,7 +5,7 @@ import { findEnclosing, getFirstWord } from '@/domain/errors/statements';
 export const UNSTORED_INPUT_RULES: ErrorRule[] = [
   {
     title: 'Answer was not stored',
-    lessonId: 'asking-with-input',
+    entryId: 'input',
     explain: (context) => {
       const [loop] = listRunningLoops(context);
       const [name] = loop ? listConditionNames(loop) : [];
@@ -21,7 +21,7 @@ export const UNSTORED_INPUT_RULES: ErrorRule[] = [
 export const EXCESS_INPUT_RULES: ErrorRule[] = [
   {
     title: 'No more input',
-    lessonId: 'asking-with-input',
+    entryId: 'eof-error',
     explain: ({ statement, statements, lineNumber }) => {
       const loop =
         getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');

@@ -34,7 +34,7 @@ function findNonIterable(context: ErrorContext, typeName: string): string {
 export const ITERATION_RULES: ErrorRule[] = [
   {
     title: 'Only one value',
-    lessonId: 'unpacking',
+    entryId: 'unpacking',
     pattern: /^cannot unpack non-iterable (\S+) object/,
     explain: (context, typeName) => {
       if (context.marked.startsWith('self,')) return null;
@@ -47,7 +47,7 @@ export const ITERATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Nothing to go through',
-    lessonId: 'for-and-range',
+    entryId: 'iterable',
     pattern: /^'(.+)' object is not (?:iterable|reversible)/,
     explain: (context, typeName) => {
       const expression = findNonIterable(context, typeName);
@@ -56,17 +56,17 @@ export const ITERATION_RULES: ErrorRule[] = [
       if (getValue(context, counter)?.valueText === '[]')
         return {
           message: `\`${counter}\` starts as a list, so \`1\` cannot be added to it. To count, start with \`${counter} = 0\`.`,
-          lessonId: 'changing-a-variable',
+          entryId: 'augmented-assignment',
         };
       if (/\+=|\.extend\(/.test(context.marked))
         return {
           message: `${cause} To add one item to a list, use \`.append(${expression})\`.`,
-          lessonId: 'changing-a-list',
+          entryId: 'list-append',
         };
       if (/^[A-Z]/.test(typeName))
         return {
           message: `${cause} Use a list inside it, or give the class an \`__iter__\` method.`,
-          lessonId: 'iterators-and-generators',
+          entryId: 'iterator',
         };
       if (
         isNumberType(typeName) &&
@@ -78,27 +78,27 @@ export const ITERATION_RULES: ErrorRule[] = [
       if (/^(?:any|all)$/.test(callee) && typeName === 'bool')
         return {
           message: `${cause} \`${callee}()\` needs one test for each item, as in \`${callee}(item > 0 for item in items)\`.`,
-          lessonId: 'any-and-all',
+          entryId: 'any',
         };
       if (/^(?:max|min)$/.test(callee) && isNumberType(typeName))
         return {
           message: `\`${callee}()\` was given only one number, \`${argumentList}\`, so it has nothing to compare. Give it a list, or several values with commas between them.`,
-          lessonId: 'min-max-abs',
+          entryId: 'abs',
         };
       if (callee === 'sum' && isNumberType(typeName) && !argumentList.includes(','))
         return {
           message: `${cause} Give \`sum()\` a whole list, or leave it out and add with \`+\`.`,
-          lessonId: 'searching-and-summing',
+          entryId: 'sum',
         };
       return {
         message: `${cause} ${callee === 'sum' && argumentList.includes(',') ? `Put the values in a list: \`sum([${argumentList}])\`.` : 'Use a list or some text here.'}`,
-        lessonId: 'lists',
+        entryId: 'list-literal',
       };
     },
   },
   {
     title: 'Dash instead of range',
-    lessonId: 'comparisons',
+    entryId: 'chained-comparison',
     pattern: /^argument of type 'int' is not/,
     explain: matchLine([
       /^.*?\b(?!not )(\w+) in \(?(\d+) *- *(\d+)\b.*$/,
@@ -107,21 +107,21 @@ export const ITERATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Nothing to search in',
-    lessonId: 'testing-text',
+    entryId: 'in',
     pattern: /^argument of type '(.+)' is not/,
     explain: (context, typeName) =>
       `${describeExpression(context, context.operands[1].text, typeName)}, but \`in\` needs text or a collection on its right. ${/^[A-Z]/.test(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'Make that value a list, or use `==` to compare two values.'}`,
   },
   {
     title: 'Not an iterator',
-    lessonId: 'iterators-and-generators',
+    entryId: 'next',
     pattern: /^'(.+)' object is not an iterator/,
     explain: (context, typeName) =>
       `${describeExpression(context, getFirstArgument(context.marked), typeName)}, but \`next()\` needs an iterator. Make one with \`iter()\` first, and call \`next()\` on that.`,
   },
   {
     title: 'Changeable value as key',
-    lessonId: 'choosing-a-structure',
+    entryId: 'hashable',
     pattern: /(?:as a (dict key|set element).*)?unhashable type: '(.+?)'/,
     explain: (_, role, typeName) => {
       const cause = `${role === 'set element' ? 'An item of a set' : 'A key'} must be a value that cannot change, so it cannot be ${describeType(typeName)}.`;
@@ -130,14 +130,14 @@ export const ITERATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Dictionary needs pairs',
-    lessonId: 'dictionaries',
+    entryId: 'dict',
     pattern: /dictionary update sequence element|^object is not iterable$/,
     explain:
       'A dictionary is built from pairs of a key and a value, and these items are not pairs. Write `{key: value}`, or pair two lists with `dict(zip(keys, values))`.',
   },
   {
     title: 'Several values needed',
-    lessonId: 'unpacking',
+    entryId: 'argument-unpacking',
     pattern:
       /after (\*\*?) must be an? \w+, not (\w+)|^(?:can only assign an|must assign) iterable/,
     explain: (_, stars, typeName) =>

@@ -14,7 +14,7 @@ import { formatNames, formatValue, getValue } from '@/domain/errors/values';
 export const KEY_RULES: ErrorRule[] = [
   {
     title: 'Placeholder has no value',
-    lessonId: 'f-strings',
+    entryId: 'str-format',
     typePattern: /^(?:Index|Key)Error$/,
     explain: ({ marked, error }) =>
       /\.format$/.test(splitTrailer(marked)[0]) &&
@@ -24,7 +24,7 @@ export const KEY_RULES: ErrorRule[] = [
   },
   {
     title: 'Item not in set',
-    lessonId: 'sets',
+    entryId: 'set-remove',
     typePattern: /^KeyError$/,
     explain: ({ marked, error }) =>
       /\.remove$/.test(splitTrailer(marked)[0]) &&
@@ -32,7 +32,7 @@ export const KEY_RULES: ErrorRule[] = [
   },
   {
     title: 'Key written differently',
-    lessonId: 'dictionaries',
+    entryId: 'key-error',
     typePattern: /^KeyError$/,
     explain: (context) => {
       const [target] = splitLookup(context.marked);
@@ -60,7 +60,7 @@ export const KEY_RULES: ErrorRule[] = [
   },
   {
     title: 'No starting value',
-    lessonId: 'counting-things',
+    entryId: 'dict-get',
     typePattern: /^KeyError$/,
     explain: (context) => {
       const { after, before, marked, error } = context;
@@ -81,7 +81,7 @@ export const KEY_RULES: ErrorRule[] = [
   },
   {
     title: 'Key not found',
-    lessonId: 'missing-keys',
+    entryId: 'key-error',
     typePattern: /^KeyError$/,
     explain: (context) => {
       const key = context.error.message;
@@ -112,7 +112,7 @@ export const KEY_RULES: ErrorRule[] = [
       if (value?.valueText.startsWith('<class'))
         return {
           message: `\`${target}\` has no member called \`${formatValue(key)}\`. The name must match exactly, including capitals.`,
-          lessonId: 'enums-and-match',
+          entryId: 'match',
         };
       if (/^-?\d+$/.test(key) && keys[0]?.startsWith("'"))
         return `${cause}. A dictionary is looked up by key, not by position or value, as in \`${target}[${formatValue(keys[0])}]\`.`;

@@ -12,21 +12,21 @@ import {
 export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   {
     title: 'Wrong json function',
-    lessonId: 'json',
+    entryId: 'json-loads',
     pattern: /^the JSON object must be str, bytes or bytearray, not (\w+)/,
     explain: (_, typeName) =>
       `\`json.loads()\` reads text, but was given ${describeType(typeName)}. ${typeName === 'TextIOWrapper' ? 'For a file, use `json.load()` without the s.' : 'To turn data into JSON text, use `json.dumps()`.'}`,
   },
   {
     title: 'File name needed',
-    lessonId: 'reading-a-file',
+    entryId: 'open',
     pattern: /^expected str, bytes or os.PathLike object, not (\S+)/,
     explain: (context, typeName) =>
       `${describeArgument(context, typeName)}, but ${describeCallee(context)} needs the name of a file. Give it text, such as \`"notes.txt"\`.`,
   },
   {
     title: 'Text and bytes mixed',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'encoding',
     pattern:
       /^a bytes-like object is required, not 'str'|must be str, not bytes|^can't concat str to bytes|^Strings must be encoded/,
     explain:
@@ -34,7 +34,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Number needed',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     pattern:
       /^(?:must be real number, not |bad operand type for abs\(\): '|type (?=\S+ doesn't define __))(\w+)/,
     explain: (context, typeName) =>
@@ -42,7 +42,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Searching text for non-text',
-    lessonId: 'testing-text',
+    entryId: 'in',
     pattern: /^'in <string>' requires string as left operand, not (\S+)/,
     explain: (context, typeName) => {
       const item = context.operands[0].text;
@@ -51,7 +51,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Text needed',
-    lessonId: 'converting-types',
+    entryId: 'str',
     typePattern: /^TypeError$/,
     pattern:
       /must be (?:str|string|None or a string|str or None|str or a tuple of str|a unicode character), not '?(\w+)|^expected string or bytes-like object, got '(\w+)|expected string of length 1, but (\w+) found|strip arg must be/,
@@ -62,7 +62,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
         return {
           message:
             '`write()` needs text, not a dictionary. Save it with `json.dump(data, file)`, or write one value at a time.',
-          lessonId: 'json',
+          entryId: 'json',
         };
       const advice = /^(?:list|tuple|set)$/.test(typeName)
         ? 'Pass one item at a time, or `join` the items first.'
@@ -72,7 +72,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'One character needed',
-    lessonId: 'looping-over-text',
+    entryId: 'ord',
     pattern:
       /^ord\(\) expected a character|must be exactly one character|must be a (?:1-character|unicode character)/,
     explain: (context) =>
@@ -80,7 +80,7 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'isinstance needs a type',
-    lessonId: 'objects-everywhere',
+    entryId: 'isinstance',
     pattern: /^(isinstance|issubclass)\(\) arg (\d) must be a/,
     explain: (context, name, position) => {
       const [first = '', second = ''] = listArguments(context.marked);
@@ -94,14 +94,14 @@ export const LIBRARY_ARGUMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Function needed',
-    lessonId: 'collections',
+    entryId: 'collections-defaultdict',
     pattern: /^first argument must be callable/,
     explain: (context) =>
       `${describeCallee(context)} needs a function that makes the value, not the value itself. Pass a name without brackets, such as \`int\` or \`list\`.`,
   },
   {
     title: 'Percent placeholders mismatch',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern:
       /^not (?:all arguments converted|enough arguments for format)|^unsupported format character|^incomplete format|^%\w format: |^format requires a mapping/,
     explain:

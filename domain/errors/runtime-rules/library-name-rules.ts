@@ -1,6 +1,5 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { isName, listArguments, maskBrackets } from '@/domain/errors/expressions';
-import { getTypeLessonId } from '@/domain/errors/lesson-links';
 import { findMethodOwners, findModulesWith, listModuleNames } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
@@ -94,7 +93,7 @@ const COMMON_WORDS = splitWords(`
 export const LIBRARY_NAME_RULES: ErrorRule[] = [
   {
     title: 'Python uses another word',
-    lessonId: 'reading-an-error',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: ({ after, before, line }, name) => {
       const isCalled = after.startsWith('(') || TYPE_POSITION.test(before);
@@ -107,7 +106,7 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Method used as function',
-    lessonId: 'cleaning-up-text',
+    entryId: 'dot-notation',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const { after } = context;
@@ -121,24 +120,23 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
       if (name === 'count' && argumentTexts.length === 1 && isName(firstArgument))
         return {
           message: `Python has no \`count()\` function. To count everything in it, write \`len(${firstArgument})\`.`,
-          lessonId: 'length-and-indexing',
+          entryId: 'index',
         };
       const receiver = findReceiver(context, name, argumentTexts);
       const call = `${receiver}.${name}(${argumentTexts.filter((text) => text !== receiver).join(', ')})`;
       if (name === 'join')
         return {
           message: `\`join\` is a method of the separator. Try \`${call}\`.`,
-          lessonId: 'split-and-join',
+          entryId: 'str-split',
         };
       return {
         message: `\`${name}\` is a method, so it goes after a value and a dot. Try \`${call}\`.`,
-        lessonId: getTypeLessonId(owner),
       };
     },
   },
   {
     title: 'Name needs an import',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: UNDEFINED_NAME,
     explain: ({ after, before }, name) => {
       const [moduleName] = findModulesWith(name);
@@ -154,7 +152,7 @@ export const LIBRARY_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Misspelt Python word',
-    lessonId: 'reading-an-error',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: ({ after, before, line }, name) => {
       const knownName =

@@ -61,7 +61,7 @@ const SQL_ADVICE: [RegExp, string][] = [
 export const LIBRARY_RULES: ErrorRule[] = [
   {
     title: 'Text is not JSON',
-    lessonId: 'json',
+    entryId: 'json-json-decode-error',
     typePattern: /^JSONDecodeError$/,
     pattern: /line (\d+) column (\d+)/,
     explain: ({ error }, line, column) =>
@@ -69,7 +69,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'JSON cannot store this',
-    lessonId: 'json',
+    entryId: 'json-dump',
     pattern:
       /^(?:Object of type (?=\w+ is not JSON)|keys must be str, int, float, bool or None, not )(\w+)/,
     explain: (_, typeName) =>
@@ -79,7 +79,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'Pattern cannot be read',
-    lessonId: 'regular-expressions',
+    entryId: 'pattern-syntax',
     typePattern: /^PatternError$/,
     explain: ({ error }) =>
       /^unknown extension \?(?:<\w|p)/.test(error.message)
@@ -88,14 +88,14 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'No such group',
-    lessonId: 'regular-expressions',
+    entryId: 're-match-group',
     pattern: /^no such group/,
     explain: ({ marked }) =>
       `\`${marked}\` asks for a group that the pattern does not have. Each pair of round brackets in the pattern makes one group, counted from \`1\`.`,
   },
   {
     title: 'Date format differs',
-    lessonId: 'datetime',
+    entryId: 'datetime-datetime-strptime',
     pattern:
       /^time data (.+) does not match format (.+)|^Invalid isoformat string: (.+)|^unconverted data remains|is a bad directive/,
     explain: (_, text, format, isoText) => {
@@ -106,7 +106,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'No such date',
-    lessonId: 'datetime',
+    entryId: 'datetime-date',
     typePattern: /^ValueError$/,
     pattern: /^(day|month|year|hour|minute|second) (?:-?\d+ )?(?:must be in|is out of range)/,
     explain: (_, part) =>
@@ -114,14 +114,14 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'Time zones mixed',
-    lessonId: 'datetime',
+    entryId: 'datetime-timezone',
     pattern: /offset-naive and offset-aware/,
     explain:
       'One of these times has a time zone and the other has none. Give both a time zone, or neither.',
   },
   {
     title: 'Database refused the SQL',
-    lessonId: null,
+    entryId: 'sqlite3',
     typePattern: /^(?:Operational|Programming|Integrity)Error$/,
     explain: ({ error }) => {
       const advice = SQL_ADVICE.find(([pattern]) => pattern.test(error.message));
@@ -130,49 +130,49 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'Column missing from header',
-    lessonId: 'csv',
+    entryId: 'csv-dict-writer',
     pattern: /^dict contains fields not in fieldnames: (.+)/,
     explain: (_, names) =>
       `This row has ${names.replace(/'/g, '`')}, but \`fieldnames\` does not. Make the keys and the \`fieldnames\` match.`,
   },
   {
     title: 'A list is needed',
-    lessonId: 'lists',
+    entryId: 'list-literal',
     pattern: /^iterable expected, not |^Population must be a sequence/,
     explain: ({ marked }) =>
       `\`${splitTrailer(marked)[0]}()\` needs a list here, and \`${getFirstArgument(marked)}\` does not give it one. Use square brackets or \`list()\`.`,
   },
   {
     title: 'Items must be numbers',
-    lessonId: 'math-and-statistics',
+    entryId: 'type-conversion',
     pattern: /^can't convert type '(\w+)' to numerator/,
     explain: ({ marked }, typeName) =>
       `An item of \`${getFirstArgument(marked)}\` is ${describeType(typeName)}, but this calculation needs numbers. Convert each item with \`float()\` first.`,
   },
   {
     title: 'Text is not numeric',
-    lessonId: 'converting-types',
+    entryId: 'value-error',
     pattern: /decimal\.ConversionSyntax/,
     explain:
       '`Decimal()` was given text that is not a plain number. Remove any commas, currency signs or words first.',
   },
   {
     title: 'No items left',
-    lessonId: 'iterators-and-generators',
+    entryId: 'stop-iteration',
     explain: ({ error, marked }) =>
       (error.typeName === 'StopIteration' || error.message === 'generator raised StopIteration') &&
       `\`next()\` asked for an item, but there were none left: an iterator gives each item only once. Use a \`for\` loop, or add a default: \`next(${(marked.startsWith('next(') && getFirstArgument(marked)) || 'items'}, None)\`.`,
   },
   {
     title: 'Changed during a loop',
-    lessonId: 'looping-over-items',
+    entryId: 'mutable',
     pattern: /(?:changed(?: size)?|mutated) during iteration/,
     explain: ({ marked }) =>
       `The loop adds or removes items while it goes through \`${marked}\`. Loop over a copy instead: \`list(${marked})\`.`,
   },
   {
     title: 'Number too large',
-    lessonId: 'floats-and-rounding',
+    entryId: 'overflow-error',
     explain: ({ error }) => {
       if (error.message.startsWith('Exceeds the limit'))
         return 'This number has thousands of digits, which is more than Python will convert. Check the calculation that makes it so large.';
@@ -184,7 +184,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
   },
   {
     title: 'Out of memory',
-    lessonId: 'while-loops',
+    entryId: 'limits',
     typePattern: /^MemoryError$/,
     explain:
       'This line needs more memory than a program can have here. Look for a huge list, range or text, or a loop that keeps adding to one.',

@@ -2,7 +2,7 @@ import { RUN_TIMEOUT_MS } from '@/constants/limits';
 import { findDefinition } from '@/domain/errors/definitions';
 import { listRunningLoops } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, getFirstWord, regex } from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
 
 const TIME_LIMIT_TEXT = formatCount(RUN_TIMEOUT_MS / 1000, 'second');
@@ -13,7 +13,7 @@ export const SLEEP_NOTE = `In Snakelet a program gets ${TIME_LIMIT_TEXT} at a ti
 export const SLEEP_RULES: ErrorRule[] = [
   {
     title: 'Pauses count as time',
-    lessonId: null,
+    entryId: 'time-sleep',
     explain: 'Use shorter or fewer pauses, or run this program on a computer.',
   },
 ];
@@ -21,7 +21,7 @@ export const SLEEP_RULES: ErrorRule[] = [
 export const INTEGER_WIDTH_RULES: ErrorRule[] = [
   {
     title: 'Too large for Snakelet',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'limits',
     typePattern: /^(?:Overflow|Value)Error$/,
     pattern: /to convert to C (?:ssize_t|long$)|into an index-sized integer|<= sys\.maxsize/,
     explain: ({ line }) =>
@@ -32,7 +32,7 @@ export const INTEGER_WIDTH_RULES: ErrorRule[] = [
 export const SLOW_CODE_RULES: ErrorRule[] = [
   {
     title: 'Number too large',
-    lessonId: 'powers-and-precedence',
+    entryId: 'overflow-error',
     explain: (context) =>
       listRunningLoops(context).length === 0 &&
       /\*\*|factorial\(/.test(context.marked) &&
@@ -40,20 +40,20 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
   },
   {
     title: 'Too many calls',
-    lessonId: 'recursion',
+    entryId: 'functools-cache',
     explain: (context) => {
       const name = context.error.functionName ?? '';
       return (
         !findEnclosing(context.statement, 'while') &&
         getFirstWord(context.statement) !== 'while' &&
-        findStatement(findDefinition(context, name)?.body ?? [], /\bNAME\(/, name) &&
+        findStatement(findDefinition(context, name)?.body ?? [], regex`\b${name}\(`) &&
         `After ${TIME_LIMIT_TEXT}, \`${name}\` was still calling itself. Try a smaller value, or remember results so that they are not worked out again.`
       );
     },
   },
   {
     title: 'Loop ran too long',
-    lessonId: 'while-loops',
+    entryId: 'infinite-loop',
     explain: (context) => {
       const loops = context.statement ? listRunningLoops(context) : [];
       const loop = loops.find(({ condition }) => condition) ?? loops[0];
@@ -68,7 +68,7 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
 export const EXCESS_OUTPUT_RULES: ErrorRule[] = [
   {
     title: 'Loop prints too much',
-    lessonId: 'while-loops',
+    entryId: 'infinite-loop',
     explain: (context) => {
       const loops = listRunningLoops(context);
       const loop =

@@ -2,7 +2,7 @@ import { findAssignment } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, listBody } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, listBody, regex } from '@/domain/errors/statements';
 import { getTypeName, getValue, type KnownValue } from '@/domain/errors/values';
 
 const MISSING_PART = /^not enough values to unpack|^list index out of range/;
@@ -26,7 +26,7 @@ function matchLoopItem(
     const [name, source] = captureGroups(loop?.text ?? '', /^for (\w+) in (.+):$/);
     const value = getValue(context, name);
     if (!loop || !value) return null;
-    const isSplit = Boolean(findStatement(listBody(loop), /\bNAME(?:\.\w+\(\))*\.split\(/, name));
+    const isSplit = Boolean(findStatement(listBody(loop), regex`\b${name}(?:\.\w+\(\))*\.split\(`));
     const message = explain({ name, value, source, isSplit }, context);
     return message && { message, line: loop.lineNumber };
   };
@@ -36,7 +36,7 @@ function matchLoopItem(
 export const LOOP_SOURCE_RULES: ErrorRule[] = [
   {
     title: 'Loop gives single characters',
-    lessonId: 'reading-a-file',
+    entryId: 'str-splitlines',
     pattern: MISSING_PART,
     explain: matchLoopItem(
       ({ name, value, source, isSplit }, context) =>
@@ -48,7 +48,7 @@ export const LOOP_SOURCE_RULES: ErrorRule[] = [
   },
   {
     title: 'Blank line in data',
-    lessonId: 'reading-a-file',
+    entryId: 'str-split',
     pattern: MISSING_PART,
     explain: matchLoopItem(
       ({ name, value, isSplit }) =>
@@ -59,7 +59,7 @@ export const LOOP_SOURCE_RULES: ErrorRule[] = [
   },
   {
     title: 'Open file needed',
-    lessonId: 'reading-a-file',
+    entryId: 'open',
     typePattern: /^(?:Key|Index|Value)Error$/,
     explain: matchLoopItem(({ source }, context) => {
       const [callee, argument] = captureGroups(

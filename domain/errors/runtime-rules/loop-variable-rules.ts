@@ -10,7 +10,7 @@ import { findMethodOwners } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE, TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import { matchOperands, NUMBER_TYPE, parseOperation, TEXT_TYPE } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { createNamePattern, findEnclosing } from '@/domain/errors/statements';
+import { findEnclosing, regex } from '@/domain/errors/statements';
 import { findLoopSource, findLoopVariable } from '@/domain/errors/value-origins';
 import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
 
@@ -32,14 +32,14 @@ function findMisusedList(context: ErrorContext): string {
 export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   {
     title: 'Loop gives pairs',
-    lessonId: 'looping-with-enumerate',
+    entryId: 'enumerate',
     pattern: /tuple|^can't multiply sequence|^\(.+, /,
     explain: (context) => {
       const [name, source] = captureGroups(
         findEnclosing(context.statement, 'for')?.text ?? '',
         /^for (\w+) in ((?:enumerate|zip)\(.+\)|.+\.items\(\)):$/,
       );
-      const isUsedWhole = name && createNamePattern(/\bNAME\b(?!\[)/, name).test(context.marked);
+      const isUsedWhole = name && regex`\b${name}\b(?!\[)`.test(context.marked);
       const names = PAIR_NAMES.get(splitTrailer(source)[0]) ?? 'key, value';
       return (
         isUsedWhole &&
@@ -49,7 +49,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Whole list, not item',
-    lessonId: 'lists',
+    entryId: 'for',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     explain: (context) => {
       const list = findMisusedList(context);
@@ -70,7 +70,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Whole list, not row',
-    lessonId: 'grids',
+    entryId: 'grid',
     pattern: /^list index out of range/,
     explain: (context) => {
       const [rows, index] = splitTrailer(context.marked);
@@ -85,7 +85,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop names swapped',
-    lessonId: 'looping-with-enumerate',
+    entryId: 'enumerate',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, _, operator) => {
       const loop = findEnclosing(context.statement, 'for');
       const [key, value] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in .+\.items\(\):/);
@@ -97,7 +97,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
       )
         return {
           message: `\`.items()\` gives the key first and the value second, so \`${key}\` is text and \`${value}\` is the number. Swap the two names in the \`for\` line, or use \`${value}\` here.`,
-          lessonId: 'looping-over-items',
+          entryId: 'dict-items',
         };
       const [first, second] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in enumerate\(/);
       return (
@@ -112,7 +112,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop gives only keys',
-    lessonId: 'looping-over-items',
+    entryId: 'dict-items',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, number, operator) => {
       const source = findLoopSource(context, text);
       const isJoining = operator === '+' && !context.marked.startsWith(number.text);
@@ -125,10 +125,10 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Item used as position',
-    lessonId: 'looping-with-enumerate',
+    entryId: 'enumerate',
     explain: matchOperands(TEXT_TYPE, /^int$/, (context, { text }) => {
       const source = findLoopSource(context, text);
-      const [indexedName] = captureGroups(context.line, createNamePattern(/\b(\w+)\[NAME\b/, text));
+      const [indexedName] = captureGroups(context.line, regex`\b(\w+)\[${text}\b`);
       return (
         source &&
         /^(?:list|tuple|str)$/.test(getTypeName(context, indexedName)) && {
@@ -140,7 +140,7 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Position used as item',
-    lessonId: 'looping-with-enumerate',
+    entryId: 'enumerate',
     pattern: /^'int' object (?:is not subscriptable|has no attribute)/,
     explain: (context) => {
       const [name] = captureGroups(context.marked, /^(\w+)(?:\[[^[]*\]|\.\w+)$/);

@@ -3,14 +3,14 @@ import { getReceiver } from '@/domain/errors/expressions';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
-import { findStatement, getDefinedName, listBody } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, listBody, regex } from '@/domain/errors/statements';
 import { getValue } from '@/domain/errors/values';
 
 /** Errors caused by `self` or by a missing `__init__`. */
 export const METHOD_CALL_RULES: ErrorRule[] = [
   {
     title: 'Method is missing self',
-    lessonId: 'init-and-self',
+    entryId: 'method',
     pattern: /^(\S+)\(\) (?:takes .*positional arguments? but|got multiple values)/,
     explain: (context, name) => {
       const definition = findDefinition(context, name);
@@ -35,7 +35,7 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Parameter needs no self',
-    lessonId: 'methods',
+    entryId: 'parameter',
     pattern: MISSING_ATTRIBUTE,
     explain: (context, className, name) =>
       context.marked === `self.${name}` &&
@@ -44,12 +44,12 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
       findDefinition(context, `${className}.${context.error.functionName}`)?.parameters.includes(
         name,
       ) &&
-      !findStatement(context.statements, /^(?:self\.)?NAME *=/, name) &&
+      !findStatement(context.statements, regex`^(?:self\.)?${name} *=`) &&
       `\`${name}\` is a parameter of this method, not an attribute of the object. Write \`${name}\` without \`self.\`.`,
   },
   {
     title: 'Method needs an object',
-    lessonId: 'methods',
+    entryId: 'method',
     pattern: /^(?:\S+\.)?(\w+)\.(\w+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
     explain: (context, className, method, parameter) => {
       const receiver = getReceiver(context.marked);
@@ -64,7 +64,7 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
       )
         return {
           message: `Called on the class, \`${method}\` does not receive \`self\`. Write \`super().${method}(…)\` instead.`,
-          lessonId: 'super',
+          entryId: 'super',
         };
       const line = findAssignment(context, receiver)?.lineNumber;
       return line
@@ -77,10 +77,10 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
   },
   {
     title: 'Class has no __init__',
-    lessonId: 'init-and-self',
+    entryId: 'object-init',
     pattern: /^(\w+)\(\) takes no arguments$/,
     explain: ({ statements }, className) => {
-      const header = findStatement(statements, /^class NAME\b/, className);
+      const header = findStatement(statements, regex`^class ${className}\b`);
       const body = header ? listBody(header) : [];
       const method = body.find(
         (statement) =>
@@ -95,7 +95,7 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
       if (findStatement(body, /^\w+ *: *\w/))
         return {
           message: `\`${className}\` lists its fields, but nothing fills them in. Put \`@dataclass\` on the line above the class.`,
-          lessonId: 'dataclasses',
+          entryId: 'dataclasses-dataclass',
         };
       return `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
     },

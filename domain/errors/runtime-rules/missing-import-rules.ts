@@ -7,20 +7,20 @@ import {
 } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { getTypeName } from '@/domain/errors/values';
 
 export const MISSING_IMPORT_RULES: ErrorRule[] = [
   {
     title: 'Module not imported',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: UNDEFINED_NAME,
     explain: ({ statements, after, error }, name) => {
       const alias = error.variables.find(({ valueText }) => valueText === `<module ${name}>`);
       if (alias)
         return `You imported \`${name}\` under the name \`${alias.name}\`. Write \`${alias.name}\` here.`;
       const moduleName = name.toLowerCase();
-      const partialImport = findStatement(statements, /^from NAME import/, name);
+      const partialImport = findStatement(statements, regex`^from ${name} import`);
       if (!after.startsWith('.') || !(partialImport || listModuleNames().includes(moduleName)))
         return null;
       if (name !== moduleName)
@@ -34,7 +34,7 @@ export const MISSING_IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Package not available',
-    lessonId: 'moving-to-a-computer',
+    entryId: 'package',
     pattern: UNDEFINED_NAME,
     explain: ({ after }, name) =>
       after.startsWith('.') &&
@@ -43,7 +43,7 @@ export const MISSING_IMPORT_RULES: ErrorRule[] = [
   },
   {
     title: 'Module name missing',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const moduleName = findModulesWith(name).find(

@@ -4,7 +4,7 @@ import { matchLine } from '@/domain/errors/match-line';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
-import { createNamePattern, findEnclosing, findStatement } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, regex } from '@/domain/errors/statements';
 import { getTypeName, getValue } from '@/domain/errors/values';
 import { BUILTINS, splitWords } from '@/domain/syntax/python-names';
 
@@ -12,7 +12,7 @@ import { BUILTINS, splitWords } from '@/domain/syntax/python-names';
 export const NAME_RULES: ErrorRule[] = [
   {
     title: 'f-string written incorrectly',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern: /^name 'f' is not defined/,
     explain: matchLine(
       [
@@ -27,7 +27,7 @@ export const NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Method before its value',
-    lessonId: 'cleaning-up-text',
+    entryId: 'dot-notation',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const [receiver] = captureGroups(context.after, /^\.(\w+)/);
@@ -39,7 +39,7 @@ export const NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma instead of dot',
-    lessonId: 'cleaning-up-text',
+    entryId: 'dot-notation',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const [receiver] = captureGroups(context.before, /\b(\w+),$/);
@@ -51,7 +51,7 @@ export const NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Capital letters matter',
-    lessonId: 'naming-things',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: ({ error, after, line }, name) => {
       const mayBeBuiltin = /^ *\(/.test(after) || /error$/i.test(name) || line === name;
@@ -76,7 +76,7 @@ export const NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing dot or space',
-    lessonId: 'reading-an-error',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const [keyword, value] = captureGroups(name, /^(return|print|not|del)(\w+)$/);
@@ -94,7 +94,7 @@ export const NAME_RULES: ErrorRule[] = [
         const isAttribute =
           variable.name === 'self' &&
           member &&
-          findStatement(context.statements, /\bself\.NAME\b/, member);
+          findStatement(context.statements, regex`\bself\.${member}\b`);
         if (isMethod || isAttribute)
           return `\`${name}\` needs a dot between its two parts. Write \`${variable.name}.${member}\`.`;
       }
@@ -103,7 +103,7 @@ export const NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Misspelt name',
-    lessonId: 'naming-things',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: ({ error, after, statement }, name) => {
       const candidates = error.variables.filter(
@@ -114,7 +114,7 @@ export const NAME_RULES: ErrorRule[] = [
         candidates.map((variable) => variable.name),
       );
       const loopText = `${statement?.text} ${findEnclosing(statement, 'for')?.text}`;
-      const [loopName] = captureGroups(loopText, createNamePattern(/\bfor (\w+) in NAMEs\b/, name));
+      const [loopName] = captureGroups(loopText, regex`\bfor (\w+) in ${name}s\b`);
       if (loopName && loopName !== name)
         return `Nothing is called \`${name}\`: the loop calls each item \`${loopName}\`. Use the same name in both places.`;
       return (

@@ -35,7 +35,7 @@ function findNoneExpression(context: ErrorContext): string {
 export const NONE_RULES: ErrorRule[] = [
   {
     title: 'The value is None',
-    lessonId: 'truthy-values',
+    entryId: 'none',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /NoneType|not None$/,
     explain: (context) => {

@@ -10,7 +10,7 @@ import { BUILTINS } from '@/domain/syntax/python-names';
 export const NOT_CALLABLE_RULES: ErrorRule[] = [
   {
     title: 'Variable hides a function',
-    lessonId: 'naming-things',
+    entryId: 'shadowing',
     pattern: /^'(.+)' object is not callable/,
     explain: (context, typeName) => {
       const [callee] = splitTrailer(context.marked);
@@ -32,7 +32,7 @@ export const NOT_CALLABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Module called as function',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: /^'module' object is not callable/,
     explain: ({ marked }) => {
       const [name] = splitTrailer(marked);
@@ -46,7 +46,7 @@ export const NOT_CALLABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing multiplication sign',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'multiplication',
     pattern: /^'(?:int|float)' object is not callable/,
     explain: ({ marked }) => {
       const [callee, argument] = splitTrailer(marked);
@@ -59,7 +59,7 @@ export const NOT_CALLABLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Not a function',
-    lessonId: 'functions-as-values',
+    entryId: 'function',
     pattern: /^'(.+)' object is not callable/,
     explain: (context, typeName) => {
       const [callee, argument] = splitTrailer(context.marked);
@@ -70,24 +70,24 @@ export const NOT_CALLABLE_RULES: ErrorRule[] = [
       if (!argument)
         return {
           message: `${cause} Leave out the \`()\`.`,
-          lessonId: callee.includes('.') ? 'methods' : 'variables',
+          entryId: callee.includes('.') ? 'method' : 'assignment',
         };
       if (/^(?:f?["']|[([])/.test(callee))
         return {
           message: `${cause} A comma or an operator is missing before \`(${argument})\`.`,
-          lessonId: 'printing-several-things',
+          entryId: 'comma',
         };
       return /^(?:list|tuple|str|Counter)$|dict$/.test(typeName)
         ? {
             message: `${cause} To get an item, use square brackets: \`${callee}[${argument}]\`.`,
-            lessonId: typeName === 'dict' ? 'dictionaries' : 'length-and-indexing',
+            entryId: typeName === 'dict' ? 'dictionary' : 'index',
           }
         : `${cause} Call one of its methods instead.`;
     },
   },
   {
     title: 'Class used as object',
-    lessonId: 'first-class',
+    entryId: 'class',
     pattern: /^descriptor '(\w+)' (?:for|requires a|of) '([\w.]+)'|^unbound method (\w+)\.(\w+)/,
     explain: ({ before }, descriptorName, descriptorOwner, owner, name) => {
       const [typeName, method] = [descriptorOwner || owner, descriptorName || name];

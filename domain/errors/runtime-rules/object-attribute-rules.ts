@@ -10,6 +10,7 @@ import {
   findStatement,
   getDefinedName,
   getFirstWord,
+  regex,
   type Statement,
 } from '@/domain/errors/statements';
 import { formatNames } from '@/domain/errors/values';
@@ -47,11 +48,10 @@ function matchOwnClass(
     const body = listInheritedBody(context, className);
     const assignment = findStatement(
       body.filter((statement) => statement !== context.statement),
-      /^self\.NAME *(?::|=[^=])/,
-      name,
+      regex`^self\.${name} *(?::|=[^=])`,
     );
     return (
-      findStatement(context.statements, /^class NAME\b/, className) &&
+      findStatement(context.statements, regex`^class ${className}\b`) &&
       explain(context, { className, name, body, assignment })
     );
   };
@@ -61,7 +61,7 @@ function matchOwnClass(
 export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   {
     title: 'Exception needs a name',
-    lessonId: 'custom-exceptions',
+    entryId: 'as',
     pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
     explain: ({ statement }, className, name) => {
       const handler = findEnclosing(statement, 'except')?.text ?? '';
@@ -74,7 +74,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Class used as object',
-    lessonId: 'first-class',
+    entryId: 'class',
     pattern: /^type object '(\w+)' has no attribute '(\w+)'/,
     explain: matchOwnClass((context, { className, name, body }) => {
       const instance = findInstance(context, className);
@@ -89,7 +89,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Attribute is private',
-    lessonId: 'properties',
+    entryId: 'attribute',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((_, { name, body }) => {
       const privateName = `__${name.replace(/^(?:_[A-Za-z]+)?_+/, '')}`;
@@ -102,7 +102,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Attribute not set yet',
-    lessonId: 'init-and-self',
+    entryId: 'object-init',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((context, { className, name, assignment, body }) => {
       const method = findEnclosing(assignment, 'def');
@@ -120,7 +120,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
       if (ownerName !== className && !findStatement(body, /\.__init__\(/)) {
         return {
           message: `\`${name}\` is set by the \`__init__\` of \`${ownerName}\`, which did not run. Call \`super().__init__(…)\` in the \`__init__\` of \`${className}\`.`,
-          lessonId: 'super',
+          entryId: 'super',
           line: findDefinition(context, `${className}.__init__`)?.statement.lineNumber,
         };
       }
@@ -129,11 +129,11 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Not stored on self',
-    lessonId: 'init-and-self',
+    entryId: 'self',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((_, { name, body }) => {
       const methodBodies = body.filter(({ parent }) => getFirstWord(parent) !== 'class');
-      const local = findStatement(methodBodies, /^(?:self_?)?NAME *=[^=]/, name);
+      const local = findStatement(methodBodies, regex`^(?:self_?)?${name} *=[^=]`);
       if (local?.text.endsWith(`self.${name}`))
         return `\`${local.text}\` reads an attribute that was never set. To store a value on the object, the order is \`self.${name} = ${name}\`.`;
       return (
@@ -146,7 +146,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Attribute named differently',
-    lessonId: 'methods',
+    entryId: 'attribute',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass(({ lineNumber, statements }, { className, name, body }) => {
       const assignedNames = statements.map(
@@ -161,7 +161,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Method outside its class',
-    lessonId: 'methods',
+    entryId: 'method',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass((context, { className, name }) => {
       const definition = findDefinition(context, name);
@@ -169,7 +169,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
       if (definition.className)
         return {
           message: `\`${name}\` is a method of \`${definition.className}\`, and \`${className}\` does not inherit from that class. Use the right object, or give \`${className}\` this method or that parent.`,
-          lessonId: 'subclasses',
+          entryId: 'inheritance',
         };
       return {
         message: `\`def ${name}\` is not directly inside \`${className}\`, so it is not one of its methods. Indent it exactly one level under the \`class\` line.`,
@@ -179,7 +179,7 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
   },
   {
     title: 'Class lacks this name',
-    lessonId: 'init-and-self',
+    entryId: 'attribute-error',
     pattern: MISSING_ATTRIBUTE,
     explain: matchOwnClass(
       ({ after, lineNumber, error, statements }, { className, name, body }) => {
@@ -191,13 +191,13 @@ export const OBJECT_ATTRIBUTE_RULES: ErrorRule[] = [
         if (after.startsWith('('))
           return {
             message: `${cause} Add the method to the class with \`def ${name}(self):\`, or check its name.`,
-            lessonId: 'methods',
+            entryId: 'method',
           };
-        const header = findStatement(statements, /^class NAME\b/, className);
+        const header = findStatement(statements, regex`^class ${className}\b`);
         if (/^@(?:dataclasses\.)?dataclass\b/.test(header?.previous?.text ?? ''))
           return {
             message: `${cause} Add it to the fields of the dataclass, with its type: \`${name}: …\`.`,
-            lessonId: 'dataclasses',
+            entryId: 'dataclasses-dataclass',
           };
         return `${cause} Set it in \`__init__\` with \`self.${name} = …\`${lineNumber ? '' : ', or define it as a method, as the task describes'}.`;
       },

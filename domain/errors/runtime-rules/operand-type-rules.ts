@@ -42,7 +42,7 @@ function isAttemptAtMethod(name: string, method: string): boolean {
 export const OPERAND_TYPE_RULES: ErrorRule[] = [
   {
     title: 'Dates need date values',
-    lessonId: 'datetime',
+    entryId: 'datetime-timedelta',
     explain: matchOperands(/^datetime\./, ANY_TYPE, (context, date, other, operator) => {
       const cause = `\`${operator}\` cannot combine ${describeType(date.typeName)} with ${describeType(other.typeName)}.`;
       if (other.typeName === 'str')
@@ -54,7 +54,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Adding to a collection',
-    lessonId: 'changing-a-list',
+    entryId: 'addition',
     explain: (context) => {
       const operation = parseOperation(context);
       if (operation?.operator !== '+') return null;
@@ -63,12 +63,12 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
       if (left.typeName === 'set')
         return {
           message: `${cause} does not work on sets. Use \`.add()\` for one item, or \`|\` to combine two sets.`,
-          lessonId: 'set-operations',
+          entryId: 'intersection',
         };
       if (left.typeName === 'dict' && right.typeName === 'dict')
         return {
           message: '`+` does not work on dictionaries. Combine them with `|` or `.update()`.',
-          lessonId: 'dictionaries',
+          entryId: 'dictionary',
         };
       if (!/^(?:list|tuple)$/.test(left.typeName) || !right.text) return null;
       const reason = `${cause} can only join it to another ${left.typeName}.`;
@@ -78,13 +78,13 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
         ? `${reason} Use \`.append(${right.text})\` to add an item, or pick out one item to work with.`
         : {
             message: `${reason} Pick out one item to work with, or make a one-item tuple with a comma: \`(${right.text.replace(/^\((.*)\)$/, '$1')},)\`.`,
-            lessonId: 'tuples',
+            entryId: 'tuple-literal',
           };
     },
   },
   {
     title: 'Text plus another type',
-    lessonId: 'converting-types',
+    entryId: 'str',
     explain: matchOperands(
       /^str$/,
       ANY_TYPE,
@@ -96,7 +96,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Whole collection, not item',
-    lessonId: 'lists',
+    entryId: 'type-error',
     explain: matchOperands(COLLECTION, ANY_TYPE, (context, collection, other, operator) => {
       const cause = `${describeOperand(context, collection)}, and \`${operator}\` does not work between that and ${describeType(other.typeName)}.`;
       if (
@@ -117,7 +117,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Class lacks this operator',
-    lessonId: 'operators',
+    entryId: 'dunder-method',
     explain: matchOperands(/^[A-Z]\w*$/, ANY_TYPE, (context, object, other, operator) => {
       const method = OPERATOR_METHODS.get(operator);
       const isComparison = /^[<>]/.test(operator);
@@ -142,19 +142,19 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
         return {
           message:
             'Parts of a path are joined with `/`, as in `folder / "notes.txt"`. To use a path as text, wrap it in `str()`.',
-          lessonId: 'pathlib',
+          entryId: 'pathlib',
         };
       return (
         method && {
           message: `Python does not know what \`${operator}\` means for ${other.typeName === object.typeName ? `two \`${object.typeName}\` objects` : `${describeType(object.typeName)} and ${describeType(other.typeName)}`}. Use one of its attributes instead, or give the class a \`__${isReflected ? 'r' : ''}${method}__\` method.`,
-          lessonId: isComparison ? 'equality-and-ordering' : undefined,
+          entryId: isComparison ? 'dunder-lt' : undefined,
         }
       );
     }),
   },
   {
     title: 'Types do not combine',
-    lessonId: 'types-of-values',
+    entryId: 'type-error',
     explain: matchOperands(
       ANY_TYPE,
       ANY_TYPE,
@@ -164,7 +164,7 @@ export const OPERAND_TYPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Sign before a non-number',
-    lessonId: 'joining-and-repeating',
+    entryId: 'type-error',
     pattern: /^bad operand type for unary ([-+]): '(.+)'/,
     explain: (context, operator, typeName) => {
       const { before, marked } = context;

@@ -17,7 +17,7 @@ const NUMERIC_CALL = /^(?:round|abs|range|max|min|divmod|math\.\w+)\(_*\)$/;
 export const OPERATOR_RULES: ErrorRule[] = [
   {
     title: 'Number in quotes',
-    lessonId: 'types-of-values',
+    entryId: 'number-literal',
     typePattern: /^TypeError$/,
     pattern: /indices must be|^'str' object cannot be interpreted|unary -: 'str'/,
     explain: ({ marked }) => {
@@ -30,7 +30,7 @@ export const OPERATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Variable in quotes',
-    lessonId: 'variables',
+    entryId: 'variable',
     typePattern: /^TypeError$/,
     pattern: /\bstr\b|^can't multiply sequence/,
     explain: (context) => {
@@ -50,7 +50,7 @@ export const OPERATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Items cannot be added',
-    lessonId: 'searching-and-summing',
+    entryId: 'sum',
     pattern:
       /^unsupported operand type\(s\) for \+: '(?:int|float)' and '(.+)'|^sum\(\) can't sum (str)/,
     explain: (context, itemType, textType) => {
@@ -67,7 +67,7 @@ export const OPERATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Items cannot be compared',
-    lessonId: 'sorting',
+    entryId: 'sorted',
     pattern: /^'[<>]' not supported between instances of '(.+)' and '(.+)'/,
     explain: ({ marked }, firstType, secondType) => {
       const [name] = captureGroups(splitTrailer(marked)[0], /^(?:[\w.]+\.)?(sorted|sort|max|min)$/);
@@ -79,7 +79,7 @@ export const OPERATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Symbol means something else',
-    lessonId: 'and-or-not',
+    entryId: 'and',
     explain: matchOperands(
       /^(?:str|float|int|bool)$/,
       /^(?:str|float|int|bool)$/,
@@ -88,12 +88,12 @@ export const OPERATOR_RULES: ErrorRule[] = [
         if (operator === '&' && hasText && !CONDITION_SIGN.test(line))
           return {
             message: `Python joins text with \`+\`, not \`&\`. Write \`${[left, right].map(({ text, typeName }) => (typeName === 'str' ? text : `str(${text})`)).join(' + ')}\`.`,
-            lessonId: 'joining-and-repeating',
+            entryId: 'multiplication',
           };
         if (operator === '^')
           return {
             message: 'In Python, `^` does not mean "to the power of". Use `**`, as in `side ** 2`.',
-            lessonId: 'powers-and-precedence',
+            entryId: 'precedence',
           };
         return (
           /^[&|]$/.test(operator) &&

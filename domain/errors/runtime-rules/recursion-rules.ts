@@ -7,6 +7,7 @@ import {
   getDefinedName,
   getFirstWord,
   listBody,
+  regex,
 } from '@/domain/errors/statements';
 
 /** The engine's stack overflowed, and the driver found no proof that the recursion is endless. */
@@ -20,19 +21,19 @@ function explainRecursion(context: ErrorContext): RuleResult {
   if (!header) return null;
   const name = getDefinedName(header);
   const body = listBody(header);
-  const call = findStatement(body, /\bNAME\(/, name);
+  const call = findStatement(body, regex`\b${name}\(`);
   if (!call) {
     return name.startsWith('__')
       ? {
           message: `This line makes Python call \`${name}\` again from inside \`${name}\`, without end. Work with the object's attributes there, not with the object or its class.`,
-          lessonId: 'str-and-repr',
+          entryId: 'dunder-str',
         }
       : `\`${name}\` is part of a circle of functions that keep calling each other. Add a case that returns without making another call.`;
   }
   if (/^class \w+\(\w/.test(header.parent?.text ?? '') && call.text.includes(`self.${name}(`)) {
     return {
       message: `\`self.${name}()\` calls this same method again, without end. For the parent's version, write \`super().${name}(…)\`.`,
-      lessonId: 'super',
+      entryId: 'super',
       line: call.lineNumber,
     };
   }
@@ -69,7 +70,7 @@ function explainRecursion(context: ErrorContext): RuleResult {
 export const RECURSION_RULES: ErrorRule[] = [
   {
     title: 'Too deep for Snakelet',
-    lessonId: 'recursion',
+    entryId: 'limits',
     typePattern: /^RecursionError$/,
     pattern: STACK_OVERFLOW,
     explain:
@@ -77,7 +78,7 @@ export const RECURSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Property calls itself',
-    lessonId: 'properties',
+    entryId: 'property',
     typePattern: /^RecursionError$/,
     explain: ({ statement, line }) => {
       const header = findEnclosing(statement, 'def');
@@ -91,7 +92,7 @@ export const RECURSION_RULES: ErrorRule[] = [
   },
   {
     title: 'Calls that never end',
-    lessonId: 'recursion',
+    entryId: 'recursion-error',
     typePattern: /^RecursionError$/,
     explain: explainRecursion,
   },

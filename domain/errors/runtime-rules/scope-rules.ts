@@ -7,6 +7,7 @@ import {
   findStatement,
   getDefinedName,
   getFirstWord,
+  regex,
 } from '@/domain/errors/statements';
 import { findLoopVariable } from '@/domain/errors/value-origins';
 import { getTypeName, getValue, isFunctionType } from '@/domain/errors/values';
@@ -16,7 +17,7 @@ import { BUILTINS } from '@/domain/syntax/python-names';
 export const SCOPE_RULES: ErrorRule[] = [
   {
     title: 'Named value needs =',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: UNDEFINED_NAME,
     explain: ({ before, after, statements }, name) => {
       if (!hasOpenBracket(before) || !/(?:\.sort\(|, *)$/.test(before)) return null;
@@ -24,7 +25,7 @@ export const SCOPE_RULES: ErrorRule[] = [
         return '`reverse` is a setting, so it needs a value. Write `reverse=True`.';
       const isParameter =
         /^(?:sep|end|key|reverse|start|encoding)$/.test(name) ||
-        findStatement(statements, /^def .*[(, ]NAME *=/, name);
+        findStatement(statements, regex`^def .*[(, ]${name} *=`);
       if (/^(?:sep|end)$/.test(name) && after.startsWith('('))
         return `\`${name}\` is a setting, not a function. Give it its value with \`=\`, as in \`${name}="-"\`.`;
       return (
@@ -36,7 +37,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'key needs a function',
-    lessonId: 'sorting',
+    entryId: 'sorted',
     pattern: MISSING_NAME,
     explain: ({ before, after, tokens }, name) => {
       const isInCall = tokens.some(({ text, opener }) => text === 'key' && opener);
@@ -52,7 +53,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Variable hides a function',
-    lessonId: 'naming-things',
+    entryId: 'shadowing',
     pattern: UNBOUND_NAME,
     explain: (context, name) =>
       context.after.startsWith('(') &&
@@ -61,7 +62,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Changing an outside variable',
-    lessonId: 'local-and-global',
+    entryId: 'unbound-local-error',
     typePattern: /^UnboundLocalError$/,
     pattern: UNBOUND_NAME,
     explain: (context, name) => {
@@ -69,7 +70,7 @@ export const SCOPE_RULES: ErrorRule[] = [
       const outerScope = findEnclosing(scope, 'def');
       const isInOuterFunction =
         outerScope &&
-        (findStatement([outerScope], /[(, ]NAME\b/, name) ||
+        (findStatement([outerScope], regex`[(, ]${name}\b`) ||
           listBindings(context, name).some(
             (binding) => findEnclosing(binding, 'def') === outerScope,
           ));
@@ -81,7 +82,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Key needs quotes',
-    lessonId: 'dictionaries',
+    entryId: 'key',
     pattern: MISSING_NAME,
     explain: ({ before, after, tokens, error }, name) => {
       const isLookup =
@@ -99,7 +100,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'No self here',
-    lessonId: 'init-and-self',
+    entryId: 'self',
     pattern: /^name '(self|cls)' is not defined/,
     explain: (context, name) => {
       const method = findEnclosing(context.statement, 'def');
@@ -119,10 +120,10 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Name was deleted',
-    lessonId: 'variables',
+    entryId: 'del',
     pattern: MISSING_NAME,
     explain: ({ statements, lineNumber }, name) => {
-      const statement = findStatement(statements, /^del NAME$|^except .* as NAME:/, name);
+      const statement = findStatement(statements, regex`^del ${name}$|^except .* as ${name}:`);
       if (!statement || statement.lineNumber >= lineNumber) return null;
       return getFirstWord(statement) === 'del'
         ? `\`${name}\` was removed by \`del\` on line ${statement.lineNumber}. Use it before that line, or give it a new value.`
@@ -131,7 +132,7 @@ export const SCOPE_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing self before name',
-    lessonId: 'init-and-self',
+    entryId: 'self',
     pattern: MISSING_NAME,
     explain: (context, name) => {
       const { statement } = context;
@@ -145,7 +146,7 @@ export const SCOPE_RULES: ErrorRule[] = [
           getFirstWord(candidate.parent) === 'class' &&
           (listBoundNames(candidate).includes(name) || candidate.text.startsWith(`${name}:`)),
       );
-      const assignment = findStatement(body, /^self\.NAME *=/, name);
+      const assignment = findStatement(body, regex`^self\.${name} *=`);
       if (assignment && assignment === statement) return null;
       const decorator = findEnclosing(statement, 'def')?.previous?.text;
       if (
@@ -157,7 +158,7 @@ export const SCOPE_RULES: ErrorRule[] = [
           message: isClassMember
             ? `\`${name}\` belongs to the class, so a method cannot use it by its bare name. Write \`${decorator === '@classmethod' ? 'cls' : getDefinedName(owner)}.${name}\`.`
             : `\`${name}\` belongs to each object, and a method under \`${decorator}\` has no object. Give \`${name}\` a value in this method, or make it a parameter.`,
-          lessonId: 'class-and-static-methods',
+          entryId: 'classmethod',
         };
       }
       const prefix =

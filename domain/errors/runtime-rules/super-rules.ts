@@ -8,7 +8,7 @@ import { findEnclosing, getDefinedName } from '@/domain/errors/statements';
 export const SUPER_RULES: ErrorRule[] = [
   {
     title: 'super needs brackets',
-    lessonId: 'super',
+    entryId: 'super',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     explain: ({ marked }) => {
       const [method] = captureGroups(marked, /^super\.(\w+)/);
@@ -17,21 +17,21 @@ export const SUPER_RULES: ErrorRule[] = [
   },
   {
     title: 'super() takes no values',
-    lessonId: 'super',
+    entryId: 'super',
     pattern: /^super(?:\(\))? (?:argument 1 must be|expected at most)/,
     explain: ({ error }) =>
       `The brackets of \`super()\` stay empty, and the values go to the parent's method. Write \`super().${error.functionName ?? '__init__'}(…)\`.`,
   },
   {
     title: 'super() outside a method',
-    lessonId: 'super',
+    entryId: 'super',
     pattern: /^super\(\): /,
     explain:
       '`super()` only works inside a method that takes `self`. Indent this line into one, inside the class.',
   },
   {
     title: 'Parent lacks this name',
-    lessonId: 'super',
+    entryId: 'super',
     pattern: /^'super' object has no attribute '(\w+)'/,
     explain: ({ after }, name) => {
       if (countEdits(name, 'init') <= 1)
@@ -43,7 +43,7 @@ export const SUPER_RULES: ErrorRule[] = [
   },
   {
     title: 'No parent class',
-    lessonId: 'super',
+    entryId: 'super',
     pattern: /^object\.__init__\(\) takes exactly one/,
     explain: ({ statement }) =>
       `\`super().__init__\` is given values, but no parent class has an \`__init__\` for them. Name the parent, as in \`class ${getDefinedName(findEnclosing(statement, 'class'))}(Parent):\`, and check its \`__init__\`.`,

@@ -16,7 +16,7 @@ const RESULT_TYPE =
 export const TEST_CODE_RULES: ErrorRule[] = [
   {
     title: 'Check cannot find name',
-    lessonId: 'defining-a-function',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: ({ lineNumber, statements }, name) => {
       if (lineNumber > 0) return null;
@@ -46,7 +46,7 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   },
   {
     title: 'Check received None',
-    lessonId: 'return-values',
+    entryId: 'return',
     pattern: /^(?!__|iter\().*NoneType/,
     explain: (context) =>
       context.lineNumber === 0 &&
@@ -55,7 +55,7 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   },
   {
     title: 'Check expects a value',
-    lessonId: 'properties',
+    entryId: 'property',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,
     pattern: /(?:['"]|type |passed to )method\b/,
     explain: ({ lineNumber }) =>
@@ -64,7 +64,7 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   },
   {
     title: 'Check expects a function',
-    lessonId: 'methods',
+    entryId: 'def',
     pattern: /^'(.+)' object is not callable/,
     explain: ({ lineNumber }, typeName) =>
       lineNumber === 0 &&
@@ -72,7 +72,7 @@ export const TEST_CODE_RULES: ErrorRule[] = [
   },
   {
     title: 'Check received wrong type',
-    lessonId: 'return-values',
+    entryId: 'return',
     typePattern: /^(?:Type|Attribute|Value)Error$/,
     explain: (context) => {
       if (context.lineNumber > 0) return null;

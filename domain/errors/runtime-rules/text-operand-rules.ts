@@ -43,7 +43,7 @@ function extendCalculation(context: ErrorContext, operand: Operand): string {
 export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
     title: 'Format needs a colon',
-    lessonId: 'formatting-numbers',
+    entryId: 'format-spec',
     typePattern: /^TypeError$/,
     explain: ({ before, marked, after }) => {
       const [value, format] = captureGroups(marked, /^([\w.]+) *([<>^]\d+)$/);
@@ -57,7 +57,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Text plus a number',
-    lessonId: 'converting-types',
+    entryId: 'addition',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
       if (operator !== '+') return null;
       const isLabel = /["']|^str\(/.test(maskBrackets(text.text)) || getValue(context, text.text);
@@ -82,7 +82,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Text compared with number',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
       if (!/^[<>]=?$/.test(operator)) return null;
       const mayMeanLength =
@@ -96,7 +96,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Repeating a fractional amount',
-    lessonId: 'joining-and-repeating',
+    entryId: 'multiplication',
     explain: matchOperands(
       /^float$/,
       /^(?:str|list|tuple)$/,
@@ -114,7 +114,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Repeat count is text',
-    lessonId: 'joining-and-repeating',
+    entryId: 'multiplication',
     explain: matchOperands(TEXT_TYPE, TEXT_TYPE, (context, left, right, operator) => {
       const [literal, count] = isName(left.text) ? [right, left] : [left, right];
       if (operator !== '*' || !/^["']/.test(literal.text)) return null;
@@ -134,7 +134,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Text is not a path',
-    lessonId: 'pathlib',
+    entryId: 'pathlib-path',
     explain: matchOperands(
       TEXT_TYPE,
       TEXT_TYPE,
@@ -147,7 +147,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Maths with text',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     explain: matchOperands(
       TEXT_TYPE,
       /^(?:str|int|float|bool)$/,
@@ -164,12 +164,12 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
           return {
             message:
               'These dates are still text, which cannot be subtracted. Convert each one with `date.fromisoformat()` first.',
-            lessonId: 'datetime',
+            entryId: 'datetime',
           };
         if (isWord && operator === '-')
           return {
             message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',
-            lessonId: 'finding-and-replacing',
+            entryId: 'str-replace',
           };
         return `Both sides of \`${operator}\` are text${isFromInput(context, other.text) ? ', because `input()` always gives text' : ''}. Turn ${isWord ? 'the one that should be a number into one' : 'each into a number'} with \`int()\` or \`float()\`.`;
       },
@@ -177,7 +177,7 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   },
   {
     title: 'Maths with text',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     pattern: /^not all arguments converted/,
     explain: (context) => {
       const { text } = context.operands[0];

@@ -3,7 +3,7 @@ import type { ErrorRule } from '@/domain/errors/rule';
 export const TURTLE_RULES: ErrorRule[] = [
   {
     title: 'Drawing limit reached',
-    lessonId: null,
+    entryId: 'turtle',
     typePattern: /^DrawingLimitError$/,
     pattern: /up to (.+)/,
     explain: (_, limit) =>
@@ -15,35 +15,35 @@ export const TURTLE_RULES: ErrorRule[] = [
   },
   {
     title: 'Unknown colour',
-    lessonId: null,
+    entryId: 'turtle-color',
     pattern: /^bad color string: (.+)/,
     explain: (_, name) =>
       `The turtle has no colour called \`${name}\`. Check the spelling, or use a code such as \`"#ff8800"\`.`,
   },
   {
     title: 'Colour numbers out of range',
-    lessonId: null,
+    entryId: 'turtle-color',
     pattern: /^bad color sequence/,
     explain:
       'The red, green and blue numbers go from 0 to 1. To use 0 to 255 instead, call `turtle.colormode(255)` first, and stay within that range.',
   },
   {
     title: 'Not a colour',
-    lessonId: null,
+    entryId: 'turtle-color',
     pattern: /^bad color arguments/,
     explain:
       'Give a colour as a name in quotes, such as `"red"`, or as three numbers for red, green and blue.',
   },
   {
     title: 'Unknown shape',
-    lessonId: null,
+    entryId: 'turtle-shape',
     pattern: /^There is no shape named/,
     explain:
       'The shapes are `"turtle"`, `"arrow"`, `"circle"`, `"square"`, `"triangle"` and `"classic"`, in small letters.',
   },
   {
     title: 'The turtle needs a number',
-    lessonId: null,
+    entryId: 'turtle-forward',
     pattern: /^the turtle needs a number, not '(\w+)'/,
     explain: (_, typeName) =>
       typeName === 'str'
@@ -52,7 +52,7 @@ export const TURTLE_RULES: ErrorRule[] = [
   },
   {
     title: 'The turtle needs a position',
-    lessonId: null,
+    entryId: 'turtle-goto',
     pattern: /^the turtle needs a position/,
     explain: 'A position is two numbers, across and then up, as in `goto(100, 50)`.',
   },

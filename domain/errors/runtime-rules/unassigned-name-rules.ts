@@ -3,16 +3,15 @@ import minBy from 'lodash/minBy';
 import { isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { matchLine } from '@/domain/errors/match-line';
 import { MISSING_NAME, UNBOUND_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import {
-  createNamePattern,
   findEnclosing,
   getDefinedName,
   getFirstWord,
+  regex,
   type Statement,
 } from '@/domain/errors/statements';
 import { getTypeName } from '@/domain/errors/values';
@@ -34,7 +33,7 @@ function listVisibleBindings(context: ErrorContext, name: string): Statement[] {
 export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   {
     title: 'Two loops, one line',
-    lessonId: 'zip',
+    entryId: 'zip',
     pattern: MISSING_NAME,
     explain: matchLine([
       /^for (\w+) in ([\w.]+)(?:,| and) (\w+) in ([\w.]+):$/,
@@ -43,10 +42,10 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop parts swapped',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     pattern: MISSING_NAME,
     explain: (context, name) => {
-      const [items] = captureGroups(context.line, createNamePattern(/^for (\w+) in NAME:$/, name));
+      const [items] = captureGroups(context.line, regex`^for (\w+) in ${name}:$`);
       return (
         /^(?:str|list|tuple|dict|set)$/.test(getTypeName(context, items)) &&
         isUsedElsewhere(context, name) &&
@@ -56,7 +55,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'while instead of for',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     pattern: UNDEFINED_NAME,
     explain: (context, name) =>
       context.line.startsWith(`while ${name} in `) &&
@@ -65,7 +64,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Filter needs if',
-    lessonId: 'filtering',
+    entryId: 'comprehension-filter',
     pattern: UNDEFINED_NAME,
     explain: matchLine([
       /^(.* for (\w+) in [\w.]+) and (.*\b\2\b.*)$/,
@@ -74,7 +73,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Comprehension without for',
-    lessonId: 'list-comprehensions',
+    entryId: 'list-comprehension',
     pattern: UNDEFINED_NAME,
     explain: ({ line }, name) => {
       const [value, source] = captureGroups(line, /(?:^|[ (=])\[([^[\]]+?) in ([^[\]]+)\]/);
@@ -88,7 +87,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Text without quotes',
-    lessonId: 'first-program',
+    entryId: 'string-literal',
     pattern: UNDEFINED_NAME,
     explain: matchLine(
       [
@@ -103,7 +102,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Assignment never ran',
-    lessonId: 'if-statements',
+    entryId: 'name-error',
     pattern: MISSING_NAME,
     explain: (context, name) => {
       const bindings = listVisibleBindings(context, name).filter(
@@ -117,7 +116,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
       if (header === binding)
         return {
           message: `The loop on line ${header.lineNumber} had nothing to go through, so \`${name}\` never got a value. Handle the empty case before you use \`${name}\`.`,
-          lessonId: 'for-and-range',
+          entryId: 'for',
         };
       const reason =
         keyword === 'try'
@@ -125,17 +124,17 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
           : `the \`${keyword}\` block on line ${header.lineNumber} did not run`;
       return {
         message: `\`${name}\` would get its value on line ${binding.lineNumber}, but ${reason}. Give \`${name}\` a value in every case, for example before that block.`,
-        lessonId: getKeywordLessonId(keyword),
+        entryId: keyword,
       };
     },
   },
   {
     title: 'No starting value',
-    lessonId: 'changing-a-variable',
+    entryId: 'augmented-assignment',
     pattern: MISSING_NAME,
     explain: (context, name) => {
       const { line, error } = context;
-      const isUpdate = createNamePattern(/(?:^|: *)NAME *(?:[-+*/%]+=|=(?!=))/, name).test(line);
+      const isUpdate = regex`(?:^|: *)${name} *(?:[-+*/%]+=|=(?!=))`.test(line);
       if (!isUpdate || /^[.(]/.test(context.after)) return null;
       const unusedNames = error.variables
         .filter(
@@ -154,7 +153,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Used before it exists',
-    lessonId: 'variables',
+    entryId: 'name-error',
     pattern: MISSING_NAME,
     explain: (context, name) => {
       const bindings = listVisibleBindings(context, name).filter(
@@ -165,7 +164,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
       if (getDefinedName(binding)) {
         return {
           message: `Python runs from top to bottom, and \`${name}\` is not defined until line ${binding.lineNumber}. Move the code that uses it below the end of that definition.`,
-          lessonId: getKeywordLessonId(getFirstWord(binding)),
+          entryId: getFirstWord(binding),
         };
       }
       return `Python runs from top to bottom, and \`${name}\` only gets its value on line ${binding.lineNumber}, which has not run yet. Give it a value before it is used.`;
@@ -173,7 +172,7 @@ export const UNASSIGNED_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Used before it exists',
-    lessonId: 'local-and-global',
+    entryId: 'name-error',
     pattern: UNBOUND_NAME,
     explain: (_, name) =>
       `This line reads \`${name}\` before the function has given it a value. Set \`${name}\` first, or check that it is the name you meant.`,

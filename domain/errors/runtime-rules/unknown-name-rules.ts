@@ -6,7 +6,7 @@ import { findMethodOwners, listModuleNames } from '@/domain/errors/library-names
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findEnclosing, findStatement, getFirstWord } from '@/domain/errors/statements';
+import { findEnclosing, findStatement, getFirstWord, regex } from '@/domain/errors/statements';
 import { findLoopVariable } from '@/domain/errors/value-origins';
 import { formatNames, getTypeName, isNumberType } from '@/domain/errors/values';
 
@@ -33,7 +33,7 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
     return `To name the file, end line ${block.lineNumber} with \`as ${name}:\`.`;
   const relatedName = findRelatedName(context, name);
   if (
-    findStatement(context.statements, /(?:^|[^.\w])NAME\.append\(/, name) &&
+    findStatement(context.statements, regex`(?:^|[^.\w])${name}\.append\(`) &&
     getTypeName(context, relatedName ?? '') !== 'list'
   )
     return `Create the list first with \`${name} = []\`.`;
@@ -79,14 +79,14 @@ function getUnknownNameAdvice(context: ErrorContext, name: string): string {
 export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   {
     title: 'Unknown exception type',
-    lessonId: 'custom-exceptions',
+    entryId: 'custom-exception',
     pattern: UNDEFINED_NAME,
     explain: ({ before, statement }, name) => {
       const handler = findEnclosing(statement, 'except');
       if (handler && /^(?:e|err|error|exc?)$/.test(name) && !handler.text.includes(' as ')) {
         return {
           message: `The exception has not been given the name \`${name}\`. Write \`${handler.text.replace(/^except *:/, 'except Exception:').replace(/ *:$/, ` as ${name}:`)}\`.`,
-          lessonId: 'try-and-except',
+          entryId: 'try',
         };
       }
       return (
@@ -98,7 +98,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Function never defined',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     pattern: UNDEFINED_NAME,
     explain: ({ after, error }, name) => {
       const definedNames = error.variables
@@ -126,7 +126,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'File name needs quotes',
-    lessonId: 'reading-a-file',
+    entryId: 'string-literal',
     pattern: UNDEFINED_NAME,
     explain: ({ after }, name) => {
       const [extension] = captureGroups(
@@ -141,7 +141,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Unknown parent class',
-    lessonId: 'init-and-self',
+    entryId: 'inheritance',
     pattern: UNDEFINED_NAME,
     explain: ({ statement }, name) =>
       getFirstWord(statement) === 'class' &&
@@ -149,7 +149,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Field needs a type',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-dataclass',
     pattern: UNDEFINED_NAME,
     explain: ({ statement }, name) =>
       statement?.text === name &&
@@ -158,7 +158,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'key needs a function',
-    lessonId: 'sorting',
+    entryId: 'sorted',
     pattern: UNDEFINED_NAME,
     explain: ({ before }, name) =>
       /[(,] *key *= *$/.test(before) &&
@@ -166,20 +166,20 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Name needs its owner',
-    lessonId: 'first-class',
+    entryId: 'dot-notation',
     pattern: UNDEFINED_NAME,
     explain: (context, name) => {
       const [expression] = listMemberExpressions(context, name);
       if (!expression || unmaskText(context.before).includes(`${expression} `)) return null;
       return {
         message: `\`${name}\` is stored inside another value, so it cannot be used on its own. Say whose it is, as in \`${expression}\`.`,
-        lessonId: expression.endsWith(']') ? 'dictionaries' : undefined,
+        entryId: expression.endsWith(']') ? 'dictionary' : undefined,
       };
     },
   },
   {
     title: 'Answer was not stored',
-    lessonId: 'asking-with-input',
+    entryId: 'input',
     pattern: UNDEFINED_NAME,
     explain: ({ statements, lineNumber }, name) => {
       const question = findStatement(statements, /^(?:int\(|float\(|print\()?input\(/);
@@ -194,7 +194,7 @@ export const UNKNOWN_NAME_RULES: ErrorRule[] = [
   },
   {
     title: 'Name has no value',
-    lessonId: 'variables',
+    entryId: 'name-error',
     pattern: UNDEFINED_NAME,
     explain: (context, name) =>
       `Python reads \`${name}\` as a variable, but nothing has that name. ${getUnknownNameAdvice(context, name)}`,

@@ -21,7 +21,7 @@ function getUnpackedSource({ line, after }: ErrorContext): string {
 export const VALUE_RULES: ErrorRule[] = [
   {
     title: 'Dictionary loop needs items()',
-    lessonId: 'looping-over-items',
+    entryId: 'dict-items',
     pattern: /values to unpack/,
     explain: (context) => {
       const iterable = getUnpackedSource(context);
@@ -39,7 +39,7 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma instead of dot',
-    lessonId: 'init-and-self',
+    entryId: 'dot-notation',
     pattern: /unpack/,
     explain: ({ marked }) =>
       /^self,/.test(marked) &&
@@ -47,7 +47,7 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Names and values differ',
-    lessonId: 'unpacking',
+    entryId: 'unpacking',
     pattern: /^(?:too many|not enough) values to unpack \(expected ([\w ]+)(?:, got (\d+))?/,
     explain: (context, expectedCount, givenCount) => {
       const source = getUnpackedSource(context);
@@ -70,7 +70,7 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'remove() takes a value',
-    lessonId: 'changing-a-list',
+    entryId: 'list-remove',
     pattern: /^list\.remove\(x\)/,
     explain: (context) => {
       const [receiver, item] = splitLookup(context.marked);
@@ -83,7 +83,7 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Item not found',
-    lessonId: 'searching-and-summing',
+    entryId: 'value-error',
     typePattern: /^ValueError$/,
     pattern: /not in (?:list|tuple|deque|range)$|^substring not found/,
     explain: (context) => {
@@ -91,13 +91,13 @@ export const VALUE_RULES: ErrorRule[] = [
       const receiver = getReceiver(context.marked);
       const message = `\`${receiver}\` does not contain \`${formatValue(getValue(context, item)?.valueText ?? item)}\`. Test first with \`if ${item} in ${receiver}:\`.`;
       return context.error.message.startsWith('substring')
-        ? { message, lessonId: 'finding-and-replacing' }
+        ? { message, entryId: 'str-replace' }
         : message;
     },
   },
   {
     title: 'Nothing to choose from',
-    lessonId: 'truthy-values',
+    entryId: 'value-error',
     pattern:
       /iterable argument is empty|^Cannot choose from an empty|requires at least \w+ data point|^no (?:median|mode) for empty|of empty iterable/,
     explain: ({ marked }) =>
@@ -105,7 +105,7 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Number outside allowed range',
-    lessonId: 'math-and-statistics',
+    entryId: 'value-error',
     pattern:
       /^math domain error|^expected a \w+ input|^expected a number in range|not defined for negative|^chr\(\) arg not in range|^cannot convert float NaN|must be a non-negative integer/,
     explain: (context) => {
@@ -118,21 +118,21 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Empty separator',
-    lessonId: 'split-and-join',
+    entryId: 'str-split',
     pattern: /^empty separator/,
     explain: ({ marked }) =>
       `Text cannot be split on \`""\`. Use \`.split()\` for words, or \`list(${getReceiver(marked)})\` for single characters.`,
   },
   {
     title: 'Step of zero',
-    lessonId: 'for-and-range',
+    entryId: 'range',
     pattern: /^range\(\) arg 3 must not be zero|^slice step cannot be zero/,
     explain: ({ marked }) =>
       `The third number in \`${marked}\` is the step, and a step of \`0\` would never move. Use \`1\` to go forwards or \`-1\` to go backwards.`,
   },
   {
     title: 'Random range is empty',
-    lessonId: 'random-numbers',
+    entryId: 'random',
     pattern: /^empty range|^Sample larger than population/,
     explain: ({ marked, error }) =>
       error.message.startsWith('Sample')
@@ -141,14 +141,14 @@ export const VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Lists differ in length',
-    lessonId: 'zip',
+    entryId: 'zip',
     pattern: /^zip\(\) argument \d+ is (?:shorter|longer)/,
     explain:
       'With `strict=True`, `zip()` needs collections of the same length, and these differ. Check for a missing or extra item.',
   },
   {
     title: 'Dividing by zero',
-    lessonId: 'division-and-remainders',
+    entryId: 'zero-division-error',
     typePattern: /^(?:ZeroDivisionError|DivisionByZero)$/,
     explain: (context) => {
       const divisor = context.operands[1].text;

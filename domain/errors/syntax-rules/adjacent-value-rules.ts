@@ -31,7 +31,7 @@ const OPERATOR_WORDS = new Map(
 export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   {
     title: 'Sentence read as code',
-    lessonId: 'comments',
+    entryId: 'comment',
     explain: ({ line, tokens }) =>
       SENTENCE.test(line) &&
       tokens[0]?.kind === 'name' &&
@@ -40,7 +40,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Quote ends text early',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       if (left?.kind !== 'string' || left.end !== right?.start) return null;
@@ -63,14 +63,14 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'lambda written incorrectly',
-    lessonId: 'functions-as-values',
+    entryId: 'lambda',
     explain: ({ line }) =>
       /\blambda\b(?![\w, *=]*:)/.test(line) &&
       'A `lambda` lists its parameters without brackets, then a colon, then the result. For example: `lambda a, b: a + b`.',
   },
   {
     title: 'Number after a dot',
-    lessonId: 'length-and-indexing',
+    entryId: 'index',
     explain: ({ line }) => {
       const [name, index] = captureGroups(line, /\b([A-Za-z_]\w*)\.(\d+)\b/);
       return (
@@ -81,14 +81,14 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Slash instead of backslash',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'escape-sequence',
     explain: ({ line }) =>
       /["'][ ,+]*\/n[ ,+]*["']/.test(line) &&
       'A new line is written `\\n`, with a backslash, and goes inside the quotes. For example: `"one\\ntwo"`.',
   },
   {
     title: 'Number written incorrectly',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'number-literal',
     explain: ({ line }) => {
       const [number] = captureGroups(line, GROUPED_NUMBER);
       return (
@@ -99,7 +99,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   },
   {
     title: 'Word instead of operator',
-    lessonId: 'comparisons',
+    entryId: 'equal',
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       if (!left || !right) return null;

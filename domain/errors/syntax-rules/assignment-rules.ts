@@ -23,7 +23,7 @@ const NAME_WITH_SYMBOL = /^[A-Za-z]\w*(?:[-@&][A-Za-z]\w*|-\d)+$|^[A-Za-z]\w*[%@
 export const ASSIGNMENT_RULES: ErrorRule[] = [
   {
     title: 'Equals sign in dictionary',
-    lessonId: 'dictionaries',
+    entryId: 'dictionary',
     explain: ({ tokens }) => {
       const token = tokens.find(({ text, opener }) => text === '=' && opener?.text === '{');
       const key = token?.previous?.text ?? '';
@@ -41,7 +41,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Single = in comparison',
-    lessonId: 'comparisons',
+    entryId: 'equal',
     explain: (context) => {
       const keyword = getFirstWord(context.statement);
       const conditionIndex = context.tokens.findIndex(({ text }) =>
@@ -70,7 +70,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing comma',
-    lessonId: 'unpacking',
+    entryId: 'comma',
     explain: (context) => {
       const [names] = captureGroups(context.line, /^for ([\w ]+?) in /);
       const words = splitWords(names);
@@ -85,7 +85,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Space in a name',
-    lessonId: 'naming-things',
+    entryId: 'identifier',
     explain: ({ line }) => {
       const [name] = captureGroups(line, MULTI_WORD_TARGET);
       const words = splitWords(name);
@@ -104,7 +104,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Symbol in a name',
-    lessonId: 'naming-things',
+    entryId: 'identifier',
     explain: (context) => {
       const [target] = splitAssignment(context);
       if (!NAME_WITH_SYMBOL.test(target)) return null;
@@ -119,7 +119,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Loop needs a name',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     pattern: INVALID_TARGET,
     explain: ({ before, marked }) =>
       /\bfor [\w, ]*$/.test(before) &&
@@ -127,14 +127,14 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Two assignments, one line',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: ({ line }) =>
       TWO_ASSIGNMENTS.some((pattern) => pattern.test(maskBrackets(line))) &&
       'This line has two assignments. Put each one on a line of its own, or use `==` if you meant to compare.',
   },
   {
     title: 'Assignment inside brackets',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: (context) => {
       const { tokens, line, marked, error } = context;
       if (!`${marked}${error.message}`.includes('=')) return null;
@@ -165,7 +165,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
       )
         return {
           message: `\`=\` stores a value, and \`+\` joins text. Write \`${replaceEachToken(context, [token], () => '+')}\`, or use \`==\` to compare.`,
-          lessonId: 'joining-and-repeating',
+          entryId: 'multiplication',
         };
       return (
         token &&

@@ -26,7 +26,7 @@ const NAME_THEN_VALUE =
 export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
   {
     title: 'Missing equals sign',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: matchLine(
       [OPTION_THEN_VALUE, 'A named setting needs `=` before its value. Write `$1=$2`.'],
       [NAME_THEN_VALUE, 'To store a value, put `=` after the name. Write `$1 = $2`.'],
@@ -34,7 +34,7 @@ export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
   },
   {
     title: 'Cannot store value there',
-    lessonId: 'variables',
+    entryId: 'assignment',
     pattern: INVALID_TARGET,
     explain: (context) => {
       if (hasOpenBracket(context.marked)) return null;
@@ -67,7 +67,7 @@ export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
   },
   {
     title: 'Update used as value',
-    lessonId: 'changing-a-variable',
+    entryId: 'augmented-assignment',
     explain: ({ marked, before }) =>
       /^[-+*/%]=$/.test(marked) &&
       before !== '' &&
@@ -75,21 +75,21 @@ export const ASSIGNMENT_TARGET_RULES: ErrorRule[] = [
   },
   {
     title: 'Colon before equals sign',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: ({ marked, line, error }) =>
       (marked === ':=' || /^\w+ *: +=/.test(line) || /assignment expression/.test(error.message)) &&
       '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.',
   },
   {
     title: 'Cannot delete that',
-    lessonId: 'changing-a-list',
+    entryId: 'del',
     pattern: /^cannot delete/,
     explain: ({ marked }) =>
       `\`del\` removes a variable or an item, and \`${marked}\` is neither. For an item, use square brackets, as in \`del items[0]\`.`,
   },
   {
     title: 'Star in wrong place',
-    lessonId: 'unpacking',
+    entryId: 'starred-target',
     pattern: /starred|unpacking cannot be used|^Invalid star/,
     explain: ({ line }) =>
       /^\w+ *=\*/.test(line)

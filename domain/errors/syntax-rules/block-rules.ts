@@ -1,6 +1,5 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { repairCondition } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
@@ -24,15 +23,15 @@ function explainDetachedClause({
   if (marked === 'else' && getFirstWord(statement.parent) === 'match')
     return {
       message: 'A `match` has no `else`. Write `case _:` for every other value.',
-      lessonId: 'enums-and-match',
+      entryId: 'match',
     };
   if (marked === 'elif' && /^ \w+Error:$/.test(after))
     return {
       message: `Each kind of error gets an \`except\` of its own, not an \`elif\`. Write \`except${after}\`.`,
-      lessonId: 'several-exceptions',
+      entryId: 'except',
     };
   const opening = /^el/.test(marked) ? 'if' : 'try';
-  const lessonId = getKeywordLessonId(marked);
+  const entryId = marked;
   const scope = findEnclosing(statement, 'def');
   const headers = statements.filter(
     (header) =>
@@ -48,29 +47,29 @@ function explainDetachedClause({
   if (!header)
     return {
       message: `\`${marked}\` only works after a block that starts with \`${opening}\`, and there is none above it. Start with \`${opening}\`.`,
-      lessonId,
+      entryId,
     };
   if (!alignedHeader)
     return {
       message: `\`${marked}\` must line up exactly with its \`${opening}\`. Give it the same indentation as line ${header.lineNumber}.`,
-      lessonId,
+      entryId,
     };
   if (/^(?:else|finally)$/.test(getFirstWord(sibling))) {
     return {
       message: `The \`${getFirstWord(sibling)}\` on line ${sibling?.lineNumber} already ends this \`${opening}\`, so no \`${marked}\` can follow. ${opening === 'if' ? 'Use `elif` with a condition for the earlier choices.' : 'Move this block above it.'}`,
-      lessonId,
+      entryId,
     };
   }
   return {
     message: `Line ${sibling?.lineNumber} is not indented under the \`${opening}\`, so it cuts this \`${marked}\` off from it. Indent that line, or move it below the \`${marked}\` block.`,
-    lessonId,
+    entryId,
   };
 }
 
 export const BLOCK_RULES: ErrorRule[] = [
   {
     title: 'Colon comes too early',
-    lessonId: 'if-statements',
+    entryId: 'colon',
     explain: matchLine(
       [
         /^(if|elif|while|for|def|class) *: *(.+?):?$/,
@@ -88,7 +87,7 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'Two loops, one line',
-    lessonId: 'zip',
+    entryId: 'zip',
     explain: matchLine([
       /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
       'To go through two lists side by side, pair them with `zip()`. Write `for $1, $3 in zip($2, $4):`.',
@@ -96,7 +95,7 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'for written incorrectly',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     explain: matchLine(
       [
         /^for *\(([\w, ]+ in .+)\) *:?$/,
@@ -115,27 +114,27 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'elif after else',
-    lessonId: 'else-and-elif',
+    entryId: 'elif',
     pattern: /^'elif' block follows an 'else'/,
     explain:
       '`else` catches everything that is left, so it has to come last. Move this `elif` block above the `else`.',
   },
   {
     title: 'try without except',
-    lessonId: 'try-and-except',
+    entryId: 'try',
     pattern: /^expected 'except' or 'finally'/,
     explain:
       'A `try` block must be followed straight away by `except` or `finally`, lined up with the `try`. Add one, and keep every line before it indented.',
   },
   {
     title: 'Branch has no start',
-    lessonId: 'else-and-elif',
+    entryId: 'else',
     pattern: /^invalid syntax$/,
     explain: explainDetachedClause,
   },
   {
     title: 'else with a condition',
-    lessonId: 'else-and-elif',
+    entryId: 'elif',
     explain: ({ line, statement }) => {
       const [condition] = captureGroups(line, /^else\b[ :]*([^:; ].*?):?$/);
       return (
@@ -147,7 +146,7 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing condition',
-    lessonId: 'if-statements',
+    entryId: 'if',
     explain: ({ line }) => {
       const [keyword] = captureGroups(line, /^(if|elif|while) *:?$/);
       const advice =
@@ -157,14 +156,14 @@ export const BLOCK_RULES: ErrorRule[] = [
       return (
         keyword && {
           message: `\`${keyword}\` needs a condition to test before the colon. ${advice}.`,
-          lessonId: getKeywordLessonId(keyword),
+          entryId: keyword,
         }
       );
     },
   },
   {
     title: 'Incomplete for loop',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     explain: ({ statement, error }) => {
       const text = statement?.text ?? '';
       const isIncomplete = /^for\b/.test(text) && !/^for\b.*[^ ] *\bin\b *[^ :]/.test(text);
@@ -180,7 +179,7 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'Condition on two lines',
-    lessonId: 'and-or-not',
+    entryId: 'and',
     pattern: /^expected ':'/,
     explain: ({ statement }) =>
       /^(?:and|or)$/.test(getFirstWord(statement?.next)) &&
@@ -188,19 +187,15 @@ export const BLOCK_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing colon',
-    lessonId: 'if-statements',
+    entryId: 'colon',
     explain: ({ statement, tokens, error, marked, after, before }) => {
       const keyword = getFirstWord(statement);
       if (!statement || !HEADER_KEYWORD.test(keyword)) return null;
       if (tokens.some(({ text, opener }) => text === ':' && !opener)) return null;
-      const lessonId = getKeywordLessonId(keyword);
       const header = statement.text.replace(/ *[;,.]$/, '');
       const isAtEnd = /^[ ;,.]*$/.test(marked + after);
       if (isAtEnd && !/(?:[-+*/%<>=]|\b(?:and|or|not|in))$/.test(header)) {
-        return {
-          message: `A line that starts with \`${keyword}\` must end with a colon. Write \`${header}:\`.`,
-          lessonId,
-        };
+        return `A line that starts with \`${keyword}\` must end with a colon. Write \`${header}:\`.`;
       }
       const isBeforeAssignment =
         /[<>=]|\) *$/.test(before) &&
@@ -211,10 +206,8 @@ export const BLOCK_RULES: ErrorRule[] = [
         /^(?:print|return|break|continue|pass)$/.test(marked) ||
         error.message === "expected ':'";
       return (
-        isBeforeStatement && {
-          message: `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`,
-          lessonId,
-        }
+        isBeforeStatement &&
+        `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`
       );
     },
   },

@@ -8,7 +8,7 @@ import {
   type ProgramToken,
   unmaskText,
 } from '@/domain/errors/scan-program';
-import { createNamePattern } from '@/domain/errors/statements';
+import { regex } from '@/domain/errors/statements';
 
 /** A line that cannot continue an expression. */
 const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|else|for)\b.*:$/;
@@ -79,10 +79,7 @@ function explainBareCall(context: ErrorContext): RuleResult {
   const name = findBareCallee(context);
   if (!COMMON_CALLABLE.test(name) && !findDefinition(context, name)) return null;
 
-  const [head, rest, colon] = captureGroups(
-    line,
-    createNamePattern(/^(.*?)\bNAME\b *(.+?)(:?);?$/, name),
-  );
+  const [head, rest, colon] = captureGroups(line, regex`^(.*?)\b${name}\b *(.+?)(:?);?$`);
   const isOtherStatement = /^(?:def|except)\b/.test(head) || /^[\w ]+=[^=]|^[({]/.test(rest);
   const hasEarlierMistake =
     (before + marked).length < head.length || (name === 'print' && HEADER_WITHOUT_COLON.test(head));
@@ -106,12 +103,12 @@ function explainBareCall(context: ErrorContext): RuleResult {
 export const BRACKET_RULES: ErrorRule[] = [
   {
     title: 'Call without brackets',
-    lessonId: 'first-program',
+    entryId: 'function',
     explain: explainBareCall,
   },
   {
     title: 'Comment hides the bracket',
-    lessonId: 'comments',
+    entryId: 'comment',
     pattern: /^'(.)' was never closed/,
     explain: ({ comment }, opening) => {
       const closing = getClosingBracket(opening);
@@ -123,7 +120,7 @@ export const BRACKET_RULES: ErrorRule[] = [
   },
   {
     title: 'Bracket never closed',
-    lessonId: 'reading-an-error',
+    entryId: 'brackets',
     pattern: /^'(.)' was never closed/,
     explain: ({ before, line }, opening) => {
       const closing = getClosingBracket(opening);
@@ -138,7 +135,7 @@ export const BRACKET_RULES: ErrorRule[] = [
   },
   {
     title: 'Bracket closes too early',
-    lessonId: 'reading-an-error',
+    entryId: 'brackets',
     pattern: /^unmatched '\)'/,
     explain: ({ before, after, statement, lineNumber }) => {
       const [call, name] = captureGroups(maskBrackets(before), CALL_BEFORE_COMMA);
@@ -152,21 +149,21 @@ export const BRACKET_RULES: ErrorRule[] = [
   },
   {
     title: 'Bracket never opened',
-    lessonId: 'reading-an-error',
+    entryId: 'brackets',
     pattern: /^unmatched '(.)'/,
     explain: (_, closing) =>
       `This line has a \`${closing}\` with no \`${'([{'.charAt(')]}'.indexOf(closing))}\` to match it. Remove it, or add the opening bracket that is missing.`,
   },
   {
     title: 'Brackets do not match',
-    lessonId: 'reading-an-error',
+    entryId: 'brackets',
     pattern: /^closing parenthesis '(.)' does not match opening parenthesis '(.)'( on line \d+)?/,
     explain: (_, closing, opening, location) =>
       `The \`${opening}\`${location} needs a \`${getClosingBracket(opening)}\` to close it, but Python met \`${closing}\` first. Check that every bracket has a partner of the same shape.`,
   },
   {
     title: 'Bracket never closed',
-    lessonId: 'reading-an-error',
+    entryId: 'brackets',
     explain: (context) => {
       const opener = [findUnclosedBracket(context), findFirstUnclosedBracket(context)].find(
         (bracket) => bracket && bracket.lineNumber <= context.lineNumber,
@@ -181,7 +178,7 @@ export const BRACKET_RULES: ErrorRule[] = [
   },
   {
     title: 'Nested too deeply',
-    lessonId: 'splitting-up-a-program',
+    entryId: 'brackets',
     pattern: /^too many (?:statically )?nested/,
     explain:
       'There are more brackets or blocks inside one another than Python can follow. Split the work into smaller steps or functions.',

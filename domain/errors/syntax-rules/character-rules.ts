@@ -36,7 +36,7 @@ const INVALID_NUMBER = /^invalid (?:decimal|imaginary|hexadecimal|octal|binary) 
 export const CHARACTER_RULES: ErrorRule[] = [
   {
     title: 'Backslash outside quotes',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     pattern: /after line continuation character|^unexpected EOF while parsing/,
     explain: ({ line }) => {
       const [escape] = captureGroups(line, /(\\[nt])(?![a-z_])/);
@@ -47,7 +47,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Symbol on a number',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'number-literal',
     explain: ({ line }) => {
       const [amount] = captureGroups(line, /([$£€¥₹] ?\d[\d.]*|\b\d[\d.]* ?[$£€¥₹°])/);
       return (
@@ -58,7 +58,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Percent sign on number',
-    lessonId: 'division-and-remainders',
+    entryId: 'number-literal',
     explain: ({ line }) => {
       const [amount] = captureGroups(line, /\b(\d[\d.]*) ?% *(?:$|[*/),:]|of )/);
       const advice = /\* *100 ?%/.test(line)
@@ -72,7 +72,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Symbol Python cannot read',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'syntax-error',
     pattern: /^invalid character '(.+?)'/,
     explain: ({ line }, symbol) => {
       if (/[¼-¾⅐-⅞]/.test(symbol))
@@ -87,7 +87,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Number starts with zero',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'number-literal',
     pattern: /^leading zeros/,
     explain: ({ marked, after }) => {
       const [digits] = captureGroups(marked + after, /^([\d_]+)/);
@@ -96,7 +96,7 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Name starts with digit',
-    lessonId: 'naming-things',
+    entryId: 'identifier',
     pattern: INVALID_NUMBER,
     explain: ({ line }) => {
       const [digits, rest] = captureGroups(line, NAME_WITH_LEADING_DIGITS);
@@ -109,21 +109,21 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Wrong digit for base',
-    lessonId: null,
+    entryId: 'int',
     pattern: /^invalid (?:digit '.' in )?(hexadecimal|octal|binary) literal/,
     explain: (_, base) =>
       `Python reads this number as ${base}. After \`0b\` only 0 and 1 may follow, after \`0o\` 0 to 7, and after \`0x\` 0 to 9 and a to f.`,
   },
   {
     title: 'Letters touching a number',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'number-literal',
     pattern: INVALID_NUMBER,
     explain: (context) => {
       const [value, format] = captureGroups(context.line, /([\w.]*) *[:,] *(,?\.\d+f)\b/);
       if (format)
         return {
           message: `A format such as \`${format}\` only works inside an f-string. Write \`f"{${value || 'value'}:${format}}"\`.`,
-          lessonId: 'formatting-numbers',
+          entryId: 'format-spec',
         };
       if (/\b\d[\d_]*(?:_\b|__)/.test(context.line))
         return 'An underscore in a number must sit between two digits, as in `1_000`. Remove the extra one.';
@@ -140,13 +140,13 @@ export const CHARACTER_RULES: ErrorRule[] = [
   },
   {
     title: 'Stray symbol',
-    lessonId: 'naming-things',
+    entryId: 'syntax-error',
     pattern: /^invalid syntax$/,
     explain: ({ marked, after }) => {
       if (marked === '?' && /\S *:./.test(after))
         return {
           message: 'Python has no `? :` operator. Write `a if condition else b` instead.',
-          lessonId: 'else-and-elif',
+          entryId: 'else',
         };
       return (
         /^[$?]$/.test(marked) &&

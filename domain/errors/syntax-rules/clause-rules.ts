@@ -1,14 +1,14 @@
 import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement, getDefinedName, getFirstWord } from '@/domain/errors/statements';
+import { findStatement, getDefinedName, getFirstWord, regex } from '@/domain/errors/statements';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Clauses of `try`, `with`, `match` and conditional expressions. */
 export const CLAUSE_RULES: ErrorRule[] = [
   {
     title: 'Choice in wrong order',
-    lessonId: 'else-and-elif',
+    entryId: 'conditional-expression',
     explain: matchLine([
       /^(\w+ *= *|return )if\b.*$/,
       'To choose between two values, put the first one before the `if`: `$1a if condition else b`.',
@@ -16,7 +16,7 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'with written incorrectly',
-    lessonId: 'reading-a-file',
+    entryId: 'with',
     explain: matchLine(
       [
         /^(?:\w+ *= *)?(open\(.*\)) +as +(\w+):?$/,
@@ -34,7 +34,7 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'case written incorrectly',
-    lessonId: 'enums-and-match',
+    entryId: 'case',
     explain: matchLine(
       [
         /^case +(?:\w+ *)?([<>]=?|[=!]=)(.+):$/,
@@ -48,7 +48,7 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'Words before the colon',
-    lessonId: 'try-and-except',
+    entryId: 'colon',
     explain: ({ line }) => {
       const [keyword] = captureGroups(line, /^(try|finally)\b *[^: ]/);
       return (
@@ -59,14 +59,14 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'Bare except comes first',
-    lessonId: 'several-exceptions',
+    entryId: 'except',
     pattern: /^default 'except:' must be last/,
     explain:
       'A plain `except:` catches everything, so the ones after it could never run. Move it below the other `except` blocks.',
   },
   {
     title: 'except written incorrectly',
-    lessonId: 'several-exceptions',
+    entryId: 'except',
     explain: ({ line, error }) => {
       if (error.message.includes('except*'))
         return 'One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.';
@@ -87,27 +87,27 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'Name needed after as',
-    lessonId: 'reading-a-file',
+    entryId: 'as',
     explain: ({ line }) =>
       /^(?:with|except)\b.* as\b(?! +[A-Za-z_]\w* *[:,])/.test(line) &&
       '`as` must be followed by one plain name and then the colon, such as `as file:` or `as error:`.',
   },
   {
     title: 'Choice without else',
-    lessonId: 'else-and-elif',
+    entryId: 'conditional-expression',
     pattern: /^expected 'else' after 'if'/,
     explain: ({ statement }) =>
       / if .* for /.test(statement?.text ?? '')
         ? {
             message:
               'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x > 0]`. An `if` before the `for` needs an `else`.',
-            lessonId: 'filtering',
+            entryId: 'comprehension-filter',
           }
         : 'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if condition else b`. To run code only sometimes, start a line with `if`.',
   },
   {
     title: 'else in a filter',
-    lessonId: 'filtering',
+    entryId: 'comprehension-filter',
     explain: ({ marked, statement }) =>
       marked === 'else' &&
       / for .* if .* else\b/.test(statement?.text ?? '') &&
@@ -115,10 +115,10 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'case matches everything',
-    lessonId: 'enums-and-match',
+    entryId: 'case',
     pattern: /^(?:name capture '(\w+)'|wildcard) makes remaining/,
     explain: ({ statements }, name) => {
-      const member = name ? findStatement(statements, /^NAME *=/, name) : undefined;
+      const member = name ? findStatement(statements, regex`^${name} *=`) : undefined;
       if (getFirstWord(member?.parent) === 'class')
         return `A bare name after \`case\` matches any value. Write \`case ${getDefinedName(member?.parent)}.${name}:\`.`;
       return `\`case ${name || '_'}:\` matches any value, so the cases below it could never run. Move it to the end${name ? `, or write \`"${name}"\` or a dotted name to compare with a value` : ''}.`;
@@ -126,7 +126,7 @@ export const CLAUSE_RULES: ErrorRule[] = [
   },
   {
     title: 'case outside match',
-    lessonId: 'enums-and-match',
+    entryId: 'case',
     explain: ({ statement, line }) => {
       const isInMatch = getFirstWord(statement?.parent) === 'match';
       return (

@@ -14,7 +14,7 @@ const PAIR_ADDED_BY_METHOD =
 export const COLLECTION_RULES: ErrorRule[] = [
   {
     title: 'Slice needs a colon',
-    lessonId: 'slicing-strings',
+    entryId: 'slicing',
     explain: matchLine([
       /^(.*\w\[[^[\];]*?)(?:\.\.| to | *; *)([^[\];]*\].*)$/,
       'A slice has a colon between its positions, and ends just before the second one. Write `$1:$2`.',
@@ -22,7 +22,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Dictionary needs curly brackets',
-    lessonId: 'dictionaries',
+    entryId: 'dictionary',
     explain: ({ tokens, marked, line }) => {
       const [target, key, value] = captureGroups(line, PAIR_ADDED_BY_METHOD);
       if (target && marked === ':')
@@ -48,7 +48,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Slice needs square brackets',
-    lessonId: 'slicing-strings',
+    entryId: 'slicing',
     explain: (context) => {
       const [name, bounds] = captureGroups(
         context.line,
@@ -65,7 +65,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Square brackets on function',
-    lessonId: 'defining-a-function',
+    entryId: 'brackets',
     explain: ({ line }) => {
       const [method, builtin] = captureGroups(line, /\.(\w+)\[\]|\b(\w+)\[[^[\]]* for /);
       return (
@@ -76,7 +76,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Comprehension needs brackets',
-    lessonId: 'list-comprehensions',
+    entryId: 'list-comprehension',
     explain: ({ marked, before, line }) => {
       const [head, comprehension] = captureGroups(line, /^(return |\w+ *= *)(.+ for .+ in .+)$/);
       return (
@@ -90,7 +90,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Empty square brackets',
-    lessonId: 'lists',
+    entryId: 'brackets',
     explain: ({ tokens }) => {
       const owner = tokens.find(
         ({ text, previous }) =>
@@ -104,7 +104,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Comprehension out of order',
-    lessonId: 'list-comprehensions',
+    entryId: 'list-comprehension',
     explain: ({ tokens, marked, before, statement }) => {
       const line = statement?.text ?? '';
       if (!tokens.some(({ text, opener }) => text === 'for' && opener)) return null;
@@ -122,7 +122,7 @@ export const COLLECTION_RULES: ErrorRule[] = [
   },
   {
     title: 'Dictionary needs curly brackets',
-    lessonId: 'dict-and-set-comprehensions',
+    entryId: 'dict-comprehension',
     explain: ({ before, marked, after }) =>
       marked === ':' &&
       /[[(]_*$/.test(maskBrackets(before)) &&

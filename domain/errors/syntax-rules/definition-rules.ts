@@ -1,9 +1,14 @@
 import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findStatement, getDefinedName, getFirstWord, hasBody } from '@/domain/errors/statements';
+import {
+  findStatement,
+  getDefinedName,
+  getFirstWord,
+  hasBody,
+  regex,
+} from '@/domain/errors/statements';
 
 /** `def f a, b:`, `def f[a]:` or `def f = (a):`; the groups are the name and the parameters. */
 const DEF_WITHOUT_BRACKETS = /\bdef +(\w+)\b(?: *[=:] *\(|[ [{=]*)(\w[\w, ]*|)[)\]}]?:?$/;
@@ -12,7 +17,7 @@ const DEF_WITHOUT_BRACKETS = /\bdef +(\w+)\b(?: *[=:] *\(|[ [{=]*)(\w[\w, ]*|)[)
 export const DEFINITION_RULES: ErrorRule[] = [
   {
     title: 'Comma after a field',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-dataclass',
     explain: ({ line, statement }) =>
       getFirstWord(statement?.parent) === 'class' &&
       line === statement?.text &&
@@ -21,7 +26,7 @@ export const DEFINITION_RULES: ErrorRule[] = [
   },
   {
     title: 'def before a variable',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: matchLine([
       /^def (\w+ *= *[\d"'].*)$/,
       '`def` only creates functions. To create a variable, write `$1`.',
@@ -29,7 +34,7 @@ export const DEFINITION_RULES: ErrorRule[] = [
   },
   {
     title: 'Parent class needs brackets',
-    lessonId: 'subclasses',
+    entryId: 'inheritance',
     explain: matchLine([
       /^class (\w+) (?:extends|inherits from|inherits|from|<) (\w+).*$/,
       'The parent class goes in brackets. Write `class $1($2):`.',
@@ -37,10 +42,10 @@ export const DEFINITION_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing or invalid name',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     explain: ({ line }) => {
       const [keyword, name] = captureGroups(line, /^(def|class)\b *([^(:]*)(?:\(|:|$)/);
-      const lessonId = getKeywordLessonId(keyword);
+      const entryId = keyword;
       if (
         !keyword ||
         isName(name.trim()) ||
@@ -51,7 +56,7 @@ export const DEFINITION_RULES: ErrorRule[] = [
       if (!name)
         return {
           message: `\`${keyword}\` must be followed straight away by a name, as in \`${keyword === 'def' ? 'def greet():' : 'class Dog:'}\`.`,
-          lessonId,
+          entryId,
         };
 
       const suggestion =
@@ -60,13 +65,13 @@ export const DEFINITION_RULES: ErrorRule[] = [
           ?.join(keyword === 'def' ? '_' : '') ?? 'name';
       return {
         message: `A name is one word of letters, digits and underscores, so \`${name.trim()}\` is not allowed. Try \`${suggestion.replace(/_{3,}/g, '__')}\`.`,
-        lessonId,
+        entryId,
       };
     },
   },
   {
     title: 'def without brackets',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     explain: ({ line }) => {
       const [name, parameters] = captureGroups(line, DEF_WITHOUT_BRACKETS);
       return (
@@ -77,7 +82,7 @@ export const DEFINITION_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing keyword',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     explain: ({ line, statement, tokens }) => {
       if (
         !hasBody(statement) ||
@@ -94,28 +99,28 @@ export const DEFINITION_RULES: ErrorRule[] = [
       if (/^[A-Z]\w*:$/.test(line))
         return {
           message: `A class starts with the word \`class\`. Write \`class ${line}\`.`,
-          lessonId: 'first-class',
+          entryId: 'class',
         };
       if (/^\w+(?:, *\w+)* in /.test(line))
         return {
           message: `This line starts a block, but has no keyword. Write \`for ${line}\` to loop, or \`if ${line}\` to test.`,
-          lessonId: 'for-and-range',
+          entryId: 'for',
         };
       return (
         /^\S+ *(?:[<>%]|[=!]=)/.test(line) && {
           message: `A condition needs \`if\`, \`elif\` or \`while\` in front of it, as in \`if ${line}\`.`,
-          lessonId: 'if-statements',
+          entryId: 'if',
         }
       );
     },
   },
   {
     title: 'def in a call',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     explain: ({ line, statement, statements }) =>
       /^def \w+\(.*\)$/.test(line) &&
       !hasBody(statement) &&
-      findStatement(statements, /^def NAME\(/, getDefinedName(statement)) !== statement &&
+      findStatement(statements, regex`^def ${getDefinedName(statement)}\(`) !== statement &&
       `\`def\` is only for creating a function. To run it, write just \`${line.slice('def '.length)}\`.`,
   },
 ];

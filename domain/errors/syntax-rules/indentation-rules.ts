@@ -1,5 +1,4 @@
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { repairCondition } from '@/domain/errors/line-repair';
 import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
 import { getDefinedName, getFirstWord, type Statement } from '@/domain/errors/statements';
@@ -53,28 +52,23 @@ function explainEmptyBlock(header: Statement): Diagnosis {
 export const INDENTATION_RULES: ErrorRule[] = [
   {
     title: 'Tabs mixed with spaces',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     pattern: /^inconsistent use of tabs/,
     explain:
       'This block is indented with tabs on some lines and spaces on others. Delete the indentation and redo it with four spaces for each level.',
   },
   {
     title: 'Block needs indented lines',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     pattern: /^expected an indented block.* on line (\d+)/,
     explain: ({ statements }, headerLine) => {
       const header = statements.find(({ lineNumber }) => lineNumber === Number(headerLine));
-      return (
-        header && {
-          ...explainEmptyBlock(header),
-          lessonId: getKeywordLessonId(getFirstWord(header)),
-        }
-      );
+      return header && explainEmptyBlock(header);
     },
   },
   {
     title: 'Keyword spelt differently',
-    lessonId: 'if-statements',
+    entryId: 'keyword',
     pattern: /^unexpected indent/,
     explain: ({ statement }) => {
       const header = statement?.previous;
@@ -89,7 +83,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Unexpected indentation',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     pattern: /^unexpected indent/,
     explain: ({ statement }) => {
       const previous = statement?.previous;
@@ -101,7 +95,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
         return {
           message: `The colon on line ${previous.lineNumber} ends the class too early, because a parent goes in brackets. Write \`class ${child}(${parent}):\`.`,
           line: previous.lineNumber,
-          lessonId: 'subclasses',
+          entryId: 'inheritance',
         };
       if (/^[A-Z]\w*$|^\w+ *(?:[<>]|[=!]=)/.test(rest))
         return {
@@ -120,7 +114,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Indentation does not match',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     pattern: /^unindent does not match/,
     explain: ({ statement, lines }) => {
       if (lines.some((line) => line.startsWith('\t')))
@@ -138,7 +132,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Decorator without a function',
-    lessonId: 'decorators',
+    entryId: 'decorator',
     explain: ({ statement }) => {
       const decorator = [statement?.previous, statement].find(
         (candidate) =>

@@ -39,7 +39,7 @@ function findInnerKeyword(
 export const KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'raise written incorrectly',
-    lessonId: 'raise',
+    entryId: 'raise',
     explain: ({ statement }) => {
       const [name, argument] = captureGroups(statement?.text ?? '', /^raise (\w+) *[,:=] *(.+)/);
       return (
@@ -50,7 +50,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Word instead of comma',
-    lessonId: 'finding-and-replacing',
+    entryId: 'comma',
     explain: matchLine([
       /^(.*\.replace\((?:"[^"]*"|'[^']*')) *(with|to|by|for) (.*)$/,
       '`replace()` takes the old text and the new text with a comma between them, not `$2`. Write `$1, $3`.',
@@ -58,7 +58,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Extra symbol after return',
-    lessonId: 'return-values',
+    entryId: 'return',
     explain: matchLine([
       /^return *(==?|:|,) *(.+)$/,
       '`return` is followed directly by its value, with no `$1`. Write `return $2`.',
@@ -66,7 +66,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Word must stand alone',
-    lessonId: 'break-and-continue',
+    entryId: 'break',
     explain: matchLine([
       /^(break|continue|pass)(?: *\(\)| *:|(?: +\w+)+)$/,
       '`$1` is a whole instruction by itself. Remove everything after it.',
@@ -74,7 +74,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'global with a value',
-    lessonId: 'local-and-global',
+    entryId: 'global',
     explain: matchLine(
       [
         /^(global|nonlocal) (\w+)( *[-+*/]?=.+)$/,
@@ -85,7 +85,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'lambda needs no return',
-    lessonId: 'functions-as-values',
+    entryId: 'lambda',
     explain: matchLine([
       /^(.*\blambda\b[\w, ]*:) *return (.+)$/,
       'A `lambda` hands back its result by itself, without `return`. Write `$1 $2`.',
@@ -93,7 +93,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword written twice',
-    lessonId: 'if-statements',
+    entryId: 'keyword',
     explain: matchLine(
       [
         /^((?:if|elif|while) .*\b(?:and|or)|elif|while) if (.+)$/,
@@ -104,7 +104,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword needs something more',
-    lessonId: 'reading-an-error',
+    entryId: 'keyword',
     explain: matchLine(
       [
         /^(del|assert|global|nonlocal|with):?$/,
@@ -119,7 +119,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword used as name',
-    lessonId: 'naming-things',
+    entryId: 'keyword',
     explain: ({ tokens, line, before, marked, after }) => {
       const token = tokens.find(({ text, previous, opener }, index) => {
         if (!KEYWORDS.has(text)) return false;
@@ -142,7 +142,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
         return {
           message:
             'There is no `.del` method. Remove an item with `.pop()`, `.remove()` or `del items[0]`.',
-          lessonId: 'changing-a-list',
+          entryId: 'list-append',
         };
       return (
         word &&
@@ -152,7 +152,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword spelt differently',
-    lessonId: 'reading-an-error',
+    entryId: 'keyword',
     explain: (context) => {
       const { tokens, lineNumber } = context;
       for (const [index, token] of tokens.entries()) {
@@ -171,7 +171,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Import in wrong order',
-    lessonId: 'import',
+    entryId: 'import',
     explain: ({ line }) => {
       const [names, moduleName] = captureGroups(line, /^import (.+) from (\S+)$/);
       return names && `The module comes first. Write \`from ${moduleName} import ${names}\`.`;
@@ -179,14 +179,14 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Import in wrong place',
-    lessonId: 'import',
+    entryId: 'import',
     pattern: /^import \* only allowed|^from __future__ imports must/,
     explain: ({ line }) =>
       `\`${line}\` only works at the top of the program. Move it to the first line, with no indentation.`,
   },
   {
     title: 'Import written incorrectly',
-    lessonId: 'import',
+    entryId: 'import',
     explain: ({ line }) => {
       const [name] = captureGroups(unmaskText(line), /^import *[("'<]+([\w.]+)/);
       if (name) return `A module's name needs no quotes or brackets. Write \`import ${name}\`.`;
@@ -200,7 +200,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Statement used as value',
-    lessonId: 'reading-an-error',
+    entryId: 'statement',
     pattern: /^invalid syntax$|but statement is given/,
     explain: ({ marked, before, line }) => {
       const lacksColon =

@@ -1,6 +1,5 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { getKeywordLessonId } from '@/domain/errors/lesson-links';
 import { repairCondition } from '@/domain/errors/line-repair';
 import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
@@ -64,7 +63,7 @@ export function explainKeywordTypo(
       : `\`${word}\` looks like a misspelling of \`${keyword}\``;
   return {
     message: `${cause}. Write \`${repairCondition(correctedLine)}\`.`,
-    lessonId: getKeywordLessonId(keyword),
+    entryId: 'keyword',
   };
 }
 
@@ -72,7 +71,7 @@ export function explainKeywordTypo(
 export const LEADING_KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Keyword spelt differently',
-    lessonId: 'reading-an-error',
+    entryId: 'keyword',
     explain: (context) => {
       const typo = findIntendedKeyword(context);
       return typo && explainKeywordTypo(...typo, context.line.replace(...typo));
@@ -80,7 +79,7 @@ export const LEADING_KEYWORD_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing space after keyword',
-    lessonId: 'reading-an-error',
+    entryId: 'keyword',
     explain: ({ line, tokens }) => {
       const [keyword, rest] = captureGroups(line, KEYWORD_JOINED_TO_NAME);
       return (

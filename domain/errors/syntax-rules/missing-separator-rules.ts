@@ -19,7 +19,7 @@ function getOperandText({ lines }: ErrorContext, token: ProgramToken): string {
 export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   {
     title: 'Missing comma',
-    lessonId: 'dictionaries',
+    entryId: 'comma',
     explain: ({ tokens }) => {
       const key = tokens.find(
         ({ kind, previous, opener }, index) =>
@@ -38,7 +38,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Key without a value',
-    lessonId: 'dictionaries',
+    entryId: 'dictionary',
     explain: (context) => {
       const [left] = findAdjacentOperands(context);
       const isKey = left?.opener?.text === '{' && /^[{,]$/.test(left.previous?.text ?? '');
@@ -58,7 +58,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing dot',
-    lessonId: 'cleaning-up-text',
+    entryId: 'dot-notation',
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       if (!left || !right) return null;
@@ -78,7 +78,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Two instructions, one line',
-    lessonId: 'printing-several-things',
+    entryId: 'statement',
     explain: (context) => {
       const [, right] = findAdjacentOperands(context);
       return (
@@ -90,7 +90,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Space in a name',
-    lessonId: 'naming-things',
+    entryId: 'identifier',
     explain: (context) => {
       const joinedName = findAdjacentOperands(context)
         .map(({ text }) => text)
@@ -104,7 +104,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing comma or operator',
-    lessonId: 'printing-several-things',
+    entryId: 'comma',
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       const isAfterStrayBraces = left?.text === '}' && isOperandEnd(left.opener?.previous);
@@ -138,7 +138,7 @@ export const MISSING_SEPARATOR_RULES: ErrorRule[] = [
       if (/^(?:if|elif|while)\b/.test(context.line))
         return {
           message: `${cause} Add a comparison such as \`==\`, or join two conditions with \`and\` or \`or\`.`,
-          lessonId: 'comparisons',
+          entryId: 'equal',
         };
       if (!isUnknownWord) {
         if (left.opener?.previous?.text === 'print' && !right.opener)

@@ -22,7 +22,7 @@ const NEGATED_CONTAINS = /\b(\w+) (?:does )?not (?:contain|include)s? ("[^"]*"|'
 export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   {
     title: 'Return type needs ->',
-    lessonId: 'docstrings-and-type-hints',
+    entryId: 'type-hint',
     explain: matchLine([
       /^(def \w+\(.*\))(?: *(?:: *->|=>|- >|-->|>|returns) *|: *(?=\w+:$))([\w[\], |]+):?$/,
       'A return type goes after `->`, and the colon comes last. Write `$1 -> $2:`.',
@@ -30,7 +30,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'Arrow instead of lambda',
-    lessonId: 'functions-as-values',
+    entryId: 'lambda',
     explain: ({ line }) => {
       const [parameters] = captureGroups(line, ARROW_FUNCTION);
       return (
@@ -41,7 +41,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'Not a Python operator',
-    lessonId: 'comparisons',
+    entryId: 'equal',
     explain: ({ line }) => {
       const [pattern, operator = ''] =
         OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
@@ -50,17 +50,17 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
       if (symbol && !CONDITION_SIGN.test(line))
         return {
           message: `Python has no \`${symbol}${symbol}\`. Write \`${symbol}\` between two sets, or \`${operator}\` between two conditions.`,
-          lessonId: 'set-operations',
+          entryId: 'intersection',
         };
       const correctedLine = repairCondition(replaceOperators(line));
       const message = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`. Try \`${correctedLine}\`.`;
-      if (/^[-+*/]/.test(operator)) return { message, lessonId: 'changing-a-variable' };
-      return isName(operator) ? { message, lessonId: 'and-or-not' } : message;
+      if (/^[-+*/]/.test(operator)) return { message, entryId: 'augmented-assignment' };
+      return isName(operator) ? { message, entryId: 'and' } : message;
     },
   },
   {
     title: 'Name in angle brackets',
-    lessonId: 'variables',
+    entryId: 'variable',
     explain: matchLine([
       /^.*(?:[(,=+[]|\b(?:if|in|return)) *<(\w[\w ]*)>.*$/,
       'In an example, `<$1>` stands for a name or a value of your own. Write yours without the `<` and `>`.',
@@ -68,7 +68,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'Bars instead of abs()',
-    lessonId: 'min-max-abs',
+    entryId: 'abs',
     explain: matchLine([
       /^(.*(?:[-+*/=(,<>]|\b(?:if|elif|while|return)) *)\|([^|]+)\|(.*)$/,
       'Python gets the size of a number with `abs()`, not with bars. Write `$1abs($2)$3`.',
@@ -76,7 +76,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'Extra word in comparison',
-    lessonId: 'comparisons',
+    entryId: 'equal',
     explain: matchLine([
       /^(.*)\bis ((?:not )?in\b|[<>]=?|[=!]=)(.*)$/,
       '`$2` needs no `is` before it. Write `$1$2$3`.',
@@ -84,7 +84,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'not in wrong place',
-    lessonId: 'and-or-not',
+    entryId: 'not',
     explain: ({ tokens, line }) => {
       const [whole, part] = captureGroups(line, NEGATED_CONTAINS);
       if (whole)
@@ -110,7 +110,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'Exclamation mark in code',
-    lessonId: 'and-or-not',
+    entryId: 'not',
     explain: ({ marked, before, after }) => {
       if (marked !== '!') return null;
       const isPrefix =
@@ -122,7 +122,7 @@ export const OPERATOR_SPELLING_RULES: ErrorRule[] = [
   },
   {
     title: 'No ++ or --',
-    lessonId: 'changing-a-variable',
+    entryId: 'augmented-assignment',
     explain: ({ line }) => {
       const [name, operator] = captureGroups(line, /\b([\w.[\]]+) ?(\+\+|--) *(?:$|[;)\]])/);
       return (

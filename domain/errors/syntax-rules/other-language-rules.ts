@@ -18,22 +18,22 @@ const DECLARATION =
 const COUNTING_LOOP =
   /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\(?\w+ *(?:to |\.\.))/;
 
-const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, lessonId: string][] = [
-  [/^(?:else +if|else?if)\b/i, 'elif', 'else-and-elif'],
+const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, entryId: string][] = [
+  [/^(?:else +if|else?if)\b/i, 'elif', 'elif'],
   [
     /^(?:function|func|fun|fn|define|void|sub)(?= +\w+ *\()|^(?:int|float|str|string|bool)(?= +\w+\(.*:$)/i,
     'def',
-    'defining-a-function',
+    'def',
   ],
-  [/^for ?each(?= +\w+ +in\b)/i, 'for', 'for-and-range'],
-  [/^(?:catch|rescue)\b(?=.*:$)/, 'except', 'try-and-except'],
+  [/^for ?each(?= +\w+ +in\b)/i, 'for', 'for'],
+  [/^(?:catch|rescue)\b(?=.*:$)/, 'except', 'except'],
   [/^throw(?: new)?(?= \w)/, 'raise', 'raise'],
-  [/^switch\b(?=.*:$)/, 'match', 'enums-and-match'],
-  [/^default(?= *:$)/, 'case _', 'enums-and-match'],
-  [/^otherwise(?= *:$)/, 'else', 'else-and-elif'],
-  [/^until(?= .*:$)/, 'while not', 'while-loops'],
-  [/^unless(?= .*:$)/, 'if not', 'if-statements'],
-  [/^when(?= .*:$)/, 'if', 'if-statements'],
+  [/^switch\b(?=.*:$)/, 'match', 'match'],
+  [/^default(?= *:$)/, 'case _', 'case'],
+  [/^otherwise(?= *:$)/, 'else', 'else'],
+  [/^until(?= .*:$)/, 'while not', 'while'],
+  [/^unless(?= .*:$)/, 'if not', 'if'],
+  [/^when(?= .*:$)/, 'if', 'if'],
   [/^(?:include|using|require|use)(?= \w+;?$)/, 'import', 'import'],
 ];
 
@@ -41,17 +41,17 @@ const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, lessonId: str
 export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   {
     title: 'Loop from another language',
-    lessonId: 'for-and-range',
+    entryId: 'for',
     explain: ({ line }) => {
       if (/^do *[:{]?$/.test(line))
         return {
           message: 'Python has no `do` loop. Use `while True:` and leave it with `break`.',
-          lessonId: 'while-loops',
+          entryId: 'while',
         };
       if (/^goto \w+$/i.test(line))
         return {
           message: 'Python has no `goto`. Use a `while` loop to go back to earlier lines.',
-          lessonId: 'while-loops',
+          entryId: 'while',
         };
       const [name] = captureGroups(line, COUNTING_LOOP);
       return (
@@ -62,7 +62,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'Braces around a block',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     explain: ({ lines, statement }) => {
       const header = statement && lines[statement.lineNumber - 1]?.trim();
       const hasBrace =
@@ -81,21 +81,21 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'Word from another language',
-    lessonId: null,
+    entryId: 'keyword',
     explain: ({ line }) => {
-      const [pattern, keyword = '', lessonId] =
+      const [pattern, keyword = '', entryId] =
         KEYWORD_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
       return (
         pattern && {
           message: `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`. Write \`${repairCondition(line.replace(pattern, keyword))}\`.`,
-          lessonId,
+          entryId,
         }
       );
     },
   },
   {
     title: 'No declaration needed',
-    lessonId: 'variables',
+    entryId: 'assignment',
     explain: ({ line }) => {
       const [word, rest] = captureGroups(line, DECLARATION);
       const [first = '', ...others] = splitItems(rest);
@@ -112,14 +112,14 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'No new needed',
-    lessonId: 'first-class',
+    entryId: 'class',
     explain: ({ line }) =>
       /(?:^|[=([,]|\breturn|\braise) *new [A-Za-z]\w*\(/.test(line) &&
       `Python makes an object when you call its class, without \`new\`. Write \`${line.replace(/\bnew /, '')}\`.`,
   },
   {
     title: 'Word instead of colon',
-    lessonId: 'if-statements',
+    entryId: 'colon',
     explain: ({ line }) => {
       const [header, word] = captureGroups(line, /^((?:if|elif|while|for)\b.*?),? (then|do)\b/);
       return (
@@ -130,14 +130,14 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'No end marker needed',
-    lessonId: 'if-statements',
+    entryId: 'indentation',
     explain: ({ line }) =>
       /^end +(?:if|for|while|def|function)$/i.test(line) &&
       `A Python block ends where its indentation ends. Delete \`${line}\`.`,
   },
   {
     title: 'Conversion written incorrectly',
-    lessonId: 'converting-types',
+    entryId: 'type-conversion',
     explain: matchLine([
       /^(.*[(=, ])\((int|float|str)\) *(\w+(?:\([^()]*\))?)(.*)$/,
       'The brackets go around the value, not around `$2`. Write `$1$2($3)$4`.',
@@ -145,7 +145,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'Printing needs print()',
-    lessonId: 'first-program',
+    entryId: 'print',
     explain: ({ line }) => {
       const [word, value] = captureGroups(line, /^(\w+) +(["'].*|\w+)$/);
       const isPrintWord =
@@ -159,7 +159,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   },
   {
     title: 'Extra word before call',
-    lessonId: 'defining-a-function',
+    entryId: 'function',
     explain: matchLine([
       /^(call|run) (\w+\(.*\))$/i,
       'A function runs when you write its name and brackets, without `$1`. Write `$2`.',

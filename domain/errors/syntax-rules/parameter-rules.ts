@@ -7,7 +7,7 @@ import {
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { findStatement } from '@/domain/errors/statements';
+import { findStatement, regex } from '@/domain/errors/statements';
 
 /** `name: value` or `"name"=value` in a call; one of the groups is the name. */
 const MALFORMED_KEYWORD_ARGUMENT = /, *(\w+) *:|[(,] *["'](\w+)["'] *=(?!=)/;
@@ -20,7 +20,7 @@ const HINT_WITHOUT_COLON = /^def .*?[(,] *(\w+)(?: +| *-> *)(int|float|str|bool|
 export const PARAMETER_RULES: ErrorRule[] = [
   {
     title: 'Setting outside the brackets',
-    lessonId: 'printing-several-things',
+    entryId: 'keyword-argument',
     explain: matchLine([
       /^([^()]*\w\([^()]+)\),? *((?:sep|end|key|reverse|start) *=[^()]+?)(:?)$/,
       '`$2` is part of the call, so it goes inside the brackets. Write `$1, $2)$3`.',
@@ -28,7 +28,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Type hint needs colon',
-    lessonId: 'docstrings-and-type-hints',
+    entryId: 'type-hint',
     explain: ({ line }) => {
       const [name, typeName] = captureGroups(line, HINT_WITHOUT_COLON);
       return name && `A colon joins a parameter to its type. Write \`${name}: ${typeName}\`.`;
@@ -36,21 +36,21 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Default needs one =',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'default-parameter',
     explain: ({ line }) =>
       /^def .*[(,] *\w+ *==/.test(line) &&
       `Two equals signs compare, and one sets a default value. Write \`${line.replace(/ *== */g, '=')}\`.`,
   },
   {
     title: 'Dot in a parameter',
-    lessonId: 'init-and-self',
+    entryId: 'parameter',
     explain: ({ line }) =>
       /^def \w+\((?:self, *)?self\. *\w/.test(line) &&
       `Parameters are plain names with commas between them, and \`self.\` is only used inside the method. Write \`${line.replace(/\(self\./, '(self, self.').replace(/\bself\. */g, '')}\`.`,
   },
   {
     title: 'Star after the name',
-    lessonId: 'args-and-kwargs',
+    entryId: 'args',
     explain: matchLine([
       /^(def .*[(, ])(\w+)(\*\*?)([,)].*)$/,
       'The `$3` goes in front of the parameter. Write `$1$3$2$4`.',
@@ -58,21 +58,21 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Named value written incorrectly',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     explain: ({ line, statements, marked }) => {
       const name = captureGroups(unmaskText(line), MALFORMED_KEYWORD_ARGUMENT).join('');
       return (
         name &&
         /[:=]/.test(marked) &&
         !/^def |\{/.test(line) &&
-        findStatement(statements, /^def .*[(, ]NAME\b/, name) &&
+        findStatement(statements, regex`^def .*[(, ]${name}\b`) &&
         `To pass a value by name, write the name without quotes and then \`=\`: \`${name}=…\`.`
       );
     },
   },
   {
     title: 'Parameter needs a name',
-    lessonId: 'parameters',
+    entryId: 'parameter',
     explain: ({ line }) => {
       const [header] = captureGroups(maskBrackets(line), /^(def +\w+ *\(_*\))/);
       const parameter = listArguments(line.slice(0, header.length)).find(
@@ -91,28 +91,28 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Default comes too early',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'default-parameter',
     pattern: /^parameter without a default follows/,
     explain: ({ marked }) =>
       `\`${marked}\` has no default value, but comes after a parameter that has one. Put the parameters with defaults last.`,
   },
   {
     title: 'Same name used twice',
-    lessonId: 'parameters',
+    entryId: 'parameter',
     pattern: /^(?:duplicate (?:argument|parameter) '|keyword argument repeated: )(\w+)/,
     explain: (_, name) =>
       `\`${name}\` appears twice between these brackets. Remove one, or give it a different name.`,
   },
   {
     title: 'Missing value after =',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^expected (?:default|argument) value expression/,
     explain: ({ line }) =>
       `\`${captureGroups(line, /\b(\w+) *= *(?:[,)]|$)/)[0]}=\` has no value after it. Add one, or remove the \`=\`.`,
   },
   {
     title: 'Arguments in wrong order',
-    lessonId: 'defaults-and-keywords',
+    entryId: 'keyword-argument',
     pattern: /^(?:positional argument|iterable argument unpacking) follows keyword/,
     explain: ({ statement }) => {
       const [argument] = captureGroups(statement?.text ?? '', /[(,] *(\w+ *=(?!=)[^,()]*|\*\*\w+)/);
@@ -121,7 +121,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Star parameter misplaced',
-    lessonId: 'args-and-kwargs',
+    entryId: 'args',
     pattern:
       /var-(?:keyword|positional)|may appear only once|must follow bare \*|must be ahead of \*|must precede \/|between \/ and \*/,
     explain:
@@ -129,7 +129,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Words after the brackets',
-    lessonId: 'defining-a-function',
+    entryId: 'def',
     pattern: /^expected ':'/,
     explain: ({ before, line }) =>
       /^def .*\) *$/.test(before) &&
@@ -138,7 +138,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma instead of colon',
-    lessonId: 'dict-and-set-comprehensions',
+    entryId: 'dict-comprehension',
     pattern: /parentheses around the comprehension/,
     explain: ({ before, marked }) =>
       before.endsWith('{') &&
@@ -146,7 +146,7 @@ export const PARAMETER_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing inner brackets',
-    lessonId: 'list-comprehensions',
+    entryId: 'brackets',
     pattern: /^Generator expression must be|parentheses around the comprehension/,
     explain: ({ marked }) =>
       `Python cannot tell what the comma here separates. Put \`${marked}\` in round brackets of its own.`,

@@ -6,7 +6,7 @@ import { getDefinedName, getFirstWord } from '@/domain/errors/statements';
 export const PLACEMENT_RULES: ErrorRule[] = [
   {
     title: 'dataclass is a decorator',
-    lessonId: 'dataclasses',
+    entryId: 'dataclasses-dataclass',
     explain: matchLine([
       /^@?dataclass +(?:class +)?(\w+) *:?$/,
       'A dataclass takes two lines. Put `@dataclass` on a line of its own, and `class $1:` under it.',
@@ -14,7 +14,7 @@ export const PLACEMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Not inside a function',
-    lessonId: 'return-values',
+    entryId: 'return',
     pattern: /^'(return|yield|yield from)' outside function/,
     explain: ({ statements, lineNumber }, keyword) => {
       const header = statements
@@ -27,42 +27,42 @@ export const PLACEMENT_RULES: ErrorRule[] = [
   },
   {
     title: 'Not inside a loop',
-    lessonId: 'break-and-continue',
+    entryId: 'break',
     pattern: /^'(break|continue)' (?:outside|not properly in) loop/,
     explain: (_, keyword) =>
       `\`${keyword}\` only works inside a \`for\` or \`while\` loop, and an \`if\` alone is not a loop. Indent it so that it is inside one, or remove it.`,
   },
   {
     title: 'Needs an async function',
-    lessonId: null,
+    entryId: 'asyncio',
     pattern: /^'?(await|async with|async for|async)\w*'? .*outside/,
     explain: (_, keyword) =>
       `\`${keyword}\` only works inside a function that starts with \`async def\`. Move it into one, and start that with \`asyncio.run()\`.`,
   },
   {
     title: 'Declared too late',
-    lessonId: 'local-and-global',
+    entryId: 'global',
     pattern: /^name '(.+)' is (?:used prior to|assigned to before) (\w+)/,
     explain: (_, name, keyword) =>
       `\`${keyword} ${name}\` must come before any use of \`${name}\`. Make it the first line of the function that changes \`${name}\`.`,
   },
   {
     title: 'Name has two roles',
-    lessonId: 'local-and-global',
+    entryId: 'global',
     pattern: /^name '(.+)' is (parameter|nonlocal) and (\w+)/,
     explain: (_, name, role, keyword) =>
       `\`${name}\` is already ${role === 'parameter' ? 'a parameter of' : '`nonlocal` in'} this function, so it cannot also be \`${keyword}\`. Keep one of the two.`,
   },
   {
     title: 'No outer function variable',
-    lessonId: 'local-and-global',
+    entryId: 'nonlocal',
     pattern: /^no binding for nonlocal|^nonlocal declaration not allowed/,
     explain: ({ line }) =>
       `\`${line}\` needs a variable of that name in a surrounding function, and there is none. For a variable outside every function, use \`global\`.`,
   },
   {
     title: 'yield in a comprehension',
-    lessonId: 'iterators-and-generators',
+    entryId: 'yield',
     pattern: /^'yield' inside/,
     explain:
       '`yield` cannot be used inside a comprehension. Write an ordinary `for` loop and yield from there.',

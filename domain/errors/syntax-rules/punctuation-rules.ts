@@ -11,7 +11,7 @@ const BINARY_OPERATOR = /^(?:[-+*/%<>=!&|^@]+|and|or|in|is)$/;
 export const PUNCTUATION_RULES: ErrorRule[] = [
   {
     title: 'Half a comparison',
-    lessonId: 'and-or-not',
+    entryId: 'and',
     explain: ({ before, marked, after }) => {
       if (!COMPARISON_OPERATOR.test(marked)) return null;
       if (/^(?:if|elif|while) *$/.test(before))
@@ -26,7 +26,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Two operators together',
-    lessonId: 'numbers-and-arithmetic',
+    entryId: 'expression',
     explain: ({ before, marked }) => {
       const [operator] = captureGroups(before, TRAILING_OPERATOR);
       return (
@@ -39,7 +39,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing value',
-    lessonId: 'variables',
+    entryId: 'expression',
     explain: ({ before, marked, after, line, tokens, lineNumber }) => {
       const previousLineEnd =
         tokens.filter((token) => token.lineNumber < lineNumber).pop()?.text ?? '';
@@ -65,7 +65,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Comma in wrong place',
-    lessonId: 'printing-several-things',
+    entryId: 'comma',
     explain: ({ marked, before }) => {
       if (marked.startsWith(',') && /(?:^|[,([{]) *$/.test(before))
         return 'There is a comma here with no value before it. Remove the extra comma, or fill in the value.';
@@ -74,14 +74,14 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
         /^(?:if|elif|while)\b/.test(before) && {
           message:
             'A condition cannot contain a comma. Join conditions with `and` or `or`, test several values with `in (1, 2)`, and write decimals with a dot.',
-          lessonId: 'and-or-not',
+          entryId: 'and',
         }
       );
     },
   },
   {
     title: 'Dot in wrong place',
-    lessonId: 'reading-an-error',
+    entryId: 'dot-notation',
     explain: ({ before, marked, line }) => {
       return (
         (/\D\. *$/.test(before) ||
@@ -94,7 +94,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Colon in wrong place',
-    lessonId: 'if-statements',
+    entryId: 'colon',
     explain: ({ marked, line, error, tokens, before, after, statement }) => {
       const isHeader =
         /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/.test(
@@ -120,14 +120,14 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Semicolon in wrong place',
-    lessonId: 'printing-several-things',
+    entryId: 'statement',
     explain: ({ marked }) =>
       marked === ';' &&
       'Python does not use a semicolon here. Separate values with commas, and put each instruction on its own line.',
   },
   {
     title: 'Wrong kind of brackets',
-    lessonId: 'first-program',
+    entryId: 'brackets',
     explain: ({ tokens }) => {
       const owner = tokens.find(
         ({ text, previous }) => text === '{' && isOperandEnd(previous),
@@ -137,13 +137,13 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
           message:
             'Two dictionaries or sets follow each other here. Add a comma after the first `}`.',
           line: owner.lineNumber,
-          lessonId: 'nested-data',
+          entryId: 'key',
         };
       if (owner?.kind === 'string')
         return {
           message:
             'Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello {name}"`.',
-          lessonId: 'f-strings',
+          entryId: 'f-string',
         };
       return (
         owner &&
@@ -153,7 +153,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword in mid-line',
-    lessonId: 'if-statements',
+    entryId: 'keyword',
     explain: ({ marked, before }) =>
       /^(?:if|elif|else|for|except)$/.test(marked) &&
       before !== '' &&
@@ -162,7 +162,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
   },
   {
     title: 'Keyword out of place',
-    lessonId: 'naming-things',
+    entryId: 'keyword',
     explain: ({ marked }) =>
       /^(?:as|from|async|lambda|yield|nonlocal|finally)$/.test(marked) &&
       `\`${marked}\` is one of Python's own words, and it has no meaning in this position. Put it in quotes if it is text, choose another word for a name, or remove it.`,

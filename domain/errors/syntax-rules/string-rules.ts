@@ -26,21 +26,21 @@ const DETACHED_STRING_PREFIX = /^(.*(?:[(=,+]|\breturn) *)(f|r|rf|fr) +(["'].*)$
 export const STRING_RULES: ErrorRule[] = [
   {
     title: 'Space before the quote',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     explain: (context) => {
       const [head, prefix, rest] = captureGroups(context.line, DETACHED_STRING_PREFIX);
       return (
         prefix &&
         (prefix === 'f' || !isUsedElsewhere(context, prefix)) && {
           message: `The \`${prefix}\` must touch the opening quote. Write \`${head}${prefix}${rest}\`.`,
-          lessonId: prefix === 'r' ? 'regular-expressions' : undefined,
+          entryId: prefix === 'r' ? 're' : undefined,
         }
       );
     },
   },
   {
     title: 'f-string written incorrectly',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     explain: matchLine(
       [
         /^([^"']*)("[^"]*"|'[^']*')f(\)*)$/,
@@ -54,7 +54,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Curly quotes',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     pattern: /^invalid character '([“”„‘’«»´′″])'|^unterminated (?:f-)?string/,
     explain: ({ line }, character) =>
       (character || /[“”‘’][):\s]*$/.test(unmaskText(line))) &&
@@ -62,7 +62,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Apostrophe ends the text',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     explain: ({ tokens, lineNumber }) =>
       tokens.some(
         ({ previous, start, text, lineNumber: tokenLine }) =>
@@ -74,7 +74,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Quote ends the text',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     explain: ({ line }) => {
       const [quote] = captureGroups(line, QUOTED_F_STRING_FIELD);
       return quote && explainInnerQuote(quote);
@@ -82,7 +82,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Backslash hides the quote',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'escape-sequence',
     pattern: /perhaps you escaped the end quote/,
     explain: ({ line }) =>
       /\\["'][^"']*$/.test(unmaskText(line)) &&
@@ -90,14 +90,14 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Triple quotes never closed',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     pattern: /^unterminated triple-quoted/,
     explain: ({ line }) =>
       `The text that starts here with \`${unmaskText(line).includes("'''") ? "'''" : '"""'}\` never ends. Close it with the same three quotes, or use one quote at each end.`,
   },
   {
     title: 'Quotes do not match',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     pattern: /^unterminated (?:[ft]-)?string/,
     explain: ({ before, marked, after }) => {
       if (OPEN_F_STRING_FIELD.test(before)) return null;
@@ -110,7 +110,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Text without quotes',
-    lessonId: 'first-program',
+    entryId: 'string-literal',
     pattern: /^unterminated string/,
     explain: ({ before, marked, after }) =>
       /^[^"']*[a-z]$/i.test(before) &&
@@ -119,7 +119,7 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Missing quote',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     pattern: /^unterminated (?:[ft]-)?string/,
     explain: ({ before, marked, after, lines, lineNumber }) => {
       const [quote, rest] = captureGroups(unmaskText(marked + after), /(["'])(.*)/);
@@ -136,28 +136,28 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Backslash in text',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'escape-sequence',
     pattern: /^\((?:unicode|value) error\).*(?:escape|\\N)/,
     explain:
       'In text, a backslash starts a special code such as `\\n`, and this one is not a valid code. Write `\\\\` for a real backslash, or put `r` before the opening quote.',
   },
   {
     title: 'Empty braces in f-string',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern: /^[ft]-string: valid expression required/,
     explain:
       'Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write `{{}}` to show the braces themselves.',
   },
   {
     title: 'Unmatched brace in f-string',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern: /^[ft]-string: single '}'/,
     explain:
       'This f-string has a `}` with no `{` before it. Add the `{`, remove the `}`, or write `}}` to show a real brace.',
   },
   {
     title: 'Unclosed brace in f-string',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     explain: ({ tokens, lineNumber, error }) =>
       (/^[ft]-string: expecting '}'/.test(error.message) ||
         tokens.some(
@@ -170,14 +170,14 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Exclamation mark inside braces',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern: /^[ft]-string: .*conversion/,
     explain:
       'Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an exclamation mark, move it after the `}`.',
   },
   {
     title: 'Not code inside braces',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     explain: ({ error, before }) => {
       const isInField =
         OPEN_F_STRING_FIELD.test(before) && /^invalid (?:syntax|decimal)/.test(error.message);
@@ -189,28 +189,28 @@ export const STRING_RULES: ErrorRule[] = [
   },
   {
     title: 'Text and bytes mixed',
-    lessonId: 'missing-files-and-encodings',
+    entryId: 'encoding',
     pattern: /^bytes can only contain ASCII|^cannot mix .*bytes/,
     explain:
       'A `b` before the quotes makes raw bytes, which hold only plain ASCII and cannot be joined to text. Remove the `b`, and use `.encode()` if you need bytes.',
   },
   {
     title: 'Clashing letters before quotes',
-    lessonId: 'f-strings',
+    entryId: 'f-string',
     pattern: /^'(\w)' and '(\w)' prefixes are incompatible/,
     explain: (_, first, second) =>
       `Text cannot have both \`${first}\` and \`${second}\` before its opening quote. Keep only one of them.`,
   },
   {
     title: 'Invisible character',
-    lessonId: null,
+    entryId: 'syntax-error',
     pattern: /^invalid non-printable character|null bytes/,
     explain:
       'There is an invisible character here, which often comes with copied text. Delete the line and type it again.',
   },
   {
     title: 'Backticks instead of quotes',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     explain: ({ line }) =>
       /ˋ/.test(line.replace(/"[^"]*"|'[^']*'/g, '')) &&
       'Python does not use backticks. Put text between `"` quotes instead.',

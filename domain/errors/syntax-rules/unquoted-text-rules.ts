@@ -52,7 +52,7 @@ function quoteWords(text: string, variableNames: string[]): string {
 export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
   {
     title: 'Symbol without quotes',
-    lessonId: 'first-program',
+    entryId: 'string-literal',
     explain: (context) => {
       const bareSymbol = findBareSymbol(context);
       if (!bareSymbol) return null;
@@ -62,7 +62,7 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
   },
   {
     title: 'Path without quotes',
-    lessonId: 'quotes-and-escapes',
+    entryId: 'string-literal',
     explain: ({ line }) => {
       const [path] = captureGroups(line, UNQUOTED_PATH);
       const escapedPath = path.replace(/\\+/g, '\\\\');
@@ -73,7 +73,7 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
   },
   {
     title: 'Pattern without quotes',
-    lessonId: 'regular-expressions',
+    entryId: 'raw-string',
     explain: matchLine([
       /^.*\bre\.\w+\(r?([\\[^][^"' ]*), .*$/,
       'A pattern is text, so it needs quotes, with an `r` in front. Write `r"$1"`.',
@@ -81,7 +81,7 @@ export const UNQUOTED_TEXT_RULES: ErrorRule[] = [
   },
   {
     title: 'Text without quotes',
-    lessonId: 'first-program',
+    entryId: 'string-literal',
     explain: (context) => {
       const [name, text] = captureGroups(context.line, CALL_WITH_BARE_WORDS);
       const words = text.match(/[A-Za-z_]\w*/g) ?? [];

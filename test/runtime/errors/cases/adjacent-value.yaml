@@ -6,7 +6,7 @@
       Python tries to run these words as code. Start the line with `#` if it is a note, or put it
       in `print("…")` to show it.
     line: 1
-    lessonId: comments
+    entryId: comment
 
 - code: |
     print("She said "hello" to me")
@@ -16,7 +16,7 @@
       The `"` before `hello` ends your text. To keep it as part of the text, write `\"`, or put
       the other kind of quotes around the whole text.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     names = ["Al, "Bo, "Cy"]
@@ -25,7 +25,7 @@
     message: A quote is missing on this line, so text and code have swapped places. Check that each
       piece of text has a quote at both ends.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     x = lambda a, b a + b
@@ -34,7 +34,7 @@
     message: 'A `lambda` lists its parameters without brackets, then a colon, then the result. For
       example: `lambda a, b: a + b`.'
     line: 1
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     x = [1, 2, 3]
@@ -45,7 +45,7 @@
       A dot cannot be followed by a number. To get an item, write `x[0]`; to separate two values,
       use a comma.
     line: 2
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     print("Line 1" /n "Line 2")
@@ -54,7 +54,7 @@
     message: 'A new line is written `\n`, with a backslash, and goes inside the quotes. For example:
       `"one\ntwo"`.'
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: escape-sequence
 
 - code: |
     version = 1.2.3
@@ -64,7 +64,7 @@
       A number cannot contain spaces or more than one dot. Write `1.2.3` without them, or put it
       in quotes as text.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     area = 3 x 4
@@ -72,7 +72,7 @@
     title: Word instead of operator
     message: Python writes `x` as `*`. Try `area = 3 * 4`.
     line: 1
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     temp = 20
@@ -82,7 +82,7 @@
     title: Word instead of operator
     message: Python has no `between`. Chain two comparisons instead, as in `10 <= age <= 20`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     a = "y"
@@ -92,7 +92,7 @@
     title: Word instead of operator
     message: Python tests this with `in`, and the part comes first. Write `"y" in a`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     x = 1
@@ -102,7 +102,7 @@
     title: Word instead of operator
     message: Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     w = "abc"
@@ -111,7 +111,7 @@
     title: Word instead of operator
     message: Python writes `x` as `*`. Try `print("-" * 10)`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     def f(a):
@@ -123,7 +123,7 @@
       Python tries to run these words as code. Start the line with `#` if it is a note, or put it
       in `print("…")` to show it.
     line: 2
-    lessonId: comments
+    entryId: comment
 
 - code: |
     size = 3
@@ -133,7 +133,7 @@
     title: Word instead of operator
     message: '`isinstance` is a function, so both values go in its brackets. Write `isinstance(size, int)`.'
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     size = 3
@@ -143,7 +143,7 @@
     title: Word instead of operator
     message: Python compares with symbols, not words. Use `>`, `<`, `>=`, `<=`, `==` or `!=`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     if 1 to 5:
@@ -152,7 +152,7 @@
     title: Word instead of operator
     message: Python has no `to`. Chain two comparisons instead, as in `10 <= age <= 20`.
     line: 1
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     total = 0
@@ -163,7 +163,7 @@
       Python tries to run these words as code. Start the line with `#` if it is a note, or put it
       in `print("…")` to show it.
     line: 2
-    lessonId: comments
+    entryId: comment
 
 - code: |
     def greet():
@@ -174,4 +174,4 @@
       Two quotes in a row open and close an empty text. Use a single `"` at each end, or three
       for a docstring.
     line: 2
-    lessonId: quotes-and-escapes
+    entryId: string-literal

@@ -7,7 +7,7 @@
     message: "A parameter's name comes before the colon, and its type after it. Write `size: int`.
       Python stopped on line 2, but the cause is on line 1."
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     def greet(name: "you"):
@@ -18,7 +18,7 @@
     message: A colon gives `name` a type hint, not a default value. Write `name="you"`. Python
       stopped on line 3, but the cause is on line 1.
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     age: 5
@@ -28,7 +28,7 @@
     message: The colon on line 1 only describes `age`, and gives it no value. Write `age = 5`.
       Python noticed it on line 2.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     total == 0
@@ -36,7 +36,7 @@
     title: Double == when storing
     message: Two equals signs compare, and one stores a value. Write `total = 0`.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     d = {"a": 1}
@@ -45,7 +45,7 @@
     title: Double == when storing
     message: Two equals signs compare, and one stores a value. Write `d["b"] = 2`.
     line: 2
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     class Dog:
@@ -56,4 +56,4 @@
     title: Double == when storing
     message: Two equals signs compare, and one stores a value. Write `self.name = name`.
     line: 3
-    lessonId: variables
+    entryId: assignment

@@ -8,7 +8,7 @@
     title: Whole number needed
     message: '`n` holds the text `"3"`, but `range()` needs a whole number there. Convert it with `int(n)`.'
     line: 2
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     items = [1]
@@ -19,7 +19,7 @@
     message: '`items` holds the list `[1]`, but `range()` needs a whole number there. Use
       `range(len(items))` for the positions, or loop over it without `range`.'
     line: 2
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     names = ["a", "b"]
@@ -30,7 +30,7 @@
       '`"a"` is text, but `pop()` needs a whole number there. To remove an item by its value, use
       `.remove("a")`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     for i in range(10 / 2):
@@ -41,7 +41,7 @@
       '`10 / 2` is a decimal number, but `range()` needs a whole number there. Use `int(10 / 2)`,
       or divide with `//` instead of `/`.'
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     for i in range(0, 1, 0.1):
@@ -51,7 +51,7 @@
     message: '`0.1` is a decimal number, but `range()` needs a whole number there. Work in whole
       numbers, and scale the result afterwards if you need decimals.'
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     name = "al"
@@ -62,7 +62,7 @@
       '`" "` is text, but `split()` needs a whole number there. That last value is a count, so
       handle one piece of text per call.'
     line: 2
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     n = 5.5
@@ -73,7 +73,7 @@
       '`0.1` is a decimal number, but `round()` needs a whole number there. It is the number of
       decimal places, as in `round(price, 2)`.'
     line: 2
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     print(chr("a"))
@@ -81,7 +81,7 @@
     title: Whole number needed
     message: '`"a"` is text, but `chr()` needs a whole number there. Check that it is the value you meant.'
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     from datetime import date
@@ -92,7 +92,7 @@
       '`"2025-01-01"` is text, but `date()` needs a whole number there. Give the year, month and
       day as numbers, or read text with `date.fromisoformat()`.'
     line: 2
-    lessonId: datetime
+    entryId: datetime
 
 - code: |
     open("a.txt", "w", "utf-8")
@@ -101,7 +101,7 @@
     message: '`"utf-8"` is text, but `open()` needs a whole number there. Name the setting:
       `encoding="utf-8"`.'
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     print(int("1 2".split()))
@@ -110,7 +110,7 @@
     message: '`"1 2".split()` gives a list, but `int()` converts one piece of text or one number.
       Convert each item: `[int(item) for item in "1 2".split()]`.'
     line: 1
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     print(int(1, 2))
@@ -120,7 +120,7 @@
       '`int()` converts one value at a time, and reads a second one as a setting. Convert each
       value in a call of its own.'
     line: 1
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     numbers = [1, 2]
@@ -131,7 +131,7 @@
       '`join()` only joins text, but the item at position 0 is a whole number. Convert the items:
       `.join(str(item) for item in numbers)`.'
     line: 2
-    lessonId: split-and-join
+    entryId: str-join
 
 - code: |
     print("".join(5))
@@ -139,7 +139,7 @@
     title: join needs a list
     message: '`join()` needs a list of text, and `5` is not one. Check what it holds, and pass a list.'
     line: 1
-    lessonId: split-and-join
+    entryId: str-join
 
 - code: |
     n = 123
@@ -149,7 +149,7 @@
     message: '`n` holds the number `123`, which has no length. Use the number as it is, or count its
       digits with `len(str(n))`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: len
 
 - code: |
     import csv
@@ -160,7 +160,7 @@
     message: '`rows` is a `_csv.reader` object, which has no length. Collect its items first:
       `len(list(rows))`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: len
 
 - code: |
     class Dog:
@@ -172,7 +172,7 @@
       One value here is a `Dog` object, which has no length. Give the class a `__len__` method,
       or measure one of its attributes.
     line: null
-    lessonId: containers
+    entryId: dunder-len
 
 - code: |
     board = [["x", "o"]]
@@ -182,4 +182,4 @@
     title: join needs text items
     message: '`join()` only joins text, but the item at position 0 is a list. Join one inner list at a time in a loop: `.join(line)`.'
     line: 3
-    lessonId: split-and-join
+    entryId: str-join

@@ -7,7 +7,7 @@
       The function itself is needed here, and brackets run it straight away. Write `stock.get`
       without them.
     line: 2
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     def add(a, b):
@@ -19,7 +19,7 @@
       '`add` needs a value for `b`, but this call does not give one. Add what is missing between
       the brackets of the call.'
     line: 3
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def add(a, b, c):
@@ -31,7 +31,7 @@
       The check calls `add` without a value for `c`. Give it exactly the parameters that the task
       describes, with any defaults.
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     import json
@@ -43,7 +43,7 @@
       '`dump` needs a value for `fp`, but this call does not give one. Give it the data and the
       open file, as in `json.dump(data, file)`.'
     line: 3
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def sort_age(lst):
@@ -55,7 +55,7 @@
       This function is given one item at a time, so nothing is left for `b`. Give it exactly one
       parameter.
     line: 2
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     import random
@@ -66,7 +66,7 @@
       '`randint` needs a value for `b`, but this call does not give one. Give the lowest and the
       highest number, as in `randint(1, 6)`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def greet():
@@ -78,7 +78,7 @@
       '`greet` takes 0 values, but this call gives it 1. Remove what is extra, or add a parameter
       on line 1.'
     line: 3
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def greet():
@@ -89,7 +89,7 @@
     message: '`greet` takes 0 values, but the check gives it 1. Give it the parameters that the task
       describes.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     class Dog:
@@ -103,7 +103,7 @@
       Python passes the object to a method by itself, so here it arrives twice. Leave `d` out of
       the brackets.
     line: 5
-    lessonId: methods
+    entryId: method
 
 - code: |
     import random
@@ -114,7 +114,7 @@
       '`choice` takes 1 value, but this call gives it 2. Give it one list, as in `choice(["a",
       "b"])`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     print("a", ends="")
@@ -122,7 +122,7 @@
     title: Unknown parameter name
     message: '`print` has no parameter called `ends`. Write `end=` instead.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def tip(bill, pct=10):
@@ -134,7 +134,7 @@
       '`tip` has no parameter called `percent`. The check uses that name, so name your parameters
       as the task does.'
     line: null
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     x = 5
@@ -144,7 +144,7 @@
     message: In a call, one `=` names a parameter, and `print` has none called `x`. Write `==` to
       compare, or change `x` on a line of its own.
     line: 2
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     print(sorted([1], reverse="yes", cmp=1))
@@ -153,7 +153,7 @@
     message: '`sort` has no parameter called `cmp`. Its options need their names, as in
       `.sort(reverse=True)` or `.sort(key=len)`.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     from datetime import timedelta
@@ -164,7 +164,7 @@
       '`timedelta` has no parameter called `years`. Use `weeks`, `days`, `hours`, `minutes` or
       `seconds`.'
     line: 2
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def f(a, b):
@@ -176,7 +176,7 @@
       '`f` gets `a` twice: once by its position and once as `a=`. Remove one, or check the order
       of the values.'
     line: 3
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     print({}.get("a", default=0))
@@ -186,7 +186,7 @@
       '`get()` takes its values by position only. Leave out the `name=` part and pass just the
       value.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     items = []
@@ -196,7 +196,7 @@
     message: '`append()` takes exactly one value, but was given 2. Give it exactly one item, or use
       `.extend([…])` for several.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def uniq(lst):
@@ -207,7 +207,7 @@
     message: '`sort()` takes no unnamed values. Its options need their names, as in
       `.sort(reverse=True)` or `.sort(key=len)`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     email = input()
@@ -220,7 +220,7 @@
       '`replace()` takes at least 2 values, but was given 1. Give the old text and the new text,
       as in `.replace("a", "b")`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     xs = ["a", "b"]
@@ -231,7 +231,7 @@
       '`join()` takes exactly one value, but was given 2. Put the separator first and one list in
       the brackets, as in `", ".join(words)`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     s = set(1, 2, 3)
@@ -240,7 +240,7 @@
     message: '`set()` takes at most 1 value, but was given 3. To list the items directly, use curly
       brackets: `{1, 2, 3}`.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     f = open("a.txt", "w")
@@ -250,7 +250,7 @@
     message: '`write()` takes exactly one value, but was given 2. Join the pieces into one text, for
       example with an f-string.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     x = input("a", "b")
@@ -259,7 +259,7 @@
     message: '`input()` takes at most 1 value, but was given 2. Join the question into one piece of
       text, for example with an f-string.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     name = "al"
@@ -268,7 +268,7 @@
     title: Wrong number of values
     message: '`upper()` takes no values, but was given 1. Leave its brackets empty.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     name = "al"
@@ -279,7 +279,7 @@
       '`count()` takes at least 1 value, but was given 0. Say what to count, as in `.count("a")`,
       or use `len()` to count everything.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     name = "al"
@@ -290,7 +290,7 @@
       '`strip()` takes at most 1 value, but was given 2. Put all the characters in one piece of
       text, as in `.strip(".,")`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     print(sum(1, 2, 3))
@@ -298,7 +298,7 @@
     title: Wrong number of values
     message: '`sum()` takes at most 2 values, but was given 3. Give it one list, as in `sum([1, 2, 3])`.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     import random
@@ -309,7 +309,7 @@
       '`random()` takes no values, but was given 2. For a whole number between two limits, use
       `randint(1, 6)`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     d = {"a": 1}
@@ -319,7 +319,7 @@
     message: '`update()` takes at most 1 value, but was given 2. Give it one dictionary, as in
       `.update({key: value})`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     xs = [1, 2]
@@ -329,7 +329,7 @@
     message: '`insert()` takes 2 values, but was given 1. Give the position and then the item, as in
       `.insert(0, item)`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     print(sorted([3, 1], True))
@@ -339,7 +339,7 @@
       '`sorted()` takes 1 value, but was given 2. Give it one list, and name any options, as in
       `sorted(items, key=len)`.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     round()
@@ -347,7 +347,7 @@
     title: Too few values given
     message: '`round()` has no value for `number`. Add it between the brackets.'
     line: 1
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     import json
@@ -358,7 +358,7 @@
       '`dumps` takes 1 value, but this call gives it 2. To write to a file, use `json.dump(data,
       file)`, without the s.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def pay(*, tip=0):
@@ -370,7 +370,7 @@
       '`pay` takes 0 values, but this call gives it 1. Pass the values after `*` by name, in the
       form `name=value`.'
     line: 3
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def f(a, b):
@@ -380,7 +380,7 @@
     title: Too few values given
     message: The inner brackets make `(1, 2)` one value, so nothing is left for `b`. Write `f(1, 2)`.
     line: 3
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     from collections import deque
@@ -390,7 +390,7 @@
     message: '`pop()` takes no values, but was given 1. To take the first item of a deque, use
       `.popleft()`.'
     line: 2
-    lessonId: parameters
+    entryId: argument
 
 - code: |
     def show(*details):
@@ -402,7 +402,7 @@
       '`show` has no parameter called `age`. `*details` only collects unnamed values; for named
       ones, write `**details`.'
     line: 3
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def add(a, b):
@@ -416,4 +416,4 @@
       '`values` passes all its values as one tuple, so nothing is left for `b`. Write `*values`
       to spread them out.'
     line: 4
-    lessonId: args-and-kwargs
+    entryId: args

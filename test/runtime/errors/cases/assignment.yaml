@@ -4,7 +4,7 @@
     title: Equals sign in dictionary
     message: In a dictionary, a colon joins each key to its value. Write `"tea":` instead of `"tea" =`.
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     x = 1
@@ -14,7 +14,7 @@
     title: Single = in comparison
     message: One `=` stores a value, and two compare values. Write `if x == 1:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     def add(a, b):
@@ -25,7 +25,7 @@
       '`return` cannot store a value with `=`. Write `return a + b` to hand it back, or `return
       total == a + b` to compare.'
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     first name = "Ana"
@@ -33,7 +33,7 @@
     title: Space in a name
     message: A name cannot contain spaces. Write `first_name` instead of `first name`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     first-name = "Ana"
@@ -42,7 +42,7 @@
     message: A name can only have letters, digits and underscores, so Python reads `first-name` as a
       calculation. Try `first_name`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     for 1 in range(3):
@@ -53,7 +53,7 @@
       After `for` comes a name that holds each value in turn, so `1` cannot go there. Use a plain
       name, as in `for item in …`.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     a = 1, b = 2
@@ -63,7 +63,7 @@
       This line has two assignments. Put each one on a line of its own, or use `==` if you meant
       to compare.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     print("Total" = 5)
@@ -73,7 +73,7 @@
       Inside brackets, `=` only works after the plain name of a parameter, as in `end=""`. Use
       `==` to compare, put `=` in quotes to show it, or store the value on a line of its own.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     print("a" + end="")
@@ -81,7 +81,7 @@
     title: Assignment inside brackets
     message: '`end=` is a separate part of the call. Put a comma, and nothing else, in front of it.'
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     for city size in [("York", 2)]:
@@ -90,7 +90,7 @@
     title: Missing comma
     message: The names of a loop need commas between them. Write `for city, size in [("York", 2)]:`.
     line: 1
-    lessonId: unpacking
+    entryId: comma
 
 - code: |
     x-y = 4
@@ -99,7 +99,7 @@
     message: A name can only have letters, digits and underscores, so Python reads `x-y` as a
       calculation. Try `x_y`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     pass mark = 40
@@ -107,7 +107,7 @@
     title: Space in a name
     message: A name cannot contain spaces. Write `pass_mark` instead of `pass mark`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     a = b = 0
@@ -118,7 +118,7 @@
       This line has two assignments. Put each one on a line of its own, or use `==` if you meant
       to compare.
     line: 2
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     low and high = 0
@@ -128,7 +128,7 @@
       This line has two assignments. Put each one on a line of its own, or use `==` if you meant
       to compare.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     sizes = {word = len(word) for word in ["a"]}
@@ -136,7 +136,7 @@
     title: Equals sign in dictionary
     message: In a dictionary, a colon joins each key to its value. Write `:` instead of `=`.
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     low=0 , high=9
@@ -145,7 +145,7 @@
     message: This line has two assignments. Put each one on a line of its own, or use `==` if you
       meant to compare.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     low = 0 ,high = 9
@@ -154,7 +154,7 @@
     message: This line has two assignments. Put each one on a line of its own, or use `==` if you
       meant to compare.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     n = 3
@@ -164,7 +164,7 @@
     message: '`=` stores a value, and `+` joins text. Write `print(str(n) + "!")`, or use `==` to
       compare.'
     line: 2
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     name = "Ana"
@@ -174,4 +174,4 @@
     message: '`=` stores a value, and `+` joins text. Write `print("Hello " + name)`, or use `==` to
       compare.'
     line: 2
-    lessonId: joining-and-repeating
+    entryId: multiplication

@@ -11,7 +11,7 @@
     title: Belongs to an attribute
     message: '`Van` has no `start`, but `self.engine` does. Write `self.engine.start`.'
     line: 7
-    lessonId: methods
+    entryId: composition
 
 - code: |
     class Basket:
@@ -24,7 +24,7 @@
     title: Belongs to an attribute
     message: '`Basket` has no `append`, but `self.fruit` does. Write `self.fruit.append`.'
     line: 5
-    lessonId: methods
+    entryId: composition
 
 - code: |
     class Lamp:
@@ -36,4 +36,4 @@
     title: Assignment is backwards
     message: '`watts = lamp.watts` reads an attribute that was never set. To store a value on the object, the order is `lamp.watts = watts`.'
     line: 5
-    lessonId: first-class
+    entryId: attribute

@@ -7,7 +7,7 @@
       '`json.load()` needs an open file, but was given text. Pass it the file from `open()`, or
       use `json.loads()` for text.'
     line: 2
-    lessonId: json
+    entryId: json
 
 - code: |
     items = []
@@ -16,7 +16,7 @@
     title: Python does this differently
     message: '`items` is a list, which has no `.push`. Use `items.append(item)` instead.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     word = "a"
@@ -25,7 +25,7 @@
     title: Python does this differently
     message: '`word` is text, which has no `.length`. Use `len(word)` instead.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     with open("a.txt", "w") as f:
@@ -34,7 +34,7 @@
     title: Python does this differently
     message: '`f` is an open file, which has no `.writeline`. Use `f.write(text + "\n")` instead.'
     line: 2
-    lessonId: reading-a-file
+    entryId: attribute-error
 
 - code: |
     price = 2.55
@@ -43,7 +43,7 @@
     title: Function used as method
     message: '`round` is a function, so the value goes inside its brackets. Write `round(price, 1)`.'
     line: 2
-    lessonId: floats-and-rounding
+    entryId: dot-notation
 
 - code: |
     words = ["a"]
@@ -53,7 +53,7 @@
     message: "`words` holds the list `['a']`, but `.upper()` works on text. Use it on one item at a
       time, for example in a loop."
     line: 2
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     s = "abc"
@@ -66,7 +66,7 @@
       '`out` holds the text `""`, but `.append()` works on a list. Make it a list on line 2, or
       build new text with `+` and slices.'
     line: 4
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     nums = 1, 2, 3
@@ -76,7 +76,7 @@
     message: '`nums` holds the tuple `(1, 2, 3)`, but `.append()` works on a list. A tuple cannot
       change, so make a list with square brackets or `list(nums)`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     open("a.txt", "w").write("a b")
@@ -86,7 +86,7 @@
     title: Method of another type
     message: '`f` is an open file, but `.split()` works on text. Read it first with `f.read()`.'
     line: 3
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     name = "a.txt"
@@ -97,7 +97,7 @@
       '`name` holds the text `"a.txt"`, but `.read()` works on an open file. Open the file with
       `open()`, and use what that gives back.'
     line: 2
-    lessonId: reading-a-file
+    entryId: attribute-error
 
 - code: |
     n = int(input())
@@ -111,7 +111,7 @@
       '`n` holds the number `5`, but `.isdigit()` works on text. Keep it as text, or convert it
       with `str(n)`.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     d = {"a": 1}
@@ -121,7 +121,7 @@
     message: '`d["a"]` holds the number `1`, but `.append()` works on a list. Check where this value
       comes from.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     b"a".encode()
@@ -129,7 +129,7 @@
     title: Method of another type
     message: '`b"a"` is raw bytes, but `.encode()` works on text. Check where this value comes from.'
     line: 1
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     print("a", file="out.txt")
@@ -139,7 +139,7 @@
       One value here is text, but `.write()` works on an open file. Open the file with `open()`,
       and use what that gives back.
     line: 1
-    lessonId: reading-a-file
+    entryId: attribute-error
 
 - code: |
     items = []
@@ -148,7 +148,7 @@
     title: Misspelt method
     message: There is no `.apend` for a list. Write `.append`.
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     ages = {"a": 1}
@@ -158,7 +158,7 @@
     title: Misspelt method
     message: There is no `.key` for a dictionary. Write `.keys`.
     line: 2
-    lessonId: dictionaries
+    entryId: attribute-error
 
 - code: |
     msg = input()
@@ -169,7 +169,7 @@
     title: Misspelt method
     message: There is no `.titel` for text. Write `.title`.
     line: 2
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     from collections import Counter
@@ -178,7 +178,7 @@
     title: Misspelt method
     message: There is no `.mostcommon` for a `Counter` object. Write `.most_common`.
     line: 2
-    lessonId: reading-an-error
+    entryId: attribute-error
 
 - code: |
     name = "Al"
@@ -189,7 +189,7 @@
       '`"Hi"` and `name` are two separate values, with a dot between them. Use a comma: `"Hi",
       name`.'
     line: 2
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     person = {"name": "Al"}
@@ -199,7 +199,7 @@
     message: '`person` is a dictionary, so its values are reached with square brackets. Write
       `person["name"]`.'
     line: 2
-    lessonId: dictionaries
+    entryId: key
 
 - code: |
     "2025-01-01".strftime("%A")
@@ -208,7 +208,7 @@
     message: '`"2025-01-01"` is text, but `.strftime` belongs to a date. Convert it with
       `date.fromisoformat()` or `datetime.strptime()`.'
     line: 1
-    lessonId: datetime
+    entryId: type-conversion
 
 - code: |
     try:
@@ -219,7 +219,7 @@
     title: Exception has no message
     message: This exception has no `.message`. Get its text with `str(e)`.
     line: 4
-    lessonId: try-and-except
+    entryId: except
 
 - code: |
     word = "a"
@@ -230,7 +230,7 @@
       '`word` holds the text `"a"`, which has no `.shout`. Check that it is the value you meant;
       `print(dir(word))` lists what it has.'
     line: 2
-    lessonId: objects-everywhere
+    entryId: attribute-error
 
 - code: |
     class P:
@@ -243,7 +243,7 @@
     message: '`ps` holds the list `[P(n = 1), P(n = 2)]`, which has no `.n`. That belongs to `P`
       objects, so use one of those here.'
     line: 5
-    lessonId: objects-everywhere
+    entryId: attribute-error
 
 - code: |
     int.foo
@@ -253,7 +253,7 @@
       The type `int` has no `.foo`. Check the name, and whether you meant one of your own values
       before the dot.
     line: 1
-    lessonId: objects-everywhere
+    entryId: attribute-error
 
 - code: |
     from datetime import date
@@ -262,7 +262,7 @@
     title: No such attribute
     message: The type `date` has no `.now`. Use `date.today()` or `datetime.now()`.
     line: 2
-    lessonId: objects-everywhere
+    entryId: attribute-error
 
 - code: |
     with open("a.txt", "w") as f:
@@ -273,7 +273,7 @@
       '`f` is an open file, but `.append()` works on a list. Open it with mode `"a"`, and add to
       it with `.write()`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     from pathlib import Path
@@ -283,7 +283,7 @@
     message: '`Path("a")` gives a path, but `.read()` works on an open file. Use `.read_text()` or
       `.write_text()` on a path.'
     line: 2
-    lessonId: reading-a-file
+    entryId: attribute-error
 
 - code: |
     tags = ["a"]
@@ -292,7 +292,7 @@
     title: Python does this differently
     message: '`tags` is a list, which has no `.join`. Use `"-".join(tags)` instead.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     with open("a.txt", "w") as f:
@@ -301,7 +301,7 @@
     title: Python does this differently
     message: '`f` is an open file, which has no `.print`. Use `f.write(text + "\n")` instead.'
     line: 2
-    lessonId: reading-a-file
+    entryId: attribute-error
 
 - code: |
     user = "al"
@@ -313,7 +313,7 @@
       'A dot does not join `user` and `host`. Use `+`, with quotes for a dot that is text: `user
       + "." + host`.'
     line: 3
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     ages = {"Al": 3}
@@ -323,7 +323,7 @@
     title: Dot on a dictionary
     message: '`ages` is a dictionary, so its values are reached with square brackets. Write `ages[name]`.'
     line: 3
-    lessonId: dictionaries
+    entryId: key
 
 - code: |
     class Log:
@@ -338,7 +338,7 @@
       "`laps` holds the number `2`, but `.append()` works on a list. For the object's own `laps`,
       write `self.laps`."
     line: 5
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     names = ["Al"]
@@ -348,7 +348,7 @@
     title: Python does this differently
     message: '`names` is a list, which has no `.length`. Use `len(names)` instead.'
     line: 3
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     print("a1".findall("1"))
@@ -356,7 +356,7 @@
     title: Python does this differently
     message: '`"a1"` is text, which has no `.findall`. Use `re.findall(pattern, "a1")` instead.'
     line: 1
-    lessonId: cleaning-up-text
+    entryId: attribute-error
 
 - code: |
     teams = {}
@@ -366,7 +366,7 @@
     title: Method of another type
     message: '`teams["red"]` holds the text `"Ana"`, but `.append()` works on a list. Store a list on line 2: `["Ana"]` instead of `"Ana"`.'
     line: 3
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     for left, right in zip([1], [2]).items():
@@ -375,7 +375,7 @@
     title: Method of another type
     message: '`zip([1], [2])` gives a `zip` object, but `.items()` works on a dictionary. It already gives pairs, so leave out `.items()`.'
     line: 1
-    lessonId: dictionaries
+    entryId: attribute-error
 
 - code: |
     tags = ()
@@ -384,7 +384,7 @@
     title: Method of another type
     message: '`tags` holds the tuple `()`, but `.add()` works on a set. For an empty set, write `tags = set()`.'
     line: 2
-    lessonId: sets
+    entryId: attribute-error
 
 - code: |
     words = ["a", "a"]
@@ -393,7 +393,7 @@
     title: Python does this differently
     message: '`words` is a list, which has no `.most_common`. Use `Counter(words).most_common()` instead.'
     line: 2
-    lessonId: changing-a-list
+    entryId: attribute-error
 
 - code: |
     from fractions import Fraction
@@ -403,4 +403,4 @@
     message: '`Fraction(1, 2)` gives a `Fraction` object, which has no `.as_integer_rato`. The
       closest name is `.as_integer_ratio`.'
     line: 2
-    lessonId: objects-everywhere
+    entryId: attribute-error

@@ -10,7 +10,7 @@
     message: '`else` catches everything that is left, so it has to come last. Move this `elif` block
       above the `else`.'
     line: 5
-    lessonId: else-and-elif
+    entryId: elif
 
 - code: |
     try:
@@ -22,7 +22,7 @@
       A `try` block must be followed straight away by `except` or `finally`, lined up with the
       `try`. Add one, and keep every line before it indented.
     line: 3
-    lessonId: try-and-except
+    entryId: try
 
 - code: |
     x = 1
@@ -34,7 +34,7 @@
       '`else` only works after a block that starts with `if`, and there is none above it. Start
       with `if`.'
     line: 2
-    lessonId: else-and-elif
+    entryId: else
 
 - code: |
     if 1:
@@ -45,7 +45,7 @@
     title: Branch has no start
     message: '`else` must line up exactly with its `if`. Give it the same indentation as line 1.'
     line: 3
-    lessonId: else-and-elif
+    entryId: else
 
 - code: |
     if 1:
@@ -58,7 +58,7 @@
     message: Line 3 is not indented under the `if`, so it cuts this `else` off from it. Indent that
       line, or move it below the `else` block.
     line: 4
-    lessonId: else-and-elif
+    entryId: else
 
 - code: |
     if 1:
@@ -72,7 +72,7 @@
     message: The `else` on line 3 already ends this `if`, so no `else` can follow. Use `elif` with a
       condition for the earlier choices.
     line: 5
-    lessonId: else-and-elif
+    entryId: else
 
 - code: |
     x = 5
@@ -85,7 +85,7 @@
     title: Branch has no start
     message: A `match` has no `else`. Write `case _:` for every other value.
     line: 5
-    lessonId: enums-and-match
+    entryId: match
 
 - code: |
     x = 1
@@ -99,7 +99,7 @@
       '`else` means "in every other case", so it takes no condition. Write `elif x < 1:`, or just
       `else:`.'
     line: 4
-    lessonId: else-and-elif
+    entryId: elif
 
 - code: |
     x = 1
@@ -112,7 +112,7 @@
     message: '`elif` needs a condition to test before the colon. Add one, or write `else:` to cover
       every other case.'
     line: 4
-    lessonId: else-and-elif
+    entryId: elif
 
 - code: |
     for i range(5):
@@ -121,7 +121,7 @@
     title: Incomplete for loop
     message: A `for` loop needs the word `in` after its variable. Write `for i in range(5):`.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for range(5):
@@ -132,7 +132,7 @@
       A `for` loop needs a variable, the word `in` and something to go through, as in `for i in
       range(5)`.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     i = 0
@@ -144,7 +144,7 @@
       A `for` loop needs a variable, the word `in` and something to go through, as in `for i in
       range(5)`. To repeat while a condition holds, use `while`.
     line: 2
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     x = 1
@@ -154,7 +154,7 @@
     title: Missing colon
     message: A line that starts with `if` must end with a colon. Write `if x > 0:`.
     line: 2
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     def greet(name)
@@ -163,7 +163,7 @@
     title: Missing colon
     message: A line that starts with `def` must end with a colon. Write `def greet(name):`.
     line: 1
-    lessonId: defining-a-function
+    entryId: colon
 
 - code: |
     x = 1
@@ -172,7 +172,7 @@
     title: Missing colon
     message: Python needs a colon after `if x > 0`. Add it, and put the rest on an indented line below.
     line: 2
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     if (age > 17) adults += 1
@@ -180,7 +180,7 @@
     title: Missing colon
     message: Python needs a colon after `if (age > 17)`. Add it, and put the rest on an indented line below.
     line: 1
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     for lap = 3
@@ -189,7 +189,7 @@
     title: Incomplete for loop
     message: A `for` loop needs the word `in` after its variable. Write `for lap in range(3):`.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     n = 5
@@ -202,7 +202,7 @@
       'A condition ends with its line, unless it is in brackets. Join the two lines: `if n > 3
       and n < 9:`.'
     line: 2
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     try:
@@ -215,7 +215,7 @@
     title: Branch has no start
     message: Each kind of error gets an `except` of its own, not an `elif`. Write `except TypeError:`.
     line: 5
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     for i in range(1:10):
@@ -226,7 +226,7 @@
       '`range` takes its start and its stop with a comma between them, and ends just before the
       stop. Write `for i in range(1, 10):`.'
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for (i in range(5)):
@@ -235,7 +235,7 @@
     title: for written incorrectly
     message: A `for` line has no brackets around its parts. Write `for i in range(5):`.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for i in range(5) if i > 2:
@@ -246,7 +246,7 @@
       A `for` line cannot also test a condition. End it as `for i in range(5):` and put `if i >
       2:` on an indented line below.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for i in range(1:5):
@@ -257,7 +257,7 @@
       '`range` takes its start and its stop with a comma between them, and ends just before the
       stop. Write `for i in range(1, 5):`.'
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for i in range(1 to 5):
@@ -268,7 +268,7 @@
       '`range` takes its start and its stop with a comma between them, and ends just before the
       stop. Write `for i in range(1, 5):`.'
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for x in xs and for y in ys:
@@ -277,7 +277,7 @@
     title: Two loops, one line
     message: To go through two lists side by side, pair them with `zip()`. Write `for x, y in zip(xs, ys):`.
     line: 1
-    lessonId: zip
+    entryId: zip
 
 - code: |
     for i range in (3):
@@ -286,7 +286,7 @@
     title: for written incorrectly
     message: '`in` comes before `range`. Write `for i in range(3):`.'
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     x = 3
@@ -296,7 +296,7 @@
     title: Colon comes too early
     message: The colon goes after the whole condition. Write `if x > 2 and x < 5:`.
     line: 2
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     x = 5
@@ -306,7 +306,7 @@
     title: Colon comes too early
     message: The colon goes at the end of the line. Write `if x > 3:`.
     line: 2
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     n = 5
@@ -316,4 +316,4 @@
     title: Colon comes too early
     message: The colon goes after the closing bracket. Write `if (n > 3):`.
     line: 2
-    lessonId: if-statements
+    entryId: colon

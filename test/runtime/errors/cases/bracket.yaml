@@ -5,7 +5,7 @@
     title: Bracket never closed
     message: The `(` after `print` is opened but never closed. Add the missing `)` where that part ends.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     names = ["a", "b",
@@ -14,7 +14,7 @@
     title: Bracket never closed
     message: The `[` on this line is opened but never closed. Add the missing `]` where that part ends.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     print("hi"))
@@ -24,7 +24,7 @@
       This line has a `)` with no `(` to match it. Remove it, or add the opening bracket that is
       missing.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     items = [1, 2, 3)
@@ -34,7 +34,7 @@
       The `[` needs a `]` to close it, but Python met `)` first. Check that every bracket has a
       partner of the same shape.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     x = 1
@@ -44,7 +44,7 @@
     title: Bracket never closed
     message: The `(` on line 2 is never closed, so Python reads on past it. Add the missing `)`.
     line: 2
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     while 1:
@@ -75,7 +75,7 @@
       There are more brackets or blocks inside one another than Python can follow. Split the work
       into smaller steps or functions.
     line: 22
-    lessonId: splitting-up-a-program
+    entryId: brackets
 
 - code: |
     print(len("tea")
@@ -86,7 +86,7 @@
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
       Python noticed it on line 2.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     width = 5
@@ -97,7 +97,7 @@
       '`#` starts a comment, so Python skips the rest of this line, including the `)`. Put the
       `#` in quotes if it is text, or move it outside the brackets.'
     line: 2
-    lessonId: comments
+    entryId: comment
 
 - code: |
     print("a"  # the title (short)
@@ -105,7 +105,7 @@
     title: Bracket never closed
     message: The `(` after `print` is opened but never closed. Add the missing `)` where that part ends.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     price = 3.456
@@ -114,7 +114,7 @@
     title: Bracket closes too early
     message: '`round(` is closed before the comma, so the last `)` has no partner. If the rest belongs inside, write `shown = round(price * 2, 1)`.'
     line: 2
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     width = int(input("Width: ")
@@ -124,7 +124,7 @@
     title: Bracket never closed
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     width = int(input("Width: ")
@@ -134,7 +134,7 @@
     title: Bracket never closed
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     width = int(input("Width: ")
@@ -143,7 +143,7 @@
     title: Bracket never closed
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     print(len("a")
@@ -153,7 +153,7 @@
     title: Bracket never closed
     message: The `(` on line 1 is never closed, so Python reads on past it. Add the missing `)`.
     line: 1
-    lessonId: reading-an-error
+    entryId: brackets
 
 - code: |
     print "hello"
@@ -161,7 +161,7 @@
     title: Call without brackets
     message: '`print` needs round brackets around what you give it. Write `print("hello")`.'
     line: 1
-    lessonId: first-program
+    entryId: function
 
 - code: |
     name = input "Name? "
@@ -169,7 +169,7 @@
     title: Call without brackets
     message: '`input` needs round brackets around what you give it. Write `name = input("Name? ")`.'
     line: 1
-    lessonId: first-program
+    entryId: function
 
 - code: |
     print good morning
@@ -178,7 +178,7 @@
     message: '`print` needs round brackets around what you give it, and text needs quotes. Write
       `print("good morning")`.'
     line: 1
-    lessonId: first-program
+    entryId: function
 
 - code: |
     x = 5
@@ -187,7 +187,7 @@
     title: Call without brackets
     message: '`type` needs round brackets around what you give it. Write `type(…)`.'
     line: 2
-    lessonId: first-program
+    entryId: function
 
 - code: |
     xs = [1]
@@ -197,7 +197,7 @@
     title: Call without brackets
     message: '`enumerate` needs round brackets around what you give it. Write `for i, x in enumerate(xs):`.'
     line: 2
-    lessonId: first-program
+    entryId: function
 
 - code: |
     with open("a.txt", "w") as f:
@@ -206,7 +206,7 @@
     title: Call without brackets
     message: '`write` needs round brackets around what you give it. Write `f.write("a")`.'
     line: 2
-    lessonId: first-program
+    entryId: function
 
 - code: |
     word, ok = "cat", True
@@ -216,7 +216,7 @@
     title: Call without brackets
     message: '`len` needs round brackets around what you give it. Write `if len(word) > 2 and ok:`.'
     line: 2
-    lessonId: first-program
+    entryId: function
 
 - code: |
     word = "cat"
@@ -225,7 +225,7 @@
     title: Call without brackets
     message: '`len` needs round brackets around what you give it. Write `last = len(word) - 1`.'
     line: 2
-    lessonId: first-program
+    entryId: function
 
 - code: |
     a = 1
@@ -234,4 +234,4 @@
     title: Call without brackets
     message: '`print` needs round brackets around what you give it. Write `print(a > 2 and a)`.'
     line: 2
-    lessonId: first-program
+    entryId: function

@@ -4,7 +4,7 @@
     title: Square brackets on function
     message: '`print` is called with round brackets, not square ones. Write `print("hi")`.'
     line: 1
-    lessonId: defining-a-function
+    entryId: brackets
 
 - code: |
     def f(xs):
@@ -16,7 +16,7 @@
       '`filter()` takes the function first and the items second. Write `filter(lambda x: x > 1,
       xs)`.'
     line: 2
-    lessonId: functions-as-values
+    entryId: map
 
 - code: |
     for n in [1]:
@@ -26,7 +26,7 @@
     message: "`sum` has no starting value, so here it is still Python's own `sum()`. Give it one
       earlier, preferably under another name, such as `total = 0`."
     line: 2
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     name = input
@@ -36,7 +36,7 @@
     message: 'Without brackets, `input` on line 1 is the function itself, not its result. Call it:
       `input()`. Python noticed it on line 2.'
     line: 1
-    lessonId: defining-a-function
+    entryId: function
 
 - code: |
     def get_total():
@@ -46,7 +46,7 @@
     title: Function not called
     message: 'Without brackets, `get_total` is the function itself, not its result. Call it: `get_total()`.'
     line: 3
-    lessonId: defining-a-function
+    entryId: function
 
 - code: |
     text = "a b"
@@ -57,7 +57,7 @@
     message: 'Without brackets, `text.split` on line 2 is the function itself, not its result. Call
       it: `text.split()`. Python noticed it on line 3.'
     line: 2
-    lessonId: defining-a-function
+    entryId: function
 
 - code: |
     xs = [1]
@@ -66,7 +66,7 @@
     title: Square brackets on function
     message: '`xs.copy` is called with round brackets, not square ones. Write `xs.copy()[:]`.'
     line: 2
-    lessonId: defining-a-function
+    entryId: brackets
 
 - code: |
     print(max(["a", "bc"], len))
@@ -76,4 +76,4 @@
       Without `key=`, `max()` treats the function as one more value to compare. Write `max(["a",
       "bc"], key=len)`.
     line: 1
-    lessonId: sorting
+    entryId: sorted

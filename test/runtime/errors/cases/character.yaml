@@ -6,7 +6,7 @@
       A number in Python cannot carry a currency sign or a unit. Write `5.99` instead of `$5.99`,
       and keep the symbol for text in quotes.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     price = £20
@@ -16,7 +16,7 @@
       A number in Python cannot carry a currency sign or a unit. Write `20` instead of `£20`, and
       keep the symbol for text in quotes.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     tip = 15%
@@ -26,7 +26,7 @@
       In Python, `%` gives the remainder of a division and does not mean per cent. Write `15 /
       100` instead.
     line: 1
-    lessonId: division-and-remainders
+    entryId: number-literal
 
 - code: |
     area = 3 × 4
@@ -34,7 +34,7 @@
     title: Symbol Python cannot read
     message: Python does not know the symbol `×`. Type `*` instead.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: syntax-error
 
 - code: |
     print(😀)
@@ -42,7 +42,7 @@
     title: Symbol Python cannot read
     message: '`😀` can only appear in text or in a comment. Put it between quotes, or remove it.'
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: syntax-error
 
 - code: |
     day = 07
@@ -51,7 +51,7 @@
     message: A whole number cannot start with `0`. Write `7`, or `"07"` if the zero matters, as in a
       phone number.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     2nd_place = "Bo"
@@ -61,7 +61,7 @@
       A name cannot start with a digit, so `2nd_place` is not allowed. Start it with a letter, as
       in `place_2`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     mask = 0b102
@@ -71,7 +71,7 @@
       Python reads this number as binary. After `0b` only 0 and 1 may follow, after `0o` 0 to 7,
       and after `0x` 0 to 9 and a to f.
     line: 1
-    lessonId: null
+    entryId: int
 
 - code: |
     a = 0o18
@@ -81,7 +81,7 @@
       Python reads this number as octal. After `0b` only 0 and 1 may follow, after `0o` 0 to 7,
       and after `0x` 0 to 9 and a to f.
     line: 1
-    lessonId: null
+    entryId: int
 
 - code: |
     a = 0x1G
@@ -91,7 +91,7 @@
       Python reads this number as hexadecimal. After `0b` only 0 and 1 may follow, after `0o` 0
       to 7, and after `0x` 0 to 9 and a to f.
     line: 1
-    lessonId: null
+    entryId: int
 
 - code: |
     x = 3
@@ -100,7 +100,7 @@
     title: Letters touching a number
     message: Python needs `*` to multiply. Write `2 * x` instead of `2x`.
     line: 2
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     weight = 70kg
@@ -109,7 +109,7 @@
     message: '`70kg` is neither a number nor a name, because a name cannot start with a digit. Write
       just `70` for a number, `70 * kg` to multiply, or put text in quotes.'
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     x = 5
@@ -118,7 +118,7 @@
     title: Letters touching a number
     message: A format such as `.2f` only works inside an f-string. Write `f"{x:.2f}"`.
     line: 2
-    lessonId: formatting-numbers
+    entryId: format-spec
 
 - code: |
     x = 1_000_
@@ -126,7 +126,7 @@
     title: Letters touching a number
     message: An underscore in a number must sit between two digits, as in `1_000`. Remove the extra one.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     $total = 5
@@ -135,7 +135,7 @@
     message: '`$` has no meaning in Python code and cannot be part of a name. Remove it, or move it
       inside quotes if it is text.'
     line: 1
-    lessonId: naming-things
+    entryId: syntax-error
 
 - code: |
     x = 1
@@ -144,7 +144,7 @@
     title: Stray symbol
     message: Python has no `? :` operator. Write `a if condition else b` instead.
     line: 2
-    lessonId: else-and-elif
+    entryId: else
 
 - code: |
     print("a" + \n)
@@ -152,7 +152,7 @@
     title: Backslash outside quotes
     message: '`\n` only works inside quotes. Write it as text: `"\n"`.'
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     half = 10 \ 2
@@ -161,7 +161,7 @@
     message: Outside quotes, `\` joins a line to the next one, so nothing may follow it, not even a
       space. To divide, use `/`.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     share = 3 / 4 * 100%
@@ -171,7 +171,7 @@
       In Python, `%` gives the remainder of a division and does not mean per cent. Remove it, and
       put `"%"` in quotes where you print the result.
     line: 1
-    lessonId: division-and-remainders
+    entryId: number-literal
 
 - code: |
     cups = 2½
@@ -179,7 +179,7 @@
     title: Symbol Python cannot read
     message: Python does not know the symbol `½`. Write the number as a decimal, such as `1.5`.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: syntax-error
 
 - code: |
     print(4x12)
@@ -187,7 +187,7 @@
     title: Letters touching a number
     message: Python multiplies with `*`, not `x`. Write `4 * 12`.
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     def add_all(1st):
@@ -197,7 +197,7 @@
     message: A name cannot start with a digit, so `1st` is not allowed. Start it with a letter, as
       in `item_1`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     def add_all(first, 2nd):
@@ -207,4 +207,4 @@
     message: A name cannot start with a digit, so `2nd` is not allowed. Start it with a letter, as
       in `item_2`.
     line: 1
-    lessonId: naming-things
+    entryId: identifier

@@ -9,7 +9,7 @@
       Move `self` to the front in `def __init__(name, self):`. Python stopped on line 3, but the
       cause is on line 2.
     line: 2
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Dog:
@@ -22,7 +22,7 @@
       '`__init__` only sets up the object, so it must not return a value. Remove its `return`,
       and store the value on `self` instead.'
     line: 4
-    lessonId: init-and-self
+    entryId: object-init
 
 - code: |
     class Dog:
@@ -35,7 +35,7 @@
       `return`; printing it is not enough. Python stopped on line 4, but the cause is on line
       2.'
     line: 2
-    lessonId: str-and-repr
+    entryId: dunder-str
 
 - code: |
     class Acc:
@@ -48,7 +48,7 @@
       of that type, such as an f-string for text. Python stopped on line 4, but the cause is on
       line 2.'
     line: 2
-    lessonId: str-and-repr
+    entryId: dunder-str
 
 - code: |
     class A:
@@ -60,7 +60,7 @@
     message: '`__len__` must return a whole number, but yours gave back text. End it with `return`
       and the count. Python stopped on line 4, but the cause is on line 2.'
     line: 2
-    lessonId: containers
+    entryId: dunder-len
 
 - code: |
     class Bag:
@@ -73,7 +73,7 @@
       '`__iter__` must give back an iterator. Return `iter(…)` of your items, use `yield`, or add
       a `__next__` method.'
     line: 4
-    lessonId: iterators-and-generators
+    entryId: dunder-iter
 
 - code: |
     from abc import ABC, abstractmethod
@@ -87,7 +87,7 @@
       '`Shape` has no code of its own for `area`, so it cannot make objects. Use a subclass that
       defines every abstract method.'
     line: 5
-    lessonId: overriding
+    entryId: abc-abstractmethod
 
 - code: |
     class A(5): pass
@@ -96,7 +96,7 @@
     message: '`5` is a whole number, but only a parent class can go in these brackets. Values for an
       object belong in `__init__`.'
     line: 1
-    lessonId: subclasses
+    entryId: inheritance
 
 - code: |
     import math
@@ -107,7 +107,7 @@
       '`math` is a module, but only a parent class can go in these brackets. Values for an object
       belong in `__init__`.'
     line: 2
-    lessonId: subclasses
+    entryId: inheritance
 
 - code: |
     class A:
@@ -121,7 +121,7 @@
       '`other` holds the number `5`, which has no `.x`. Check `isinstance(other, A)` first, and
       handle other types or `return NotImplemented`.'
     line: 3
-    lessonId: equality-and-ordering
+    entryId: not-implemented
 
 - code: |
     class A: pass
@@ -133,7 +133,7 @@
       One parent of this class is already included through another. List only the most specific
       parent.
     line: 3
-    lessonId: subclasses
+    entryId: inheritance
 
 - code: |
     from dataclasses import dataclass
@@ -146,7 +146,7 @@
     message: The field `name` has no default, but comes after one that has. Put the fields with
       defaults last. Python stopped on line 2, but the cause is on line 5.
     line: 5
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass
 
 - code: |
     from dataclasses import dataclass
@@ -159,7 +159,7 @@
       write `= field(default_factory=list)`. Python stopped on line 2, but the cause is on line
       4.
     line: 4
-    lessonId: dataclasses
+    entryId: dataclasses-field
 
 - code: |
     from dataclasses import dataclass
@@ -171,7 +171,7 @@
     title: Frozen object cannot change
     message: This dataclass is frozen, so `x` cannot be changed. Make a new object, or remove `frozen=True`.
     line: 5
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass
 
 - code: |
     class Box:
@@ -185,7 +185,7 @@
       '`size` is a property that can only be read. Add a method marked `@size.setter`, or store
       the value under another name, such as `self._size`.'
     line: 5
-    lessonId: properties
+    entryId: property-setter
 
 - code: |
     items = []
@@ -195,7 +195,7 @@
     message: '`items.append` is a method, so it is called with brackets, not given a value with `=`.
       Write `items.append(5)`.'
     line: 2
-    lessonId: objects-everywhere
+    entryId: immutable
 
 - code: |
     from collections import namedtuple
@@ -205,7 +205,7 @@
     title: Attribute cannot be changed
     message: '`P(1, 2).x` can be read, but not changed. Make a new value instead.'
     line: 3
-    lessonId: objects-everywhere
+    entryId: immutable
 
 - code: |
     with "a.txt" as file:
@@ -216,7 +216,7 @@
       '`"a.txt"` is text, but `with` needs something that can be opened and closed. For a file,
       write `with open(name) as file:`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: with
 
 - code: |
     from enum import Enum
@@ -228,7 +228,7 @@
     message: No member of `Colour` has the value `"RED"`. Round brackets look up by value, and
       `Colour["NAME"]` looks up by name.
     line: 4
-    lessonId: enums-and-match
+    entryId: enum
 
 - code: |
     class Pet:
@@ -241,7 +241,7 @@
       '`Pet()` makes an object, but a parent must be the class itself. Write `Pet` without its
       own brackets.'
     line: 3
-    lessonId: subclasses
+    entryId: inheritance
 
 - code: |
     class Age:
@@ -253,4 +253,4 @@
     title: __init__ returns a value
     message: '`return` hands the exception back as an ordinary value, which `__init__` must not do. Use `raise` instead of `return`.'
     line: 5
-    lessonId: init-and-self
+    entryId: object-init

@@ -7,7 +7,7 @@
       Nothing goes between `try` and its colon. Write `try:` and put the code on indented lines
       below.
     line: 1
-    lessonId: try-and-except
+    entryId: colon
 
 - code: |
     try:
@@ -22,7 +22,7 @@
       A plain `except:` catches everything, so the ones after it could never run. Move it below
       the other `except` blocks.
     line: 3
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     try:
@@ -35,7 +35,7 @@
       With `as`, several exception types need brackets. Write `except (ValueError, TypeError) as
       error:`.
     line: 3
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     try:
@@ -48,7 +48,7 @@
     title: except written incorrectly
     message: One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.
     line: 5
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     with open("a") as "file":
@@ -58,7 +58,7 @@
     message: '`as` must be followed by one plain name and then the colon, such as `as file:` or `as
       error:`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: as
 
 - code: |
     x = 1 if True
@@ -68,7 +68,7 @@
       'An `if` in the middle of a line chooses between two values, so it needs an `else`: `a if
       condition else b`. To run code only sometimes, start a line with `if`.'
     line: 1
-    lessonId: else-and-elif
+    entryId: conditional-expression
 
 - code: |
     evens = [n if n % 2 == 0 for n in range(5)]
@@ -78,7 +78,7 @@
       'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x >
       0]`. An `if` before the `for` needs an `else`.'
     line: 1
-    lessonId: filtering
+    entryId: comprehension-filter
 
 - code: |
     x = [n for n in range(5) if n > 2 else 0]
@@ -88,7 +88,7 @@
       'An `if` after the `for` only filters, so it cannot have an `else`. To choose between two
       values, put both first: `[a if condition else b for x in items]`.'
     line: 1
-    lessonId: filtering
+    entryId: comprehension-filter
 
 - code: |
     match 1:
@@ -102,7 +102,7 @@
       '`case red:` matches any value, so the cases below it could never run. Move it to the end,
       or write `"red"` or a dotted name to compare with a value.'
     line: 2
-    lessonId: enums-and-match
+    entryId: case
 
 - code: |
     case 1:
@@ -113,7 +113,7 @@
       Every `case` must be indented directly under a `match` line, and only `case` lines can go
       there.
     line: 1
-    lessonId: enums-and-match
+    entryId: case
 
 - code: |
     try:
@@ -124,7 +124,7 @@
     title: except written incorrectly
     message: The name of an exception is one word. Write `except ValueError:`.
     line: 3
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     try:
@@ -135,7 +135,7 @@
     title: except written incorrectly
     message: Several exception types need commas between them. Write `except (ValueError, KeyError):`.
     line: 3
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     evens = [
@@ -148,7 +148,7 @@
       'To filter a comprehension, put the `if` after the `for` part: `[x for x in items if x >
       0]`. An `if` before the `for` needs an `else`.'
     line: 2
-    lessonId: filtering
+    entryId: comprehension-filter
 
 - code: |
     class Size:
@@ -162,7 +162,7 @@
     title: case matches everything
     message: A bare name after `case` matches any value. Write `case Size.SMALL:`.
     line: 4
-    lessonId: enums-and-match
+    entryId: case
 
 - code: |
     with open("a") f:
@@ -171,7 +171,7 @@
     title: with written incorrectly
     message: '`with` needs `as` before the name. Write `with open("a") as f:`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: with
 
 - code: |
     open("a") as f:
@@ -180,7 +180,7 @@
     title: with written incorrectly
     message: '`as` needs `with` at the start of the line. Write `with open("a") as f:`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: with
 
 - code: |
     with f = open("a"):
@@ -189,7 +189,7 @@
     title: with written incorrectly
     message: '`with` names its file with `as`, not `=`. Write `with open("a") as f:`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: with
 
 - code: |
     x = 5
@@ -201,7 +201,7 @@
     message: 'A `case` holds a value to match, not a comparison. Add a guard instead: `case value if
       value > 1:`.'
     line: 3
-    lessonId: enums-and-match
+    entryId: case
 
 - code: |
     x = 5
@@ -212,7 +212,7 @@
     title: case written incorrectly
     message: In a `case`, alternatives are joined with `|`. Write `case 1 | 2:`.
     line: 3
-    lessonId: enums-and-match
+    entryId: case
 
 - code: |
     age = 4
@@ -222,4 +222,4 @@
     message: 'To choose between two values, put the first one before the `if`: `fee = a if condition
       else b`.'
     line: 2
-    lessonId: else-and-elif
+    entryId: conditional-expression

@@ -5,7 +5,7 @@
     title: Comma and square brackets
     message: A slice has a colon between its positions, not a comma. Write `word[1:3]`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     grid = [[1, 2] [3, 4]]
@@ -13,7 +13,7 @@
     title: Comma and square brackets
     message: A comma is missing between `[1, 2]` and `[3, 4]`. Add one so that they are two separate lists.
     line: 1
-    lessonId: grids
+    entryId: grid
 
 - code: |
     names = ["a"]
@@ -25,7 +25,7 @@
       '`for name in names` gives you the items themselves, not their positions. Use `name` on its
       own instead of `names[name]`.'
     line: 3
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     items = [1, 2]
@@ -36,7 +36,7 @@
       '`len(items) / 2` is a decimal number, but a position must be a whole number. Divide with
       `//` instead of `/`, or use `int()`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     import json
@@ -47,7 +47,7 @@
     message: '`d` looks like JSON, but it is still plain text, which has no keys. Turn it into data
       first with `json.loads(d)`.'
     line: 3
-    lessonId: json
+    entryId: json
 
 - code: |
     people = [{"name": "Al"}]
@@ -58,7 +58,7 @@
       "`people` holds the list `[{'name': 'Al'}]`, which has numbered positions, not keys like a
       dictionary. Use a position such as `[0]` to get an item first."
     line: 2
-    lessonId: nested-data
+    entryId: key
 
 - code: |
     p = {"name": "Al"}
@@ -69,7 +69,7 @@
     message: Looping over `p` gives its keys, so `x` is only text. Use `p[x]` for the value, or loop
       over `p.values()`.
     line: 3
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     xs = [1, 2]
@@ -81,7 +81,7 @@
     title: Position must be whole
     message: '`i` holds the text `"1"`, but a position must be a whole number. Write `xs[int(i)]`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     word = "abcd"
@@ -92,7 +92,7 @@
       The positions in `word[:len(word) / 2]` must be whole numbers. Divide with `//` instead of
       `/`, and convert text with `int()`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     name = "al"
@@ -103,7 +103,7 @@
       In `name.startswith("a", "b")`, any value after the first is read as a position. Look for
       one thing at a time.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     word = "cat"
@@ -114,7 +114,7 @@
       '`word` holds the text `"cat"`, and text cannot be changed once it is made. Build new text
       instead, with slices and `+` or with `.replace()`.'
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     p = (1, 2)
@@ -125,7 +125,7 @@
       '`p` holds the tuple `(1, 2)`, and a tuple cannot be changed once it is made. Use a list if
       the items need to change.'
     line: 2
-    lessonId: tuples
+    entryId: immutable
 
 - code: |
     import random
@@ -136,7 +136,7 @@
       '`"abc"` is text, and text cannot be changed once it is made. Use a list if the items need
       to change.'
     line: 2
-    lessonId: tuples
+    entryId: immutable
 
 - code: |
     n = 123
@@ -147,7 +147,7 @@
       '`n` holds the number `123`, which has no positions to pick from. Check whether it should
       be a list, or use `str(n)` to get at its digits.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     d = {"a": 1}
@@ -158,7 +158,7 @@
       "`d.keys()` gives a view of a dictionary's keys, which has no positions to pick from. Turn
       it into a list first with `list(d.keys())`."
     line: 2
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     def g():
@@ -170,7 +170,7 @@
       '`g()` gives a generator, which has no positions to pick from. Turn it into a list first
       with `list(g())`.'
     line: 3
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     print(zip([1], [2])[0])
@@ -180,7 +180,7 @@
       '`zip([1], [2])` gives a `zip` object, which has no positions to pick from. Turn it into a
       list first with `list(zip([1], [2]))`.'
     line: 1
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     seats = [[1, 2], [3, 4]]
@@ -189,7 +189,7 @@
     title: Comma and square brackets
     message: Each position needs its own square brackets. Write `seats[0][1]`.
     line: 2
-    lessonId: grids
+    entryId: grid
 
 - code: |
     sizes = [1, 2, 3]
@@ -199,7 +199,7 @@
     message: A comma does not work between these square brackets. Write `sizes[0:2]` for a slice, or
       `sizes[0][2]` for an item inside an item.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     email = "al@b.org"
@@ -208,7 +208,7 @@
     title: Slice needs whole numbers
     message: '`"@"` is text, but a slice needs positions. Get its position with `email.index("@")`.'
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     stop = "2"
@@ -217,7 +217,7 @@
     title: Slice needs whole numbers
     message: '`stop` holds the text `"2"`, but a slice needs positions. Convert it with `int(stop)`.'
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     import csv
@@ -229,7 +229,7 @@
       '`csv.reader` gives each row as a list, so `row` has no column names. Use `csv.DictReader`
       instead, or a position such as `[0]`.'
     line: 3
-    lessonId: csv
+    entryId: csv
 
 - code: |
     towns = ["Hull"]
@@ -241,7 +241,7 @@
       '`town` holds the text `"Hull"`, but a position must be a whole number. To find where that
       item is, write `towns.index(town)`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     profile = '{"age": 30}'
@@ -250,4 +250,4 @@
     title: Value cannot be changed
     message: '`profile` is still JSON text, not a dictionary. Convert it first with `json.loads(profile)`.'
     line: 2
-    lessonId: json
+    entryId: json

@@ -4,7 +4,7 @@
     title: Dictionary needs curly brackets
     message: 'A `key: value` pair only works between curly brackets. Write `{"a": …}`.'
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     word = "abc"
@@ -13,7 +13,7 @@
     title: Slice needs square brackets
     message: A slice goes in square brackets, not round ones. Write `word[1:]`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     x = [1, 2, 3]
@@ -24,7 +24,7 @@
       '`x[]` has nothing between its brackets. Put a position or a key there, or leave them out;
       an empty list is made with `= []`.'
     line: 2
-    lessonId: lists
+    entryId: brackets
 
 - code: |
     x = [for n in range(3)]
@@ -33,7 +33,7 @@
     message: A comprehension starts with the value to keep, before any `for` or `if`. Write it as
       `[value for item in items if condition]`.
     line: 1
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     x = [n for n in range(3): n > 1]
@@ -43,7 +43,7 @@
       A comprehension has no commas or colons between or after its parts. Write it as `[value for
       item in items if condition]`.
     line: 1
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     x = [n for n in range(3) where n > 1]
@@ -53,7 +53,7 @@
       A comprehension filters with `if`, not `where`. Write it as `[value for item in items if
       condition]`.
     line: 1
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     lengths = [word: len(word) for word in ["a"]]
@@ -61,7 +61,7 @@
     title: Dictionary needs curly brackets
     message: 'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.'
     line: 1
-    lessonId: dict-and-set-comprehensions
+    entryId: dict-comprehension
 
 - code: |
     w = "abc"
@@ -70,7 +70,7 @@
     title: Square brackets on function
     message: '`title` is called with round brackets, not square ones. Write `.title()`.'
     line: 2
-    lessonId: defining-a-function
+    entryId: brackets
 
 - code: |
     xs = [1]
@@ -79,7 +79,7 @@
     title: Comprehension needs brackets
     message: A comprehension goes between square brackets. Write `ys = [x * 2 for x in xs]`.
     line: 2
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     xs = [1]
@@ -89,7 +89,7 @@
     title: Comprehension needs brackets
     message: A comprehension goes between square brackets. Write `return [x for x in xs]`.
     line: 3
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     print(max[n for n in range(3)])
@@ -97,7 +97,7 @@
     title: Square brackets on function
     message: '`max` is called with round brackets, not square ones. Write `max(…)`.'
     line: 1
-    lessonId: defining-a-function
+    entryId: brackets
 
 - code: |
     squares = [
@@ -110,7 +110,7 @@
       A comprehension has no commas or colons between or after its parts. Write it as `[value for
       item in items if condition]`.
     line: 3
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     ages = {}
@@ -122,7 +122,7 @@
       'A `key: value` pair only works between curly brackets. To add one entry, write `ages[name]
       = 30`.'
     line: 3
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     name, price = "tea", 2
@@ -131,7 +131,7 @@
     title: Dictionary needs curly brackets
     message: 'A `key: value` pair only works between curly brackets. Write `{name: …}`.'
     line: 2
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     menu = ("tea": 2, "cake": 3)
@@ -139,7 +139,7 @@
     title: Dictionary needs curly brackets
     message: 'A `key: value` pair only works between curly brackets. Write `{"tea": …}`.'
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     w = "abc"
@@ -150,7 +150,7 @@
     message: A slice has a colon between its positions, and ends just before the second one. Write
       `print(w[1:2])`.
     line: 3
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     w = "abc"
@@ -160,7 +160,7 @@
     message: A slice has a colon between its positions, and ends just before the second one. Write
       `print(w[0:2])`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     w = "abc"
@@ -170,7 +170,7 @@
     message: A slice has a colon between its positions, and ends just before the second one. Write
       `print(w[0:2])`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing
 
 - code: |
     word = "tea"
@@ -180,4 +180,4 @@
     message: A slice has a colon between its positions, and ends just before the second one. Write
       `print(word[1:len(word) - 1])`.
     line: 2
-    lessonId: slicing-strings
+    entryId: slicing

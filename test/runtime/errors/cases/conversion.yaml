@@ -7,7 +7,7 @@
     message: '`int()` was given blank text, such as an empty answer, an empty line or a space. Check
       that there is something in the text before you convert it.'
     line: 1
-    lessonId: validating-input
+    entryId: value-error
 
 - code: |
     n = int("3.5")
@@ -15,7 +15,7 @@
     title: Decimal text in int()
     message: '`int()` only reads whole numbers, and `"3.5"` has a decimal point. Use `float()` instead.'
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     n = int(input())
@@ -26,7 +26,7 @@
     message: '`int()` cannot turn the text `"ten"` into a number. Answer with digits, or check the
       answer before you convert it.'
     line: 1
-    lessonId: validating-input
+    entryId: input
 
 - code: |
     n = float("£4.50")
@@ -36,7 +36,7 @@
       '`float()` cannot turn the text `"£4.50"` into a number. Remove everything that is not part
       of the number first, for example with `.replace()` or `.split()`.'
     line: 1
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     try:
@@ -49,7 +49,7 @@
       '`int()` cannot turn the text `"a"` into a number. Check that this is the value you meant,
       and skip any heading or other text.'
     line: 2
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     a = float(input())
@@ -61,7 +61,7 @@
       '`float()` cannot turn the text `"3,5"` into a number. A number cannot contain a comma, so
       remove it, swap it for a dot, or split the text there.'
     line: 1
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     try:
@@ -76,7 +76,7 @@
       '`int()` cannot turn the text `"a"` into a number. Answer with digits, or check the answer
       before you convert it. The `try` on line 1 only catches `TypeError`, not this `ValueError`.'
     line: 2
-    lessonId: validating-input
+    entryId: input
 
 - code: |
     n = int("a")
@@ -91,7 +91,7 @@
       and skip any heading or other text. This line is outside the `try` on line 2, so its `except`
       cannot catch the error.'
     line: 1
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     a, b = int(input()).split()
@@ -102,7 +102,7 @@
     message: '`int()` cannot turn the text `"1 2"` into a number. It holds several numbers, so
       `.split()` it and convert each part.'
     line: 1
-    lessonId: split-and-join
+    entryId: str-split
 
 - code: |
     int("12", 2)
@@ -112,7 +112,7 @@
       The second value of `int()` is a number base, and `"12"` is not a number in base 2. For an
       ordinary number, leave the base out.
     line: 1
-    lessonId: converting-types
+    entryId: int
 
 - code: |
     price = "2.5"
@@ -123,7 +123,7 @@
       '`price` holds the text `"2.5"`, which the format `f` does not fit. Turn it into a number
       first with `float(price)` or `int(price)`.'
     line: 2
-    lessonId: formatting-numbers
+    entryId: format-spec
 
 - code: |
     n = 5.5
@@ -134,7 +134,7 @@
       '`n` holds the decimal number `5.5`, which the format `d` does not fit. Use a format such
       as `.0f` or `.2f`.'
     line: 2
-    lessonId: formatting-numbers
+    entryId: format-spec
 
 - code: |
     price = 2.5
@@ -144,7 +144,7 @@
     message: 'Python cannot read the format in `{price:2.f}`. After the colon come alignment, width,
       comma and decimals, in that order: `{price:>8,.2f}`.'
     line: 2
-    lessonId: formatting-numbers
+    entryId: format-spec
 
 - code: |
     int("2e3")
@@ -153,7 +153,7 @@
     message: '`int()` cannot turn the text `"2e3"` into a number. Use `float()` for a number with an
       exponent.'
     line: 1
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     room = 4
@@ -164,7 +164,7 @@
       '`int()` cannot turn the text `"Room "` into a number. To join it to a number, leave out
       `int()` and convert the number with `str()`.'
     line: 2
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     age = "ten"
@@ -174,7 +174,7 @@
     title: Conversion used as test
     message: '`int()` does not answer yes or no: it stops with an error on `"ten"`. To test for digits, use `age.isdigit()`.'
     line: 2
-    lessonId: testing-text
+    entryId: str-isdigit
 
 - code: |
     age = int(input())
@@ -186,7 +186,7 @@
     message: '`int()` cannot turn the text `"ten"` into a number. The test supplies this input, so
       your program must handle it. Check the answer before you convert it.'
     line: 1
-    lessonId: validating-input
+    entryId: input
 
 - code: |
     answer = input()
@@ -199,4 +199,4 @@
     message: '`float()` cannot turn the text `"quit"` into a number. The test supplies this input,
       so your program must handle it. Check the answer before you convert it.'
     line: 2
-    lessonId: validating-input
+    entryId: input

@@ -12,7 +12,7 @@
       '`@loud` replaced `hi` with `None`. A decorator must end by returning its inner function,
       without brackets: `return wrapper`.'
     line: 7
-    lessonId: decorators
+    entryId: decorator
 
 - code: |
     def deco(f):
@@ -28,7 +28,7 @@
     message: '`@deco` replaced `g` with text. A decorator must end by returning its inner function,
       without brackets: `return wrapper`.'
     line: 8
-    lessonId: decorators
+    entryId: decorator
 
 - code: |
     def deco(f):
@@ -45,7 +45,7 @@
       **kwargs`, and pass both on to the function. Python stopped on line 8, but the cause is on
       line 2.
     line: 2
-    lessonId: decorators
+    entryId: decorator
 
 - code: |
     class A:
@@ -58,7 +58,7 @@
       '`@name.setter` needs a property called `name` above it. First write `def name(self):` with
       `@property` on the line before.'
     line: 2
-    lessonId: properties
+    entryId: property-setter
 
 - code: |
     class A:
@@ -71,7 +71,7 @@
     message: A static method is not given the object. Remove either `self` or `@staticmethod`.
       Python stopped on line 5, but the cause is on line 3.
     line: 3
-    lessonId: class-and-static-methods
+    entryId: classmethod
 
 - code: |
     class A:
@@ -83,7 +83,7 @@
     message: Python only fills in `cls` for a class method. Put `@classmethod` above `f`. Python
       stopped on line 4, but the cause is on line 2.
     line: 2
-    lessonId: class-and-static-methods
+    entryId: classmethod
 
 - code: |
     class Dog:
@@ -94,7 +94,7 @@
     title: Setter without its property
     message: A setter is marked with the name of its property. Write `@age.setter`.
     line: 2
-    lessonId: properties
+    entryId: property-setter
 
 - code: |
     class Oven:
@@ -108,4 +108,4 @@
     title: Setter without its property
     message: A setter is marked with the name of its property. Write `@heat.setter`.
     line: 5
-    lessonId: properties
+    entryId: property-setter

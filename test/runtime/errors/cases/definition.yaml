@@ -7,7 +7,7 @@
       A name is one word of letters, digits and underscores, so `say hello` is not allowed. Try
       `say_hello`.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     class Dog extends Animal:
@@ -16,7 +16,7 @@
     title: Parent class needs brackets
     message: The parent class goes in brackets. Write `class Dog(Animal):`.
     line: 1
-    lessonId: subclasses
+    entryId: inheritance
 
 - code: |
     def (a, b):
@@ -25,7 +25,7 @@
     title: Missing or invalid name
     message: '`def` must be followed straight away by a name, as in `def greet():`.'
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     def greet:
@@ -36,7 +36,7 @@
       A function's name must be followed by round brackets, even if they are empty. Write `def
       greet():`.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     greet(name):
@@ -45,7 +45,7 @@
     title: Missing keyword
     message: A function starts with the word `def`. Write `def greet(name):`.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     def greet():
@@ -55,7 +55,7 @@
     title: def in a call
     message: '`def` is only for creating a function. To run it, write just `greet()`.'
     line: 3
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     def score = 10
@@ -63,7 +63,7 @@
     title: def before a variable
     message: '`def` only creates functions. To create a variable, write `score = 10`.'
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     from dataclasses import dataclass
@@ -75,4 +75,4 @@
     title: Comma after a field
     message: 'Each field has a line of its own, with no comma after it. Write `x: int`.'
     line: 4
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass

@@ -7,7 +7,7 @@
     title: Missing comma between rows
     message: Python reads two rows as one, because nothing separates them. Add a comma at the end of line 2.
     line: 2
-    lessonId: grids
+    entryId: comma
 
 - code: |
     bill = float(input("Bill: "))
@@ -20,7 +20,7 @@
     message: The comma in `bill * 0,15` on line 2 makes `tip` a group of separate numbers. Use a dot
       for decimals, and nothing between thousands. Python noticed it on line 3.
     line: 2
-    lessonId: tuples
+    entryId: tuple-literal
 
 - code: |
     class A:
@@ -34,7 +34,7 @@
     message: The comma at the end of line 3 turns `self.n` into a tuple. Remove it. Python noticed
       it on line 5.
     line: 3
-    lessonId: tuples
+    entryId: tuple-literal
 
 - code: |
     t = (1)
@@ -44,7 +44,7 @@
     message: Brackets alone do not make a tuple, so `(1)` on line 1 is just a number. Write `(1,)`.
       Python noticed it on line 2.
     line: 1
-    lessonId: tuples
+    entryId: tuple-literal
 
 - code: |
     s = {}
@@ -54,7 +54,7 @@
     message: '`{}` makes an empty dictionary, not a set. For a set, write `s = set()`; to fill a
       dictionary, write `s[key] = value`. Python stopped on line 2, but the cause is on line 1.'
     line: 1
-    lessonId: sets
+    entryId: set
 
 - code: |
     d = []
@@ -64,7 +64,7 @@
     message: '`[]` on line 1 makes a list, but `d` is used with keys. For a dictionary, write `d =
       {}`. Python noticed it on line 2.'
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     xs = list[1, 2]
@@ -74,7 +74,7 @@
     message: Without round brackets, line 1 stores the type `list` itself in `xs`. Write `xs = [1,
       2]`. Python noticed it on line 2.
     line: 1
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     age = input()
@@ -87,7 +87,7 @@
     message: '`int(age)` on line 2 makes a new value, but leaves `age` as it was. Write `age =
       int(age)`. Python noticed it on line 3.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     fruits = ["apple" "banana"]
@@ -97,7 +97,7 @@
     message: Without a comma between them, `"apple"` and `"banana"` on line 1 become one item. Add
       the comma. Python noticed it on line 2.
     line: 1
-    lessonId: lists
+    entryId: comma
 
 - code: |
     price = "£4"
@@ -108,7 +108,7 @@
     message: '`price.strip("£")` on line 2 makes a new value, but leaves `price` as it was. Write
       `price = price.strip("£")`. Python noticed it on line 3.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     weeks = input()
@@ -121,7 +121,7 @@
     message: '`weeks` is text from `input()`, so `weeks * 7` on line 2 only repeats it. Use
       `int(weeks)` there. Python noticed it on line 3.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     days = ["Mon, Tue"]
@@ -131,4 +131,4 @@
     message: '`["Mon, Tue"]` on line 1 has only one item, because its commas are inside the quotes.
       Give each item its own pair of quotes. Python noticed it on line 2.'
     line: 1
-    lessonId: lists
+    entryId: list-literal

@@ -7,7 +7,7 @@
       '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a `break`
       for when it should stop.'
     line: 1
-    lessonId: break-and-continue
+    entryId: infinite-loop
 
 - code: |
     answer = "y"
@@ -18,7 +18,7 @@
     message: '`answer != "y" or answer != "n"` is always true, because a value cannot equal both at
       once. Use `and` instead of `or`.'
     line: 2
-    lessonId: and-or-not
+    entryId: or
 
 - code: |
     count = 0
@@ -30,7 +30,7 @@
       Nothing inside this loop changes `count`, so `count < 5` stays true for ever. Add a line
       that does, indented inside the loop.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     count = 0
@@ -43,7 +43,7 @@
       Nothing inside this loop changes `count`, so `count < 5` stays true for ever. `count + 1`
       works out a value but does not store it, which needs `=` or `+=`.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     def work():
@@ -57,7 +57,7 @@
       '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a `break`
       for when it should stop.'
     line: 3
-    lessonId: break-and-continue
+    entryId: infinite-loop
 
 - code: |
     n = 0
@@ -70,7 +70,7 @@
       Nothing inside this loop changes `n`, so `n < 3` stays true for ever. Indent line 4 so that
       it is inside the loop.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     blocks = []
@@ -83,7 +83,7 @@
       line that does, indented inside the loop. Python stopped on line 4, but the cause is on
       line 3.
     line: 3
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     choice = input()
@@ -98,7 +98,7 @@
       Convert it with `int()` so that the loop can end. Python stopped on line 3, but the cause
       is on line 2.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     while True:
@@ -114,7 +114,7 @@
       Leave out the quotes so that the loop can end. Python stopped on line 2, but the cause is
       on line 1.'
     line: 1
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     text = input()
@@ -132,7 +132,7 @@
       '`text` is read once, before the loop, so every round tests the same answer. Move line 1
       inside the loop.'
     line: 2
-    lessonId: validating-input
+    entryId: infinite-loop
 
 - code: |
     año = 0
@@ -144,7 +144,7 @@
     message: Nothing inside this loop changes `año`, so `año < 3` stays true for ever. Add a line
       that does, indented inside the loop.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     счёт = 0
@@ -156,7 +156,7 @@
     message: Nothing inside this loop changes `счёт`, so `счёт < 3` stays true for ever. Add a line
       that does, indented inside the loop.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     été = 0
@@ -168,4 +168,4 @@
     message: '`été -= 1` moves `été` away from the end, so `été < 3` stays true. Change it in the
       other direction.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop

@@ -7,7 +7,7 @@
       inside a folder, name that too, as in `"folder/notes.txt"`. If an earlier run wrote it, it was
       not kept; the Playground has Keep for that.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: file-not-found-error
 
 - code: |
     import os
@@ -17,7 +17,7 @@
     title: Name already taken
     message: '`"a"` already exists. Use `Path(…).mkdir(exist_ok=True)` to allow that.'
     line: 3
-    lessonId: writing-and-appending
+    entryId: file-exists-error
 
 - code: |
     open(".")
@@ -25,7 +25,7 @@
     title: File and folder confused
     message: '`"."` is a folder, but a file is needed here. Check the path.'
     line: 1
-    lessonId: pathlib
+    entryId: os-error
 
 - code: |
     with open("a.txt", "w") as file:
@@ -37,7 +37,7 @@
       A file closes when its `with` block ends or `.close()` runs, and this line uses it after
       that. Move the line inside the block, or before `.close()`.
     line: 3
-    lessonId: reading-a-file
+    entryId: with
 
 - code: |
     open("a.txt", "w").read()
@@ -45,7 +45,7 @@
     title: Wrong file mode
     message: This file was opened for writing only. Open it again with mode `"r"` to read it.
     line: 1
-    lessonId: writing-and-appending
+    entryId: file-mode
 
 - code: |
     with open("a.txt", "write") as f:
@@ -56,7 +56,7 @@
       Python does not know this file mode. Use `"r"` to read, `"w"` to write or `"a"` to add to
       the end.
     line: 1
-    lessonId: writing-and-appending
+    entryId: file-mode
 
 - code: |
     f = open("a.txt", "w")
@@ -69,7 +69,7 @@
       This file was opened for reading only. Open it with mode `"w"` to replace its contents, or
       `"a"` to add to them.
     line: 4
-    lessonId: writing-and-appending
+    entryId: file-mode
 
 - code: |
     "é".encode("ascii")
@@ -78,7 +78,7 @@
     message: This text has a character that the `ascii` encoding cannot store. Use `"utf-8"`, which
       covers every language.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: encoding
 
 - code: |
     open("a.txt", "w", encoding="utf9")
@@ -86,7 +86,7 @@
     title: Unknown text encoding
     message: Python has no encoding called `utf9`. The usual one is `"utf-8"`.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: encoding
 
 - code: |
     with open("a.txt" "w") as f:
@@ -96,7 +96,7 @@
     message: Without a mode, `open()` reads a file that must already exist. To create it, add `"w"`
       after the file name, with a comma between them.
     line: 1
-    lessonId: writing-and-appending
+    entryId: file-mode
 
 - code: |
     def f(filename):
@@ -107,7 +107,7 @@
     message: 'The quotes make Python look for a file called `"filename"`. To use the variable, leave
       them out: `filename`.'
     line: 2
-    lessonId: reading-a-file
+    entryId: variable
 
 - code: |
     with open("diary.txt") as diary:
@@ -117,7 +117,7 @@
     message: Without a mode, `open()` reads a file that must already exist. To create it, add `"w"`
       after the file name, with a comma between them.
     line: 1
-    lessonId: writing-and-appending
+    entryId: file-mode
 
 - code: |
     open("diary.txt", "utf-8")
@@ -126,7 +126,7 @@
     message: The second value of `open()` is the mode, so an encoding has to be named. Write
       `encoding="utf-8"`.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: encoding
 
 - code: |
     import os
@@ -140,4 +140,4 @@
       '`listdir()` gives names without their folder, so Python looks for `"a.txt"` in the wrong
       place. Write `os.path.join("notes", name)`.'
     line: 5
-    lessonId: missing-files-and-encodings
+    entryId: file-not-found-error

@@ -6,7 +6,7 @@
       '`int()` is given the question here, before anything is asked. Ask first and convert the
       answer: `int(input("Age: "))`.'
     line: 1
-    lessonId: converting-types
+    entryId: input
 
 - code: |
     x = int("5" + 5)
@@ -14,7 +14,7 @@
     title: Bracket closes too late
     message: '`+ 5` is inside the brackets, so it happens before `int()` runs. Write `int("5") + 5`.'
     line: 1
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     pw = input()
@@ -26,7 +26,7 @@
     title: Bracket closes too late
     message: '`< 8` is inside the brackets, so it happens before `len()` runs. Write `len(pw) < 8`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     age = int.input("Age: ")
@@ -36,7 +36,7 @@
     title: Dot instead of brackets
     message: '`int` takes its value in round brackets, not after a dot. Write `int(input(…))`.'
     line: 1
-    lessonId: converting-types
+    entryId: brackets
 
 - code: |
     x = 7
@@ -45,7 +45,7 @@
     title: Maths needs round brackets
     message: 'The brackets in `[x + 1]` make a list. Only round ones group a calculation: `(x + 1)`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     x = 7
@@ -54,7 +54,7 @@
     title: Maths needs round brackets
     message: 'The brackets in `{x + 1}` make a set. Only round ones group a calculation: `(x + 1)`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     w = "abc"
@@ -63,7 +63,7 @@
     title: Bracket closes too late
     message: '`- 1` is inside the brackets, so it happens before `len()` runs. Write `len(w) - 1`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     w = "abc"
@@ -73,7 +73,7 @@
     message: 'Python repeats the text first, and then tries `+ 2` on the result. Put the count in
       brackets: `"-" * (len(w) + 2)`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: precedence
 
 - code: |
     n = "5"
@@ -82,7 +82,7 @@
     title: Bracket closes too late
     message: '`+ 1` is inside the brackets, so it happens before `int()` runs. Write `int(n) + 1`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     a = "y"
@@ -92,7 +92,7 @@
     title: Bracket closes too late
     message: '`> 3` is inside the brackets, so it happens before `len()` runs. Write `len(a) > 3`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     xs = [1, 2]
@@ -103,7 +103,7 @@
       '`/ len(xs)` is inside the brackets, so it happens before `sum()` runs. Write `sum(xs) /
       len(xs)`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: brackets
 
 - code: |
     used = 3
@@ -113,7 +113,7 @@
     message: 'Python repeats the text first, and then tries `- used` on the result. Put the count in
       brackets: `"_" * (8 - used)`.'
     line: 2
-    lessonId: powers-and-precedence
+    entryId: precedence
 
 - code: |
     pets = ["cat"]
@@ -122,7 +122,7 @@
     title: Dot instead of brackets
     message: '`len` takes its value in round brackets, not after a dot. Write `len(pets)`.'
     line: 2
-    lessonId: converting-types
+    entryId: brackets
 
 - code: |
     pay = 10
@@ -133,7 +133,7 @@
       The comma makes `1,250` a group of separate numbers. Use a dot for decimals, and nothing
       between thousands.
     line: 2
-    lessonId: numbers-and-arithmetic
+    entryId: number-literal
 
 - code: |
     from datetime import date
@@ -144,4 +144,4 @@
     title: Calculation needs brackets
     message: '`.days` belongs to the gap between two dates, not to one date. Write `(last - first).days`.'
     line: 4
-    lessonId: datetime
+    entryId: datetime

@@ -9,7 +9,7 @@
       '`result` is created inside `f`, so it only exists there. Return it, and store the result
       of the call: `result = f()`.'
     line: 4
-    lessonId: local-and-global
+    entryId: scope
 
 - code: |
     def greet(name):
@@ -21,7 +21,7 @@
       '`name` is a parameter of `greet`, so it only exists inside that function. Here, use a real
       value or a variable of your own.'
     line: 3
-    lessonId: local-and-global
+    entryId: scope
 
 - code: |
     def area(w, h):
@@ -35,7 +35,7 @@
       '`result` is created inside `area`, so it only exists there. Store the result of the call:
       `result = area(…)`.'
     line: 5
-    lessonId: local-and-global
+    entryId: scope
 
 - code: |
     def main():
@@ -49,7 +49,7 @@
     message: '`x` only exists inside `main`, so `show` cannot see it. Pass it in as a parameter, or
       create it here.'
     line: 5
-    lessonId: local-and-global
+    entryId: scope
 
 - code: |
     class Dog:
@@ -61,7 +61,7 @@
     title: Name lives somewhere else
     message: '`bark` belongs to the class `Dog`, so it needs an object and a dot in front. Write `d.bark`.'
     line: 5
-    lessonId: methods
+    entryId: method
 
 - code: |
     squares = [n * n for n in range(3)]
@@ -72,7 +72,7 @@
       '`n` only exists inside the comprehension on line 1. Use the result of the comprehension
       instead.'
     line: 2
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     words = ["pear", "fig"]
@@ -81,7 +81,7 @@
     title: Lambda uses another name
     message: This `lambda` calls its value `w`, but then uses `word`. After the colon, work with `w` instead.
     line: 2
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     class Cat:
@@ -95,4 +95,4 @@
     title: Name lives somewhere else
     message: '`age` belongs to the class `Cat`, so it needs an object and a dot in front. Write `cat.age`.'
     line: 5
-    lessonId: methods
+    entryId: method

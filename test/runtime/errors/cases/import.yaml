@@ -6,7 +6,7 @@
       "`numpy` is an extra package, and Snakelet has only Python's standard library. Solve this
       without it, or install it with `pip` on a computer."
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: package
 
 - code: |
     import tkinter
@@ -16,7 +16,7 @@
       '`tkinter` needs parts of a computer that programs in Snakelet cannot use. Try this program
       on a computer.'
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     import threading
@@ -25,7 +25,7 @@
     title: Not available in Snakelet
     message: Programs in Snakelet cannot start threads. Try this one on a computer.
     line: 2
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     import math.sqrt
@@ -33,7 +33,7 @@
     title: Not a module
     message: '`sqrt` is not a module inside `math`. To get one name from it, write `from math import sqrt`.'
     line: 1
-    lessonId: import
+    entryId: from
 
 - code: |
     open("helpers.py", "w").write("def greet(): pass")
@@ -42,7 +42,7 @@
     title: Not a module
     message: Leave out `.py` when you import. Write `import helpers`.
     line: 2
-    lessonId: import
+    entryId: from
 
 - code: |
     import maths
@@ -50,7 +50,7 @@
     title: Module not found
     message: There is no module called `maths`. Write `math`.
     line: 1
-    lessonId: import
+    entryId: module-not-found-error
 
 - code: |
     import helpers
@@ -59,7 +59,7 @@
     message: Snakelet has no module called `helpers`, and there is no file `helpers.py`. Check the
       spelling; extra packages cannot be installed here.
     line: 1
-    lessonId: import
+    entryId: module-not-found-error
 
 - code: |
     import dataclass
@@ -68,7 +68,7 @@
     message: '`dataclass` is not a module, but a name inside `dataclasses`. Write `from dataclasses
       import dataclass`.'
     line: 1
-    lessonId: import
+    entryId: module-not-found-error
 
 - code: |
     import datetime
@@ -78,7 +78,7 @@
     message: Here `datetime` is the module, and `now` belongs to a class inside it. Write
       `datetime.datetime.now(…)`.
     line: 2
-    lessonId: datetime
+    entryId: datetime-datetime
 
 - code: |
     from datetime import datetime
@@ -89,7 +89,7 @@
       After `from datetime import datetime`, that name is the class, not the module. Leave out
       the first `datetime.`.
     line: 2
-    lessonId: datetime
+    entryId: datetime-datetime
 
 - code: |
     import random
@@ -98,7 +98,7 @@
     title: Name not in module
     message: The `random` module has nothing called `randInt`. The closest name is `randint`.
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     import math
@@ -107,7 +107,7 @@
     title: Name not in module
     message: The `math` module has nothing called `round`. It is built in, so write `round()` on its own.
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     from math import squareroot
@@ -115,7 +115,7 @@
     title: Name not in module
     message: The `math` module has nothing called `squareroot`. The closest name is `sqrt`.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     from random import random
@@ -125,7 +125,7 @@
     message: After `from random import …`, `random` is one function, not the module. Write `import
       random` instead.
     line: 2
-    lessonId: import
+    entryId: shadowing
 
 - code: |
     from . import helpers
@@ -133,7 +133,7 @@
     title: Dot before module name
     message: A dot before a module name only works inside a package. Leave it out, as in `import helpers`.
     line: 1
-    lessonId: own-module
+    entryId: module
 
 - code: |
     import math.sqr
@@ -141,7 +141,7 @@
     title: Not a module
     message: '`sqr` is not a module inside `math`. To get one name from it, write `from math import sqrt`.'
     line: 1
-    lessonId: import
+    entryId: from
 
 - code: |
     import signal
@@ -151,7 +151,7 @@
     message: '`alarm` needs parts of a computer that programs in Snakelet cannot use. Try this
       program on a computer.'
     line: 2
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     import locale
@@ -162,7 +162,7 @@
     message: Python in Snakelet has no regional settings. Format the amount yourself, as in
       `f"{amount:,.2f}"`.
     line: 3
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     import random
@@ -171,7 +171,7 @@
     title: Name not in module
     message: The `random` module has nothing called `gaus`. The closest name is `gauss`.
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     from random import betavariat
@@ -179,4 +179,4 @@
     title: Name not in module
     message: The `random` module has nothing called `betavariat`. The closest name is `betavariate`.
     line: 1
-    lessonId: import
+    entryId: import

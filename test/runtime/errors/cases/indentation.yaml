@@ -8,7 +8,7 @@
       This block is indented with tabs on some lines and spaces on others. Delete the indentation
       and redo it with four spaces for each level.
     line: 3
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     if True:
@@ -18,7 +18,7 @@
     message: The `if` on line 1 needs at least one indented line under it. Start line 2 four spaces
       further in than the `if`.
     line: 2
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     def greet():
@@ -28,7 +28,7 @@
     message: The `def` on line 1 has no code under it, and comments do not count. Add an indented
       line, or `pass` if there is nothing to do yet. Python noticed it on line 2.
     line: 1
-    lessonId: defining-a-function
+    entryId: indentation
 
 - code: |
     x = 1
@@ -39,7 +39,7 @@
       This line is indented further than line 1, which does not start a block with a keyword and
       `:`. Line the two up.
     line: 2
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |2
      print(1)
@@ -47,7 +47,7 @@
     title: Unexpected indentation
     message: This line starts with spaces, but it is not inside a block. Remove the spaces in front of it.
     line: 1
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     x = 5
@@ -60,7 +60,7 @@
     message: On line 4, the colon ends the `else` before `x < 3`. Write `elif x < 3:`. Python
       noticed it on line 5.
     line: 4
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     if True:
@@ -72,7 +72,7 @@
       This line starts with 2 spaces, but the blocks above it use 0 or 4. Line it up exactly with
       the block that it belongs to.
     line: 3
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     x = 3
@@ -87,7 +87,7 @@
       This line starts with 1 space, but the blocks above it use 0 or 4. Line it up exactly with
       the block that it belongs to.
     line: 6
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     class A:
@@ -99,7 +99,7 @@
       This line starts with 4 spaces, but its block begins on line 2 with 8. Give every line of a
       block the same indentation.
     line: 3
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     @property
@@ -108,7 +108,7 @@
     title: Decorator without a function
     message: '`@property` must be followed straight away by a `def` with the same indentation.'
     line: 2
-    lessonId: decorators
+    entryId: decorator
 
 - code: |
     if True:
@@ -120,7 +120,7 @@
       The `if` on line 1 needs at least one indented line under it, and comments do not count.
       Indent line 3 if it belongs there; if not, add the missing code or `pass`.
     line: 3
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     class Lamp:
@@ -130,7 +130,7 @@
     message: The `class` on line 1 has no code under it, and comments do not count. Add an indented
       line, or `pass` if there is nothing to do yet. Python noticed it on line 2.
     line: 1
-    lessonId: first-class
+    entryId: indentation
 
 - code: |
     def show():
@@ -141,7 +141,7 @@
     message: Line 2 starts with 3 spaces, but the next line of its block has 4. Add the missing
       space. Python noticed it on line 3.
     line: 2
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     While (1 > 2)
@@ -151,7 +151,7 @@
     message: Line 1 only starts a block with `while` in small letters and a colon at the end. Write
       `while (1 > 2):`. Python noticed it on line 2.
     line: 1
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     class A:
@@ -163,4 +163,4 @@
     message: The colon on line 3 ends the class too early, because a parent goes in brackets. Write
       `class B(A):`. Python noticed it on line 4.
     line: 3
-    lessonId: subclasses
+    entryId: inheritance

@@ -7,7 +7,7 @@
       '`items[0]` does not exist yet, and `=` can only replace an item that does. To add an item,
       use `items.append(…)`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     items = []
@@ -17,7 +17,7 @@
     message: '`items` is empty here, so there is no item to get. Fill it first, or test it with `if
       items:`.'
     line: 2
-    lessonId: truthy-values
+    entryId: index-error
 
 - code: |
     items = [1, 2, 3]
@@ -27,7 +27,7 @@
     message: '`items` has 3 items, counted from `0`, so the last position is `2` and `3` is out of
       reach. Check the position against `len(items)` first.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     items = [1, 2]
@@ -39,7 +39,7 @@
       '`items` has 2 items, counted from `0`, so the last position is `1` and `i + 1` is out of
       reach. To look one item ahead, stop the loop one step earlier.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     msg = input()
@@ -52,7 +52,7 @@
       '`msg` has 3 characters, counted from `0`, so the last position is `2` and `len(msg)` is
       out of reach. For the last item, write `msg[-1]`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     xs = [1, 2, 3]
@@ -64,7 +64,7 @@
       '`xs` has 3 items, counted from `0`, so the last position is `2` and `i`, which is `3`, is
       out of reach. Keep the loop within `range(len(xs))`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     xs = [1, 2, 3]
@@ -78,7 +78,7 @@
       '`xs` has 3 items, counted from `0`, so the last position is `2` and `i`, which is `3`, is
       out of reach. Use `<` instead of `<=` on line 3.'
     line: 4
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     word = input()
@@ -92,7 +92,7 @@
       '`word` has 2 characters, counted from `0`, so the last position is `1` and `i`, which is
       `2`, is out of reach. Keep the loop within `range(len(word))`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     word = "abc"
@@ -103,7 +103,7 @@
       Counting from the end, `word` only goes back to `-3`, so `-4` is out of reach. Check the
       position against `len(word)` first.
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     nums = input().split(",")
@@ -116,7 +116,7 @@
       '`nums` has 1 item, counted from `0`, so the last position is `0` and `1` is out of reach.
       `input().split(",")` gave fewer parts than that, so check the position and the separator.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     def search(x, seq):
@@ -130,7 +130,7 @@
       '`seq` has 6 items, counted from `0`, so the last position is `5` and `i`, which is `7`, is
       out of reach. The loop already gives you the items, so use `i` on its own.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     def search(x, seq):
@@ -145,7 +145,7 @@
       '`seq` has 2 items, counted from `0`, so the last position is `1` and `i`, which is `2`, is
       out of reach. Check the position against `len(seq)` first.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     def remove_extras(lst):
@@ -161,7 +161,7 @@
       '`lst` has 3 items, counted from `0`, so the last position is `2` and `j`, which is `3`, is
       out of reach. It gets shorter as the loop removes items, so build a new list instead.'
     line: 4
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     def top_k(lst, k):
@@ -173,7 +173,7 @@
       '`lst` has 2 items, counted from `0`, so the last position is `1` and `max(lst)` is out of
       reach. `.pop()` takes a position; to remove by value, use `.remove()`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     def f(xs):
@@ -184,7 +184,7 @@
     message: '`xs` has 1 item, counted from `0`, so the last position is `0` and `len(xs)` is out of
       reach. For the last item, write `xs[-1]`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     days = ["Mon", "Tue"]
@@ -196,7 +196,7 @@
       '`days` has 2 items, counted from `0`, so the last position is `1` and `day`, which is `2`,
       is out of reach. If `day` counts from 1, write `days[day - 1]`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     ages = [30, 40]
@@ -209,7 +209,7 @@
       reach. The loop gives you the items, not their positions, so loop over `range(len(ages))`
       instead.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     ages = [30, 40]
@@ -221,7 +221,7 @@
       '`ages` has 2 items, counted from `0`, so the last position is `1` and `max(ages)` is out
       of reach. `.pop()` takes a position; to remove by value, use `.remove()`.'
     line: 3
-    lessonId: length-and-indexing
+    entryId: index-error
 
 - code: |
     prices = [40, 75]
@@ -231,7 +231,7 @@
     title: Item used as position
     message: '`price` is an item of `prices`, not its position. Loop with `for position, price in enumerate(prices):` and assign to `prices[position]`.'
     line: 3
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     items = list(range(100))
@@ -241,4 +241,4 @@
     message: '`items` has 100 items, counted from `0`, so the last position is `99` and `100` is out
       of reach. Check the position against `len(items)` first.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index-error

@@ -5,7 +5,7 @@
     message: '`input()` asked for an answer, but there were none left. Ask only as often as the task
       says, and keep each answer in a variable.'
     line: 1
-    lessonId: asking-with-input
+    entryId: eof-error
 
 - code: |
     while True:
@@ -17,7 +17,7 @@
     message: '`while True:` repeats for ever, and this loop has no `break`. Add an `if` with a
       `break` for when it should stop. Python stopped on line 2, but the cause is on line 1.'
     line: 1
-    lessonId: break-and-continue
+    entryId: infinite-loop
 
 - code: |
     def double(n):
@@ -29,7 +29,7 @@
     message: '`input()` asked for an answer, but there were none left. If the value arrives as a
       parameter, use that instead of asking.'
     line: 2
-    lessonId: asking-with-input
+    entryId: eof-error
 
 - code: |
     word = "go"
@@ -43,7 +43,7 @@
       'This answer is not kept, so `word` never changes and the loop keeps asking. Write `word =
       input("Word: ")`.'
     line: 3
-    lessonId: asking-with-input
+    entryId: input
 
 - code: |
     for day in range(2):
@@ -56,7 +56,7 @@
       '`input()` asked for an answer, but there were none left. The loop on line 1 asks too many
       times, so count its rounds together with any other `input()`.'
     line: 2
-    lessonId: asking-with-input
+    entryId: eof-error
 
 - code: |
     while True:
@@ -71,7 +71,7 @@
     message: '`input()` asked for an answer, but there were none left. Check that the loop on line 1
       stops when it should.'
     line: 2
-    lessonId: asking-with-input
+    entryId: eof-error
 
 - code: |
     def double(n):
@@ -82,4 +82,4 @@
     title: No more input
     message: '`input()` asked for an answer, but there were none left. If the task asks only for a function, the tests call it for you. Remove line 3, and the lines that use its answer.'
     line: 3
-    lessonId: asking-with-input
+    entryId: eof-error

@@ -4,7 +4,7 @@
     title: Only one value
     message: '`a, b` expects several values, but gets only a whole number. Give one value for each name.'
     line: 1
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     d = {"a": 1}
@@ -15,7 +15,7 @@
     message: '`k, v` expects several values, but gets only a whole number. Use one loop variable, or
       `d.items()` to get pairs.'
     line: 2
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     for i in 5:
@@ -24,7 +24,7 @@
     title: Nothing to go through
     message: '`5` is a whole number, which has no items to go through. To count, write `range(5)`.'
     line: 1
-    lessonId: for-and-range
+    entryId: iterable
 
 - code: |
     xs = [1, 2, 3]
@@ -35,7 +35,7 @@
       '`4` is a whole number, which has no items to go through. To add one item to a list, use
       `.append(4)`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     n = 5.5
@@ -46,7 +46,7 @@
       '`max()` was given only one number, `n`, so it has nothing to compare. Give it a list, or
       several values with commas between them.'
     line: 2
-    lessonId: min-max-abs
+    entryId: abs
 
 - code: |
     print(sum(1, 2))
@@ -55,7 +55,7 @@
     message: '`1` is a whole number, which has no items to go through. Put the values in a list:
       `sum([1, 2])`.'
     line: 1
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     print(reversed({1}))
@@ -63,7 +63,7 @@
     title: Nothing to go through
     message: '`{1}` is a set, which has no order of items to reverse. Use a list or some text here.'
     line: 1
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     print(1 in 123)
@@ -73,7 +73,7 @@
       '`123` is a whole number, but `in` needs text or a collection on its right. Make that value
       a list, or use `==` to compare two values.'
     line: 1
-    lessonId: testing-text
+    entryId: in
 
 - code: |
     next([1])
@@ -83,7 +83,7 @@
       '`[1]` is a list, but `next()` needs an iterator. Make one with `iter()` first, and call
       `next()` on that.'
     line: 1
-    lessonId: iterators-and-generators
+    entryId: next
 
 - code: |
     seen = {[1, 2]: 3}
@@ -93,7 +93,7 @@
       A key must be a value that cannot change, so it cannot be a list. Use a single item from
       it, or a tuple.
     line: 1
-    lessonId: choosing-a-structure
+    entryId: hashable
 
 - code: |
     a = {1, 2}
@@ -104,7 +104,7 @@
       An item of a set must be a value that cannot change, so it cannot be a list. Use a single
       item from it, or a tuple.
     line: 2
-    lessonId: choosing-a-structure
+    entryId: hashable
 
 - code: |
     dict(["tea", "jam"])
@@ -113,7 +113,7 @@
     message: 'A dictionary is built from pairs of a key and a value, and these items are not pairs.
       Write `{key: value}`, or pair two lists with `dict(zip(keys, values))`.'
     line: 1
-    lessonId: dictionaries
+    entryId: dict
 
 - code: |
     print(*5)
@@ -122,7 +122,7 @@
     message: '`*` spreads out a list, but here it is in front of a whole number. Remove the `*`, or
       change the value.'
     line: 1
-    lessonId: unpacking
+    entryId: argument-unpacking
 
 - code: |
     print(all("abc".islower()))
@@ -132,7 +132,7 @@
       '`"abc".islower()` gives a true-or-false value, which has no items to go through. `all()`
       needs one test for each item, as in `all(item > 0 for item in items)`.'
     line: 1
-    lessonId: any-and-all
+    entryId: any
 
 - code: |
     xs = [1]
@@ -143,7 +143,7 @@
     message: '`i, x` expects several values, but gets only a whole number. Use one loop variable, or
       `enumerate(xs)` to get pairs.'
     line: 2
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     print(sum(3 + 4))
@@ -153,7 +153,7 @@
       '`3 + 4` is a whole number, which has no items to go through. Give `sum()` a whole list, or
       leave it out and add with `+`.'
     line: 1
-    lessonId: searching-and-summing
+    entryId: sum
 
 - code: |
     age = 4
@@ -163,7 +163,7 @@
     title: Dash instead of range
     message: '`1-9` is a subtraction, not a range of numbers. Write `1 <= age <= 9`.'
     line: 2
-    lessonId: comparisons
+    entryId: chained-comparison
 
 - code: |
     wins = []
@@ -172,4 +172,4 @@
     title: Nothing to go through
     message: '`wins` starts as a list, so `1` cannot be added to it. To count, start with `wins = 0`.'
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment

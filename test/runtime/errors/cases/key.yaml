@@ -6,7 +6,7 @@
       This text has more `{}` placeholders than `.format()` has values. Give one value for each,
       counting from `0`.
     line: 1
-    lessonId: f-strings
+    entryId: str-format
 
 - code: |
     print("Hi {name}".format(Name="a"))
@@ -16,7 +16,7 @@
       The placeholder `{name}` needs a value with that name in `.format()`. Pass `name=…`, or use
       an f-string.
     line: 1
-    lessonId: f-strings
+    entryId: str-format
 
 - code: |
     tags = {"a"}
@@ -25,7 +25,7 @@
     title: Item not in set
     message: '`tags` does not contain `"b"`. Use `.discard()`, which does nothing when the item is missing.'
     line: 2
-    lessonId: sets
+    entryId: set-remove
 
 - code: |
     ages = {"Ana": 3}
@@ -36,7 +36,7 @@
       '`ages` has the key `"Ana"`, but not `"ana"`. A key must match exactly, including capitals
       and spaces.'
     line: 2
-    lessonId: dictionaries
+    entryId: key-error
 
 - code: |
     d = {1: "a"}
@@ -49,7 +49,7 @@
       '`d` has the key `1`, but not `"1"`. Text and numbers are different keys, so convert with
       `int()` or `str()`.'
     line: 2
-    lessonId: dictionaries
+    entryId: key-error
 
 - code: |
     counts = {}
@@ -60,7 +60,7 @@
     message: '`counts` has no key `"a"` yet, so there is nothing to add to. Start from a default:
       `counts[word] = counts.get(word, 0) + 1`.'
     line: 3
-    lessonId: counting-things
+    entryId: dict-get
 
 - code: |
     d = {"a": [1]}
@@ -70,7 +70,7 @@
     message: '`d` has no key `"b"` yet, so there is nothing to add to. Write `d.setdefault("b",
       []).append(2)`.'
     line: 2
-    lessonId: counting-things
+    entryId: dict-get
 
 - code: |
     ages = {"Ana": 3}
@@ -80,7 +80,7 @@
     message: '`ages` has no key `"Bo"`, only `"Ana"`. Test first with `if "Bo" in ages:`, or use
       `ages.get("Bo")`.'
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     d = {"a": {"x": 1}}
@@ -91,7 +91,7 @@
       The comma makes `"a", "x"` one combined key, which `d` does not have. To go inside a nested
       dictionary, write `d["a"]["x"]`.
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     import random
@@ -102,7 +102,7 @@
       A dictionary has no numbered positions to pick from. Turn its keys into a list first with
       `list()`.
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     d = {"a": 1}
@@ -112,7 +112,7 @@
     message: '`d` has no key `0`. A dictionary is looked up by key, not by position or value, as in
       `d["a"]`.'
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     d = {"a": 1}
@@ -122,7 +122,7 @@
     title: Key not found
     message: '`d` has no key `"key"`. To use the variable, leave out the quotes: `d[key]`.'
     line: 3
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     d = {}
@@ -133,7 +133,7 @@
       A dictionary cannot be sliced, so a colon does not work in its square brackets. Put one key
       there, and store a value with `=`.
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     from enum import Enum
@@ -144,7 +144,7 @@
     title: Key not found
     message: '`C` has no member called `"red"`. The name must match exactly, including capitals.'
     line: 4
-    lessonId: enums-and-match
+    entryId: match
 
 - code: |
     try:
@@ -156,7 +156,7 @@
     message: '`{}` has no key `"a"`. Test first with `if "a" in {}:`, or use `{}.get("a")`. To catch
       several errors, list them in round brackets after `except`, with commas between them.'
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     d = {"a": 1}
@@ -165,7 +165,7 @@
     title: Key not found
     message: Square brackets take one key and no default. For a default, write `d.get("b", 0)`.
     line: 2
-    lessonId: missing-keys
+    entryId: key-error
 
 - code: |
     board = {(0, 0): "x"}
@@ -176,4 +176,4 @@
       '`board` has no key `(1, 2)`, only `(0, 0)`. Test first with `if (1, 2) in board:`, or use
       `board.get((1, 2))`.'
     line: 2
-    lessonId: missing-keys
+    entryId: key-error

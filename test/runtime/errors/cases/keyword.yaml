@@ -6,7 +6,7 @@
       "`class` is one of Python's own words, so it cannot be used as a name. Choose another, such
       as `my_class`."
     line: 1
-    lessonId: naming-things
+    entryId: keyword
 
 - code: |
     nums = [3, 1]
@@ -15,7 +15,7 @@
     title: Keyword used as name
     message: There is no `.del` method. Remove an item with `.pop()`, `.remove()` or `del items[0]`.
     line: 2
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     a = 1
@@ -25,7 +25,7 @@
     title: Keyword spelt differently
     message: Python only knows `and` in small letters, not `AND`. Write `if a > 0 and a < 5:`.
     line: 2
-    lessonId: and-or-not
+    entryId: keyword
 
 - code: |
     raise ValueError("a") form e
@@ -33,7 +33,7 @@
     title: Keyword spelt differently
     message: '`form` looks like a misspelling of `from`. Write `raise ValueError("a") from e`.'
     line: 1
-    lessonId: import
+    entryId: keyword
 
 - code: |
     import sqrt from math
@@ -41,7 +41,7 @@
     title: Import in wrong order
     message: The module comes first. Write `from math import sqrt`.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     def f():
@@ -52,7 +52,7 @@
       '`from math import *` only works at the top of the program. Move it to the first line, with
       no indentation.'
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     import "math"
@@ -60,7 +60,7 @@
     title: Import written incorrectly
     message: A module's name needs no quotes or brackets. Write `import math`.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     from math
@@ -69,7 +69,7 @@
     message: An import is either `import math` or `from math import sqrt, pi`. Use plain names, with
       commas between them.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     from __future__ import braces
@@ -77,7 +77,7 @@
     title: Import written incorrectly
     message: Python has no such feature in `__future__`. Check its spelling, or remove the line.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     x = 1
@@ -88,7 +88,7 @@
       '`return` starts an instruction of its own, so it cannot be in the middle of another one or
       be a name. Put it at the start of a new line.'
     line: 2
-    lessonId: reading-an-error
+    entryId: statement
 
 - code: |
     def add(a, b):
@@ -97,7 +97,7 @@
     title: Extra symbol after return
     message: '`return` is followed directly by its value, with no `=`. Write `return a + b`.'
     line: 2
-    lessonId: return-values
+    entryId: return
 
 - code: |
     while True:
@@ -106,7 +106,7 @@
     title: Word must stand alone
     message: '`break` is a whole instruction by itself. Remove everything after it.'
     line: 2
-    lessonId: break-and-continue
+    entryId: break
 
 - code: |
     def f():
@@ -115,7 +115,7 @@
     title: global with a value
     message: '`global` only names the variable. Write `global x`, and `x = 5` on the next line.'
     line: 2
-    lessonId: local-and-global
+    entryId: global
 
 - code: |
     x = 1
@@ -127,7 +127,7 @@
       A condition needs only the keyword at its start, so leave out the inner `if`. Write `if x >
       1 and x < 5:`.
     line: 2
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     def class Dog:
@@ -136,7 +136,7 @@
     title: Keyword written twice
     message: A class starts with `class` alone, without `def`. Write `class Dog:`.
     line: 1
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     async f():
@@ -145,7 +145,7 @@
     title: Keyword needs something more
     message: '`async` needs `def` after it. Write `async def f():`.'
     line: 1
-    lessonId: reading-an-error
+    entryId: keyword
 
 - code: |
     del
@@ -153,7 +153,7 @@
     title: Keyword needs something more
     message: '`del` cannot stand alone. Add the name or value that it should work on.'
     line: 1
-    lessonId: reading-an-error
+    entryId: keyword
 
 - code: |
     raise from e
@@ -161,7 +161,7 @@
     title: Keyword needs something more
     message: '`raise` needs an exception before `from`, as in `raise ValueError("…") from error`.'
     line: 1
-    lessonId: reading-an-error
+    entryId: keyword
 
 - code: |
     f = lambda x: return x
@@ -169,7 +169,7 @@
     title: lambda needs no return
     message: 'A `lambda` hands back its result by itself, without `return`. Write `f = lambda x: x`.'
     line: 1
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     w = "abc"
@@ -179,7 +179,7 @@
     message: '`replace()` takes the old text and the new text with a comma between them, not `with`.
       Write `print(w.replace("a", "b"))`.'
     line: 2
-    lessonId: finding-and-replacing
+    entryId: comma
 
 - code: |
     raise ValueError, "bad"
@@ -187,7 +187,7 @@
     title: raise written incorrectly
     message: The message goes in brackets after the exception's name. Write `raise ValueError("bad")`.
     line: 1
-    lessonId: raise
+    entryId: raise
 
 - code: |
     raise ValueError = ("too big")
@@ -195,4 +195,4 @@
     title: raise written incorrectly
     message: The message goes in brackets after the exception's name. Write `raise ValueError("too big")`.
     line: 1
-    lessonId: raise
+    entryId: raise

@@ -5,7 +5,7 @@
     title: Keyword spelt differently
     message: Python only knows `if` in small letters, not `If`. Write `if 1 > 0:`.
     line: 1
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     whille True:
@@ -14,7 +14,7 @@
     title: Keyword spelt differently
     message: '`whille` looks like a misspelling of `while`. Write `while True:`.'
     line: 1
-    lessonId: while-loops
+    entryId: keyword
 
 - code: |
     def f():
@@ -23,7 +23,7 @@
     title: Keyword spelt differently
     message: '`retrun` looks like a misspelling of `return`. Write `return 5`.'
     line: 2
-    lessonId: return-values
+    entryId: keyword
 
 - code: |
     improt math
@@ -31,7 +31,7 @@
     title: Keyword spelt differently
     message: '`improt` looks like a misspelling of `import`. Write `import math`.'
     line: 1
-    lessonId: import
+    entryId: keyword
 
 - code: |
     defgreet():
@@ -40,7 +40,7 @@
     title: Missing space after keyword
     message: '`def` needs a space after it. Write `def greet():`.'
     line: 1
-    lessonId: reading-an-error
+    entryId: keyword
 
 - code: |
     n = 5
@@ -50,7 +50,7 @@
     title: Keyword spelt differently
     message: Python only knows `if` in small letters, not `If`. Write `if n > 3:`.
     line: 2
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     n = 5
@@ -60,7 +60,7 @@
     title: Keyword spelt differently
     message: Python only knows `while` in small letters, not `While`. Write `while n > 3:`.
     line: 2
-    lessonId: while-loops
+    entryId: keyword
 
 - code: |
     is ready == True:
@@ -69,4 +69,4 @@
     title: Keyword spelt differently
     message: '`is` looks like a misspelling of `if`. Write `if ready == True:`.'
     line: 1
-    lessonId: if-statements
+    entryId: keyword

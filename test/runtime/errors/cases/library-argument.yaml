@@ -7,7 +7,7 @@
       '`json.loads()` reads text, but was given a dictionary. To turn data into JSON text, use
       `json.dumps()`.'
     line: 2
-    lessonId: json
+    entryId: json-loads
 
 - code: |
     open(["a.txt"])
@@ -16,7 +16,7 @@
     message: '`["a.txt"]` is a list, but `open()` needs the name of a file. Give it text, such as
       `"notes.txt"`.'
     line: 1
-    lessonId: reading-a-file
+    entryId: open
 
 - code: |
     open("a.txt", "wb").write("hi")
@@ -26,7 +26,7 @@
       Text and raw bytes cannot be mixed. Convert with `.encode()` or `.decode()`, or leave the
       `b` out of the mode if this is a text file.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: encoding
 
 - code: |
     price = "2.5"
@@ -35,7 +35,7 @@
     title: Number needed
     message: '`price` holds the text `"2.5"`, but `round()` needs a number. Convert it with `float(price)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     print(1 in "123")
@@ -43,7 +43,7 @@
     title: Searching text for non-text
     message: '`1` is a whole number, but `in` can only look for text inside text. Write `str(1)`.'
     line: 1
-    lessonId: testing-text
+    entryId: in
 
 - code: |
     score = 5
@@ -52,7 +52,7 @@
     title: Text needed
     message: '`score` holds the number `5`, but `write()` needs text. Convert it with `str(score)`.'
     line: 2
-    lessonId: converting-types
+    entryId: str
 
 - code: |
     with open("a.txt", "w") as f:
@@ -63,7 +63,7 @@
       '`["a", "b"]` is a list, but `write()` needs text. Pass one item at a time, or `join` the
       items first.'
     line: 2
-    lessonId: converting-types
+    entryId: str
 
 - code: |
     print(ord("ab"))
@@ -72,7 +72,7 @@
     message: '`ord()` needs exactly one character here, and this text has a different length. Pass a
       single character.'
     line: 1
-    lessonId: looping-over-text
+    entryId: ord
 
 - code: |
     print(isinstance(1, "int"))
@@ -82,7 +82,7 @@
       '`"int"` is not a type, and `isinstance()` needs one there. Use a bare class name such as
       `int`, or several in round brackets.'
     line: 1
-    lessonId: objects-everywhere
+    entryId: isinstance
 
 - code: |
     from collections import defaultdict
@@ -93,7 +93,7 @@
       '`defaultdict()` needs a function that makes the value, not the value itself. Pass a name
       without brackets, such as `int` or `list`.'
     line: 2
-    lessonId: collections
+    entryId: collections-defaultdict
 
 - code: |
     print("%s is %d" % "Al")
@@ -102,7 +102,7 @@
     message: The `%s` and `%d` placeholders in this text do not match the values after `%`. Give one
       value of the right type for each, in round brackets, or use an f-string.
     line: 1
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     with open("a.json", "w") as file:
@@ -111,7 +111,7 @@
     title: Text needed
     message: '`write()` needs text, not a dictionary. Save it with `json.dump(data, file)`, or write one value at a time.'
     line: 2
-    lessonId: json
+    entryId: json
 
 - code: |
     age = 30
@@ -120,4 +120,4 @@
     title: isinstance needs a type
     message: The value comes first and the type second. Write `isinstance(age, int)`.
     line: 2
-    lessonId: objects-everywhere
+    entryId: isinstance

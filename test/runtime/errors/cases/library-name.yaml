@@ -4,7 +4,7 @@
     title: Python uses another word
     message: Python has nothing called `raw_input`. Use `input()` instead.
     line: 1
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     name = "a"
@@ -13,7 +13,7 @@
     title: Method used as function
     message: '`upper` is a method, so it goes after a value and a dot. Try `name.upper()`.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     xs = ["a", "b"]
@@ -22,7 +22,7 @@
     title: Method used as function
     message: '`join` is a method of the separator. Try `" ".join(xs)`.'
     line: 2
-    lessonId: split-and-join
+    entryId: str-split
 
 - code: |
     print(randint(1, 6))
@@ -32,7 +32,7 @@
       '`randint` comes from the `random` module. Add `from random import randint` at the top of
       your program.'
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     pritn("hi")
@@ -40,7 +40,7 @@
     title: Misspelt Python word
     message: Python does not know `pritn`. It looks like a misspelling of `print`.
     line: 1
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     xs = ["a"]
@@ -49,7 +49,7 @@
     title: Method used as function
     message: '`join` is a method of the separator. Try `", ".join(xs)`.'
     line: 2
-    lessonId: split-and-join
+    entryId: str-split
 
 - code: |
     with open("a.txt", "w") as f:
@@ -58,7 +58,7 @@
     title: Method used as function
     message: '`write` is a method, so it goes after a value and a dot. Try `f.write("a")`.'
     line: 2
-    lessonId: reading-a-file
+    entryId: dot-notation
 
 - code: |
     text = "a b"
@@ -67,7 +67,7 @@
     title: Method used as function
     message: '`count` is a method, so it goes after a value and a dot. Try `text.count("a")`.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     for i in range(3):
@@ -76,7 +76,7 @@
     title: Python uses another word
     message: Python has nothing called `stop`. Use `break` instead.
     line: 2
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     for i in range(3):
@@ -85,7 +85,7 @@
     title: Python uses another word
     message: Python has nothing called `skip`. Use `continue` instead.
     line: 2
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     def greet(name: string):
@@ -95,7 +95,7 @@
     title: Python uses another word
     message: Python has nothing called `string`. Use `str` instead.
     line: 1
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     word = "tea"
@@ -104,7 +104,7 @@
     title: Method used as function
     message: Python has no `count()` function. To count everything in it, write `len(word)`.
     line: 2
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     print(find("@"))
@@ -112,4 +112,4 @@
     title: Method used as function
     message: '`find` is a method, so it goes after a value and a dot. Try `value.find("@")`.'
     line: 1
-    lessonId: cleaning-up-text
+    entryId: dot-notation

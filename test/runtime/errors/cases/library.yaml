@@ -7,7 +7,7 @@
       The JSON text goes wrong on its line 1, at character 2. Keys need double quotes, not single
       ones.
     line: 2
-    lessonId: json
+    entryId: json-json-decode-error
 
 - code: |
     import json
@@ -18,7 +18,7 @@
       The JSON text goes wrong on its line 1, at character 1. It may be empty, already read, or a
       file name instead of the contents.
     line: 2
-    lessonId: json
+    entryId: json-json-decode-error
 
 - code: |
     import json
@@ -27,7 +27,7 @@
     title: JSON cannot store this
     message: JSON has no way to store a set here. Convert it to text, a list or a dictionary first.
     line: 2
-    lessonId: json
+    entryId: json-dump
 
 - code: |
     import re
@@ -39,7 +39,7 @@
       Check its brackets, and put `\` before a symbol such as `(`, `[`, `*`, `+` or `?` to match the
       symbol itself.'
     line: 2
-    lessonId: regular-expressions
+    entryId: pattern-syntax
 
 - code: |
     import re
@@ -50,7 +50,7 @@
       '`re.match("a", "a").group(1)` asks for a group that the pattern does not have. Each pair
       of round brackets in the pattern makes one group, counted from `1`.'
     line: 2
-    lessonId: regular-expressions
+    entryId: re-match-group
 
 - code: |
     from datetime import datetime
@@ -61,7 +61,7 @@
       '`"09/03/2025"` does not fit `"%Y-%m-%d"`. The order and separators must match, with `%d`
       for the day, `%m` for the month and `%Y` for a four-digit year.'
     line: 2
-    lessonId: datetime
+    entryId: datetime-datetime-strptime
 
 - code: |
     from datetime import date
@@ -72,7 +72,7 @@
       'The day given here does not exist on the calendar. Check its value, and the order: year,
       month, day, hour, minute.'
     line: 2
-    lessonId: datetime
+    entryId: datetime-date
 
 - code: |
     from datetime import UTC, datetime
@@ -81,7 +81,7 @@
     title: Time zones mixed
     message: One of these times has a time zone and the other has none. Give both a time zone, or neither.
     line: 2
-    lessonId: datetime
+    entryId: datetime-timezone
 
 - code: |
     import sqlite3
@@ -90,7 +90,7 @@
     title: Database refused the SQL
     message: The database has no table called `books`. Check its spelling, and run `CREATE TABLE` first.
     line: 2
-    lessonId: null
+    entryId: sqlite3
 
 - code: |
     import sqlite3
@@ -101,7 +101,7 @@
       'The SQL needs one value for each `?`: it has 1, but got 3. Pass a tuple, with a comma if
       there is only one value: `(name,)`.'
     line: 2
-    lessonId: null
+    entryId: sqlite3
 
 - code: |
     import sqlite3
@@ -113,7 +113,7 @@
       The database cannot read your SQL at `SELEC`. Check the spelling and commas there and just
       before it.
     line: 3
-    lessonId: null
+    entryId: sqlite3
 
 - code: |
     import csv, sys
@@ -122,7 +122,7 @@
     title: Column missing from header
     message: This row has `b`, but `fieldnames` does not. Make the keys and the `fieldnames` match.
     line: 2
-    lessonId: csv
+    entryId: csv-dict-writer
 
 - code: |
     import csv, io
@@ -133,7 +133,7 @@
       '`csv.writer(io.StringIO()).writerow()` needs a list here, and `5` does not give it one.
       Use square brackets or `list()`.'
     line: 2
-    lessonId: lists
+    entryId: list-literal
 
 - code: |
     import statistics
@@ -144,7 +144,7 @@
       An item of `["1", "2"]` is text, but this calculation needs numbers. Convert each item with
       `float()` first.
     line: 2
-    lessonId: math-and-statistics
+    entryId: type-conversion
 
 - code: |
     from decimal import Decimal
@@ -155,7 +155,7 @@
       '`Decimal()` was given text that is not a plain number. Remove any commas, currency signs
       or words first.'
     line: 2
-    lessonId: converting-types
+    entryId: value-error
 
 - code: |
     items = iter([])
@@ -165,7 +165,7 @@
     message: '`next()` asked for an item, but there were none left: an iterator gives each item only
       once. Use a `for` loop, or add a default: `next(items, None)`.'
     line: 2
-    lessonId: iterators-and-generators
+    entryId: stop-iteration
 
 - code: |
     ages = {"a": 1}
@@ -176,7 +176,7 @@
     message: 'The loop adds or removes items while it goes through `ages`. Loop over a copy instead:
       `list(ages)`.'
     line: 2
-    lessonId: looping-over-items
+    entryId: mutable
 
 - code: |
     print(2.0 ** 5000)
@@ -186,7 +186,7 @@
       A number here is too large for Python to work with in this way. Check for a huge power, or
       a loop that keeps multiplying.
     line: 1
-    lessonId: floats-and-rounding
+    entryId: overflow-error
 
 - code: |
     items = [0] * 2_000_000_000
@@ -196,7 +196,7 @@
       This line needs more memory than a program can have here. Look for a huge list, range or
       text, or a loop that keeps adding to one.
     line: 1
-    lessonId: while-loops
+    entryId: limits
 
 - code: |
     import re
@@ -205,4 +205,4 @@
     title: Pattern cannot be read
     message: A named group needs a capital `P` after the question mark. Write it as `(?P<name>…)`.
     line: 2
-    lessonId: regular-expressions
+    entryId: pattern-syntax

@@ -7,7 +7,7 @@
       The loop on line 1 printed more than Snakelet can show. Give it fewer rounds, or print only
       the result after it.
     line: 1
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     n = 10
@@ -18,7 +18,7 @@
     title: Loop prints too much
     message: The loop on line 2 printed more than Snakelet can show. Check that it can end.
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     from time import sleep as wait
@@ -32,7 +32,7 @@
       Use shorter or fewer pauses, or run this program on a computer. In Snakelet a program gets 5
       seconds at a time, pauses included. Each answer to `input()` starts them again.
     line: 4
-    lessonId: null
+    entryId: time-sleep
 
 - code: |
     import time
@@ -47,7 +47,7 @@
       does, indented inside the loop. In Snakelet a program gets 5 seconds at a time, pauses
       included. Each answer to `input()` starts them again.
     line: 3
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     print(9 ** 9 ** 9)
@@ -58,7 +58,7 @@
       After 5 seconds, Python was still working out `9 ** 9 ** 9`. The answer is enormous, so try
       smaller numbers.
     line: 1
-    lessonId: powers-and-precedence
+    entryId: overflow-error
 
 - code: |
     def fib(n):
@@ -71,7 +71,7 @@
       After 5 seconds, `fib` was still calling itself. Try a smaller value, or remember results
       so that they are not worked out again.
     line: 1
-    lessonId: recursion
+    entryId: functools-cache
 
 - code: |
     total = 0
@@ -84,7 +84,7 @@
       After 5 seconds, the loop on line 2 was still running. Give it fewer rounds, or less work
       in each one.
     line: 3
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     import random
@@ -96,7 +96,7 @@
       A computer allows far more. Pick each number with `random.randrange()`, which has no such
       limit.
     line: 2
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     print(len(range(10**10)))
@@ -106,7 +106,7 @@
       Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647.
       A computer allows far more. Use a smaller one here.
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: limits
 
 - code: |
     from itertools import islice
@@ -117,4 +117,4 @@
       Python in Snakelet is 32-bit, so a length, a count or a position can be at most 2,147,483,647.
       A computer allows far more. Use a smaller one here.
     line: 2
-    lessonId: moving-to-a-computer
+    entryId: limits

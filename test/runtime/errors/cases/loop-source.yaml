@@ -8,7 +8,7 @@
       loop over the open file itself, or use `.splitlines()` on its text. Python stopped on line
       3, but the cause is on line 2.'
     line: 2
-    lessonId: reading-a-file
+    entryId: str-splitlines
 
 - code: |
     for line in "a,1\n".split("\n"):
@@ -19,7 +19,7 @@
       with `if not line.strip(): continue` to skip it. Python stopped on line 2, but the cause
       is on line 1.'
     line: 1
-    lessonId: reading-a-file
+    entryId: str-split
 
 - code: |
     import csv
@@ -31,4 +31,4 @@
       the file with `open()`, and pass what that gives back. Python stopped on line 3, but the
       cause is on line 2.'
     line: 2
-    lessonId: reading-a-file
+    entryId: open

@@ -9,7 +9,7 @@
       '`count += 1` moves `count` away from the end, so `count > 0` stays true. Change it in the
       other direction.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     count = 0
@@ -23,7 +23,7 @@
       '`count = 0` gives `count` the same value on every round, so the loop never ends. Set the
       starting value before the loop.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     n = 1
@@ -34,7 +34,7 @@
     title: Loop never reaches end
     message: '`n` never lands exactly on the value that ends `n != 10`. Compare with `<` or `>` instead.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     i = 0
@@ -49,7 +49,7 @@
       '`continue` on line 5 jumps back before `i += 1` runs, so `i` gets stuck. Update `i` before
       the `continue`.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     i = 0
@@ -61,7 +61,7 @@
     message: '`i =+ 1` gives `i` the same value on every round, so the loop never ends. Put the sign
       before the `=`, as in `+=`.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     items = [1]
@@ -73,7 +73,7 @@
     message: The loop adds to `items` while it goes through `items`, so it never reaches the end.
       Collect the new items in a separate list.
     line: 2
-    lessonId: changing-a-list
+    entryId: infinite-loop
 
 - code: |
     saved = 0
@@ -86,7 +86,7 @@
     message: '`saved =+ gift` replaces `saved` instead of changing it, so the loop never ends. Write
       `saved += gift`.'
     line: 3
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     saved = 0
@@ -100,7 +100,7 @@
       '`saved = gift` gives `saved` the same value on every round, so the loop never ends. To add
       to it, write `saved += gift`.'
     line: 3
-    lessonId: while-loops
+    entryId: infinite-loop
 
 - code: |
     size = 0
@@ -112,4 +112,4 @@
     message: '`size` is `0`, and `size *= 3` leaves it at `0`, so the loop never ends. Check its
       starting value and that calculation.'
     line: 2
-    lessonId: while-loops
+    entryId: infinite-loop

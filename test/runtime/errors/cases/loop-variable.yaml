@@ -8,7 +8,7 @@
       '`stock.items()` gives pairs, so `item` holds two values at once. Give the loop two names:
       `for key, value in stock.items():`.'
     line: 3
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     xs = ["a"]
@@ -19,7 +19,7 @@
     message: '`enumerate()` gives the position first and the item second, so `i` holds the item.
       Write `for i, x in …`. Python stopped on line 3, but the cause is on line 2.'
     line: 2
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     d = {"a": 1}
@@ -30,7 +30,7 @@
     message: Looping over `d` gives its keys, so `k` is text. Use `d[k]` for the value, or loop over
       `d.values()`.
     line: 3
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     d = {"a": 1}
@@ -42,7 +42,7 @@
     message: Looping over `d` gives its keys, so `k` is text. Use `d[k]` for the value, or loop over
       `d.values()`.
     line: 4
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     names = ["Al"]
@@ -54,7 +54,7 @@
       positions, write `for i in range(len(names)):`. Python stopped on line 3, but the cause is
       on line 2.'
     line: 2
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     rows = [(1, 2)]
@@ -64,7 +64,7 @@
     title: Position used as item
     message: '`i` is a position in `rows`, not the item there. Write `rows[i][0]`.'
     line: 3
-    lessonId: looping-with-enumerate
+    entryId: enumerate
 
 - code: |
     ages = [3, 9]
@@ -77,7 +77,7 @@
       '`ages` is the whole list, and the loop calls each of its items `age`. Use `age` here, or
       `len(ages)` for how many there are.'
     line: 3
-    lessonId: lists
+    entryId: for
 
 - code: |
     pets = [{"age": 3}]
@@ -87,7 +87,7 @@
     title: Whole list, not item
     message: '`pets` is the whole list, and the loop calls each of its items `pet`. Use `pet` here.'
     line: 3
-    lessonId: lists
+    entryId: for
 
 - code: |
     names = ["Al"]
@@ -97,7 +97,7 @@
     title: Whole list, not item
     message: '`names` is the whole list, and the loop calls each of its items `name`. Use `name` here.'
     line: 3
-    lessonId: lists
+    entryId: for
 
 - code: |
     seats = [["a", "b", "c"]]
@@ -107,7 +107,7 @@
     title: Whole list, not row
     message: '`seats` is the whole list, and the loop calls each of its rows `line`. Write `line[2]`.'
     line: 3
-    lessonId: grids
+    entryId: grid
 
 - code: |
     ages = {"Ana": 30}
@@ -117,7 +117,7 @@
     title: Loop names swapped
     message: '`.items()` gives the key first and the value second, so `age` is text and `name` is the number. Swap the two names in the `for` line, or use `name` here.'
     line: 3
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     class Cat:
@@ -129,4 +129,4 @@
     title: Whole list, not item
     message: '`cats` is the whole list, and the loop calls each of its items `cat`. Use `cat` here.'
     line: 5
-    lessonId: lists
+    entryId: for

@@ -8,7 +8,7 @@
     message: 'Python passes the object itself to a method as an extra first value. Add a parameter
       for it: `def bark(self):`. Python stopped on line 4, but the cause is on line 2.'
     line: 2
-    lessonId: init-and-self
+    entryId: method
 
 - code: |
     class Dog:
@@ -21,7 +21,7 @@
     message: '`rex` is the class itself, because line 4 has no brackets after `Dog`. Write `rex =
       Dog(…)` to make an object. Python noticed it on line 5.'
     line: 4
-    lessonId: methods
+    entryId: method
 
 - code: |
     class Car:
@@ -34,7 +34,7 @@
       '`a` is called on the class `Car`, but works on one object. Make an object with `Car(…)`
       and call `a` on that.'
     line: 4
-    lessonId: methods
+    entryId: method
 
 - code: |
     class Dog:
@@ -46,7 +46,7 @@
     message: Python looks for a method called exactly `__init__`, with two underscores on each side.
       Rename `_init_`. Python stopped on line 4, but the cause is on line 2.
     line: 2
-    lessonId: init-and-self
+    entryId: object-init
 
 - code: |
     class Jar:
@@ -58,7 +58,7 @@
     message: '`grams` is a parameter of this method, not an attribute of the object. Write `grams`
       without `self.`.'
     line: 3
-    lessonId: methods
+    entryId: parameter
 
 - code: |
     class Tank:
@@ -75,7 +75,7 @@
     message: '`self.tank` is the class itself, because line 6 has no brackets after `Tank`. Write
       `self.tank = Tank(…)` to make an object. Python noticed it on line 8.'
     line: 6
-    lessonId: methods
+    entryId: method
 
 - code: |
     class Pet:
@@ -89,4 +89,4 @@
     title: Method needs an object
     message: Called on the class, `speak` does not receive `self`. Write `super().speak(…)` instead.
     line: 6
-    lessonId: super
+    entryId: super

@@ -6,7 +6,7 @@
       '`math` is a module, which has to be imported before you use it. Add `import math` at the
       top of your program.'
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     print(Math.sqrt(4))
@@ -16,7 +16,7 @@
       The module is called `math`, in small letters. Write it that way, with `import math` at the
       top of your program.
     line: 1
-    lessonId: import
+    entryId: import
 
 - code: |
     from math import sqrt
@@ -27,7 +27,7 @@
       '`from math import …` brings in single names, not `math` itself. Leave out `math.` here, or
       add `import math`.'
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     x = np.array([1])
@@ -37,7 +37,7 @@
       '`np` comes from a package that is not imported, and Snakelet does not include it. Try this
       program on a computer.'
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: package
 
 - code: |
     import math
@@ -46,4 +46,4 @@
     title: Module name missing
     message: '`sqrt` lives in the `math` module. Write `math.sqrt`.'
     line: 2
-    lessonId: import
+    entryId: import

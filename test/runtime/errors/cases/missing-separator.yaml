@@ -7,7 +7,7 @@
     title: Missing comma
     message: The entries of a dictionary need commas between them. Add one before `"jam"`.
     line: 2
-    lessonId: dictionaries
+    entryId: comma
 
 - code: |
     prices = {"tea": 2, "jam" 3}
@@ -17,7 +17,7 @@
       'Each entry of a dictionary needs a key, a colon and a value, as in `{"tea": 2, "jam": 3}`.
       One entry here lacks its colon or its value.'
     line: 1
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     name = "al"
@@ -26,7 +26,7 @@
     title: Missing dot
     message: A dot joins `upper` to what it belongs to. Write `print(name.upper())`.
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     age = 5
@@ -37,7 +37,7 @@
       '`"Age:"` and `age` have nothing between them. Add a comma, as in `print("Age:", age)`, or
       an operator such as `+`.'
     line: 2
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     items = [1, 2 3]
@@ -46,7 +46,7 @@
     message: '`2` and `3` have nothing between them. Add a comma, as in `items = [1, 2, 3]`, or an
       operator such as `+`.'
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     x = 1
@@ -57,7 +57,7 @@
     message: '`x` and `5` have nothing between them. Add a comparison such as `==`, or join two
       conditions with `and` or `or`.'
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     name = John Smith
@@ -67,7 +67,7 @@
       '`John` and `Smith` have nothing between them. If they are text, put quotes around them; if
       not, add an operator.'
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     price = 5 dollars
@@ -77,7 +77,7 @@
       '`5` and `dollars` have nothing between them. If `dollars` is a unit or a note, remove it
       or put `#` before it; if not, add an operator.'
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     x = (1 + 2)3
@@ -85,7 +85,7 @@
     title: Missing comma or operator
     message: '`(1 + 2)` and `3` have nothing between them. Add an operator such as `+` or `*`.'
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     x = 5
@@ -94,7 +94,7 @@
     title: Two instructions, one line
     message: This line holds two instructions. Start a new line before `print`.
     line: 2
-    lessonId: printing-several-things
+    entryId: statement
 
 - code: |
     n = 3
@@ -108,7 +108,7 @@
     message: '`n` and `"items"` have nothing between them. Add a comma at the end of line 4. Python
       noticed it on line 5.'
     line: 4
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     print("Hello")print("there")
@@ -116,7 +116,7 @@
     title: Two instructions, one line
     message: This line holds two instructions. Start a new line before `print`.
     line: 1
-    lessonId: printing-several-things
+    entryId: statement
 
 - code: |
     a = "y"
@@ -126,7 +126,7 @@
     title: Missing dot
     message: '`endswith` is a method, so it needs a dot and brackets. Write `a.endswith(".a")`.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     first_name = "Al"
@@ -135,7 +135,7 @@
     title: Space in a name
     message: A name cannot contain spaces. Write `first_name`.
     line: 2
-    lessonId: naming-things
+    entryId: identifier
 
 - code: |
     cost = 4
@@ -146,7 +146,7 @@
       '`print("Cost")` and `cost` have nothing between them. To show both, put them inside the
       brackets with a comma between them.'
     line: 2
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     cost = 4
@@ -156,7 +156,7 @@
     message: '`cost` and `pounds` have nothing between them. Put a comma or an operator between two
       values, and quotes around any words that are text.'
     line: 2
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     name = "Al"
@@ -166,4 +166,4 @@
     title: Missing dot
     message: '`endswith` is a method, so it needs a dot and brackets. Write `name.endswith("l")`.'
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation

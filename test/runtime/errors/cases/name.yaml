@@ -4,7 +4,7 @@
     title: Capital letters matter
     message: To Python, `Print` and `print` are different words. Write `print`.
     line: 1
-    lessonId: naming-things
+    entryId: name-error
 
 - code: |
     done = true
@@ -12,7 +12,7 @@
     title: Capital letters matter
     message: To Python, `true` and `True` are different words. Write `True`.
     line: 1
-    lessonId: naming-things
+    entryId: name-error
 
 - code: |
     name = "a"
@@ -21,7 +21,7 @@
     title: Missing dot or space
     message: '`nameupper` needs a dot between its two parts. Write `name.upper`.'
     line: 2
-    lessonId: reading-an-error
+    entryId: name-error
 
 - code: |
     message = "hi"
@@ -32,7 +32,7 @@
       Nothing is called `mesage`, but your program has `message`. If you meant that, spell it the
       same way in both places.
     line: 2
-    lessonId: naming-things
+    entryId: name-error
 
 - code: |
     nums = [3, 1]
@@ -42,7 +42,7 @@
     title: Misspelt name
     message: 'Nothing is called `num`: the loop calls each item `n`. Use the same name in both places.'
     line: 3
-    lessonId: naming-things
+    entryId: name-error
 
 - code: |
     try:
@@ -53,7 +53,7 @@
     title: Capital letters matter
     message: To Python, `valueerror` and `ValueError` are different words. Write `ValueError`.
     line: 3
-    lessonId: naming-things
+    entryId: name-error
 
 - code: |
     name = "a"
@@ -62,7 +62,7 @@
     title: f-string written incorrectly
     message: The `f` of an f-string must touch the opening quote. Write `print(f"Hi {name}")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     w = "abc"
@@ -71,7 +71,7 @@
     title: Method before its value
     message: The value comes first, then the dot, then the method. Write `w.upper` instead of `upper.w`.
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     w = "abc"
@@ -80,7 +80,7 @@
     title: Comma instead of dot
     message: A dot joins a method to its value, not a comma. Write `w.upper`.
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     xs = [1, 2]
@@ -89,7 +89,7 @@
     title: Method before its value
     message: The value comes first, then the dot, then the method. Write `xs.append` instead of `append.xs`.
     line: 2
-    lessonId: cleaning-up-text
+    entryId: dot-notation
 
 - code: |
     x = 2.5
@@ -98,4 +98,4 @@
     title: f-string written incorrectly
     message: The `f` of an f-string must touch the opening quote. Write `print(f"{x}")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string

@@ -8,7 +8,7 @@
       '`items` is `None`, which means "no value". `sort()` on line 2 changes `items` itself and
       gives nothing back. Write `items.sort()` on a line of its own.'
     line: 3
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     def add(a, b):
@@ -21,7 +21,7 @@
       '`total` is `None`, which means "no value". `add` prints its result but does not hand it
       back. Use `return` in it.'
     line: 4
-    lessonId: print-or-return
+    entryId: return
 
 - code: |
     print("Total: ") + 5
@@ -31,7 +31,7 @@
       '`print("Total: ")` gives `None`, which means "no value". `print()` shows a value but gives
       nothing back. Work out the whole value inside its brackets.'
     line: 1
-    lessonId: print-or-return
+    entryId: return
 
 - code: |
     import re
@@ -42,7 +42,7 @@
       '`re.search("x", "abc")` gives `None`, which means "no value". `re.search()` found nothing.
       Check its result with `if` before you use it.'
     line: 2
-    lessonId: regular-expressions
+    entryId: re
 
 - code: |
     def price(n):
@@ -55,7 +55,7 @@
       '`price(1)` gives `None`, which means "no value". `price` ended without returning a value
       this time. Make sure that every path through it reaches a `return` with a value.'
     line: 4
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def double(n):
@@ -67,7 +67,7 @@
       '`n` is `None`, which means "no value". That often comes from a function without `return`,
       or from a method such as `.sort()`. Check where this value is made.'
     line: 2
-    lessonId: truthy-values
+    entryId: none
 
 - code: |
     def area(w, h):
@@ -79,7 +79,7 @@
       '`area(3, 4)` gives `None`, which means "no value". `area` does not return a value. End it
       with `return` and the result.'
     line: 3
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def biggest(xs):
@@ -94,7 +94,7 @@
       '`best` is `None`, which means "no value". It was set to `None` on line 2. Give it a real
       value first, or check it with `is None`.'
     line: 4
-    lessonId: truthy-values
+    entryId: none
 
 - code: |
     nums = [3, 1]
@@ -104,7 +104,7 @@
     message: '`nums.sort()` gives `None`, which means "no value". `sort()` changes `nums` itself and
       gives nothing back. Write `nums.sort()` on a line of its own.'
     line: 2
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     x = print("Name?")
@@ -115,7 +115,7 @@
       '`x` is `None`, which means "no value". `print()` on line 1 shows a value but gives nothing
       back. Store the value itself, or use `input()` to ask for one.'
     line: 2
-    lessonId: print-or-return
+    entryId: return
 
 - code: |
     import random
@@ -127,7 +127,7 @@
       '`x` is `None`, which means "no value". `shuffle()` on line 2 changes the list itself and
       gives nothing back. Write `random.shuffle([1, 2])` on a line of its own.'
     line: 3
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     d = {"a": 1}
@@ -137,7 +137,7 @@
     message: '`d.get("b")` gives `None`, which means "no value". `.get()` gives `None` for a missing
       key. Pass it a default, as in `.get(key, 0)`.'
     line: 2
-    lessonId: missing-keys
+    entryId: dict-get
 
 - code: |
     ages = [1]
@@ -148,7 +148,7 @@
       '`ages.append(2)` gives `None`, which means "no value". `append()` changes `ages` itself
       and gives nothing back. Write `ages.append(2)` on a line of its own.'
     line: 2
-    lessonId: changing-a-list
+    entryId: list-append
 
 - code: |
     teams = {}
@@ -158,4 +158,4 @@
     title: The value is None
     message: '`teams["red"]` is `None`, which means "no value". `.setdefault()` on line 2 has no starting value to store. Add one after the key, such as `[]` or `0`.'
     line: 3
-    lessonId: missing-keys
+    entryId: dict-get

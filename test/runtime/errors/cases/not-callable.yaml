@@ -6,7 +6,7 @@
     message: Line 1 uses `sum` as the name for a whole number, which hides the function `sum()`.
       Give your variable another name. Python noticed it on line 2.
     line: 1
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     str = "a"
@@ -16,7 +16,7 @@
     message: Line 1 uses `str` as the name for text, which hides the function `str()`. Give your
       variable another name. Python noticed it on line 2.
     line: 1
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     list = [1]
@@ -26,7 +26,7 @@
     message: Line 1 uses `list` as the name for a list, which hides the function `list()`. Give your
       variable another name. Python noticed it on line 2.
     line: 1
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     class A:
@@ -41,7 +41,7 @@
       This object has both an attribute and a method called `size`, and the attribute hides the
       method. Rename one of them.
     line: 6
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     import random
@@ -51,7 +51,7 @@
     message: '`random` is a whole module, not a function. Call something inside it, as in
       `random.randint(…)`.'
     line: 2
-    lessonId: import
+    entryId: import
 
 - code: |
     print(2(3 + 4))
@@ -61,7 +61,7 @@
       '`2` is a number, and brackets straight after it mean a call. To multiply, write `2 * (3 +
       4)`.'
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: multiplication
 
 - code: |
     items = [1]
@@ -72,7 +72,7 @@
       '`items` holds the list `[1]`, so round brackets cannot call it. To get an item, use square
       brackets: `items[0]`.'
     line: 2
-    lessonId: length-and-indexing
+    entryId: index
 
 - code: |
     class Dog:
@@ -84,7 +84,7 @@
     title: Not a function
     message: '`d.name` holds the text `"a"`, so round brackets cannot call it. Leave out the `()`.'
     line: 5
-    lessonId: methods
+    entryId: method
 
 - code: |
     def sort_age(lst):
@@ -95,7 +95,7 @@
     message: A function is needed here, but it was given a tuple. Pass the function's name without
       brackets, or a `lambda`.
     line: 2
-    lessonId: functions-as-values
+    entryId: function
 
 - code: |
     pairs = [(1, 2) (3, 4)]
@@ -105,7 +105,7 @@
       '`(1, 2)` is a tuple, so round brackets cannot call it. A comma or an operator is missing
       before `(3, 4)`.'
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     list.append(5)
@@ -114,4 +114,4 @@
     message: '`list` is the name of the type, not one of your values. Put your own variable before
       `.append()`, and create it with brackets: `list()`.'
     line: 1
-    lessonId: first-class
+    entryId: class

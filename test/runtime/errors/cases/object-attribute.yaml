@@ -8,7 +8,7 @@
     message: '`name` belongs to each object, but this is the class `Dog` itself. Make an object with
       `Dog(…)` and use its `.name`.'
     line: 4
-    lessonId: first-class
+    entryId: class
 
 - code: |
     class Safe:
@@ -21,7 +21,7 @@
       Two leading underscores hide `__code` from code outside its own class. Reach it through a
       method or a property, or rename it.
     line: 4
-    lessonId: properties
+    entryId: attribute
 
 - code: |
     class Pet:
@@ -37,7 +37,7 @@
       `super().__init__(…)` in the `__init__` of `Dog`. Python stopped on line 7, but the cause
       is on line 5.'
     line: 5
-    lessonId: super
+    entryId: super
 
 - code: |
     class Acc:
@@ -49,7 +49,7 @@
     message: '`__innit__` never ran, so `balance` was not set. Name it exactly `__init__`, with two
       underscores on each side. Python stopped on line 4, but the cause is on line 2.'
     line: 2
-    lessonId: init-and-self
+    entryId: object-init
 
 - code: |
     class Dog:
@@ -61,7 +61,7 @@
     message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
       `self.name = …` to keep it on the object. Python noticed it on line 4.
     line: 3
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Dog:
@@ -74,7 +74,7 @@
       '`name = self.name` reads an attribute that was never set. To store a value on the object,
       the order is `self.name = name`.'
     line: 3
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Dog:
@@ -85,7 +85,7 @@
     title: Attribute named differently
     message: '`Dog` has `bark`, but this line asks for `brak`. Use the same name in both places.'
     line: 4
-    lessonId: methods
+    entryId: attribute
 
 - code: |
     class Dog:
@@ -99,7 +99,7 @@
       exactly one level under the `class` line. Python stopped on line 5, but the cause is on
       line 3.'
     line: 3
-    lessonId: methods
+    entryId: method
 
 - code: |
     class Dog:
@@ -110,7 +110,7 @@
     message: '`Dog` has nothing called `sit`. Add the method to the class with `def sit(self):`, or
       check its name.'
     line: 3
-    lessonId: methods
+    entryId: method
 
 - code: |
     class Car:
@@ -121,7 +121,7 @@
     title: Class lacks this name
     message: '`Car` has nothing called `miles`. Set it in `__init__` with `self.miles = …`.'
     line: 3
-    lessonId: init-and-self
+    entryId: attribute-error
 
 - code: |
     class Dog:
@@ -134,7 +134,7 @@
       '`Dog` has nothing called `name`. Set it in `__init__` with `self.name = …`, or define it
       as a method, as the task describes.'
     line: null
-    lessonId: init-and-self
+    entryId: attribute-error
 
 - code: |
     class A:
@@ -145,7 +145,7 @@
     message: '`A` has nothing called `b`. Its `__slots__` lists the only attributes allowed, so add
       `"b"` there.'
     line: 3
-    lessonId: init-and-self
+    entryId: attribute-error
 
 - code: |
     class Dog:
@@ -157,7 +157,7 @@
     message: Line 3 stores `name` in a plain variable, which is gone when the method ends. Write
       `self.name = …` to keep it on the object. Python noticed it on line 4.
     line: 3
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class LateError(Exception):
@@ -172,7 +172,7 @@
     message: '`LateError` is the class, not the exception that was caught. Use `except LateError as
       error:` and then `error.days`.'
     line: 7
-    lessonId: custom-exceptions
+    entryId: as
 
 - code: |
     class Pet:
@@ -184,7 +184,7 @@
     title: Attribute named differently
     message: '`Pet` has `weight`, but this line asks for `wieght`. Use the same name in both places.'
     line: 5
-    lessonId: methods
+    entryId: attribute
 
 - code: |
     class Tank:
@@ -197,7 +197,7 @@
     title: Class used as object
     message: '`litres` belongs to each object, but this is the class `Tank` itself. Write `self.litres`.'
     line: 5
-    lessonId: first-class
+    entryId: class
 
 - code: |
     from dataclasses import dataclass
@@ -210,4 +210,4 @@
     message: '`Book` has nothing called `pages`. Add it to the fields of the dataclass, with its
       type: `pages: …`.'
     line: 5
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass

@@ -6,7 +6,7 @@
     message: '`+` cannot combine a date with a whole number. Give the number a unit, as in
       `timedelta(days=7)`, or work with a part such as `.year`.'
     line: 2
-    lessonId: datetime
+    entryId: datetime-timedelta
 
 - code: |
     items = [1]
@@ -17,7 +17,7 @@
       '`items` holds the list `[1]`, and `+` can only join it to another list. Use `.append(2)`
       to add an item, or pick out one item to work with.'
     line: 2
-    lessonId: changing-a-list
+    entryId: addition
 
 - code: |
     s = {1, 2}
@@ -28,7 +28,7 @@
       '`s` holds the set `{1, 2}`, and `+` does not work on sets. Use `.add()` for one item, or
       `|` to combine two sets.'
     line: 2
-    lessonId: set-operations
+    entryId: intersection
 
 - code: |
     def pair():
@@ -41,7 +41,7 @@
       '`x` holds the tuple `(1, 2)`, and `+` can only join it to another tuple. Pick out one item
       to work with, or make a one-item tuple with a comma: `(1,)`.'
     line: 4
-    lessonId: tuples
+    entryId: tuple-literal
 
 - code: |
     items = [1]
@@ -51,7 +51,7 @@
     message: '`items` holds the list `[1]`, and `+` only joins text to other text. Pick out the text
       that you need from it, or write `str(items)`.'
     line: 2
-    lessonId: converting-types
+    entryId: str
 
 - code: |
     items = [1]
@@ -63,7 +63,7 @@
       '`items` holds the list `[1]`, and `>` does not work between that and a whole number. Use
       one item, loop over the items, or use `len(items)` if you meant how many there are.'
     line: 2
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     a = {1, 2}
@@ -74,7 +74,7 @@
     message: '`a` holds the set `{1, 2}`, and `&` does not work between that and a list. Work on the
       items one by one in a loop, or turn both into sets with `set()`.'
     line: 3
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     xs = [1, 2]
@@ -85,7 +85,7 @@
       '`xs` holds the list `[1, 2]`, and `*` does not work between that and a decimal number. Use
       one item, loop over the items, or use `len(xs)` if you meant how many there are.'
     line: 2
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     print({1} < [1])
@@ -95,7 +95,7 @@
       '`{1}` is a set, and `<` does not work between that and a list. Work on the items one by
       one in a loop.'
     line: 1
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     print({} < {})
@@ -104,7 +104,7 @@
     message: '`{}` is a dictionary, and `<` does not work between that and a dictionary. Work on the
       items one by one in a loop.'
     line: 1
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     print(range(3) + range(3))
@@ -113,7 +113,7 @@
     message: '`range(3)` gives a range, and `+` does not work between that and a range. Work on the
       items one by one in a loop.'
     line: 1
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     class Money:
@@ -124,7 +124,7 @@
     message: Python does not know what `+` means for two `Money` objects. Use one of its attributes
       instead, or give the class a `__add__` method.
     line: 3
-    lessonId: operators
+    entryId: dunder-method
 
 - code: |
     from pathlib import Path
@@ -135,7 +135,7 @@
       Parts of a path are joined with `/`, as in `folder / "notes.txt"`. To use a path as text,
       wrap it in `str()`.
     line: 2
-    lessonId: pathlib
+    entryId: pathlib
 
 - code: |
     data = b"a"
@@ -146,7 +146,7 @@
       '`data` is raw bytes and `1` is a whole number, and `-` does not work between them. Convert
       one to a type that fits the other.'
     line: 2
-    lessonId: types-of-values
+    entryId: type-error
 
 - code: |
     print(1j < 2)
@@ -156,7 +156,7 @@
       '`1j` is a `complex` object and `2` is a whole number, and `<` does not work between them.
       Convert one to a type that fits the other.'
     line: 1
-    lessonId: types-of-values
+    entryId: type-error
 
 - code: |
     name = "Al"
@@ -165,7 +165,7 @@
     title: Sign before a non-number
     message: There is both a comma and a `+` between these values. Keep only one of them.
     line: 2
-    lessonId: joining-and-repeating
+    entryId: type-error
 
 - code: |
     print("Name:" + + "Al")
@@ -175,7 +175,7 @@
       '`"Al"` is text, and a `+` with nothing on its left only works on a number. Remove the `+`,
       or convert the value.'
     line: 1
-    lessonId: joining-and-repeating
+    entryId: type-error
 
 - code: |
     class Box:
@@ -187,7 +187,7 @@
     message: '`+` does not find the method on line 2. It must be called exactly `__add__` and be
       indented directly inside the class. Python noticed it on line 4.'
     line: 2
-    lessonId: operators
+    entryId: dunder-method
 
 - code: |
     for i in range(1, 3) + 1:
@@ -198,7 +198,7 @@
       '`range(1, 3)` gives a range, and `+` does not work between that and a whole number. Move
       it inside the brackets: `range(1, 3 + 1)`.'
     line: 1
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     xs = ["a"]
@@ -208,7 +208,7 @@
     message: '`xs` holds the list `[''a'']`, and `-` does not work between that and text. To take an
       item out, write `xs.remove("a")`.'
     line: 2
-    lessonId: lists
+    entryId: type-error
 
 - code: |
     words = ["a", "b"]
@@ -219,7 +219,7 @@
       '`words` holds the list `[''a'', ''b'']`, and `+` only joins text to other text. Pick out
       the text that you need from it, or write `" ".join(words)`.'
     line: 2
-    lessonId: converting-types
+    entryId: str
 
 - code: |
     class Rope:
@@ -232,7 +232,7 @@
     title: Class lacks this operator
     message: '`other` is a whole `Rope` object, but `self.cm` is one attribute. Write `other.cm`.'
     line: 5
-    lessonId: operators
+    entryId: dunder-method
 
 - code: |
     ages = {"Al": 3}
@@ -243,4 +243,4 @@
       "`ages` holds the dictionary `{'Al': 3}`, and `+` does not work between that and a whole
       number. Pick one value by its key, as in `ages[key]`."
     line: 2
-    lessonId: lists
+    entryId: type-error

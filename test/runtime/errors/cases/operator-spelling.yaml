@@ -5,7 +5,7 @@
     message: Python writes a short function with `lambda` and a colon, not an arrow. Start it with
       `lambda x:`.
     line: 1
-    lessonId: functions-as-values
+    entryId: lambda
 
 - code: |
     a = 1
@@ -15,7 +15,7 @@
     title: Not a Python operator
     message: Python writes `&&` as `and`. Try `if a > 0 and a < 5:`.
     line: 2
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     age = 20
@@ -25,7 +25,7 @@
     title: Not a Python operator
     message: Python writes `=>` as `>=`. Try `if age >= 18:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     a = 1
@@ -35,7 +35,7 @@
     title: Not a Python operator
     message: Python writes `<>` as `!=`. Try `if a != 2:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     a = 1
@@ -45,7 +45,7 @@
     title: Not a Python operator
     message: Python writes `===` as `==`. Try `if a == 1:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     a = 1
@@ -55,7 +55,7 @@
     title: Not a Python operator
     message: Python writes `=!` as `!=`. Try `if a != 2:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     x = 1
@@ -67,7 +67,7 @@
       '`not` cannot sit between two values. Use `!=` for "is not equal to", or put `not` in front
       of the whole condition.'
     line: 2
-    lessonId: and-or-not
+    entryId: not
 
 - code: |
     x = 1
@@ -77,7 +77,7 @@
     title: Extra word in comparison
     message: '`not in` needs no `is` before it. Write `if x not in [1]:`.'
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     if x in not y:
@@ -86,7 +86,7 @@
     title: not in wrong place
     message: The two words go the other way round. Write `if x not in y:`.
     line: 1
-    lessonId: and-or-not
+    entryId: not
 
 - code: |
     done = False
@@ -96,7 +96,7 @@
     title: Exclamation mark in code
     message: Python uses the word `not` instead of `!`. Write `if not done:`.
     line: 2
-    lessonId: and-or-not
+    entryId: not
 
 - code: |
     x = 5!
@@ -104,7 +104,7 @@
     title: Exclamation mark in code
     message: In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.
     line: 1
-    lessonId: and-or-not
+    entryId: not
 
 - code: |
     count = 0
@@ -113,7 +113,7 @@
     title: No ++ or --
     message: Python has no `++`. Write `count += 1` on a line of its own.
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     n = 5
@@ -123,7 +123,7 @@
     title: Extra word in comparison
     message: '`>` needs no `is` before it. Write `if n > 3:`.'
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     def area(w: int, h: int) => int:
@@ -134,7 +134,7 @@
       'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
       -> int:`.'
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     def area(w: int, h: int): -> int
@@ -145,7 +145,7 @@
       'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
       -> int:`.'
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     def area(w: int, h: int) > int:
@@ -156,7 +156,7 @@
       'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
       -> int:`.'
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     half / = 2
@@ -164,7 +164,7 @@
     title: Not a Python operator
     message: Python writes `/ =` as `/=`. Try `half /= 2`.
     line: 1
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     if !done && tries mod 2 = 0
@@ -173,7 +173,7 @@
     title: Not a Python operator
     message: Python writes `&&` as `and`. Try `if not done and tries % 2 == 0:`.
     line: 1
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     mine = {1}
@@ -183,7 +183,7 @@
     title: Not a Python operator
     message: Python has no `&&`. Write `&` between two sets, or `and` between two conditions.
     line: 3
-    lessonId: set-operations
+    entryId: intersection
 
 - code: |
     low = 3
@@ -192,7 +192,7 @@
     title: Bars instead of abs()
     message: Python gets the size of a number with `abs()`, not with bars. Write `print(abs(low - 10))`.
     line: 2
-    lessonId: min-max-abs
+    entryId: abs
 
 - code: |
     n = 1
@@ -202,7 +202,7 @@
     title: Not a Python operator
     message: Python writes `is not =` as `!=`. Try `if n != 2:`.
     line: 2
-    lessonId: comparisons
+    entryId: equal
 
 - code: |
     word = "tea"
@@ -212,7 +212,7 @@
     title: not in wrong place
     message: Python tests this with `not in`, and the part comes first. Write `"x" not in word`.
     line: 2
-    lessonId: and-or-not
+    entryId: not
 
 - code: |
     count = 0
@@ -221,7 +221,7 @@
     title: Not a Python operator
     message: Python writes `=+=` as `+=`. Try `count += 1`.
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     count = 0
@@ -230,4 +230,4 @@
     title: Not a Python operator
     message: Python writes `=-=` as `-=`. Try `count -= 1`.
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment

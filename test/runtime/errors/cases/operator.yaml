@@ -4,7 +4,7 @@
     title: Number in quotes
     message: The quotes make `"1"` text, and a number is needed here. Write `1` without them.
     line: 1
-    lessonId: types-of-values
+    entryId: number-literal
 
 - code: |
     print(sum(["1", "2"]))
@@ -14,7 +14,7 @@
       '`sum()` adds numbers, but an item of `["1", "2"]` is text. Convert each item with `int()`
       or `float()` first, or use `"".join()` to join text.'
     line: 1
-    lessonId: searching-and-summing
+    entryId: sum
 
 - code: |
     def avg(*nums):
@@ -26,7 +26,7 @@
       '`sum()` adds numbers, but an item of `nums` is a list. Pick out the number from each item
       first.'
     line: 2
-    lessonId: searching-and-summing
+    entryId: sum
 
 - code: |
     d = {"a": 1}
@@ -35,7 +35,7 @@
     title: Items cannot be added
     message: "`sum(d)` goes through the dictionary's keys. To add its values, write `sum(d.values())`."
     line: 2
-    lessonId: searching-and-summing
+    entryId: sum
 
 - code: |
     print(sorted([1, "2"]))
@@ -45,7 +45,7 @@
       '`sorted()` met both text and a whole number, and cannot tell which is bigger. Convert all
       the values to one type first.'
     line: 1
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     class P:
@@ -58,7 +58,7 @@
       '`max()` does not know how to compare a `P` object with another. Tell it what to compare
       with `key=`, as in `key=lambda item: …`.'
     line: 4
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     rows = [{"a": 1}, {"a": 2}]
@@ -72,7 +72,7 @@
       '`sorted()` does not know how to compare a dictionary with another. Tell it what to compare
       with `key=`, as in `key=lambda item: …`.'
     line: 2
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     print(2.5 ^ 2)
@@ -80,7 +80,7 @@
     title: Symbol means something else
     message: In Python, `^` does not mean "to the power of". Use `**`, as in `side ** 2`.
     line: 1
-    lessonId: powers-and-precedence
+    entryId: precedence
 
 - code: |
     a = "y"
@@ -92,7 +92,7 @@
       '`|` works on the bits of whole numbers, before any comparison. To join conditions, write
       `or`.'
     line: 2
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     town = "Hull"
@@ -101,7 +101,7 @@
     title: Symbol means something else
     message: Python joins text with `+`, not `&`. Write `"To " + town`.
     line: 2
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     width = 3
@@ -110,7 +110,7 @@
     title: Variable in quotes
     message: 'The quotes make `"width"` text. To use the variable, leave them out: `width`.'
     line: 2
-    lessonId: variables
+    entryId: variable
 
 - code: |
     cost = 2.345
@@ -119,4 +119,4 @@
     title: Variable in quotes
     message: 'The quotes make `"cost"` text. To use the variable, leave them out: `cost`.'
     line: 2
-    lessonId: variables
+    entryId: variable

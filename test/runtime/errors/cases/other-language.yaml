@@ -5,7 +5,7 @@
     title: Loop from another language
     message: Python counts with `range`. For example, `for i in range(1, 6):` repeats its block for 1 to 5.
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     do:
@@ -14,7 +14,7 @@
     title: Loop from another language
     message: Python has no `do` loop. Use `while True:` and leave it with `break`.
     line: 1
-    lessonId: while-loops
+    entryId: while
 
 - code: |
     goto 10
@@ -22,7 +22,7 @@
     title: Loop from another language
     message: Python has no `goto`. Use a `while` loop to go back to earlier lines.
     line: 1
-    lessonId: while-loops
+    entryId: while
 
 - code: |
     x = 1
@@ -35,7 +35,7 @@
       Python does not put `{ }` around a block. End this line with `:` and indent the lines that
       belong to it.
     line: 2
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     x = 1
@@ -47,7 +47,7 @@
     title: Word from another language
     message: Python says `elif` instead of `else if`. Write `elif x > 0:`.
     line: 4
-    lessonId: else-and-elif
+    entryId: elif
 
 - code: |
     function greet():
@@ -56,7 +56,7 @@
     title: Word from another language
     message: Python says `def` instead of `function`. Write `def greet():`.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     let total = 0
@@ -66,7 +66,7 @@
       Python creates a variable when you give it a value, so it needs no `let` in front. Write
       `total = 0`.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     int age = 5
@@ -76,7 +76,7 @@
       Python creates a variable when you give it a value, so it needs no `int` in front. Write
       `age = 5`.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     class Dog:
@@ -86,7 +86,7 @@
     title: No new needed
     message: Python makes an object when you call its class, without `new`. Write `rex = Dog()`.
     line: 3
-    lessonId: first-class
+    entryId: class
 
 - code: |
     x = 1
@@ -96,7 +96,7 @@
     title: Word instead of colon
     message: Python uses a colon where other languages say `then`. Write `if x > 0:`.
     line: 2
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     if True:
@@ -106,7 +106,7 @@
     title: No end marker needed
     message: A Python block ends where its indentation ends. Delete `end if`.
     line: 3
-    lessonId: if-statements
+    entryId: indentation
 
 - code: |
     def make():
@@ -115,7 +115,7 @@
     title: No new needed
     message: Python makes an object when you call its class, without `new`. Write `return Box()`.
     line: 2
-    lessonId: first-class
+    entryId: class
 
 - code: |
     int x = 5, y = 6
@@ -124,7 +124,7 @@
     message: Python needs no `int` in front of a variable, and takes one assignment a line. Write `x
       = 5`, and put the next one on a new line.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     int x, y;
@@ -133,7 +133,7 @@
     message: Python needs no `int` in front of a variable, and takes one assignment a line. Write `x
       = …`, and put the next one on a new line.
     line: 1
-    lessonId: variables
+    entryId: assignment
 
 - code: |
     x = "5"
@@ -142,7 +142,7 @@
     title: Conversion written incorrectly
     message: The brackets go around the value, not around `int`. Write `y = int(x)`.
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     pritn "hi"
@@ -150,7 +150,7 @@
     title: Printing needs print()
     message: Python shows text with `print`, in small letters and with brackets. Write `print("hi")`.
     line: 1
-    lessonId: first-program
+    entryId: print
 
 - code: |
     def greet(name):
@@ -160,7 +160,7 @@
     title: Extra word before call
     message: A function runs when you write its name and brackets, without `call`. Write `greet("a")`.
     line: 3
-    lessonId: defining-a-function
+    entryId: function
 
 - code: |
     PRINT total
@@ -168,4 +168,4 @@
     title: Printing needs print()
     message: Python shows text with `print`, in small letters and with brackets. Write `print(total)`.
     line: 1
-    lessonId: first-program
+    entryId: print

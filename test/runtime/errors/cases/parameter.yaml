@@ -7,7 +7,7 @@
       The brackets of a `def` line hold plain names, so `"Ana"` cannot go there. Use a name, and
       give the value when you call the function.
     line: 1
-    lessonId: parameters
+    entryId: parameter
 
 - code: |
     def add(a b):
@@ -16,7 +16,7 @@
     title: Parameter needs a name
     message: '`a b` is not one name. Put a comma between parameters, `a, b`, or join the words: `a_b`.'
     line: 1
-    lessonId: parameters
+    entryId: parameter
 
 - code: |
     def f(int x):
@@ -25,7 +25,7 @@
     title: Parameter needs a name
     message: A parameter needs no type in front of it. Write just `x`.
     line: 1
-    lessonId: parameters
+    entryId: parameter
 
 - code: |
     def f(a=1, b):
@@ -35,7 +35,7 @@
     message: '`b` has no default value, but comes after a parameter that has one. Put the parameters
       with defaults last.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: default-parameter
 
 - code: |
     def f(a, a):
@@ -44,7 +44,7 @@
     title: Same name used twice
     message: '`a` appears twice between these brackets. Remove one, or give it a different name.'
     line: 1
-    lessonId: parameters
+    entryId: parameter
 
 - code: |
     print("a", end=)
@@ -52,7 +52,7 @@
     title: Missing value after =
     message: '`end=` has no value after it. Add one, or remove the `=`.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     print(sep="-", "a", "b")
@@ -62,7 +62,7 @@
       After a named value such as `sep="-"`, every other value in the call needs a name too. Move
       the unnamed values to the front.
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def f(**options, name):
@@ -74,7 +74,7 @@
       `**` can appear once and takes no default, `/` needs a name before it, and a lone `*` needs
       one after it.'
     line: 1
-    lessonId: args-and-kwargs
+    entryId: args
 
 - code: |
     def f() int:
@@ -85,7 +85,7 @@
       The colon comes straight after the brackets, unless you add a return type with `->`. Write
       `def f():`.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     print(sum(n for n in range(3), 1))
@@ -94,7 +94,7 @@
     message: Python cannot tell what the comma here separates. Put `n for n in range(3)` in round
       brackets of its own.
     line: 1
-    lessonId: list-comprehensions
+    entryId: brackets
 
 - code: |
     def f(a, b=2):
@@ -104,7 +104,7 @@
     title: Named value written incorrectly
     message: 'To pass a value by name, write the name without quotes and then `=`: `b=…`.'
     line: 3
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def f(a, b=2):
@@ -114,7 +114,7 @@
     title: Named value written incorrectly
     message: 'To pass a value by name, write the name without quotes and then `=`: `b=…`.'
     line: 3
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     def f(args*):
@@ -123,7 +123,7 @@
     title: Star after the name
     message: The `*` goes in front of the parameter. Write `def f(*args):`.
     line: 1
-    lessonId: args-and-kwargs
+    entryId: args
 
 - code: |
     xs = [1]
@@ -132,7 +132,7 @@
     title: Comma instead of colon
     message: 'In a dictionary, a colon joins each key to its value. Write `x: 1`.'
     line: 2
-    lessonId: dict-and-set-comprehensions
+    entryId: dict-comprehension
 
 - code: |
     class Dog:
@@ -144,7 +144,7 @@
       Parameters are plain names with commas between them, and `self.` is only used inside the
       method. Write `def __init__(self, name):`.
     line: 2
-    lessonId: init-and-self
+    entryId: parameter
 
 - code: |
     def brew(size, milk == True):
@@ -153,7 +153,7 @@
     title: Default needs one =
     message: Two equals signs compare, and one sets a default value. Write `def brew(size, milk=True):`.
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: default-parameter
 
 - code: |
     def add(a and b):
@@ -162,7 +162,7 @@
     title: Parameter needs a name
     message: Parameters are separated by commas, not by `and`. Write `a, b`.
     line: 1
-    lessonId: parameters
+    entryId: parameter
 
 - code: |
     print("a", "b"), sep="-"
@@ -171,7 +171,7 @@
     message: '`sep="-"` is part of the call, so it goes inside the brackets. Write `print("a", "b",
       sep="-")`.'
     line: 1
-    lessonId: printing-several-things
+    entryId: keyword-argument
 
 - code: |
     def f(a int):
@@ -180,7 +180,7 @@
     title: Type hint needs colon
     message: 'A colon joins a parameter to its type. Write `a: int`.'
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     def f(a -> int):
@@ -189,7 +189,7 @@
     title: Type hint needs colon
     message: 'A colon joins a parameter to its type. Write `a: int`.'
     line: 1
-    lessonId: docstrings-and-type-hints
+    entryId: type-hint
 
 - code: |
     for n, word in enumerate(["a"]), start=1:
@@ -199,4 +199,4 @@
     message: '`start=1` is part of the call, so it goes inside the brackets. Write `for n, word in
       enumerate(["a"], start=1):`.'
     line: 1
-    lessonId: printing-several-things
+    entryId: keyword-argument

@@ -6,7 +6,7 @@
       The text given to `eval()` is not valid Python. To read a number, use `int()` or `float()`
       instead.
     line: 1
-    lessonId: converting-types
+    entryId: syntax-error
 
 - code: |
     >>> print("hi")
@@ -16,7 +16,7 @@
       Marks such as `>>>` come from an interactive Python session and are not part of the code.
       Delete them from the start of each line.
     line: 1
-    lessonId: first-program
+    entryId: syntax-error
 
 - code: |
     pip install requests
@@ -25,7 +25,7 @@
     message: This is a command for a computer's terminal, not Python code. Snakelet has Python's
       standard library only, so remove the line.
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: package
 
 - code: |
     python main.py
@@ -35,7 +35,7 @@
       "`python main.py` is a command for a computer's terminal, not Python code. Remove it: here,
       the Run button starts your program."
     line: 1
-    lessonId: moving-to-a-computer
+    entryId: syntax-error
 
 - code: |
     ```python
@@ -44,7 +44,7 @@
     title: Copied formatting marks
     message: The three backticks only mark where code starts and ends on a web page. Delete this line.
     line: 1
-    lessonId: null
+    entryId: syntax-error
 
 - code: |
     1 total = 0
@@ -54,7 +54,7 @@
       'This line starts with a number, which looks like a copied line number. Remove it: `total =
       0`.'
     line: 1
-    lessonId: null
+    entryId: syntax-error
 
 - code: |
     // don't forget
@@ -63,7 +63,7 @@
     title: Wrong comment mark
     message: Python comments start with `#`. Write `#` instead of `//`.
     line: 1
-    lessonId: comments
+    entryId: comment
 
 - code: |
     x = 5 // the start value
@@ -71,4 +71,4 @@
     title: Wrong comment mark
     message: Python comments start with `#`. Write `#` instead of `//`.
     line: 1
-    lessonId: comments
+    entryId: comment

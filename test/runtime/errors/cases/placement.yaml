@@ -6,7 +6,7 @@
       '`return` only works inside a function. Put this code under a `def`, or use `print()` to
       show a value.'
     line: 1
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def add(a, b):
@@ -18,7 +18,7 @@
       '`return` only works inside a function. If this line belongs to `add`, indent it so that it
       is inside that `def`.'
     line: 3
-    lessonId: return-values
+    entryId: return
 
 - code: |
     if True:
@@ -29,7 +29,7 @@
       '`break` only works inside a `for` or `while` loop, and an `if` alone is not a loop. Indent
       it so that it is inside one, or remove it.'
     line: 2
-    lessonId: break-and-continue
+    entryId: break
 
 - code: |
     await go()
@@ -39,7 +39,7 @@
       '`await` only works inside a function that starts with `async def`. Move it into one, and
       start that with `asyncio.run()`.'
     line: 1
-    lessonId: null
+    entryId: asyncio
 
 - code: |
     x = 1
@@ -52,7 +52,7 @@
       '`global x` must come before any use of `x`. Make it the first line of the function that
       changes `x`.'
     line: 4
-    lessonId: local-and-global
+    entryId: global
 
 - code: |
     def f(x):
@@ -63,7 +63,7 @@
       '`x` is already a parameter of this function, so it cannot also be `global`. Keep one of
       the two.'
     line: 2
-    lessonId: local-and-global
+    entryId: global
 
 - code: |
     def f():
@@ -74,7 +74,7 @@
       '`nonlocal x` needs a variable of that name in a surrounding function, and there is none.
       For a variable outside every function, use `global`.'
     line: 2
-    lessonId: local-and-global
+    entryId: nonlocal
 
 - code: |
     def f():
@@ -85,7 +85,7 @@
       '`yield` cannot be used inside a comprehension. Write an ordinary `for` loop and yield from
       there.'
     line: 2
-    lessonId: iterators-and-generators
+    entryId: yield
 
 - code: |
     @dataclass Book:
@@ -94,4 +94,4 @@
     title: dataclass is a decorator
     message: 'A dataclass takes two lines. Put `@dataclass` on a line of its own, and `class Book:` under it.'
     line: 1
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass

@@ -6,7 +6,7 @@
     title: Half a comparison
     message: 'Each side of `and` must be a whole comparison. Repeat the name: `if x > 1 and x < 10:`.'
     line: 2
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     x = 5 + * 2
@@ -14,7 +14,7 @@
     title: Two operators together
     message: '`+` is followed straight away by `*`. Remove one of them, or put a value between them.'
     line: 1
-    lessonId: numbers-and-arithmetic
+    entryId: expression
 
 - code: |
     total =
@@ -22,7 +22,7 @@
     title: Missing value
     message: '`=` needs a value after it, on the same line. Add the value that you want to store.'
     line: 1
-    lessonId: variables
+    entryId: expression
 
 - code: |
     print("a" + )
@@ -30,7 +30,7 @@
     title: Missing value
     message: '`+` needs a value after it. Add the value, or remove the `+`.'
     line: 1
-    lessonId: variables
+    entryId: expression
 
 - code: |
     x = 1
@@ -41,7 +41,7 @@
     title: Missing value
     message: '`and` needs a value after it, on the same line. Add the value, or remove the `and`.'
     line: 2
-    lessonId: variables
+    entryId: expression
 
 - code: |
     print(1,, 2)
@@ -49,7 +49,7 @@
     title: Comma in wrong place
     message: There is a comma here with no value before it. Remove the extra comma, or fill in the value.
     line: 1
-    lessonId: printing-several-things
+    entryId: comma
 
 - code: |
     day = input()
@@ -61,7 +61,7 @@
       A condition cannot contain a comma. Join conditions with `and` or `or`, test several values
       with `in (1, 2)`, and write decimals with a dot.
     line: 2
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     name = "a"
@@ -71,7 +71,7 @@
     message: A dot must sit between a value and a name, as in `name.upper()`. Add what is missing,
       remove the dot, or use a comma to separate two values.
     line: 2
-    lessonId: reading-an-error
+    entryId: dot-notation
 
 - code: |
     print("hi"):
@@ -79,7 +79,7 @@
     title: Colon in wrong place
     message: Only a line that starts a block, such as `if` or `def`, ends with a colon. Write `print("hi")`.
     line: 1
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     time = 10:30
@@ -89,7 +89,7 @@
       Python did not expect a colon here. Use `=` to store a value, or put quotes around it if it
       is part of some text.
     line: 1
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     for i, in range(3) :: pass
@@ -97,7 +97,7 @@
     title: Colon in wrong place
     message: This line needs exactly one colon, at its very end. Remove the other one.
     line: 1
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     print("a"; "b")
@@ -107,7 +107,7 @@
       Python does not use a semicolon here. Separate values with commas, and put each instruction
       on its own line.
     line: 1
-    lessonId: printing-several-things
+    entryId: statement
 
 - code: |
     print{"hi"}
@@ -115,7 +115,7 @@
     title: Wrong kind of brackets
     message: Curly brackets cannot follow `print`. Use `( )` to call a function, or `[ ]` to get an item.
     line: 1
-    lessonId: first-program
+    entryId: brackets
 
 - code: |
     x = 5
@@ -125,7 +125,7 @@
     message: Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello
       {name}"`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     people = [
@@ -136,7 +136,7 @@
     title: Wrong kind of brackets
     message: Two dictionaries or sets follow each other here. Add a comma after the first `}`.
     line: 2
-    lessonId: nested-data
+    entryId: key
 
 - code: |
     x = 1 for i in range(3): print(i)
@@ -146,7 +146,7 @@
       '`for` cannot be in the middle of this line. Start a new line with it, and indent the code
       that belongs to it.'
     line: 1
-    lessonId: if-statements
+    entryId: keyword
 
 - code: |
     a = 1 as b
@@ -155,7 +155,7 @@
     message: "`as` is one of Python's own words, and it has no meaning in this position. Put it in
       quotes if it is text, choose another word for a name, or remove it."
     line: 1
-    lessonId: naming-things
+    entryId: keyword
 
 - code: |
     n = 5
@@ -168,7 +168,7 @@
     message: '`>` needs a value on each side, even when the line above names it. Write the variable
       before `>`.'
     line: 4
-    lessonId: and-or-not
+    entryId: and
 
 - code: |
     def f(a; b):
@@ -179,7 +179,7 @@
       Python does not use a semicolon here. Separate values with commas, and put each instruction
       on its own line.
     line: 1
-    lessonId: printing-several-things
+    entryId: statement
 
 - code: |
     print(12 : 4)
@@ -187,7 +187,7 @@
     title: Colon in wrong place
     message: Python divides with `/`, not with a colon. To separate two values, use a comma.
     line: 1
-    lessonId: if-statements
+    entryId: colon
 
 - code: |
     rate = 1.5.
@@ -196,7 +196,7 @@
     message: A dot must sit between a value and a name, as in `name.upper()`. Add what is missing,
       remove the dot, or use a comma to separate two values.
     line: 1
-    lessonId: reading-an-error
+    entryId: dot-notation
 
 - code: |
     name = "Al"
@@ -206,7 +206,7 @@
     message: Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello
       {name}"`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     city = "Oslo"
@@ -216,7 +216,7 @@
     message: In an example, `<city>` stands for a name or a value of your own. Write yours without
       the `<` and `>`.
     line: 2
-    lessonId: variables
+    entryId: variable
 
 - code: |
     name = <your name>
@@ -225,4 +225,4 @@
     message: In an example, `<your name>` stands for a name or a value of your own. Write yours
       without the `<` and `>`.
     line: 1
-    lessonId: variables
+    entryId: variable

@@ -5,7 +5,7 @@
     message: '`raise` needs an exception, not a plain value. Wrap your message in one, as in `raise
       ValueError("…")`.'
     line: 1
-    lessonId: raise
+    entryId: raise
 
 - code: |
     class TooBig:
@@ -16,7 +16,7 @@
     message: '`TooBig` is an ordinary class, so it cannot be raised. Define it with `class
       TooBig(Exception):`.'
     line: 3
-    lessonId: custom-exceptions
+    entryId: custom-exception
 
 - code: |
     raise NotImplemented
@@ -26,7 +26,7 @@
       '`NotImplemented` is a value to return, not an exception. Write `return NotImplemented` or
       `raise NotImplementedError`.'
     line: 1
-    lessonId: raise
+    entryId: raise
 
 - code: |
     try:
@@ -39,7 +39,7 @@
       '`"ValueError"` is not an exception type. After `except`, name a class that inherits from
       `Exception`, or several in round brackets.'
     line: 3
-    lessonId: several-exceptions
+    entryId: except
 
 - code: |
     class E:
@@ -54,7 +54,7 @@
     message: The check tries to catch your class, but it is not an exception. Define it as `class
       Name(Exception):`.
     line: null
-    lessonId: custom-exceptions
+    entryId: custom-exception
 
 - code: |
     total = 5
@@ -64,7 +64,7 @@
     message: The check `total == 6` turned out false. `total` holds the number `5`. Either the code
       before it or the check itself needs fixing.
     line: 2
-    lessonId: tracking-down-a-bug
+    entryId: assertion-error
 
 - code: |
     def f():
@@ -76,7 +76,7 @@
       A check on your code failed with `expected 2`. Compare what your code returns with what is
       expected.
     line: null
-    lessonId: tracking-down-a-bug
+    entryId: assertion-error
 
 - code: |
     class Shape:
@@ -89,7 +89,7 @@
       '`area` is only a placeholder that raises this error. Write its code, or override it in the
       subclass under exactly the same name.'
     line: 3
-    lessonId: overriding
+    entryId: not-implemented-error
 
 - code: |
     import sys
@@ -99,7 +99,7 @@
     message: The program stopped itself with the exit value `2`, which signals a failure. Call
       `sys.exit()` with no value for a normal end.
     line: 2
-    lessonId: moving-to-a-computer
+    entryId: sys-exit
 
 - code: |
     raise
@@ -109,7 +109,7 @@
       '`raise` on its own only works inside an `except` block. Say what to raise, as in `raise
       ValueError("…")`.'
     line: 1
-    lessonId: raise
+    entryId: raise
 
 - code: |
     raise ValueError("too young")
@@ -119,7 +119,7 @@
       This `raise` ran with the message `too young`, and nothing caught it. If that is expected,
       catch it with `except ValueError:`; if not, check the condition that leads here.
     line: 1
-    lessonId: raise
+    entryId: raise
 
 - code: |
     def BadError(Exception):
@@ -130,4 +130,4 @@
     message: '`BadError` is a function, so it cannot be raised. Define it with `class
       BadError(Exception):`.'
     line: 3
-    lessonId: custom-exceptions
+    entryId: custom-exception

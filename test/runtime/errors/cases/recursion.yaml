@@ -9,7 +9,7 @@
     message: Inside this property, `self.size` runs the property again, without end. Keep the value
       under another name, such as `self._size`.
     line: 4
-    lessonId: properties
+    entryId: property
 
 - code: |
     def count(n):
@@ -20,7 +20,7 @@
     message: '`count` calls itself every time, so it never finishes. Add an `if` that returns before
       that call.'
     line: 2
-    lessonId: recursion
+    entryId: recursion-error
 
 - code: |
     def count(n):
@@ -34,7 +34,7 @@
       '`count` called itself too many times without reaching a case that stops. Check that each
       call moves towards that case, cannot skip past it, and returns there.'
     line: 4
-    lessonId: recursion
+    entryId: recursion-error
 
 - code: |
     def count(n):
@@ -46,7 +46,7 @@
     message: "`count` calls itself every time, so it never finishes. Add an `if` that returns before
       that call, or remove the call's indentation if it belongs outside the function."
     line: 3
-    lessonId: recursion
+    entryId: recursion-error
 
 - code: |
     def f(n):
@@ -60,7 +60,7 @@
       '`f` calls itself with the same values that it received, so it gets no closer to stopping.
       Pass a smaller problem each time.'
     line: 4
-    lessonId: recursion
+    entryId: recursion-error
 
 - code: |
     def walk(steps):
@@ -72,7 +72,7 @@
     message: '`steps[:]` keeps every item, so `walk` gets no closer to stopping. Leave one out each
       time, as in `[1:]`.'
     line: 3
-    lessonId: recursion
+    entryId: recursion-error
 
 - code: |
     import sys
@@ -85,4 +85,4 @@
       functions, and it ran out. If these calls do come to an end, use a loop or a plain function
       here, or run this program on a computer.
     line: 3
-    lessonId: recursion
+    entryId: limits

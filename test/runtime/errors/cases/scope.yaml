@@ -7,7 +7,7 @@
     message: This function has a variable called `max`, which hides the function `max()`. Give the
       variable another name.
     line: 2
-    lessonId: naming-things
+    entryId: shadowing
 
 - code: |
     count = 0
@@ -19,7 +19,7 @@
     message: '`add` assigns to `count`, so it gets its own `count`, which has no value yet. Pass the
       value in and return the new one, or start the function with `global count`.'
     line: 3
-    lessonId: local-and-global
+    entryId: unbound-local-error
 
 - code: |
     stock = {tea: 3}
@@ -27,7 +27,7 @@
     title: Key needs quotes
     message: Without quotes, Python reads the key `tea` as a variable. Write `"tea"`.
     line: 1
-    lessonId: dictionaries
+    entryId: key
 
 - code: |
     class Dog:
@@ -40,7 +40,7 @@
       '`bark` uses `self`, but has no parameter with that name. Make `self` its first parameter
       on line 2.'
     line: 3
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Dog:
@@ -53,7 +53,7 @@
     message: '`self` only exists inside a method. Indent this line into one, or use the name of your
       object instead.'
     line: 5
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     x = 1
@@ -63,7 +63,7 @@
     title: Name was deleted
     message: '`x` was removed by `del` on line 2. Use it before that line, or give it a new value.'
     line: 3
-    lessonId: variables
+    entryId: del
 
 - code: |
     class Dog:
@@ -76,7 +76,7 @@
     title: Missing self before name
     message: '`name` belongs to the object, so a method cannot use it by its bare name. Write `self.name`.'
     line: 5
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class A:
@@ -88,7 +88,7 @@
     title: Missing self before name
     message: '`count` belongs to the class, so a method cannot use it by its bare name. Write `A.count`.'
     line: 4
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     def show_pet(pet):
@@ -100,7 +100,7 @@
       '`show_pet` is a plain function outside any class, so it has no `self`. Use its parameter,
       `pet`, if that is the object, or make the function a method.'
     line: 2
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Pet:
@@ -113,7 +113,7 @@
     message: '`create` is a class method, so it receives the class as `cls` and has no `self`. Write
       `cls` here.'
     line: 4
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     def print_ages(cats):
@@ -124,7 +124,7 @@
     title: No self here
     message: "`print_ages` is a plain function outside any class, so it has no `self`. Use the loop's item, `cat`, if that is the object, or make the function a method."
     line: 3
-    lessonId: init-and-self
+    entryId: self
 
 - code: |
     class Team:
@@ -139,7 +139,7 @@
     message: '`home` belongs to each object, and a method under `@classmethod` has no object. Give
       `home` a value in this method, or make it a parameter.'
     line: 6
-    lessonId: class-and-static-methods
+    entryId: classmethod
 
 - code: |
     class Team:
@@ -154,7 +154,7 @@
     message: '`home` belongs to each object, and a method under `@staticmethod` has no object. Give
       `home` a value in this method, or make it a parameter.'
     line: 6
-    lessonId: class-and-static-methods
+    entryId: classmethod
 
 - code: |
     class Team:
@@ -170,7 +170,7 @@
     message: '`clean` belongs to the class, so a method cannot use it by its bare name. Write
       `cls.clean`.'
     line: 7
-    lessonId: class-and-static-methods
+    entryId: classmethod
 
 - code: |
     def f(a, b=2):
@@ -180,7 +180,7 @@
     title: Named value needs =
     message: Two equals signs compare, and one passes a value by name. Write `b=`.
     line: 3
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     xs = [1, 2]
@@ -189,7 +189,7 @@
     title: Named value needs =
     message: '`reverse` is a setting, so it needs a value. Write `reverse=True`.'
     line: 2
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     print(1, 2, sep("/"))
@@ -197,7 +197,7 @@
     title: Named value needs =
     message: '`sep` is a setting, not a function. Give it its value with `=`, as in `sep="-"`.'
     line: 1
-    lessonId: defaults-and-keywords
+    entryId: keyword-argument
 
 - code: |
     pets = [{"age": 3}]
@@ -206,4 +206,4 @@
     title: key needs a function
     message: '`key=` needs a function that picks the part to compare. Write `key=lambda pet: pet["age"]`.'
     line: 2
-    lessonId: sorting
+    entryId: sorted

@@ -8,7 +8,7 @@
       "Your file `random.py` has the same name as Python's `random` module, so it was imported
       instead. Give your file another name."
     line: 3
-    lessonId: own-module
+    entryId: shadowing
 
 - code: |
     open("json.py", "w").close()
@@ -19,7 +19,7 @@
       "Your file `json.py` has the same name as Python's `json` module, so it was imported instead.
       Give your file another name."
     line: 2
-    lessonId: own-module
+    entryId: shadowing
 
 - code: |
     with open("csv.py", "w") as file:
@@ -31,4 +31,4 @@
       "Your file `csv.py` has the same name as Python's `csv` module, so it was imported instead.
       Give your file another name."
     line: 2
-    lessonId: own-module
+    entryId: shadowing

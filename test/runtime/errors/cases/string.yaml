@@ -6,7 +6,7 @@
       There is an invisible character here, which often comes with copied text. Delete the line
       and type it again.
     line: 1
-    lessonId: null
+    entryId: syntax-error
 
 - code: |
     print(`hi`)
@@ -14,7 +14,7 @@
     title: Backticks instead of quotes
     message: Python does not use backticks. Put text between `"` quotes instead.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print(“hello”)
@@ -24,7 +24,7 @@
       This line has a curly quote, and Python only understands straight ones. Retype it as `"` or
       `'`.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print('It's late')
@@ -34,7 +34,7 @@
       The `'` inside your text ends it too early. Put double quotes (`"`) around the whole text,
       or write `\'` inside it.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     path = "C:\temp\"
@@ -43,7 +43,7 @@
     message: A backslash before a quote makes that quote part of the text, so this text never ends.
       Write `\\` for a real backslash, or add a closing quote.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: escape-sequence
 
 - code: |
     text = """hello
@@ -54,7 +54,7 @@
       The text that starts here with `"""` never ends. Close it with the same three quotes, or
       use one quote at each end.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print("hello')
@@ -62,7 +62,7 @@
     title: Quotes do not match
     message: 'This text opens with `"` but closes with `''`. Use the same quote at both ends: `"hello"`.'
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print(I'm here)
@@ -72,7 +72,7 @@
       Python reads these words as code, and the apostrophe as the start of some text. Put double
       quotes around the words, or start them with `#` if they are a comment.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     print("hello)
@@ -80,7 +80,7 @@
     title: Missing quote
     message: The text that starts with `"` is not closed on this line. Add `"` where it ends.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print(hello")
@@ -88,7 +88,7 @@
     title: Missing quote
     message: This text has a closing `"` but no opening one. Add `"` where the text starts.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     name = "Al"
@@ -98,7 +98,7 @@
     message: One `"` on this line has no partner. Check that every piece of text has a quote at its
       start and another at its end.
     line: 2
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print("one
@@ -108,7 +108,7 @@
     message: The text that starts with `"` is not closed on this line. Add `"` where it ends, or use
       triple quotes for text on several lines.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     print("C:\Users\me")
@@ -118,7 +118,7 @@
       In text, a backslash starts a special code such as `\n`, and this one is not a valid code.
       Write `\\` for a real backslash, or put `r` before the opening quote.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: escape-sequence
 
 - code: |
     print(f"Total: {}")
@@ -128,7 +128,7 @@
       Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write
       `{{}}` to show the braces themselves.
     line: 1
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     name = "Al"
@@ -139,7 +139,7 @@
       This f-string has a `}` with no `{` before it. Add the `{`, remove the `}`, or write `}}`
       to show a real brace.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     name = "Al"
@@ -148,7 +148,7 @@
     title: Unclosed brace in f-string
     message: A `{` in this f-string is never closed. Add `}` straight after the value that it shows.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     name = "Al"
@@ -159,7 +159,7 @@
       Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an
       exclamation mark, move it after the `}`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     print(f"Hi {first name}")
@@ -169,7 +169,7 @@
       'The braces of an f-string must hold one complete value, such as `{price}`, with any format
       after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
     line: 1
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     data = b"café"
@@ -179,7 +179,7 @@
       A `b` before the quotes makes raw bytes, which hold only plain ASCII and cannot be joined
       to text. Remove the `b`, and use `.encode()` if you need bytes.
     line: 1
-    lessonId: missing-files-and-encodings
+    entryId: encoding
 
 - code: |
     print(fb"x")
@@ -187,7 +187,7 @@
     title: Clashing letters before quotes
     message: Text cannot have both `b` and `f` before its opening quote. Keep only one of them.
     line: 1
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     print('tea'")
@@ -195,7 +195,7 @@
     title: Missing quote
     message: This line ends with a `"` that has no partner. Remove it, or add the one that is missing.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     word = "sale"
@@ -204,7 +204,7 @@
     title: Quote ends the text
     message: The `"` inside your text ends it too early. Put single quotes (`'`) around the whole text, or write `\"` inside it.
     line: 2
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     name = "Al"
@@ -213,7 +213,7 @@
     title: Space before the quote
     message: The `f` must touch the opening quote. Write `print(f"Hi {name}")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     x = 2.5
@@ -222,7 +222,7 @@
     title: f-string written incorrectly
     message: An f-string still needs its quotes. Write `print(f"{x}")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     x = 2.5
@@ -231,7 +231,7 @@
     title: f-string written incorrectly
     message: The `f` goes before the opening quote. Write `print(f"Total {x}")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     digits = r "\d+"
@@ -239,4 +239,4 @@
     title: Space before the quote
     message: The `r` must touch the opening quote. Write `digits = r"\d+"`.
     line: 1
-    lessonId: regular-expressions
+    entryId: re

@@ -8,7 +8,7 @@
     message: No parent class has a method called `speak`. Check its spelling, and that the parent is
       named in the `class` line.
     line: 3
-    lessonId: super
+    entryId: super
 
 - code: |
     class A:
@@ -23,7 +23,7 @@
     message: The method is called `__init__`, with two underscores on each side. Write
       `super().__init__(…)`.
     line: 6
-    lessonId: super
+    entryId: super
 
 - code: |
     class Dog:
@@ -34,7 +34,7 @@
       '`super()` only works inside a method that takes `self`. Indent this line into one, inside
       the class.'
     line: 2
-    lessonId: super
+    entryId: super
 
 - code: |
     class Dog:
@@ -47,7 +47,7 @@
       '`super().__init__` is given values, but no parent class has an `__init__` for them. Name
       the parent, as in `class Dog(Parent):`, and check its `__init__`.'
     line: 3
-    lessonId: super
+    entryId: super
 
 - code: |
     class A:
@@ -62,7 +62,7 @@
     message: The brackets of `super()` stay empty, and the values go to the parent's method. Write
       `super().__init__(…)`.
     line: 6
-    lessonId: super
+    entryId: super
 
 - code: |
     class Cat:
@@ -73,4 +73,4 @@
     title: super needs brackets
     message: '`super` needs its own brackets. Write `super().speak(…)`.'
     line: 3
-    lessonId: super
+    entryId: super

@@ -6,7 +6,7 @@
     title: Check cannot find name
     message: The check uses `double`, but yours is called `dubble`. Rename it to match the task exactly.
     line: 1
-    lessonId: defining-a-function
+    entryId: name-error
 
 - code: |
     def twice(n):
@@ -17,7 +17,7 @@
     message: The check uses `double`, but your program only defines `twice`. Define `double` with
       exactly the name in the task.
     line: null
-    lessonId: defining-a-function
+    entryId: name-error
 
 - code: |
     def double(n):
@@ -27,7 +27,7 @@
     title: Check received None
     message: '`double` prints its result but does not hand it back. Use `return` in it.'
     line: null
-    lessonId: print-or-return
+    entryId: return
 
 - code: |
     def order(items):
@@ -39,7 +39,7 @@
       '`order` returns the result of `sort()`, which is always `None`. Call that on its own line
       if you need it, and return the value itself.'
     line: null
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def f(n):
@@ -53,7 +53,7 @@
       The check needed a value from your code, but got `None`. Make sure that your function hands
       its result back with `return`.
     line: null
-    lessonId: return-values
+    entryId: return
 
 - code: |
     class Dog:
@@ -65,7 +65,7 @@
     message: The check reads one of your methods as a plain value, without brackets. Put `@property`
       above it, or check that your code calls the method that it returns.
     line: null
-    lessonId: properties
+    entryId: property
 
 - code: |
     area = 5
@@ -76,7 +76,7 @@
       The check calls a function or method of yours, but finds a whole number under that name.
       Define it with a plain `def`, and give no variable or attribute the same name.
     line: null
-    lessonId: methods
+    entryId: def
 
 - code: |
     def f(a, b):
@@ -88,7 +88,7 @@
       'The check could not use your result: it got a whole number. Return the kind of value that
       the task describes.'
     line: null
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def f(a):
@@ -100,7 +100,7 @@
       'The check could not use your result: it got text together with a whole number. Return the
       kind of value that the task describes.'
     line: null
-    lessonId: return-values
+    entryId: return
 
 - code: |
     def f(n):
@@ -112,4 +112,4 @@
       The check needed a list from your code, but did not get one. Make sure that your function
       hands back a list with `return`.
     line: null
-    lessonId: return-values
+    entryId: return

@@ -9,7 +9,7 @@
       '`age` holds the text `"31"`, because `input()` always gives text. Turn it into a number
       with `int(age)`.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     age = 31
@@ -20,7 +20,7 @@
       '`age` holds the number `31`, and `+` only joins text to other text. Write `str(age)`, or
       use an f-string.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     code = "1234"
@@ -29,7 +29,7 @@
     title: Text plus a number
     message: '`code[2]` holds the text `"3"`. Turn it into a number with `int(code[2])`.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     total = 0
@@ -42,7 +42,7 @@
     title: Text plus a number
     message: '`input()` gives text. Turn it into a number with `int(input())`.'
     line: 3
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     age = input()
@@ -56,7 +56,7 @@
       '`age` holds the text `"20"`, because `input()` always gives text. Turn it into a number
       with `int(age)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     name = "al"
@@ -67,7 +67,7 @@
     message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you
       meant, or use its length: `len(name)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     print("-" * (10 / 2))
@@ -76,7 +76,7 @@
     message: '`10 / 2` is a decimal number, and `*` can only repeat something a whole number of
       times. Use `int()`, or divide with `//` instead of `/`.'
     line: 1
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     price = input()
@@ -89,7 +89,7 @@
       '`price` holds the text `"2.5"`, because `input()` always gives text. Turn it into a number
       with `float(price)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     a = input()
@@ -104,7 +104,7 @@
       Both sides of `*` are text, because `input()` always gives text. Turn each into a number
       with `int()` or `float()`.
     line: 3
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     price = "4.50"
@@ -113,7 +113,7 @@
     title: Maths with text
     message: '`price` holds the text `"4.50"`. Turn it into a number with `float(price)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     a = 1
@@ -123,7 +123,7 @@
     title: Maths with text
     message: Both sides of `-` are text. Turn each into a number with `int()` or `float()`.
     line: 3
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     name = "al"
@@ -132,7 +132,7 @@
     title: Maths with text
     message: Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.
     line: 2
-    lessonId: finding-and-replacing
+    entryId: str-replace
 
 - code: |
     name = "al"
@@ -142,7 +142,7 @@
     message: '`name` holds the text `"al"`. This needs a number, so check that it is the value you
       meant, or use its length: `len(name)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     name = "al"
@@ -151,7 +151,7 @@
     title: Repeat count is text
     message: '`"3"` is text. Remove the quotes to make it a number.'
     line: 2
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     print(pow("a", 2))
@@ -159,7 +159,7 @@
     title: Maths with text
     message: One value here is text. Turn it into a number with `int()` or `float()`.
     line: 1
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     n = input()
@@ -172,7 +172,7 @@
       '`n` holds the text `"4"`, because `input()` always gives text. Turn it into a number with
       `int(n)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     from pathlib import Path
@@ -182,7 +182,7 @@
     message: '`/` only joins parts when one of them is a path, and both of these are text. Write
       `Path("a") / "b"`.'
     line: 2
-    lessonId: pathlib
+    entryId: pathlib-path
 
 - code: |
     title = "Menu"
@@ -193,7 +193,7 @@
       '`title` holds the text `"Menu"`, but `*` needs to know how many times to repeat `"-"`. For
       one per character, write `len(title)`.'
     line: 2
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     code = "AB"
@@ -204,7 +204,7 @@
       '`code` holds the text `"AB"`, so `1` cannot be added to it. Check that `code` is the value
       you meant, or write `"1"` to join the two as text.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     weeks = "3"
@@ -213,7 +213,7 @@
     title: Text plus a number
     message: '`weeks` holds the text `"3"`. Turn it into a number with `int(weeks)`.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     weeks = "3"
@@ -222,7 +222,7 @@
     title: Text plus a number
     message: '`weeks` holds the text `"3"`. Turn it into a number with `int(weeks)`.'
     line: 2
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     town = "Hull"
@@ -232,7 +232,7 @@
     message: '`town` holds the text `"Hull"`. For its length, write `len(town)`; to leave out
       characters, use a slice such as `town[1:]`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     town = "Hull"
@@ -241,7 +241,7 @@
     title: Format needs a colon
     message: In an f-string, a colon comes before the format. Write `{town:>12}`.
     line: 2
-    lessonId: formatting-numbers
+    entryId: format-spec
 
 - code: |
     kept = 0
@@ -253,7 +253,7 @@
       '`letter` holds the text `"t"`, but `kept` is a number. To collect text, start with `kept =
       ""`; to count, add `1`.'
     line: 3
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     print("=" * "8")
@@ -261,7 +261,7 @@
     title: Repeat count is text
     message: '`"8"` is text. Remove the quotes to make it a number.'
     line: 1
-    lessonId: joining-and-repeating
+    entryId: multiplication
 
 - code: |
     miles = "3"
@@ -270,7 +270,7 @@
     title: Maths with text
     message: '`miles` holds the text `"3"`. Turn it into a number with `float(miles)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     name = "Al"
@@ -282,7 +282,7 @@
       '`name` holds the text `"Al"`, so `1` cannot be added to it. Check that `name` is the value
       you meant, or write `"1"` to join the two as text.'
     line: 3
-    lessonId: converting-types
+    entryId: addition
 
 - code: |
     start = "2025-03-01"
@@ -293,7 +293,7 @@
     message: These dates are still text, which cannot be subtracted. Convert each one with
       `date.fromisoformat()` first.
     line: 3
-    lessonId: datetime
+    entryId: datetime
 
 - code: |
     code = "40721"
@@ -302,7 +302,7 @@
     title: Text compared with number
     message: '`code` holds the text `"40721"`. Turn it into a number with `int(code)`. If you meant its length, use `len(code)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     pi = "3.14"
@@ -312,7 +312,7 @@
     title: Maths with text
     message: '`pi` holds the text `"3.14"`. Turn it into a number with `float(pi)`.'
     line: 3
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     pi = "3.14"
@@ -322,7 +322,7 @@
     title: Maths with text
     message: '`pi` holds the text `"3.14"`. Turn it into a number with `float(pi)`.'
     line: 3
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     low, x, high = 1, 5, "9"
@@ -331,7 +331,7 @@
     title: Text compared with number
     message: '`high` holds the text `"9"`. Turn it into a number with `int(high)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     low, x, high = "1", 5, 9
@@ -341,7 +341,7 @@
     title: Text compared with number
     message: '`low` holds the text `"1"`. Turn it into a number with `int(low)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion
 
 - code: |
     low, x, high = 1, 5, "9"
@@ -351,4 +351,4 @@
     title: Text compared with number
     message: '`high` holds the text `"9"`. Turn it into a number with `int(high)`.'
     line: 2
-    lessonId: converting-types
+    entryId: type-conversion

@@ -8,7 +8,7 @@
     message: '`grade` would get its value on line 3, but the `if` block on line 2 did not run. Give
       `grade` a value in every case, for example before that block.'
     line: 4
-    lessonId: if-statements
+    entryId: if
 
 - code: |
     try:
@@ -22,7 +22,7 @@
       '`n` would get its value on line 2, but an error ended the `try` block first. Give `n` a
       value in every case, for example before that block.'
     line: 5
-    lessonId: try-and-except
+    entryId: try
 
 - code: |
     def search(x, seq):
@@ -37,7 +37,7 @@
       The loop on line 2 had nothing to go through, so `i` never got a value. Handle the empty
       case before you use `i`.
     line: 5
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     for n in range(3):
@@ -48,7 +48,7 @@
       This line works out a new `total` from the old one, but there is no old one yet. Give it a
       starting value earlier, such as `total = 0` for a number or `total = ""` for text.
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     def f(xs):
@@ -63,7 +63,7 @@
       This line changes `totl`, but the variable with a starting value is `total`. Spell it the
       same way in both places.
     line: 4
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     print(total)
@@ -74,7 +74,7 @@
       Python runs from top to bottom, and `total` only gets its value on line 2, which has not
       run yet. Give it a value before it is used.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     greet()
@@ -86,7 +86,7 @@
       Python runs from top to bottom, and `greet` is not defined until line 2. Move the code that
       uses it below the end of that definition.
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     def f(items):
@@ -97,7 +97,7 @@
     message: This line reads `words` before the function has given it a value. Set `words` first, or
       check that it is the name you meant.
     line: 2
-    lessonId: local-and-global
+    entryId: name-error
 
 - code: |
     for i in range(3):
@@ -108,7 +108,7 @@
       This line works out a new `total` from the old one, but there is no old one yet. Give it a
       starting value earlier, such as `total = 0` for a number or `total = ""` for text.
     line: 2
-    lessonId: changing-a-variable
+    entryId: augmented-assignment
 
 - code: |
     for n in []:
@@ -121,7 +121,7 @@
     message: '`last` would get its value on line 2, but the `for` block on line 1 did not run. Give
       `last` a value in every case, for example before that block.'
     line: 5
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     name = input(name)
@@ -131,7 +131,7 @@
     title: Text without quotes
     message: The brackets of `input()` hold the question to show, which needs quotes. Write `input("name")`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     xs = ["a"]
@@ -142,7 +142,7 @@
     title: Two loops, one line
     message: A `for` line has only one `in`, so pair the two lists first. Write `for x, y in zip(xs, ys):`.
     line: 3
-    lessonId: zip
+    entryId: zip
 
 - code: |
     xs = ["a"]
@@ -153,7 +153,7 @@
     title: Two loops, one line
     message: A `for` line has only one `in`, so pair the two lists first. Write `for x, y in zip(xs, ys):`.
     line: 3
-    lessonId: zip
+    entryId: zip
 
 - code: |
     xs = [1]
@@ -162,7 +162,7 @@
     title: Comprehension without for
     message: A comprehension needs `for` and a name before `in`. Write `[x * 2 for x in xs]`.
     line: 2
-    lessonId: list-comprehensions
+    entryId: list-comprehension
 
 - code: |
     with open("a.txt", "w", encoding=utf-8) as f:
@@ -171,7 +171,7 @@
     title: Text without quotes
     message: The name of an encoding is text, so it needs quotes. Write `encoding="utf-8"`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     xs = [1]
@@ -181,7 +181,7 @@
     title: Loop parts swapped
     message: The new name comes first, and what it goes through comes after `in`. Write `for x in xs:`.
     line: 2
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     while i in range(3):
@@ -190,7 +190,7 @@
     title: while instead of for
     message: '`while` only tests a condition, and does not give `i` its values. Write `for i in range(3):`.'
     line: 1
-    lessonId: for-and-range
+    entryId: for
 
 - code: |
     xs = [1]
@@ -199,4 +199,4 @@
     title: Filter needs if
     message: A comprehension filters with `if`, not `and`. Write `print([x for x in xs if x > 1])`.
     line: 2
-    lessonId: filtering
+    entryId: comprehension-filter

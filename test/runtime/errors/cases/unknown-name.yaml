@@ -6,7 +6,7 @@
       There is no exception called `AgeError`. Use the exact name from the error report, such as
       `ValueError`, or define it with `class AgeError(Exception):`.
     line: 1
-    lessonId: custom-exceptions
+    entryId: custom-exception
 
 - code: |
     greet("Ana")
@@ -16,7 +16,7 @@
       '`greet` is called here, but is not defined or imported anywhere. Create it with `def`, or
       check its spelling.'
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     open("helpers.py", "w").write("def greet(): pass")
@@ -26,7 +26,7 @@
     title: Function never defined
     message: '`greet` is not defined in this program. If it is in `helpers`, write `helpers.greet`.'
     line: 3
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     open(notes.txt)
@@ -35,7 +35,7 @@
     message: Without quotes, Python reads `notes` as a variable. A file name is text, so write
       `"notes.txt"`.
     line: 1
-    lessonId: reading-a-file
+    entryId: string-literal
 
 - code: |
     class Dog(name, age):
@@ -46,7 +46,7 @@
       The brackets of a `class` line hold a parent class, and there is none called `name`. Values
       for each object belong in `def __init__(self, …):`.
     line: 1
-    lessonId: init-and-self
+    entryId: inheritance
 
 - code: |
     from dataclasses import dataclass
@@ -58,7 +58,7 @@
     title: Field needs a type
     message: 'A bare name in a class does not create a field. Give it a type, as in `x: str`, or a value.'
     line: 4
-    lessonId: dataclasses
+    entryId: dataclasses-dataclass
 
 - code: |
     def sort_age(lst):
@@ -70,7 +70,7 @@
       'Nothing is called `age` here. `key=` needs a function that picks the part to compare, such
       as `lambda item: item[1]`.'
     line: 2
-    lessonId: sorting
+    entryId: sorted
 
 - code: |
     input("Name: ")
@@ -82,7 +82,7 @@
     message: 'Nothing is called `name`, and the answer on line 1 is not kept. Store it with `name =
       input("Name: ")`.'
     line: 2
-    lessonId: asking-with-input
+    entryId: input
 
 - code: |
     print(hello)
@@ -91,7 +91,7 @@
     message: Python reads `hello` as a variable, but nothing has that name. Give it a value with
       `hello = …` before this line. If you meant the word itself, write `"hello"`.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     def search(x, seq):
@@ -105,7 +105,7 @@
       Python reads `elem` as a variable, but nothing has that name. If you meant `e`, use that
       name; if not, give `elem` a value first, or put it in quotes as text.
     line: 3
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     with open("a.txt", "w"):
@@ -115,7 +115,7 @@
     message: Python reads `f` as a variable, but nothing has that name. To name the file, end line 1
       with `as f:`.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     def double(n):
@@ -126,7 +126,7 @@
     message: Python reads `num` as a variable, but nothing has that name. If you meant `n`, use that
       name; if not, give `num` a value first.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     class Car:
@@ -139,7 +139,7 @@
       Python reads `make` as a variable, but nothing has that name. Add `make` to the parameters
       of this method.
     line: 3
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     nums = [3, 1]
@@ -151,7 +151,7 @@
       Python reads `evens` as a variable, but nothing has that name. Create the list first with
       `evens = []`.
     line: 3
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     squares = [x**2 for i in range(5)]
@@ -161,7 +161,7 @@
       Python reads `x` as a variable, but nothing has that name. The `for` here calls each item
       `i`, so use that name if you meant the item.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     print(f"Total: {total}")
@@ -171,7 +171,7 @@
       Python reads `total` as a variable, but nothing has that name. Give it a value with `total
       = …` before this line.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     n = 3
@@ -183,7 +183,7 @@
       Python reads `odd` as a variable, but nothing has that name. To test for that, write `n % 2
       == 1`.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     town is "Hull"
@@ -193,7 +193,7 @@
       Python reads `town` as a variable, but nothing has that name. To store a value, write `town
       = "Hull"`.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     word = "tea"
@@ -204,7 +204,7 @@
       'Python reads `last` as a variable, but nothing has that name. Positions are numbers: `[0]`
       is the first item, and `[-1]` is the last.'
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     open(data/notes.txt)
@@ -213,7 +213,7 @@
     message: Without quotes, Python reads `data` as a variable. A file name is text, so write
       `"data/notes.txt"`.
     line: 1
-    lessonId: reading-a-file
+    entryId: string-literal
 
 - code: |
     print(difference(3, 4))
@@ -222,7 +222,7 @@
     message: '`difference` is called here, but is not defined or imported anywhere. Create it with
       `def`, or check its spelling.'
     line: 1
-    lessonId: defining-a-function
+    entryId: def
 
 - code: |
     ages = [1]
@@ -234,7 +234,7 @@
       Python reads `i` as a variable, but nothing has that name. To get each position as well,
       write `for i, age in enumerate(ages)`.
     line: 3
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     word = "tea"
@@ -245,7 +245,7 @@
       Python reads `gap` as a variable, but nothing has that name. Give it a value with `gap = …`
       before this line.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     quantity = 3
@@ -254,7 +254,7 @@
     title: Name has no value
     message: Python reads `qty` as a variable, but nothing has that name. If you meant `quantity`, use that name; if not, give `qty` a value first.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     for word in ["a", "b"]:
@@ -264,7 +264,7 @@
     title: Name has no value
     message: Python reads `kept` as a variable, but nothing has that name. Create the list first with `kept = []`.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     class Lamp:
@@ -276,7 +276,7 @@
     title: Name needs its owner
     message: '`watts` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `lamp.watts`.'
     line: 5
-    lessonId: first-class
+    entryId: dot-notation
 
 - code: |
     film = {"year": 1999}
@@ -285,7 +285,7 @@
     title: Name needs its owner
     message: '`year` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `film["year"]`.'
     line: 2
-    lessonId: dictionaries
+    entryId: dictionary
 
 - code: |
     price = 3
@@ -295,7 +295,7 @@
     message: Python reads `total` as a variable, but nothing has that name. Give it a value with
       `total = …` before this line. If you meant the word itself, write `"total"`.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     price = 3
@@ -305,7 +305,7 @@
     message: Python reads `tax` as a variable, but nothing has that name. Give it a value with `tax
       = …` before this line.
     line: 2
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     print("Total:", total_cost)
@@ -314,7 +314,7 @@
     message: Python reads `total_cost` as a variable, but nothing has that name. Give it a value
       with `total_cost = …` before this line.
     line: 1
-    lessonId: variables
+    entryId: name-error
 
 - code: |
     print(Hello)
@@ -323,4 +323,4 @@
     message: 'Python reads `Hello` as a variable, but nothing has that name. If it is text, put it
       in quotes: `"Hello"`. If it is a variable, give it a value first.'
     line: 1
-    lessonId: variables
+    entryId: name-error

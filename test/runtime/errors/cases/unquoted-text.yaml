@@ -5,7 +5,7 @@
     title: f-string written incorrectly
     message: An f-string still needs its quotes. Write `print(f"{age} years old")`.
     line: 2
-    lessonId: f-strings
+    entryId: f-string
 
 - code: |
     print(Hello, world!)
@@ -14,7 +14,7 @@
     message: 'Without quotes, Python reads these words as code. Put quotes around the text:
       `print("Hello, world!")`.'
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     email = input()
@@ -23,7 +23,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `@` as code. To use it as text, write `at = email.find("@")`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     print("a", "b", sep=, )
@@ -31,7 +31,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `,` as code. To use it as text, write `print("a", "b", sep="," )`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     print(-----)
@@ -39,7 +39,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `-----` as code. To use it as text, write `print("-----")`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     a = "y"
@@ -49,7 +49,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `@` as code. To use it as text, write `if "@" in a:`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     a = "y"
@@ -59,7 +59,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `+` as code. To use it as text, write `if a == "+":`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     a = "y"
@@ -69,7 +69,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `.pdf` as code. To use it as text, write `if a.endswith(".pdf"):`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     s = "a,b"
@@ -78,7 +78,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `,` as code. To use it as text, write `print(s.split(","))`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     raise ValueError(bad value)
@@ -87,7 +87,7 @@
     message: 'Without quotes, Python reads these words as code. Put quotes around the text:
       `ValueError("bad value")`.'
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     import re
@@ -96,7 +96,7 @@
     title: Pattern without quotes
     message: A pattern is text, so it needs quotes, with an `r` in front. Write `r"\d+"`.
     line: 2
-    lessonId: regular-expressions
+    entryId: raw-string
 
 - code: |
     print("09", "30", sep=:)
@@ -105,7 +105,7 @@
     message: Without quotes, Python reads `:` as code. To use it as text, write `print("09", "30",
       sep=":")`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     user = "sam"
@@ -115,7 +115,7 @@
     message: Without quotes, Python reads `@` as code. To use it as text, write `print(user + "@" +
       "mail")`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     print(~ * 20)
@@ -123,7 +123,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `~` as code. To use it as text, write `print("~" * 20)`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     from datetime import date
@@ -133,7 +133,7 @@
     message: Without quotes, Python reads `%B` as code. To use it as text, write
       `print(date.today().strftime("%B"))`.
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     path = /home/al/notes.txt
@@ -141,7 +141,7 @@
     title: Path without quotes
     message: A path or an address is text, so it needs quotes. Write `"/home/al/notes.txt"`.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     file = open(D:\notes.txt)
@@ -149,7 +149,7 @@
     title: Path without quotes
     message: A path or an address is text, so it needs quotes. Write `"D:\\notes.txt"`.
     line: 1
-    lessonId: quotes-and-escapes
+    entryId: string-literal
 
 - code: |
     def draw_line(mark=-):
@@ -158,7 +158,7 @@
     title: Symbol without quotes
     message: Without quotes, Python reads `-` as code. To use it as text, write `def draw_line(mark="-"):`.
     line: 1
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     cost = 4
@@ -168,7 +168,7 @@
     message: 'Without quotes, Python reads these words as code. Put quotes around the text:
       `print("Total cost:", cost)`.'
     line: 2
-    lessonId: first-program
+    entryId: string-literal
 
 - code: |
     name = "Al"
@@ -178,4 +178,4 @@
     message: 'Without quotes, Python reads these words as code. Put quotes around the text:
       `print("Enter your name")`.'
     line: 2
-    lessonId: first-program
+    entryId: string-literal

@@ -7,7 +7,7 @@
     message: This loop gets one thing at a time from the dictionary. To get each key with its value,
       loop over `prices.items()`.
     line: 2
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     class Dog:
@@ -18,7 +18,7 @@
     title: Comma instead of dot
     message: 'A comma makes `self,name` two separate names. Use a dot: `self.name`.'
     line: 3
-    lessonId: init-and-self
+    entryId: dot-notation
 
 - code: |
     first, last = "Ana".split()
@@ -27,7 +27,7 @@
     message: '`first, last` needs 2 values, but got 1. Check the separator, and how many parts
       `"Ana".split()` gives.'
     line: 1
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     a = [1, 2, 3]
@@ -38,7 +38,7 @@
     title: Names and values differ
     message: '`x, y` needs 2 values, but got 3. To go through the lists side by side, write `zip(a, b)`.'
     line: 3
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     def pair():
@@ -48,7 +48,7 @@
     title: Names and values differ
     message: '`a, b, c` needs 3 values, but got 2. There must be exactly one value for each name.'
     line: 3
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     a, b = input()
@@ -60,7 +60,7 @@
       '`a, b` needs 2 values, but got more. Text unpacks letter by letter, so use `.split()` to
       get its words.'
     line: 1
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     xs = ["ab c", "de f"]
@@ -72,7 +72,7 @@
       '`i, x` needs 2 values, but got more. Use one name for each part of an item, `enumerate()`
       to number the items, or `zip()` to pair two lists.'
     line: 2
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     items = [1]
@@ -81,7 +81,7 @@
     title: Item not found
     message: '`items` does not contain `2`. Test first with `if 2 in items:`.'
     line: 2
-    lessonId: searching-and-summing
+    entryId: value-error
 
 - code: |
     scores = []
@@ -91,7 +91,7 @@
     message: '`scores` has too few items for `max()` to work with. Check that it is filled first, or
       handle the empty case with `if`.'
     line: 2
-    lessonId: truthy-values
+    entryId: value-error
 
 - code: |
     import math
@@ -100,7 +100,7 @@
     title: Number outside allowed range
     message: '`math.sqrt()` has no answer for `-4.0`. Check the value with `if` before this line.'
     line: 2
-    lessonId: math-and-statistics
+    entryId: value-error
 
 - code: |
     "abc".split("")
@@ -108,7 +108,7 @@
     title: Empty separator
     message: Text cannot be split on `""`. Use `.split()` for words, or `list("abc")` for single characters.
     line: 1
-    lessonId: split-and-join
+    entryId: str-split
 
 - code: |
     range(1, 5, 0)
@@ -118,7 +118,7 @@
       The third number in `range(1, 5, 0)` is the step, and a step of `0` would never move. Use
       `1` to go forwards or `-1` to go backwards.
     line: 1
-    lessonId: for-and-range
+    entryId: range
 
 - code: |
     import random
@@ -128,7 +128,7 @@
     message: '`random.randint(6, 1)` has no numbers to pick from. Put the lower limit first and the
       higher one second.'
     line: 2
-    lessonId: random-numbers
+    entryId: random
 
 - code: |
     list(zip([1], [], strict=True))
@@ -138,7 +138,7 @@
       With `strict=True`, `zip()` needs collections of the same length, and these differ. Check
       for a missing or extra item.
     line: 1
-    lessonId: zip
+    entryId: zip
 
 - code: |
     scores = []
@@ -148,7 +148,7 @@
     message: '`scores` is empty, so `len(scores)` is `0`, and nothing can be divided by zero. Handle
       that case first with `if not scores:`.'
     line: 2
-    lessonId: division-and-remainders
+    entryId: zero-division-error
 
 - code: |
     people = 0
@@ -159,7 +159,7 @@
       '`people` is `0` here, and nothing can be divided by zero. Check how it gets its value, or
       test first with `if people != 0:`.'
     line: 2
-    lessonId: division-and-remainders
+    entryId: zero-division-error
 
 - code: |
     for i in range(3):
@@ -168,7 +168,7 @@
     title: Dividing by zero
     message: The loop starts `i` at `0`, and nothing can be divided by zero. Start the `range` at `1`.
     line: 2
-    lessonId: division-and-remainders
+    entryId: zero-division-error
 
 - code: |
     print(10 / 0)
@@ -176,7 +176,7 @@
     title: Dividing by zero
     message: '`10 / 0` divides by zero, which has no answer. Use a number other than zero.'
     line: 1
-    lessonId: division-and-remainders
+    entryId: zero-division-error
 
 - code: |
     try:
@@ -189,7 +189,7 @@
       '`1 / 0` divides by zero, which has no answer. Use a number other than zero. The `try` on
       line 1 only catches `ValueError`, not this `ZeroDivisionError`.'
     line: 2
-    lessonId: division-and-remainders
+    entryId: zero-division-error
 
 - code: |
     xs = ["a", "b", "c"]
@@ -200,7 +200,7 @@
     title: Names and values differ
     message: '`x, y` needs 2 values, but got 3. To go through the lists side by side, write `zip(xs, ys)`.'
     line: 3
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     queue = ["Al", "Bo"]
@@ -210,7 +210,7 @@
     message: '`.remove(1)` looks for that number among the items, not for a position. To remove by
       position, write `queue.pop(1)`.'
     line: 2
-    lessonId: changing-a-list
+    entryId: list-remove
 
 - code: |
     parts = "1:2:3".split(":")
@@ -221,7 +221,7 @@
       '`hour, minute` needs 2 values, but got 3. Check the separator, and how many parts `parts`
       gives. To collect the extra values in one name, put `*` before that name.'
     line: 2
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     from collections import Counter
@@ -232,7 +232,7 @@
       '`letter, count` needs 2 values, but got 1. `most_common(1)` gives a list with one pair in
       it, so add `[0]` after it.'
     line: 2
-    lessonId: unpacking
+    entryId: unpacking
 
 - code: |
     ages = {"Alan": 3}
@@ -244,7 +244,7 @@
     message: This loop gets one thing at a time from the dictionary. To get each key with its value,
       loop over `ages.items()`.
     line: 3
-    lessonId: looping-over-items
+    entryId: dict-items
 
 - code: |
     first, rest = [1, 2, 3]
@@ -252,4 +252,4 @@
     title: Names and values differ
     message: '`first, rest` needs 2 values, but got 3. There must be exactly one value for each name. To collect the extra values in one name, put `*` before that name.'
     line: 1
-    lessonId: unpacking
+    entryId: unpacking

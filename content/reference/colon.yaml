@@ -1,0 +1,15 @@
+id: colon
+kind: term
+topic: Conditions
+name: colon
+summary: Ends a line that opens a block, such as `if`, `else`, `for` or `def`.
+example:
+  code: |
+    age = 20
+    if age >= 18:
+        print("Welcome")
+  expectedOutput: 'Welcome'
+mistake: It comes last, after the whole condition. A line that opens no block has no colon.
+relatedIds: [indentation, if, syntax-error]
+stepId: if-statements/missing-colon
+aliases: [missing colon, expected colon]
