@@ -26,6 +26,8 @@ export interface TestCase {
   inputFiles?: InputFiles;
   /** On a large case: why a slow approach reaches the time limit. */
   timeoutExplanation?: InlineSpan[];
+  /** In a whole program, the requirement that this case tests. */
+  requirementId?: string;
 }
 
 interface StepBase {
@@ -112,6 +114,19 @@ export interface MatchPairsQuiz extends QuizBase {
 
 export type QuizStep = ChoiceQuiz | ArrangementQuiz | SelectLineQuiz | MatchPairsQuiz;
 
+/** What a passing answer should use, by concept names such as `syntax:for`. */
+export interface ExpectedConcepts {
+  anyOf?: string[];
+  noneOf?: string[];
+  /** Shown after a pass that does not satisfy `anyOf` and `noneOf`. */
+  message: InlineSpan[];
+}
+
+export interface Requirement {
+  id: string;
+  description: InlineSpan[];
+}
+
 export interface ExerciseStep extends StepBase {
   kind: 'exercise';
   starterCode: string;
@@ -122,8 +137,11 @@ export interface ExerciseStep extends StepBase {
   solution: string;
   /** In a project, the id of the exercise whose solution starts `starterCode` and `solution`. */
   basedOn?: string;
-  /** Set on the step that finishes a project, whose program is saved as a snippet. */
+  /** On a whole program or a project's last exercise: the title of the saved program. */
   snippetTitle?: string;
+  /** Set on a whole program, in the order in which to build them. */
+  requirements?: Requirement[];
+  expectedConcepts?: ExpectedConcepts;
 }
 
 export type Step = TextStep | CodeStep | QuizStep | ExerciseStep;

@@ -16,3 +16,4 @@ mistake: 'It needs a base case: an answer that makes no further call.'
 relatedIds: [recursion-error, functools-cache, function]
 stepId: recursion/lift-going-down
 aliases: [recursive, function calls itself, base case]
+concepts: ['syntax:recursion']

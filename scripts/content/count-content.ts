@@ -2,7 +2,7 @@ import type { LessonSource } from './schemas';
 
 export function countLessonItems(
   lessons: LessonSource[],
-): Record<'lessons' | 'exercises' | 'quizzes' | 'cards' | 'projects', number> {
+): Record<'lessons' | 'exercises' | 'quizzes' | 'cards' | 'projects' | 'programs', number> {
   const steps = lessons.flatMap((lesson) => lesson.steps);
   const exercises = steps.filter((step) => step.kind === 'exercise');
   return {
@@ -10,6 +10,7 @@ export function countLessonItems(
     exercises: exercises.length,
     quizzes: steps.filter((step) => step.kind === 'quiz').length,
     cards: lessons.flatMap((lesson) => lesson.cards).length,
-    projects: exercises.filter((exercise) => exercise.snippetTitle !== undefined).length,
+    projects: exercises.filter((step) => step.snippetTitle && !step.requirements).length,
+    programs: exercises.filter((step) => step.requirements).length,
   };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import {
   code,
+  concept,
+  id,
   inlineMarkdown,
   inputFiles,
   markdown,
@@ -18,7 +20,22 @@ const testCaseSchema = z.strictObject({
   testCode: code.optional(),
   inputFiles,
   timeoutExplanation: plainText.pipe(inlineMarkdown).optional(),
+  requirementId: id.optional(),
 });
+
+const expectedConceptsSchema = z
+  .strictObject({
+    anyOf: z.array(concept).min(1).optional(),
+    noneOf: z.array(concept).min(1).optional(),
+    message: plainText.pipe(inlineMarkdown),
+  })
+  .refine(({ anyOf, noneOf }) => anyOf ?? noneOf, 'Expected anyOf or noneOf');
+
+const requirementsSchema = z
+  .record(id, plainText.pipe(inlineMarkdown))
+  .transform((descriptions) =>
+    Object.entries(descriptions).map(([id, description]) => ({ id, description })),
+  );
 
 /** Shared by lesson exercises and challenges. */
 export const exerciseFields = {
@@ -36,6 +53,8 @@ export const exerciseSchema = z.strictObject({
   ...exerciseFields,
   basedOn: plainText.optional(),
   snippetTitle: plainText.optional(),
+  requirements: requirementsSchema.optional(),
+  expectedConcepts: expectedConceptsSchema.optional(),
 });
 
 export type ExerciseSource = z.output<typeof exerciseSchema>;

@@ -1,6 +1,8 @@
 id: recursion
 title: Recursion
 xp: 10
+introducedConcepts:
+  - syntax:recursion
 steps:
   - id: ask-the-person-in-front
     kind: text

@@ -3,6 +3,8 @@
 import ast
 from collections.abc import Iterator
 
+from recursion import has_recursion
+
 NODE_CONCEPTS: dict[type[ast.AST], str] = {
     ast.Add: "arithmetic",
     ast.Sub: "arithmetic",
@@ -146,4 +148,7 @@ def walk_concepts(node: ast.AST, is_loop_target: bool = False) -> Iterator[str |
 
 
 def find_syntax_concepts(tree: ast.AST) -> set[str]:
-    return {f"syntax:{concept}" for concept in walk_concepts(tree) if concept}
+    concepts = {f"syntax:{concept}" for concept in walk_concepts(tree) if concept}
+    if has_recursion(tree):
+        concepts.add("syntax:recursion")
+    return concepts

@@ -45,12 +45,14 @@ function checkProjectFields(course: CourseSource, lesson: LessonSource): string[
   const finalExercise = isProject && isLastLesson ? exercises.at(-1) : undefined;
 
   return exercises.flatMap((exercise) => {
-    const { id, basedOn, snippetTitle } = exercise;
+    const { id, basedOn, snippetTitle, requirements } = exercise;
     if (basedOn && !isProject) return `Step "${id}" has basedOn outside a project`;
     if (exercise === finalExercise) {
       return snippetTitle ? [] : `Step "${id}" ends a project and needs a snippetTitle`;
     }
-    return snippetTitle ? `Step "${id}" has a snippetTitle but does not end a project` : [];
+    return snippetTitle && !requirements
+      ? `Step "${id}" has a snippetTitle, but has no requirements and does not end a project`
+      : [];
   });
 }
 

@@ -1,10 +1,12 @@
 import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
+import { hasExpectedConcepts } from '@/domain/grading/expected-concepts';
 import { getRunOptions, splitStdin } from '@/domain/grading/run-options';
 import type { ExerciseSource } from '@/scripts/content/exercise-schemas';
 import type { ChallengeSource } from '@/scripts/content/practice-schemas';
 import type { PythonRunner } from '@/types/python';
 
 import { listFences, type CodeSample } from './content-parts';
+import { findConcepts } from './python-scripts';
 import { compareOutput, describeStatus } from './run-program';
 
 const MISSING_SETUP_ERRORS = ['NameError', 'FileNotFoundError', 'ModuleNotFoundError'];
@@ -61,10 +63,23 @@ async function checkRejection(
   return result.status === 'passed' ? [`${fieldName} passes every test case`] : [];
 }
 
+async function checkExpectedConcepts(
+  runner: PythonRunner,
+  { solution, inputFiles = {}, expectedConcepts }: ExerciseSource,
+): Promise<string[]> {
+  if (!expectedConcepts) return [];
+  const query = { code: solution, filePaths: Object.keys(inputFiles) };
+  const [concepts = []] = await findConcepts(runner, [query]);
+  return hasExpectedConcepts(concepts, expectedConcepts)
+    ? []
+    : [`solution does not satisfy expectedConcepts; it uses ${concepts.join(', ')}`];
+}
+
 export async function checkGrading(runner: PythonRunner, step: ExerciseSource): Promise<string[]> {
   const messages = [
     ...(await checkAcceptance(runner, step, { fieldName: 'solution', code: step.solution })),
     ...(await checkInteractiveRun(runner, step)),
+    ...(await checkExpectedConcepts(runner, step)),
     ...(await checkRejection(runner, step, { fieldName: 'starterCode', code: step.starterCode })),
   ];
   for (const [index, code] of step.otherSolutions.entries()) {

@@ -9,15 +9,22 @@ import { checkPart } from './step-rules';
 
 const MIN_STEP_COUNT = 6;
 const MAX_STEP_COUNT = 9;
-const LESSON_MINIMUMS = { exercises: 2, quizzes: 2, cards: 3 };
-const PROJECT_LESSON_MINIMUMS = { exercises: 3, quizzes: 1, cards: 2 };
-const LESSON_XP = 10;
-const CHECKPOINT_OR_PROJECT_XP = 20;
+const LESSON_TYPES = {
+  ordinary: { xp: 10, minimums: { exercises: 2, quizzes: 2, cards: 3 } },
+  checkpoint: { xp: 20, minimums: { exercises: 2, quizzes: 2, cards: 3 } },
+  project: { xp: 20, minimums: { exercises: 3, quizzes: 1, cards: 2 } },
+  program: { xp: 20, minimums: { exercises: 1, quizzes: 1, cards: 2 } },
+};
+
+function getLessonType(lesson: LessonSource): keyof typeof LESSON_TYPES {
+  if (countLessonItems([lesson]).programs > 0) return 'program';
+  if (lesson.courseId === PROJECTS_COURSE_ID) return 'project';
+  return lesson.id.endsWith('-checkpoint') ? 'checkpoint' : 'ordinary';
+}
 
 function checkCounts(lesson: LessonSource): string[] {
   const counts = countLessonItems([lesson]);
-  const minimums =
-    lesson.courseId === PROJECTS_COURSE_ID ? PROJECT_LESSON_MINIMUMS : LESSON_MINIMUMS;
+  const { minimums } = LESSON_TYPES[getLessonType(lesson)];
   const messages = (['exercises', 'quizzes', 'cards'] as const)
     .filter((name) => counts[name] < minimums[name])
     .map((name) => `Too few ${name}: ${counts[name]}; the minimum is ${minimums[name]}`);
@@ -29,12 +36,16 @@ function checkCounts(lesson: LessonSource): string[] {
   return messages;
 }
 
-function checkXp({ id, courseId, xp }: LessonSource): string[] {
-  const expectedXp =
-    courseId === PROJECTS_COURSE_ID || id.endsWith('-checkpoint')
-      ? CHECKPOINT_OR_PROJECT_XP
-      : LESSON_XP;
-  return xp === expectedXp ? [] : [`xp is ${xp}; expected ${expectedXp}`];
+function checkXp(lesson: LessonSource): string[] {
+  const expectedXp = LESSON_TYPES[getLessonType(lesson)].xp;
+  return lesson.xp === expectedXp ? [] : [`xp is ${lesson.xp}; expected ${expectedXp}`];
+}
+
+function checkProgramPosition({ id, steps }: LessonSource): string[] {
+  const allowedStep = id.endsWith('-program') ? steps.at(-1) : undefined;
+  return steps
+    .filter((step) => step.kind === 'exercise' && step.requirements && step !== allowedStep)
+    .map((step) => `Step "${step.id}" has requirements, so it must end a "-program" lesson`);
 }
 
 function checkIds({ steps, cards }: LessonSource): string[] {
@@ -51,7 +62,12 @@ function checkIds({ steps, cards }: LessonSource): string[] {
 
 export function checkLesson(lesson: LessonSource, shouldVaryCases: boolean): ContentIssue[] {
   return [
-    ...createIssues(lesson, [...checkCounts(lesson), ...checkXp(lesson), ...checkIds(lesson)]),
+    ...createIssues(lesson, [
+      ...checkCounts(lesson),
+      ...checkXp(lesson),
+      ...checkIds(lesson),
+      ...checkProgramPosition(lesson),
+    ]),
     ...listLessonParts(lesson).flatMap((part) => checkPart(part, shouldVaryCases)),
   ];
 }

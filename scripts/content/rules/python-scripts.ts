@@ -46,7 +46,7 @@ export async function findConcepts(
   runner: PythonRunner,
   queries: ConceptQuery[],
 ): Promise<string[][]> {
-  const modules = ['name_concepts.py', 'syntax_concepts.py'];
+  const modules = ['name_concepts.py', 'recursion.py', 'syntax_concepts.py'];
   const response = await runScript(runner, 'find_concepts.py', modules, queries);
   return z.array(z.array(z.string())).length(queries.length).parse(response);
 }

@@ -5,6 +5,7 @@ import type { StepSource } from '@/scripts/content/schemas';
 
 import { listCodeSamples, type ContentPart } from './content-parts';
 import { checkQuiz } from './quiz-rules';
+import { checkRequirements } from './requirement-rules';
 import { checkLineWidths } from './shared-rules';
 
 const MIN_DISTINCT_RESULT_COUNT = 3;
@@ -30,7 +31,9 @@ function checkStep(step: StepSource, shouldVaryCases: boolean): string[] {
   const tipCount = step.body.filter((block) => block.kind === 'tip').length;
   const messages = tipCount > 1 ? [`body has ${tipCount} tips; the maximum is 1`] : [];
   if (step.kind === 'quiz') messages.push(...checkQuiz(step));
-  if (step.kind === 'exercise') messages.push(...checkTestCases(step, shouldVaryCases));
+  if (step.kind === 'exercise') {
+    messages.push(...checkTestCases(step, shouldVaryCases), ...checkRequirements(step));
+  }
   return messages;
 }
 

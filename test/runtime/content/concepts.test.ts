@@ -80,6 +80,20 @@ describe('findConcepts', () => {
     expect(await findNames(category, code)).toBe(expected);
   });
 
+  it.each([
+    ['def f(n): return f(n - 1)', true],
+    ['def f(n): return g(n)\ndef g(n): return f(n)', true],
+    ['def f(a): return sum(map(f, a))', true],
+    ['def f(a):\n    def g(b): g(b)\n    g(a)', true],
+    ['class A:\n    def size(self): return self.next.size()', true],
+    ['def total(a):\n    total = 0\n    return total', false],
+    ['def count(a): return a.count(1)', false],
+    ['class A(B):\n    def __init__(self): super().__init__()', false],
+    ['def f(): pass\ndef g(): f()\ng()', false],
+  ])('finds whether %j is recursive: %s', async (code, expected) => {
+    expect((await findNames('syntax', code)).includes('recursion')).toBe(expected);
+  });
+
   it('ignores a module that an input file supplies', async () => {
     expect(await findNames('module', 'import calendar', ['calendar.py'])).toBe('');
   });

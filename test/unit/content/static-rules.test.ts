@@ -130,10 +130,51 @@ describe('projects', () => {
 
   it.each([
     [{ basedOn: 'echo' }, 'has basedOn outside a project'],
-    [{ snippetTitle: 'Echo' }, 'has a snippetTitle but does not end a project'],
+    [
+      { snippetTitle: 'Echo' },
+      'has a snippetTitle, but has no requirements and does not end a project',
+    ],
   ])('rejects %j in another course', (overrides, message) => {
     expect(checkAddedStep(createExercise(overrides))).toEqual([
       `first.yaml: Step "added" ${message}`,
+    ]);
+  });
+});
+
+describe('whole programs', () => {
+  const tests = [
+    { ...caseA, requirementId: 'a' },
+    { ...caseB, requirementId: 'b' },
+    { ...caseB, requirementId: 'c' },
+    { ...hiddenCase, requirementId: 'c' },
+  ];
+  const requirements = { a: 'Echoes a.', b: 'Echoes b.', c: 'Echoes c.' };
+
+  function checkProgram(overrides, id = 'echo-program') {
+    const program = createExercise({ snippetTitle: 'Echo', requirements, tests, ...overrides });
+    const texts = ['intro', 'b', 'c', 'd'].map((id) => createTextStep({ id }));
+    const lesson = { id, xp: 20, steps: [...texts, createQuiz(), program], cards: cards.slice(1) };
+    return checkSource({ lessons: [parseLesson(lesson)] });
+  }
+
+  it('accepts a lesson with one quiz, two cards and the program', () => {
+    expect(checkProgram({})).toEqual([]);
+  });
+
+  it.each([
+    ['tests.4 needs a requirementId', { tests: [...tests, caseA] }],
+    ['Unknown requirementId "d"', { tests: [...tests, { ...caseA, requirementId: 'd' }] }],
+    ['Requirement "c" needs a visible case', { tests: tests.toSpliced(2, 1) }],
+    ['has 1 entries; expected 3 to 7', { requirements: { c: 'Echoes.' }, tests: tests.slice(2) }],
+    ['needs an empty starterCode', { starterCode: 'x = 1' }],
+    ['needs a snippetTitle', { snippetTitle: undefined }],
+  ])('reports: %s', (message, overrides) => {
+    expect(checkProgram(overrides)).toContainEqual(expect.stringContaining(message));
+  });
+
+  it('requires a lesson id that ends in -program', () => {
+    expect(checkProgram({}, 'echo')).toEqual([
+      'echo.yaml: Step "echo" has requirements, so it must end a "-program" lesson',
     ]);
   });
 });
