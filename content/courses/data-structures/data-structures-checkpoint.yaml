@@ -254,8 +254,8 @@ steps:
       kept the count, and a list put the winners in order. A great deal of
       everyday programming is exactly this.
 
-      So far, you've used the types that come with Python. In the next
-      course, you'll design your own.
+      Next, you'll put these structures to work on bigger problems, where
+      a good plan can turn an hour's wait into a blink.
 
 cards:
   - id: split-keeps-spaces

@@ -183,8 +183,8 @@ steps:
     kind: code
     title: A queue with two ends
     body: |
-      A `deque`, said "deck", is like a list that is quick at both ends. `append()`
-      joins the back and `popleft()` takes from the front, just like a queue in a shop.
+      This module is also home to `deque`, the container for queues. Remember that
+      `append()` joins the back and `popleft()` takes from the front.
 
       Give it a `maxlen` and it never grows beyond that. Each new item pushes the oldest
       one out, which is ideal for a "recently played" list.

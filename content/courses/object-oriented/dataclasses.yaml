@@ -17,8 +17,8 @@ steps:
       from dataclasses import dataclass
       ```
 
-      This form of import fetches one name from a module. You can then
-      write plain `dataclass`, with no module name and dot in front.
+      With that line at the top, you can write plain `@dataclass`, with no
+      module name and dot in front.
 
   - id: first-dataclass
     kind: code

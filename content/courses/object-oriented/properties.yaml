@@ -36,8 +36,8 @@ steps:
       read it like an attribute, with no brackets, and Python runs the
       method each time. Because it reads like data, its name is a noun.
 
-      A line starting with `@` is a **decorator**. It changes how the
-      definition just below it behaves. You'll write your own later.
+      Like any **decorator**, the `@` line changes how the definition just
+      below it behaves. You'll write your own later.
     code: |
       class Shift:
           def __init__(self, hours):
