@@ -88,8 +88,10 @@ export class RecordWriter {
     for (const id of Object.keys(previousRecords)) {
       if (!(id in records)) this.stageRemoval(collection, id);
     }
-    for (const [id, record] of Object.entries(records)) {
-      if (!isEqual(previousRecords[id], record)) this.stageRecord(collection, id, record);
+    for (const id of Object.keys(records)) {
+      const hasChanged =
+        records[id] !== previousRecords[id] && !isEqual(records[id], previousRecords[id]);
+      if (hasChanged) this.stageRecord(collection, id, records[id]);
     }
   }
 

@@ -18,6 +18,13 @@ function listReferences({ snippets, drafts }: Programs): ContentReference[] {
     .map(({ content }) => content);
 }
 
+/** Compares the file lists by identity, which an edit of a program's code preserves. */
+function hasSameFiles(first: Programs[keyof Programs], second: Programs[keyof Programs]): boolean {
+  if (first === second) return true;
+  const isUnchanged = (id: string): boolean => first[id]?.files === second[id]?.files;
+  return Object.keys(first).every(isUnchanged) && Object.keys(second).every(isUnchanged);
+}
+
 function isProgramAddress({ collection }: RecordAddress): boolean {
   return collection === 'snippets' || collection === 'drafts';
 }
@@ -39,6 +46,8 @@ export class StateWriter {
   private storablePrograms: Programs;
   /** Contents that a corrupt snippet or draft may refer to. */
   private retainedIds: string[];
+  /** True while storage holds only the contents of `storablePrograms` and `retainedIds`. */
+  private areContentsSynced = false;
 
   constructor(
     storage: KeyValueStorage,
@@ -53,10 +62,24 @@ export class StateWriter {
   discardCorruptValues(names: readonly CollectionName[]): void {
     this.recordWriter.discardCorruptValues(names);
     if (names.includes('snippets')) this.retainedIds = [];
+    this.areContentsSynced = false;
   }
 
   /** Calls must not overlap, and each retries what a rejected one left undone. */
   async write(collections: Collections): Promise<void> {
+    this.areContentsSynced &&=
+      hasSameFiles(this.storablePrograms.snippets, collections.snippets) &&
+      hasSameFiles(this.storablePrograms.drafts, collections.drafts);
+    if (this.areContentsSynced) {
+      this.storablePrograms = collections;
+      await this.recordWriter.write(collections);
+    } else {
+      await this.writeWithContents(collections);
+      this.areContentsSynced = true;
+    }
+  }
+
+  private async writeWithContents(collections: Collections): Promise<void> {
     const references = listReferences(collections);
     try {
       await this.fileStore.writeContents(references);

@@ -96,6 +96,13 @@ it('writes only the draft for a keystroke in main.py', async () => {
   expect(storage.changedKeys).toEqual([DRAFT_KEY]);
 });
 
+it('checks no file contents for a keystroke in main.py', async () => {
+  await setFile('a.txt', 'a');
+  const writeContents = jest.spyOn(store.dispatch(getFileStore()), 'writeContents');
+  await editProgram(() => ({ code: 'p' }));
+  expect(writeContents).not.toHaveBeenCalled();
+});
+
 describe.each(range(8))('a replacement that is interrupted after %i writes', (writeCount) => {
   const [oldContent, newContent] = [createBytes(MEGABYTE), createBytes(MEGABYTE)];
   let draft;
