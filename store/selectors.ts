@@ -73,7 +73,7 @@ const selectActivitySummary = createSelector(
 export const selectStats = (state: AppState): Stats => selectActivitySummary(state).stats;
 
 export const selectStreak = createSelector([selectActivitySummary, selectToday], (summary, today) =>
-  getDisplayedStreak(summary.activeDates, today),
+  getDisplayedStreak(summary.activeRanges, today),
 );
 
 export const selectLevelProgress = createSelector([selectStats], (stats) =>

@@ -3,10 +3,10 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { Activity, ActivityMonth, LocalDate, Stats, XpEvent } from '@/types/learner';
 
-import { calculateStreaks } from './streak';
+import { calculateStreaks, mergeDayRanges, toDayRanges, type DayRange } from './streak';
 
 interface MonthSummary {
-  activeDates: LocalDate[];
+  activeRanges: DayRange[];
   nonAchievementXp: number;
   goalDayCount: number;
   achievementEvents: XpEvent[];
@@ -39,7 +39,7 @@ export interface XpHistory {
 
 export interface ActivitySummary {
   stats: Stats;
-  activeDates: LocalDate[];
+  activeRanges: DayRange[];
   goalDayCount: number;
   achievementEvents: XpEvent[];
 }
@@ -52,7 +52,7 @@ function summarizeMonth(month: ActivityMonth): MonthSummary {
   if (cachedSummary) return cachedSummary;
 
   const summary: MonthSummary = {
-    activeDates: Object.keys(month),
+    activeRanges: toDayRanges(Object.keys(month)),
     nonAchievementXp: 0,
     goalDayCount: 0,
     achievementEvents: [],
@@ -73,12 +73,14 @@ export function summarizeActivity(
   unreadableActivity = NO_UNREADABLE_ACTIVITY,
 ): ActivitySummary {
   const months = Object.values(activity).map(summarizeMonth);
-  const periods = [...months, unreadableActivity];
-  const activeDates = periods.flatMap((period) => period.activeDates);
-  const streaks = calculateStreaks(activeDates);
+  const activeRanges = mergeDayRanges([
+    ...months.flatMap((month) => month.activeRanges),
+    ...toDayRanges(unreadableActivity.activeDates),
+  ]);
+  const streaks = calculateStreaks(activeRanges);
   // `unreadableActivity` lists every achievement's event, including those that `activity` holds.
   const achievementEvents = uniqBy(
-    periods.flatMap((period) => period.achievementEvents),
+    [...months, unreadableActivity].flatMap((period) => period.achievementEvents),
     'id',
   );
   const readableXp = sumBy(months, 'nonAchievementXp') + sumBy(achievementEvents, 'amount');
@@ -88,7 +90,7 @@ export function summarizeActivity(
       longestStreak: Math.max(streaks.longestStreak, unreadableActivity.longestStreak),
       totalXp: readableXp + unreadableActivity.xp,
     },
-    activeDates,
+    activeRanges,
     goalDayCount: sumBy(months, 'goalDayCount'),
     achievementEvents,
   };

@@ -40,9 +40,9 @@ function getStreakAndLevel(
   { activity, unreadableActivity }: XpHistory,
   now: Timestamp,
 ): StreakAndLevel {
-  const { stats, activeDates } = summarizeActivity(activity, unreadableActivity);
+  const { stats, activeRanges } = summarizeActivity(activity, unreadableActivity);
   return {
-    streak: getDisplayedStreak(activeDates, toLocalDate(now)),
+    streak: getDisplayedStreak(activeRanges, toLocalDate(now)),
     level: calculateLevelProgress(stats.totalXp).level,
   };
 }
