@@ -12,12 +12,13 @@ import { verifyContent } from './verify-content';
 async function main(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { 'one-seed': { type: 'boolean' } },
+    options: { 'one-seed': { type: 'boolean' }, static: { type: 'boolean' } },
   });
   const paths = positionals.map(resolveArgumentPath);
   const selectedPaths = paths.length > 0 ? paths : [CONTENT_DIRECTORY];
   const { selection, issues } = await verifyContent(CONTENT_DIRECTORY, selectedPaths, {
     isSingleSeed: values['one-seed'],
+    isStatic: values.static,
   });
 
   for (const issue of sortBy(issues, 'filePath')) console.error(formatIssue(issue));

@@ -58,7 +58,7 @@ async function checkOnInterpreter(
 export async function verifyContent(
   contentDirectory: string,
   selectedPaths: string[],
-  { isSingleSeed = false } = {},
+  { isSingleSeed = false, isStatic = false } = {},
 ): Promise<{ selection: ContentFiles; issues: ContentIssue[] }> {
   function isSelected({ filePath }: { filePath: string }): boolean {
     return selectedPaths.some((selectedPath) => isWithinPath(filePath, selectedPath));
@@ -71,8 +71,9 @@ export async function verifyContent(
     .map((filePath) => ({ filePath, message: 'Path matches no content file' }));
 
   const selection = filterFiles(source, isSelected);
+  const hashSeeds = isStatic ? [] : HASH_SEEDS;
   const runIssues = await Promise.all(
-    HASH_SEEDS.map((hashSeed) =>
+    hashSeeds.map((hashSeed) =>
       checkOnInterpreter(hashSeed, selection, source.lessons, isSingleSeed),
     ),
   );

@@ -1,42 +1,10 @@
+import path from 'node:path';
+
 import { PROJECTS_COURSE_ID } from '@/constants/courses';
-import { joinSpanText } from '@/domain/inline-spans';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
-import type { QuizSource } from '@/scripts/content/quiz-schemas';
 import type { CourseSource, LessonSource } from '@/scripts/content/schemas';
 
-// A random guess among three or four choices is right 25% to 33% of the time.
-const MAX_GUESS_SUCCESS_PERCENT = 40;
-const MIN_QUIZ_SAMPLE_SIZE = 15;
-
-/** The length of the correct choice minus that of each wrong choice. */
-function getLengthDifferences({ choices, correctIndex }: QuizSource<'choice'>): number[] {
-  const correctLength = joinSpanText(choices[correctIndex] ?? []).length;
-  return choices
-    .filter((_, index) => index !== correctIndex)
-    .map((choice) => correctLength - joinSpanText(choice).length);
-}
-
-const GUESS_STRATEGIES: { name: string; isCorrect: (quiz: QuizSource<'choice'>) => boolean }[] = [
-  ...[0, 1, 2, 3].map((index) => ({
-    name: `at index ${index}`,
-    isCorrect: (quiz: QuizSource<'choice'>) => quiz.correctIndex === index,
-  })),
-  { name: 'the longest', isCorrect: (quiz) => Math.min(...getLengthDifferences(quiz)) > 0 },
-  { name: 'the shortest', isCorrect: (quiz) => Math.max(...getLengthDifferences(quiz)) < 0 },
-];
-
-function checkAnswerBias(lessons: LessonSource[]): string[] {
-  const quizzes = lessons
-    .flatMap((lesson) => lesson.steps)
-    .filter((step) => step.kind === 'quiz' && step.format === 'choice');
-  if (quizzes.length < MIN_QUIZ_SAMPLE_SIZE) return [];
-
-  return GUESS_STRATEGIES.flatMap(({ name, isCorrect }) => {
-    const successCount = quizzes.filter(isCorrect).length;
-    if (successCount * 100 <= quizzes.length * MAX_GUESS_SUCCESS_PERCENT) return [];
-    return `The correct choice is ${name} in ${successCount} of ${quizzes.length} quizzes; the maximum is ${MAX_GUESS_SUCCESS_PERCENT}%`;
-  });
-}
+import { checkAnswerBias } from './answer-bias';
 
 function checkProjectFields(course: CourseSource, lesson: LessonSource): string[] {
   const isProject = course.id === PROJECTS_COURSE_ID;
@@ -56,10 +24,19 @@ function checkProjectFields(course: CourseSource, lesson: LessonSource): string[
   });
 }
 
-export function checkCourse(course: CourseSource, allLessons: LessonSource[]): ContentIssue[] {
+function checkCourse(course: CourseSource, allLessons: LessonSource[]): ContentIssue[] {
   const lessons = allLessons.filter((lesson) => lesson.courseId === course.id);
   return [
     ...createIssues(course, checkAnswerBias(lessons)),
     ...lessons.flatMap((lesson) => createIssues(lesson, checkProjectFields(course, lesson))),
+  ];
+}
+
+/** The answer bias of the whole curriculum is reported against the directory of the courses. */
+export function checkCourses(courses: CourseSource[], lessons: LessonSource[]): ContentIssue[] {
+  const filePath = path.join(courses[0]?.filePath ?? '', '../..');
+  return [
+    ...courses.flatMap((course) => checkCourse(course, lessons)),
+    ...createIssues({ filePath }, checkAnswerBias(lessons)),
   ];
 }

@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
 import type { ContentSource, CourseSource } from '@/scripts/content/schemas';
 
-import { checkCourse } from './course-rules';
+import { checkCourses } from './course-rules';
 import { checkLesson } from './lesson-rules';
 import { checkChallenge, checkDrill } from './practice-rules';
 import { checkConceptCoverage, checkReferenceEntries } from './reference-rules';
@@ -41,7 +41,7 @@ export function checkStaticRules(source: ContentSource): ContentIssue[] {
   const firstInputIndex = lessonIds.indexOf(FIRST_INPUT_LESSON_ID);
   return [
     ...checkOutline(courses),
-    ...courses.flatMap((course) => checkCourse(course, lessons)),
+    ...checkCourses(courses, lessons),
     ...lessons.flatMap((lesson) =>
       checkLesson(lesson, lessonIds.indexOf(lesson.id) >= firstInputIndex),
     ),

@@ -180,29 +180,37 @@ describe('whole programs', () => {
 });
 
 describe('answer bias', () => {
-  function checkQuizzes(correctChoice, getCorrectIndex) {
-    const quizzes = Array.from({ length: 15 }, (_, index) => {
-      const correctIndex = getCorrectIndex(index);
-      return createQuiz({
-        correctIndex,
-        choices: ['aa', 'bb'].toSpliced(correctIndex, 0, correctChoice),
-      });
+  function checkQuizzes([correctChoice, ...distractors], overrides = {}) {
+    const quizzes = Array.from({ length: 16 }, (_, index) => {
+      const { correctIndex = index % 4 } = overrides;
+      const choices = distractors.toSpliced(correctIndex, 0, correctChoice);
+      return createQuiz({ id: `quiz-${index}`, choices, correctIndex, ...overrides });
     });
     const issues = checkSource({ lessons: [parseLesson({ steps: quizzes })] });
-    return issues.filter((issue) => issue.startsWith('basics/course.yaml'));
+    return issues.filter((issue) => issue.includes('Picking'));
   }
 
   it('accepts evenly spread answers of equal length', () => {
-    expect(checkQuizzes('cc', (index) => index % 3)).toEqual([]);
+    expect(checkQuizzes(['aa', 'bb', 'cc', 'dd'])).toEqual([]);
   });
 
   it.each([
-    ['at index 1', 'cc', () => 1],
-    ['the longest', 'ccc', (index) => index % 3],
-    ['the shortest', 'c', (index) => index % 3],
-  ])('reports a correct choice that is always %s', (name, correctChoice, getCorrectIndex) => {
-    expect(checkQuizzes(correctChoice, getCorrectIndex)).toEqual([
-      expect.stringContaining(`The correct choice is ${name} in 15 of 15 quizzes`),
+    ['the choice at index 1', ['aa', 'bb', 'cc', 'dd'], { correctIndex: 1 }],
+    ['the longest choice', ['aaa', 'bb', 'cc', 'dd'], {}],
+    ['the shortest choice', ['a', 'bb', 'cc', 'dd'], {}],
+    ['the choice most like the others', ['abc', 'xbc', 'ayc', 'abz'], {}],
+  ])('reports that %s wins, for the course and for the curriculum', (name, choices, overrides) => {
+    expect(checkQuizzes(choices, overrides)).toEqual([
+      expect.stringContaining(`basics/course.yaml: Picking ${name} scores 100.0% on 16 quizzes`),
+      expect.stringContaining('It wins first/quiz-0, first/quiz-1,'),
     ]);
+  });
+
+  it('holds the longest of prose choices to 33%', () => {
+    expect(checkQuizzes(['aaa', 'bb', 'cc', 'dd'], { isOutputPrediction: false })).toContainEqual(
+      expect.stringContaining(
+        'longest prose choice scores 100.0% on 16 quizzes; expected under 33%',
+      ),
+    );
   });
 });
