@@ -1,3 +1,4 @@
+import type { Diagram } from './diagram';
 import type { InputFiles } from './python';
 
 export interface InlineSpan {
@@ -14,7 +15,9 @@ export type MarkdownBlock =
   /** A `python` fence, with the `output` fence that directly follows it. */
   | { kind: 'code'; code: string; output?: string }
   /** An `output` fence on its own. */
-  | { kind: 'output'; text: string };
+  | { kind: 'output'; text: string }
+  /** The build replaces `source`, the fence's YAML, with `diagram`. */
+  | { kind: 'diagram'; source?: string; diagram?: Diagram };
 
 export interface TestCase {
   stdin: string;

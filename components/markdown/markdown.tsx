@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DiagramCard } from '@/components/diagram/diagram-card';
 import { AppText } from '@/components/ui/app-text';
 import { InlineText } from '@/components/ui/inline-text';
 import { Column, Row } from '@/components/ui/layout';
@@ -60,6 +61,8 @@ function Block({ block, variant = 'body', resolveCodeLink }: BlockProps): ReactN
       return <CodeCard code={block.code} output={block.output} />;
     case 'output':
       return <OutputCard text={block.text} />;
+    case 'diagram':
+      return block.diagram && <DiagramCard diagram={block.diagram} />;
   }
 }
 

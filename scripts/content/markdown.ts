@@ -2,6 +2,8 @@ import MarkdownIt, { type Token } from 'markdown-it';
 
 import type { InlineSpan, MarkdownBlock } from '@/types/content';
 
+import { parseDiagramSpec } from './diagram/diagram-schemas';
+
 // The `reference` rule would silently drop a line such as `[0]: first`.
 const parser = new MarkdownIt().disable('reference');
 
@@ -70,7 +72,14 @@ function convertFence(token: Token): MarkdownBlock {
   const text = token.content.trimEnd();
   if (token.info === 'python') return { kind: 'code', code: text };
   if (token.info === 'output') return { kind: 'output', text };
-  throw new Error(`Unsupported Markdown: fence language "${token.info}" (use python or output)`);
+  if (token.info === 'diagram') {
+    // Validated here, so that a format error is reported with its field.
+    parseDiagramSpec(text);
+    return { kind: 'diagram', source: text };
+  }
+  throw new Error(
+    `Unsupported Markdown: fence language "${token.info}" (use python, output or diagram)`,
+  );
 }
 
 function convertBlock(group: TokenGroup): MarkdownBlock {

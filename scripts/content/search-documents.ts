@@ -25,6 +25,8 @@ function getBlockText(block: MarkdownBlock): string {
       return quoteCode(`${block.code} ${block.output ?? ''}`);
     case 'output':
       return quoteCode(block.text);
+    case 'diagram':
+      return block.diagram?.caption ?? '';
   }
 }
 

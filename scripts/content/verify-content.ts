@@ -5,6 +5,8 @@ import uniqBy from 'lodash/uniqBy';
 import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
 
 import { formatIssue, type ContentIssue } from './content-issue';
+import { evaluateDiagrams } from './diagram/evaluate-diagrams';
+import { listDiagramFences } from './diagram/list-diagram-fences';
 import { readContent } from './read-content';
 import { checkConceptOrder } from './rules/concept-order';
 import { listContentParts } from './rules/content-parts';
@@ -72,11 +74,18 @@ export async function verifyContent(
 
   const selection = filterFiles(source, isSelected);
   const hashSeeds = isStatic ? [] : HASH_SEEDS;
+  const diagramIssues = await evaluateDiagrams(listDiagramFences(selection));
   const runIssues = await Promise.all(
     hashSeeds.map((hashSeed) =>
       checkOnInterpreter(hashSeed, selection, source.lessons, isSingleSeed),
     ),
   );
-  const issues = [...pathIssues, ...readIssues, ...checkStaticRules(source), ...runIssues.flat()];
+  const issues = [
+    ...pathIssues,
+    ...readIssues,
+    ...diagramIssues,
+    ...checkStaticRules(source),
+    ...runIssues.flat(),
+  ];
   return { selection, issues: uniqBy(issues.filter(isSelected), formatIssue) };
 }

@@ -11,9 +11,9 @@ steps:
       indexes in the square brackets, with a colon between them: where to
       start, and where to stop.
 
-      ```output
-      T E A C H E R
-      0 1 2 3 4 5 6
+      ```diagram
+      kind: cells
+      select: word[1:5]
       ```
 
       The slice stops just **before** the second index. So `[1:5]` takes

@@ -14,6 +14,11 @@ steps:
 
       Each possible route is called a **branch**. Here exactly one of
       the two will run.
+
+      ```diagram
+      kind: flow
+      startLine: 3
+      ```
     code: |
       balance = 40
       amount = 60

@@ -27,6 +27,11 @@ steps:
 
       Each call has its own local `floor`. The base case is floor 0, where the
       function makes no further call.
+
+      ```diagram
+      kind: stack
+      caption: Each call waits for the one above it.
+      ```
     code: |
       def lower_lift(floor):
           if floor == 0:

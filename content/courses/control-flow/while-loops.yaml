@@ -13,6 +13,11 @@ steps:
       A `while` loop looks like an `if`, with one difference: after the
       block, Python goes back up and checks the condition again. It moves
       on only when the answer is `False`.
+
+      ```diagram
+      kind: flow
+      startLine: 2
+      ```
     code: |
       debt = 120
       while debt > 0:

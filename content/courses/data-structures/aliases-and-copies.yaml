@@ -28,6 +28,15 @@ steps:
       name, and both show the change. You never noticed this with numbers
       or strings, because they can't be changed in place.
 
+      ```diagram
+      kind: objects
+      code: rosa = ["cheese", "tomato"]
+      names: [rosa, yusuf]
+      panels:
+        - run: yusuf = rosa
+        - run: yusuf = rosa.copy()
+      ```
+
       For a separate list with the same items, call `copy()`.
 
       ```python

@@ -17,6 +17,11 @@ steps:
       prices = {"tea": 3, "cake": 5}
       ```
 
+      ```diagram
+      kind: table
+      value: prices
+      ```
+
       Curly brackets hold the pairs. A colon joins each key to its
       value, and commas separate one pair from the next.
 

@@ -28,6 +28,13 @@ steps:
       Python can't find a method in the subclass, it looks in the parent.
       That goes for `__init__` too.
 
+      ```diagram
+      kind: tree
+      classes: Account
+      hasMethods: true
+      highlight: Savings
+      ```
+
       > Make `pot` a plain `Account` instead. Which line fails?
     code: |
       class Account:

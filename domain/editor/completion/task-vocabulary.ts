@@ -15,6 +15,8 @@ function getLiteralTexts(block: MarkdownBlock): string[] {
       return [block.code, block.output ?? ''];
     case 'output':
       return [block.text];
+    case 'diagram':
+      return [];
   }
 }
 
