@@ -13,4 +13,5 @@ example:
     print(parser.parse_args(words).city)
   expectedOutput: York
 relatedIds: [sys-argv]
+stepId: argparse/positional
 aliases: [command line options, flags, CLI, getopt]

@@ -12,4 +12,5 @@ example:
     print("Still running")
   expectedOutput: Still running
 relatedIds: [contextlib-suppress, with]
+stepId: context-managers/contextmanager
 aliases: [context manager helpers, contextmanager, redirect_stdout]

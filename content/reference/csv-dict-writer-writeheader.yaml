@@ -15,4 +15,5 @@ example:
     print(file.getvalue().strip())
   expectedOutput: dish,price
 relatedIds: [csv-dict-writer, csv-dict-writer-writerow]
+stepId: writing-reports/for-a-spreadsheet
 aliases: [CSV header row, column headings]

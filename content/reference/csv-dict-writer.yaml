@@ -18,4 +18,5 @@ example:
     print(file.getvalue().splitlines())
   expectedOutput: '[''dish'', ''tea'']'
 relatedIds: [csv-dict-writer-writeheader, csv-dict-writer-writerow, csv-dict-reader, csv-writer]
+stepId: writing-reports/for-a-spreadsheet
 aliases: [dictionaries to CSV, export records]

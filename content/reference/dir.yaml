@@ -12,4 +12,5 @@ example:
     print(names[-3:])
   expectedOutput: '[''translate'', ''upper'', ''zfill'']'
 relatedIds: [type, hasattr]
+stepId: asking-for-help/dir
 aliases: [list methods, list attributes, what can this object do, explore a module]

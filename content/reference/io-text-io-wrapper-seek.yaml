@@ -19,4 +19,5 @@ example:
     Feed the cat
     Feed
 relatedIds: [io-text-io-wrapper-tell, io-text-io-wrapper-read]
+stepId: office-csv/delimiters
 aliases: [rewind, fseek, go back to the start, read a file twice]

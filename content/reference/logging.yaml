@@ -12,4 +12,5 @@ example:
   expectedOutput: WARNING:root:Low ink
 mistake: Unless you set a lower level, `debug()` and `info()` messages are hidden.
 relatedIds: [print, sys-stderr]
+stepId: logging/levels
 aliases: [logger, log messages, console.warn, log4j, debug messages]

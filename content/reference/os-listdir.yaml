@@ -16,4 +16,5 @@ example:
     trips/oslo.txt: June
   expectedOutput: '[''oslo.txt'', ''rome.txt'']'
 relatedIds: [pathlib-path-iterdir, os-getcwd]
+stepId: os-and-shutil/copy-and-move
 aliases: [ls, readdir, names of files]

@@ -16,4 +16,5 @@ example:
     draft.txt: Dear Sam
   expectedOutput: 'False'
 relatedIds: [pathlib-path-unlink, os-rename]
+stepId: os-and-shutil/delete-with-care
 aliases: [delete a file, erase a file]

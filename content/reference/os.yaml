@@ -12,4 +12,5 @@ example:
     note.txt: Feed the cat
   expectedOutput: 'True'
 relatedIds: [os-listdir, os-path, pathlib]
+stepId: os-and-shutil/copy-and-move
 aliases: [operating system, fs, system calls]

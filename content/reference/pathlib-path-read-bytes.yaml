@@ -13,4 +13,5 @@ example:
     note.txt: Feed the cat
   expectedOutput: b'Feed the cat'
 relatedIds: [pathlib-path-read-text, bytes-decode]
+stepId: composing-email/attachments
 aliases: [read a binary file, readAllBytes]

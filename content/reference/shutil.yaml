@@ -14,4 +14,5 @@ example:
     note.txt: Feed the cat
   expectedOutput: Feed the cat
 relatedIds: [pathlib, os]
+stepId: os-and-shutil/copy-and-move
 aliases: [copy a file, move a folder, delete a folder and its contents, rmtree, backup]

@@ -14,4 +14,5 @@ example:
     print(title.center(12, "*"))
   expectedOutput: '****MENU****'
 relatedIds: [str-ljust, str-rjust, format-spec]
+stepId: asking-for-help/read-a-signature
 aliases: [centre text, pad both sides, align in the middle, heading]

@@ -13,4 +13,5 @@ example:
     print(site.removeprefix("www."))
   expectedOutput: example.com
 relatedIds: [str-removesuffix, str-startswith, str-lstrip]
+stepId: asking-for-help/find-it-yourself
 aliases: [remove the beginning, cut off the start, strip a prefix]

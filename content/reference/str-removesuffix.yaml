@@ -13,4 +13,5 @@ example:
     print(name.removesuffix(".txt"))
   expectedOutput: text
 relatedIds: [str-removeprefix, str-endswith, str-rstrip]
+stepId: asking-for-help/find-it-yourself
 aliases: [remove the ending, cut off the end, strip a suffix]

@@ -14,4 +14,5 @@ example:
   expectedOutput: '00042'
 mistake: 'It works on text, so convert a number first: `str(7).zfill(3)`.'
 relatedIds: [str-rjust, format-spec]
+stepId: asking-for-help/help
 aliases: [leading zeros, pad with zeros, zero pad]

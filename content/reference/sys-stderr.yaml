@@ -11,4 +11,5 @@ example:
     print("Low ink", file=sys.stderr)
   expectedOutput: Low ink
 relatedIds: [sys-stdout, logging]
+stepId: logging/levels
 aliases: [standard error, console.error, System.err]

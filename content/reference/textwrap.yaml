@@ -13,4 +13,5 @@ example:
     Back at six
     with the keys
 relatedIds: [textwrap-wrap, str-splitlines]
+stepId: writing-reports/wrap-prose
 aliases: [wrap paragraphs, dedent, shorten text]

@@ -259,8 +259,8 @@ steps:
       Farah already has ideas. What if a customer doesn't hand over
       enough? What if they buy several different things?
 
-      For those, a program has to make decisions and repeat itself. That's
-      what the next course, **Control Flow & Functions**, is about.
+      Those need the next course, **Control Flow & Functions**. First,
+      you'll plan a program of your own, and write it from an empty file.
 
 cards:
   - id: three-stages

@@ -43,3 +43,8 @@ modules:
       - quotes-and-escapes
       - formatting-numbers
       - basics-checkpoint
+  - id: basics-finale
+    title: A program of your own
+    lessons:
+      - planning-ahead
+      - basics-program

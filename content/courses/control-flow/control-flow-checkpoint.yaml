@@ -291,8 +291,8 @@ steps:
 
       There is one thing it can't do. It forgets each age as soon as the next
       arrives, so it couldn't sort the family from youngest to oldest. For that
-      you need to keep many values together, and that is where **Data
-      Structures** begins.
+      you need the next course, **Data Structures**. Before then, you'll pick up
+      a few more skills and write a whole program.
 
 cards:
   - id: search-verdict

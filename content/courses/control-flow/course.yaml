@@ -42,3 +42,11 @@ modules:
       - functions-as-values
       - tracking-down-a-bug
       - control-flow-checkpoint
+  - id: finding-out
+    title: Finding things out
+    lessons:
+      - asking-for-help
+  - id: control-flow-finale
+    title: A program of your own
+    lessons:
+      - control-flow-program

@@ -35,3 +35,32 @@ modules:
       - testing-your-code
       - moving-to-a-computer
       - files-errors-modules-checkpoint
+  - id: office-work
+    title: Office work
+    lessons:
+      - office-csv
+      - writing-reports
+      - os-and-shutil
+      - zip-archives
+  - id: web-and-email
+    title: Web and email
+    lessons:
+      - reading-html
+      - web-apis
+      - composing-email
+  - id: tools-for-others
+    title: Tools for other people
+    lessons:
+      - argparse
+      - logging
+      - context-managers
+      - packages
+  - id: towards-a-job
+    title: Towards a job
+    lessons:
+      - version-control
+      - what-a-job-needs
+  - id: files-errors-modules-finale
+    title: A program of your own
+    lessons:
+      - files-errors-modules-program

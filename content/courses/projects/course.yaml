@@ -2,7 +2,7 @@ id: projects
 order: 6
 title: Real Projects
 topics: Whole programs, step by step
-summary: Build ten complete programs for fun, for work and for interviews.
+summary: Build complete programs for fun and for work, then plan your own.
 modules:
   - id: guessing-game
     title: Guessing game
@@ -64,3 +64,8 @@ modules:
       - inventory-tables
       - inventory-queries
       - inventory-commands
+  - id: own-project
+    title: A project of your own
+    lessons:
+      - idea-to-requirements
+      - projects-program

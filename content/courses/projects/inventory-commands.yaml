@@ -357,14 +357,14 @@ steps:
 
   - id: what-next
     kind: text
-    title: The next project is yours
+    title: Start collecting ideas
     body: |
       You started with `print`. You have just built a database application
       with transactions.
 
-      Now choose something small that annoys you: a rota, a reading list, a
-      spreadsheet that you mend every Friday. Then do what you have done ten
-      times here:
+      Now watch for something small that annoys you: a rota, a reading list,
+      a spreadsheet that you mend every Friday. You have practised the method
+      in every project here:
 
       1. Describe it in plain sentences.
       2. Work out examples by hand.
@@ -372,7 +372,7 @@ steps:
       4. Write one small function, and test it.
       5. Repeat until it is useful.
 
-      > You will still get stuck, as every programmer does. Now you know what to do next.
+      > Keep a list of ideas. At the end of this course, you'll turn one into a plan.
 
 cards:
   - id: transaction

@@ -7,7 +7,7 @@ steps:
     kind: text
     title: Beyond the JSON file
     body: |
-      Your last project tracks the stock of a stationery shop. The contact
+      This project tracks the stock of a stationery shop. The contact
       book rewrote its whole file for every change. A **database** can change
       one record among millions, and enforce rules as it does.
 
