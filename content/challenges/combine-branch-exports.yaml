@@ -3,7 +3,7 @@ title: Combine the branch exports
 track: work
 topic: CSV files
 difficulty: hard
-lessonIds: [csv, missing-files-and-encodings, dict-and-set-comprehensions]
+lessonIds: [office-csv, writing-reports, dict-and-set-comprehensions]
 body: |
   Write `combine_files(filenames)` to stack one or more CSV files into
   `all.csv`, in plain UTF-8 with commas.

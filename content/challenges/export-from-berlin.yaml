@@ -3,7 +3,7 @@ title: The export from Berlin
 track: work
 topic: CSV files
 difficulty: medium
-lessonIds: [finding-and-replacing, try-and-except, csv]
+lessonIds: [try-and-except, office-csv]
 body: |
   The Berlin office's `costs.csv` has semicolons between its cells, so a
   CSV reader needs `delimiter=";"`. Its numbers use a comma for the

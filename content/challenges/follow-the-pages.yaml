@@ -3,7 +3,7 @@ title: Follow the pages
 track: work
 topic: JSON
 difficulty: easy
-lessonIds: [while-loops, json]
+lessonIds: [while-loops, json, web-apis]
 body: |
   A booking system exports its guest list a page at a time. Each page is a
   JSON file:

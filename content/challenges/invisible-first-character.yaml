@@ -3,7 +3,7 @@ title: The column that isn't there
 track: work
 topic: CSV files
 difficulty: easy
-lessonIds: [missing-files-and-encodings, csv]
+lessonIds: [csv, office-csv]
 body: |
   Excel's "CSV UTF-8" format puts an invisible marker at the start of a
   file, which spoils the first heading. The encoding `utf-8-sig` reads

@@ -3,7 +3,7 @@ title: What changed in the price list?
 track: work
 topic: CSV files
 difficulty: hard
-lessonIds: [csv, set-operations, missing-files-and-encodings]
+lessonIds: [set-operations, office-csv]
 body: |
   Write `list_changes(old_file, new_file)`. Both CSV files need
   `utf-8-sig`, and have `Code` and `Price` among their columns.

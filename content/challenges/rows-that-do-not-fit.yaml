@@ -3,7 +3,7 @@ title: Rows that don't fit
 track: work
 topic: CSV files
 difficulty: medium
-lessonIds: [csv, iterators-and-generators]
+lessonIds: [iterators-and-generators, office-csv]
 body: |
   An upload keeps failing with "wrong number of columns", and won't say
   where. Write `find_bad_lines(filename)` to return, in order, the line

@@ -3,7 +3,7 @@ title: Saved four different ways
 track: work
 topic: CSV files
 difficulty: medium
-lessonIds: [missing-files-and-encodings, csv]
+lessonIds: [missing-files-and-encodings, office-csv]
 body: |
   Write `read_table(filename)` to return a file's rows as lists of
   strings, however a colleague saved it:

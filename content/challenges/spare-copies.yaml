@@ -3,7 +3,7 @@ title: Clear out the spare copies
 track: work
 topic: Files and folders
 difficulty: medium
-lessonIds: [sorting, sets, pathlib]
+lessonIds: [sets, pathlib, os-and-shutil]
 body: |
   Write `delete_copies(directory)` for a folder that holds only text
   files.

@@ -3,7 +3,7 @@ title: A table for a plain email
 track: work
 topic: Reports
 difficulty: medium
-lessonIds: [zip, formatting-numbers, objects-everywhere]
+lessonIds: [zip, objects-everywhere, writing-reports]
 body: |
   Write `format_table(rows)` to return a list of text lines. There is at
   least one row, all rows are the same length, and the first is the

@@ -3,7 +3,7 @@ title: Find the table in the report
 track: work
 topic: CSV files
 difficulty: medium
-lessonIds: [searching-and-summing, csv]
+lessonIds: [searching-and-summing, office-csv]
 body: |
   This CSV file was laid out for printing. Write `read_hours(filename)` to
   return its `(name, hours)` pairs in order, with the hours as numbers.

@@ -3,7 +3,7 @@ title: What is filling the drive?
 track: work
 topic: Files and folders
 difficulty: medium
-lessonIds: [recursion, sorting, pathlib]
+lessonIds: [recursion, pathlib, os-and-shutil]
 body: |
   The shared drive is full again. Write a program that prints each folder
   directly inside `drive`, with the total size of all the files in it,
