@@ -31,11 +31,21 @@ steps:
 
       Work out one example for each of those rules:
 
-      ```output
-      minutes  extra  sum     cost
-      20       0      3.00    3.00
-      75       45     7.50    7.50
-      200      170    20.00   12.00
+      ```diagram
+      kind: table
+      code: |
+        rows = []
+        for minutes in [20, 75, 200]:
+            extra = max(minutes - 30, 0)
+            cost = 3 + extra * 0.10
+            rows.append([
+                minutes, extra, f"{cost:.2f}",
+                f"{min(cost, 12):.2f}",
+            ])
+      value: rows
+      columns: [minutes, extra, sum, cost]
+      hasQuotes: false
+      highlightColumns: [3]
       ```
 
       Notice two things that you did without thinking. You didn't let the

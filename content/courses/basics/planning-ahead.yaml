@@ -12,10 +12,21 @@ steps:
       Four friends drive 180 miles. The car does 9 miles on a litre, and a
       litre costs 1.50. What does each pay?
 
-      ```output
-      180 / 9   = 20    litres
-      20 * 1.50 = 30    cost
-      30 / 4    = 7.50  share
+      ```diagram
+      kind: table
+      code: |
+        litres = 180 // 9
+        cost = litres * 1.50
+        sums = [
+            ["litres", "180 / 9", litres],
+            ["cost", "20 * 1.50", f"{cost:.0f}"],
+            ["share", "30 / 4", f"{cost / 4:.2f}"],
+        ]
+      value: sums
+      columns: [label, sum, result]
+      hasQuotes: false
+      highlightRows: [-1]
+      highlightColumns: [2]
       ```
 
       That is nearly a program. Each sum becomes a line, and each label

@@ -85,6 +85,15 @@ steps:
 
       `make_ticket(42)` returns `"===0042==="`.
 
+      ```diagram
+      kind: cells
+      code: ticket = "42".zfill(4).center(10, "=")
+      value: ticket
+      highlight: range(3, 7)
+      indexes: none
+      caption: 4 digits, in a width of 10.
+      ```
+
       Use the two methods that you've just read about.
     starterCode: |
       def make_ticket(number):

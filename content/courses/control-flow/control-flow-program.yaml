@@ -23,13 +23,15 @@ steps:
       For a program with a loop, the example to work by hand is a whole
       conversation. Put a mistake in it, because people make them.
 
-      ```output
-      typed  reply           left turns
-                             301  0
-      180    Left: 121       121  1
-      ten    Not a score     121  1
-      140    Bust            121  2
-      121    Out in 3 turns  0    3
+      ```diagram
+      kind: table
+      columns: [typed, reply, left, turns]
+      rows:
+        - ['180', 'Left: 121', '121', '1']
+        - [ten, Not a score, '121', '1']
+        - ['140', Bust, '121', '2']
+        - ['121', Out in 3 turns, '0', '3']
+      highlightColumns: [2, 3]
       ```
 
       To write each reply, you had to remember two numbers. They are the

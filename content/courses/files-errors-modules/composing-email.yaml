@@ -57,6 +57,12 @@ steps:
       Set the body first, then call `add_attachment()` with the file's contents
       and the `filename` that the reader will see.
 
+      ```diagram
+      kind: tree
+      nodes: { message: [headers, body, rota.csv] }
+      highlight: rota.csv
+      ```
+
       Text needs nothing more. For anything else, pass the bytes from
       `read_bytes()`, and say what they are: a PDF has
       `maintype="application"` and `subtype="pdf"`.

@@ -13,6 +13,18 @@ steps:
       A **context manager** is an object with two dunder methods. Python calls
       `__enter__` before the block, and `as` names what that returns. It calls
       `__exit__` when the block ends, even after a `return` or an error.
+
+      ```diagram
+      kind: graph
+      code: |
+        steps = {
+            "__enter__": ["the block"],
+            "the block": ["finishes", "raises"],
+            "finishes": ["__exit__"],
+            "raises": ["__exit__"],
+        }
+      value: steps
+      ```
     code: |
       class Shop:
           def __enter__(self):

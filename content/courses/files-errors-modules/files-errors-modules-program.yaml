@@ -30,6 +30,21 @@ steps:
       - `invoices.csv` is Marta's. Read it, and **never write to it**.
       - `paid.json` is yours: a list of the ids that have been paid.
 
+      ```diagram
+      kind: graph
+      code: |
+        flow = {
+            "invoices.csv": ["program"],
+            "commands": ["program"],
+            "program": ["screen", "paid.json"],
+            "paid.json": ["program"],
+        }
+      value: flow
+      rows: [[invoices.csv, commands], [program], [screen, paid.json]]
+      highlight: paid.json
+      caption: Only paid.json is both read and written.
+      ```
+
       Commands name an invoice by its id, so keep the invoices in a dictionary
       with ids as its keys.
 

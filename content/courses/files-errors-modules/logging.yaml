@@ -10,10 +10,20 @@ steps:
       A script that runs at 3 a.m. has nobody watching. It needs a **log**: a
       record of what it did.
 
-      The `logging` module gives each message a **level**. From least to most
-      serious, they are `DEBUG`, `INFO`, `WARNING`, `ERROR` and `CRITICAL`.
+      The `logging` module gives each message a **level**. Unless you say
+      otherwise, only warnings and worse are shown.
 
-      Unless you say otherwise, only warnings and worse are shown.
+      ```diagram
+      kind: table
+      columns: [level, use it for]
+      rows:
+        - [DEBUG, Fine detail]
+        - [INFO, Routine events]
+        - [WARNING, Something odd]
+        - [ERROR, A failed task]
+        - [CRITICAL, Can't carry on]
+      highlightRows: [2, 3, 4]
+      ```
 
       > `root` is the name of the default logger. Its messages go to a second output, `sys.stderr`, apart from your results.
     code: |

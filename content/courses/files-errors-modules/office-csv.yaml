@@ -12,6 +12,13 @@ steps:
       Excel's "CSV UTF-8" starts each file with an invisible character, the
       **byte order mark**, and it sticks to the first heading.
 
+      ```diagram
+      kind: cells
+      code: heading = list(open("staff.csv").read(5))
+      value: heading
+      highlight: '0'
+      ```
+
       The encoding `utf-8-sig` skips the mark, and reads plain UTF-8 just as
       well. Make it your first choice for other people's files.
 

@@ -141,6 +141,11 @@ steps:
       however deep. For each one, it gives you three things: its path, the
       names of the directories in it, and the names of the files in it.
 
+      ```diagram
+      kind: tree
+      paths: [work/todo.txt, work/tax/form.txt, work/tax/old/2024.txt]
+      ```
+
       Those are bare names. To reach a file, join its name to the directory's
       path.
     inputFiles:

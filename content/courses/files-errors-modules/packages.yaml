@@ -9,6 +9,11 @@ steps:
       When a program grows to many modules, you group them. A **package** is a
       directory of modules, with a file called `__init__.py`, which can be empty.
 
+      ```diagram
+      kind: tree
+      paths: [cafe/__init__.py, cafe/menu.py, cafe/staff.py]
+      ```
+
       In an import, a dot takes the place of each slash, so `cafe/menu.py` is
       `cafe.menu`. You've used packages already, in `html.parser` and
       `urllib.parse`.
@@ -160,14 +165,14 @@ steps:
     body: |
       Open a Python project at work, and you'll usually find something like this:
 
-      ```output
-      README.md
-      requirements.txt
-      cafe/
-        __init__.py
-        till.py
-      tests/
-        test_till.py
+      ```diagram
+      kind: tree
+      paths:
+        - project/README.md
+        - project/requirements.txt
+        - project/cafe/__init__.py
+        - project/cafe/till.py
+        - project/tests/test_till.py
       ```
 
       The **README** says what it does and how to run it. `requirements.txt`

@@ -16,6 +16,11 @@ steps:
       </p>
       ```
 
+      ```diagram
+      kind: tree
+      nodes: { p: ['"See our"', { a: '"menu"' }] }
+      ```
+
       Here a link, `a`, sits inside the paragraph. A start tag can carry
       **attributes**, such as `href`, the link's address.
 
@@ -148,6 +153,17 @@ steps:
       two. So start afresh at the start tag, add each piece, and use the result
       at the end tag.
 
+      ```diagram
+      kind: table
+      columns: [parser reads, self.text]
+      rows:
+        - [<li>, '""']
+        - [<b>2</b>, '"2"']
+        - [eggs, '"2 eggs"']
+        - [</li>, is printed]
+      highlightRows: [-1]
+      ```
+
       > If you write an `__init__`, call `super().__init__()` so that the parser sets itself up.
     code: |
       from html.parser import HTMLParser
@@ -198,6 +214,11 @@ steps:
     body: |
       In a table, `tr` is a row. Its cells are `td`, or `th` for headings. Here,
       each of these has an end tag.
+
+      ```diagram
+      kind: tree
+      nodes: { table: [{ tr: [th, th] }, { tr: [td, td] }] }
+      ```
 
       Write `read_table(filename)` for a page with at most one table. Return a
       list of its rows. Each row is a list of its cells' text, with whitespace

@@ -150,6 +150,19 @@ steps:
       4. The branch is **merged** into the main one. Everyone gets it with
          `git pull`.
 
+      ```diagram
+      kind: graph
+      code: |
+        commits = {
+            "Add till": ["Add menu", "Fix VAT"],
+            "Add menu": ["Merge"],
+            "Fix VAT": ["Merge"],
+        }
+      value: commits
+      highlight: Fix VAT
+      caption: The main branch carries on while you work on yours.
+      ```
+
       > Everyone's code gets comments. They're the quickest way to learn on the job.
 
   - id: whose-change

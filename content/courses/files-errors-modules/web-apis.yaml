@@ -91,10 +91,18 @@ steps:
           data = json.load(response)
       ```
 
-      Every response has a **status code**. 200 means OK. The 400s blame your
-      request: 401 is not signed in, 404 not found, and 429 too many requests.
-      The 500s blame the server. For those errors, `urlopen()` raises
-      `HTTPError`.
+      Every response has a **status code**. The 400s blame your request, and the
+      500s the server. For both, `urlopen()` raises `HTTPError`.
+
+      ```diagram
+      kind: table
+      columns: [code, meaning]
+      rows:
+        - ['200', OK]
+        - ['404', Not found]
+        - ['429', Too many requests]
+        - ['500', Server fault]
+      ```
 
       > Save one response to a file, and write your program against that. Professionals do, and so will we.
 
@@ -104,6 +112,13 @@ steps:
     body: |
       A response usually wraps what you want in other details. Explore it a
       level at a time: print the keys, pick one, and look again.
+
+      ```diagram
+      kind: tree
+      nodes: { data: ['"next"', { '"results"': { '0': ['"name"', { '"price"': '"night"' }] } }] }
+      isIndented: true
+      highlight: ['"results"', '0', '"price"', '"night"']
+      ```
 
       Long results come in **pages**. Here, `next` says where the rest is. On
       the last page it would be `null`, which Python reads as `None`.

@@ -14,6 +14,11 @@ steps:
       `"a"`. `write()` adds an existing file, and a second argument gives it a
       different name inside. `writestr()` makes a member from a string.
       `namelist()` lists them.
+
+      ```diagram
+      kind: tree
+      paths: '["pack.zip/" + name for name in archive.namelist()]'
+      ```
     inputFiles:
       may/sales.csv: "item,sold\nJam,4\n"
     code: |

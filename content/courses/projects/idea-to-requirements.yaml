@@ -27,11 +27,14 @@ steps:
 
       To get from one to the other, write examples:
 
-      ```output
-      every  dry for  status
-      7      3        fine
-      7      7        today
-      7      9        2 late
+      ```diagram
+      kind: table
+      columns: [water every, dry for, status]
+      rows:
+        - [7 days, 3 days, fine]
+        - [7 days, 7 days, today]
+        - [7 days, 9 days, 2 late]
+      highlightRows: [1]
       ```
 
       They force decisions. Is day 7 due, or late? Nobody else can tell you, so

@@ -37,6 +37,19 @@ steps:
       - **week**: from a day to a dish
       - **cupboard**: from an ingredient to the amount that he has
 
+      ```diagram
+      kind: graph
+      code: |
+        sources = {
+            "recipes": ["shopping list"],
+            "week": ["shopping list"],
+            "cupboard": ["shopping list"],
+        }
+      value: sources
+      rows: [[recipes, week, cupboard], [shopping list]]
+      highlight: shopping list
+      ```
+
       The shopping list isn't among them. It follows from the other three, so
       work it out afresh each time. Then changing a dinner can't leave it wrong.
 
