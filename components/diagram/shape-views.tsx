@@ -21,11 +21,19 @@ const LABEL_MARGIN = 8;
 /** Holds the strokes and arrowheads that extend beyond the connectors' points. */
 const CONNECTOR_MARGIN = 6;
 
+/** Rounds edges, not sizes, so that adjacent rectangles leave no seam. */
 function getFrameStyle(
   { x, y, width, height }: Rect,
   scale: number,
 ): Record<'left' | 'top' | 'width' | 'height', number> {
-  return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
+  const left = Math.round(x * scale);
+  const top = Math.round(y * scale);
+  return {
+    left,
+    top,
+    width: Math.round((x + width) * scale) - left,
+    height: Math.round((y + height) * scale) - top,
+  };
 }
 
 function expandRect({ x, y, width, height }: Rect, marginX: number, marginY: number): Rect {
@@ -58,18 +66,16 @@ export function BoxView({ box, scale }: { box: Box; scale: number }): ReactNode 
 
 export function LabelText({ label, scale }: { label: Label; scale: number }): ReactNode {
   const { colors } = useTheme();
-  const { text, color, fontSize, height } = label;
+  const { text, color, fontSize } = label;
+  const frame = getFrameStyle(expandRect(label, LABEL_MARGIN, 0), scale);
   const font = {
     fontSize: fontSize * scale,
-    lineHeight: height * scale,
+    lineHeight: frame.height,
     color: colors[color === 'syntax' ? 'codeText' : color],
   };
   return (
     // `scale` already includes the system's font scale.
-    <Text
-      allowFontScaling={false}
-      style={[styles.label, getFrameStyle(expandRect(label, LABEL_MARGIN, 0), scale), font]}
-    >
+    <Text allowFontScaling={false} style={[styles.label, frame, font]}>
       {color === 'syntax' ? <ColoredRuns runs={getTextRuns(splitSourceLines(text))} /> : text}
     </Text>
   );

@@ -19,6 +19,7 @@ import {
   measureWidestText,
   NOTE_FONT_SIZE,
   PADDING,
+  PREFERRED_WIDTH,
   type Rect,
   type Shape,
 } from './shapes';
@@ -26,7 +27,8 @@ import {
 const CELL_SIZE = 40;
 const STACKED_CELL_HEIGHT = 32;
 const CELL_GAP = 3;
-const MIN_CELL_PADDING = 6;
+const CELL_RADIUS = 6;
+const MIN_CELL_PADDING = 5;
 const POINTER_LENGTH = 18;
 const BRACKET_DEPTH = 9;
 
@@ -39,31 +41,39 @@ function listIndexTexts({ indexes, cells }: CellsFigure, index: number): string[
 }
 
 /** Equal widths where they fit. Otherwise each cell is as wide as its own text. */
-function calculateCellWidths({ cells }: CellsFigure): number[] {
-  const minWidths = cells.map(({ text }) => measureText(text) + 2 * MIN_CELL_PADDING);
+function calculateCellWidths(figure: CellsFigure): number[] {
+  const { cells } = figure;
+  const minWidths = cells.map(({ text }, index) =>
+    Math.max(
+      measureText(text) + 2 * MIN_CELL_PADDING,
+      measureWidestText(listIndexTexts(figure, index), NOTE_FONT_SIZE) + 1,
+    ),
+  );
   const widestWidth = Math.max(...minWidths);
-  const availableWidth = Math.floor((MAX_WIDTH + CELL_GAP) / cells.length) - CELL_GAP;
-  if (widestWidth > availableWidth) return minWidths;
-  return cells.map(() => Math.min(availableWidth, Math.max(CELL_SIZE, widestWidth + PADDING)));
+  if ((widestWidth + CELL_GAP) * cells.length - CELL_GAP > MAX_WIDTH) return minWidths;
+  // Wider cells keep the names of neighbouring pointers apart.
+  const rowWidth = cells.some(({ pointers }) => pointers.length > 0) ? MAX_WIDTH : PREFERRED_WIDTH;
+  const availableWidth = Math.floor((rowWidth + CELL_GAP) / cells.length) - CELL_GAP;
+  const paddedWidth = Math.max(CELL_SIZE, widestWidth + PADDING);
+  return cells.map(() => Math.max(widestWidth, Math.min(availableWidth, paddedWidth)));
 }
 
 function drawCells({ cells }: CellsFigure, rects: Rect[]): Shape[] {
   return cells.flatMap(({ text, emphasis }, index) =>
-    createTextBox(text, getItem(rects, index), emphasis ?? 'value'),
+    createTextBox(text, getItem(rects, index), emphasis ?? 'value', CELL_RADIUS),
   );
 }
 
-/** A pointer whose name would touch the previous name gets a longer arrow. */
+/** A pointer whose name would touch an earlier name gets a longer arrow. */
 function drawRowPointers({ cells }: CellsFigure, rects: Rect[], top: number): Shape[] {
   const shapes: Shape[] = [];
-  let previousBounds: Rect | undefined;
+  const nameRects: Rect[] = [];
   for (const [index, { pointers }] of cells.entries()) {
     if (pointers.length === 0) continue;
     const { x } = getCenter(getItem(rects, index));
-    let y = top + POINTER_LENGTH;
-    if (previousBounds && x - measureWidestText(pointers) / 2 < getRight(previousBounds) + 4) {
-      y = getBottom(previousBounds);
-    }
+    const left = x - measureWidestText(pointers) / 2;
+    const touchedRects = nameRects.filter((rect) => getRight(rect) + CELL_GAP >= left);
+    const y = Math.max(top + POINTER_LENGTH, ...touchedRects.map(getBottom));
     const labels = pointers.map((name, lineIndex) =>
       createLabel(name, { x, y: y + (lineIndex + 0.5) * LINE_HEIGHT + 2 }, { color: 'link' }),
     );
@@ -74,7 +84,7 @@ function drawRowPointers({ cells }: CellsFigure, rects: Rect[], top: number): Sh
       ]),
       ...labels,
     );
-    previousBounds = getBounds(labels);
+    if (touchedRects.length === 0) nameRects.push(getBounds(labels));
   }
   return shapes;
 }

@@ -1,8 +1,8 @@
 import type { DiagramLayout } from './diagram-layout';
 import { getBottom, getItem, getRight, MAX_WIDTH, type Connector, type Rect } from './shapes';
 
-/** About the visible height of a step on a 320×568 screen. */
-const MAX_HEIGHT = 440;
+/** About the height of a 320×568 screen below its header. */
+const MAX_HEIGHT = 480;
 /** A label's rectangle is taller than its glyphs by this much on each side. */
 const LEADING = 3;
 

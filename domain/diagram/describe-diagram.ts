@@ -61,7 +61,7 @@ function describeTable(figure: TableFigure): string[] {
   const firstNumber = hasIndexes ? 0 : 1;
   const rowSentences = rows.map((row, rowIndex) => {
     const text = `Row ${rowIndex + firstNumber}`;
-    const cells = row.map((cell, index) => joinParts([columns[index], cell], ' '));
+    const cells = row.map((cell, index) => joinParts([columns[index], cell || 'empty'], ' '));
     return `${markHighlight({ text, isHighlighted: highlightRows.includes(rowIndex) })}: ${cells.join(', ')}`;
   });
   return [

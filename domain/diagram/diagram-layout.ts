@@ -6,6 +6,7 @@ import { layOutGraph } from './graph-layout';
 import { layOutObjects } from './objects-layout';
 import {
   createLabels,
+  createLine,
   FONT_SIZE,
   getBottom,
   getBounds,
@@ -82,9 +83,22 @@ function layOutPanel(panel: DiagramPanel): Shape[] {
   return joinVertically(isUpright(panel) ? [shapes, title] : [title, shapes], TITLE_GAP);
 }
 
+function joinWithDividers(groups: Shape[][], gap: number): Shape[] {
+  const width = Math.max(...groups.map((group) => getBounds(group).width));
+  const divider = createLine(
+    [
+      { x: 0, y: 0 },
+      { x: width, y: 0 },
+    ],
+    'divider',
+  );
+  const parts = groups.flatMap((group, index) => (index === 0 ? [group] : [[divider], group]));
+  return joinVertically(parts, gap / 2);
+}
+
 /** Upright stacks of cells stand side by side. All other panels are one below another. */
 export function layOutDiagram({ panels }: Diagram): DiagramLayout {
-  const joinPanels = panels.every(isUpright) ? joinHorizontally : joinVertically;
+  const joinPanels = panels.every(isUpright) ? joinHorizontally : joinWithDividers;
   const shapes = moveShapes(joinPanels(panels.map(layOutPanel), PANEL_GAP), { x: 0, y: 0 });
   const { width, height } = getBounds(shapes);
   return { shapes, width, height };

@@ -24,8 +24,8 @@ import { wrapText, wrapToFit } from './wrap-text';
 const INDENT_WIDTH = 36;
 /** From a node's left side to the edge that continues at its own depth. */
 const EXIT_OFFSET = 18;
-/** From a condition's left side to the edge into its block, which clears the other edge's label. */
-const BLOCK_ENTRY_OFFSET = 72;
+/** From a condition's left side to the edge into its block, well past the other edge's label. */
+const BLOCK_ENTRY_OFFSET = 88;
 const LABEL_MARGIN = 6;
 const NODE_GAP = 18;
 const LABELLED_NODE_GAP = 27;
@@ -34,7 +34,7 @@ const PORT_OFFSET = 6;
 
 const ROLE_STYLES = {
   statements: { tone: 'code', radius: 8, padding: 9, minWidth: 68 },
-  condition: { tone: 'condition', radius: 16, padding: 12, minWidth: 92 },
+  condition: { tone: 'condition', radius: 16, padding: 12, minWidth: 108 },
   keyword: { tone: 'value', radius: 16, padding: 12, minWidth: 72 },
 } as const;
 

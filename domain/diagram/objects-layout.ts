@@ -6,7 +6,6 @@ import {
   createArrow,
   createTextBox,
   getBounds,
-  getCenter,
   getItem,
   getRight,
   MAX_WIDTH,
@@ -17,19 +16,24 @@ import {
 
 const NAME_PITCH = 38;
 const NAME_ARROW_LENGTH = 34;
-const ARROWHEAD_PITCH = 16;
+const ARROWHEAD_PITCH = 11;
+const TITLE_CENTER_Y = 14;
 const OBJECT_GAP = 12;
 const LINKED_OBJECT_GAP = 20;
 
-/** The names are centred beside their object, and their arrows converge on it. */
-function drawNames({ names }: FigureObject, objectRect: Rect): Shape[] {
-  const centerY = getCenter(objectRect).y;
+/** Names point at the title of an object with keys, so that they do not seem to mean one entry. */
+function getNameOffset({ entries }: FigureObject, objectHeight: number): number {
+  return entries.some(({ key }) => key !== '') ? TITLE_CENTER_Y : objectHeight / 2;
+}
+
+function drawNames(object: FigureObject, objectRect: Rect): Shape[] {
+  const { names } = object;
+  const centerY = objectRect.y + getNameOffset(object, objectRect.height);
   return names.flatMap(({ text, isHighlighted }, index) => {
     const offset = index - (names.length - 1) / 2;
     const size = measureTextBox(text, 11);
     const start = { x: -NAME_ARROW_LENGTH, y: centerY + offset * NAME_PITCH };
-    const isLevel = (names.length - 0.5) * NAME_PITCH <= objectRect.height;
-    const end = { x: 0, y: isLevel ? start.y : centerY + offset * ARROWHEAD_PITCH };
+    const end = { x: 0, y: centerY + offset * ARROWHEAD_PITCH };
     const rect = { ...size, x: start.x - size.width, y: start.y - size.height / 2 };
     return [
       ...createTextBox(text, rect, isHighlighted ? 'highlighted' : 'name', size.height / 2),
@@ -45,12 +49,15 @@ function isLinkedToNext({ entries }: FigureObject, objectIndex: number): boolean
 function placeObjects(objects: FigureObject[]): Rect[] {
   const sizes = objects.map(({ typeName, entries }) => measureRecord(typeName, entries));
   const width = Math.max(...sizes.map((size) => size.width));
-  let top = 0;
+  let objectTop = 0;
+  let nameTop = -Infinity;
   return objects.map((object, index) => {
     const { height } = getItem(sizes, index);
-    const rowHeight = Math.max(height, object.names.length * NAME_PITCH);
-    const y = top + (rowHeight - height) / 2;
-    top += rowHeight + (isLinkedToNext(object, index) ? LINKED_OBJECT_GAP : OBJECT_GAP);
+    const nameOffset = getNameOffset(object, height);
+    const namesHeight = object.names.length * NAME_PITCH;
+    const y = Math.max(objectTop, nameTop + namesHeight / 2 - nameOffset);
+    nameTop = y + nameOffset + namesHeight / 2;
+    objectTop = y + height + (isLinkedToNext(object, index) ? LINKED_OBJECT_GAP : OBJECT_GAP);
     return { x: 0, y, width, height };
   });
 }
@@ -69,7 +76,7 @@ function drawObjects(objects: FigureObject[]): Shape[] {
       if (entryIndex === object.entries.length - 1 && isLinkedToNext(object, index)) {
         shapes.push(createArrow([start, { x: start.x, y: target.y }]));
       } else {
-        laneEdges.push({ start, end: { x: getRight(target), y: target.y + 14 } });
+        laneEdges.push({ start, end: { x: getRight(target), y: target.y + TITLE_CENTER_Y } });
       }
     }
   }

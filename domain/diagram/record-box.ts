@@ -67,7 +67,11 @@ export function drawRecord(title: string, entries: FigureEntry[], rect: Rect): S
       shapes.push(createLabel(text, { x: valueX, y }, { anchor: 'start', color }));
     } else {
       const dot = { x: x - DOT_SIZE / 2, y: y - DOT_SIZE / 2, width: DOT_SIZE, height: DOT_SIZE };
-      shapes.push({ ...createBox(dot, 'name'), fill: 'link', stroke: 'link' });
+      shapes.push({
+        ...createBox(dot, 'name'),
+        fill: 'link',
+        stroke: isHighlighted ? 'onAccent' : 'link',
+      });
     }
   }
   return [{ ...createBox(rect, 'code'), bands }, ...shapes];

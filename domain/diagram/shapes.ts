@@ -8,6 +8,8 @@ export const LINE_HEIGHT = 19;
 export const PADDING = 8;
 /** The width that fits a 320 pt screen at the smallest scale. */
 export const MAX_WIDTH = 312;
+/** The width that fits a 320 pt screen at scale 1. Optional padding stops here. */
+export const PREFERRED_WIDTH = 264;
 
 export interface Point {
   x: number;

@@ -9,10 +9,10 @@ import {
   createNote,
   getCenter,
   LINE_HEIGHT,
-  MAX_WIDTH,
   measureWidestText,
   NOTE_FONT_SIZE,
   PADDING,
+  PREFERRED_WIDTH,
   type Band,
   type Label,
   type Shape,
@@ -45,7 +45,7 @@ function drawTable(figure: TableFigure, columnCount: number): Shape[] {
     row.map((text) => wrapText(text, columnCount)),
   );
   const textWidths = unzip(rows).map((texts) => measureWidestText(texts));
-  const freeWidth = MAX_WIDTH - sum(textWidths) - (hasIndexes ? INDEX_COLUMN_WIDTH : 0);
+  const freeWidth = PREFERRED_WIDTH - sum(textWidths) - (hasIndexes ? INDEX_COLUMN_WIDTH : 0);
   const fittingPadding = Math.floor(freeWidth / textWidths.length / 2);
   const padding = Math.max(MIN_CELL_PADDING, Math.min(MAX_CELL_PADDING, fittingPadding));
   const widths = textWidths.map((textWidth) => textWidth + 2 * padding);

@@ -1,10 +1,16 @@
 import ast
 from itertools import pairwise
 from types import FrameType
-from typing import Any
+from typing import NamedTuple
 
 from .flow_graph import FlowGraph
 from .program import Json, Program
+
+
+class TraceEvent(NamedTuple):
+    frame: FrameType
+    name: str
+    line: int
 
 
 def select_statements(tree: ast.Module, spec: Json) -> list[ast.stmt]:
@@ -20,16 +26,19 @@ def select_statements(tree: ast.Module, spec: Json) -> list[ast.stmt]:
     raise ValueError(f"No statement starts at startLine {start_line}")
 
 
-def trace_node_indexes(program: Program, graph: FlowGraph) -> list[int]:
-    """Runs the program, and returns the nodes that the first frame to reach the graph visits."""
+def trace_program(program: Program) -> list[TraceEvent]:
+    events: list[TraceEvent] = []
+    program.run(lambda frame, name, _: events.append(TraceEvent(frame, name, frame.f_lineno)))
+    return events
+
+
+def list_visited_indexes(events: list[TraceEvent], graph: FlowGraph) -> list[int]:
+    """Returns the nodes that the first frame to reach the graph visits, in order."""
     paths: dict[FrameType, list[int]] = {}
-
-    def record_line(frame: FrameType, event: str, _argument: Any) -> None:
-        index = graph.node_indexes_by_line.get(frame.f_lineno)
-        if event == "line" and index is not None and graph.nodes[index]["role"] != "keyword":
+    for frame, name, line in events:
+        index = graph.node_indexes_by_line.get(line)
+        if name == "line" and index is not None and graph.nodes[index]["role"] != "keyword":
             paths.setdefault(frame, []).append(index)
-
-    program.run(record_line)
     if not paths:
         raise ValueError("The drawn statements never run; call them, or set isTraced to false")
     path: list[int] = []
@@ -45,14 +54,15 @@ def trace_node_indexes(program: Program, graph: FlowGraph) -> list[int]:
 
 def create_figure(spec: Json) -> Json:
     program = Program(spec)
-    graph = FlowGraph(spec["code"])
+    events = trace_program(program) if spec["isTraced"] else []
+    graph = FlowGraph(spec["code"], {line for _, name, line in events if name == "exception"})
     exits = graph.add_block(select_statements(program.tree, spec), 0, [])
     has_end_node = any(label for _, label in exits)
     if has_end_node:
         graph.add_node("end", "keyword", 0, exits)
 
     if spec["isTraced"]:
-        path = trace_node_indexes(program, graph)
+        path = list_visited_indexes(events, graph)
         if has_end_node and any(index == path[-1] for index, _ in exits):
             path.append(len(graph.nodes) - 1)
         taken_edges = set(pairwise(path))

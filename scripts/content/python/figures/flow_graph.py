@@ -21,11 +21,12 @@ class Loop:
 class FlowGraph:
     """Each `add_` method takes the exits that lead to its statement."""
 
-    def __init__(self, code: str) -> None:
+    def __init__(self, code: str, error_lines: set[int]) -> None:
         self.nodes: list[Json] = []
         self.edges: list[Json] = []
         self.node_indexes_by_line: dict[int, int] = {}
         self._code = code
+        self._error_lines = error_lines
         self._loops: list[Loop] = []
 
     def add_node(self, text: str, role: str, depth: int, exits: list[Exit]) -> int:
@@ -55,6 +56,9 @@ class FlowGraph:
         for index, label in exits:
             self.edges.append({"sourceIndex": index, "targetIndex": target_index, "label": label})
 
+    def _has_raised(self, node_index: int) -> bool:
+        return any(self.node_indexes_by_line.get(line) == node_index for line in self._error_lines)
+
     def _get_line(self, line: int) -> str:
         return self._code.splitlines()[line - 1].partition("  #")[0].strip()
 
@@ -68,14 +72,16 @@ class FlowGraph:
     def _add_simple_statement(
         self, statement: ast.stmt, depth: int, exits: list[Exit]
     ) -> list[Exit]:
-        """Consecutive simple statements share one node."""
+        """Consecutive simple statements share one node, which ends at a statement that raised."""
         text = textwrap.dedent(ast.get_source_segment(self._code, statement, padded=True) or "")
         index = len(self.nodes) - 1
-        if exits == [(index, "")] and self.nodes[index]["depth"] == depth:
+        is_adjacent = exits == [(index, "")] and self.nodes[index]["depth"] == depth
+        if is_adjacent and not self._has_raised(index):
             self.nodes[index]["text"] += f"\n{text}"
         else:
             index = self.add_node(text, "statements", depth, exits)
-        self.node_indexes_by_line[statement.lineno] = index
+        for line in range(statement.lineno, (statement.end_lineno or statement.lineno) + 1):
+            self.node_indexes_by_line[line] = index
 
         match statement:
             case ast.Break() if self._loops:
@@ -126,21 +132,25 @@ class FlowGraph:
         return self.add_block(body, depth + 1, [(index, "")])
 
     def _add_try(self, statement: ast.Try, depth: int, exits: list[Exit]) -> list[Exit]:
-        """The error edges start at the body's first node, and at each node that has a `raise`."""
+        """Error edges leave the nodes that raised or have a `raise`, or else the first node."""
         first_index = len(self.nodes) + 1
         exits = self._add_clause("try", statement.body, depth, exits)
         error_exits: list[Exit] = [
             (index, "error")
             for index in range(first_index, len(self.nodes))
-            if index == first_index or "\nraise " in f"\n{self.nodes[index]['text']}"
+            if self._has_raised(index) or "\nraise " in f"\n{self.nodes[index]['text']}"
         ]
+        if not statement.handlers:
+            exits += [(index, label) for index, label in error_exits if (index, "") not in exits]
+            return self._add_clause("finally", statement.finalbody, depth, exits)
+
+        error_exits = error_exits or [(first_index, "error")]
         handler_exits: list[Exit] = []
         for handler in statement.handlers:
             index = self._add_header(handler.lineno, "condition", depth, error_exits)
             label = "yes" if len(statement.handlers) > 1 else ""
             handler_exits += self.add_block(handler.body, depth + 1, [(index, label)])
             error_exits = [(index, "no")]
-        if statement.handlers:
-            exits = [(index, label or "ok") for index, label in exits]
+        exits = [(index, label or "ok") for index, label in exits]
         exits = self._add_clause("else", statement.orelse, depth, exits)
         return self._add_clause("finally", statement.finalbody, depth, exits + handler_exits)

@@ -11,6 +11,7 @@ from typing import Any
 
 FILE_NAME = "<diagram>"
 STRING_LITERAL = re.compile(r""""(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'""")
+DEFAULT_REPR = re.compile(r"<(?:[\w<>]+\.)*(\w+) object[^,]*? at 0x[0-9a-f]+>")
 
 type Json = dict[str, Any]
 type TraceListener = Callable[[FrameType, str, Any], None]
@@ -54,10 +55,9 @@ def format_value(value: Any, has_quotes: bool = True) -> str:
         return repr(value)[1:-1].replace("\\\\", "\\")
     if isinstance(value, type | FunctionType):
         return value.__name__
-    if type(value).__repr__ is object.__repr__:
-        return f"<{type(value).__name__}>"
+    text = DEFAULT_REPR.sub(r"<\1>", repr(value))
     return STRING_LITERAL.sub(
-        lambda match: match[0] if '"' in match[0] else f'"{match[0][1:-1]}"', repr(value)
+        lambda match: match[0] if '"' in match[0] else f'"{match[0][1:-1]}"', text
     )
 
 
