@@ -207,6 +207,20 @@ export interface RunnerFailure {
   environment: PageEnvironment | null;
 }
 
+export interface CodeQuery {
+  code: string;
+  /** Paths of the input files beside the program, which can shadow standard modules. */
+  filePaths: string[];
+}
+
+/** Both lists are empty for code that does not parse. */
+export interface CodeAnalysis {
+  /** Sorted names, such as `syntax:for` and `builtin:len`. */
+  concepts: string[];
+  /** The text of each constant. */
+  literals: string[];
+}
+
 export interface PythonRunner {
   /** Loads the interpreter. Idempotent; after a failure it retries. */
   start(): Promise<'ready' | 'failed'>;
@@ -218,6 +232,8 @@ export interface PythonRunner {
   getState(): RunnerState;
   /** The latest failed start or crash. */
   getFailure(): RunnerFailure | null;
+  /** Parses programs without executing them. Counts as a run; null unless that run completes. */
+  analyzeCode(queries: CodeQuery[]): Promise<CodeAnalysis[] | null>;
   /** Calls `listener` on each state change and returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }

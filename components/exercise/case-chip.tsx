@@ -2,18 +2,14 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { TAB_ROLE } from '@/components/ui/tab-role';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import type { CaseResult } from '@/domain/grading/check-exercise';
+import type { ResultStatus } from '@/domain/grading/requirements';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const STATUS_ICONS = {
-  passed: { name: 'checkmark-circle', color: 'successText' },
-  failed: { name: 'close-circle', color: 'dangerText' },
-  'not run': { name: 'remove-circle-outline', color: 'textSecondary' },
-} as const;
+import { StatusIcon } from './status-icon';
 
 interface CaseChipProps {
   label: string;
@@ -24,7 +20,7 @@ interface CaseChipProps {
   onSelect: () => void;
 }
 
-function getStatus(caseResult: CaseResult | undefined): keyof typeof STATUS_ICONS {
+function getStatus(caseResult: CaseResult | undefined): ResultStatus {
   if (!caseResult) return 'not run';
   return caseResult.isPassed ? 'passed' : 'failed';
 }
@@ -38,7 +34,6 @@ export function CaseChip({
 }: CaseChipProps): ReactNode {
   const styles = useStyles();
   const status = getStatus(caseResult);
-  const icon = STATUS_ICONS[status];
   return (
     <Pressable
       role={TAB_ROLE}
@@ -57,7 +52,7 @@ export function CaseChip({
             !caseResult && styles.notRun,
           ]}
         >
-          <Icon name={icon.name} size={16} color={isOutdated ? 'textSecondary' : icon.color} />
+          <StatusIcon status={status} size={16} isOutdated={isOutdated} />
           <AppText
             variant="captionStrong"
             color={caseResult ? 'text' : 'textSecondary'}

@@ -53,7 +53,7 @@ export function CheckPanel({
       <TestResults
         code={code}
         caseResults={result.caseResults}
-        testCases={step.tests}
+        step={step}
         isOutdated={code !== editor.code}
         onStepThrough={stepThroughCase}
       />

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { PythonFailureNotice } from '@/components/console/python-failure-notice';
-import { FeedbackFooter } from '@/components/step/feedback-footer';
-import { ContinueButton, PreviousStepButton } from '@/components/step/host-buttons';
+import { PreviousStepButton } from '@/components/step/host-buttons';
 import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
@@ -12,6 +11,7 @@ import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useRunnerState } from '@/hooks/use-runner-state';
 
 import { HintButton } from './hint-button';
+import { PassedFooter } from './passed-footer';
 import type { Exercise } from './use-exercise';
 
 /** Window widths, at a font scale of 1, below which a button shows its icon alone. */
@@ -30,7 +30,7 @@ export function ExerciseFooter({
   onSkip,
   onOpenHints,
 }: ExerciseFooterProps): ReactNode {
-  const { attempt, passedCode, editor, run, check } = exercise;
+  const { attempt, run, check } = exercise;
   const runnerState = useRunnerState();
   const isBusy = useDelayedFlag(run.isActive || check.isActive);
   const { width, fontScale } = useWindowDimensions();
@@ -53,21 +53,7 @@ export function ExerciseFooter({
     <Button label="Run" icon="play" isLabelHidden={isRunLabelHidden} onPress={exercise.runCode} />
   );
 
-  if (attempt.passed) {
-    const isCodePassing = editor.code === passedCode && check.report?.result.status !== 'failed';
-    return (
-      <FeedbackFooter
-        isCorrect
-        title={isCodePassing ? 'Passed!' : 'Passed earlier'}
-        isCompact={run.phase !== 'idle'}
-        earnedXp={exercise.xp}
-      >
-        <PreviousStepButton host={host} />
-        {runButton}
-        <ContinueButton host={host} tone="success" />
-      </FeedbackFooter>
-    );
-  }
+  if (attempt.passed) return <PassedFooter exercise={exercise} host={host} runButton={runButton} />;
 
   if (runnerState === 'failed') {
     return (

@@ -19,6 +19,7 @@ import { CheckPanel } from './check-panel';
 import { ExerciseFooter } from './exercise-footer';
 import { ExerciseTools } from './exercise-tools';
 import { HelpSheet, type HelpPage } from './help-sheet';
+import { RequirementChecklist } from './requirement-checklist';
 import { TaskPanel } from './task-panel';
 import type { Exercise } from './use-exercise';
 import { useResultScroll } from './use-result-scroll';
@@ -47,7 +48,7 @@ export function ExerciseView({
   resultsHeader,
   extraTools,
 }: ExerciseViewProps): ReactNode {
-  const { step, editor, run, check, undoOffer } = exercise;
+  const { step, editor, run, check, checklist, suggestion, undoOffer } = exercise;
   const helpSheet = useOverlay<HelpPage>();
   const maxEditorHeight = useWindowDimensions().height * MAX_EDITOR_HEIGHT_RATIO;
   const isTyping = editor.isFocused;
@@ -60,7 +61,7 @@ export function ExerciseView({
 
   return (
     <>
-      {isTyping ? <TaskPanel step={step} /> : host.header}
+      {isTyping ? <TaskPanel step={step} checklist={checklist} suggestion={suggestion} /> : host.header}
       <ScrollView
         {...scrollViewProps}
         scrollEnabled={!isTyping}
@@ -70,7 +71,9 @@ export function ExerciseView({
       >
         {!isTyping && host.notice}
         {!isTyping && (
-          <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />} />
+          <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />}>
+<RequirementChecklist items={checklist} />
+</StepContent>
         )}
         {!isTyping && editorHeader}
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>

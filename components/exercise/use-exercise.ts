@@ -4,12 +4,15 @@ import { useCodeEditor, type CodeEditorController } from '@/components/editor/us
 import { useStoredCode } from '@/components/editor/use-stored-code';
 import { getTaskVocabulary } from '@/domain/editor/completion/task-vocabulary';
 import type { CheckResult } from '@/domain/grading/check-exercise';
+import { listTaskBlocks } from '@/domain/grading/requirements';
 import { getRunOptions } from '@/domain/grading/run-options';
 import type { ExerciseStep } from '@/types/content';
 import type { StepAttempt } from '@/types/learner';
 
+import { useChecklist, type ChecklistItem } from './use-checklist';
 import { useCodeReplacement, type CodeReplacement } from './use-code-replacement';
 import { useExerciseCheck, type ExerciseCheck } from './use-exercise-check';
+import { useSuggestion, type Suggestion } from './use-suggestion';
 
 interface ExerciseOptions {
   step: ExerciseStep;
@@ -38,6 +41,9 @@ export interface Exercise extends CodeReplacement {
   errorLine: number | null;
   run: PythonRun;
   check: ExerciseCheck;
+  /** Empty unless the exercise is a whole program. */
+  checklist: ChecklistItem[];
+  suggestion: Suggestion | null;
   runCode: () => void;
   /** `code` defaults to the editor's text. */
   checkCode: (code?: string) => Promise<CheckResult | null>;
@@ -60,13 +66,18 @@ export function useExercise({
   const editor = useCodeEditor({
     initialCode: storedCode,
     initialCaretOffset: step.caretOffset,
-    vocabulary: getTaskVocabulary(step.body),
+    vocabulary: getTaskVocabulary(listTaskBlocks(step)),
     onChangeCode,
   });
   useStoredCode(editor, storedCode);
   const replacement = useCodeReplacement(editor, step);
   const run = usePythonRun();
-  const check = useExerciseCheck(step, onGraded);
+  const { suggestion, reviewPassedCode } = useSuggestion(step);
+  const check = useExerciseCheck(step, (isPassed, code) => {
+    onGraded(isPassed, code);
+    if (isPassed) void reviewPassedCode(code);
+  });
+  const checklist = useChecklist(step, check.report?.result, attempt.passed);
   const failedCase = check.report?.result.caseResults.find((caseResult) => !caseResult.isPassed);
   const xp = calculateXp(attempt);
 
@@ -84,6 +95,8 @@ export function useExercise({
       : getErrorLine(run.result, run.code, editor.code),
     run,
     check,
+    checklist,
+    suggestion,
     runCode: () => {
       editor.blur();
       check.clear();

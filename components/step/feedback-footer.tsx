@@ -33,6 +33,8 @@ interface FeedbackFooterProps {
   title: string;
   explanation?: InlineSpan[];
   earnedXp?: number;
+  /** The explanation asks the learner something, so the mascot wonders too. */
+  isQuestion?: boolean;
   /** Keeps the mascot within the footer, where it would otherwise cover a control above. */
   isCompact?: boolean;
   /** The row of buttons. */
@@ -44,6 +46,7 @@ export function FeedbackFooter({
   title,
   explanation = [],
   earnedXp = 0,
+  isQuestion = false,
   isCompact = false,
   children,
 }: FeedbackFooterProps): ReactNode {
@@ -61,7 +64,7 @@ export function FeedbackFooter({
             </AppText>
             {earnedXp > 0 && <XpBadge xp={earnedXp} isEarned />}
             <View style={styles.mascot}>
-              <Mascot pose={pose} size={mascotSize} />
+              <Mascot pose={isQuestion ? 'thinking' : pose} size={mascotSize} />
             </View>
           </Row>
           {explanation.length > 0 && (

@@ -5,6 +5,8 @@ import { getCommonPrefixLength } from '@/domain/common-prefix';
 import { getIndentWidth } from '@/domain/editor/indentation';
 
 const MIN_PUZZLE_LINE_COUNT = 3;
+/** Beyond this, too few tiles fit on a screen to compare them. */
+const MAX_PUZZLE_LINE_COUNT = 40;
 const MAX_TILE_COUNT = 10;
 /** In lines. See `calculateMergeCost`. */
 const INDENT_CHANGE_COST = 3;
@@ -50,7 +52,7 @@ function groupLines(lines: string[]): string[] {
 
 /**
  * Shuffles the lines in which the solution differs from the starter, with enough of their
- * neighbours to make a puzzle. Returns null when there is only one possible order.
+ * neighbours to make a puzzle. Returns null when there is only one possible order, or too many lines.
  */
 export function createLinePuzzle(starterCode: string, solution: string): LinePuzzle | null {
   const starterLines = starterCode.trimEnd().split('\n');
@@ -66,7 +68,7 @@ export function createLinePuzzle(starterCode: string, solution: string): LinePuz
   }
 
   const puzzleLines = getPuzzleLines();
-  if (new Set(puzzleLines).size < 2) return null;
+  if (new Set(puzzleLines).size < 2 || puzzleLines.length > MAX_PUZZLE_LINE_COUNT) return null;
   return {
     leadingLines: lines.slice(0, start),
     trailingLines: lines.slice(end),

@@ -2,6 +2,7 @@ import { formatCount } from '@/domain/format-count';
 import type { TestCase } from '@/types/content';
 
 import type { CaseResult } from './check-exercise';
+import type { RequirementResult } from './requirements';
 
 /** Visible and hidden cases are numbered separately. A single hidden case has no number. */
 export function listCaseLabels(testCases: TestCase[]): string[] {
@@ -19,4 +20,9 @@ export function summarizeResults(caseResults: CaseResult[], caseCount: number): 
   return notRunCount === 0
     ? `${passedCount} of ${formatCount(caseCount, 'test')} passed`
     : `${passedCount} passed, ${caseResults.length - passedCount} failed, ${notRunCount} not run`;
+}
+
+export function summarizeRequirements(results: RequirementResult[]): string {
+  const metCount = results.filter(({ status }) => status === 'passed').length;
+  return `${metCount} of ${formatCount(results.length, 'requirement')} met`;
 }

@@ -16,14 +16,15 @@ export interface Mistake {
 /**
  * What an answer says about the learner, given the `attempt` before it; null when it says nothing.
  * A quiz counts at its first answer. An exercise counts when it passes, and is incorrect if it
- * needed the solution.
+ * needed the solution. A whole program never counts, because it is too long to repeat as a mistake.
  */
 export function getFirstTryResult(
-  { kind }: Pick<Step, 'kind'>,
+  step: Pick<Step, 'kind'>,
   attempt: StepAttempt,
   isCorrect: boolean,
 ): boolean | null {
-  if (kind === 'quiz') return attempt.attempts === 0 ? isCorrect : null;
+  if ('requirements' in step) return null;
+  if (step.kind === 'quiz') return attempt.attempts === 0 ? isCorrect : null;
   return isCorrect && !attempt.passed ? !attempt.hasUsedSolution : null;
 }
 

@@ -6,7 +6,11 @@ from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 STDLIB_PATH = "/lib/python314.zip"
 SOURCE_DIRECTORY = Path("/source")
-PACKAGE_NAMES_BY_DIRECTORY = {"driver": "_snakelet", "turtle": "turtle"}
+PACKAGE_NAMES_BY_DIRECTORY = {
+    "driver": "_snakelet",
+    "concepts": "_snakelet/concepts",
+    "turtle": "turtle",
+}
 OUTPUT_PATH = "/stdlib.zip"
 
 # Routes to JavaScript, and modules that depend on one.

@@ -1,5 +1,7 @@
 import type { AppMessage } from '@/python-runtime/protocol';
 import type {
+  CodeAnalysis,
+  CodeQuery,
   PythonRunner,
   RunnerFailure,
   RunnerState,
@@ -11,6 +13,8 @@ import { ActiveRun } from './active-run';
 import { DEFAULT_RUN_TIMEOUTS, type RunTimeouts } from './run-timeouts';
 import { RuntimeConnection, type RunMessage } from './runtime-connection';
 import type { RuntimeHost } from './runtime-host';
+
+const ANALYSIS_PROGRAM = 'from _snakelet.concepts import print_analyses\nprint_analyses()';
 
 /** WebAssembly memory never shrinks, so only a new page releases a heap above this size. */
 const MAX_RETAINED_HEAP_BYTES = 128 * 1024 * 1024;
@@ -79,6 +83,12 @@ export class HostedPythonRunner implements PythonRunner {
   };
 
   getFailure = (): RunnerFailure | null => this.failure;
+
+  analyzeCode = async (queries: CodeQuery[]): Promise<CodeAnalysis[] | null> => {
+    const commandLineArguments = [JSON.stringify(queries)];
+    const { status, stdout } = await this.run(ANALYSIS_PROGRAM, [], { commandLineArguments });
+    return status === 'completed' ? JSON.parse(stdout) : null;
+  };
 
   /** Closes the page and cancels all timers. */
   dispose(): void {

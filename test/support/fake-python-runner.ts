@@ -1,4 +1,6 @@
 import type {
+  CodeAnalysis,
+  CodeQuery,
   OutputChunk,
   PythonRunner,
   RunnerFailure,
@@ -52,6 +54,8 @@ export class FakePythonRunner implements PythonRunner {
   readonly calls: FakeRunCall[] = [];
   /** Plays each run for which no script is queued. */
   defaultScript: FakeRunScript = {};
+  /** What `analyzeCode` finds in each program. */
+  conceptsByCode: Record<string, string[]> = {};
   /** How each start ends. Assign a promise to hold the runner in the `starting` state. */
   startResult: 'ready' | 'failed' | Promise<'ready' | 'failed'> = 'ready';
   /** What a failed start reports. */
@@ -71,6 +75,9 @@ export class FakePythonRunner implements PythonRunner {
   getState = (): RunnerState => this.state;
 
   getFailure = (): RunnerFailure | null => (this.state === 'failed' ? this.failure : null);
+
+  analyzeCode = async (queries: CodeQuery[]): Promise<CodeAnalysis[]> =>
+    queries.map(({ code }) => ({ concepts: this.conceptsByCode[code] ?? [], literals: [] }));
 
   setState(state: RunnerState): void {
     if (state === this.state) return;

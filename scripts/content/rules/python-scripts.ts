@@ -5,17 +5,11 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { splitStdin } from '@/domain/grading/run-options';
-import type { PythonRunner } from '@/types/python';
+import type { CodeQuery, PythonRunner } from '@/types/python';
 
 import { describeStatus, type Program } from './run-program';
 
 const SCRIPT_DIRECTORY = path.join(__dirname, '../python');
-
-export interface ConceptQuery {
-  code: string;
-  /** Paths of the input files beside the program, which can shadow standard modules. */
-  filePaths: string[];
-}
 
 export interface Mutant {
   /** The one-based line at which the edit starts. */
@@ -44,11 +38,11 @@ async function runScript(
 /** Returns the sorted concept names that each query's code uses; none if it does not parse. */
 export async function findConcepts(
   runner: PythonRunner,
-  queries: ConceptQuery[],
+  queries: CodeQuery[],
 ): Promise<string[][]> {
-  const modules = ['name_concepts.py', 'recursion.py', 'syntax_concepts.py'];
-  const response = await runScript(runner, 'find_concepts.py', modules, queries);
-  return z.array(z.array(z.string())).length(queries.length).parse(response);
+  const analyses = await runner.analyzeCode(queries);
+  if (!analyses) throw new Error(`analyzeCode did not complete for ${queries.length} queries`);
+  return analyses.map(({ concepts }) => concepts);
 }
 
 /** Returns the console text of each program, or null for one that raises or loops endlessly. */

@@ -64,9 +64,10 @@ describe('the real exercises and challenges', () => {
     .map(({ id, starterCode, solution }) => ({
       id,
       solutionLines: listCodeLines(solution),
+      starterLineCount: listCodeLines(starterCode).length,
       puzzle: createLinePuzzle(starterCode, solution),
     }))
-    .filter(({ solutionLines }) => solutionLines.length > 1);
+    .filter(({ solutionLines, starterLineCount }) => solutionLines.length > 1 && solutionLines.length - starterLineCount <= 40);
 
   it('have an order of lines that rebuilds the solution', () => {
     expect(exercises).not.toEqual([]);
@@ -82,4 +83,9 @@ describe('the real exercises and challenges', () => {
       );
     }
   });
+});
+
+it('has no puzzle for more than 40 lines', () => {
+  const lines = Array.from({ length: 41 }, (_, index) => `print(${index})`);
+  expect(createLinePuzzle('', lines.join('\n'))).toBeNull();
 });

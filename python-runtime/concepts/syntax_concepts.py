@@ -3,7 +3,7 @@
 import ast
 from collections.abc import Iterator
 
-from recursion import has_recursion
+from .recursion import has_recursion
 
 NODE_CONCEPTS: dict[type[ast.AST], str] = {
     ast.Add: "arithmetic",
