@@ -59,15 +59,6 @@ function listStatsMilestones(
   return milestones;
 }
 
-/** A course's achievement unlocks only once, so a replay cannot celebrate the course again. */
-function listCourseMilestones(milestones: MinorMilestone[]): MajorMilestone[] {
-  return milestones
-    .filter((milestone) => milestone.kind === 'achievement')
-    .map(({ achievement }) => achievement.condition)
-    .filter((condition) => 'courseId' in condition)
-    .map(({ courseId }) => ({ kind: 'course', courseId }));
-}
-
 /** Records one milestone that `data` has earned and does not hold yet. */
 function recordNextMilestone(
   data: LearnerData & XpHistory,
@@ -111,8 +102,5 @@ export function evaluateRewards(
     getStreakAndLevel(data, now),
     getStreakAndLevel({ ...data, activity }, now),
   );
-  return {
-    activity,
-    milestones: [...milestones, ...statsMilestones, ...listCourseMilestones(milestones)],
-  };
+  return { activity, milestones: [...milestones, ...statsMilestones] };
 }

@@ -1,10 +1,11 @@
-import { extractLessonId, findAdjacentLesson } from '@/domain/curriculum';
+import { extractLessonId, findAdjacentLesson, getCourseLessons } from '@/domain/curriculum';
 import { getFirstTryResult } from '@/domain/practice/answers';
 import {
   calculateFirstTryShare,
   findUnfinishedStepId,
   getAttempt,
 } from '@/domain/progress/lesson-progress';
+import { calculateCompletion } from '@/domain/progress/unlocking';
 import {
   calculateLessonAttemptXp,
   createLessonAward,
@@ -67,9 +68,14 @@ export function completeLesson(
     dispatch(celebrationsShown(queuedMilestones));
     const award = createLessonAward(lesson, progress);
     const milestones = dispatch(grantRewards(award, { shouldQueueCelebrations: false }));
+    const isReplay = progress.completionCount > 0;
+    const courseLessons = getCourseLessons(curriculum, lesson.courseId);
+    if (!isReplay && calculateCompletion(courseLessons, getState().progress).percent === 100) {
+      milestones.push({ kind: 'course', courseId: lesson.courseId });
+    }
     return {
       lessonId: lesson.id,
-      isReplay: progress.completionCount > 0,
+      isReplay,
       earnedXp: calculateLessonAttemptXp(lesson, progress),
       firstTryShare: calculateFirstTryShare(lesson, progress),
       newCardCount,
