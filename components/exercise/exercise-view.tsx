@@ -61,7 +61,11 @@ export function ExerciseView({
 
   return (
     <>
-      {isTyping ? <TaskPanel step={step} checklist={checklist} suggestion={suggestion} /> : host.header}
+      {isTyping ? (
+        <TaskPanel step={step} checklist={checklist} suggestion={suggestion} />
+      ) : (
+        host.header
+      )}
       <ScrollView
         {...scrollViewProps}
         scrollEnabled={!isTyping}
@@ -72,8 +76,8 @@ export function ExerciseView({
         {!isTyping && host.notice}
         {!isTyping && (
           <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />}>
-<RequirementChecklist items={checklist} />
-</StepContent>
+            <RequirementChecklist items={checklist} />
+          </StepContent>
         )}
         {!isTyping && editorHeader}
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>

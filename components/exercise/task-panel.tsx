@@ -64,7 +64,7 @@ export function TaskPanel({ step, checklist, suggestion }: TaskPanelProps): Reac
             <PlainIconButton
               label={isExpanded ? 'Show only the next requirement' : 'Show the whole task'}
               icon={isExpanded ? 'chevron-up' : 'list'}
- color="text"
+              color="text"
               onPress={() => setIsExpanded(!isExpanded)}
             />
           </View>

@@ -5,7 +5,9 @@ import { hasExpectedConcepts } from './expected-concepts';
 import { hasLiteralOutput, listOutputWords } from './literal-output';
 
 const LITERAL_OUTPUT_SUGGESTION: InlineSpan[] = [
-  { text: 'The output is right, but you’ve typed it in yourself. Can you get Python to build it, as the task describes?' },
+  {
+    text: 'The output is right, but you’ve typed it in yourself. Can you get Python to build it, as the task describes?',
+  },
 ];
 
 /** What to try next with `code`, which has passed; null when it does what the exercise teaches. */

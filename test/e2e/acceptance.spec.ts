@@ -1,3 +1,6 @@
+import { getCourseLessons } from '@/domain/curriculum';
+import { curriculum } from '@/services/curriculum';
+
 import { DAY_MS, MONDAY_MORNING } from './support/dates';
 import { expect, test } from './support/fixtures';
 
@@ -75,7 +78,8 @@ test('acceptance 7: completing a lesson unlocks the next, adds due cards and rai
   await expect(app.getButton(/^Printing several things, Ready/)).toBeVisible();
   await app.press('Back');
   await app.openTab('Courses');
-  await expect(app.getButton(/^Python Basics,.* 4% complete/)).toBeVisible();
+  const percent = Math.floor(100 / getCourseLessons(curriculum, 'basics').length);
+  await expect(app.getButton(new RegExp(`^Python Basics,.* ${percent}% complete`))).toBeVisible();
   await app.openTab('Review');
   await expect(app.getText('3 left')).toBeVisible();
   await expect(app.getText('Python Basics · Your first program')).toBeVisible();

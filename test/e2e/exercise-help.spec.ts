@@ -1,3 +1,5 @@
+import { listSteps, sumStepXp } from '@/test/support/bundled-lessons';
+
 import { expect, test } from './support/fixtures';
 
 const ALL_HINT_BUTTONS = ['Hint', /^Next hint/, /^Next hint/];
@@ -71,12 +73,13 @@ test.describe('while Python cannot start', () => {
   test.beforeEach(({ app }) => app.open('learner=onboarded&fault=python'));
 
   test('skipping the exercises completes the lesson without their XP', async ({ app }) => {
-    await app.press('Start Python Basics', 'Continue', 'Continue');
-    await app.answerQuiz(1);
-    await app.press('Continue', 'Skip for now', 'Continue');
-    await app.answerQuiz(2);
-    await app.press('Continue', 'Skip for now');
-    await expect(app.getGroup('+20 XP earned')).toBeVisible();
+    await app.press('Start Python Basics');
+    const steps = listSteps('first-program');
+    for (const step of steps) {
+      await (step.kind === 'exercise' ? app.press('Skip for now') : app.completeSteps([step]));
+    }
+    const quizXp = sumStepXp(steps.filter(({ kind }) => kind === 'quiz'));
+    await expect(app.getGroup(`+${quizXp + 10} XP earned`)).toBeVisible();
   });
 
   test('a successful Retry makes the exercise gradable', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { loadLessonContent } from '@/services/curriculum';
+import { getStepLabel } from '@/test/support/bundled-lessons';
 
 import { getCaretLine } from './support/caret-line';
 import { expect, test } from './support/fixtures';
@@ -100,15 +101,14 @@ test('a trial print does not fail a correct function', async ({ app }) => {
 
 test('following the lesson link of an error keeps the saved step', async ({ app, page }) => {
   await app.open();
-  await app.press('Start Python Basics', 'Continue', 'Continue');
-  await app.answerQuiz(1);
-  await app.press('Continue');
+  await app.press('Start Python Basics');
+  await app.advanceToStep('first-program/say-hello');
   await app.checkCode('print(Hello Python)');
   await page.getByRole('link', { name: /^Reference/ }).click();
   await app.press(/^Lesson: /, 'Continue', 'Close preview');
   await app.restart();
   await app.press('Continue');
-  await expect(app.getProgressBar('Step 4 of 7')).toBeVisible();
+  await expect(app.getProgressBar(getStepLabel('first-program/say-hello'))).toBeVisible();
 });
 
 test('the explanation of a crash is in view on a small phone', async ({ app, page }) => {

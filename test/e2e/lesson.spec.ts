@@ -1,12 +1,22 @@
+import {
+  FIRST_LESSON_XP,
+  getStepLabel,
+  listAnswerTaps,
+  listSteps,
+} from '@/test/support/bundled-lessons';
+
 import { expect, test } from './support/fixtures';
+
+const ACHIEVEMENT_XP = 10;
+const REPLAY_XP = FIRST_LESSON_XP / 5;
 
 test('Lesson complete lists the XP, the new cards and the achievement', async ({ app }) => {
   await app.open();
   await app.finishFirstLesson();
-  await expect(app.getGroup('+40 XP earned')).toBeVisible();
+  await expect(app.getGroup(`+${FIRST_LESSON_XP} XP earned`)).toBeVisible();
   await expect(app.getGroup('3 new cards')).toBeVisible();
   await expect(app.getText('First lesson')).toBeVisible();
-  await app.expectTotalXp(50);
+  await app.expectTotalXp(FIRST_LESSON_XP + ACHIEVEMENT_XP);
 });
 
 test('a replay awards 20% of the XP and adds no cards', async ({ app }) => {
@@ -14,9 +24,9 @@ test('a replay awards 20% of the XP and adds no cards', async ({ app }) => {
   await app.finishFirstLesson();
   await app.press('Continue', /^Your first program, Completed/);
   await app.finishLesson('first-program');
-  await expect(app.getGroup('+8 replay XP')).toBeVisible();
+  await expect(app.getGroup(`+${REPLAY_XP} replay XP`)).toBeVisible();
   await expect(app.getGroup('0 new cards')).toBeVisible();
-  await app.expectTotalXp(58);
+  await app.expectTotalXp(FIRST_LESSON_XP + ACHIEVEMENT_XP + REPLAY_XP);
 });
 
 test('paging back and passing an exercise again awards nothing more', async ({ app }) => {
@@ -31,7 +41,8 @@ test('paging back and passing an exercise again awards nothing more', async ({ a
 
 test('a wrong quiz attempt survives a restart', async ({ app }) => {
   await app.open();
-  await app.press('Start Python Basics', 'Continue', 'Continue');
+  await app.press('Start Python Basics');
+  await app.advanceToStep('first-program/predict-greeting');
   await app.answerQuiz(0);
   await app.restart();
   await app.press('Continue');
@@ -45,7 +56,7 @@ test('opening the last step from Search skips no graded step', async ({ app }) =
   await app.checkCode(step.solution);
   await app.press('Finish');
   await expect(app.getText('Nearly there. Finish this step to complete the lesson.')).toBeVisible();
-  await expect(app.getProgressBar('Step 3 of 7')).toBeVisible();
+  await expect(app.getProgressBar(getStepLabel('first-program/predict-greeting'))).toBeVisible();
 });
 
 test('a step of a locked lesson is a read-only preview that says what unlocks it', async ({
@@ -53,9 +64,11 @@ test('a step of a locked lesson is a read-only preview that says what unlocks it
   page,
 }) => {
   await app.open();
-  await app.openStep('printing-several-things/predict-seat');
+  const quiz = listSteps('printing-several-things').find(({ kind }) => kind === 'quiz');
+  const [{ role, name }] = listAnswerTaps(quiz);
+  await app.openStep(quiz.id);
   await expect(app.getText(/^To unlock .* complete “Your first program”/)).toBeVisible();
-  await expect(page.getByRole('radio').first()).toBeDisabled();
+  await expect(page.getByRole(role, { name }).first()).toBeDisabled();
   await expect(app.getButton('Check')).toBeHidden();
 });
 

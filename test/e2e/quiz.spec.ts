@@ -1,15 +1,20 @@
+import { findGapChoiceQuiz } from '@/test/support/bundled-lessons';
+
 import { expect, test } from './support/fixtures';
+
+const quiz = findGapChoiceQuiz();
 
 test.use({ viewport: { width: 320, height: 568 } });
 
 test.beforeEach(async ({ app }) => {
-  await app.open('learner=mid-course');
-  await app.openStep('dictionaries/add-a-pair');
+  await app.open('learner=finished');
+  await app.openStep(quiz.id);
 });
 
 test('the selected choice appears in the gap', async ({ app }) => {
-  await app.getRadio('desks.append("Omar", 12)').click();
-  await expect(app.getText('desks.append("Omar", 12)')).toHaveCount(2);
+  const [[{ text }]] = quiz.choices;
+  await app.getRadio(text).click();
+  await expect(app.getText(text)).toHaveCount(2);
 });
 
 test('a wrong last choice stays above the feedback', async ({ app, page }) => {

@@ -1,3 +1,5 @@
+import { FIRST_LESSON_XP } from '@/test/support/bundled-lessons';
+
 import { DAY_MS, MONDAY_MORNING } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { revealLongCard } from './support/learner-scenarios';
@@ -7,7 +9,7 @@ test('with no cards, Review explains where they come from', async ({ app }) => {
   await app.openTab('Review');
   await expect(app.getHeading('No flashcards yet')).toBeVisible();
   await app.press('Start a lesson');
-  await expect(app.getProgressBar('Step 1 of 7')).toBeVisible();
+  await expect(app.getProgressBar(/^Step 1 of/)).toBeVisible();
 });
 
 test.describe('with the three cards of the first lesson', () => {
@@ -24,7 +26,7 @@ test.describe('with the three cards of the first lesson', () => {
     await app.press('Undo');
     await expect(page.getByRole('tab', { name: 'Review, 3 due' })).toBeVisible();
     await expect(app.getText(/^Which line of Python shows the word/)).toBeVisible();
-    await app.expectTotalXp(50);
+    await app.expectTotalXp(FIRST_LESSON_XP + 10);
   });
 
   test('the summary links a missed card to its step', async ({ app }) => {

@@ -3,7 +3,8 @@ import { expect, test } from './support/fixtures';
 test('a failed write keeps the state in memory, and Retry stores it', async ({ app }) => {
   await app.open();
   await app.setFault('storage');
-  await app.press('Start Python Basics', 'Continue', 'Continue');
+  await app.press('Start Python Basics');
+  await app.advanceToStep('first-program/predict-greeting');
   await app.answerQuiz(1);
   await expect(app.getText('+5 XP')).toBeVisible();
   await expect(app.getText(/^Your latest changes couldn’t be saved/)).toBeVisible();

@@ -1,6 +1,18 @@
 import { expect } from '@playwright/test';
 
+import { findGapChoiceQuiz, getStep } from '@/test/support/bundled-lessons';
+
 import type { ScreenState } from './screen-state';
+
+const gapQuiz = findGapChoiceQuiz();
+const predictionQuiz = getStep('first-program/predict-greeting');
+
+function openQuiz({ id }, performActions = async (_app) => {}): ScreenState {
+  return {
+    query: 'learner=finished',
+    performActions: (app) => app.openStep(id).then(() => performActions(app)),
+  };
+}
 
 async function revealAllHints(app) {
   await app.openStep('dictionaries/restock');
@@ -22,7 +34,9 @@ async function passProjectExercise(app, stepId, firstLine = '# Written by me') {
 export const LESSON_STATES: Record<string, ScreenState> = {
   'lesson-text': { performActions: (app) => app.press('Continue') },
   'lesson-example': { performActions: (app) => app.openStep('dictionaries/look-up') },
-  'lesson-try-it': { performActions: (app) => app.press('Continue', 'Continue', 'Try it') },
+  'lesson-try-it': {
+    performActions: (app) => app.openStep('dictionaries/look-up').then(() => app.press('Try it')),
+  },
   'lesson-locked-preview': {
     query: 'learner=onboarded',
     performActions: (app) => app.openStep('dictionaries/look-up'),
@@ -30,32 +44,11 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   'lesson-open-preview': {
     performActions: (app) => app.press('Continue').then(() => app.openStep('dictionaries/look-up')),
   },
-  'quiz-gap': { performActions: (app) => app.openStep('dictionaries/add-a-pair') },
-  'quiz-last-choice-incorrect': {
-    performActions: async (app) => {
-      await app.openStep('dictionaries/add-a-pair');
-      await app.answerQuiz(-1);
-    },
-    expectedText: 'Not quite',
-  },
-  'quiz-selected': {
-    performActions: async (app) => {
-      await app.openStep('dictionaries/add-a-pair');
-      await app.page.getByRole('radio').nth(1).click();
-    },
-  },
-  'quiz-incorrect': {
-    performActions: async (app) => {
-      await app.openStep('dictionaries/same-key-twice');
-      await app.answerQuiz(1);
-    },
-  },
-  'quiz-correct': {
-    performActions: async (app) => {
-      await app.openStep('dictionaries/same-key-twice');
-      await app.answerQuiz(0);
-    },
-  },
+  'quiz-gap': openQuiz(gapQuiz),
+  'quiz-last-choice-incorrect': openQuiz(gapQuiz, (app) => app.answerQuiz(-1)),
+  'quiz-selected': openQuiz(gapQuiz, (app) => app.page.getByRole('radio').nth(1).click()),
+  'quiz-incorrect': openQuiz(predictionQuiz, (app) => app.answerQuiz(0)),
+  'quiz-correct': openQuiz(predictionQuiz, (app) => app.answerQuizCorrectly(predictionQuiz)),
   exercise: { performActions: (app) => app.openStep('dictionaries/restock') },
   'exercise-typing': {
     performActions: async (app) => {

@@ -11,7 +11,13 @@ export const REWARD_STATES: Record<string, ScreenState> = {
   'celebration-streak': { performActions: earnThreeDayStreak },
   'celebration-level': { performActions: earnSecondLevel },
   'celebration-course': {
-    performActions: (app) => finishFirstCourse(app).then(() => app.press('Continue', 'Keep going')),
+    performActions: async (app) => {
+      await finishFirstCourse(app);
+      await app.press('Continue');
+      // The lesson's XP can also earn a level, which is celebrated first.
+      await app.getButton('Keep going').waitFor();
+      if (await app.getText('Course complete!').isHidden()) await app.press('Keep going');
+    },
     expectedText: 'Course complete!',
   },
   'review-long-answer': { performActions: revealLongCard },

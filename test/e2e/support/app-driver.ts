@@ -1,6 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { curriculum, loadLessonContent, loadSearchDocuments } from '@/services/curriculum';
+import { curriculum, loadSearchDocuments } from '@/services/curriculum';
+import {
+  getStep,
+  listAnswerTaps,
+  listSteps,
+  listStepsBefore,
+} from '@/test/support/bundled-lessons';
 
 const BACKGROUND_COLORS = { light: 'rgb(240, 246, 255)', dark: 'rgb(11, 20, 48)' };
 /** Longer than the delay of `useDelayedFlag`. */
@@ -181,6 +187,13 @@ export class AppDriver {
     await this.press('Check');
   }
 
+  async answerQuizCorrectly(quiz) {
+    for (const { group, role, name, index = 0 } of listAnswerTaps(quiz)) {
+      const scope = group ? this.page.getByLabel(group, { exact: true }) : this.page;
+      await scope.getByRole(role, { name, exact: true }).nth(index).click();
+    }
+  }
+
   /** Reveals and grades one card per grade. */
   async gradeCards(...grades) {
     for (const grade of grades) await this.press('Show answer', new RegExp(`^${grade}`));
@@ -208,7 +221,7 @@ export class AppDriver {
   /** Opens `<lesson id>/<step id>` through Search and returns the step. */
   async openStep(stepId) {
     const lesson = curriculum.lessons.find(({ id }) => stepId.startsWith(`${id}/`));
-    const step = loadLessonContent(lesson.id).steps.find(({ id }) => id === stepId);
+    const step = getStep(stepId);
     const { text } = loadSearchDocuments().find(
       ({ kind, target }) =>
         kind === step.kind && target.type === 'step' && target.stepId === stepId,
@@ -241,8 +254,17 @@ export class AppDriver {
 
   /** Answers every step of the open lesson correctly, from its first step to Finish. */
   async finishLesson(lessonId) {
-    for (const step of loadLessonContent(lessonId).steps) {
-      if (step.kind === 'quiz') await this.answerQuiz(step.correctIndex);
+    await this.completeSteps(listSteps(lessonId));
+  }
+
+  /** Answers every step of the open lesson correctly, from its first step up to `stepId`. */
+  async advanceToStep(stepId) {
+    await this.completeSteps(listStepsBefore(stepId));
+  }
+
+  async completeSteps(steps) {
+    for (const step of steps) {
+      if (step.kind === 'quiz') await this.answerQuizCorrectly(step);
       if (step.kind === 'exercise') await this.checkCode(step.solution);
       await this.press(/^(Continue|Finish)$/);
     }

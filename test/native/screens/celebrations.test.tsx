@@ -2,27 +2,35 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
 import { recordAward } from '@/domain/rewards/activity';
+import { FIRST_LESSON_XP, listSteps } from '@/test/support/bundled-lessons';
 import { MemoryStorage } from '@/test/support/memory-storage';
 import { advanceTime, renderApp } from '@/test/support/render-app';
 
 import {
   answerQuiz,
-  openFirstExercise,
+  completeSteps,
   openFirstQuiz,
   openStep,
   openTab,
+  passStep,
   pressButtons,
 } from './learner-actions';
 import { getAnnouncements, setKeyboardVisible } from './system-events';
 
 const TOAST_DURATION_MS = 3_000;
 
-/** Earns the default goal of 20 XP in the first lesson. */
+/** Earns the default goal of 20 XP with the two exercises of the first lesson. */
 async function meetDailyGoal(pythonRunner) {
-  pythonRunner.enqueueRuns({ stdout: 'Hello Python\n' });
-  await openFirstExercise();
-  await pressButtons('Check', 'Continue', 'Continue');
-  await answerQuiz('print("Welcome")');
+  await passStep(await openStep('first-program/say-hello'), pythonRunner);
+  await pressButtons('Close lesson', 'Back');
+  await passStep(await openStep('first-program/finish-the-sign'), pythonRunner);
+}
+
+/** Leaves the Lesson complete screen too. */
+async function finishFirstLesson(pythonRunner) {
+  await pressButtons('Start Python Basics');
+  await completeSteps(listSteps('first-program'), pythonRunner);
+  await pressButtons('Continue');
 }
 
 it('waits until the keyboard closes', async () => {
@@ -48,17 +56,13 @@ it('is not repeated by more XP after a restart', async () => {
   await meetDailyGoal(pythonRunner);
   screen.unmount();
   await renderApp({ pythonRunner, storage });
-  await openStep('first-program/finish-the-sign');
-  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
-  await pressButtons('Check');
+  await passStep(await openStep('guessing-game-one-guess/compare-guess'), pythonRunner);
   expect(getAnnouncements().filter((text) => text.startsWith('Daily goal met'))).toHaveLength(1);
 });
 
 it('announces each milestone of a lesson once', async () => {
   const { pythonRunner } = await renderApp();
-  await meetDailyGoal(pythonRunner);
-  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
-  await pressButtons('Continue', 'Check', 'Finish', 'Continue');
+  await finishFirstLesson(pythonRunner);
   await advanceTime(TOAST_DURATION_MS);
   expect(getAnnouncements().filter((text) => /^(Daily goal|Achievement)/.test(text))).toEqual([
     expect.stringMatching(/^Daily goal met\. 20 XP/),
@@ -97,12 +101,10 @@ it('shows a new level once the lesson is closed', async () => {
 
 it.each([
   ['a step', 95],
-  ['the completion', 60],
+  ['the completion', 100 - FIRST_LESSON_XP],
 ])('shows a level that %s earned between the results and the course', async (_source, xp) => {
   const { pythonRunner } = await renderAppWithXp(xp);
-  await meetDailyGoal(pythonRunner);
-  pythonRunner.enqueueRuns({ stdout: 'Gone to lunch\nBack at two\nThanks\n' });
-  await pressButtons('Continue', 'Check', 'Finish', 'Continue');
+  await finishFirstLesson(pythonRunner);
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
   await pressButtons('Keep going');
   expect(screen.getByRole('button', { name: /^Your first program, Completed/ })).toBeOnTheScreen();

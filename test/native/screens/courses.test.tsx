@@ -22,7 +22,7 @@ async function renderLearner(fields) {
 it('names the state of each lesson in a course', async () => {
   await renderApp({ completedLessonCount: 1 });
   await openTab('Courses');
-  await pressButtons(/^Python Basics,.* 4% complete/);
+  await pressButtons(/^Python Basics,.* \d% complete/);
   expect(screen.getByLabelText('Your first program, Completed')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Printing several things, Ready/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Numbers and arithmetic, Locked/)).toBeOnTheScreen();
@@ -53,7 +53,7 @@ describe('the cursor after a completion', () => {
   });
 
   it.each([
-    ['the course', [/^Python Basics/, /^Your first program, Step 7 of 7/]],
+    ['the course', [/^Python Basics/, /^Your first program, Step (\d) of \1/]],
     ['Home', ['Continue']],
   ])('moves on from a lesson that was opened from %s', async (_name, buttonNames) => {
     await pressButtons(...buttonNames, 'Finish', 'Continue');

@@ -25,7 +25,7 @@ it('advances one step on Continue', async () => {
   await renderApp();
   await pressButtons('Start Python Basics');
   await doubleTapButton('Continue');
-  expect(screen.getByLabelText('Step 2 of 7')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Step 2 of/)).toBeOnTheScreen();
 });
 
 it('keeps the explanation of a quiz answer on Check', async () => {

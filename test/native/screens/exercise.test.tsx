@@ -4,10 +4,12 @@ import { curriculum } from '@/services/curriculum';
 import { renderApp } from '@/test/support/render-app';
 
 import {
+  enqueuePassingRuns,
   enterCode,
   getEditor,
   openStep,
   openTab,
+  passStep,
   pressButtons,
   pressByRole,
 } from './learner-actions';
@@ -16,14 +18,9 @@ const ALL_HINT_BUTTONS = ['Hint', /^Next hint/, /^Next hint/];
 
 let services;
 
-function enqueuePassingRuns(step) {
-  services.pythonRunner.enqueueRuns(...step.tests.map((test) => ({ stdout: test.expectedStdout })));
-}
-
 async function passExercise(step, code) {
   await enterCode(code);
-  enqueuePassingRuns(step);
-  await pressButtons(/^Check/);
+  await passStep(step, services.pythonRunner);
 }
 
 describe('an exercise with typed code', () => {
@@ -75,7 +72,7 @@ describe('an exercise with typed code', () => {
     });
 
     it('offers Undo when the order passes', async () => {
-      enqueuePassingRuns(step);
+      enqueuePassingRuns(services.pythonRunner, step);
       await pressButtons('Check this order', 'Undo');
       expect(getEditor()).toHaveTextContent('mine = 1');
     });

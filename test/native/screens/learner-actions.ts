@@ -2,8 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 import { TAB_ROLE } from '@/components/ui/tab-role';
-import { extractLessonId, getById } from '@/domain/curriculum';
-import { loadLessonContent } from '@/services/curriculum';
+import { getStep, listAnswerTaps, listStepsBefore } from '@/test/support/bundled-lessons';
 import { performAction } from '@/test/support/render-app';
 
 export async function pressByRole(role, name) {
@@ -47,9 +46,36 @@ export async function answerQuiz(choiceText) {
   await pressButtons('Check');
 }
 
+export async function answerQuizCorrectly(quiz) {
+  for (const { group, role, name, index = 0 } of listAnswerTaps(quiz)) {
+    const scope = group ? within(screen.getByLabelText(group)) : screen;
+    const control = scope.getAllByRole(role, { name })[index];
+    await performAction(() => fireEvent.press(control));
+  }
+}
+
+export function enqueuePassingRuns(pythonRunner, step) {
+  pythonRunner.enqueueRuns(...step.tests.map((test) => ({ stdout: test.expectedStdout })));
+}
+
+/** Only an exercise needs `pythonRunner`. */
+export async function passStep(step, pythonRunner) {
+  if (step.kind === 'quiz') await answerQuizCorrectly(step);
+  if (step.kind !== 'exercise') return;
+  enqueuePassingRuns(pythonRunner, step);
+  await pressButtons(/^Check/);
+}
+
+export async function completeSteps(steps, pythonRunner) {
+  for (const step of steps) {
+    await passStep(step, pythonRunner);
+    await pressButtons(/^(Continue|Finish)$/);
+  }
+}
+
 /** Opens a step whose title is unique through Search, and returns the step. */
 export async function openStep(stepId) {
-  const step = getById(loadLessonContent(extractLessonId(stepId)).steps, stepId);
+  const step = getStep(stepId);
   await pressButtons('Search');
   await fillField('Search lessons', step.title);
   await pressButtons(new RegExp(`^${escapeRegExp(step.title)},`));
@@ -57,13 +83,13 @@ export async function openStep(stepId) {
 }
 
 /** From Home. The correct choice is "Good morning". */
-export function openFirstQuiz() {
-  return pressButtons('Start Python Basics', 'Continue', 'Continue');
+export async function openFirstQuiz() {
+  await pressButtons('Start Python Basics');
+  await completeSteps(listStepsBefore('first-program/predict-greeting'));
 }
 
-/** From Home, earning 5 XP on the way. The expected output is "Hello Python". */
+/** From Home, passing the quizzes on the way. The expected output is "Hello Python". */
 export async function openFirstExercise() {
-  await openFirstQuiz();
-  await answerQuiz('Good morning');
-  await pressButtons('Continue');
+  await pressButtons('Start Python Basics');
+  await completeSteps(listStepsBefore('first-program/say-hello'));
 }

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 
+import { FIRST_LESSON_XP, getStepLabel, listSteps } from '@/test/support/bundled-lessons';
 import { renderApp } from '@/test/support/render-app';
 
 import {
   answerQuiz,
+  completeSteps,
   enterCode,
   getEditor,
   openFirstExercise,
@@ -96,18 +98,14 @@ describe('an exercise', () => {
     await pressButtons('Close lesson');
     expect(pythonRunner.stop).toHaveBeenCalledTimes(1);
   });
+});
 
-  it('leads on to Lesson complete, which is announced', async () => {
-    pythonRunner.enqueueRuns(
-      { stdout: 'Hello Python\n' },
-      { stdout: 'Gone to lunch\nBack at two\nThanks\n' },
-    );
-    await pressButtons('Check', 'Continue', 'Continue');
-    await answerQuiz('print("Welcome")');
-    await pressButtons('Continue', 'Check', 'Finish');
-    expect(screen.getByText('Lesson complete!')).toBeOnTheScreen();
-    expect(getAnnouncements()).toContain('Lesson complete. 40 XP earned.');
-  });
+it('announces Lesson complete', async () => {
+  const { pythonRunner } = await renderApp();
+  await pressButtons('Start Python Basics');
+  await completeSteps(listSteps('first-program'), pythonRunner);
+  expect(screen.getByText('Lesson complete!')).toBeOnTheScreen();
+  expect(getAnnouncements()).toContain(`Lesson complete. ${FIRST_LESSON_XP} XP earned.`);
 });
 
 describe('an example', () => {
@@ -118,8 +116,9 @@ describe('an example', () => {
     await pressButtons('Start Python Basics', 'Continue');
   });
 
-  it('as the second of seven steps, shows one as finished', () => {
-    expect(screen.getByLabelText('Step 2 of 7')).toHaveAccessibilityValue({ now: 14 });
+  it('as the second step, shows one as finished', () => {
+    const now = Math.round(100 / listSteps('first-program').length);
+    expect(screen.getByLabelText(/^Step 2 of/)).toHaveAccessibilityValue({ now });
   });
 
   it('is traced by "Watch it run"', async () => {
@@ -141,7 +140,7 @@ describe('looking up', () => {
     await openFirstExercise();
     await openStep('first-program/parts-of-print');
     await pressButtons('Continue', /^Close (lesson|preview)/, 'Back', 'Close lesson', 'Continue');
-    expect(screen.getByLabelText('Step 4 of 7')).toBeOnTheScreen();
+    expect(screen.getByLabelText(getStepLabel('first-program/say-hello'))).toBeOnTheScreen();
   });
 
   it('a step of the open lesson shows a preview that leads back to it', async () => {
@@ -149,7 +148,7 @@ describe('looking up', () => {
     await openFirstExercise();
     await openStep('first-program/parts-of-print');
     await pressButtons('Back to the lesson');
-    expect(screen.getByLabelText('Step 4 of 7')).toBeOnTheScreen();
+    expect(screen.getByLabelText(getStepLabel('first-program/say-hello'))).toBeOnTheScreen();
   });
 
   it('a completed lesson of another course keeps the Continue card', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
 
+import { getStepLabel } from '@/test/support/bundled-lessons';
 import { MemoryStorage } from '@/test/support/memory-storage';
 import { renderApp } from '@/test/support/render-app';
 
@@ -37,7 +38,7 @@ describe('Search', () => {
     await fillField('Search lessons', 'how print works');
     await pressButtons(/^How print works,/);
     expect(Keyboard.dismiss).toHaveBeenCalled();
-    expect(screen.getByLabelText('Step 2 of 7')).toBeOnTheScreen();
+    expect(screen.getByLabelText(getStepLabel('first-program/parts-of-print'))).toBeOnTheScreen();
   });
 });
 

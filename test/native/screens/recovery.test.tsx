@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { createAndroidUserAgent, IPHONE_USER_AGENT } from '@/test/fixtures/user-agents';
+import { listStepsBefore, sumStepXp } from '@/test/support/bundled-lessons';
 import { FakePythonRunner } from '@/test/support/fake-python-runner';
 import { MemoryStorage } from '@/test/support/memory-storage';
 import { createLearnerStorage, renderApp } from '@/test/support/render-app';
@@ -30,7 +31,8 @@ describe('after a render error', () => {
 
   it('recovers with the progress intact', async () => {
     await pressButtons('Try again');
-    expect(screen.getByLabelText('Daily goal: 5/20 XP')).toBeOnTheScreen();
+    const xp = sumStepXp(listStepsBefore('first-program/say-hello'));
+    expect(screen.getByLabelText(`Daily goal: ${xp}/20 XP`)).toBeOnTheScreen();
   });
 });
 

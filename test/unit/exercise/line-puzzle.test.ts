@@ -67,7 +67,10 @@ describe('the real exercises and challenges', () => {
       starterLineCount: listCodeLines(starterCode).length,
       puzzle: createLinePuzzle(starterCode, solution),
     }))
-    .filter(({ solutionLines, starterLineCount }) => solutionLines.length > 1 && solutionLines.length - starterLineCount <= 40);
+    .filter(
+      ({ solutionLines, starterLineCount }) =>
+        solutionLines.length > 1 && solutionLines.length - starterLineCount <= 40,
+    );
 
   it('have an order of lines that rebuilds the solution', () => {
     expect(exercises).not.toEqual([]);
