@@ -3,7 +3,7 @@ title: Best sales since...
 track: interview
 topic: Stacks
 difficulty: medium
-lessonIds: [while-loops, changing-a-list, looping-with-enumerate]
+lessonIds: [while-loops, looping-with-enumerate, stacks]
 body: |
   A shop likes to announce "our best takings for 12 days". For each day
   in the list `sales`, work out how many days ago the takings were last

@@ -3,7 +3,7 @@ title: The biggest mural
 track: interview
 topic: Stacks
 difficulty: hard
-lessonIds: [while-loops, changing-a-list, unpacking]
+lessonIds: [while-loops, unpacking, stacks]
 body: |
   A terrace of buildings stands side by side with no gaps. `walls` lists
   their `(width, height)` from left to right, in whole metres.

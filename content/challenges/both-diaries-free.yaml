@@ -3,7 +3,7 @@ title: When are we both free?
 track: interview
 topic: Two pointers
 difficulty: medium
-lessonIds: [while-loops, unpacking]
+lessonIds: [while-loops, unpacking, two-pointers]
 body: |
   `mine` and `yours` list our free periods as `(start, end)` tuples of
   whole hours. Each list is in time order, may be empty, and has no

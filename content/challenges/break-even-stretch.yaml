@@ -3,7 +3,7 @@ title: The longest break-even
 track: interview
 topic: Hashing
 difficulty: hard
-lessonIds: [looping-with-enumerate, dictionaries]
+lessonIds: [looping-with-enumerate, dictionaries, how-work-grows]
 body: |
   `profits` lists what a market stall made each day, in whole pounds. A
   loss is negative. Return the length of the longest run of consecutive

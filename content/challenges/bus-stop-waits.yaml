@@ -3,7 +3,7 @@ title: Waiting for the bus
 track: interview
 topic: Two pointers
 difficulty: easy
-lessonIds: [while-loops, changing-a-list]
+lessonIds: [while-loops, changing-a-list, two-pointers]
 body: |
   `arrivals` lists the minutes at which people reach a bus stop, and
   `buses` the minutes at which buses leave. Both are sorted, earliest

@@ -3,7 +3,7 @@ title: Dig the cheapest trench
 track: interview
 topic: Dynamic programming
 difficulty: medium
-lessonIds: [slicing-lists, grids]
+lessonIds: [slicing-lists, grids, dynamic-programming]
 body: |
   A cable must cross a `field` from its top row to its bottom row. The
   field is a list of equally long rows, with at least one square. Each

@@ -3,7 +3,7 @@ title: Spend the town's budget
 track: interview
 topic: Dynamic programming
 difficulty: hard
-lessonIds: [nested-loops, unpacking, looping-over-items]
+lessonIds: [unpacking, looping-over-items, dynamic-programming]
 body: |
   Residents have voted on some `projects`, each a tuple
   `(name, cost, votes)` with a different name and positive whole

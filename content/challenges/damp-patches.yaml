@@ -3,7 +3,7 @@ title: Measure the damp patches
 track: interview
 topic: Graphs
 difficulty: medium
-lessonIds: [while-loops, sets, grids]
+lessonIds: [sets, grids, searching-a-graph]
 body: |
   A surveyor's scan of a `wall` is a list of texts of equal length,
   where `#` is a damp square and `.` is a dry one. Damp squares belong

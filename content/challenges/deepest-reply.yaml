@@ -3,7 +3,7 @@ title: The deepest reply
 track: interview
 topic: Trees
 difficulty: easy
-lessonIds: [recursion, unpacking]
+lessonIds: [recursion, unpacking, trees]
 body: |
   On a forum, a `comment` is a tuple `(author, replies)`, where
   `replies` is a list of more comments.

@@ -3,7 +3,7 @@ title: Use up the old stamps
 track: interview
 topic: Dynamic programming
 difficulty: medium
-lessonIds: [nested-loops, tuples, dictionaries]
+lessonIds: [tuples, dictionaries, dynamic-programming]
 body: |
   A parcel needs at least `postage` pence in stamps. `stamps` lists one
   or more whole values, and you have plenty of each.

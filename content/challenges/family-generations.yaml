@@ -3,7 +3,7 @@ title: Count the generations
 track: interview
 topic: Trees
 difficulty: easy
-lessonIds: [while-loops, changing-a-list, missing-keys]
+lessonIds: [missing-keys, searching-a-graph, trees]
 body: |
   `children` is a family tree: a dictionary from a name to a list of
   that person's children. Someone with no children has an empty list or

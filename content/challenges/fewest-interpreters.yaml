@@ -3,7 +3,7 @@ title: A chain of interpreters
 track: interview
 topic: Graphs
 difficulty: medium
-lessonIds: [while-loops, set-operations]
+lessonIds: [while-loops, set-operations, searching-a-graph]
 body: |
   A hospital must get a message from the language `source` into the
   language `target`. `staff` has one list for each interpreter, holding

@@ -3,7 +3,7 @@ title: When did it break?
 track: interview
 topic: Binary search
 difficulty: easy
-lessonIds: [while-loops, functions-as-values]
+lessonIds: [while-loops, functions-as-values, binary-search]
 body: |
   A shared spreadsheet has versions numbered from 1 to `count`. At some
   point a formula may have broken, and then it stayed broken in every

@@ -3,7 +3,7 @@ title: Follow the flowchart
 track: interview
 topic: Trees
 difficulty: easy
-lessonIds: [types-of-values, while-loops, unpacking]
+lessonIds: [while-loops, unpacking, trees]
 body: |
   A help desk uses a flowchart. A `chart` is either a text of advice, or
   a tuple `(question, if_yes, if_no)` whose last two parts are charts

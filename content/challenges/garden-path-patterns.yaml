@@ -3,7 +3,7 @@ title: Pave the garden path
 track: interview
 topic: Dynamic programming
 difficulty: easy
-lessonIds: [nested-loops, return-values, changing-a-list]
+lessonIds: [return-values, changing-a-list, dynamic-programming]
 body: |
   You are laying one row of slabs to make a path of exactly `length`
   feet. `slabs` lists the different lengths on sale, in whole feet, and

@@ -3,7 +3,7 @@ title: The gentlest walking plan
 track: interview
 topic: Binary search
 difficulty: hard
-lessonIds: [while-loops, splitting-up-a-program, searching-and-summing]
+lessonIds: [splitting-up-a-program, searching-and-summing, binary-search]
 body: |
   A long footpath is divided into `stages`, a list of one or more
   positive whole distances. You walk them in order, and can stop for the

@@ -3,7 +3,7 @@ title: Spend the gift card
 track: interview
 topic: Hashing
 difficulty: easy
-lessonIds: [return-values, sets]
+lessonIds: [return-values, sets, how-work-grows]
 body: |
   You want to use up a gift card exactly, on two items. Return the
   prices of two different items that add up to `balance`, in either

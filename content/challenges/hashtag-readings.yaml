@@ -3,7 +3,7 @@ title: How many ways to read it?
 track: interview
 topic: Dynamic programming
 difficulty: medium
-lessonIds: [slicing-strings, nested-loops, changing-a-list]
+lessonIds: [nested-loops, changing-a-list, dynamic-programming]
 body: |
   Before a campaign goes out, you check whether its hashtag can be
   misread. Return the number of ways to split the whole of `tag` into

@@ -3,7 +3,7 @@ title: Breadcrumbs for headings
 track: interview
 topic: Stacks
 difficulty: easy
-lessonIds: [changing-a-list, split-and-join, unpacking]
+lessonIds: [split-and-join, unpacking, stacks]
 body: |
   A handbook's `headings` are `(level, title)` tuples in reading order.
   Level 1 is a chapter, level 2 a section inside it, and so on. The

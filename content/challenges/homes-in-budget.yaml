@@ -3,7 +3,7 @@ title: Homes within budget
 track: interview
 topic: Binary search
 difficulty: medium
-lessonIds: [while-loops, splitting-up-a-program, lists]
+lessonIds: [splitting-up-a-program, lists, binary-search]
 body: |
   A property site shows how many homes match as you drag its price
   sliders. `prices` is a sorted list of whole numbers, lowest first. It

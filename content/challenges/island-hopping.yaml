@@ -3,7 +3,7 @@ title: Island hopping
 track: interview
 topic: Graphs
 difficulty: hard
-lessonIds: [while-loops, unpacking, counting-things]
+lessonIds: [counting-things, heaps, searching-a-graph]
 body: |
   `ferries` is a timetable of `(origin, destination, leaves, arrives)`
   tuples, in no particular order. Times are whole hours, and each ferry

@@ -3,7 +3,7 @@ title: Read a knitting pattern
 track: interview
 topic: Stacks
 difficulty: hard
-lessonIds: [while-loops, testing-text, changing-a-list]
+lessonIds: [testing-text, while-loops, stacks]
 body: |
   In a knitting `pattern`, each lower-case letter is a stitch. A number
   after a letter repeats that stitch, and a number after a group in

@@ -3,7 +3,7 @@ title: The longest cruise
 track: interview
 topic: Trees
 difficulty: hard
-lessonIds: [recursion, unpacking, missing-keys]
+lessonIds: [recursion, missing-keys, trees]
 body: |
   A canal branches out from the wharf `start`, and its branches never
   rejoin. `canals` maps a wharf to a list of `(next_wharf, miles)`

@@ -3,7 +3,7 @@ title: Cut equal shelves
 track: interview
 topic: Binary search
 difficulty: medium
-lessonIds: [division-and-remainders, while-loops, lists]
+lessonIds: [while-loops, lists, binary-search]
 body: |
   You need `count` shelves, all the same length, cut from the `planks`
   in your shed. A plank can give several shelves, but offcuts cannot be

@@ -3,7 +3,7 @@ title: Lost in the index
 track: interview
 topic: Trees
 difficulty: medium
-lessonIds: [recursion, changing-a-list, unpacking]
+lessonIds: [recursion, unpacking, binary-search-trees]
 body: |
   A database keeps order numbers in a `tree`. A tree is `None` or a
   tuple `(number, left, right)` with two smaller trees. A search starts

@@ -3,7 +3,7 @@ title: Who can settle it?
 track: interview
 topic: Trees
 difficulty: medium
-lessonIds: [while-loops, missing-keys, sets]
+lessonIds: [missing-keys, sets, trees]
 body: |
   A dispute between two colleagues, `first` and `second`, goes to the
   most junior person in charge of both. People count as being in charge

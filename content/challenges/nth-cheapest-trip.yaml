@@ -3,7 +3,7 @@ title: The millionth cheapest trip
 track: interview
 topic: Binary search
 difficulty: hard
-lessonIds: [while-loops, splitting-up-a-program, lists]
+lessonIds: [lists, binary-search, two-pointers]
 body: |
   A travel site pairs every flight with every hotel, and lists the trips
   by total price, cheapest first. Trips with equal prices each get their

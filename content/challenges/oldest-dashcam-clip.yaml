@@ -3,7 +3,7 @@ title: The oldest dashcam clip
 track: interview
 topic: Binary search
 difficulty: medium
-lessonIds: [while-loops, lists]
+lessonIds: [while-loops, lists, binary-search]
 body: |
   A dashcam fills its memory slots in order. When it runs out, it goes
   back to slot 0 and records over the oldest clips.

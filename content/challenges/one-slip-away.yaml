@@ -3,7 +3,7 @@ title: Did you mean...?
 track: interview
 topic: Two pointers
 difficulty: medium
-lessonIds: [slicing-strings, while-loops, return-values]
+lessonIds: [while-loops, return-values, two-pointers]
 body: |
   A search box suggests `word` when `typed` is exactly one slip away
   from it. A slip is one of these:

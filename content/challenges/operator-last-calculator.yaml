@@ -3,7 +3,7 @@ title: A calculator without brackets
 track: interview
 topic: Stacks
 difficulty: easy
-lessonIds: [changing-a-list, split-and-join]
+lessonIds: [changing-a-list, split-and-join, stacks]
 body: |
   Some financial calculators need no brackets, because the operator
   comes **after** its two numbers: `8 3 -` means 8 minus 3. An operator

@@ -3,7 +3,7 @@ title: People you may know
 track: interview
 topic: Graphs
 difficulty: easy
-lessonIds: [sorting, counting-things]
+lessonIds: [sorting, counting-things, graphs]
 body: |
   `friends` maps every member's name to a list of their friends.
   Friendship always goes both ways.

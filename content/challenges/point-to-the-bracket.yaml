@@ -3,7 +3,7 @@ title: Point to the bad bracket
 track: interview
 topic: Stacks
 difficulty: medium
-lessonIds: [changing-a-list, looping-with-enumerate, dictionaries]
+lessonIds: [looping-with-enumerate, dictionaries, stacks]
 body: |
   A formula editor underlines the bracket that is wrong. Brackets are
   `()`, `[]` and `{}`, and other characters do not matter. Return an

@@ -3,7 +3,7 @@ title: Trace a recall
 track: interview
 topic: Graphs
 difficulty: easy
-lessonIds: [while-loops, missing-keys, sets]
+lessonIds: [missing-keys, sets, searching-a-graph]
 body: |
   A bakery has had a bad delivery of the ingredient `source`. `used_in`
   maps an ingredient to a list of the things made with it, which may go

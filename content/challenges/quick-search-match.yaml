@@ -3,7 +3,7 @@ title: Type a few letters
 track: interview
 topic: Two pointers
 difficulty: easy
-lessonIds: [length-and-indexing, looping-over-text, return-values]
+lessonIds: [looping-over-text, return-values, two-pointers]
 body: |
   A journey planner lets you find a station by typing just a few of its
   letters. Return `True` if all the characters of `typed` appear in

@@ -3,7 +3,7 @@ title: The rate on the day
 track: interview
 topic: Binary search
 difficulty: easy
-lessonIds: [while-loops, unpacking]
+lessonIds: [while-loops, unpacking, binary-search]
 body: |
   `changes` records a supplier's prices as `(day, rate)` tuples, sorted
   by day, with no day twice. A rate applies from its own day until the

@@ -3,7 +3,7 @@ title: When will the builders finish?
 track: interview
 topic: Graphs
 difficulty: hard
-lessonIds: [while-loops, unpacking, counting-things]
+lessonIds: [unpacking, counting-things, searching-a-graph]
 body: |
   `jobs` maps each job in a renovation to a tuple `(days, needs)`: how
   many whole days it takes, and a list of the jobs that must finish

@@ -3,7 +3,7 @@ title: Rest between gigs
 track: interview
 topic: Dynamic programming
 difficulty: medium
-lessonIds: [return-values, changing-a-list, looping-with-enumerate]
+lessonIds: [changing-a-list, looping-with-enumerate, dynamic-programming]
 body: |
   A singer is offered a gig every night. `fees` lists what each night
   pays, in whole pounds, and may be empty. After a gig she must rest her

@@ -3,7 +3,7 @@ title: The road to the final
 track: interview
 topic: Trees
 difficulty: medium
-lessonIds: [recursion, unpacking, dictionaries]
+lessonIds: [recursion, dictionaries, trees]
 body: |
   A knockout `draw` is either a player's name, or a tuple of two smaller
   draws whose winners meet. `ratings` maps each name to a number. The

@@ -3,7 +3,7 @@ title: The shortest excerpt
 track: interview
 topic: Two pointers
 difficulty: hard
-lessonIds: [while-loops, counting-things, sets]
+lessonIds: [counting-things, sets, two-pointers]
 body: |
   A search engine shows the shortest excerpt of a page that contains all
   your search terms, in any order.

@@ -3,7 +3,7 @@ title: Stretch your leave
 track: interview
 topic: Two pointers
 difficulty: medium
-lessonIds: [length-and-indexing, while-loops, return-values]
+lessonIds: [while-loops, return-values, two-pointers]
 body: |
   The text `days` is your calendar: `W` is a working day and `-` is a
   day off. You may book up to `leave` working days as holiday. Return

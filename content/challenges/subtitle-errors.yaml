@@ -3,7 +3,7 @@ title: Score the subtitles
 track: interview
 topic: Dynamic programming
 difficulty: hard
-lessonIds: [nested-loops, looping-with-enumerate, split-and-join]
+lessonIds: [looping-with-enumerate, split-and-join, dynamic-programming]
 body: |
   Automatic subtitles are scored by comparing the text `heard` with the
   text `spoken`. Return the fewest corrections that turn one into the

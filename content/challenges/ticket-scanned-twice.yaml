@@ -3,7 +3,7 @@ title: Scanned twice
 track: interview
 topic: Hashing
 difficulty: easy
-lessonIds: [return-values, sets]
+lessonIds: [return-values, sets, how-work-grows]
 body: |
   The gate at a festival records every ticket number in the list
   `scans`, in order. Return the number that sets off the alarm first:

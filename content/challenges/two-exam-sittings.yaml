@@ -3,7 +3,7 @@ title: Morning or afternoon?
 track: interview
 topic: Graphs
 difficulty: hard
-lessonIds: [while-loops, unpacking, counting-things]
+lessonIds: [unpacking, counting-things, searching-a-graph]
 body: |
   A college holds all its exams in one day, each in the morning or the
   afternoon. `clashes` lists tuples of two different exams that share a

@@ -3,7 +3,7 @@ title: Two to a parcel
 track: interview
 topic: Two pointers
 difficulty: medium
-lessonIds: [while-loops, sorting]
+lessonIds: [while-loops, sorting, two-pointers]
 body: |
   A courier charges by the parcel. A parcel holds one or two items, and
   may weigh up to and including `limit` kilograms.

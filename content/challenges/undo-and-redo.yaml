@@ -3,7 +3,7 @@ title: Undo and redo
 track: interview
 topic: Stacks
 difficulty: easy
-lessonIds: [return-values, changing-a-list]
+lessonIds: [return-values, changing-a-list, stacks]
 body: |
   A dictation app receives a list of `actions`. Return the list of words
   that it ends up with.

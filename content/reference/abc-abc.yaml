@@ -16,4 +16,5 @@ example:
         print("Make a subclass first")
   expectedOutput: Make a subclass first
 relatedIds: [abc-abstractmethod, inheritance]
+stepId: abstract-classes/abstract-method
 aliases: [abstract class, interface, implements]

@@ -18,4 +18,5 @@ example:
   expectedOutput: Ding dong
 mistake: It is enforced only in a class that inherits from `ABC`.
 relatedIds: [abc-abc, overriding]
+stepId: abstract-classes/abstract-method
 aliases: [abstract method, pure virtual, required method]

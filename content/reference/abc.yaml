@@ -16,4 +16,5 @@ example:
     print(Tile().get_area())
   expectedOutput: '9'
 relatedIds: [abc-abc, abc-abstractmethod]
+stepId: abstract-classes/abstract-method
 aliases: [abstract base classes]

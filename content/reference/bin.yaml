@@ -14,4 +14,5 @@ example:
     0b101
     101
 relatedIds: [int, hex]
+stepId: number-bases/there-and-back
 aliases: [binary, base 2, DEC2BIN, toBinaryString, bits]

@@ -12,5 +12,5 @@ example:
     print("At most", guesses, "guesses")
   expectedOutput: At most 10 guesses
 relatedIds: [bisect-bisect-left, sorted]
-stepId: guessing-game-loop/halving
+stepId: binary-search/halve-it
 aliases: [halving, bisection, search a sorted list, log n]

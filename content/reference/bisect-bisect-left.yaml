@@ -18,4 +18,5 @@ example:
     1
     2
 relatedIds: [bisect-bisect-right, binary-search]
+stepId: binary-search/bisect
 aliases: [lower_bound, binarySearch, insertion point]

@@ -15,4 +15,5 @@ example:
     print(["C", "B", "A"][band])
   expectedOutput: A
 relatedIds: [bisect-bisect-left, binary-search]
+stepId: binary-search/bisect
 aliases: [upper_bound, grade boundaries, approximate match, which band]

@@ -12,4 +12,5 @@ example:
     print(times)
   expectedOutput: '[9, 12, 14, 17]'
 relatedIds: [bisect-bisect-left, bisect-bisect-right, binary-search]
+stepId: binary-search/bisect
 aliases: [sorted list search, insort, keep a list sorted]

@@ -14,4 +14,5 @@ example:
     A
     b
 relatedIds: [ord]
+stepId: character-codes/ord-and-chr
 aliases: [number to letter, fromCharCode, CHAR, ASCII to character, next letter]

@@ -15,5 +15,5 @@ example:
     print(queue)
   expectedOutput: deque(['Ana', 'Ben'])
 relatedIds: [collections-deque-appendleft, collections-deque-popleft]
-stepId: collections/deque
+stepId: queues/deque
 aliases: [enqueue, join a queue, addLast, offer]

@@ -16,5 +16,5 @@ example:
     deque(['Ben'])
 mistake: An empty deque raises an `IndexError`.
 relatedIds: [collections-deque-pop, collections-deque-append]
-stepId: collections/deque
+stepId: queues/deque
 aliases: [dequeue, poll, removeFirst, pop_front, next in line]

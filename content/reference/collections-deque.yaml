@@ -16,5 +16,5 @@ example:
     print(list(recent))
   expectedOutput: '[2, 3]'
 relatedIds: [collections-deque-popleft, collections-deque-append, collections-deque-rotate]
-stepId: collections/deque
+stepId: queues/deque
 aliases: [queue, FIFO, ArrayDeque, LinkedList, double ended queue, last few items]

@@ -15,4 +15,5 @@ example:
   expectedOutput: '[''4'', ''7'']'
 mistake: The result is not a list. Wrap it in `list()` to print it.
 relatedIds: [comprehension-filter, map]
+stepId: map-and-filter/filter
 aliases: [keep matching items, select items, where, Array.filter]

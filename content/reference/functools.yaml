@@ -11,5 +11,5 @@ example:
     print(to_pence(3.14159))
   expectedOutput: '3.14'
 relatedIds: [functools-wraps, functools-cache, functools-partial, functools-reduce]
-stepId: decorators/keep-the-name
+stepId: memoisation/cache
 aliases: [function tools, functional programming]

@@ -19,4 +19,5 @@ example:
     2
     5
 relatedIds: [heapq-heappush, min]
+stepId: heaps/push-and-pop
 aliases: [take the smallest, extract min, most urgent]

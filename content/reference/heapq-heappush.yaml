@@ -18,4 +18,5 @@ example:
   expectedOutput: (1, 'cook')
 mistake: A heap is not a sorted list. Only its first item is sure to be in place.
 relatedIds: [heapq-heappop, heapq]
+stepId: heaps/push-and-pop
 aliases: [add to a heap, add to a priority queue]

@@ -12,4 +12,5 @@ example:
     print(heapq.heappop(prices))
   expectedOutput: '2'
 relatedIds: [heapq-heappush, heapq-heappop]
+stepId: heaps/push-and-pop
 aliases: [heap, priority queue, PriorityQueue, nsmallest, nlargest]

@@ -14,4 +14,5 @@ example:
     0xff
     255
 relatedIds: [int, bin]
+stepId: number-bases/there-and-back
 aliases: [hexadecimal, base 16, DEC2HEX, toHexString]

@@ -15,4 +15,5 @@ example:
     print(list(accumulate([5, 10, 20])))
   expectedOutput: '[5, 15, 35]'
 relatedIds: [sum, functools-reduce]
+stepId: itertools/more-loops
 aliases: [running total, cumulative sum, prefix sums, scan]

@@ -18,4 +18,5 @@ example:
     ('A', 'C')
     ('B', 'C')
 relatedIds: [itertools-permutations, itertools-product, math-comb]
+stepId: itertools/combinations
 aliases: [all pairs, subsets, choose from, round robin]

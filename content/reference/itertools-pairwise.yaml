@@ -16,4 +16,5 @@ example:
     5
     -2
 relatedIds: [zip, itertools-accumulate]
+stepId: itertools/more-loops
 aliases: [neighbouring pairs, consecutive items, compare with the previous item, sliding window]

@@ -16,4 +16,5 @@ example:
   expectedOutput: AB AC BA BC CA CB
 mistake: 'The count grows very fast: ten items have over three million orders.'
 relatedIds: [itertools-combinations, math-factorial]
+stepId: itertools/permutations-and-product
 aliases: [all orders, arrangements, anagrams]

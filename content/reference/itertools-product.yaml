@@ -19,4 +19,5 @@ example:
     ('B', 1)
     ('B', 2)
 relatedIds: [itertools-combinations, nested-loop]
+stepId: itertools/permutations-and-product
 aliases: [Cartesian product, every combination of two lists, cross join]

@@ -11,4 +11,5 @@ example:
   expectedOutput: '[(1, 2), (2, 3)]'
 mistake: Its tools give iterators, not lists, and those from `count()` and `cycle()` never end.
 relatedIds: [itertools-product, itertools-combinations, itertools-groupby, itertools-accumulate, itertools-pairwise]
+stepId: itertools/combinations
 aliases: [iterator tools, combinatorics, looping helpers]

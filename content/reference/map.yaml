@@ -14,4 +14,5 @@ example:
   expectedOutput: '[4, 10, 7]'
 mistake: The result is not a list, and is used up after one loop. Wrap it in `list()` to keep it.
 relatedIds: [list-comprehension, filter]
+stepId: map-and-filter/map
 aliases: [apply a function to each item, convert every item, transform a list, strings to numbers]

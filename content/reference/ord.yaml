@@ -14,4 +14,5 @@ example:
     65
     2
 relatedIds: [chr]
+stepId: character-codes/ord-and-chr
 aliases: [character code, ASCII value, charCodeAt, letter to number, CODE, unicode code point]

@@ -45,3 +45,30 @@ modules:
       - grids
       - args-and-kwargs
       - data-structures-checkpoint
+  - id: faster-programs
+    title: Faster programs
+    lessons:
+      - how-work-grows
+      - binary-search
+      - two-pointers
+      - memoisation
+      - dynamic-programming
+  - id: stacks-to-graphs
+    title: From stacks to graphs
+    lessons:
+      - stacks
+      - queues
+      - heaps
+      - graphs
+      - searching-a-graph
+  - id: more-tools
+    title: More tools
+    lessons:
+      - map-and-filter
+      - itertools
+      - character-codes
+      - number-bases
+  - id: data-structures-finale
+    title: A program of your own
+    lessons:
+      - time-tracker-program

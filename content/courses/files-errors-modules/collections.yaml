@@ -1,7 +1,6 @@
 id: collections
 title: collections
 xp: 10
-introducedConcepts: [module:collections]
 steps:
   - id: counter
     kind: code

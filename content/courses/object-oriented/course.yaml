@@ -38,3 +38,19 @@ modules:
       - iterators-and-generators
       - decorators
       - object-oriented-checkpoint
+  - id: linked-objects
+    title: Linked objects
+    lessons:
+      - linked-lists
+      - trees
+      - binary-search-trees
+  - id: larger-designs
+    title: Larger designs
+    lessons:
+      - abstract-classes
+      - multiple-inheritance
+      - collection-type-hints
+  - id: object-oriented-finale
+    title: A program of your own
+    lessons:
+      - pool-passes-program

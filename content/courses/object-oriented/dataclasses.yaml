@@ -1,7 +1,7 @@
 id: dataclasses
 title: Dataclasses
 xp: 10
-introducedConcepts: [syntax:from-import, module:dataclasses]
+introducedConcepts: [module:dataclasses]
 steps:
   - id: less-typing
     kind: text

@@ -1,7 +1,6 @@
 id: decorators
 title: Decorators
 xp: 10
-introducedConcepts: [module:functools]
 steps:
   - id: wrap-by-hand
     kind: code

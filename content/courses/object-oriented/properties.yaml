@@ -1,7 +1,7 @@
 id: properties
 title: Properties
 xp: 10
-introducedConcepts: [syntax:decorator, builtin:property]
+introducedConcepts: [builtin:property]
 steps:
   - id: stale-total
     kind: text
