@@ -17,7 +17,6 @@ it.each([
   ['the clauses of an if', 'if a:\n    b\n    |', ['print()', 'else:', 'elif']],
   ['list methods', 'a = []\na.|', ['append()']],
   ['string methods', 'a = input()\na.|', ['lower()', 'strip()', 'split()']],
-  ['dictionary methods', 'a = {}\na.|', ['items()']],
   ['module members', 'import random\nrandom.|', ['randint()']],
   ['modules', 'import ma|', ['math']],
   ['turtle methods', 't = turtle.Turtle()\nt.|', ['left()', 'forward()']],
@@ -37,6 +36,10 @@ it.each([
   ['decorators', '@|', ['property']],
 ])('starts with %s', (_title, notation, labels) => {
   expect(getLabels(notation).slice(0, labels.length)).toEqual(labels);
+});
+
+it('starts with the three most used dictionary methods', () => {
+  expect(getLabels('a = {}\na.|').slice(0, 3).sort()).toEqual(['get()', 'items()', 'values()']);
 });
 
 it('offers a function that is defined far away', () => {
