@@ -14,6 +14,21 @@ steps:
       indexes, `low` and `high`, mark the part that could still hold the
       value.
 
+      ```diagram
+      kind: cells
+      code: |
+        rooms = [3, 8, 15, 21, 34, 40, 52]
+        low, middle, high = 0, 3, 6
+      value: rooms
+      pointers: [low, high]
+      highlight: middle
+      dim: range(low)
+      panels:
+        - title: Looking for 34
+        - title: 21 is too small
+          run: low, middle = 4, 5
+      ```
+
       A million items take at most 20 looks, and doubling the list adds just
       one more. This slow growth is called **O(log n)**.
 

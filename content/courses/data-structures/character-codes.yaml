@@ -12,6 +12,14 @@ steps:
 
       `ord()` turns a character into its code, and `chr()` turns a code back.
 
+      ```diagram
+      kind: table
+      code: |
+        codes = {char: ord(char) for char in "ABZa"}
+      value: codes
+      columns: [Character, Code]
+      ```
+
       > Strings are compared by their codes. That's why `"Zoo"` sorts before
       > `"ant"`.
     code: |

@@ -13,6 +13,13 @@ steps:
       Here are the stairs again. `ways[n]` is the number of ways up `n`
       stairs, built from the two entries before it.
 
+      ```diagram
+      kind: cells
+      value: ways
+      highlight: '[4, 5]'
+      pointers: { 5 + 8: 6 }
+      ```
+
       The grand name for this is **dynamic programming**.
     code: |
       ways = [1, 1]

@@ -13,6 +13,21 @@ steps:
       You already have the tool to store one. Use a dictionary in which each
       node's value lists its **neighbours**, the nodes one edge away.
 
+      ```diagram
+      kind: graph
+      code: |
+        roads = {
+            "York": ["Leeds", "Hull"],
+            "Leeds": ["York", "Otley"],
+            "Hull": ["York"],
+            "Otley": ["Leeds"],
+        }
+      value: roads
+      rows: [[York, Leeds], [Hull, Otley]]
+      highlight: York
+      caption: York's neighbours are Leeds and Hull.
+      ```
+
       A two-way road appears twice, once under each end. A one-way street
       appears only under its start.
 

@@ -13,6 +13,14 @@ steps:
       A **heap** is a list kept in just enough order. Picture it as a family
       tree in which no item is bigger than the ones below it.
 
+      ```diagram
+      kind: tree
+      code: days = [2, 4, 7, 9, 5]
+      heap: days
+      highlight: '2'
+      title: '[2, 4, 7, 9, 5]'
+      ```
+
       So the smallest is always on top, at index 0. Adding or removing an item
       tidies only one branch, which is O(log n).
 

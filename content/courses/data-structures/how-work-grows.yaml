@@ -44,6 +44,15 @@ steps:
       - **O(n²)**: twice the items, four times the work. A loop over the items
         inside another.
 
+      ```diagram
+      kind: table
+      code: sizes = [10, 100, 1000]
+      value: '[(n, 1, n, f"{n * n:,}") for n in sizes]'
+      columns: [Items, O(1), O(n), O(n²)]
+      hasQuotes: false
+      highlightColumns: [3]
+      ```
+
       > Loops can hide. `in` on a list is one short line, but it checks item
       > after item.
 

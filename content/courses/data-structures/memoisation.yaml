@@ -10,6 +10,17 @@ steps:
       You climb stairs one or two at a time. How many ways are there up 20
       stairs? Your first stride leaves 19 or 18, so add the ways for those.
 
+      ```diagram
+      kind: tree
+      code: |
+        def up(n):
+            return 1 if n <= 1 else up(n - 1) + up(n - 2)
+        up(4)
+      calls: up
+      highlight: up(2)
+      caption: To go up 4 stairs, the answer for 2 is worked out twice.
+      ```
+
       The answer is right, but look at the number of calls. The same small
       questions are worked out over and over.
     code: |
@@ -111,8 +122,8 @@ steps:
       are the same. Which job suits that?
     choices:
       - Rolling a dice with a given number of sides
-      - Testing if a number is prime
-      - Asking for a PIN
+      - Counting the vowels in a word
+      - Asking someone for a PIN
       - Printing a receipt
     correctIndex: 1
     explanation: The answer depends only on the argument, so it never goes out of date.

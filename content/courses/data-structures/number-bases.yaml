@@ -14,6 +14,16 @@ steps:
       **bits**, and each place is worth twice the one to its right. So binary
       1101 is 8 + 4 + 1, which is 13.
 
+      ```diagram
+      kind: table
+      code: |
+        places = [8, 4, 2, 1]
+        bits = [int(bit) for bit in f"{13:b}"]
+      value: '[(place, bit, place * bit) for place, bit in zip(places, bits)]'
+      columns: [Place, Bit, Worth]
+      highlightColumns: [2]
+      ```
+
       **Hexadecimal**, or hex, is base 16. After 9, it uses `a` to `f` for ten
       to fifteen. You may have seen it in colours, such as `#ff8800`.
 

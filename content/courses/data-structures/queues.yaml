@@ -10,6 +10,16 @@ steps:
       A stack would be an unfair way to run a post office. In a **queue**,
       items join at the back and leave from the front: first in, first out.
 
+      ```diagram
+      kind: cells
+      code: waiting = ["Ife", "Tom", "Mei"]
+      value: waiting
+      indexes: none
+      pointers: { front: 0, back: -1 }
+      highlight: '0'
+      caption: Ife joined first, so she leaves first.
+      ```
+
       A list can do it with `pop(0)`, but then every other item has to shuffle
       up one place. That is O(n) for each person served.
 

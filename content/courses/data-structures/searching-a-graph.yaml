@@ -9,6 +9,21 @@ steps:
       Which stations can you reach from here, and in how few stops? Visit your
       neighbours first, then their neighbours, and so on outwards.
 
+      ```diagram
+      kind: graph
+      code: |
+        lines = {
+            "Home": ["Park", "Quay"],
+            "Park": ["Home", "Zoo", "Mill"],
+            "Quay": ["Home", "Mill"],
+            "Zoo": ["Park"],
+            "Mill": ["Park", "Quay"],
+        }
+      value: lines
+      highlight: [Park, Quay]
+      caption: Park and Quay are one stop from Home, so they are visited first.
+      ```
+
       This is **breadth-first search**. It needs two things that you know. A
       **queue** holds the nodes waiting for a visit, so the nearest go first.
       A **set** remembers those already found, so you never go round in
@@ -22,6 +37,13 @@ steps:
       seen is marked as seen and joins the back.
 
       Both B and C lead to D, and D leads back to A, yet each is visited once.
+
+      ```diagram
+      kind: graph
+      value: graph
+      rows: [[A, B], [C, D]]
+      highlight: A
+      ```
 
       > Change `popleft` to `pop`. With a stack, the search follows one path
       > as far as it can. That is **depth-first search**.
@@ -52,10 +74,10 @@ steps:
       Two towns are joined by a two-way road. What would a search do without
       its `seen` set?
     choices:
-      - Go back and forth for ever
+      - Never finish
       - Stop at the first town
       - Visit both, but in the wrong order
-      - Raise a `KeyError`
+      - Stop with a `KeyError`
     correctIndex: 0
     explanation: Each town would keep putting the other in the queue, so the queue would never be empty.
     choiceExplanations:

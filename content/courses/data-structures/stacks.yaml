@@ -12,6 +12,22 @@ steps:
       A list makes a good stack, with its end as the top. `append()`
       **pushes** an item on, `pop()` takes it off, and `[-1]` **peeks**
       without removing it. Each is O(1).
+
+      ```diagram
+      kind: cells
+      code: pages = ["home", "shop"]
+      value: pages
+      direction: up
+      indexes: none
+      hasQuotes: false
+      highlight: '-1'
+      panels:
+        - title: Start
+        - title: Push
+          run: pages.append("boots")
+        - title: Pop
+          run: pages.pop()
+      ```
     code: |
       pages = ["home"]
       pages.append("shop")

@@ -10,6 +10,18 @@ steps:
       is O(n²). But if the lengths are sorted, you can put a finger on each
       end.
 
+      ```diagram
+      kind: cells
+      code: |
+        talks = [10, 20, 25, 35, 45, 55]
+        left, right = 0, 5
+      value: talks
+      pointers: [left, right]
+      highlight: '[left, right]'
+      indexes: none
+      caption: 10 + 55 is over 60, so right moves next.
+      ```
+
       Is the total too big? Move the right finger to a shorter talk. Too
       small? Move the left one to a longer talk.
 

@@ -12,6 +12,18 @@ steps:
       A **binary search tree** adds one rule. Everything to the left of a node
       is smaller than it, and everything to the right is bigger.
 
+      ```diagram
+      kind: tree
+      code: |
+        class Node:
+            def __init__(self, value, left=None, right=None):
+                self.value, self.left, self.right = value, left, right
+        root = Node(50, Node(30, Node(20), Node(40)), Node(70))
+      value: root
+      highlight: ['50', '30', '40']
+      caption: To find 40, go left and then right.
+      ```
+
       So one comparison rules out a whole branch, as in binary search. And a
       new value slots in with nothing to shuffle along.
 

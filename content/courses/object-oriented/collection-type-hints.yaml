@@ -12,6 +12,8 @@ steps:
       - `list[str]` and `set[int]` give the type of every item.
       - `dict[str, float]` gives the keys, then the values.
       - `tuple[str, int]` gives each position in turn.
+
+      Variables can have hints too: `names: list[str] = []`.
     code: |
       def find_dearest(
           prices: dict[str, float],
@@ -27,16 +29,16 @@ steps:
   - id: describe-the-stock
     kind: quiz
     format: fill-gaps
-    title: Describe the stock
-    body: |
-      A hint is a value too, so you can print it. Build the one for
-      `{"pens": [4, 9]}`.
+    title: Fit the hint
+    body: Give `stock` a value that fits its hint.
     code: |
-      inner = ____[int]
-      print(____[____, inner])
-    answer: [list, dict, str]
-    distractors: [int, tuple]
-    expectedOutput: dict[str, list[int]]
+      stock: dict[str, list[int]]
+      stock = {____: ____}
+      for name, boxes in stock.items():
+          print(name.title(), sum(boxes))
+    answer: ['"pens"', '[4, 9]']
+    distractors: ['["pens"]', '["4", "9"]', '13']
+    expectedOutput: Pens 13
     explanation: Hints nest just as the data does. The keys are strings, and each value is a list of integers.
 
   - id: hint-the-function

@@ -11,6 +11,11 @@ steps:
 
       Such a chain is a **linked list**. Each object is a **node**, the first
       is the **head**, and the last one's link is `None`.
+
+      ```diagram
+      kind: objects
+      names: [head]
+      ```
     code: |
       class Node:
           def __init__(self, value, next=None):
@@ -153,6 +158,21 @@ steps:
 
       # Skip over the node after this one
       node.next = node.next.next
+      ```
+
+      ```diagram
+      kind: objects
+      code: |
+        class Node:
+            def __init__(self, value, next=None):
+                self.value = value
+                self.next = next
+        node = Node("A", Node("C"))
+      run: node.next = Node("B", node.next)
+      title: ''
+      names: [node]
+      highlight: [node.next]
+      caption: B has taken over A's old link to C.
       ```
 
       You'll mostly use Python's own list. But interviewers love linked lists,

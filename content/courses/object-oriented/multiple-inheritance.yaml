@@ -8,6 +8,13 @@ steps:
     body: |
       A class can have more than one parent. List them in the brackets, and it
       inherits the methods of them all. This is **multiple inheritance**.
+
+      ```diagram
+      kind: graph
+      value: '{"Mobile": [parent.__name__ for parent in Mobile.__bases__]}'
+      rows: [[Phone, Camera], [Mobile]]
+      highlight: Mobile
+      ```
     code: |
       class Phone:
           def make_call(self):

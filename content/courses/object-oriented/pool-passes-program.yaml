@@ -27,7 +27,7 @@ steps:
     choices:
       - In the command loop, with an `if` for each kind of pass
       - In a class for each swimmer
-      - In a method on each kind of pass
+      - In a method that all passes have
       - In a global variable
     correctIndex: 2
     explanation: Each class keeps its rule beside its data. The gate makes the same call on any pass, so a new kind changes little else.

@@ -9,6 +9,13 @@ steps:
       Let a node link to **several** others, and the chain becomes a **tree**.
       Folders, company charts and threads of replies all have this shape.
 
+      ```diagram
+      kind: tree
+      nodes: { home: { docs: [tax], pics: [pets, trips] } }
+      highlight: [tax, pets, trips]
+      caption: One root at the top, and three leaves.
+      ```
+
       The node at the top is the **root**. The nodes directly below a node are
       its **children**, and one with no children is a **leaf**.
 
