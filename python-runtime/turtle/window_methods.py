@@ -1,8 +1,24 @@
 """The screen methods that need a window on a computer: dialogs, events and the main loop."""
 
 from math import inf, isfinite
+from typing import Self
 
 from .notes import IMAGES_NOTE, KEYS_NOTE, MOUSE_NOTE, TIMERS_NOTE, TKINTER_NOTE, print_note_once
+
+
+class AbsentCanvas:
+    """Ignores any chain of Tk calls, such as `canvas.winfo_toplevel().lift()`."""
+
+    def __getattr__(self, name: str) -> Self:
+        if name.startswith("__"):
+            raise AttributeError(name)
+        return self
+
+    def __call__(self, *arguments: object, **keywords: object) -> Self:
+        return self
+
+    def __repr__(self) -> str:
+        return "<no Tk canvas>"
 
 
 class ScreenWindow:
@@ -68,8 +84,9 @@ class ScreenWindow:
     def save(self, filename: str, *, overwrite: bool = False) -> None:
         print_note_once(IMAGES_NOTE)
 
-    def getcanvas(self) -> None:
+    def getcanvas(self) -> AbsentCanvas:
         print_note_once(TKINTER_NOTE)
+        return AbsentCanvas()
 
     done = exitonclick = bye = mainloop
     onkeypress = onkeyrelease = onkey

@@ -92,6 +92,13 @@ it('notes once that key events are unavailable, and returns from the main loop',
   });
 });
 
+it('notes that there is no Tk canvas, and skips the calls on it', async () => {
+  expect(await runTurtle('getcanvas().winfo_toplevel().lift(); print("end")')).toMatchObject({
+    stdout: 'end\n',
+    stderr: 'Snakelet has no Tk canvas, so anything done with getcanvas() is skipped.\n',
+  });
+});
+
 it('repeats numinput() until the answer is a number within its limits', async () => {
   const { stdout } = await runTurtle('print(numinput("", "Sides?", maxval=9))', ['x', '12', ' 6']);
   expect(stdout).toBe('Type a number, such as 5 or 2.5.\nThe largest allowed number is 9.\n6.0\n');
