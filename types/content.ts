@@ -1,4 +1,5 @@
 import type { Diagram } from './diagram';
+import type { StoredPicture } from './drawing';
 import type { InputFiles } from './python';
 
 export interface InlineSpan {
@@ -31,6 +32,10 @@ export interface TestCase {
   timeoutExplanation?: InlineSpan[];
   /** In a whole program, the requirement that this case tests. */
   requirementId?: string;
+  /** The case grades the program's turtle picture instead of what it prints. */
+  isDrawing?: true;
+  /** What the solution draws in a drawing case. The build sets it. */
+  targetPicture?: StoredPicture;
 }
 
 interface StepBase {
@@ -39,6 +44,9 @@ interface StepBase {
   title: string;
   body: MarkdownBlock[];
   inputFiles?: InputFiles;
+  /** A turtle program, from which the build sets `picture`. */
+  pictureCode?: string;
+  picture?: StoredPicture;
 }
 
 export interface TextStep extends StepBase {

@@ -55,3 +55,28 @@ export const drawingCommandSchema = z.discriminatedUnion('type', [
 
 export type DrawingCommand = z.infer<typeof drawingCommandSchema>;
 export type CommandOfType<Type extends DrawingCommand['type']> = DrawingCommand & { type: Type };
+
+/** A finished picture that the build stores with a step. */
+export interface StoredPicture {
+  background: string;
+  /** From bottom to top: polylines, dots of one point, and polygons, whose `width` is 0. */
+  marks: {
+    kind: 'line' | 'dot' | 'fill';
+    color: string;
+    width: number;
+    points: [x: number, y: number][];
+  }[];
+}
+
+export type PictureMarkKind = 'line' | 'dot' | 'fill' | 'text';
+
+/** How the learner's picture differs from the target. */
+export type PictureDifference =
+  | { type: 'missing' | 'extra'; kind: PictureMarkKind; color: string }
+  | { type: 'thin' | 'thick'; kind: 'line' | 'dot'; color: string }
+  | { type: 'color'; kind: PictureMarkKind | 'background'; expected: string; actual: string }
+  /** The right marks overlap in the wrong order. */
+  | { type: 'order' }
+  | { type: 'reflection'; isVertical: boolean }
+  | { type: 'translation'; x: number; y: number }
+  | { type: 'scale'; isLarger: boolean };

@@ -7,6 +7,7 @@ import { Mascot } from '@/components/ui/mascot';
 import { TEXT_STYLES } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRunnerState } from '@/hooks/use-runner-state';
+import type { StoredPicture } from '@/types/drawing';
 import type { OutputFile } from '@/types/python';
 
 import { ConsoleFrame } from './console-frame';
@@ -27,6 +28,8 @@ interface ConsolePaneProps {
   action?: ConsoleAction;
   /** Follow the tabs of the run. */
   extraTabs?: ConsoleTab[];
+  /** Shown beside the run's drawing. */
+  targetPicture?: StoredPicture;
   style?: StyleProp<ViewStyle>;
   /** For a screen that shows the program's files itself, and so needs no list of input files. */
   renderOutputFile?: (file: OutputFile) => ReactNode;
@@ -37,10 +40,11 @@ export function ConsolePane({
   run,
   action,
   extraTabs = [],
+  targetPicture,
   renderOutputFile,
   style,
 }: ConsolePaneProps): ReactNode {
-  const drawingTab = useDrawingTab(run);
+  const drawingTab = useDrawingTab(run, targetPicture);
   // A list of files never pushes the last rows of a successful run out of view.
   const finalRowsHeight = (useIsShortWindow() ? 1 : 3) * TEXT_STYLES.code.lineHeight;
   const otherTabs = drawingTab ? [drawingTab, ...extraTabs] : extraTabs;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { DrawingComparison } from '@/components/drawing/drawing-comparison';
 import { DrawingSheet } from '@/components/drawing/drawing-sheet';
 import { DrawingView } from '@/components/drawing/drawing-view';
 import { useAnimationControls } from '@/components/drawing/use-animation-controls';
@@ -11,6 +12,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { joinRows } from '@/domain/console/terminal';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useOverlay } from '@/hooks/use-overlay';
+import type { StoredPicture } from '@/types/drawing';
 
 import type { ConsoleAction, ConsoleTab } from './console-tabs';
 import { InputPrompt } from './input-prompt';
@@ -19,7 +21,7 @@ import { isDrawingLimit } from './select-run-tab';
 import type { PythonRun } from './use-python-run';
 
 /** Null until the run has used turtle. */
-export function useDrawingTab(run: PythonRun): ConsoleTab | null {
+export function useDrawingTab(run: PythonRun, target?: StoredPicture): ConsoleTab | null {
   const controls = useAnimationControls(run.drawing);
   const sheet = useOverlay();
   if (!controls) return null;
@@ -28,6 +30,11 @@ export function useDrawingTab(run: PythonRun): ConsoleTab | null {
     icon: 'expand',
     onPress: sheet.open,
   };
+  const drawingView = target ? (
+    <DrawingComparison target={target} controls={controls} isInConsole />
+  ) : (
+    <DrawingView key={controls.viewKey} {...controls.playback} />
+  );
   return {
     id: 'drawing',
     label: 'Drawing',
@@ -36,7 +43,7 @@ export function useDrawingTab(run: PythonRun): ConsoleTab | null {
     content: (
       <>
         <Column gap="none" isFlexible style={styles.content}>
-          {!sheet.isVisible && <DrawingView key={controls.viewKey} {...controls.playback} />}
+          {!sheet.isVisible && drawingView}
           <OutputLink run={run} />
           <DrawingSheet controls={controls} isVisible={sheet.isVisible} onClose={sheet.close} />
         </Column>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
+import type { Bounds } from '@/domain/drawing/bounds';
 import { describeFrame } from '@/domain/drawing/describe-frame';
 import { DEFAULT_BACKGROUND } from '@/domain/drawing/scene';
 import type { Size } from '@/domain/drawing/viewport';
@@ -13,11 +14,13 @@ import { useDrawingFrame, type DrawingPlayback } from './use-drawing-frame';
 import type { Zoom } from './use-zoom';
 
 interface DrawingViewProps extends DrawingPlayback {
+  /** The region to show. Defaults to the drawing's own. */
+  bounds?: Bounds;
   zoom?: Pick<Zoom, 'camera' | 'style'>;
 }
 
 /** A turtle drawing, fitted to the free space. */
-export function DrawingView({ zoom, ...playback }: DrawingViewProps): ReactNode {
+export function DrawingView({ bounds, zoom, ...playback }: DrawingViewProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const result = useDrawingFrame(playback);
@@ -33,7 +36,7 @@ export function DrawingView({ zoom, ...playback }: DrawingViewProps): ReactNode 
         {result && size.width > 0 && (
           <FrameView
             frame={result.frame}
-            bounds={playback.drawing.bounds}
+            bounds={bounds ?? playback.drawing.bounds}
             size={size}
             camera={zoom?.camera}
           />

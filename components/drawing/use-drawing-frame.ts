@@ -7,7 +7,7 @@ import type { Drawing } from '@/domain/drawing/recorder';
 const MAX_FRAME_INTERVAL_MS = 250;
 
 export interface DrawingPlayback {
-  /** Snapshots of one run only: another run needs a new component instance. */
+  /** Another run's drawing is animated from its start only in a new component instance. */
   drawing: Drawing;
   /** The commands before this index appear without animation. */
   animationStartIndex: number;

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { ErrorCard } from '@/components/console/error-card';
 import { STOP_MESSAGES } from '@/components/console/run-messages';
 import { TracebackText } from '@/components/console/traceback-text';
+import { FinishedComparison } from '@/components/drawing/finished-comparison';
 import { InputFileChips } from '@/components/files/file-chips';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -30,10 +31,10 @@ export function CaseDetails({
   caseResult: CaseResult;
   code: string;
 }): ReactNode {
-  const { testCase, runResult, isPassed } = caseResult;
+  const { testCase, runResult, isPassed, drawing = null } = caseResult;
   const testOutcome = useMemo(() => ({ ...runResult, isTestRun: true }), [runResult]);
   const stdinLines = splitStdin(testCase.stdin);
-  const isComparable = !isPassed && !testCase.hidden;
+  const isComparable = !isPassed && !testCase.hidden && !testCase.isDrawing;
   const difference =
     isComparable && runResult.stdout !== ''
       ? findFirstDifference(testCase.expectedStdout, runResult.stdout)
@@ -73,12 +74,16 @@ export function CaseDetails({
           />
         </Field>
       )}
-      <Field label="Your output">
-        <OutputText
-          output={difference?.actual ?? createUnmarkedOutput(runResult.stdout)}
-          markColor="danger"
-        />
-      </Field>
+      {testCase.targetPicture ? (
+        <FinishedComparison target={testCase.targetPicture} drawing={drawing} />
+      ) : (
+        <Field label="Your output">
+          <OutputText
+            output={difference?.actual ?? createUnmarkedOutput(runResult.stdout)}
+            markColor="danger"
+          />
+        </Field>
+      )}
       {testCase.hidden && !isPassed && (
         <AppText variant="caption" color="textSecondary">
           This test keeps its answer hidden. Work out what it should be from the task.

@@ -16,6 +16,7 @@ import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/use-overlay';
 
 import { CheckPanel } from './check-panel';
+import { DrawingTask } from './drawing-task';
 import { ExerciseFooter } from './exercise-footer';
 import { ExerciseTools } from './exercise-tools';
 import { HelpSheet, type HelpPage } from './help-sheet';
@@ -79,6 +80,7 @@ export function ExerciseView({
             <RequirementChecklist items={checklist} />
           </StepContent>
         )}
+        {!isTyping && <DrawingTask exercise={exercise} />}
         {!isTyping && editorHeader}
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>
           <CodeEditor
@@ -110,6 +112,7 @@ export function ExerciseView({
       {isConsoleVisible && (
         <ConsolePane
           run={run}
+          targetPicture={step.tests[0]?.targetPicture}
           action={{ label: 'Close output', icon: 'close', onPress: run.clear }}
         />
       )}

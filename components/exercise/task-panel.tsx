@@ -10,6 +10,7 @@ import { CONTENT_COLUMN, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { ExerciseStep, MarkdownBlock } from '@/types/content';
 
+import { TargetThumbnailRow } from './drawing-task';
 import { ChecklistRows } from './requirement-checklist';
 import type { ChecklistItem } from './use-checklist';
 import type { Suggestion } from './use-suggestion';
@@ -55,7 +56,9 @@ export function TaskPanel({ step, checklist, suggestion }: TaskPanelProps): Reac
           ) : (
             <>
               {checklist.length > 0 && <ChecklistRows items={checklist} variant="caption" />}
-              <TaskBody blocks={step.body} />
+              <TargetThumbnailRow step={step}>
+                <TaskBody blocks={step.body} />
+              </TargetThumbnailRow>
             </>
           )}
         </ScrollView>

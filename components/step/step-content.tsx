@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 
+import { PictureView } from '@/components/drawing/picture-view';
 import { InputFileChips } from '@/components/files/file-chips';
 import { CodeCard } from '@/components/markdown/code-card';
 import { Markdown } from '@/components/markdown/markdown';
@@ -54,6 +55,7 @@ export function StepContent({
           hasLineNumbers
         />
       )}
+      {step.picture && <PictureView picture={step.picture} />}
       {children}
       <Markdown blocks={tips} resolveCodeLink={resolveCodeLink} />
     </>

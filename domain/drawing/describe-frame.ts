@@ -1,9 +1,9 @@
-import { parseToHsla } from 'color2k';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 
 import { formatCount } from '@/domain/format-count';
 
+import { getColorName } from './color-name';
 import type { DrawingElement } from './figures';
 import type { Mark } from './marks';
 import { listMarks, type Frame } from './scene';
@@ -18,27 +18,6 @@ const NOUNS_BY_KIND: Record<Mark['kind'], string> = {
   stamp: 'stamp',
   text: 'label',
 };
-
-/** Each name covers the hues below its limit. Red also covers those above the last. */
-const HUE_LIMITS = {
-  red: 15,
-  orange: 45,
-  yellow: 70,
-  green: 165,
-  turquoise: 190,
-  blue: 255,
-  purple: 310,
-  pink: 352,
-};
-
-function getColorName(color: string): string {
-  const [hue, saturation, lightness] = parseToHsla(color);
-  if (lightness < 0.1) return 'black';
-  if (lightness > 0.95) return 'white';
-  if (saturation < 0.15) return 'grey';
-  if (hue < HUE_LIMITS.orange && lightness < 0.45 && saturation < 0.8) return 'brown';
-  return Object.entries(HUE_LIMITS).find(([, limit]) => hue < limit)?.[0] ?? 'red';
-}
 
 function getMainColor(element: DrawingElement): string {
   if (element.type === 'text') return element.color;

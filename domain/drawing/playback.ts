@@ -31,15 +31,18 @@ export function calculatePlaybackRate(drawing: Drawing, startTimeMs: number): nu
   return Math.max(1, remainingMs / MAX_ANIMATION_MS);
 }
 
-/** Produces the frames of one run's drawing. */
+/** Produces the frames of a drawing, and starts again when given another run's. */
 export class DrawingPlayer {
   private scene = new Scene();
+  private commands?: Drawing['commands'];
 
   /** Advances towards `timeMs` by at most one frame's work, so a distant time takes several calls. */
   seek(drawing: Drawing, timeMs: number): { frame: Frame; isComplete: boolean } {
     const { commands, commandCount } = drawing;
     const targetCount = Math.min(sortedLastIndex(drawing.endTimesMs, timeMs), commandCount);
-    if (targetCount < this.scene.commandCount) this.scene = new Scene();
+    if (commands !== this.commands || targetCount < this.scene.commandCount)
+      this.scene = new Scene();
+    this.commands = commands;
     const { scene } = this;
 
     let cost = 0;

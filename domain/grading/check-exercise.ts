@@ -1,6 +1,8 @@
+import type { Drawing } from '@/domain/drawing/recorder';
 import type { TestCase } from '@/types/content';
 import type { PythonRunner, RunResult } from '@/types/python';
 
+import { DrawingRunner } from './drawing-runner';
 import { getCaseOptions, splitStdin, type TestedStep } from './run-options';
 import { trimOutput } from './trim-output';
 
@@ -8,6 +10,8 @@ export interface CaseResult {
   testCase: TestCase;
   runResult: RunResult;
   isPassed: boolean;
+  /** What the program drew in a drawing case. */
+  drawing?: Drawing;
 }
 
 /** `caseResults` is in the order of `step.tests`, and shorter when the check ended early. */
@@ -51,7 +55,9 @@ export async function checkExercise(
   const caseResults: CaseResult[] = [];
 
   for (const testCase of step.tests) {
-    const runResult = await runCase(runner, step, testCase, code);
+    const drawingRunner =
+      testCase.targetPicture && new DrawingRunner(runner, testCase.targetPicture);
+    const runResult = await runCase(drawingRunner ?? runner, step, testCase, code);
     const { status, stdout } = runResult;
     if (status === 'stopped' || status === 'crashed' || status === 'unavailable') {
       return { status: 'not_graded', reason: status, caseResults };
@@ -59,7 +65,7 @@ export async function checkExercise(
 
     const isPassed =
       status === 'completed' && trimOutput(stdout) === trimOutput(testCase.expectedStdout);
-    caseResults.push({ testCase, runResult, isPassed });
+    caseResults.push({ testCase, runResult, isPassed, drawing: drawingRunner?.drawing });
     if (status === 'timeout') break;
   }
 

@@ -1,3 +1,6 @@
+import { describeDifferences } from '@/domain/drawing/describe-differences';
+import { parseDifferences } from '@/domain/drawing/picture-test';
+
 import type { CaseResult } from './check-exercise';
 import { LINE_RULES } from './near-miss-rules/line-rules';
 import { NUMBER_RULES } from './near-miss-rules/number-rules';
@@ -18,6 +21,7 @@ const MAX_OUTPUT_LENGTH = 10_000;
 export function describeNearMiss(caseResult: CaseResult, code: string): string | null {
   const { testCase, runResult, isPassed } = caseResult;
   if (isPassed || runResult.status !== 'completed') return null;
+  if (testCase.isDrawing) return describeDifferences(parseDifferences(runResult.stdout)) || null;
   if (runResult.stdout.length > MAX_OUTPUT_LENGTH) return null;
 
   const mismatch = {

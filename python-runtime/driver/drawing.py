@@ -5,6 +5,7 @@ Audit hooks outlive module shutdown, so nothing here may refer to the program's 
 
 import atexit
 import sys
+from collections.abc import Callable
 
 from .channel import send_message
 
@@ -13,6 +14,7 @@ MAX_PAUSE_SECONDS = 5
 
 _unsent_commands: list[dict[str, object]] = []
 _sent_count = 0
+_command_listeners: list[Callable[[dict[str, object]], None]] = []
 
 
 def install_flush_hooks() -> None:
@@ -25,7 +27,13 @@ def get_command_count() -> int:
     return _sent_count + len(_unsent_commands)
 
 
+def add_command_listener(listener: Callable[[dict[str, object]], None]) -> None:
+    _command_listeners.append(listener)
+
+
 def append_command(command: dict[str, object]) -> None:
+    for listener in _command_listeners:
+        listener(command)
     _unsent_commands.append(command)
     # The first commands leave at once, because a long C call may follow and never return.
     if _sent_count < BATCH_SIZE or len(_unsent_commands) >= BATCH_SIZE:

@@ -1,4 +1,5 @@
 import { buildExamplePreviews } from './build-example-previews';
+import { addPictures } from './build-pictures';
 import { compileContent } from './compile-content';
 import { formatIssue } from './content-issue';
 import { evaluateDiagrams } from './diagram/evaluate-diagrams';
@@ -11,7 +12,9 @@ async function buildContent(): Promise<void> {
   const { source, issues } = readContent(CONTENT_DIRECTORY);
   issues.push(...(await evaluateDiagrams(listDiagramFences(source))));
   if (issues.length > 0) throw new Error(issues.map(formatIssue).join('\n'));
-  writeContent(compileContent(source), OUTPUT_DIRECTORY);
+  const content = compileContent(source);
+  await addPictures(content);
+  writeContent(content, OUTPUT_DIRECTORY);
   await buildExamplePreviews(source.examples, OUTPUT_DIRECTORY);
   console.log(`Built ${source.lessons.length} lessons and ${source.examples.length} examples.`);
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MATCHING_PICTURE_STDOUT } from '@/domain/drawing/picture-test';
+
 import {
   code,
   concept,
@@ -12,7 +14,8 @@ import {
   stepFields,
 } from './field-schemas';
 
-const testCaseSchema = z.strictObject({
+const outputCaseSchema = z.strictObject({
+  isDrawing: z.undefined().optional(),
   stdin: z.string().default(''),
   expectedStdout: output,
   hidden: z.boolean().default(false),
@@ -22,6 +25,17 @@ const testCaseSchema = z.strictObject({
   timeoutExplanation: plainText.pipe(inlineMarkdown).optional(),
   requirementId: id.optional(),
 });
+
+const drawingCaseSchema = outputCaseSchema
+  .omit({ expectedStdout: true, hidden: true })
+  .extend({ isDrawing: z.literal(true) })
+  .transform((testCase) => ({
+    ...testCase,
+    expectedStdout: MATCHING_PICTURE_STDOUT,
+    hidden: false,
+  }));
+
+const testCaseSchema = z.discriminatedUnion('isDrawing', [outputCaseSchema, drawingCaseSchema]);
 
 const expectedConceptsSchema = z
   .strictObject({

@@ -24,7 +24,13 @@ export const markdown = plainText.transform(createTransform(parseMarkdown));
 export const inlineMarkdown = z.string().transform(createTransform(parseInlineMarkdown));
 export const inputFiles = z.record(z.string().min(1), z.string()).optional();
 
-export const stepFields = { id, title: plainText, body: markdown, inputFiles };
+export const stepFields = {
+  id,
+  title: plainText,
+  body: markdown,
+  inputFiles,
+  pictureCode: code.optional(),
+};
 
 export const concept = z
   .string()

@@ -68,7 +68,9 @@ export class ActiveRun {
     this.resumeTimeMs = Date.now();
   }
 
+  /** A test that starts again discards what it has printed so far. */
   markTestStarted(): void {
+    this.stdout = '';
     this.isStdoutGraded = true;
   }
 

@@ -8,6 +8,7 @@ import type { PythonRunner } from '@/types/python';
 import { listFences, type CodeSample } from './content-parts';
 import { findConcepts } from './python-scripts';
 import { compareOutput, describeStatus } from './run-program';
+import { addTargetPictures } from './target-pictures';
 
 const MISSING_SETUP_ERRORS = ['NameError', 'FileNotFoundError', 'ModuleNotFoundError'];
 
@@ -77,6 +78,7 @@ async function checkExpectedConcepts(
 
 export async function checkGrading(runner: PythonRunner, step: ExerciseSource): Promise<string[]> {
   const messages = [
+    ...(await addTargetPictures(runner, step)),
     ...(await checkAcceptance(runner, step, { fieldName: 'solution', code: step.solution })),
     ...(await checkInteractiveRun(runner, step)),
     ...(await checkExpectedConcepts(runner, step)),

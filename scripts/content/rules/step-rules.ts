@@ -15,7 +15,8 @@ function checkTestCases({ tests }: ExerciseSource, shouldVaryCases: boolean): st
     checkLineWidths({ fieldName: `tests.${index}.testCode`, code: testCode }),
   );
   if (tests.every((testCase) => testCase.hidden)) messages.push('tests needs a visible case');
-  if (!shouldVaryCases) return messages;
+  // Printing cannot imitate a picture, so a drawing needs no hidden or varied cases.
+  if (!shouldVaryCases || tests.some((testCase) => testCase.isDrawing)) return messages;
 
   if (!tests.some((testCase) => testCase.hidden)) messages.push('tests needs a hidden case');
   const resultCount = new Set(tests.map((testCase) => trimOutput(testCase.expectedStdout))).size;
