@@ -14,4 +14,5 @@ example:
     turtle.backward(60)
   expectedOutput: ''
 relatedIds: [turtle-forward]
+stepId: drawing-with-loops/out-and-back
 aliases: [bk]

@@ -16,4 +16,5 @@ example:
   expectedOutput: ''
 mistake: Nothing is filled until you call `end_fill()`.
 relatedIds: [turtle-end-fill, turtle-fillcolor]
+stepId: drawing-with-loops/one-full-turn
 aliases: [fill a shape]

@@ -16,4 +16,5 @@ example:
     turtle.circle(25, 180)
   expectedOutput: ''
 relatedIds: [turtle-dot, turtle-begin-fill]
+stepId: drawing-with-loops/circles-and-dots
 aliases: [draw a circle, arc]

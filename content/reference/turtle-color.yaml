@@ -17,3 +17,4 @@ example:
   expectedOutput: ''
 mistake: Python spells it `color`, without a u.
 relatedIds: [turtle-pencolor, turtle-fillcolor, turtle-bgcolor]
+stepId: lines-and-turns/lift-the-pen

@@ -15,3 +15,4 @@ example:
     turtle.dot(40, "purple")
   expectedOutput: ''
 relatedIds: [turtle-circle, turtle-stamp]
+stepId: drawing-with-loops/circles-and-dots

@@ -15,3 +15,4 @@ example:
     turtle.end_fill()
   expectedOutput: ''
 relatedIds: [turtle-begin-fill, turtle-fillcolor]
+stepId: drawing-with-loops/one-full-turn

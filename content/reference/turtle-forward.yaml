@@ -14,4 +14,5 @@ example:
     turtle.forward(100)
   expectedOutput: ''
 relatedIds: [turtle-backward, turtle-left, turtle-goto]
+stepId: lines-and-turns/meet-the-turtle
 aliases: [fd, draw a line]

@@ -16,4 +16,5 @@ example:
   expectedOutput: ''
 mistake: It draws on the way unless you call `penup()` first.
 relatedIds: [turtle-penup, turtle-home]
+stepId: lines-and-turns/where-is-it
 aliases: [setpos]

@@ -12,5 +12,5 @@ example:
     turtle.hideturtle()
     turtle.circle(40)
   expectedOutput: ''
-relatedIds: [turtle-shape]
-aliases: [showturtle]
+relatedIds: [turtle-showturtle, turtle-shape]
+stepId: drawing-with-functions/draw-it-anywhere

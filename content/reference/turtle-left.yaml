@@ -17,4 +17,5 @@ example:
   expectedOutput: ''
 mistake: It only turns. Follow it with `forward()` to move.
 relatedIds: [turtle-right, turtle-setheading, turtle-forward]
+stepId: lines-and-turns/meet-the-turtle
 aliases: [turn left]

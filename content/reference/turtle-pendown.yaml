@@ -16,3 +16,4 @@ example:
     turtle.forward(30)
   expectedOutput: ''
 relatedIds: [turtle-penup]
+stepId: lines-and-turns/lift-the-pen

@@ -15,4 +15,5 @@ example:
     turtle.forward(80)
   expectedOutput: ''
 relatedIds: [turtle-pencolor]
+stepId: lines-and-turns/lift-the-pen
 aliases: [line thickness]

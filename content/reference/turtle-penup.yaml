@@ -16,4 +16,5 @@ example:
     turtle.forward(30)
   expectedOutput: ''
 relatedIds: [turtle-pendown, turtle-goto]
+stepId: lines-and-turns/lift-the-pen
 aliases: [move without drawing]

@@ -16,4 +16,5 @@ example:
         turtle.right(144)
   expectedOutput: ''
 relatedIds: [turtle-left, turtle-setheading, turtle-forward]
+stepId: lines-and-turns/meet-the-turtle
 aliases: [turn right]

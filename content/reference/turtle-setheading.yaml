@@ -15,3 +15,4 @@ example:
     turtle.forward(70)
   expectedOutput: ''
 relatedIds: [turtle-left, turtle-right]
+stepId: drawing-with-functions/leave-it-tidy

@@ -15,3 +15,4 @@ example:
     turtle.circle(50)
   expectedOutput: ''
 relatedIds: [turtle-turtle-screen-tracer]
+stepId: drawing-with-loops/growing-spiral

@@ -17,4 +17,5 @@ example:
     turtle.circle(40)
   expectedOutput: ''
 relatedIds: [turtle-color, turtle-screen]
+stepId: travel-poster-sky/colours-as-numbers
 aliases: [rgb]

@@ -12,4 +12,5 @@ example:
         turtle.left(90)
   expectedOutput: ''
 relatedIds: [turtle-forward, turtle-left, turtle-color, turtle-turtle, turtle-screen]
+stepId: lines-and-turns/meet-the-turtle
 aliases: [draw, graphics, drawing, picture]

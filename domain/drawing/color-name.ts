@@ -18,5 +18,6 @@ export function getColorName(color: string): string {
   if (lightness > 0.95) return 'white';
   if (saturation < 0.15) return 'grey';
   if (hue < HUE_LIMITS.orange && lightness < 0.45 && saturation < 0.8) return 'brown';
-  return Object.entries(HUE_LIMITS).find(([, limit]) => hue < limit)?.[0] ?? 'red';
+  const hueName = Object.entries(HUE_LIMITS).find(([, limit]) => hue < limit)?.[0] ?? 'red';
+  return hueName === 'turquoise' && lightness < 0.35 ? 'teal' : hueName;
 }

@@ -10,6 +10,23 @@ for point in range(5):
     t.forward(150)
     t.right(144)`;
 
+const JOINED_EQUALS_SIGN = `import turtle
+turtle.color("teal")
+turtle.pensize(10)
+turtle.forward(100)
+turtle.goto(0, 40)
+turtle.forward(100)`;
+
+async function waitForPictures(app, count) {
+  await expect(app.page.getByRole('img', { name: /^A drawing of/ })).toHaveCount(count);
+}
+
+async function openDrawingStep(app, stepId) {
+  const step = await app.openStep(stepId);
+  await waitForPicture(app);
+  return step;
+}
+
 async function waitForPicture(app) {
   await expect(app.page.getByRole('img', { name: /^A drawing of/ })).toBeVisible();
 }
@@ -48,5 +65,44 @@ export const DRAWING_STATES: Record<string, ScreenState> = {
       await app.press('Step', ...Array(13).fill('Next'));
       await waitForPicture(app);
     },
+  },
+  'drawing-example': {
+    performActions: (app) => openDrawingStep(app, 'drawing-with-loops/circles-and-dots'),
+  },
+  'drawing-quiz': { performActions: (app) => openDrawingStep(app, 'lines-and-turns/which-turn') },
+  'drawing-exercise': {
+    performActions: (app) => openDrawingStep(app, 'drawing-with-loops/sun-rays'),
+  },
+  'drawing-exercise-typing': {
+    performActions: async (app) => {
+      await openDrawingStep(app, 'drawing-with-loops/stop-sign');
+      await app.getEditor().press('Control+End');
+      await waitForPicture(app);
+    },
+  },
+  'drawing-exercise-run': {
+    performActions: async (app) => {
+      await openDrawingStep(app, 'lines-and-turns/equals-sign');
+      await app.getEditor().fill(JOINED_EQUALS_SIGN);
+      await app.press('Hide keyboard', 'Run');
+      await waitForPictures(app, 4);
+    },
+  },
+  'drawing-exercise-failed': {
+    performActions: async (app) => {
+      await openDrawingStep(app, 'lines-and-turns/equals-sign');
+      await app.checkCode(JOINED_EQUALS_SIGN);
+      await waitForPictures(app, 4);
+    },
+    expectedText: /lines where the target has none/,
+  },
+  'drawing-exercise-passed': {
+    query: 'learner=finished',
+    performActions: async (app) => {
+      const step = await openDrawingStep(app, 'travel-poster-finish/draw-poster');
+      await app.checkCode(step.solution);
+      await waitForPictures(app, 4);
+    },
+    expectedText: 'Passed!',
   },
 };

@@ -46,6 +46,12 @@ modules:
     title: Finding things out
     lessons:
       - asking-for-help
+  - id: drawing
+    title: Drawing
+    lessons:
+      - lines-and-turns
+      - drawing-with-loops
+      - drawing-with-functions
   - id: control-flow-finale
     title: A program of your own
     lessons:

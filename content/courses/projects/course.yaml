@@ -64,6 +64,12 @@ modules:
       - inventory-tables
       - inventory-queries
       - inventory-commands
+  - id: travel-poster
+    title: Travel poster
+    lessons:
+      - travel-poster-sky
+      - travel-poster-hills
+      - travel-poster-finish
   - id: own-project
     title: A project of your own
     lessons:

@@ -27,6 +27,12 @@ def enter_directory(directory: Path, input_files: dict[str, str]) -> None:
         sys.modules.pop(path.removesuffix(".py"), None)
 
 
+def unload_turtle() -> None:
+    """The package keeps its default turtle in module state, which the next program must not see."""
+    for name in [name for name in sys.modules if name.partition(".")[0] == "turtle"]:
+        del sys.modules[name]
+
+
 def capture_console_text(code: str, stdin_lines: list[str]) -> str | None:
     answers = iter(stdin_lines)
 
@@ -50,6 +56,7 @@ def main() -> None:
     console_texts: list[str | None] = []
     for index, code in enumerate(request["programs"]):
         enter_directory(Path("/tmp", str(index)), request["inputFiles"])
+        unload_turtle()
         console_texts.append(capture_console_text(code, request["stdinLines"]))
     print(json.dumps(console_texts))
 

@@ -46,6 +46,13 @@ describe('checkQuizAnswer', () => {
         inputFiles: { a: '1' },
       }),
     ],
+    [
+      'turtle lines, each order of which gets a new turtle',
+      createOrderLines({
+        code: 'import turtle\nturtle.left(90)\nprint(turtle.heading())',
+        expectedOutput: '90.0',
+      }),
+    ],
   ])('accepts %s', async (_, item) => {
     expect(await checkItem(item)).toEqual([]);
   });
