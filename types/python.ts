@@ -1,4 +1,5 @@
 import type { DrawingCommand } from './drawing';
+import type { EditCheckRequest, EditVerdict, Repair } from './fixes';
 
 /** Text files present in the working directory when a program starts, keyed by relative path. */
 export type InputFiles = Record<string, string>;
@@ -192,6 +193,8 @@ export interface RunResult {
   hasRecentSleep: boolean;
   /** The shell's names as Python source, for completions. Absent when the entry was undone. */
   namespaceOutline?: string;
+  /** Added to a failed result by `createRepairingRunner`. */
+  repair?: Repair;
 }
 
 /** What the runtime page reports about its engine. */
@@ -226,6 +229,8 @@ export interface PythonRunner {
   start(): Promise<'ready' | 'failed'>;
   /** Never rejects. Waits for start-up, and replaces a run that is still active. */
   run(code: string, stdin: string[], options?: RunOptions): Promise<RunResult>;
+  /** Compiles edited programs without executing them. Counts as a run; null when it is stopped. */
+  checkEdits(request: EditCheckRequest): Promise<EditVerdict[] | null>;
   /** Answers the pending `needInput` event. Null signals EOF. */
   submitInput(line: string | null): void;
   stop(): void;

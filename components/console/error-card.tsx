@@ -16,6 +16,8 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { InlineSpan } from '@/types/content';
 
+import { FixOffer } from './fix-offer';
+
 function splitCodeSpans(message: string): InlineSpan[] {
   return message
     .split('`')
@@ -41,6 +43,9 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
           </AppText>
         )}
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
+        {result.repair?.fix && (
+          <FixOffer fix={result.repair.fix} failedCode={result.error?.module?.source ?? code} />
+        )}
         <EntryLink entryId={explanation.entryId} />
       </Column>
     </Card>

@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
 import { Terminal } from '@/domain/console/terminal';
 import { DrawingRecorder, type Drawing } from '@/domain/drawing/recorder';
+import { createRepairingRunner } from '@/domain/fixes/repairing-runner';
 import { useServices } from '@/hooks/use-services';
 import type { InputFiles, OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
 
@@ -107,7 +108,7 @@ export function usePythonRun(): PythonRun {
       submissionCount: current.submissionCount + 1,
     }));
     const result = await task.execute((isCurrent) =>
-      pythonRunner.run(code, stdin ?? [], {
+      createRepairingRunner(pythonRunner).run(code, stdin ?? [], {
         ...options,
         isInteractive: stdin === undefined,
         onEvent: (event) => {

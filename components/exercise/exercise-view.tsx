@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ConsolePane } from '@/components/console/console-pane';
+import { FixTargetContext } from '@/components/console/fix-offer';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
 import { CodeEditor } from '@/components/editor/code-editor';
 import { KeyBar } from '@/components/editor/key-bar';
@@ -61,7 +62,7 @@ export function ExerciseView({
   });
 
   return (
-    <>
+    <FixTargetContext value={isTyping ? null : editor}>
       {isTyping ? (
         <TaskPanel step={step} checklist={checklist} suggestion={suggestion} />
       ) : (
@@ -131,7 +132,7 @@ export function ExerciseView({
         />
       )}
       <HelpSheet sheet={helpSheet} exercise={exercise} />
-    </>
+    </FixTargetContext>
   );
 }
 

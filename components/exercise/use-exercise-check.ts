@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useRunnerTask } from '@/components/console/use-runner-task';
+import { createRepairingRunner } from '@/domain/fixes/repairing-runner';
 import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
 import { useServices } from '@/hooks/use-services';
 import { playAnswerHaptic } from '@/services/haptics';
@@ -30,7 +31,9 @@ export function useExerciseCheck(
 
   async function start(code: string): Promise<CheckResult | null> {
     setState('active');
-    const result = await task.execute(() => checkExercise(pythonRunner, step, code));
+    const result = await task.execute(() =>
+      checkExercise(createRepairingRunner(pythonRunner), step, code),
+    );
     if (!result) return null;
     setState({ code, result });
     if (result.status === 'not_graded') return result;

@@ -13,7 +13,7 @@ import { SourceEditor, type SourceEditorProps } from './source-editor';
 
 interface FilePaneProps extends Pick<
   SourceEditorProps,
-  'getErrorLine' | 'onChangeFocus' | 'onRun'
+  'getErrorLine' | 'onChangeFocus' | 'onRun' | 'ref'
 > {
   file: ProgramFile;
   isTyping: boolean;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConsolePane } from '@/components/console/console-pane';
+import { FixTargetContext } from '@/components/console/fix-offer';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
 import { useShellTab } from '@/components/shell/use-shell-tab';
 import { OUTLINE_WIDTH } from '@/constants/theme';
@@ -18,6 +19,7 @@ import { FileControls } from './file-controls';
 import { FilePane } from './file-pane';
 import { RunControls } from './run-controls';
 import { SourceEditor } from './source-editor';
+import { useFixTarget } from './use-fix-target';
 import { useProgramFiles } from './use-program-files';
 import { useProgramRun } from './use-program-run';
 import { WrittenFileRow } from './written-file-row';
@@ -53,6 +55,7 @@ export function ProgramEditor({
   const { files, selectedFile, selectPath, isTyping, setIsTyping, changeText } = filesController;
   const programRun = useProgramRun(program, filesController);
   const { run, keptFiles, errorPath, getErrorLine, loadRunOptions } = programRun;
+  const [fixTarget, failingEditorRef] = useFixTarget(program.code, errorPath, filesController);
   const shellTab = useShellTab({
     code: program.code,
     loadRunOptions,
@@ -82,7 +85,7 @@ export function ProgramEditor({
 
   const editorProps = { getErrorLine, onChangeFocus: setIsTyping, onRun: runProgram };
   return (
-    <>
+    <FixTargetContext value={fixTarget}>
       {!isTyping && !isEditorHidden && (
         <>
           {toolbar}
@@ -101,6 +104,7 @@ export function ProgramEditor({
         <View style={selectedFile ? styles.hidden : styles.filling}>
           <SourceEditor
             {...editorProps}
+            ref={errorPath === MAIN_PATH ? failingEditorRef : null}
             path={MAIN_PATH}
             code={program.code}
             onChangeCode={(code) => onEdit(() => ({ code }))}
@@ -111,6 +115,7 @@ export function ProgramEditor({
           <FilePane
             key={selectedFile.id}
             {...editorProps}
+            ref={errorPath === selectedFile.path ? failingEditorRef : null}
             file={selectedFile}
             isTyping={isTyping}
             onChangeText={changeText}
@@ -149,7 +154,7 @@ export function ProgramEditor({
           />
         </>
       )}
-    </>
+    </FixTargetContext>
   );
 }
 

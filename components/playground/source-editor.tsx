@@ -1,6 +1,7 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useImperativeHandle, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FixTarget } from '@/components/console/fix-offer';
 import { CodeEditor } from '@/components/editor/code-editor';
 import { KeyBar } from '@/components/editor/key-bar';
 import { useCodeEditor } from '@/components/editor/use-code-editor';
@@ -10,6 +11,7 @@ import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { MAIN_PATH } from '@/domain/files/file-paths';
 
 export interface SourceEditorProps {
+  ref: Ref<FixTarget>;
   path: string;
   code: string;
   onChangeCode: (code: string) => void;
@@ -22,6 +24,7 @@ export interface SourceEditorProps {
 
 /** The editor and key bar of one Python file. */
 export function SourceEditor({
+  ref,
   path,
   code,
   onChangeCode,
@@ -33,6 +36,7 @@ export function SourceEditor({
   const editor = useCodeEditor({ initialCode: code, onChangeCode });
   const { isFocused } = editor;
   useStoredCode(editor, code);
+  useImperativeHandle(ref, () => editor, [editor]);
   useLayoutEffect(() => {
     if (!isFocused) return undefined;
     onChangeFocus(true);

@@ -4,6 +4,7 @@ import truncate from 'lodash/truncate';
 
 import { getGeneralExplanation } from './general-explanations';
 import { matchRule, type RunOutcome } from './match-rule';
+import type { Correction } from './rule';
 import { unmaskText } from './scan-program';
 
 const MAX_CODE_SPAN_LENGTH = 100;
@@ -18,6 +19,7 @@ export interface ErrorExplanation {
   entryId: string;
   /** True when the explanation describes the exception type and not the cause. */
   isFallback: boolean;
+  correction?: Correction;
 }
 
 function formatMessage(message: string): string {
@@ -28,7 +30,9 @@ function formatMessage(message: string): string {
 }
 
 function createExplanation(result: RunOutcome, code: string): ErrorExplanation | null {
-  const { status, error } = result;
+  const { status, error, repair } = result;
+  if (repair?.fix && repair.wording)
+    return { ...repair.wording, line: repair.fix.lineNumber, isFallback: false };
   const line = error?.line ?? null;
   // Screens call this while rendering, so a fault in one rule must not replace the traceback with a crash.
   const match = attempt(matchRule, result, code);
@@ -45,6 +49,7 @@ function createExplanation(result: RunOutcome, code: string): ErrorExplanation |
     line: diagnosis.line ?? line,
     entryId: diagnosis.entryId ?? rule.entryId,
     isFallback: false,
+    correction: diagnosis.correction,
   };
 }
 

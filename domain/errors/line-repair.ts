@@ -1,4 +1,5 @@
 import { captureGroups, hasOpenBracket, maskBrackets } from './expressions';
+import { adviseRewrite, type Diagnosis } from './rule';
 
 export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/&&/, 'and'],
@@ -14,6 +15,9 @@ export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\* \*/, '**'],
   [/\/ \//, '//'],
 ];
+
+export const HEADER_KEYWORD =
+  /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/;
 
 /** A keyword or operator that shows that a line tests something. */
 export const CONDITION_SIGN = /\b(?:if|elif|while|assert|not|in|is)\b|[<>]|[=!]=/;
@@ -54,4 +58,9 @@ export function repairCondition(line: string): string {
     .trim()
     .replace(PRINT_STATEMENT, 'print($1)');
   return `${keyword} ${condition}: ${body}`.trimEnd();
+}
+
+/** Advises `newLine` in place of `line`, with any further mistakes in its condition corrected. */
+export function adviseLine(cause: string, line: string, newLine: string): Diagnosis {
+  return adviseRewrite(cause, line, repairCondition(newLine));
 }

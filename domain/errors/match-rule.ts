@@ -16,7 +16,7 @@ import {
 } from './rule-order';
 import { SLEEP_NOTE } from './runtime-rules/limit-rules';
 
-export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep'> & {
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep' | 'repair'> & {
   /** True when an exercise's test case supplied the input. */
   isTestRun?: boolean;
 };
@@ -77,10 +77,16 @@ export function matchRule(
     if (!diagnosis) continue;
     const note = rules === SLEEP_TIMEOUT_RULES ? SLEEP_NOTE : getHandlerNote(context);
     const lineNote = result.status === 'error' ? getLineNote(context, diagnosis) : '';
+    const advice = !result.repair?.isAdviceRejected && diagnosis.advice;
     const message = program.restoreNames(
-      [diagnosis.message, diagnosis.advice, note, lineNote].filter(Boolean).join(' '),
+      [diagnosis.message, advice, note, lineNote].filter(Boolean).join(' '),
     );
-    return { rule, diagnosis: { ...diagnosis, message } };
+    const correction = diagnosis.correction && {
+      ...diagnosis.correction,
+      oldText: program.restoreCode(diagnosis.correction.oldText),
+      newText: program.restoreCode(diagnosis.correction.newText),
+    };
+    return { rule, diagnosis: { ...diagnosis, message, correction } };
   }
   return null;
 }

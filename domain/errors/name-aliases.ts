@@ -12,6 +12,8 @@ const ALIAS_LETTERS = 'qzjvhgmcpl';
 export interface AliasedProgram {
   code: string;
   error: PythonError;
+  /** Returns masked, aliased `source` as the learner wrote it. */
+  restoreCode(source: string): string;
   /** Replaces the aliases in the code spans of `message` with the learner's words. */
   restoreNames(message: string): string;
 }
@@ -45,12 +47,13 @@ export function aliasNonAsciiNames(code: string, error: PythonError): AliasedPro
     aliasesByWord.set(word, alias);
     wordsByAlias.set(alias, word);
   }
+  const restoreCode = (source: string): string => replaceWords(unmaskText(source), wordsByAlias);
   return {
     code: replaceWords(code, aliasesByWord),
     error: cloneDeepWith(error, (value) =>
       typeof value === 'string' ? replaceWords(value, aliasesByWord) : undefined,
     ),
-    restoreNames: (message) =>
-      message.replace(/`[^`]*`/g, (span) => replaceWords(unmaskText(span), wordsByAlias)),
+    restoreCode,
+    restoreNames: (message) => message.replace(/`[^`]*`/g, restoreCode),
   };
 }

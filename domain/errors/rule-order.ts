@@ -52,7 +52,6 @@ import { UNKNOWN_NAME_RULES } from './runtime-rules/unknown-name-rules';
 import { VALUE_RULES } from './runtime-rules/value-rules';
 import { ADJACENT_VALUE_RULES } from './syntax-rules/adjacent-value-rules';
 import { ASSIGNMENT_RULES } from './syntax-rules/assignment-rules';
-import { ASSIGNMENT_TARGET_RULES } from './syntax-rules/assignment-target-rules';
 import { BLOCK_RULES } from './syntax-rules/block-rules';
 import { BRACKET_RULES } from './syntax-rules/bracket-rules';
 import { CHARACTER_RULES } from './syntax-rules/character-rules';
@@ -61,16 +60,11 @@ import { COLLECTION_RULES } from './syntax-rules/collection-rules';
 import { DEFINITION_RULES } from './syntax-rules/definition-rules';
 import { INDENTATION_RULES } from './syntax-rules/indentation-rules';
 import { KEYWORD_RULES } from './syntax-rules/keyword-rules';
-import { LEADING_KEYWORD_RULES } from './syntax-rules/leading-keyword-rules';
-import { MISSING_SEPARATOR_RULES } from './syntax-rules/missing-separator-rules';
-import { OPERATOR_SPELLING_RULES } from './syntax-rules/operator-spelling-rules';
 import { OTHER_LANGUAGE_RULES } from './syntax-rules/other-language-rules';
-import { PARAMETER_RULES } from './syntax-rules/parameter-rules';
 import { PASTED_TEXT_RULES } from './syntax-rules/pasted-text-rules';
 import { PLACEMENT_RULES } from './syntax-rules/placement-rules';
 import { PUNCTUATION_RULES } from './syntax-rules/punctuation-rules';
 import { STRING_RULES } from './syntax-rules/string-rules';
-import { UNQUOTED_TEXT_RULES } from './syntax-rules/unquoted-text-rules';
 
 // The first rule that applies wins, so families with stronger evidence come first.
 
@@ -78,23 +72,17 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...PASTED_TEXT_RULES,
   ...INDENTATION_RULES,
   ...STRING_RULES,
-  ...UNQUOTED_TEXT_RULES,
   ...CHARACTER_RULES,
   ...OTHER_LANGUAGE_RULES,
-  ...OPERATOR_SPELLING_RULES,
   ...BRACKET_RULES,
   ...PLACEMENT_RULES,
-  ...LEADING_KEYWORD_RULES,
   ...KEYWORD_RULES,
   ...DEFINITION_RULES,
-  ...PARAMETER_RULES,
   ...BLOCK_RULES,
   ...CLAUSE_RULES,
   ...ASSIGNMENT_RULES,
-  ...ASSIGNMENT_TARGET_RULES,
   ...COLLECTION_RULES,
   ...ADJACENT_VALUE_RULES,
-  ...MISSING_SEPARATOR_RULES,
   ...PUNCTUATION_RULES,
 ];
 

@@ -8,6 +8,8 @@ import pick from 'lodash/pick';
 import { getConsoleText } from '@/domain/console/terminal';
 import { createPicture, formatSvg } from '@/domain/drawing/format-svg';
 import { explainError } from '@/domain/errors/explain-error';
+import { applyLineEdit } from '@/domain/fixes/line-edit';
+import { createRepairingRunner } from '@/domain/fixes/repairing-runner';
 import { splitStdin } from '@/domain/grading/run-options';
 import { parseArguments } from '@/domain/playground/parse-arguments';
 import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
@@ -77,7 +79,7 @@ async function runProgram(
 ): Promise<RunResult & { drawingCommands: DrawingCommand[] }> {
   let answerIndex = 0;
   const commandBatches: DrawingCommand[][] = [];
-  const result = await runner.run(code, [], {
+  const result = await createRepairingRunner(runner).run(code, [], {
     inputFiles,
     commandLineArguments,
     isInteractive: true,
@@ -98,12 +100,18 @@ async function printJsonResult(runner: PythonRunner, program: Program): Promise<
   const chunks: OutputChunk[] = [];
   const result = await runProgram(runner, program, (chunk) => chunks.push(chunk));
   const explanation = explainError(result, program.code);
+  const fix = result.repair?.fix;
+  const module = result.error?.module;
   console.log(
     JSON.stringify({
       filePath: program.filePath,
       ...pick(result, 'status', 'stdout', 'stderr', 'traceback', 'durationMs'),
       consoleText: getConsoleText(chunks),
-      explanation: explanation && pick(explanation, 'title', 'message', 'isFallback'),
+      explanation: explanation && {
+        ...pick(explanation, 'title', 'message', 'isFallback'),
+        fixedCode: fix ? applyLineEdit(module?.source ?? program.code, fix) : null,
+        ...(fix && module && { fixedPath: module.path }),
+      },
       ...(result.drawingCommands.length > 0 && {
         drawingSvg: formatSvg(createPicture(result.drawingCommands), SVG_SIZE),
       }),

@@ -1,4 +1,5 @@
 import type { AppMessage } from '@/python-runtime/protocol';
+import type { EditCheckRequest, EditVerdict } from '@/types/fixes';
 import type {
   CodeAnalysis,
   CodeQuery,
@@ -18,6 +19,8 @@ const ANALYSIS_PROGRAM = 'from _snakelet.concepts import print_analyses\nprint_a
 
 /** WebAssembly memory never shrinks, so only a new page releases a heap above this size. */
 const MAX_RETAINED_HEAP_BYTES = 128 * 1024 * 1024;
+
+const EDIT_CHECK_PROGRAM = 'from _snakelet.fix_check import print_verdicts\nprint_verdicts()';
 
 export interface HostedRunnerOptions {
   /** PYTHONHASHSEED; random by default. */
@@ -68,6 +71,12 @@ export class HostedPythonRunner implements PythonRunner {
       void this.start();
       this.sendQueuedRun();
     });
+  };
+
+  checkEdits = async (request: EditCheckRequest): Promise<EditVerdict[] | null> => {
+    const commandLineArguments = [JSON.stringify(request)];
+    const { status, stdout } = await this.run(EDIT_CHECK_PROGRAM, [], { commandLineArguments });
+    return status === 'completed' ? JSON.parse(stdout) : null;
   };
 
   submitInput = (line: string | null): void => {

@@ -1,3 +1,4 @@
+import type { EditCheckRequest, EditVerdict } from '@/types/fixes';
 import type {
   CodeAnalysis,
   CodeQuery,
@@ -60,6 +61,8 @@ export class FakePythonRunner implements PythonRunner {
   startResult: 'ready' | 'failed' | Promise<'ready' | 'failed'> = 'ready';
   /** What a failed start reports. */
   failure: RunnerFailure = { reason: 'Simulated start failure', environment: null };
+  /** The edited lines that `checkEdits` accepts. Without any, it gives no verdicts. */
+  validLines: string[] = [];
 
   private readonly scripts: FakeRunScript[] = [];
   private readonly listeners = new Set<() => void>();
@@ -97,6 +100,14 @@ export class FakePythonRunner implements PythonRunner {
     this.setState(result);
     return result;
   };
+
+  checkEdits = async ({ candidates }: EditCheckRequest): Promise<EditVerdict[] | null> =>
+    this.validLines.length === 0
+      ? null
+      : candidates.map(({ text }) => {
+          const treeId = this.validLines.indexOf(text);
+          return treeId < 0 ? null : { cost: 0, treeId };
+        });
 
   submitInput = (line: string | null): void => this.resolveInput?.(line);
 

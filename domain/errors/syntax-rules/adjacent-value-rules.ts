@@ -1,13 +1,18 @@
-import { findAdjacentOperands } from '@/domain/errors/adjacent-operands';
+import { findAdjacentOperands, isAdjacentOperand } from '@/domain/errors/adjacent-operands';
 import { isUsedElsewhere } from '@/domain/errors/definitions';
-import { replaceTokens } from '@/domain/errors/error-context';
-import { captureGroups } from '@/domain/errors/expressions';
-import { CONDITION_SIGN, repairCondition } from '@/domain/errors/line-repair';
-import type { ErrorRule } from '@/domain/errors/rule';
-import { isOperand, unmaskText } from '@/domain/errors/scan-program';
-
-/** `1.000.000` or `1 000`. */
-const GROUPED_NUMBER = /\b(\d+\.\d+\.[\d.]+|\d{1,3}(?: 000)+)/;
+import { type ErrorContext, replaceEachToken, replaceTokens } from '@/domain/errors/error-context';
+import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
+import { findMethodOwners } from '@/domain/errors/library-names';
+import { adviseLine, CONDITION_SIGN } from '@/domain/errors/line-repair';
+import { matchLine } from '@/domain/errors/match-line';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
+import {
+  isOperand,
+  isOperandEnd,
+  type ProgramToken,
+  unmaskText,
+} from '@/domain/errors/scan-program';
+import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Three or more words, or two of which the first is capitalised. */
 const SENTENCE = /^[A-Za-z]+,?(?: +[\w-]+[,.]?){2,}[.!:]?$|^[A-Z][a-z]+ \w+[.!:]?$/;
@@ -27,7 +32,15 @@ const OPERATOR_WORDS = new Map(
   }),
 );
 
-/** Mistakes that make Python see two values in a row, although no separator is missing. */
+/** Returns the source of the value that ends with `token`, including a call's name and brackets. */
+function getOperandText({ lines }: ErrorContext, token: ProgramToken): string {
+  const { opener } = token;
+  if (isOperand(token) || opener?.lineNumber !== token.lineNumber) return token.text;
+  const first = opener.previous && isOperand(opener.previous) ? opener.previous : opener;
+  return lines[token.lineNumber - 1]?.slice(first.start, token.end) ?? '';
+}
+
+/** Mistakes that make Python see two values in a row. */
 export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   {
     title: 'Sentence read as code',
@@ -71,13 +84,10 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   {
     title: 'Number after a dot',
     entryId: 'index',
-    explain: ({ line }) => {
-      const [name, index] = captureGroups(line, /\b([A-Za-z_]\w*)\.(\d+)\b/);
-      return (
-        name &&
-        `A dot cannot be followed by a number. To get an item, write \`${name}[${index}]\`; to separate two values, use a comma.`
-      );
-    },
+    explain: matchLine([
+      /\b([A-Za-z_]\w*)\.(\d+)\b/,
+      'A dot cannot be followed by a number. To get an item, write `$1[$2]`; to separate two values, use a comma.',
+    ]),
   },
   {
     title: 'Slash instead of backslash',
@@ -89,13 +99,10 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
   {
     title: 'Number written incorrectly',
     entryId: 'number-literal',
-    explain: ({ line }) => {
-      const [number] = captureGroups(line, GROUPED_NUMBER);
-      return (
-        number &&
-        `A number cannot contain spaces or more than one dot. Write \`${number}\` without them, or put it in quotes as text.`
-      );
-    },
+    explain: matchLine([
+      /\b(\d+\.\d+\.[\d.]+|\d{1,3}(?: 000)+)/,
+      'A number cannot contain spaces or more than one dot. Write `$1` without them, or put it in quotes as text.',
+    ]),
   },
   {
     title: 'Word instead of operator',
@@ -124,12 +131,126 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
       const isBesideText = left.kind === 'string' || next?.kind === 'string';
       const isRepetition =
         operator === '*' && next?.kind !== 'string' && !isUsedElsewhere(context, right.text);
+      const cause = `Python writes \`${right.text}\` as \`${operator}\`.`;
       return (
         operator &&
         (isOperand(next) || next?.text === '(') &&
         (!isBesideText || isRepetition || operator === '==') &&
-        `Python writes \`${right.text}\` as \`${operator}\`. Try \`${repairCondition(replaceTokens(context, right, right, operator))}\`.`
+        adviseLine(cause, context.line, replaceTokens(context, right, right, operator))
       );
+    },
+  },
+  {
+    title: 'Missing comma',
+    entryId: 'comma',
+    explain: ({ tokens }) => {
+      const key = tokens
+        .filter(({ opener }, index) => opener?.text === '{' && tokens[index + 1]?.text === ':')
+        .find(({ kind, previous }) => kind === 'string' && isOperandEnd(previous));
+      const message = `The entries of a dictionary need commas between them. Add one before \`${key?.text}\`.`;
+      return key && { message, line: key.previous?.lineNumber };
+    },
+  },
+  {
+    title: 'Key without a value',
+    entryId: 'dictionary',
+    explain: (context) => {
+      const [left] = findAdjacentOperands(context);
+      const isKey = left?.opener?.text === '{' && /^[{,]$/.test(left.previous?.text ?? '');
+      const hasEntries = context.tokens.some(
+        ({ text, opener }) => text === ':' && opener === left?.opener,
+      );
+      const isAfterLoneKey = context.marked === ':' && /\{_*$/.test(maskBrackets(context.before));
+      const isIncomplete =
+        isAfterLoneKey ||
+        (isKey && (hasEntries || left.kind === 'string')) ||
+        /dictionary key/.test(context.error.message);
+      if (!isIncomplete) return null;
+      return 'Each entry of a dictionary needs a key, a colon and a value, as in `{"tea": 2, "jam": 3}`. One entry here lacks its colon or its value.';
+    },
+  },
+  {
+    title: 'Missing dot',
+    entryId: 'dot-notation',
+    explain: (context) => {
+      const [left, right] = findAdjacentOperands(context);
+      if (!left || !right) return null;
+      const [edge, argument] = captureGroups(
+        context.line,
+        /\w (starts|ends) ?with ("[^"]*"|'[^']*'|\w+)/,
+      );
+      if (argument)
+        return `\`${edge}with\` is a method, so it needs a dot and brackets. Write \`${left.text}.${edge}with(${argument})\`.`;
+      const isMethodCall =
+        findMethodOwners(right.text).length > 0 && context.line.includes(`${right.text}(`);
+      if (!isMethodCall && !/^(?:self|math|random)$/.test(left.text)) return null;
+      const cause = `A dot joins \`${right.text}\` to what it belongs to.`;
+      const newLine = replaceTokens(context, left, right, `${left.text}.${right.text}`);
+      return adviseRewrite(cause, context.line, newLine);
+    },
+  },
+  {
+    title: 'Two instructions, one line',
+    entryId: 'statement',
+    explain: (context) => {
+      const [, right] = findAdjacentOperands(context);
+      if (right?.text !== 'print' || right.opener) return null;
+      return 'This line holds two instructions. Start a new line before `print`.';
+    },
+  },
+  {
+    title: 'Space in a name',
+    entryId: 'identifier',
+    explain: (context) => {
+      const words = findAdjacentOperands(context).map(({ text }) => text);
+      if (words.length === 0 || !isUsedElsewhere(context, words.join('_'))) return null;
+      return adviseRewrite('A name cannot contain spaces.', words.join(' '), words.join('_'));
+    },
+  },
+  {
+    title: 'Missing comma or operator',
+    entryId: 'comma',
+    explain: (context) => {
+      const [left, right] = findAdjacentOperands(context);
+      const isAfterStrayBraces = left?.text === '}' && isOperandEnd(left.opener?.previous);
+      if (!left || !right || isAfterStrayBraces) return null;
+      const cause = `\`${getOperandText(context, left)}\` and \`${right.text}\` have nothing between them.`;
+      const line = left.lineNumber;
+      if (line !== right.lineNumber)
+        return { message: `${cause} Add a comma at the end of line ${line}.`, line };
+
+      const callee = right.opener?.previous;
+      const next = context.tokens[context.tokens.indexOf(right) + 1];
+      const isUnknownWord =
+        right.kind === 'name' && !BUILTINS.has(right.text) && !isUsedElsewhere(context, right.text);
+      if (isUnknownWord && callee?.text === 'print' && !/^[=(.[]$/.test(next?.text ?? ''))
+        return `${cause} Put a comma or an operator between two values, and quotes around any words that are text.`;
+      const isGroup =
+        right.opener?.text === '(' &&
+        (callee?.kind === 'keyword' ||
+          /^(?:input|int|float|str|len|write|append|[-+*/])$/.test(callee?.text ?? ''));
+      if (right.opener && !isGroup && !/\bif [^([]*$/.test(context.before)) {
+        const values = context.tokens.filter(isAdjacentOperand);
+        const oldText = context.lines[line - 1]?.trim() ?? '';
+        const newText = replaceEachToken(context, values, ({ text }) => `, ${text}`).replace(
+          / +,/g,
+          ',',
+        );
+        const advice = `Add a comma, as in \`${newText}\`, or an operator such as \`+\`.`;
+        const correction = { oldText, newText, hasAlternative: true };
+        return { message: cause, advice, correction, line };
+      }
+      if (/^(?:if|elif|while)\b/.test(context.line))
+        return {
+          message: `${cause} Add a comparison such as \`==\`, or join two conditions with \`and\` or \`or\`.`,
+          entryId: 'equal',
+        };
+      if (!isUnknownWord) {
+        if (left.opener?.previous?.text === 'print' && !right.opener)
+          return `${cause} To show both, put them inside the brackets with a comma between them.`;
+        return `${cause} Add ${left.previous ? 'an operator such as `+` or `*`' : '`=` to store a value, or brackets to call a function'}.`;
+      }
+      return `${cause} ${left.kind === 'name' ? 'If they are text, put quotes around them' : `If \`${right.text}\` is a unit or a note, remove it or put \`#\` before it`}; if not, add an operator.`;
     },
   },
 ];

@@ -1,12 +1,20 @@
-import { isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
+import { findDefinition, isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
 import { replaceEachToken, splitAssignment } from '@/domain/errors/error-context';
-import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
+import {
+  captureGroups,
+  getFirstArgument,
+  getReceiver,
+  hasOpenBracket,
+  isName,
+  maskBrackets,
+  splitTrailer,
+} from '@/domain/errors/expressions';
 import { repairCondition } from '@/domain/errors/line-repair';
+import { matchLine } from '@/domain/errors/match-line';
 import { INVALID_TARGET } from '@/domain/errors/message-patterns';
-import type { ErrorRule } from '@/domain/errors/rule';
-import { isOperandEnd } from '@/domain/errors/scan-program';
-import { getFirstWord } from '@/domain/errors/statements';
-import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
+import { isOperandEnd, type ProgramToken, unmaskText } from '@/domain/errors/scan-program';
+import { BUILTINS, KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 
 /** Two to four words as the target of an assignment or a loop. */
 const MULTI_WORD_TARGET =
@@ -20,52 +28,54 @@ const TWO_ASSIGNMENTS = Object.values({
 
 const NAME_WITH_SYMBOL = /^[A-Za-z]\w*(?:[-@&][A-Za-z]\w*|-\d)+$|^[A-Za-z]\w*[%@&]$/;
 
+/** True for an `=` that does not belong to a keyword argument. */
+function isStrayEqualsSign({ text, opener, previous }: ProgramToken): boolean {
+  const isInCall = opener?.text === '(' && isOperandEnd(opener.previous);
+  const isAfterName = previous?.kind === 'name' && /^[(,]$/.test(previous.previous?.text ?? '');
+  return text === '=' && !(isInCall && isAfterName);
+}
+
+/** A common keyword argument without its `=`: `print(a, end "")`. */
+const OPTION_THEN_VALUE =
+  /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/;
+
+/** A name that is not a keyword, followed by a literal or a common call: `age 30`. */
+const NAME_THEN_VALUE =
+  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|(?!\d+ [a-z])\d)[^=:]*)$/;
+
+/** Equals signs in the wrong place, and targets that cannot be assigned to or deleted. */
 export const ASSIGNMENT_RULES: ErrorRule[] = [
   {
     title: 'Equals sign in dictionary',
     entryId: 'dictionary',
     explain: ({ tokens }) => {
       const token = tokens.find(({ text, opener }) => text === '=' && opener?.text === '{');
-      const key = token?.previous?.text ?? '';
-      const isComprehension = tokens.some(({ text, opener }) => text === 'for' && opener);
-      const advice = isComprehension
+      if (!token?.previous) return null;
+      const key = token.previous.text;
+      const advice = tokens.some(({ text, opener }) => text === 'for' && opener)
         ? 'Write `:` instead of `=`.'
         : `Write \`${isName(key) ? `"${key}"` : key}:\` instead of \`${key} =\`.`;
-      return (
-        token && {
-          message: `In a dictionary, a colon joins each key to its value. ${advice}`,
-          line: token.lineNumber,
-        }
-      );
+      const message = `In a dictionary, a colon joins each key to its value. ${advice}`;
+      return { message, line: token.lineNumber };
     },
   },
   {
     title: 'Single = in comparison',
     entryId: 'equal',
     explain: (context) => {
-      const keyword = getFirstWord(context.statement);
-      const conditionIndex = context.tokens.findIndex(({ text }) =>
-        /^(?:if|elif|while|assert|return)$/.test(text),
-      );
-      const colonIndex = context.tokens.findIndex(({ text, opener }) => text === ':' && !opener);
-      const signs = context.tokens
-        .slice(conditionIndex, colonIndex < 0 ? undefined : colonIndex)
-        .filter(({ text, opener, previous }) => {
-          const isKeywordArgument =
-            isOperandEnd(opener?.previous) && /^[(,]$/.test(previous?.previous?.text ?? '');
-          return text === '=' && isOperandEnd(previous) && !isKeywordArgument;
-        });
-      if (
-        conditionIndex < 0 ||
-        signs.length === 0 ||
-        context.error.message.includes('conditional expression')
-      )
-        return null;
-      const correctedLine = repairCondition(replaceEachToken(context, signs, () => '=='));
-      const [value] = captureGroups(context.line, /^return [\w.]+ *= *(.+)/);
-      if (keyword === 'return' && value)
-        return `\`return\` cannot store a value with \`=\`. Write \`return ${value}\` to hand it back, or \`${correctedLine}\` to compare.`;
-      return `One \`=\` stores a value, and two compare values. Write \`${correctedLine}\`.`;
+      const { tokens, line, error } = context;
+      const start = tokens.findIndex(({ text }) => /^(?:if|elif|while|assert|return)$/.test(text));
+      const end = tokens.findIndex(({ text, opener }) => text === ':' && !opener);
+      const signs = tokens
+        .slice(start, end < 0 ? undefined : end)
+        .filter((token) => isStrayEqualsSign(token) && isOperandEnd(token.previous))
+        .filter(({ lineNumber }) => lineNumber === context.lineNumber);
+      if (start < 0 || !signs[0] || error.message.includes('conditional expression')) return null;
+      const newLine = repairCondition(replaceEachToken(context, signs, () => '=='));
+      const [value] = captureGroups(line, /^return \w+ *= *(.+)/);
+      return value
+        ? `\`return\` cannot store a value with \`=\`. Write \`return ${value}\` to hand it back, or \`${newLine}\` to compare.`
+        : adviseRewrite('One `=` stores a value, and two compare values.', line, newLine);
     },
   },
   {
@@ -79,7 +89,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
         !words.includes('range') &&
         words.some((word) => isUsedElsewhere(context, word)) &&
         !context.statement?.next?.text.includes(names) &&
-        `The names of a loop need commas between them. Write \`${context.line.replace(names, words.join(', '))}\`.`
+        adviseRewrite('The names of a loop need commas between them.', names, words.join(', '))
       );
     },
   },
@@ -122,6 +132,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     entryId: 'for',
     pattern: INVALID_TARGET,
     explain: ({ before, marked }) =>
+      marked &&
       /\bfor [\w, ]*$/.test(before) &&
       `After \`for\` comes a name that holds each value in turn, so \`${marked}\` cannot go there. Use a plain name, as in \`for item in …\`.`,
   },
@@ -137,41 +148,93 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     entryId: 'assignment',
     explain: (context) => {
       const { tokens, line, marked, error } = context;
-      if (!`${marked}${error.message}`.includes('=')) return null;
-      const token = tokens.find(({ text, opener, previous }) => {
-        const isKeywordArgument =
-          opener?.text === '(' &&
-          isOperandEnd(opener.previous) &&
-          previous?.kind === 'name' &&
-          /^[(,]$/.test(previous.previous?.text ?? '');
-        return (
-          text === '=' &&
-          opener &&
-          !isKeywordArgument &&
-          !(previous?.kind === 'name' && isOperandEnd(previous.previous))
+      const token = tokens
+        .filter(isStrayEqualsSign)
+        .find(
+          ({ opener, previous }) =>
+            opener && !(previous?.kind === 'name' && isOperandEnd(previous.previous)),
         );
-      });
-      const name = token?.previous?.text ?? '';
-      if (/^(?:end|sep|key|reverse)$/.test(name))
-        return `\`${name}=\` is a separate part of the call. Put a comma, and nothing else, in front of it.`;
-      const adjacentKinds = token
-        ? [token.previous?.kind, tokens[tokens.indexOf(token) + 1]?.kind]
-        : [];
-      if (
-        token &&
-        line.startsWith('print(') &&
-        adjacentKinds.includes('string') &&
-        !adjacentKinds.includes('number')
-      )
-        return {
-          message: `\`=\` stores a value, and \`+\` joins text. Write \`${replaceEachToken(context, [token], () => '+')}\`, or use \`==\` to compare.`,
-          entryId: 'multiplication',
-        };
-      return (
-        token &&
-        !/^def |lambda/.test(line) &&
-        'Inside brackets, `=` only works after the plain name of a parameter, as in `end=""`. Use `==` to compare, put `=` in quotes to show it, or store the value on a line of its own.'
-      );
+      if (!token?.previous || !`${marked}${error.message}`.includes('=')) return null;
+      if (/^(?:end|sep|key|reverse)$/.test(token.previous.text))
+        return `\`${token.previous.text}=\` is a separate part of the call. Put a comma, and nothing else, in front of it.`;
+      const kinds = [token.previous.kind, tokens[tokens.indexOf(token) + 1]?.kind];
+      if (line.startsWith('print(') && kinds.includes('string') && !kinds.includes('number'))
+        return `\`=\` stores a value, and \`+\` joins text. Write \`${replaceEachToken(context, [token], () => '+')}\`, or use \`==\` to compare.`;
+      if (/^def |lambda/.test(line)) return null;
+      return 'Inside brackets, `=` only works after the plain name of a parameter, as in `end=""`. Use `==` to compare, put `=` in quotes to show it, or store the value on a line of its own.';
     },
+  },
+  {
+    title: 'Missing equals sign',
+    entryId: 'assignment',
+    explain: matchLine(
+      [OPTION_THEN_VALUE, 'A named setting needs `=` before its value.', '$1=$2'],
+      [NAME_THEN_VALUE, 'To store a value, put `=` after the name.', '$1 = $2'],
+    ),
+  },
+  {
+    title: 'Cannot store value there',
+    entryId: 'assignment',
+    pattern: INVALID_TARGET,
+    explain: (context) => {
+      if (hasOpenBracket(context.marked)) return null;
+      const [target, value] = splitAssignment(context);
+      const { marked, error } = context;
+      if (error.message.includes('__debug__'))
+        return '`__debug__` is set by Python and cannot be changed. Choose another name.';
+      const [callee, argument] = splitTrailer(marked);
+      const reason = `The left of \`=\` must be the name that receives the value, and \`${marked}\` is not a name.`;
+      if (/^(?:int|float|str)$/.test(callee) && isName(argument) && value && !isName(value))
+        return `${reason} Convert on the right instead: \`${argument} = ${callee}(${value})\`.`;
+      if (callee.endsWith('.get'))
+        return `${reason} To change an entry, use square brackets: \`${getReceiver(marked)}[${getFirstArgument(marked)}]\`.`;
+      if (error.message.startsWith("'tuple'"))
+        return 'An update such as `+=` changes one variable at a time. Give each variable a line of its own.';
+      if (
+        error.message.includes('function call') &&
+        !BUILTINS.has(callee) &&
+        !argument.includes('=') &&
+        !findDefinition(context, callee) &&
+        /^(?:self\.)?\w+$/.test(callee)
+      ) {
+        return `${reason} ${argument ? `To change an item, use square brackets: \`${callee}[${argument}]\`.` : `Leave out the brackets: \`${callee}\`.`}`;
+      }
+      if (target === marked && isName(value) && !KEYWORDS.has(value))
+        return `${reason} Swap the sides: \`${value} = ${target}\`.`;
+      const [name] = captureGroups(unmaskText(marked), /^["']([A-Za-z_]\w*)["']$/);
+      return `${reason} ${name ? `Leave out the quotes: \`${name}\`.` : 'Put a name there, or use `==` to compare.'}`;
+    },
+  },
+  {
+    title: 'Update used as value',
+    entryId: 'augmented-assignment',
+    explain: ({ marked, before }) =>
+      /^[-+*/%]=$/.test(marked) &&
+      before !== '' &&
+      `\`${marked}\` changes a variable and gives no value, so it needs a line of its own. Use \`${marked[0]}\` here, or do the update on the line before.`,
+  },
+  {
+    title: 'Colon before equals sign',
+    entryId: 'assignment',
+    explain: ({ marked, line, error }) =>
+      (marked === ':=' || /^\w+ *: +=/.test(line) || /assignment expression/.test(error.message)) &&
+      '`:=` cannot be used here. Store the value with a plain `=` on a line of its own.',
+  },
+  {
+    title: 'Cannot delete that',
+    entryId: 'del',
+    pattern: /^cannot delete/,
+    explain: ({ marked }) =>
+      marked &&
+      `\`del\` removes a variable or an item, and \`${marked}\` is neither. For an item, use square brackets, as in \`del items[0]\`.`,
+  },
+  {
+    title: 'Star in wrong place',
+    entryId: 'starred-target',
+    pattern: /starred|unpacking cannot be used|^Invalid star/,
+    explain: ({ line }) =>
+      /^\w+ *=\*/.test(line)
+        ? adviseRewrite('The star goes before the equals sign.', line, line.replace('=*', '*='))
+        : 'A `*` with no value on its left unpacks a collection, which is not possible here. To multiply, put a value on both sides; to unpack, use one star, as in `first, *rest = items`.',
   },
 ];

@@ -1,69 +1,42 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { repairCondition } from '@/domain/errors/line-repair';
+import { HEADER_KEYWORD, repairCondition } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
-import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule, type RuleResult } from '@/domain/errors/rule';
 import {
   findEnclosing,
   findPreviousSibling,
   getFirstWord,
   hasBody,
+  type Statement,
 } from '@/domain/errors/statements';
 
-const HEADER_KEYWORD = /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case)$/;
+function describeDetachedClause({ statements, marked }: ErrorContext, clause: Statement): string {
+  const opening = marked.startsWith('el') ? 'if' : 'try';
+  const firstLineNumber = findEnclosing(clause, 'def')?.lineNumber ?? 0;
+  const headers = statements
+    .filter(({ lineNumber }) => lineNumber > firstLineNumber && lineNumber < clause.lineNumber)
+    .filter((header) => getFirstWord(header) === opening);
+  const sibling = findPreviousSibling(clause);
+  if (headers.length === 0)
+    return `\`${marked}\` only works after a block that starts with \`${opening}\`, and there is none above it. Start with \`${opening}\`.`;
+  if (!headers.some(({ indent, parent }) => indent === clause.indent && parent === clause.parent))
+    return `\`${marked}\` must line up exactly with its \`${opening}\`. Give it the same indentation as line ${headers.pop()?.lineNumber}.`;
+  return /^(?:else|finally)$/.test(getFirstWord(sibling))
+    ? `The \`${getFirstWord(sibling)}\` on line ${sibling?.lineNumber} already ends this \`${opening}\`, so no \`${marked}\` can follow. ${opening === 'if' ? 'Use `elif` with a condition for the earlier choices.' : 'Move this block above it.'}`
+    : `Line ${sibling?.lineNumber} is not indented under the \`${opening}\`, so it cuts this \`${marked}\` off from it. Indent that line, or move it below the \`${marked}\` block.`;
+}
 
-function explainDetachedClause({
-  statement,
-  statements,
-  marked,
-  before,
-  after,
-}: ErrorContext): RuleResult {
+function explainDetachedClause(context: ErrorContext): RuleResult {
+  const { statement, marked, before, after, line } = context;
   if (!statement || before !== '' || !/^(?:else|elif|except|finally)$/.test(marked)) return null;
+  const message = 'A `match` has no `else`. Write `case _:` for every other value.';
   if (marked === 'else' && getFirstWord(statement.parent) === 'match')
-    return {
-      message: 'A `match` has no `else`. Write `case _:` for every other value.',
-      entryId: 'match',
-    };
-  if (marked === 'elif' && /^ \w+Error:$/.test(after))
-    return {
-      message: `Each kind of error gets an \`except\` of its own, not an \`elif\`. Write \`except${after}\`.`,
-      entryId: 'except',
-    };
-  const opening = /^el/.test(marked) ? 'if' : 'try';
-  const entryId = marked;
-  const scope = findEnclosing(statement, 'def');
-  const headers = statements.filter(
-    (header) =>
-      header.lineNumber < statement.lineNumber &&
-      header.lineNumber > (scope?.lineNumber ?? 0) &&
-      getFirstWord(header) === opening,
-  );
-  const alignedHeader = headers
-    .filter(({ indent, parent }) => indent === statement.indent && parent === statement.parent)
-    .pop();
-  const header = alignedHeader ?? headers.pop();
-  const sibling = findPreviousSibling(statement);
-  if (!header)
-    return {
-      message: `\`${marked}\` only works after a block that starts with \`${opening}\`, and there is none above it. Start with \`${opening}\`.`,
-      entryId,
-    };
-  if (!alignedHeader)
-    return {
-      message: `\`${marked}\` must line up exactly with its \`${opening}\`. Give it the same indentation as line ${header.lineNumber}.`,
-      entryId,
-    };
-  if (/^(?:else|finally)$/.test(getFirstWord(sibling))) {
-    return {
-      message: `The \`${getFirstWord(sibling)}\` on line ${sibling?.lineNumber} already ends this \`${opening}\`, so no \`${marked}\` can follow. ${opening === 'if' ? 'Use `elif` with a condition for the earlier choices.' : 'Move this block above it.'}`,
-      entryId,
-    };
-  }
-  return {
-    message: `Line ${sibling?.lineNumber} is not indented under the \`${opening}\`, so it cuts this \`${marked}\` off from it. Indent that line, or move it below the \`${marked}\` block.`,
-    entryId,
-  };
+    return { message, entryId: 'match' };
+  const cause = 'Each kind of error gets an `except` of its own, not an `elif`.';
+  return /^elif \w+Error:$/.test(line)
+    ? { ...adviseRewrite(cause, line, `except${after}`), entryId: 'except' }
+    : { message: describeDetachedClause(context, statement), entryId: marked };
 }
 
 export const BLOCK_RULES: ErrorRule[] = [
@@ -73,15 +46,18 @@ export const BLOCK_RULES: ErrorRule[] = [
     explain: matchLine(
       [
         /^(if|elif|while|for|def|class) *: *(.+?):?$/,
-        'The colon goes at the end of the line. Write `$1 $2:`.',
+        'The colon goes at the end of the line.',
+        '$1 $2:',
       ],
       [
         /^((?:if|elif|while) [^:]+): *((?:and|or) .+?):?$/,
-        'The colon goes after the whole condition. Write `$1 $2:`.',
+        'The colon goes after the whole condition.',
+        '$1 $2:',
       ],
       [
         /^((?:if|elif|while|for|def)\b[^:]+): *(\)+)$/,
-        'The colon goes after the closing bracket. Write `$1$2:`.',
+        'The colon goes after the closing bracket.',
+        '$1$2:',
       ],
     ),
   },
@@ -90,7 +66,8 @@ export const BLOCK_RULES: ErrorRule[] = [
     entryId: 'zip',
     explain: matchLine([
       /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
-      'To go through two lists side by side, pair them with `zip()`. Write `for $1, $3 in zip($2, $4):`.',
+      'To go through two lists side by side, pair them with `zip()`.',
+      'for $1, $3 in zip($2, $4):',
     ]),
   },
   {
@@ -99,12 +76,14 @@ export const BLOCK_RULES: ErrorRule[] = [
     explain: matchLine(
       [
         /^for *\(([\w, ]+ in .+)\) *:?$/,
-        'A `for` line has no brackets around its parts. Write `for $1:`.',
+        'A `for` line has no brackets around its parts.',
+        'for $1:',
       ],
-      [/^(for \w+) range in *(\(.*\)):?$/, '`in` comes before `range`. Write `$1 in range$2:`.'],
+      [/^(for \w+) range in *(\(.*\)):?$/, '`in` comes before `range`.', '$1 in range$2:'],
       [
         /^(for .* in range\(\w+)(?: to | *: *| *; *)(\w+\)):?$/,
-        '`range` takes its start and its stop with a comma between them, and ends just before the stop. Write `$1, $2:`.',
+        '`range` takes its start and its stop with a comma between them, and ends just before the stop.',
+        '$1, $2:',
       ],
       [
         /^(for .+? in [^[]+?):? +(?:if|where|while) (?!.* else )(.+):$/,
@@ -147,19 +126,16 @@ export const BLOCK_RULES: ErrorRule[] = [
   {
     title: 'Missing condition',
     entryId: 'if',
-    explain: ({ line }) => {
-      const [keyword] = captureGroups(line, /^(if|elif|while) *:?$/);
-      const advice =
-        keyword === 'elif'
-          ? 'Add one, or write `else:` to cover every other case'
-          : `Add one, as in \`${keyword} count < 5:\``;
-      return (
-        keyword && {
-          message: `\`${keyword}\` needs a condition to test before the colon. ${advice}.`,
-          entryId: keyword,
-        }
-      );
-    },
+    explain: matchLine(
+      [
+        /^elif *:?$/,
+        '`elif` needs a condition to test before the colon. Add one, or write `else:` to cover every other case.',
+      ],
+      [
+        /^(if|while) *:?$/,
+        '`$1` needs a condition to test before the colon. Add one, as in `$1 count < 5:`.',
+      ],
+    ),
   },
   {
     title: 'Incomplete for loop',
@@ -172,8 +148,9 @@ export const BLOCK_RULES: ErrorRule[] = [
         text,
         /^for (\w+) +(?:(?:of|on|is|im|ni|from|=) +|in(?=range))?(?!in\b)([\w["'].*?):?$/,
       );
+      const header = `for ${name} in ${/^\d+$/.test(values) ? `range(${values})` : values}:`;
       if (name && name !== 'in')
-        return `A \`for\` loop needs the word \`in\` after its variable. Write \`for ${name} in ${/^\d+$/.test(values) ? `range(${values})` : values}:\`.`;
+        return adviseRewrite('A `for` loop needs the word `in` after its variable.', text, header);
       return `A \`for\` loop needs a variable, the word \`in\` and something to go through, as in \`for i in range(5)\`.${/[<>]/.test(text) ? ' To repeat while a condition holds, use `while`.' : ''}`;
     },
   },
@@ -188,25 +165,20 @@ export const BLOCK_RULES: ErrorRule[] = [
   {
     title: 'Missing colon',
     entryId: 'colon',
-    explain: ({ statement, tokens, error, marked, after, before }) => {
+    explain: ({ statement, tokens, error, marked, after, before, line }) => {
       const keyword = getFirstWord(statement);
-      if (!statement || !HEADER_KEYWORD.test(keyword)) return null;
-      if (tokens.some(({ text, opener }) => text === ':' && !opener)) return null;
-      const header = statement.text.replace(/ *[;,.]$/, '');
-      const isAtEnd = /^[ ;,.]*$/.test(marked + after);
-      if (isAtEnd && !/(?:[-+*/%<>=]|\b(?:and|or|not|in))$/.test(header)) {
-        return `A line that starts with \`${keyword}\` must end with a colon. Write \`${header}:\`.`;
-      }
+      const hasColon = tokens.some(({ text, opener }) => text === ':' && !opener);
+      if (!HEADER_KEYWORD.test(keyword) || hasColon || !before) return null;
+      const header = line.replace(/ *[;,.]$/, '');
+      const cause = `A line that starts with \`${keyword}\` must end with a colon.`;
+      if (/^[ ;,.]*$/.test(marked + after) && !/(?:[-+*/%<>=]|\b(?:and|or|not|in))$/.test(header))
+        return adviseRewrite(cause, line, `${header}:`);
       const isBeforeAssignment =
-        /[<>=]|\) *$/.test(before) &&
-        /^[\w.]+ *[-+*/]?=(?!=)/.test(marked + after) &&
-        error.message === 'invalid syntax';
-      const isBeforeStatement =
-        isBeforeAssignment ||
-        /^(?:print|return|break|continue|pass)$/.test(marked) ||
-        error.message === "expected ':'";
+        /[<>=]|\) *$/.test(before) && /^[\w.]+ *[-+*/]?=(?!=)/.test(marked + after);
       return (
-        isBeforeStatement &&
+        ((isBeforeAssignment && error.message === 'invalid syntax') ||
+          /^(?:print|return|break|continue|pass)$/.test(marked) ||
+          error.message === "expected ':'") &&
         `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`
       );
     },

@@ -1,7 +1,7 @@
 import { findDefinition, isUsedElsewhere } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
-import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule, type RuleResult } from '@/domain/errors/rule';
 import {
   getOpenerAfter,
   isOperandEnd,
@@ -54,13 +54,9 @@ function getClosingBracket(opening: string): string {
 
 const COMMON_CALLABLE =
   /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|type|enumerate|zip|append|write|\w+Error|Exception)$/;
-
 const HEADER_WITHOUT_COLON = /^(?:if|elif|else|for|while)\b[^:]*$/;
-
 const TEST_OPERATOR = / *(?:[<>]|[=!]=)| (?:and|or|not|in|is|if) /;
-
 const ANY_OPERATOR = / *(?:[-+*/%<>]|[=!]=)| (?:and|or|not|in|is|if) /;
-
 const SEVERAL_BARE_WORDS = /^[A-Za-z]+,? (?!(?:if|and|or|in|is|not)\b)[\w ,]+[.!?]*$/;
 
 /** Returns a name that is directly followed by a value, or an empty string. */
@@ -84,20 +80,20 @@ function explainBareCall(context: ErrorContext): RuleResult {
   const hasEarlierMistake =
     (before + marked).length < head.length || (name === 'print' && HEADER_WITHOUT_COLON.test(head));
   if (isOtherStatement || hasEarlierMistake) return null;
+  const adviseCall = (cause: string, call: string): RuleResult =>
+    adviseRewrite(cause, line, `${head}${name}(${call}`);
   if (error.message.startsWith('unmatched'))
-    return `The \`(\` after \`${name}\` is missing. Write \`${head}${name}(${rest}${colon}\`.`;
+    return adviseCall(`The \`(\` after \`${name}\` is missing.`, rest + colon);
 
   const cause = `\`${name}\` needs round brackets around what you give it`;
-  const isEndUnknown =
-    hasOpenBracket(head) || tokens.some((token) => token.lineNumber > lineNumber);
-  if (isEndUnknown) return `${cause}. Write \`${name}(…)\`.`;
-  const argumentEnd = maskBrackets(rest).search(name === 'len' ? ANY_OPERATOR : TEST_OPERATOR);
-  if (head && name !== 'print' && argumentEnd > 0)
-    return `${cause}. Write \`${head}${name}(${rest.slice(0, argumentEnd)})${rest.slice(argumentEnd)}${colon}\`.`;
-  const [firstWord] = captureGroups(rest, /^(\w+)/);
-  return SEVERAL_BARE_WORDS.test(rest) && !isUsedElsewhere(context, firstWord)
-    ? `${cause}, and text needs quotes. Write \`${head}${name}("${rest}${colon}")\`.`
-    : `${cause}. Write \`${head}${name}(${rest})${colon}\`.`;
+  if (hasOpenBracket(head) || tokens.some((token) => token.lineNumber > lineNumber))
+    return `${cause}. Write \`${name}(…)\`.`;
+  const end = maskBrackets(rest).search(name === 'len' ? ANY_OPERATOR : TEST_OPERATOR);
+  if (head && name !== 'print' && end > 0)
+    return adviseCall(`${cause}.`, `${rest.slice(0, end)})${rest.slice(end)}${colon}`);
+  return SEVERAL_BARE_WORDS.test(rest) && !isUsedElsewhere(context, rest.split(/\W/)[0] ?? '')
+    ? adviseCall(`${cause}, and text needs quotes.`, `"${rest}${colon}")`)
+    : adviseCall(`${cause}.`, `${rest})${colon}`);
 }
 
 export const BRACKET_RULES: ErrorRule[] = [
@@ -126,11 +122,11 @@ export const BRACKET_RULES: ErrorRule[] = [
       const closing = getClosingBracket(opening);
       const [name] = captureGroups(before, /\b(\w+)$/);
       const [text] = captureGroups(unmaskText(line), /["']([^"']*)["']$/);
-      const isInsideQuotes = text.endsWith(closing) && !text.includes(opening);
-      const advice = isInsideQuotes
-        ? `Move the \`${closing}\` outside the quotes.`
-        : `Add the missing \`${closing}\` where that part ends.`;
-      return `The \`${opening}\` ${name ? `after \`${name}\`` : 'on this line'} is opened but never closed. ${advice}`;
+      const message = `The \`${opening}\` ${name ? `after \`${name}\`` : 'on this line'} is opened but never closed.`;
+      if (!text.endsWith(closing) || text.includes(opening))
+        return `${message} Add the missing \`${closing}\` where that part ends.`;
+      const correction = { oldText: line, newText: line.replace(/(.)(.)$/, '$2$1') };
+      return { message, advice: `Move the \`${closing}\` outside the quotes.`, correction };
     },
   },
   {
@@ -168,12 +164,9 @@ export const BRACKET_RULES: ErrorRule[] = [
       const opener = [findUnclosedBracket(context), findFirstUnclosedBracket(context)].find(
         (bracket) => bracket && bracket.lineNumber <= context.lineNumber,
       );
-      return (
-        opener && {
-          message: `The \`${opener.text}\` on line ${opener.lineNumber} is never closed, so Python reads on past it. Add the missing \`${getClosingBracket(opener.text)}\`.`,
-          line: opener.lineNumber,
-        }
-      );
+      if (!opener) return null;
+      const message = `The \`${opener.text}\` on line ${opener.lineNumber} is never closed, so Python reads on past it. Add the missing \`${getClosingBracket(opener.text)}\`.`;
+      return { message, line: opener.lineNumber };
     },
   },
   {

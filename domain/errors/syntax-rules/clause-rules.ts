@@ -1,8 +1,6 @@
-import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findStatement, getDefinedName, getFirstWord, regex } from '@/domain/errors/statements';
-import { BUILTINS } from '@/domain/syntax/python-names';
 
 /** Clauses of `try`, `with`, `match` and conditional expressions. */
 export const CLAUSE_RULES: ErrorRule[] = [
@@ -20,15 +18,14 @@ export const CLAUSE_RULES: ErrorRule[] = [
     explain: matchLine(
       [
         /^(?:\w+ *= *)?(open\(.*\)) +as +(\w+):?$/,
-        '`as` needs `with` at the start of the line. Write `with $1 as $2:`.',
+        '`as` needs `with` at the start of the line.',
+        'with $1 as $2:',
       ],
-      [
-        /^with +(\w+) *= *(.+?):?$/,
-        '`with` names its file with `as`, not `=`. Write `with $2 as $1:`.',
-      ],
+      [/^with +(\w+) *= *(.+?):?$/, '`with` names its file with `as`, not `=`.', 'with $2 as $1:'],
       [
         /^with +(\w.*\))(?: +| *= *)(?!as\b)(\w+):?$/,
-        '`with` needs `as` before the name. Write `with $1 as $2:`.',
+        '`with` needs `as` before the name.',
+        'with $1 as $2:',
       ],
     ),
   },
@@ -42,20 +39,18 @@ export const CLAUSE_RULES: ErrorRule[] = [
       ],
       [
         /^case (?!.* if )(.+) or (.+):$/,
-        'In a `case`, alternatives are joined with `|`. Write `case $1 | $2:`.',
+        'In a `case`, alternatives are joined with `|`.',
+        'case $1 | $2:',
       ],
     ),
   },
   {
     title: 'Words before the colon',
     entryId: 'colon',
-    explain: ({ line }) => {
-      const [keyword] = captureGroups(line, /^(try|finally)\b *[^: ]/);
-      return (
-        keyword &&
-        `Nothing goes between \`${keyword}\` and its colon. Write \`${keyword}:\` and put the code on indented lines below.`
-      );
-    },
+    explain: matchLine([
+      /^(try|finally)\b *[^: ]/,
+      'Nothing goes between `$1` and its colon. Write `$1:` and put the code on indented lines below.',
+    ]),
   },
   {
     title: 'Bare except comes first',
@@ -65,25 +60,36 @@ export const CLAUSE_RULES: ErrorRule[] = [
       'A plain `except:` catches everything, so the ones after it could never run. Move it below the other `except` blocks.',
   },
   {
+    title: 'Two kinds of except',
+    entryId: 'except',
+    pattern: /^cannot have both 'except' and/,
+    explain: 'One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.',
+  },
+  {
     title: 'except written incorrectly',
     entryId: 'except',
-    explain: ({ line, error }) => {
-      if (error.message.includes('except*'))
-        return 'One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.';
-      const [names, alias] = captureGroups(line, /^except (\w+,.*) as (\w+)/);
-      if (names)
-        return `With \`as\`, several exception types need brackets. Write \`except (${names}) as ${alias}:\`.`;
-      const [first, second] = captureGroups(line, /^except ([A-Z]\w*) ([A-Z]\w*|error):/);
-      if (/^error$/i.test(second) && BUILTINS.has(`${first}Error`))
-        return `The name of an exception is one word. Write \`except ${first}Error:\`.`;
-      if (/.Error$/.test(second))
-        return `Several exception types need commas between them. Write \`except (${first}, ${second}):\`.`;
-      const [typeName, name] = captureGroups(line, /^except (\w+) (?!as\b)([a-z]\w*):/);
-      return (
-        typeName &&
-        `To give the exception a name, use \`as\`. Write \`except ${typeName} as ${name}:\`.`
-      );
-    },
+    explain: matchLine(
+      [
+        /^except (\w+,.*) as (\w+):?/,
+        'With `as`, several exception types need brackets.',
+        'except ($1) as $2:',
+      ],
+      [
+        /^except (?!Exception|\w*Error)([A-Z]\w*) [Ee]rror:/,
+        'The name of an exception is one word.',
+        'except $1Error:',
+      ],
+      [
+        /^except ([A-Z]\w*) ([A-Z]\w*Error):/,
+        'Several exception types need commas between them.',
+        'except ($1, $2):',
+      ],
+      [
+        /^except (\w+) (?!as\b)([a-z]\w*):/,
+        'To give the exception a name, use `as`.',
+        'except $1 as $2:',
+      ],
+    ),
   },
   {
     title: 'Name needed after as',
@@ -127,12 +133,8 @@ export const CLAUSE_RULES: ErrorRule[] = [
   {
     title: 'case outside match',
     entryId: 'case',
-    explain: ({ statement, line }) => {
-      const isInMatch = getFirstWord(statement?.parent) === 'match';
-      return (
-        /^case .*:$/.test(line) !== isInMatch &&
-        'Every `case` must be indented directly under a `match` line, and only `case` lines can go there.'
-      );
-    },
+    explain: ({ statement, line }) =>
+      /^case .*:$/.test(line) !== (getFirstWord(statement?.parent) === 'match') &&
+      'Every `case` must be indented directly under a `match` line, and only `case` lines can go there.',
   },
 ];

@@ -2,7 +2,7 @@ import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
 import { findMethodOwners } from '@/domain/errors/library-names';
 import { matchLine } from '@/domain/errors/match-line';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { isOperand, isOperandEnd } from '@/domain/errors/scan-program';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
@@ -17,7 +17,8 @@ export const COLLECTION_RULES: ErrorRule[] = [
     entryId: 'slicing',
     explain: matchLine([
       /^(.*\w\[[^[\];]*?)(?:\.\.| to | *; *)([^[\];]*\].*)$/,
-      'A slice has a colon between its positions, and ends just before the second one. Write `$1:$2`.',
+      'A slice has a colon between its positions, and ends just before the second one.',
+      '$1:$2',
     ]),
   },
   {
@@ -50,17 +51,11 @@ export const COLLECTION_RULES: ErrorRule[] = [
     title: 'Slice needs square brackets',
     entryId: 'slicing',
     explain: (context) => {
-      const [name, bounds] = captureGroups(
-        context.line,
-        /(?:^|[^.\w])(\w+)\(([-+\w ]*:[-+\w :]*)\)/,
-      );
-      return (
-        context.marked === ':' &&
-        name &&
-        !BUILTINS.has(name) &&
-        !findDefinition(context, name) &&
-        `A slice goes in square brackets, not round ones. Write \`${name}[${bounds}]\`.`
-      );
+      const [name, bounds] = captureGroups(context.line, /(?:^|[^.\w])(\w+)\(([-+\w :]*)\)/);
+      if (context.marked !== ':' || !bounds.includes(':')) return null;
+      if (BUILTINS.has(name) || findDefinition(context, name)) return null;
+      const cause = 'A slice goes in square brackets, not round ones.';
+      return adviseRewrite(cause, `${name}(${bounds})`, `${name}[${bounds}]`);
     },
   },
   {
@@ -79,13 +74,9 @@ export const COLLECTION_RULES: ErrorRule[] = [
     entryId: 'list-comprehension',
     explain: ({ marked, before, line }) => {
       const [head, comprehension] = captureGroups(line, /^(return |\w+ *= *)(.+ for .+ in .+)$/);
-      return (
-        head &&
-        marked === 'for' &&
-        !hasOpenBracket(before) &&
-        !maskBrackets(line).includes(':') &&
-        `A comprehension goes between square brackets. Write \`${head}[${comprehension}]\`.`
-      );
+      const isBare = marked === 'for' && !hasOpenBracket(before) && !/:/.test(maskBrackets(line));
+      const cause = 'A comprehension goes between square brackets.';
+      return head && isBare && adviseRewrite(cause, line, `${head}[${comprehension}]`);
     },
   },
   {
@@ -96,10 +87,8 @@ export const COLLECTION_RULES: ErrorRule[] = [
         ({ text, previous }) =>
           text === ']' && previous?.text === '[' && isOperandEnd(previous.previous),
       )?.previous?.previous;
-      return (
-        owner &&
-        `\`${isOperand(owner) ? owner.text : ''}[]\` has nothing between its brackets. Put a position or a key there, or leave them out; an empty list is made with \`= []\`.`
-      );
+      if (!owner) return null;
+      return `\`${isOperand(owner) ? owner.text : ''}[]\` has nothing between its brackets. Put a position or a key there, or leave them out; an empty list is made with \`= []\`.`;
     },
   },
   {

@@ -1,6 +1,6 @@
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
-import { repairCondition } from '@/domain/errors/line-repair';
-import type { Diagnosis, ErrorRule } from '@/domain/errors/rule';
+import { adviseLine } from '@/domain/errors/line-repair';
+import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
 import { getDefinedName, getFirstWord, type Statement } from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
 import { KEYWORDS } from '@/domain/syntax/python-names';
@@ -17,36 +17,26 @@ function isOutsideBlock(header: Statement, next: Statement): boolean {
   );
 }
 
-function explainEmptyBlock(header: Statement): Diagnosis {
+function explainEmptyBlock(header: Statement): RuleResult {
   const { next, parent, indent, lineNumber } = header;
   const keyword = `\`${getFirstWord(header)}\``;
   const subject = `The ${keyword} on line ${lineNumber}`;
   if (!next || isOutsideBlock(header, next)) {
-    return {
-      message: `${subject} has no code under it, and comments do not count. Add an indented line, or \`pass\` if there is nothing to do yet.`,
-      line: lineNumber,
-    };
+    const message = `${subject} has no code under it, and comments do not count. Add an indented line, or \`pass\` if there is nothing to do yet.`;
+    return { message, line: lineNumber };
   }
   const isHeaderTooDeep =
     parent && header.previous === parent && indent - parent.indent === 2 * INDENT_WIDTH;
   if (isHeaderTooDeep && next.indent === indent) {
-    return {
-      message: `${subject} is indented as far as the line that should be inside it. Move the ${keyword} line four spaces to the left.`,
-      line: lineNumber,
-    };
+    const message = `${subject} is indented as far as the line that should be inside it. Move the ${keyword} line four spaces to the left.`;
+    return { message, line: lineNumber };
   }
   const cause = `${subject} needs at least one indented line under it`;
   if (next.indent < indent)
-    return {
-      message: `${cause}. Add its code, or \`pass\`, four spaces further in than the ${keyword}.`,
-    };
-  if (next.lineNumber > lineNumber + 1)
-    return {
-      message: `${cause}, and comments do not count. Indent line ${next.lineNumber} if it belongs there; if not, add the missing code or \`pass\`.`,
-    };
-  return {
-    message: `${cause}. Start line ${next.lineNumber} four spaces further in than the ${keyword}.`,
-  };
+    return `${cause}. Add its code, or \`pass\`, four spaces further in than the ${keyword}.`;
+  return next.lineNumber > lineNumber + 1
+    ? `${cause}, and comments do not count. Indent line ${next.lineNumber} if it belongs there; if not, add the missing code or \`pass\`.`
+    : `${cause}. Start line ${next.lineNumber} four spaces further in than the ${keyword}.`;
 }
 
 export const INDENTATION_RULES: ErrorRule[] = [
@@ -63,7 +53,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
     pattern: /^expected an indented block.* on line (\d+)/,
     explain: ({ statements }, headerLine) => {
       const header = statements.find(({ lineNumber }) => lineNumber === Number(headerLine));
-      return header && explainEmptyBlock(header);
+      return header && getFirstWord(header) && explainEmptyBlock(header);
     },
   },
   {
@@ -75,10 +65,9 @@ export const INDENTATION_RULES: ErrorRule[] = [
       const word = getFirstWord(header);
       const keyword = word.toLowerCase();
       if (!header || word === keyword || !KEYWORDS.has(keyword)) return null;
-      return {
-        message: `Line ${header.lineNumber} only starts a block with \`${keyword}\` in small letters and a colon at the end. Write \`${repairCondition(`${header.text.replace(word, keyword)}:`)}\`.`,
-        line: header.lineNumber,
-      };
+      const { text, lineNumber } = header;
+      const cause = `Line ${lineNumber} only starts a block with \`${keyword}\` in small letters and a colon at the end.`;
+      return { ...adviseLine(cause, text, `${text.replace(word, keyword)}:`), line: lineNumber };
     },
   },
   {
@@ -134,19 +123,14 @@ export const INDENTATION_RULES: ErrorRule[] = [
     title: 'Decorator without a function',
     entryId: 'decorator',
     explain: ({ statement }) => {
-      const decorator = [statement?.previous, statement].find(
-        (candidate) =>
-          candidate?.text.startsWith('@') &&
-          !candidate.text.endsWith(':') &&
-          !(
-            candidate.next?.indent === candidate.indent &&
-            /^(?:@|def|class|async)|:$/.test(candidate.next.text)
-          ),
-      );
-      return (
-        decorator &&
-        `\`${decorator.text}\` must be followed straight away by a \`def\` with the same indentation.`
-      );
+      const decorator = [statement?.previous, statement].find((candidate) => {
+        const { text = '', next, indent } = candidate ?? {};
+        const isApplied =
+          next?.indent === indent && /^(?:@|def|class|async)|:$/.test(next?.text ?? '');
+        return /^@.*[^:]$/.test(text) && !isApplied;
+      });
+      if (!decorator) return null;
+      return `\`${decorator.text}\` must be followed straight away by a \`def\` with the same indentation.`;
     },
   },
 ];

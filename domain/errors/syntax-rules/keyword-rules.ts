@@ -1,7 +1,8 @@
-import { replaceEachToken } from '@/domain/errors/error-context';
+import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
+import { adviseLine } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import {
   isOperand,
   isOperandEnd,
@@ -9,51 +10,109 @@ import {
   type ProgramToken,
   unmaskText,
 } from '@/domain/errors/scan-program';
-import { findSimilarName } from '@/domain/errors/spelling';
-import { explainKeywordTypo } from '@/domain/errors/syntax-rules/leading-keyword-rules';
+import { countEdits, findSimilarName } from '@/domain/errors/spelling';
+import { hasBody } from '@/domain/errors/statements';
 import { KEYWORDS, splitWords } from '@/domain/syntax/python-names';
+
+/** A header such as `defgreet():` or `ifx > 1:`; the groups are the keyword and the rest. */
+const KEYWORD_JOINED_TO_NAME =
+  /^(def(?=\w+\()|class(?=[A-Z])|for(?=\w+ in )|(?:while|elif|if)(?!\w*\())(\w.*:)$/;
+
+/** What follows each keyword at the start of a statement. */
+const STATEMENT_SHAPES = Object.entries({
+  else: /^ *:/,
+  try: /^ *:$/,
+  finally: /^ *:$/,
+  except: /^(?: +\(?[A-Z].*)? *:$/,
+  for: /^ +[\w, ()]+ in\b/,
+  def: /^ +\w+ *\(.*:$/,
+  class: /^ +\w+(?:\(.*\))?:$/,
+  with: /^ .* as \w+:$/,
+  if: /^[ (].*:$/,
+  elif: /^[ (].*:$/,
+  while: /^[ (].*:$/,
+  from: /^ +[\w.]+ import /,
+  import: /^ +[\w.]+(?: as \w+|(?:, *\w+)*)$/,
+  return: /^ +(?!\w+ (?!(?:if|and|or|in|is|not|for)\b)\w+ \w)[^=]/, // Not a sentence.
+  raise: /^ +[A-Z]\w*(?:\(|$)/,
+  global: /^ +\w+$/,
+  yield: /^ +[^=]+$/,
+  assert: /^ +[^=]/,
+  del: /^ +\w+\[.*\]$/,
+});
+
+function findIntendedKeyword(context: ErrorContext): [word: string, keyword: string] | null {
+  const { line, statement } = context;
+  const [word, rest] = captureGroups(line, /^([A-Za-z]+)\b(.*)/);
+  // No statement starts with `is`, so it is a misspelling although it is a keyword.
+  const isMisspelling = statement?.tokens[0]?.kind === 'name' || word === 'is';
+  if (word.length < 2 || !isMisspelling || !statement?.text.startsWith(word)) return null;
+  const header = hasBody(statement) && !rest.endsWith(':') ? `${rest}:` : rest;
+  const maxEditCount = word.length > 3 && header.endsWith(':') && !header.startsWith('(') ? 2 : 1;
+  const [keyword] = STATEMENT_SHAPES.filter(([, shape]) => shape.test(header))
+    .map(([candidate]) => candidate)
+    .filter((candidate) => countEdits(word === 'delete' ? 'del' : word, candidate) <= maxEditCount)
+    .sort((first, second) => countEdits(word, first) - countEdits(word, second));
+  return keyword ? [word, keyword] : null;
+}
+
+function describeKeywordTypo(word: string, keyword: string): string {
+  return word.toLowerCase() === keyword
+    ? `Python only knows \`${keyword}\` in small letters, not \`${word}\`.`
+    : `\`${word}\` looks like a misspelling of \`${keyword}\`.`;
+}
 
 const INNER_KEYWORDS = splitWords('and or not in is if else for as import lambda from');
 const STATEMENT_KEYWORDS =
   /^(?:return|break|continue|pass|import|raise|del|global|while|def|class|assert|try|with)$/;
 
 /** Returns the keyword of which `token`, in the middle of a statement, is a misspelling. */
-function findInnerKeyword(
-  { kind, text, previous }: ProgramToken,
-  next: ProgramToken | undefined,
-): string | undefined {
+function findInnerKeyword(token: ProgramToken, next?: ProgramToken): string | undefined {
+  const { kind, text, previous } = token;
   if (kind !== 'name' || !previous) return undefined;
   const isInfix =
     isOperandEnd(previous) && (isOperand(next) || /^(?:[([]|not)$/.test(next?.text ?? ''));
   if (!isInfix && !isOperand(next)) return undefined;
   const candidates = isInfix ? INNER_KEYWORDS : ['not', 'lambda'];
-  return (
-    candidates.find((word) => word === text.toLowerCase()) ??
-    findSimilarName(
-      text,
-      candidates.filter((word) => word.length > 3 || (word.length === text.length && isInfix)),
-    )
+  if (candidates.includes(text.toLowerCase())) return text.toLowerCase();
+  const words = candidates.filter(
+    ({ length }) => length > 3 || (length === text.length && isInfix),
   );
+  return findSimilarName(text, words);
 }
 
+/** A misspelt first word comes first, because it hides the statement's kind from later rules. */
 export const KEYWORD_RULES: ErrorRule[] = [
+  {
+    title: 'Keyword spelt differently',
+    entryId: 'keyword',
+    explain: (context) => {
+      const typo = findIntendedKeyword(context);
+      if (!typo) return null;
+      return adviseLine(describeKeywordTypo(...typo), context.line, context.line.replace(...typo));
+    },
+  },
+  {
+    title: 'Missing space after keyword',
+    entryId: 'keyword',
+    explain: matchLine([KEYWORD_JOINED_TO_NAME, '`$1` needs a space after it.', '$1 $2']),
+  },
   {
     title: 'raise written incorrectly',
     entryId: 'raise',
-    explain: ({ statement }) => {
-      const [name, argument] = captureGroups(statement?.text ?? '', /^raise (\w+) *[,:=] *(.+)/);
-      return (
-        name &&
-        `The message goes in brackets after the exception's name. Write \`raise ${name}${argument.startsWith('(') ? argument : `(${argument})`}\`.`
-      );
-    },
+    explain: matchLine([
+      /^raise (\w+) *[,:=] *(?:\((.*)\)|(.+))$/,
+      "The message goes in brackets after the exception's name.",
+      'raise $1($2$3)',
+    ]),
   },
   {
     title: 'Word instead of comma',
     entryId: 'comma',
     explain: matchLine([
       /^(.*\.replace\((?:"[^"]*"|'[^']*')) *(with|to|by|for) (.*)$/,
-      '`replace()` takes the old text and the new text with a comma between them, not `$2`. Write `$1, $3`.',
+      '`replace()` takes the old text and the new text with a comma between them, not `$2`.',
+      '$1, $3',
     ]),
   },
   {
@@ -61,7 +120,8 @@ export const KEYWORD_RULES: ErrorRule[] = [
     entryId: 'return',
     explain: matchLine([
       /^return *(==?|:|,) *(.+)$/,
-      '`return` is followed directly by its value, with no `$1`. Write `return $2`.',
+      '`return` is followed directly by its value, with no `$1`.',
+      'return $2',
     ]),
   },
   {
@@ -80,7 +140,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
         /^(global|nonlocal) (\w+)( *[-+*/]?=.+)$/,
         '`$1` only names the variable. Write `$1 $2`, and `$2$3` on the next line.',
       ],
-      [/^(global|nonlocal) *\((\w+)\)$/, '`$1` needs no brackets. Write `$1 $2`.'],
+      [/^(global|nonlocal) *\((\w+)\)$/, '`$1` needs no brackets.', '$1 $2'],
     ),
   },
   {
@@ -88,7 +148,8 @@ export const KEYWORD_RULES: ErrorRule[] = [
     entryId: 'lambda',
     explain: matchLine([
       /^(.*\blambda\b[\w, ]*:) *return (.+)$/,
-      'A `lambda` hands back its result by itself, without `return`. Write `$1 $2`.',
+      'A `lambda` hands back its result by itself, without `return`.',
+      '$1 $2',
     ]),
   },
   {
@@ -97,9 +158,10 @@ export const KEYWORD_RULES: ErrorRule[] = [
     explain: matchLine(
       [
         /^((?:if|elif|while) .*\b(?:and|or)|elif|while) if (.+)$/,
-        'A condition needs only the keyword at its start, so leave out the inner `if`. Write `$1 $2`.',
+        'A condition needs only the keyword at its start, so leave out the inner `if`.',
+        '$1 $2',
       ],
-      [/^def (class \w.*)$/, 'A class starts with `class` alone, without `def`. Write `$1`.'],
+      [/^def (class \w.*)$/, 'A class starts with `class` alone, without `def`.', '$1'],
     ),
   },
   {
@@ -114,7 +176,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
         /^raise from\b.*/,
         '`raise` needs an exception before `from`, as in `raise ValueError("…") from error`.',
       ],
-      [/^async (\w+\(.*:)$/, '`async` needs `def` after it. Write `async def $1`.'],
+      [/^async (\w+\(.*:)$/, '`async` needs `def` after it.', 'async def $1'],
     ),
   },
   {
@@ -122,32 +184,23 @@ export const KEYWORD_RULES: ErrorRule[] = [
     entryId: 'keyword',
     explain: ({ tokens, line, before, marked, after }) => {
       const token = tokens.find(({ text, previous, opener }, index) => {
-        if (!KEYWORDS.has(text)) return false;
-        const nextText = tokens[index + 1]?.text ?? '';
-        const previousText = previous?.text ?? '';
-        const isTarget = /^[-+*/]?=$/.test(nextText) && /^[(,]?$/.test(previousText);
-        const isParameter =
-          opener?.previous?.previous?.text === 'def' && /^(?:[(,]|\*+)$/.test(previousText);
-        const isLoopVariable = previousText === 'for' && /^(?:in|,)$/.test(nextText);
-        return (
-          isTarget ||
-          isParameter ||
-          isLoopVariable ||
-          (text === marked && before !== '' && /^(?:def|class|as|\.)$/.test(previousText))
-        );
+        const [left, right] = [previous?.text ?? '', tokens[index + 1]?.text ?? ''];
+        const isTarget = /^[-+*/]?=$/.test(right) && /^[(,]?$/.test(left);
+        const isParameter = opener?.previous?.previous?.text === 'def' && /^[(,*]+$/.test(left);
+        const isLoopVariable = left === 'for' && /^(?:in|,)$/.test(right);
+        const isDefined = text === marked && before !== '' && /^(?:def|class|as|\.)$/.test(left);
+        return KEYWORDS.has(text) && (isTarget || isParameter || isLoopVariable || isDefined);
       });
       const isArgument = KEYWORDS.has(marked) && /^[,)]/.test(after) && line.includes(`(${marked}`);
       const word = token?.text ?? (isArgument && marked);
-      if (word === 'del' && token?.previous?.text === '.')
-        return {
-          message:
-            'There is no `.del` method. Remove an item with `.pop()`, `.remove()` or `del items[0]`.',
-          entryId: 'list-append',
-        };
-      return (
-        word &&
-        `\`${word}\` is one of Python's own words, so it cannot be used as a name. Choose another, such as \`my_${word.toLowerCase()}\`.`
-      );
+      if (!word) return null;
+      return word === 'del' && token?.previous?.text === '.'
+        ? {
+            message:
+              'There is no `.del` method. Remove an item with `.pop()`, `.remove()` or `del items[0]`.',
+            entryId: 'del',
+          }
+        : `\`${word}\` is one of Python's own words, so it cannot be used as a name. Choose another, such as \`my_${word.toLowerCase()}\`.`;
     },
   },
   {
@@ -160,11 +213,8 @@ export const KEYWORD_RULES: ErrorRule[] = [
         const keyword = findInnerKeyword(token, tokens[index + 1]);
         if (!keyword) continue;
         const typos = tokens.slice(index).filter(({ text }) => text === token.text);
-        return explainKeywordTypo(
-          token.text,
-          keyword,
-          replaceEachToken(context, typos, () => keyword),
-        );
+        const newLine = replaceEachToken(context, typos, () => keyword);
+        return adviseLine(describeKeywordTypo(token.text, keyword), context.line, newLine);
       }
       return null;
     },
@@ -172,30 +222,37 @@ export const KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Import in wrong order',
     entryId: 'import',
-    explain: ({ line }) => {
-      const [names, moduleName] = captureGroups(line, /^import (.+) from (\S+)$/);
-      return names && `The module comes first. Write \`from ${moduleName} import ${names}\`.`;
-    },
+    explain: matchLine([
+      /^import (.+) from (\S+)$/,
+      'The module comes first.',
+      'from $2 import $1',
+    ]),
   },
   {
     title: 'Import in wrong place',
     entryId: 'import',
     pattern: /^import \* only allowed|^from __future__ imports must/,
     explain: ({ line }) =>
+      line &&
       `\`${line}\` only works at the top of the program. Move it to the first line, with no indentation.`,
   },
   {
     title: 'Import written incorrectly',
     entryId: 'import',
     explain: ({ line }) => {
-      const [name] = captureGroups(unmaskText(line), /^import *[("'<]+([\w.]+)/);
-      if (name) return `A module's name needs no quotes or brackets. Write \`import ${name}\`.`;
       if (!/^(?:import|from)\b/.test(line)) return null;
+      const [name] = captureGroups(unmaskText(line), /^import *[("'<]+([\w.]+)/);
+      if (name)
+        return adviseRewrite(
+          "A module's name needs no quotes or brackets.",
+          line,
+          `import ${name}`,
+        );
       if (line.includes('__future__'))
         return 'Python has no such feature in `__future__`. Check its spelling, or remove the line.';
-      if (/(?:,|\(\))$/.test(line))
-        return `An import ends with a plain name. Write \`${line.replace(/(?:,|\(\))$/, '')}\`.`;
-      return 'An import is either `import math` or `from math import sqrt, pi`. Use plain names, with commas between them.';
+      return /(?:,|\(\))$/.test(line)
+        ? adviseRewrite('An import ends with a plain name.', line, line.replace(/,$|\(\)$/, ''))
+        : 'An import is either `import math` or `from math import sqrt, pi`. Use plain names, with commas between them.';
     },
   },
   {

@@ -1,8 +1,15 @@
-import { captureGroups, maskBrackets, splitItems } from '@/domain/errors/expressions';
-import { repairCondition } from '@/domain/errors/line-repair';
+import { captureGroups, isName, maskBrackets, splitItems } from '@/domain/errors/expressions';
+import {
+  adviseLine,
+  CONDITION_SIGN,
+  OPERATOR_REPLACEMENTS,
+  replaceOperators,
+} from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
+import { isOperandEnd } from '@/domain/errors/scan-program';
 import { countEdits } from '@/domain/errors/spelling';
+import { splitWords } from '@/domain/syntax/python-names';
 
 /** Applies to the result of `maskBrackets`. */
 const TRAILING_BRACE = /[\w)"':] *\{(?:_*\}|_*)$/;
@@ -18,79 +25,65 @@ const DECLARATION =
 const COUNTING_LOOP =
   /^for[ (]+(?:(?:int|let|var) )?(\w+) *(?:=.*(?:;|,.*<| to )|from |in +\(?\w+ *(?:to |\.\.))/;
 
-const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string, entryId: string][] = [
-  [/^(?:else +if|else?if)\b/i, 'elif', 'elif'],
-  [
-    /^(?:function|func|fun|fn|define|void|sub)(?= +\w+ *\()|^(?:int|float|str|string|bool)(?= +\w+\(.*:$)/i,
-    'def',
-    'def',
-  ],
-  [/^for ?each(?= +\w+ +in\b)/i, 'for', 'for'],
-  [/^(?:catch|rescue)\b(?=.*:$)/, 'except', 'except'],
-  [/^throw(?: new)?(?= \w)/, 'raise', 'raise'],
-  [/^switch\b(?=.*:$)/, 'match', 'match'],
-  [/^default(?= *:$)/, 'case _', 'case'],
-  [/^otherwise(?= *:$)/, 'else', 'else'],
-  [/^until(?= .*:$)/, 'while not', 'while'],
-  [/^unless(?= .*:$)/, 'if not', 'if'],
-  [/^when(?= .*:$)/, 'if', 'if'],
-  [/^(?:include|using|require|use)(?= \w+;?$)/, 'import', 'import'],
+const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  [/^(?:else +if|else?if)\b/i, 'elif'],
+  [/^(?:function|func|fun|fn|define|void|sub)(?= +\w+ *\()/i, 'def'],
+  [/^(?:int|float|str|string|bool)(?= +\w+\(.*:$)/i, 'def'],
+  [/^for ?each(?= +\w+ +in\b)/i, 'for'],
+  [/^(?:catch|rescue)\b(?=.*:$)/, 'except'],
+  [/^throw(?: new)?(?= \w)/, 'raise'],
+  [/^switch\b(?=.*:$)/, 'match'],
+  [/^default(?= *:$)/, 'case _'],
+  [/^otherwise(?= *:$)/, 'else'],
+  [/^until(?= .*:$)/, 'while not'],
+  [/^unless(?= .*:$)/, 'if not'],
+  [/^when(?= .*:$)/, 'if'],
+  [/^(?:include|using|require|use)(?= \w+;?$)/, 'import'],
 ];
 
-/** Habits from other languages and from Python 2. */
+/** `a && b` or `a || b` between plain names that do not look like booleans; the group is the symbol. */
+const DOUBLED_SET_OPERATOR = /\b(?!is_|has_)\w+ *([&|])\1 *(?!is_|has_)\w+\b(?![.(])/;
+
+/** `text does not contain part`; the groups are the text and the part. */
+const NEGATED_CONTAINS = /\b(\w+) (?:does )?not (?:contain|include)s? ("[^"]*"|'[^']*'|\w+)/;
+
+/** Words and operators written as in another language or in mathematics. */
 export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   {
     title: 'Loop from another language',
     entryId: 'for',
     explain: ({ line }) => {
-      if (/^do *[:{]?$/.test(line))
-        return {
-          message: 'Python has no `do` loop. Use `while True:` and leave it with `break`.',
-          entryId: 'while',
-        };
-      if (/^goto \w+$/i.test(line))
-        return {
-          message: 'Python has no `goto`. Use a `while` loop to go back to earlier lines.',
-          entryId: 'while',
-        };
       const [name] = captureGroups(line, COUNTING_LOOP);
-      return (
-        (name || /^(?:repeat|loop)\b.*:$|^for \w+ times/.test(line)) &&
-        `Python counts with \`range\`. For example, \`for ${name || 'i'} in range(1, 6):\` repeats its block for 1 to 5.`
-      );
+      if (name || /^(?:repeat|loop)\b.*:$|^for \w+ times/.test(line))
+        return `Python counts with \`range\`. For example, \`for ${name || 'i'} in range(1, 6):\` repeats its block for 1 to 5.`;
+      const message = line.startsWith('do')
+        ? 'Python has no `do` loop. Use `while True:` and leave it with `break`.'
+        : 'Python has no `goto`. Use a `while` loop to go back to earlier lines.';
+      return /^do *[:{]?$|^(?:goto|GOTO) \w+$/.test(line) && { message, entryId: 'while' };
     },
   },
   {
     title: 'Braces around a block',
     entryId: 'indentation',
     explain: ({ lines, statement }) => {
-      const header = statement && lines[statement.lineNumber - 1]?.trim();
+      const line = statement?.lineNumber ?? 0;
+      const header = lines[line - 1]?.trim() ?? '';
       const hasBrace =
-        header &&
-        BLOCK_START.test(header) &&
-        TRAILING_BRACE.test(maskBrackets(header)) &&
-        !/\b(?:in|return) *\{/.test(header);
-      return (
-        hasBrace && {
-          message:
-            'Python does not put `{ }` around a block. End this line with `:` and indent the lines that belong to it.',
-          line: statement.lineNumber,
-        }
-      );
+        TRAILING_BRACE.test(maskBrackets(header)) && !/\b(?:in|return) *\{/.test(header);
+      const message =
+        'Python does not put `{ }` around a block. End this line with `:` and indent the lines that belong to it.';
+      return BLOCK_START.test(header) && hasBrace && { message, line };
     },
   },
   {
     title: 'Word from another language',
     entryId: 'keyword',
     explain: ({ line }) => {
-      const [pattern, keyword = '', entryId] =
-        KEYWORD_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
-      return (
-        pattern && {
-          message: `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`. Write \`${repairCondition(line.replace(pattern, keyword))}\`.`,
-          entryId,
-        }
-      );
+      const [pattern, keyword] = KEYWORD_REPLACEMENTS.find(([item]) => item.test(line)) ?? [];
+      if (!pattern || !keyword) return null;
+      const cause = `Python says \`${keyword}\` instead of \`${pattern.exec(line)?.[0]}\`.`;
+      const [entryId] = splitWords(keyword);
+      return { ...adviseLine(cause, line, line.replace(pattern, keyword)), entryId };
     },
   },
   {
@@ -99,33 +92,32 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     explain: ({ line }) => {
       const [word, rest] = captureGroups(line, DECLARATION);
       const [first = '', ...others] = splitItems(rest);
-      if (
-        others.length > 0 &&
-        others.every((text) => /^\w+ *=[^=]/.test(text) || !rest.includes('='))
-      )
-        return `Python needs no \`${word}\` in front of a variable, and takes one assignment a line. Write \`${first}${rest.includes('=') ? '' : ' = …'}\`, and put the next one on a new line.`;
+      const value = rest.includes('=') ? '' : ' = …';
+      if (others.length > 0 && (value || others.every((text) => /^\w+ *=[^=]/.test(text))))
+        return `Python needs no \`${word}\` in front of a variable, and takes one assignment a line. Write \`${first}${value}\`, and put the next one on a new line.`;
+      const cause = `Python creates a variable when you give it a value, so it needs no \`${word}\` in front.`;
+      const newLine = rest.replace(/;$/, '') + value;
       return (
-        word &&
-        `Python creates a variable when you give it a value, so it needs no \`${word}\` in front. Write \`${rest.replace(/;$/, '')}${rest.includes('=') ? '' : ' = …'}\`.`
+        word && (value ? `${cause} Write \`${newLine}\`.` : adviseRewrite(cause, line, newLine))
       );
     },
   },
   {
     title: 'No new needed',
     entryId: 'class',
-    explain: ({ line }) =>
-      /(?:^|[=([,]|\breturn|\braise) *new [A-Za-z]\w*\(/.test(line) &&
-      `Python makes an object when you call its class, without \`new\`. Write \`${line.replace(/\bnew /, '')}\`.`,
+    explain: matchLine([
+      /^((?:.*(?:[=([,]|\breturn|\braise))? *)new ([A-Za-z]\w*\(.*)/,
+      'Python makes an object when you call its class, without `new`.',
+      '$1$2',
+    ]),
   },
   {
     title: 'Word instead of colon',
     entryId: 'colon',
     explain: ({ line }) => {
-      const [header, word] = captureGroups(line, /^((?:if|elif|while|for)\b.*?),? (then|do)\b/);
-      return (
-        header &&
-        `Python uses a colon where other languages say \`${word}\`. Write \`${repairCondition(`${header}:`)}\`.`
-      );
+      const [word] = captureGroups(line, /^(?:if|elif|while|for)\b.* (then|do)\b/);
+      const cause = `Python uses a colon where other languages say \`${word}\`.`;
+      return word && adviseLine(cause, line, line.replace(/,? (?:then|do)\b:?/, ':'));
     },
   },
   {
@@ -140,21 +132,19 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     entryId: 'type-conversion',
     explain: matchLine([
       /^(.*[(=, ])\((int|float|str)\) *(\w+(?:\([^()]*\))?)(.*)$/,
-      'The brackets go around the value, not around `$2`. Write `$1$2($3)$4`.',
+      'The brackets go around the value, not around `$2`.',
+      '$1$2($3)$4',
     ]),
   },
   {
     title: 'Printing needs print()',
     entryId: 'print',
     explain: ({ line }) => {
-      const [word, value] = captureGroups(line, /^(\w+) +(["'].*|\w+)$/);
+      const [word, value] = captureGroups(line, /^(?!print )(\w+) +(["'].*|\w+)$/);
       const isPrintWord =
-        /^(?:echo|puts|say|display|output|write)$/i.test(word) ||
-        (word !== 'print' && countEdits(word, 'print') <= 1);
-      return (
-        isPrintWord &&
-        `Python shows text with \`print\`, in small letters and with brackets. Write \`print(${value})\`.`
-      );
+        /^(?:echo|puts|say|display|output|write)$/i.test(word) || countEdits(word, 'print') <= 1;
+      const cause = 'Python shows text with `print`, in small letters and with brackets.';
+      return isPrintWord && adviseRewrite(cause, line, `print(${value})`);
     },
   },
   {
@@ -162,7 +152,119 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     entryId: 'function',
     explain: matchLine([
       /^(call|run) (\w+\(.*\))$/i,
-      'A function runs when you write its name and brackets, without `$1`. Write `$2`.',
+      'A function runs when you write its name and brackets, without `$1`.',
+      '$2',
     ]),
+  },
+  {
+    title: 'Return type needs ->',
+    entryId: 'type-hint',
+    explain: matchLine([
+      /^(def \w+\(.*\))(?: *(?:: *->|=>|- >|-->|>|returns) *|: *(?=\w+:$))([\w[\], |]+):?$/,
+      'A return type goes after `->`, and the colon comes last.',
+      '$1 -> $2:',
+    ]),
+  },
+  {
+    title: 'Arrow instead of lambda',
+    entryId: 'lambda',
+    explain: matchLine([
+      /(?:= *\(|key *= *|lambda )([\w, ]+?)\)? *[=-]>/,
+      'Python writes a short function with `lambda` and a colon, not an arrow. Start it with `lambda $1:`.',
+    ]),
+  },
+  {
+    title: 'Not a Python operator',
+    entryId: 'equal',
+    explain: ({ line }) => {
+      const [pattern, operator = ''] =
+        OPERATOR_REPLACEMENTS.find(([candidate]) => candidate.test(line)) ?? [];
+      if (!pattern || /^(?:if |while )?not *=/.test(line)) return null;
+      const [symbol] = captureGroups(line, DOUBLED_SET_OPERATOR);
+      if (symbol && !CONDITION_SIGN.test(line))
+        return {
+          message: `Python has no \`${symbol}${symbol}\`. Write \`${symbol}\` between two sets, or \`${operator}\` between two conditions.`,
+          entryId: 'intersection',
+        };
+      const cause = `Python writes \`${pattern.exec(line)?.[0]}\` as \`${operator}\`.`;
+      const diagnosis = adviseLine(cause, line, replaceOperators(line));
+      if (/^[-+*/]/.test(operator)) return { ...diagnosis, entryId: 'augmented-assignment' };
+      return isName(operator) ? { ...diagnosis, entryId: operator } : diagnosis;
+    },
+  },
+  {
+    title: 'Name in angle brackets',
+    entryId: 'variable',
+    explain: matchLine([
+      /^.*(?:[(,=+[]|\b(?:if|in|return)) *<(\w[\w ]*)>.*$/,
+      'In an example, `<$1>` stands for a name or a value of your own. Write yours without the `<` and `>`.',
+    ]),
+  },
+  {
+    title: 'Bars instead of abs()',
+    entryId: 'abs',
+    explain: matchLine([
+      /^(.*(?:[-+*/=(,<>]|\b(?:if|elif|while|return)) *)\|([^|]+)\|(.*)$/,
+      'Python gets the size of a number with `abs()`, not with bars.',
+      '$1abs($2)$3',
+    ]),
+  },
+  {
+    title: 'Extra word in comparison',
+    entryId: 'equal',
+    explain: matchLine([
+      /^(.*)\bis ((?:not )?in\b|[<>]=?|[=!]=)(.*)$/,
+      '`$2` needs no `is` before it.',
+      '$1$2$3',
+    ]),
+  },
+  {
+    title: 'not in wrong place',
+    entryId: 'not',
+    explain: ({ tokens, line }) => {
+      const [whole, part] = captureGroups(line, NEGATED_CONTAINS);
+      if (whole)
+        return `Python tests this with \`not in\`, and the part comes first. Write \`${part} not in ${whole}\`.`;
+      if (/\bin not\b/.test(line))
+        return `The two words go the other way round. Write \`${line.replace(/\bin not\b/, 'not in')}\`.`;
+      if (/(?:[<>]|[=!]=) *not\b/.test(line))
+        return '`not` cannot follow a comparison sign. Use `!=`, or put `not` in front of the whole condition.';
+
+      const isMisplaced = tokens.some(
+        ({ text, previous }, index) =>
+          text === 'not' &&
+          isOperandEnd(previous) &&
+          !isOperandEnd(previous?.previous) &&
+          previous?.previous &&
+          tokens[index + 1]?.text !== 'in',
+      );
+      if (!isMisplaced) return null;
+      return '`not` cannot sit between two values. Use `!=` for "is not equal to", or put `not` in front of the whole condition.';
+    },
+  },
+  {
+    title: 'Exclamation mark in code',
+    entryId: 'not',
+    explain: ({ marked, before, after, line }) => {
+      if (marked !== '!') return null;
+      const newLine = `${before}not ${after.trim()}`;
+      const isPrefix =
+        /^ *[\w(]/.test(after) &&
+        /(?:^|\b(?:if|elif|while|and|or|is|return)|[=(,]) *$/.test(before);
+      return isPrefix || /^ ?in\b/.test(after)
+        ? adviseLine('Python uses the word `not` instead of `!`.', line, newLine)
+        : 'In code, `!` only works as part of `!=`. Remove it, or move it inside the quotes if it is text.';
+    },
+  },
+  {
+    title: 'No ++ or --',
+    entryId: 'augmented-assignment',
+    explain: matchLine(
+      [/^([\w.[\]]+) ?(([-+])\3);?$/, 'Python has no `$2`.', '$1 $3= 1'],
+      [
+        /\b([\w.[\]]+) ?(([-+])\3) *(?:$|[;)\]])/,
+        'Python has no `$2`. Write `$1 $3= 1` on a line of its own.',
+      ],
+    ),
   },
 ];

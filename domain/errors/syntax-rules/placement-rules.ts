@@ -58,6 +58,7 @@ export const PLACEMENT_RULES: ErrorRule[] = [
     entryId: 'nonlocal',
     pattern: /^no binding for nonlocal|^nonlocal declaration not allowed/,
     explain: ({ line }) =>
+      line &&
       `\`${line}\` needs a variable of that name in a surrounding function, and there is none. For a variable outside every function, use \`global\`.`,
   },
   {

@@ -1,5 +1,6 @@
 import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { HEADER_KEYWORD } from '@/domain/errors/line-repair';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd } from '@/domain/errors/scan-program';
 import { hasBody } from '@/domain/errors/statements';
 
@@ -18,10 +19,8 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
         return `\`${marked}\` needs a value on each side, even when the line above names it. Write the variable before \`${marked}\`.`;
       const [keyword] = captureGroups(before, /\b(and|or) *$/);
       const [subject] = captureGroups(before, /\b([\w.]+(?:\(\w*\)|\[\w+\])?) *(?:[<>]|[=!]=)/);
-      return (
-        keyword &&
-        `Each side of \`${keyword}\` must be a whole comparison. Repeat the name: \`${before}${subject || '…'} ${marked}${after}\`.`
-      );
+      if (!keyword) return null;
+      return `Each side of \`${keyword}\` must be a whole comparison. Repeat the name: \`${before}${subject || '…'} ${marked}${after}\`.`;
     },
   },
   {
@@ -57,10 +56,8 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
       const lacksLeftValue =
         /(?:^|[([{,]|\b(?:if|elif|while|return)) *$/.test(before) &&
         (BINARY_OPERATOR.test(marked) || (marked === 'for' && before + previousLineEnd !== ''));
-      return (
-        lacksLeftValue &&
-        `\`${marked}\` needs a value or a name in front of it, on the same line. Add one, or put quotes around the symbol if it is text.`
-      );
+      if (!lacksLeftValue) return null;
+      return `\`${marked}\` needs a value or a name in front of it, on the same line. Add one, or put quotes around the symbol if it is text.`;
     },
   },
   {
@@ -69,41 +66,28 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     explain: ({ marked, before }) => {
       if (marked.startsWith(',') && /(?:^|[,([{]) *$/.test(before))
         return 'There is a comma here with no value before it. Remove the extra comma, or fill in the value.';
-      return (
-        marked === ',' &&
-        /^(?:if|elif|while)\b/.test(before) && {
-          message:
-            'A condition cannot contain a comma. Join conditions with `and` or `or`, test several values with `in (1, 2)`, and write decimals with a dot.',
-          entryId: 'and',
-        }
-      );
+      const message =
+        'A condition cannot contain a comma. Join conditions with `and` or `or`, test several values with `in (1, 2)`, and write decimals with a dot.';
+      return marked === ',' && /^(?:if|elif|while)\b/.test(before) && { message, entryId: 'and' };
     },
   },
   {
     title: 'Dot in wrong place',
     entryId: 'dot-notation',
-    explain: ({ before, marked, line }) => {
-      return (
-        (/\D\. *$/.test(before) ||
-          marked === '.' ||
-          /\.\d+\.$/.test(line) ||
-          /["')]\. *["'(]/.test(line)) &&
-        'A dot must sit between a value and a name, as in `name.upper()`. Add what is missing, remove the dot, or use a comma to separate two values.'
-      );
-    },
+    explain: ({ before, marked, line }) =>
+      (/\D\. *$/.test(before) || marked === '.' || /\.\d+\.$|["')]\. *["'(]/.test(line)) &&
+      'A dot must sit between a value and a name, as in `name.upper()`. Add what is missing, remove the dot, or use a comma to separate two values.',
   },
   {
     title: 'Colon in wrong place',
     entryId: 'colon',
     explain: ({ marked, line, error, tokens, before, after, statement }) => {
-      const isHeader =
-        /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/.test(
-          line,
-        );
+      const isHeader = HEADER_KEYWORD.test(line);
       if (!isHeader && line.endsWith(':') && !tokens[tokens.length - 1]?.opener) {
         if (hasBody(statement))
           return 'This line starts a block, but not with a word that Python knows. Start it with `if`, `for`, `while`, `def` or `class`.';
-        return `Only a line that starts a block, such as \`if\` or \`def\`, ends with a colon. Write \`${line.slice(0, -1)}\`.`;
+        const cause = 'Only a line that starts a block, such as `if` or `def`, ends with a colon.';
+        return line.length > 1 && adviseRewrite(cause, line, line.slice(0, -1));
       }
       if (marked !== ':' && !/for annotation|can be annotated/.test(error.message)) return null;
       if (/[\d)] $/.test(before) && /^ \d/.test(after))
@@ -129,26 +113,18 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     title: 'Wrong kind of brackets',
     entryId: 'brackets',
     explain: ({ tokens }) => {
-      const owner = tokens.find(
-        ({ text, previous }) => text === '{' && isOperandEnd(previous),
-      )?.previous;
-      if (owner?.text === '}')
+      const brace = tokens.find(({ text, previous }) => text === '{' && isOperandEnd(previous));
+      if (!brace?.previous) return null;
+      const { text, kind, lineNumber } = brace.previous;
+      if (text === '}')
         return {
           message:
             'Two dictionaries or sets follow each other here. Add a comma after the first `}`.',
-          line: owner.lineNumber,
-          entryId: 'key',
+          line: lineNumber,
         };
-      if (owner?.kind === 'string')
-        return {
-          message:
-            'Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello {name}"`.',
-          entryId: 'f-string',
-        };
-      return (
-        owner &&
-        `Curly brackets cannot follow \`${owner.text}\`. Use \`( )\` to call a function, or \`[ ]\` to get an item.`
-      );
+      return kind === 'string'
+        ? 'Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello {name}"`.'
+        : `Curly brackets cannot follow \`${text}\`. Use \`( )\` to call a function, or \`[ ]\` to get an item.`;
     },
   },
   {

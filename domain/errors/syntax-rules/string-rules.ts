@@ -1,9 +1,12 @@
+import { straightenQuote } from '@/domain/editor/smart-quotes';
 import { isUsedElsewhere } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
 
+/** Not an apostrophe inside a word. */
+const CURLY_QUOTE = /[“”‘]|’(?![a-z])/g;
 const OPEN_F_STRING_FIELD = /\bf["'][^"']*\{[^{}]*$/;
 
 /** As in `f"Say "{word}""`; the group is the quote. */
@@ -29,26 +32,21 @@ export const STRING_RULES: ErrorRule[] = [
     entryId: 'f-string',
     explain: (context) => {
       const [head, prefix, rest] = captureGroups(context.line, DETACHED_STRING_PREFIX);
-      return (
-        prefix &&
-        (prefix === 'f' || !isUsedElsewhere(context, prefix)) && {
-          message: `The \`${prefix}\` must touch the opening quote. Write \`${head}${prefix}${rest}\`.`,
-          entryId: prefix === 'r' ? 're' : undefined,
-        }
-      );
+      if (!prefix || (prefix !== 'f' && isUsedElsewhere(context, prefix))) return null;
+      const cause = `The \`${prefix}\` must touch the opening quote.`;
+      const entryId = prefix === 'r' ? 'raw-string' : undefined;
+      return { ...adviseRewrite(cause, context.line, head + prefix + rest), entryId };
     },
   },
   {
     title: 'f-string written incorrectly',
     entryId: 'f-string',
     explain: matchLine(
-      [
-        /^([^"']*)("[^"]*"|'[^']*')f(\)*)$/,
-        'The `f` goes before the opening quote. Write `$1f$2$3`.',
-      ],
+      [/^([^"']*)("[^"]*"|'[^']*')f(\)*)$/, 'The `f` goes before the opening quote.', '$1f$2$3'],
       [
         /^([^"']*[(=] *)f(?=[ {A-Z]) *([^"']*\{[^"']*\}[^"'()]*)(\)*)$/,
-        'An f-string still needs its quotes. Write `$1f"$2"$3`.',
+        'An f-string still needs its quotes.',
+        '$1f"$2"$3',
       ],
     ),
   },
@@ -57,8 +55,11 @@ export const STRING_RULES: ErrorRule[] = [
     entryId: 'string-literal',
     pattern: /^invalid character '([“”„‘’«»´′″])'|^unterminated (?:f-)?string/,
     explain: ({ line }, character) =>
-      (character || /[“”‘’][):\s]*$/.test(unmaskText(line))) &&
-      'This line has a curly quote, and Python only understands straight ones. Retype it as `"` or `\'`.',
+      (character || /[“”‘’][):\s]*$/.test(unmaskText(line))) && {
+        message:
+          'This line has a curly quote, and Python only understands straight ones. Retype it as `"` or `\'`.',
+        correction: { oldText: line, newText: line.replace(CURLY_QUOTE, straightenQuote) },
+      },
   },
   {
     title: 'Apostrophe ends the text',
@@ -160,12 +161,9 @@ export const STRING_RULES: ErrorRule[] = [
     entryId: 'f-string',
     explain: ({ tokens, lineNumber, error }) =>
       (/^[ft]-string: expecting '}'/.test(error.message) ||
-        tokens.some(
-          (token) =>
-            token.lineNumber === lineNumber &&
-            token.kind === 'string' &&
-            token.text.split('{').length > token.text.split('}').length,
-        )) &&
+        tokens
+          .filter((token) => token.lineNumber === lineNumber && token.kind === 'string')
+          .some(({ text }) => text.split('{').length > text.split('}').length)) &&
       'A `{` in this f-string is never closed. Add `}` straight after the value that it shows.',
   },
   {

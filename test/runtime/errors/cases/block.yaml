@@ -112,7 +112,7 @@
     message: '`elif` needs a condition to test before the colon. Add one, or write `else:` to cover
       every other case.'
     line: 4
-    entryId: elif
+    entryId: if
 
 - code: |
     for i range(5):

@@ -45,7 +45,7 @@
     except B:
         pass
   expected:
-    title: except written incorrectly
+    title: Two kinds of except
     message: One `try` cannot mix `except` with `except*`. Use plain `except` for all of them.
     line: 5
     entryId: except

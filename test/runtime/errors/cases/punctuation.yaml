@@ -125,7 +125,7 @@
     message: Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello
       {name}"`.
     line: 2
-    entryId: f-string
+    entryId: brackets
 
 - code: |
     people = [
@@ -136,7 +136,7 @@
     title: Wrong kind of brackets
     message: Two dictionaries or sets follow each other here. Add a comma after the first `}`.
     line: 2
-    entryId: key
+    entryId: brackets
 
 - code: |
     x = 1 for i in range(3): print(i)
@@ -206,7 +206,7 @@
     message: Braces only show a value when they are inside the quotes of an f-string, as in `f"Hello
       {name}"`.
     line: 2
-    entryId: f-string
+    entryId: brackets
 
 - code: |
     city = "Oslo"

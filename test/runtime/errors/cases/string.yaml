@@ -239,4 +239,4 @@
     title: Space before the quote
     message: The `r` must touch the opening quote. Write `digits = r"\d+"`.
     line: 1
-    entryId: re
+    entryId: raw-string
