@@ -101,6 +101,8 @@ steps:
 
       - `--copies`, a whole number, which is 1 if it's left out
       - `--fragile`, a flag
+
+      Run and Check call `parse_args()` for you, so leave that out.
     starterCode: |
       from argparse import ArgumentParser
 
@@ -148,7 +150,7 @@ steps:
         expectedStdout: "['Jars', 12, True]"
         hidden: true
     hints:
-      - Each needs its own call to `add_argument()`. You needn't call `parse_args()`, because Run and Check do.
+      - Each needs its own call to `add_argument()`.
       - The number needs both a `type` and a `default`.
       - The flag is `parser.add_argument("--fragile", action="store_true")`.
 

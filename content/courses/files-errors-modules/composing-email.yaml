@@ -204,8 +204,8 @@ steps:
     title: Remind the choir
     body: |
       `make_reminders(filename)` reads a CSV file like `choir.csv`. Return a
-      list with a message for each member who owes more than 0 and has an email
-      address, in order.
+      list with an `EmailMessage` to each member who owes more than 0 and has
+      an email address, in order.
 
       Each is from `choir@example.com`, with the subject `Choir fees`, and a
       body like this:

@@ -267,9 +267,6 @@ steps:
                   logger.warning(f"Bad line {number}")
           logger.info(f"Lines read: {len(counts)}")
           return sum(counts)
-    expectedConcepts:
-      noneOf: [builtin:print]
-      message: That works. Can you do it with `logger` alone, and no `print()`?
     otherSolutions:
       - |
         import logging, os, sys

@@ -119,8 +119,9 @@ steps:
       empty file, with only a list of requirements for company. That is what
       programmers do all day.
 
-      When it passes, it's saved in My snippets. Put your own recipes in, use it
-      for a week, and add the command that you find yourself wanting.
+      When it passes, it's saved in My snippets. Put your own recipes in, and tap
+      **Keep** on `saved.json` so that it remembers. Use it for a week, and add the
+      command that you find yourself wanting.
 
       Then go back to the idea that you planned in the last lesson, and build
       that.
