@@ -3,7 +3,7 @@ title: What did the goods cost?
 track: work
 topic: Reports
 difficulty: hard
-lessonIds: [while-loops, collections, raise]
+lessonIds: [while-loops, queues, raise]
 body: |
   Your supplier's price keeps changing, so the accounts assume that the
   oldest stock is sold first.
