@@ -10,6 +10,26 @@ const MEMBER_NAME = /(?<=[\w)\]]\.|^from \S+ import .*)\b\w+/gm;
 /** Excludes attribute reads, so that `node.right` is not a use of `turtle.right()`. */
 const CALLABLE_NAME = /(?<=[\w)\]]\.)\w+(?=\()|(?<=^from \S+ import .*)\b\w+/gm;
 
+interface NameUsage {
+  moduleNames: string[];
+  memberNames: string[];
+  callableNames: string[];
+}
+
+const USAGE_FIELDS: Partial<Record<ReferenceEntry['kind'], keyof NameUsage>> = {
+  module: 'moduleNames',
+  function: 'callableNames',
+  method: 'callableNames',
+};
+
+function findNameUsage(code: string): NameUsage {
+  return {
+    moduleNames: code.match(MODULE_NAME) ?? [],
+    memberNames: code.match(MEMBER_NAME) ?? [],
+    callableNames: code.match(CALLABLE_NAME) ?? [],
+  };
+}
+
 export function compileReference({
   lessons,
   examples,
@@ -18,17 +38,21 @@ export function compileReference({
   const steps = lessons.flatMap((lesson) => lesson.steps);
   const solutions = steps.filter((step) => step.kind === 'exercise').map((step) => step.solution);
   const programs = [...steps.filter((step) => step.kind === 'code'), ...examples];
-  const code = [...solutions, ...programs.map((program) => program.code)].join('\n');
-  const moduleNames: string[] = code.match(MODULE_NAME) ?? [];
-  const memberNames: string[] = code.match(MEMBER_NAME) ?? [];
-  const callableNames: string[] = code.match(CALLABLE_NAME) ?? [];
-  const namesByKind: Partial<Record<ReferenceEntry['kind'], string[]>> = {
-    module: moduleNames,
-    function: callableNames,
-    method: callableNames,
-  };
+  const sources = [...solutions, ...programs.map((program) => program.code)];
+  const usages = sources.map(findNameUsage);
+  const moduleNames = reference.filter(({ kind }) => kind === 'module').map(({ name }) => name);
+
+  /** Filters by import, so that `file.write()` is not a use of `turtle.write()`. */
+  function listOwnerUsages(owner = ''): NameUsage[] {
+    const [rootName = ''] = owner.split('.');
+    // `open()` returns an `io` object without an import.
+    if (rootName === 'io' || !moduleNames.includes(rootName)) return usages;
+    return usages.filter((usage) => usage.moduleNames.includes(rootName));
+  }
+
   return reference.map((entry) => {
-    const usedNames = namesByKind[entry.kind] ?? memberNames;
+    const field = USAGE_FIELDS[entry.kind] ?? 'memberNames';
+    const usedNames = listOwnerUsages(entry.owner).flatMap((usage) => usage[field]);
     return {
       ...omit(entry, 'filePath', 'concepts'),
       usageCount: usedNames.filter((name) => name === entry.name).length,
