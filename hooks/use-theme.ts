@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,3 +31,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     return useTheme().isDark ? darkStyles : lightStyles;
   };
 }
+
+/** A text style for each colour name. */
+export const useTextColors = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));

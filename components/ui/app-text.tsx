@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Platform, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_CONTROL_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTextColors } from '@/hooks/use-theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,7 +16,6 @@ export interface AppTextProps extends TextProps {
 /** Android applies maxFontSizeMultiplier to the font size but not to the line height. */
 function getCappedLineHeight(variant: TextVariant): number {
   const { lineHeight } = TEXT_STYLES[variant];
-  if (Platform.OS !== 'android') return lineHeight;
   return lineHeight * Math.min(1, MAX_CONTROL_FONT_SCALE / PixelRatio.getFontScale());
 }
 
@@ -28,18 +27,20 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
+  const textColors = useTextColors();
   return (
     <Text
       maxFontSizeMultiplier={isScaleCapped ? MAX_CONTROL_FONT_SCALE : undefined}
       style={[
-        TEXT_STYLES[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
-        isScaleCapped && { lineHeight: getCappedLineHeight(variant) },
+        styles[variant],
+        textColors[color],
+        isCentered && styles.centered,
+        isScaleCapped && Platform.OS === 'android' && { lineHeight: getCappedLineHeight(variant) },
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, centered: { textAlign: 'center' } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { DISABLED_OPACITY, SPACING } from '@/constants/theme';
 import type { IconName } from '@/types/icon';
@@ -36,13 +37,15 @@ export function Button({
   isFlexible = false,
   style,
 }: ButtonProps): ReactNode {
+  // A stable handler lets a button skip the renders of a screen whose state changes often.
+  const press = useLatestCallback(() => onPress());
   const textColor = BEVEL_TONES[tone].text;
   return (
     <BevelPressable
       aria-label={accessibilityLabel}
       tone={tone}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={[
         !isCompact && styles.regular,
         isFlexible && styles.flexible,

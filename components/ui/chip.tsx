@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   DISABLED_OPACITY,
@@ -35,12 +36,13 @@ export function Chip({
   isDisabled = false,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const press = useLatestCallback(() => onPress());
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [
         styles.chip,
         text !== null && styles.padded,

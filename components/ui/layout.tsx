@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -17,7 +18,7 @@ export function Column({
 }: ColumnProps): ReactNode {
   return (
     <View
-      style={[gap !== 'none' && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
+      style={[gapStyles[gap], isFlexible && styles.flexible, style]}
       {...viewProps}
     />
   );
@@ -30,18 +31,22 @@ interface RowProps extends ColumnProps {
 }
 
 export function Row({
+  gap = 'md',
+  isFlexible = false,
   isJustified = false,
   shouldWrap = false,
   style,
-  ...columnProps
+  ...viewProps
 }: RowProps): ReactNode {
   return (
-    <Column
-      style={[styles.row, isJustified && styles.justified, shouldWrap && styles.wrapping, style]}
-      {...columnProps}
+    <View
+      style={[styles.row, gapStyles[gap], isFlexible && styles.flexible, isJustified && styles.justified, shouldWrap && styles.wrapping, style]}
+      {...viewProps}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues({ ...SPACING, none: 0 }, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -23,8 +23,17 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+type PositionedOverlayProps = OverlayProps & { position: 'center' | 'bottom' };
+
+/** Renders nothing until it is first opened, since most of a screen's overlays never are. */
+export function Overlay(props: PositionedOverlayProps): ReactNode {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened && <OverlayModal {...props} />;
+}
+
 /** The only importer of react-native-modal, which depends on the deprecated InteractionManager. */
-export function Overlay({
+function OverlayModal({
   title,
   isVisible,
   onClose,
@@ -32,7 +41,7 @@ export function Overlay({
   onHidden,
   position,
   children,
-}: OverlayProps & { position: 'center' | 'bottom' }): ReactNode {
+}: PositionedOverlayProps): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   // The backdrop covers both: `frame` can lag a resize, and `window` can exclude Android's system bars.

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ColorName } from '@/constants/colors';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/theme';
@@ -16,11 +17,12 @@ interface PlainIconButtonProps {
 
 /** An icon with a full touch target and no outline, for use inside another surface. */
 export function PlainIconButton({ label, icon, color, onPress }: PlainIconButtonProps): ReactNode {
+  const press = useLatestCallback(() => onPress());
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon name={icon} color={color} />
