@@ -33,4 +33,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 }
 
 /** A text style for each colour name. */
-export const useTextColors = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+export const useTextColors = createThemedStyles((colors) =>
+  mapValues(colors, (color) => ({ color })),
+);

@@ -36,35 +36,49 @@ export function ConsoleTabs({ tabs, selectedTabId, onSelectTab }: ConsoleTabsPro
   const styles = useStyles();
   return (
     <Row role="tablist" gap="none" style={styles.tabs}>
-      {tabs.map(({ id, label }) => {
-        const isSelected = id === selectedTabId;
-        return (
-          <Pressable
-            key={id}
-            role={TAB_ROLE}
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => {
-              playSelectionHaptic();
-              onSelectTab(id);
-            }}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'onAccent' : 'consoleSecondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                isScaleCapped
-              >
-                {label}
-              </AppText>
-            </View>
-          </Pressable>
-        );
-      })}
+      {tabs.map(({ id, label }) => (
+        <TabButton
+          key={id}
+          id={id}
+          label={label}
+          isSelected={id === selectedTabId}
+          onSelect={onSelectTab}
+        />
+      ))}
     </Row>
+  );
+}
+
+interface TabButtonProps extends Pick<ConsoleTab, 'id' | 'label'> {
+  isSelected: boolean;
+  onSelect: ConsoleTabsProps['onSelectTab'];
+}
+
+function TabButton({ id, label, isSelected, onSelect }: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect(id);
+      }}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <AppText
+          variant="captionStrong"
+          color={isSelected ? 'onAccent' : 'consoleSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isScaleCapped
+        >
+          {label}
+        </AppText>
+      </View>
+    </Pressable>
   );
 }
 

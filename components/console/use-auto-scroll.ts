@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type Ref } from 'react';
-import type { ViewProps } from 'react-native';
+import { useEffect, useRef, type RefCallback } from 'react';
+import type { ScrollView, ViewProps } from 'react-native';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
 
@@ -8,7 +8,7 @@ interface AutoScroll<Item> {
   listProps: Pick<
     FlashListProps<Item>,
     'onContentSizeChange' | 'onLayout' | 'onScrollBeginDrag'
-  > & { ref: Ref<FlashListRef<Item>> };
+  > & { ref: RefCallback<FlashListRef<Item> | ScrollView> };
   footerProps: Pick<ViewProps, 'onLayout'>;
 }
 
@@ -24,7 +24,7 @@ export function useAutoScroll<Item>({
   scrollKey,
   minVisibleRowsHeight = 0,
 }: AutoScrollOptions): AutoScroll<Item> {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlashListRef<Item> | ScrollView>(null);
   const heights = useRef({ content: 0, footer: 0, viewport: 0 });
   const isPaused = useRef(false);
 
@@ -32,17 +32,25 @@ export function useAutoScroll<Item>({
     isPaused.current = false;
   }, [scrollKey]);
 
+  function scrollToOffset(y: number): void {
+    const list = listRef.current;
+    const scrollView = list && 'scrollTo' in list ? list : list?.getNativeScrollRef();
+    scrollView?.scrollTo({ y, animated: false });
+  }
+
   function updateHeight(name: keyof typeof heights.current, height: number): void {
     heights.current[name] = height;
     if (isPaused.current) return;
     const { content, footer, viewport } = heights.current;
     const y = Math.max(0, content - Math.max(viewport, footer + minVisibleRowsHeight));
-    runAfterMount(() => listRef.current?.getNativeScrollRef()?.scrollTo({ y, animated: false }));
+    runAfterMount(() => scrollToOffset(y));
   }
 
   return {
     listProps: {
-      ref: listRef,
+      ref: (list) => {
+        listRef.current = list;
+      },
       onContentSizeChange: (_width, height) => updateHeight('content', height),
       onLayout: ({ nativeEvent }) => updateHeight('viewport', nativeEvent.layout.height),
       onScrollBeginDrag: () => {

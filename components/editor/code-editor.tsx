@@ -62,13 +62,15 @@ export function CodeEditor({
   useEffect(() => () => setIsFocused(false), [setIsFocused]);
 
   const lines = useMemo(() => getSourceLines(code), [code]);
-  const { lineRange, runs } = useMemo(() => {
-    const range = getLinesNearViewport(blockIndex, visibleLineCount, lines.length);
-    return { lineRange: range, runs: getTextRuns(lines, range) };
-  }, [lines, blockIndex, visibleLineCount]);
+  const lineCount = lines.length;
+  const lineRange = useMemo(
+    () => getLinesNearViewport(blockIndex, visibleLineCount, lineCount),
+    [blockIndex, visibleLineCount, lineCount],
+  );
+  const runs = useMemo(() => getTextRuns(lines, lineRange), [lines, lineRange]);
 
   const { lineIndex, linePrefix } = getCaretContext(state);
-  const markedLine = errorLine && errorLine <= lines.length ? errorLine : null;
+  const markedLine = errorLine && errorLine <= lineCount ? errorLine : null;
   // Without a visible caret, the start of the lines matters more than the caret's column.
   const revealedColumn = isFocused ? countColumns(linePrefix) : 0;
   const contentWidth =
@@ -83,8 +85,8 @@ export function CodeEditor({
     if (markedLine) revealLine(markedLine);
   }, [markedLine]);
 
-  function getHeight(lineCount: number): number {
-    return lineCount * lineHeight + 2 * CODE_PADDING;
+  function getHeight(rowCount: number): number {
+    return rowCount * lineHeight + 2 * CODE_PADDING;
   }
 
   function focusAtInsertionPoint(): void {
@@ -103,7 +105,7 @@ export function CodeEditor({
 
   const textSize = {
     width: Math.max(viewportWidth, contentWidth),
-    height: getHeight(lines.length),
+    height: getHeight(lineCount),
   };
   const inputSize = getInputSize(textSize, viewportHeight, maxInputArea);
   const isInputScrollable = inputSize !== textSize;
@@ -111,7 +113,7 @@ export function CodeEditor({
   const size =
     maxHeight === undefined
       ? styles.filling
-      : { height: Math.min(maxHeight, getHeight(Math.max(MIN_LINE_COUNT, lines.length))) };
+      : { height: Math.min(maxHeight, getHeight(Math.max(MIN_LINE_COUNT, lineCount))) };
 
   return (
     <View style={[styles.container, size, style]}>
@@ -137,7 +139,7 @@ export function CodeEditor({
         />
         <View style={styles.row}>
           <View testID="editor-gutter" style={inputOffsetStyle}>
-            {gutter ?? <Gutter lineCount={lines.length} lineRange={lineRange} />}
+            {gutter ?? <Gutter lineCount={lineCount} lineRange={lineRange} />}
           </View>
           <RevealingScrollView
             axis="x"

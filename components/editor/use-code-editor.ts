@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   createEditorModel,
@@ -55,20 +56,14 @@ export function useCodeEditor({
   const inputRef = useRef<CodeInputHandle>(null);
 
   // A stable `dispatch` keeps the key bar's keys from rendering on every keystroke.
-  const callbacksRef = useRef({ onChangeCode, returnKey });
-  useLayoutEffect(() => {
-    callbacksRef.current = { onChangeCode, returnKey };
-  }, [onChangeCode, returnKey]);
-
-  function dispatch(action: EditorAction): void {
-    const callbacks = callbacksRef.current;
+  const dispatch = useLatestCallback((action: EditorAction): void => {
     const previousModel = latestModelRef.current;
     const previousCode = previousModel.history.present.text;
     const isSubmitted =
       action.type === 'inputChanged' &&
-      callbacks.returnKey !== undefined &&
+      returnKey !== undefined &&
       isReturnKey(previousModel, action.inputState) &&
-      callbacks.returnKey.shouldSubmit(previousModel.history.present);
+      returnKey.shouldSubmit(previousModel.history.present);
     const nextModel = reduceEditor(
       previousModel,
       isSubmitted ? { ...action, type: 'inputSubmitted' } : action,
@@ -76,9 +71,9 @@ export function useCodeEditor({
     latestModelRef.current = nextModel;
     setModel(nextModel);
     const code = nextModel.history.present.text;
-    if (code !== previousCode) callbacks.onChangeCode(code);
-    if (isSubmitted) callbacks.returnKey?.onSubmit(previousCode);
-  }
+    if (code !== previousCode) onChangeCode(code);
+    if (isSubmitted) returnKey?.onSubmit(previousCode);
+  });
 
   function replaceCode(code: string, caretOffset = 0): void {
     dispatch({ type: 'operationRequested', operation: () => createEditorState(code, caretOffset) });

@@ -10,11 +10,10 @@ import type { LessonProgress } from '@/types/learner';
 
 export interface LessonPaging {
   stepIndex: number;
-  stepCount: number;
   /** True when Finish led here, to a graded step that the learner had jumped over. */
   isRedirected: boolean;
-  goBack: () => void;
-  goForward: () => void;
+  /** The index after the last step finishes the lesson. */
+  goToStep: (stepIndex: number) => void;
 }
 
 interface Position {
@@ -54,13 +53,10 @@ export function useLessonPaging(
     }
   }
 
-  const stepCount = lesson.steps.length;
   return {
     stepIndex,
-    stepCount,
     isRedirected,
-    goBack: () => setPosition({ stepIndex: stepIndex - 1 }),
-    goForward:
-      stepIndex === stepCount - 1 ? finishLesson : () => setPosition({ stepIndex: stepIndex + 1 }),
+    goToStep: (index) =>
+      index === lesson.steps.length ? finishLesson() : setPosition({ stepIndex: index }),
   };
 }

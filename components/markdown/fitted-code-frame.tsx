@@ -1,10 +1,11 @@
 import clamp from 'lodash/clamp';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { CHARACTER_WIDTH_RATIO } from '@/domain/syntax/columns';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { ThemeContext, useTheme } from '@/hooks/use-theme';
 
 /** The columns to add to `columnCount` for code with line numbers. */
@@ -22,7 +23,8 @@ export function FittedCodeFrame({
 }): ReactNode {
   const theme = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [cardWidth, setCardWidth] = useState(
+  const [cardWidth, updateCardWidth] = useLayoutSize(
+    'width',
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg,
   );
   const textWidth = cardWidth - 2 * SPACING.lg;
@@ -33,11 +35,7 @@ export function FittedCodeFrame({
     theme.codeFontSize,
   );
   return (
-    <Card
-      isFlush
-      color="codeBackground"
-      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
-    >
+    <Card isFlush color="codeBackground" onLayout={updateCardWidth}>
       <ThemeContext value={{ ...theme, codeFontSize }}>{children}</ThemeContext>
     </Card>
   );

@@ -5,9 +5,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/layout';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/use-store';
 
 import type { ProgramMenuName } from './program-menu';
-import type { SaveStatus } from './use-draft';
+import type { DraftController } from './use-draft';
+import { useSaveStatus, type SaveStatus } from './use-save-status';
 
 const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
   edited: 'Edited',
@@ -17,18 +19,14 @@ const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
 };
 
 interface DocumentBarProps {
-  title: string;
-  saveStatus: SaveStatus | null;
+  selectDraft: DraftController['selectDraft'];
   leading?: ReactNode;
   onOpenMenu: (name: ProgramMenuName) => void;
 }
 
-export function DocumentBar({
-  title,
-  saveStatus,
-  leading,
-  onOpenMenu,
-}: DocumentBarProps): ReactNode {
+export function DocumentBar({ selectDraft, leading, onOpenMenu }: DocumentBarProps): ReactNode {
+  const title = useAppSelector((state) => selectDraft(state).title);
+  const saveStatus = useSaveStatus(selectDraft);
   return (
     <Row gap="xs" style={styles.bar}>
       {leading}

@@ -6,27 +6,28 @@ import { ConsolePane } from '@/components/console/console-pane';
 import { FixTargetContext } from '@/components/console/fix-offer';
 import { useIsPromptExpanded } from '@/components/console/use-is-prompt-expanded';
 import { useShellTab } from '@/components/shell/use-shell-tab';
+import { HideableView } from '@/components/ui/hideable-view';
 import { OUTLINE_WIDTH } from '@/constants/theme';
 import { isSourcePath, MAIN_PATH } from '@/domain/files/file-paths';
 import { isBlankProgram } from '@/domain/playground/drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRunnerState } from '@/hooks/use-runner-state';
+import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Program, ProgramEdit } from '@/types/learner';
 
 import { FileControls } from './file-controls';
 import { FilePane } from './file-pane';
+import { MainEditor } from './main-editor';
 import { RunControls } from './run-controls';
-import { SourceEditor } from './source-editor';
+import type { DraftController } from './use-draft';
 import { useFixTarget } from './use-fix-target';
 import { useProgramFiles } from './use-program-files';
 import { useProgramRun } from './use-program-run';
 import { WrittenFileRow } from './written-file-row';
 
 interface ProgramEditorProps {
-  program: Program;
-  onEdit: (edit: ProgramEdit) => void;
+  draftController: DraftController;
   /** Shown above the editor, except while the learner types. */
   toolbar: ReactNode;
   /** Shown below an empty editor, except while the learner types. */
@@ -39,8 +40,7 @@ interface ProgramEditorProps {
 
 /** The files, run controls and console of one Playground document. */
 export function ProgramEditor({
-  program,
-  onEdit,
+  draftController: { selectDraft, getDraft, editProgram },
   toolbar,
   suggestions,
   hasBottomInset,
@@ -51,13 +51,18 @@ export function ProgramEditor({
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
-  const filesController = useProgramFiles(program.files, onEdit);
+  const storedFiles = useAppSelector((state) => selectDraft(state).files);
+  const argumentText = useAppSelector((state) => selectDraft(state).argumentText ?? '');
+  const hasCode = useAppSelector((state) => /\S/.test(selectDraft(state).code));
+  const isBlank = useAppSelector((state) => isBlankProgram(selectDraft(state)));
+  const filesController = useProgramFiles(storedFiles, editProgram);
   const { files, selectedFile, selectPath, isTyping, setIsTyping, changeText } = filesController;
-  const programRun = useProgramRun(program, filesController);
+  const programRun = useProgramRun(getDraft, filesController);
   const { run, keptFiles, errorPath, getErrorLine, loadRunOptions } = programRun;
-  const [fixTarget, failingEditorRef] = useFixTarget(program.code, errorPath, filesController);
+  const [fixTarget, failingEditorRef] = useFixTarget(selectDraft, errorPath, filesController);
   const shellTab = useShellTab({
-    code: program.code,
+    hasCode,
+    getCode: () => getDraft().code,
     loadRunOptions,
     onChangeFocus: onChangeShellFocus,
   });
@@ -80,35 +85,32 @@ export function ProgramEditor({
 
   async function openStepThrough(): Promise<void> {
     const options = await loadRunOptions();
-    if (options) navigation.navigate('StepThrough', { code: program.code, options });
+    if (options) navigation.navigate('StepThrough', { code: getDraft().code, options });
   }
 
   const editorProps = { getErrorLine, onChangeFocus: setIsTyping, onRun: runProgram };
   return (
     <FixTargetContext value={fixTarget}>
-      {!isTyping && !isEditorHidden && (
-        <>
-          {toolbar}
-          <FileControls
-            filesController={filesController}
-            errorPath={errorPath}
-            argumentText={program.argumentText ?? ''}
-            onChangeArguments={(argumentText) => onEdit(() => ({ argumentText }))}
-          />
-        </>
-      )}
+      <HideableView isVisible={!isTyping && !isEditorHidden}>
+        {toolbar}
+        <FileControls
+          filesController={filesController}
+          errorPath={errorPath}
+          argumentText={argumentText}
+          onChangeArguments={(text) => editProgram(() => ({ argumentText: text }))}
+        />
+      </HideableView>
       <View
         style={[styles.editor, isTyping && styles.typingEditor, isEditorHidden && styles.hidden]}
       >
         {/* main.py stays mounted, which keeps its undo history. */}
         <View style={selectedFile ? styles.hidden : styles.filling}>
-          <SourceEditor
+          <MainEditor
             {...editorProps}
             ref={errorPath === MAIN_PATH ? failingEditorRef : null}
-            path={MAIN_PATH}
-            code={program.code}
-            onChangeCode={(code) => onEdit(() => ({ code }))}
-            footer={isBlankProgram(program) && suggestions}
+            selectDraft={selectDraft}
+            onChangeCode={(code) => editProgram(() => ({ code }))}
+            footer={isBlank && suggestions}
           />
         </View>
         {selectedFile && (
@@ -122,37 +124,35 @@ export function ProgramEditor({
           />
         )}
       </View>
+      <HideableView isVisible={!isTyping && !isShellFocused}>
+        <RunControls
+          isRunning={run.isActive}
+          onStep={openStepThrough}
+          onStop={run.stop}
+          onRun={runProgram}
+        />
+      </HideableView>
       {!isTyping && (
-        <>
-          {!isShellFocused && (
-            <RunControls
-              isRunning={run.isActive}
-              onStep={openStepThrough}
-              onStop={run.stop}
-              onRun={runProgram}
-            />
+        <ConsolePane
+          run={run}
+          extraTabs={[shellTab]}
+          renderOutputFile={(outputFile) => (
+            <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
           )}
-          <ConsolePane
-            run={run}
-            extraTabs={[shellTab]}
-            renderOutputFile={(outputFile) => (
-              <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
-            )}
-            action={{
-              label: isOutputExpanded ? 'Shrink output' : 'Expand output',
-              icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',
-              onPress: () => setIsOutputExpanded(!isOutputExpanded),
-            }}
-            style={[
-              run.phase === 'idle' && run.selectedTabId === 'output'
-                ? styles.idleConsole
-                : styles.activeConsole,
-              isConsoleTall && styles.tallConsole,
-              hasBottomInset && !isShellFocused && { paddingBottom: bottom },
-              isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
-            ]}
-          />
-        </>
+          action={{
+            label: isOutputExpanded ? 'Shrink output' : 'Expand output',
+            icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',
+            onPress: () => setIsOutputExpanded(!isOutputExpanded),
+          }}
+          style={[
+            run.phase === 'idle' && run.selectedTabId === 'output'
+              ? styles.idleConsole
+              : styles.activeConsole,
+            isConsoleTall && styles.tallConsole,
+            hasBottomInset && !isShellFocused && { paddingBottom: bottom },
+            isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
+          ]}
+        />
       )}
     </FixTargetContext>
   );

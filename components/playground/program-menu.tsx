@@ -11,7 +11,7 @@ import {
   listChangedPaths,
 } from '@/domain/playground/drafts';
 import { useOverlay, type OverlayController } from '@/hooks/use-overlay';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { saveSnippet } from '@/store/thunks/snippets';
 import type { Draft, Program } from '@/types/learner';
 
@@ -32,19 +32,20 @@ interface ProgramMenuProps {
 
 /** The Examples and My snippets sheets. Opening a program asks before it replaces unsaved work. */
 export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMenuProps): ReactNode {
-  const { draft, openDraft, saveDraft } = draftController;
+  const { selectDraft, getDraft, openDraft, saveDraft } = draftController;
+  const openSnippetId = useAppSelector((state) => selectDraft(state).snippetId);
   const dispatch = useAppDispatch();
   const [pendingDraft, setPendingDraft] = useState<Draft | null>(null);
   const unsavedDialog = useOverlay<Draft>();
 
-  function selectDraft(nextDraft: Draft): void {
+  function requestDraft(nextDraft: Draft): void {
     menu.close();
-    if (hasUnsavedChanges(draft)) setPendingDraft(nextDraft);
+    if (hasUnsavedChanges(getDraft())) setPendingDraft(nextDraft);
     else openDraft(nextDraft);
   }
 
   function importProgram(program: Program): void {
-    selectDraft(createDraft(program, dispatch(saveSnippet(program))));
+    requestDraft(createDraft(program, dispatch(saveSnippet(program))));
   }
 
   function closeDialog(): void {
@@ -73,7 +74,7 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
         title={menu.content ?? ''}
         isVisible={menu.isVisible}
         onClose={menu.close}
-        onHidden={pendingDraft ? () => unsavedDialog.open(draft) : undefined}
+        onHidden={pendingDraft ? () => unsavedDialog.open(getDraft()) : undefined}
         footer={
           isSnippetMenu && (
             <>
@@ -82,7 +83,7 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
                 label="New program"
                 icon="add"
                 tone="primary"
-                onPress={() => selectDraft(createDraft(BLANK_PROGRAM))}
+                onPress={() => requestDraft(createDraft(BLANK_PROGRAM))}
               />
             </>
           )
@@ -90,13 +91,13 @@ export function ProgramMenu({ menu, draftController, lessonExample }: ProgramMen
       >
         {isSnippetMenu ? (
           <SnippetList
-            openSnippetId={draft.snippetId}
-            onSelect={(snippet) => selectDraft(createDraft(snippet, snippet.id))}
+            openSnippetId={openSnippetId}
+            onSelect={(snippet) => requestDraft(createDraft(snippet, snippet.id))}
           />
         ) : (
           <ExampleList
             lessonExample={lessonExample}
-            onSelect={(program) => selectDraft(createDraft(program))}
+            onSelect={(program) => requestDraft(createDraft(program))}
           />
         )}
       </Sheet>

@@ -7,6 +7,7 @@ import { KeyBar } from '@/components/editor/key-bar';
 import { useCodeEditor } from '@/components/editor/use-code-editor';
 import { useStoredCode } from '@/components/editor/use-stored-code';
 import { Button } from '@/components/ui/button';
+import { HideableView } from '@/components/ui/hideable-view';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { MAIN_PATH } from '@/domain/files/file-paths';
 
@@ -61,12 +62,13 @@ export function SourceEditor({
         </View>
         {!isFocused && footer}
       </View>
-      {isFocused && (
+      <HideableView isVisible={isFocused}>
+        {' '}
         <KeyBar
           editor={editor}
           action={<Button label="Run" icon="play" tone="success" isCompact onPress={runProgram} />}
         />
-      )}
+      </HideableView>
     </>
   );
 }

@@ -26,7 +26,10 @@ function getErrorPath(result: RunResult | null): string | null {
 }
 
 /** Runs a Playground program with its files and arguments. */
-export function useProgramRun(program: Program, filesController: FilesController): ProgramRun {
+export function useProgramRun(
+  getProgram: () => Program,
+  filesController: FilesController,
+): ProgramRun {
   const { files, selectPath } = filesController;
   const fileStore = useFileStore();
   const run = usePythonRun();
@@ -44,13 +47,13 @@ export function useProgramRun(program: Program, filesController: FilesController
     }
     return {
       inputFiles: Object.fromEntries(contents),
-      commandLineArguments: parseArguments(program.argumentText ?? '') ?? [],
+      commandLineArguments: parseArguments(getProgram().argumentText ?? '') ?? [],
     };
   }
 
   async function runProgram(): Promise<void> {
     const options = await loadRunOptions();
-    const result = options && (await run.start(program.code, options));
+    const result = options && (await run.start(getProgram().code, options));
     if (!result) return;
     // Undo is in the Output tab, which a drawing would hide.
     if (keptFiles.followRun(result)) run.selectTab('output');

@@ -24,13 +24,17 @@ interface WorkspaceProps {
 }
 
 export function Workspace({ draftController, lessonExample }: WorkspaceProps): ReactNode {
-  const { draft, saveStatus, documentKey, editProgram, openDraft, saveDraft } = draftController;
+  const { selectDraft, getDraft, documentKey, openDraft, saveDraft } = draftController;
   const menu = useOverlay<ProgramMenuName>();
   const saveDialog = useOverlay<Draft>();
   const [isShellFocused, setIsShellFocused] = useState(false);
   const { top } = useSafeAreaInsets();
   const saveButton = (
-    <IconButton label="Save snippet" icon="save-outline" onPress={() => saveDialog.open(draft)} />
+    <IconButton
+      label="Save snippet"
+      icon="save-outline"
+      onPress={() => saveDialog.open(getDraft())}
+    />
   );
 
   return (
@@ -46,16 +50,14 @@ export function Workspace({ draftController, lessonExample }: WorkspaceProps): R
       )}
       <ProgramEditor
         key={documentKey}
-        program={draft}
-        onEdit={editProgram}
+        draftController={draftController}
         isShellFocused={isShellFocused}
         onChangeShellFocus={setIsShellFocused}
         hasBottomInset={lessonExample !== undefined}
         suggestions={<SuggestedExamples onSelect={(example) => openDraft(createDraft(example))} />}
         toolbar={
           <DocumentBar
-            title={draft.title}
-            saveStatus={saveStatus}
+            selectDraft={selectDraft}
             leading={lessonExample && saveButton}
             onOpenMenu={menu.open}
           />

@@ -8,26 +8,32 @@ import { LoadOrStopButton } from './load-or-stop-button';
 import { ShellPane } from './shell-pane';
 
 interface ShellTabOptions {
-  /** The source of main.py. */
-  code: string;
+  hasCode: boolean;
+  /** Returns the source of main.py. */
+  getCode: () => string;
   /** Resolves to null when the program cannot be run. */
   loadRunOptions: () => Promise<RunOptions | null>;
   onChangeFocus: (isFocused: boolean) => void;
 }
 
-export function useShellTab({ code, loadRunOptions, onChangeFocus }: ShellTabOptions): ConsoleTab {
+export function useShellTab({
+  hasCode,
+  getCode,
+  loadRunOptions,
+  onChangeFocus,
+}: ShellTabOptions): ConsoleTab {
   const session = useShellSession();
   const isScreenFocused = useIsFocused();
 
   async function loadProgram(): Promise<void> {
     const options = await loadRunOptions();
-    if (options) session.loadProgram(code, options);
+    if (options) session.loadProgram(getCode(), options);
   }
 
   return {
     id: 'shell',
     label: 'Shell',
-    status: <LoadOrStopButton onLoad={code.trim() === '' ? null : loadProgram} />,
+    status: <LoadOrStopButton onLoad={hasCode ? loadProgram : null} />,
     actions: [{ label: 'Restart shell', icon: 'refresh', onPress: session.restart }],
     // Screens share the session, and a covered one must not take the keyboard for its prompts.
     content: isScreenFocused && <ShellPane onChangeFocus={onChangeFocus} />,

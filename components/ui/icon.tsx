@@ -19,7 +19,11 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
   const textColors = useTextColors();
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, textColors[color], { fontSize: size }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, textColors[color], { fontSize: size }]}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );

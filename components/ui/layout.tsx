@@ -16,12 +16,7 @@ export function Column({
   style,
   ...viewProps
 }: ColumnProps): ReactNode {
-  return (
-    <View
-      style={[gapStyles[gap], isFlexible && styles.flexible, style]}
-      {...viewProps}
-    />
-  );
+  return <View style={[gapStyles[gap], isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -40,7 +35,14 @@ export function Row({
 }: RowProps): ReactNode {
   return (
     <View
-      style={[styles.row, gapStyles[gap], isFlexible && styles.flexible, isJustified && styles.justified, shouldWrap && styles.wrapping, style]}
+      style={[
+        styles.row,
+        gapStyles[gap],
+        isFlexible && styles.flexible,
+        isJustified && styles.justified,
+        shouldWrap && styles.wrapping,
+        style,
+      ]}
       {...viewProps}
     />
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, SPACING } from '@/constants/theme';
+import { useLatchedFlag } from '@/hooks/use-latched-flag';
 import { useTheme } from '@/hooks/use-theme';
 
 /** On iOS, onModalHide fires before UIKit has finished dismissing the modal. */
@@ -27,8 +28,7 @@ type PositionedOverlayProps = OverlayProps & { position: 'center' | 'bottom' };
 
 /** Renders nothing until it is first opened, since most of a screen's overlays never are. */
 export function Overlay(props: PositionedOverlayProps): ReactNode {
-  const [hasOpened, setHasOpened] = useState(false);
-  if (props.isVisible && !hasOpened) setHasOpened(true);
+  const hasOpened = useLatchedFlag(props.isVisible);
   return hasOpened && <OverlayModal {...props} />;
 }
 
