@@ -1,4 +1,6 @@
 import {
+  createContext,
+  use,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -15,6 +17,13 @@ import { FONTS } from '@/constants/theme';
 import { createEditorState } from '@/domain/editor/editor-state';
 import { useTheme } from '@/hooks/use-theme';
 import type { CodeInputProps } from '@/services/code-input';
+
+/** Unlike a phone, react-native-web renders every nested `Text` again along with the outer one. */
+const RunsContext = createContext<CodeInputProps['runs']>([]);
+
+function CurrentRuns(): ReactNode {
+  return <ColoredRuns runs={use(RunsContext)} />;
+}
 
 /** A transparent textarea over coloured text, since react-native-web's input takes no children. */
 export function BrowserCodeInput({
@@ -78,12 +87,12 @@ export function BrowserCodeInput({
   const font = { fontFamily: FONTS.code, fontSize };
   return (
     <View style={{ width, height, paddingTop: CODE_PADDING }}>
-      <Text
+<RunsContext value={runs}><Text
         aria-hidden
         style={[font, { lineHeight, color: state.text ? colors.codeText : colors.codeComment }]}
       >
-        {state.text ? <ColoredRuns runs={runs} /> : placeholder}
-      </Text>
+        {state.text ? <CurrentRuns /> : placeholder}
+      </Text></RunsContext>
       <textarea
         ref={textareaRef}
         aria-label={accessibilityLabel}
