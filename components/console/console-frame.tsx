@@ -10,6 +10,8 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { ConsoleTabs, type ConsoleTabsProps } from './console-tabs';
 
 interface ConsoleFrameProps extends ConsoleTabsProps {
+  /** Unmounts the content, whose prompts would take the keyboard, and keeps the header mounted. */
+  isHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,13 +20,14 @@ export function ConsoleFrame({
   tabs,
   selectedTabId,
   onSelectTab,
+  isHidden = false,
   style,
 }: ConsoleFrameProps): ReactNode {
   const styles = useStyles();
   const { id, label, status, actions, content } =
     tabs.find((tab) => tab.id === selectedTabId) ?? tabs[0];
   return (
-    <View role="region" aria-label={label} style={[styles.frame, style]}>
+    <View role="region" aria-label={label} style={[styles.frame, style, isHidden && styles.hidden]}>
       <View style={styles.column}>
         <Row gap="none" style={[styles.header, actions.length === 0 && styles.headerEnd]}>
           {tabs.length > 1 ? (
@@ -39,7 +42,7 @@ export function ConsoleFrame({
             <PlainIconButton key={index} {...action} color="consoleSecondary" />
           ))}
         </Row>
-        {content}
+        {!isHidden && content}
       </View>
     </View>
   );
@@ -47,6 +50,7 @@ export function ConsoleFrame({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { backgroundColor: colors.consoleBackground },
+  hidden: { display: 'none' },
   column: { ...CONTENT_COLUMN, flex: 1 },
   header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.md },
   headerEnd: { paddingRight: SPACING.lg },

@@ -30,6 +30,7 @@ interface ConsolePaneProps {
   extraTabs?: ConsoleTab[];
   /** Shown beside the run's drawing. */
   targetPicture?: StoredPicture;
+  isHidden?: boolean;
   style?: StyleProp<ViewStyle>;
   /** For a screen that shows the program's files itself, and so needs no list of input files. */
   renderOutputFile?: (file: OutputFile) => ReactNode;
@@ -42,6 +43,7 @@ export function ConsolePane({
   extraTabs = [],
   targetPicture,
   renderOutputFile,
+  isHidden,
   style,
 }: ConsolePaneProps): ReactNode {
   const drawingTab = useDrawingTab(run, targetPicture);
@@ -71,6 +73,7 @@ export function ConsolePane({
       tabs={[outputTab, ...otherTabs]}
       selectedTabId={run.selectedTabId}
       onSelectTab={run.selectTab}
+      isHidden={isHidden}
       style={[styles.pane, style]}
     />
   );

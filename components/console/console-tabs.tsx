@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/layout';
@@ -34,6 +35,7 @@ export interface ConsoleTabsProps {
 
 export function ConsoleTabs({ tabs, selectedTabId, onSelectTab }: ConsoleTabsProps): ReactNode {
   const styles = useStyles();
+  const selectTab = useLatestCallback(onSelectTab);
   return (
     <Row role="tablist" gap="none" style={styles.tabs}>
       {tabs.map(({ id, label }) => (
@@ -42,7 +44,7 @@ export function ConsoleTabs({ tabs, selectedTabId, onSelectTab }: ConsoleTabsPro
           id={id}
           label={label}
           isSelected={id === selectedTabId}
-          onSelect={onSelectTab}
+          onSelect={selectTab}
         />
       ))}
     </Row>

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Gutter } from '@/components/code/gutter';
@@ -12,6 +20,7 @@ import { getMaxColumnCount } from '@/domain/syntax/source-lines';
 import { getTextRuns } from '@/domain/syntax/text-runs';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles } from '@/hooks/use-theme';
+import type { CodeInputProps } from '@/services/code-input';
 
 import { LengthLimitMessage } from './length-limit-message';
 import { RevealingScrollView } from './revealing-scroll-view';
@@ -24,6 +33,15 @@ const CARET_MARGIN_COLUMN_COUNT = 3;
 const SPARE_COLUMN_COUNT = 4;
 /** Allows for a glyph advance that is rounded up to whole pixels. */
 const GLYPH_ROUNDING_FACTOR = 1.03;
+
+/** Carries a keystroke to the input without rendering the scroll views around it. */
+const InputPropsContext = createContext<CodeInputProps | null>(null);
+
+function CurrentCodeInput(): ReactNode {
+  const { CodeInput } = useServices();
+  const inputProps = use(InputPropsContext);
+  return inputProps && <CodeInput {...inputProps} />;
+}
 
 interface CodeEditorProps {
   editor: CodeEditorController;
@@ -49,7 +67,6 @@ export function CodeEditor({
 }: CodeEditorProps): ReactNode {
   const { code, state, revision, isFocused, inputRef, dispatch, focus, setIsFocused } = editor;
   const styles = useStyles();
-  const { CodeInput } = useServices();
   const { lineHeight, characterWidth } = useCodeMetrics();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -71,8 +88,11 @@ export function CodeEditor({
 
   const { lineIndex, linePrefix } = getCaretContext(state);
   const markedLine = errorLine && errorLine <= lineCount ? errorLine : null;
+  const caretColumn = countColumns(linePrefix);
+  const isCaretBeyondViewport =
+    (caretColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth > viewportWidth;
   // Without a visible caret, the start of the lines matters more than the caret's column.
-  const revealedColumn = isFocused ? countColumns(linePrefix) : 0;
+  const revealedColumn = isFocused && isCaretBeyondViewport ? caretColumn : 0;
   const contentWidth =
     (getMaxColumnCount(lines) * GLYPH_ROUNDING_FACTOR + SPARE_COLUMN_COUNT) * characterWidth;
 
@@ -115,55 +135,58 @@ export function CodeEditor({
       ? styles.filling
       : { height: Math.min(maxHeight, getHeight(Math.max(MIN_LINE_COUNT, lineCount))) };
 
+  const inputProps: CodeInputProps = {
+    ref: inputRef,
+    state,
+    revision,
+    runs,
+    ...inputSize,
+    accessibilityLabel,
+    placeholder,
+    onChange: (inputState) => dispatch({ type: 'inputChanged', inputState }),
+    onChangeSelection: (selection) => dispatch({ type: 'selectionChanged', selection }),
+    onChangeFocus: setIsFocused,
+    onChangeOffset: isInputScrollable ? recordInputOffset : undefined,
+  };
   return (
-    <View style={[styles.container, size, style]}>
-      {editor.isEditRefused && <LengthLimitMessage />}
-      <RevealingScrollView
-        axis="y"
-        targetStart={lineIndex * lineHeight}
-        targetEnd={getHeight(lineIndex + 1)}
-        onChangeViewportSize={setViewportHeight}
-        onChangeOffset={recordOffset}
-      >
-        {markedLine && (
-          <View style={inputOffsetStyle}>
-            <LineBand line={markedLine} tone="error" />
+    <InputPropsContext value={inputProps}>
+      <View style={[styles.container, size, style]}>
+        {editor.isEditRefused && <LengthLimitMessage />}
+        <RevealingScrollView
+          axis="y"
+          targetStart={lineIndex * lineHeight}
+          targetEnd={getHeight(lineIndex + 1)}
+          onChangeViewportSize={setViewportHeight}
+          onChangeOffset={recordOffset}
+        >
+          {markedLine && (
+            <View style={inputOffsetStyle}>
+              <LineBand line={markedLine} tone="error" />
+            </View>
+          )}
+          <Pressable
+            testID="editor-empty-area"
+            accessible={false}
+            tabIndex={-1}
+            onPress={focusAtInsertionPoint}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.row}>
+            <View testID="editor-gutter" style={inputOffsetStyle}>
+              {gutter ?? <Gutter lineCount={lineCount} lineRange={lineRange} />}
+            </View>
+            <RevealingScrollView
+              axis="x"
+              targetStart={(revealedColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+              targetEnd={(revealedColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
+              onChangeViewportSize={setViewportWidth}
+            >
+              <CurrentCodeInput />
+            </RevealingScrollView>
           </View>
-        )}
-        <Pressable
-          testID="editor-empty-area"
-          accessible={false}
-          tabIndex={-1}
-          onPress={focusAtInsertionPoint}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.row}>
-          <View testID="editor-gutter" style={inputOffsetStyle}>
-            {gutter ?? <Gutter lineCount={lineCount} lineRange={lineRange} />}
-          </View>
-          <RevealingScrollView
-            axis="x"
-            targetStart={(revealedColumn - CARET_MARGIN_COLUMN_COUNT) * characterWidth}
-            targetEnd={(revealedColumn + CARET_MARGIN_COLUMN_COUNT) * characterWidth}
-            onChangeViewportSize={setViewportWidth}
-          >
-            <CodeInput
-              ref={inputRef}
-              state={state}
-              revision={revision}
-              runs={runs}
-              {...inputSize}
-              accessibilityLabel={accessibilityLabel}
-              placeholder={placeholder}
-              onChange={(inputState) => dispatch({ type: 'inputChanged', inputState })}
-              onChangeSelection={(selection) => dispatch({ type: 'selectionChanged', selection })}
-              onChangeFocus={setIsFocused}
-              onChangeOffset={isInputScrollable ? recordInputOffset : undefined}
-            />
-          </RevealingScrollView>
-        </View>
-      </RevealingScrollView>
-    </View>
+        </RevealingScrollView>
+      </View>
+    </InputPropsContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -28,7 +28,9 @@ interface KeyBarProps {
 }
 
 export function KeyBar({ editor, action }: KeyBarProps): ReactNode {
-  const { state, vocabulary, canUndo, canRedo, dispatch, blur } = editor;
+  const { vocabulary, canUndo, canRedo, dispatch, blur } = editor;
+  // The typed character shows first, and fast typing skips the suggestions in between.
+  const state = useDeferredValue(editor.state);
   const styles = useStyles();
   const help = getSignatureHelp(getCaretContext(state));
   return (

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutRectangle, type NativeScrollPoint } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { runAfterMount } from '@/components/ui/run-after-mount';
 import { getRevealingOffset } from '@/domain/editor/viewport';
@@ -29,26 +30,28 @@ export function RevealingScrollView({
 }: RevealingScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
-  const [viewportSize, setViewportSize] = useState(0);
+  const viewportSizeRef = useRef(0);
 
-  useEffect(() => {
-    if (viewportSize === 0) return undefined;
-    return runAfterMount(() => {
-      // The starts of the lines show their indentation, so they return whenever they fit.
-      const offset =
-        axis === 'x' && targetEnd <= viewportSize
-          ? 0
-          : getRevealingOffset(offsetRef.current, viewportSize, targetStart, targetEnd);
-      if (offset === offsetRef.current) return;
-      offsetRef.current = offset;
-      scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
-    });
-  }, [axis, targetStart, targetEnd, viewportSize]);
+  const revealTarget = useLatestCallback((): void => {
+    const viewportSize = viewportSizeRef.current;
+    if (viewportSize === 0) return;
+    // The starts of the lines show their indentation, so they return whenever they fit.
+    const offset =
+      axis === 'x' && targetEnd <= viewportSize
+        ? 0
+        : getRevealingOffset(offsetRef.current, viewportSize, targetStart, targetEnd);
+    if (offset === offsetRef.current) return;
+    offsetRef.current = offset;
+    scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
+  });
+  useEffect(() => runAfterMount(revealTarget), [revealTarget, targetStart, targetEnd]);
 
   function recordLayout({ width, height }: LayoutRectangle): void {
     const size = axis === 'x' ? width : height;
-    setViewportSize(size);
+    if (size === viewportSizeRef.current) return;
+    viewportSizeRef.current = size;
     onChangeViewportSize?.(size);
+    runAfterMount(revealTarget);
   }
 
   function recordOffset(contentOffset: NativeScrollPoint): void {

@@ -39,6 +39,12 @@ export function FileTabs({
   const widths = allPaths.map((path) => tabWidths.get(path) ?? 0);
   const selectedIndex = allPaths.indexOf(selectedPath);
 
+  function recordTabWidth(path: string, width: number): void {
+    // The tabs measure 0 while typing hides them.
+    if (width === 0 || width === tabWidths.get(path)) return;
+    setTabWidths((current) => new Map(current).set(path, width));
+  }
+
   return (
     <View style={styles.bar}>
       <Row gap="none" style={styles.content}>
@@ -56,9 +62,7 @@ export function FileTabs({
                   role={TAB_ROLE}
                   aria-label={path === errorPath ? `${path}, has the error` : path}
                   aria-selected={path === selectedPath}
-                  onLayout={({ nativeEvent: { layout } }) =>
-                    setTabWidths((current) => new Map(current).set(path, layout.width))
-                  }
+                  onLayout={({ nativeEvent }) => recordTabWidth(path, nativeEvent.layout.width)}
                   onPress={() => {
                     playSelectionHaptic();
                     onSelect(path);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { ConsolePane } from '@/components/console/console-pane';
 import { FixTargetContext } from '@/components/console/fix-offer';
@@ -78,10 +79,10 @@ export function ProgramEditor({
     runnerState === 'failed' ||
     (isShortWindow && run.drawing !== null);
 
-  function runProgram(): void {
+  const runProgram = useLatestCallback((): void => {
     if (isDataFileFilling) selectPath(MAIN_PATH);
     programRun.runProgram();
-  }
+  });
 
   async function openStepThrough(): Promise<void> {
     const options = await loadRunOptions();
@@ -132,28 +133,27 @@ export function ProgramEditor({
           onRun={runProgram}
         />
       </HideableView>
-      {!isTyping && (
-        <ConsolePane
-          run={run}
-          extraTabs={[shellTab]}
-          renderOutputFile={(outputFile) => (
-            <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
-          )}
-          action={{
-            label: isOutputExpanded ? 'Shrink output' : 'Expand output',
-            icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',
-            onPress: () => setIsOutputExpanded(!isOutputExpanded),
-          }}
-          style={[
-            run.phase === 'idle' && run.selectedTabId === 'output'
-              ? styles.idleConsole
-              : styles.activeConsole,
-            isConsoleTall && styles.tallConsole,
-            hasBottomInset && !isShellFocused && { paddingBottom: bottom },
-            isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
-          ]}
-        />
-      )}
+      <ConsolePane
+        isHidden={isTyping}
+        run={run}
+        extraTabs={[shellTab]}
+        renderOutputFile={(outputFile) => (
+          <WrittenFileRow outputFile={outputFile} programFiles={files} keptFiles={keptFiles} />
+        )}
+        action={{
+          label: isOutputExpanded ? 'Shrink output' : 'Expand output',
+          icon: isOutputExpanded ? 'chevron-down' : 'chevron-up',
+          onPress: () => setIsOutputExpanded(!isOutputExpanded),
+        }}
+        style={[
+          run.phase === 'idle' && run.selectedTabId === 'output'
+            ? styles.idleConsole
+            : styles.activeConsole,
+          isConsoleTall && styles.tallConsole,
+          hasBottomInset && !isShellFocused && { paddingBottom: bottom },
+          isDataFileFilling && !isEditorHidden && !run.isActive && styles.hidden,
+        ]}
+      />
     </FixTargetContext>
   );
 }

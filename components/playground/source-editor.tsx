@@ -52,14 +52,13 @@ export function SourceEditor({
   return (
     <>
       <View style={styles.column}>
-        <View style={styles.codeArea}>
-          <CodeEditor
-            editor={editor}
-            accessibilityLabel={path === MAIN_PATH ? 'Code editor' : `Code of ${path}`}
-            placeholder="Tap here and write some Python"
-            errorLine={getErrorLine(path, editor.code)}
-          />
-        </View>
+        <CodeEditor
+          editor={editor}
+          accessibilityLabel={path === MAIN_PATH ? 'Code editor' : `Code of ${path}`}
+          placeholder="Tap here and write some Python"
+          errorLine={getErrorLine(path, editor.code)}
+          style={styles.editor}
+        />
         {!isFocused && footer}
       </View>
       <HideableView isVisible={isFocused}>
@@ -75,5 +74,5 @@ export function SourceEditor({
 
 const styles = StyleSheet.create({
   column: { ...CONTENT_COLUMN, flex: 1 },
-  codeArea: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  editor: { minHeight: MIN_TOUCH_SIZE },
 });
