@@ -84,15 +84,18 @@ export function BrowserCodeInput({
     return () => controller.abort();
   }, []);
 
+  const isEmpty = state.text === '';
   const font = { fontFamily: FONTS.code, fontSize };
   return (
     <View style={{ width, height, paddingTop: CODE_PADDING }}>
-<RunsContext value={runs}><Text
-        aria-hidden
-        style={[font, { lineHeight, color: state.text ? colors.codeText : colors.codeComment }]}
-      >
-        {state.text ? <CurrentRuns /> : placeholder}
-      </Text></RunsContext>
+      <RunsContext value={runs}>
+        <Text
+          aria-hidden
+          style={[font, { lineHeight, color: isEmpty ? colors.codeComment : colors.codeText }]}
+        >
+          {isEmpty ? placeholder : <CurrentRuns />}
+        </Text>
+      </RunsContext>
       <textarea
         ref={textareaRef}
         aria-label={accessibilityLabel}

@@ -1,5 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useSyncExternalStore } from 'react';
+import { use } from 'react';
+
+import { useSubscribedValue } from './use-subscribed-value';
 
 /** Like `useIsFocused`, which throws outside a navigator. There this hook returns true. */
 export function useIsScreenFocused(): boolean {
@@ -14,5 +16,5 @@ export function useIsScreenFocused(): boolean {
     };
   }
 
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true);
+  return useSubscribedValue(subscribeToFocus, () => navigation?.isFocused() ?? true);
 }

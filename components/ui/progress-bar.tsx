@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
-import { useAnimatedNumber } from '@/hooks/use-animated-number';
+import { DURATION_MS, OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { KeyframeView } from './keyframe-view';
 import { Row } from './layout';
 import { getProgressAccessibilityProps } from './progress-accessibility';
 
@@ -29,13 +28,24 @@ export function ProgressBar({
   valueText,
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
-  const percent = useAnimatedNumber(fraction * 100, initialFraction * 100);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  const [[startFraction, endFraction], setRange] = useState([initialFraction, fraction] as const);
+  if (fraction !== endFraction) setRange([endFraction, fraction]);
   return (
     <Row>
       <View {...getProgressAccessibilityProps(label, fraction)} style={styles.track}>
-        <Animated.View
-          style={[styles.fill, accentColor ? { backgroundColor: accentColor } : null, fillStyle]}
+        <KeyframeView
+          animation={{
+            animationName: {
+              from: { width: `${startFraction * 100}%` },
+              to: { width: `${endFraction * 100}%` },
+            },
+            animationDuration: DURATION_MS.slow,
+          }}
+          style={[
+            styles.fill,
+            accentColor ? { backgroundColor: accentColor } : null,
+            { width: `${endFraction * 100}%` },
+          ]}
         />
       </View>
       {valueText !== undefined && (

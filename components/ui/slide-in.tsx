@@ -1,21 +1,33 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { css } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/constants/theme';
 
+import { KeyframeView } from './keyframe-view';
+
 const SLIDE_DISTANCE = 32;
+
+const KEYFRAMES = {
+  top: css.keyframes({
+    from: { transform: [{ translateY: -SLIDE_DISTANCE }] },
+    to: { transform: [{ translateY: 0 }] },
+  }),
+  bottom: css.keyframes({
+    from: { transform: [{ translateY: SLIDE_DISTANCE }] },
+    to: { transform: [{ translateY: 0 }] },
+  }),
+};
 
 /** Slides its children into position when it mounts. */
 export function SlideIn({
   from,
-  style,
   ...viewProps
-}: ViewProps & { from: 'top' | 'bottom' }): ReactNode {
-  const offset = useSharedValue(from === 'top' ? -SLIDE_DISTANCE : SLIDE_DISTANCE);
-  useEffect(() => {
-    offset.set(withTiming(0, { duration: DURATION_MS.fast }));
-  }, [offset]);
-  const motionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  return <Animated.View style={[style, motionStyle]} {...viewProps} />;
+}: ViewProps & { from: keyof typeof KEYFRAMES }): ReactNode {
+  return (
+    <KeyframeView
+      animation={{ animationName: KEYFRAMES[from], animationDuration: DURATION_MS.fast }}
+      {...viewProps}
+    />
+  );
 }
