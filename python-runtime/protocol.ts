@@ -21,8 +21,10 @@ const errorVariableSchema = z.object({
 });
 
 const failingNodeSchema = z.object({
-  kind: z.string(),
   source: z.string(),
+  callee: z.optional(z.string()),
+  target: z.optional(z.string()),
+  argument: z.optional(z.string()),
   operands: z.array(z.object({ source: z.string(), typeName: z.nullable(z.string()) })),
 });
 

@@ -78,11 +78,16 @@ export interface ErrorVariable {
 
 /** The expression or augmented assignment that raised an exception. */
 export interface FailingNode {
-  /** The `ast` class name, such as `BinOp`. */
-  kind: string;
   source: string;
+  /** The source of a call's function. */
+  callee?: string;
+  /** The source before the dot of an attribute or a method call, or before an index. */
+  target?: string;
+  /** The source of a call's first positional argument, or of an index. */
+  argument?: string;
   /**
-   * In source order: the arguments of a call, or the failing pair of a chained comparison.
+   * The values that the failing operation received, in source order: the arguments of a call, the
+   * failing pair of a chained comparison, or the value that was iterated or unpacked.
    * `typeName` is null when only running learner code could tell it.
    */
   operands: { source: string; typeName: string | null }[];

@@ -1,10 +1,13 @@
+import difference from 'lodash/difference';
 import isString from 'lodash/isString';
 import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
 import { useRef, useState } from 'react';
 
 import type { ConsoleRow } from '@/domain/console/screen-buffer';
 import { Terminal } from '@/domain/console/terminal';
 import { DrawingRecorder, type Drawing } from '@/domain/drawing/recorder';
+import type { RunCircumstances } from '@/domain/errors/error-context';
 import { createRepairingRunner } from '@/domain/fixes/repairing-runner';
 import { useServices } from '@/hooks/use-services';
 import type { InputFiles, OutputChunk, RunEvent, RunOptions, RunResult } from '@/types/python';
@@ -29,7 +32,7 @@ interface RunState {
   isAnswerSecret: boolean;
   /** Grows with each run and each answer that the learner submits. */
   submissionCount: number;
-  result: RunResult | null;
+  result: (RunResult & RunCircumstances) | null;
   /** The console's tab. Every run starts on Output. */
   selectedTabId: ConsoleTabId;
 }
@@ -69,6 +72,7 @@ export function usePythonRun(): PythonRun {
   const { pythonRunner } = useServices();
   const [state, setState] = useState(IDLE_STATE);
   const answerDraft = useRef('');
+  const writtenPaths = useRef<string[]>([]);
   const task = useRunnerTask();
 
   function applyEvent(event: RunEvent, terminal: Terminal, recorder: DrawingRecorder): void {
@@ -117,11 +121,16 @@ export function usePythonRun(): PythonRun {
       }),
     );
     if (!result) return null;
+    const unkeptPaths = difference(writtenPaths.current, Object.keys(options?.inputFiles ?? {}));
+    writtenPaths.current = union(
+      unkeptPaths,
+      result.outputFiles.map(({ path }) => path),
+    );
     setState((current) => ({
       ...current,
       phase: 'finished',
       isInteracting: false,
-      result,
+      result: { ...result, unkeptPaths },
       selectedTabId: selectTabAfterResult(current, result),
     }));
     return result;

@@ -1,15 +1,18 @@
 import type { ErrorContext } from './error-context';
 import { captureGroups, isName, splitItems } from './expressions';
-import { isAbbreviation } from './spelling';
+import { isRelatedName } from './spelling';
 import {
   findEnclosing,
   findStatement,
   getDefinedName,
   getFirstWord,
+  isClassMember,
+  isMentioned,
   listBody,
   regex,
   type Statement,
 } from './statements';
+import { listDataNames } from './values';
 
 const MAX_INHERITANCE_DEPTH = 10;
 
@@ -20,6 +23,18 @@ export interface Definition {
   body: Statement[];
   /** Empty unless the function is a method. */
   className: string;
+}
+
+export interface Assignment {
+  /** The source on the right of the `=`. */
+  value: string;
+  lineNumber: number;
+}
+
+interface ClassMember {
+  name: string;
+  kind: 'method' | 'classAttribute' | 'instanceAttribute';
+  statement: Statement;
 }
 
 /** Finds the last definition of a function by its name or its qualified name, such as `Dog.bark`. */
@@ -40,7 +55,7 @@ export function findDefinition(
     statement,
     parameters: splitItems(parameterList).map((item) => item.replace(/ *[:=].*/, '')),
     body: listBody(statement),
-    className: getFirstWord(statement.parent) === 'class' ? getDefinedName(statement.parent) : '',
+    className: isClassMember(statement) ? getDefinedName(statement.parent) : '',
   };
 }
 
@@ -48,15 +63,12 @@ export function findDefinition(
  * Returns the last `name = value` at or above the failing line in its own function, or else the
  * last one that the function can see. A parameter without such an assignment gives undefined.
  */
-export function findAssignment(
-  context: ErrorContext,
-  name: string,
-): { value: string; lineNumber: number } | undefined {
+export function findAssignment(context: ErrorContext, name: string): Assignment | undefined {
   const pattern = regex`^${name} *=(?!=) *(.+)`;
   const scope = findEnclosing(context.statement, 'def');
   const candidates = context.statements.filter(({ text }) => name && pattern.test(text));
   const local = candidates.filter((candidate) => findEnclosing(candidate, 'def') === scope);
-  const isParameter = scope && findStatement([scope], regex`[(, *]${name}\b`);
+  const isParameter = scope && isMentioned([scope], name);
   const visible = candidates.filter(
     (candidate) => !isParameter && (name.includes('.') || !findEnclosing(candidate, 'def')),
   );
@@ -66,12 +78,8 @@ export function findAssignment(
   const statement =
     local.filter(({ lineNumber }) => lineNumber <= lastLineNumber).pop() ??
     (scope && visible.pop());
-  return (
-    statement && {
-      value: captureGroups(statement.text, pattern)[0],
-      lineNumber: statement.lineNumber,
-    }
-  );
+  if (!statement) return undefined;
+  return { value: captureGroups(statement.text, pattern)[0], lineNumber: statement.lineNumber };
 }
 
 /** Lists the names that `statement` assigns, defines or imports, without its parameters. */
@@ -86,58 +94,42 @@ export function listBoundNames({ text }: Statement): string[] {
   return targets.join(' ').match(/\w+/g) ?? [];
 }
 
+export function findClass({ statements }: ErrorContext, name: string): Statement | undefined {
+  return findStatement(statements, regex`^class ${name} *[(:]`);
+}
+
 /** Lists the statements of the class `className`, followed by those of its first ancestors. */
-export function listInheritedBody({ statements }: ErrorContext, className: string): Statement[] {
+export function listInheritedBody(context: ErrorContext, className: string): Statement[] {
   const body: Statement[] = [];
-  let header = findStatement(statements, regex`^class ${className}\b`);
+  let header = findClass(context, className);
   for (let depth = 0; header && depth < MAX_INHERITANCE_DEPTH; depth += 1) {
     body.push(...listBody(header));
-    const [parentName] = captureGroups(header.text, /\((\w+)/);
-    header = parentName ? findStatement(statements, regex`^class ${parentName}\b`) : undefined;
+    header = findClass(context, captureGroups(header.text, /\((\w+)/)[0]);
   }
   return body;
 }
 
-/**
- * Finds a variable that shares a word, a prefix or an abbreviation with `name`, or else an unused
- * loop variable or parameter.
- */
-export function findRelatedName(context: ErrorContext, name: string): string | undefined {
-  const words = name.split('_').filter((word) => word.length > 2);
-  const variable = context.error.variables.find((candidate) => {
-    const hasSharedPrefix =
-      Math.min(name.length, candidate.name.length) > 2 &&
-      (candidate.name.startsWith(name) || name.startsWith(candidate.name));
-    return (
-      !candidate.valueText.startsWith('<') &&
-      (hasSharedPrefix ||
-        isAbbreviation(name, candidate.name) ||
-        isAbbreviation(candidate.name, name) ||
-        candidate.name.split('_').some((word) => words.includes(word)))
-    );
+export function listClassMembers(context: ErrorContext, className: string): ClassMember[] {
+  return listInheritedBody(context, className).flatMap((statement): ClassMember[] => {
+    const attributePattern = isClassMember(statement) ? /^(\w+) *:/ : /^self\.(\w+) *[:=]/;
+    const [attribute] = captureGroups(statement.text, attributePattern);
+    if (attribute) return [{ name: attribute, kind: 'instanceAttribute', statement }];
+    if (!isClassMember(statement)) return [];
+    const kind = getFirstWord(statement) === 'def' ? 'method' : 'classAttribute';
+    return listBoundNames(statement).map((name) => ({ name, kind, statement }));
   });
-  const definition = findDefinition(
-    context,
-    getDefinedName(findEnclosing(context.statement, 'def')),
-  );
+}
+
+/** Finds a variable whose name is related to `name`, or else an unused loop variable or parameter. */
+export function findRelatedName(context: ErrorContext, name: string): string | undefined {
   const loop = findEnclosing(context.statement, 'for');
-  const loopName =
-    loop &&
-    listBoundNames(loop)
-      .filter(
-        (candidate) => candidate !== '_' && !findStatement(listBody(loop), regex`\b${candidate}\b`),
-      )
-      .pop();
-  const isCounterLoop = loop?.text.includes(' range(');
+  const loopNames = loop && !loop.text.includes(' range(') ? listBoundNames(loop).reverse() : [];
+  const { parameters = [], body = [] } =
+    findDefinition(context, context.error.functionName ?? '') ?? {};
   return (
-    variable?.name ??
-    (isCounterLoop ? undefined : loopName) ??
-    definition?.parameters.find(
-      (parameter) =>
-        parameter !== 'self' &&
-        isName(parameter) &&
-        !findStatement(definition.body, regex`\b${parameter}\b`),
-    )
+    listDataNames(context).find((other) => isRelatedName(name, other)) ??
+    loopNames.find((other) => loop && other !== '_' && !isMentioned(listBody(loop), other)) ??
+    parameters.find((other) => other !== 'self' && isName(other) && !isMentioned(body, other))
   );
 }
 

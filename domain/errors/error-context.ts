@@ -1,10 +1,8 @@
 import type { ErrorVariable, PythonError } from '@/types/python';
 
-import { maskBrackets } from './expressions';
+import { captureGroups, maskBrackets } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, scanProgram } from './scan-program';
 import { listStatements, type Statement } from './statements';
-
-const BINARY_NODE_KINDS = ['BinOp', 'AugAssign', 'Compare'];
 
 /** Each field is empty when it is unknown. */
 export interface Operand {
@@ -23,8 +21,15 @@ export interface ErrorContext {
   /** What Python underlines. A run-time expression includes its continuation lines. */
   marked: string;
   after: string;
-  /** The two sides of the operator or comparison that failed at run time. */
-  operands: [left: Operand, right: Operand];
+  /** These parts of the `FailingNode` are empty when it lacks them. */
+  callee: string;
+  target: string;
+  argument: string;
+  operands: Operand[];
+  /** The last name in `callee`: `pop` for `items.pop`. */
+  calleeName: string;
+  /** The files that earlier runs wrote, and that this run did not start with. */
+  unkeptPaths: string[];
   /** True when an exercise's test case supplied the input. */
   isTestRun: boolean;
   /** The comment on the failing line, from its `#`, or an empty string. */
@@ -36,6 +41,9 @@ export interface ErrorContext {
   /** The tokens of `statement`. */
   tokens: ProgramToken[];
 }
+
+/** What the app knows about a run, and its result does not show. */
+export type RunCircumstances = Partial<Pick<ErrorContext, 'isTestRun' | 'unkeptPaths'>>;
 
 /** Backticks delimit code in a message, so the learner's own become a look-alike. U+E060 unmasks to one. */
 function replaceBackticks(text: string): string {
@@ -71,11 +79,6 @@ function normalizeError(error: PythonError): PythonError {
   };
 }
 
-function getOperand({ node }: PythonError, index: number): Operand {
-  const operand = node && BINARY_NODE_KINDS.includes(node.kind) ? node.operands[index] : undefined;
-  return { text: formatSource(operand?.source ?? ''), typeName: operand?.typeName ?? '' };
-}
-
 export function isSyntaxError({ typeName }: PythonError): boolean {
   return /^(?:Syntax|Indentation|Tab)Error$/.test(typeName);
 }
@@ -83,7 +86,7 @@ export function isSyntaxError({ typeName }: PythonError): boolean {
 export function createErrorContext(
   error: PythonError,
   code: string,
-  isTestRun: boolean,
+  { isTestRun = false, unkeptPaths = [] }: RunCircumstances,
 ): ErrorContext {
   const source = replaceBackticks(code).replace(/\r\n?/g, '\n');
   const program = scanProgram(source);
@@ -94,6 +97,7 @@ export function createErrorContext(
   const sourceLine = source.split('\n')[lineNumber - 1] ?? '';
   const characters = Array.from(maskedLine);
   const [start, end] = error.columnRange ?? [0, 0];
+  const { callee = '', target = '', argument = '', operands = [] } = error.node ?? {};
   return {
     error: normalizeError(error),
     lineNumber,
@@ -101,7 +105,15 @@ export function createErrorContext(
     before: characters.slice(0, start).join('').trimStart(),
     marked: error.node ? formatSource(error.node.source) : characters.slice(start, end).join(''),
     after: characters.slice(end).join(''),
-    operands: [getOperand(error, 0), getOperand(error, 1)],
+    callee: formatSource(callee),
+    target: formatSource(target),
+    argument: formatSource(argument),
+    operands: operands.map((operand) => ({
+      text: formatSource(operand.source),
+      typeName: operand.typeName ?? '',
+    })),
+    calleeName: captureGroups(formatSource(callee), /\b(\w+)$/)[0],
+    unkeptPaths,
     isTestRun,
     comment: sourceLine.slice(maskedLine.length, MAX_TEXT_LENGTH).trim(),
     lines: program.lines,

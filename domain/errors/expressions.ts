@@ -1,4 +1,5 @@
 // These functions take masked text, in which strings contain no brackets, commas or operators.
+import { unmaskText } from './scan-program';
 
 /** Returns the groups of the first match. A group that did not match is an empty string. */
 export function captureGroups(text: string, pattern: RegExp): [string, string, string, string] {
@@ -44,6 +45,15 @@ export function splitTrailer(text: string): [target: string, inner: string] {
   return index > 0 ? [text.slice(0, index).trim(), text.slice(index + 1, -1).trim()] : ['', ''];
 }
 
+export function hasWord(text: string, word: string): boolean {
+  return text.match(/\w+/g)?.includes(word) ?? false;
+}
+
+/** Returns `name` for the literal `"name"`, or else an empty string. */
+export function getQuotedName(text: string): string {
+  return captureGroups(unmaskText(text), /^["']([A-Za-z_]\w*)["']$/)[0];
+}
+
 export function listArguments(call: string): string[] {
   return splitItems(splitTrailer(call)[1]);
 }
@@ -55,9 +65,4 @@ export function getFirstArgument(call: string): string {
 /** Returns `owner` of `owner.name` or `owner.name(...)`, or an empty string. */
 export function getReceiver(text: string): string {
   return captureGroups(text.endsWith(')') ? splitTrailer(text)[0] : text, /^(.+)\. *\w+$/)[0];
-}
-
-/** Splits `target[index]` or `target.pop(index)`. */
-export function splitLookup(text: string): [target: string, index: string] {
-  return text.endsWith(')') ? [getReceiver(text), getFirstArgument(text)] : splitTrailer(text);
 }

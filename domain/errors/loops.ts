@@ -60,12 +60,7 @@ export function listConditionNames({ condition }: Loop): string[] {
 
 /** Lists the statements of `loop` that may change `name`, by assignment, mutation or a call. */
 export function listUpdates(context: ErrorContext, { body }: Loop, name: string): Statement[] {
-  const initialValue = findStatement(context.statements, regex`^${name} *=`)?.text.replace(
-    /^[^=]*= */,
-    '',
-  );
-  const typeName = getTypeName(context, name) || getTypeName(context, initialValue ?? '');
-  const isImmutable = /^(?:int|float|str|bool)$/.test(typeName);
+  const isImmutable = /^(?:int|float|str|bool)$/.test(getTypeName(context, name));
   const isShared =
     name.includes('.') ||
     findStatement(context.statements, regex`^(?:global|nonlocal) .*\b${name}\b`);

@@ -1,6 +1,11 @@
 import type { PythonError, RunResult } from '@/types/python';
 
-import { createErrorContext, type ErrorContext, isSyntaxError } from './error-context';
+import {
+  createErrorContext,
+  type ErrorContext,
+  isSyntaxError,
+  type RunCircumstances,
+} from './error-context';
 import { getHandlerNote } from './handler-note';
 import { aliasNonAsciiNames } from './name-aliases';
 import type { Diagnosis, ErrorRule } from './rule';
@@ -16,10 +21,8 @@ import {
 } from './rule-order';
 import { SLEEP_NOTE } from './runtime-rules/limit-rules';
 
-export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep' | 'repair'> & {
-  /** True when an exercise's test case supplied the input. */
-  isTestRun?: boolean;
-};
+export type RunOutcome = Pick<RunResult, 'status' | 'error' | 'hasRecentSleep' | 'repair'> &
+  RunCircumstances;
 
 /** Stands in for the error of a run that hit a limit outside any Python frame. */
 const UNLOCATED_ERROR: PythonError = {
@@ -70,7 +73,7 @@ export function matchRule(
   code: string,
 ): { rule: ErrorRule; diagnosis: Diagnosis } | null {
   const program = aliasNonAsciiNames(code, result.error ?? UNLOCATED_ERROR);
-  const context = createErrorContext(program.error, program.code, result.isTestRun ?? false);
+  const context = createErrorContext(program.error, program.code, result);
   const rules = selectRules(result);
   for (const rule of rules) {
     const diagnosis = applyRule(rule, context);

@@ -5,6 +5,9 @@ export const UNDEFINED_NAME = /^name '(.+?)' is not defined/;
 export const MISSING_ATTRIBUTE =
   /^(?:type object )?'([\w.]+)'(?: object)? has no attribute '(\w+)'/;
 
+/** A TypeError; the group is the type. */
+export const NOT_CALLABLE = /^'(.+)' object is not callable/;
+
 /** An UnboundLocalError, or a NameError for a closure variable; the group is the name. */
 export const UNBOUND_NAME = /^cannot access (?:local|free) variable '(.+?)'/;
 

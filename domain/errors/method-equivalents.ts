@@ -1,51 +1,65 @@
-/** Type pattern, attribute pattern, and the Python equivalent, in which VALUE is the receiver. */
-const EQUIVALENTS: [RegExp, RegExp, string][] = [
-  [/^(?:str|list|tuple|dict|set)$/, /^(?:length|lenght|len|size)$/, 'len(VALUE)'],
-  [/^list$/, /^(?:push|add|push_back|put)$/, 'VALUE.append(item)'],
-  [/^list$/, /^(?:delete|discard|erase)$/, 'VALUE.remove(item)'],
-  [/^(?:list|tuple)$/, /^(?:find|indexOf)$/, 'VALUE.index(item)'],
-  [/^(?:list|tuple|set)$/, /^join$/, '" ".join(VALUE)'],
-  [/^(?:list|tuple)$/, /^(?:average|mean|avg)$/, 'sum(VALUE) / len(VALUE)'],
-  [/^list$/, /^(?:prepend|unshift)$/, 'VALUE.insert(0, item)'],
-  [/^list$/, /^replace$/, 'VALUE[position] = item'],
-  [/^(?:list|tuple|str)$/, /^first$/, 'VALUE[0]'],
-  [/^(?:list|tuple|str)$/, /^last$/, 'VALUE[-1]'],
-  [/^list$/, /^(?:forEach|map|filter)$/, 'for item in VALUE'],
-  [/^(?:list|dict|str)$/, /^most_common$/, 'Counter(VALUE).most_common()'],
-  [/^set$/, /^(?:append|push|insert)$/, 'VALUE.add(item)'],
-  [/^set$/, /^intersect$/, 'VALUE.intersection(other)'],
-  [/^set$/, /^extend$/, 'VALUE.update(items)'],
-  [/^dict$/, /^(?:append|add|put|insert|push|set)$/, 'VALUE[key] = value'],
-  [/^dict$/, /^(?:remove|delete)$/, 'del VALUE[key]'],
-  [/^dict$/, /^(?:iteritems|entries)$/, 'VALUE.items()'],
-  [/^(?:str|list|tuple|dict|set)$/, /^(?:contains|includes|has|has_key)$/, 'item in VALUE'],
-  [/^(?:str|tuple|dict\w*|set|range)$/, /^sort$/, 'sorted(VALUE)'],
-  [/^(?:str|tuple|range)$/, /^reversed?$/, 'VALUE[::-1]'],
-  [/^str$/, /^(?:to_?upper(?:case)?|uppercase|caps|capitals)$/i, 'VALUE.upper()'],
-  [/^str$/, /^(?:to_?lower(?:case)?|lowercase)$/i, 'VALUE.lower()'],
-  [/^str$/, /^begins_?with$/i, 'VALUE.startswith(part)'],
-  [/^str$/, /^findall$/, 're.findall(pattern, VALUE)'],
-  [/^str$/, /^trim$/, 'VALUE.strip()'],
-  [/^str$/, /^is_?(?:number|num|int|integer)$/, 'VALUE.isdigit()'],
-  [/^str$/, /^is_?letter$/, 'VALUE.isalpha()'],
-  [/^str$/, /^indexOf$/, 'VALUE.find(part)'],
-  [/^str$/, /^charAt$/, 'VALUE[position]'],
-  [/^(?:str|list)$/, /^(?:substring|substr|slice)$/, 'VALUE[start:end]'],
-  [/^str$/, /^(?:remove|delete)$/, 'VALUE.replace(part, "")'],
-  [/./, /^to_?str(?:ing)?$/i, 'str(VALUE)'],
-  [/./, /^(?:is_?)?empty$/i, 'len(VALUE) == 0'],
-  [/^(?:int|float)$/, /^toFixed$/, 'round(VALUE, 2)'],
-  [/TextIOWrapper$/, /^(?:writeline|writeln|print)$/, 'VALUE.write(text + "\\n")'],
-  [/timedelta$/, /^(?:hours|minutes)$/, 'VALUE.total_seconds()'],
-  [/timedelta$/, /^(?:years|months|weeks)$/, 'VALUE.days'],
+import type { ErrorContext } from './error-context';
+import { captureGroups } from './expressions';
+
+type Equivalent = [typePattern: RegExp, namePattern: RegExp, python: string];
+
+/** Methods that differ only in their name. */
+const METHOD_NAMES: Equivalent[] = [
+  [/^list$/, /^(?:push|add|push_back|put)$/, 'append'],
+  [/^list$/, /^(?:delete|discard|erase)$/, 'remove'],
+  [/^(?:list|tuple)$/, /^(?:find|indexOf)$/, 'index'],
+  [/^set$/, /^(?:append|push|insert)$/, 'add'],
+  [/^set$/, /^intersect$/, 'intersection'],
+  [/^set$/, /^extend$/, 'update'],
+  [/^dict$/, /^(?:iteritems|entries)$/, 'items'],
+  [/^str$/, /^(?:to_?upper(?:case)?|uppercase|caps|capitals)$/i, 'upper'],
+  [/^str$/, /^(?:to_?lower(?:case)?|lowercase)$/i, 'lower'],
+  [/^str$/, /^begins_?with$/i, 'startswith'],
+  [/^str$/, /^trim$/, 'strip'],
+  [/^str$/, /^is_?(?:number|num|int|integer)$/, 'isdigit'],
+  [/^str$/, /^is_?letter$/, 'isalpha'],
+  [/^str$/, /^indexOf$/, 'find'],
 ];
 
-/** Returns the Python for `receiver.name`, where `name` is a method from another language or type. */
+function listExpressions({ target, after }: ErrorContext): Equivalent[] {
+  const separator = captureGroups(after, /^\(("[^"]*"|'[^']*')\)/)[0] || '" "';
+  return [
+    [/^(?:str|list|tuple|dict|set)$/, /^(?:length|lenght|len|size)$/, `len(${target})`],
+    [/^(?:list|tuple|set)$/, /^join$/, `${separator}.join(${target})`],
+    [/^(?:list|tuple)$/, /^(?:average|mean|avg)$/, `sum(${target}) / len(${target})`],
+    [/^list$/, /^(?:prepend|unshift)$/, `${target}.insert(0, item)`],
+    [/^list$/, /^replace$/, `${target}[position] = item`],
+    [/^(?:list|tuple|str)$/, /^first$/, `${target}[0]`],
+    [/^(?:list|tuple|str)$/, /^last$/, `${target}[-1]`],
+    [/^list$/, /^(?:forEach|map|filter)$/, `for item in ${target}`],
+    [/^(?:list|dict|str)$/, /^most_common$/, `Counter(${target}).most_common()`],
+    [/^dict$/, /^(?:append|add|put|insert|push|set)$/, `${target}[key] = value`],
+    [/^dict$/, /^(?:remove|delete)$/, `del ${target}[key]`],
+    [/^(?:str|list|tuple|dict|set)$/, /^(?:contains|includes|has|has_key)$/, `item in ${target}`],
+    [/^(?:str|tuple|dict\w*|set|range)$/, /^sort$/, `sorted(${target})`],
+    [/^(?:str|tuple|range)$/, /^reversed?$/, `${target}[::-1]`],
+    [/^str$/, /^findall$/, `re.findall(pattern, ${target})`],
+    [/^str$/, /^charAt$/, `${target}[position]`],
+    [/^(?:str|list)$/, /^(?:substring|substr|slice)$/, `${target}[start:end]`],
+    [/^str$/, /^(?:remove|delete)$/, `${target}.replace(part, "")`],
+    [/./, /^to_?str(?:ing)?$/i, `str(${target})`],
+    [/./, /^(?:is_?)?empty$/i, `len(${target}) == 0`],
+    [/^(?:int|float)$/, /^toFixed$/, `round(${target}, 2)`],
+    [/TextIOWrapper$/, /^(?:writeline|writeln|print)$/, `${target}.write(text + "\\n")`],
+    [/timedelta$/, /^(?:hours|minutes)$/, `${target}.total_seconds()`],
+    [/timedelta$/, /^(?:years|months|weeks)$/, `${target}.days`],
+  ];
+}
+
+/** Returns the Python for the attribute `name`, which comes from another language or type. */
 export function findEquivalent(
+  context: ErrorContext,
   typeName: string,
-  receiver: string,
   name: string,
-): string | undefined {
-  const entry = EQUIVALENTS.find(([types, names]) => types.test(typeName) && names.test(name));
-  return entry?.[2].split('VALUE').join(receiver);
+): { code: string; methodName?: string } | undefined {
+  const isMatch = ([types, names]: Equivalent): boolean => types.test(typeName) && names.test(name);
+  const methodName = METHOD_NAMES.find(isMatch)?.[2];
+  if (methodName) return { code: `.${methodName}()`, methodName };
+  const code = listExpressions(context).find(isMatch)?.[2];
+  return code ? { code } : undefined;
 }

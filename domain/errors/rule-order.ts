@@ -1,53 +1,46 @@
 import type { ErrorRule } from './rule';
-import { ANNOTATION_RULES } from './runtime-rules/annotation-rules';
 import { ARGUMENT_RULES } from './runtime-rules/argument-rules';
 import { ARGUMENT_TYPE_RULES } from './runtime-rules/argument-type-rules';
-import { ATTRIBUTE_OWNER_RULES } from './runtime-rules/attribute-owner-rules';
 import { ATTRIBUTE_RULES } from './runtime-rules/attribute-rules';
 import { CALL_RULES } from './runtime-rules/call-rules';
 import { CLASS_RULES } from './runtime-rules/class-rules';
-import { COLLECTION_TYPE_RULES } from './runtime-rules/collection-type-rules';
 import { CONVERSION_RULES } from './runtime-rules/conversion-rules';
 import { DECORATOR_RULES } from './runtime-rules/decorator-rules';
 import { EARLIER_LINE_RULES } from './runtime-rules/earlier-line-rules';
-import { ENDLESS_LOOP_RULES, MISSING_BREAK_RULES } from './runtime-rules/endless-loop-rules';
+import {
+  ENDLESS_LOOP_RULES,
+  LOOP_UPDATE_RULES,
+  MISSING_BREAK_RULES,
+} from './runtime-rules/endless-loop-rules';
 import { FILE_RULES } from './runtime-rules/file-rules';
-import { GROUPING_RULES } from './runtime-rules/grouping-rules';
 import { HIDDEN_NAME_RULES } from './runtime-rules/hidden-name-rules';
 import { IMPORT_RULES } from './runtime-rules/import-rules';
-import { INDEX_RULES } from './runtime-rules/index-rules';
-import { EXCESS_INPUT_RULES, UNSTORED_INPUT_RULES } from './runtime-rules/input-rules';
 import { ITERATION_RULES } from './runtime-rules/iteration-rules';
-import { KEY_RULES } from './runtime-rules/key-rules';
-import { LIBRARY_ARGUMENT_RULES } from './runtime-rules/library-argument-rules';
-import { LIBRARY_NAME_RULES } from './runtime-rules/library-name-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
 import {
+  EXCESS_INPUT_RULES,
   EXCESS_OUTPUT_RULES,
   INTEGER_WIDTH_RULES,
   SLEEP_RULES,
   SLOW_CODE_RULES,
+  UNSTORED_INPUT_RULES,
 } from './runtime-rules/limit-rules';
-import { LOOP_SOURCE_RULES } from './runtime-rules/loop-source-rules';
-import { LOOP_UPDATE_RULES } from './runtime-rules/loop-update-rules';
+import { LOOKUP_RULES } from './runtime-rules/lookup-rules';
 import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
 import { METHOD_CALL_RULES } from './runtime-rules/method-call-rules';
-import { MISSING_IMPORT_RULES } from './runtime-rules/missing-import-rules';
-import { NAME_RULES } from './runtime-rules/name-rules';
+import { MISREAD_EXPRESSION_RULES } from './runtime-rules/misread-expression-rules';
+import { MISREAD_LINE_RULES } from './runtime-rules/misread-line-rules';
+import { MISSPELT_NAME_RULES } from './runtime-rules/misspelt-name-rules';
 import { NONE_RULES } from './runtime-rules/none-rules';
-import { NOT_CALLABLE_RULES } from './runtime-rules/not-callable-rules';
 import { OBJECT_ATTRIBUTE_RULES } from './runtime-rules/object-attribute-rules';
 import { OPERAND_TYPE_RULES } from './runtime-rules/operand-type-rules';
-import { OPERATOR_RULES } from './runtime-rules/operator-rules';
 import { FAILURE_EXIT_RULES, RAISED_RULES } from './runtime-rules/raised-rules';
 import { RECURSION_RULES } from './runtime-rules/recursion-rules';
 import { SCOPE_RULES } from './runtime-rules/scope-rules';
-import { SHADOWED_MODULE_RULES } from './runtime-rules/shadowed-module-rules';
-import { SUPER_RULES } from './runtime-rules/super-rules';
+import { SUBSCRIPT_RULES } from './runtime-rules/subscript-rules';
 import { TEST_CODE_RULES } from './runtime-rules/test-code-rules';
 import { TEXT_OPERAND_RULES } from './runtime-rules/text-operand-rules';
 import { TURTLE_RULES } from './runtime-rules/turtle-rules';
-import { UNASSIGNED_NAME_RULES } from './runtime-rules/unassigned-name-rules';
 import { UNKNOWN_NAME_RULES } from './runtime-rules/unknown-name-rules';
 import { VALUE_RULES } from './runtime-rules/value-rules';
 import { ADJACENT_VALUE_RULES } from './syntax-rules/adjacent-value-rules';
@@ -90,43 +83,32 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...RAISED_RULES,
   ...TURTLE_RULES,
   ...INTEGER_WIDTH_RULES,
-  ...SHADOWED_MODULE_RULES,
   ...DECORATOR_RULES,
-  ...TEST_CODE_RULES,
-  ...ANNOTATION_RULES,
-  ...SCOPE_RULES,
-  ...UNASSIGNED_NAME_RULES,
-  ...HIDDEN_NAME_RULES,
-  ...MISSING_IMPORT_RULES,
-  ...NAME_RULES,
-  ...LIBRARY_NAME_RULES,
-  ...UNKNOWN_NAME_RULES,
   ...IMPORT_RULES,
+  ...TEST_CODE_RULES,
+  ...MISREAD_LINE_RULES,
+  ...SCOPE_RULES,
+  ...HIDDEN_NAME_RULES,
+  ...MISSPELT_NAME_RULES,
+  ...UNKNOWN_NAME_RULES,
   ...CLASS_RULES,
-  ...SUPER_RULES,
   ...NONE_RULES,
   ...EARLIER_LINE_RULES,
   ...LOOP_VARIABLE_RULES,
-  ...LOOP_SOURCE_RULES,
-  ...GROUPING_RULES,
+  ...MISREAD_EXPRESSION_RULES,
   ...CALL_RULES,
-  ...NOT_CALLABLE_RULES,
-  ...OPERATOR_RULES,
   ...TEXT_OPERAND_RULES,
   ...OPERAND_TYPE_RULES,
   ...METHOD_CALL_RULES,
   ...ARGUMENT_RULES,
   ...ARGUMENT_TYPE_RULES,
-  ...LIBRARY_ARGUMENT_RULES,
-  ...COLLECTION_TYPE_RULES,
+  ...SUBSCRIPT_RULES,
   ...ITERATION_RULES,
-  ...ATTRIBUTE_OWNER_RULES,
   ...OBJECT_ATTRIBUTE_RULES,
   ...ATTRIBUTE_RULES,
   ...CONVERSION_RULES,
   ...VALUE_RULES,
-  ...INDEX_RULES,
-  ...KEY_RULES,
+  ...LOOKUP_RULES,
   ...FILE_RULES,
   ...LIBRARY_RULES,
   ...RECURSION_RULES,

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import findKey from 'lodash/findKey';
 import minBy from 'lodash/minBy';
 
 const LONG_NAME_LENGTH = 6;
@@ -31,12 +32,28 @@ function isLikelyTypo(name: string, candidate: string): boolean {
 }
 
 /** True for `mins` and `minutes`, or `qty` and `quantity`: the same ends, with letters left out. */
-export function isAbbreviation(shortName: string, fullName: string): boolean {
+function isAbbreviation(shortName: string, fullName: string): boolean {
   return (
     /^[a-z]{3,4}$/.test(shortName) &&
     fullName.length > shortName.length + 1 &&
     new RegExp(`^${Array.from(shortName).join('[a-z]*')}$`).test(fullName)
   );
+}
+
+/** True when the two names share a word, a prefix or an abbreviation. */
+export function isRelatedName(name: string, other: string): boolean {
+  const [shortName, longName] = name.length < other.length ? [name, other] : [other, name];
+  const longWords = longName.split('_').filter((word) => word.length > 2);
+  return (
+    (shortName.length > 2 && longName.startsWith(shortName)) ||
+    isAbbreviation(shortName, longName) ||
+    shortName.split('_').some((word) => longWords.includes(word))
+  );
+}
+
+/** Returns the key of `synonyms` whose space-separated words include `word`, in any case. */
+export function findSynonym(synonyms: Record<string, string>, word: string): string | undefined {
+  return findKey(synonyms, (words) => words.split(' ').includes(word.toLowerCase()));
 }
 
 /** Returns the candidate of which `name` is most likely a misspelling. */

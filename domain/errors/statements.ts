@@ -1,6 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 
-import { captureGroups } from './expressions';
+import { captureGroups, hasWord } from './expressions';
 import { MAX_TEXT_LENGTH, type ProgramToken, type ScannedProgram } from './scan-program';
 
 /** A logical line. */
@@ -54,6 +54,19 @@ export function getFirstWord(statement: Statement | undefined): string {
 /** Returns the name that a `def` or `class` statement defines, or an empty string. */
 export function getDefinedName(statement: Statement | undefined): string {
   return captureGroups(statement?.text ?? '', /^(?:async )?(?:def|class) +(\w+)/)[0];
+}
+
+/** Returns the name in the decorator on the line above `header`, or an empty string. */
+export function getDecorator(header: Statement | undefined): string {
+  return captureGroups(header?.previous?.text ?? '', /^@([\w.]+)/)[0];
+}
+
+export function isClassMember({ parent }: Statement): boolean {
+  return getFirstWord(parent) === 'class';
+}
+
+export function isMentioned(statements: Statement[], name: string): boolean {
+  return statements.some(({ text }) => hasWord(text, name));
 }
 
 export function hasBody(statement: Statement | undefined): boolean {

@@ -1,9 +1,7 @@
 import type { ErrorVariable } from '@/types/python';
 
 import type { ErrorContext } from './error-context';
-import { unmaskText } from './scan-program';
-
-export type KnownValue = Omit<ErrorVariable, 'name'>;
+import { isName } from './expressions';
 
 const TYPE_DESCRIPTIONS = new Map(
   Object.entries({
@@ -49,15 +47,6 @@ const VALUE_NOUNS = new Map(
   }),
 );
 
-const LITERAL_TYPES: [RegExp, string][] = [
-  [/^(?:"[^"]*"|'[^']*')$/, 'str'],
-  [/^-?\d+$/, 'int'],
-  [/^-?\d*\.\d+$/, 'float'],
-  [/^\[[^[\]]*\]$/, 'list'],
-  [/^\([^()]*,[^()]*\)$/, 'tuple'],
-  [/^\{(?:[^{}]*:[^{}]*)?\}$/, 'dict'],
-];
-
 const NUMERIC_TEXT = /^['"] *-?\d+\.?\d* *(?:\\n)?['"…]$/;
 
 export function isNumberType(typeName: string): boolean {
@@ -66,6 +55,11 @@ export function isNumberType(typeName: string): boolean {
 
 export function isFunctionType(typeName: string): boolean {
   return /^(?:function|method|builtin_function_or_method)$/.test(typeName);
+}
+
+/** True for the program's own classes and most library ones, and false for built-in types. */
+export function isClassName(typeName: string): boolean {
+  return /^[A-Z]/.test(typeName);
 }
 
 export function describeType(typeName: string): string {
@@ -85,40 +79,38 @@ export function formatNames(names: string[]): string {
   return spans.length > 0 ? `${spans.join(', ')} and ${lastSpan}` : lastSpan;
 }
 
-function parseLiteral(text: string): KnownValue | undefined {
-  const typeName = LITERAL_TYPES.find(([pattern]) => pattern.test(text))?.[1];
-  return typeName && !/ for /.test(text) ? { typeName, valueText: unmaskText(text) } : undefined;
-}
-
-/** Returns the value of a variable, a literal, or an attribute or item that the runtime reported. */
-export function getValue({ error }: ErrorContext, expression: string): KnownValue | undefined {
-  const values = [...error.variables, ...(error.expressions ?? [])];
-  const value = values.find(({ name }) => name === expression);
-  const literal = parseLiteral(expression);
-  // A literal keeps the learner's spelling.
-  return literal ? { ...value, ...literal } : value;
+/** Returns the reported value of a variable, or of a nearby literal, attribute or item. */
+export function getValue({ error }: ErrorContext, expression: string): ErrorVariable | undefined {
+  return [...error.variables, ...(error.expressions ?? [])].find(({ name }) => name === expression);
 }
 
 export function getTypeName(context: ErrorContext, expression: string): string {
   return getValue(context, expression)?.typeName ?? '';
 }
 
+/** Returns the shortened `repr` of `expression`, or an empty string. */
+export function getValueText(context: ErrorContext, expression: string): string {
+  return getValue(context, expression)?.valueText ?? '';
+}
+
+/** Lists the variables that hold data, as opposed to a function, class, module or opaque object. */
+export function listDataNames({ error }: ErrorContext): string[] {
+  return error.variables
+    .filter(({ valueText }) => !valueText.startsWith('<'))
+    .map(({ name }) => name);
+}
+
 /** True when `expression` is known to be text that `float()` accepts. */
 export function isNumericText(context: ErrorContext, expression: string): boolean {
-  return NUMERIC_TEXT.test(getValue(context, expression)?.valueText ?? '');
+  return NUMERIC_TEXT.test(getValueText(context, expression));
 }
 
 /** Returns the start of a sentence, such as "`age` holds the text `"31"`". */
-export function describeExpression(
-  context: ErrorContext,
-  expression: string,
-  typeName: string,
-): string {
-  if (!expression) return `One value here is ${describeType(typeName)}`;
-  const value = getValue(context, expression);
+export function describeExpression(context: ErrorContext, text: string, typeName: string): string {
+  if (!text) return `One value here is ${describeType(typeName)}`;
+  const value = getValue(context, text);
   const noun = VALUE_NOUNS.get(typeName);
-  if (noun && value?.typeName === typeName && value.valueText !== unmaskText(expression)) {
-    return `\`${expression}\` holds the ${noun} \`${formatValue(value.valueText)}\``;
-  }
-  return `\`${expression}\` ${/\w\(.*\)$/.test(expression) ? 'gives' : 'is'} ${describeType(typeName)}`;
+  if (noun && value?.typeName === typeName && isName(text.charAt(0)))
+    return `\`${text}\` holds the ${noun} \`${formatValue(value.valueText)}\``;
+  return `\`${text}\` ${/\w\(.*\)$/.test(text) ? 'gives' : 'is'} ${describeType(typeName)}`;
 }

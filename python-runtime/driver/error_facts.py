@@ -25,23 +25,26 @@ def describe_failure(
     """Returns the fields `node` and `expressions` of a `PythonError` (types/python.ts)."""
     source = "".join(linecache.getlines(entry.filename)).removeprefix("\ufeff")
     lines = source.encode().splitlines()
-    nodes = _list_nearby_nodes(ast.parse(source), entry.lineno or 0)
+    tree = ast.parse(source)
+    nodes = _list_nearby_nodes(tree, entry.lineno or 0)
     location = (entry.lineno, entry.colno, entry.end_lineno, entry.end_colno)
     matches = [node for node in nodes if _get_location(node) == location]
     facts: dict[str, object] = {}
-    operands = _list_operands(matches[-1], traceback) if matches else []
+    operands = _list_operands(matches[-1], tree, traceback) if matches else []
     if matches:
         facts["node"] = {
-            "kind": type(matches[-1]).__name__,
             "source": _get_source(matches[-1], lines),
             "operands": [
                 {"source": _get_source(node, lines), "typeName": _get_type_name(node, namespace)}
                 for node in operands
             ],
-        }
+        } | {role: _get_source(node, lines) for role, node in _get_parts(matches[-1]).items()}
     lookups = [node for node in nodes if isinstance(node, (ast.Attribute, ast.Subscript))]
+    # The source of an f-string's text has no quotes, so it would pass for a variable's name.
+    fragments = {part for node in nodes if isinstance(node, ast.JoinedStr) for part in node.values}
+    literals = [node for node in nodes if isinstance(node, ast.Constant) and node not in fragments]
     values: Namespace = {}
-    for node in [*operands, *lookups][:MAX_EXPRESSIONS]:
+    for node in [*operands, *lookups, *literals][:MAX_EXPRESSIONS]:
         if not isinstance(node, ast.Name):
             with suppress(LookupError):
                 values[_get_source(node, lines)] = _evaluate_node(node, namespace)
@@ -73,8 +76,28 @@ def _get_source(node: ast.expr | ast.stmt, lines: list[bytes]) -> str:
     return b"\n".join(segment).decode(errors="replace")[:MAX_SOURCE_LENGTH]
 
 
-def _list_operands(node: ast.AST, traceback: TracebackType) -> list[ast.expr]:
+def _get_parts(node: ast.AST) -> dict[str, ast.expr]:
+    """Returns the fields `callee`, `target` and `argument` of a `FailingNode` that `node` has."""
     match node:
+        case ast.Attribute(owner):
+            return {"target": owner}
+        case ast.Subscript(container, index):
+            return {"target": container, "argument": index}
+        case ast.Call(callee, arguments):
+            parts = _get_parts(callee) if isinstance(callee, ast.Attribute) else {}
+            return parts | {"callee": callee} | ({"argument": arguments[0]} if arguments else {})
+        case _:
+            return {}
+
+
+def _list_operands(node: ast.AST, tree: ast.Module, traceback: TracebackType) -> list[ast.expr]:
+    opcode_name = opname[traceback.tb_frame.f_code.co_code[traceback.tb_lasti]]
+    match node:
+        # The start of a loop has the location of its iterable.
+        case ast.expr() if opcode_name == "GET_ITER":
+            return [node]
+        case ast.Tuple(ctx=ast.Store()):
+            return _list_unpacked_values(node, tree)
         case ast.BinOp(left, _, right) | ast.AugAssign(left, _, right) | ast.Subscript(left, right):
             return [left, right]
         case ast.Compare(left, operators, comparators):
@@ -83,10 +106,20 @@ def _list_operands(node: ast.AST, traceback: TracebackType) -> list[ast.expr]:
             return [left, *comparators][index : index + 2]
         case ast.UnaryOp(_, operand) | ast.Attribute(operand) | ast.FormattedValue(operand):
             return [operand]
-        case ast.Call(_, arguments):
-            return arguments[:MAX_EXPRESSIONS]
+        case ast.Call(_, arguments, keywords):
+            return [*arguments, *(keyword.value for keyword in keywords)][:MAX_EXPRESSIONS]
         case _:
             return []
+
+
+def _list_unpacked_values(names: ast.Tuple, tree: ast.Module) -> list[ast.expr]:
+    """Returns the assigned value, or the loop's iterable, that supplies `names`."""
+    for node in ast.walk(tree):
+        if isinstance(node, ast.Assign) and names in node.targets:
+            return [node.value]
+        if isinstance(node, (ast.For, ast.comprehension)) and names is node.target:
+            return [node.iter]
+    return []
 
 
 def _count_earlier_comparisons(traceback: TracebackType) -> int:

@@ -60,7 +60,6 @@ describe('error', () => {
         },
       ],
       node: {
-        kind: 'BinOp',
         source: 'total / people',
         operands: [
           { source: 'total', typeName: 'int' },
@@ -81,6 +80,22 @@ describe('error', () => {
       { source: 'box.size', typeName: null },
       { source: 'box[0]', typeName: null },
     ]);
+  });
+
+  it.each([
+    ['items.size', { target: 'items' }],
+    ['items[1 + 1]', { target: 'items', argument: '1 + 1' }],
+    ['items.pop(5)', { callee: 'items.pop', target: 'items', argument: '5' }],
+    ['for item in len(items): pass', { operands: [{ source: 'len(items)', typeName: 'int' }] }],
+    ['first, second = items', { operands: [{ source: 'items', typeName: 'list' }] }],
+  ])('names the parts of %s', async (code, parts) => {
+    expect((await runCode(`items = [1]\n${code}`)).error.node).toMatchObject(parts);
+  });
+
+  it("reports nearby literals, but not an f-string's text", async () => {
+    const { error } = await runCode('print(f"total{missing}", 2)');
+
+    expect(error.expressions).toEqual([{ name: '2', typeName: 'int', valueText: '2' }]);
   });
 
   it("has Python's own suggestion", async () => {

@@ -1,14 +1,11 @@
-import { BUILTIN_ADVICE } from '@/domain/errors/builtin-advice';
-import { type Definition, findDefinition } from '@/domain/errors/definitions';
-import {
-  getFirstArgument,
-  getReceiver,
-  isName,
-  listArguments,
-  splitTrailer,
-} from '@/domain/errors/expressions';
+import difference from 'lodash/difference';
+
+import { BUILTIN_ADVICE } from '@/domain/errors/call-advice';
+import { findClass, findDefinition } from '@/domain/errors/definitions';
+import { captureGroups, isName } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, regex } from '@/domain/errors/statements';
+import { adviseClosestName, matchDefinition } from '@/domain/errors/rule-builders';
+import { findEnclosing, getDecorator, regex } from '@/domain/errors/statements';
 import { formatNames, getValue } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
 
@@ -17,11 +14,19 @@ function getCallName(qualifiedName: string): string {
   return qualifiedName.replace(/\.__(?:init|new)__$/, '').replace(/.*\./, '');
 }
 
-function listOwnParameters(definition: Definition | undefined): string[] {
-  return (definition?.parameters ?? []).filter((name) => !/^(?:self|cls|[*/])$/.test(name));
-}
-
+/** Calls with too few, too many or wrongly named arguments. */
 export const ARGUMENT_RULES: ErrorRule[] = [
+  {
+    title: 'Colon instead of =',
+    entryId: 'default-parameter',
+    pattern: /^(\S+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
+    explain: matchDefinition(({ statement }, name) => {
+      const pattern = regex`\b${name} *: *(\d[\d.]*|"[^"]*"|'[^']*'|True|False) *[,)]`;
+      const [value] = captureGroups(statement.text, pattern);
+      if (!value) return false;
+      return `A colon gives \`${name}\` a type hint, not a default value. Write \`${name}=${value}\`.`;
+    }),
+  },
   {
     title: 'Function called too early',
     entryId: 'lambda',
@@ -34,38 +39,30 @@ export const ARGUMENT_RULES: ErrorRule[] = [
   {
     title: 'Too few values given',
     entryId: 'argument',
-    pattern: /^(\S+)\(\) missing \d+ required (positional|keyword-only) arguments?: (.+)/,
+    pattern: /^(?:(\S+)\(\)|function) missing (?:\d+ )?required (\S*) ?arguments?:? ('.+')/,
     explain: (context, qualifiedName, kind, quotedNames) => {
-      const name = getCallName(qualifiedName);
+      const { marked, argument, operands } = context;
+      const name = getCallName(qualifiedName || context.callee);
       const names = quotedNames.replace(/'/g, '`');
       const definition = findDefinition(context, qualifiedName);
+      if (!name) return null;
       if (context.lineNumber === 0)
         return {
           message: `The check calls \`${name}\` without a value for ${names}. Give it exactly the parameters that the task describes, with any defaults.`,
           line: definition?.statement.lineNumber,
         };
-      if (/\bkey *=|^(?:map|filter)\(/.test(context.marked) && !context.marked.startsWith(name))
-        return {
-          message: `This function is given one item at a time, so nothing is left for ${names}. Give it exactly one parameter.`,
-          entryId: 'lambda',
-        };
-      const argumentTexts = listArguments(context.marked);
-      const [firstArgument = ''] = argumentTexts;
-      if (argumentTexts.length === 1 && /^\(.*,.*\)$/.test(firstArgument))
-        return `The inner brackets make \`${firstArgument}\` one value, so nothing is left for ${names}. Write \`${name}${firstArgument}\`.`;
+      if (/\bkey *=|^(?:map|filter)\(/.test(marked) && !marked.startsWith(name))
+        return `This function is given one item at a time, so nothing is left for ${names}. Give it exactly one parameter.`;
+      if (operands.length === 1 && /^\(.*,.*\)$/.test(argument))
+        return `The inner brackets make \`${argument}\` one value, so nothing is left for ${names}. Write \`${name}${argument}\`.`;
       if (
-        isName(firstArgument) &&
-        findEnclosing(context.statement, 'def')?.text.includes(`(*${firstArgument}`)
+        isName(argument) &&
+        findEnclosing(context.statement, 'def')?.text.includes(`(*${argument}`)
       )
-        return {
-          message: `\`${firstArgument}\` passes all its values as one tuple, so nothing is left for ${names}. Write \`*${firstArgument}\` to spread them out.`,
-          entryId: 'args',
-        };
-      const advice =
-        kind === 'positional'
-          ? 'Add what is missing between the brackets of the call.'
-          : 'Pass it by name, in the form `name=value`.';
-      return `\`${name}\` needs a value for ${names}, but this call does not give one. ${(!definition && BUILTIN_ADVICE.get(name)) || advice}`;
+        return `\`${argument}\` passes all its values as one tuple, so nothing is left for ${names}. Write \`*${argument}\` to spread them out.`;
+      const cause = `\`${name}\` needs a value for ${names}, but this call does not give one.`;
+      if (kind === 'keyword-only') return `${cause} Pass it by name, in the form \`name=value\`.`;
+      return `${cause} ${(!definition && BUILTIN_ADVICE.get(name)) || 'Add what is missing between the brackets of the call.'}`;
     },
   },
   {
@@ -73,38 +70,23 @@ export const ARGUMENT_RULES: ErrorRule[] = [
     entryId: 'argument',
     pattern: /^(\S+)\(\) takes (?:from \d+ to )?(\d+) positional arguments? but (\d+)/,
     explain: (context, qualifiedName, maxCount, givenCount) => {
+      const { argument, target, lineNumber } = context;
       const name = getCallName(qualifiedName);
       const definition = findDefinition(context, qualifiedName);
-      const isStatic = definition?.statement.previous?.text === '@staticmethod';
+      const line = definition?.statement.lineNumber;
+      const isStatic = getDecorator(definition?.statement) === 'staticmethod';
       const selfCount = /\w\.\w+$/.test(qualifiedName) && !isStatic ? 1 : 0;
-      const cause = `\`${name}\` takes ${formatCount(Number(maxCount) - selfCount, 'value')}, but ${context.lineNumber ? 'this call' : 'the check'} gives it ${Number(givenCount) - selfCount}.`;
-      const isDataclass = findStatement(
-        context.statements,
-        regex`^class ${name}\b`,
-      )?.previous?.text.includes('dataclass');
-      if (isDataclass)
-        return {
-          message: `${cause} In a dataclass, every field needs a type, as in \`name: str\`.`,
-          entryId: 'dataclasses-dataclass',
-        };
+      const cause = `\`${name}\` takes ${formatCount(Number(maxCount) - selfCount, 'value')}, but ${lineNumber ? 'this call' : 'the check'} gives it ${Number(givenCount) - selfCount}.`;
+      if (getDecorator(findClass(context, name)).endsWith('dataclass'))
+        return `${cause} In a dataclass, every field needs a type, as in \`name: str\`.`;
       if (definition?.parameters.includes('*'))
         return `${cause} Pass the values after \`*\` by name, in the form \`name=value\`.`;
-      const firstArgument = getFirstArgument(context.marked);
-      if (
-        selfCount &&
-        firstArgument &&
-        ['self', getReceiver(context.marked)].includes(firstArgument)
-      )
-        return {
-          message: `Python passes the object to a method by itself, so here it arrives twice. Leave \`${firstArgument}\` out of the brackets.`,
-          entryId: 'method',
-        };
-      if (context.lineNumber === 0)
-        return {
-          message: `${cause} Give it the parameters that the task describes.`,
-          line: definition?.statement.lineNumber,
-        };
-      return `${cause} ${definition ? `Remove what is extra, or add a parameter on line ${definition.statement.lineNumber}.` : (BUILTIN_ADVICE.get(name) ?? 'Remove what is extra.')}`;
+      if (selfCount && argument && ['self', target].includes(argument))
+        return `Python passes the object to a method by itself, so here it arrives twice. Leave \`${argument}\` out of the brackets.`;
+      if (lineNumber === 0)
+        return { message: `${cause} Give it the parameters that the task describes.`, line };
+      if (line) return `${cause} Remove what is extra, or add a parameter on line ${line}.`;
+      return `${cause} ${BUILTIN_ADVICE.get(name) ?? 'Remove what is extra.'}`;
     },
   },
   {
@@ -112,11 +94,10 @@ export const ARGUMENT_RULES: ErrorRule[] = [
     entryId: 'keyword-argument',
     pattern: /^(\S+)\(\) got an unexpected keyword argument '(\w+)'(?:\. Did you mean '(\w+)')?/,
     explain: (context, qualifiedName, keyword, suggestion) => {
-      const name = getCallName(
-        qualifiedName.startsWith('__') ? splitTrailer(context.marked)[0] : qualifiedName,
-      );
+      const name = getCallName((qualifiedName.startsWith('__') && context.callee) || qualifiedName);
       const cause = `\`${name}\` has no parameter called \`${keyword}\`.`;
-      const parameters = listOwnParameters(findDefinition(context, qualifiedName));
+      const allParameters = findDefinition(context, qualifiedName)?.parameters;
+      const parameters = difference(allParameters, ['self', 'cls', '*', '/']);
       const starred = parameters.find((parameter) => /^\*\w/.test(parameter));
       if (starred && parameters.length === 1)
         return `${cause} \`${starred}\` only collects unnamed values; for named ones, write \`*${starred}\`.`;
@@ -124,10 +105,11 @@ export const ARGUMENT_RULES: ErrorRule[] = [
         return `${cause} The check uses that name, so name your parameters as the task does.`;
       if (name === 'print' && getValue(context, keyword))
         return `In a call, one \`=\` names a parameter, and \`print\` has none called \`${keyword}\`. Write \`==\` to compare, or change \`${keyword}\` on a line of its own.`;
-      if (suggestion) return `${cause} Write \`${suggestion}=\` instead.`;
+      if (suggestion) return adviseClosestName(cause, keyword, suggestion);
       if (name === 'print')
         return `${cause} To show a value, leave out \`${keyword}=\`; to change the spacing, use \`sep=\` or \`end=\`.`;
-      return `${cause} ${parameters.length > 0 ? `It has ${formatNames(parameters)}.` : (BUILTIN_ADVICE.get(name) ?? 'Check the name, or leave it out.')}`;
+      if (parameters.length > 0) return `${cause} It has ${formatNames(parameters)}.`;
+      return `${cause} ${BUILTIN_ADVICE.get(name) ?? 'Check the name, or leave it out.'}`;
     },
   },
   {
@@ -149,26 +131,13 @@ export const ARGUMENT_RULES: ErrorRule[] = [
     entryId: 'argument',
     typePattern: /^TypeError$/,
     pattern:
-      /^([\w.]+)(?:\(\))? (?:takes|expected|must have) ((?:exactly |at least |at most )?(?:no|one|two|\d+))(?: positional)? arguments?(?:, got (\d+)| \((\d+) given\))?/,
-    explain: (_, qualifiedName, count, gotCount, givenCount) => {
+      /^([\w.]+)(?:\(\))? (?:takes|expected|must have) ((?:exactly |at least |at most )?(?:no|one|two|\d+))(?: or 3| positional)? arguments?(?:(?:, got | \()(\d+))?/,
+    explain: (_, qualifiedName, count, givenCount) => {
       const name = getCallName(qualifiedName);
-      const advice =
-        BUILTIN_ADVICE.get(qualifiedName) ??
-        BUILTIN_ADVICE.get(name) ??
-        (count === 'no'
-          ? 'Leave its brackets empty.'
-          : 'Check the commas and brackets in the call.');
-      const given = gotCount || givenCount;
-      return `\`${name}()\` takes ${count} ${given ? '' : 'unnamed '}${/\b(?:one|1)$/.test(count) ? 'value' : 'values'}${given ? `, but was given ${given}` : ''}. ${advice}`;
+      const cause = `\`${name}()\` takes ${count} ${givenCount ? '' : 'unnamed '}${/\b(?:one|1)$/.test(count) ? 'value' : 'values'}${givenCount && `, but was given ${givenCount}`}.`;
+      const advice = BUILTIN_ADVICE.get(qualifiedName) ?? BUILTIN_ADVICE.get(name);
+      if (advice) return `${cause} ${advice}`;
+      return `${cause} ${count === 'no' ? 'Leave its brackets empty.' : 'Check the commas and brackets in the call.'}`;
     },
-  },
-  {
-    title: 'Too few values given',
-    entryId: 'argument',
-    pattern: /missing required argument '(\w+)'|^type\(\) takes 1 or 3/,
-    explain: ({ marked }, parameter) =>
-      parameter
-        ? `\`${marked}\` has no value for \`${parameter}\`. Add it between the brackets.`
-        : '`type()` looks at one value at a time. Put exactly one value in its brackets.',
   },
 ];

@@ -1,115 +1,87 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
-import { captureGroups, getReceiver } from '@/domain/errors/expressions';
-import { findMethodOwners, findModulesWith, listMemberNames } from '@/domain/errors/library-names';
+import { getWrongTypeAdvice } from '@/domain/errors/call-advice';
+import { captureGroups } from '@/domain/errors/expressions';
+import { findMethodOwners, listMemberNames } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import { findEquivalent } from '@/domain/errors/method-equivalents';
-import type { ErrorRule } from '@/domain/errors/rule';
+import { describeOperandOfType, findOperand } from '@/domain/errors/operations';
+import { adviseRewrite } from '@/domain/errors/rule';
+import { adviseClosestName, createFamily } from '@/domain/errors/rule-builders';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import {
-  describeExpression,
   describeType,
   getTypeName,
   getValue,
+  getValueText,
   isNumberType,
 } from '@/domain/errors/values';
-import { getWrongTypeAdvice } from '@/domain/errors/wrong-type-advice';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
-/** Returns an empty string when a library call, not the marked expression, read `name`. */
-function getAttributeOwner({ marked }: ErrorContext, name: string): string {
-  return marked.endsWith(name) ? getReceiver(marked) : '';
-}
-
 /** Missing attributes of built-in and library types. */
-export const ATTRIBUTE_RULES: ErrorRule[] = [
+export const ATTRIBUTE_RULES = createFamily({ pattern: MISSING_ATTRIBUTE }, [
   {
     title: 'Open file needed',
-    entryId: 'json',
-    pattern: /^'(\w+)' object has no attribute '(?:read|write)'/,
-    explain: ({ marked }, typeName) => {
-      const [name] = captureGroups(marked, /^json\.(load|dump)\(/);
-      return (
-        name &&
-        `\`json.${name}()\` needs an open file${name === 'dump' ? ' as its second value' : ''}, but was given ${describeType(typeName)}. Pass it the file from \`open()\`, or use \`json.${name}s()\` for text.`
-      );
-    },
+    entryId: 'json-load',
+    explain: ({ callee, calleeName }, typeName) =>
+      /^json\.(?:load|dump)$/.test(callee) && {
+        message: `\`${callee}()\` needs an open file${calleeName === 'dump' ? ' as its second value' : ''}, but was given ${describeType(typeName)}. Pass it the file from \`open()\`, or use \`${callee}s()\` for text.`,
+        entryId: `json-${calleeName}`,
+      },
   },
   {
     title: 'Python does this differently',
     entryId: 'attribute-error',
-    pattern: MISSING_ATTRIBUTE,
+    pattern: /^'(.+)' object has no attribute '(\w+)'/,
     explain: (context, typeName, name) => {
-      const isVariable = getTypeName(context, name) === 'str' && !context.after.startsWith('(');
-      if (context.error.message.startsWith('type object') || isVariable) return null;
-      const receiver = getReceiver(context.marked);
-      const [separator] = captureGroups(context.after, /^\(("[^"]*"|'[^']*')\)/);
-      const equivalent =
-        name === 'join' && separator
-          ? `${separator}.join(${receiver})`
-          : findEquivalent(typeName, receiver, name);
-      return (
-        equivalent &&
-        receiver && {
-          message: `\`${receiver}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${equivalent}\` instead.`,
-        }
-      );
+      const { target, after } = context;
+      const isVariable = getTypeName(context, name) === 'str' && !after.startsWith('(');
+      const equivalent = findEquivalent(context, typeName, name);
+      if (!equivalent || !target || isVariable) return null;
+      const message = `\`${target}\` is ${describeType(typeName)}, which has no \`.${name}\`. Use \`${equivalent.code}\` instead.`;
+      const newText = equivalent.methodName;
+      return newText ? { message, correction: { oldText: name, newText } } : message;
     },
   },
   {
     title: 'Function used as method',
     entryId: 'dot-notation',
-    pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
-      const receiver = getReceiver(context.marked);
-      const prefix =
-        isNumberType(typeName) && findModulesWith(name).includes('math') && !BUILTINS.has(name)
-          ? 'math.'
-          : '';
+      if (!context.target || name === 'format' || getValue(context, name)) return null;
+      const isMathFunction = isNumberType(typeName) && listMemberNames('math').includes(name);
+      const callee = BUILTINS.has(name) ? name : isMathFunction && `math.${name}`;
       const [argumentList] = captureGroups(context.after, /^\(([^()]+)\)/);
       return (
-        receiver &&
-        (prefix || BUILTINS.has(name)) &&
-        name !== 'format' &&
-        !getValue(context, name) && {
-          message: `\`${name}\` is a function, so the value goes inside its brackets. Write \`${prefix}${name}(${[receiver, argumentList].filter(Boolean).join(', ')})\`.`,
-        }
+        callee &&
+        `\`${name}\` is a function, so the value goes inside its brackets. Write \`${callee}(${context.target}${argumentList && `, ${argumentList}`})\`.`
       );
     },
   },
   {
     title: 'Method of another type',
     entryId: 'attribute-error',
-    pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
       const [owner] = findMethodOwners(name);
-      const receiver = getAttributeOwner(context, name);
       return (
-        owner && {
-          message: `${describeExpression(context, receiver, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`,
-        }
+        owner &&
+        `${describeOperandOfType(context, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`
       );
     },
   },
   {
     title: 'Misspelt method',
     entryId: 'attribute-error',
-    pattern: MISSING_ATTRIBUTE,
     explain: (_, typeName, name) => {
       const member = findSimilarName(name, listMemberNames(typeName));
-      return (
-        member && {
-          message: `There is no \`.${name}\` for ${describeType(typeName)}. Write \`.${member}\`.`,
-        }
-      );
+      const cause = `There is no \`.${name}\` for ${describeType(typeName)}.`;
+      return member && adviseRewrite(cause, name, member);
     },
   },
   {
     title: 'Dot between two values',
     entryId: 'comma',
-    pattern: MISSING_ATTRIBUTE,
     explain: (context, _, name) => {
-      const receiver = getReceiver(context.marked);
+      const receiver = context.target;
+      if (!receiver) return null;
       const isInList = /[([,] *$/.test(context.before) && /^ *[,)\]]/.test(context.after);
       if (!isInList && [receiver, name].every((text) => getTypeName(context, text) === 'str'))
         return `A dot does not join \`${receiver}\` and \`${name}\`. Use \`+\`, with quotes for a dot that is text: \`${receiver} + "." + ${name}\`.`;
@@ -124,60 +96,45 @@ export const ATTRIBUTE_RULES: ErrorRule[] = [
   {
     title: 'Dot on a dictionary',
     entryId: 'key',
-    pattern: /^'dict' object has no attribute '(\w+)'/,
-    explain: (context, name) => {
-      const receiver = getReceiver(context.marked);
-      const isKeyVariable = getValue(context, receiver)?.keys?.includes(
-        getValue(context, name)?.valueText ?? '',
-      );
-      return (
-        !context.after.startsWith('(') &&
-        `\`${receiver}\` is a dictionary, so its values are reached with square brackets. Write \`${receiver}[${isKeyVariable ? name : `"${name}"`}]\`.`
-      );
+    explain: (context, typeName, name) => {
+      const { target, after } = context;
+      if (typeName !== 'dict' || !target || after.startsWith('(')) return null;
+      const isKeyVariable = getValue(context, target)?.keys?.includes(getValueText(context, name));
+      return `\`${target}\` is a dictionary, so its values are reached with square brackets. Write \`${target}[${isKeyVariable ? name : `"${name}"`}]\`.`;
     },
   },
   {
     title: 'Text needs converting first',
-    entryId: 'type-conversion',
+    entryId: 'datetime-date-fromisoformat',
     pattern:
       /^'str' object has no attribute '(strftime|weekday|isoformat|year|month|(exists|read_text|write_text|suffix|stem|iterdir|glob))'/,
     explain: (context, name, pathName) => {
-      const receiver = getReceiver(context.marked);
-      const cause = `${describeExpression(context, receiver, 'str')}, but \`.${name}\` belongs to ${pathName ? 'a path' : 'a date'}.`;
       if (findStatement(context.statements, regex`self\.${name}\b`)) return null;
-      return pathName
-        ? { message: `${cause} Write \`Path(${receiver}).${name}\`.`, entryId: 'pathlib' }
-        : `${cause} Convert it with \`date.fromisoformat()\` or \`datetime.strptime()\`.`;
+      const cause = `${describeOperandOfType(context, 'str')}, but \`.${name}\` belongs to ${pathName ? 'a path' : 'a date'}.`;
+      if (!pathName)
+        return `${cause} Convert it with \`date.fromisoformat()\` or \`datetime.strptime()\`.`;
+      return { message: `${cause} Write \`Path(${context.target}).${name}\`.`, entryId: 'pathlib' };
     },
-  },
-  {
-    title: 'Exception has no message',
-    entryId: 'except',
-    pattern: /^'\w*(?:Error|Exception)' object has no attribute 'message'/,
-    explain: ({ marked }) =>
-      `This exception has no \`.message\`. Get its text with \`str(${getReceiver(marked)})\`.`,
   },
   {
     title: 'No such attribute',
     entryId: 'attribute-error',
-    pattern: MISSING_ATTRIBUTE,
     explain: (context, typeName, name) => {
-      if (context.error.message.startsWith('type object'))
-        return `The type \`${getReceiver(context.marked)}\` has no \`.${name}\`. ${name === 'now' ? 'Use `date.today()` or `datetime.now()`.' : 'Check the name, and whether you meant one of your own values before the dot.'}`;
-      const member = findStatement(
-        context.statements,
-        regex`^(?:def |self\.)${name}\b|^${name} *:`,
-      );
+      const { target, error, statements } = context;
+      if (error.message.startsWith('type object'))
+        return `The type \`${target || typeName}\` has no \`.${name}\`. ${name === 'now' ? 'Use `date.today()` or `datetime.now()`.' : 'Check the name, and whether you meant one of your own values before the dot.'}`;
+      const receiver = findOperand(context, typeName) || 'value';
+      const cause = `${describeOperandOfType(context, typeName)}, which has no \`.${name}\`.`;
+      if (name === 'message' && /(?:Error|Exception)$/.test(typeName))
+        return `${cause} Get its text with \`str(${receiver})\`.`;
+      const member = findStatement(statements, regex`^(?:def |self\.)${name}\b|^${name} *:`);
       const className = getDefinedName(findEnclosing(member, 'class'));
-      const receiver = getAttributeOwner(context, name);
-      const cause = `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`.`;
       if (className)
         return `${cause} That belongs to \`${className}\` objects, so use one of those here.`;
-      if (member && receiver)
+      if (member)
         return `${cause} \`${name}\` is your own function, so write \`${name}(${receiver})\`.`;
-      if (context.error.suggestion)
-        return `${cause} The closest name is \`.${context.error.suggestion}\`.`;
-      return `${cause} Check that it is the value you meant; \`print(dir(${receiver || 'value'}))\` lists what it has.`;
+      if (error.suggestion) return adviseClosestName(cause, name, error.suggestion);
+      return `${cause} Check that it is the value you meant; \`print(dir(${receiver}))\` lists what it has.`;
     },
   },
-];
+]);

@@ -1,6 +1,8 @@
 import { findDefinition } from '@/domain/errors/definitions';
-import { captureGroups, getReceiver, isName } from '@/domain/errors/expressions';
+import { captureGroups, isName } from '@/domain/errors/expressions';
+import { describeOperandOfType } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { countEdits } from '@/domain/errors/spelling';
 import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
 import {
   describeExpression,
@@ -10,20 +12,19 @@ import {
   getValue,
 } from '@/domain/errors/values';
 
+const RESULT_TYPES = new Map(Object.entries({ __len__: 'int', __bool__: 'bool' }));
+
+/** Mistakes in the definition of a class, and in the use of `super()`. */
 export const CLASS_RULES: ErrorRule[] = [
   {
     title: 'self must come first',
     entryId: 'self',
     typePattern: /^AttributeError$/,
-    explain: (context) => {
-      const header = findEnclosing(context.statement, 'def');
-      return (
-        header &&
-        /, *self\b/.test(header.text) && {
-          message: `Python always passes the object as the first value, whatever the parameter is called. Move \`self\` to the front in \`${header.text}\`.`,
-          line: header.lineNumber,
-        }
-      );
+    explain: ({ statement }) => {
+      const header = findEnclosing(statement, 'def');
+      if (!header || !/, *self\b/.test(header.text)) return null;
+      const message = `Python always passes the object as the first value, whatever the parameter is called. Move \`self\` to the front in \`${header.text}\`.`;
+      return { message, line: header.lineNumber };
     },
   },
   {
@@ -37,26 +38,15 @@ export const CLASS_RULES: ErrorRule[] = [
   },
   {
     title: 'Method returns wrong type',
-    entryId: 'dunder-str',
-    pattern: /^(__\w+__) (?:returned non-string \(type|should return bool, returned) (\w+)/,
-    explain: (context, method, typeName) => ({
-      message: `\`${method}\` must return ${method === '__bool__' ? '`True` or `False`' : 'text'}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Hand the result back with `return`; printing it is not enough.' : 'Return a single value of that type, such as an f-string for text.'}`,
-      line: findDefinition(context, method)?.statement.lineNumber,
-    }),
-  },
-  {
-    title: 'Method returns wrong type',
-    entryId: 'dunder-len',
-    pattern: /^'(.+)' object cannot be interpreted as an integer/,
-    explain: (context, typeName) => {
-      const line = findDefinition(context, '__len__')?.statement.lineNumber;
-      return (
-        line !== undefined &&
-        /^(?:len\(|$)/.test(context.marked) && {
-          message: `\`__len__\` must return a whole number, but yours gave back ${describeType(typeName)}. End it with \`return\` and the count.`,
-          line,
-        }
-      );
+    entryId: 'dunder-method',
+    pattern:
+      /^(?:(__\w+__) (?:returned non-string \(type|should return bool, returned) |'(?=\w+' object cannot be interpreted))(\w+)/,
+    explain: (context, reportedMethod, typeName) => {
+      const method = reportedMethod || '__len__';
+      const line = findDefinition(context, method)?.statement.lineNumber;
+      if (!reportedMethod && !(line && /^(?:len\(|$)/.test(context.marked))) return null;
+      const message = `\`${method}\` must return ${describeType(RESULT_TYPES.get(method) ?? 'str')}, but yours gave back ${describeType(typeName)}. ${typeName === 'NoneType' ? 'Hand the result back with `return`; printing it is not enough.' : 'Return a single value of that type.'}`;
+      return { message, line };
     },
   },
   {
@@ -93,20 +83,11 @@ export const CLASS_RULES: ErrorRule[] = [
     title: 'Compared with another type',
     entryId: 'not-implemented',
     pattern: /^'(.+)' object has no attribute '(\w+)'/,
-    explain: (context, typeName, name) => {
-      const className = getDefinedName(findEnclosing(context.statement, 'class'));
-      const isOperatorMethod = /^__(?:eq|lt|le|gt|ge|r?add|r?sub|r?mul)__$/.test(
-        context.error.functionName ?? '',
-      );
-      const receiver = getReceiver(context.marked);
-      return (
-        isOperatorMethod &&
-        isName(receiver) &&
-        receiver !== 'self' &&
-        typeName !== getTypeName(context, 'self') &&
-        `${describeExpression(context, receiver, typeName)}, which has no \`.${name}\`. Check \`isinstance(${receiver}, ${className})\` first, and handle other types or \`return NotImplemented\`.`
-      );
-    },
+    explain: (context, typeName, name) =>
+      /^__(?:eq|lt|le|gt|ge|r?add|r?sub|r?mul)__$/.test(context.error.functionName ?? '') &&
+      isName(context.target) &&
+      typeName !== getTypeName(context, 'self') &&
+      `${describeOperandOfType(context, typeName)}, which has no \`.${name}\`. Check \`isinstance(${context.target}, ${getTypeName(context, 'self')})\` first, and handle other types or \`return NotImplemented\`.`,
   },
   {
     title: 'Parents in wrong order',
@@ -154,9 +135,10 @@ export const CLASS_RULES: ErrorRule[] = [
     pattern:
       /is read-only|is not writable|^can't set attribute|^readonly attribute|^cannot reassign member|attribute of immutable type/,
     explain: ({ marked, after, error }) =>
-      /^'[a-z]+' object attribute .* is read-only/.test(error.message)
+      marked &&
+      (/^'[a-z]+' object attribute .* is read-only/.test(error.message)
         ? `\`${marked}\` is a method, so it is called with brackets, not given a value with \`=\`. Write \`${marked}(${after.replace(/^ *= *\(?(.*?)\)?$/, '$1')})\`.`
-        : `\`${marked}\` can be read, but not changed. Make a new value instead.`,
+        : `\`${marked}\` can be read, but not changed. Make a new value instead.`),
   },
   {
     title: 'Not usable in with',
@@ -172,5 +154,38 @@ export const CLASS_RULES: ErrorRule[] = [
     pattern: /^(.+) is not a valid (\w+)$/,
     explain: (_, value, name) =>
       `No member of \`${name}\` has the value \`${formatValue(value)}\`. Round brackets look up by value, and \`${name}["NAME"]\` looks up by name.`,
+  },
+  {
+    title: 'super() written incorrectly',
+    entryId: 'super',
+    pattern: /\bsuper\b/,
+    explain: ({ marked, error }) => {
+      if (error.message.startsWith('super(): '))
+        return '`super()` only works inside a method that takes `self`. Indent this line into one, inside the class.';
+      const [method] = captureGroups(marked, /^super\.(\w+)/);
+      return (
+        (method || /^super(?:\(\))? (?:argument 1|expected at most)/.test(error.message)) &&
+        `\`super\` needs its own empty brackets, and any values go to the parent's method. Write \`super().${method || (error.functionName ?? '__init__')}(…)\`.`
+      );
+    },
+  },
+  {
+    title: 'Parent lacks this name',
+    entryId: 'super',
+    pattern: /^'super' object has no attribute '(\w+)'/,
+    explain: ({ after }, name) => {
+      if (countEdits(name, 'init') <= 1)
+        return 'The method is called `__init__`, with two underscores on each side. Write `super().__init__(…)`.';
+      return after.startsWith('(')
+        ? `No parent class has a method called \`${name}\`. Check its spelling, and that the parent is named in the \`class\` line.`
+        : `\`super()\` reaches the parent's methods, not the object's data. Write \`self.${name}\`.`;
+    },
+  },
+  {
+    title: 'No parent class',
+    entryId: 'super',
+    pattern: /^object\.__init__\(\) takes exactly one/,
+    explain: ({ statement }) =>
+      `\`super().__init__\` is given values, but no parent class has an \`__init__\` for them. Name the parent, as in \`class ${getDefinedName(findEnclosing(statement, 'class'))}(Parent):\`, and check its \`__init__\`.`,
   },
 ];

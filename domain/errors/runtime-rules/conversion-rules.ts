@@ -1,4 +1,6 @@
-import { captureGroups, getFirstArgument, isName } from '@/domain/errors/expressions';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { isName } from '@/domain/errors/expressions';
+import { findOperand } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findStatement, regex } from '@/domain/errors/statements';
 import { isFromInput } from '@/domain/errors/value-origins';
@@ -9,41 +11,49 @@ const SEVERAL_NUMBERS = /^-?[\d.]+(?:,? +-?[\d.]+)+|^\d+(?:,\d{1,2}){2,}$/;
 const INVALID_NUMBER =
   /^(?:invalid literal for (int)\(\) with base 10|could not convert string to float): (.+)/;
 
-/** A condition that tests only the truth or the type of `CALL`. */
-const CONVERSION_TEST =
-  /^(?:if|elif|while) (?:.* (?:and|or) )?(?:not )?(?:CALL(?: == (?:True|False))? *(?::|and |or )|(?:type|isinstance)\(CALL)/;
+/** What surrounds a call in a condition that tests only the truth, or the type, of its result. */
+const CONDITION_START = /^(?:if|elif|while) (?:.* (?:and|or) )?(?:not )?((?:type|isinstance)\()?$/;
+const CONDITION_END = /^(?: == (?:True|False))? *(?::|and |or )/;
 
-/** Converting text to numbers, and formatting numbers as text. */
+/** Advises on `text`, the `repr` of a string that the function `name` could not convert. */
+function getConversionAdvice(context: ErrorContext, name: string, text: string): string {
+  const content = text.slice(1, -1);
+  const isLiteral = /^["']/.test(context.argument);
+  if (isLiteral && isName(content) && getValue(context, content))
+    return `To convert the variable, leave out the quotes: \`${name}(${content})\`.`;
+  if (isLiteral && (/[a-z].*[:?] *$/.test(content) || context.before.endsWith('input(')))
+    return `Ask first and convert the answer: \`${name}(input(${formatValue(text)}))\`.`;
+  if (isLiteral && !/\d/.test(content) && context.line.includes('+'))
+    return `To join it to a number, leave out \`${name}()\` and convert the number with \`str()\`.`;
+  if (/^(?: |\\[nt])*$/.test(content))
+    return 'It is blank, like an empty answer or line, so check that there is something in it first.';
+  if (/^ *-?(?:\d*\.|\d+e)\d+(?: |\\n)*$/i.test(content))
+    return 'It only reads whole numbers in plain digits, so use `float()` instead.';
+  if (SEVERAL_NUMBERS.test(content))
+    return 'It holds several numbers, so `.split()` it and convert each part.';
+  if (/^\d+,[\d,.]+$/.test(content))
+    return 'A number cannot contain a comma, so remove it, swap it for a dot, or split the text there.';
+  if (/\d/.test(content))
+    return 'Remove everything that is not part of the number first, for example with `.replace()` or `.split()`.';
+  if (!isFromInput(context, context.argument))
+    return 'Check that this is the value you meant, and skip any heading or other text.';
+  return context.isTestRun
+    ? 'The test supplies this input, so your program must handle it. Check the answer before you convert it.'
+    : 'Answer with digits, or check the answer before you convert it.';
+}
+
+/** Converting text to numbers, and formatting values as text. */
 export const CONVERSION_RULES: ErrorRule[] = [
   {
     title: 'Conversion used as test',
     entryId: 'str-isdigit',
     pattern: INVALID_NUMBER,
-    explain: ({ before, marked, after }, name, text) => {
-      const argument = getFirstArgument(marked);
-      return (
-        name &&
-        isName(argument) &&
-        CONVERSION_TEST.test(`${before}CALL${after}`) &&
-        `\`int()\` does not answer yes or no: it stops with an error on \`${formatValue(text)}\`. To test for digits, use \`${argument}.isdigit()\`.`
-      );
+    explain: ({ before, argument, after }, intName, text) => {
+      const [start, typeTest] = CONDITION_START.exec(before) ?? [];
+      if (!intName || !isName(argument) || !start || !(typeTest || CONDITION_END.test(after)))
+        return null;
+      return `\`int()\` does not answer yes or no: it stops with an error on \`${formatValue(text)}\`. To test for digits, use \`${argument}.isdigit()\`.`;
     },
-  },
-  {
-    title: 'Empty text as number',
-    entryId: 'value-error',
-    pattern: INVALID_NUMBER,
-    explain: (_, name, text) =>
-      /^'(?: |\\[nt])*'$/.test(text) &&
-      `\`${name || 'float'}()\` was given blank text, such as an empty answer, an empty line or a space. Check that there is something in the text before you convert it.`,
-  },
-  {
-    title: 'Decimal text in int()',
-    entryId: 'int',
-    pattern: INVALID_NUMBER,
-    explain: (_, name, text) =>
-      /^' *-?\d*\.\d+(?: |\\n)*'$/.test(text) &&
-      `\`${name}()\` only reads whole numbers, and \`${formatValue(text)}\` has a decimal point. Use \`float()\` instead.`,
   },
   {
     title: 'Text is not numeric',
@@ -51,44 +61,19 @@ export const CONVERSION_RULES: ErrorRule[] = [
     pattern: INVALID_NUMBER,
     explain: (context, intName, text) => {
       const name = intName || 'float';
-      const content = text.slice(1, -1);
       const cause = `\`${name}()\` cannot turn the text \`${formatValue(text)}\` into a number.`;
-      const isLiteral = /^["']/.test(getFirstArgument(context.marked));
-      if (isLiteral && isName(content) && getValue(context, content))
-        return `${cause} To convert the variable, leave out the quotes: \`${name}(${content})\`.`;
-      if (isLiteral && /[a-z].*[:?] *$/.test(content))
-        return `${cause} Ask first and convert the answer: \`${name}(input(${formatValue(text)}))\`.`;
-      if (isLiteral && !/\d/.test(content) && context.line.includes('+'))
-        return `${cause} To join it to a number, leave out \`${name}()\` and convert the number with \`str()\`.`;
-      if (SEVERAL_NUMBERS.test(content))
-        return {
-          message: `${cause} It holds several numbers, so \`.split()\` it and convert each part.`,
-          entryId: 'str-split',
-        };
-      if (/^\d+,[\d,.]+$/.test(content))
-        return `${cause} A number cannot contain a comma, so remove it, swap it for a dot, or split the text there.`;
-      const question = findStatement(
-        context.statements,
-        regex`^${getFirstArgument(context.marked)} *= *\(["']`,
-      );
-      if (question)
-        return {
-          message: `${cause} Line ${question.lineNumber} stores the question itself, so put \`input\` before its brackets.`,
-          line: question.lineNumber,
-        };
-      if (/^\d+e\d+$/i.test(content))
-        return `${cause} Use \`float()\` for a number with an exponent.`;
-      if (/\d/.test(content))
-        return `${cause} Remove everything that is not part of the number first, for example with \`.replace()\` or \`.split()\`.`;
-      const isAnswer = isFromInput(context, getFirstArgument(context.marked));
-      const answerAdvice = context.isTestRun
-        ? 'The test supplies this input, so your program must handle it. Check the answer before you convert it.'
-        : 'Answer with digits, or check the answer before you convert it.';
-      return {
-        message: `${cause} ${isAnswer ? answerAdvice : 'Check that this is the value you meant, and skip any heading or other text.'}`,
-        entryId: isAnswer ? 'input' : undefined,
-      };
+      const question = findStatement(context.statements, regex`^${context.argument} *= *\(["']`);
+      if (!question) return `${cause} ${getConversionAdvice(context, name, text)}`;
+      const message = `${cause} Line ${question.lineNumber} stores the question itself, so put \`input\` before its brackets.`;
+      return { message, line: question.lineNumber };
     },
+  },
+  {
+    title: 'Text is not numeric',
+    entryId: 'value-error',
+    pattern: /decimal\.ConversionSyntax/,
+    explain:
+      '`Decimal()` was given text that is not a plain number. Remove any commas, currency signs or words first.',
   },
   {
     title: 'Wrong digit for base',
@@ -104,7 +89,7 @@ export const CONVERSION_RULES: ErrorRule[] = [
       /^Unknown format code '(.)' for object of type '(\w+)'|^unsupported format string passed to (\w+)|^Cannot specify ',' with 's'|in string format specifier/,
     explain: (context, letter, codeType, otherType) => {
       const typeName = codeType || otherType || 'str';
-      const [expression] = captureGroups(context.marked, /^\{(.+):/);
+      const expression = findOperand(context, typeName);
       const cause = `${describeExpression(context, expression, typeName)}, which ${letter ? `the format \`${letter}\`` : 'this format'} does not fit.`;
       if (typeName === 'str')
         return `${cause} Turn it into a number first with \`float(${expression})\` or \`int(${expression})\`.`;
@@ -117,6 +102,25 @@ export const CONVERSION_RULES: ErrorRule[] = [
     pattern:
       /^Invalid format specifier|^Format specifier missing precision|^Precision not allowed|^Cannot specify|^Single '[{}]' encountered|before end of string|^unmatched '\{' in format/,
     explain: ({ marked }) =>
+      marked &&
       `Python cannot read the format in \`${marked}\`. After the colon come alignment, width, comma and decimals, in that order: \`{price:>8,.2f}\`.`,
+  },
+  {
+    title: 'Percent placeholders mismatch',
+    entryId: 'f-string',
+    pattern:
+      /^not (?:all arguments converted|enough arguments for format)|^unsupported format character|^incomplete format|^%\w format: |^format requires a mapping/,
+    explain:
+      'The `%s` and `%d` placeholders in this text do not match the values after `%`. Give one value of the right type for each, in round brackets, or use an f-string.',
+  },
+  {
+    title: 'Placeholder has no value',
+    entryId: 'str-format',
+    typePattern: /^(?:Index|Key)Error$/,
+    explain: ({ calleeName, error }) =>
+      calleeName === 'format' &&
+      (error.typeName === 'KeyError'
+        ? `The placeholder \`{${error.message.slice(1, -1)}}\` needs a value with that name in \`.format()\`. Pass \`${error.message.slice(1, -1)}=…\`, or use an f-string.`
+        : 'This text has more `{}` placeholders than `.format()` has values. Give one value for each, counting from `0`.'),
   },
 ];

@@ -1,23 +1,23 @@
 import { findDefinition } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
+import { NOT_CALLABLE } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findStatement, getDefinedName, regex } from '@/domain/errors/statements';
+import { matchDefinition } from '@/domain/errors/rule-builders';
+import { findStatement, getDecorator, getDefinedName, regex } from '@/domain/errors/statements';
 import { describeType, getTypeName } from '@/domain/errors/values';
 
 export const DECORATOR_RULES: ErrorRule[] = [
   {
     title: 'Decorator returns no function',
     entryId: 'decorator',
-    pattern: /^'(.+)' object is not callable/,
+    pattern: NOT_CALLABLE,
     explain: (context, typeName) => {
-      const header = context.statements.find(
-        (statement) =>
-          statement.previous?.text.startsWith('@') &&
-          getTypeName(context, getDefinedName(statement)) === typeName,
-      );
+      const header = context.statements
+        .filter(getDecorator)
+        .find((statement) => getTypeName(context, getDefinedName(statement)) === typeName);
       return (
         header &&
-        `\`${header.previous?.text}\` replaced \`${getDefinedName(header)}\` with ${describeType(typeName)}. A decorator must end by returning its inner function, without brackets: \`return wrapper\`.`
+        `\`@${getDecorator(header)}\` replaced \`${getDefinedName(header)}\` with ${describeType(typeName)}. A decorator must end by returning its inner function, without brackets: \`return wrapper\`.`
       );
     },
   },
@@ -28,23 +28,12 @@ export const DECORATOR_RULES: ErrorRule[] = [
       /^(\w+)\.<locals>\.(\w+)\(\) (?:takes|got an unexpected)|^(\w+)\(\) (?:takes 0|got an unexpected)/,
     explain: (context, outerName, innerName, wrappedName) => {
       // With functools.wraps, the message names the wrapped function instead of the wrapper.
-      const decoratorName =
-        outerName ||
-        captureGroups(
-          findDefinition(context, wrappedName)?.statement.previous?.text ?? '',
-          /^@(\w+)$/,
-        )[0];
-      const wrapper = findStatement(
-        findDefinition(context, decoratorName)?.body ?? [],
-        regex`^def ${innerName}(?!.*\*\*)`,
-      );
-      return (
-        wrapper &&
-        findStatement(context.statements, regex`^@${decoratorName}\b`) && {
-          message: `The call goes to \`${getDefinedName(wrapper)}\` inside \`${decoratorName}\`, which does not accept these values. Give it \`*args, **kwargs\`, and pass both on to the function.`,
-          line: wrapper.lineNumber,
-        }
-      );
+      const decorator = outerName || getDecorator(findDefinition(context, wrappedName)?.statement);
+      const body = findDefinition(context, decorator)?.body ?? [];
+      const wrapper = findStatement(body, regex`^def (?=\w)${innerName}(?!.*\*\*)`);
+      if (!wrapper || !context.statements.map(getDecorator).includes(decorator)) return null;
+      const message = `The call goes to \`${getDefinedName(wrapper)}\` inside \`${decorator}\`, which does not accept these values. Give it \`*args, **kwargs\`, and pass both on to the function.`;
+      return { message, line: wrapper.lineNumber };
     },
   },
   {
@@ -65,23 +54,14 @@ export const DECORATOR_RULES: ErrorRule[] = [
     title: 'Decorator does not fit',
     entryId: 'classmethod',
     pattern: /^(\S+)\(\) missing \d+ required positional/,
-    explain: (context, name) => {
-      const { statement, parameters = [] } = findDefinition(context, name) ?? {};
-      const decorator = statement?.previous?.text;
-      const line = statement?.lineNumber;
-      if (parameters[0] === 'cls' && decorator !== '@classmethod')
-        return {
-          message: `Python only fills in \`cls\` for a class method. Put \`@classmethod\` above \`${getDefinedName(statement)}\`.`,
-          line,
-        };
+    explain: matchDefinition(({ statement, parameters }) => {
+      if (parameters[0] === 'cls' && getDecorator(statement) !== 'classmethod')
+        return `Python only fills in \`cls\` for a class method. Put \`@classmethod\` above \`${getDefinedName(statement)}\`.`;
       return (
         parameters[0] === 'self' &&
-        decorator === '@staticmethod' && {
-          message:
-            'A static method is not given the object. Remove either `self` or `@staticmethod`.',
-          line,
-        }
+        getDecorator(statement) === 'staticmethod' &&
+        'A static method is not given the object. Remove either `self` or `@staticmethod`.'
       );
-    },
+    }),
   },
 ];

@@ -1,64 +1,51 @@
 import { findAssignment } from '@/domain/errors/definitions';
-import { getReceiver } from '@/domain/errors/expressions';
 import {
   findModulesWith,
   listMemberNames,
   listModuleNames,
   PACKAGE_NAMES,
 } from '@/domain/errors/library-names';
-import type { ErrorRule } from '@/domain/errors/rule';
-import { findSimilarName } from '@/domain/errors/spelling';
+import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
+import { adviseClosestName, matchMessage } from '@/domain/errors/rule-builders';
+import { findSimilarName, findSynonym } from '@/domain/errors/spelling';
 import { findStatement, regex } from '@/domain/errors/statements';
 import { describeType, getTypeName, isFunctionType } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
 const MISSING_MODULE = /^No module named '([\w.]+)'/;
-const MISSING_MEMBER =
-  /^module '([\w.]+)' has no attribute '(\w+)'|^cannot import name '(\w+)' from '([\w.]+)'/;
 
-const MODULE_ALIASES = new Map(
-  Object.entries({ regex: 're', stats: 'statistics', rand: 'random', system: 'sys' }),
-);
+const MODULE_SYNONYMS = { re: 'regex', statistics: 'stats', random: 'rand', sys: 'system' };
 
-const MEMBER_ALIASES = new Map(
-  Object.entries({
-    wait: 'sleep',
-    pause: 'sleep',
-    delay: 'sleep',
-    squareroot: 'sqrt',
-    root: 'sqrt',
-    average: 'mean',
-    avg: 'mean',
-    pick: 'choice',
-    choose: 'choice',
-    parse: 'loads',
-    stringify: 'dumps',
-  }),
-);
+const MEMBER_SYNONYMS = {
+  sleep: 'wait pause delay',
+  sqrt: 'squareroot square_root root',
+  mean: 'average avg',
+  choice: 'pick choose',
+  loads: 'parse',
+  dumps: 'stringify',
+};
 
-function explainMissingMember(internalName: string, name: string, suggestion?: string): string {
-  const moduleName = internalName.replace('posixpath', 'os.path');
-  const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
+function findClosestMember(moduleName: string, name: string): string | undefined {
   const members = listMemberNames(moduleName);
-  const [otherModule] = findModulesWith(name);
-  if (BUILTINS.has(name) && moduleName === 'math')
-    return `${cause} It is built in, so write \`${name}()\` on its own.`;
-  const member =
+  const isOverlapping = (member: string): boolean =>
+    (name.startsWith(member) && member !== moduleName) ||
+    member.endsWith(name) ||
+    member.startsWith(name);
+  return (
     findSimilarName(name, members) ??
-    members.find((candidate) => candidate === MEMBER_ALIASES.get(name.replace('_', ''))) ??
-    members.find(
-      (candidate) =>
-        name.length > 2 &&
-        ((name.startsWith(candidate) && candidate !== moduleName) ||
-          candidate.endsWith(name) ||
-          candidate.startsWith(name)),
-    );
-  if (otherModule && !member) return `${cause} It is in the \`${otherModule}\` module.`;
-  const closestName = member ?? suggestion;
-  return `${cause} ${closestName ? `The closest name is \`${closestName}\`.` : `Check the name: \`print(dir(${moduleName}))\` lists what the module has.`}`;
+    members.find((member) => member === findSynonym(MEMBER_SYNONYMS, name)) ??
+    (name.length > 2 ? members.find(isOverlapping) : undefined)
+  );
 }
 
 export const IMPORT_RULES: ErrorRule[] = [
+  {
+    title: 'File hides a module',
+    entryId: 'shadowing',
+    pattern: /\(consider renaming '([^']+)' since .* module named '(\w+)'/,
+    explain: (_, path, name) =>
+      `Your file \`${path}\` has the same name as Python's \`${name}\` module, so it was imported instead. Give your file another name.`,
+  },
   {
     title: 'Package not available',
     entryId: 'package',
@@ -70,31 +57,23 @@ export const IMPORT_RULES: ErrorRule[] = [
   {
     title: 'Not available in Snakelet',
     entryId: 'limits',
-    pattern:
-      /^(?:No module named '|import of )_?(tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
-    explain: (_, moduleName, functionName) =>
-      `\`${moduleName || functionName}\` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.`,
-  },
-  {
-    title: 'Not available in Snakelet',
-    entryId: 'limits',
-    pattern:
-      /(can't start new thread)|(does not support processes)|(No time zone found)|Network is unreachable|urlopen error/,
-    explain: (_, thread, process, timeZone) => {
-      const action =
-        (thread && 'start threads') ||
-        (process && 'start other programs') ||
-        (timeZone && 'look up time zones') ||
-        'use the internet';
-      return `Programs in Snakelet cannot ${action}. Try this one on a computer.`;
-    },
-  },
-  {
-    title: 'Not available in Snakelet',
-    entryId: 'limits',
-    pattern: /^Currency formatting is not possible/,
-    explain:
-      'Python in Snakelet has no regional settings. Format the amount yourself, as in `f"{amount:,.2f}"`.',
+    explain: matchMessage(
+      [
+        /^(?:No module named '|import of )_?(tkinter|Tkinter|curses|multiprocessing|ctypes|ssl|webbrowser|winsound|msvcrt|readline|venv|tzdata|dbm)\b|^module '(?:hashlib|signal|time)' has no attribute '(scrypt|alarm|thread_time)'/,
+        '`$1$2` needs parts of a computer that programs in Snakelet cannot use. Try this program on a computer.',
+      ],
+      [/can't start new thread/, 'Programs here cannot start threads. Try this on a computer.'],
+      [/not support processes/, 'Programs here cannot start others. Try this on a computer.'],
+      [/No time zone found/, 'Programs here cannot look up time zones. Try this on a computer.'],
+      [
+        /Network is unreachable|urlopen error/,
+        'Programs here cannot use the internet. Try this on a computer.',
+      ],
+      [
+        /^Currency formatting is not possible/,
+        'Python in Snakelet has no regional settings. Format the amount yourself, as in `f"{amount:,.2f}"`.',
+      ],
+    ),
   },
   {
     title: 'Not a module',
@@ -113,9 +92,9 @@ export const IMPORT_RULES: ErrorRule[] = [
       const [owner] = findModulesWith(name);
       if (owner)
         return `\`${name}\` is not a module, but a name inside \`${owner}\`. Write \`from ${owner} import ${name}\`.`;
-      const moduleName = findSimilarName(name, listModuleNames()) ?? MODULE_ALIASES.get(name);
-      return moduleName
-        ? `There is no module called \`${name}\`. Write \`${moduleName}\`.`
+      const match = findSimilarName(name, listModuleNames()) ?? findSynonym(MODULE_SYNONYMS, name);
+      return match
+        ? adviseRewrite(`There is no module called \`${name}\`.`, name, match)
         : `Snakelet has no module called \`${name}\`, and there is no file \`${name}.py\`. Check the spelling; extra packages cannot be installed here.`;
     },
   },
@@ -132,28 +111,47 @@ export const IMPORT_RULES: ErrorRule[] = [
   {
     title: 'Name not in module',
     entryId: 'import',
-    pattern: MISSING_MEMBER,
-    explain: ({ error }, moduleName, attribute, importedName, sourceModule) =>
-      explainMissingMember(moduleName || sourceModule, attribute || importedName, error.suggestion),
+    pattern:
+      /^module '([\w.]+)' has no attribute '(\w+)'|^cannot import name '(\w+)' from '([\w.]+)'/,
+    explain: ({ error }, owner, attribute, importedName, source) => {
+      const moduleName = (owner || source).replace('posixpath', 'os.path');
+      const name = attribute || importedName;
+      const cause = `The \`${moduleName}\` module has nothing called \`${name}\`.`;
+      if (BUILTINS.has(name) && moduleName === 'math')
+        return `${cause} It is built in, so write \`${name}()\` on its own.`;
+      const [otherModule] = findModulesWith(name);
+      const member = findClosestMember(moduleName, name) ?? (!otherModule && error.suggestion);
+      if (member) return adviseClosestName(cause, name, member);
+      if (otherModule) return `${cause} It is in the \`${otherModule}\` module.`;
+      return `${cause} Check the name: \`print(dir(${moduleName}))\` lists what the module has.`;
+    },
   },
   {
     title: 'Module name was reused',
     entryId: 'shadowing',
     pattern: /^'(\w+)' object has no attribute/,
     explain: (context, typeName) => {
-      const name = getReceiver(context.marked);
+      const { target: name, statements } = context;
       if (!listModuleNames().includes(name) || getTypeName(context, name) !== typeName) return null;
-      if (
-        isFunctionType(typeName) &&
-        findStatement(context.statements, regex`^from ${name} import`)
-      )
+      if (isFunctionType(typeName) && findStatement(statements, regex`^from ${name} import`))
         return `After \`from ${name} import …\`, \`${name}\` is one function, not the module. Write \`import ${name}\` instead.`;
-      return (
-        findStatement(context.statements, regex`^import ${name}$`) && {
-          message: `Your program also uses \`${name}\` as the name for ${describeType(typeName)}, which hides the module. Give that another name.`,
-          line: findAssignment(context, name)?.lineNumber,
-        }
-      );
+      if (!statements.some(({ text }) => text === `import ${name}`)) return null;
+      const message = `Your program also uses \`${name}\` as the name for ${describeType(typeName)}, which hides the module. Give that another name.`;
+      return { message, line: findAssignment(context, name)?.lineNumber };
+    },
+  },
+  {
+    title: 'Module called as function',
+    entryId: 'import',
+    pattern: /^'module' object is not callable/,
+    explain: ({ callee, operands }) => {
+      if (!callee) return null;
+      const members = listMemberNames(callee);
+      const member =
+        callee === 'random' && operands.length === 2
+          ? 'randint'
+          : members.find((candidate) => candidate.toLowerCase() === callee);
+      return `\`${callee}\` is a whole module, not a function. Call something inside it, as in \`${callee}.${member ?? members[0] ?? 'name'}(…)\`.`;
     },
   },
   {

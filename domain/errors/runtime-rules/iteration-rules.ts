@@ -1,99 +1,106 @@
-import type { ErrorContext } from '@/domain/errors/error-context';
-import {
-  captureGroups,
-  getFirstArgument,
-  listArguments,
-  splitTrailer,
-} from '@/domain/errors/expressions';
+import { captureGroups, splitItems } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
+import { describeOperandOfType, findOperand } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { getOrigin } from '@/domain/errors/value-origins';
 import {
   describeExpression,
   describeType,
   getTypeName,
   getValue,
+  isClassName,
   isNumberType,
 } from '@/domain/errors/values';
 
-const ITERABLE_CONSUMER =
-  /^(?:sum|max|min|list|tuple|set|dict|sorted|enumerate|zip|any|all|map|filter|reversed|iter|Counter)$|\.(?:extend|update|writelines)$/;
+const STAR_ADVICE = ' To collect the extra values in one name, put `*` before that name.';
 
-function findNonIterable(context: ErrorContext, typeName: string): string {
-  const { marked } = context;
-  if (context.error.node?.kind === 'AugAssign') return context.operands[1].text;
-  const [callee] = splitTrailer(marked);
-  const isConsumer = ITERABLE_CONSUMER.test(callee);
-  if (!isConsumer) return marked;
-  return (
-    listArguments(marked).find((text) => getTypeName(context, text) === typeName) ??
-    getFirstArgument(marked)
-  );
-}
-
-/** Iterating, unpacking and hashing a value of the wrong type. */
+/** Iterating, unpacking and hashing a value of the wrong type or length. */
 export const ITERATION_RULES: ErrorRule[] = [
+  {
+    title: 'Comma instead of dot',
+    entryId: 'dot-notation',
+    pattern: /unpack/,
+    explain: ({ marked }) =>
+      /^self,/.test(marked) &&
+      `A comma makes \`${marked}\` two separate names. Use a dot: \`${marked.replace(/, */, '.')}\`.`,
+  },
+  {
+    title: 'Dictionary loop needs items()',
+    entryId: 'dict-items',
+    pattern: /unpack/,
+    explain: (context) => {
+      const iterable = context.operands[0]?.text ?? '';
+      const [sortedName] = captureGroups(getOrigin(context, iterable), /^sorted\((\w+)\)$/);
+      const source = sortedName || iterable.replace(/\.(?:keys|values)\(\)$/, '');
+      return (
+        /\bfor /.test(context.before) &&
+        /dict|Counter/.test(getTypeName(context, source)) &&
+        `This loop gets one thing at a time from the dictionary. To get each key with its value, loop over \`${source}.items()\`.`
+      );
+    },
+  },
   {
     title: 'Only one value',
     entryId: 'unpacking',
     pattern: /^cannot unpack non-iterable (\S+) object/,
-    explain: (context, typeName) => {
-      if (context.marked.startsWith('self,')) return null;
-      const [source] = captureGroups(context.after, /^ in (.+?)(?:\.(?:values|keys)\(\))?[:\]}]?$/);
-      const advice = source
-        ? `Use one loop variable, or \`${getTypeName(context, source) === 'dict' ? `${source}.items()` : `enumerate(${source.replace(/^range\(len\((.+)\)\)$/, '$1')})`}\` to get pairs.`
-        : 'Give one value for each name.';
-      return `\`${context.marked}\` expects several values, but gets only ${describeType(typeName)}. ${advice}`;
+    explain: ({ before, marked, operands: [source] }, typeName) => {
+      if (!marked) return null;
+      const cause = `\`${marked}\` expects several values, but gets only ${describeType(typeName)}.`;
+      if (!source || !/\bfor /.test(before)) return `${cause} Give one value for each name.`;
+      return `${cause} Use one loop variable, or \`enumerate(${source.text.replace(/^range\(len\((.+)\)\)$/, '$1')})\` to get pairs.`;
+    },
+  },
+  {
+    title: 'Names and values differ',
+    entryId: 'unpacking',
+    pattern: /^(?:too many|not enough) values to unpack \(expected ([\w ]+)(?:, got (\d+))?/,
+    explain: (context, expectedCount, givenCount) => {
+      const source = context.operands[0]?.text ?? '';
+      const isLoop = /\bfor /.test(context.before);
+      const cause = `${context.marked ? `\`${context.marked}\`` : 'The check'} needs ${expectedCount} values, but got ${givenCount || 'more'}.`;
+      const starAdvice =
+        context.marked && context.error.message.startsWith('too many') ? STAR_ADVICE : '';
+      if (getOrigin(context, source).includes('.split(') && !isLoop)
+        return `${cause} Check the separator, and how many parts \`${source}\` gives.${starAdvice}`;
+      if (source.startsWith('input(') || getTypeName(context, source) === 'str')
+        return `${cause} Text unpacks letter by letter, so use \`.split()\` to get its words.`;
+      if (source.endsWith('.most_common(1)'))
+        return `${cause} \`most_common(1)\` gives a list with one pair in it, so add \`[0]\` after it.`;
+      if (isLoop && splitItems(source).length > 1)
+        return `${cause} To go through the lists side by side, write \`zip(${source})\`.`;
+      if (isLoop)
+        return `${cause} Use one name for each part of an item, \`enumerate()\` to number the items, or \`zip()\` to pair two lists.`;
+      return `${cause} There must be exactly one value for each name.${givenCount && starAdvice}`;
     },
   },
   {
     title: 'Nothing to go through',
     entryId: 'iterable',
-    pattern: /^'(.+)' object is not (?:iterable|reversible)/,
-    explain: (context, typeName) => {
-      const expression = findNonIterable(context, typeName);
-      const cause = `${describeExpression(context, expression, typeName)}, which has no ${context.error.message.endsWith('reversible') ? 'order of items to reverse' : 'items to go through'}.`;
-      const [counter] = captureGroups(context.marked, /^(\w+) *\+= *1$/);
-      if (getValue(context, counter)?.valueText === '[]')
-        return {
-          message: `\`${counter}\` starts as a list, so \`1\` cannot be added to it. To count, start with \`${counter} = 0\`.`,
-          entryId: 'augmented-assignment',
-        };
-      if (/\+=|\.extend\(/.test(context.marked))
-        return {
-          message: `${cause} To add one item to a list, use \`.append(${expression})\`.`,
-          entryId: 'list-append',
-        };
-      if (/^[A-Z]/.test(typeName))
-        return {
-          message: `${cause} Use a list inside it, or give the class an \`__iter__\` method.`,
-          entryId: 'iterator',
-        };
-      if (
-        isNumberType(typeName) &&
-        /\bin *\(?$/.test(context.before) &&
-        expression === context.marked
-      )
-        return `${cause} To count, write \`range(${typeName === 'int' ? expression : `int(${expression})`})\`.`;
-      const [callee, argumentList] = splitTrailer(context.marked);
+    pattern: /^'(.+)' object is not (iterable|reversible)/,
+    explain: (context, typeName, protocol) => {
+      const { marked, callee, operands } = context;
+      const expression = findOperand(context, typeName);
+      const cause = `${describeOperandOfType(context, typeName)}, which has no ${protocol === 'reversible' ? 'order of items to reverse' : 'items to go through'}.`;
+      const [counter] = captureGroups(marked, /^(\w+) *\+= *1$/);
+      if (getValue(context, counter)?.length === 0)
+        return `\`${counter}\` starts as a list, so \`1\` cannot be added to it. To count, start with \`${counter} = 0\`.`;
+      if (/\+=|\.extend\(/.test(marked))
+        return `${cause} To add one item to a list, use \`.append(${expression})\`.`;
+      if (isClassName(typeName))
+        return `${cause} Use a list inside it, or give the class an \`__iter__\` method.`;
       if (/^(?:any|all)$/.test(callee) && typeName === 'bool')
-        return {
-          message: `${cause} \`${callee}()\` needs one test for each item, as in \`${callee}(item > 0 for item in items)\`.`,
-          entryId: 'any',
-        };
-      if (/^(?:max|min)$/.test(callee) && isNumberType(typeName))
-        return {
-          message: `\`${callee}()\` was given only one number, \`${argumentList}\`, so it has nothing to compare. Give it a list, or several values with commas between them.`,
-          entryId: 'abs',
-        };
-      if (callee === 'sum' && isNumberType(typeName) && !argumentList.includes(','))
-        return {
-          message: `${cause} Give \`sum()\` a whole list, or leave it out and add with \`+\`.`,
-          entryId: 'sum',
-        };
-      return {
-        message: `${cause} ${callee === 'sum' && argumentList.includes(',') ? `Put the values in a list: \`sum([${argumentList}])\`.` : 'Use a list or some text here.'}`,
-        entryId: 'list-literal',
-      };
+        return `${cause} \`${callee}()\` needs one test for each item, as in \`${callee}(item > 0 for item in items)\`.`;
+      if (isNumberType(typeName) && expression) {
+        if (expression === marked)
+          return `${cause} To count, write \`range(${typeName === 'int' ? marked : `int(${marked})`})\`.`;
+        if (/^(?:max|min)$/.test(callee))
+          return `\`${callee}()\` was given only one number, \`${expression}\`, so it has nothing to compare. Give it a list, or several values with commas between them.`;
+        if (callee === 'sum')
+          return operands.length > 1
+            ? `${cause} Put the values in a list: \`sum([${operands.map(({ text }) => text).join(', ')}])\`.`
+            : `${cause} Give \`sum()\` a whole list, or leave it out and add with \`+\`.`;
+      }
+      return `${cause} Use a list or some text here.`;
     },
   },
   {
@@ -110,14 +117,21 @@ export const ITERATION_RULES: ErrorRule[] = [
     entryId: 'in',
     pattern: /^argument of type '(.+)' is not/,
     explain: (context, typeName) =>
-      `${describeExpression(context, context.operands[1].text, typeName)}, but \`in\` needs text or a collection on its right. ${/^[A-Z]/.test(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'Make that value a list, or use `==` to compare two values.'}`,
+      `${describeExpression(context, context.operands[1]?.text ?? '', typeName)}, but \`in\` needs text or a collection on its right. ${isClassName(typeName) ? 'Search one of its attributes, or give the class a `__contains__` method.' : 'Make that value a list, or use `==` to compare two values.'}`,
+  },
+  {
+    title: 'Searching text for non-text',
+    entryId: 'in',
+    pattern: /^'in <string>' requires string as left operand, not (\S+)/,
+    explain: (context, typeName) =>
+      `${describeOperandOfType(context, typeName)}, but \`in\` can only look for text inside text. ${isNumberType(typeName) ? `Write \`str(${findOperand(context, typeName)})\`.` : 'Test one item at a time, or swap the two sides.'}`,
   },
   {
     title: 'Not an iterator',
     entryId: 'next',
     pattern: /^'(.+)' object is not an iterator/,
     explain: (context, typeName) =>
-      `${describeExpression(context, getFirstArgument(context.marked), typeName)}, but \`next()\` needs an iterator. Make one with \`iter()\` first, and call \`next()\` on that.`,
+      `${describeExpression(context, context.argument, typeName)}, but \`next()\` needs an iterator. Make one with \`iter()\` first, and call \`next()\` on that.`,
   },
   {
     title: 'Changeable value as key',
@@ -125,7 +139,7 @@ export const ITERATION_RULES: ErrorRule[] = [
     pattern: /(?:as a (dict key|set element).*)?unhashable type: '(.+?)'/,
     explain: (_, role, typeName) => {
       const cause = `${role === 'set element' ? 'An item of a set' : 'A key'} must be a value that cannot change, so it cannot be ${describeType(typeName)}.`;
-      return `${cause} ${/^[A-Z]/.test(typeName) ? 'Give the class a `__hash__` method, or use `@dataclass(frozen=True)`.' : 'Use a single item from it, or a tuple.'}`;
+      return `${cause} ${isClassName(typeName) ? 'Give the class a `__hash__` method, or use `@dataclass(frozen=True)`.' : 'Use a single item from it, or a tuple.'}`;
     },
   },
   {

@@ -1,5 +1,5 @@
-import { getFirstArgument, splitTrailer } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { matchMessage } from '@/domain/errors/rule-builders';
 import { describeType, formatValue } from '@/domain/errors/values';
 
 const JSON_ADVICE: [RegExp, string][] = [
@@ -91,6 +91,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
     entryId: 're-match-group',
     pattern: /^no such group/,
     explain: ({ marked }) =>
+      marked &&
       `\`${marked}\` asks for a group that the pattern does not have. Each pair of round brackets in the pattern makes one group, counted from \`1\`.`,
   },
   {
@@ -123,10 +124,7 @@ export const LIBRARY_RULES: ErrorRule[] = [
     title: 'Database refused the SQL',
     entryId: 'sqlite3',
     typePattern: /^(?:Operational|Programming|Integrity)Error$/,
-    explain: ({ error }) => {
-      const advice = SQL_ADVICE.find(([pattern]) => pattern.test(error.message));
-      return advice && error.message.replace(...advice);
-    },
+    explain: matchMessage(...SQL_ADVICE),
   },
   {
     title: 'Column missing from header',
@@ -136,38 +134,25 @@ export const LIBRARY_RULES: ErrorRule[] = [
       `This row has ${names.replace(/'/g, '`')}, but \`fieldnames\` does not. Make the keys and the \`fieldnames\` match.`,
   },
   {
-    title: 'A list is needed',
-    entryId: 'list-literal',
-    pattern: /^iterable expected, not |^Population must be a sequence/,
-    explain: ({ marked }) =>
-      `\`${splitTrailer(marked)[0]}()\` needs a list here, and \`${getFirstArgument(marked)}\` does not give it one. Use square brackets or \`list()\`.`,
-  },
-  {
     title: 'Items must be numbers',
     entryId: 'type-conversion',
     pattern: /^can't convert type '(\w+)' to numerator/,
-    explain: ({ marked }, typeName) =>
-      `An item of \`${getFirstArgument(marked)}\` is ${describeType(typeName)}, but this calculation needs numbers. Convert each item with \`float()\` first.`,
-  },
-  {
-    title: 'Text is not numeric',
-    entryId: 'value-error',
-    pattern: /decimal\.ConversionSyntax/,
-    explain:
-      '`Decimal()` was given text that is not a plain number. Remove any commas, currency signs or words first.',
+    explain: ({ argument }, typeName) =>
+      `An item ${argument ? `of \`${argument}\`` : 'here'} is ${describeType(typeName)}, but this calculation needs numbers. Convert each item with \`float()\` first.`,
   },
   {
     title: 'No items left',
     entryId: 'stop-iteration',
-    explain: ({ error, marked }) =>
+    explain: ({ error, callee, argument }) =>
       (error.typeName === 'StopIteration' || error.message === 'generator raised StopIteration') &&
-      `\`next()\` asked for an item, but there were none left: an iterator gives each item only once. Use a \`for\` loop, or add a default: \`next(${(marked.startsWith('next(') && getFirstArgument(marked)) || 'items'}, None)\`.`,
+      `\`next()\` asked for an item, but there were none left: an iterator gives each item only once. Use a \`for\` loop, or add a default: \`next(${callee === 'next' ? argument : 'items'}, None)\`.`,
   },
   {
     title: 'Changed during a loop',
     entryId: 'mutable',
     pattern: /(?:changed(?: size)?|mutated) during iteration/,
     explain: ({ marked }) =>
+      marked &&
       `The loop adds or removes items while it goes through \`${marked}\`. Loop over a copy instead: \`list(${marked})\`.`,
   },
   {

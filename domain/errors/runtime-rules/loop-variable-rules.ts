@@ -1,154 +1,150 @@
-import { findDefinition } from '@/domain/errors/definitions';
-import type { ErrorContext } from '@/domain/errors/error-context';
-import {
-  captureGroups,
-  getFirstArgument,
-  getReceiver,
-  splitTrailer,
-} from '@/domain/errors/expressions';
+import { listClassMembers } from '@/domain/errors/definitions';
+import { captureGroups, hasWord, splitTrailer } from '@/domain/errors/expressions';
 import { findMethodOwners } from '@/domain/errors/library-names';
-import { MISSING_ATTRIBUTE, TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
-import { matchOperands, NUMBER_TYPE, parseOperation, TEXT_TYPE } from '@/domain/errors/operations';
+import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
+import {
+  findOperand,
+  matchOperands,
+  NUMBER_TYPE,
+  parseOperation,
+  TEXT_TYPE,
+} from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, regex } from '@/domain/errors/statements';
-import { findLoopSource, findLoopVariable } from '@/domain/errors/value-origins';
-import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
+import { matchForClause } from '@/domain/errors/rule-builders';
+import { findEnclosing, findStatement, listBody, regex } from '@/domain/errors/statements';
+import { getOrigin } from '@/domain/errors/value-origins';
+import {
+  getTypeName,
+  getValue,
+  getValueText,
+  isNumberType,
+  isNumericText,
+} from '@/domain/errors/values';
 
 const PAIR_NAMES = new Map(Object.entries({ enumerate: 'position, item', zip: 'first, second' }));
 
 const INDEX_NAME = /^(?:[ijn]|idx|index|pos|position|num|number|place|rank)$/;
 
-/** Returns the list that the failing expression treats as a single item, or an empty string. */
-function findMisusedList(context: ErrorContext): string {
-  const { error, marked, line } = context;
-  if (/^list indices .* not str|^(?:int|float)\(\) argument .* 'list'/.test(error.message))
-    return marked.endsWith(']') ? splitTrailer(marked)[0] : getFirstArgument(marked);
-  if (error.message.startsWith("'list' object has no attribute")) return getReceiver(marked);
-  const list = parseOperation(context)?.operands.find(({ typeName }) => typeName === 'list');
-  return list && !line.startsWith(list.text) ? list.text : '';
-}
-
 /** Loop variables that hold something other than what the learner expects. */
 export const LOOP_VARIABLE_RULES: ErrorRule[] = [
   {
     title: 'Loop gives pairs',
-    entryId: 'enumerate',
+    entryId: 'unpacking',
     pattern: /tuple|^can't multiply sequence|^\(.+, /,
-    explain: (context) => {
-      const [name, source] = captureGroups(
-        findEnclosing(context.statement, 'for')?.text ?? '',
-        /^for (\w+) in ((?:enumerate|zip)\(.+\)|.+\.items\(\)):$/,
-      );
-      const isUsedWhole = name && regex`\b${name}\b(?!\[)`.test(context.marked);
-      const names = PAIR_NAMES.get(splitTrailer(source)[0]) ?? 'key, value';
-      return (
-        isUsedWhole &&
-        `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${names} in ${source}:\`.`
-      );
-    },
+    explain: matchForClause(
+      ({ marked }, name, source) =>
+        /^(?:enumerate|zip)\(.+\)$|\.items\(\)$/.test(source) &&
+        regex`\b${name}\b(?!\[)`.test(marked) &&
+        `\`${source}\` gives pairs, so \`${name}\` holds two values at once. Give the loop two names: \`for ${PAIR_NAMES.get(splitTrailer(source)[0]) ?? 'key, value'} in ${source}:\`.`,
+    ),
   },
   {
     title: 'Whole list, not item',
     entryId: 'for',
-    typePattern: TYPE_OR_ATTRIBUTE_ERROR,
-    explain: (context) => {
-      const list = findMisusedList(context);
-      const item = findLoopVariable(context, list);
-      const [, member] = captureGroups(context.error.message, MISSING_ATTRIBUTE);
-      const isItemMember =
-        findMethodOwners(member).includes(getTypeName(context, item)) ||
-        getValue(context, item)?.attributes?.some(({ name }) => name === member) ||
-        getValue(context, list)?.valueText.includes(`${member} = `) ||
-        findDefinition(context, member)?.className;
-      if (!item || context.marked.split(/\W/).includes(item) || (member && !isItemMember))
-        return null;
-      const alternative = parseOperation(context)
-        ? `, or \`len(${list})\` for how many there are`
-        : '';
-      return `\`${list}\` is the whole list, and the loop calls each of its items \`${item}\`. Use \`${item}\` here${alternative}.`;
-    },
-  },
-  {
-    title: 'Whole list, not row',
-    entryId: 'grid',
-    pattern: /^list index out of range/,
-    explain: (context) => {
-      const [rows, index] = splitTrailer(context.marked);
-      const row = findLoopVariable(context, rows);
-      return (
-        /^(?:list|tuple)$/.test(getTypeName(context, row)) &&
-        /^\d+$/.test(index) &&
-        Number(index) < (getValue(context, row)?.length ?? 0) &&
-        `\`${rows}\` is the whole list, and the loop calls each of its rows \`${row}\`. Write \`${row}[${index}]\`.`
-      );
-    },
+    pattern: /\blist\b/,
+    explain: matchForClause((context, item, list) => {
+      const { error, marked, line, argument } = context;
+      if (findOperand(context, 'list') !== list || hasWord(marked, item)) return false;
+      const cause = `\`${list}\` is the whole list, and the loop calls each of its items \`${item}\`.`;
+      const { typeName = '', length = 0, attributes } = getValue(context, item) ?? {};
+      if (error.typeName === 'IndexError')
+        return (
+          /^(?:list|tuple)$/.test(typeName) &&
+          Number(argument) < length &&
+          `${cause} Write \`${item}[${argument}]\`.`
+        );
+      if (parseOperation(context) && !line.startsWith(list))
+        return `${cause} Use \`${item}\` here, or \`len(${list})\` for how many there are.`;
+      const [, member] = captureGroups(error.message, MISSING_ATTRIBUTE);
+      const itemType = getValue(context, list)?.firstItemTypeName ?? '';
+      const members = [...(attributes ?? []), ...listClassMembers(context, itemType)];
+      const isItemUse = member
+        ? findMethodOwners(member).includes(itemType) || members.some(({ name }) => name === member)
+        : /^list indices .* not str|^(?:int|float)\(\) argument/.test(error.message);
+      return isItemUse && `${cause} Use \`${item}\` here.`;
+    }),
   },
   {
     title: 'Loop names swapped',
-    entryId: 'enumerate',
+    entryId: 'unpacking',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, _, operator) => {
       const loop = findEnclosing(context.statement, 'for');
-      const [key, value] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in .+\.items\(\):/);
-      if (
-        text === key &&
-        operator !== '+' &&
-        isNumberType(getTypeName(context, value)) &&
-        !isNumericText(context, key)
-      )
-        return {
-          message: `\`.items()\` gives the key first and the value second, so \`${key}\` is text and \`${value}\` is the number. Swap the two names in the \`for\` line, or use \`${value}\` here.`,
-          entryId: 'dict-items',
-        };
-      const [first, second] = captureGroups(loop?.text ?? '', /^for (\w+), *(\w+) in enumerate\(/);
-      return (
-        text === second &&
-        INDEX_NAME.test(second) &&
-        !INDEX_NAME.test(first) && {
-          message: `\`enumerate()\` gives the position first and the item second, so \`${second}\` holds the item. Write \`for ${second}, ${first} in …\`.`,
-          line: loop?.lineNumber,
-        }
+      const [first, second, source] = captureGroups(
+        loop?.text ?? '',
+        /^for (\w+), *(\w+) in (.+):/,
       );
+      const isKey = source.endsWith('.items()') && text === first && !isNumericText(context, text);
+      if (isKey && operator !== '+' && isNumberType(getTypeName(context, second)))
+        return `\`.items()\` gives the key first and the value second, so \`${first}\` is text and \`${second}\` is the number. Swap the two names in the \`for\` line, or use \`${second}\` here.`;
+      const isItem = source.startsWith('enumerate(') && text === second;
+      if (!isItem || !INDEX_NAME.test(second) || INDEX_NAME.test(first)) return null;
+      const message = `\`enumerate()\` gives the position first and the item second, so \`${second}\` holds the item. Write \`for ${second}, ${first} in …\`.`;
+      return { message, line: loop?.lineNumber };
     }),
   },
   {
     title: 'Loop gives only keys',
     entryId: 'dict-items',
-    explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, { text }, number, operator) => {
-      const source = findLoopSource(context, text);
-      const isJoining = operator === '+' && !context.marked.startsWith(number.text);
-      return (
-        getTypeName(context, source) === 'dict' &&
-        !isJoining &&
-        `Looping over \`${source}\` gives its keys, so \`${text}\` is text. Use \`${source}[${text}]\` for the value, or loop over \`${source}.values()\`.`
-      );
+    typePattern: /^TypeError$/,
+    explain: matchForClause((context, name, source) => {
+      const { operator, operands } = parseOperation(context) ?? {};
+      const isUsedAsValue = operands
+        ? findOperand(context, 'str') === name &&
+          operands.some(({ typeName }) => NUMBER_TYPE.test(typeName)) &&
+          !(operator === '+' && operands[0].text === name)
+        : context.target === name && context.error.message.startsWith('string indices');
+      if (!isUsedAsValue || getTypeName(context, source) !== 'dict') return false;
+      return `Looping over \`${source}\` gives its keys, so \`${name}\` is text. Use \`${source}[${name}]\` for the value, or loop over \`${source}.values()\`.`;
     }),
   },
   {
     title: 'Item used as position',
     entryId: 'enumerate',
-    explain: matchOperands(TEXT_TYPE, /^int$/, (context, { text }) => {
-      const source = findLoopSource(context, text);
-      const [indexedName] = captureGroups(context.line, regex`\b(\w+)\[${text}\b`);
-      return (
-        source &&
-        /^(?:list|tuple|str)$/.test(getTypeName(context, indexedName)) && {
-          message: `\`for ${text} in ${source}\` gives you the items themselves, not their positions. For the positions, write \`for ${text} in range(len(${source})):\`.`,
-          line: findEnclosing(context.statement, 'for')?.lineNumber,
-        }
-      );
-    }),
+    pattern: /indices must be integers|index out of range|\bstr\b.*\bint\b/,
+    explain: matchForClause(
+      ({ line }, name, source) =>
+        regex`\b${source}\[${name}(?: *[-+] *\d+)?\]`.test(line) &&
+        `\`for ${name} in ${source}\` gives you the items themselves, not their positions. Use \`${name}\` on its own for the item, or get the positions with \`for ${name} in range(len(${source})):\`.`,
+    ),
   },
   {
     title: 'Position used as item',
     entryId: 'enumerate',
     pattern: /^'int' object (?:is not subscriptable|has no attribute)/,
-    explain: (context) => {
-      const [name] = captureGroups(context.marked, /^(\w+)(?:\[[^[]*\]|\.\w+)$/);
-      const [items] = captureGroups(findLoopSource(context, name), /^range\(.*\blen\(([\w.]+)\)/);
-      return (
-        items &&
-        `\`${name}\` is a position in \`${items}\`, not the item there. Write \`${items}[${name}]${context.marked.slice(name.length)}\`.`
-      );
-    },
+    explain: matchForClause(({ target, marked }, name, source) => {
+      const [items] = captureGroups(source, /^range\(.*\blen\(([\w.]+)\)/);
+      if (!items || target !== name) return false;
+      return `\`${name}\` is a position in \`${items}\`, not the item there. Write \`${items}[${name}]${marked.slice(name.length)}\`.`;
+    }),
+  },
+  {
+    title: 'Nothing to split',
+    entryId: 'str-split',
+    pattern: /^not enough values to unpack|^list index out of range/,
+    explain: matchForClause((context, name, source) => {
+      const loop = findEnclosing(context.statement, 'for');
+      if (!loop || !findStatement(listBody(loop), regex`\b${name}(?:\.\w+\(\))*\.split\(`))
+        return false;
+      if (source.endsWith('.read()') || getTypeName(context, source) === 'str')
+        return {
+          message: `\`${source}\` is one piece of text, so \`${name}\` holds one character at a time. For whole lines, loop over the open file itself, or use \`.splitlines()\` on its text.`,
+          entryId: 'str-splitlines',
+          line: loop.lineNumber,
+        };
+      if (!/^' *(?:\\n)?'$/.test(getValueText(context, name))) return false;
+      return `\`${name}\` is blank this time round, so splitting it gives too few parts. Start the loop with \`if not ${name}.strip(): continue\` to skip it.`;
+    }),
+  },
+  {
+    title: 'Open file needed',
+    entryId: 'csv-reader',
+    typePattern: /^(?:Key|Index|Value)Error$/,
+    explain: matchForClause((context, _, source) => {
+      const [callee, argument] = splitTrailer(getOrigin(context, source));
+      if (!/^csv\.(?:reader|DictReader)$/.test(callee) || getTypeName(context, argument) !== 'str')
+        return false;
+      const message = `\`${argument}\` is text, so \`${callee}()\` reads each of its characters as a row. Open the file with \`open()\`, and pass what that gives back.`;
+      return { message, line: findEnclosing(context.statement, 'for')?.lineNumber };
+    }),
   },
 ];

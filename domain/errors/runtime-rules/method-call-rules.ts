@@ -1,10 +1,9 @@
-import { findAssignment, findDefinition } from '@/domain/errors/definitions';
-import { getReceiver } from '@/domain/errors/expressions';
-import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
+import { findAssignment, findDefinition, listClassMembers } from '@/domain/errors/definitions';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { matchDefinition } from '@/domain/errors/rule-builders';
 import { countEdits } from '@/domain/errors/spelling';
-import { findStatement, getDefinedName, listBody, regex } from '@/domain/errors/statements';
-import { getValue } from '@/domain/errors/values';
+import { getDecorator } from '@/domain/errors/statements';
+import { getOrigin } from '@/domain/errors/value-origins';
 
 /** Errors caused by `self` or by a missing `__init__`. */
 export const METHOD_CALL_RULES: ErrorRule[] = [
@@ -12,92 +11,52 @@ export const METHOD_CALL_RULES: ErrorRule[] = [
     title: 'Method is missing self',
     entryId: 'method',
     pattern: /^(\S+)\(\) (?:takes .*positional arguments? but|got multiple values)/,
-    explain: (context, name) => {
-      const definition = findDefinition(context, name);
-      if (
-        !definition?.className ||
-        definition.parameters.some((parameter) => /^(?:self|cls)$/.test(parameter))
-      )
-        return null;
-      const { text, lineNumber, previous } = definition.statement;
-      const first = previous?.text === '@classmethod' ? 'cls' : 'self';
-      const header = text.replace(
-        '(',
-        definition.parameters.length > 0 ? `(${first}, ` : `(${first}`,
-      );
-      return (
-        previous?.text !== '@staticmethod' && {
-          message: `Python passes the ${first === 'cls' ? 'class' : 'object'} itself to a method as an extra first value. Add a parameter for it: \`${header}\`.`,
-          line: lineNumber,
-        }
-      );
-    },
-  },
-  {
-    title: 'Parameter needs no self',
-    entryId: 'parameter',
-    pattern: MISSING_ATTRIBUTE,
-    explain: (context, className, name) =>
-      context.marked === `self.${name}` &&
-      context.before !== '' &&
-      context.error.functionName !== '__init__' &&
-      findDefinition(context, `${className}.${context.error.functionName}`)?.parameters.includes(
-        name,
-      ) &&
-      !findStatement(context.statements, regex`^(?:self\.)?${name} *=`) &&
-      `\`${name}\` is a parameter of this method, not an attribute of the object. Write \`${name}\` without \`self.\`.`,
+    explain: matchDefinition(({ statement, parameters, className }) => {
+      if (!className || getDecorator(statement) === 'staticmethod') return false;
+      if (parameters.includes('self') || parameters.includes('cls')) return false;
+      const first = getDecorator(statement) === 'classmethod' ? 'cls' : 'self';
+      const header = statement.text.replace('(', `(${first}${parameters.length > 0 ? ', ' : ''}`);
+      return `Python passes the ${first === 'cls' ? 'class' : 'object'} itself to a method as an extra first value. Add a parameter for it: \`${header}\`.`;
+    }),
   },
   {
     title: 'Method needs an object',
-    entryId: 'method',
+    entryId: 'class',
     pattern: /^(?:\S+\.)?(\w+)\.(\w+)\(\) missing \d+ required positional arguments?: '(\w+)'/,
     explain: (context, className, method, parameter) => {
-      const receiver = getReceiver(context.marked);
-      const isOnClass =
-        (getValue(context, receiver)?.valueText.startsWith('<class') ||
-          findAssignment(context, receiver)?.value === className) &&
-        findDefinition(context, `${className}.${method}`)?.parameters[0] === 'self';
-      if (parameter !== 'self' && !isOnClass) return null;
-      if (
-        method === '__init__' ||
-        (receiver === className && method === context.error.functionName)
-      )
+      const { target, error } = context;
+      const hasSelf = findDefinition(context, `${className}.${method}`)?.parameters[0] === 'self';
+      if (parameter !== 'self' && !(hasSelf && getOrigin(context, target) === className))
+        return null;
+      if (method === '__init__' || (target === className && method === error.functionName))
         return {
           message: `Called on the class, \`${method}\` does not receive \`self\`. Write \`super().${method}(…)\` instead.`,
           entryId: 'super',
         };
-      const line = findAssignment(context, receiver)?.lineNumber;
-      return line
-        ? {
-            message: `\`${receiver}\` is the class itself, because line ${line} has no brackets after \`${className}\`. Write \`${receiver} = ${className}(…)\` to make an object.`,
-            line,
-          }
+      const line = findAssignment(context, target)?.lineNumber;
+      const message = line
+        ? `\`${target}\` is the class itself, because line ${line} has no brackets after \`${className}\`. Write \`${target} = ${className}(…)\` to make an object.`
         : `\`${method}\` is called on the class \`${className}\`, but works on one object. Make an object with \`${className}(…)\` and call \`${method}\` on that.`;
+      return { message, line };
     },
   },
   {
     title: 'Class has no __init__',
     entryId: 'object-init',
     pattern: /^(\w+)\(\) takes no arguments$/,
-    explain: ({ statements }, className) => {
-      const header = findStatement(statements, regex`^class ${className}\b`);
-      const body = header ? listBody(header) : [];
-      const method = body.find(
-        (statement) =>
-          countEdits(getDefinedName(statement), 'init') <= 1 ||
-          [className, 'constructor'].includes(getDefinedName(statement)),
+    explain: (context, className) => {
+      const members = listClassMembers(context, className);
+      const attempt = members.find(
+        ({ name }) => countEdits(name, 'init') <= 1 || [className, 'constructor'].includes(name),
       );
-      if (method && getDefinedName(method) !== '__init__')
+      if (attempt && attempt.name !== '__init__')
         return {
-          message: `Python looks for a method called exactly \`__init__\`, with two underscores on each side. Rename \`${getDefinedName(method)}\`.`,
-          line: method.lineNumber,
+          message: `Python looks for a method called exactly \`__init__\`, with two underscores on each side. Rename \`${attempt.name}\`.`,
+          line: attempt.statement.lineNumber,
         };
-      if (findStatement(body, /^\w+ *: *\w/))
-        return {
-          message: `\`${className}\` lists its fields, but nothing fills them in. Put \`@dataclass\` on the line above the class.`,
-          entryId: 'dataclasses-dataclass',
-        };
-      return `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
+      return members.some(({ statement }) => /^\w+ *: *\w/.test(statement.text))
+        ? `\`${className}\` lists its fields, but nothing fills them in. Put \`@dataclass\` on the line above the class.`
+        : `\`${className}\` is given values, but has no \`__init__\` method to receive them. Add \`def __init__(self, …):\`, indented inside the class.`;
     },
   },
 ];

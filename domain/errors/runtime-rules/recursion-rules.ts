@@ -8,63 +8,39 @@ import {
   getFirstWord,
   listBody,
   regex,
+  type Statement,
 } from '@/domain/errors/statements';
 
 /** The engine's stack overflowed, and the driver found no proof that the recursion is endless. */
 const STACK_OVERFLOW = /^Stack overflow/;
 
-function explainRecursion(context: ErrorContext): RuleResult {
-  const header =
-    getFirstWord(context.statement) === 'def'
-      ? context.statement
-      : findEnclosing(context.statement, 'def');
-  if (!header) return null;
+/** Explains why `call`, in the function that `header` defines, recurses without end. */
+function explainSelfCall(header: Statement, call: Statement): string {
   const name = getDefinedName(header);
   const body = listBody(header);
-  const call = findStatement(body, regex`\b${name}\(`);
-  if (!call) {
-    return name.startsWith('__')
-      ? {
-          message: `This line makes Python call \`${name}\` again from inside \`${name}\`, without end. Work with the object's attributes there, not with the object or its class.`,
-          entryId: 'dunder-str',
-        }
-      : `\`${name}\` is part of a circle of functions that keep calling each other. Add a case that returns without making another call.`;
-  }
-  if (/^class \w+\(\w/.test(header.parent?.text ?? '') && call.text.includes(`self.${name}(`)) {
-    return {
-      message: `\`self.${name}()\` calls this same method again, without end. For the parent's version, write \`super().${name}(…)\`.`,
-      entryId: 'super',
-      line: call.lineNumber,
-    };
-  }
-  const line = call.lineNumber;
-  if (
-    !findStatement(
-      body.filter(({ lineNumber }) => lineNumber <= line),
-      /\b(?:if|while|for|match|try)\b/,
-    )
-  ) {
+  if (/^class \w+\(\w/.test(header.parent?.text ?? '') && call.text.includes(`self.${name}(`))
+    return `\`self.${name}()\` calls this same method again, without end. For the parent's version, write \`super().${name}(…)\`.`;
+  if (!findStatement(body.slice(0, body.indexOf(call) + 1), /\b(?:if|while|for|match|try)\b/)) {
     const isLastLine = call === body[body.length - 1] && call.text.startsWith(name);
-    return {
-      message: `\`${name}\` calls itself every time, so it never finishes. Add an \`if\` that returns before that call${isLastLine ? ", or remove the call's indentation if it belongs outside the function" : ''}.`,
-      line,
-    };
+    return `\`${name}\` calls itself every time, so it never finishes. Add an \`if\` that returns before that call${isLastLine ? ", or remove the call's indentation if it belongs outside the function" : ''}.`;
   }
   const [wholeSlice] = captureGroups(call.text, /\b(\w+\[0?:\])/);
   if (wholeSlice)
-    return {
-      message: `\`${wholeSlice}\` keeps every item, so \`${name}\` gets no closer to stopping. Leave one out each time, as in \`[1:]\`.`,
-      line,
-    };
+    return `\`${wholeSlice}\` keeps every item, so \`${name}\` gets no closer to stopping. Leave one out each time, as in \`[1:]\`.`;
   return call.text.includes(header.text.slice('def '.length, -1))
-    ? {
-        message: `\`${name}\` calls itself with the same values that it received, so it gets no closer to stopping. Pass a smaller problem each time.`,
-        line,
-      }
-    : {
-        message: `\`${name}\` called itself too many times without reaching a case that stops. Check that each call moves towards that case, cannot skip past it, and returns there.`,
-        line,
-      };
+    ? `\`${name}\` calls itself with the same values that it received, so it gets no closer to stopping. Pass a smaller problem each time.`
+    : `\`${name}\` called itself too many times without reaching a case that stops. Check that each call moves towards that case, cannot skip past it, and returns there.`;
+}
+
+function explainRecursion({ statement }: ErrorContext): RuleResult {
+  const header = getFirstWord(statement) === 'def' ? statement : findEnclosing(statement, 'def');
+  const name = getDefinedName(header);
+  if (!header || !name) return null;
+  const call = findStatement(listBody(header), regex`\b${name}\(`);
+  if (call) return { message: explainSelfCall(header, call), line: call.lineNumber };
+  return name.startsWith('__')
+    ? `This line makes Python call \`${name}\` again from inside \`${name}\`, without end. Work with the object's attributes there, not with the object or its class.`
+    : `\`${name}\` is part of a circle of functions that keep calling each other. Add a case that returns without making another call.`;
 }
 
 export const RECURSION_RULES: ErrorRule[] = [

@@ -1,56 +1,40 @@
-import { listBindings, listBoundNames, listInheritedBody } from '@/domain/errors/definitions';
-import { captureGroups, hasOpenBracket } from '@/domain/errors/expressions';
-import { MISSING_NAME, UNBOUND_NAME, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
-import type { ErrorRule } from '@/domain/errors/rule';
+import minBy from 'lodash/minBy';
+
+import { listBindings, listClassMembers } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { captureGroups, hasWord } from '@/domain/errors/expressions';
+import { MISSING_NAME, UNBOUND_NAME } from '@/domain/errors/message-patterns';
+import { adviseSameName, createFamily } from '@/domain/errors/rule-builders';
+import { findSimilarName } from '@/domain/errors/spelling';
 import {
   findEnclosing,
   findStatement,
+  getDecorator,
   getDefinedName,
   getFirstWord,
+  isMentioned,
   regex,
+  type Statement,
 } from '@/domain/errors/statements';
 import { findLoopVariable } from '@/domain/errors/value-origins';
-import { getTypeName, getValue, isFunctionType } from '@/domain/errors/values';
+import { getTypeName, getValue, isFunctionType, listDataNames } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
-/** Missing names whose cause is a specific construct: `global`, `self`, `del` or a key. */
-export const SCOPE_RULES: ErrorRule[] = [
-  {
-    title: 'Named value needs =',
-    entryId: 'keyword-argument',
-    pattern: UNDEFINED_NAME,
-    explain: ({ before, after, statements }, name) => {
-      if (!hasOpenBracket(before) || !/(?:\.sort\(|, *)$/.test(before)) return null;
-      if (name === 'reverse' && after.startsWith(')'))
-        return '`reverse` is a setting, so it needs a value. Write `reverse=True`.';
-      const isParameter =
-        /^(?:sep|end|key|reverse|start|encoding)$/.test(name) ||
-        findStatement(statements, regex`^def .*[(, ]${name} *=`);
-      if (/^(?:sep|end)$/.test(name) && after.startsWith('('))
-        return `\`${name}\` is a setting, not a function. Give it its value with \`=\`, as in \`${name}="-"\`.`;
-      return (
-        isParameter &&
-        /^ *==/.test(after) &&
-        `Two equals signs compare, and one passes a value by name. Write \`${name}=\`.`
-      );
-    },
-  },
-  {
-    title: 'key needs a function',
-    entryId: 'sorted',
-    pattern: MISSING_NAME,
-    explain: ({ before, after, tokens }, name) => {
-      const isInCall = tokens.some(({ text, opener }) => text === 'key' && opener);
-      const [part] = captureGroups(after, /^(\[[^[\]]+\]|\.\w+(?:\(\))?)/);
-      return (
-        part &&
-        isInCall &&
-        name !== 'operator' &&
-        /\bkey *= *$/.test(before) &&
-        `\`key=\` needs a function that picks the part to compare. Write \`key=lambda ${name}: ${name}${part}\`.`
-      );
-    },
-  },
+/** Lists the statements that bind `name` where the failing line can see it. */
+function listVisibleBindings(context: ErrorContext, name: string): Statement[] {
+  const scope = findEnclosing(context.statement, 'def', 'class');
+  return listBindings(context, name).filter((binding) => {
+    const bindingScope = findEnclosing(binding, 'def', 'class');
+    if (bindingScope === scope) return true;
+    return (
+      context.error.typeName === 'NameError' &&
+      (!bindingScope || bindingScope === findEnclosing(scope, 'def'))
+    );
+  });
+}
+
+/** Names that the failing function or method binds, but that have no value at the failing line. */
+export const SCOPE_RULES = createFamily({ pattern: MISSING_NAME }, [
   {
     title: 'Variable hides a function',
     entryId: 'shadowing',
@@ -64,37 +48,15 @@ export const SCOPE_RULES: ErrorRule[] = [
     title: 'Changing an outside variable',
     entryId: 'unbound-local-error',
     typePattern: /^UnboundLocalError$/,
-    pattern: UNBOUND_NAME,
     explain: (context, name) => {
       const scope = findEnclosing(context.statement, 'def');
       const outerScope = findEnclosing(scope, 'def');
-      const isInOuterFunction =
-        outerScope &&
-        (findStatement([outerScope], regex`[(, ]${name}\b`) ||
-          listBindings(context, name).some(
-            (binding) => findEnclosing(binding, 'def') === outerScope,
-          ));
+      const scopes = listBindings(context, name).map((binding) => findEnclosing(binding, 'def'));
+      const isNonlocal =
+        outerScope && (isMentioned([outerScope], name) || scopes.includes(outerScope));
       return (
-        (isInOuterFunction || getValue(context, name)) &&
-        `\`${getDefinedName(scope)}\` assigns to \`${name}\`, so it gets its own \`${name}\`, which has no value yet. Pass the value in and return the new one, or start the function with \`${isInOuterFunction ? 'nonlocal' : 'global'} ${name}\`.`
-      );
-    },
-  },
-  {
-    title: 'Key needs quotes',
-    entryId: 'key',
-    pattern: MISSING_NAME,
-    explain: ({ before, after, tokens, error }, name) => {
-      const isLookup =
-        /(?:\[|\.get\()$/.test(before) &&
-        error.variables.some(({ valueText }) => valueText.includes(`'${name}':`));
-      const isLiteralKey =
-        /^ *:/.test(after) &&
-        tokens.some(({ text, opener }) => text === name && opener?.text === '{') &&
-        !tokens.some(({ text }) => text === 'for');
-      return (
-        (isLookup || isLiteralKey) &&
-        `Without quotes, Python reads the key \`${name}\` as a variable. Write \`"${name}"\`.`
+        (isNonlocal || getValue(context, name)) &&
+        `\`${getDefinedName(scope) || 'This function'}\` assigns to \`${name}\`, so it gets its own \`${name}\`, which has no value yet. Pass the value in and return the new one, or start the function with \`${isNonlocal ? 'nonlocal' : 'global'} ${name}\`.`
       );
     },
   },
@@ -104,24 +66,22 @@ export const SCOPE_RULES: ErrorRule[] = [
     pattern: /^name '(self|cls)' is not defined/,
     explain: (context, name) => {
       const method = findEnclosing(context.statement, 'def');
-      const [parameter] = captureGroups(method?.text ?? '', /\( *(\w+)/);
+      const methodName = getDefinedName(method);
+      if (!method || !methodName)
+        return `\`${name}\` only exists inside a method. Indent this line into one, or use the name of your object instead.`;
+      const [parameter] = captureGroups(method.text, /\( *(\w+)/);
       if (parameter === 'cls')
-        return `\`${getDefinedName(method)}\` is a class method, so it receives the class as \`cls\` and has no \`self\`. Write \`cls\` here.`;
+        return `\`${methodName}\` is a class method, so it receives the class as \`cls\` and has no \`self\`. Write \`cls\` here.`;
+      if (findEnclosing(method, 'class'))
+        return `\`${methodName}\` uses \`${name}\`, but has no parameter with that name. Make \`${name}\` its first parameter on line ${method.lineNumber}.`;
       const item = findLoopVariable(context, parameter);
       const candidate = item ? `the loop's item, \`${item}\`` : `its parameter, \`${parameter}\``;
-      if (method && !findEnclosing(method, 'class'))
-        return `\`${getDefinedName(method)}\` is a plain function outside any class, so it has no \`${name}\`. ${parameter ? `Use ${candidate}, if that is the object` : 'Pass the object in as a parameter'}, or make the function a method.`;
-      return method
-        ? {
-            message: `\`${getDefinedName(method)}\` uses \`${name}\`, but has no parameter with that name. Make \`${name}\` its first parameter on line ${method.lineNumber}.`,
-          }
-        : `\`${name}\` only exists inside a method. Indent this line into one, or use the name of your object instead.`;
+      return `\`${methodName}\` is a plain function outside any class, so it has no \`${name}\`. ${parameter ? `Use ${candidate}, if that is the object` : 'Pass the object in as a parameter'}, or make the function a method.`;
     },
   },
   {
     title: 'Name was deleted',
     entryId: 'del',
-    pattern: MISSING_NAME,
     explain: ({ statements, lineNumber }, name) => {
       const statement = findStatement(statements, regex`^del ${name}$|^except .* as ${name}:`);
       if (!statement || statement.lineNumber >= lineNumber) return null;
@@ -133,42 +93,72 @@ export const SCOPE_RULES: ErrorRule[] = [
   {
     title: 'Missing self before name',
     entryId: 'self',
-    pattern: MISSING_NAME,
     explain: (context, name) => {
-      const { statement } = context;
-      const owner = findEnclosing(statement, 'class');
-      const body =
-        owner && findEnclosing(statement, 'def')
-          ? listInheritedBody(context, getDefinedName(owner))
-          : [];
-      const member = body.find(
-        (candidate) =>
-          getFirstWord(candidate.parent) === 'class' &&
-          (listBoundNames(candidate).includes(name) || candidate.text.startsWith(`${name}:`)),
-      );
-      const assignment = findStatement(body, regex`^self\.${name} *=`);
-      if (assignment && assignment === statement) return null;
-      const decorator = findEnclosing(statement, 'def')?.previous?.text;
-      if (
-        (member ?? assignment) &&
-        (decorator === '@classmethod' || decorator === '@staticmethod')
-      ) {
-        const isClassMember = member && !member.text.startsWith(`${name}:`);
-        return {
-          message: isClassMember
-            ? `\`${name}\` belongs to the class, so a method cannot use it by its bare name. Write \`${decorator === '@classmethod' ? 'cls' : getDefinedName(owner)}.${name}\`.`
-            : `\`${name}\` belongs to each object, and a method under \`${decorator}\` has no object. Give \`${name}\` a value in this method, or make it a parameter.`,
-          entryId: 'classmethod',
-        };
-      }
-      const prefix =
-        member && getFirstWord(member) !== 'def' && !member.text.includes(':')
-          ? getDefinedName(owner)
-          : 'self';
-      return (
-        (member ?? assignment) &&
-        `\`${name}\` belongs to the ${prefix === 'self' ? 'object' : 'class'}, so a method cannot use it by its bare name. Write \`${prefix}.${name}\`.`
-      );
+      const method = findEnclosing(context.statement, 'def');
+      const className = getDefinedName(findEnclosing(method, 'class'));
+      const member = listClassMembers(context, className).find((other) => other.name === name);
+      if (!member || member.statement === context.statement) return null;
+      const decorator = getDecorator(method);
+      const hasSelf = decorator !== 'classmethod' && decorator !== 'staticmethod';
+      if (hasSelf && member.kind !== 'classAttribute')
+        return `\`${name}\` belongs to the object, so a method cannot use it by its bare name. Write \`self.${name}\`.`;
+      const message =
+        member.kind === 'instanceAttribute'
+          ? `\`${name}\` belongs to each object, and a method under \`@${decorator}\` has no object. Give \`${name}\` a value in this method, or make it a parameter.`
+          : `\`${name}\` belongs to the class, so a method cannot use it by its bare name. Write \`${decorator === 'classmethod' ? 'cls' : className}.${name}\`.`;
+      return { message, entryId: hasSelf ? 'class-attribute' : decorator };
     },
   },
-];
+  {
+    title: 'Assignment never ran',
+    entryId: 'name-error',
+    explain: (context, name) => {
+      const bindings = listVisibleBindings(context, name).filter(
+        ({ lineNumber }) => lineNumber < context.lineNumber,
+      );
+      // None of them ran, so the least nested one has the most general reason.
+      const binding = minBy(bindings.reverse(), ({ indent }) => indent);
+      if (binding && getFirstWord(binding) === 'for')
+        return `The loop on line ${binding.lineNumber} had nothing to go through, so \`${name}\` never got a value. Handle the empty case before you use \`${name}\`.`;
+      const keyword = getFirstWord(binding?.parent);
+      if (!binding?.parent || /^(?:def|class|)$/.test(keyword)) return null;
+      const reason =
+        keyword === 'try'
+          ? 'an error ended the `try` block first'
+          : `the \`${keyword}\` block on line ${binding.parent.lineNumber} did not run`;
+      return `\`${name}\` would get its value on line ${binding.lineNumber}, but ${reason}. Give \`${name}\` a value in every case, for example before that block.`;
+    },
+  },
+  {
+    title: 'No starting value',
+    entryId: 'augmented-assignment',
+    explain: (context, name) => {
+      const isUpdate = regex`(?:^|: *)${name} *(?:[-+*/%]+=|=(?!=))`.test(context.line);
+      if (!isUpdate || /^[.(]/.test(context.after)) return null;
+      const unusedNames = listDataNames(context).filter(
+        (candidate) => candidate !== `${name}s` && !hasWord(context.line, candidate),
+      );
+      const similarName = findSimilarName(name, unusedNames);
+      if (!similarName)
+        return `This line works out a new \`${name}\` from the old one, but there is no old one yet. Give it a starting value earlier, such as \`${name} = 0\` for a number or \`${name} = ""\` for text.`;
+      const cause = `This line changes \`${name}\`, but the variable with a starting value is \`${similarName}\`.`;
+      return adviseSameName(cause, name, similarName);
+    },
+  },
+  {
+    title: 'Used before it exists',
+    entryId: 'name-error',
+    explain: (context, name) => {
+      const bindings = listVisibleBindings(context, name);
+      const binding = bindings.find((other) => other !== context.statement);
+      if (!binding)
+        return (
+          UNBOUND_NAME.test(context.error.message) &&
+          `This line reads \`${name}\` before the function has given it a value. Set \`${name}\` first, or check that it is the name you meant.`
+        );
+      return getDefinedName(binding)
+        ? `Python runs from top to bottom, and \`${name}\` is not defined until line ${binding.lineNumber}. Move the code that uses it below the end of that definition.`
+        : `Python runs from top to bottom, and \`${name}\` only gets its value on line ${binding.lineNumber}, which has not run yet. Give it a value before it is used.`;
+    },
+  },
+]);

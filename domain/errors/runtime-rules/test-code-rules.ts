@@ -1,11 +1,10 @@
-import { listBoundNames } from '@/domain/errors/definitions';
+import { listBindings, listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import { TYPE_OR_ATTRIBUTE_ERROR, UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import { parseOperation } from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { getDefinedName } from '@/domain/errors/statements';
-import { explainNoneResult } from '@/domain/errors/value-origins';
 import { describeType, formatNames } from '@/domain/errors/values';
 
 /** The group is the type name that a TypeError or AttributeError message objects to. */
@@ -18,40 +17,24 @@ export const TEST_CODE_RULES: ErrorRule[] = [
     title: 'Check cannot find name',
     entryId: 'name-error',
     pattern: UNDEFINED_NAME,
-    explain: ({ lineNumber, statements }, name) => {
-      if (lineNumber > 0) return null;
-      const nested = statements.find(
-        (statement) => statement.parent && listBoundNames(statement).includes(name),
-      );
+    explain: (context, name) => {
+      if (context.lineNumber > 0) return null;
+      const nested = listBindings(context, name).find(({ parent }) => parent);
       if (nested)
         return {
           message: `The check uses \`${name}\`, but yours is hidden inside another block. Define it without indentation.`,
           line: nested.lineNumber,
         };
-
-      const topLevel = statements.filter(({ parent }) => !parent);
-      const definitions = topLevel.filter((statement) => getDefinedName(statement));
+      const topLevel = context.statements.filter(({ parent }) => !parent);
       const similarName = findSimilarName(name, topLevel.flatMap(listBoundNames));
-      const similar = topLevel.find((statement) =>
-        listBoundNames(statement).includes(similarName ?? ''),
-      );
-      if (similar)
+      if (similarName)
         return {
           message: `The check uses \`${name}\`, but yours is called \`${similarName}\`. Rename it to match the task exactly.`,
-          line: similar.lineNumber,
+          line: listBindings(context, similarName).find(({ parent }) => !parent)?.lineNumber,
         };
-      const definedNames = formatNames(definitions.slice(0, 3).map(getDefinedName));
+      const definedNames = formatNames(topLevel.map(getDefinedName).filter(Boolean).slice(0, 3));
       return `The check uses \`${name}\`, but your program ${definedNames ? `only defines ${definedNames}` : 'does not define it'}. Define \`${name}\` with exactly the name in the task.`;
     },
-  },
-  {
-    title: 'Check received None',
-    entryId: 'return',
-    pattern: /^(?!__|iter\().*NoneType/,
-    explain: (context) =>
-      context.lineNumber === 0 &&
-      (explainNoneResult(context) ??
-        'The check needed a value from your code, but got `None`. Make sure that your function hands its result back with `return`.'),
   },
   {
     title: 'Check expects a value',

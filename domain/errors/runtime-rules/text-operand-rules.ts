@@ -1,9 +1,22 @@
 import type { ErrorContext, Operand } from '@/domain/errors/error-context';
 import { captureGroups, isName, maskBrackets } from '@/domain/errors/expressions';
-import { describeOperand, matchOperands, NUMBER_TYPE, TEXT_TYPE } from '@/domain/errors/operations';
+import {
+  describeOperand,
+  matchOperands,
+  NUMBER_TYPE,
+  SCALAR_TYPE,
+  TEXT_TYPE,
+} from '@/domain/errors/operations';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { regex } from '@/domain/errors/statements';
 import { findLoopSource, isFromInput } from '@/domain/errors/value-origins';
-import { getTypeName, getValue, isNumberType, isNumericText } from '@/domain/errors/values';
+import {
+  getTypeName,
+  getValue,
+  getValueText,
+  isNumberType,
+  isNumericText,
+} from '@/domain/errors/values';
 
 /** A run of operators and plain operands, such as ` + 1 * rate`. */
 const ARITHMETIC_TERMS = /^((?: *[-+*/%]+ *[\w.]+\b(?![.(["']))*)/;
@@ -25,7 +38,6 @@ function explainTextAsNumber(context: ErrorContext, operand: Operand): string {
   const valueText = getValue(context, text)?.valueText;
   const cause = `${describeOperand(context, operand)}${isFromInput(context, text) && isName(text) ? ', because `input()` always gives text' : ''}.`;
   if (valueText && !isNumericText(context, text)) return `${cause} ${getWordAdvice(context, text)}`;
-  if (!text) return `${cause} Turn it into a number with \`int()\` or \`float()\`.`;
   if (valueText && /^["']/.test(text)) return `${cause} Remove the quotes to make it a number.`;
   return `${cause} Turn it into a number with \`${/\d\.\d/.test(`${valueText} ${context.marked}`) ? 'float' : 'int'}(${text})\`.`;
 }
@@ -42,20 +54,6 @@ function extendCalculation(context: ErrorContext, operand: Operand): string {
 /** Arithmetic and comparisons in which an operand is text. */
 export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
-    title: 'Format needs a colon',
-    entryId: 'format-spec',
-    typePattern: /^TypeError$/,
-    explain: ({ before, marked, after }) => {
-      const [value, format] = captureGroups(marked, /^([\w.]+) *([<>^]\d+)$/);
-      return (
-        before.endsWith('{') &&
-        after.startsWith('}') &&
-        value &&
-        `In an f-string, a colon comes before the format. Write \`{${value}:${format}}\`.`
-      );
-    },
-  },
-  {
     title: 'Text plus a number',
     entryId: 'addition',
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
@@ -64,14 +62,8 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
       const isCharacter = getTypeName(context, findLoopSource(context, text.text)) === 'str';
       if (isCharacter && isName(number.text) && getValue(context, number.text)?.valueText === '0')
         return `${describeOperand(context, text)}, but \`${number.text}\` is a number. To collect text, start with \`${number.text} = ""\`; to ${isNumericText(context, text.text) ? `add it up, use \`int(${text.text})\`` : 'count, add `1`'}.`;
-      if (isNumericText(context, text.text) || text.text.startsWith('input('))
-        return explainTextAsNumber(context, text);
-      if (!number.text)
-        return '`+` cannot join text and a number. Convert one of them with `str()` or `int()`.';
-      if (
-        context.marked.startsWith(`${number.text} +=`) ||
-        context.line.startsWith(`${number.text} = ${number.text} +`)
-      )
+      const isTotal = regex`^${number.text} *(?:\+=|= *${number.text} *\+)`.test(context.line);
+      if (isTotal || isNumericText(context, text.text) || text.text.startsWith('input('))
         return explainTextAsNumber(context, text);
       if (isLabel && isName(text.text) && /^[\d.]+$/.test(number.text))
         return `${describeOperand(context, text)}, so \`${number.text}\` cannot be added to it. Check that \`${text.text}\` is the value you meant, or write \`"${number.text}"\` to join the two as text.`;
@@ -86,8 +78,8 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
     explain: matchOperands(TEXT_TYPE, NUMBER_TYPE, (context, text, number, operator) => {
       if (!/^[<>]=?$/.test(operator)) return null;
       const mayMeanLength =
-        LONG_DIGIT_TEXT.test(getValue(context, text.text)?.valueText ?? '') &&
-        /^\d\d?$/.test(getValue(context, number.text)?.valueText ?? '');
+        LONG_DIGIT_TEXT.test(getValueText(context, text.text)) &&
+        /^\d\d?$/.test(getValueText(context, number.text));
       const lengthAdvice = mayMeanLength
         ? ` If you meant its length, use \`len(${text.text})\`.`
         : '';
@@ -97,20 +89,12 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
     title: 'Repeating a fractional amount',
     entryId: 'multiplication',
-    explain: matchOperands(
-      /^float$/,
-      /^(?:str|list|tuple)$/,
-      (context, count, sequence, operator) => {
-        if (
-          operator !== '*' ||
-          isNumericText(context, sequence.text) ||
-          !getValue(context, sequence.text)
-        )
-          return null;
-        if (sequence.typeName !== 'str' && isName(sequence.text)) return null;
-        return `${describeOperand(context, count)}, and \`*\` can only repeat something a whole number of times. Use \`int()\`, or divide with \`//\` instead of \`/\`.`;
-      },
-    ),
+    explain: matchOperands(/^float$/, /^(?:str|list|tuple)$/, (context, count, items, operator) => {
+      const isRepeatable =
+        items.typeName === 'str' ? !isNumericText(context, items.text) : !isName(items.text);
+      if (operator !== '*' || !isRepeatable || !getValue(context, items.text)) return null;
+      return `${describeOperand(context, count)}, and \`*\` can only repeat something a whole number of times. Use \`int()\`, or divide with \`//\` instead of \`/\`.`;
+    }),
   },
   {
     title: 'Repeat count is text',
@@ -148,39 +132,28 @@ export const TEXT_OPERAND_RULES: ErrorRule[] = [
   {
     title: 'Maths with text',
     entryId: 'type-conversion',
-    explain: matchOperands(
-      TEXT_TYPE,
-      /^(?:str|int|float|bool)$/,
-      (context, text, other, operator) => {
-        if (other.typeName !== 'str') return explainTextAsNumber(context, text);
-        const isWord = [text, other].some(
-          (operand) => getValue(context, operand.text) && !isNumericText(context, operand.text),
-        );
-        if (
-          operator === '-' &&
-          ISO_DATE_TEXT.test(getValue(context, text.text)?.valueText ?? '') &&
-          isName(other.text)
-        )
-          return {
-            message:
-              'These dates are still text, which cannot be subtracted. Convert each one with `date.fromisoformat()` first.',
-            entryId: 'datetime',
-          };
-        if (isWord && operator === '-')
-          return {
-            message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',
-            entryId: 'str-replace',
-          };
-        return `Both sides of \`${operator}\` are text${isFromInput(context, other.text) ? ', because `input()` always gives text' : ''}. Turn ${isWord ? 'the one that should be a number into one' : 'each into a number'} with \`int()\` or \`float()\`.`;
-      },
-    ),
+    explain: matchOperands(TEXT_TYPE, SCALAR_TYPE, (context, text, other, operator) => {
+      if (other.typeName !== 'str') return explainTextAsNumber(context, text);
+      const isWord = [text, other].some(
+        (operand) => getValue(context, operand.text) && !isNumericText(context, operand.text),
+      );
+      const isDate = ISO_DATE_TEXT.test(getValueText(context, text.text));
+      if (operator === '-' && isDate && isName(other.text))
+        return 'These dates are still text, which cannot be subtracted. Convert each one with `date.fromisoformat()` first.';
+      if (isWord && operator === '-')
+        return {
+          message: 'Text cannot be subtracted. To remove part of it, use `.replace(part, "")`.',
+          entryId: 'str-replace',
+        };
+      return `Both sides of \`${operator}\` are text${isFromInput(context, other.text) ? ', because `input()` always gives text' : ''}. Turn ${isWord ? 'the one that should be a number into one' : 'each into a number'} with \`int()\` or \`float()\`.`;
+    }),
   },
   {
     title: 'Maths with text',
     entryId: 'type-conversion',
     pattern: /^not all arguments converted/,
     explain: (context) => {
-      const { text } = context.operands[0];
+      const text = context.operands[0]?.text;
       return text && !/^["']/.test(text) && explainTextAsNumber(context, { text, typeName: 'str' });
     },
   },

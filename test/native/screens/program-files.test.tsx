@@ -129,6 +129,15 @@ describe('an imported file', () => {
   });
 });
 
+it('says that the file which an earlier run wrote was not kept', async () => {
+  const message = "[Errno 44] No such file or directory: 'log.txt'";
+  const error = { typeName: 'FileNotFoundError', message, line: 1, variables: [] };
+  await writeFileInRun('log.txt', 'first');
+  pythonRunner.enqueueRuns({ status: 'error', error });
+  await pressButtons('Run');
+  expect(screen.getByText('File was not kept')).toBeOnTheScreen();
+});
+
 describe('a kept file', () => {
   const keptFiles = { 'log.txt': encodeContent('first') };
   beforeEach(async () => {

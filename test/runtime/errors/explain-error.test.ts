@@ -25,10 +25,12 @@ const families = readdirSync(CASE_DIRECTORY).map((fileName) => ({
 }));
 const allCases = families.flatMap(({ cases }) => cases);
 
-const runCase = memoize(async ({ code, stdin = [], testCode, shouldTimeOut, isTestRun }) => {
-  python.setTimeouts(shouldTimeOut ? SHORT_TIMEOUTS : LONG_TIMEOUTS);
-  return { ...(await python.runner.run(code, stdin, { testCode })), isTestRun };
-});
+const runCase = memoize(
+  async ({ code, stdin = [], testCode, shouldTimeOut, isTestRun, unkeptPaths }) => {
+    python.setTimeouts(shouldTimeOut ? SHORT_TIMEOUTS : LONG_TIMEOUTS);
+    return { ...(await python.runner.run(code, stdin, { testCode })), isTestRun, unkeptPaths };
+  },
+);
 
 async function runAllCases() {
   const runs = [];

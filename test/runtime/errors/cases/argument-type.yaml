@@ -8,7 +8,7 @@
     title: Whole number needed
     message: '`n` holds the text `"3"`, but `range()` needs a whole number there. Convert it with `int(n)`.'
     line: 2
-    entryId: int
+    entryId: type-error
 
 - code: |
     items = [1]
@@ -19,7 +19,7 @@
     message: '`items` holds the list `[1]`, but `range()` needs a whole number there. Use
       `range(len(items))` for the positions, or loop over it without `range`.'
     line: 2
-    entryId: for
+    entryId: type-error
 
 - code: |
     names = ["a", "b"]
@@ -30,7 +30,7 @@
       '`"a"` is text, but `pop()` needs a whole number there. To remove an item by its value, use
       `.remove("a")`.'
     line: 2
-    entryId: list-append
+    entryId: type-error
 
 - code: |
     for i in range(10 / 2):
@@ -41,7 +41,7 @@
       '`10 / 2` is a decimal number, but `range()` needs a whole number there. Use `int(10 / 2)`,
       or divide with `//` instead of `/`.'
     line: 1
-    entryId: int
+    entryId: type-error
 
 - code: |
     for i in range(0, 1, 0.1):
@@ -51,7 +51,7 @@
     message: '`0.1` is a decimal number, but `range()` needs a whole number there. Work in whole
       numbers, and scale the result afterwards if you need decimals.'
     line: 1
-    entryId: int
+    entryId: type-error
 
 - code: |
     name = "al"
@@ -62,7 +62,7 @@
       '`" "` is text, but `split()` needs a whole number there. That last value is a count, so
       handle one piece of text per call.'
     line: 2
-    entryId: int
+    entryId: type-error
 
 - code: |
     n = 5.5
@@ -73,7 +73,7 @@
       '`0.1` is a decimal number, but `round()` needs a whole number there. It is the number of
       decimal places, as in `round(price, 2)`.'
     line: 2
-    entryId: int
+    entryId: type-error
 
 - code: |
     print(chr("a"))
@@ -81,7 +81,7 @@
     title: Whole number needed
     message: '`"a"` is text, but `chr()` needs a whole number there. Check that it is the value you meant.'
     line: 1
-    entryId: int
+    entryId: type-error
 
 - code: |
     from datetime import date
@@ -92,7 +92,7 @@
       '`"2025-01-01"` is text, but `date()` needs a whole number there. Give the year, month and
       day as numbers, or read text with `date.fromisoformat()`.'
     line: 2
-    entryId: datetime
+    entryId: type-error
 
 - code: |
     open("a.txt", "w", "utf-8")
@@ -101,7 +101,7 @@
     message: '`"utf-8"` is text, but `open()` needs a whole number there. Name the setting:
       `encoding="utf-8"`.'
     line: 1
-    entryId: int
+    entryId: type-error
 
 - code: |
     print(int("1 2".split()))
@@ -136,10 +136,11 @@
 - code: |
     print("".join(5))
   expected:
-    title: join needs a list
-    message: '`join()` needs a list of text, and `5` is not one. Check what it holds, and pass a list.'
+    title: A list is needed
+    message: '`join()` needs a list, and `5` does not give it one. Check what it holds, and use
+      square brackets or `list()`.'
     line: 1
-    entryId: str-join
+    entryId: iterable
 
 - code: |
     n = 123
@@ -172,7 +173,7 @@
       One value here is a `Dog` object, which has no length. Give the class a `__len__` method,
       or measure one of its attributes.
     line: null
-    entryId: dunder-len
+    entryId: len
 
 - code: |
     board = [["x", "o"]]
@@ -183,3 +184,128 @@
     message: '`join()` only joins text, but the item at position 0 is a list. Join one inner list at a time in a loop: `.join(line)`.'
     line: 3
     entryId: str-join
+
+- code: |
+    import json
+    json.loads({"a": 1})
+  expected:
+    title: Wrong json function
+    message:
+      '`json.loads()` reads text, but was given a dictionary. To turn data into JSON text, use
+      `json.dumps()`.'
+    line: 2
+    entryId: json-loads
+
+- code: |
+    open(["a.txt"])
+  expected:
+    title: File name needed
+    message: '`["a.txt"]` is a list, but `open()` needs the name of a file. Give it text, such as
+      `"notes.txt"`.'
+    line: 1
+    entryId: open
+
+- code: |
+    open("a.txt", "wb").write("hi")
+  expected:
+    title: Text and bytes mixed
+    message:
+      Text and raw bytes cannot be mixed. Convert with `.encode()` or `.decode()`, or leave the
+      `b` out of the mode if this is a text file.
+    line: 1
+    entryId: encoding
+
+- code: |
+    price = "2.5"
+    print(round(price))
+  expected:
+    title: Number needed
+    message: '`price` holds the text `"2.5"`, but `round()` needs a number. Convert it with `float(price)`.'
+    line: 2
+    entryId: type-conversion
+
+- code: |
+    print(1 in "123")
+  expected:
+    title: Searching text for non-text
+    message: '`1` is a whole number, but `in` can only look for text inside text. Write `str(1)`.'
+    line: 1
+    entryId: in
+
+- code: |
+    score = 5
+    open("a.txt", "w").write(score)
+  expected:
+    title: Text needed
+    message: '`score` holds the number `5`, but `write()` needs text. Convert it with `str(score)`.'
+    line: 2
+    entryId: type-conversion
+
+- code: |
+    with open("a.txt", "w") as f:
+        f.write(["a", "b"])
+  expected:
+    title: Text needed
+    message:
+      '`["a", "b"]` is a list, but `write()` needs text. Pass one item at a time, or `join` the
+      items first.'
+    line: 2
+    entryId: type-conversion
+
+- code: |
+    print(ord("ab"))
+  expected:
+    title: One character needed
+    message: '`ord()` needs exactly one character here, and this text has a different length. Pass a
+      single character.'
+    line: 1
+    entryId: ord
+
+- code: |
+    print(isinstance(1, "int"))
+  expected:
+    title: isinstance needs a type
+    message:
+      '`"int"` is not a type, and `isinstance()` needs one there. Use a bare class name such as
+      `int`, or several in round brackets.'
+    line: 1
+    entryId: isinstance
+
+- code: |
+    from collections import defaultdict
+    counts = defaultdict(0)
+  expected:
+    title: Function needed
+    message:
+      '`defaultdict()` needs a function that makes the value, not the value itself. Pass a name
+      without brackets, such as `int` or `list`.'
+    line: 2
+    entryId: collections-defaultdict
+
+- code: |
+    print("%s is %d" % "Al")
+  expected:
+    title: Percent placeholders mismatch
+    message: The `%s` and `%d` placeholders in this text do not match the values after `%`. Give one
+      value of the right type for each, in round brackets, or use an f-string.
+    line: 1
+    entryId: f-string
+
+- code: |
+    with open("a.json", "w") as file:
+        file.write({"age": 30})
+  expected:
+    title: Text needed
+    message: '`{"age": 30}` is a dictionary, but `write()` needs text. Save it with `json.dump(data,
+      file)`, or write one value at a time.'
+    line: 2
+    entryId: type-conversion
+
+- code: |
+    age = 30
+    print(isinstance(int, age))
+  expected:
+    title: isinstance needs a type
+    message: The value comes first and the type second. Write `isinstance(age, int)`.
+    line: 2
+    entryId: isinstance

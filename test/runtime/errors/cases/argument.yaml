@@ -55,7 +55,7 @@
       This function is given one item at a time, so nothing is left for `b`. Give it exactly one
       parameter.
     line: 2
-    entryId: lambda
+    entryId: argument
 
 - code: |
     import random
@@ -103,7 +103,7 @@
       Python passes the object to a method by itself, so here it arrives twice. Leave `d` out of
       the brackets.
     line: 5
-    entryId: method
+    entryId: argument
 
 - code: |
     import random
@@ -120,7 +120,7 @@
     print("a", ends="")
   expected:
     title: Unknown parameter name
-    message: '`print` has no parameter called `ends`. Write `end=` instead.'
+    message: '`print` has no parameter called `ends`. The closest name is `end`.'
     line: 1
     entryId: keyword-argument
 
@@ -345,7 +345,8 @@
     round()
   expected:
     title: Too few values given
-    message: '`round()` has no value for `number`. Add it between the brackets.'
+    message: '`round` needs a value for `number`, but this call does not give one. Give it just the
+      number and the decimal places, as in `round(price, 2)`.'
     line: 1
     entryId: argument
 
@@ -416,4 +417,4 @@
       '`values` passes all its values as one tuple, so nothing is left for `b`. Write `*values`
       to spread them out.'
     line: 4
-    entryId: args
+    entryId: argument

@@ -7,14 +7,14 @@
       '`json.load()` needs an open file, but was given text. Pass it the file from `open()`, or
       use `json.loads()` for text.'
     line: 2
-    entryId: json
+    entryId: json-load
 
 - code: |
     items = []
     items.push(1)
   expected:
     title: Python does this differently
-    message: '`items` is a list, which has no `.push`. Use `items.append(item)` instead.'
+    message: '`items` is a list, which has no `.push`. Use `.append()` instead.'
     line: 2
     entryId: attribute-error
 
@@ -135,9 +135,8 @@
     print("a", file="out.txt")
   expected:
     title: Method of another type
-    message:
-      One value here is text, but `.write()` works on an open file. Open the file with `open()`,
-      and use what that gives back.
+    message: '`"out.txt"` is text, but `.write()` works on an open file. Open the file with
+      `open()`, and use what that gives back.'
     line: 1
     entryId: attribute-error
 
@@ -146,7 +145,7 @@
     items.apend(1)
   expected:
     title: Misspelt method
-    message: There is no `.apend` for a list. Write `.append`.
+    message: There is no `.apend` for a list. Write `append`.
     line: 2
     entryId: attribute-error
 
@@ -156,7 +155,7 @@
         print(n)
   expected:
     title: Misspelt method
-    message: There is no `.key` for a dictionary. Write `.keys`.
+    message: There is no `.key` for a dictionary. Write `keys`.
     line: 2
     entryId: attribute-error
 
@@ -167,7 +166,7 @@
     - a
   expected:
     title: Misspelt method
-    message: There is no `.titel` for text. Write `.title`.
+    message: There is no `.titel` for text. Write `title`.
     line: 2
     entryId: attribute-error
 
@@ -176,7 +175,7 @@
     print(Counter("aa").mostcommon(1))
   expected:
     title: Misspelt method
-    message: There is no `.mostcommon` for a `Counter` object. Write `.most_common`.
+    message: There is no `.mostcommon` for a `Counter` object. Write `most_common`.
     line: 2
     entryId: attribute-error
 
@@ -208,7 +207,7 @@
     message: '`"2025-01-01"` is text, but `.strftime` belongs to a date. Convert it with
       `date.fromisoformat()` or `datetime.strptime()`.'
     line: 1
-    entryId: type-conversion
+    entryId: datetime-date-fromisoformat
 
 - code: |
     try:
@@ -216,10 +215,10 @@
     except ValueError as e:
         print(e.message)
   expected:
-    title: Exception has no message
-    message: This exception has no `.message`. Get its text with `str(e)`.
+    title: No such attribute
+    message: '`e` is a `ValueError` object, which has no `.message`. Get its text with `str(e)`.'
     line: 4
-    entryId: except
+    entryId: attribute-error
 
 - code: |
     word = "a"
@@ -401,6 +400,6 @@
   expected:
     title: No such attribute
     message: '`Fraction(1, 2)` gives a `Fraction` object, which has no `.as_integer_rato`. The
-      closest name is `.as_integer_ratio`.'
+      closest name is `as_integer_ratio`.'
     line: 2
     entryId: attribute-error

@@ -35,7 +35,7 @@
       `return`; printing it is not enough. Python stopped on line 4, but the cause is on line
       2.'
     line: 2
-    entryId: dunder-str
+    entryId: dunder-method
 
 - code: |
     class Acc:
@@ -45,10 +45,9 @@
   expected:
     title: Method returns wrong type
     message: '`__str__` must return text, but yours gave back a whole number. Return a single value
-      of that type, such as an f-string for text. Python stopped on line 4, but the cause is on
-      line 2.'
+      of that type. Python stopped on line 4, but the cause is on line 2.'
     line: 2
-    entryId: dunder-str
+    entryId: dunder-method
 
 - code: |
     class A:
@@ -57,10 +56,10 @@
     len(A())
   expected:
     title: Method returns wrong type
-    message: '`__len__` must return a whole number, but yours gave back text. End it with `return`
-      and the count. Python stopped on line 4, but the cause is on line 2.'
+    message: '`__len__` must return a whole number, but yours gave back text. Return a single value
+      of that type. Python stopped on line 4, but the cause is on line 2.'
     line: 2
-    entryId: dunder-len
+    entryId: dunder-method
 
 - code: |
     class Bag:
@@ -254,3 +253,80 @@
     message: '`return` hands the exception back as an ordinary value, which `__init__` must not do. Use `raise` instead of `return`.'
     line: 5
     entryId: object-init
+
+- code: |
+    class Dog:
+        def speak(self):
+            super().speak()
+    Dog().speak()
+  expected:
+    title: Parent lacks this name
+    message: No parent class has a method called `speak`. Check its spelling, and that the parent is
+      named in the `class` line.
+    line: 3
+    entryId: super
+
+- code: |
+    class A:
+        def __init__(self, n):
+            self.n = n
+    class B(A):
+        def __init__(self, n):
+            super().init(n)
+    B(1)
+  expected:
+    title: Parent lacks this name
+    message: The method is called `__init__`, with two underscores on each side. Write
+      `super().__init__(…)`.
+    line: 6
+    entryId: super
+
+- code: |
+    class Dog:
+        super().__init__()
+  expected:
+    title: super() written incorrectly
+    message: '`super()` only works inside a method that takes `self`. Indent this line into one,
+      inside the class.'
+    line: 2
+    entryId: super
+
+- code: |
+    class Dog:
+        def __init__(self, name):
+            super().__init__(name)
+    Dog("Rex")
+  expected:
+    title: No parent class
+    message:
+      '`super().__init__` is given values, but no parent class has an `__init__` for them. Name
+      the parent, as in `class Dog(Parent):`, and check its `__init__`.'
+    line: 3
+    entryId: super
+
+- code: |
+    class A:
+        def __init__(self, n):
+            self.n = n
+    class B(A):
+        def __init__(self, n):
+            super(n)
+    B(1)
+  expected:
+    title: super() written incorrectly
+    message: "`super` needs its own empty brackets, and any values go to the parent's method. Write
+      `super().__init__(…)`."
+    line: 6
+    entryId: super
+
+- code: |
+    class Cat:
+        def speak(self):
+            return super.speak()
+    Cat().speak()
+  expected:
+    title: super() written incorrectly
+    message: "`super` needs its own empty brackets, and any values go to the parent's method. Write
+      `super().speak(…)`."
+    line: 3
+    entryId: super

@@ -3,19 +3,20 @@
   stdin:
     - ''
   expected:
-    title: Empty text as number
-    message: '`int()` was given blank text, such as an empty answer, an empty line or a space. Check
-      that there is something in the text before you convert it.'
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `""` into a number. It is blank, like an empty answer or
+      line, so check that there is something in it first.'
     line: 1
     entryId: value-error
 
 - code: |
     n = int("3.5")
   expected:
-    title: Decimal text in int()
-    message: '`int()` only reads whole numbers, and `"3.5"` has a decimal point. Use `float()` instead.'
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"3.5"` into a number. It only reads whole numbers in
+      plain digits, so use `float()` instead.'
     line: 1
-    entryId: int
+    entryId: value-error
 
 - code: |
     n = int(input())
@@ -26,7 +27,7 @@
     message: '`int()` cannot turn the text `"ten"` into a number. Answer with digits, or check the
       answer before you convert it.'
     line: 1
-    entryId: input
+    entryId: value-error
 
 - code: |
     n = float("£4.50")
@@ -76,7 +77,7 @@
       '`int()` cannot turn the text `"a"` into a number. Answer with digits, or check the answer
       before you convert it. The `try` on line 1 only catches `TypeError`, not this `ValueError`.'
     line: 2
-    entryId: input
+    entryId: value-error
 
 - code: |
     n = int("a")
@@ -102,7 +103,7 @@
     message: '`int()` cannot turn the text `"1 2"` into a number. It holds several numbers, so
       `.split()` it and convert each part.'
     line: 1
-    entryId: str-split
+    entryId: value-error
 
 - code: |
     int("12", 2)
@@ -150,8 +151,8 @@
     int("2e3")
   expected:
     title: Text is not numeric
-    message: '`int()` cannot turn the text `"2e3"` into a number. Use `float()` for a number with an
-      exponent.'
+    message: '`int()` cannot turn the text `"2e3"` into a number. It only reads whole numbers in
+      plain digits, so use `float()` instead.'
     line: 1
     entryId: value-error
 
@@ -186,7 +187,7 @@
     message: '`int()` cannot turn the text `"ten"` into a number. The test supplies this input, so
       your program must handle it. Check the answer before you convert it.'
     line: 1
-    entryId: input
+    entryId: value-error
 
 - code: |
     answer = input()
@@ -199,4 +200,4 @@
     message: '`float()` cannot turn the text `"quit"` into a number. The test supplies this input,
       so your program must handle it. Check the answer before you convert it.'
     line: 2
-    entryId: input
+    entryId: value-error

@@ -74,7 +74,7 @@
     message: Without round brackets, line 1 stores the type `list` itself in `xs`. Write `xs = [1,
       2]`. Python noticed it on line 2.
     line: 1
-    entryId: type-conversion
+    entryId: function
 
 - code: |
     age = input()
@@ -93,7 +93,7 @@
     fruits = ["apple" "banana"]
     print(fruits[1])
   expected:
-    title: Missing comma joins items
+    title: Items joined into one
     message: Without a comma between them, `"apple"` and `"banana"` on line 1 become one item. Add
       the comma. Python noticed it on line 2.
     line: 1
@@ -108,7 +108,7 @@
     message: '`price.strip("£")` on line 2 makes a new value, but leaves `price` as it was. Write
       `price = price.strip("£")`. Python noticed it on line 3.'
     line: 2
-    entryId: type-conversion
+    entryId: immutable
 
 - code: |
     weeks = input()
@@ -127,8 +127,8 @@
     days = ["Mon, Tue"]
     print(days[1])
   expected:
-    title: Items share their quotes
+    title: Items joined into one
     message: '`["Mon, Tue"]` on line 1 has only one item, because its commas are inside the quotes.
       Give each item its own pair of quotes. Python noticed it on line 2.'
     line: 1
-    entryId: list-literal
+    entryId: comma

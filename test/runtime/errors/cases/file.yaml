@@ -83,7 +83,7 @@
 - code: |
     open("a.txt", "w", encoding="utf9")
   expected:
-    title: Unknown text encoding
+    title: Wrong text encoding
     message: Python has no encoding called `utf9`. The usual one is `"utf-8"`.
     line: 1
     entryId: encoding
@@ -103,11 +103,11 @@
         return open("filename").read()
     f("a")
   expected:
-    title: Variable in quotes
+    title: File not found
     message: 'The quotes make Python look for a file called `"filename"`. To use the variable, leave
       them out: `filename`.'
     line: 2
-    entryId: variable
+    entryId: file-not-found-error
 
 - code: |
     with open("diary.txt") as diary:
@@ -122,7 +122,7 @@
 - code: |
     open("diary.txt", "utf-8")
   expected:
-    title: Encoding needs its name
+    title: Wrong text encoding
     message: The second value of `open()` is the mode, so an encoding has to be named. Write
       `encoding="utf-8"`.
     line: 1
@@ -141,3 +141,14 @@
       place. Write `os.path.join("notes", name)`.'
     line: 5
     entryId: file-not-found-error
+
+- code: |
+    open("notes.txt")
+  unkeptPaths: [notes.txt]
+  expected:
+    title: File was not kept
+    message:
+      An earlier run wrote `"notes.txt"`, but it was not kept. In the Playground, tap Keep after the
+      run that writes it.
+    line: 1
+    entryId: kept-files

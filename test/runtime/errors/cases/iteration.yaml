@@ -11,11 +11,11 @@
     for k, v in d.values():
         pass
   expected:
-    title: Only one value
-    message: '`k, v` expects several values, but gets only a whole number. Use one loop variable, or
-      `d.items()` to get pairs.'
+    title: Dictionary loop needs items()
+    message: This loop gets one thing at a time from the dictionary. To get each key with its value,
+      loop over `d.items()`.
     line: 2
-    entryId: unpacking
+    entryId: dict-items
 
 - code: |
     for i in 5:
@@ -35,7 +35,7 @@
       '`4` is a whole number, which has no items to go through. To add one item to a list, use
       `.append(4)`.'
     line: 2
-    entryId: list-append
+    entryId: iterable
 
 - code: |
     n = 5.5
@@ -46,7 +46,7 @@
       '`max()` was given only one number, `n`, so it has nothing to compare. Give it a list, or
       several values with commas between them.'
     line: 2
-    entryId: abs
+    entryId: iterable
 
 - code: |
     print(sum(1, 2))
@@ -55,7 +55,7 @@
     message: '`1` is a whole number, which has no items to go through. Put the values in a list:
       `sum([1, 2])`.'
     line: 1
-    entryId: list-literal
+    entryId: iterable
 
 - code: |
     print(reversed({1}))
@@ -63,7 +63,7 @@
     title: Nothing to go through
     message: '`{1}` is a set, which has no order of items to reverse. Use a list or some text here.'
     line: 1
-    entryId: list-literal
+    entryId: iterable
 
 - code: |
     print(1 in 123)
@@ -132,7 +132,7 @@
       '`"abc".islower()` gives a true-or-false value, which has no items to go through. `all()`
       needs one test for each item, as in `all(item > 0 for item in items)`.'
     line: 1
-    entryId: any
+    entryId: iterable
 
 - code: |
     xs = [1]
@@ -153,7 +153,7 @@
       '`3 + 4` is a whole number, which has no items to go through. Give `sum()` a whole list, or
       leave it out and add with `+`.'
     line: 1
-    entryId: sum
+    entryId: iterable
 
 - code: |
     age = 4
@@ -172,4 +172,4 @@
     title: Nothing to go through
     message: '`wins` starts as a list, so `1` cannot be added to it. To count, start with `wins = 0`.'
     line: 2
-    entryId: augmented-assignment
+    entryId: iterable

@@ -129,11 +129,10 @@
     csv.writer(io.StringIO()).writerow(5)
   expected:
     title: A list is needed
-    message:
-      '`csv.writer(io.StringIO()).writerow()` needs a list here, and `5` does not give it one.
-      Use square brackets or `list()`.'
+    message: '`writerow()` needs a list, and `5` does not give it one. Check what it holds, and use
+      square brackets or `list()`.'
     line: 2
-    entryId: list-literal
+    entryId: iterable
 
 - code: |
     import statistics

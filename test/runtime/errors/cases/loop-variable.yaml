@@ -8,7 +8,7 @@
       '`stock.items()` gives pairs, so `item` holds two values at once. Give the loop two names:
       `for key, value in stock.items():`.'
     line: 3
-    entryId: enumerate
+    entryId: unpacking
 
 - code: |
     xs = ["a"]
@@ -19,7 +19,7 @@
     message: '`enumerate()` gives the position first and the item second, so `i` holds the item.
       Write `for i, x in …`. Python stopped on line 3, but the cause is on line 2.'
     line: 2
-    entryId: enumerate
+    entryId: unpacking
 
 - code: |
     d = {"a": 1}
@@ -50,10 +50,9 @@
         print(names[i - 1])
   expected:
     title: Item used as position
-    message: '`for i in names` gives you the items themselves, not their positions. For the
-      positions, write `for i in range(len(names)):`. Python stopped on line 3, but the cause is
-      on line 2.'
-    line: 2
+    message: '`for i in names` gives you the items themselves, not their positions. Use `i` on its
+      own for the item, or get the positions with `for i in range(len(names)):`.'
+    line: 3
     entryId: enumerate
 
 - code: |
@@ -104,10 +103,10 @@
     for line in seats:
         print(seats[2])
   expected:
-    title: Whole list, not row
-    message: '`seats` is the whole list, and the loop calls each of its rows `line`. Write `line[2]`.'
+    title: Whole list, not item
+    message: '`seats` is the whole list, and the loop calls each of its items `line`. Write `line[2]`.'
     line: 3
-    entryId: grid
+    entryId: for
 
 - code: |
     ages = {"Ana": 30}
@@ -117,7 +116,7 @@
     title: Loop names swapped
     message: '`.items()` gives the key first and the value second, so `age` is text and `name` is the number. Swap the two names in the `for` line, or use `name` here.'
     line: 3
-    entryId: dict-items
+    entryId: unpacking
 
 - code: |
     class Cat:
@@ -130,3 +129,37 @@
     message: '`cats` is the whole list, and the loop calls each of its items `cat`. Use `cat` here.'
     line: 5
     entryId: for
+
+- code: |
+    text = "a,1\nb,2"
+    for line in text:
+        print(line.split(",")[1])
+  expected:
+    title: Nothing to split
+    message: '`text` is one piece of text, so `line` holds one character at a time. For whole lines,
+      loop over the open file itself, or use `.splitlines()` on its text. Python stopped on line
+      3, but the cause is on line 2.'
+    line: 2
+    entryId: str-splitlines
+
+- code: |
+    for line in "a,1\n".split("\n"):
+        name, score = line.split(",")
+  expected:
+    title: Nothing to split
+    message: '`line` is blank this time round, so splitting it gives too few parts. Start the loop
+      with `if not line.strip(): continue` to skip it.'
+    line: 2
+    entryId: str-split
+
+- code: |
+    import csv
+    for row in csv.reader("marks.csv"):
+        print(row[1])
+  expected:
+    title: Open file needed
+    message: '`"marks.csv"` is text, so `csv.reader()` reads each of its characters as a row. Open
+      the file with `open()`, and pass what that gives back. Python stopped on line 3, but the
+      cause is on line 2.'
+    line: 2
+    entryId: csv-reader

@@ -21,7 +21,7 @@
     message: '`rex` is the class itself, because line 4 has no brackets after `Dog`. Write `rex =
       Dog(…)` to make an object. Python noticed it on line 5.'
     line: 4
-    entryId: method
+    entryId: class
 
 - code: |
     class Car:
@@ -34,7 +34,7 @@
       '`a` is called on the class `Car`, but works on one object. Make an object with `Car(…)`
       and call `a` on that.'
     line: 4
-    entryId: method
+    entryId: class
 
 - code: |
     class Dog:
@@ -75,7 +75,7 @@
     message: '`self.tank` is the class itself, because line 6 has no brackets after `Tank`. Write
       `self.tank = Tank(…)` to make an object. Python noticed it on line 8.'
     line: 6
-    entryId: method
+    entryId: class
 
 - code: |
     class Pet:

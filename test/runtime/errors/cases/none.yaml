@@ -8,7 +8,7 @@
       '`items` is `None`, which means "no value". `sort()` on line 2 changes `items` itself and
       gives nothing back. Write `items.sort()` on a line of its own.'
     line: 3
-    entryId: sorted
+    entryId: none
 
 - code: |
     def add(a, b):
@@ -21,7 +21,7 @@
       '`total` is `None`, which means "no value". `add` prints its result but does not hand it
       back. Use `return` in it.'
     line: 4
-    entryId: return
+    entryId: none
 
 - code: |
     print("Total: ") + 5
@@ -31,7 +31,7 @@
       '`print("Total: ")` gives `None`, which means "no value". `print()` shows a value but gives
       nothing back. Work out the whole value inside its brackets.'
     line: 1
-    entryId: return
+    entryId: none
 
 - code: |
     import re
@@ -42,7 +42,7 @@
       '`re.search("x", "abc")` gives `None`, which means "no value". `re.search()` found nothing.
       Check its result with `if` before you use it.'
     line: 2
-    entryId: re
+    entryId: none
 
 - code: |
     def price(n):
@@ -55,7 +55,7 @@
       '`price(1)` gives `None`, which means "no value". `price` ended without returning a value
       this time. Make sure that every path through it reaches a `return` with a value.'
     line: 4
-    entryId: return
+    entryId: none
 
 - code: |
     def double(n):
@@ -79,7 +79,7 @@
       '`area(3, 4)` gives `None`, which means "no value". `area` does not return a value. End it
       with `return` and the result.'
     line: 3
-    entryId: return
+    entryId: none
 
 - code: |
     def biggest(xs):
@@ -104,7 +104,7 @@
     message: '`nums.sort()` gives `None`, which means "no value". `sort()` changes `nums` itself and
       gives nothing back. Write `nums.sort()` on a line of its own.'
     line: 2
-    entryId: sorted
+    entryId: none
 
 - code: |
     x = print("Name?")
@@ -115,7 +115,7 @@
       '`x` is `None`, which means "no value". `print()` on line 1 shows a value but gives nothing
       back. Store the value itself, or use `input()` to ask for one.'
     line: 2
-    entryId: return
+    entryId: none
 
 - code: |
     import random
@@ -127,7 +127,7 @@
       '`x` is `None`, which means "no value". `shuffle()` on line 2 changes the list itself and
       gives nothing back. Write `random.shuffle([1, 2])` on a line of its own.'
     line: 3
-    entryId: list-append
+    entryId: none
 
 - code: |
     d = {"a": 1}
@@ -137,7 +137,7 @@
     message: '`d.get("b")` gives `None`, which means "no value". `.get()` gives `None` for a missing
       key. Pass it a default, as in `.get(key, 0)`.'
     line: 2
-    entryId: dict-get
+    entryId: none
 
 - code: |
     ages = [1]
@@ -148,7 +148,7 @@
       '`ages.append(2)` gives `None`, which means "no value". `append()` changes `ages` itself
       and gives nothing back. Write `ages.append(2)` on a line of its own.'
     line: 2
-    entryId: list-append
+    entryId: none
 
 - code: |
     teams = {}
@@ -158,4 +158,4 @@
     title: The value is None
     message: '`teams["red"]` is `None`, which means "no value". `.setdefault()` on line 2 has no starting value to store. Add one after the key, such as `[]` or `0`.'
     line: 3
-    entryId: dict-get
+    entryId: none

@@ -21,7 +21,7 @@
       Two leading underscores hide `__code` from code outside its own class. Reach it through a
       method or a property, or rename it.
     line: 4
-    entryId: attribute
+    entryId: property
 
 - code: |
     class Pet:
@@ -69,12 +69,11 @@
             name = self.name
     d = Dog("a")
   expected:
-    title: Not stored on self
-    message:
-      '`name = self.name` reads an attribute that was never set. To store a value on the object,
-      the order is `self.name = name`.'
+    title: Assignment is backwards
+    message: '`name = self.name` reads an attribute that was never set. To store a value on the
+      object, the order is `self.name = name`.'
     line: 3
-    entryId: self
+    entryId: assignment
 
 - code: |
     class Dog:
@@ -85,7 +84,7 @@
     title: Attribute named differently
     message: '`Dog` has `bark`, but this line asks for `brak`. Use the same name in both places.'
     line: 4
-    entryId: attribute
+    entryId: attribute-error
 
 - code: |
     class Dog:
@@ -110,7 +109,7 @@
     message: '`Dog` has nothing called `sit`. Add the method to the class with `def sit(self):`, or
       check its name.'
     line: 3
-    entryId: method
+    entryId: attribute-error
 
 - code: |
     class Car:
@@ -168,11 +167,11 @@
     except LateError:
         print(LateError.days)
   expected:
-    title: Exception needs a name
+    title: Class used as object
     message: '`LateError` is the class, not the exception that was caught. Use `except LateError as
       error:` and then `error.days`.'
     line: 7
-    entryId: as
+    entryId: class
 
 - code: |
     class Pet:
@@ -184,7 +183,7 @@
     title: Attribute named differently
     message: '`Pet` has `weight`, but this line asks for `wieght`. Use the same name in both places.'
     line: 5
-    entryId: attribute
+    entryId: attribute-error
 
 - code: |
     class Tank:
@@ -210,4 +209,44 @@
     message: '`Book` has nothing called `pages`. Add it to the fields of the dataclass, with its
       type: `pages: …`.'
     line: 5
-    entryId: dataclasses-dataclass
+    entryId: attribute-error
+
+- code: |
+    class Engine:
+        def start(self):
+            pass
+    class Van:
+        def __init__(self):
+            self.engine = Engine()
+            self.start()
+    Van()
+  expected:
+    title: Belongs to an attribute
+    message: '`Van` has no `start`, but `self.engine` does. Write `self.engine.start`.'
+    line: 7
+    entryId: composition
+
+- code: |
+    class Basket:
+        def __init__(self):
+            self.fruit = []
+        def add_item(self, item):
+            self.append(item)
+    Basket().add_item("fig")
+  expected:
+    title: Belongs to an attribute
+    message: '`Basket` has no `append`, but `self.fruit` does. Write `self.fruit.append`.'
+    line: 5
+    entryId: composition
+
+- code: |
+    class Lamp:
+        pass
+    lamp = Lamp()
+    watts = 40
+    watts = lamp.watts
+  expected:
+    title: Assignment is backwards
+    message: '`watts = lamp.watts` reads an attribute that was never set. To store a value on the object, the order is `lamp.watts = watts`.'
+    line: 5
+    entryId: assignment

@@ -54,7 +54,7 @@
     message: The check tries to catch your class, but it is not an exception. Define it as `class
       Name(Exception):`.
     line: null
-    entryId: custom-exception
+    entryId: except
 
 - code: |
     total = 5

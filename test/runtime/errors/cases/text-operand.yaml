@@ -157,7 +157,8 @@
     print(pow("a", 2))
   expected:
     title: Maths with text
-    message: One value here is text. Turn it into a number with `int()` or `float()`.
+    message: '`"a"` is text. This needs a number, so check that it is the value you meant, or use
+      its length: `len("a")`.'
     line: 1
     entryId: type-conversion
 
@@ -293,7 +294,7 @@
     message: These dates are still text, which cannot be subtracted. Convert each one with
       `date.fromisoformat()` first.
     line: 3
-    entryId: datetime
+    entryId: type-conversion
 
 - code: |
     code = "40721"

@@ -65,12 +65,11 @@
         return sorted(lst, key=age)
   testCode: sort_age([("M", 2), ("F", 3)])
   expected:
-    title: key needs a function
-    message:
-      'Nothing is called `age` here. `key=` needs a function that picks the part to compare, such
-      as `lambda item: item[1]`.'
+    title: Name has no value
+    message: 'Python reads `age` as a variable, but nothing has that name. `key=` needs a function
+      that picks the part to compare, such as `lambda item: item[1]`.'
     line: 2
-    entryId: sorted
+    entryId: name-error
 
 - code: |
     input("Name: ")
@@ -112,8 +111,8 @@
         f.write("a")
   expected:
     title: Name has no value
-    message: Python reads `f` as a variable, but nothing has that name. To name the file, end line 1
-      with `as f:`.
+    message: 'Python reads `f` as a variable, but nothing has that name. Give it that name on line
+      1: `with open("a.txt", "w") as f:`.'
     line: 2
     entryId: name-error
 
@@ -276,7 +275,7 @@
     title: Name needs its owner
     message: '`watts` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `lamp.watts`.'
     line: 5
-    entryId: dot-notation
+    entryId: attribute
 
 - code: |
     film = {"year": 1999}
@@ -285,7 +284,7 @@
     title: Name needs its owner
     message: '`year` is stored inside another value, so it cannot be used on its own. Say whose it is, as in `film["year"]`.'
     line: 2
-    entryId: dictionary
+    entryId: key
 
 - code: |
     price = 3

@@ -206,7 +206,7 @@
     queue = ["Al", "Bo"]
     queue.remove(1)
   expected:
-    title: remove() takes a value
+    title: Item not found
     message: '`.remove(1)` looks for that number among the items, not for a position. To remove by
       position, write `queue.pop(1)`.'
     line: 2

@@ -1,12 +1,11 @@
 - code: |
     age = input(int("Age: "))
   expected:
-    title: Question converted, not answer
-    message:
-      '`int()` is given the question here, before anything is asked. Ask first and convert the
+    title: Text is not numeric
+    message: '`int()` cannot turn the text `"Age: "` into a number. Ask first and convert the
       answer: `int(input("Age: "))`.'
     line: 1
-    entryId: input
+    entryId: value-error
 
 - code: |
     x = int("5" + 5)
@@ -42,7 +41,7 @@
     x = 7
     print([x + 1] / 2)
   expected:
-    title: Maths needs round brackets
+    title: Collection made by accident
     message: 'The brackets in `[x + 1]` make a list. Only round ones group a calculation: `(x + 1)`.'
     line: 2
     entryId: brackets
@@ -51,7 +50,7 @@
     x = 7
     print({x + 1} * 2)
   expected:
-    title: Maths needs round brackets
+    title: Collection made by accident
     message: 'The brackets in `{x + 1}` make a set. Only round ones group a calculation: `(x + 1)`.'
     line: 2
     entryId: brackets
@@ -128,10 +127,9 @@
     pay = 10
     pay += 1,250
   expected:
-    title: Comma makes a tuple
-    message:
-      The comma makes `1,250` a group of separate numbers. Use a dot for decimals, and nothing
-      between thousands.
+    title: Collection made by accident
+    message: The comma makes `1,250` a group of separate numbers. Use a dot for decimals, and
+      nothing between thousands.
     line: 2
     entryId: number-literal
 

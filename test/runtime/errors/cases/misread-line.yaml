@@ -18,7 +18,7 @@
     message: A colon gives `name` a type hint, not a default value. Write `name="you"`. Python
       stopped on line 3, but the cause is on line 1.
     line: 1
-    entryId: keyword-argument
+    entryId: default-parameter
 
 - code: |
     age: 5

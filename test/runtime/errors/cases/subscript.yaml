@@ -20,10 +20,9 @@
     for name in names:
         print(names[name])
   expected:
-    title: Position must be whole
-    message:
-      '`for name in names` gives you the items themselves, not their positions. Use `name` on its
-      own instead of `names[name]`.'
+    title: Item used as position
+    message: '`for name in names` gives you the items themselves, not their positions. Use `name` on
+      its own for the item, or get the positions with `for name in range(len(names)):`.'
     line: 3
     entryId: enumerate
 
@@ -43,11 +42,11 @@
     d = json.dumps({"a": 1})
     print(d["a"])
   expected:
-    title: Position must be whole
+    title: JSON is still text
     message: '`d` looks like JSON, but it is still plain text, which has no keys. Turn it into data
       first with `json.loads(d)`.'
     line: 3
-    entryId: json
+    entryId: json-loads
 
 - code: |
     people = [{"name": "Al"}]
@@ -58,16 +57,16 @@
       "`people` holds the list `[{'name': 'Al'}]`, which has numbered positions, not keys like a
       dictionary. Use a position such as `[0]` to get an item first."
     line: 2
-    entryId: key
+    entryId: index
 
 - code: |
     p = {"name": "Al"}
     for x in p:
         print(x["name"])
   expected:
-    title: Position must be whole
-    message: Looping over `p` gives its keys, so `x` is only text. Use `p[x]` for the value, or loop
-      over `p.values()`.
+    title: Loop gives only keys
+    message: Looping over `p` gives its keys, so `x` is text. Use `p[x]` for the value, or loop over
+      `p.values()`.
     line: 3
     entryId: dict-items
 
@@ -114,7 +113,7 @@
       '`word` holds the text `"cat"`, and text cannot be changed once it is made. Build new text
       instead, with slices and `+` or with `.replace()`.'
     line: 2
-    entryId: slicing
+    entryId: immutable
 
 - code: |
     p = (1, 2)
@@ -158,7 +157,7 @@
       "`d.keys()` gives a view of a dictionary's keys, which has no positions to pick from. Turn
       it into a list first with `list(d.keys())`."
     line: 2
-    entryId: list-literal
+    entryId: index
 
 - code: |
     def g():
@@ -170,7 +169,7 @@
       '`g()` gives a generator, which has no positions to pick from. Turn it into a list first
       with `list(g())`.'
     line: 3
-    entryId: list-literal
+    entryId: index
 
 - code: |
     print(zip([1], [2])[0])
@@ -180,7 +179,7 @@
       '`zip([1], [2])` gives a `zip` object, which has no positions to pick from. Turn it into a
       list first with `list(zip([1], [2]))`.'
     line: 1
-    entryId: list-literal
+    entryId: index
 
 - code: |
     seats = [[1, 2], [3, 4]]
@@ -196,7 +195,7 @@
     print(sizes[0, 2])
   expected:
     title: Comma and square brackets
-    message: A comma does not work between these square brackets. Write `sizes[0:2]` for a slice, or
+    message: A slice has a colon between its positions, not a comma. Write `sizes[0:2]`, or
       `sizes[0][2]` for an item inside an item.
     line: 2
     entryId: slicing
@@ -229,7 +228,7 @@
       '`csv.reader` gives each row as a list, so `row` has no column names. Use `csv.DictReader`
       instead, or a position such as `[0]`.'
     line: 3
-    entryId: csv
+    entryId: csv-dict-reader
 
 - code: |
     towns = ["Hull"]
@@ -247,7 +246,8 @@
     profile = '{"age": 30}'
     profile["age"] = 31
   expected:
-    title: Value cannot be changed
-    message: '`profile` is still JSON text, not a dictionary. Convert it first with `json.loads(profile)`.'
+    title: JSON is still text
+    message: '`profile` looks like JSON, but it is still plain text, which has no keys. Turn it into
+      data first with `json.loads(profile)`.'
     line: 2
-    entryId: json
+    entryId: json-loads
