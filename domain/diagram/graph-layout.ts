@@ -1,6 +1,7 @@
 import type { GraphFigure } from '@/types/diagram';
 
 import {
+  createArrow,
   createLine,
   createTextBox,
   getCenter,
@@ -28,6 +29,7 @@ function getExitPoint(rect: Rect, target: Point): Point {
 }
 
 export function layOutGraph({ nodes, edges }: GraphFigure): Shape[] {
+  const hasDirectedEdge = edges.some(({ isDirected }) => isDirected);
   const rects = nodes.map((node) => {
     const row = nodes.filter(({ rowIndex }) => rowIndex === node.rowIndex);
     const width = Math.max(MIN_NODE_WIDTH, ...row.map(({ text }) => measureTextBox(text).width));
@@ -40,14 +42,16 @@ export function layOutGraph({ nodes, edges }: GraphFigure): Shape[] {
     ...nodes.flatMap(({ text, isHighlighted }, index) =>
       createTextBox(text, getItem(rects, index), isHighlighted ? 'highlighted' : 'value'),
     ),
-    ...edges.map(({ sourceIndex, targetIndex, isDirected }) => {
+    ...edges.flatMap(({ sourceIndex, targetIndex, isDirected }) => {
       const source = getItem(rects, sourceIndex);
       const target = getItem(rects, targetIndex);
       const points = [
         getExitPoint(source, getCenter(target)),
         getExitPoint(target, getCenter(source)),
       ];
-      return { ...createLine(points), hasArrowhead: isDirected };
+      if (!hasDirectedEdge) return createLine(points);
+      const routes = isDirected ? [points] : [points, [...points].reverse()];
+      return routes.map((route) => createArrow(route, 'textSecondary'));
     }),
   ];
 }

@@ -5,6 +5,7 @@ import type { AppDriver } from '@/test/e2e/support/app-driver';
 import { CHALLENGE_STATES } from './challenge-states';
 import { CONSOLE_STATES } from './console-states';
 import { COURSE_STATES } from './course-states';
+import { DIAGRAM_STATES } from './diagram-states';
 import { DRAWING_STATES } from './drawing-states';
 import { FAILURE_STATES } from './failure-states';
 import { FILE_STATES } from './file-states';
@@ -89,6 +90,7 @@ export const SCREEN_STATES = {
   ...COURSE_STATES,
   ...FAILURE_STATES,
   ...LESSON_STATES,
+  ...DIAGRAM_STATES,
   ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
   ...FILE_STATES,

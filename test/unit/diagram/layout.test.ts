@@ -116,6 +116,20 @@ it('routes the back edge of a loop around its body', () => {
   expect(connectors[0].points).toEqual(createPoints([138, 66], [156, 66], [156, 16], [108, 16]));
 });
 
+it('routes an error past the rest of a try block on the left', () => {
+  const { connectors } = layOutFigures({
+    kind: 'flow',
+    nodes: [
+      { text: 'try', role: 'keyword', depth: 0 },
+      { text: 'int("x")', role: 'statements', depth: 1 },
+      { text: 'print()', role: 'statements', depth: 1 },
+      { text: 'except', role: 'condition', depth: 0 },
+    ],
+    edges: [{ sourceIndex: 1, targetIndex: 3, label: 'error' }],
+  });
+  expect(connectors[0].points).toEqual(createPoints([36, 66], [18, 66], [18, 159]));
+});
+
 it('puts the innermost call on top of the stack', () => {
   const frames = ['main', 'f(1)'].map((title) => ({ title, entries: [] }));
   expect(layOutFigures({ kind: 'stack', frames }).labels).toMatchObject([
