@@ -1,5 +1,5 @@
-import { loadReferenceIndex } from '@/domain/reference/load-reference';
 import { findEntryForCode } from '@/domain/reference/lookup';
+import { loadReferenceIndex } from '@/domain/reference/summaries';
 
 import { useAppNavigation } from './use-app-navigation';
 

@@ -12,6 +12,7 @@ import type {
   QuizStep,
   SearchDocument,
 } from '@/types/content';
+import type { ReferenceEntry } from '@/types/reference';
 
 export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
 
@@ -39,6 +40,11 @@ export function loadSearchDocuments(): SearchDocument[] {
 
 export function loadSearchIndex(): SearchIndex {
   return require('@/generated/content/search-index.json');
+}
+
+/** Grouped by topic. */
+export function loadReference(): ReferenceEntry[] {
+  return require('@/generated/content/reference.json');
 }
 
 /** Grouped by theme, shortest program first. */

@@ -42,3 +42,14 @@ export interface ReferenceEntry {
   /** How often solutions and examples use `name` as a member or module. It orders completions. */
   usageCount?: number;
 }
+
+export type ParameterSummary = Pick<ReferenceParameter, 'label'>;
+
+/** What completions, signature help, links and error explanations need of an entry. */
+export interface ReferenceSummary extends Pick<
+  ReferenceEntry,
+  'id' | 'kind' | 'topic' | 'name' | 'owner' | 'signature' | 'usageCount'
+> {
+  summaryText: string;
+  parameters: ParameterSummary[];
+}

@@ -11,7 +11,7 @@ import { getById } from '@/domain/curriculum';
 import { explainError } from '@/domain/errors/explain-error';
 import type { RunOutcome } from '@/domain/errors/match-rule';
 import { getEntryTitle } from '@/domain/reference/entry';
-import { loadReference } from '@/domain/reference/load-reference';
+import { loadReferenceSummaries } from '@/domain/reference/summaries';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import type { InlineSpan } from '@/types/content';
@@ -54,7 +54,7 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
 
 function EntryLink({ entryId }: { entryId: string }): ReactNode {
   const navigation = useAppNavigation();
-  const label = `Reference: ${getEntryTitle(getById(loadReference(), entryId))}`;
+  const label = `Reference: ${getEntryTitle(getById(loadReferenceSummaries(), entryId))}`;
   return (
     <Pressable
       role="link"

@@ -5,12 +5,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { joinSpanText } from '@/domain/inline-spans';
 import { fitSignature } from '@/domain/reference/signature';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { ReferenceEntry } from '@/types/reference';
+import type { ReferenceSummary } from '@/types/reference';
 
 const COMPACT_HEIGHT = 26;
 const CHARACTER_WIDTH = 7.8;
@@ -18,7 +17,7 @@ const CHARACTER_WIDTH = 7.8;
 const RESERVED_WIDTH = 52;
 
 interface SignatureStripProps {
-  entry: ReferenceEntry;
+  entry: ReferenceSummary;
   parameterLabel: string | undefined;
   onOpen: () => void;
 }
@@ -29,13 +28,13 @@ export function SignatureStrip({ entry, parameterLabel, onOpen }: SignatureStrip
   const navigation = useAppNavigation();
   const isCompact = useIsShortWindow();
   const { width, fontScale } = useWindowDimensions();
-  const { id, name, signature = name, summary } = entry;
+  const { id, name, signature = name, summaryText } = entry;
   const columnCount = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
   const [before, parameter, after] = fitSignature(signature, parameterLabel, columnCount);
   return (
     <Pressable
       role="button"
-      aria-label={`Look up ${before}${parameter}${after}, ${joinSpanText(summary)}`}
+      aria-label={`Look up ${before}${parameter}${after}, ${summaryText}`}
       hitSlop={isCompact ? { top: MIN_TOUCH_SIZE - COMPACT_HEIGHT } : undefined}
       onPress={() => {
         onOpen();
@@ -55,7 +54,7 @@ export function SignatureStrip({ entry, parameterLabel, onOpen }: SignatureStrip
         </AppText>
         {!isCompact && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1} isScaleCapped>
-            {joinSpanText(summary)}
+            {summaryText}
           </AppText>
         )}
       </Column>

@@ -15,9 +15,9 @@ import { Screen, ScreenBody } from '@/components/ui/screen';
 import { FONTS } from '@/constants/theme';
 import { getById } from '@/domain/curriculum';
 import { getEntryDraftId, getQualifiedName } from '@/domain/reference/entry';
-import { loadReference } from '@/domain/reference/load-reference';
 import { partitionSignature } from '@/domain/reference/signature';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { loadReference } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 

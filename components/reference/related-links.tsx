@@ -4,9 +4,8 @@ import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
 import { getQualifiedName } from '@/domain/reference/entry';
-import { loadReference } from '@/domain/reference/load-reference';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { curriculum } from '@/services/curriculum';
+import { loadReference, curriculum } from '@/services/curriculum';
 import type { ReferenceEntry } from '@/types/reference';
 
 export function RelatedLinks({ entry }: { entry: ReferenceEntry }): ReactNode {

@@ -16,7 +16,8 @@ import { Screen, ScreenBody } from '@/components/ui/screen';
 import { KIND_SECTION_TITLES, TOPIC_ICONS } from '@/constants/reference';
 import { joinSpanText } from '@/domain/inline-spans';
 import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
-import { loadReference } from '@/domain/reference/load-reference';
+import { loadReferenceSummaries } from '@/domain/reference/summaries';
+import { loadReference } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 
@@ -26,7 +27,7 @@ export function ReferenceScreen({ navigation }: ScreenProps<'Reference'>): React
       <Header title="Reference" leading={<BackButton />} trailing={<SearchButton />} />
       <ScreenBody hasBottomInset>
         <ListGroup>
-          {Object.entries(countBy(loadReference(), 'topic')).map(([topic, entryCount]) => {
+          {Object.entries(countBy(loadReferenceSummaries(), 'topic')).map(([topic, entryCount]) => {
             const caption = `${entryCount} ${entryCount === 1 ? 'entry' : 'entries'}`;
             return (
               <ListRow

@@ -8,7 +8,7 @@ import { TRACK_NAMES } from '@/constants/challenges';
 import { FONTS } from '@/constants/theme';
 import { getById, getLesson } from '@/domain/curriculum';
 import { getLessonState } from '@/domain/progress/unlocking';
-import { loadReference } from '@/domain/reference/load-reference';
+import { loadReferenceSummaries } from '@/domain/reference/summaries';
 import { createExcerpt, markMatches, type Highlights } from '@/domain/search/excerpt';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
@@ -59,7 +59,7 @@ function useTargetLink({ kind, target }: SearchDocument): TargetLink {
     case 'reference': {
       const { entryId } = target;
       return {
-        location: getById(loadReference(), entryId).topic,
+        location: getById(loadReferenceSummaries(), entryId).topic,
         isLocked: false,
         open: () => navigation.navigate('ReferenceEntry', { entryId }),
       };

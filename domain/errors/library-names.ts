@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 
 import { getQualifiedName } from '@/domain/reference/entry';
-import { listMembers, listModules } from '@/domain/reference/members';
+import { listMembers, listModules } from '@/domain/reference/summaries';
 import { splitWords } from '@/domain/syntax/python-names';
 
 /** The types whose name in an error message differs from their name in the reference. */

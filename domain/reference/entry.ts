@@ -17,7 +17,9 @@ export function getKeywordName({ label }: Pick<ReferenceParameter, 'label'>): st
 }
 
 /** How a list names the entry: `text.split()`, `math.pi`, `for`. */
-export function getEntryTitle(entry: ReferenceEntry): string {
+export function getEntryTitle(
+  entry: Pick<ReferenceEntry, 'kind' | 'owner' | 'name' | 'signature'>,
+): string {
   const signature = isLibraryEntry(entry) ? entry.signature : undefined;
   return signature?.endsWith(')') ? signature.replace(/\(.*/, '()') : getQualifiedName(entry);
 }

@@ -6,6 +6,7 @@ import { createSearchIndex } from '@/domain/search/search-index';
 import type { CompiledContent } from './compile-content';
 import { summarizeChallenge } from './compile-practice';
 import { listIndexedFields } from './search-fields';
+import { summarizeEntry } from './summarize-entry';
 
 /** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
 export function writeJsonFile(filePath: string, value: unknown): void {
@@ -32,6 +33,10 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
     content.challenges.map(summarizeChallenge),
   );
   writeJsonFile(path.join(outputDirectory, 'reference.json'), content.reference);
+  writeJsonFile(
+    path.join(outputDirectory, 'reference-summaries.json'),
+    content.reference.map(summarizeEntry),
+  );
   // Written last, so that it never lists a new lesson whose content is not there yet.
   writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);
 }

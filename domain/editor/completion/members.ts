@@ -3,10 +3,9 @@ import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import { loadReference } from '@/domain/reference/load-reference';
 import { hasOwner } from '@/domain/reference/lookup';
-import { listMembers, listModules } from '@/domain/reference/members';
-import type { ReferenceEntry } from '@/types/reference';
+import { listMembers, listModules, loadReferenceSummaries } from '@/domain/reference/summaries';
+import type { ReferenceSummary } from '@/types/reference';
 
 import { createCallTemplate, type Template } from './template';
 
@@ -22,18 +21,18 @@ export type ValueType =
   | 'number'
   | 'instance';
 
-function sortByUsage(entries: ReferenceEntry[]): ReferenceEntry[] {
+function sortByUsage(entries: ReferenceSummary[]): ReferenceSummary[] {
   return sortBy(entries, ({ usageCount = 0 }) => -usageCount);
 }
 
-function createMemberTemplate({ name, signature = '' }: ReferenceEntry): Template {
+function createMemberTemplate({ name, signature = '' }: ReferenceSummary): Template {
   if (signature.startsWith('@') || !signature.includes(`${name}(`)) return name;
   return signature.endsWith('()') ? `${name}()` : createCallTemplate(name);
 }
 
 /** The members of the type or module `receiver`, the most used first. */
 export const getOwnerTemplates = memoize((receiver: string): Template[] =>
-  sortByUsage(loadReference().filter((entry) => hasOwner(entry, receiver))).map(
+  sortByUsage(loadReferenceSummaries().filter((entry) => hasOwner(entry, receiver))).map(
     createMemberTemplate,
   ),
 );
@@ -41,7 +40,9 @@ export const getOwnerTemplates = memoize((receiver: string): Template[] =>
 /** The methods of every type, the most used first. */
 export const getMethodTemplates = once((): Template[] =>
   uniq(
-    sortByUsage(loadReference().filter(({ kind }) => kind === 'method')).map(createMemberTemplate),
+    sortByUsage(loadReferenceSummaries().filter(({ kind }) => kind === 'method')).map(
+      createMemberTemplate,
+    ),
   ),
 );
 

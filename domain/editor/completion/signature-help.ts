@@ -3,17 +3,17 @@ import difference from 'lodash/difference';
 
 import type { CaretContext } from '@/domain/editor/caret-context';
 import { getKeywordName } from '@/domain/reference/entry';
-import { loadReferenceIndex } from '@/domain/reference/load-reference';
 import { findEntries } from '@/domain/reference/lookup';
+import { loadReferenceIndex } from '@/domain/reference/summaries';
 import { memoizeByLine } from '@/domain/syntax/source-lines';
-import type { ReferenceEntry, ReferenceParameter } from '@/types/reference';
+import type { ParameterSummary, ReferenceSummary } from '@/types/reference';
 
 import { getCompletionContext, getNameType } from './completion-context';
 import { findEnclosingCall, type EnclosingCall } from './enclosing-call';
 
 export interface SignatureHelp {
-  entry: ReferenceEntry;
-  currentParameter: ReferenceParameter | undefined;
+  entry: ReferenceSummary;
+  currentParameter: ParameterSummary | undefined;
   /** The keywords that no earlier argument has filled. */
   unusedKeywords: string[];
 }
@@ -24,7 +24,7 @@ const getDefinedName = memoizeByLine(({ text }) => /^ *(?:def|class) (\w+)/.exec
 function findCalledEntry(
   context: CaretContext,
   { name, receiver }: EnclosingCall,
-): ReferenceEntry | null {
+): ReferenceSummary | null {
   const index = loadReferenceIndex();
   const receiverType =
     receiver?.kind === 'string'

@@ -155,6 +155,7 @@ describe('writeContent', () => {
       'drills.json',
       'examples.json',
       'outline.json',
+      'reference-summaries.json',
       'reference.json',
       'search-index.json',
       'search.json',
