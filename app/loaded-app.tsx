@@ -8,10 +8,21 @@ import { useAppSelector } from '@/hooks/use-store';
 import { selectSettings } from '@/store/selectors';
 import { selectIsDeletionPending } from '@/store/slices/device-status';
 
+import { loadDeferredScreens } from './load-screens';
 import { RootNavigator } from './root-navigator';
 import { ThemeProvider } from './theme-provider';
 import { useAppLifecycle } from './use-app-lifecycle';
 import { useClockTimer } from './use-clock-timer';
+
+/** Runs `work` after the frame that shows the current commit, and returns a cancel function. */
+function runAfterFrame(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frameId = requestAnimationFrame(() => (timer = setTimeout(work, 0)));
+  return () => {
+    cancelAnimationFrame(frameId);
+    clearTimeout(timer);
+  };
+}
 
 export function LoadedApp(): ReactNode {
   const { pythonRunner, PythonHost } = useServices();
@@ -20,10 +31,12 @@ export function LoadedApp(): ReactNode {
   useAppLifecycle();
   useClockTimer();
 
-  // Effects run after the first screen has rendered, so Python's start-up does not delay it.
   useEffect(() => {
     SplashScreen.hide();
-    pythonRunner.start();
+    return runAfterFrame(() => {
+      pythonRunner.start();
+      loadDeferredScreens();
+    });
   }, [pythonRunner]);
 
   return (

@@ -3,35 +3,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { CelebrationScreen } from '@/components/celebration/celebration-screen';
-import { ChallengeScreen } from '@/components/challenges/challenge-screen';
-import { ChallengesScreen } from '@/components/challenges/challenges-screen';
-import { CourseDetailScreen } from '@/components/courses/course-detail-screen';
-import { CoursesScreen } from '@/components/courses/courses-screen';
 import { HomeScreen } from '@/components/home/home-screen';
-import { LessonScreen } from '@/components/lesson/lesson-screen';
-import { LessonCompleteScreen } from '@/components/lesson-complete/lesson-complete-screen';
 import { TabBar } from '@/components/navigation/tab-bar';
-import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
-import { PlaygroundScreen, TryItScreen } from '@/components/playground/playground-screen';
-import { DrillScreen } from '@/components/practice/drill-screen';
-import { MistakeSessionScreen, MistakesScreen } from '@/components/practice/mistakes-screen';
-import { PlacementScreen } from '@/components/practice/placement-screen';
-import { SkillsScreen } from '@/components/practice/skills-screen';
-import { ProfileScreen } from '@/components/profile/profile-screen';
-import { ReferenceEntryScreen } from '@/components/reference/entry-screen';
-import { ReferenceScreen, ReferenceTopicScreen } from '@/components/reference/topic-screens';
-import { CardPracticeScreen } from '@/components/review/card-practice-screen';
-import { ReviewScreen } from '@/components/review/review-screen';
-import { SearchScreen } from '@/components/search/search-screen';
-import { LicensesScreen } from '@/components/settings/licenses-screen';
-import { PrivacyScreen } from '@/components/settings/privacy-screen';
-import { SettingsScreen } from '@/components/settings/settings-screen';
 import { ScreenStatusBanner, TabStatusBanner } from '@/components/status/status-banner';
-import { StepThroughScreen } from '@/components/step-through/step-through-screen';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useTheme } from '@/hooks/use-theme';
 import type { StackParams, TabParams } from '@/types/navigation';
+
+import { loadDeferredScreens, loadOnboarding } from './load-screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -51,10 +30,10 @@ function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Courses" component={CoursesScreen} />
-      <Tabs.Screen name="Playground" component={PlaygroundScreen} />
-      <Tabs.Screen name="Review" component={ReviewScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
+      <Tabs.Screen name="Courses" getComponent={() => loadDeferredScreens().CoursesScreen} />
+      <Tabs.Screen name="Playground" getComponent={() => loadDeferredScreens().PlaygroundScreen} />
+      <Tabs.Screen name="Review" getComponent={() => loadDeferredScreens().ReviewScreen} />
+      <Tabs.Screen name="Profile" getComponent={() => loadDeferredScreens().ProfileScreen} />
     </Tabs.Navigator>
   );
 }
@@ -79,45 +58,81 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
-            <Stack.Screen name="Lesson" component={LessonScreen} />
+            <Stack.Screen
+              name="CourseDetail"
+              getComponent={() => loadDeferredScreens().CourseDetailScreen}
+            />
+            <Stack.Screen name="Lesson" getComponent={() => loadDeferredScreens().LessonScreen} />
             <Stack.Screen
               name="LessonComplete"
-              component={LessonCompleteScreen}
+              getComponent={() => loadDeferredScreens().LessonCompleteScreen}
               options={{ animation: 'none' }}
             />
             <Stack.Screen
               name="Celebration"
-              component={CelebrationScreen}
+              getComponent={() => loadDeferredScreens().CelebrationScreen}
               options={{ animation: 'fade' }}
             />
-            <Stack.Screen name="TryIt" component={TryItScreen} />
+            <Stack.Screen name="TryIt" getComponent={() => loadDeferredScreens().TryItScreen} />
             {/* The swipe-back gesture would compete with the slider. */}
             <Stack.Screen
               name="StepThrough"
-              component={StepThroughScreen}
+              getComponent={() => loadDeferredScreens().StepThroughScreen}
               options={{ gestureEnabled: false }}
             />
-            <Stack.Screen name="Drill" component={DrillScreen} />
-            <Stack.Screen name="Mistakes" component={MistakesScreen} />
-            <Stack.Screen name="MistakeSession" component={MistakeSessionScreen} />
-            <Stack.Screen name="CardPractice" component={CardPracticeScreen} />
-            <Stack.Screen name="Skills" component={SkillsScreen} />
-            <Stack.Screen name="Placement" component={PlacementScreen} />
-            <Stack.Screen name="Challenges" component={ChallengesScreen} />
-            <Stack.Screen name="Challenge" component={ChallengeScreen} />
-            <Stack.Screen name="Reference" component={ReferenceScreen} />
-            <Stack.Screen name="ReferenceTopic" component={ReferenceTopicScreen} />
-            <Stack.Screen name="ReferenceEntry" component={ReferenceEntryScreen} />
-            <Stack.Screen name="Search" component={SearchScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="Drill" getComponent={() => loadDeferredScreens().DrillScreen} />
+            <Stack.Screen
+              name="Mistakes"
+              getComponent={() => loadDeferredScreens().MistakesScreen}
+            />
+            <Stack.Screen
+              name="MistakeSession"
+              getComponent={() => loadDeferredScreens().MistakeSessionScreen}
+            />
+            <Stack.Screen
+              name="CardPractice"
+              getComponent={() => loadDeferredScreens().CardPracticeScreen}
+            />
+            <Stack.Screen name="Skills" getComponent={() => loadDeferredScreens().SkillsScreen} />
+            <Stack.Screen
+              name="Placement"
+              getComponent={() => loadDeferredScreens().PlacementScreen}
+            />
+            <Stack.Screen
+              name="Challenges"
+              getComponent={() => loadDeferredScreens().ChallengesScreen}
+            />
+            <Stack.Screen
+              name="Challenge"
+              getComponent={() => loadDeferredScreens().ChallengeScreen}
+            />
+            <Stack.Screen
+              name="Reference"
+              getComponent={() => loadDeferredScreens().ReferenceScreen}
+            />
+            <Stack.Screen
+              name="ReferenceTopic"
+              getComponent={() => loadDeferredScreens().ReferenceTopicScreen}
+            />
+            <Stack.Screen
+              name="ReferenceEntry"
+              getComponent={() => loadDeferredScreens().ReferenceEntryScreen}
+            />
+            <Stack.Screen name="Search" getComponent={() => loadDeferredScreens().SearchScreen} />
+            <Stack.Screen
+              name="Settings"
+              getComponent={() => loadDeferredScreens().SettingsScreen}
+            />
+            <Stack.Screen name="Privacy" getComponent={() => loadDeferredScreens().PrivacyScreen} />
+            <Stack.Screen
+              name="Licenses"
+              getComponent={() => loadDeferredScreens().LicensesScreen}
+            />
           </>
         ) : (
           <Stack.Screen
             name="Onboarding"
-            component={OnboardingScreen}
+            getComponent={() => loadOnboarding().OnboardingScreen}
             initialParams={{ slideIndex: 0 }}
             getId={({ params }) => String(params.slideIndex)}
           />

@@ -1,0 +1,23 @@
+// Every screen that cannot be the first one. Import it only through `loadDeferredScreens`.
+export { CelebrationScreen } from '@/components/celebration/celebration-screen';
+export { ChallengeScreen } from '@/components/challenges/challenge-screen';
+export { ChallengesScreen } from '@/components/challenges/challenges-screen';
+export { CourseDetailScreen } from '@/components/courses/course-detail-screen';
+export { CoursesScreen } from '@/components/courses/courses-screen';
+export { LessonScreen } from '@/components/lesson/lesson-screen';
+export { LessonCompleteScreen } from '@/components/lesson-complete/lesson-complete-screen';
+export { PlaygroundScreen, TryItScreen } from '@/components/playground/playground-screen';
+export { DrillScreen } from '@/components/practice/drill-screen';
+export { MistakeSessionScreen, MistakesScreen } from '@/components/practice/mistakes-screen';
+export { PlacementScreen } from '@/components/practice/placement-screen';
+export { SkillsScreen } from '@/components/practice/skills-screen';
+export { ProfileScreen } from '@/components/profile/profile-screen';
+export { ReferenceEntryScreen } from '@/components/reference/entry-screen';
+export { ReferenceScreen, ReferenceTopicScreen } from '@/components/reference/topic-screens';
+export { CardPracticeScreen } from '@/components/review/card-practice-screen';
+export { ReviewScreen } from '@/components/review/review-screen';
+export { SearchScreen } from '@/components/search/search-screen';
+export { LicensesScreen } from '@/components/settings/licenses-screen';
+export { PrivacyScreen } from '@/components/settings/privacy-screen';
+export { SettingsScreen } from '@/components/settings/settings-screen';
+export { StepThroughScreen } from '@/components/step-through/step-through-screen';
