@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { toLocalDate } from '@/domain/dates';
 import { listSolvedChallenges } from '@/domain/practice/attempts';
-import { createLessonProgress } from '@/domain/progress/lesson-progress';
+import { createLessonProgress, getStepIndex } from '@/domain/progress/lesson-progress';
 import { findLessonToContinue } from '@/domain/progress/unlocking';
 import { isCardDue } from '@/domain/review/scheduling';
 import { listAchievementStatuses } from '@/domain/rewards/achievements';
@@ -14,6 +14,7 @@ import { summarizeActivity, type UnreadableActivity } from '@/domain/rewards/act
 import { calculateLevelProgress } from '@/domain/rewards/levels';
 import { getDisplayedStreak } from '@/domain/rewards/streak';
 import { curriculum } from '@/services/curriculum';
+import type { Lesson } from '@/types/content';
 import type {
   Activity,
   LearnerData,
@@ -40,22 +41,29 @@ export function selectLessonProgress(state: AppState, lessonId: string): LessonP
   return state.progress[lessonId] ?? UNSTARTED_LESSON;
 }
 
-function isEqualIgnoringAttempts(
-  first: LearnerData['progress'],
-  second: LearnerData['progress'],
-): boolean {
+export function selectStepIndex(state: AppState, lesson: Lesson): number {
+  return getStepIndex(lesson, selectLessonProgress(state, lesson.id).currentStepId);
+}
+
+const STALE_OVERVIEW_KEYS = new Set<PropertyKey | undefined>([
+  'attempts',
+  'currentStepId',
+  'lastOpenedAt',
+]);
+
+function isSameOverview(first: LearnerData['progress'], second: LearnerData['progress']): boolean {
   // A customizer result of `undefined` selects lodash's default comparison.
   return isEqualWith(first, second, (_first, _second, key) =>
-    key === 'attempts' ? true : undefined,
+    STALE_OVERVIEW_KEYS.has(key) ? true : undefined,
   );
 }
 
-/** Progress with stale `attempts`: typing in an exercise must not re-render the screens behind it. */
+/** Stale in `STALE_OVERVIEW_KEYS`: typing and paging must not re-render the screens behind a lesson. */
 export const selectProgressOverview = lruMemoize(selectProgress, {
-  resultEqualityCheck: isEqualIgnoringAttempts,
+  resultEqualityCheck: isSameOverview,
 });
 
-export const selectLessonToContinue = createSelector([selectProgressOverview], (progress) =>
+export const selectLessonToContinue = createSelector([selectProgress], (progress) =>
   findLessonToContinue(curriculum, progress),
 );
 

@@ -11,18 +11,13 @@ import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/theme';
 import { getCourse } from '@/domain/curriculum';
-import { getStepIndex } from '@/domain/progress/lesson-progress';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
 import { useCourseCompletion } from '@/hooks/use-course-completion';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
-import {
-  selectLessonToContinue,
-  selectProgressOverview,
-  selectSolvedChallenges,
-} from '@/store/selectors';
+import { selectLessonToContinue, selectSolvedChallenges, selectStepIndex } from '@/store/selectors';
 import type { Lesson } from '@/types/content';
 
 export function ContinueCard(): ReactNode {
@@ -32,13 +27,11 @@ export function ContinueCard(): ReactNode {
 
 function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
   const navigation = useAppNavigation();
-  const progress = useAppSelector(selectProgressOverview)[lesson.id];
   const course = getCourse(curriculum, lesson.courseId);
   const { icon } = useCourseAppearance(course.id);
   const { percent } = useCourseCompletion(course.id);
   const isTallWindow = useIsTallWindow();
-  const isStarted = progress?.state === 'in_progress';
-  const stepIndex = getStepIndex(lesson, progress?.currentStepId ?? null);
+  const isStarted = useAppSelector((state) => state.progress[lesson.id]?.state === 'in_progress');
   return (
     <Card>
       {isTallWindow && (
@@ -64,19 +57,24 @@ function NextLessonCard({ lesson }: { lesson: Lesson }): ReactNode {
           />
         </View>
       </Row>
-      {isStarted && (
-        <ProgressBar
-          label="Lesson progress"
-          fraction={stepIndex / lesson.steps.length}
-          valueText={`Step ${stepIndex + 1} of ${lesson.steps.length}`}
-        />
-      )}
+      {isStarted && <LessonProgressBar lesson={lesson} />}
       <Button
         label={lesson.order === 1 && !isStarted ? `Start ${course.title}` : 'Continue'}
         tone="primary"
         onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
       />
     </Card>
+  );
+}
+
+function LessonProgressBar({ lesson }: { lesson: Lesson }): ReactNode {
+  const stepIndex = useAppSelector((state) => selectStepIndex(state, lesson));
+  return (
+    <ProgressBar
+      label="Lesson progress"
+      fraction={stepIndex / lesson.steps.length}
+      valueText={`Step ${stepIndex + 1} of ${lesson.steps.length}`}
+    />
   );
 }
 

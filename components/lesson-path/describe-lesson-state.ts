@@ -1,7 +1,9 @@
 import type { LessonRowData } from '@/domain/lesson-path/path-rows';
-import { getStepIndex } from '@/domain/progress/lesson-progress';
 
-export function describeLessonState({ lesson, state, progress }: LessonRowData): string {
+export function describeLessonState(
+  { lesson, state, progress }: LessonRowData,
+  stepIndex: number,
+): string {
   const stepCount = lesson.steps.length;
   switch (state) {
     case 'locked':
@@ -9,7 +11,7 @@ export function describeLessonState({ lesson, state, progress }: LessonRowData):
     case 'available':
       return `Ready · ${stepCount}\u00a0steps`;
     case 'in_progress':
-      return `Step ${getStepIndex(lesson, progress?.currentStepId ?? null) + 1} of ${stepCount}`;
+      return `Step ${stepIndex + 1} of ${stepCount}`;
     case 'completed':
       return progress?.bestScore === 1 ? 'Completed · no mistakes' : 'Completed';
   }

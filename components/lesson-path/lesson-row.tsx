@@ -4,6 +4,8 @@ import { Pressable } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { LessonRowData } from '@/domain/lesson-path/path-rows';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectStepIndex } from '@/store/selectors';
 
 import { describeLessonState } from './describe-lesson-state';
 import { LessonMarker } from './lesson-marker';
@@ -17,7 +19,8 @@ export function LessonRow({ row, rowIndex }: { row: LessonRowData; rowIndex: num
   const navigation = useAppNavigation();
   const { id, order, title } = row.lesson;
   const { side } = row.segment.exit;
-  const subtitle = describeLessonState(row);
+  const stepIndex = useAppSelector((state) => selectStepIndex(state, row.lesson));
+  const subtitle = describeLessonState(row, stepIndex);
   const marker = <LessonMarker row={row} />;
 
   function openLesson(): void {

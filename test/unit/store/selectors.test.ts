@@ -15,6 +15,14 @@ it('keeps the progress overview identical while the learner types', () => {
   expect(selectProgressOverview(store.getState())).toBe(overview);
 });
 
+it('keeps the progress overview identical while the learner pages', () => {
+  const store = createTestStore();
+  store.dispatch(openStep('print/quiz'));
+  const overview = selectProgressOverview(store.getState());
+  store.dispatch(openStep('print/exercise'));
+  expect(selectProgressOverview(store.getState())).toBe(overview);
+});
+
 it('updates the progress overview when a lesson completes', () => {
   const store = createTestStore();
   selectProgressOverview(store.getState());
