@@ -12,7 +12,7 @@ import {
   type PathRowData,
 } from '@/domain/lesson-path/path-rows';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
-import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useVisibleRowsFirst } from '@/hooks/use-visible-rows-first';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
@@ -30,12 +30,6 @@ import { ModuleRow } from './module-row';
 import { PathCell } from './path-cell';
 import { PathRow } from './path-row';
 import { usePathCursor } from './use-path-cursor';
-
-/** Not 0: FlashList corrects the offsets after `initialScrollIndex` by measuring a row before it. */
-const INITIAL_DRAW_DISTANCE = 10;
-const DRAW_DISTANCE = 250;
-/** With the default of 2, the first frame shows only some of the visible rows. */
-const LIST_OVERRIDES = { initialDrawBatchSize: 12 };
 
 interface LessonPathProps {
   course: Course;
@@ -63,7 +57,7 @@ export function LessonPath({ course, completedLessonId, onScroll }: LessonPathPr
   const listRef = useRef<FlashListRef<PathRowData>>(null);
   // The screen transition starts with the first commit, so the rows mount in a second one.
   const shouldMountList = useDeferredValue(true, false);
-  const shouldDrawOffscreenRows = useDelayedFlag(shouldMountList);
+  const drawProps = useVisibleRowsFirst();
   const { bottom } = useSafeAreaInsets();
   const { groundColors } = useCourseAppearance(course.id);
   const [width, updateWidth] = useLayoutSize('width', useWindowDimensions().width);
@@ -98,8 +92,7 @@ export function LessonPath({ course, completedLessonId, onScroll }: LessonPathPr
             CellRendererComponent={PathCell}
             ListHeaderComponent={CourseBanner}
             initialScrollIndex={initialScrollIndex}
-            drawDistance={shouldDrawOffscreenRows ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
-            overrideProps={LIST_OVERRIDES}
+            {...drawProps}
             onScroll={({ nativeEvent: { contentOffset } }) => {
               recordScrollOffset(contentOffset.y);
               onScroll(contentOffset.y);

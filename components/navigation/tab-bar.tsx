@@ -24,6 +24,12 @@ const MAX_BADGE_COUNT = 99;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const dueCardCount = useAppSelector(selectDueCards).length;
+
+  function selectTab(name: keyof TabParams): void {
+    playSelectionHaptic();
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -33,10 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             name={route.name as keyof TabParams}
             isSelected={index === state.index}
             badgeCount={route.name === 'Review' ? dueCardCount : 0}
-            onPress={() => {
-              playSelectionHaptic();
-              navigation.navigate(route.name);
-            }}
+            onSelect={selectTab}
           />
         ))}
       </View>
@@ -48,10 +51,10 @@ interface TabProps {
   name: keyof TabParams;
   isSelected: boolean;
   badgeCount: number;
-  onPress: () => void;
+  onSelect: (name: keyof TabParams) => void;
 }
 
-function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
+function Tab({ name, isSelected, badgeCount, onSelect }: TabProps): ReactNode {
   const styles = useStyles();
   const icon = TAB_ICONS[name];
   return (
@@ -59,7 +62,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactNode {
       role={TAB_ROLE}
       aria-label={badgeCount > 0 ? `${name}, ${badgeCount} due` : name}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       {({ pressed }) => (

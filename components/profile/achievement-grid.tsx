@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import partition from 'lodash/partition';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions } from 'react-native';
 
 import { Medal } from '@/components/celebration/medal';
@@ -18,6 +18,7 @@ import { selectAchievementStatuses } from '@/store/selectors';
 import { AchievementDetails } from './achievement-details';
 
 const MAX_COLUMN_COUNT = 6;
+const INITIAL_ROW_COUNT = 2;
 const MEDAL_SIZE = 80;
 const MIN_CELL_WIDTH = MEDAL_SIZE + SPACING.sm;
 
@@ -34,6 +35,8 @@ export function AchievementGrid(): ReactNode {
   const statuses = useAppSelector(selectAchievementStatuses);
   const sheet = useOverlay<AchievementStatus>();
   const [unlockedStatuses, lockedStatuses] = partition(statuses, 'unlockedAt');
+  // The later rows start below the viewport, so they mount in a second commit.
+  const mountedCount = useDeferredValue(statuses.length, INITIAL_ROW_COUNT * columnCount);
   return (
     <>
       <SectionHeader
@@ -41,7 +44,7 @@ export function AchievementGrid(): ReactNode {
         detail={`${unlockedStatuses.length}/${statuses.length}`}
       />
       <Row gap="none" shouldWrap style={styles.grid}>
-        {[...unlockedStatuses, ...lockedStatuses].map((status) => (
+        {[...unlockedStatuses, ...lockedStatuses].slice(0, mountedCount).map((status) => (
           <Pressable
             key={status.achievement.id}
             role="button"

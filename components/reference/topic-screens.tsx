@@ -1,7 +1,7 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { BackButton, SearchButton } from '@/components/navigation/header-buttons';
 import { AppText } from '@/components/ui/app-text';
@@ -21,13 +21,18 @@ import { loadReference } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 
+/** Fills a phone's screen. The later rows mount in a second commit. */
+const INITIAL_ROW_COUNT = 12;
+
 export function ReferenceScreen({ navigation }: ScreenProps<'Reference'>): ReactNode {
+  const entryCounts = Object.entries(countBy(loadReferenceSummaries(), 'topic'));
+  const mountedCount = useDeferredValue(entryCounts.length, INITIAL_ROW_COUNT);
   return (
     <Screen>
       <Header title="Reference" leading={<BackButton />} trailing={<SearchButton />} />
       <ScreenBody hasBottomInset>
         <ListGroup>
-          {Object.entries(countBy(loadReferenceSummaries(), 'topic')).map(([topic, entryCount]) => {
+          {entryCounts.slice(0, mountedCount).map(([topic, entryCount]) => {
             const caption = `${entryCount} ${entryCount === 1 ? 'entry' : 'entries'}`;
             return (
               <ListRow

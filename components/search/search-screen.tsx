@@ -23,7 +23,8 @@ import { getCourse } from '@/domain/curriculum';
 import { formatCount } from '@/domain/format-count';
 import { isSearchable, MIN_QUERY_LENGTH } from '@/domain/search/query';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { curriculum } from '@/services/curriculum';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { curriculum, loadSearchDocuments, loadSearchIndex } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 
 import { searchCurriculum } from './search-curriculum';
@@ -37,6 +38,14 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const [query, setQuery] = useState('');
   const [setQueryDebounced] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
+
+  // The index loads while the keyboard opens, so that the first query does not wait for it.
+  const hasTransitionEnded = useDelayedFlag(true);
+  useEffect(() => {
+    if (!hasTransitionEnded) return;
+    loadSearchIndex();
+    loadSearchDocuments();
+  }, [hasTransitionEnded]);
 
   function changeQuery(text: string): void {
     setTypedQuery(text);

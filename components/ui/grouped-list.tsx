@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PixelIconName } from '@/constants/pixel-icons';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
+import { useVisibleRowsFirst } from '@/hooks/use-visible-rows-first';
 
 import { GroupSegment } from './list-group';
 import { SectionHeader } from './section-header';
@@ -50,9 +51,11 @@ export function GroupedList<Item extends { id: string }>({
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   const { recordScrollOffset } = useScrollAnchor(listRef);
+  const drawProps = useVisibleRowsFirst();
   return (
     <FlashList
       ref={listRef}
+      {...drawProps}
       onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
       data={sections.flatMap(flattenSection)}
       keyExtractor={(entry) => entry.key}
