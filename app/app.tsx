@@ -28,7 +28,7 @@ const FONT_ASSETS = {
 
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { store, failure, retry } = useStoreLoader(services);
+  const { openedStore, failure, retry } = useStoreLoader(services);
   if (!areFontsLoaded && !fontError) return null;
 
   return (
@@ -36,9 +36,9 @@ export function App({ services }: { services: Services }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            {store && (
-              <StoreProvider store={store}>
-                <LoadedApp />
+            {openedStore && (
+              <StoreProvider store={openedStore.store}>
+                <LoadedApp onFirstFrame={openedStore.finishLoading} />
               </StoreProvider>
             )}
             {failure && (

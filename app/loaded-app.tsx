@@ -24,7 +24,7 @@ function runAfterFrame(work: () => void): () => void {
   };
 }
 
-export function LoadedApp(): ReactNode {
+export function LoadedApp({ onFirstFrame }: { onFirstFrame: () => void }): ReactNode {
   const { pythonRunner, PythonHost } = useServices();
   const settings = useAppSelector(selectSettings);
   const isDeletionPending = useAppSelector(selectIsDeletionPending);
@@ -34,10 +34,11 @@ export function LoadedApp(): ReactNode {
   useEffect(() => {
     SplashScreen.hide();
     return runAfterFrame(() => {
+      onFirstFrame();
       pythonRunner.start();
       loadDeferredScreens();
     });
-  }, [pythonRunner]);
+  }, [onFirstFrame, pythonRunner]);
 
   return (
     <ThemeProvider settings={settings}>

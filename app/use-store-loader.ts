@@ -3,19 +3,18 @@ import { useEffect, useState } from 'react';
 import type { AppFailure } from '@/components/status/recovery-screen';
 import type { Services } from '@/hooks/use-services';
 import { curriculum, loadLessonContent } from '@/services/curriculum';
-import type { AppStore } from '@/store/create-store';
 import { NewerFormatError } from '@/store/persistence/load-records';
-import { openStore } from '@/store/persistence/open-store';
+import { openStore, type OpenedStore } from '@/store/persistence/open-store';
 
 /** Neither field is set while the store loads for the first time. */
 interface LoadOutcome {
-  store?: AppStore;
+  openedStore?: OpenedStore;
   failure?: AppFailure;
 }
 
 function loadStore({ storage, generateId }: Services): Promise<LoadOutcome> {
   return openStore(storage, { curriculum, loadLessonContent, generateId }).then(
-    (store) => ({ store }),
+    (openedStore) => ({ openedStore }),
     (error) => ({
       failure: {
         kind: error instanceof NewerFormatError ? 'newer_format' : 'storage_unavailable',

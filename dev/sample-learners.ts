@@ -99,9 +99,8 @@ export async function replaceStoredLearner(
   data: LearnerData,
 ): Promise<void> {
   await storage.multiRemove(await storage.getAllKeys());
-  await new RecordWriter(storage, await loadRecords(storage)).write(
-    toCollections(data, curriculum.contentVersion),
-  );
+  const { records } = await loadRecords(storage);
+  await new RecordWriter(storage, records).write(toCollections(data, curriculum.contentVersion));
 }
 
 /** Stores the sample that `?learner=` names, then drops the parameter so that a reload keeps data. */

@@ -3,7 +3,7 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import type { ReviewGrade } from '@/domain/review/scheduling';
 import type { Milestone } from '@/types/achievement';
 import type { Lesson } from '@/types/content';
-import type { Activity, Program, ReviewCard, Timestamp } from '@/types/learner';
+import type { Activity, LearnerData, Program, ReviewCard, Timestamp } from '@/types/learner';
 
 // Learner events that several slices handle. An event of one slice is declared in that slice.
 
@@ -34,6 +34,8 @@ export const cardGraded = createAction<{
 }>('cardGraded');
 
 export const gradeUndone = createAction<GradeSnapshot>('gradeUndone');
+
+export const snippetsLoaded = createAction<LearnerData['snippets']>('snippetsLoaded');
 
 export const snippetSaved = createAction<{
   snippetId: string;

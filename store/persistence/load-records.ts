@@ -30,6 +30,12 @@ export interface LoadedRecords {
   journal: StorageChanges | null;
 }
 
+interface PartlyLoadedRecords {
+  records: LoadedRecords;
+  /** Adds the snippets, and the addresses of their values, to `records`. Call it once. */
+  parseSnippets: () => void;
+}
+
 /**
  * A value can be unreadable at one launch and readable at the next, beside its successor.
  * In the other collections the newer generation wins.
@@ -82,8 +88,24 @@ function addRecord<Name extends CollectionName>(
   collection[id] = olderRecord && mergeGenerations ? mergeGenerations(olderRecord, record) : record;
 }
 
+/** `json` is null when the value is unreadable. */
+function addValue(records: LoadedRecords, address: RecordAddress, json?: string | null): void {
+  const value = parseJson(json ?? '');
+  const { data: record } = RECORD_SCHEMAS[address.collection].safeParse(value);
+  if (record) {
+    records.validAddresses.push(address);
+    addRecord(records.collections, address.collection, address.id, record);
+    return;
+  }
+  records.corruptAddresses.push(address);
+  if (json === null) records.unreadableAddresses.push(address);
+  if (address.collection === 'activity') {
+    addRecord(records.collections, 'activity', address.id, extractValidActivity(value));
+  }
+}
+
 /** Writes nothing. Rejects when storage is unavailable or has a newer format. */
-export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecords> {
+export async function loadRecords(storage: KeyValueStorage): Promise<PartlyLoadedRecords> {
   const allKeys = await storage.getAllKeys();
   const newerKey = allKeys.find(isNewerFormatKey);
   if (newerKey) throw new NewerFormatError(`Storage key "${newerKey}" has a newer format version`);
@@ -98,7 +120,7 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
     throw new Error(`None of the ${keys.length} stored values could be read`);
   }
 
-  const loaded: LoadedRecords = {
+  const records: LoadedRecords = {
     allKeys,
     collections: createEmptyCollections(),
     validAddresses: [],
@@ -106,20 +128,18 @@ export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecor
     unreadableAddresses: [],
     journal,
   };
-  for (const address of sortBy(addresses, 'generation')) {
-    const key = formatStorageKey(address);
-    const value = parseJson(journal?.get(key) ?? values.get(key) ?? '');
-    const { data: record } = RECORD_SCHEMAS[address.collection].safeParse(value);
-    if (record) {
-      loaded.validAddresses.push(address);
-      addRecord(loaded.collections, address.collection, address.id, record);
-      continue;
-    }
-    loaded.corruptAddresses.push(address);
-    if (values.get(key) === null) loaded.unreadableAddresses.push(address);
-    if (address.collection === 'activity') {
-      addRecord(loaded.collections, 'activity', address.id, extractValidActivity(value));
+
+  function parseValues(selectedAddresses: RecordAddress[]): void {
+    for (const address of sortBy(selectedAddresses, 'generation')) {
+      const key = formatStorageKey(address);
+      addValue(records, address, journal?.get(key) ?? values.get(key));
     }
   }
-  return loaded;
+
+  parseValues(addresses.filter(({ collection }) => collection !== 'snippets'));
+  return {
+    records,
+    parseSnippets: () =>
+      parseValues(addresses.filter(({ collection }) => collection === 'snippets')),
+  };
 }

@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
+import once from 'lodash/once';
 
 import { convertInputFiles } from '@/domain/files/program-files';
-import { convertDraftInputFiles, detachMissingSnippets } from '@/domain/playground/drafts';
+import { convertDraftInputFiles } from '@/domain/playground/drafts';
 import { reconcileWithContent } from '@/domain/progress/content-update';
 import { rebuildCorruptRecords } from '@/domain/recovery/rebuild-records';
 import { inferUnreadableActivity } from '@/domain/rewards/unreadable-activity';
@@ -14,6 +15,7 @@ import {
   type AppStore,
   type StoreDependencies,
 } from '@/store/create-store';
+import { snippetsLoaded } from '@/store/events';
 import { getCurrentTimestamp } from '@/store/slices/clock';
 import { corruptKeysFound } from '@/store/slices/device-status';
 
@@ -21,6 +23,13 @@ import { SINGLETON_ID, toLearnerData } from './collections';
 import { loadRecords, type LoadedRecords } from './load-records';
 import { createPersistence } from './persistence-middleware';
 import { StateWriter } from './state-writer';
+
+export interface OpenedStore {
+  /** Lacks the stored snippets, which the first screen does not show, until `finishLoading`. */
+  store: AppStore;
+  /** Adds the snippets, reports corrupt records and starts saving. */
+  finishLoading: () => void;
+}
 
 function createInitialState(
   { collections, corruptAddresses }: LoadedRecords,
@@ -30,9 +39,8 @@ function createInitialState(
   const now = getCurrentTimestamp();
   const storedData = rebuildCorruptRecords(toLearnerData(collections), corruptAddresses, now);
   const data = reconcileWithContent(storedData, curriculum, now, generateId);
-  const snippets = mapValues(data.snippets, (snippet) => convertInputFiles(snippet, createFile));
   const drafts = mapValues(data.drafts, (draft) => convertDraftInputFiles(draft, createFile));
-  const state = { ...data, snippets, drafts: detachMissingSnippets(drafts, snippets) };
+  const state = { ...data, drafts };
 
   const storedStats = collections.stats[SINGLETON_ID];
   const hasCorruptActivity = corruptAddresses.some(({ collection }) => collection === 'activity');
@@ -44,15 +52,25 @@ function createInitialState(
 export async function openStore(
   storage: KeyValueStorage,
   dependencies: StoreDependencies,
-): Promise<AppStore> {
-  const records = await loadRecords(storage);
+): Promise<OpenedStore> {
+  const { records, parseSnippets } = await loadRecords(storage);
   const fileStore = new FileStore(storage, dependencies.generateId, records.allKeys);
-  const { middleware, waitForWrites } = createPersistence(
-    new StateWriter(storage, fileStore, records),
+  const { middleware, waitForWrites, startWriting } = createPersistence(
     dependencies.curriculum.contentVersion,
   );
   const state = createInitialState(records, dependencies, fileStore);
   const store = createAppStore({ ...dependencies, fileStore, waitForWrites }, state, [middleware]);
-  store.dispatch(corruptKeysFound(records.corruptAddresses.map(formatStorageKey)));
-  return store;
+
+  function finishLoading(): void {
+    parseSnippets();
+    const snippets = mapValues(records.collections.snippets, (snippet) =>
+      convertInputFiles(snippet, fileStore.createFile),
+    );
+    store.dispatch(snippetsLoaded(snippets));
+    // An earlier write would remove the snippets and file contents that the state lacked.
+    startWriting(new StateWriter(storage, fileStore, records));
+    store.dispatch(corruptKeysFound(records.corruptAddresses.map(formatStorageKey)));
+  }
+
+  return { store, finishLoading: once(finishLoading) };
 }

@@ -23,18 +23,21 @@ function classifyWriteError(error: unknown): WriteFailure {
 interface Persistence {
   middleware: Middleware<object, AppState>;
   waitForWrites: () => Promise<boolean>;
+  /** The next action also writes the changes of all earlier ones. */
+  startWriting: (writer: StateWriter) => void;
 }
 
 /**
  * Writes in a microtask after every action, so the actions of one thunk or event handler share a
  * write. Actions during a write share the next one.
  */
-export function createPersistence(writer: StateWriter, contentVersion: string): Persistence {
+export function createPersistence(contentVersion: string): Persistence {
+  let activeWriter: StateWriter | null = null;
   let lastWrite = Promise.resolve(true);
   let isWriteQueued = false;
 
   const middleware: Persistence['middleware'] = ({ dispatch, getState }) => {
-    async function writeState(): Promise<boolean> {
+    async function writeState(writer: StateWriter): Promise<boolean> {
       isWriteQueued = false;
       try {
         await writer.write(toCollections(getState(), contentVersion));
@@ -48,14 +51,20 @@ export function createPersistence(writer: StateWriter, contentVersion: string): 
     }
 
     return (next) => (action) => {
+      const writer = activeWriter;
+      if (!writer) return next(action);
       if (progressReset.match(action)) writer.discardCorruptValues(PROGRESS_COLLECTION_NAMES);
       if (allDataDeleted.match(action)) writer.discardCorruptValues(COLLECTION_NAMES);
       if (!isWriteQueued && !writeSettled.match(action)) {
         isWriteQueued = true;
-        lastWrite = lastWrite.then(writeState);
+        lastWrite = lastWrite.then(() => writeState(writer));
       }
       return next(action);
     };
   };
-  return { middleware, waitForWrites: () => lastWrite };
+  return {
+    middleware,
+    waitForWrites: () => lastWrite,
+    startWriting: (writer) => (activeWriter = writer),
+  };
 }

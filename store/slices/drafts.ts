@@ -1,7 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createDraft, detachSnippet, followSnippet } from '@/domain/playground/drafts';
-import { allDataDeleted, snippetDeleted, snippetRenamed, snippetSaved } from '@/store/events';
+import {
+  createDraft,
+  detachMissingSnippets,
+  detachSnippet,
+  followSnippet,
+} from '@/domain/playground/drafts';
+import {
+  allDataDeleted,
+  snippetDeleted,
+  snippetRenamed,
+  snippetSaved,
+  snippetsLoaded,
+} from '@/store/events';
 import type { Draft, LearnerData } from '@/types/learner';
 
 const INITIAL_STATE: LearnerData['drafts'] = {};
@@ -20,6 +31,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      .addCase(snippetsLoaded, (drafts, { payload }) => detachMissingSnippets(drafts, payload))
       .addCase(snippetSaved, (drafts, { payload: { snippetId, program, draftId } }) => {
         for (const draft of findSnippetDrafts(drafts, snippetId)) {
           Object.assign(draft, followSnippet(draft, program));

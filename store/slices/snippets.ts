@@ -1,6 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { allDataDeleted, snippetDeleted, snippetRenamed, snippetSaved } from '@/store/events';
+import {
+  allDataDeleted,
+  snippetDeleted,
+  snippetRenamed,
+  snippetSaved,
+  snippetsLoaded,
+} from '@/store/events';
 import type { LearnerData } from '@/types/learner';
 
 const INITIAL_STATE: LearnerData['snippets'] = {};
@@ -11,6 +17,7 @@ export const snippetsSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder
+      .addCase(snippetsLoaded, (snippets, { payload }) => ({ ...payload, ...snippets }))
       .addCase(snippetSaved, (snippets, { payload: { snippetId, program, now } }) => {
         const createdAt = snippets[snippetId]?.createdAt ?? now;
         snippets[snippetId] = { ...program, id: snippetId, createdAt, updatedAt: now };

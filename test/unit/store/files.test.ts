@@ -6,6 +6,7 @@ import range from 'lodash/range';
 import { upsertFile } from '@/domain/files/program-files';
 import { BLANK_PROGRAM, createDraft, hasUnsavedChanges } from '@/domain/playground/drafts';
 import { allDataDeleted, progressReset, snippetDeleted } from '@/store/events';
+import { openStore } from '@/store/persistence/open-store';
 import { draftChanged } from '@/store/slices/drafts';
 import { settingsChanged } from '@/store/slices/settings';
 import { editDraft } from '@/store/thunks/drafts';
@@ -14,7 +15,13 @@ import { saveSnippet } from '@/store/thunks/snippets';
 import { getFileStore, waitUntilStored } from '@/store/thunks/storage';
 import { entries as format1Entries } from '@/test/fixtures/storage-format-1.json';
 
-import { launchApp, restartApp, setUpClock, waitForWrites } from './store-driver';
+import {
+  launchApp,
+  restartApp,
+  setUpClock,
+  TEST_DEPENDENCIES,
+  waitForWrites,
+} from './store-driver';
 
 setUpClock();
 
@@ -128,6 +135,18 @@ describe('a snippet saved from a draft', () => {
     await setFile('a.txt', 'saved');
     snippetId = saveDraft();
     await waitForWrites();
+  });
+
+  it('keeps its file through an action that precedes the loading of snippets', async () => {
+    openBlankDraft();
+    await waitForWrites();
+    const openedStore = await openStore(storage, TEST_DEPENDENCIES);
+    openedStore.store.dispatch(settingsChanged({ theme: 'dark' }));
+    await waitForWrites();
+    storage.changedKeys.length = 0;
+    openedStore.finishLoading();
+    expect(await listChunkKeys()).toHaveLength(1);
+    expect(storage.changedKeys).toEqual(['snakelet:v1:settings:current:0']);
   });
 
   it('shares the stored content', async () => {

@@ -68,7 +68,7 @@ it('writes only the records that changed, inside a journal', async () => {
 
 it('does not compare the records of an unchanged collection', async () => {
   const storage = new MemoryStorage(entries);
-  const records = await loadRecords(storage);
+  const { records } = await loadRecords(storage);
   const listCardIds = jest.fn(Reflect.ownKeys);
   records.collections.cards = new Proxy(records.collections.cards, { ownKeys: listCardIds });
   await new RecordWriter(storage, records).write({ ...records.collections, drafts: {} });

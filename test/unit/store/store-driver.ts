@@ -93,7 +93,11 @@ export function waitForWrites() {
 /** Opens the app on a new storage that holds `entries`, and waits for its launch writes. */
 export async function launchApp(entries = {}, storageFaults = {}, dependencies = {}) {
   const storage = Object.assign(new MemoryStorage(entries), storageFaults);
-  const store = await openStore(storage, { ...TEST_DEPENDENCIES, ...dependencies });
+  const { store, finishLoading } = await openStore(storage, {
+    ...TEST_DEPENDENCIES,
+    ...dependencies,
+  });
+  finishLoading();
   await waitForWrites();
   return { storage, store };
 }
