@@ -1,21 +1,15 @@
 import once from 'lodash/once';
 
-import { loadReference } from '@/domain/reference/load-reference';
+import { loadReferenceSummaries, loadReferenceWords } from '@/domain/reference/summaries';
 import { BUILTINS, KEYWORDS } from '@/domain/syntax/python-names';
 
 const loadEntriesByName = once(
   () =>
     new Map(
-      loadReference()
+      loadReferenceSummaries()
         .filter(({ kind }) => kind !== 'term')
         .map((entry) => [entry.name, entry]),
     ),
-);
-
-const loadReferenceText = once(() =>
-  loadReference()
-    .flatMap(({ summary, example }) => [...summary.map(({ text }) => text), example.code])
-    .join(' '),
 );
 
 /** True for a keyword, a built-in, or a module or member that the reference describes. */
@@ -30,5 +24,5 @@ export function isLibraryCallable(name: string): boolean {
 
 /** The reference's summaries and examples serve as a dictionary. `word` is letters or digits. */
 export function isCommonWord(word: string): boolean {
-  return new RegExp(`(?:\\b|_)${word}s?(?:\\b|_)`, 'i').test(loadReferenceText());
+  return [word, `${word}s`].some((form) => loadReferenceWords().has(form.toLowerCase()));
 }

@@ -12,6 +12,11 @@ export function loadReferenceSummaries(): ReferenceSummary[] {
 
 export const loadReferenceIndex = once(() => createReferenceIndex(loadReferenceSummaries()));
 
+/** Every word of the summaries and examples, in lower case. */
+export const loadReferenceWords = once(
+  () => new Set<string>(require('@/generated/content/reference-words.json')),
+);
+
 export const listModules = once(() =>
   loadReferenceSummaries().filter(({ kind }) => kind === 'module'),
 );

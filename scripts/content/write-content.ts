@@ -5,8 +5,8 @@ import { createSearchIndex } from '@/domain/search/search-index';
 
 import type { CompiledContent } from './compile-content';
 import { summarizeChallenge } from './compile-practice';
+import { listReferenceWords, summarizeEntry } from './reference-tables';
 import { listIndexedFields } from './search-fields';
-import { summarizeEntry } from './summarize-entry';
 
 /** Replaces the file by a rename, so that a running bundler or test never reads partial JSON. */
 export function writeJsonFile(filePath: string, value: unknown): void {
@@ -36,6 +36,10 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
   writeJsonFile(
     path.join(outputDirectory, 'reference-summaries.json'),
     content.reference.map(summarizeEntry),
+  );
+  writeJsonFile(
+    path.join(outputDirectory, 'reference-words.json'),
+    listReferenceWords(content.reference),
   );
   // Written last, so that it never lists a new lesson whose content is not there yet.
   writeJsonFile(path.join(outputDirectory, 'outline.json'), content.outline);

@@ -156,6 +156,7 @@ describe('writeContent', () => {
       'examples.json',
       'outline.json',
       'reference-summaries.json',
+      'reference-words.json',
       'reference.json',
       'search-index.json',
       'search.json',

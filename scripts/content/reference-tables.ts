@@ -1,4 +1,5 @@
 import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
 
 import { joinSpanText } from '@/domain/inline-spans';
 import type { ReferenceEntry, ReferenceSummary } from '@/types/reference';
@@ -9,4 +10,17 @@ export function summarizeEntry(entry: ReferenceEntry): ReferenceSummary {
     summaryText: joinSpanText(entry.summary),
     parameters: entry.parameters.map(({ label }) => ({ label })),
   };
+}
+
+export function listReferenceWords(entries: ReferenceEntry[]): string[] {
+  const texts = entries.flatMap(({ summary, example }) => [
+    ...summary.map(({ text }) => text),
+    example.code,
+  ]);
+  return uniq(
+    texts
+      .join(' ')
+      .toLowerCase()
+      .match(/[a-z\d]+/g),
+  );
 }
