@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` must be synchronous. */
 // Metro evaluates a module on its first `require`, so Home does not wait for these.
 
 export function loadDeferredScreens(): typeof import('./deferred-screens') {

@@ -12,11 +12,11 @@ import {
   type PathRowData,
 } from '@/domain/lesson-path/path-rows';
 import { useCourseAppearance } from '@/hooks/use-course-appearance';
-import { useVisibleRowsFirst } from '@/hooks/use-visible-rows-first';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
 import { useAppSelector } from '@/hooks/use-store';
+import { useVisibleRowsFirst } from '@/hooks/use-visible-rows-first';
 import { curriculum } from '@/services/curriculum';
 import { selectProgressOverview } from '@/store/selectors';
 import type { Course } from '@/types/content';
