@@ -3,6 +3,7 @@ import { captureGroups, isName, splitItems } from './expressions';
 import { isRelatedName } from './spelling';
 import {
   findEnclosing,
+  findRepeatingLoop,
   findStatement,
   getDefinedName,
   getFirstWord,
@@ -73,7 +74,7 @@ export function findAssignment(context: ErrorContext, name: string): Assignment 
     (candidate) => !isParameter && (name.includes('.') || !findEnclosing(candidate, 'def')),
   );
   // In a loop, an assignment on or below the failing line may have run in an earlier iteration.
-  const loop = findEnclosing(context.statement, 'for', 'while');
+  const loop = findRepeatingLoop(context.statement);
   const lastLineNumber = (loop && listBody(loop).pop()?.lineNumber) ?? context.lineNumber - 1;
   const statement =
     local.filter(({ lineNumber }) => lineNumber <= lastLineNumber).pop() ??

@@ -57,12 +57,3 @@ export function getQuotedName(text: string): string {
 export function listArguments(call: string): string[] {
   return splitItems(splitTrailer(call)[1]);
 }
-
-export function getFirstArgument(call: string): string {
-  return listArguments(call)[0] ?? '';
-}
-
-/** Returns `owner` of `owner.name` or `owner.name(...)`, or an empty string. */
-export function getReceiver(text: string): string {
-  return captureGroups(text.endsWith(')') ? splitTrailer(text)[0] : text, /^(.+)\. *\w+$/)[0];
-}

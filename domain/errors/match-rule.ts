@@ -54,9 +54,7 @@ function applyRule(
   const groups = match.slice(1).map((group) => group ?? '');
   const result = typeof explain === 'string' ? explain : explain(context, ...groups);
   if (!result) return null;
-  const diagnosis = typeof result === 'string' ? { message: result } : result;
-  // An empty code span means that the source lacks a part that the message quotes.
-  return diagnosis.message.includes('``') ? null : diagnosis;
+  return typeof result === 'string' ? { message: result } : result;
 }
 
 /** Names both lines when the editor marks the cause and the traceback names another line. */

@@ -90,6 +90,11 @@ export function findEnclosing(
   return header;
 }
 
+/** Returns the innermost loop that repeats `statement`. A `while` line repeats with its body. */
+export function findRepeatingLoop(statement: Statement | undefined): Statement | undefined {
+  return getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'for', 'while');
+}
+
 /** Returns the nearest earlier statement that is indented no further than `statement`. */
 export function findPreviousSibling(statement: Statement | undefined): Statement | undefined {
   let sibling = statement?.previous;

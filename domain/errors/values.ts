@@ -35,17 +35,8 @@ const TYPE_DESCRIPTIONS = new Map(
   }),
 );
 
-const VALUE_NOUNS = new Map(
-  Object.entries({
-    str: 'text',
-    int: 'number',
-    float: 'decimal number',
-    list: 'list',
-    tuple: 'tuple',
-    dict: 'dictionary',
-    set: 'set',
-  }),
-);
+/** The types whose `repr` a beginner can read. */
+const READABLE_TYPE = /^(?:str|int|float|list|tuple|dict|set)$/;
 
 const NUMERIC_TEXT = /^['"] *-?\d+\.?\d* *(?:\\n)?['"…]$/;
 
@@ -109,8 +100,8 @@ export function isNumericText(context: ErrorContext, expression: string): boolea
 export function describeExpression(context: ErrorContext, text: string, typeName: string): string {
   if (!text) return `One value here is ${describeType(typeName)}`;
   const value = getValue(context, text);
-  const noun = VALUE_NOUNS.get(typeName);
-  if (noun && value?.typeName === typeName && isName(text.charAt(0)))
+  const noun = describeType(typeName).replace(/^a (?:whole )?/, '');
+  if (READABLE_TYPE.test(typeName) && value?.typeName === typeName && isName(text.charAt(0)))
     return `\`${text}\` holds the ${noun} \`${formatValue(value.valueText)}\``;
   return `\`${text}\` ${/\w\(.*\)$/.test(text) ? 'gives' : 'is'} ${describeType(typeName)}`;
 }

@@ -25,7 +25,7 @@ async function explainAttempt(
   );
   const { caseResults } = await checkExercise(runner, exercise, code);
   const explanation = caseResults
-    .map(({ runResult }) => explainError(runResult, code))
+    .map(({ runResult }) => explainError({ ...runResult, isTestRun: true }, code))
     .find(Boolean);
   if (!explanation) throw new Error(`The attempt at stepId "${stepId}" raises no error`);
   return explanation;

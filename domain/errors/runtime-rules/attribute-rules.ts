@@ -80,9 +80,9 @@ export const ATTRIBUTE_RULES = createFamily({ pattern: MISSING_ATTRIBUTE }, [
     title: 'Dot between two values',
     entryId: 'comma',
     explain: (context, _, name) => {
-      const receiver = context.target;
+      const { target: receiver, before, after } = context;
       if (!receiver) return null;
-      const isInList = /[([,] *$/.test(context.before) && /^ *[,)\]]/.test(context.after);
+      const isInList = /[([,] *$/.test(before) && /^ *[,)\]]/.test(after);
       if (!isInList && [receiver, name].every((text) => getTypeName(context, text) === 'str'))
         return `A dot does not join \`${receiver}\` and \`${name}\`. Use \`+\`, with quotes for a dot that is text: \`${receiver} + "." + ${name}\`.`;
       return (

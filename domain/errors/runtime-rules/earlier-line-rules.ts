@@ -4,7 +4,7 @@ import { captureGroups, hasWord, maskBrackets, splitItems } from '@/domain/error
 import { TYPE_OR_ATTRIBUTE_ERROR } from '@/domain/errors/message-patterns';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { unmaskText } from '@/domain/errors/scan-program';
-import { getValue, isNumberType, isNumericText } from '@/domain/errors/values';
+import { getValueText, isNumberType, isNumericText } from '@/domain/errors/values';
 
 const MAX_NAME_COUNT = 8;
 
@@ -72,27 +72,19 @@ export const EARLIER_LINE_RULES: ErrorRule[] = [
     ),
   },
   {
-    title: 'Empty set needs set()',
-    entryId: 'set',
-    pattern: /^'dict' object has no attribute '(?:add|discard|union|intersection)'/,
-    explain: matchAssignment(
-      (name, { value }) =>
-        value === '{}' &&
-        `\`{}\` makes an empty dictionary, not a set. For a set, write \`${name} = set()\`; to fill a dictionary, write \`${name}[key] = value\`.`,
-    ),
-  },
-  {
-    title: 'List used as dictionary',
-    entryId: 'dictionary',
+    title: 'Wrong kind of collection',
+    entryId: 'brackets',
     pattern:
-      /^list indices must be integers or slices, not str|^'list' object has no attribute '(?:get|items|keys|values|setdefault)'/,
-    explain: matchAssignment(
-      (name, { value, lineNumber }, context) =>
-        name === context.target &&
-        value === '[]' &&
-        getValue(context, name)?.length === 0 &&
-        `\`[]\` on line ${lineNumber} makes a list, but \`${name}\` is used with keys. For a dictionary, write \`${name} = {}\`.`,
-    ),
+      /^list indices must be integers or slices, not str|has no attribute '(?:get|items|keys|values|setdefault)'|^'dict'.*'(?:add|discard|union|intersection)'/,
+    explain: matchAssignment((name, { value, lineNumber }, context) => {
+      if (name !== context.target || getValueText(context, name) !== value) return false;
+      if (value === '[]')
+        return `\`[]\` on line ${lineNumber} makes a list, but \`${name}\` is used with keys. For a dictionary, write \`${name} = {}\`.`;
+      return (
+        value === '{}' &&
+        `\`{}\` makes an empty dictionary, not a set. For a set, write \`${name} = set()\`; to fill a dictionary, write \`${name}[key] = value\`.`
+      );
+    }),
   },
   {
     title: 'Type stored, not called',

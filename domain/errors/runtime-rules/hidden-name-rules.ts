@@ -1,12 +1,7 @@
 import { findRelatedName, listBoundNames } from '@/domain/errors/definitions';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups, splitItems } from '@/domain/errors/expressions';
-import {
-  findMethodOwners,
-  findModulesWith,
-  listModuleNames,
-  PACKAGE_NAMES,
-} from '@/domain/errors/library-names';
+import { findMethodOwners, findModulesWith, listModuleNames } from '@/domain/errors/library-names';
 import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import { createFamily } from '@/domain/errors/rule-builders';
 import { countEdits } from '@/domain/errors/spelling';
@@ -114,14 +109,6 @@ export const HIDDEN_NAME_RULES = createFamily({ pattern: UNDEFINED_NAME }, [
         ? `\`from ${name} import …\` brings in single names, not \`${name}\` itself. Leave out \`${name}.\` here, or add \`import ${name}\`.`
         : `\`${name}\` is a module, which has to be imported before you use it. Add \`import ${name}\` at the top of your program.`;
     },
-  },
-  {
-    title: 'Package not available',
-    entryId: 'package',
-    explain: ({ after }, name) =>
-      after.startsWith('.') &&
-      PACKAGE_NAMES.includes(name) &&
-      `\`${name}\` comes from a package that is not imported, and Snakelet does not include it. Try this program on a computer.`,
   },
   {
     title: 'Module name missing',

@@ -1,4 +1,4 @@
-import { findAssignment } from '@/domain/errors/definitions';
+import { findAssignment, listBindings } from '@/domain/errors/definitions';
 import {
   findModulesWith,
   listMemberNames,
@@ -49,9 +49,11 @@ export const IMPORT_RULES: ErrorRule[] = [
   {
     title: 'Package not available',
     entryId: 'package',
-    pattern: MISSING_MODULE,
-    explain: (_, name) =>
+    pattern: /^(?:No module named|name) '(\w+)'/,
+    explain: (context, name) =>
       PACKAGE_NAMES.includes(name) &&
+      (context.error.typeName !== 'NameError' ||
+        (context.after.startsWith('.') && listBindings(context, name).length === 0)) &&
       `\`${name}\` is an extra package, and Snakelet has only Python's standard library. Solve this without it, or install it with \`pip\` on a computer.`,
   },
   {

@@ -14,50 +14,6 @@ const JSON_ADVICE: [RegExp, string][] = [
   [/./, 'Text needs double quotes, and JSON writes `true`, `false` and `null` in small letters.'],
 ];
 
-const SQL_ADVICE: [RegExp, string][] = [
-  [
-    /^no such table: (.+)/,
-    'The database has no table called `$1`. Check its spelling, and run `CREATE TABLE` first.',
-  ],
-  [
-    /^(?:no such column: |table \S+ has no column named )(\S+).*/,
-    'The table has no column called `$1`. Check its spelling; if it is a value, pass it with a `?` placeholder.',
-  ],
-  [
-    /^table (\S+) already exists/,
-    'The table `$1` already exists. Write `CREATE TABLE IF NOT EXISTS`.',
-  ],
-  [
-    /^near "(.+)": syntax error/,
-    'The database cannot read your SQL at `$1`. Check the spelling and commas there and just before it.',
-  ],
-  [
-    /^(?:incomplete input|unrecognized token).*/,
-    'Your SQL stops too early. Check for a missing bracket, quote or value.',
-  ],
-  [
-    /^Incorrect number of bindings.* uses (\d+), and there (?:are|is) (\d+).*/,
-    'The SQL needs one value for each `?`: it has $1, but got $2. Pass a tuple, with a comma if there is only one value: `(name,)`.',
-  ],
-  [
-    /^parameters are of unsupported type/,
-    'The values for the `?` placeholders must be in a tuple. A single value needs a comma: `(value,)`.',
-  ],
-  [
-    /^(?:table \S+ has \d+ columns but|\d+ values for \d+ columns).*/,
-    'This `INSERT` has a different number of values and columns. Give one value for each column.',
-  ],
-  [
-    /^UNIQUE constraint failed: (.+)/,
-    '`$1` must be different in every row, and this value is already there. Update that row, or use another value.',
-  ],
-  [/^NOT NULL constraint failed: (.+)/, '`$1` must have a value in every row. Give it one.'],
-  [
-    /^Cannot operate on a closed.*/,
-    'The database was already closed. Move `.close()` after the last query.',
-  ],
-];
-
 export const LIBRARY_RULES: ErrorRule[] = [
   {
     title: 'Text is not JSON',
@@ -124,7 +80,49 @@ export const LIBRARY_RULES: ErrorRule[] = [
     title: 'Database refused the SQL',
     entryId: 'sqlite3',
     typePattern: /^(?:Operational|Programming|Integrity)Error$/,
-    explain: matchMessage(...SQL_ADVICE),
+    explain: matchMessage(
+      [
+        /^no such table: (.+)/,
+        'The database has no table called `$1`. Check its spelling, and run `CREATE TABLE` first.',
+      ],
+      [
+        /^(?:no such column: |table \S+ has no column named )(\S+).*/,
+        'The table has no column called `$1`. Check its spelling; if it is a value, pass it with a `?` placeholder.',
+      ],
+      [
+        /^table (\S+) already exists/,
+        'The table `$1` already exists. Write `CREATE TABLE IF NOT EXISTS`.',
+      ],
+      [
+        /^near "(.+)": syntax error/,
+        'The database cannot read your SQL at `$1`. Check the spelling and commas there and just before it.',
+      ],
+      [
+        /^(?:incomplete input|unrecognized token).*/,
+        'Your SQL stops too early. Check for a missing bracket, quote or value.',
+      ],
+      [
+        /^Incorrect number of bindings.* uses (\d+), and there (?:are|is) (\d+).*/,
+        'The SQL needs one value for each `?`: it has $1, but got $2. Pass a tuple, with a comma if there is only one value: `(name,)`.',
+      ],
+      [
+        /^parameters are of unsupported type/,
+        'The values for the `?` placeholders must be in a tuple. A single value needs a comma: `(value,)`.',
+      ],
+      [
+        /^(?:table \S+ has \d+ columns but|\d+ values for \d+ columns).*/,
+        'This `INSERT` has a different number of values and columns. Give one value for each column.',
+      ],
+      [
+        /^UNIQUE constraint failed: (.+)/,
+        '`$1` must be different in every row, and this value is already there. Update that row, or use another value.',
+      ],
+      [/^NOT NULL constraint failed: (.+)/, '`$1` must have a value in every row. Give it one.'],
+      [
+        /^Cannot operate on a closed.*/,
+        'The database was already closed. Move `.close()` after the last query.',
+      ],
+    ),
   },
   {
     title: 'Column missing from header',

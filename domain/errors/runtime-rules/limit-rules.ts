@@ -1,14 +1,28 @@
 import { RUN_TIMEOUT_MS } from '@/constants/limits';
 import { findDefinition } from '@/domain/errors/definitions';
-import { listConditionNames, listRunningLoops } from '@/domain/errors/loops';
+import type { ErrorContext } from '@/domain/errors/error-context';
+import { listConditionNames, listRunningLoops, type Loop } from '@/domain/errors/loops';
 import type { ErrorRule } from '@/domain/errors/rule';
-import { findEnclosing, findStatement, getFirstWord, regex } from '@/domain/errors/statements';
+import {
+  findEnclosing,
+  findRepeatingLoop,
+  findStatement,
+  getFirstWord,
+  regex,
+} from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
 
 const TIME_LIMIT_TEXT = formatCount(RUN_TIMEOUT_MS / 1000, 'second');
 
 /** Ends every explanation of a timeout in a program that was sleeping. */
 export const SLEEP_NOTE = `In Snakelet a program gets ${TIME_LIMIT_TEXT} at a time, pauses included. Each answer to \`input()\` starts them again.`;
+
+/** Finds the running loop that is most likely to have used up a limit: a `while` before a `for`. */
+function findLongestLoop(context: ErrorContext): Loop | undefined {
+  const loops = listRunningLoops(context);
+  const isAmbiguous = !context.statement && loops.length > 1;
+  return loops.find(({ condition }) => condition) ?? (isAmbiguous ? undefined : loops[0]);
+}
 
 export const SLEEP_RULES: ErrorRule[] = [
   {
@@ -55,8 +69,7 @@ export const SLOW_CODE_RULES: ErrorRule[] = [
     title: 'Loop ran too long',
     entryId: 'infinite-loop',
     explain: (context) => {
-      const loops = context.statement ? listRunningLoops(context) : [];
-      const loop = loops.find(({ condition }) => condition) ?? loops[0];
+      const loop = context.statement && findLongestLoop(context);
       if (!loop) return null;
       const cause = `After ${TIME_LIMIT_TEXT}, the loop on line ${loop.header.lineNumber} was still running.`;
       if (!loop.condition) return `${cause} Give it fewer rounds, or less work in each one.`;
@@ -70,16 +83,10 @@ export const EXCESS_OUTPUT_RULES: ErrorRule[] = [
     title: 'Loop prints too much',
     entryId: 'infinite-loop',
     explain: (context) => {
-      const loops = listRunningLoops(context);
-      const loop =
-        loops.find(({ condition }) => condition) ??
-        (context.statement || loops.length === 1 ? loops[0] : undefined);
-      return (
-        loop && {
-          message: `The loop on line ${loop.header.lineNumber} printed more than Snakelet can show. ${loop.condition ? 'Check that it can end.' : 'Give it fewer rounds, or print only the result after it.'}`,
-          line: loop.header.lineNumber,
-        }
-      );
+      const loop = findLongestLoop(context);
+      const line = loop?.header.lineNumber;
+      const message = `The loop on line ${line} printed more than Snakelet can show. ${loop?.condition ? 'Check that it can end.' : 'Give it fewer rounds, or print only the result after it.'}`;
+      return loop && { message, line };
     },
   },
 ];
@@ -105,8 +112,7 @@ export const EXCESS_INPUT_RULES: ErrorRule[] = [
     title: 'No more input',
     entryId: 'eof-error',
     explain: ({ statement, statements, lineNumber }) => {
-      const loop =
-        getFirstWord(statement) === 'while' ? statement : findEnclosing(statement, 'while', 'for');
+      const loop = findRepeatingLoop(statement);
       const cause = '`input()` asked for an answer, but there were none left.';
       if (loop && getFirstWord(loop) === 'for')
         return `${cause} The loop on line ${loop.lineNumber} asks too many times, so count its rounds together with any other \`input()\`.`;

@@ -2,7 +2,7 @@ import type { ErrorContext } from '@/domain/errors/error-context';
 import { getQuotedName, isName, splitItems } from '@/domain/errors/expressions';
 import type { ErrorRule } from '@/domain/errors/rule';
 import { countEdits, findSimilarName } from '@/domain/errors/spelling';
-import { findEnclosing, findStatement, listBody, regex } from '@/domain/errors/statements';
+import { findRepeatingLoop, findStatement, listBody, regex } from '@/domain/errors/statements';
 import { findLoopSource, getOrigin } from '@/domain/errors/value-origins';
 import { formatNames, formatValue, getValue, getValueText } from '@/domain/errors/values';
 import { formatCount } from '@/domain/format-count';
@@ -11,7 +11,7 @@ const POP_ADVICE = '`.pop()` takes a position; to remove by value, use `.remove(
 
 function getIndexAdvice(context: ErrorContext): string {
   const { target, argument: index, calleeName } = context;
-  const loop = findEnclosing(context.statement, 'for', 'while');
+  const loop = findRepeatingLoop(context.statement);
   if (calleeName === 'pop' && /^(?:max|min)\(/.test(index)) return POP_ADVICE;
   if (loop && findStatement(listBody(loop), regex`\b${target}\.(?:pop|remove)\(|^del ${target}\[`))
     return 'It gets shorter as the loop removes items, so build a new list instead.';
@@ -28,7 +28,7 @@ function getIndexAdvice(context: ErrorContext): string {
   if (findLoopSource(context, index).startsWith('range('))
     return `Keep the loop within \`range(len(${target}))\`.`;
   const isOnePastEnd = getValueText(context, index) === String(getValue(context, target)?.length);
-  if (isOnePastEnd && isName(index) && !loop && !context.line.startsWith('while'))
+  if (isOnePastEnd && isName(index) && !loop)
     return `If \`${index}\` counts from 1, write \`${target}[${index} - 1]\`.`;
   return `Check the position against \`len(${target})\` first.`;
 }

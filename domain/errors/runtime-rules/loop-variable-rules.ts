@@ -102,7 +102,8 @@ export const LOOP_VARIABLE_RULES: ErrorRule[] = [
     entryId: 'enumerate',
     pattern: /indices must be integers|index out of range|\bstr\b.*\bint\b/,
     explain: matchForClause(
-      ({ line }, name, source) =>
+      ({ line, target }, name, source) =>
+        (!target || target === source) &&
         regex`\b${source}\[${name}(?: *[-+] *\d+)?\]`.test(line) &&
         `\`for ${name} in ${source}\` gives you the items themselves, not their positions. Use \`${name}\` on its own for the item, or get the positions with \`for ${name} in range(len(${source})):\`.`,
     ),

@@ -15,7 +15,7 @@ export const MISREAD_LINE_RULES = createFamily({ pattern: MISSING_NAME }, [
     title: 'Double == when storing',
     entryId: 'assignment',
     typePattern: /^(?:Name|UnboundLocal|Key|Attribute)Error$/,
-    pattern: /./,
+    pattern: undefined,
     explain: ({ before, after, line, statement }) =>
       before === '' &&
       statement?.text.startsWith(line) &&

@@ -36,6 +36,8 @@ function explainNoneOrigin(context: ErrorContext, expression: string): string {
   const location = assignment ? ` on line ${assignment.lineNumber}` : '';
   const definition = findDefinition(context, name);
   if (definition) return explainMissingReturn(definition);
+  if (IN_PLACE_METHOD.test(name) && /:[^[]*\]$/.test(receiver))
+    return `\`${name}()\`${location} gives nothing back. Store \`${receiver}\` in a variable, call \`.${name}()\` on that, and then use the variable.`;
   if (IN_PLACE_METHOD.test(name))
     return `\`${name}()\`${location} changes ${name === 'shuffle' || !receiver ? 'the list' : `\`${receiver}\``} itself and gives nothing back. Write \`${source}\` on a line of its own.`;
   if (name === 'print')

@@ -2,11 +2,10 @@ import { findDefinition, isUsedElsewhere, listBindings } from '@/domain/errors/d
 import { replaceEachToken, splitAssignment } from '@/domain/errors/error-context';
 import {
   captureGroups,
-  getFirstArgument,
-  getReceiver,
   hasOpenBracket,
   isName,
   maskBrackets,
+  splitItems,
   splitTrailer,
 } from '@/domain/errors/expressions';
 import { repairCondition } from '@/domain/errors/line-repair';
@@ -177,7 +176,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     entryId: 'assignment',
     pattern: INVALID_TARGET,
     explain: (context) => {
-      if (hasOpenBracket(context.marked)) return null;
+      if (!context.marked || hasOpenBracket(context.marked)) return null;
       const [target, value] = splitAssignment(context);
       const { marked, error } = context;
       if (error.message.includes('__debug__'))
@@ -187,7 +186,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
       if (/^(?:int|float|str)$/.test(callee) && isName(argument) && value && !isName(value))
         return `${reason} Convert on the right instead: \`${argument} = ${callee}(${value})\`.`;
       if (callee.endsWith('.get'))
-        return `${reason} To change an entry, use square brackets: \`${getReceiver(marked)}[${getFirstArgument(marked)}]\`.`;
+        return `${reason} To change an entry, use square brackets: \`${callee.replace(/\.get$/, '')}[${splitItems(argument)[0] ?? 'key'}]\`.`;
       if (error.message.startsWith("'tuple'"))
         return 'An update such as `+=` changes one variable at a time. Give each variable a line of its own.';
       if (

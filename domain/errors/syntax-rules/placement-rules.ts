@@ -22,7 +22,7 @@ export const PLACEMENT_RULES: ErrorRule[] = [
           (statement) => statement.lineNumber < lineNumber && getFirstWord(statement) === 'def',
         )
         .pop();
-      return `\`${keyword}\` only works inside a function. ${header ? `If this line belongs to \`${getDefinedName(header)}\`, indent it so that it is inside that \`def\`.` : 'Put this code under a `def`, or use `print()` to show a value.'}`;
+      return `\`${keyword}\` only works inside a function. ${getDefinedName(header) ? `If this line belongs to \`${getDefinedName(header)}\`, indent it so that it is inside that \`def\`.` : 'Put this code under a `def`, or use `print()` to show a value.'}`;
     },
   },
   {

@@ -124,6 +124,7 @@ export const STRING_RULES: ErrorRule[] = [
     pattern: /^unterminated (?:[ft]-)?string/,
     explain: ({ before, marked, after, lines, lineNumber }) => {
       const [quote, rest] = captureGroups(unmaskText(marked + after), /(["'])(.*)/);
+      if (!quote) return null;
       const isAtEnd = /^[)\]:\s]*$/.test(rest);
       if (isAtEnd && /["']$/.test(unmaskText(before)))
         return `This line ends with a \`${quote}\` that has no partner. Remove it, or add the one that is missing.`;

@@ -192,3 +192,16 @@
       `.append()`, and create it with brackets: `list()`.'
     line: 1
     entryId: class
+
+- code: |
+    sizes = [1]
+    rest = []
+    while len(sizes) > 0:
+        sizes = rest.copy
+  expected:
+    title: Function not called
+    message:
+      'Without brackets, `rest.copy` on line 4 is the function itself, not its result. Call it:
+      `rest.copy()`. Python noticed it on line 3.'
+    line: 4
+    entryId: function

@@ -50,21 +50,21 @@
     s = {}
     s.add(1)
   expected:
-    title: Empty set needs set()
+    title: Wrong kind of collection
     message: '`{}` makes an empty dictionary, not a set. For a set, write `s = set()`; to fill a
       dictionary, write `s[key] = value`. Python stopped on line 2, but the cause is on line 1.'
     line: 1
-    entryId: set
+    entryId: brackets
 
 - code: |
     d = []
     d["a"] = 1
   expected:
-    title: List used as dictionary
+    title: Wrong kind of collection
     message: '`[]` on line 1 makes a list, but `d` is used with keys. For a dictionary, write `d =
       {}`. Python noticed it on line 2.'
     line: 1
-    entryId: dictionary
+    entryId: brackets
 
 - code: |
     xs = list[1, 2]

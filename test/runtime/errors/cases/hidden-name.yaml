@@ -132,9 +132,8 @@
     x = np.array([1])
   expected:
     title: Package not available
-    message:
-      '`np` comes from a package that is not imported, and Snakelet does not include it. Try this
-      program on a computer.'
+    message: "`np` is an extra package, and Snakelet has only Python's standard library. Solve this
+      without it, or install it with `pip` on a computer."
     line: 1
     entryId: package
 

@@ -420,3 +420,15 @@
       `board.get((1, 2))`.'
     line: 2
     entryId: key-error
+
+- code: |
+    seen = []
+    sizes = [1, 0]
+    for size in sizes:
+        print(seen[sizes[size]])
+  expected:
+    title: Nothing in it
+    message:
+      '`seen` is empty here, so there is no item to get. Fill it first, or test it with `if seen:`.'
+    line: 4
+    entryId: index-error

@@ -159,3 +159,14 @@
     message: '`teams["red"]` is `None`, which means "no value". `.setdefault()` on line 2 has no starting value to store. Add one after the key, such as `[]` or `0`.'
     line: 3
     entryId: none
+
+- code: |
+    sizes = [1, 2, 2]
+    print([1] + sizes[1:].remove(2))
+  expected:
+    title: The value is None
+    message:
+      '`sizes[1:].remove(2)` gives `None`, which means "no value". `remove()` gives nothing back.
+      Store `sizes[1:]` in a variable, call `.remove()` on that, and then use the variable.'
+    line: 2
+    entryId: none
