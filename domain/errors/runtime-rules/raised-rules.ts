@@ -75,6 +75,7 @@ export const FAILURE_EXIT_RULES: ErrorRule[] = [
     title: 'Program chose to exit',
     entryId: 'sys-exit',
     explain: ({ error, line }) =>
+      error.message !== '' &&
       /\b(?:exit|quit|SystemExit)\((?! *input\()/.test(line) &&
       `The program stopped itself with the exit value \`${error.message}\`, which signals a failure. Call \`sys.exit()\` with no value for a normal end.`,
   },
