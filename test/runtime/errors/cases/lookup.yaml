@@ -428,7 +428,6 @@
         print(seen[sizes[size]])
   expected:
     title: Nothing in it
-    message:
-      '`seen` is empty here, so there is no item to get. Fill it first, or test it with `if seen:`.'
+    message: '`seen` is empty here, so there is no item to get. Fill it first, or test it with `if seen:`.'
     line: 4
     entryId: index-error
