@@ -12,6 +12,7 @@ const FILES = {
   'report.args': '\uFEFF--name "Ana Lee"\r\n',
   'report.files/data/a b.csv': Buffer.from([0xe9, 0x0d, 0x0a]),
   'line.py': 'import turtle\nturtle.forward(50)',
+  'colon.py': 'if True\n    print(1)\n',
   'backspace.py': 'print("\\033[32mcart\\b\\bke")',
 };
 
@@ -50,6 +51,11 @@ it('prints one JSON line per file, with answers from its .stdin file and then EO
       explanation: { title: expect.any(String), message: expect.any(String), isFallback: false },
     },
   ]);
+});
+
+it('gives the whole corrected program as explanation.fixedCode', () => {
+  const { explanation } = JSON.parse(runCommand('--json', getPath('colon.py')).stdout);
+  expect(explanation.fixedCode).toBe('if True:\n    print(1)\n');
 });
 
 it('reports the interpreted output as consoleText and the raw output as stdout', () => {

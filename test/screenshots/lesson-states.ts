@@ -78,6 +78,13 @@ export const LESSON_STATES: Record<string, ScreenState> = {
     },
     expectedText: '0 of 1 test passed',
   },
+  'exercise-fix': {
+    performActions: async (app) => {
+      await app.openStep('first-program/say-hello');
+      await app.checkCode('print("Hello Python"))');
+    },
+    expectedText: 'Change line 1',
+  },
   'exercise-running': {
     performActions: async (app) => {
       await app.openStep('dictionaries/restock');

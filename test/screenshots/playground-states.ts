@@ -52,6 +52,17 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
       await expect(app.getOutput()).toContainText('TypeError');
     },
   },
+  'playground-fix': {
+    performActions: (app) => runInPlayground(app, 'age = 18\nif age = 18:\n    print("Welcome")'),
+    expectedText: 'Change line 2',
+  },
+  'playground-fixed': {
+    performActions: async (app) => {
+      await runInPlayground(app, 'for day in range(3):\nprint(day)');
+      await app.press('Fix it');
+    },
+    expectedText: 'Line 2 is fixed',
+  },
   'playground-output-limit': {
     performActions: async (app) => {
       await runInPlayground(app, 'count = 1\nwhile count < 5:\n    print(count)');
