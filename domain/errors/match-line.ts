@@ -1,4 +1,5 @@
-import { adviseRewrite, type ErrorRule } from './rule';
+import type { ErrorContext } from './error-context';
+import { adviseRewrite, type RuleResult } from './rule';
 
 /** In `message` and `replacement`, `$1` is the pattern's first group. */
 type LineForm = [pattern: RegExp, message: string, replacement?: string];
@@ -7,7 +8,7 @@ type LineForm = [pattern: RegExp, message: string, replacement?: string];
  * Explains the failing line with the first of `forms` that matches it. A form with a `replacement`
  * advises writing that in place of the matched text.
  */
-export function matchLine(...forms: LineForm[]): ErrorRule['explain'] {
+export function matchLine(...forms: LineForm[]): (context: ErrorContext) => RuleResult {
   return ({ line }) => {
     for (const [pattern, message, replacement] of forms) {
       const match = pattern.exec(line);

@@ -1,3 +1,5 @@
+import findKey from 'lodash/findKey';
+
 import { listBoundNames } from '@/domain/errors/definitions';
 import { captureGroups } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
@@ -40,30 +42,23 @@ function quoteWords(text: string, variableNames: string[]): string {
 const NAME_WITH_LEADING_DIGITS =
   /^(?:(?:def|class|for) +|def \w+\((?:[^()]*,)? *|for [\w, ]+, *|(?=\w+ *=[^=]))(\d+)(\w+)/;
 
-const SYMBOL_REPLACEMENTS = new Map(
-  Object.entries({
-    '×': '*',
-    '·': '*',
-    '∗': '*',
-    '÷': '/',
-    '⁄': '/',
-    '−': '-',
-    '–': '-',
-    '—': '-',
-    '≤': '<=',
-    '≥': '>=',
-    '≠': '!=',
-    '²': '** 2',
-    '³': '** 3',
-    '‹': '<',
-    '›': '>',
-    '‚': ',',
-    '√': 'math.sqrt()',
-    '…': '...',
-    '←': '=',
-    '→': '->',
-  }),
-);
+/** Each ASCII spelling, with the symbols that stand for it. */
+const SYMBOLS_BY_SPELLING = {
+  '*': '×·∗',
+  '/': '÷⁄',
+  '-': '−–—',
+  '<=': '≤',
+  '>=': '≥',
+  '!=': '≠',
+  '** 2': '²',
+  '** 3': '³',
+  '<': '‹',
+  '>': '›',
+  ',': '‚',
+  'math.sqrt()': '√',
+  '=': '←',
+  '->': '→',
+};
 
 const INVALID_NUMBER = /^invalid (?:decimal|imaginary|hexadecimal|octal|binary) literal/;
 
@@ -156,9 +151,10 @@ export const CHARACTER_RULES: ErrorRule[] = [
         return `Python does not know the symbol \`${symbol}\`. Write the number as a decimal, such as \`1.5\`.`;
       if (/‹.*›/.test(line))
         return 'Python does not use `‹ ›` as quotes. Type `"` at both ends of the text.';
-      const replacement = SYMBOL_REPLACEMENTS.get(symbol) ?? symbol.normalize('NFKC');
+      const replacement =
+        findKey(SYMBOLS_BY_SPELLING, (text) => text.includes(symbol)) ?? symbol.normalize('NFKC');
       return /^[ -~]+$/.test(replacement)
-        ? `Python does not know the symbol \`${symbol}\`. Type \`${replacement}\` instead.`
+        ? adviseRewrite(`Python does not know the symbol \`${symbol}\`.`, symbol, replacement)
         : `\`${symbol}\` can only appear in text or in a comment. Put it between quotes, or remove it.`;
     },
   },

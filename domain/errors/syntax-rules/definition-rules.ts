@@ -32,10 +32,7 @@ export const DEFINITION_RULES: ErrorRule[] = [
   {
     title: 'def before a variable',
     entryId: 'assignment',
-    explain: matchLine([
-      /^def (\w+ *= *[\d"'].*)$/,
-      '`def` only creates functions. To create a variable, write `$1`.',
-    ]),
+    explain: matchLine([/^def (\w+ *= *[\d"'].*)$/, '`def` only creates functions.', '$1']),
   },
   {
     title: 'Parent class needs brackets',
@@ -226,19 +223,20 @@ export const DEFINITION_RULES: ErrorRule[] = [
     title: 'Words after the brackets',
     entryId: 'def',
     pattern: /^expected ':'/,
-    explain: ({ before, line }) =>
-      /^def .*\) *$/.test(before) &&
-      line.endsWith(':') &&
-      `The colon comes straight after the brackets, unless you add a return type with \`->\`. Write \`${before.trim()}:\`.`,
+    explain: matchLine([
+      /^(def .*\)) *\w.*:$/,
+      'The colon comes straight after the brackets, unless you add a return type with `->`.',
+      '$1:',
+    ]),
   },
   {
     title: 'Comma instead of colon',
     entryId: 'dict-comprehension',
     pattern: /parentheses around the comprehension/,
-    explain: ({ before, marked }) =>
-      before.endsWith('{') &&
-      marked.includes(',') &&
-      `In a dictionary, a colon joins each key to its value. Write \`${marked.replace(/ *, */, ': ')}\`.`,
+    explain: matchLine([
+      /\{([^,{:]+?) *, *(.+?) for /,
+      'In a dictionary, a colon joins each key to its value. Write `$1: $2`.',
+    ]),
   },
   {
     title: 'Missing inner brackets',

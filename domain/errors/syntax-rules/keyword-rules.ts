@@ -2,7 +2,7 @@ import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-conte
 import { captureGroups } from '@/domain/errors/expressions';
 import { adviseLine } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
-import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
+import type { ErrorRule } from '@/domain/errors/rule';
 import {
   isOperand,
   isOperandEnd,
@@ -80,6 +80,20 @@ function findInnerKeyword(token: ProgramToken, next?: ProgramToken): string | un
   );
   return findSimilarName(text, words);
 }
+
+const explainImport = matchLine(
+  [/^import (.+) from (\S+)$/, 'The module comes first.', 'from $2 import $1'],
+  [/^import *[("'<]+([\w.]+).*/, "A module's name needs no quotes or brackets.", 'import $1'],
+  [
+    /^from __future__/,
+    'Python has no such feature in `__future__`. Check its spelling, or remove the line.',
+  ],
+  [/^((?:import|from)\b.*)(?:,|\(\))$/, 'An import ends with a plain name.', '$1'],
+  [
+    /^(?:import|from)\b/,
+    'An import is either `import math` or `from math import sqrt, pi`. Use plain names, with commas between them.',
+  ],
+);
 
 /** A misspelt first word comes first, because it hides the statement's kind from later rules. */
 export const KEYWORD_RULES: ErrorRule[] = [
@@ -220,15 +234,6 @@ export const KEYWORD_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Import in wrong order',
-    entryId: 'import',
-    explain: matchLine([
-      /^import (.+) from (\S+)$/,
-      'The module comes first.',
-      'from $2 import $1',
-    ]),
-  },
-  {
     title: 'Import in wrong place',
     entryId: 'import',
     pattern: /^import \* only allowed|^from __future__ imports must/,
@@ -239,21 +244,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
   {
     title: 'Import written incorrectly',
     entryId: 'import',
-    explain: ({ line }) => {
-      if (!/^(?:import|from)\b/.test(line)) return null;
-      const [name] = captureGroups(unmaskText(line), /^import *[("'<]+([\w.]+)/);
-      if (name)
-        return adviseRewrite(
-          "A module's name needs no quotes or brackets.",
-          line,
-          `import ${name}`,
-        );
-      if (line.includes('__future__'))
-        return 'Python has no such feature in `__future__`. Check its spelling, or remove the line.';
-      return /(?:,|\(\))$/.test(line)
-        ? adviseRewrite('An import ends with a plain name.', line, line.replace(/,$|\(\)$/, ''))
-        : 'An import is either `import math` or `from math import sqrt, pi`. Use plain names, with commas between them.';
-    },
+    explain: (context) => explainImport({ ...context, line: unmaskText(context.line) }),
   },
   {
     title: 'Statement used as value',

@@ -123,9 +123,10 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
   {
     title: 'No end marker needed',
     entryId: 'indentation',
-    explain: ({ line }) =>
-      /^end +(?:if|for|while|def|function)$/i.test(line) &&
-      `A Python block ends where its indentation ends. Delete \`${line}\`.`,
+    explain: matchLine([
+      /^(end +(?:if|for|while|def|function))$/i,
+      'A Python block ends where its indentation ends. Delete `$1`.',
+    ]),
   },
   {
     title: 'Conversion written incorrectly',
@@ -225,8 +226,9 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       const [whole, part] = captureGroups(line, NEGATED_CONTAINS);
       if (whole)
         return `Python tests this with \`not in\`, and the part comes first. Write \`${part} not in ${whole}\`.`;
-      if (/\bin not\b/.test(line))
-        return `The two words go the other way round. Write \`${line.replace(/\bin not\b/, 'not in')}\`.`;
+      const newLine = line.replace(/\bin not\b/, 'not in');
+      if (newLine !== line)
+        return adviseLine('The two words go the other way round.', line, newLine);
       if (/(?:[<>]|[=!]=) *not\b/.test(line))
         return '`not` cannot follow a comparison sign. Use `!=`, or put `not` in front of the whole condition.';
 

@@ -1,4 +1,5 @@
 import { captureGroups, maskBrackets, splitTrailer } from '@/domain/errors/expressions';
+import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
 
 /** Lines that are not Python at all, and text that is not the program's own. */
@@ -11,11 +12,23 @@ export const PASTED_TEXT_RULES: ErrorRule[] = [
       `The text given to \`${splitTrailer(marked)[0]}()\` is not valid Python. To read a number, use \`int()\` or \`float()\` instead.`,
   },
   {
-    title: 'Copied prompt marks',
+    title: 'Copied along with code',
     entryId: 'syntax-error',
-    explain: ({ line }) =>
-      /^(?:>>>|\.\.\. +\w|In \[\d+\]:)/.test(line) &&
-      'Marks such as `>>>` come from an interactive Python session and are not part of the code. Delete them from the start of each line.',
+    explain: matchLine(
+      [
+        /^(?:>>>|\.\.\. +\w|In \[\d+\]:)/,
+        'Marks such as `>>>` come from an interactive Python session and are not part of the code. Delete them from the start of each line.',
+      ],
+      [
+        /^ˋˋˋ/,
+        'The three backticks only mark where code starts and ends on a web page. Delete this line.',
+      ],
+      [
+        /^\d+[.:)]? +((?:\w+ *=[^=]|\w+\(|(?:def|for|import|while|class) ).*)/,
+        'This line starts with a number, which looks like a copied line number.',
+        '$1',
+      ],
+    ),
   },
   {
     title: 'Packages cannot be installed',
@@ -30,20 +43,6 @@ export const PASTED_TEXT_RULES: ErrorRule[] = [
     explain: ({ line }) =>
       /^(?:\$ *)?(?:python[\d.]*|py|cd|ls|mkdir|sudo) +[-\w./]+[^=]*$/.test(line) &&
       `\`${line}\` is a command for a computer's terminal, not Python code. Remove it: here, the Run button starts your program.`,
-  },
-  {
-    title: 'Copied formatting marks',
-    entryId: 'syntax-error',
-    explain: ({ line }) =>
-      line.startsWith('ˋˋˋ') &&
-      'The three backticks only mark where code starts and ends on a web page. Delete this line.',
-  },
-  {
-    title: 'Copied line number',
-    entryId: 'syntax-error',
-    explain: ({ line }) =>
-      /^\d+[.:)]? +(?:\w+ *=[^=]|\w+\(|(?:def|for|import|while|class) )/.test(line) &&
-      `This line starts with a number, which looks like a copied line number. Remove it: \`${line.replace(/^\S+ +/, '')}\`.`,
   },
   {
     title: 'Wrong comment mark',

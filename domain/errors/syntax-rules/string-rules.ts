@@ -64,14 +64,17 @@ export const STRING_RULES: ErrorRule[] = [
   {
     title: 'Apostrophe ends the text',
     entryId: 'string-literal',
-    explain: ({ tokens, lineNumber }) =>
-      tokens.some(
-        ({ previous, start, text, lineNumber: tokenLine }) =>
-          tokenLine === lineNumber &&
+    explain: (context) => {
+      const word = context.tokens.find(
+        ({ previous, start, text, lineNumber }) =>
+          lineNumber === context.lineNumber &&
           previous?.end === start &&
           /^f?'.*[a-z]'$/i.test(unmaskText(previous.text)) &&
           WORD_AFTER_APOSTROPHE.test(text),
-      ) && explainInnerQuote("'"),
+      );
+      const correction = { oldText: `'${word?.text}`, newText: `\\'${word?.text}` };
+      return word && { message: explainInnerQuote("'"), correction };
+    },
   },
   {
     title: 'Quote ends the text',

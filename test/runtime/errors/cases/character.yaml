@@ -32,7 +32,7 @@
     area = 3 × 4
   expected:
     title: Symbol Python cannot read
-    message: Python does not know the symbol `×`. Type `*` instead.
+    message: Python does not know the symbol `×`. Write `*`.
     line: 1
     entryId: syntax-error
 

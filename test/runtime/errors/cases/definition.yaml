@@ -61,7 +61,7 @@
     def score = 10
   expected:
     title: def before a variable
-    message: '`def` only creates functions. To create a variable, write `score = 10`.'
+    message: '`def` only creates functions. Write `score = 10`.'
     line: 1
     entryId: assignment
 

@@ -38,7 +38,7 @@
 - code: |
     import sqrt from math
   expected:
-    title: Import in wrong order
+    title: Import written incorrectly
     message: The module comes first. Write `from math import sqrt`.
     line: 1
     entryId: import

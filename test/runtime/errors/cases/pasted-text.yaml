@@ -11,10 +11,9 @@
 - code: |
     >>> print("hi")
   expected:
-    title: Copied prompt marks
-    message:
-      Marks such as `>>>` come from an interactive Python session and are not part of the code.
-      Delete them from the start of each line.
+    title: Copied along with code
+    message: Marks such as `>>>` come from an interactive Python session and are not part of the
+      code. Delete them from the start of each line.
     line: 1
     entryId: syntax-error
 
@@ -41,7 +40,7 @@
     ```python
     print(1)
   expected:
-    title: Copied formatting marks
+    title: Copied along with code
     message: The three backticks only mark where code starts and ends on a web page. Delete this line.
     line: 1
     entryId: syntax-error
@@ -49,10 +48,8 @@
 - code: |
     1 total = 0
   expected:
-    title: Copied line number
-    message:
-      'This line starts with a number, which looks like a copied line number. Remove it: `total =
-      0`.'
+    title: Copied along with code
+    message: This line starts with a number, which looks like a copied line number. Write `total = 0`.
     line: 1
     entryId: syntax-error
 
