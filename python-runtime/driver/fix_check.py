@@ -107,7 +107,9 @@ def _rate_program(request: Request, variant: Variant) -> int | None:
             or line_number in variant.line_numbers
             or (is_reindented and not "".join(lines_between).strip())
         )
-        return None if is_same_mistake else UNLIKELY
+        # A corrected header on the last line fails on that line, for lack of a body.
+        is_body_missing = error.msg.endswith(f" on line {index + 1}") and not is_reindented
+        return None if is_same_mistake and not is_body_missing else UNLIKELY
     # Moving a line into or out of a function changes which names it can read.
     return UNLIKELY * _count_unbound_globals(source) if is_reindented else 0
 

@@ -23,6 +23,7 @@ async function getFixedCode(code) {
 describe('a fix', () => {
   it.each([
     ['if 1 > 0  # check\n    pass', 'if 1 > 0:  # check\n    pass'],
+    ['if 1', 'if 1:'],
     ['print(1):', 'print(1)'],
     ['ages = {"Ana" 31}', 'ages = {"Ana": 31}'],
     ['print(len("tea", 2)', 'print(len("tea"), 2)'],
