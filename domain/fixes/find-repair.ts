@@ -84,7 +84,8 @@ export async function findRepair(
   });
   if (!verdicts) return undefined;
 
-  const isUncertain = correction && (correction.hasAlternative || hasRivalName(correction, error));
+  const isUncertain =
+    correction && (correction.hasAlternative || hasRivalName(site, correction, error));
   const best = selectCandidate(candidates, verdicts);
   const selected = isUncertain && !best?.kind ? undefined : best;
   return {

@@ -14,13 +14,17 @@ import { isCommonWord, isLibraryName } from './vocabulary';
 const DEFINITION_COST = -10;
 
 /** True when another name in scope is as close to the misspelt name as the advised one is. */
-export function hasRivalName({ oldText, newText }: Correction, error: PythonError): boolean {
-  return (
-    error.typeName === 'NameError' &&
-    error.variables.some(
-      ({ name }) =>
-        name !== newText && countEdits(oldText, name) <= Math.min(countEdits(oldText, newText), 1),
-    )
+export function hasRivalName(
+  { statement }: FixSite,
+  { oldText, newText }: Correction,
+  error: PythonError,
+): boolean {
+  if (error.typeName !== 'NameError') return false;
+  // Python does not report the variables of a comprehension.
+  const loopNames = statement?.tokens.filter(({ previous }) => previous?.text === 'for') ?? [];
+  const maxEditCount = Math.min(countEdits(oldText, newText), 1);
+  return [...error.variables.map(({ name }) => name), ...loopNames.map(({ text }) => text)].some(
+    (name) => name !== newText && name !== oldText && countEdits(oldText, name) <= maxEditCount,
   );
 }
 

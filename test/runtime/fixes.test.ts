@@ -73,7 +73,9 @@ describe('a fix', () => {
   });
 
   it('corrects the first of two mistakes', async () => {
-    expect(await getFixedCode('if 1\n    pass\nif 2\n    pass')).toBe('if 1:\n    pass\nif 2\n    pass');
+    expect(await getFixedCode('if 1\n    pass\nif 2\n    pass')).toBe(
+      'if 1:\n    pass\nif 2\n    pass',
+    );
   });
 
   it('is never executed', async () => {
@@ -81,7 +83,9 @@ describe('a fix', () => {
   });
 
   it('edits the module that has the error', async () => {
-    const { repair } = await runProgram('import tax', { inputFiles: { 'tax.py': '\nrates = [1, 2' } });
+    const { repair } = await runProgram('import tax', {
+      inputFiles: { 'tax.py': '\nrates = [1, 2' },
+    });
 
     expect(repair.fix).toEqual({ lineNumber: 2, text: 'rates = [1, 2]' });
   });
@@ -105,14 +109,23 @@ describe('the explanation', () => {
 
 describe('the mistake kinds', () => {
   it('name only titles that a rule has', () => {
-    const titles = MISTAKE_KINDS.flatMap(({ agreeingTitles = [], symptomTitles = [] }) => [...agreeingTitles, ...symptomTitles]);
+    const titles = MISTAKE_KINDS.flatMap(({ agreeingTitles = [], symptomTitles = [] }) => [
+      ...agreeingTitles,
+      ...symptomTitles,
+    ]);
 
-    expect([...titles, ...CONCLUSIVE_TITLES].filter((title) => !SYNTAX_RULES.some((rule) => rule.title === title))).toEqual([]);
+    expect(
+      [...titles, ...CONCLUSIVE_TITLES].filter(
+        (title) => !SYNTAX_RULES.some((rule) => rule.title === title),
+      ),
+    ).toEqual([]);
   });
 
   it('link to reference entries that exist', () => {
     const entryIds = MISTAKE_KINDS.map(({ wording }) => wording.entryId);
 
-    expect(entryIds.filter((id) => !existsSync(path.join(CONTENT_DIRECTORY, `reference/${id}.yaml`)))).toEqual([]);
+    expect(
+      entryIds.filter((id) => !existsSync(path.join(CONTENT_DIRECTORY, `reference/${id}.yaml`))),
+    ).toEqual([]);
   });
 });

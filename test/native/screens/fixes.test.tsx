@@ -4,7 +4,14 @@ import { TAB_ROLE } from '@/components/ui/tab-role';
 import { encodeContent } from '@/test/support/encode-content';
 import { renderApp } from '@/test/support/render-app';
 
-import { enterCode, getEditor, openStep, openTab, pressButtons, pressByRole } from './learner-actions';
+import {
+  enterCode,
+  getEditor,
+  openStep,
+  openTab,
+  pressButtons,
+  pressByRole,
+} from './learner-actions';
 
 const FAULTY_CODE = 'items = [1, 2';
 const FIXED_CODE = 'items = [1, 2]';
@@ -61,7 +68,9 @@ describe('in a module', () => {
 
   it('edits the file and keeps its line endings', async () => {
     await pressButtons('Fix it', 'Run');
-    expect(pythonRunner.calls.at(-1).options.inputFiles).toEqual({ 'shop.py': 'items = [1, 2]\r\n' });
+    expect(pythonRunner.calls.at(-1).options.inputFiles).toEqual({
+      'shop.py': 'items = [1, 2]\r\n',
+    });
   });
 
   it('edits the file while main.py is selected', async () => {
