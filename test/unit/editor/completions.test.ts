@@ -19,8 +19,8 @@ it.each([
   ['string methods', 'a = input()\na.|', ['lower()', 'strip()', 'split()']],
   ['module members', 'import random\nrandom.|', ['randint()']],
   ['modules', 'import ma|', ['math']],
-  ['turtle methods', 't = turtle.Turtle()\nt.|', ['left()', 'forward()']],
-  ['the turtle module', 'import turtle\nturtle.|', ['left()', 'forward()']],
+  ['turtle methods', 't = turtle.Turtle()\nt.|', ['goto()', 'forward()']],
+  ['the turtle module', 'import turtle\nturtle.|', ['goto()', 'forward()']],
   [
     'the next parameter to store',
     'def __init__(self, a, b):\n    self.a = a\n    self.|',
