@@ -73,6 +73,21 @@ steps:
       - Both lists hold 5 and then 10, and `==` looks only at the items.
       - If they were one list, their items could hardly differ.
 
+  - id: copy-in-time
+    kind: quiz
+    format: order-lines
+    title: Copy at the right moment
+    body: The saved route should include the bank, but not the gym.
+    code: |
+      route = ["home"]
+      route.append("bank")
+      saved = route.copy()
+      route.append("gym")
+    trailingCode: |
+      print(saved)
+    expectedOutput: "['home', 'bank']"
+    explanation: A copy holds the items that the list has at that moment. Later changes to the original don't reach it.
+
   - id: lists-in-functions
     kind: code
     title: A parameter is an alias too
@@ -83,6 +98,13 @@ steps:
 
       That's useful when you mean it. When you don't, it makes a bug that
       shows up far from its cause.
+
+      ```diagram
+      kind: objects
+      code: bills = [60, 45, 80]
+      names: { bills: bills, items: bills }
+      caption: As the call begins, both names point at one list.
+      ```
     code: |
       def get_last(items):
           return items.pop()

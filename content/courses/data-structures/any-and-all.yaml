@@ -48,26 +48,20 @@ steps:
 
   - id: fridge-check
     kind: quiz
-    title: Is the fridge safe?
-    body: |
-      A café's fridge must **never** be above 5 degrees. Which condition
-      prints `Safe` only when that rule was kept, whatever is in the log?
+    format: fill-gaps
+    title: Was the fridge safe?
+    body: A café's fridge must **never** be above 5 degrees. Print whether it kept to that on each of two days.
     code: |
-      log = [3, 4, 7, 2]
-      if ____:
-          print("Safe")
-    choices:
-      - '`any(n <= 5 for n in log)`'
-      - '`all(n <= 5 for n in log)`'
-      - '`not all(n > 5 for n in log)`'
-      - '`all(log) <= 5`'
-    correctIndex: 1
-    explanation: Every reading has to pass. The 7 doesn't, so this fridge is rightly not called safe.
-    choiceExplanations:
-      - One cold reading would be enough for that, however warm the others were.
-      - ''
-      - That only says the fridge wasn't too warm the whole time.
-      - That asks whether the readings are truthy, then compares the one answer with 5.
+      for log in [[3, 7, 2], [4, 5]]:
+          print(____(
+              n ____ 5 for n in log
+          ))
+    answer: [all, <=]
+    distractors: [any, '>', <]
+    expectedOutput: |
+      False
+      True
+    explanation: The rule has to hold for every reading, so it needs `all()`. With `any()`, one cold reading would hide a warm one.
 
   - id: password-digit
     kind: exercise
@@ -109,6 +103,9 @@ steps:
           print(check_password(""))
         expectedStdout: "True\nTrue\nFalse"
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:any, builtin:all]
+      message: That works. Can you look for the digit with `any()` too?
     hints:
       - You can loop over a string's characters. Is any of them a digit?
       - '`any(char.isdigit() for char in text)` answers that.'
@@ -200,6 +197,9 @@ steps:
       - testCode: print(get_status([0, 1]))
         expectedStdout: started
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:any, builtin:all]
+      message: That works. Can you write the conditions with `all()` and `any()` too?
     hints:
       - Ask the strictest question first, because a finished move has also started.
       - '`all(n == 100 for n in jobs)` is the first condition. The second uses `any()`.'

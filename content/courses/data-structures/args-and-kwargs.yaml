@@ -14,6 +14,14 @@ steps:
       **positional arguments**, the ones passed without a name, in a tuple.
       Ordinary parameters come first, and are filled first.
 
+      ```diagram
+      kind: objects
+      code: table, dishes = 4, ("dal", "rice", "naan")
+      names: [table, dishes]
+      highlight: [dishes]
+      caption: The parameters during the first call.
+      ```
+
       > You'll often see this written `*args`, short for arguments. The star does the work, and the name is up to you.
     code: |
       def show_order(table, *dishes):
@@ -71,6 +79,9 @@ steps:
       - testCode: print(split_bill(3) == 0)
         expectedStdout: 'True'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:variadic]
+      message: That works. Can you collect the prices with a starred parameter?
     hints:
       - You need one ordinary parameter, then one that collects all the rest.
       - Start with `def split_bill(people, *prices):`. Inside, `prices` is a tuple.
@@ -162,22 +173,23 @@ steps:
 
   - id: pass-a-tuple
     kind: quiz
-    title: Measure the carpet
-    body: Which argument makes this print `12`?
+    format: fill-gaps
+    title: Unpack the arguments
+    body: Print the area of each room.
     code: |
       def get_area(width, length):
           return width * length
 
-      room = (3, 4)
+      hall = (3, 4)
+      den = {"width": 2, "length": 5}
       print(get_area(____))
-    choices: ['`room`', '`*room`', '`**room`', '`list(room)`']
-    correctIndex: 1
-    explanation: One star unpacks the tuple, so the call becomes `get_area(3, 4)`.
-    choiceExplanations:
-      - The whole tuple would go to `width`, leaving nothing for `length`.
-      - ''
-      - Two stars need a dictionary of names and values.
-      - A list is still only one argument.
+      print(get_area(____))
+    answer: ['*hall', '**den']
+    distractors: [hall, '**hall', '*den']
+    expectedOutput: |
+      12
+      10
+    explanation: One star spreads a tuple's items into arguments. A dictionary needs two, because one star would pass only its keys.
 
 cards:
   - id: args-type

@@ -34,6 +34,17 @@ steps:
 
       Like `append()`, both change the list **in place**: they alter the
       list that you have, and return `None` rather than a new list.
+
+      ```diagram
+      kind: cells
+      code: queue = ["Ben"]
+      value: queue
+      panels:
+        - run: queue.insert(0, "Ama")
+          highlight: '0'
+        - run: queue.extend(["Cy", "Dev"])
+          highlight: '[2, 3]'
+      ```
     code: |
       queue = ["Ben"]
       queue.insert(0, "Ama")
@@ -212,6 +223,23 @@ steps:
       - One call to `remove()` takes out only one item.
       - That is what `pop(2)` would leave. `remove()` is given a value, not an index.
       - '`remove()` does not search from the end.'
+
+  - id: work-through-the-pile
+    kind: quiz
+    format: order-lines
+    title: Work through the pile
+    body: Deal with the tax letter, and leave the other two on the pile.
+    code: |
+      pile = ["gas"]
+      pile.append("tax")
+      print(pile.pop())
+      pile.extend(["rent"])
+      print(pile)
+    otherAnswers: [[1, 4, 2, 3, 5]]
+    expectedOutput: |
+      tax
+      ['gas', 'rent']
+    explanation: Plain `pop()` takes whatever is last at that moment, so `"tax"` must be the newest item when it runs.
 
   - id: rotate-rota
     kind: exercise

@@ -137,6 +137,22 @@ steps:
       Dentist
     expectedError: "TypeError: cannot use 'list' as a dict key (unhashable type: 'list')"
 
+  - id: unhashable-square
+    kind: quiz
+    format: select-line
+    title: A key that can't be used
+    body: A game stores each piece under its square.
+    code: |
+      board = {}
+      square = ["e", 4]
+      board[square] = "pawn"
+      print(board[square])
+    expectedOutput: pawn
+    actualOutput: TypeError
+    corrections:
+      - { line: 2, code: 'square = ("e", 4)' }
+    explanation: A list could change, so it can't be a key. The tuple `("e", 4)` holds the same two parts, and can.
+
   - id: ferry-fares
     kind: exercise
     title: Island to island

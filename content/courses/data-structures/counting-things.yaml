@@ -14,6 +14,11 @@ steps:
       A dictionary can do just that. Start with an empty one, `{}`. The
       things that you count are the keys, and the counts are the values.
 
+      ```diagram
+      kind: table
+      loop: [bird, counts]
+      ```
+
       > This one is good to watch. Tap Try it, then Step.
     code: |
       birds = ["wren", "crow", "wren"]
@@ -197,6 +202,11 @@ steps:
       `setdefault(key, [])` returns the list for that key. If the key is
       new, it first **stores** the empty list in the dictionary. That is
       how it differs from `get()`, which never stores anything.
+
+      ```diagram
+      kind: objects
+      names: [rota]
+      ```
     code: |
       rota = {}
       offers = [
@@ -213,26 +223,17 @@ steps:
 
   - id: setdefault-existing-key
     kind: quiz
-    title: One old key, one new
-    body: What does this print?
+    format: order-lines
+    title: Which default is kept?
+    body: A new guest gets 1 towel, then asks for 2 more.
+    leadingCode: |
+      towels = {}
     code: |
-      votes = {"yes": 4}
-      votes.setdefault("yes", 0)
-      votes.setdefault("no", 0)
-      print(votes)
-    isOutputPrediction: true
-    choices:
-      - "{'yes': 0, 'no': 0}"
-      - "{'yes': 4, 'no': 0}"
-      - "{'yes': 4}"
-      - "{'yes': 5, 'no': 1}"
-    correctIndex: 1
-    explanation: '`setdefault()` stores the default only when the key is missing. `"yes"` already had a value, so it keeps it.'
-    choiceExplanations:
-      - A default is only for a key that has no value yet.
-      - ''
-      - That is what `get()` would leave behind. `setdefault()` does one thing more.
-      - '`setdefault()` does no adding up.'
+      towels.setdefault("Jo", 1)
+      towels["Jo"] += 2
+      print(towels.setdefault("Jo", 0))
+    expectedOutput: '3'
+    explanation: '`setdefault()` stores its default only when the key is new. Once the key exists, it returns the value and changes nothing.'
 
   - id: group-by-initial
     kind: exercise
@@ -294,6 +295,9 @@ steps:
       - testCode: print(dict(group_names([])))
         expectedStdout: '{}'
         hidden: true
+    expectedConcepts:
+      anyOf: [method:setdefault, module:collections]
+      message: That works. Can you let `setdefault()` start each list?
     hints:
       - Make sure that the letter has a list, then append the name to that list.
       - '`groups.setdefault(key, [])` stores an empty list only if the key is new.'

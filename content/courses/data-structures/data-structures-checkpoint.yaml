@@ -31,14 +31,14 @@ steps:
     choices:
       - "[' Jaws', ' Up']"
       - "['Jaws', 'Up']"
-      - "['Jaws,', 'Up']"
+      - "['Jaws, Up']"
       - "['Ana: Jaws', ' Up']"
     correctIndex: 0
     explanation: Given a separator, `split()` removes only that. The spaces stay, so each piece needs `strip()`.
     choiceExplanations:
       - ''
       - That is what we'd like. Has anything removed the spaces?
-      - That is what `split()` gives with empty brackets. This one cuts at the comma.
+      - The text after the colon contains a comma, so `split(",")` does cut it.
       - Line 2 has already unpacked the name into a variable of its own.
 
   - id: parse-ballot
@@ -100,16 +100,31 @@ steps:
       way of storing the votes does that with no extra work?
     choices:
       - A list of tuples, each with a name and its films
-      - A set of all the messages
+      - A set of all the films
       - A dictionary with names as keys
       - A dictionary with films as keys
     correctIndex: 2
     explanation: A key appears only once, so `votes[name] = films` replaces whatever that member said before.
     choiceExplanations:
       - Appending would keep both of Ana's messages. You would have to search for the old one.
-      - A set drops exact duplicates, but Ana's two messages are different.
+      - A set would drop repeats, but it wouldn't record whose vote is whose.
       - ''
       - Ana's old choices would still be there, under the films that she named first.
+
+  - id: tidy-the-snacks
+    kind: quiz
+    format: order-lines
+    title: From text to a count
+    body: The club is ordering snacks too. Count the different ones.
+    leadingCode: |
+      order = "Nuts nuts Figs"
+    code: |
+      order = order.lower()
+      order = order.split()
+      order = set(order)
+      print(len(order))
+    expectedOutput: '2'
+    explanation: Each step needs the right structure. Only a string has `lower()` and `split()`, and the set must be made from the list of words.
 
   - id: count-votes
     kind: exercise

@@ -84,6 +84,9 @@ steps:
       - testCode: print(scale_supplies({}, 3))
         expectedStdout: '{}'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:dict-comprehension]
+      message: That works. Can you write it as a dict comprehension too?
     hints:
       - Each key stays the same, and each value is multiplied.
       - The loop part is `for item, n in daily.items()`.
@@ -109,6 +112,24 @@ steps:
       - Nothing here builds a list. Each key gets a single name.
       - ''
       - In a dictionary, `[1]` means the key `1`, not the second position.
+
+  - id: wrong-way-round
+    kind: quiz
+    format: select-line
+    title: A failed look-up
+    body: '`sizes` should have each word as a key, and its length as the value.'
+    code: |
+      words = ["fig", "melon"]
+      sizes = {
+          len(word): word
+          for word in words
+      }
+      print(sizes["melon"])
+    expectedOutput: '5'
+    actualOutput: KeyError
+    corrections:
+      - { line: 3, code: '    word: len(word)' }
+    explanation: The key goes before the colon, and the value after it. Here the lengths became the keys.
 
   - id: build-a-set
     kind: code
@@ -203,6 +224,9 @@ steps:
           ]))
         expectedStdout: "['a.test', 'b.test']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:set-comprehension]
+      message: That works. Can you write it with a set comprehension too?
     hints:
       - A list keeps duplicates. And to Python, `Zoo.test` and `zoo.test` aren't duplicates yet.
       - Turn the list comprehension into a set comprehension, and use `lower()` in its expression.

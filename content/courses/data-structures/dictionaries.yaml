@@ -102,6 +102,19 @@ steps:
       - 'A variable works as a key: `codes[country]`, with no quotes.'
       - 'Put the lookup inside an f-string: `print(f"+{...}")`.'
 
+  - id: move-a-booking
+    kind: quiz
+    format: order-lines
+    title: Swap the rooms
+    body: Give Bo the room that Al has now, and move Al to room 9.
+    code: |
+      rooms = {"Al": 4}
+      rooms["Bo"] = rooms["Al"]
+      rooms["Al"] = 9
+      print(rooms)
+    expectedOutput: "{'Al': 9, 'Bo': 4}"
+    explanation: Assigning to a key replaces its value, so Al's old room has to be read before it is changed.
+
   - id: add-a-pair
     kind: quiz
     title: Pick the missing line

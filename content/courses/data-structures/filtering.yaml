@@ -13,6 +13,15 @@ steps:
 
       Add an `if` at the **end** of a comprehension. An item gets into the
       new list only when the condition is true.
+
+      ```diagram
+      kind: cells
+      value: speeds
+      title: if speed > 30
+      indexes: none
+      highlight: '[1, 3]'
+      dim: '[0, 2]'
+      ```
     code: |
       speeds = [28, 41, 30, 36]
       too_fast = [
@@ -62,6 +71,9 @@ steps:
       - testCode: print(find_photos(["jpg", "Me.Jpg"]))
         expectedStdout: "['Me.Jpg']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:comprehension-filter]
+      message: That works. Can you write it as a comprehension with an `if` at the end?
     hints:
       - Test a lower-case version of the name, but keep the original.
       - The string method `endswith()` checks the end of some text.
@@ -98,14 +110,18 @@ steps:
           n * 2 for n in spent if n > 5
       ])
     isOutputPrediction: true
-    choices: ['[6, 10, 16]', '[16]', '[3, 5, 16]', '[8]']
+    choices:
+      - '[6, 10, 16]'
+      - '[16]'
+      - '[3, 5, 16]'
+      - '[10, 16]'
     correctIndex: 1
     explanation: Only 8 passes `n > 5`, and then it is doubled. The other two are left out altogether.
     choiceExplanations:
       - The condition tests `n` itself, before any doubling.
       - ''
       - What happens to an item that fails the filter?
-      - That is the item that passes, but it still goes through the expression.
+      - The test is `n > 5`, and 5 is not greater than 5.
 
   - id: choose-not-filter
     kind: text
@@ -132,23 +148,21 @@ steps:
 
   - id: replace-negatives
     kind: quiz
-    title: A faulty rain gauge
-    body: Rainfall can't be negative. Which piece keeps all three days, and prints `[4, 0, 2]`?
-    code: |
+    format: order-lines
+    title: Keep every day
+    body: Rainfall can't be negative. Keep all three days, but turn a faulty reading into 0.
+    leadingCode: |
       rain = [4, -9, 2]
-      print([____])
-    choices:
-      - '`n if n > 0 else 0 for n in rain`'
-      - '`n for n in rain if n > 0`'
-      - '`n for n in rain if n > 0 else 0`'
-      - '`0 for n in rain if n < 0`'
-    correctIndex: 0
-    explanation: Every day needs a value, so the choice belongs in the expression at the front.
-    choiceExplanations:
-      - ''
-      - That drops the faulty day, and leaves only two items.
-      - A filter at the end can't have an `else`. It's a `SyntaxError`.
-      - That keeps only the faulty day, and gives `[0]`.
+      print([
+    code: |2
+          n
+          if n > 0
+          else 0
+          for n in rain
+    trailingCode: |
+      ])
+    expectedOutput: '[4, 0, 2]'
+    explanation: To choose a value for every item, the `if` and its `else` go before the `for`. An `if` after the `for` would drop items.
 
   - id: remove-while-looping
     kind: exercise
@@ -187,6 +201,9 @@ steps:
       - testCode: print(drop_blanks(["0", "", "0"]))
         expectedStdout: "['0', '0']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:comprehension-filter]
+      message: That works. Can you write it as a comprehension with an `if` at the end?
     hints:
       - Turn the question round. Which answers do you want to keep?
       - One `return` with a comprehension can replace all four lines of the body.
@@ -231,6 +248,9 @@ steps:
           print(find_dishes(menu, 0))
         expectedStdout: "['water']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:comprehension-filter]
+      message: That works. Can you write it as a comprehension with an `if` at the end?
     hints:
       - Filter by the price, but put the dish's name in the list.
       - A comprehension can unpack, just as a loop can, with `for dish, cost in menu.items()`.

@@ -12,6 +12,15 @@ steps:
       A single value in it is a **cell**. To reach one, give the **row
       first, then the column**, both counted from 0. Here each row is one of
       a baker's two shops, and each column is a day's loaves.
+
+      ```diagram
+      kind: table
+      value: loaves
+      title: loaves[1][0]
+      hasIndexes: true
+      highlightRows: [1]
+      highlightColumns: [0]
+      ```
     code: |
       loaves = [
           [40, 35, 60],
@@ -46,6 +55,23 @@ steps:
       - That is `keypad[1][2]`. Which comes first, the row or the column?
       - That is the second row and first column, but indexes start at 0.
       - The row comes first, and both indexes start at 0.
+
+  - id: visit-every-cell
+    kind: quiz
+    format: order-lines
+    title: Visit every cell
+    body: Print the cells one row at a time, with a dash after each row.
+    leadingCode: |
+      grid = [[1, 2], [3, 4]]
+    code: |
+      for row in grid:
+          for cell in row:
+              print(cell, end="")
+          print("-")
+    expectedOutput: |
+      12-
+      34-
+    explanation: The outer loop takes one row at a time, and the inner loop visits that row's cells before the dash ends the line.
 
   - id: column-total
     kind: exercise

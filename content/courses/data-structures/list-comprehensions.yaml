@@ -24,6 +24,11 @@ steps:
       Only two parts of that are interesting: `n * 7` and `for n in weeks`.
       The pattern is so common that Python lets you write just those.
 
+      ```diagram
+      kind: table
+      loop: [n, n * 7, days]
+      ```
+
   - id: one-line
     kind: code
     title: Three lines in one
@@ -100,6 +105,9 @@ steps:
       - testCode: print(clean_names([]))
         expectedStdout: '[]'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:list-comprehension]
+      message: That works. Can you write it as a list comprehension too?
     hints:
       - Line 3 says what each new item will be. How would you tidy just one name?
       - '`strip()` trims the spaces, and `title()` fixes the capitals.'
@@ -129,23 +137,18 @@ steps:
 
   - id: pick-the-comprehension
     kind: quiz
-    title: Add the postage
-    body: Which piece adds 3 to each cost, and prints `[13, 28]`?
+    format: fill-gaps
+    title: Build the comprehension
+    body: Add 3 to each cost, for postage.
     code: |
       costs = [10, 25]
-      print(____)
-    choices:
-      - '`[for n in costs: n + 3]`'
-      - '`[costs + 3 for n in costs]`'
-      - '`[n for n in costs + 3]`'
-      - '`[n + 3 for n in costs]`'
-    correctIndex: 3
-    explanation: The expression comes first and works on one item, `n`. The `for` follows it.
-    choiceExplanations:
-      - That is the order of an ordinary loop. Inside square brackets, it's a `SyntaxError`.
-      - That tries to add 3 to the whole list each time round.
-      - '`costs + 3` is worked out before the loop starts, and you cannot add a number to a list.'
-      - ''
+      print([
+          ____ for ____ in ____
+      ])
+    answer: [n + 3, n, costs]
+    distractors: [costs + 3, '3']
+    expectedOutput: '[13, 28]'
+    explanation: The expression for each new item comes first. After it comes an ordinary `for`, with no colon.
 
   - id: seat-labels
     kind: exercise
@@ -178,6 +181,9 @@ steps:
       - testCode: print(make_labels("AA", 4))
         expectedStdout: "['AA1', 'AA2', 'AA3', 'AA4']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:list-comprehension]
+      message: That works. Can you write it as a list comprehension too?
     hints:
       - Loop over the seat numbers, and make one string from each.
       - '`range(1, count + 1)` gives the numbers, and `f"{row}{n}"` makes a label.'

@@ -40,6 +40,13 @@ steps:
 
       Items can be any kind of value. Once you have picked one out, use
       it like any other string or number.
+
+      ```diagram
+      kind: cells
+      value: stops
+      indexes: both
+      highlight: '[0, -1]'
+      ```
     code: |
       stops = ["Park", "Mill", "Quay"]
       print(stops[0])
@@ -54,20 +61,16 @@ steps:
 
   - id: past-the-end
     kind: quiz
-    title: What happens here?
-    body: Pick the output, or the name of the error if you think there is one.
+    format: match-pairs
+    title: Read the list
     code: |
       sizes = ["S", "M", "L"]
-      print(sizes[3])
-    isOutputPrediction: true
-    choices: ['L', 'S', 'IndexError', 'NameError']
-    correctIndex: 2
-    explanation: Three items have the indexes 0, 1 and 2. The last index is always one less than the length, and going past it is an `IndexError`.
-    choiceExplanations:
-      - That is the third item, but counting starts at 0. What is its index?
-      - A list doesn't go round to the start again.
-      - ''
-      - A `NameError` means an unknown variable, and `sizes` was created on line 1.
+    pairs:
+      - ['sizes[1]', '"M"']
+      - ['sizes[2]', '"L"']
+      - [len(sizes), '3']
+      - ['sizes[3]', IndexError]
+    explanation: Three items have the indexes 0, 1 and 2. The highest index is always one less than the length, and going past it gives an `IndexError`.
 
   - id: award-a-medal
     kind: exercise
@@ -96,6 +99,9 @@ steps:
       - { stdin: '1', expectedStdout: gold }
       - { stdin: '3', expectedStdout: bronze }
       - { stdin: '2', expectedStdout: silver, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:list]
+      message: That works. Can you do it with a list of the medals and an index?
     hints:
       - The winner is number 1, but the first item of a list is at index 0.
       - Make the list with `medals = ["gold", "silver", "bronze"]`. The index is one less than `rank`.

@@ -104,6 +104,9 @@ steps:
           print(find_low({"gloves": 90}))
         expectedStdout: '[]'
         hidden: true
+    expectedConcepts:
+      anyOf: [method:items]
+      message: That works. Can you get each name and its count from `items()` too?
     hints:
       - You test the value but keep the key, so the loop needs both.
       - Start with `for name, count in stock.items():`.
@@ -166,6 +169,9 @@ steps:
       - testCode: print(label_row("x,y,z", "4,,4"))
         expectedStdout: "{'x': '4', 'y': '', 'z': '4'}"
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:zip]
+      message: That works. Can you do it with `dict()` and `zip()` too?
     hints:
       - Split the row too, then pair each heading with its value.
       - '`zip()` makes the pairs, and `dict()` turns them into a dictionary.'
@@ -173,24 +179,21 @@ steps:
 
   - id: spot-missing-items
     kind: quiz
-    title: Spot the error
-    body: This stops with a `ValueError` about unpacking. What would fix it?
+    format: select-line
+    title: Too much to unpack
+    body: This should print each player with their goals.
     code: |
-      goals = {"Keira": 3, "Sam": 1}
+      goals = {"Keira": 3}
+      goals["Sam"] = 1
       for name, count in goals:
           print(name, count)
-    choices:
-      - Loop over `goals.items()`
-      - Loop over `goals.values()`
-      - Loop over `goals.keys()`
-      - Swap `name` and `count`
-    correctIndex: 0
-    explanation: The loop was given only keys, so Python tried to unpack `"Keira"` into two names. `items()` supplies pairs.
-    choiceExplanations:
-      - ''
-      - That gives one number each time, and the loop has two variables to fill.
-      - That gives the keys, which is what the loop gets already.
-      - In either order, there are two variables and only a key to fill them.
+    expectedOutput: |
+      Keira 3
+      Sam 1
+    actualOutput: ValueError
+    corrections:
+      - { line: 3, code: 'for name, count in goals.items():' }
+    explanation: A plain loop gives only the keys, and `"Keira"` can't be unpacked into two names. `goals.items()` gives the pairs.
 
   - id: book-index
     kind: exercise

@@ -36,6 +36,11 @@ steps:
 
       So the loop has two variables, with a comma between them. The names
       are up to you. Programmers often shorten `index` to `i`.
+
+      ```diagram
+      kind: table
+      loop: [i, floor]
+      ```
     code: |
       floors = ["Lobby", "Gym", "Pool"]
       for i, floor in enumerate(floors):
@@ -114,6 +119,9 @@ steps:
       - testCode: print_results(["Sam", "Ola", "Sam"])
         expectedStdout: "1. Sam\n2. Ola\n3. Sam"
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:enumerate]
+      message: That works. Can you let `enumerate()` do the counting?
     hints:
       - You need a number and a name each time round, and the numbers begin at 1.
       - Loop with `for n, name in enumerate(names, start=1):`.
@@ -143,24 +151,18 @@ steps:
 
   - id: capitalise-names
     kind: quiz
-    title: Pick the missing line
-    body: Which line leaves `towns` as `["Cork", "Pune"]`?
+    format: fill-gaps
+    title: Change the list itself
+    body: Give each town in the list its capital letter.
     code: |
       towns = ["cork", "pune"]
-      for i, town in enumerate(towns):
-          ____
-    choices:
-      - '`town = town.title()`'
-      - '`towns[i] = town.title()`'
-      - '`towns[town] = town.title()`'
-      - '`towns = town.title()`'
-    correctIndex: 1
-    explanation: '`town.title()` makes the new string, and assigning to `towns[i]` puts it where the old one was.'
-    choiceExplanations:
-      - That changes the loop variable, and the list never hears about it.
-      - ''
-      - '`town` is a string. A list needs a whole number in its square brackets.'
-      - That replaces the whole list with a single string.
+      for i, town in enumerate(____):
+          ____ = ____.title()
+      print(towns)
+    answer: [towns, 'towns[i]', town]
+    distractors: ['towns[town]', i]
+    expectedOutput: "['Cork', 'Pune']"
+    explanation: Only assigning to `towns[i]` replaces an item. Assigning to `town` would change the loop variable and leave the list as it was.
 
   - id: cap-marks
     kind: exercise
@@ -205,6 +207,9 @@ steps:
           print(marks)
         expectedStdout: '[100, 0, 100]'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:enumerate]
+      message: That works. Can you get each index from `enumerate()` too?
     hints:
       - '`mark = 100` changes only the loop variable. To change the list, you need the index.'
       - Get both with `for i, mark in enumerate(marks):`.

@@ -46,21 +46,17 @@ steps:
 
   - id: keys-not-values
     kind: quiz
-    title: What does in look at?
-    body: |
-      Pick the output, or the name of the error if you think there is one.
+    format: match-pairs
+    title: Keys or values?
+    body: Each pet's name is a key.
     code: |
-      capitals = {"Ghana": "Accra"}
-      print("Accra" in capitals)
-    isOutputPrediction: true
-    choices: ['False', 'True', 'Ghana', 'KeyError']
-    correctIndex: 0
-    explanation: '`in` checks only the keys. `"Accra"` is a value, and the only key is `"Ghana"`.'
-    choiceExplanations:
-      - ''
-      - '`"Accra"` is in there somewhere, but on which side of the colon?'
-      - '`in` answers yes or no. It never hands back a key.'
-      - Asking with `in` is safe. Square brackets are what can give a `KeyError`.
+      pets = {"Rex": "dog"}
+    pairs:
+      - ['"Rex" in pets', 'True']
+      - ['"dog" in pets', 'False']
+      - ['pets["Rex"]', '"dog"']
+      - ['pets["dog"]', KeyError]
+    explanation: Both `in` and square brackets look only at the keys, never at the values. For a missing key, `in` says `False` and the brackets fail.
 
   - id: book-a-seat
     kind: exercise
@@ -214,6 +210,9 @@ steps:
       - { stdin: call me l8r pls, expectedStdout: call me later please }
       - { stdin: on the bus, expectedStdout: on the bus }
       - { stdin: u said u would, expectedStdout: you said you would, hidden: true }
+    expectedConcepts:
+      anyOf: [method:get]
+      message: That works. Can you do it with `get()` and a default too?
     hints:
       - Look up each word. When it isn't a key, fall back on the word itself.
       - The default of `get()` can be a variable.

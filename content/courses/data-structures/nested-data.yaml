@@ -14,6 +14,11 @@ steps:
       To reach inside, add one pair of square brackets for each level, and
       read from left to right. `flat["rent"]` is a dictionary, so
       `["month"]` looks inside that.
+
+      ```diagram
+      kind: objects
+      names: [flat]
+      ```
     code: |
       flat = {
           "town": "Derby",
@@ -73,26 +78,19 @@ steps:
 
   - id: reach-the-platform
     kind: quiz
-    title: Which platform?
-    body: Which piece prints `7`, the platform for Ely?
+    format: fill-gaps
+    title: Find the platform
+    body: Print the platform for Ely.
     code: |
       trains = [
           {"to": "Ayr", "platform": 2},
           {"to": "Ely", "platform": 7},
       ]
-      print(____)
-    choices:
-      - '`trains["platform"][1]`'
-      - '`trains["Ely"]["platform"]`'
-      - '`trains[1][1]`'
-      - '`trains[1]["platform"]`'
-    correctIndex: 3
-    explanation: Work from the outside in. The list needs an index, and the dictionary that you find there needs a key.
-    choiceExplanations:
-      - The outer structure is a list, and a list has no keys.
-      - '`"Ely"` is a value inside one record. The list cannot look it up.'
-      - The first step is right, but the dictionary has no key `1`.
-      - ''
+      print(trains[____][____])
+    answer: ['1', '"platform"']
+    distractors: ['"Ely"', '2', '"to"']
+    expectedOutput: '7'
+    explanation: '`trains` is a list, so an index comes first and picks one record. That record is a dictionary, so a key comes next.'
 
   - id: unpaid-invoices
     kind: exercise
@@ -232,6 +230,9 @@ steps:
           ])
         expectedStdout: "Elm\nOak\nAsh"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you sort the records with a `key` too?
     hints:
       - Sort the whole records by their years, then print one part of each.
       - 'The `key` function is `lambda book: book["year"]`.'
@@ -257,6 +258,12 @@ steps:
 
       Take care with `copy()` here. It makes a **shallow** copy: the outer
       structure is new, but anything nested inside is still shared.
+
+      ```diagram
+      kind: objects
+      run: spare = order.copy()
+      names: [order, spare]
+      ```
 
   - id: enrol-a-student
     kind: exercise

@@ -88,6 +88,9 @@ steps:
       - testCode: print(get_average([2, 3]) * 2)
         expectedStdout: '5.0'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:sum, module:statistics]
+      message: That works. Can you let `sum()` do the adding?
     hints:
       - Deal with the empty list before you divide. Then it's the total over the count.
       - '`if not ratings:` spots the empty list. `round(value, 1)` keeps one decimal place.'
@@ -117,23 +120,17 @@ steps:
 
   - id: whole-items
     kind: quiz
-    title: Is Dan invited?
-    body: |
-      The first test searches the list. The second searches one string.
-      What is printed?
+    format: match-pairs
+    title: Search a list
+    body: '`in` can search the whole list, or just one of its strings.'
     code: |
-      guests = ["Danuta", "Eli"]
-      print("Dan" in guests)
-      print("Dan" in guests[0])
-    isOutputPrediction: true
-    choices: ["True\nTrue", "True\nFalse", "False\nTrue", "False\nFalse"]
-    correctIndex: 2
-    explanation: On a list, `in` compares whole items, and none equals `"Dan"`. On a string, it looks for the text anywhere inside.
-    choiceExplanations:
-      - Is any whole item of the list equal to `"Dan"`?
-      - '`guests[0]` is the string `"Danuta"`. Think again about which search accepts part of a name.'
-      - ''
-      - The second test is the same as `"Dan" in "Danuta"`.
+      crew = ["Danuta", "Eli", "Eli"]
+    pairs:
+      - ['"Dan" in crew', 'False']
+      - ['"Dan" in crew[0]', 'True']
+      - [crew.count("Eli"), '2']
+      - [crew.index("Eli"), '1']
+    explanation: A list compares whole items, but a string looks for any part of itself. `count()` says how many match, and `index()` says where the first is.
 
   - id: residents-vote
     kind: exercise
@@ -189,6 +186,9 @@ steps:
           print(get_result(votes))
         expectedStdout: won
         hidden: true
+    expectedConcepts:
+      anyOf: [method:count]
+      message: That works. Can you let `count()` do the counting?
     hints:
       - Count the other side's votes too, then compare the two numbers.
       - After `no_count = votes.count("no")`, there are three cases to return.
@@ -196,23 +196,16 @@ steps:
 
   - id: index-of-largest
     kind: quiz
+    format: fill-gaps
     title: Find the wettest day
-    body: Which piece prints `1`, the index of the largest reading?
+    body: Print the index of the largest reading.
     code: |
-      rain = [3, 18, 0, 7]
-      print(____)
-    choices:
-      - '`rain[max(rain)]`'
-      - '`rain.find(max(rain))`'
-      - '`rain.index(max(rain))`'
-      - '`max(rain)`'
-    correctIndex: 2
-    explanation: Read it from the inside out. `max(rain)` is 18, and `rain.index(18)` says where that is.
-    choiceExplanations:
-      - That asks for the item at index 18, and there are only four items.
-      - '`find()` belongs to strings. A list has no such method.'
-      - ''
-      - That is the reading itself, not its index.
+      rain = [3, 0, 18, 7]
+      print(rain.____(____(rain)))
+    answer: [index, max]
+    distractors: [find, count, sum]
+    expectedOutput: '2'
+    explanation: '`max()` gives the value 18, and `index()` says where that value is. Lists have no `find()`.'
 
   - id: waiting-list
     kind: exercise

@@ -81,6 +81,9 @@ steps:
           print(find_risks(dish, dish))
         expectedStdout: "['cod', 'egg', 'rye', 'soy']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:set-operator, method:intersection]
+      message: That works. Can you find what is in both sets with `&` too?
     hints:
       - '`and` only asks whether each side is truthy. It never compares the items.'
       - You need the intersection of the two sets.
@@ -107,20 +110,18 @@ steps:
 
   - id: new-members
     kind: quiz
-    title: Who has just joined?
-    body: A book club compares last month's members with this month's. Which piece finds only the newcomer, Vik?
+    format: match-pairs
+    title: Who came and who went?
+    body: A book club compares last month's membership numbers with this month's.
     code: |
-      before = {"Ann", "Joy"}
-      now = {"Joy", "Vik"}
-      print(____)
-    choices: ['`before - now`', '`now - before`', '`now & before`', '`now | before`']
-    correctIndex: 1
-    explanation: Start with everyone who is here now, and take away those who were here before.
-    choiceExplanations:
-      - That finds Ann, who has left.
-      - ''
-      - That finds Joy, who was there in both months.
-      - That finds all three of them.
+      before = {1, 2}
+      now = {2, 3}
+    pairs:
+      - [now - before, '{3}']
+      - [before - now, '{1}']
+      - [now & before, '{2}']
+      - [now | before, '{1, 2, 3}']
+    explanation: '`now - before` is the newcomer, and `before - now` is who left. `&` finds who stayed, and `|` gathers everyone.'
 
   - id: subset
     kind: text
@@ -181,6 +182,9 @@ steps:
           print(find_gaps(days, set(), set()))
         expectedStdout: '[7, 16, 25]'
         hidden: true
+    expectedConcepts:
+      noneOf: [syntax:for, syntax:comprehension-filter]
+      message: That works. Can you do it with set operators alone, and no `for`?
     hints:
       - First find every day that somebody covers. Then take those away from the opening days.
       - '`covered = staff | helpers` does the first part, and `-` does the second.'

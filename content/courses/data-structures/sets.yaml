@@ -94,6 +94,9 @@ steps:
       - { stdin: jo raj Jo, expectedStdout: '2' }
       - { stdin: amy ben cho, expectedStdout: '3' }
       - { stdin: TAM tam Tam tam, expectedStdout: '1', hidden: true }
+    expectedConcepts:
+      anyOf: [builtin:set, syntax:set, syntax:set-comprehension]
+      message: That works. Can you let a set remove the duplicates?
     hints:
       - Get a list of lower-case names, drop the duplicates, and count what is left.
       - '`line.lower().split()` makes the list, and `set()` drops the duplicates.'
@@ -121,23 +124,20 @@ steps:
 
   - id: empty-set-error
     kind: quiz
-    title: Spot the error
-    body: This program stops on line 2. Why?
+    format: select-line
+    title: Not quite a set
+    body: This should count the different kinds of music.
     code: |
       likes = {}
       likes.add("jazz")
-    choices:
-      - A set can't start with nothing in it
-      - Sets use `append()`, as lists do
-      - Line 1 makes a dictionary instead of a set
-      - '`add()` accepts only numbers'
-    correctIndex: 2
-    explanation: Empty curly brackets make a dictionary, which has no `add()`. Start with `likes = set()`.
-    choiceExplanations:
-      - An empty set is fine. How is one written?
-      - A set has no end to append to. `add()` is the right method for a set.
-      - ''
-      - Despite its name, `add()` has nothing to do with arithmetic. Strings are welcome.
+      likes.add("folk")
+      likes.add("jazz")
+      print(len(likes))
+    expectedOutput: '2'
+    actualOutput: AttributeError
+    corrections:
+      - { line: 1, code: likes = set() }
+    explanation: '`{}` makes an empty dictionary, which has no `add()`. An empty set is `set()`.'
 
   - id: first-repeat
     kind: exercise
@@ -181,6 +181,9 @@ steps:
       - testCode: print(find_repeat([9, 5, 8, 9]))
         expectedStdout: '9'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:set, syntax:set, syntax:set-comprehension]
+      message: That works. Can you remember the tickets in a set too?
     hints:
       - If a ticket is already in `seen`, it's the answer. If not, remember it for later.
       - Test with `in` first, and call `add()` afterwards. The other way round, every ticket looks like a repeat.

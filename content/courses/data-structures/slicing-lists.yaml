@@ -12,6 +12,11 @@ steps:
       A **slice** takes a run of items, just as it takes characters from a
       string. `hours[1:4]` starts at index 1 and stops **before** index 4.
       The result is a new list, and the original stays whole.
+
+      ```diagram
+      kind: cells
+      select: hours[1:4]
+      ```
     code: |
       hours = [7, 6, 5, 4, 8, 10, 9]
       print(hours[1:4])
@@ -22,20 +27,16 @@ steps:
 
   - id: slice-of-one
     kind: quiz
-    title: A very thin slice
-    body: What does this print?
+    format: match-pairs
+    title: Index or slice?
     code: |
       coins = [5, 10, 20, 50]
-      print(coins[1:2])
-    isOutputPrediction: true
-    choices: ['10', '[10, 20]', '[5, 10]', '[10]']
-    correctIndex: 3
-    explanation: The slice starts at index 1 and stops before index 2. A slice of a list is always a list, even with only one item in it.
-    choiceExplanations:
-      - That is `coins[1]`. What kind of value does a slice give?
-      - The item at the stop index is left out.
-      - Indexes start at 0, so index 1 isn't the first coin.
-      - ''
+    pairs:
+      - ['coins[1]', '10']
+      - ['coins[1:2]', '[10]']
+      - ['coins[1:3]', '[10, 20]']
+      - ['coins[0:2]', '[5, 10]']
+    explanation: An index gives one item. A slice always gives a list, even a list of one, and stops before its second number.
 
   - id: open-ends
     kind: code
@@ -50,6 +51,14 @@ steps:
 
       Ask for more than there is, and a slice gives you what it has, with
       no error.
+
+      ```diagram
+      kind: cells
+      panels:
+        - select: hours[:3]
+        - select: hours[-2:]
+          indexes: negative
+      ```
     code: |
       hours = [7, 6, 5, 4, 8, 10, 9]
       print(hours[:3])
@@ -95,6 +104,9 @@ steps:
       - testCode: print(get_latest([]))
         expectedStdout: '[]'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:slice]
+      message: That works. Can you do it with a single slice?
     hints:
       - Start three from the end, and carry on to the end.
       - A negative start counts from the end. Leave the stop empty.
@@ -153,6 +165,9 @@ steps:
           print(get_evenings(pulse))
         expectedStdout: '[70, 72, 68]'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:slice]
+      message: That works. Can you do it with a slice that has a step?
     hints:
       - Begin at the first evening, and take every second item from there.
       - The first evening is at index 1. Leave the stop empty, so that any length works.
@@ -160,21 +175,16 @@ steps:
 
   - id: drop-both-ends
     kind: quiz
-    title: Judge the dive
-    body: |
-      A diver's lowest and highest marks don't count. These marks are
-      already in order. Which slice gives `[6, 7, 8]`?
+    format: fill-gaps
+    title: Drop both ends
+    body: A diver's lowest and highest marks don't count. These marks are already in order.
     code: |
       marks = [4, 6, 7, 8, 10]
-      print(marks[____])
-    choices: ['`1:3`', '`2:4`', '`1:-1`', '`0:-1`']
-    correctIndex: 2
-    explanation: Starting at `1` skips the first item, and stopping before `-1` leaves out the last. It works for any number of judges.
-    choiceExplanations:
-      - That stops before index 3, so the 8 is lost.
-      - Index 2 is the third item, so the 6 is lost.
-      - ''
-      - That drops the highest mark but keeps the lowest.
+      print(marks[____:____])
+    answer: ['1', '-1']
+    distractors: ['0', '2', '3']
+    expectedOutput: '[6, 7, 8]'
+    explanation: The slice starts at index 1, after the lowest mark. It stops before `-1`, the last item, however long the list is.
 
   - id: fix-the-pages
     kind: exercise

@@ -65,6 +65,21 @@ steps:
       - Largest first would need `reverse=True`.
       - Nothing new is assigned to `ages`, so it is still a list.
 
+  - id: newest-first
+    kind: quiz
+    format: order-lines
+    title: Sort, then flip
+    body: Show the three years with the latest first.
+    leadingCode: |
+      years = [2021, 2008]
+    code: |
+      years.append(2015)
+      years.sort()
+      years.reverse()
+      print(years)
+    expectedOutput: '[2021, 2015, 2008]'
+    explanation: Each method changes the list as it is at that moment. A list doesn't stay sorted when you append, and `reverse()` only flips it.
+
   - id: top-three
     kind: exercise
     title: The high-score table
@@ -102,6 +117,9 @@ steps:
       - testCode: print(get_top_three([7, 2, 7, 9]))
         expectedStdout: '[9, 7, 7]'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:sorted, method:sort]
+      message: That works. Can you do it with `sorted()` too?
     hints:
       - Make a new list with the largest first, then keep only the front of it.
       - '`sorted(scores, reverse=True)` leaves `scores` alone.'
@@ -119,6 +137,14 @@ steps:
       change. Give the function's name with no brackets after it, or write
       a `lambda`.
 
+      ```diagram
+      kind: table
+      value: '[(herb, len(herb)) for herb in sorted(herbs, key=len)]'
+      columns: [item, len(item)]
+      highlightColumns: [1]
+      caption: With key=len, the lengths decide the order.
+      ```
+
       > `min()` and `max()` accept `key` too. `max(herbs, key=len)` finds the longest name.
     code: |
       def make_lower(text):
@@ -135,19 +161,16 @@ steps:
 
   - id: shortest-first
     kind: quiz
-    title: Shortest word first
-    body: Which piece prints `['ox', 'hen', 'goat']`?
+    format: fill-gaps
+    title: Shortest first
     code: |
-      words = ["hen", "goat", "ox"]
-      print(sorted(words, ____))
-    choices: ['`key=len`', '`key=len()`', '`key=len(words)`', '`len`']
-    correctIndex: 0
-    explanation: You hand over the function itself, and `sorted()` calls it once for each word.
-    choiceExplanations:
-      - ''
-      - The brackets call `len` straight away, with nothing to measure.
-      - That is the number 3. `sorted()` needs a function that it can call on each word.
-      - It's the right function, but `sorted()` accepts it only as a keyword argument.
+      words = ["hen", "sheep", "ox"]
+      words.sort(____=____)
+      print(words)
+    answer: [key, len]
+    distractors: [len(), len(words), reverse]
+    expectedOutput: "['ox', 'hen', 'sheep']"
+    explanation: '`key` takes the function itself, with no brackets. Python calls it on each word and sorts by the results.'
 
   - id: house-numbers
     kind: exercise
@@ -182,6 +205,9 @@ steps:
           print(sort_houses(houses))
         expectedStdout: "['4', '30', '31', '112']"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you do it by giving `sorted()` a `key`?
     hints:
       - Sort by what each string would be as a number.
       - Which function turns `"10"` into `10`? Pass that one as the `key`.

@@ -13,6 +13,12 @@ steps:
       With empty brackets, it cuts at the gaps between words, however wide
       they are. Or you can give it a **separator**: the text to cut at.
       The separator itself is thrown away.
+
+      ```diagram
+      kind: cells
+      value: booking.split(",")
+      title: booking.split(",")
+      ```
     code: |
       note = "back in   ten minutes"
       print(note.split())
@@ -31,13 +37,17 @@ steps:
       goals = "2-1".split("-")
       print(goals[0] + goals[1])
     isOutputPrediction: true
-    choices: ['3', '21', '1', '2-1']
+    choices:
+      - '3'
+      - '21'
+      - TypeError
+      - 2-1
     correctIndex: 1
     explanation: '`split()` always gives strings, and `"2" + "1"` is `"21"`. Convert each piece with `int()` before doing sums.'
     choiceExplanations:
       - That would need two numbers. What type are the pieces of a string?
       - ''
-      - The dash is only the place to cut. Nothing is subtracted.
+      - Both pieces have the same type, so `+` has no trouble with them.
       - The separator isn't kept in either piece.
 
   - id: track-length
@@ -72,6 +82,9 @@ steps:
       - { stdin: '3:25', expectedStdout: '205' }
       - { stdin: '12:00', expectedStdout: '720' }
       - { stdin: '0:07', expectedStdout: '7', hidden: true }
+    expectedConcepts:
+      anyOf: [method:split, method:partition, method:rsplit]
+      message: That works. Can you cut the text up with `split()` too?
     hints:
       - Cut the text at the colon, then turn both pieces into numbers.
       - After `parts = length.split(":")`, the minutes are `int(parts[0])`.
@@ -99,23 +112,16 @@ steps:
 
   - id: join-a-date
     kind: quiz
-    title: Put the date together
-    body: Which piece prints `14/03/2031`?
+    format: fill-gaps
+    title: Rewrite a date
+    body: Cut the date at its dots, then put it back together with slashes.
     code: |
-      parts = ["14", "03", "2031"]
-      print(____)
-    choices:
-      - '`parts.join("/")`'
-      - '`join(parts, "/")`'
-      - '`"/".join(parts)`'
-      - '`"/".split(parts)`'
-    correctIndex: 2
-    explanation: '`join()` is a string method, so the separator comes first and the list goes in the brackets.'
-    choiceExplanations:
-      - It reads naturally, but lists have no `join()` method.
-      - '`join()` is a method, so it needs a value and a dot in front.'
-      - ''
-      - '`split()` takes text apart. These pieces need putting together.'
+      parts = "14.03.2031".____(".")
+      print(____.join(____))
+    answer: [split, '"/"', parts]
+    distractors: [join, '"."']
+    expectedOutput: 14/03/2031
+    explanation: '`split()` is called on the text, but `join()` is called on the separator, with the list in its brackets.'
 
   - id: split-lines
     kind: text
@@ -171,6 +177,9 @@ steps:
           print(format_address(address))
         expectedStdout: Flat 2, 5 Bow Lane, Hull
         hidden: true
+    expectedConcepts:
+      anyOf: [method:join]
+      message: That works. Can you put the parts together with `join()` too?
     hints:
       - '`join()` is the wrong way round, and the address is being cut at every space.'
       - Call `join()` on the separator. Cut the address with `splitlines()`.
@@ -208,6 +217,9 @@ steps:
       - testCode: print(make_slug("NEWS"))
         expectedStdout: news
         hidden: true
+    expectedConcepts:
+      anyOf: [method:join]
+      message: That works. Can you put the words together with `join()` too?
     hints:
       - Take the title apart into words, then put it back together with hyphens.
       - '`title.lower().split()` gives the words, and drops any extra spaces.'

@@ -48,19 +48,17 @@ steps:
 
   - id: allowed-on-a-tuple
     kind: quiz
-    title: Only one of these works
-    body: A rug measures 200 by 140 centimetres. Which line runs without an error?
+    format: match-pairs
+    title: What can a tuple do?
+    body: A rug measures 200 by 140 centimetres.
     code: |
       size = (200, 140)
-      ____
-    choices: ['`size.append(2)`', '`size[0] = size[0] + 5`', '`size.sort()`', '`print(size[0] * size[1])`']
-    correctIndex: 3
-    explanation: Working out the area only reads the items. The other three lines all try to change the tuple.
-    choiceExplanations:
-      - A tuple can't grow, so it has no `append()`.
-      - Reading `size[0]` is fine, but assigning to it is a `TypeError`.
-      - '`sort()` rearranges items in place, so tuples do not have it.'
-      - ''
+    pairs:
+      - ['size[-1]', '140']
+      - ['size[::-1]', '(140, 200)']
+      - [len(size), '2']
+      - [size.append(2), AttributeError]
+    explanation: Reading a tuple works as it does for a list, and a slice makes a new tuple. Methods that would change it, like `append()`, don't exist.
 
   - id: clocks-forward
     kind: exercise

@@ -91,6 +91,9 @@ steps:
       - testCode: print(format_length(60))
         expectedStdout: 1h 0m
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:unpacking]
+      message: That works. Can you set both variables in one line, by unpacking?
     hints:
       - The hours are how many times 60 fits into `total`. The minutes are what is left over.
       - '`divmod(total, 60)` returns both, in that order.'
@@ -117,23 +120,25 @@ steps:
       ['oat', 'milk']
       ```
 
+      ```diagram
+      kind: objects
+      names: [command, rest]
+      highlight: [rest]
+      ```
+
   - id: star-in-the-middle
     kind: quiz
-    title: Calling at
-    body: What does this print?
+    format: match-pairs
+    title: Who gets what?
     code: |
       route = ("Bath", "York", "Hull")
-      start, *via, end = route
-      print(via)
-    isOutputPrediction: true
-    choices: ['York', "['York', 'Hull']", "['York']", "('York',)"]
-    correctIndex: 2
-    explanation: '`start` and `end` take the first and last items. `via` collects the rest in a list, although only one is left.'
-    choiceExplanations:
-      - That is what `via` would hold without its star.
-      - '`end` needs an item too.'
-      - ''
-      - '`route` is a tuple, but a starred name always gets the same type, whatever is unpacked.'
+      a, *b, c = route
+    pairs:
+      - [b, '["York"]']
+      - [c, '"Hull"']
+      - ['b[0]', '"York"']
+      - [a, '"Bath"']
+    explanation: The plain names take the first and last items. The starred name takes what is left, and is always a list, even for one item.
 
   - id: author-name
     kind: exercise
@@ -169,6 +174,9 @@ steps:
       - { stdin: Tess Ama Okoro, expectedStdout: 'Okoro, Tess Ama' }
       - { stdin: Ivan Petrov, expectedStdout: 'Petrov, Ivan' }
       - { stdin: A J K Shah, expectedStdout: 'Shah, A J K', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:starred-target]
+      message: That works. Can you do it by unpacking, with a starred name?
     hints:
       - '`last` takes exactly one word, and `others` collects everything before it.'
       - The starred name can come first.
@@ -229,6 +237,9 @@ steps:
       - testCode: print(get_total([]))
         expectedStdout: '0'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:unpacking, syntax:loop-unpacking]
+      message: That works. Can you unpack each row into three names?
     hints:
       - For each row, multiply the quantity by the price and add it to `total`.
       - Each tuple has three parts, so the loop needs three names, even though you use only two.

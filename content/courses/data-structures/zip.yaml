@@ -13,6 +13,11 @@ steps:
       `zip()` pairs them up, like the two sides of a zip on a coat. Each
       time round the loop it gives a tuple with one item from each list,
       ready to unpack.
+
+      ```diagram
+      kind: table
+      loop: [dog, age]
+      ```
     code: |
       dogs = ["Pip", "Luna", "Rex"]
       ages = [2, 11, 6]
@@ -64,6 +69,24 @@ steps:
       - Both lists move on together, so the rate isn't 10 every time.
       - '`zip()` never reaches past the end of a list.'
 
+  - id: dropped-runner
+    kind: quiz
+    format: select-line
+    title: Only one pair
+    body: This should print each runner's time, in the order given.
+    code: |
+      names = ["Ola", "Raj"]
+      times = ["58, 61"]
+      for name, time in zip(names, times):
+          print(name, time)
+    expectedOutput: |
+      Ola 58
+      Raj 61
+    actualOutput: Ola 58, 61
+    corrections:
+      - { line: 2, code: 'times = [58, 61]' }
+    explanation: The quotes make `times` a list of one string. `zip()` stopped at the end of that shorter list, and dropped Raj without a word.
+
   - id: mark-the-test
     kind: exercise
     title: Mark the theory test
@@ -108,6 +131,9 @@ steps:
       - testCode: print(count_correct(["d"], ["d"]))
         expectedStdout: '1'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:zip]
+      message: That works. Can you pair the answers up with `zip()` too?
     hints:
       - Go through both lists together, and score a point whenever the two items are equal.
       - Loop with `for answer, expected in zip(given, correct):`.
@@ -136,24 +162,17 @@ steps:
 
   - id: cheapest-shop
     kind: quiz
-    title: Find the bargain
-    body: Which piece finds the pair for the shop with the lowest price?
+    format: fill-gaps
+    title: Find the cheapest shop
     code: |
       shops = ["Deli", "Market"]
       prices = [6, 4]
-      print(min(____))
-    choices:
-      - '`zip(prices, shops)`'
-      - '`zip(shops, prices)`'
-      - '`zip(sorted(prices), shops)`'
-      - '`prices + shops`'
-    correctIndex: 0
-    explanation: With the price first in each tuple, `min()` compares prices and finds `(4, 'Market')`.
-    choiceExplanations:
-      - ''
-      - Those tuples would be compared by name, and Deli comes first in the alphabet.
-      - Sorting one list on its own gives each price to the wrong shop.
-      - That makes one long list of numbers and strings, with no pairs in it.
+      pairs = zip(____, ____)
+      print(____(pairs)[1])
+    answer: [prices, shops, min]
+    distractors: [sorted(prices), sum]
+    expectedOutput: Market
+    explanation: Tuples are compared by their first items, so the price goes first. The shop is then at index 1 of the smallest pair.
 
   - id: meter-readings
     kind: exercise
@@ -194,6 +213,9 @@ steps:
       - testCode: print(get_usage([0, 8, 8, 20]))
         expectedStdout: '[8, 0, 12]'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:zip, module:itertools]
+      message: That works. Can you pair the readings up with `zip()` too?
     hints:
       - Zipping `[100, 130, 175]` with `[130, 175]` pairs each reading with the next one.
       - Loop with `for start, end in zip(readings, ends):`.
