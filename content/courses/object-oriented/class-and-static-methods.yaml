@@ -49,24 +49,25 @@ steps:
 
   - id: build-the-instance
     kind: quiz
-    title: Pick the missing piece
-    body: '`Stay.from_weeks(2)` should give a `Stay` of 14 nights.'
+    format: fill-gaps
+    title: Build the instance
+    body: Make a guest from the part of an email address before the `@`.
     code: |
-      class Stay:
-          def __init__(self, nights):
-              self.nights = nights
+      class Guest:
+          def __init__(self, name):
+              self.name = name
 
           @classmethod
-          def from_weeks(cls, weeks):
+          def from_email(____, text):
+              name = text.split("@")[0]
               return ____
-    choices: ['`weeks * 7`', '`cls(weeks * 7)`', '`self(weeks * 7)`', '`cls.nights * 7`']
-    correctIndex: 1
-    explanation: '`cls` is the class, so calling it makes a new `Stay` and runs `__init__` with 14.'
-    choiceExplanations:
-      - That returns the plain number 14. It has no `nights` attribute.
-      - ''
-      - There is no `self` in this method. Look at its parameters.
-      - '`nights` belongs to instances, and none has been made yet.'
+
+      jo = ____.from_email("jo@a.test")
+      print(jo.name)
+    answer: [cls, cls(name), Guest]
+    distractors: [self, name, Guest()]
+    expectedOutput: jo
+    explanation: A class method receives the class as `cls`, and calling that makes an instance. Offering another way to build one is a class method's usual job.
 
   - id: read-a-score
     kind: exercise
@@ -117,6 +118,9 @@ steps:
           print(isinstance(score, Score))
         expectedStdout: "10 0\nTrue"
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:classmethod]
+      message: That works. Can you make it a class method, with `@classmethod` and `cls`?
     hints:
       - Split the text at the dash, convert both halves, and make a `Score` from them.
       - 'Begin with `@classmethod`, then `def from_text(cls, text):`.'
@@ -196,6 +200,9 @@ steps:
       - { testCode: 'print(Route.convert_miles(10))', expectedStdout: '16.0' }
       - { testCode: 'print(Route().convert_miles(5))', expectedStdout: '8.0' }
       - { testCode: 'print(Route.convert_miles(0))', expectedStdout: '0.0', hidden: true }
+    expectedConcepts:
+      anyOf: [builtin:staticmethod]
+      message: That works. Can you make it a static method, with `@staticmethod`?
     hints:
       - Called on the class, the method gets no instance, so the 10 lands in `self`.
       - Two things change. A decorator goes on, and a parameter comes off.

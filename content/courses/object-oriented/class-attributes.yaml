@@ -15,6 +15,12 @@ steps:
       fee.
 
       `price`, stored on `self`, is an **instance attribute**.
+
+      ```diagram
+      kind: objects
+      names: [Ticket, stalls, circle]
+      highlight: [Ticket.fee]
+      ```
     code: |
       class Ticket:
           fee = 2
@@ -102,25 +108,36 @@ steps:
       So to change the value for everyone, assign through the class:
       `Ticket.fee = 3`.
 
+      ```diagram
+      kind: objects
+      code: |
+        class Ticket:
+            fee = 2
+        stalls = Ticket()
+        stalls.price = 40
+      run: stalls.fee = 0
+      names: [stalls, Ticket]
+      highlight: [stalls.fee]
+      ```
+
   - id: one-exception
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Whose limit?
     code: |
       class Street:
           limit = 30
 
       high = Street()
       school = Street()
+      old = high.limit
       school.limit = 20
-      print(high.limit, school.limit)
-    isOutputPrediction: true
-    choices: ['20 20', '30 30', '30 20']
-    correctIndex: 2
-    explanation: '`school` got a `limit` of its own. `high` has none, so Python finds the 30 on the class.'
-    choiceExplanations:
-      - The assignment went through one instance, not through `Street`.
-      - Python looks on the instance before it looks on the class.
-      - ''
+      Street.limit = 40
+    pairs:
+      - [high.limit, '40']
+      - [school.limit, '20']
+      - [old, '30']
+    explanation: "`school` has a `limit` of its own, which hides the class's. `high` has none, so it reads whatever the class holds at the time."
 
   - id: shared-list
     kind: quiz
@@ -135,7 +152,7 @@ steps:
       ana.items.append("milk")
       print(ben.items)
     choices:
-      - '`append()` copies the item to every instance'
+      - '`append()` copies the item into the list of every other instance'
       - '`ana` and `ben` are two names for one trolley'
       - There is one list, on the class, and both trolleys read it
     correctIndex: 2

@@ -24,6 +24,11 @@ steps:
 
       Read `novel.author.name` from left to right: take the novel, get
       its author, then get that author's name.
+
+      ```diagram
+      kind: objects
+      names: [novel, jane]
+      ```
     code: |
       class Author:
           def __init__(self, name, born):
@@ -149,6 +154,11 @@ steps:
       Notice that `Workout` doesn't know how repetitions are counted. It
       asks each drill. Passing a job on like this is called
       **delegation**.
+
+      ```diagram
+      kind: objects
+      names: [monday]
+      ```
     code: |
       class Drill:
           def __init__(self, sets, reps):
@@ -180,18 +190,20 @@ steps:
 
   - id: reach-inside
     kind: quiz
-    title: Find the seats
-    body: A `train` has a list called `carriages`, and each carriage has a number of `seats`. How many seats are in the last carriage?
-    choices:
-      - '`train.carriages[-1].seats`'
-      - '`train[-1].carriages.seats`'
-      - '`train.carriages.seats[-1]`'
-    correctIndex: 0
-    explanation: Get the list from the train, get the last carriage from the list, then get the seats from that carriage.
-    choiceExplanations:
-      - ''
-      - The train has a list, but it isn't one, so it can't be indexed.
-      - That asks the list for `seats`. Only a single carriage has that attribute.
+    format: order-lines
+    title: Build from the inside out
+    body: Put the ring in a box, and that box in a parcel.
+    leadingCode: |
+      class Box:
+          def __init__(self, item):
+              self.item = item
+    code: |
+      gift = "ring"
+      gift = Box(gift)
+      parcel = Box(gift)
+      print(parcel.item.item)
+    expectedOutput: ring
+    explanation: The inner object has to exist before the outer one can hold it. Each dot then goes one level further in.
 
   - id: pack-a-suitcase
     kind: exercise

@@ -50,26 +50,23 @@ steps:
 
   - id: your-own-length
     kind: quiz
-    title: What happens here?
+    format: match-pairs
+    title: Your own rules
     code: |
-      class Order:
-          def __init__(self, counts):
-              self.counts = counts
-
+      class Shelf:
           def __len__(self):
-              return sum(self.counts.values())
+              return 5
 
-      order = Order({"tea": 3, "bun": 2})
-      print(len(order))
-    isOutputPrediction: true
-    choices: ['1', '2', '5', TypeError]
-    correctIndex: 2
-    explanation: '`len()` gives whatever `__len__` returns. This one adds up the quantities.'
-    choiceExplanations:
-      - '`len()` doesn''t count an object''s attributes.'
-      - That is the length of the dictionary inside. Is that what the method returns?
-      - ''
-      - That would happen if the class had no `__len__`.
+          def __getitem__(self, key):
+              return key * 2
+
+      shelf = Shelf()
+    pairs:
+      - [len(shelf), '5']
+      - ['shelf[5]', '10']
+      - ['shelf["5"]', '"55"']
+      - ['len(shelf["5"])', '2']
+    explanation: '`len()` reports whatever `__len__` returns. Square brackets hand their contents to `__getitem__`, and Python checks nothing else.'
 
   - id: opening-hours
     kind: exercise

@@ -49,23 +49,19 @@ steps:
 
   - id: declare-a-field
     kind: quiz
-    title: Pick the missing line
-    body: Which line lets you write `Film("Up", 2009)`?
-    code: |
+    format: order-lines
+    title: Declare the fields
+    leadingCode: |
       from dataclasses import dataclass
-
+    code: |
       @dataclass
       class Film:
           title: str
-          ____
-    choices: ['`year = int`', '`self.year = year`', '`year: int`', '`int: year`']
-    correctIndex: 2
-    explanation: A name, a colon and a type make a field. The type hint is how the decorator finds it.
-    choiceExplanations:
-      - That is an ordinary class attribute. With no type hint, the decorator ignores it.
-      - There is no `self` outside a method. The decorator writes that line for you.
-      - ''
-      - Compare it with the line above. Which comes first, the name or the type?
+          year: int
+    trailingCode: |
+      print(Film("Up", 2009).year)
+    expectedOutput: '2009'
+    explanation: The decorator goes above the class. The fields become the parameters of `__init__` in the order that you list them.
 
   - id: to-do
     kind: exercise
@@ -107,6 +103,9 @@ steps:
         expectedStdout: Task(title='Mop', minutes=15, done=False)
       - { testCode: 'print(Task("Bins", 5, True).done)', expectedStdout: 'True' }
       - { testCode: 'print(Task("Tax return", 90).minutes)', expectedStdout: '90', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:decorator]
+      message: That works. Can you let `@dataclass` write the methods for you?
     hints:
       - You need the decorator, the `class` line and one line for each field. There is no `__init__`.
       - 'Put `@dataclass` above `class Task:`. The first field is `title: str`.'
@@ -239,6 +238,9 @@ steps:
           print(zoe.allergies, dan.allergies)
         expectedStdout: "['latex'] []"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you do it with `field()` and `default_factory` too?
     hints:
       - Each patient needs a list of their own, made when the patient is made.
       - '`field()` arranges that. Add `field` to the import on line 1.'

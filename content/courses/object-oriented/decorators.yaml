@@ -6,8 +6,8 @@ steps:
     kind: code
     title: A function that makes a function
     body: |
-      You've used `@property` and `@dataclass`. To see how such things
-      work, let's start without the `@`.
+      You've used `@cache`, `@property` and `@dataclass`. To see how such
+      things work, let's start without the `@`.
 
       `add_border` takes a function. Inside, it defines a new one, a
       **wrapper**, which calls the original with something extra around
@@ -56,22 +56,25 @@ steps:
 
   - id: what-to-return
     kind: quiz
-    title: Pick the missing piece
-    body: Station announcements are made twice. What should this decorator return?
+    format: order-lines
+    title: Assemble a decorator
+    body: Station announcements are made twice.
     code: |
       def repeat_call(func):
           def wrapper():
-              func()
-              func()
-          return ____
-    choices: ['`wrapper`', '`wrapper()`', '`func`', '`func()`']
-    correctIndex: 0
-    explanation: With no brackets, it returns the new function itself, ready to be called later.
-    choiceExplanations:
-      - ''
-      - The brackets would make the announcements straight away, and the decorator would return `None`.
-      - That hands back the original unchanged, so it would still run only once.
-      - That runs the original once, straight away, and returns its result.
+              for _ in range(2):
+                  func()
+          return wrapper
+    trailingCode: |
+      @repeat_call
+      def give_warning():
+          print("Mind the gap")
+
+      give_warning()
+    expectedOutput: |
+      Mind the gap
+      Mind the gap
+    explanation: The decorator defines the wrapper, then returns it without calling it. The wrapper runs later, each time the decorated function is called.
 
   - id: sign-off
     kind: exercise

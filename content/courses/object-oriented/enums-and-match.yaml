@@ -57,7 +57,8 @@ steps:
 
   - id: look-up-member
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Names and values
     code: |
       from enum import Enum
 
@@ -65,17 +66,12 @@ steps:
           GOLD = 1
           SILVER = 2
           BRONZE = 3
-
-      print(Medal(2).name)
-    isOutputPrediction: true
-    choices: [SILVER, BRONZE, Medal.SILVER, '2']
-    correctIndex: 0
-    explanation: '`Medal(2)` finds the member whose value is 2, and `.name` gives its name as a string.'
-    choiceExplanations:
-      - ''
-      - The 2 is a value to look for. It isn't an index counted from 0.
-      - That is how a whole member prints. The code asks for just one of its attributes.
-      - That would be `.value`.
+    pairs:
+      - [Medal(2).name, '"SILVER"']
+      - [Medal.SILVER.value, '2']
+      - [print(Medal(2)), Medal.SILVER]
+      - [Medal(0), ValueError]
+    explanation: Calling the class looks a member up by its value, not by an index. A member's `name` is a string, and its `value` is what you assigned.
 
   - id: cup-sizes
     kind: exercise
@@ -107,6 +103,9 @@ steps:
               print(cup.name, cup.value)
         expectedStdout: "SMALL 230\nMEDIUM 350\nLARGE 470"
         hidden: true
+    expectedConcepts:
+      anyOf: [module:enum]
+      message: That works. Can you build it on `Enum`, from the `enum` module?
     hints:
       - An enum is a subclass of `Enum`, which you have to import first.
       - 'Write `from enum import Enum`, then `class Cup(Enum):`.'
@@ -247,6 +246,9 @@ steps:
           print(choose_bin(Waste.NAPPIES))
         expectedStdout: "blue\nblack"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:match]
+      message: That works. Can you write it with `match` and `case` too?
     hints:
       - You need three cases, each with its own `return`.
       - 'Start with `match waste:` and indent the cases under it. Match members, not their numbers.'

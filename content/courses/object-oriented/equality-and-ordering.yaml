@@ -199,25 +199,23 @@ steps:
 
   - id: urgent-first
     kind: quiz
-    title: Pick the missing piece
-    body: '`sorted(repairs)` should put the repair with the **highest** urgency first.'
+    format: fill-gaps
+    title: Most urgent first
+    body: Sorting should put the job with the **highest** risk first.
     code: |
-      class Repair:
-          def __init__(self, urgency):
-              self.urgency = urgency
+      class Job:
+          def __init__(self, risk):
+              self.risk = risk
 
           def __lt__(self, other):
-              return ____
-    choices:
-      - '`self.urgency < other.urgency`'
-      - '`self.urgency - other.urgency`'
-      - '`self.urgency > other.urgency`'
-    correctIndex: 2
-    explanation: To `sorted()`, "less than" means "comes before". A repair comes before another when its urgency is greater.
-    choiceExplanations:
-      - That puts the smallest numbers at the front.
-      - Any number but 0 counts as true, so each repair would claim to come before the other.
-      - ''
+              return ____ > ____
+
+      jobs = [Job(2), Job(9), Job(5)]
+      print(sorted(jobs)[0].risk)
+    answer: [self.risk, other.risk]
+    distractors: [risk, Job.risk]
+    expectedOutput: '9'
+    explanation: '`__lt__` answers "does `self` come before `other`?". Here it does when its risk is the greater.'
 
   - id: version-order
     kind: exercise

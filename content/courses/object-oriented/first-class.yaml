@@ -50,21 +50,23 @@ steps:
 
   - id: make-an-instance
     kind: quiz
-    title: Pick the missing piece
-    body: What makes `order` a new instance of `Pizza`?
+    format: fill-gaps
+    title: Order a pizza
+    body: Make a new instance, and give it a size.
     code: |
       class Pizza:
           pass
 
       order = ____
-    choices: ['`Pizza`', '`Pizza()`', '`new Pizza()`', '`"Pizza"`']
-    correctIndex: 1
-    explanation: The brackets call the class, and each call makes one new object.
-    choiceExplanations:
-      - That gives the class itself a second name. No pizza gets made.
-      - ''
-      - Some other languages use `new`. In Python that is a `SyntaxError`.
-      - Quotes make a string, whatever is written between them.
+      ____ = 12
+      print(isinstance(order, Pizza))
+      print(order.size)
+    answer: [Pizza(), order.size]
+    distractors: [Pizza, '"Pizza"', size]
+    expectedOutput: |
+      True
+      12
+    explanation: The brackets call the class and make an instance. Without them, `order` would be another name for the class itself.
 
   - id: register-a-bike
     kind: exercise
@@ -101,6 +103,9 @@ steps:
       - { stdin: "red\n7", testCode: 'print(bike.colour, bike.gears)', expectedStdout: red 7 }
       - { stdin: "blue\n21", testCode: 'print(isinstance(bike, Bike))', expectedStdout: 'True' }
       - { stdin: "black\n1", testCode: 'print(bike.colour, bike.gears)', expectedStdout: black 1, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:class]
+      message: That works. Can you define `Bike` with a `class` line?
     hints:
       - There are three jobs. Define the class, call it once, then set two attributes.
       - '`class Bike:` needs an indented `pass`. After that, `bike = Bike()` makes the instance.'
@@ -116,6 +121,12 @@ steps:
       When you pass one to a function, the function gets that very
       object, not a copy, just as it does with a list. So `heat_room`
       warms the kitchen and leaves the hall alone.
+
+      ```diagram
+      kind: objects
+      names: { kitchen: kitchen, room: kitchen, hall: hall }
+      highlight: [kitchen.degrees]
+      ```
     code: |
       class Room:
           pass

@@ -30,6 +30,12 @@ steps:
 
       So `self.name = name` says: take the value in the parameter `name`
       and store it on this object.
+
+      ```diagram
+      kind: objects
+      names: [cat, dog]
+      caption: Each call fills in a different object.
+      ```
     code: |
       class Pet:
           def __init__(self, name, age):
@@ -46,23 +52,19 @@ steps:
 
   - id: who-passes-self
     kind: quiz
-    title: Pick the missing piece
-    body: Which call makes a seat in row F, number 12?
+    format: fill-gaps
+    title: Make a seat
     code: |
       class Seat:
-          def __init__(self, row, number):
-              self.row = row
-              self.number = number
+          def __init__(____, row):
+              ____ = row
 
-      seat = ____
-    choices: ['`Seat("F", 12)`', '`Seat(self, "F", 12)`', '`Seat(12, "F")`', '`__init__("F", 12)`']
-    correctIndex: 0
-    explanation: Python supplies `self`. You pass only the arguments that come after it.
-    choiceExplanations:
-      - ''
-      - '`self` exists only inside the class''s functions. Out here it would cause a `NameError`.'
-      - Arguments fill the parameters in order, so the row would be 12.
-      - You don't call `__init__` by name. Python runs it when an instance is made.
+      seat = Seat(____)
+      print(seat.row)
+    answer: [self, self.row, '"F"']
+    distractors: ['self, "F"', row]
+    expectedOutput: F
+    explanation: Python passes the new object as `self`, so the call gives only the row. `self.row` stores it on that object.
 
   - id: label-a-parcel
     kind: exercise

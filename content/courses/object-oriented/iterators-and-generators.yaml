@@ -13,6 +13,19 @@ steps:
 
       When none are left, it signals `StopIteration`. A `for` loop does
       all of this behind the scenes, and ends quietly at that signal.
+
+      ```diagram
+      kind: cells
+      code: names = ["Gus", "Leila"]
+      value: names
+      indexes: none
+      panels:
+        - title: At the start
+          pointers: { next: 0 }
+        - title: After one next()
+          pointers: { next: 1 }
+          dim: '0'
+      ```
     code: |
       waiting = iter(["Gus", "Leila"])
       print(next(waiting))
@@ -51,24 +64,24 @@ steps:
 
   - id: runs-on-demand
     kind: quiz
-    title: What does this print?
-    code: |
+    format: order-lines
+    title: Only on demand
+    leadingCode: |
       def serve_meal():
           print("Cooking")
           yield "Soup"
           yield "Pie"
 
       meal = serve_meal()
+    code: |
       print("Seated")
+      next(meal)
       print(next(meal))
-    isOutputPrediction: true
-    choices: ["Cooking\nSeated\nSoup", "Seated\nCooking\nSoup", "Seated\nCooking\nSoup\nPie"]
-    correctIndex: 1
-    explanation: The body starts only at `next()`, and it pauses at the first `yield`. Nobody ever asks for the pie.
-    choiceExplanations:
-      - Line 6 makes the generator. Does any of its body run at that point?
-      - ''
-      - One call to `next()` gets one value.
+    expectedOutput: |
+      Seated
+      Cooking
+      Pie
+    explanation: Calling `serve_meal()` runs none of its body. The first `next()` prints `Cooking` and pauses at the soup, and the second carries on to the pie.
 
   - id: bus-times
     kind: exercise
@@ -105,6 +118,9 @@ steps:
           print(next(times), next(times))
         expectedStdout: 0 7
       - { testCode: 'print(list(generate_times(59)))', expectedStdout: '[0, 59]', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:yield, syntax:yield-from]
+      message: That works. Can you make it a generator function, with `yield`?
     hints:
       - Write a loop as if you were printing the minutes, but use `yield` in place of `print`.
       - Start with `minute = 0` and carry on `while minute < 60`.
@@ -220,6 +236,9 @@ steps:
         expectedStdout: '[15] [15]'
         hidden: true
       - { testCode: 'print(list(Plan(41, 40)))', expectedStdout: '[40, 1]', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:yield, syntax:yield-from]
+      message: That works. Can you hand out the payments with `yield` too?
     hints:
       - While something is owed, yield a payment and take it off `owed`.
       - Each payment is the smaller of `owed` and `self.monthly`.

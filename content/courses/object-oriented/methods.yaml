@@ -12,6 +12,12 @@ steps:
 
       A method's first parameter is `self`. Python fills it with the
       object before the dot, so in `card.add_stamp()`, `self` is `card`.
+
+      ```diagram
+      kind: objects
+      names: { card: card, self: card }
+      caption: Inside the method, self is another name for the card.
+      ```
     code: |
       class CoffeeCard:
           def __init__(self):
@@ -139,8 +145,9 @@ steps:
 
   - id: one-was-given
     kind: quiz
-    title: Spot the error
-    body: 'Python complains: `Door.ring_bell() takes 0 positional arguments but 1 was given`. What is the fix?'
+    format: select-line
+    title: One was given
+    body: 'Python complains: `Door.ring_bell() takes 0 positional arguments but 1 was given`. Each door should be able to ring its own bell.'
     code: |
       class Door:
           def ring_bell():
@@ -148,18 +155,14 @@ steps:
 
       front = Door()
       front.ring_bell()
-    choices:
-      - Call `front.ring_bell(front)` instead
-      - 'Give the method a parameter: `ring_bell(self)`'
-      - Change `print` to `return`
-      - Give `Door` an `__init__`
-    correctIndex: 1
-    explanation: The argument that "was given" is `front` itself. Python always passes it, so the method needs a parameter to receive it.
-    choiceExplanations:
-      - The method is already getting one argument too many. That would make it two.
-      - ''
-      - The call fails before the method's body even starts.
-      - A class with nothing to set up works without `__init__`.
+      Door().ring_bell()
+    expectedOutput: |
+      Ding dong
+      Ding dong
+    actualOutput: TypeError
+    corrections:
+      - { line: 2, code: '    def ring_bell(self):' }
+    explanation: Python always passes the object before the dot as the first argument. The method needs a `self` parameter to receive it.
 
   - id: car-park
     kind: exercise

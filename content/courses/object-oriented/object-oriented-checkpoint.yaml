@@ -148,29 +148,26 @@ steps:
 
   - id: martas-bug
     kind: quiz
-    title: Spot the error
-    body: The last line gives a `TypeError`. What is wrong with the class?
+    format: select-line
+    title: Marta's bug
+    body: '`amount` should be read like an attribute, with no brackets.'
     code: |
       class Deposit:
-          def __init__(self, cost):
-              self.cost = cost
+          cost = 40
 
+          @classmethod
           def amount(self):
               return self.cost // 2
 
-      print(Deposit(40).amount + 1)
-    choices:
-      - '`Deposit` needs an `__add__` method'
-      - '`amount` needs `@staticmethod`'
-      - '`Deposit` needs a `__str__` method'
-      - '`amount` needs `@property` above its `def`'
-    correctIndex: 3
-    explanation: Without the decorator, `.amount` is the method itself, not its result, and you can't add 1 to a method.
-    choiceExplanations:
-      - The left side of `+` isn't the deposit. It is whatever `.amount` gives.
-      - The method uses `self`, and a static method doesn't get one.
-      - The deposit itself is never printed.
-      - ''
+      print(Deposit().amount + 1)
+      print(Deposit().amount * 2)
+    expectedOutput: |
+      21
+      40
+    actualOutput: TypeError
+    corrections:
+      - { line: 4, code: '    @property' }
+    explanation: Without brackets, a method gives you the method itself, not its result. Only `@property` makes Python run it when it is read.
 
   - id: the-hire
     kind: exercise
@@ -255,6 +252,9 @@ steps:
           print(len(hire), hire.total)
         expectedStdout: 1 90
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:property]
+      message: That works. Can you make `total` a property, with `@property`?
     hints:
       - Let each tool work out its own cost. Then power tools will be right too.
       - 'You need `__len__(self)`, and `def total(self):` with `@property` above it.'
@@ -262,28 +262,22 @@ steps:
 
   - id: print-the-bill
     kind: quiz
-    title: Pick the missing line
-    body: A hire shop prints its bills with `for tool in hire:`. Which line makes that give every tool in turn?
+    format: fill-gaps
+    title: Loop over a hire
+    body: Make a hire give each of its tools in turn.
     code: |
       class Hire:
-          def __init__(self, tools):
-              self.tools = tools
+          tools = ["Saw", "Axe"]
 
-          def __iter__(self):
+          def ____(self):
               for tool in self.tools:
                   ____
-    choices:
-      - '`yield self.tools`'
-      - '`return tool`'
-      - '`next(tool)`'
-      - '`yield tool`'
-    correctIndex: 3
-    explanation: '`yield` hands over one tool and pauses until the loop asks for the next.'
-    choiceExplanations:
-      - That hands over the whole list, once for every tool in it.
-      - That would end the method at the very first tool.
-      - "`next()` asks an iterator for a value. A tool isn't an iterator."
-      - ''
+
+      print(list(Hire()))
+    answer: [__iter__, yield tool]
+    distractors: [__len__, return tool, yield self.tools]
+    expectedOutput: "['Saw', 'Axe']"
+    explanation: '`list()` and `for` both call `__iter__`. `yield` hands over one tool and pauses, where `return` would end the method.'
 
 cards:
   - id: finding-classes

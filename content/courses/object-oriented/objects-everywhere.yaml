@@ -45,20 +45,19 @@ steps:
 
   - id: borrowed-method
     kind: quiz
-    title: Spot the error
-    body: One line asks an object for a method that its class doesn't have, so Python stops with an `AttributeError`. Which line?
+    format: select-line
+    title: A borrowed method
+    body: Asking an object for a method that its class doesn't have causes an `AttributeError`. This should print the last guest in small letters.
     code: |
       guest = "amara"
       guests = [guest.title()]
-      guests.append(guest.upper())
+      guests.append("BEN")
       print(guests.lower())
-    choices: [Line 2, Line 3, Line 4]
-    correctIndex: 2
-    explanation: '`guests` is a list, and `lower()` belongs to `str`. Holding strings does not give a list their methods.'
-    choiceExplanations:
-      - '`guest` is a string, and strings do have `title()`.'
-      - That line calls `upper()` on a string and `append()` on a list. Both are fine.
-      - ''
+    expectedOutput: ben
+    actualOutput: AttributeError
+    corrections:
+      - { line: 4, code: 'print(guests[-1].lower())' }
+    explanation: '`lower()` belongs to strings, and `guests` is a list. `guests[-1].lower()` would ask one of the strings inside it.'
 
   - id: asking-the-class
     kind: code
@@ -113,6 +112,9 @@ steps:
       - { testCode: 'print(count_guests(["Al", "Bo"]))', expectedStdout: '2' }
       - { testCode: 'print(count_guests([]))', expectedStdout: '0', hidden: true }
       - { testCode: 'print(count_guests("Mary Ann"))', expectedStdout: '1', hidden: true }
+    expectedConcepts:
+      anyOf: [builtin:isinstance]
+      message: That works. Can you ask with `isinstance()` too?
     hints:
       - '`len()` of a string counts its letters, so strings need their own answer.'
       - '`isinstance(booking, str)` is `True` when the booking is one name.'
@@ -120,19 +122,17 @@ steps:
 
   - id: looks-like-a-number
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Looks like a number
     code: |
-      sizes = [38, "40"]
-      print(isinstance(sizes[0], int))
-      print(isinstance(sizes[1], int))
-    isOutputPrediction: true
-    choices: ["True\nFalse", "True\nTrue", "False\nFalse"]
-    correctIndex: 0
-    explanation: Each item has its own class. `38` is an `int`, but the quotes make `"40"` a `str`.
-    choiceExplanations:
-      - ''
-      - '`isinstance()` asks what a value is now, not what it could be converted to.'
-      - '`sizes` is a list, but the code asks about the items inside it.'
+      a = 38
+      b = "40"
+    pairs:
+      - ['isinstance(a, int)', 'True']
+      - ['isinstance(b, int)', 'False']
+      - [b.count("4"), '1']
+      - [a + b, TypeError]
+    explanation: The quotes make `b` an instance of `str`, whatever it looks like. It has string methods, and can't be added to an int.
 
   - id: messy-column
     kind: exercise
@@ -164,6 +164,9 @@ steps:
       - { testCode: 'print(sum_numbers([2, "n/a", 1.5]))', expectedStdout: '3.5' }
       - { testCode: 'print(sum_numbers([10, "7", 5]))', expectedStdout: '15' }
       - { testCode: 'print(sum_numbers([None, "late"]))', expectedStdout: '0', hidden: true }
+    expectedConcepts:
+      anyOf: [builtin:isinstance]
+      message: That works. Can you pick out the numbers with `isinstance()` too?
     hints:
       - Loop over the cells, and check the class of each before you add it.
       - '`isinstance()` accepts a tuple of classes, such as `(int, float)`.'

@@ -12,6 +12,11 @@ steps:
 
       On each turn of the loop, `dish` is one whole object. Its name and
       price travel together, so they can never get out of step.
+
+      ```diagram
+      kind: objects
+      names: [menu]
+      ```
     code: |
       class Dish:
           def __init__(self, name, price):
@@ -33,18 +38,20 @@ steps:
 
   - id: index-then-dot
     kind: quiz
-    title: Pick the missing piece
-    body: '`menu` is a list of `Dish` objects. What gives the price of the first one?'
+    format: fill-gaps
+    title: Reach into the list
+    body: Print the price of the first dish.
     code: |
-      print(____)
-    choices: ['`menu.price[0]`', '`menu[0].price`', '`menu[0]["price"]`', '`Dish[0].price`']
-    correctIndex: 1
-    explanation: Read from left to right. `menu[0]` gets the dish, then `.price` gets its attribute.
-    choiceExplanations:
-      - That asks the list itself for a price, and a list doesn't have one.
-      - ''
-      - A key in square brackets suits a dictionary. A dish has attributes.
-      - '`Dish` is the class. It doesn''t keep a list of its instances.'
+      class Dish:
+          def __init__(self, price):
+              self.price = price
+
+      menu = [Dish(12), Dish(8)]
+      print(____[____].____)
+    answer: [menu, '0', price]
+    distractors: [Dish, '1', '"price"']
+    expectedOutput: '12'
+    explanation: The index picks one object out of the list, and the dot then reads that object's attribute.
 
   - id: thirsty-plants
     kind: exercise
@@ -205,6 +212,9 @@ steps:
           ]))
         expectedStdout: Tap
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you do it with `min()` and a `key` too?
     hints:
       - Find the cheapest quote object first. Then read its `firm`.
       - '`min()` takes a `key` function that says which attribute to compare.'

@@ -154,23 +154,21 @@ steps:
 
   - id: which-expression-works
     kind: quiz
-    title: Which one works?
-    body: '`dose` is an instance of this class. Only one of these runs without an error.'
+    format: match-pairs
+    title: Which expressions work?
+    body: This method returns a plain number, to keep it short.
     code: |
       class Dose:
-          def __init__(self, ml):
-              self.ml = ml
-
           def __mul__(self, times):
-              return Dose(self.ml * times)
-    choices: ['`2 * dose`', '`dose * 2`', '`dose + dose`', '`dose / 0.5`']
-    correctIndex: 1
-    explanation: '`dose` is on the left, so Python calls its `__mul__` with `times` set to 2.'
-    choiceExplanations:
-      - The int gets asked first. Does `Dose` have the method that Python tries next?
-      - ''
-      - It's the same in maths, but Python doesn't work out one operator from another.
-      - Division has a dunder method of its own, and this class doesn't define it.
+              return 5 * times
+
+      dose = Dose()
+    pairs:
+      - [dose * 2, '10']
+      - [2 * dose, TypeError]
+      - [dose * 2 + 1, '11']
+      - [dose * (2 + 1), '15']
+    explanation: Python asks the left side first, and passes it the right side. An int can't multiply a `Dose`, and this class has no `__rmul__` to fall back on.
 
   - id: merge-tills
     kind: exercise

@@ -12,6 +12,13 @@ steps:
       Define a method with the **same name** in the subclass and it
       **overrides** the parent's. Python looks in the object's own class
       first, and stops at the first match. The parent class is untouched.
+
+      ```diagram
+      kind: tree
+      classes: Post
+      hasMethods: true
+      highlight: Express
+      ```
     code: |
       class Post:
           def __init__(self, kg):
@@ -104,6 +111,9 @@ steps:
           print(ChildFare(3).get_cost())
         expectedStdout: "True\n3"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:inheritance]
+      message: That works. Can you make `ChildFare` inherit from `Fare`?
     hints:
       - The subclass needs only one method, with exactly the same name as the parent's.
       - 'Under `class ChildFare(Fare):`, define `get_cost(self)`. `self.zones` is there already.'
@@ -167,6 +177,28 @@ steps:
       - That is the price of one night.
       - An override replaces the parent's value. The two aren't added together.
       - ''
+
+  - id: no-parent
+    kind: quiz
+    format: select-line
+    title: Nothing to override
+    body: A sale item is an item with a lower price.
+    code: |
+      class Item:
+          price = 20
+
+          def show_price(self):
+              print(self.price)
+
+      class SaleItem:
+          price = 15
+
+      SaleItem().show_price()
+    expectedOutput: '15'
+    actualOutput: AttributeError
+    corrections:
+      - { line: 7, code: 'class SaleItem(Item):' }
+    explanation: Without `(Item)`, the class inherits nothing. With it, `show_price` comes from the parent and finds the overriding `price`.
 
   - id: silent-override
     kind: exercise

@@ -146,6 +146,9 @@ steps:
           print(sum_areas([Corner(), Square(1)]))
         expectedStdout: '8'
         hidden: true
+    expectedConcepts:
+      noneOf: [builtin:isinstance, builtin:type]
+      message: That works. Can you do it without asking which class each patch belongs to?
     hints:
       - You don't need to know what shape a patch is. Ask it for its area.
       - '`sum_areas` is a plain function, outside the classes. Loop over the list and keep a total.'
@@ -192,6 +195,32 @@ steps:
       - A list can mix classes, and each object is dealt with on its own.
       - Python doesn't mind whether a method is new, inherited or overridden.
       - ''
+
+  - id: odd-one-out
+    kind: quiz
+    format: select-line
+    title: The odd one out
+    body: Every alert should answer to `send_alert()`.
+    code: |
+      class Email:
+          def send_alert(self):
+              print("Emailed")
+
+      class Text:
+          def send_text(self):
+              print("Texted")
+
+      for alert in [Email(), Text()]:
+          alert.send_alert()
+    expectedOutput: |
+      Emailed
+      Texted
+    actualOutput: |
+      Emailed
+      AttributeError
+    corrections:
+      - { line: 6, code: '    def send_alert(self):' }
+    explanation: The loop makes the same call on every object, so each class has to use exactly the same method name.
 
   - id: new-payment
     kind: exercise

@@ -121,6 +121,9 @@ steps:
           print(leave.remaining)
         expectedStdout: '0'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:property]
+      message: That works. Can you make `remaining` a property, with `@property`?
     hints:
       - Write a method that returns the difference, then decorate it.
       - '`@property` goes on its own line, directly above `def remaining(self):`.'
@@ -159,8 +162,9 @@ steps:
 
   - id: where-to-store
     kind: quiz
-    title: Pick the missing piece
-    body: Where should the setter store the tidied address?
+    format: select-line
+    title: The setter that forgets
+    body: Assigning to `email` should store the address in lower case.
     code: |
       class Customer:
           @property
@@ -168,16 +172,17 @@ steps:
               return self._email
 
           @email.setter
-          def email(self, value):
-              ____ = value.lower()
-    choices: ['`self.email`', '`_email`', '`self._email`', '`Customer.email`']
-    correctIndex: 2
-    explanation: The setter stores the value in the internal attribute, which is where the property reads it from.
-    choiceExplanations:
-      - Assigning to that runs the setter again, and again, until Python gives up with a `RecursionError`.
-      - That is a local variable. It vanishes when the setter ends.
-      - ''
-      - That would replace the property itself, for every customer.
+          def email(self, text):
+              _email = text.lower()
+
+      jo = Customer()
+      jo.email = "Jo@Zoo.test"
+      print(jo.email)
+    expectedOutput: jo@zoo.test
+    actualOutput: AttributeError
+    corrections:
+      - { line: 8, code: '        self._email = text.lower()' }
+    explanation: Plain `_email` is a local variable, so it vanishes. Store the value in `self._email`. Assigning to `self.email` would call the setter again, endlessly.
 
   - id: frost-guard
     kind: exercise

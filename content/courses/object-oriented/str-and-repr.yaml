@@ -121,6 +121,26 @@ steps:
       - '`self.minutes // 60` gives the hours, and `self.minutes % 60` gives the rest.'
       - 'End `def __str__(self):` with `return f"{hours}h {minutes}m"`.'
 
+  - id: prints-instead
+    kind: quiz
+    format: select-line
+    title: Shown, but not returned
+    body: This should print one line.
+    code: |
+      class Gate:
+          def __str__(self):
+              print("Gate 4")
+
+      gate = Gate()
+      print(f"Go to {gate}")
+    expectedOutput: Go to Gate 4
+    actualOutput: |
+      Gate 4
+      TypeError
+    corrections:
+      - { line: 3, code: '        return "Gate 4"' }
+    explanation: '`__str__` has to return its text, so that the f-string can use it. This one prints the text and returns `None`.'
+
   - id: first-repr
     kind: code
     title: Text for programmers
@@ -159,7 +179,7 @@ steps:
       - Give `Invoice` a `__repr__` as well
       - Make `__str__` return a list
       - Use a tuple instead of a list
-      - Wrap the list in `str()`
+      - Wrap the list in `str()` before printing it
     correctIndex: 0
     explanation: Collections show their items with `__repr__`. If you write only one of the two, make it this one, since `print()` falls back on it when there is no `__str__`.
     choiceExplanations:

@@ -58,27 +58,22 @@ steps:
 
   - id: one-way
     kind: quiz
-    title: Which call fails?
+    format: match-pairs
+    title: Who inherits what?
     code: |
       class Phone:
-          def make_call(self):
-              print("Ringing")
+          ring = "beep"
 
       class Smartphone(Phone):
-          def take_photo(self):
-              print("Click")
-    choices:
-      - '`Phone().take_photo()`'
-      - '`Phone().make_call()`'
-      - '`Smartphone().make_call()`'
-      - '`Smartphone().take_photo()`'
-    correctIndex: 0
-    explanation: Inheritance goes one way. A subclass gets its parent's methods, but the parent gains nothing.
-    choiceExplanations:
-      - ''
-      - '`Phone` defines that method itself.'
-      - It isn't written in `Smartphone`, but Python looks in the parent next.
-      - '`Smartphone` defines that method itself.'
+          apps = 40
+
+      old = Phone()
+      new = Smartphone()
+    pairs:
+      - [new.ring, '"beep"']
+      - [new.apps, '40']
+      - [old.apps, AttributeError]
+    explanation: Inheritance goes one way, for class attributes as well as methods. A subclass gets all that its parent has, but the parent gains nothing.
 
   - id: taxi
     kind: exercise
@@ -125,6 +120,9 @@ steps:
         expectedStdout: '11'
       - { testCode: 'print(isinstance(Taxi(), Car))', expectedStdout: 'True' }
       - { testCode: 'print(Taxi().get_fare())', expectedStdout: '3', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:inheritance]
+      message: That works. Can you make `Taxi` inherit from `Car`?
     hints:
       - '`__init__` and `add_miles` are inherited, so write only the new method.'
       - 'Name the parent in brackets: `class Taxi(Car):`.'
@@ -140,6 +138,12 @@ steps:
 
       To ask about two **classes**, with no object involved, use
       `issubclass(child, parent)`.
+
+      ```diagram
+      kind: tree
+      classes: Instrument
+      highlight: Cello
+      ```
     code: |
       class Instrument:
           pass
@@ -238,6 +242,9 @@ steps:
           print(count_drinks([Chai()]))
         expectedStdout: '1'
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:isinstance, builtin:issubclass]
+      message: That works. Can you ask with `isinstance()` too?
     hints:
       - Only the `if` line needs to change.
       - Which built-in takes an object and a class, and says yes for subclasses too?

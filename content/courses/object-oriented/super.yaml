@@ -35,28 +35,26 @@ steps:
 
   - id: order-of-prints
     kind: quiz
-    title: What does this print?
-    code: |
+    format: order-lines
+    title: Before and after the parent
+    leadingCode: |
       class Tea:
           def make_cup(self):
               print("Brew")
 
       class Chai(Tea):
+    code: |2
           def make_cup(self):
               print("Spice")
               super().make_cup()
               print("Milk")
-
+    trailingCode: |
       Chai().make_cup()
-    isOutputPrediction: true
-    choices: ["Brew\nSpice\nMilk", "Spice\nBrew", "Spice\nBrew\nMilk", "Spice\nMilk"]
-    correctIndex: 2
-    explanation: It is an ordinary call. The parent's method runs at that point, and then the subclass's method carries on.
-    choiceExplanations:
-      - The parent doesn't go first automatically. It runs when its line is reached.
-      - When the parent's method ends, Python comes back to where it was called.
-      - ''
-      - '`make_cup` is overridden, but `super()` can still reach the original.'
+    expectedOutput: |
+      Spice
+      Brew
+      Milk
+    explanation: "`super().make_cup()` is an ordinary call. The parent's version runs just where you put it, and then your method carries on."
 
   - id: gift-wrap
     kind: exercise
@@ -107,6 +105,9 @@ steps:
           print(Gift("mug").get_label())
         expectedStdout: NEW (wrapped)
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:super]
+      message: That works. Can you reach the parent's label with `super()`?
     hints:
       - Ask the parent for its label first, then join the extra text on.
       - '`self.get_label()` would call your own method for ever. Use `super().get_label()`.'
@@ -129,7 +130,7 @@ steps:
     choices:
       - A subclass can't read its parent's attributes
       - The parent's `__init__` doesn't run when a pilot is made
-      - '`Pilot` was given one argument too many'
+      - "`Pilot` was given one more argument than its parent's `__init__` takes"
     correctIndex: 1
     explanation: The `__init__` in `Pilot` replaces the parent's, so nothing ever stores the name. The next step shows the cure.
     choiceExplanations:
@@ -200,6 +201,9 @@ steps:
         expectedStdout: AB12 CDE 800
       - { testCode: 'print(Van("xy70 zzz", 1200).max_kg)', expectedStdout: '1200' }
       - { testCode: 'print(Van("Mk3 van", 500).plate)', expectedStdout: MK3 VAN, hidden: true }
+    expectedConcepts:
+      anyOf: [builtin:super]
+      message: That works. Can you call the parent's `__init__` through `super()`?
     hints:
       - '`Vehicle` knows about plates, but it has never heard of `max_kg`.'
       - Pass the parent only what its `__init__` asks for. The van must store the rest itself.
@@ -251,6 +255,9 @@ steps:
           print(gig.band, isinstance(gig, Event))
         expectedStdout: Hay True
         hidden: true
+    expectedConcepts:
+      anyOf: [builtin:super]
+      message: That works. Can you call the parent's `__init__` through `super()`?
     hints:
       - '`Concert` needs its own `__init__`, which hands the venue on to the parent.'
       - 'Under `class Concert(Event):`, write `def __init__(self, venue, band):`.'
