@@ -29,21 +29,19 @@ steps:
 
   - id: shape-of-the-answer
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: The shape of the answer
     code: |
       from collections import Counter
 
       letters = Counter("banana")
-      print(letters.most_common(1))
-    isOutputPrediction: true
-    choices: [a, "[('banana', 1)]", "('a', 3)", "[('a', 3)]"]
-    correctIndex: 3
-    explanation: It is always a list of pairs, even when you ask for just one. Add `[0]` to get the pair itself.
-    choiceExplanations:
-      - That is the most common letter, but the method reports its count too.
-      - '`Counter` loops over what it is given. What does a loop over a string give?'
-      - Nearly. What were the pairs wrapped in when we asked for two?
-      - ''
+      top = letters.most_common(1)
+    pairs:
+      - [top, '[("a", 3)]']
+      - ['top[0]', '("a", 3)']
+      - ['letters["a"]', '3']
+      - ['letters["z"]', '0']
+    explanation: '`most_common()` always gives a list of pairs, even a list of one. An item that was never seen has a count of 0.'
 
   - id: office-vote
     kind: exercise
@@ -88,6 +86,10 @@ steps:
       - { expectedStdout: boat trip wins with 3 }
       - { inputFiles: { votes.txt: "zoo\nkarting\nkarting\n" }, expectedStdout: karting wins with 2 }
       - { inputFiles: { votes.txt: "museum\n" }, expectedStdout: museum wins with 1, hidden: true }
+    expectedConcepts:
+      anyOf: [module:collections]
+      noneOf: [method:count, method:setdefault, syntax:augmented-assignment]
+      message: That works. Can you give all the votes to `Counter()`, and let it do the counting?
     hints:
       - Make a `Counter` from the list, and ask it for the single most common item.
       - '`Counter(votes).most_common(1)` is a list with one pair in it.'
@@ -173,6 +175,10 @@ steps:
           print(group_costs(costs)["Sia"])
         expectedStdout: '[4, 4]'
       - { testCode: 'print(len(group_costs([])))', expectedStdout: '0', hidden: true }
+    expectedConcepts:
+      anyOf: [module:collections]
+      noneOf: [method:setdefault, syntax:membership]
+      message: That works. Can you let a `defaultdict` deal with the new names by itself?
     hints:
       - Each name needs a list, which should appear the first time that the name does.
       - Start with `groups = defaultdict(list)`, and unpack each pair in a `for` loop.
@@ -187,6 +193,19 @@ steps:
 
       Give it a `maxlen` and it never grows beyond that. Each new item pushes the oldest
       one out, which is ideal for a "recently played" list.
+
+      ```diagram
+      kind: cells
+      code: |
+        from collections import deque
+        recent = deque(["Rain", "Gold"], maxlen=2)
+      value: recent
+      indexes: none
+      panels:
+        - title: Full, with maxlen=2
+        - run: recent.append("Echo")
+          highlight: '1'
+      ```
     code: |
       from collections import deque
 

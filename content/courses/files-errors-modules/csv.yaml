@@ -21,6 +21,16 @@ steps:
       contains a comma is wrapped in quotes, and `split()` would cut it in two.
       The `csv` module knows all such rules.
 
+      ```diagram
+      kind: table
+      columns: [item, price]
+      rows:
+        - [Tea, '2']
+        - ['Fish, chips', '9']
+      highlightRows: [1]
+      highlightColumns: [0]
+      ```
+
   - id: read-rows
     kind: code
     title: A list for each row
@@ -55,6 +65,14 @@ steps:
       a dictionary.
 
       Your code then keeps working even if someone rearranges the columns.
+
+      ```diagram
+      kind: table
+      value: csv.DictReader(open("rota.csv"))
+      title: row["shift"]
+      hasQuotes: false
+      highlightColumns: [2]
+      ```
     inputFiles:
       rota.csv: |
         name,ward,shift
@@ -143,6 +161,10 @@ steps:
       - { expectedStdout: 'Total: 74' }
       - { inputFiles: { stock.csv: "item,count,price\nHose,2,19\nRake,0,12\n" }, expectedStdout: 'Total: 38' }
       - { inputFiles: { stock.csv: "item,count,price\n" }, expectedStdout: 'Total: 0', hidden: true }
+    expectedConcepts:
+      anyOf: [module:csv]
+      noneOf: [method:split, method:rsplit]
+      message: That works. Can you let the `csv` module take each row apart for you?
     hints:
       - Open the file, loop over its rows, and convert both numbers before you multiply.
       - '`for row in csv.DictReader(file):` skips the header for you.'
@@ -177,18 +199,22 @@ steps:
 
   - id: one-row
     kind: quiz
-    title: Pick the missing piece
-    body: Which of these writes the two-column row `Hull,62`?
+    format: fill-gaps
+    title: Write one row
     code: |
-      writer.writerow(____)
-    choices: ['`"Hull,62"`', '`"Hull", 62`', '`["Hull, 62"]`', '`["Hull", 62]`']
-    correctIndex: 3
-    explanation: '`writerow()` takes one list, with an item for each column.'
-    choiceExplanations:
-      - The writer loops over what it is given, so every character would get its own column.
-      - That is two arguments, and `writerow()` takes only one.
-      - That list has a single item, so you would get one column, in quotes.
-      - ''
+      import csv
+
+      with open(
+          "trip.csv", "w", newline=""
+      ) as file:
+          writer = csv.writer(file)
+          writer.____(____)
+      with open("trip.csv") as file:
+          print(file.read())
+    answer: [writerow, '["Hull", 62]']
+    distractors: [writerows, '"Hull,62"', '["Hull,62"]']
+    expectedOutput: Hull,62
+    explanation: '`writerow()` takes one list, with an item for each column. The writer adds the commas itself.'
 
   - id: export-marks
     kind: exercise
@@ -249,6 +275,10 @@ steps:
               print(file.read())
         expectedStdout: name,mark
         hidden: true
+    expectedConcepts:
+      anyOf: [module:csv]
+      noneOf: [syntax:membership, method:join]
+      message: That works. Can you let `csv.writer()` deal with the commas and quotes by itself?
     hints:
       - Make a writer, write the header once, and then loop over the dictionary's items.
       - Start with `writer = csv.writer(file)` and `writer.writerow(["name", "mark"])`.

@@ -19,6 +19,12 @@ steps:
 
       It inherits all that it needs. By custom, its name ends in `Error`.
 
+      ```diagram
+      kind: tree
+      classes: [Exception, ValueError, SoldOutError]
+      highlight: SoldOutError
+      ```
+
   - id: sold-out
     kind: code
     title: Raise it and catch it
@@ -49,25 +55,22 @@ steps:
 
   - id: forgot-the-parent
     kind: quiz
-    title: Spot the error
-    body: This stops with a `TypeError` instead of a `NoSignalError`. What is missing?
+    format: select-line
+    title: Not yet an exception
+    body: This should raise an exception of its own, and catch it.
     code: |
       class NoSignalError:
           pass
 
-      raise NoSignalError()
-    choices:
-      - A parent class on the first line
-      - A `try` round the last line
-      - An `__init__` method
-      - A message in the brackets
-    correctIndex: 0
-    explanation: 'A name ending in `Error` isn''t enough. It has to inherit from an exception class: `class NoSignalError(Exception):`.'
-    choiceExplanations:
-      - ''
-      - You can raise an exception anywhere. `try` is only for catching it.
-      - The `SoldOutError` on the last step worked without one.
-      - A message is helpful, but an exception can be raised without one.
+      try:
+          raise NoSignalError()
+      except NoSignalError:
+          print("Try outside")
+    expectedOutput: Try outside
+    actualOutput: TypeError
+    corrections:
+      - { line: 1, code: 'class NoSignalError(Exception):' }
+    explanation: A name that ends in `Error` isn't enough. A class can be raised only if it inherits from an exception class, such as `Exception`.
 
   - id: heavy-bag
     kind: exercise
@@ -256,6 +259,9 @@ steps:
               print("ValueError got through")
         expectedStdout: ValueError got through
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you catch the `CreditError` and read its `shortfall`?
     hints:
       - Put the call to `check_credit` in a `try`. The gate should open only if that raises nothing.
       - '`except CreditError as error:` gives you the exception object.'

@@ -68,6 +68,21 @@ steps:
       - The day and month are right, but that is before the parcel was sent.
       - Asking for `date(2026, 12, 33)` would raise that. Adding days is cleverer.
 
+  - id: reminder-date
+    kind: quiz
+    format: order-lines
+    title: Set a reminder
+    body: A book is due two weeks after it is borrowed. Print the day before that.
+    leadingCode: |
+      from datetime import date, timedelta
+    code: |
+      day = date(2027, 5, 20)
+      day += timedelta(weeks=2)
+      alert = day - timedelta(days=1)
+      print(alert)
+    expectedOutput: '2027-06-02'
+    explanation: Adding or subtracting a `timedelta` makes a new date, and takes care of the month's end. `alert` is worked out from `day` as it is at that moment.
+
   - id: days-overdue
     kind: exercise
     title: How late is the invoice?
@@ -146,25 +161,20 @@ steps:
 
   - id: month-zero
     kind: quiz
-    title: Spot the error
-    body: This should print `25/12/2027`, but it prints `25/00/2027`. Why?
+    format: select-line
+    title: There is no month 0
+    body: This should print the date as day, month and year.
     code: |
       from datetime import date
 
       day = date(2027, 12, 25)
-      print(day.strftime("%d/%M/%Y"))
-    choices:
-      - Months are counted from 0
-      - The arguments to `date()` are in the wrong order
-      - '`%M` stands for the minute'
-      - It should call `strptime()`
-    correctIndex: 2
-    explanation: The month is a small `%m`. A plain date has no time of day, so its minute shows as `00`.
-    choiceExplanations:
-      - Unlike list indexes, months run from 1 to 12.
-      - Year, month, day is correct, and the other two parts came out right.
-      - ''
-      - That one reads text. This program is producing text.
+      pattern = "%d/%M/%Y"
+      print(day.strftime(pattern))
+    expectedOutput: 25/12/2027
+    actualOutput: 25/00/2027
+    corrections:
+      - { line: 4, code: pattern = "%d/%m/%Y" }
+    explanation: Capital `%M` is the minute, which is 0 for a plain date. The month is `%m`.
 
   - id: day-of-birth
     kind: exercise

@@ -36,6 +36,12 @@ steps:
       `else` runs only if the `try` block raised nothing. An exception inside
       `else` isn't caught by the `except` above it, so other problems show up
       as what they are.
+
+      ```diagram
+      kind: flow
+      startLine: 2
+      caption: The route when someone types 42.
+      ```
     code: |
       sizes = [38, 40, 42]
       try:
@@ -83,6 +89,9 @@ steps:
       - { stdin: '3', expectedStdout: 18 eggs }
       - { stdin: lots, expectedStdout: Numbers only }
       - { stdin: '0', expectedStdout: 0 eggs, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:finally]
+      message: That works. Can you do it with an `else` block after the `except`?
     hints:
       - The last line makes sense only when the conversion has worked.
       - '`else:` lines up with `try:` and `except`.'
@@ -118,25 +127,22 @@ steps:
 
   - id: all-four
     kind: quiz
-    title: What does this print?
-    code: |
+    format: order-lines
+    title: All four blocks
+    leadingCode: |
       try:
           pin = int("0042")
       except ValueError:
+    code: |2
           print("Refused")
       else:
           print("Accepted")
       finally:
           print("Take card")
-    isOutputPrediction: true
-    choices: ["Refused\nTake card", Accepted, "Accepted\nTake card", "Refused\nAccepted\nTake card"]
-    correctIndex: 2
-    explanation: '`int("0042")` is 42, so `except` is skipped and `else` runs. `finally` runs in every case.'
-    choiceExplanations:
-      - Zeros at the front of a string don't trouble `int()`.
-      - '`finally` isn''t only for when things go wrong.'
-      - ''
-      - '`except` and `else` are alternatives. They never both run.'
+    expectedOutput: |
+      Accepted
+      Take card
+    explanation: '`int("0042")` succeeds, so `except` is skipped and `else` runs. `finally` comes last, and runs either way.'
 
   - id: finally-after-return
     kind: quiz
@@ -234,6 +240,9 @@ steps:
           Copies: 5
           Was busy: True
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:finally]
+      message: That works. Can you reset `busy` in a `finally` block?
     hints:
       - When `int()` raises an exception, the method's last line is never reached.
       - A `try` can have a `finally` with no `except` at all.

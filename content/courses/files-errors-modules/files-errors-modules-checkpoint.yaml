@@ -182,6 +182,23 @@ steps:
       - That would be a `ValueError`, and the row would be skipped.
       - ''
 
+  - id: load-and-change
+    kind: quiz
+    format: order-lines
+    title: Load, change, save
+    body: The website's figure is out of date. Add a late donation of 4 kg.
+    leadingCode: |
+      import json
+
+      text = '{"kg": 21}'
+    code: |
+      data = json.loads(text)
+      data["kg"] += 4
+      text = json.dumps(data)
+      print(text)
+    expectedOutput: '{"kg": 25}'
+    explanation: JSON is only text, so load it before you change it. The text stays as it was until you dump the data again.
+
   - id: save-the-report
     kind: exercise
     title: Publish the report

@@ -7,7 +7,7 @@ steps:
     kind: text
     title: Someone has written it already
     body: |
-      You've now borrowed from `random`, `csv` and `json`. Each is a **module**: a
+      You've borrowed from `random`, `csv`, `json` and more. Each is a **module**: a
       collection of ready-made functions, classes and values on one subject.
 
       Python comes with about two hundred of them, known together as the **standard
@@ -71,6 +71,9 @@ steps:
       - { testCode: 'print(clean_query("What''s on?!"))', expectedStdout: Whats on }
       - { testCode: 'print(clean_query("bus (no. 42)"))', expectedStdout: bus no 42 }
       - { testCode: 'print(clean_query("#sale: 50% off"))', expectedStdout: sale 50 off, hidden: true }
+    expectedConcepts:
+      anyOf: [module:string]
+      message: That works. Can you import `string` and use its `punctuation`?
     hints:
       - Build a new string from the characters that you want to keep.
       - After `import string`, you can test `char not in string.punctuation`.
@@ -80,8 +83,8 @@ steps:
     kind: code
     title: Pick a name, or rename it
     body: |
-      `from math import pi` brings in just that name, so you use it with no `math.`
-      in front.
+      You know the second way already. `from math import pi` brings in just that name,
+      so you use it with no `math.` in front.
 
       Adding `as` imports something under a name that you choose, called an
       **alias**. It works on a single name, as here, or on a whole module, as in
@@ -103,20 +106,24 @@ steps:
 
   - id: only-that-name
     kind: quiz
-    title: What happens here?
+    format: select-line
+    title: Only that name
+    body: This should print a square root, then round another one.
     code: |
       from math import sqrt
 
-      print(math.sqrt(16))
-    isOutputPrediction: true
-    choices: ['4', '4.0', ImportError, NameError]
-    correctIndex: 3
-    explanation: That import created the name `sqrt`, but not the name `math`. Write `sqrt(16)`, or use `import math`.
-    choiceExplanations:
-      - '`sqrt()` always gives a float. But does this program get as far as calling it?'
-      - The sum is right. Which name did line 1 create, though?
-      - Line 1 is fine, because `math` does have a `sqrt`.
-      - ''
+      print(sqrt(16))
+      side = math.sqrt(50)
+      print(round(side))
+    expectedOutput: |
+      4.0
+      7
+    actualOutput: |
+      4.0
+      NameError
+    corrections:
+      - { line: 4, code: side = sqrt(50) }
+    explanation: '`from math import sqrt` creates only the name `sqrt`. There is no name `math` until you write `import math`.'
 
   - id: name-clash
     kind: quiz
@@ -174,6 +181,9 @@ steps:
       - { stdin: '49', expectedStdout: 'Side: 7.0' }
       - { stdin: '200', expectedStdout: 'Side: 14.1' }
       - { stdin: '1', expectedStdout: 'Side: 1.0', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:import-alias]
+      message: That works. Can you do it with a single import that uses `as`?
     hints:
       - The code says `maths`, but Python's module is called `math`.
       - An alias lets you import a module under another name.

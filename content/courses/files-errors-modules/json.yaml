@@ -51,20 +51,25 @@ steps:
 
   - id: valid-json
     kind: quiz
-    title: Which is valid JSON?
-    body: '`json.loads()` accepts only one of these texts.'
-    choices:
-      - "`{'paid': true}`"
-      - '`{"paid": True}`'
-      - '`{paid: true}`'
-      - '`{"paid": true}`'
-    correctIndex: 3
-    explanation: JSON needs double quotes and a small `t`. That's why you save data with the `json` module, and never with `str()`.
-    choiceExplanations:
-      - Python accepts either kind of quote. JSON is stricter.
-      - That is how Python spells the value. JSON spells it differently.
-      - A key is a string, so it can't stand there bare.
-      - ''
+    format: select-line
+    title: Not quite JSON
+    body: One of these texts isn't valid JSON.
+    code: |
+      import json
+
+      print(json.loads('{"paid": true}'))
+      print(json.loads('{"tip": None}'))
+      print(json.loads('["tea", 2.5]'))
+    expectedOutput: |
+      {'paid': True}
+      {'tip': None}
+      ['tea', 2.5]
+    actualOutput: |
+      {'paid': True}
+      JSONDecodeError
+    corrections:
+      - { line: 4, code: 'print(json.loads(''{"tip": null}''))' }
+    explanation: "JSON has its own words: `true`, `false` and `null`. Python's `True`, `False` and `None` aren't allowed in the text."
 
   - id: save-and-load
     kind: code
@@ -146,6 +151,10 @@ steps:
       - inputFiles: { order.json: '{"customer": "Uma", "items": []}' }
         expectedStdout: Uma owes 0
         hidden: true
+    expectedConcepts:
+      anyOf: [module:json]
+      noneOf: [builtin:eval]
+      message: That works. Can you let the `json` module do all the reading?
     hints:
       - Once it's loaded, this is an ordinary dictionary with a list of dictionaries inside.
       - Open the file and call `order = json.load(file)`. Then loop over `order["items"]`.
@@ -161,14 +170,18 @@ steps:
       text = json.dumps({7: (1, 2)})
       print(json.loads(text))
     isOutputPrediction: true
-    choices: ['{7: (1, 2)}', "{'7': [1, 2]}", '{7: [1, 2]}', "{'7': ['1', '2']}"]
+    choices:
+      - '{7: (1, 2)}'
+      - "{'7': [1, 2]}"
+      - '{7: [1, 2]}'
+      - "{'7': (1, 2)}"
     correctIndex: 1
     explanation: The key became a string and the tuple became a list. After loading, you would have to look up `"7"`, not `7`.
     choiceExplanations:
       - The text keeps no record of the original Python types.
       - ''
       - Can JSON text have a number as a key?
-      - Only keys must be strings. Other numbers stay numbers.
+      - The key is right, but JSON has no way to mark a tuple.
 
   - id: change-a-setting
     kind: exercise

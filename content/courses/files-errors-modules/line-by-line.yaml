@@ -90,6 +90,9 @@ steps:
       - { expectedStdout: 19 mm }
       - { inputFiles: { rain.txt: "30\n12\n" }, expectedStdout: 42 mm }
       - { inputFiles: { rain.txt: "\n\n" }, expectedStdout: 0 mm, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:for, syntax:generator-expression, syntax:list-comprehension]
+      message: That works. Can you go through the lines with a `for` loop too?
     hints:
       - Open the file and loop over it. Convert each line that has something on it.
       - '`int()` doesn''t mind a newline after the digits, but a blank line raises `ValueError`.'
@@ -104,6 +107,18 @@ steps:
       a file begins with a heading.
 
       When a line holds several values, `split()` takes it apart.
+
+      ```diagram
+      kind: cells
+      code: lines = open("quiz.txt").read().splitlines()
+      value: lines
+      title: After readline()
+      direction: down
+      indexes: none
+      hasQuotes: false
+      dim: '0'
+      pointers: { next: 1 }
+      ```
     inputFiles:
       quiz.txt: |
         Tuesday pub quiz
@@ -144,6 +159,30 @@ steps:
       - A file object doesn't go back to the top by itself.
       - '`list()` keeps taking lines until there are none left.'
       - The file is still open on line 3, and reading at its end isn't an error.
+
+  - id: skip-the-heading
+    kind: quiz
+    format: order-lines
+    title: Follow the bookmark
+    body: '`bus.txt` has four lines: `Stops`, `Quay`, `Mill` and `Zoo`.'
+    inputFiles:
+      bus.txt: |
+        Stops
+        Quay
+        Mill
+        Zoo
+    leadingCode: |
+      with open("bus.txt") as file:
+    code: |2
+          file.readline()
+          print(file.readline().strip())
+          for line in file:
+              print("-", line.strip())
+    expectedOutput: |
+      Quay
+      - Mill
+      - Zoo
+    explanation: Every read moves the bookmark on. The first throws the heading away, the second takes `Quay`, and the loop gets what is left.
 
   - id: search-the-log
     kind: exercise

@@ -29,21 +29,16 @@ steps:
 
   - id: already-whole
     kind: quiz
-    title: What does this print?
-    body: A car park charges for each hour or part of an hour.
+    format: match-pairs
+    title: Up or down?
     code: |
-      from math import ceil
-
-      print(ceil(120 / 60), ceil(121 / 60))
-    isOutputPrediction: true
-    choices: ['2 2', '3 3', '2.0 2.1', '2 3']
-    correctIndex: 3
-    explanation: A number that is already whole stays as it is. Anything over, however slightly, goes up to the next int.
-    choiceExplanations:
-      - That is what `round()` would give.
-      - '`120 / 60` is exactly 2. Is there anything to round up?'
-      - '`ceil()` always gives a whole number, as an int.'
-      - ''
+      from math import ceil, floor
+    pairs:
+      - [ceil(120 / 60), '2']
+      - [ceil(121 / 60), '3']
+      - [floor(119 / 60), '1']
+      - [120 / 60, '2.0']
+    explanation: '`ceil()` goes up for even a tiny fraction, but leaves a whole number where it is. `floor()` goes down, and both return an int.'
 
   - id: round-lawn
     kind: exercise
@@ -76,6 +71,10 @@ steps:
       - { testCode: 'print(count_boxes(10))', expectedStdout: '32' }
       - { testCode: 'print(count_boxes(0.5))', expectedStdout: '1', hidden: true }
       - { testCode: 'print(count_boxes(0))', expectedStdout: '0', hidden: true }
+    expectedConcepts:
+      anyOf: [module:math]
+      noneOf: [syntax:floor-division, syntax:modulo]
+      message: That works. Can you let `math.ceil()` do all the rounding?
     hints:
       - Find the area and divide it by what one box covers. You can't buy part of a box.
       - The area is `math.pi * radius ** 2`.
@@ -114,6 +113,14 @@ steps:
 
       Here are five people's waits at a surgery, in minutes. One long wait drags the
       mean up, while the median still describes a typical visit.
+
+      ```diagram
+      kind: cells
+      value: sorted(waits)
+      indexes: none
+      highlight: '2'
+      pointers: { median: 2 }
+      ```
     code: |
       import statistics as stats
 
@@ -178,6 +185,10 @@ steps:
       - { testCode: 'print_summary([30, 25, 70])', expectedStdout: "Mean: 41.7\nMedian: 30.0" }
       - { testCode: 'print_summary([])', expectedStdout: No data }
       - { testCode: 'print_summary([40, 10, 15, 15, 20, 20])', expectedStdout: "Mean: 20.0\nMedian: 17.5", hidden: true }
+    expectedConcepts:
+      anyOf: [module:statistics]
+      noneOf: [builtin:sum]
+      message: That works. Can you let the `statistics` module work out both averages?
     hints:
       - Deal with the empty list first, before you ask for any averages.
       - In an f-string, `:.1f` shows one decimal place, even for an int.

@@ -84,6 +84,9 @@ steps:
         expectedStdout: "740\n0"
       - { inputFiles: { best.txt: "7?0\n" }, testCode: 'print(load_score("best.txt"))', expectedStdout: '0' }
       - { inputFiles: { darts.txt: "180\n" }, testCode: 'print(load_score("darts.txt"))', expectedStdout: '180', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it by catching the exceptions too?
     hints:
       - It is `open()` that raises for a missing file, so the whole `with` goes inside the `try`.
       - A missing file is a `FileNotFoundError`. Damaged text makes `int()` raise a `ValueError`.
@@ -100,6 +103,13 @@ steps:
       The usual one, **UTF-8**, covers the world's languages by using up to four
       bytes for a character. `encode()` turns a string into bytes, and `decode()`
       turns them back. Here `é` takes two.
+
+      ```diagram
+      kind: table
+      value: '[(char, list(char.encode())) for char in "café"]'
+      columns: [character, UTF-8 bytes]
+      highlightRows: [3]
+      ```
     code: |
       data = "café".encode("utf-8")
       print(list(data))
@@ -111,6 +121,22 @@ steps:
       [99, 97, 102, 195, 169]
       café
       cafÃ©
+
+  - id: count-the-bytes
+    kind: quiz
+    format: match-pairs
+    title: Characters and bytes
+    body: With no argument, `decode()` uses UTF-8.
+    code: |
+      name = "Léa"
+      data = name.encode("utf-8")
+      text = data.decode("latin-1")
+    pairs:
+      - [len(name), '3']
+      - [len(data), '4']
+      - [data.decode(), '"Léa"']
+      - [text, '"LÃ©a"']
+    explanation: '`é` is one character but two bytes in UTF-8. The `latin-1` encoding reads each of those bytes as a character of its own.'
 
   - id: say-which-encoding
     kind: text

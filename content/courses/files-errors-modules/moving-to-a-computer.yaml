@@ -7,8 +7,9 @@ steps:
     kind: text
     title: It's the same Python
     body: |
-      All that you've learnt works on a computer too, where your programs can reach your
-      real files. You don't need one to finish this app, but when the day comes:
+      All that you've learnt works on a computer too, where your programs can change your
+      real files, not just copies. You don't need one to finish this app, but when the
+      day comes:
 
       1. Install Python, free from python.org. Linux usually has it already.
       2. Open a code editor. IDLE comes with that download, and Visual Studio Code is a
@@ -34,7 +35,7 @@ steps:
 
       On Windows, type `py` in place of `python3`.
 
-      > If you see `>>>`, you've started Python with no script, and it is waiting for a line of code. Type `exit()` to get back out.
+      > If you see `>>>`, you've started Python with no script, and you're in a shell like the Playground's. Type `exit()` to get back out.
 
   - id: arguments
     kind: code
@@ -65,16 +66,19 @@ steps:
 
   - id: which-argument
     kind: quiz
-    title: What is in the list?
-    body: You type `python3 share.py 90 4` in a terminal. What is `sys.argv[1]`?
-    choices: ['`"90"`', '`90`', '`"share.py"`', '`"4"`']
-    correctIndex: 0
-    explanation: The list is `["share.py", "90", "4"]`. Arguments are always strings, so convert them before doing sums.
-    choiceExplanations:
-      - ''
-      - Like `input()`, the terminal hands everything over as text.
-      - The word `python3` isn't in the list, and indexes start at 0.
-      - Remember that the script's name takes up the first position.
+    format: match-pairs
+    title: Read the arguments
+    body: This is what `python3 tip.py 90 4` puts in `sys.argv`.
+    code: |
+      import sys
+
+      sys.argv = "tip.py 90 4".split()
+    pairs:
+      - ['sys.argv[0]', '"tip.py"']
+      - ['sys.argv[1]', '"90"']
+      - ['int(sys.argv[1])', '90']
+      - [len(sys.argv), '3']
+    explanation: The script's own name comes first, and counts towards the length. Every argument is a string until you convert it.
 
   - id: usage-message
     kind: exercise

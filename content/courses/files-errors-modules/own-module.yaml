@@ -70,6 +70,9 @@ steps:
                 return grams * 2
         expectedStdout: 160p
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:import, syntax:from-import]
+      message: That works. Can you get the price with an `import` of `postage`?
     hints:
       - A module's name is its file's name without the `.py`.
       - After `import postage`, call `postage.get_price(grams)`.
@@ -100,6 +103,25 @@ steps:
       Trying it: 5
       Tip: 8
 
+  - id: import-in-order
+    kind: quiz
+    format: order-lines
+    title: When does it run?
+    body: "`shop.py` prints `Loading`, then sets `VAT` to 20. Imports usually go first, but this one doesn't."
+    inputFiles:
+      shop.py: |
+        print("Loading")
+        VAT = 20
+    code: |
+      print("Hello")
+      import shop
+      print(shop.VAT)
+    expectedOutput: |
+      Hello
+      Loading
+      20
+    explanation: A module's lines run at the moment of the first `import`. Only after that can you use its names.
+
   - id: main-guard
     kind: code
     title: Run, or imported?
@@ -110,6 +132,15 @@ steps:
 
       So code under `if __name__ == "__main__":` runs only when its file is the
       program. This is called a **main guard**. `tips.py` has one now, and stays quiet.
+
+      ```diagram
+      kind: table
+      columns: [file, how, __name__]
+      rows:
+        - [main.py, run, '"__main__"']
+        - [tips.py, imported, '"tips"']
+      highlightColumns: [2]
+      ```
     inputFiles:
       tips.py: |
         def get_tip(bill):

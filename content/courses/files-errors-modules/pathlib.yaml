@@ -32,21 +32,18 @@ steps:
 
   - id: stem-and-suffix
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Put the parts together
     code: |
       from pathlib import Path
 
       photo = Path("pets/cat.jpg")
-      print(photo.stem + "2" + photo.suffix)
-    isOutputPrediction: true
-    choices: [cat2jpg, cat2.jpg, pets/cat2.jpg, cat.jpg2.jpg]
-    correctIndex: 1
-    explanation: The stem is `cat`, and the suffix is `.jpg` with its dot. The file needn't exist for you to work with its path.
-    choiceExplanations:
-      - The dot doesn't get lost. It belongs to one of the two parts.
-      - ''
-      - The stem doesn't include the directory.
-      - That would come from `name`, which keeps the extension.
+    pairs:
+      - [photo.stem + "2", '"cat2"']
+      - [photo.name + "2", '"cat.jpg2"']
+      - [photo.suffix + "2", '".jpg2"']
+      - [photo + "2", TypeError]
+    explanation: The name is the stem plus the suffix, and the suffix includes its dot. Those parts are strings, but the path itself isn't one.
 
   - id: read-and-write
     kind: code
@@ -114,6 +111,10 @@ steps:
       - { stdin: toast, expectedStdout: Grill the bread. }
       - { stdin: trifle, expectedStdout: No recipe }
       - { stdin: eggs, inputFiles: { recipes/eggs.txt: "Boil for 6 minutes.\n" }, expectedStdout: Boil for 6 minutes., hidden: true }
+    expectedConcepts:
+      anyOf: [module:pathlib]
+      noneOf: [module:os]
+      message: That works. Can you let a `Path` do all the work?
     hints:
       - Build the path from the directory, the dish and the extension. Then ask whether it exists.
       - '`path = Path("recipes") / f"{dish}.txt"`'
@@ -127,6 +128,13 @@ steps:
       those whose names fit a pattern, in which `*` stands for "anything".
 
       Neither promises any order, so use `sorted()` when the order matters.
+
+      ```diagram
+      kind: tree
+      paths: [bills/gas.txt, bills/meter.log, bills/water.txt]
+      title: bills.glob("*.txt")
+      highlight: [gas.txt, water.txt]
+      ```
 
       > This is where Python starts to save you hours. A loop handles 3,000 files as easily as three.
     inputFiles:
@@ -152,18 +160,30 @@ steps:
 
   - id: choose-a-pattern
     kind: quiz
-    title: Pick the pattern
-    body: The directory `scans` holds `tax-2024.pdf`, `tax-2025.pdf`, `tax-notes.txt` and `lease.pdf`. Which pattern finds just the first two?
+    format: fill-gaps
+    title: Choose a pattern
+    body: '`scans` holds `tax-24.pdf`, `tax-25.pdf`, `tax-notes.txt` and `lease.pdf`. Find just the first two.'
+    inputFiles:
+      scans/tax-24.pdf: |
+        Scan
+      scans/tax-25.pdf: |
+        Scan
+      scans/tax-notes.txt: |
+        Notes
+      scans/lease.pdf: |
+        Scan
     code: |
-      scans.glob(____)
-    choices: ['`"tax*"`', '`"*.pdf"`', '`"tax*.pdf"`', '`"*tax.pdf"`']
-    correctIndex: 2
-    explanation: The name must start with `tax` and end with `.pdf`. The `*` covers whatever comes between.
-    choiceExplanations:
-      - That would pick up the notes as well.
-      - That would pick up the lease as well.
-      - ''
-      - That needs a name that ends in `tax.pdf`, and none does.
+      from pathlib import Path
+
+      found = Path("scans").glob(____)
+      for path in sorted(found):
+          print(path.____)
+    answer: ['"tax*.pdf"', stem]
+    distractors: ['"tax*"', '"*.pdf"', name]
+    expectedOutput: |
+      tax-24
+      tax-25
+    explanation: The `*` stands for the part that varies, and the text on both sides of it has to match. `stem` leaves off the extension.
 
   - id: empty-homework
     kind: exercise
@@ -214,6 +234,10 @@ steps:
         testCode: print(find_empty("maths"))
         expectedStdout: "['bea', 'mo', 'zac']"
         hidden: true
+    expectedConcepts:
+      anyOf: [module:pathlib]
+      noneOf: [module:os, module:glob]
+      message: That works. Can you let a `Path` find the files, with its `glob()` method?
     hints:
       - Loop over the text files, collect the stems of the empty ones, and sort at the end.
       - '`Path(directory).glob("*.txt")` gives the paths to loop over.'

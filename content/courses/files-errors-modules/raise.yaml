@@ -50,25 +50,29 @@ steps:
 
   - id: really-stop-it
     kind: quiz
-    title: Pick the missing line
-    body: Which line stops the function with a `ValueError` that `except` can catch?
+    format: select-line
+    title: Really stop it
+    body: A booking for more than 8 should stop the function with an exception.
     code: |
-      def make_badge(name):
-          if name == "":
-              ____
-          return name.upper()
-    choices:
-      - '`return ValueError("name is empty")`'
-      - '`raise ValueError("name is empty")`'
-      - '`raise "name is empty"`'
-      - '`ValueError("name is empty")`'
-    correctIndex: 1
-    explanation: '`ValueError(...)` makes the exception object, and `raise` sets it off.'
-    choiceExplanations:
-      - That hands back the exception as an ordinary value, as if it were the badge.
-      - ''
-      - A plain string isn't an exception. You would get a `TypeError` about that instead.
-      - That makes an exception object and then does nothing with it.
+      def book_table(people):
+          if people > 8:
+              ValueError("too many")
+          print("Booked", people)
+
+      try:
+          book_table(2)
+          book_table(20)
+      except ValueError as error:
+          print(error)
+    expectedOutput: |
+      Booked 2
+      too many
+    actualOutput: |
+      Booked 2
+      Booked 20
+    corrections:
+      - { line: 3, code: '        raise ValueError("too many")' }
+    explanation: Line 3 makes an exception object, then throws it away. Returning it wouldn't help either. Only `raise` sets it off.
 
   - id: sensible-discount
     kind: exercise
@@ -114,6 +118,9 @@ steps:
           print(apply_discount(50, 100))
         expectedStdout: "50.0\n0.0"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:raise]
+      message: That works. Can you set off the exception yourself, with `raise`?
     hints:
       - There are two ways to be out of range. Test for both before doing the sum.
       - 'Start with `if percent < 0 or percent > 100:`.'

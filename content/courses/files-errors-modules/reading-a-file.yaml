@@ -15,7 +15,7 @@ steps:
       else. From here on, many steps come with sample files for your code to
       open.
 
-      > These are practice files, fresh for every run. You can't harm anything on your phone.
+      > Your code only ever gets copies, so you can't harm anything on your phone. In the Playground, tap **+** to import a file of your own.
 
   - id: open-and-read
     kind: code
@@ -92,6 +92,9 @@ steps:
       - { expectedStdout: 9 words }
       - { inputFiles: { speech.txt: "Cheers, everyone!\n" }, expectedStdout: 2 words }
       - { inputFiles: { speech.txt: "Well.\n\nWhere do\nI begin?\n" }, expectedStdout: 5 words, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:with, module:pathlib]
+      message: That works. Can you open the file in a `with` block, so that it is closed for you?
     hints:
       - Read the whole file into a string. After that it's a job for string methods.
       - 'Begin with `with open("speech.txt") as file:`, and call `file.read()` inside it.'
@@ -106,6 +109,12 @@ steps:
 
       That stray newline is behind a great many failed comparisons. `strip()`
       gets rid of it.
+
+      ```diagram
+      kind: cells
+      value: status
+      highlight: '4'
+      ```
     inputFiles:
       status.txt: |
         open
@@ -123,25 +132,22 @@ steps:
 
   - id: read-too-late
     kind: quiz
-    title: Spot the error
-    body: The file exists, yet the last line raises a `ValueError`. Why?
+    format: order-lines
+    title: Read it while it's open
+    body: "`menu.txt` holds `Leek pie`. A file's `closed` attribute says whether it has been closed."
     inputFiles:
       menu.txt: |
         Leek pie
     code: |
       with open("menu.txt") as file:
-          print("Today's menu")
-      print(file.read())
-    choices:
-      - "`read()` needs the file's name"
-      - The file was closed when the block ended
-      - Line 2 has used up the text
-    correctIndex: 1
-    explanation: '`with` closed it when the indented block ended. Read inside the block. The string that you get is yours to use afterwards.'
-    choiceExplanations:
-      - The file object already knows which file it belongs to.
-      - ''
-      - Line 2 prints a string of its own. It never touches the file.
+          print(file.closed)
+          print(file.read().strip())
+      print("Closed:", file.closed)
+    expectedOutput: |
+      False
+      Leek pie
+      Closed: True
+    explanation: The file stays open until the `with` block ends, so the reading goes inside it. Reading a closed file raises a `ValueError`.
 
   - id: door-code
     kind: exercise

@@ -27,6 +27,18 @@ steps:
       abandoned, and so is `print_rating`, which called it, and finally so
       is the main program.
 
+      ```diagram
+      kind: stack
+      code: |
+        def get_average(stars):
+            return sum(stars) / len(stars)
+        def print_rating(stars):
+            print(get_average(stars))
+        print_rating([])
+      expectedError: 'ZeroDivisionError: division by zero'
+      hasReturnValues: false
+      ```
+
       > Tap Try it and run this to see the whole traceback. We'll take it apart next.
     code: |
       def get_average(stars):
@@ -159,6 +171,19 @@ steps:
       - The list has two items, so index 0 exists.
       - '`"Ivy"` is in the dictionary, spelt exactly that way.'
       - ''
+
+  - id: match-the-exceptions
+    kind: quiz
+    format: match-pairs
+    title: Four ways to fail
+    code: |
+      row = ["bus", {"fare": 2}]
+    pairs:
+      - ['row[2]', IndexError]
+      - ['row[1]["time"]', KeyError]
+      - ['float(row[0])', ValueError]
+      - ['row[0] + 1', TypeError]
+    explanation: A missing position is an `IndexError`, and a missing key a `KeyError`. `float()` takes strings, just not this one, but no string can be added to an int.
 
   - id: two-tracebacks
     kind: exercise

@@ -62,6 +62,22 @@ steps:
       - ''
       - A letter would fit `\w`, but that isn't the pattern here.
 
+  - id: build-a-pattern
+    kind: quiz
+    format: fill-gaps
+    title: Build a pattern
+    body: 'Find the seat numbers: a capital letter, then one or more digits. The two pieces are joined to make one pattern.'
+    code: |
+      import re
+
+      pattern = ____ + ____
+      text = "Seats B7 and C12, gate 40"
+      print(re.findall(pattern, text))
+    answer: ['r"[A-Z]"', r"\d+"]
+    distractors: [r"\d", r"\w", r"\d*"]
+    expectedOutput: "['B7', 'C12']"
+    explanation: '`[A-Z]` takes one capital, and `\d+` takes all the digits after it. With `*`, the `S` of `Seats` would match too.'
+
   - id: hashtags
     kind: exercise
     title: Collect the hashtags
@@ -93,6 +109,10 @@ steps:
       - testCode: 'print(find_tags("#bake_off! #tea."))'
         expectedStdout: "['#bake_off', '#tea']"
         hidden: true
+    expectedConcepts:
+      anyOf: [module:re]
+      noneOf: [method:isalnum, method:startswith]
+      message: That works. Can you let a regular expression do all the work?
     hints:
       - 'The pattern has three pieces: the `#`, a kind of character, and how many.'
       - '`\w` matches a letter, digit or underscore, and `+` asks for at least one.'
@@ -107,6 +127,11 @@ steps:
 
       Round brackets in a pattern mark a **group**: a part that you want back
       separately. `group(1)` is the first of them, and `group(0)` is the whole match.
+
+      ```diagram
+      kind: table
+      expressions: [found.group(0), found.group(1), found.group(2)]
+      ```
     code: |
       import re
 
@@ -202,6 +227,10 @@ steps:
           print(is_reference("ZA-0000"))
         expectedStdout: "False\nFalse\nTrue"
         hidden: true
+    expectedConcepts:
+      anyOf: [module:re]
+      noneOf: [method:isdigit, method:isupper, method:isalpha]
+      message: That works. Can you let a regular expression do all the checking?
     hints:
       - Both the pattern and the function that uses it are too easy-going.
       - '`[A-Z]{2}` is exactly two capitals, and `fullmatch()` allows nothing extra.'

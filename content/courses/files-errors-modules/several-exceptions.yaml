@@ -80,6 +80,9 @@ steps:
       - { stdin: B4, expectedStdout: Numbers only }
       - { stdin: '99', expectedStdout: Empty slot }
       - { stdin: '12', expectedStdout: Nuts, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it with a `try` and two `except` blocks too?
     hints:
       - Run it with `B4` and then with `99`. The tracebacks name the two exceptions.
       - Put the last two lines in one `try`, followed by two `except` blocks.
@@ -112,13 +115,18 @@ steps:
     body: |
       Exceptions are classes, and they inherit from one another. An `except`
       catches the class that it names **and all of its subclasses**.
-
-      - `LookupError` is the parent of `KeyError` and `IndexError`.
-      - `Exception` is above all the everyday errors.
+      `LookupError` covers both `KeyError` and `IndexError`, and `Exception`
+      covers all the everyday errors.
 
       So put specific classes first and general ones last. Keep
       `except Exception` as a last resort, and always show the error when
       you use it, or it will hide your bugs.
+
+      ```diagram
+      kind: tree
+      classes: [Exception, ValueError, LookupError, KeyError, IndexError]
+      highlight: LookupError
+      ```
 
   - id: general-first
     kind: quiz
@@ -139,6 +147,25 @@ steps:
       - ''
       - Python doesn't search for the closest match. It works down from the top.
       - One exception is handled by one block at most.
+
+  - id: wrong-class
+    kind: quiz
+    format: select-line
+    title: It still crashes
+    body: There is no third day, so this should say so.
+    code: |
+      days = ["Sat", "Sun"]
+      try:
+          print(days[int("2")])
+      except ValueError:
+          print("Use digits")
+      except KeyError:
+          print("No such day")
+    expectedOutput: No such day
+    actualOutput: IndexError
+    corrections:
+      - { line: 6, code: 'except IndexError:' }
+    explanation: A list raises `IndexError`. `KeyError` is its sibling, not its parent, so no block fitted. `LookupError` would catch both.
 
   - id: survey-answers
     kind: exercise
@@ -174,6 +201,9 @@ steps:
         expectedStdout: "None\nNone"
       - { testCode: 'print(read_age({"age": None}))', expectedStdout: None }
       - { testCode: 'print(read_age({"age": "0"}) + 1)', expectedStdout: '1', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it by catching the exceptions too?
     hints:
       - Each of the three cases raises a different exception, but they can share one block.
       - A missing key is a `KeyError`, `int(None)` is a `TypeError`, and `int("old")` is a `ValueError`.

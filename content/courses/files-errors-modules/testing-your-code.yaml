@@ -89,10 +89,29 @@ steps:
 
   - id: test-that-never-runs
     kind: quiz
-    title: Too good to be true
-    body: '`unittest` runs this class and reports `OK`. But 2 + 2 isn''t 5! How did it pass?'
+    format: select-line
+    title: A test that never runs
+    body: 2 + 2 isn't 5, so the second test ought to be reported as a failure. Why isn't it?
+    inputFiles:
+      report.py: |
+        import unittest
+
+        def run_tests(test_class):
+            loader = unittest.TestLoader()
+            tests = loader.loadTestsFromTestCase(
+                test_class
+            )
+            for test in tests:
+                name = test.id().split(".")[-1]
+                try:
+                    test.debug()
+                except AssertionError as error:
+                    print("FAIL", name, error)
+                else:
+                    print("ok", name)
     code: |
       from unittest import TestCase
+      from report import run_tests
 
       class SumTest(TestCase):
           def test_ones(self):
@@ -100,18 +119,15 @@ steps:
 
           def check_twos(self):
               self.assertEqual(2 + 2, 5)
-    choices:
-      - One passing test is enough for `OK`
-      - '`assertEqual()` compares only the types'
-      - A class can hold only one test
-      - "`check_twos` isn't named as a test, so it never runs"
-    correctIndex: 3
-    explanation: Only methods whose names start with `test` are run. It's a good habit to watch each new test fail once, to prove that it works.
-    choiceExplanations:
-      - A single failure turns the whole report into `FAILED`.
-      - It compares the values, just as `==` does.
-      - The class on the last step held two, and both of them ran.
-      - ''
+
+      run_tests(SumTest)
+    expectedOutput: |
+      ok test_ones
+      FAIL test_twos 4 != 5
+    actualOutput: ok test_ones
+    corrections:
+      - { line: 8, code: '    def test_twos(self):' }
+    explanation: '`unittest` runs only the methods whose names start with `test`. Any other is passed over without a word.'
 
   - id: make-them-pass
     kind: exercise

@@ -15,6 +15,11 @@ steps:
       crashing. We say that the exception is **caught**, or handled.
       Afterwards the program carries on.
 
+      ```diagram
+      kind: flow
+      caption: The route when someone types "two".
+      ```
+
       > Run it again and answer `2.5`. The `except` block is skipped.
     code: |
       try:
@@ -48,6 +53,25 @@ steps:
       - After the `except` block, Python doesn't go back into the `try` block.
       - ''
       - Can `int()` make a number out of `"A17"`?
+
+  - id: guard-the-division
+    kind: quiz
+    format: order-lines
+    title: Catch it in time
+    body: Share a bill of 90 among no people, then among three.
+    leadingCode: |
+      for people in [0, 3]:
+    code: |2
+          try:
+              print(90 // people)
+              print("Paid")
+          except ZeroDivisionError:
+              print("No guests")
+    expectedOutput: |
+      No guests
+      30
+      Paid
+    explanation: The risky line goes under `try`. When it fails, the rest of that block is skipped, so `Paid` appears only once.
 
   - id: freezer-reading
     kind: exercise
@@ -83,6 +107,9 @@ steps:
       - { stdin: cold, expectedStdout: Not a whole number }
       - { stdin: '0', expectedStdout: Logged 0, hidden: true }
       - { stdin: '-17.5', expectedStdout: Not a whole number, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it with `try` and `except` too?
     hints:
       - Let `int()` have a go, and catch the exception if it fails.
       - 'Indent both lines under `try:`, so that a bad answer skips the second one too.'
@@ -153,6 +180,9 @@ steps:
         testCode: print(ask_price())
         expectedStdout: "Try again\nTry again\n0.0"
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it with `try` and `except` too?
     hints:
       - You can't know how many attempts it will take, so the `try` goes inside `while True`.
       - '`float()` raises a `ValueError` for bad text, just as `int()` does.'
@@ -169,7 +199,7 @@ steps:
       except:
           print("Bad number")
     choices:
-      - An `except` block runs after every `try`
+      - An `except` block runs after every `try`, even when nothing fails
       - "`int()` can't convert what `input()` gives"
       - Line 3 raises a `NameError`, and `except` hides it
     correctIndex: 2
@@ -223,6 +253,9 @@ steps:
       - testCode: print(sum_pledges([" 7", "2.5", "3"]))
         expectedStdout: '10'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:try]
+      message: That works. Can you do it with `try` and `except` too?
     hints:
       - An exception abandons the whole `try` block, and the loop is inside it.
       - Turn it inside out, so that each pledge gets a `try` of its own.

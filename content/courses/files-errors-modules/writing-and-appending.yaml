@@ -13,7 +13,7 @@ steps:
       `write()` takes one string and stores exactly that, so you add each `\n`
       yourself.
 
-      > Tap Try it and run this. Afterwards you can open the file that it wrote.
+      > Tap Try it and run this. Afterwards you can open the file that it wrote, or tap **Keep** to have it there for the next run.
     code: |
       with open("list.txt", "w") as file:
           file.write("Lemons\n")
@@ -97,6 +97,9 @@ steps:
               print(file.read())
         expectedStdout: '55'
         hidden: true
+    expectedConcepts:
+      anyOf: [syntax:with, module:pathlib]
+      message: That works. Can you open the file in a `with` block, so that it is closed for you?
     hints:
       - Open the file once, in write mode, and loop over the laps inside the `with`.
       - An f-string turns the number into text and can add the newline too.
@@ -111,6 +114,16 @@ steps:
 
       To keep what is there, use mode `"a"`, for **append**. New text goes on
       the end, and the file is created if it's missing.
+
+      ```diagram
+      kind: table
+      columns: [mode, file exists, no file]
+      rows:
+        - ['"r"', reads it, error]
+        - ['"w"', empties it, creates it]
+        - ['"a"', adds to it, creates it]
+      highlightRows: [2]
+      ```
 
       > `print()` can write to a file too, and it adds the spaces and the newline. Just pass it `file=`.
     inputFiles:
@@ -150,6 +163,25 @@ steps:
       - ''
       - The mode on line 5 keeps whatever it finds.
       - The B is written, and nothing after that removes it.
+
+  - id: write-a-number
+    kind: quiz
+    format: select-line
+    title: A number won't go in
+    body: This should save a score, then read it back.
+    code: |
+      score = 40 + 2
+      with open("top.txt", "w") as file:
+          file.write("Best: ")
+          file.write(score)
+      with open("top.txt") as file:
+          print(file.read())
+    expectedOutput: 'Best: 42'
+    actualOutput: TypeError
+    corrections:
+      - { line: 1, code: score = str(40 + 2) }
+      - { line: 4, code: '    file.write(str(score))' }
+    explanation: Unlike `print()`, `write()` takes only strings. Convert the number with `str()` or an f-string.
 
   - id: visitors-book
     kind: exercise
