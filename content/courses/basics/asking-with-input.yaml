@@ -97,23 +97,19 @@ steps:
 
   - id: lost-answer
     kind: quiz
-    title: Spot the bug
-    body: This program asks its question, then stops with a NameError. Why?
+    format: fill-gaps
+    title: Keep the answer
+    body: Ask for a colour, then repeat it back. The customer types `teal`.
     code: |
-      input("colour: ")
-      print("You chose", colour)
-    choices:
-      - The prompt needs a question mark
-      - The `print` has to come first
-      - The answer is never assigned to a variable
-      - The answer was typed without quotes
-    correctIndex: 2
-    explanation: 'A prompt creates no variable. To keep the answer, line 1 must be `colour = input("colour: ")`.'
-    choiceExplanations:
-      - A prompt can be any string at all. Python just shows it.
-      - Then Python would meet the unknown name even sooner.
-      - ''
-      - Quotes are needed in code. Someone answering a prompt just types the words.
+      ____ = ____("Colour: ")
+      print("You chose", ____)
+    answer: [colour, input, colour]
+    distractors: ['"colour"', print]
+    expectedOutput: |
+      Colour: teal
+      You chose teal
+    stdin: teal
+    explanation: '`input` returns the answer, and assigning it to `colour` keeps it. Without quotes, the name stands for that answer.'
 
   - id: fix-fixture
     kind: exercise

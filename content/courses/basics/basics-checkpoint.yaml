@@ -24,23 +24,19 @@ steps:
 
   - id: pick-quantity-line
     kind: quiz
+    format: fill-gaps
     title: Read the quantity
-    body: Farah types `3`. Which line makes this print `7.5`?
+    body: Farah types `3`, and each loaf costs 2.50.
     code: |
-      ____
+      count = ____(____("Qty: "))
       print(count * 2.5)
-    choices:
-      - '`count = int(input("Qty: "))`'
-      - '`count = input(int("Qty: "))`'
-      - '`count = str(input("Qty: "))`'
-      - '`count = input("Qty: ")`'
-    correctIndex: 0
-    explanation: The inner call runs first. `input` returns the string `"3"`, and `int` turns it into a number.
-    choiceExplanations:
-      - ''
-      - Python starts with the inner brackets, so this tries to turn the prompt into a number.
-      - That leaves you with a string, and a string can't be multiplied by 2.5.
-      - Which type does `input` always return?
+    answer: [int, input]
+    distractors: [str, print]
+    expectedOutput: |
+      Qty: 3
+      7.5
+    stdin: '3'
+    explanation: Python works from the inside out. `input` asks first, then `int` converts the answer.
 
   - id: receipt-heading
     kind: exercise
@@ -153,22 +149,16 @@ steps:
 
   - id: predict-coins
     kind: quiz
-    title: Counting out the change
-    body: Farah owes 250 pence and has plenty of 20p coins. What does this print?
+    format: order-lines
+    title: Count out the change
+    body: Farah owes 250 pence. Work out how many 20p coins to give, and what is still owed.
     code: |
       pence = 250
       coins = pence // 20
       pence -= coins * 20
       print(f"{coins} coins, {pence}p")
-    isOutputPrediction: true
-    choices: ['12 coins, 250p', '12.5 coins, 0p', '13 coins, -10p', '12 coins, 10p']
-    correctIndex: 3
-    explanation: Twelve whole coins make 240p, and line 3 takes that away to leave 10. `250 % 20` gives the same remainder.
-    choiceExplanations:
-      - Line 3 uses `-=`, which gives `pence` a new value.
-      - That would need a single slash on line 2.
-      - '`//` never rounds up.'
-      - ''
+    expectedOutput: '12 coins, 10p'
+    explanation: '`//` finds that 12 whole coins fit. Only then can their 240 pence be taken off.'
 
   - id: receipt-columns
     kind: exercise

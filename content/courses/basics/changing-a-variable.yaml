@@ -13,6 +13,16 @@ steps:
       Assign to a name that already exists, and the new value replaces
       the old one from that line onwards. Here the same `print` line
       gives two different results.
+
+      ```diagram
+      kind: objects
+      code: gate = 12
+      names: [gate]
+      panels:
+        - title: gate = 12
+        - run: gate = 31
+          highlight: [gate]
+      ```
     code: |
       gate = 12
       print("Go to gate", gate)
@@ -109,6 +119,9 @@ steps:
       - |
         people = 18
         print("On board:", people - 5 + 9)
+    expectedConcepts:
+      anyOf: [syntax:augmented-assignment, syntax:arithmetic]
+      message: That works. Can you have Python work out each new value of `people` from the old one?
     tests:
       - { expectedStdout: 'On board: 22' }
       - { testCode: print(people), expectedStdout: '22' }
@@ -163,12 +176,28 @@ steps:
         steps += 3500
         steps =+ 1500
         print("Steps:", steps)
+    expectedConcepts:
+      anyOf: [syntax:augmented-assignment, syntax:arithmetic]
+      message: That works. Can you have Python work out each new value of `steps` from the old one?
     tests:
       - { expectedStdout: 'Steps: 7000' }
     hints:
       - Lines 2 and 3 both replace the count. They should add to it.
       - Check the order of the symbols on line 3. Python reads `=+ 1500` as "is set to plus 1500".
       - Use `+=` on both line 2 and line 3.
+
+  - id: order-the-updates
+    kind: quiz
+    format: order-lines
+    title: Order the updates
+    body: Each line changes the dough, so the order matters. End up with 500 grams.
+    code: |
+      grams = 100
+      grams += 25
+      grams *= 4
+      print(grams)
+    expectedOutput: '500'
+    explanation: 'Each update starts from the latest value: 100, then 125, then 500. Multiplying first would give 425.'
 
   - id: double-points
     kind: exercise
@@ -199,6 +228,9 @@ steps:
         points = 120
         print(points * 2)
         print(points * 2 - 90)
+    expectedConcepts:
+      anyOf: [syntax:augmented-assignment, syntax:arithmetic]
+      message: That works. Can you have Python work out each new value of `points` from the old one?
     tests:
       - { expectedStdout: "240\n150" }
       - { testCode: print(points), expectedStdout: '150' }

@@ -56,21 +56,25 @@ steps:
 
   - id: predict-kept-result
     kind: quiz
-    title: What does this print?
+    format: select-line
+    title: Find the lost change
+    body: The sign should be printed in capitals, above its arrow.
     code: |
       sign = "way out"
-      sign = sign.title()
       sign.upper()
       print(sign)
-    isOutputPrediction: true
-    choices: ['way out', 'WAY OUT', 'Way out', 'Way Out']
-    correctIndex: 3
-    explanation: Line 2 keeps its result. Line 3 makes an upper-case string, but never assigns it, so `sign` stays as it was.
-    choiceExplanations:
-      - Line 2 assigns a new string to `sign`.
-      - Line 3 does make that string. Where is it stored?
-      - That is what `capitalize()` would give.
-      - ''
+      print("-->")
+    expectedOutput: |
+      WAY OUT
+      -->
+    actualOutput: |
+      way out
+      -->
+    corrections:
+      - { line: 2, code: sign = sign.upper() }
+      - { line: 3, code: print(sign.upper()) }
+      - { line: 1, code: sign = "WAY OUT" }
+    explanation: '`upper()` returns a new string, and line 2 throws it away. Keep it with `sign = sign.upper()`.'
 
   - id: fix-postcode
     kind: exercise
@@ -122,6 +126,17 @@ steps:
       `strip()` removes **whitespace**, meaning spaces and other blank
       characters, from both ends. `lstrip()` trims only the left end, and
       `rstrip()` only the right.
+
+      ```diagram
+      kind: cells
+      indexes: none
+      panels:
+        - title: name
+          value: name
+          highlight: '[0, 1, 5, 6]'
+        - title: name.strip()
+          value: name.strip()
+      ```
 
       The square brackets here are just text, to show where each string
       starts and ends.

@@ -103,6 +103,27 @@ steps:
       Today's menu
       Bean chilli
 
+  - id: lost-to-a-comment
+    kind: quiz
+    format: select-line
+    title: Find the missing item
+    body: This should print a packing list of three things.
+    code: |
+      # Packing list
+      print("Passport")  # in date?
+      # In the drawer: print("Euros")
+      print("Charger")
+    expectedOutput: |
+      Passport
+      Euros
+      Charger
+    actualOutput: |
+      Passport
+      Charger
+    corrections:
+      - { line: 3, code: 'print("Euros")  # in the drawer' }
+    explanation: Python skips everything after a `#`, even code. Put the code first and the note after it.
+
   - id: swap-the-stop
     kind: exercise
     title: Change the bus route

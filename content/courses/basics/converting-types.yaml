@@ -13,6 +13,13 @@ steps:
 
       The `int` function takes a string of digits, such as `"34"`, and
       returns the integer `34`.
+
+      ```diagram
+      kind: objects
+      names: [answer, age]
+      highlight: [age]
+      caption: One is text. The other is a number.
+      ```
     code: |
       answer = input("Age: ")
       age = int(answer)
@@ -39,6 +46,22 @@ steps:
       - The last line uses `laps` twice.
       - ''
       - Both sides of the `+` have the same type, so Python is happy with it.
+
+  - id: convert-in-order
+    kind: quiz
+    format: order-lines
+    title: Convert, then calculate
+    body: A recipe is being doubled, and someone types `3` for the eggs.
+    code: |
+      eggs = input("Eggs: ")
+      eggs = int(eggs)
+      eggs += eggs
+      print(eggs)
+    expectedOutput: |
+      Eggs: 3
+      6
+    stdin: '3'
+    explanation: Convert before you calculate. While `eggs` is still a string, adding it to itself makes `"33"`.
 
   - id: ask-and-convert
     kind: exercise
@@ -135,19 +158,17 @@ steps:
 
   - id: pick-conversion
     kind: quiz
-    title: Pick the missing function
-    body: A nurse types a temperature such as `38.5`. The program should show how far above 37 it is.
+    format: fill-gaps
+    title: Convert there and back
+    body: Show how far a temperature is above 37 degrees.
     code: |
-      reading = ____(input("Reading: "))
-      print(reading - 37)
-    choices: ['`int`', '`str`', '`float`', '`print`']
-    correctIndex: 2
-    explanation: The answer can have a decimal point, so it needs `float`.
-    choiceExplanations:
-      - The string `"38.5"` is not a whole number, so that causes a ValueError.
-      - The answer is a string already, and you can't subtract from a string.
-      - ''
-      - That would show the answer, but it wouldn't hand back a number.
+      text = "38.5"
+      rise = ____(text) - 37
+      print("Up " + ____(rise))
+    answer: [float, str]
+    distractors: [int, type]
+    expectedOutput: Up 1.5
+    explanation: The text has a decimal point, so it needs `float`. The answer has to be a string again before `+` can join it.
 
   - id: pool-distance
     kind: exercise

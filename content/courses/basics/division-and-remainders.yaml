@@ -28,6 +28,18 @@ steps:
       Four boxes take 24 eggs, which leaves 3 for breakfast. The amount
       left over is the **remainder**, and the `%` operator finds it.
 
+      ```diagram
+      kind: table
+      columns: []
+      rows:
+        - [Box 1, o o o o o o]
+        - [Box 2, o o o o o o]
+        - [Box 3, o o o o o o]
+        - [Box 4, o o o o o o]
+        - [Left over, o o o]
+      highlightRows: [4]
+      ```
+
       Programmers call this operator **modulo**. Despite the symbol, it
       has nothing to do with percentages.
 
@@ -42,19 +54,15 @@ steps:
 
   - id: predict-deal
     kind: quiz
+    format: match-pairs
     title: Deal the cards
-    body: You deal 19 cards evenly between 5 players. What does this print?
-    code: |
-      print(19 // 5, 19 % 5)
-    isOutputPrediction: true
-    choices: ['4 1', '3 8', '3 4', '3.8 4']
-    correctIndex: 2
-    explanation: Each player gets 3 cards, which uses 15. That leaves 4.
-    choiceExplanations:
-      - Four cards each would take 20. `//` always rounds down.
-      - '`19 / 5` is 3.8, but `%` counts the cards left over. It is not the digit after the point.'
-      - ''
-      - A single slash would give 3.8. This is a double one.
+    body: You share 19 or 20 cards between 5 players.
+    pairs:
+      - ['19 // 5', '3']
+      - ['19 % 5', '4']
+      - ['19 / 5', '3.8']
+      - ['20 % 5', '0']
+    explanation: With 19 cards, each player gets 3 and 4 are left over. With 20, nothing is left over.
 
   - id: five-a-side
     kind: exercise
@@ -82,6 +90,9 @@ steps:
         size = int(input("Team size: "))
         print("Teams:", round(players / size))
         print("Spare:", players % size)
+    expectedConcepts:
+      anyOf: [syntax:modulo, builtin:divmod]
+      message: That works. Can you find the spare players with `%`?
     tests:
       - { stdin: "23\n5", expectedStdout: "Teams: 4\nSpare: 3" }
       - { stdin: "22\n11", expectedStdout: "Teams: 2\nSpare: 0" }
@@ -136,6 +147,9 @@ steps:
         start = int(input("Leaves at: "))
         hours = int(input("Hours: "))
         print("Arrives at", start + hours - 24)
+    expectedConcepts:
+      anyOf: [syntax:modulo, builtin:divmod]
+      message: That works. Can you wrap the hour round with `%`?
     tests:
       - { stdin: "21\n11", expectedStdout: Arrives at 8 }
       - { stdin: "9\n4", expectedStdout: Arrives at 13 }
@@ -147,21 +161,18 @@ steps:
 
   - id: odd-or-even
     kind: quiz
-    title: Pick the missing piece
-    body: |
-      A postman sorts letters by the side of the street. This should
-      print `0` for any even house number and `1` for any odd one.
+    format: fill-gaps
+    title: Odd or even?
+    body: A postman sorts letters by the side of the street. Print `0` for an even house number and `1` for an odd one.
     code: |
-      house = int(input("House: "))
-      print(____)
-    choices: ['`house // 2`', '`2 % house`', '`house % 1`', '`house % 2`']
-    correctIndex: 3
-    explanation: Split any whole number into twos. An even number leaves nothing over, and an odd one leaves 1.
-    choiceExplanations:
-      - That counts how many twos fit. For house 14 it prints `7`.
-      - That divides 2 by the house number. For house 14 it prints `2`.
-      - Dividing by 1 never leaves anything over, so that always prints `0`.
-      - ''
+      print(14 ____ 2)
+      print(27 % ____)
+    answer: ['%', '2']
+    distractors: [//, /, '1']
+    expectedOutput: |
+      0
+      1
+    explanation: Dividing by 2 leaves a remainder of 0 for every even number, and 1 for every odd one.
 
   - id: song-length
     kind: exercise
@@ -186,6 +197,9 @@ steps:
       - |
         length = int(input("Seconds: "))
         print(length % 60, "min", length // 60, "sec")
+    expectedConcepts:
+      anyOf: [syntax:modulo, builtin:divmod]
+      message: That works. Can you find the remaining seconds with `%`?
     tests:
       - { stdin: '215', expectedStdout: 3 min 35 sec }
       - { stdin: '240', expectedStdout: 4 min 0 sec }

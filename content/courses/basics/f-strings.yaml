@@ -66,6 +66,9 @@ steps:
         name = input("Name: ")
         day = input("Day: ")
         print("fHi {name}, see you {day}!")
+    expectedConcepts:
+      anyOf: [syntax:f-string]
+      message: That works. Can you do it with an f-string?
     tests:
       - { stdin: "Owen\nMonday", expectedStdout: 'Hi Owen, see you Monday!' }
       - { stdin: "Sunita\ntomorrow", expectedStdout: 'Hi Sunita, see you tomorrow!' }
@@ -96,20 +99,16 @@ steps:
 
   - id: inside-or-outside
     kind: quiz
+    format: match-pairs
     title: Inside or outside?
-    body: What does this print?
     code: |
       age = 40
-      print(f"{age} + 1 is {age + 1}")
-    isOutputPrediction: true
-    choices: ['41 is 41', '40 + 1 is 40 + 1', 'age + 1 is 41', '40 + 1 is 41']
-    correctIndex: 3
-    explanation: The first `+ 1` is outside the curly brackets, so it is text. The second is inside, so it is worked out.
-    choiceExplanations:
-      - Look at where the first pair of curly brackets closes.
-      - Whatever is inside curly brackets gets worked out in full.
-      - The first `age` is in curly brackets too.
-      - ''
+    pairs:
+      - ['f"{age + 1}"', '"41"']
+      - ['f"{age} + 1"', '"40 + 1"']
+      - [f"age + 1", '"age + 1"']
+      - ['f"{age}{1}"', '"401"']
+    explanation: Only what is inside the curly brackets is worked out. Everything outside them is just text.
 
   - id: filled-once
     kind: code
@@ -156,6 +155,9 @@ steps:
         width = int(input("Width: "))
         height = int(input("Height: "))
         print(f"{width}x{height} has {width} * {height} pixels")
+    expectedConcepts:
+      anyOf: [syntax:f-string]
+      message: That works. Can you build the line with an f-string?
     tests:
       - { stdin: "40\n30", expectedStdout: 40x30 has 1200 pixels }
       - { stdin: "16\n16", expectedStdout: 16x16 has 256 pixels }

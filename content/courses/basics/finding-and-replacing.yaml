@@ -65,6 +65,9 @@ steps:
         salary = input("Yearly salary: ")
         salary = salary.replace(",", " ")
         print("Monthly:", int(salary) // 12)
+    expectedConcepts:
+      anyOf: [method:replace]
+      message: That works. Can you remove the commas with `replace`?
     tests:
       - { stdin: '24,000', expectedStdout: 'Monthly: 2000' }
       - { stdin: '9600', expectedStdout: 'Monthly: 800' }
@@ -115,6 +118,9 @@ steps:
       - |
         replies = input("Replies: ")
         print(replies.count("yes"), "coming")
+    expectedConcepts:
+      anyOf: [method:count]
+      message: That works. Can you let the `count` method do the counting?
     tests:
       - { stdin: Yes no YES yes, expectedStdout: 3 coming }
       - { stdin: no maybe No, expectedStdout: 0 coming }
@@ -145,20 +151,16 @@ steps:
 
   - id: predict-find
     kind: quiz
-    title: Find the letter
-    body: What does this print?
+    format: match-pairs
+    title: Find or count?
     code: |
-      state = "Alabama"
-      print(state.find("a"))
-    isOutputPrediction: true
-    choices: ['-1', '0', '2', '3']
-    correctIndex: 2
-    explanation: The capital `A` doesn't match, so the first small `a` is the one at index 2.
-    choiceExplanations:
-      - That means "not found", but `a` appears several times here.
-      - Look at the character at index 0. Is it exactly the same as `"a"`?
-      - ''
-      - That is what `count` would return. `find` gives an index, starting from 0.
+      town = "Alabama"
+    pairs:
+      - [town.find("a"), '2']
+      - [town.find("A"), '0']
+      - [town.find("B"), '-1']
+      - [town.count("a"), '3']
+    explanation: Both methods are case-sensitive. `find` gives the index of the first match, or -1 if there is none.
 
   - id: find-then-slice
     kind: code
@@ -167,6 +169,12 @@ steps:
       `find` and slicing make a good team. When you don't know in advance
       where to cut, let `find` tell you. A variable works in a slice just
       as a number does.
+
+      ```diagram
+      kind: cells
+      select: route[:index]
+      pointers: [index]
+      ```
 
       The `+ 1` steps over the dash, so that it isn't part of either
       piece.
@@ -206,6 +214,9 @@ steps:
         name = input("Author: ")
         index = name.find(" ")
         print(f"{name[index:]}, {name[:index]}")
+    expectedConcepts:
+      anyOf: [method:find, method:index, method:rfind]
+      message: That works. Can you use `find` to locate the space?
     tests:
       - { stdin: Chinua Achebe, expectedStdout: 'Achebe, Chinua' }
       - { stdin: Jane Austen, expectedStdout: 'Austen, Jane' }

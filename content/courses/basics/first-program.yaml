@@ -112,22 +112,18 @@ steps:
 
   - id: spot-working-line
     kind: quiz
-    title: Which line works?
-    body: |
-      Python is fussy about details, down to capital letters. Only one
-      of these lines prints `Welcome`.
-    choices:
-      - '`Print("Welcome")`'
-      - '`print("Welcome)`'
-      - '`print("Welcome")`'
-      - '`print "Welcome"`'
-    correctIndex: 2
-    explanation: '`print` is all small letters, and both the brackets and the quotes come in pairs.'
-    choiceExplanations:
-      - Look at the first letter. To Python, a capital makes it a different word.
-      - Count the quotes. Where does this string end?
-      - ''
-      - The string is fine, but `print` needs something to hold it.
+    format: fill-gaps
+    title: Build a working line
+    body: Python is fussy about details, down to capital letters. Tap the pieces that finish line 2.
+    code: |
+      print("Come in")
+      ____(____)
+    answer: [print, '"Welcome"']
+    distractors: [Print, Welcome, '"Welcome']
+    expectedOutput: |
+      Come in
+      Welcome
+    explanation: '`print` is all in small letters, and a string needs a quote at each end.'
 
   - id: finish-the-sign
     kind: exercise

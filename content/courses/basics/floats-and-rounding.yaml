@@ -88,6 +88,9 @@ steps:
         pace = minutes / distance
         round(pace, 1)
         print(pace, "min per km")
+    expectedConcepts:
+      anyOf: [builtin:round]
+      message: That works. Can you do it with `round`?
     tests:
       - { stdin: "32\n6", expectedStdout: 5.3 min per km }
       - { stdin: "20\n3", expectedStdout: 6.7 min per km }
@@ -123,20 +126,19 @@ steps:
 
   - id: round-too-early
     kind: quiz
-    title: When to round
-    body: A bolt weighs 2.4 grams, so 100 of them weigh 240. What does this program make it?
+    format: select-line
+    title: Find the lost weight
+    body: A bolt weighs 2.4 grams. This should print what 100 weigh, to the nearest gram.
     code: |
-      bolt_weight = round(2.4)
-      print(bolt_weight * 100)
-    isOutputPrediction: true
-    choices: ['200', '240', '240.0', '300']
-    correctIndex: 0
-    explanation: Rounding lost 0.4, and multiplying made the loss 100 times bigger. Do the whole calculation first, and round last.
-    choiceExplanations:
-      - ''
-      - That is the true weight, but look at what line 1 actually stores.
-      - '`bolt_weight` is not 2.4. It is whatever `round` returned.'
-      - '`round` goes to the nearest whole number, which is not always the one above.'
+      bolt = round(2.4)
+      count = 100
+      total = bolt * count
+      print(round(total))
+    expectedOutput: '240'
+    actualOutput: '200'
+    corrections:
+      - { line: 1, code: bolt = 2.4 }
+    explanation: Rounding first loses 0.4 grams from every bolt. Keep the decimals while you calculate, and round only the answer.
 
   - id: exam-percentage
     kind: exercise
@@ -163,6 +165,9 @@ steps:
       - |
         score = int(input("Score: "))
         print(round(score / 70) * 100)
+    expectedConcepts:
+      anyOf: [builtin:round]
+      message: That works. Can you do it with `round`?
     tests:
       - { stdin: '55', expectedStdout: '79' }
       - { stdin: '31', expectedStdout: '44' }

@@ -53,6 +53,9 @@ steps:
         litres = float(input("Litres: "))
         cost = litres * 1.45
         print(f"Pay {cost:2f}")
+    expectedConcepts:
+      anyOf: [syntax:format-spec]
+      message: That works. Can you do it with a format spec in an f-string?
     tests:
       - { stdin: '10', expectedStdout: Pay 14.50 }
       - { stdin: '31.24', expectedStdout: Pay 45.30 }
@@ -108,6 +111,18 @@ steps:
       A symbol before the width sets the **alignment**, or which side the
       value sits on. `<` is left, `>` is right and `^` is the centre.
 
+      ```diagram
+      kind: cells
+      indexes: none
+      panels:
+        - title: '{word:<9}'
+          value: 'f"{word:<9}"'
+        - title: '{word:>9}'
+          value: 'f"{word:>9}"'
+        - title: '{word:^9}'
+          value: 'f"{word:^9}"'
+      ```
+
       > The arrow points to where the value goes.
     code: |
       word = "tea"
@@ -143,19 +158,17 @@ steps:
 
   - id: pick-spec
     kind: quiz
-    title: Pick the missing spec
-    body: The rainfall should sit on the right of a column 6 characters wide, with 1 decimal place.
+    format: fill-gaps
+    title: Build the spec
+    body: Put the rainfall on the right of a column 6 characters wide, with 1 decimal place.
     code: |
-      rainfall = 12.34
-      print(f"{rainfall:____}")
-    choices: ['`<6.1f`', '`>1.6f`', '`.1f>6`', '`>6.1f`']
-    correctIndex: 3
-    explanation: '`>` is the alignment, `6` is the width and `.1f` sets the decimal places, in that order.'
-    choiceExplanations:
-      - The numbers are right, but see which way the arrow points.
-      - That asks for six decimal places.
-      - Those are the right parts, but Python doesn't accept them in that order.
-      - ''
+      mm = 12.34
+      cell = f"{mm:____.____}"
+      print(f"[{cell}]")
+    answer: ['>6', '1f']
+    distractors: [<6, '6f', '>1']
+    expectedOutput: '[  12.3]'
+    explanation: The alignment and the width come first, then the decimal places.
 
   - id: race-result
     kind: exercise
@@ -188,6 +201,9 @@ steps:
         time = float(input("Time: "))
         print("Runner      Time")
         print(f"{name}       {time:.2f}")
+    expectedConcepts:
+      anyOf: [syntax:format-spec]
+      message: That works. Can you line up the columns with format specs?
     tests:
       - { stdin: "Dina\n10.9", expectedStdout: "Runner      Time\nDina       10.90" }
       - { stdin: "Emmanuel\n9.876", expectedStdout: "Runner      Time\nEmmanuel    9.88" }

@@ -62,6 +62,9 @@ steps:
         first = input("First name: ")
         last = input("Last name: ")
         print(first, ".", last, domain)
+    expectedConcepts:
+      anyOf: [syntax:arithmetic, syntax:augmented-assignment, syntax:f-string, method:join, method:format]
+      message: That works. Can you join the pieces into one string with `+`?
     tests:
       - { stdin: "amir\nkhan", expectedStdout: amir.khan@example.com }
       - { stdin: "freya\nlund", expectedStdout: freya.lund@example.com }
@@ -88,6 +91,19 @@ steps:
       print(order)
     expectedOutput: |
       Tea, oat milk, 2 sugars
+
+  - id: build-a-route
+    kind: quiz
+    format: order-lines
+    title: Build the route
+    body: Grow the string a piece at a time, then show it.
+    code: |
+      route = "Bus "
+      route += str(36)
+      route += " to Ripon"
+      print(route)
+    expectedOutput: Bus 36 to Ripon
+    explanation: '`=` starts the string, and each `+=` joins its piece to the end.'
 
   - id: next-invoice
     kind: exercise
@@ -119,6 +135,9 @@ steps:
         number = input("Last one: ")
         number += "1"
         print("INV-" + number)
+    expectedConcepts:
+      anyOf: [builtin:str, syntax:f-string, method:format]
+      message: That works. Can you convert the number with `str`, then join it on?
     tests:
       - { stdin: '41', expectedStdout: INV-42 }
       - { stdin: '99', expectedStdout: INV-100 }
@@ -148,20 +167,16 @@ steps:
 
   - id: predict-repeated-digit
     kind: quiz
-    title: Three tickets, please
-    body: What does this print?
+    format: match-pairs
+    title: Join, repeat or multiply?
     code: |
       price = "5"
-      print(price * 3)
-    isOutputPrediction: true
-    choices: ['15', '5 5 5', '555', 'TypeError']
-    correctIndex: 2
-    explanation: '`price` is a string, so it is repeated. If a sum ever gives you an answer like this, look for an `input` that was never converted.'
-    choiceExplanations:
-      - That would need `price` to be a number. Look at line 1 again.
-      - '`*` puts nothing between the copies.'
-      - ''
-      - '`+` refuses a string and an integer, but `*` has a use for them.'
+    pairs:
+      - [price * 3, '"555"']
+      - [price + "3", '"53"']
+      - [int(price) * 3, '15']
+      - [price + 3, TypeError]
+    explanation: "`price` is a string, so `*` repeats it and `+` joins it to another string. It can't be joined to a number."
 
   - id: progress-bar
     kind: exercise

@@ -57,9 +57,9 @@ steps:
       Each character has a numbered position, called its **index**. The
       numbering starts at 0, so think of it as "steps from the start".
 
-      ```output
-      T O K Y O
-      0 1 2 3 4
+      ```diagram
+      kind: cells
+      select: city[3]
       ```
 
       To get one character, write its index in **square brackets** after
@@ -115,6 +115,12 @@ steps:
       A negative index counts backwards: `-1` is the last character, `-2`
       is the one before it, and so on.
 
+      ```diagram
+      kind: cells
+      select: seat[-1]
+      indexes: both
+      ```
+
       On a plane, the seat letter comes last, whether the row has one
       digit or two.
     code: |
@@ -128,19 +134,16 @@ steps:
 
   - id: spot-index-error
     kind: quiz
-    title: Spot the error
-    body: Three of these work in the gap. Which one causes an IndexError?
+    format: match-pairs
+    title: Match each index
     code: |
-      pin = "4821"
-      print(____)
-    choices: ['`pin[len(pin)]`', '`pin[-4]`', '`pin[len(pin) - 1]`', '`pin[3]`']
-    correctIndex: 0
-    explanation: The length is 4, but the indexes run from 0 to 3. Using the length as an index always goes one too far.
-    choiceExplanations:
-      - ''
-      - Counting back from -1, that lands on the first of the four characters.
-      - Work out the sum in the square brackets first. Does that index exist?
-      - That is the fourth character, and there are four.
+      pin = "7392"
+    pairs:
+      - ['pin[1]', '"3"']
+      - ['pin[-1]', '"2"']
+      - ['pin[-4]', '"7"']
+      - ['pin[len(pin)]', IndexError]
+    explanation: Four characters have the indexes 0 to 3, or -4 to -1. The length, 4, is one step past the end.
 
   - id: crossword-clue
     kind: exercise

@@ -49,6 +49,9 @@ steps:
         second = int(input("Score 2: "))
         third = int(input("Score 3: "))
         print(first + third)
+    expectedConcepts:
+      anyOf: [builtin:min, builtin:max]
+      message: That works. Can you let `min` find the lowest score?
     tests:
       - { stdin: "8\n5\n9", expectedStdout: '17' }
       - { stdin: "4\n7\n6", expectedStdout: '13' }
@@ -80,23 +83,17 @@ steps:
 
   - id: never-below-zero
     kind: quiz
-    title: Pick the missing piece
+    format: fill-gaps
+    title: Never below zero
     body: A voucher takes 10 off any bill, but the amount to pay must never go below 0.
     code: |
-      bill = int(input("Bill: "))
-      print(____)
-    choices:
-      - '`min(bill - 10, 0)`'
-      - '`max(bill, 0) - 10`'
-      - '`max(bill - 10, 0)`'
-      - '`min(bill, 10)`'
-    correctIndex: 2
-    explanation: For a bill of 25, the larger of 15 and 0 is 15. For a bill of 6, the larger of -4 and 0 is 0.
-    choiceExplanations:
-      - Test it with a bill of 25. Which is smaller, 15 or 0?
-      - Test it with a bill of 6. The 10 is taken off after the limit has been applied.
-      - ''
-      - That is how much of the voucher gets used, not what is left to pay.
+      bill = 6
+      to_pay = ____(bill - 10, ____)
+      print("Pay", to_pay)
+    answer: [max, '0']
+    distractors: [min, abs, '10']
+    expectedOutput: Pay 0
+    explanation: '`max` picks the larger of -4 and 0, so it sets a lower limit.'
 
   - id: minimum-charge
     kind: exercise
@@ -122,6 +119,9 @@ steps:
       - |
         windows = int(input("Windows: "))
         print("Charge:", max(windows, 20) * 4)
+    expectedConcepts:
+      anyOf: [builtin:max]
+      message: That works. Can you set the lower limit with `max`?
     tests:
       - { stdin: '3', expectedStdout: 'Charge: 20' }
       - { stdin: '9', expectedStdout: 'Charge: 36' }
@@ -152,20 +152,14 @@ steps:
 
   - id: predict-coldest
     kind: quiz
-    title: A cold night
-    body: These are three temperatures. What does the program print?
-    code: |
-      coldest = min(3, -8, -2)
-      print(abs(coldest))
-    isOutputPrediction: true
-    choices: ['-8', '2', '3', '8']
-    correctIndex: 3
-    explanation: -8 is the furthest below zero, so `min` picks it. Then `abs` removes the minus sign.
-    choiceExplanations:
-      - That is the value of `coldest`, but line 2 does something to it.
-      - Which is colder, -2 or -8? `min` takes the minus sign into account.
-      - Every negative number is smaller than 3.
-      - ''
+    format: match-pairs
+    title: Three temperatures
+    pairs:
+      - ['min(3, -8, -2)', '-8']
+      - ['max(3, -8, -2)', '3']
+      - ['abs(min(-8, -2))', '8']
+      - ['abs(max(-8, -2))', '2']
+    explanation: '-8 is smaller than -2, because it is further below zero. The inner call goes first, then `abs` drops the minus sign.'
 
   - id: guess-the-sweets
     kind: exercise
@@ -189,6 +183,9 @@ steps:
       - |
         guess = int(input("Guess: "))
         print("Out by", abs(guess) - 250)
+    expectedConcepts:
+      anyOf: [builtin:abs]
+      message: That works. Can you find the gap with `abs`?
     tests:
       - { stdin: '230', expectedStdout: Out by 20 }
       - { stdin: '400', expectedStdout: Out by 150 }

@@ -38,18 +38,19 @@ steps:
 
   - id: spot-valid-name
     kind: quiz
-    title: Pick the missing name
-    body: Only one of these is a name that Python allows.
+    format: select-line
+    title: Find the invalid name
+    body: Python refuses one of these names, so nothing runs.
     code: |
-      ____ = "Yusuf"
-    choices: ['`driver_number_2`', '`2nd_driver`', '`second driver`', '`second-driver`']
-    correctIndex: 0
-    explanation: It has only letters, underscores and a digit, and the digit isn't at the start.
-    choiceExplanations:
-      - ''
-      - A name may contain digits, but there is one position where they can't go.
-      - The space splits this into two separate words.
-      - Python reads the dash as a minus sign, as in `second` minus `driver`.
+      driver_1 = "Mina"
+      2nd_driver = "Yusuf"
+      van2 = "blue"
+      print("Rota saved")
+    expectedOutput: Rota saved
+    actualOutput: SyntaxError
+    corrections:
+      - { line: 2, code: driver_2 = "Yusuf" }
+    explanation: A name may contain digits, but it can't start with one. `driver_2` would do.
 
   - id: fix-invalid-names
     kind: exercise
@@ -89,6 +90,11 @@ steps:
       Names are **case-sensitive**: a capital letter and a small one
       count as different. The two names below belong to two separate
       variables, which is a mix-up waiting to happen.
+
+      ```diagram
+      kind: objects
+      names: [seats_left, Seats_Left]
+      ```
 
       To avoid it, Python programmers write variables in small letters,
       with underscores between the words: `seats_left`. The style is

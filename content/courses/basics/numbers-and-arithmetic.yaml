@@ -65,6 +65,17 @@ steps:
       - Python doesn't leave out any part of a string.
       - Python never adds an equals sign or shows its working by itself.
 
+  - id: match-operators
+    kind: quiz
+    format: match-pairs
+    title: Match each calculation
+    pairs:
+      - ['12 + 3', '15']
+      - ['12 - 3', '9']
+      - ['12 * 3', '36']
+      - ['12 / 3', '4.0']
+    explanation: '`*` multiplies and `/` divides. Dividing always gives a number with a decimal point.'
+
   - id: count-seats
     kind: exercise
     title: How many seats?
@@ -79,6 +90,9 @@ steps:
         print("23 * 18")
       - |
         print(23 x 18)
+    expectedConcepts:
+      anyOf: [syntax:arithmetic]
+      message: That works. Can you write the calculation, and let Python work it out?
     tests:
       - { expectedStdout: '414' }
     hints:
@@ -139,6 +153,9 @@ steps:
     incorrectSolutions:
       - |
         print("Each:", 900 + (150 / 3))
+    expectedConcepts:
+      anyOf: [syntax:arithmetic]
+      message: That works. Can you write the calculation, and let Python work it out?
     tests:
       - { expectedStdout: 'Each: 350.0' }
     hints:
@@ -165,6 +182,9 @@ steps:
         print("Change, 50 - 7 * 6")
       - |
         print("Change", (50 - 7) * 6)
+    expectedConcepts:
+      anyOf: [syntax:arithmetic]
+      message: That works. Can you write the calculation, and let Python work it out?
     tests:
       - { expectedStdout: Change 8 }
     hints:

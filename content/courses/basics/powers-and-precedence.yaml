@@ -66,6 +66,9 @@ steps:
       - |
         folds = int(input("Folds: "))
         print("Layers:", folds ** 2)
+    expectedConcepts:
+      anyOf: [syntax:power]
+      message: That works. Can you write the power with `**`?
     tests:
       - { stdin: '5', expectedStdout: 'Layers: 32' }
       - { stdin: '7', expectedStdout: 'Layers: 128' }
@@ -94,21 +97,14 @@ steps:
 
   - id: predict-precedence
     kind: quiz
-    title: Count the paving slabs
-    body: |
-      A gardener types this to work out how many slabs to order. What does
-      it print?
-    code: |
-      print(1 + 2 * 3 ** 2)
-    isOutputPrediction: true
-    choices: ['19', '27', '37', '81']
-    correctIndex: 0
-    explanation: The power goes first and gives 9. Multiplying makes 18, and adding comes last.
-    choiceExplanations:
-      - ''
-      - You did the power first, which is right. Does adding or multiplying come next?
-      - That squares `2 * 3`. Which comes first, `*` or `**`?
-      - That works straight from left to right, but these operators are on different levels.
+    format: match-pairs
+    title: Follow the brackets
+    pairs:
+      - ['1 + 2 * 3 ** 2', '19']
+      - [(1 + 2) * 3 ** 2, '27']
+      - ['1 + (2 * 3) ** 2', '37']
+      - [(1 + 2 * 3) ** 2, '49']
+    explanation: Brackets go first, then the power, then multiplying, and adding comes last.
 
   - id: oven-temperature
     kind: exercise
@@ -188,6 +184,9 @@ steps:
       - |
         width = int(input("Table width: "))
         print((width + 40) * 2)
+    expectedConcepts:
+      anyOf: [syntax:power]
+      message: That works. Can you square the width with `**`?
     tests:
       - { stdin: '60', expectedStdout: '10000' }
       - { stdin: '80', expectedStdout: '14400' }

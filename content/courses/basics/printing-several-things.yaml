@@ -88,18 +88,15 @@ steps:
 
   - id: pick-separator
     kind: quiz
-    title: Pick the missing piece
-    body: The alarm clock should show `7:45`.
+    format: fill-gaps
+    title: Join the stops
+    body: Put the word `then` between the stops, with a space on each side.
     code: |
-      print(7, 45, ____)
-    choices: ['`":"`', '`sep=:`', '`"sep=:"`', '`sep=":"`']
-    correctIndex: 3
-    explanation: The name `sep` has no quotes. The separator itself is a string, so it does.
-    choiceExplanations:
-      - 'Without a name in front, this is just a third thing to show. You would get `7 45 :`.'
-      - The separator is a piece of text. What does text always need around it?
-      - With quotes around all of it, this is an ordinary string, and Python would print it.
-      - ''
+      print("Ely", ____, sep=____)
+    answer: ['"Diss"', '" then "']
+    distractors: [Diss, '"then"', then]
+    expectedOutput: Ely then Diss
+    explanation: The separator is a string. It replaces the usual space, so it needs spaces of its own.
 
   - id: line-endings
     kind: code
@@ -163,6 +160,9 @@ steps:
       - |
         print("Sort code")
         print(12, 34, 56, end="-")
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you let `sep=` put the dashes in?
     tests:
       - { expectedStdout: "Sort code\n12-34-56" }
     hints:

@@ -21,20 +21,23 @@ steps:
 
   - id: spot-broken-quote
     kind: quiz
-    title: Spot the error
-    body: Which of these lines causes a SyntaxError?
-    choices:
-      - '`print("We''re open")`'
-      - '`print(''Say "cheese"'')`'
-      - '`print(''No entry'')`'
-      - "`print('Don't park here')`"
-    correctIndex: 3
-    explanation: The apostrophe ends the string after `Don`, and Python can't make sense of the rest. Double quotes around it would fix that.
-    choiceExplanations:
-      - Only a double quote can end this string, so the apostrophe is safe.
-      - Only a single quote can end this string, so the double ones are just text.
-      - Single quotes are as good as double ones, as long as they match.
-      - ''
+    format: select-line
+    title: Find the broken string
+    body: One of these signs stops the whole program.
+    code: |
+      print("We're open")
+      print('Say "cheese"')
+      print('No entry')
+      print('Don't park here')
+    expectedOutput: |
+      We're open
+      Say "cheese"
+      No entry
+      Don't park here
+    actualOutput: SyntaxError
+    corrections:
+      - { line: 4, code: print("Don't park here") }
+    explanation: The apostrophe in `Don't` ends a string that began with a single quote. Wrap that text in double quotes.
 
   - id: escape-sequences
     kind: code

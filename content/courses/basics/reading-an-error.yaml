@@ -148,6 +148,26 @@ steps:
        print("Rinse")
     expectedError: 'IndentationError: unexpected indent'
 
+  - id: spot-the-slip
+    kind: quiz
+    format: select-line
+    title: Where is the slip?
+    body: Nothing is printed, so the fault could be on any line.
+    code: |
+      print("Flight", 208)
+      print("Gate", 14)
+      print("Boards at" 9)
+      print("Safe trip")
+    expectedOutput: |
+      Flight 208
+      Gate 14
+      Boards at 9
+      Safe trip
+    actualOutput: SyntaxError
+    corrections:
+      - { line: 3, code: 'print("Boards at", 9)' }
+    explanation: Line 3 has no comma between its arguments. Python checks the syntax first, so even the good lines never ran.
+
   - id: fix-syntax
     kind: exercise
     title: Rescue the poster

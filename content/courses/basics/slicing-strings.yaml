@@ -67,6 +67,9 @@ steps:
       - |
         date = input("Date: ")
         print("Month", date[6:8])
+    expectedConcepts:
+      anyOf: [syntax:slice]
+      message: That works. Can you take both digits with one slice?
     tests:
       - { stdin: '2031-08-25', expectedStdout: Month 08 }
       - { stdin: '1999-12-31', expectedStdout: Month 12 }
@@ -85,6 +88,14 @@ steps:
 
       Negative indexes work too. `[-3:]` starts three from the end, so it
       means "the last three characters".
+
+      ```diagram
+      kind: cells
+      panels:
+        - select: flight[:2]
+        - select: file_name[-3:]
+          indexes: negative
+      ```
     code: |
       flight = "BA2490"
       print(flight[:2])
@@ -99,19 +110,19 @@ steps:
 
   - id: drop-the-unit
     kind: quiz
-    title: Pick the missing slice
-    body: A parcel's weight might be typed as `5kg` or `120kg`. Which slice keeps just the digits, however many there are?
+    format: fill-gaps
+    title: Split off the unit
+    body: Print a parcel's weight, then its unit.
     code: |
-      weight = input("Weight: ")
-      print(____)
-    choices: ['`weight[:2]`', '`weight[:-2]`', '`weight[2:]`', '`weight[-2:]`']
-    correctIndex: 1
-    explanation: It starts at the beginning and stops two from the end, so it keeps everything except `kg`.
-    choiceExplanations:
-      - That always takes two characters, so `5kg` gives `5k`.
-      - ''
-      - That skips the first two characters, so `120kg` gives `0kg`.
-      - That keeps the very part that you want to lose.
+      weight = "120kg"
+      print(weight[____])
+      print(weight[____])
+    answer: [':-2', '-2:']
+    distractors: [':2', '2:', '-2']
+    expectedOutput: |
+      120
+      kg
+    explanation: '`[:-2]` is everything but the last two characters, and `[-2:]` is those two. Both work however many digits there are.'
 
   - id: slice-step
     kind: code
@@ -120,6 +131,11 @@ steps:
       A slice can have a second colon and a third number, the **step**. It
       says how far to move each time, so a step of 2 takes every other
       character.
+
+      ```diagram
+      kind: cells
+      select: digits[::2]
+      ```
 
       A step of `-1` walks backwards. With the start and stop both left
       out, that reverses the whole string.
@@ -156,6 +172,9 @@ steps:
       - |
         phone = input("Phone: ")
         print(phone[:2] + "***" + phone[-4:-1])
+    expectedConcepts:
+      anyOf: [syntax:slice]
+      message: That works. Can you take each end with a slice?
     tests:
       - { stdin: '07700900461', expectedStdout: '07***0461' }
       - { stdin: '2025550173', expectedStdout: '20***0173' }

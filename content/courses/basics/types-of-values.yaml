@@ -172,6 +172,17 @@ steps:
       - A comma in `print` would add a space, but this line uses `+`.
       - That happens when `+` gets a string and a number. These two values have the same type.
 
+  - id: match-the-types
+    kind: quiz
+    format: match-pairs
+    title: Let the type decide
+    pairs:
+      - ['4 + 1', '5']
+      - ['"4" + "1"', '"41"']
+      - ['4.0 + 1', '5.0']
+      - ['"4" + 1', TypeError]
+    explanation: Numbers add, and a float in the sum makes the answer a float. Two strings join, and one of each is a TypeError.
+
   - id: fix-phone-number
     kind: exercise
     title: Fix the phone number

@@ -32,6 +32,12 @@ steps:
       Once a variable exists, you can use its name wherever you would
       have written the value. An assignment prints nothing by itself.
 
+      ```diagram
+      kind: objects
+      names: [host, guests]
+      caption: Each name points to its value. Python labels a string "str" and a whole number "int".
+      ```
+
       The assignment has to come first. Use a name before it has a value
       and you get a NameError.
 
@@ -129,24 +135,16 @@ steps:
 
   - id: pick-assignment
     kind: quiz
-    title: Pick the missing line
-    body: Eggs come in boxes of six. Which line makes this print `24`?
+    format: order-lines
+    title: Count the eggs
+    body: Eggs come in boxes of six, and 5 go into a cake. Work out how many are left.
     code: |
       boxes = 4
-      ____
-      print(eggs)
-    choices:
-      - '`boxes * 6 = eggs`'
-      - '`eggs = "boxes * 6"`'
-      - '`eggs = boxes * 6`'
-      - '`boxes = eggs * 6`'
-    correctIndex: 2
-    explanation: Python works out `boxes * 6` on the right, then assigns the answer to the name on the left.
-    choiceExplanations:
-      - That would be fine in maths, but in Python the two sides of `=` have different jobs.
-      - The quotes make that a string, so nothing would be worked out.
-      - ''
-      - That uses `eggs` before it has a value, which causes a NameError.
+      eggs = boxes * 6
+      left = eggs - 5
+      print(left)
+    expectedOutput: '19'
+    explanation: Each line uses the name that the line before it assigns. A name has to have a value before you use it.
 
   - id: weekly-pay
     kind: exercise
@@ -177,6 +175,9 @@ steps:
         hours = 32
         rate = 14
         print("Pay: 448")
+    expectedConcepts:
+      anyOf: [syntax:arithmetic]
+      message: That works. Can you have Python multiply `hours` by `rate`?
     tests:
       - { expectedStdout: 'Pay: 448' }
       - { testCode: print(pay), expectedStdout: '448' }

@@ -30,6 +30,17 @@ steps:
       `or` is easier to please. It is true when **at least one** side is
       true, and that includes both. Ines is off work on Saturday or Sunday.
 
+      ```diagram
+      kind: table
+      code: |
+        both = [True, False]
+        rows = [(a, b, a and b, a or b)
+                for a in both for b in both]
+      value: rows
+      columns: [a, b, a and b, a or b]
+      highlightColumns: [3]
+      ```
+
       `not` goes in front of one condition and flips it: `True` becomes
       `False`, and `False` becomes `True`.
 
@@ -99,6 +110,9 @@ steps:
         wind = int(input())
         degrees = int(input())
         print(day, "off" if wind > 20 and degrees < 5 else "on")
+    expectedConcepts:
+      anyOf: [syntax:boolean-operator]
+      message: That works. Can you join the two checks into one condition with `or`?
     tests:
       - { stdin: "Mon\n25\n14", expectedStdout: Mon off }
       - { stdin: "Tue\n10\n18", expectedStdout: Tue on }
@@ -136,26 +150,20 @@ steps:
 
   - id: boarding-gate
     kind: quiz
-    title: Pick the missing condition
-    body: |
-      To board, you always need a ticket. You also need either a passport
-      or a permit. Each variable is `True` when the traveller has that
-      document.
+    format: fill-gaps
+    title: At the boarding gate
+    body: A passport or a permit counts as ID. To board, you need a ticket as well as ID.
     code: |
-      if ____:
-          print("Welcome aboard")
-    choices:
-      - '`ticket and passport or permit`'
-      - '`ticket and passport and permit`'
-      - '`ticket and (passport or permit)`'
-      - '`ticket or (passport and permit)`'
-    correctIndex: 2
-    explanation: The brackets turn "passport or permit" into one condition, and `and` demands a ticket as well.
-    choiceExplanations:
-      - Python groups the `and` first, so a permit alone would get somebody aboard.
-      - That turns away anybody who doesn't carry all three.
-      - ''
-      - With that, a ticket alone would be enough.
+      ticket = False
+      passport = False
+      permit = True
+      has_id = passport ____ permit
+      can_board = ticket ____ has_id
+      print(has_id, can_board)
+    answer: [or, and]
+    distractors: [not]
+    expectedOutput: True False
+    explanation: '`or` is happy with one document. `and` needs both sides, and this traveller has no ticket.'
 
   - id: lift-buttons
     kind: exercise
@@ -186,6 +194,9 @@ steps:
             print("Going to", floor)
         else:
             print("No such floor")
+    expectedConcepts:
+      anyOf: [syntax:boolean-operator]
+      message: That works. Can you join the checks into one condition with `and`?
     tests:
       - { stdin: '7', expectedStdout: Going to 7 }
       - { stdin: '13', expectedStdout: No such floor }

@@ -12,6 +12,10 @@ steps:
       `break` ends a loop on the spot. Python skips the rest of the block
       and any passes still to come, then carries on below the loop. This
       one could check nine drawers, but it needs only three.
+
+      ```diagram
+      kind: flow
+      ```
     code: |
       for drawer in range(1, 10):
           if drawer == 3:
@@ -67,6 +71,23 @@ steps:
       Queued Jolene
       Song: stop
 
+  - id: last-stop
+    kind: quiz
+    format: order-lines
+    title: Get off at your stop
+    body: Announce each stop, up to and including stop 2. Then get off the bus.
+    code: |
+      for stop in range(1, 9):
+          print("Stop", stop)
+          if stop == 2:
+              break
+      print("Home")
+    expectedOutput: |
+      Stop 1
+      Stop 2
+      Home
+    explanation: '`break` skips the rest of the block, so stop 2 has to be announced first. Python then carries on below the loop.'
+
   - id: load-the-trolley
     kind: exercise
     title: Load the trolley
@@ -101,6 +122,9 @@ steps:
                 break
             load += box
         print("Loaded", load)
+    expectedConcepts:
+      anyOf: [syntax:break]
+      message: That works. Can you leave the loop with `break`?
     tests:
       - { stdin: "40\n50\n30", expectedStdout: Loaded 90 }
       - { stdin: "60\n40\n1", expectedStdout: Loaded 100 }
@@ -119,6 +143,10 @@ steps:
       one.
 
       Some airlines have no row 13, but the plane doesn't end there.
+
+      ```diagram
+      kind: flow
+      ```
 
       > Think of a playlist. `continue` is the skip button, and `break`
       > is the stop button.
@@ -188,6 +216,9 @@ steps:
             if rain < 0:
                 continue
         print(total, "mm")
+    expectedConcepts:
+      anyOf: [syntax:continue]
+      message: That works. Can you skip each glitch with `continue`?
     tests:
       - { stdin: "3\n-1\n5\n2", expectedStdout: 10 mm }
       - { stdin: "1\n0\n2\n4", expectedStdout: 7 mm }

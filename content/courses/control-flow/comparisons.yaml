@@ -40,20 +40,19 @@ steps:
 
   - id: exactly-on-the-limit
     kind: quiz
-    title: What does this print?
-    body: This suitcase is exactly on the 23 kg limit.
+    format: fill-gaps
+    title: Exactly on the limit
+    body: Is this suitcase over the 23 kg limit? Is it at most 23 kg?
     code: |
-      weight = 23
-      print(weight > 23, weight >= 23)
-    isOutputPrediction: true
-    choices: ['True True', 'False True', 'True False', 'False False']
-    correctIndex: 1
-    explanation: 23 is not greater than 23, but it is equal to it. The value where an answer flips is called a **boundary**, and it is always worth testing.
-    choiceExplanations:
-      - Is a number ever greater than itself?
-      - ''
-      - Look again at which of the two operators includes "or equal".
-      - '`>=` has two ways to be true. Check both.'
+      kg = 23
+      print("Over:", kg ____ 23)
+      print("Allowed:", kg ____ 23)
+    answer: ['>', <=]
+    distractors: ['=', =<]
+    expectedOutput: |
+      Over: False
+      Allowed: True
+    explanation: '23 is not greater than 23, but it is "less than or equal". In `<=`, the equals sign comes second.'
 
   - id: can-i-afford-it
     kind: exercise

@@ -144,27 +144,22 @@ steps:
 
   - id: early-verdict
     kind: quiz
-    title: Spot the error
-    body: A rota marks each lifeguard with `L`. Why does `has_lifeguard("CCL")` return `False`?
+    format: select-line
+    title: Find the early verdict
+    body: A rota marks each lifeguard with `L`. This one has a lifeguard, but the function misses them.
     code: |
       def has_lifeguard(rota):
           for role in rota:
               if role == "L":
                   return True
-              else:
-                  return False
-    choices:
-      - A `for` loop leaves out the last character
-      - It returns on the first pass and never reaches the `L`
-      - It needs a `break` after `return True`
-      - '`role` needs to be declared global'
-    correctIndex: 1
-    explanation: The first `C` reaches `return False`, which ends the call. You can say "no" only after checking everybody, so that line belongs after the loop.
-    choiceExplanations:
-      - A range leaves out its stop, but a loop over text can visit every character.
-      - ''
-      - Nothing after a `return` runs, so a `break` there would do nothing.
-      - '`role` is used only inside the function, so local is just right.'
+              return False
+      print(has_lifeguard("CCL"))
+    expectedOutput: 'True'
+    actualOutput: 'False'
+    corrections:
+      - { line: 5, code: '    return False' }
+      - { line: 3, code: '        if "L" in rota:' }
+    explanation: Inside the loop, `return False` ends the call on the first pass. It belongs after the loop, once every role has been checked.
 
   - id: family-till
     kind: exercise

@@ -26,25 +26,18 @@ steps:
 
   - id: valid-def-line
     kind: quiz
-    title: Pick the missing piece
+    format: fill-gaps
+    title: Write the def line
     body: A guest must always be named, and a stay is one night unless stated otherwise.
     code: |
-      def book_room(____):
+      def book_room(____, ____):
           print(guest, nights)
 
       book_room("Ravi")
-    choices:
-      - '`nights=1, guest`'
-      - '`guest, nights == 1`'
-      - '`guest, nights`'
-      - '`guest, nights=1`'
-    correctIndex: 3
-    explanation: The required parameter comes first, and a single `=` gives the optional one its default.
-    choiceExplanations:
-      - That is a `SyntaxError`. Where must a parameter with a default go?
-      - '`==` asks a question. It doesn''t supply a value.'
-      - Then the call on line 4 would be one argument short.
-      - ''
+    answer: [guest, nights=1]
+    distractors: [nights, nights == 1]
+    expectedOutput: Ravi 1
+    explanation: A default is written with one `=`. Parameters with defaults go after those without, or Python stops with a SyntaxError.
 
   - id: usual-tip
     kind: exercise
@@ -65,6 +58,9 @@ steps:
       - |
         def get_tip(bill, percent=10):
             return bill * 10 / 100
+    expectedConcepts:
+      anyOf: [syntax:default-parameter]
+      message: That works. Can you give the percentage a default value?
     tests:
       - { testCode: 'print(get_tip(50))', expectedStdout: '5.0' }
       - { testCode: 'print(get_tip(50, 20))', expectedStdout: '10.0' }
@@ -101,22 +97,17 @@ steps:
 
   - id: default-comes-back
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Set the time
     code: |
-      def set_alarm(hour=7, minute=30):
-          print(hour, minute)
-
-      set_alarm(minute=15)
-      set_alarm(9)
-    isOutputPrediction: true
-    choices: ["7 15\n9 30", "7 15\n9 15", "15 30\n9 30", "7 15\n7 9"]
-    correctIndex: 0
-    explanation: The first call names `minute` and leaves `hour` alone. The second starts again from the defaults, and its 9 fills the first parameter.
-    choiceExplanations:
-      - ''
-      - An argument lasts for one call. It doesn't change the default.
-      - The 15 has a name attached, so its position doesn't matter.
-      - The 9 has no name. Which parameter does an unnamed argument fill first?
+      def set_time(hour=7, mins=30):
+          print(hour, mins)
+    pairs:
+      - [set_time(), '7 30']
+      - [set_time(9), '9 30']
+      - [set_time(mins=9), '7 9']
+      - ['set_time(9, 7)', '9 7']
+    explanation: An unnamed argument fills the first parameter, and a keyword picks its own. Whatever is left out gets its default, on every call.
 
   - id: wrong-slot
     kind: exercise
@@ -146,6 +137,9 @@ steps:
 
         bags = int(input())
         print(get_fare(bags))
+    expectedConcepts:
+      anyOf: [syntax:keyword-argument]
+      message: That works. Can you pass the bags as a keyword argument?
     tests:
       - { stdin: '2', expectedStdout: '130' }
       - { stdin: '1', expectedStdout: '105' }

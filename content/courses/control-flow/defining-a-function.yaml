@@ -116,25 +116,21 @@ steps:
 
   - id: silent-alarm
     kind: quiz
-    title: Spot the error
-    body: There is no error message, but nothing is printed either. Why not?
+    format: select-line
+    title: The silent alarm
+    body: There is no error message, but the alarm never sounds.
     code: |
       def sound_alarm():
           print("Wake up!")
-
+      print("7:00")
       sound_alarm
-    choices:
-      - Line 4 needs brackets after the name
-      - Line 4 should be indented
-      - Line 4 must come before the `def`
-      - The blank line cancels the function
-    correctIndex: 0
-    explanation: The name alone only mentions the function. It is the brackets in `sound_alarm()` that say "run it now".
-    choiceExplanations:
-      - ''
-      - That would make it part of the body, which still nobody runs.
-      - Python reads from the top, so it wouldn't know the name yet.
-      - Blank lines are only there to help people read the code.
+    expectedOutput: |
+      7:00
+      Wake up!
+    actualOutput: '7:00'
+    corrections:
+      - { line: 4, code: sound_alarm() }
+    explanation: The name alone only mentions the function. It takes brackets to call it.
 
   - id: fill-in-later
     kind: code
@@ -191,6 +187,9 @@ steps:
         draw_line
         print("To:", name)
         draw_line
+    expectedConcepts:
+      anyOf: [syntax:def]
+      message: That works. Can you draw both lines with your `draw_line` function?
     tests:
       - { stdin: Elif, expectedStdout: "==========\nTo: Elif\n==========" }
       - { stdin: Elif, testCode: draw_line(), expectedStdout: '==========' }

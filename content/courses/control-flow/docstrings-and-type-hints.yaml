@@ -49,6 +49,24 @@ steps:
       - ''
       - Good to know, but it doesn't help anyone to call the function.
 
+  - id: place-the-docstring
+    kind: quiz
+    format: order-lines
+    title: Place the docstring
+    body: Build the function so that Python can find its description.
+    code: |
+      def get_tip(bill):
+          """Return 10% of bill."""
+          tip = bill / 10
+          return tip
+    trailingCode: |
+      print(get_tip(40))
+      print(get_tip.__doc__)
+    expectedOutput: |
+      4.0
+      Return 10% of bill.
+    explanation: A string is a docstring only when it comes first in the body. Anywhere else, `__doc__` is `None`.
+
   - id: comment-to-docstring
     kind: exercise
     title: Keep the promise

@@ -52,6 +52,9 @@ steps:
         if number % 2 == 0:
             print(number, "right")
         print(number, "left")
+    expectedConcepts:
+      anyOf: [syntax:else, syntax:conditional-expression]
+      message: That works. Can you use `else`, so that there is only one question to ask?
     tests:
       - { stdin: '14', expectedStdout: 14 right }
       - { stdin: '7', expectedStdout: 7 left }
@@ -68,6 +71,11 @@ steps:
     body: |
       `elif` is short for "else if". It asks another question, but only
       when every answer above it was no.
+
+      ```diagram
+      kind: flow
+      startLine: 2
+      ```
 
       Python works down the chain, runs the **first** branch whose
       condition is true, and skips the rest. You can have as many `elif`
@@ -142,6 +150,9 @@ steps:
             print("Flood")
         else:
             print("Normal")
+    expectedConcepts:
+      anyOf: [syntax:else]
+      message: That works. Can you do it with one chain of `if`, `elif` and `else`?
     tests:
       - { stdin: '340', expectedStdout: Flood }
       - { stdin: '200', expectedStdout: Watch }
@@ -191,6 +202,9 @@ steps:
             print("Adult")
         else:
             print("Senior")
+    expectedConcepts:
+      anyOf: [syntax:else]
+      message: That works. Can you do it with one chain of `if`, `elif` and `else`?
     tests:
       - { stdin: '12', expectedStdout: Child }
       - { stdin: '4', expectedStdout: Free }
@@ -224,24 +238,17 @@ steps:
 
   - id: one-egg-two-eggs
     kind: quiz
-    title: Pick the missing piece
-    body: The program should print `1 egg` for 1, but `6 eggs` for 6.
+    format: fill-gaps
+    title: One egg, six eggs
+    body: Add an `s` unless there is exactly one egg.
     code: |
-      count = int(input("Eggs: "))
-      ending = ____
-      print(f"{count} egg{ending}")
-    choices:
-      - '`"" if count == 1 else "s"`'
-      - '`"s" if count == 1 else ""`'
-      - '`if count == 1 "" else "s"`'
-      - '`"s" if count != 1`'
-    correctIndex: 0
-    explanation: The value before `if` is used when the condition is true. One egg gets the empty string, and any other number gets `"s"`.
-    choiceExplanations:
-      - ''
-      - Read it aloud with a count of 1. Which ending do you get?
-      - A conditional expression starts with a value, not with `if`.
-      - Python also needs a value to use when the condition is false.
+      n = 1
+      end = ____ if n == 1 ____ "s"
+      print(f"{n} egg{end}")
+    answer: ['""', else]
+    distractors: ['"s"', elif, 'else:']
+    expectedOutput: '1 egg'
+    explanation: The value for a true condition comes first. The other follows `else`, with no colon.
 
 cards:
   - id: when-else-runs

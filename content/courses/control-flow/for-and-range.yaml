@@ -49,6 +49,9 @@ steps:
         hour = int(input())
         for strike in range(2):
             print("Bong")
+    expectedConcepts:
+      anyOf: [syntax:for]
+      message: That works. Can you do it with a `for` loop?
     tests:
       - { stdin: '2', expectedStdout: "Bong\nBong" }
       - { stdin: '5', expectedStdout: "Bong\nBong\nBong\nBong\nBong" }
@@ -68,6 +71,11 @@ steps:
       The name after `for` is the **loop variable**, and you choose it.
       At the start of each pass, Python stores the next number in it for
       your block to use.
+
+      ```diagram
+      kind: table
+      loop: [floor, output]
+      ```
 
       > Tap **Try it**, then **Step**, and watch `floor` change.
     code: |
@@ -131,6 +139,9 @@ steps:
       - |
         for week in range(1, int(input())):
             print(week, week * 15)
+    expectedConcepts:
+      anyOf: [syntax:for]
+      message: That works. Can you do it with a `for` loop?
     tests:
       - { stdin: '3', expectedStdout: "1 15\n2 30\n3 45" }
       - { stdin: '1', expectedStdout: 1 15 }
@@ -142,23 +153,20 @@ steps:
 
   - id: every-twenty-minutes
     kind: quiz
-    title: Pick the missing range
-    body: Trams leave at 10, 30 and 50 minutes past the hour. Which range gives exactly those three numbers?
+    format: fill-gaps
+    title: Every twenty minutes
+    body: Trams leave at 10, 30 and 50 minutes past the hour.
     code: |
-      for minute in ____:
+      times = range(10, ____, ____)
+      for minute in times:
           print(f"08:{minute}")
-    choices:
-      - '`range(10, 30, 50)`'
-      - '`range(10, 50, 20)`'
-      - '`range(10, 60, 3)`'
-      - '`range(10, 60, 20)`'
-    correctIndex: 3
-    explanation: Start at 10 and add 20 each time. The next number after 50 would be 70, which is past the stop.
-    choiceExplanations:
-      - The three numbers mean start, stop and step. They are not the values themselves.
-      - This one misses the last tram. Why?
-      - The third number is the size of each jump, not how many values you get.
-      - ''
+    answer: ['60', '20']
+    distractors: ['50', '30', '3']
+    expectedOutput: |
+      08:10
+      08:30
+      08:50
+    explanation: The stop is left out, so it has to be beyond 50. The step is the gap between trams, not how many there are.
 
   - id: countdown
     kind: exercise
@@ -189,6 +197,9 @@ steps:
         for second in range(int(input()), 1, -1):
             print(second)
         print("Go!")
+    expectedConcepts:
+      anyOf: [syntax:for]
+      message: That works. Can you do it with a `for` loop?
     tests:
       - { stdin: '3', expectedStdout: "3\n2\n1\nGo!" }
       - { stdin: '5', expectedStdout: "5\n4\n3\n2\n1\nGo!" }

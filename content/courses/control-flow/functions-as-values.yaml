@@ -13,6 +13,12 @@ steps:
 
       Line 4 runs nothing. It gives the function a second name, `offer`, and
       line 5 calls it by that name.
+
+      ```diagram
+      kind: objects
+      names: [halve_price, offer]
+      highlight: [offer]
+      ```
     code: |
       def halve_price(price):
           return price / 2
@@ -51,25 +57,25 @@ steps:
 
   - id: pass-it-uncalled
     kind: quiz
-    title: Pick the missing argument
-    body: The program should print `Knock` twice.
+    format: select-line
+    title: Find the early knock
+    body: '`repeat_action` should be the one to knock, twice.'
     code: |
       def tap_door():
           print("Knock")
-
       def repeat_action(action):
           action()
           action()
-
-      repeat_action(____)
-    choices: ['`tap_door()`', '`"tap_door"`', '`tap_door`', '`action`']
-    correctIndex: 2
-    explanation: With no brackets, the function itself is passed in. `repeat_action` adds the brackets when it is ready to call it.
-    choiceExplanations:
-      - That calls it straight away and passes on its result, `None`, which can't be called.
-      - That is a string, and a string can't be called.
-      - ''
-      - That name exists only inside `repeat_action`.
+      repeat_action(tap_door())
+    expectedOutput: |
+      Knock
+      Knock
+    actualOutput: |
+      Knock
+      TypeError
+    corrections:
+      - { line: 6, code: repeat_action(tap_door) }
+    explanation: With brackets, `tap_door()` runs at once and passes on `None`. Leave them off to pass the function itself.
 
   - id: conversion-table
     kind: exercise
@@ -214,6 +220,9 @@ steps:
             return count
 
         print(count_matches(input(), lambda c: c.isdigit))
+    expectedConcepts:
+      anyOf: [syntax:lambda]
+      message: That works. Can you write the rule as a lambda?
     tests:
       - { stdin: blue42sky, expectedStdout: '2' }
       - { stdin: letmein, expectedStdout: '0' }

@@ -14,6 +14,12 @@ steps:
       shifted line underneath runs when the answer is `True`. Otherwise
       Python skips it.
 
+      ```diagram
+      kind: flow
+      startLine: 2
+      caption: The solid arrows show the route when the battery is at 12.
+      ```
+
       > Tap **Try it** and charge the battery to 80. Which line
       > disappears?
     code: |
@@ -43,6 +49,11 @@ steps:
 
       ```output
       Lock the door
+      ```
+
+      ```diagram
+      kind: flow
+      startLine: 2
       ```
 
       The block ends where the indentation ends. The last line is back
@@ -96,6 +107,9 @@ steps:
         print("Your speed:", speed)
         if speed >= 30:
             print("Slow down")
+    expectedConcepts:
+      anyOf: [syntax:if]
+      message: That works. Can you make the decision with an `if` statement?
     tests:
       - { stdin: '38', expectedStdout: "Your speed: 38\nSlow down" }
       - { stdin: '24', expectedStdout: 'Your speed: 24' }
@@ -108,24 +122,22 @@ steps:
 
   - id: missing-colon
     kind: quiz
-    title: Spot the error
-    body: Python stops with a `SyntaxError`. What needs to change?
+    format: select-line
+    title: Find the syntax slip
+    body: Python refuses to run this game.
     code: |
       lives = 0
+      if lives < 2:
+          print("Careful")
       if lives == 0
           print("Game over")
-    choices:
-      - Change `==` to `=` on line 2
-      - Put brackets around `lives == 0`
-      - Add a colon to the end of line 2
-      - Remove the spaces at the start of line 3
-    correctIndex: 2
-    explanation: Every `if` line ends with a colon. It tells Python that the condition is over and a block comes next.
-    choiceExplanations:
-      - A condition asks a question, so the double `==` is right.
-      - Some languages need brackets there. Python doesn't.
-      - ''
-      - Those spaces are what put line 3 inside the block.
+    expectedOutput: |
+      Careful
+      Game over
+    actualOutput: SyntaxError
+    corrections:
+      - { line: 4, code: 'if lives == 0:' }
+    explanation: Every `if` line ends with a colon, which tells Python that a block follows.
 
   - id: change-a-value
     kind: code
@@ -222,6 +234,9 @@ steps:
             if bags > 1:
                 fare += 2
         print(fare)
+    expectedConcepts:
+      anyOf: [syntax:if]
+      message: That works. Can you make the decision with an `if` statement?
     tests:
       - { stdin: "23\n2", expectedStdout: '15' }
       - { stdin: "9\n4", expectedStdout: '12' }

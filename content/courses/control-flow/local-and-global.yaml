@@ -38,6 +38,12 @@ steps:
       But **assigning** to a name inside a function makes a local variable,
       even if a global has the same name. So your functions can't overwrite
       anything outside by accident.
+
+      ```diagram
+      kind: stack
+      hasVariables: true
+      caption: Two separate variables are named total.
+      ```
     code: |
       SERVICE_FEE = 2
       total = 500
@@ -73,6 +79,26 @@ steps:
       - ''
       - Line 3 is inside the function, just after the `+= 5`.
       - The call on line 6 prints before line 7 does.
+
+  - id: match-the-scope
+    kind: quiz
+    format: match-pairs
+    title: Local or global?
+    body: What does each give once this program has run?
+    code: |
+      fee = 2
+      total = 50
+      def get_bill(cost):
+          total = cost + fee
+          return total
+
+      paid = get_bill(7)
+    pairs:
+      - [paid, '9']
+      - [total, '50']
+      - [cost, NameError]
+      - [get_bill(total), '52']
+    explanation: The function's `total` and `cost` are local, and vanish when the call ends. The global `total` is untouched.
 
   - id: lost-result
     kind: exercise

@@ -85,6 +85,9 @@ steps:
             if character.isdigit():
                 print("Remove", character)
         print("Checked")
+    expectedConcepts:
+      anyOf: [syntax:for, syntax:generator-expression, syntax:list-comprehension]
+      message: That works. Can you go through the characters with a `for` loop?
     tests:
       - { stdin: li.wei7, expectedStdout: "Remove .\nRemove 7\nChecked" }
       - { stdin: Amara, expectedStdout: Checked }
@@ -103,6 +106,17 @@ steps:
       pass, and use the result **after** the loop.
 
       This turns a phrase into a puzzle by hiding its vowels.
+
+      ```diagram
+      kind: table
+      code: |
+        puzzle = ""
+        for letter in "apple":
+            puzzle += "_" if letter in "aeiou" else letter
+      loop: [letter, puzzle]
+      highlightColumns: [2]
+      caption: The first five passes.
+      ```
     code: |
       puzzle = ""
       for letter in "apple pie":
@@ -132,6 +146,20 @@ steps:
       - '`result` appears on the right of the `=` too, so earlier letters are kept.'
       - The last letter does go to the front, but so did each letter before it.
       - ''
+
+  - id: space-it-out
+    kind: quiz
+    format: order-lines
+    title: Add the dots
+    body: Put a dot after every letter, then show the result once.
+    code: |
+      dotted = ""
+      for letter in "RSVP":
+          dotted += letter
+          dotted += "."
+      print(dotted)
+    expectedOutput: R.S.V.P.
+    explanation: Start with an empty string before the loop, add to it in each pass, and print it afterwards.
 
   - id: tidy-phone-number
     kind: exercise
@@ -164,6 +192,9 @@ steps:
             if character.isdigit():
                 digits = character
         print(digits)
+    expectedConcepts:
+      anyOf: [syntax:for, syntax:generator-expression, syntax:list-comprehension]
+      message: That works. Can you go through the characters with a `for` loop?
     tests:
       - { stdin: '(020) 555-0199', expectedStdout: '0205550199' }
       - { stdin: '555 0142', expectedStdout: '5550142' }

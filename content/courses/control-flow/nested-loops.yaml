@@ -13,6 +13,14 @@ steps:
       single pass of the **outer** loop, the **inner** loop runs from start
       to finish.
 
+      ```diagram
+      kind: table
+      loop: [row, seat, output]
+      line: 2
+      highlightRows: [0, 1, 2]
+      caption: The highlighted passes all belong to row A.
+      ```
+
       > It works like a clock. The minutes go all the way round before the
       > hour moves on by one.
     code: |
@@ -72,6 +80,9 @@ steps:
         for colour in input():
             for size in sizes:
                 print(size + colour)
+    expectedConcepts:
+      anyOf: [syntax:for]
+      message: That works. Can you do it with one `for` loop inside another?
     tests:
       - { stdin: "SM\nRG", expectedStdout: "SR\nSG\nMR\nMG" }
       - { stdin: "L\nRGB", expectedStdout: "LR\nLG\nLB" }
@@ -172,22 +183,28 @@ steps:
 
   - id: fixtures
     kind: quiz
-    title: Pick the missing line
-    body: Each of three teams should host both of the others, making six matches. No team plays itself.
+    format: select-line
+    title: Find the missing matches
+    body: Each of three teams should host both of the others. No team plays itself.
     code: |
       for home in "ABC":
+          line = ""
           for away in "ABC":
               if home == away:
-                  ____
-              print(home, "v", away)
-    choices: ['`break`', '`away = home`', '`print()`', '`continue`']
-    correctIndex: 3
-    explanation: '`continue` skips just the one impossible match, and the inner loop goes on to the next visiting team.'
-    choiceExplanations:
-      - The very first pair is A and A. If the inner loop ends there, whom does A host?
-      - They are already equal, so nothing changes and all nine pairs are printed.
-      - That adds a blank line, and then the match is printed anyway.
-      - ''
+                  break
+              line += away
+          print(home, "hosts", line)
+    expectedOutput: |
+      A hosts BC
+      B hosts AC
+      C hosts AB
+    actualOutput: |
+      A hosts 
+      B hosts A
+      C hosts AB
+    corrections:
+      - { line: 5, code: '            continue' }
+    explanation: '`break` ends the inner loop, so the later opponents are lost. `continue` skips only the one pairing.'
 
 cards:
   - id: inner-passes

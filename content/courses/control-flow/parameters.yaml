@@ -69,6 +69,18 @@ steps:
       An argument can be a variable or a calculation, too. Python works out
       its value and then hands that over. Programmers call this **passing**
       the value to the function.
+
+      ```diagram
+      kind: stack
+      code: |
+        def split_bill(total, people):
+            pass
+        meal = 45
+        split_bill(meal + 5, 2)
+      hasVariables: true
+      hasReturnValues: false
+      title: split_bill(meal + 5, 2)
+      ```
     code: |
       def split_bill(total, people):
           print(total / people, "each")
@@ -122,26 +134,22 @@ steps:
 
   - id: choose-the-call
     kind: quiz
-    title: Pick the missing call
-    body: Which line prints `Lap 1 Zara` and then `Lap 2 Zara`?
+    format: select-line
+    title: Find the muddled call
+    body: This should log two laps for Zara.
     code: |
       def log_laps(count, runner):
-          for lap in range(1, count + 1):
-              print("Lap", lap, runner)
-
-      ____
-    choices:
-      - '`log_laps("Zara", 2)`'
-      - '`log_laps("2, Zara")`'
-      - '`def log_laps(2, "Zara")`'
-      - '`log_laps(2, "Zara")`'
-    correctIndex: 3
-    explanation: The number goes first, to fill `count`, and the string goes second, to fill `runner`.
-    choiceExplanations:
-      - Which parameter would receive the name?
-      - The comma is inside the quotes, so that is only one argument.
-      - '`def` is for defining a function, and this one is already defined.'
-      - ''
+          for lap in range(count):
+              print(runner, lap + 1)
+      log_laps("Zara", 2)
+    expectedOutput: |
+      Zara 1
+      Zara 2
+    actualOutput: TypeError
+    corrections:
+      - { line: 4, code: 'log_laps(2, "Zara")' }
+      - { line: 1, code: 'def log_laps(runner, count):' }
+    explanation: Arguments are matched by position, so `"Zara"` lands in `count`. The call and the `def` must use the same order.
 
   - id: progress-bar
     kind: exercise

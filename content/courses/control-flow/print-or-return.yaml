@@ -132,6 +132,22 @@ steps:
       - A function doesn't hand back its argument unless you tell it to.
       - ''
 
+  - id: show-or-hand-back
+    kind: quiz
+    format: fill-gaps
+    title: Print or return?
+    body: The function works out a price, and the last line shows the cost of two.
+    code: |
+      def get_price(nights):
+          cost = nights * 60
+          ____
+
+      ____(get_price(3) * 2)
+    answer: [return cost, print]
+    distractors: [print(cost), return, cost]
+    expectedOutput: '360'
+    explanation: The caller needs the number in order to double it, so the function returns it. Printing is left to the caller.
+
   - id: departure-board
     kind: exercise
     title: Words for the departure board

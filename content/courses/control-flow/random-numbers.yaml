@@ -157,6 +157,21 @@ steps:
       - A seed only makes the results repeatable. Random picks work without one.
       - It gives exactly one character each time. How many times is it used?
 
+  - id: pick-a-tool
+    kind: quiz
+    format: fill-gaps
+    title: Pick the right tool
+    body: Draw a random seat. Its label is always a letter and a digit, so it has two characters.
+    code: |
+      ____ random
+      row = random.____("ABC")
+      seat = random.____(1, 9)
+      print(len(f"{row}{seat}"))
+    answer: [import, choice, randint]
+    distractors: [range]
+    expectedOutput: '2'
+    explanation: '`import` loads the module. `choice()` picks one character of a string, and `randint()` a whole number between two limits.'
+
   - id: six-to-start
     kind: exercise
     title: A six to start

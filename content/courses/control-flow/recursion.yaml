@@ -80,6 +80,9 @@ steps:
                 return
             print(word)
             print(word[1:])
+    expectedConcepts:
+      anyOf: [syntax:recursion]
+      message: That works. Can you make `print_echo` call itself?
     tests:
       - { testCode: 'print_echo("hey")', expectedStdout: "hey\ney\ny" }
       - { testCode: 'print_echo("hello")', expectedStdout: "hello\nello\nllo\nlo\no" }
@@ -99,10 +102,9 @@ steps:
       Each call **waits** for the smaller one to finish. Then the answers come
       back, smallest first:
 
-      - 0 rows: 0
-      - 1 row: 1 + 0 = 1
-      - 2 rows: 2 + 1 = 3
-      - 3 rows: 3 + 3 = 6
+      ```diagram
+      kind: stack
+      ```
 
       > Tap **Try it**, then **Step**, and watch `rows`.
     code: |
@@ -118,24 +120,20 @@ steps:
 
   - id: print-on-the-way-back
     kind: quiz
-    title: What does this print?
-    body: Notice that the `print()` comes after the call.
+    format: order-lines
+    title: Print on the way back
+    body: The first call is for stair 3, yet the stairs should be counted upwards.
     code: |
       def climb_stairs(stair):
           if stair > 0:
               climb_stairs(stair - 1)
               print(stair)
-
       climb_stairs(3)
-    isOutputPrediction: true
-    choices: ["1\n2\n3", "3\n2\n1", "0\n1\n2\n3", '3']
-    correctIndex: 0
-    explanation: The call with 3 waits for the call with 2, which waits for the call with 1. So 1 is the first to reach its `print()`, and 3 is the last.
-    choiceExplanations:
-      - ''
-      - Can the call with 3 reach line 4 before line 3 has finished?
-      - When `stair` is 0, is the block entered?
-      - The smaller calls run the same body, including its `print()`.
+    expectedOutput: |
+      1
+      2
+      3
+    explanation: With the `print()` after the call, each call waits for the smaller one. Stair 1 finishes first.
 
   - id: no-way-to-stop
     kind: code
@@ -206,6 +204,10 @@ steps:
             if folds <= 1:
                 return 2
             return count_layers(folds - 1) * 2
+    expectedConcepts:
+      anyOf: [syntax:recursion]
+      noneOf: [syntax:power, builtin:pow]
+      message: That works. Can you make `count_layers` call itself, without using a power?
     tests:
       - { testCode: 'print(count_layers(3))', expectedStdout: '8' }
       - { testCode: 'print(count_layers(0))', expectedStdout: '1' }

@@ -44,6 +44,20 @@ steps:
       - The two results aren't added together. One is passed into the other call.
       - '`return` shows nothing by itself, and there is only one `print()`.'
 
+  - id: use-the-result
+    kind: quiz
+    format: match-pairs
+    title: Use the return value
+    code: |
+      def add_fee(price):
+          return price + 3
+    pairs:
+      - [add_fee(5), '8']
+      - [add_fee(5) * 2, '16']
+      - [add_fee(5 * 2), '13']
+      - [add_fee(5) - 5, '3']
+    explanation: Picture the return value taking the place of the call. Whatever is inside the brackets is worked out first.
+
   - id: running-time
     kind: exercise
     title: Time for a run?
@@ -160,27 +174,21 @@ steps:
 
   - id: answer-thrown-away
     kind: quiz
-    title: Pick the missing line
-    body: The coat is in the sale. Which line makes the program print `40.0`?
+    format: select-line
+    title: Find the lost discount
+    body: The coat is in the half-price sale.
     code: |
       def halve_price(price):
           return price / 2
-
       coat = 80
-      ____
+      halve_price(coat)
       print(coat)
-    choices:
-      - '`halve_price(coat)`'
-      - '`return halve_price(coat)`'
-      - '`coat = halve_price(coat)`'
-      - '`halve_price(coat) = coat`'
-    correctIndex: 2
-    explanation: The function hands back a new value. `coat` changes only if you store that value in it.
-    choiceExplanations:
-      - The function does return 40.0, but does anything keep it?
-      - '`return` can be used only inside a function.'
-      - ''
-      - In an assignment, which side names the place to store the value?
+    expectedOutput: '40.0'
+    actualOutput: '80'
+    corrections:
+      - { line: 4, code: coat = halve_price(coat) }
+      - { line: 5, code: print(halve_price(coat)) }
+    explanation: The function returns 40.0, but line 4 throws it away. Keep it with `coat = halve_price(coat)`.
 
   - id: car-park
     kind: exercise

@@ -44,6 +44,12 @@ steps:
       function**. Here `show_item` pauses while `format_money` turns pence into
       pounds, then carries on with the result.
 
+      ```diagram
+      kind: stack
+      hasReturnValues: false
+      caption: Each call waits for the one above it.
+      ```
+
       Only one function knows how money should look. Change that one, and every
       price follows.
     code: |
@@ -58,6 +64,23 @@ steps:
     expectedOutput: |
       Helmet 2.50
       Lock 0.75
+
+  - id: use-the-helper
+    kind: quiz
+    format: order-lines
+    title: Use the helper
+    body: Build `show_refund`, which takes the late fee off a deposit of 20. Then call it.
+    leadingCode: |
+      def get_fee(hours):
+          return hours * 3
+    code: |
+      def show_refund(hours):
+          refund = 20
+          refund -= get_fee(hours)
+          print("Refund", refund)
+      show_refund(2)
+    expectedOutput: Refund 14
+    explanation: '`show_refund` pauses while its helper works out the fee, then carries on with the result.'
 
   - id: group-cost
     kind: exercise

@@ -33,24 +33,18 @@ steps:
 
   - id: urgent-email
     kind: quiz
-    title: Pick the missing condition
+    format: fill-gaps
+    title: Flag the urgent email
     body: Flag any subject that contains the word "urgent", however it is capitalised.
     code: |
       subject = "URGENT: leaking roof"
-      if ____:
+      text = subject.____()
+      if ____ in ____:
           print("Read this first")
-    choices:
-      - '`subject.lower() in "urgent"`'
-      - '`"urgent" in subject.lower()`'
-      - '`"urgent" == subject.lower()`'
-      - '`"urgent" in subject.upper()`'
-    correctIndex: 1
-    explanation: The piece you are looking for goes on the left of `in`. Making the subject lower case first catches every way of capitalising it.
-    choiceExplanations:
-      - That looks for the whole subject inside one short word.
-      - ''
-      - That is true only when the subject is that word and nothing else.
-      - Could small letters ever be found in text that is all capitals?
+    answer: [lower, '"urgent"', text]
+    distractors: [upper, strip]
+    expectedOutput: Read this first
+    explanation: The text to look for goes before `in`. Lower-casing the subject first makes its capitals irrelevant.
 
   - id: starts-and-ends
     kind: code
@@ -103,6 +97,9 @@ steps:
             print("Photos")
         else:
             print("Other")
+    expectedConcepts:
+      anyOf: [method:startswith, method:endswith]
+      message: That works. Can you check the ends with `startswith()` and `endswith()`?
     tests:
       - { stdin: beach.jpg, expectedStdout: Photos }
       - { stdin: scan04.jpg, expectedStdout: Scans }
@@ -187,6 +184,9 @@ steps:
             print("Wrong length")
         else:
             print("Saved")
+    expectedConcepts:
+      anyOf: [method:isdigit, method:isdecimal, method:isnumeric]
+      message: That works. Can you check the PIN with `isdigit()`?
     tests:
       - { stdin: 12x, expectedStdout: Digits only }
       - { stdin: '123', expectedStdout: Wrong length }

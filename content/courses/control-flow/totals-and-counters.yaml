@@ -12,6 +12,12 @@ steps:
       Do the same in three moves: set the total to 0 before the loop, add
       to it inside, and print it afterwards. Because `input()` is inside
       this loop, it asks again on every pass.
+
+      ```diagram
+      kind: table
+      loop: [price, total]
+      highlightColumns: [2]
+      ```
     code: |
       total = 0
       for item in range(3):
@@ -27,22 +33,21 @@ steps:
 
   - id: forgetful-total
     kind: quiz
-    title: What does this print?
-    body: Hana walks 1 km, then 2 km, then 3 km. Read her program closely.
+    format: order-lines
+    title: Add up the walks
+    body: Hana walks 1 km, then 2 km, then 3 km. Show her total after each walk, then say when she is done.
     code: |
+      total = 0
       for distance in range(1, 4):
-          total = 0
           total += distance
-      print(total)
-    isOutputPrediction: true
-    choices: ['0', '6', '10', '3']
-    correctIndex: 3
-    explanation: '`total = 0` is inside the loop, so every pass wipes the total and only the last walk survives. That line belongs above the loop.'
-    choiceExplanations:
-      - On the last pass, something is still added after the total is set to 0.
-      - That is what Hana hoped for. How many times does line 2 run?
-      - The range stops before 4. Check where `total = 0` sits, too.
-      - ''
+          print(total, "km")
+      print("Done")
+    expectedOutput: |
+      1 km
+      3 km
+      6 km
+      Done
+    explanation: '`total = 0` goes before the loop, so it runs only once. Each pass adds a walk before it shows the total.'
 
   - id: timesheet
     kind: exercise
@@ -152,6 +157,12 @@ steps:
       The same shape finds a record. Keep the best value seen so far in a
       variable, and replace it whenever a new value beats it.
 
+      ```diagram
+      kind: table
+      loop: [metres, longest]
+      highlightColumns: [2]
+      ```
+
       > Starting at 0 suits distances, which are never negative. For winter
       > temperatures, start with the first reading instead.
     code: |
@@ -182,14 +193,14 @@ steps:
     choices:
       - The `<` on line 4 should be `>`
       - No quote is below the starting value of `cheapest`
-      - Line 5 should add with `+=` instead of `=`
+      - Line 5 should add each quote with `+=` instead of using `=`
       - The `print()` belongs inside the loop
     correctIndex: 1
     explanation: Nothing beats 0, so line 5 never runs. Read the first quote before the loop, and start `cheapest` at that.
     choiceExplanations:
       - That would find the dearest plumber.
       - ''
-      - Adding makes a total, not a record. Does line 5 ever run?
+      - That would build a total, not a record. Does line 5 ever run?
       - Then it would print `0` three times.
 
   - id: coldest-night
@@ -223,6 +234,9 @@ steps:
             if degrees < lowest:
                 degrees = lowest
         print(lowest)
+    expectedConcepts:
+      anyOf: [syntax:for, syntax:while, syntax:generator-expression, syntax:list-comprehension]
+      message: That works. Can you read the other nights in a loop?
     tests:
       - { stdin: "6\n2\n5\n3", expectedStdout: '2' }
       - { stdin: "0\n-1\n4\n-7", expectedStdout: '-7' }

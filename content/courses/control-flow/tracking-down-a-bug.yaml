@@ -58,6 +58,21 @@ steps:
       - Then line 2 would have printed nothing.
       - '`repr()` only describes a value. The variable stays as it was.'
 
+  - id: see-both-values
+    kind: quiz
+    format: order-lines
+    title: Before and after
+    body: Show exactly what `size` holds before it is converted, and then afterwards.
+    code: |
+      size = "42"
+      print("Before", repr(size))
+      size = int(size)
+      print("After", repr(size))
+    expectedOutput: |
+      Before '42'
+      After 42
+    explanation: A `print()` on each side of a line shows what that line does. The quotes from `repr()` tell a string from a number.
+
   - id: stubborn-quiz
     kind: exercise
     title: Right answer, marked wrong
@@ -228,6 +243,9 @@ steps:
       - |
         def count_taxis(people):
             return people // 4 + people % 4
+    expectedConcepts:
+      anyOf: [syntax:assert]
+      message: That works. Can you keep the asserts, so that they tell you if the bug comes back?
     tests:
       - { testCode: 'print(count_taxis(5))', expectedStdout: '2' }
       - { testCode: 'print(count_taxis(11))', expectedStdout: '3' }

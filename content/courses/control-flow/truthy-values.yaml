@@ -59,6 +59,26 @@ steps:
       - '`"False"` is a string of five characters, not a Boolean.'
       - The number zero is falsy, but `"0"` is not a number.
 
+  - id: blank-review
+    kind: quiz
+    format: select-line
+    title: Find the wrong question
+    body: This should say whether each box of a form was left empty.
+    code: |
+      town = "Hove"
+      note = ""
+      if town:
+          print("Town given")
+      if note:
+          print("Note is empty")
+    expectedOutput: |
+      Town given
+      Note is empty
+    actualOutput: Town given
+    corrections:
+      - { line: 5, code: 'if not note:' }
+    explanation: An empty string is falsy, so `if note:` skips its block. `if not note:` asks whether it is empty.
+
   - id: name-on-the-cup
     kind: exercise
     title: A name for the cup
@@ -89,6 +109,9 @@ steps:
         if name:
             name = "Guest"
         print(drink, "for", name)
+    expectedConcepts:
+      noneOf: [syntax:comparison]
+      message: That works. Can you test whether the name is truthy, without any comparison?
     tests:
       - { stdin: "\nlatte", expectedStdout: latte for Guest }
       - { stdin: "Yusuf\ntea", expectedStdout: tea for Yusuf }
@@ -183,6 +206,9 @@ steps:
         town = input()
         degrees = int(text) if text else None
         print(town, "no reading" if degrees == "" else degrees)
+    expectedConcepts:
+      anyOf: [syntax:identity]
+      message: That works. Can you test for a missing reading with `is None`?
     tests:
       - { stdin: "0\nOslo", expectedStdout: Oslo 0 }
       - { stdin: "\nQuito", expectedStdout: Quito no reading }

@@ -28,6 +28,11 @@ steps:
       **not** made of digits, say what you need and ask again. Only a good
       answer gets past the loop, so that is where `int()` goes.
 
+      ```diagram
+      kind: flow
+      endLine: 5
+      ```
+
       > A helpful message says what to type. "Invalid input" just leaves
       > people guessing.
     code: |
@@ -73,6 +78,9 @@ steps:
             print("Needs @")
             email = input()
         print("Sent to", email)
+    expectedConcepts:
+      anyOf: [syntax:while]
+      message: That works. Can you keep asking with a `while` loop?
     tests:
       - { stdin: "ayo\nayo@example.com", expectedStdout: "Needs @\nSent to ayo@example.com" }
       - { stdin: kim@example.org, expectedStdout: Sent to kim@example.org }
@@ -86,24 +94,22 @@ steps:
 
   - id: never-satisfied
     kind: quiz
-    title: Spot the error
-    body: This should accept `y` or `n`, but it keeps asking whatever you type. What fixes it?
+    format: fill-gaps
+    title: Yes or no
+    body: Keep asking until the answer is `y` or `n`. Someone types `ok`, then `n`.
     code: |
-      reply = input("y or n? ")
-      while reply != "y" or reply != "n":
-          reply = input("y or n? ")
-    choices:
-      - Change both `!=` signs to `==`
-      - Change `while` to `if` on line 2
-      - Change `or` to `and` on line 2
-      - Remove the indentation on line 3
-    correctIndex: 2
-    explanation: Every answer differs from at least one of the two letters, so the `or` is always true. A bad answer is one that is not `y` **and** not `n`.
-    choiceExplanations:
-      - Then it would repeat on the good answers and accept all the bad ones.
-      - Then it would always ask twice, and accept anything the second time.
-      - ''
-      - A loop must have an indented block, so that would be an error.
+      key = input("y/n? ")
+      while key != "y" ____ key != "n":
+          key = ____("y/n? ")
+      print("Thanks")
+    answer: [and, input]
+    distractors: [or, print]
+    expectedOutput: |
+      y/n? ok
+      y/n? n
+      Thanks
+    stdin: "ok\nn"
+    explanation: A bad answer is not `y` **and** not `n`. With `or`, every answer would count as bad, since none can be both.
 
   - id: several-rules
     kind: code

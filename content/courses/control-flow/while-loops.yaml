@@ -32,22 +32,21 @@ steps:
 
   - id: overshoot
     kind: quiz
-    title: What does this print?
-    body: A gardener fills a tub with a 4-litre can.
+    format: order-lines
+    title: Fill the tub
+    body: A gardener pours in 4 litres at a time, until there are at least 10.
     code: |
       litres = 0
       while litres < 10:
           litres += 4
-      print(litres)
-    isOutputPrediction: true
-    choices: ['12', '10', '8', '4']
-    correctIndex: 0
-    explanation: At 8 the condition is still true, so one more whole pass runs. Python checks only between passes, and the next check sees 12.
-    choiceExplanations:
-      - ''
-      - The loop only ever adds 4. Can it land on 10?
-      - When `litres` is 8, is `litres < 10` true or false?
-      - That would be right for `if`. A `while` goes back and asks again.
+          print(litres)
+      print("Full")
+    expectedOutput: |
+      4
+      8
+      12
+      Full
+    explanation: The condition is checked only before each pass. At 8 it is still true, so the whole block runs again and reaches 12.
 
   - id: lily-pond
     kind: exercise
@@ -83,6 +82,9 @@ steps:
             area *= 2
             weeks += 1
         print(weeks)
+    expectedConcepts:
+      anyOf: [syntax:while]
+      message: That works. Can you do it with a `while` loop?
     tests:
       - { stdin: '10', expectedStdout: '4' }
       - { stdin: '8', expectedStdout: '3' }
@@ -144,6 +146,10 @@ steps:
       Notice the two `input()` lines. The first gives the condition
       something to check. The second, at the end of the block, fetches a
       fresh answer for the next check.
+
+      ```diagram
+      kind: flow
+      ```
     code: |
       item = input("Pack: ")
       while item != "done":
@@ -188,6 +194,9 @@ steps:
             amount = int(input())
             total += amount
         print("Raised", total)
+    expectedConcepts:
+      anyOf: [syntax:while]
+      message: That works. Can you do it with a `while` loop?
     tests:
       - { stdin: "5\n20\n0", expectedStdout: Raised 25 }
       - { stdin: '0', expectedStdout: Raised 0 }

@@ -169,23 +169,25 @@ steps:
 
   - id: locked-condition
     kind: quiz
-    title: Pick the missing piece
-    body: In a game, `bag` lists what the player carries. `needs` names the item that a room requires, or is `""` for an open room. Which condition stops only the players who lack a required item?
+    format: select-line
+    title: Find the wrong lock
+    body: '`needs` names the item that a room requires, or is `""` for an open room. Anyone may enter an open room.'
     code: |
-      if ____:
-          print(f"You need a {needs}.")
-    choices:
-      - '`needs not in bag`'
-      - '`needs and len(bag) == 0`'
-      - '`needs and needs not in bag`'
-      - '`needs != "" or needs not in bag`'
-    correctIndex: 2
-    explanation: The room must need something, **and** that thing must be missing. An empty string is falsy, so open rooms pass.
-    choiceExplanations:
-      - Try an open room. Is `""` ever in the bag?
-      - Then any item at all would open any door.
-      - ''
-      - With `or`, a locked room stays shut even for a player with its key.
+      def try_door(needs, bag):
+          if needs not in bag:
+              return "Locked"
+          return "Open"
+      print(try_door("key", ["map"]))
+      print(try_door("", ["map"]))
+    expectedOutput: |
+      Locked
+      Open
+    actualOutput: |
+      Locked
+      Locked
+    corrections:
+      - { line: 2, code: '    if needs and needs not in bag:' }
+    explanation: '`""` is not in the bag either, so open rooms are locked too. Check first that the room needs anything at all.'
 
   - id: take-exit
     kind: exercise

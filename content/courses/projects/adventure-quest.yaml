@@ -12,27 +12,29 @@ steps:
       1. **Parse** the text into standard words: `["take", "key"]`.
       2. **Match** those words to an action.
 
+      ```diagram
+      kind: table
+      columns: [typed, standard word]
+      rows: [[Grab, take], [the, (ignored)], [key, key]]
+      ```
+
       Kept apart, each hop is simple. You can teach the parser new slang
       without touching the actions, and add actions without worrying
       about capitals or stray spaces.
 
   - id: synonym-lookup
     kind: quiz
-    title: What does this print?
-    body: Look closely at the default given to `get()`.
+    format: match-pairs
+    title: Look up the slang
     code: |
-      SYNONYMS = {"n": "north"}
-      for word in ["go", "n"]:
-          print(SYNONYMS.get(word, word))
-    isOutputPrediction: true
-    choices: ["None\nnorth", "go\nn", KeyError, "go\nnorth"]
-    correctIndex: 3
-    explanation: Each word is its own default. Known words are translated, and the rest pass through unchanged.
-    choiceExplanations:
-      - '`get()` falls back on `None` only when you give it no second argument.'
-      - '`"n"` is a key, so its default is not needed.'
-      - Square brackets would raise that. `get()` doesn't.
-      - ''
+      slang = {"n": "north"}
+      a, b = "n", "go"
+    pairs:
+      - ['slang.get(a, a)', '"north"']
+      - ['slang.get(b, b)', '"go"']
+      - ['slang.get(b, a)', '"n"']
+      - ['slang[b]', KeyError]
+    explanation: With the word as its own default, `get()` translates the words that it knows and leaves the rest alone.
 
   - id: parse-command
     kind: exercise
@@ -201,6 +203,9 @@ steps:
                 case ["go", direction]:
                     game.take_exit(direction)
                     describe_room(game.room)
+    expectedConcepts:
+      anyOf: [syntax:match]
+      message: That works. Can you handle the commands as cases of a `match`?
     tests:
       - testCode: |
           game = Game(build_world(), "hall")

@@ -10,12 +10,19 @@ steps:
       **text adventure**, the player saves it by typing commands such as
       `go north`. Sketch the map before you code:
 
-      ```output
-      tower
-        | up
-      hall
-        | north
-      beach --east-- cave
+      ```diagram
+      kind: graph
+      code: |
+        rooms = {
+            "tower": ["hall"],
+            "hall": ["tower", "beach"],
+            "beach": ["hall", "cave"],
+            "cave": ["beach"],
+        }
+      value: rooms
+      rows: [[tower], [hall], [beach, cave]]
+      highlight: beach
+      caption: From the beach, the cave is east and the hall is north. The tower is up from the hall.
       ```
 
       Keep two things apart. The **world** is data: rooms, exits and
@@ -235,15 +242,15 @@ steps:
     choices:
       - Before the program starts to run
       - When that `Room` object is created
-      - When the room's exits are printed
       - When a player tries to take that exit
-    correctIndex: 3
+      - When the room's exits are printed
+    correctIndex: 2
     explanation: Only the lookup `world["towr"]` fails. In a big world that could stay hidden for months, so let a function check the data.
     choiceExplanations:
       - At that stage Python checks only syntax, and `"towr"` is a valid string.
       - A room just stores its exits. It knows nothing about other rooms.
-      - That prints the directions, without following any of them.
       - ''
+      - That prints the directions, without following any of them.
 
   - id: find-bad-exits
     kind: exercise

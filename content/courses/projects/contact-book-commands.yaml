@@ -14,6 +14,13 @@ steps:
       Each command gets a small function, called a **handler**, that asks its
       questions, does the job and shows the result.
 
+      ```diagram
+      kind: tree
+      nodes: { main: { handle_add: add_contact, handle_find: find_contacts } }
+      highlight: [add_contact, find_contacts]
+      caption: The interface calls the logic, which is highlighted.
+      ```
+
       > "I kept the logic apart from the interface" is a sentence that interviewers like to hear.
 
   - id: handle-find
@@ -176,26 +183,25 @@ steps:
 
   - id: called-too-soon
     kind: quiz
-    title: Spot the error
-    body: This prints `Help!` too early, then crashes with `'NoneType' object is not callable`. Why?
+    format: select-line
+    title: Find the early call
+    body: The help should appear only after the menu.
     code: |
       def show_help():
           print("Help!")
-
       ACTIONS = {"help": show_help()}
+      print("Menu")
       ACTIONS["help"]()
-    choices:
-      - The last line needs to lose its `()`
-      - The key has to match the function's name
-      - '`show_help` has to take a parameter'
-      - The table holds a call's result, not the function
-    correctIndex: 3
-    explanation: '`show_help()` runs as the table is built, and its result, `None`, is stored. Leave out the brackets to store the function.'
-    choiceExplanations:
-      - That would stop the crash, but the command would then do nothing.
-      - A key can be any text that you like.
-      - Nothing passes it an argument, so it doesn't need one.
-      - ''
+    expectedOutput: |
+      Menu
+      Help!
+    actualOutput: |
+      Help!
+      Menu
+      TypeError
+    corrections:
+      - { line: 3, code: 'ACTIONS = {"help": show_help}' }
+    explanation: The brackets call the function at once, so the table holds its result, `None`. Store the function itself.
 
   - id: whole-book
     kind: exercise

@@ -110,6 +110,11 @@ steps:
 
       So keep the name as it was typed, inside the **record**, the small
       dictionary of facts about one contact.
+
+      ```diagram
+      kind: objects
+      names: [book]
+      ```
     code: |
       name = "Eve McKay"
       book = {}

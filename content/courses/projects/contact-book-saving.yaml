@@ -100,6 +100,23 @@ steps:
       Save failed
       {"raj":
 
+  - id: there-and-back
+    kind: quiz
+    format: order-lines
+    title: There and back
+    body: Turn the book into JSON, and later load it again. Raj is added too late to be saved.
+    leadingCode: |
+      import json
+    code: |
+      book = {"ana": "5550101"}
+      text = json.dumps(book)
+      book["raj"] = "5550102"
+      book = json.loads(text)
+    trailingCode: |
+      print(list(book))
+    expectedOutput: "['ana']"
+    explanation: '`dumps()` records the book as it is at that moment. A later change is lost unless you save again.'
+
   - id: save-book
     kind: exercise
     title: Save it safely

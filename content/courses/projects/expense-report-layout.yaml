@@ -21,19 +21,16 @@ steps:
 
   - id: format-spec
     kind: quiz
-    title: Pick the missing piece
-    body: Which format shows `1,250.00`, lined up on the right of 10 characters?
+    format: match-pairs
+    title: Match each format
     code: |
-      amount = 1250
-      print(f"{amount:____}")
-    choices: ['`<10,.2f`', '`>10.2f`', '`>2,.10f`', '`>10,.2f`']
-    correctIndex: 3
-    explanation: 'The parts go in this order: alignment, width, thousands separator, decimal places.'
-    choiceExplanations:
-      - The arrow points to the side that the text is pushed towards.
-      - That lines up well, but it shows `1250.00`.
-      - The number after the dot is the count of decimal places.
-      - ''
+      n = 1250
+    pairs:
+      - ['f"{n:,}"', '"1,250"']
+      - ['f"{n:.2f}"', '"1250.00"']
+      - ['f"{n:,.2f}"', '"1,250.00"']
+      - ['f"{n:.2f,}"', ValueError]
+    explanation: The comma separates thousands, and `.2f` fixes the decimal places. Together, the comma has to come first.
 
   - id: format-row
     kind: exercise

@@ -46,6 +46,21 @@ steps:
       0.30
       1.20
 
+  - id: decimal-from-text
+    kind: quiz
+    format: fill-gaps
+    title: Keep it exact
+    body: A stamp costs 0.80 and an envelope 0.30. Add them up exactly.
+    code: |
+      from decimal import Decimal
+      stamp = ____("0.80")
+      envelope = Decimal(____)
+      print(stamp + envelope)
+    answer: [Decimal, '"0.30"']
+    distractors: [float, '0.30']
+    expectedOutput: '1.10'
+    explanation: Without quotes, 0.30 is a float, and already slightly out. A float can't be added to a `Decimal` either.
+
   - id: parse-amount
     kind: exercise
     title: Read an amount

@@ -168,6 +168,13 @@ steps:
 
       Instead, sort by a tuple and **negate** the number. Python compares
       the first items, and looks at the second only to settle a tie.
+
+      ```diagram
+      kind: table
+      value: '[(pair[0], pair[1], get_rank(pair)) for pair in ranked]'
+      columns: [name, votes, sort key]
+      highlightColumns: [2]
+      ```
     code: |
       def get_rank(pair):
           name, votes = pair

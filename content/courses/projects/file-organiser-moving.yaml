@@ -86,17 +86,17 @@ steps:
     title: Run it twice
     body: An organiser plans a move for each file that is directly inside `inbox`, into directories such as `inbox/images` and `inbox/other`. It has just finished, and someone runs it again by accident. What happens?
     choices:
+      - Nothing moves, as the plan is empty
       - Every file gains `-2` in its name
-      - The new directories move into `other`
+      - The new directories are moved into `inbox/other`
       - It stops with `FileExistsError`
-      - The plan is empty, so every file stays put
-    correctIndex: 3
+    correctIndex: 0
     explanation: Running it twice has the same effect as running it once. Such a program is called **idempotent**, and it is a fine thing to aim for.
     choiceExplanations:
-      - That could happen if it looked inside `images` and `docs`. Does it?
-      - Directories don't pass the `is_file()` test.
-      - '`exist_ok=True` prevents that error.'
       - ''
+      - That could happen if it looked inside `images` and `docs`. Does it?
+      - The plan covers only files, and leaves directories alone.
+      - '`exist_ok=True` prevents that error.'
 
   - id: undo-order
     kind: text
@@ -170,24 +170,26 @@ steps:
 
   - id: safe-default
     kind: quiz
-    title: Pick the missing piece
-    body: Which condition moves the files only when the user clearly agrees?
+    format: select-line
+    title: Find the risky check
+    body: Files should move only when the user clearly agrees. The last answer here is an empty one.
     code: |
-      answer = input("Move them? ")
-      if ____:
-          apply_moves(moves)
-    choices:
-      - '`answer in "yes"`'
-      - '`answer not in ("n", "no")`'
-      - '`answer == "y" or "yes"`'
-      - '`answer in ("y", "yes")`'
-    correctIndex: 3
-    explanation: Only a real yes counts. A typo or an empty answer takes the safe path and changes nothing.
-    choiceExplanations:
-      - With a string, `in` looks for any part of it. Even an empty answer is found.
-      - Then `stop`, `wait` and an empty answer would all count as yes.
-      - The right side of that `or` is just `"yes"`, which is always truthy.
-      - ''
+      for answer in ["yes", "no", ""]:
+          if answer in "yes":
+              print("Moving")
+          else:
+              print("Cancelled")
+    expectedOutput: |
+      Moving
+      Cancelled
+      Cancelled
+    actualOutput: |
+      Moving
+      Cancelled
+      Moving
+    corrections:
+      - { line: 2, code: '    if answer in ("y", "yes"):' }
+    explanation: With a string, `in` looks for a substring, and `""` is inside every string. Check against a tuple of whole answers.
 
   - id: whole-organiser
     kind: exercise

@@ -10,6 +10,11 @@ steps:
       Your program will file each in a folder for its type. Programmers
       call a folder a **directory**.
 
+      ```diagram
+      kind: tree
+      paths: [inbox/docs/bill.pdf, inbox/images/cat.jpg]
+      ```
+
       This is your first program that could do real damage, so build it in
       order of risk:
 
@@ -38,6 +43,19 @@ steps:
       ['cat', '.JPG']
       ['cv.v2', '.pdf']
       ['README', '']
+
+  - id: parts-of-a-path
+    kind: quiz
+    format: match-pairs
+    title: Take a path apart
+    code: |
+      from pathlib import Path
+      path = Path("inbox/tax.old.csv")
+    pairs:
+      - [path.name, '"tax.old.csv"']
+      - [path.stem, '"tax.old"']
+      - [path.suffix, '".csv"']
+    explanation: Only the last dot starts the suffix. The stem and the suffix together make the name.
 
   - id: get-category
     kind: exercise

@@ -76,9 +76,22 @@ steps:
       50, 25, 12, 6, 3, 1, 0
       ```
 
-      So seven tries are always enough. This strategy is called **binary
-      search**. Your game will allow exactly as many tries as it needs:
-      careful players always win, and careless ones need luck.
+      So seven tries are always enough. This is the **binary search** that
+      you met in Data Structures. Your game will allow exactly as many tries
+      as it needs: careful players always win, and careless ones need luck.
+
+      ```diagram
+      kind: cells
+      code: numbers = list(range(1, 8))
+      value: numbers
+      indexes: none
+      panels:
+        - title: From 1 to 7, guess 4
+          highlight: '3'
+        - title: Too low, so guess 6
+          highlight: '5'
+          dim: range(4)
+      ```
 
   - id: double-the-range
     kind: quiz

@@ -160,23 +160,19 @@ steps:
 
   - id: running-total
     kind: quiz
-    title: Spot the error
-    body: Three rounds earn 30, 10 and 20 points, yet this prints a total of 20. What is wrong?
+    format: order-lines
+    title: Keep the best round
+    body: Three rounds earn 30, 50 and 20 points. Show the record after each.
     code: |
-      for points in [30, 10, 20]:
-          total = 0
-          total += points
-      print("Total:", total)
-    choices:
-      - The `print` belongs inside the loop
-      - '`total = 0` belongs above the loop'
-      - '`+=` should be a plain `=`'
-    correctIndex: 1
-    explanation: The total is wiped at the start of each round. Anything that must outlast a pass is created before the loop.
-    choiceExplanations:
-      - That would print 30, 10 and 20, but never 60.
-      - ''
-      - That would also keep only the last round's points.
+      best = 0
+      for points in [30, 50, 20]:
+          best = max(best, points)
+          print("Best:", best)
+    expectedOutput: |
+      Best: 30
+      Best: 50
+      Best: 50
+    explanation: Whatever must last from round to round is created above the loop. Each pass updates it, then shows it.
 
   - id: whole-game
     kind: exercise

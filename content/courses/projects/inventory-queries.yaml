@@ -9,6 +9,14 @@ steps:
       In Python you'd loop, filter and sort. In SQL you describe the answer,
       and the database works out how to get it.
 
+      ```diagram
+      kind: table
+      columns: [name, age]
+      rows: [[Rex, '9'], [Bo, '1'], [Tig, '4']]
+      highlightRows: [0, 2]
+      title: WHERE age > 2
+      ```
+
       `ORDER BY` sorts, smallest first. A second column, after a comma,
       settles ties. **Aggregate** functions such as `SUM`, `MAX` and `COUNT`
       boil many rows down to one.
@@ -167,17 +175,17 @@ steps:
       db.execute("""UPDATE items
           SET stock = stock - 1""")
     choices:
+      - Every item in the shop loses one
       - Only the first row loses one
       - The row selected most recently loses one
       - SQLite refuses, as no row is named
-      - Every item in the shop loses one
-    correctIndex: 3
+    correctIndex: 0
     explanation: Without a `WHERE`, an `UPDATE` applies to every row. Most programmers make this mistake exactly once.
     choiceExplanations:
+      - ''
       - SQL works on whole sets of rows. It doesn't stop after one.
       - Each statement stands alone, and knows nothing of earlier queries.
       - It would be kinder if it did, but this is valid SQL.
-      - ''
 
   - id: change-stock
     kind: exercise

@@ -14,10 +14,10 @@ steps:
       It keeps data in **tables**, with named **columns** and a **row** for
       each record. Prices here are in pence:
 
-      ```output
-      name  price  stock
-      pen   120    40
-      ink   450    3
+      ```diagram
+      kind: table
+      columns: [name, price, stock]
+      rows: [[pen, '120', '40'], [ink, '450', '3']]
       ```
 
       You talk to it in a language called **SQL**. Python comes with a
@@ -188,6 +188,9 @@ steps:
             sql = "INSERT INTO items VALUES ('?', ?, ?)"
             with db:
                 db.execute(sql, [name, price, stock])
+    expectedConcepts:
+      anyOf: [syntax:with]
+      message: That works. Can you keep the `with db:` block, which commits for you?
     tests:
       - testCode: |
           db = open_database(":memory:")
@@ -216,24 +219,21 @@ steps:
 
   - id: row-is-a-tuple
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Rows are tuples
     body: '`SELECT` can do a sum without any table.'
     code: |
       import sqlite3
-
       db = sqlite3.connect(":memory:")
       result = db.execute("SELECT 2 + 3")
-      print(result.fetchone())
+      rows = result.fetchall()
       db.close()
-    isOutputPrediction: true
-    choices: ['(5,)', '5', '[(5,)]', '(2, 3)']
-    correctIndex: 0
-    explanation: A row is a tuple, even when it has only one column. Use `row[0]` to get at the value.
-    choiceExplanations:
-      - ''
-      - That is the value, but `fetchone()` gives you a whole row.
-      - A list of rows is what `fetchall()` returns.
-      - Columns are separated by commas. This query has just one.
+    pairs:
+      - [rows, '[(5,)]']
+      - ['rows[0]', '(5,)']
+      - ['rows[0][0]', '5']
+      - [len(rows), '1']
+    explanation: A row is a tuple, even with one column. `fetchall()` gives a list of rows, and `fetchone()` gives one row, or `None`.
 
   - id: get-stock
     kind: exercise

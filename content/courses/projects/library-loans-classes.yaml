@@ -174,19 +174,20 @@ steps:
 
   - id: cap-a-value
     kind: quiz
-    title: Pick the missing piece
-    body: A car park charges 3 an hour, but **never more** than 12. Which piece gives the charge?
+    format: fill-gaps
+    title: Keep it within limits
+    body: A volume control runs from 0 to 10, however far you turn it.
     code: |
-      cost = hours * 3
-      charge = ____
-    choices: ['`min(cost, 12)`', '`max(cost, 12)`', '`cost % 12`', '`abs(cost - 12)`']
-    correctIndex: 0
-    explanation: It feels backwards, but `min` sets an upper limit and `max` sets a lower one.
-    choiceExplanations:
-      - ''
-      - Try one hour. Which is larger, 3 or 12?
-      - Then four hours would be free.
-      - That is the distance from 12, so one hour would cost 9.
+      for level in [-3, 4, 15]:
+          level = ____(level, 0)
+          print(____(level, 10))
+    answer: [max, min]
+    distractors: [abs, round]
+    expectedOutput: |
+      0
+      4
+      10
+    explanation: '`max` sets the lower limit and `min` the upper one. In one expression, that is `min(max(level, 0), 10)`.'
 
   - id: calculate-fine
     kind: exercise

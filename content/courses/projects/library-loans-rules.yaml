@@ -17,6 +17,16 @@ steps:
       titles, and it can't even hold two loans for one book. And don't store
       a list of what is on the shelf, since you can work that out.
 
+      ```diagram
+      kind: objects
+      code: |
+        class Loan:
+            def __init__(self, member):
+                self.member = member
+        loans = {"Emma": Loan("Ana"), "Kim": Loan("Raj")}
+      names: [loans]
+      ```
+
   - id: library-class
     kind: exercise
     title: What is on the shelf?
@@ -240,13 +250,13 @@ steps:
     choices:
       - A bug in `lend_book` will look like a refusal
       - The message will appear after every loan
-      - '`LoanError` will no longer be caught here'
+      - A `LoanError` will get past it and crash the program
     correctIndex: 0
     explanation: A misspelt name inside `lend_book` would turn readers away and leave no traceback. Catch only what you expect.
     choiceExplanations:
       - ''
       - An `except` block runs only when something is raised.
-      - '`LoanError` is a subclass of `Exception`, so it is still caught.'
+      - '`LoanError` inherits from `Exception`, so it is still caught. What else is?'
 
   - id: return-book
     kind: exercise

@@ -159,6 +159,14 @@ steps:
       A value far from the rest is an **outlier**. The median, the middle
       value, barely notices one, so it is the better guide to a typical
       visit.
+
+      ```diagram
+      kind: cells
+      value: durations
+      indexes: none
+      pointers: { median: 2, outlier: 4 }
+      highlight: '2'
+      ```
     code: |
       from statistics import mean, median
 
@@ -171,20 +179,17 @@ steps:
 
   - id: max-by-value
     kind: quiz
-    title: What does this print?
+    format: match-pairs
+    title: Which maximum?
     code: |
-      times = {"/pay": 800, "/shop": 40}
-      print(max(times))
-      print(max(times, key=times.get))
-    isOutputPrediction: true
-    choices: ["800\n800", "/pay\n/pay", "/shop\n800", "/shop\n/pay"]
-    correctIndex: 3
-    explanation: '`max` looks at the keys, alphabetically by default. `key=times.get` judges each by its value, but still returns the key.'
-    choiceExplanations:
-      - Looping over a dictionary gives its keys, and that is all that `max` sees.
-      - The first call has no `key`, so it compares the two strings themselves.
-      - A `key` function decides which item wins. It doesn't change what is returned.
-      - ''
+      ms = {"/pay": 800, "/shop": 40}
+      get = ms.get
+    pairs:
+      - [max(ms), '"/shop"']
+      - [max(ms.values()), '800']
+      - ['max(ms, key=get)', '"/pay"']
+      - ['ms[max(ms)]', '40']
+    explanation: Plain `max` compares the keys, so it picks the last in alphabetical order. With `key=`, it compares their values and still returns a key.
 
   - id: find-slowest
     kind: exercise

@@ -122,22 +122,21 @@ steps:
 
   - id: groups-are-text
     kind: quiz
-    title: What does this print?
+    format: select-line
+    title: Find the wrong type
+    body: This should say whether a status is a server error.
     code: |
       import re
-
-      pattern = r"(?P<status>\d+)"
+      pattern = r"(?P<code>\d+)"
       match = re.fullmatch(pattern, "503")
-      print(match["status"] >= 500)
-    isOutputPrediction: true
-    choices: ['True', 'False', TypeError, IndexError]
-    correctIndex: 2
-    explanation: A group captures text, even when that text is all digits. Convert it with `int()` before you compare.
-    choiceExplanations:
-      - The number 503 is bigger. But what type of value does a group hold?
-      - '`==` would give that. Can `>=` put a string and a number in order?'
-      - ''
-      - That happens when no group has the name. This one does.
+      status = match["code"]
+      print(status >= 500)
+    expectedOutput: 'True'
+    actualOutput: TypeError
+    corrections:
+      - { line: 4, code: 'status = int(match["code"])' }
+      - { line: 5, code: print(int(status) >= 500) }
+    explanation: A group is always a string, even when it matched only digits. Convert it before you compare it with a number.
 
   - id: parse-line
     kind: exercise
@@ -265,6 +264,9 @@ steps:
             with open(filename) as file:
                 for line in file:
                     yield parse_line(line)
+    expectedConcepts:
+      anyOf: [syntax:yield, syntax:yield-from]
+      message: That works. Can you make `read_log` a generator, with `yield`?
     tests:
       - testCode: |
           for entry in read_log("shop.log"):

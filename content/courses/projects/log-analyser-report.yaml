@@ -24,6 +24,21 @@ steps:
       ####
       #
 
+  - id: scale-a-bar
+    kind: quiz
+    format: order-lines
+    title: Scale a bar
+    body: The largest count is 4000, and it gets 8 hashes. Draw the bar for 1100.
+    leadingCode: |
+      from math import ceil
+    code: |
+      size = 1100 / 4000
+      size *= 8
+      size = ceil(size)
+      print("#" * size)
+    expectedOutput: '###'
+    explanation: Scale first, and round up last. Rounding the fraction too early would give every bar the full width.
+
   - id: print-chart
     kind: exercise
     title: Draw the errors
@@ -83,12 +98,15 @@ steps:
       was down. To find the longest run, remember two things as you go: the
       **current** run and the **longest** so far. Trace it by hand first:
 
-      ```output
-      status  current  longest
-      500     1        1
-      503     2        2
-      200     0        2
-      500     1        2
+      ```diagram
+      kind: table
+      code: |
+        current = longest = 0
+        for status in [500, 503, 200, 500]:
+            current = current + 1 if status >= 500 else 0
+            longest = max(longest, current)
+      loop: [status, current, longest]
+      highlightRows: [2]
       ```
 
       A success resets the current run, but never the record.

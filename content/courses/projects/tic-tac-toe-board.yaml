@@ -13,6 +13,13 @@ steps:
       A list of rows would need two indexes for every move. One flat list
       of nine squares needs only one. A dot marks an empty square.
 
+      ```diagram
+      kind: table
+      columns: []
+      rows: [['0', '1', '2'], ['3', '4', '5'], ['6', '7', '8']]
+      caption: Each square's index in the list.
+      ```
+
       ```python
       board = list("X...O....")
       print(board[0], board[4])
@@ -26,19 +33,20 @@ steps:
 
   - id: middle-row
     kind: quiz
-    title: Pick the missing piece
-    body: The nine squares of a tic-tac-toe board are stored row by row. Which slice is the **middle row**?
+    format: match-pairs
+    title: Slice the board
+    body: The nine squares are stored row by row.
     code: |
-      board = list("XX.OOO..X")
-      middle = board[____]
-    choices: ['`3:6`', '`4:6`', '`3:5`', '`1::3`']
-    correctIndex: 0
-    explanation: The rows start at indexes 0, 3 and 6, and a slice stops just before its second number.
-    choiceExplanations:
-      - ''
-      - People count those squares as 4 to 6, but indexes start at 0.
-      - A slice leaves out its end, so that gives only two squares.
-      - Every third square from index 1 runs down the board, not across it.
+      # X X O
+      # . O .
+      # O . X
+      board = "XXO.O.O.X"
+    pairs:
+      - ['board[:3]', '"XXO"']
+      - ['board[3:6]', '".O."']
+      - ['board[::3]', '"X.O"']
+      - ['board[::4]', '"XOX"']
+    explanation: Three neighbours make a row. A step of 3 goes down a column, and a step of 4 follows a diagonal.
 
   - id: label-squares
     kind: exercise
@@ -148,6 +156,12 @@ steps:
 
       A list isn't copied when you pass it to a function. Changing it
       there is a **side effect**, which the caller may not expect.
+
+      ```diagram
+      kind: objects
+      names: { real: real, row: real }
+      caption: Both names point to the one list.
+      ```
     code: |
       def try_move(row, index):
           row[index] = "O"

@@ -20,22 +20,20 @@ steps:
 
   - id: index-zero
     kind: quiz
-    title: What does this print?
-    body: A tic-tac-toe program has found a winning move in the top left corner, which is index 0.
+    format: select-line
+    title: Find the missed win
+    body: A search gives the index of a winning move, or `None`. It has found the top left corner, which is index 0.
     code: |
       index = 0
       if index:
           print("Play", index)
       else:
           print("No win")
-    isOutputPrediction: true
-    choices: [Play 0, Play 1, No win]
-    correctIndex: 2
-    explanation: Both `0` and `None` are falsy. When 0 is a real answer, write `if index is not None`.
-    choiceExplanations:
-      - That needs `index` to be truthy. Is every number?
-      - Nothing here adds 1 to the index.
-      - ''
+    expectedOutput: Play 0
+    actualOutput: No win
+    corrections:
+      - { line: 2, code: 'if index is not None:' }
+    explanation: '0 is falsy, just like `None`, so `if index:` misses the first square. Ask `if index is not None:`.'
 
   - id: choose-move
     kind: exercise

@@ -11,6 +11,14 @@ steps:
 
       Instead, describe each line as **data**: a tuple of three indexes.
       Then one short test serves for them all.
+
+      ```diagram
+      kind: cells
+      value: board
+      highlight: diagonal
+      hasQuotes: false
+      caption: The diagonal is (0, 4, 8).
+      ```
     code: |
       board = list("XO.OX...X")
       top = (0, 1, 2)
@@ -155,15 +163,15 @@ steps:
     title: After the fix
     body: A player reports a bug in your board game, and you write a test with their board. The bug is now fixed and the test passes. What should you do with that test?
     choices:
-      - Delete it, since its job is done
+      - Delete it, since a fixed bug cannot come back again
       - Keep it, and run it again after each change
-      - Swap its board for a more usual one
+      - Keep it, but comment it out as it now passes
     correctIndex: 1
     explanation: A bug that comes back is a **regression**. A test kept to catch that is a **regression test**.
     choiceExplanations:
-      - Suppose someone reorders those checks next year. Who would notice?
+      - A later change could bring the same bug back. What would tell you?
       - ''
-      - Usual boards passed even with the bug in place.
+      - A test that never runs can never warn you.
 
   - id: brute-force
     kind: text

@@ -15,8 +15,14 @@ steps:
 
       If the secret is `crane`, the guess `cargo` earns:
 
-      ```output
-      Car..
+      ```diagram
+      kind: table
+      columns: []
+      rows:
+        - [secret, c, r, a, 'n', e]
+        - [guess, c, a, r, g, o]
+        - [clue, C, a, r, ., .]
+      highlightRows: [2]
       ```
 
       You already know how to read input and count turns. Clues are the

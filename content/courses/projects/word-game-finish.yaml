@@ -17,21 +17,16 @@ steps:
 
   - id: stale-value
     kind: quiz
-    title: What does this print?
+    format: order-lines
+    title: Keep the count fresh
+    body: A player has six turns, and now makes a second guess. Show how many are left.
     code: |
       history = ["crane"]
-      turns_left = 6 - len(history)
       history.append("moist")
-      print(turns_left, 6 - len(history))
-    isOutputPrediction: true
-    choices: [4 4, 5 5, 5 4, 6 4]
-    correctIndex: 2
-    explanation: '`turns_left` was worked out once and went out of date. A value calculated afresh from the history is always right.'
-    choiceExplanations:
-      - A variable keeps a result, not a formula. It doesn't update like a spreadsheet cell.
-      - The second number is calculated after the `append`.
-      - ''
-      - The history already held one word when line 2 ran.
+      left = 6 - len(history)
+      print(left, "left")
+    expectedOutput: '4 left'
+    explanation: A stored count doesn't follow the list when it changes. Work it out from `len(history)` when you need it, and it can't go stale.
 
   - id: print-board
     kind: exercise

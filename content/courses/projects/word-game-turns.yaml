@@ -180,23 +180,17 @@ steps:
 
   - id: letters-from-words
     kind: quiz
-    title: Pick the missing piece
-    body: Which piece makes `used` the set of all the **letters** played so far?
+    format: match-pairs
+    title: Words or letters?
     code: |
-      history = ["crane", "moist"]
-      used = ____
-    choices:
-      - '`set(history)`'
-      - '`{word for word in history}`'
-      - '`set(history[-1])`'
-      - '`set("".join(history))`'
-    correctIndex: 3
-    explanation: Joining makes one long string, and `set()` splits a string into its different characters.
-    choiceExplanations:
-      - The items of `history` are whole words, so that set holds two words.
-      - That loops over the words, but never over their letters.
-      - Those are the letters of the latest guess only.
-      - ''
+      words = ["level", "lever"]
+      text = "".join(words)
+    pairs:
+      - [len(set(words)), '2']
+      - [len(text), '10']
+      - [len(set(text)), '4']
+      - ['len(set(words[0]))', '3']
+    explanation: A set made from a list holds its words. A set made from a string holds its letters, once each.
 
   - id: list-untried
     kind: exercise
