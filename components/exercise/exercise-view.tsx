@@ -11,6 +11,7 @@ import { StepContent } from '@/components/step/step-content';
 import type { StepHost } from '@/components/step/step-host';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { HideableView } from '@/components/ui/hideable-view';
 import { Notice } from '@/components/ui/notice';
 import { XpBadge } from '@/components/ui/xp-badge';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
@@ -63,11 +64,8 @@ export function ExerciseView({
 
   return (
     <FixTargetContext value={isTyping ? null : editor}>
-      {isTyping ? (
-        <TaskPanel step={step} checklist={checklist} suggestion={suggestion} />
-      ) : (
-        host.header
-      )}
+      {isTyping && <TaskPanel step={step} checklist={checklist} suggestion={suggestion} />}
+      <HideableView isVisible={!isTyping}>{host.header}</HideableView>
       <ScrollView
         {...scrollViewProps}
         scrollEnabled={!isTyping}
@@ -75,14 +73,12 @@ export function ExerciseView({
         style={[styles.fill, isAnswering && styles.hidden]}
         contentContainerStyle={[styles.content, isTyping && styles.typingContent]}
       >
-        {!isTyping && host.notice}
-        {!isTyping && (
-          <StepContent step={step} label={host.label} badge={<XpBadge xp={exercise.xp} />}>
-            <RequirementChecklist items={checklist} />
-          </StepContent>
-        )}
-        {!isTyping && <DrawingTask exercise={exercise} />}
-        {!isTyping && editorHeader}
+        <HideableView isVisible={!isTyping} style={styles.section}>
+          {host.notice}
+          <TaskStatement step={step} label={host.label} xp={exercise.xp} checklist={checklist} />
+          <DrawingTask exercise={exercise} />
+          {editorHeader}
+        </HideableView>
         <Card isFlush color="codeBackground" style={isTyping && styles.fill}>
           <CodeEditor
             editor={editor}
@@ -93,7 +89,7 @@ export function ExerciseView({
           />
         </Card>
         {!isTyping && (
-          <View {...resultProps} style={styles.results}>
+          <View {...resultProps} style={styles.section}>
             {undoOffer && (
               <Notice
                 tone="info"
@@ -117,22 +113,35 @@ export function ExerciseView({
           action={{ label: 'Close output', icon: 'close', onPress: run.clear }}
         />
       )}
-      {isTyping && (
+      <HideableView isVisible={isTyping}>
         <KeyBar
           editor={editor}
           action={<Button label="Check" tone="primary" isCompact onPress={exercise.checkCode} />}
         />
-      )}
-      {!isTyping && !isAnswering && (
+      </HideableView>
+      <HideableView isVisible={!isTyping && !isAnswering}>
         <ExerciseFooter
           exercise={exercise}
           host={host}
           onSkip={onSkip}
           onOpenHints={() => helpSheet.open('hints')}
         />
-      )}
-      <HelpSheet sheet={helpSheet} exercise={exercise} />
+      </HideableView>
+      {helpSheet.content && <HelpSheet sheet={helpSheet} exercise={exercise} />}
     </FixTargetContext>
+  );
+}
+
+function TaskStatement({
+  step,
+  label,
+  xp,
+  checklist,
+}: Pick<Exercise, 'step' | 'xp' | 'checklist'> & Pick<StepHost, 'label'>): ReactNode {
+  return (
+    <StepContent step={step} label={label} badge={<XpBadge xp={xp} />}>
+      <RequirementChecklist items={checklist} />
+    </StepContent>
   );
 }
 
@@ -146,5 +155,5 @@ const styles = StyleSheet.create({
     paddingBottom: MASCOT_OVERHANG,
   },
   typingContent: { flex: 1, padding: 6, paddingBottom: 6 },
-  results: { gap: SPACING.md },
+  section: { gap: SPACING.md },
 });

@@ -1,16 +1,35 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useLatchedFlag } from '@/hooks/use-latched-flag';
 
-/** Mounts when it is first visible and then stays mounted, for controls that come and go often. */
+type HideableViewProps = ViewProps & { isVisible: boolean };
+
+const Content = memo(
+  function Content({ children }: HideableViewProps): ReactNode {
+    return children;
+  },
+  (_previousProps, { isVisible }) => !isVisible,
+);
+
+/**
+ * For controls that come and go often. It mounts when it is first visible. Hidden, it stays mounted
+ * and ignores new `children`.
+ */
 export function HideableView({
   isVisible,
   style,
+  children,
   ...viewProps
-}: ViewProps & { isVisible: boolean }): ReactNode {
+}: HideableViewProps): ReactNode {
   const isMounted = useLatchedFlag(isVisible);
-  return isMounted && <View style={[style, !isVisible && styles.hidden]} {...viewProps} />;
+  return (
+    isMounted && (
+      <View style={[style, !isVisible && styles.hidden]} {...viewProps}>
+        <Content isVisible={isVisible}>{children}</Content>
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });
