@@ -9,6 +9,7 @@ import { DIAGRAM_STATES } from './diagram-states';
 import { DRAWING_STATES } from './drawing-states';
 import { FAILURE_STATES } from './failure-states';
 import { FILE_STATES } from './file-states';
+import { GRADING_STATES } from './grading-states';
 import { LESSON_STATES } from './lesson-states';
 import { PLAYGROUND_STATES } from './playground-states';
 import { PRACTICE_STATES } from './practice-states';
@@ -91,6 +92,7 @@ export const SCREEN_STATES = {
   ...FAILURE_STATES,
   ...LESSON_STATES,
   ...DIAGRAM_STATES,
+  ...GRADING_STATES,
   ...CHALLENGE_STATES,
   ...PLAYGROUND_STATES,
   ...FILE_STATES,

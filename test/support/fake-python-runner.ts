@@ -56,7 +56,7 @@ export class FakePythonRunner implements PythonRunner {
   /** Plays each run for which no script is queued. */
   defaultScript: FakeRunScript = {};
   /** What `analyzeCode` finds in each program. */
-  conceptsByCode: Record<string, string[]> = {};
+  analysesByCode: Record<string, CodeAnalysis> = {};
   /** How each start ends. Assign a promise to hold the runner in the `starting` state. */
   startResult: 'ready' | 'failed' | Promise<'ready' | 'failed'> = 'ready';
   /** What a failed start reports. */
@@ -80,7 +80,7 @@ export class FakePythonRunner implements PythonRunner {
   getFailure = (): RunnerFailure | null => (this.state === 'failed' ? this.failure : null);
 
   analyzeCode = async (queries: CodeQuery[]): Promise<CodeAnalysis[]> =>
-    queries.map(({ code }) => ({ concepts: this.conceptsByCode[code] ?? [], literals: [] }));
+    queries.map(({ code }) => this.analysesByCode[code] ?? { concepts: [], literals: [] });
 
   setState(state: RunnerState): void {
     if (state === this.state) return;
