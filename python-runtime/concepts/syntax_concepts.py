@@ -106,6 +106,13 @@ FIELD_CONCEPTS: dict[tuple[type[ast.AST], str], str] = {
     (ast.alias, "asname"): "import-alias",
 }
 
+SYNTAX_CONCEPTS = {
+    *NODE_CONCEPTS.values(),
+    *FIELD_CONCEPTS.values(),
+    *("boolean", "none", "unpacking", "loop-unpacking", "tuple", "list", "starred-target"),
+    *("f-string-conversion", "wildcard-import", "recursion"),
+}
+
 
 def get_node_concept(node: ast.AST, is_loop_target: bool) -> str | None:
     match node:

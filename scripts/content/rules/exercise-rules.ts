@@ -6,7 +6,7 @@ import type { ChallengeSource } from '@/scripts/content/practice-schemas';
 import type { PythonRunner } from '@/types/python';
 
 import { listFences, type CodeSample } from './content-parts';
-import { findConcepts } from './python-scripts';
+import { findConcepts, findUnknownConcepts } from './python-scripts';
 import { compareOutput, describeStatus } from './run-program';
 import { addTargetPictures } from './target-pictures';
 
@@ -69,6 +69,12 @@ async function checkExpectedConcepts(
   { solution, inputFiles = {}, expectedConcepts }: ExerciseSource,
 ): Promise<string[]> {
   if (!expectedConcepts) return [];
+  const { anyOf = [], noneOf = [] } = expectedConcepts;
+  const unknownConcepts = await findUnknownConcepts(runner, [...anyOf, ...noneOf]);
+  if (unknownConcepts.length > 0) {
+    return unknownConcepts.map((concept) => `Unknown concept "${concept}" in expectedConcepts`);
+  }
+
   const query = { code: solution, filePaths: Object.keys(inputFiles) };
   const [concepts = []] = await findConcepts(runner, [query]);
   return hasExpectedConcepts(concepts, expectedConcepts)

@@ -45,6 +45,15 @@ export async function findConcepts(
   return analyses.map(({ concepts }) => concepts);
 }
 
+/** Returns those of `concepts` that `findConcepts` can never report. */
+export async function findUnknownConcepts(
+  runner: PythonRunner,
+  concepts: string[],
+): Promise<string[]> {
+  const response = await runScript(runner, 'find_unknown_concepts.py', [], concepts);
+  return z.array(z.string()).parse(response);
+}
+
 /** Returns the console text of each program, or null for one that raises or loops endlessly. */
 export async function runPrograms(
   runner: PythonRunner,

@@ -131,3 +131,12 @@ describe('a reference entry', () => {
     expect(await listMessages(overrides)).toEqual([message]);
   });
 });
+
+it.each([
+  [{ anyOf: ['syntax:for'] }, 'solution does not satisfy expectedConcepts'],
+  [{ noneOf: ['builtin:input'] }, 'solution does not satisfy expectedConcepts'],
+  [{ noneOf: ['syntax:elif', 'syntax:recursion'] }, 'Unknown concept "syntax:elif"'],
+])('reports for the expectedConcepts %j: %s', async (concepts, message) => {
+  const step = createExercise({ expectedConcepts: { ...concepts, message: 'Try again.' } });
+  expect(await checkLesson({ steps: [step] })).toEqual([expect.stringContaining(message)]);
+});
