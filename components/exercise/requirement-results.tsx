@@ -53,7 +53,12 @@ function RequirementRow({ result, isInitiallyOpen, ...codeProps }: RequirementRo
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}
       >
         <StatusIcon status={status} size={22} isOutdated={codeProps.isOutdated} />
-        <InlineText spans={description} variant="bodySmall" style={styles.description} />
+        <InlineText
+          spans={description}
+          variant="bodySmall"
+          numberOfLines={isOpen || !hasResults ? undefined : 1}
+          style={styles.description}
+        />
         {hasResults && (
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
         )}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { RequirementChecklist } from '@/components/exercise/requirement-checklist';
 import { CodeCard } from '@/components/markdown/code-card';
 import { CloseButton, SearchButton } from '@/components/navigation/header-buttons';
 import { QuestionPreview } from '@/components/quiz/question';
@@ -50,6 +51,11 @@ export function LessonPreview({ lesson, stepId, notice }: LessonPreviewProps): R
       {step.kind === 'quiz' && <QuestionPreview quiz={step} />}
       {step.kind === 'exercise' && step.starterCode.trim() !== '' && (
         <CodeCard code={step.starterCode} hasLineNumbers />
+      )}
+      {step.kind === 'exercise' && step.requirements && (
+        <RequirementChecklist
+          items={step.requirements.map((item) => ({ ...item, isMet: false }))}
+        />
       )}
     </ReadingView>
   );

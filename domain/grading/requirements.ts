@@ -28,7 +28,7 @@ export function listRequirementResults(
   });
 }
 
-/** The body of an exercise, followed by its requirements. */
+/** The body of a step, followed by any requirements. */
 export function listTaskBlocks({
   body,
   requirements = [],

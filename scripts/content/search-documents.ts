@@ -1,4 +1,5 @@
 import { qualifyId } from '@/domain/curriculum';
+import { listTaskBlocks } from '@/domain/grading/requirements';
 import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
 import type { InlineSpan, MarkdownBlock, SearchDocument, SearchTarget } from '@/types/content';
 import type { ReferenceEntry } from '@/types/reference';
@@ -58,7 +59,7 @@ function createLessonDocuments(lesson: LessonSource): SearchDocument[] {
     kind: step.kind,
     target: createStepTarget(lesson.id, step.id),
     title: step.title,
-    text: formatBlocks(step.body, getSearchableCode(step)),
+    text: formatBlocks(listTaskBlocks(step), getSearchableCode(step)),
   }));
   const cardDocuments = lesson.cards.map((card): SearchDocument => ({
     kind: 'card',

@@ -25,7 +25,7 @@ function checkProgram(step, code, performActions = async (_app) => {}): ScreenSt
   };
 }
 
-const unfinishedCode = longProgram.solution.replace('print(f', 'print(');
+const unfinishedCode = longProgram.solution.replace('Nothing planned', 'No plans');
 
 export const GRADING_STATES: Record<string, ScreenState> = {
   suggestion: { performActions: passWithLiteral },
