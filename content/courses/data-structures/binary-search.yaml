@@ -173,7 +173,7 @@ steps:
               index = find_index(numbers, n)
           print(index)
         expectedStdout: '499999'
-        timeoutExplanation: '`in`, `index()` and a plain loop may check all 500,000 numbers, and a slice copies them. Moving `low` and `high` takes 19 looks.'
+        timeoutExplanation: '`in`, `index()` and a plain loop may check all 500,000 numbers, and a slice copies them. Moving `low` and `high` takes at most 19 looks.'
     hints:
       - Keep `low` and `high` around the part that could hold the target, and look halfway between them.
       - Loop `while low <= high:`. Return `middle` on a match, and `None` after the loop.
@@ -227,9 +227,10 @@ steps:
       A parcel of up to 100 g costs £2, up to 500 g costs £3, and up to 2,000
       g costs £5. Anything heavier costs £9.
 
-      Complete `get_price` with `bisect`. `get_price(500)` returns `3`.
+      Import `bisect`, and use it to complete `get_price`. `get_price(500)`
+      returns `3`.
     starterCode: |
-      import bisect
+      # Add the import here
 
       LIMITS = [100, 500, 2000]
       PRICES = [2, 3, 5, 9]
@@ -266,8 +267,8 @@ steps:
             band = bisect.bisect_right(LIMITS, grams)
             return PRICES[band]
     expectedConcepts:
-      noneOf: [syntax:if, syntax:for, syntax:while]
-      message: That works. Can you let `bisect` find the band, with no `if` or loop?
+      anyOf: [module:bisect]
+      message: That works. Can you let `bisect` find the band for you?
     tests:
       - testCode: print(get_price(500))
         expectedStdout: '3'
@@ -286,7 +287,7 @@ steps:
     hints:
       - Where the weight would go in `LIMITS` is the index of its price.
       - Exactly 500 g belongs in the cheaper band, so you want the position **before** an equal item.
-      - Use `bisect.bisect_left(LIMITS, grams)` as an index into `PRICES`.
+      - After `import bisect`, use `bisect.bisect_left(LIMITS, grams)` as an index into `PRICES`.
 
 cards:
   - id: needs-sorted-data

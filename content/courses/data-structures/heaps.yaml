@@ -10,8 +10,8 @@ steps:
       A plumber takes the most urgent job next, and new jobs keep arriving.
       Sorting the whole list after every call would be wasted work.
 
-      A **heap** is a list kept in just enough order. Picture it as a family
-      tree in which no item is bigger than the ones below it.
+      A **heap** is a list kept in just enough order. Lay it out row by row as
+      a family tree, and no item is bigger than the ones below it.
 
       ```diagram
       kind: tree
@@ -115,12 +115,12 @@ steps:
     title: The cheapest few
     body: |
       Complete `take_cheapest` to return a list of the `count` lowest fares,
-      cheapest first. Use a heap, with no sorting. There are always enough
+      cheapest first. Use `heapq`, with no sorting. There are always enough
       fares, and you may change the list.
 
       `take_cheapest([50, 20, 90, 35], 2)` returns `[20, 35]`.
     starterCode: |
-      from heapq import heapify, heappop
+      # Add the import here
 
       def take_cheapest(fares, count):
           # Make a heap, then pop from it
@@ -135,8 +135,6 @@ steps:
           return cheapest
     otherSolutions:
       - |
-        from heapq import heapify, heappop
-
         import heapq
 
         def take_cheapest(fares, count):
@@ -151,7 +149,8 @@ steps:
                 cheapest.append(heappop(fares))
             return cheapest
     expectedConcepts:
-      noneOf: [builtin:sorted, method:sort, builtin:min]
+      anyOf: [module:heapq]
+      noneOf: [builtin:sorted, method:sort]
       message: That works. Can you let the heap find each lowest fare for you?
     tests:
       - testCode: print(take_cheapest([50, 20, 90, 35], 2))
@@ -163,7 +162,7 @@ steps:
         hidden: true
     hints:
       - Each pop from a heap gives the smallest item that is left.
-      - Call `heapify(fares)` once, then loop `count` times.
+      - Import `heapify` and `heappop` from `heapq`. Call `heapify(fares)` once, then loop `count` times.
       - In the loop, write `cheapest.append(heappop(fares))`.
 
   - id: vets-waiting-room

@@ -74,12 +74,12 @@ steps:
     kind: exercise
     title: Every meal deal
     body: |
-      Complete `list_deals` to return every main with every drink, in the
-      order given. Use `product()`.
+      Complete `list_deals` to return every main with every drink, in the order
+      given. Import `product()`, and use that.
 
       `["wrap"]` and `["tea", "cola"]` give `["wrap + tea", "wrap + cola"]`.
     starterCode: |
-      from itertools import product
+      # Add the import here
 
       def list_deals(mains, drinks):
           # One string for each pair
@@ -103,6 +103,9 @@ steps:
         def list_deals(mains, drinks):
             pairs = zip(mains, drinks)
             return [f"{a} + {b}" for a, b in pairs]
+    expectedConcepts:
+      anyOf: [module:itertools]
+      message: That works. Can you let `itertools.product()` make the pairs for you?
     tests:
       - testCode: print(list_deals(["wrap"], ["tea", "cola"]))
         expectedStdout: "['wrap + tea', 'wrap + cola']"
@@ -113,7 +116,7 @@ steps:
         hidden: true
     hints:
       - You want one item from each list, in every possible way.
-      - '`product(mains, drinks)` gives pairs that you can unpack.'
+      - Start with `from itertools import product`. Then `product(mains, drinks)` gives pairs that you can unpack.
       - Build `f"{a} + {b}"` for each `a, b` in the product.
 
   - id: pick-the-tool
