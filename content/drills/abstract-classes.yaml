@@ -20,7 +20,7 @@ items:
 
   - id: mark-as-required
     format: order-lines
-    body: Make `Job` abstract, with one required method.
+    body: Make `Job` abstract, with one required method. The last line prints its name.
     leadingCode: |
       from abc import ABC, abstractmethod
     code: |

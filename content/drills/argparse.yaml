@@ -11,7 +11,7 @@ items:
     answer: ['"--laps"', default]
     distractors: ['"laps"', type]
     expectedOutput: '3'
-    explanation: Only a name that starts with `--` can be left out, and then it takes its `default`.
+    explanation: A name that starts with `--` is an option. Left out, it takes its `default`.
 
   - id: positional-order
     format: order-lines

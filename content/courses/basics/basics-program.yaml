@@ -20,7 +20,8 @@ steps:
       This time there is no starter code. You get an empty file and a list of
       **requirements**: the things that the finished program must do.
 
-      > When it passes, it is saved in My snippets, for you to keep and change.
+      > When you finish, it is saved in My snippets, for you to keep and
+      > change.
 
   - id: work-the-examples
     kind: text
@@ -197,7 +198,7 @@ steps:
     hints:
       - Start with three `input()` lines, `cost = 3` and four `print()` lines. Tap Check, then take the next requirement.
       - '`//` and `%` split the minutes. `max()` stops a number going too low, and `min()` stops it going too high.'
-      - With `extra = max(total - 30, 0)`, the cost is `min(3 + extra * 0.10, 12)`. The last line shows `max(cost - voucher, 0)`.
+      - If `total` is all the minutes, set `extra = max(total - 30, 0)`. The cost is `min(3 + extra * 0.10, 12)`. The last line shows `max(cost - voucher, 0)`.
 
 cards:
   - id: requirement

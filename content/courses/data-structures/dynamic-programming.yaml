@@ -54,8 +54,9 @@ steps:
     kind: exercise
     title: Mind the broken stair
     body: |
-      You climb one or two stairs at a time, but must not tread on any stair
-      in the set `broken`. Change `count_ways` to allow for that.
+      You climb one or two stairs at a time, but must not tread on any stair in
+      the set `broken`. So far, `count_ways` always adds the last two entries.
+      Change it to allow for broken stairs.
 
       With 3 stairs and stair 2 broken, there is only `1` way. If the top
       stair is broken, there are `0`.
@@ -114,8 +115,7 @@ steps:
     title: Three questions
     body: |
       Tables can find the **best** way too. Say you are crossing a river on
-      stones, one or two at a time, and each stone has a toll. Ask three
-      questions:
+      stones, one or two at a time, and each stone has a toll. Ask:
 
       - What does an entry mean? The cheapest way to reach that stone.
       - Which entries are obvious? The first two, as you can jump straight to
@@ -123,7 +123,15 @@ steps:
       - How do the rest follow? Take the cheaper of the two entries before,
         and add this stone's toll.
 
-      > Say what an entry means in words before you write any code.
+      ```diagram
+      kind: table
+      code: |
+        tolls = [3, 8, 1]
+        best = tolls[:2] + [min(tolls[:2]) + tolls[2]]
+      value: list(zip(tolls, best))
+      columns: [Toll, Cheapest]
+      highlightColumns: [1]
+      ```
 
   - id: stepping-stones
     kind: quiz
@@ -170,7 +178,8 @@ steps:
       Write `find_cost(days)` to return the least that covers all your travel.
       `days` is a sorted list of day numbers from 1 to 365, and may be empty.
 
-      `[1, 3, 4, 7, 20]` costs `19`: a week, then a day.
+      `[1, 3, 4, 7, 20]` costs `19`: a week, then a day. As with the stamps,
+      fill a table. Give every day an entry, whether you travel or not.
     starterCode: ''
     solution: |
       def find_cost(days):

@@ -50,7 +50,7 @@ steps:
       Do the work only if the answer isn't there yet.
 
       This is **memoisation**, from "memo". Each question is now worked out
-      once. Without it, 80 stairs would take centuries.
+      once. Without it, 80 stairs would take longer than a lifetime.
     code: |
       memo = {}
 

@@ -109,7 +109,8 @@ steps:
       To write a number in any base, keep dividing by the base. Each remainder
       is a digit, starting from the **right**, so put each new one in front.
 
-      > Change `base` to 8, and then to 10.
+      > Change `base` to 8, and then to 10. Any higher, and you need letters
+      > for the extra digits.
     code: |
       number, base = 13, 2
       text = ""

@@ -45,8 +45,8 @@ steps:
       highlight: A
       ```
 
-      > Change `popleft` to `pop`. With a stack, the search follows one path
-      > as far as it can. That is **depth-first search**.
+      > Change `popleft` to `pop`. With a stack, the search follows one path as
+      > far as it can. That is the idea behind **depth-first search**.
     code: |
       from collections import deque
 

@@ -35,7 +35,7 @@ steps:
       10 and 55 are too long together. As 10 is the shortest talk, 55 can't
       work with **any** of them, so it is safe to leave it behind.
 
-      > Change the slot to 100. What stops the loop now?
+      > Change the slot to 62, which no pair fills. What stops the loop now?
     code: |
       talks = [10, 20, 25, 35, 45, 55]
       slot = 60

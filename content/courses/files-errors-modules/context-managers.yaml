@@ -98,7 +98,7 @@ steps:
     body: |
       The `@contextmanager` decorator turns a generator into a context manager.
       The code before `yield` is the set-up. The block runs at the `yield`, and
-      the rest is the clean-up.
+      `as` names the value yielded. The rest is the clean-up.
 
       An error in the block is raised at the `yield`, so put the clean-up under
       `finally`.

@@ -25,7 +25,8 @@ steps:
       highlightRows: [2, 3, 4]
       ```
 
-      > `root` is the name of the default logger. Its messages go to a second output, `sys.stderr`, apart from your results.
+      > `root` is the name of the default logger. Its messages go to a second
+      > output, `sys.stderr`, which keeps them out of your results.
     code: |
       import logging
 

@@ -28,7 +28,7 @@ steps:
     code: |
       import csv
 
-      for encoding in "utf-8", "utf-8-sig":
+      for encoding in ["utf-8", "utf-8-sig"]:
           with open(
               "staff.csv", encoding=encoding
           ) as file:

@@ -44,8 +44,8 @@ steps:
     kind: code
     title: Read a diff
     body: |
-      Before you commit, `git diff` shows what you've changed. In a **diff**, `-`
-      marks a line that was removed and `+` one that was added. A line that
+      `git diff` shows the changes that you haven't added yet. In a **diff**,
+      `-` marks a line that was removed and `+` one that was added. A line that
       starts with a space is unchanged.
 
       `---` and `+++` name the two versions, and `@@` gives the line numbers.
@@ -187,8 +187,8 @@ steps:
     kind: exercise
     title: Settle a conflict
     body: |
-      Git writes each conflict into the file, with our version first and theirs
-      second:
+      When two branches change a line differently, Git writes the conflict into
+      the file, our version first:
 
       ```output
       <<<<<<< HEAD
@@ -202,7 +202,7 @@ steps:
       Print the file with only that side of every conflict, and no marker lines.
       Lines outside a conflict always stay.
 
-      A marker line starts with seven of its sign.
+      A marker line starts with `<`, `=` or `>`, seven times over.
     inputFiles:
       rates.txt: "tea = 2\n<<<<<<< HEAD\nvat = 20\n=======\nvat = 21\n>>>>>>> new-rates\ntip = 10\n"
     starterCode: |

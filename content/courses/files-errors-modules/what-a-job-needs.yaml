@@ -209,8 +209,8 @@ steps:
 
       You ask some questions, and learn:
 
-      - There are one or more parts, with any number of spaces between or around
-        them.
+      - There are one or more parts, separated by spaces. Extra spaces are
+        fine.
       - A part is digits, then `h` or `m`, in either case.
       - They can come in either order, but each unit only once.
       - Anything else, even empty text, raises `ValueError`.

@@ -43,7 +43,9 @@ steps:
       bundles the files. Pass `ZIP_DEFLATED` to **compress** them as well.
       Nothing is lost, and repetitive text shrinks enormously.
 
-      > To zip a whole directory in one line, use `shutil.make_archive("may", "zip", "may")`. It writes `may.zip`.
+      > To zip a whole directory in one line, use
+      > `shutil.make_archive("pack", "zip", "may")`. It puts everything in
+      > `may` into `pack.zip`.
     code: |
       from pathlib import Path
       from zipfile import ZipFile, ZIP_DEFLATED

@@ -32,7 +32,8 @@ steps:
     title: Follow one branch
     body: |
       The search for 40 goes left at 50, then right at 30. It never looks at
-      70.
+      70. A node counts as true and `None` as false, so `while node` stops at
+      the end of a branch.
 
       > Search for 60. The `None` where it ends is just where 60 would be
       > added.

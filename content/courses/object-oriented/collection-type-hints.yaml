@@ -180,8 +180,8 @@ steps:
     title: A well-labelled class
     body: |
       Write a class `Gradebook`, made with no arguments, with these methods.
-      Hint every parameter but `self`, and each result. Names are strings, and
-      marks are integers.
+      Hint every parameter but `self`, and each result, including what a
+      collection holds. Names are strings, and marks are integers.
 
       - `add_mark(name, mark)` records a mark, and returns `None`.
       - `get_marks(name)` returns that person's marks in the order added, or

@@ -116,12 +116,11 @@ steps:
     title: And after that?
     body: |
       You started with one `print`. You're about to write some 60 lines from an
-      empty file, with only a list of requirements for company. That is what
-      programmers do all day.
+      empty file, with only a list of requirements for company.
 
-      When it passes, it's saved in My snippets. Put your own recipes in, and tap
-      **Keep** on `saved.json` so that it remembers. Use it for a week, and add the
-      command that you find yourself wanting.
+      When you finish, it's saved in My snippets. Put your own recipes in, and
+      tap **Keep** on `saved.json` so that it remembers. Use it for a week, and
+      add the command that you find yourself wanting.
 
       Then go back to the idea that you planned in the last lesson, and build
       that.
