@@ -12,6 +12,6 @@ example:
     words = ["--city", "York"]
     print(parser.parse_args(words).city)
   expectedOutput: York
-relatedIds: [sys-argv]
+relatedIds: [argparse-argument-parser, argparse-argument-parser-add-argument, argparse-argument-parser-parse-args, sys-argv]
 stepId: argparse/positional
 aliases: [command line options, flags, CLI, getopt]

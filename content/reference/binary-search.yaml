@@ -11,6 +11,7 @@ example:
         guesses += 1
     print("At most", guesses, "guesses")
   expectedOutput: At most 10 guesses
+mistake: On data that is not sorted, it gives a wrong answer and no error.
 relatedIds: [bisect-bisect-left, sorted]
 stepId: binary-search/halve-it
 aliases: [halving, bisection, search a sorted list, log n]

@@ -3,11 +3,12 @@ kind: function
 topic: Algorithms
 name: bisect_left
 owner: bisect
-signature: bisect_left(items, value)
+signature: bisect_left(items, value, key=None)
 summary: Finds where a value belongs in a sorted list, before any equal ones.
 parameters:
   items: A list that is already sorted.
   value: The value to place.
+  key=None: A function that gives what each item is sorted by. It is not applied to `value`.
 example:
   code: |
     from bisect import bisect_left

@@ -10,5 +10,5 @@ example:
   expectedOutput: '3'
 mistake: Each opening bracket needs a closing one of the same shape. Close the innermost first.
 relatedIds: [function, index, precedence]
-stepId: reading-an-error/syntax-error
-aliases: [parentheses, never closed, unmatched bracket]
+stepId: first-program/parts-of-print
+aliases: [parentheses, never closed, unmatched bracket, ()]

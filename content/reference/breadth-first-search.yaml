@@ -18,6 +18,6 @@ example:
     print(hops)
   expectedOutput: '{1: 0, 2: 1, 3: 2}'
 mistake: Without a record of the nodes already seen, a circular route never ends.
-relatedIds: [graph, queue, stack]
-stepId: searching-a-graph/breadth-first
-aliases: [BFS, DFS, depth-first search, shortest path]
+relatedIds: [graph, queue, depth-first-search]
+stepId: searching-a-graph/ripples
+aliases: [BFS, shortest path]

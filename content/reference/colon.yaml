@@ -9,7 +9,7 @@ example:
     if age >= 18:
         print("Welcome")
   expectedOutput: 'Welcome'
-mistake: It comes last, after the whole condition. A line that opens no block has no colon.
+mistake: 'It comes last, after the whole condition: `if age > 17:`, not `if: age > 17`.'
 relatedIds: [indentation, if, syntax-error]
-stepId: if-statements/missing-colon
+stepId: if-statements/only-when
 aliases: [missing colon, expected colon]

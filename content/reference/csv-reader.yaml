@@ -7,7 +7,7 @@ signature: csv.reader(file, delimiter=",")
 summary: Reads a CSV file, giving a list for each row.
 parameters:
   file: An open file, or a list of lines.
-  delimiter=",": The character between the columns.
+  delimiter=",": The character between the columns. Give it by name.
 example:
   code: |
     import csv
@@ -22,4 +22,4 @@ example:
 mistake: Every value is text, even a number.
 relatedIds: [csv-dict-reader, csv-writer, next]
 stepId: csv/read-rows
-aliases: [read a CSV file, parse CSV, import a spreadsheet, line_num]
+aliases: [read a CSV file, parse CSV, import a spreadsheet, line_num, line_num]

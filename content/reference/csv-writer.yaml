@@ -18,6 +18,6 @@ example:
         print(file.read())
   expectedOutput: '"pie, hot",6'
 mistake: Open the file with `newline=""`, or Windows puts a blank line after each row.
-relatedIds: [csv-dict-writer, csv-reader]
+relatedIds: [csv-dict-writer-writerow, csv-dict-writer-writerows, csv-dict-writer, csv-reader]
 stepId: csv/write-rows
 aliases: [write a CSV file, export to a spreadsheet, writerow, writerows]

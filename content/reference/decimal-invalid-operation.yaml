@@ -14,4 +14,5 @@ example:
   expectedOutput: Not an amount
 mistake: It is not a `ValueError`, so `except ValueError` misses it.
 relatedIds: [decimal-decimal, value-error]
+stepId: expense-report-loading/parse-amount
 aliases: [ConversionSyntax, bad decimal text]

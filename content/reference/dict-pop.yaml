@@ -17,4 +17,5 @@ example:
     6
     {'tea': 2}
 relatedIds: [del, dict-get, dict-popitem]
+stepId: contact-book-commands/handle-delete
 aliases: [remove a key, delete from a dictionary, Map.delete]

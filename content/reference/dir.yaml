@@ -11,6 +11,6 @@ example:
     names = dir("tea")
     print(names[-3:])
   expectedOutput: '[''translate'', ''upper'', ''zfill'']'
-relatedIds: [type, hasattr]
+relatedIds: [help, type, hasattr]
 stepId: asking-for-help/dir
 aliases: [list methods, list attributes, what can this object do, explore a module]

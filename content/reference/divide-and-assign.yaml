@@ -13,4 +13,4 @@ example:
 mistake: A whole number becomes a float. Use `//=` to keep it whole.
 relatedIds: [augmented-assignment, division, floor-division]
 stepId: changing-a-variable/shorthand
-aliases: [divide equals, halve a variable, //=, '%=']
+aliases: [divide equals, halve a variable]

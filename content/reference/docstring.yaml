@@ -14,4 +14,4 @@ example:
   expectedOutput: Return twice the number.
 relatedIds: [comment, type-hint, def]
 stepId: docstrings-and-type-hints/label-the-jar
-aliases: [__doc__, document a function, JSDoc, Javadoc, help text]
+aliases: [__doc__, document a function, JSDoc, Javadoc, help text, __doc__]

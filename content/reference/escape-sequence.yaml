@@ -15,4 +15,4 @@ example:
 mistake: 'For a backslash itself, write two: `"C:\\new"`.'
 relatedIds: [string-literal, raw-string, triple-quotes]
 stepId: quotes-and-escapes/escape-sequences
-aliases: [backslash, new line, newline, line break, tab, \t, escape a quote, special characters]
+aliases: [backslash, new line, newline, line break, tab, \t, escape a quote, special characters, \n]

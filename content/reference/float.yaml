@@ -13,7 +13,7 @@ example:
   expectedOutput: |
     9.0
     3.0
-mistake: Most decimals are stored only nearly exactly, so `0.1 + 0.2` is `0.30000000000000004`.
+mistake: Most decimals are stored with a tiny error, so `0.1 + 0.2` is `0.30000000000000004`.
 relatedIds: [int, round, decimal-decimal]
 stepId: converting-types/string-to-float
 aliases: [decimal number, double, parseFloat, atof, string to decimal, floating point, real number]

@@ -4,6 +4,11 @@ topic: Strings
 name: format spec
 signature: f"{value:spec}"
 summary: Sets a value's decimals, width or alignment in an f-string.
+parameters:
+  .2f: Two decimal places.
+  ',': Commas between the thousands.
+  .0%: A percentage, with no decimal places.
+  '>6': On the right of six columns. `<` is the left, and `^` the centre.
 example:
   code: |
     print(f"{3.5:.2f}")

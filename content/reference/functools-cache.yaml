@@ -18,6 +18,6 @@ example:
     Working
     16 16
 mistake: The arguments must be hashable, so pass tuples instead of lists.
-relatedIds: [functools-lru-cache, recursion]
+relatedIds: [memoisation, functools-lru-cache, recursion]
 stepId: memoisation/cache
 aliases: [memoise, memoization, remember results, speed up recursion, dynamic programming]

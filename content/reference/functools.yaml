@@ -7,8 +7,8 @@ summary: Tools that wrap, remember and combine functions.
 example:
   code: |
     from functools import partial
-    to_pence = partial(round, ndigits=2)
-    print(to_pence(3.14159))
+    round_2 = partial(round, ndigits=2)
+    print(round_2(3.14159))
   expectedOutput: '3.14'
 relatedIds: [functools-wraps, functools-cache, functools-partial, functools-reduce]
 stepId: memoisation/cache

@@ -13,6 +13,6 @@ example:
     print(diff[3:])
   expectedOutput: '[''-tea'', ''+pie'', '' cake'']'
 mistake: Never commit a password. Deleting it later leaves it in the history.
-relatedIds: [difflib-unified-diff, pytest]
+relatedIds: [terminal, difflib-unified-diff]
 stepId: version-control/commits
 aliases: [version control, GitHub, repository, pull request, merge conflict]

@@ -11,6 +11,6 @@ example:
     heapq.heapify(prices)
     print(heapq.heappop(prices))
   expectedOutput: '2'
-relatedIds: [heapq-heappush, heapq-heappop]
+relatedIds: [heapq-heappush, heapq-heappop, heapq-heapify, queue]
 stepId: heaps/push-and-pop
 aliases: [heap, priority queue, PriorityQueue, nsmallest, nlargest]

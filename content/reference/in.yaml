@@ -16,5 +16,5 @@ example:
 mistake: With a dictionary, `in` looks at the keys, not the values.
 relatedIds: [not-in, for, str-find, list-index]
 stepId: testing-text/is-it-in-there
-aliases: [contains, includes, has, membership, check if item is in list, substring exists, key exists, containsKey, hasOwnProperty]
+aliases: [contains, includes, has, membership, check if item is in list, substring exists, key exists, containsKey, hasOwnProperty, is it in the list]
 concepts: ['syntax:membership']

@@ -8,7 +8,7 @@ summary: Writes a value to a file as JSON.
 parameters:
   value: The data to save.
   file: A file that is open for writing.
-  indent=None: Spaces to indent by. Leave it out for one line.
+  indent=None: Spaces to indent by, given by name. Leave it out for one line.
 example:
   code: |
     import json

@@ -7,7 +7,7 @@ signature: json.dumps(value, indent=None, sort_keys=False, ensure_ascii=True)
 summary: Turns a value into JSON text.
 parameters:
   value: A dictionary, list, string, number, Boolean or `None`.
-  indent=None: Spaces to indent by. Leave it out for one line.
+  indent=None: Spaces to indent by, given by name. Leave it out for one line.
   sort_keys=False: '`True` puts the keys in order.'
   ensure_ascii=True: '`False` keeps characters such as é as they are.'
 example:

@@ -6,7 +6,7 @@ owner: list
 signature: items.sort(key=None, reverse=False)
 summary: Puts the list itself in order.
 parameters:
-  key=None: A function that gives what to sort each item by.
+  key=None: A function that gives what to sort each item by. Give it by name, as in `key=len`.
   reverse=False: '`True` puts the largest first.'
 example:
   code: |

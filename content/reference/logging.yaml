@@ -11,6 +11,6 @@ example:
     logging.warning("Low ink")
   expectedOutput: WARNING:root:Low ink
 mistake: Unless you set a lower level, `debug()` and `info()` messages are hidden.
-relatedIds: [print, sys-stderr]
+relatedIds: [logging-basic-config, logging-info, logging-warning, logging-get-logger, print]
 stepId: logging/levels
 aliases: [logger, log messages, console.warn, log4j, debug messages]

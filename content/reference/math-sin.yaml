@@ -15,4 +15,5 @@ example:
   expectedOutput: '0.5'
 mistake: It does not take degrees. Convert them with `math.radians()`.
 relatedIds: [math-cos, math-tan, math-radians]
+stepId: travel-poster-hills/a-smooth-wave
 aliases: [sine, wave, trigonometry]

@@ -14,6 +14,6 @@ example:
     hahaha
     [0, 0, 0, 0]
 mistake: '`"3" * 2` is `"33"`. Convert text with `int()` first.'
-relatedIds: [division, power, args]
+relatedIds: [division, power, multiply-and-assign]
 stepId: numbers-and-arithmetic/four-operators
 aliases: [times, multiply, multiplication, repeat a string, REPT, asterisk, star]

@@ -17,5 +17,5 @@ example:
     draft.txt: Dear Sam
   expectedOutput: 'True'
 mistake: Except on Windows, a file already at the target is replaced without warning.
-relatedIds: [pathlib-path-rename, os-remove]
+relatedIds: [os-replace, pathlib-path-rename, shutil-move]
 aliases: [change a file name, renameSync]

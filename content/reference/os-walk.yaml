@@ -4,7 +4,7 @@ topic: Files
 name: walk
 owner: os
 signature: os.walk(path)
-summary: Gives the path, directory names and file names of every directory below one.
+summary: Visits a directory and all those below it, giving the path, directory names and file names of each.
 parameters:
   path: The directory to start from.
 example:

@@ -11,6 +11,6 @@ example:
   inputFiles:
     note.txt: Feed the cat
   expectedOutput: 'True'
-relatedIds: [os-listdir, os-path, pathlib]
+relatedIds: [os-listdir, os-makedirs, os-walk, os-path, pathlib]
 stepId: os-and-shutil/copy-and-move
 aliases: [operating system, fs, system calls]

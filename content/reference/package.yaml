@@ -10,6 +10,6 @@ example:
     print(parse.quote("green tea"))
   expectedOutput: green%20tea
 mistake: This app has the standard library only, so packages such as `pandas` cannot be imported here.
-relatedIds: [module, import]
+relatedIds: [module, import, init-file, virtual-environment]
 stepId: moving-to-a-computer/packages
-aliases: [pip install, npm, PyPI, third party library, virtual environment, venv, numpy, pandas]
+aliases: [pip install, npm, PyPI, third party library, numpy, pandas]

@@ -16,4 +16,5 @@ example:
     True
     False
 relatedIds: [pathlib-path-is-dir, pathlib-path-exists]
+stepId: file-organiser-sorting/list-files
 aliases: [is it a file, only files]

@@ -15,4 +15,5 @@ example:
   expectedOutput: sales.json
 mistake: The file itself is not renamed.
 relatedIds: [pathlib-path-suffix, pathlib-path-with-stem]
+stepId: contact-book-saving/save-book
 aliases: [change the file extension]

@@ -2,7 +2,13 @@ id: pattern-syntax
 kind: term
 topic: Patterns
 name: pattern
-summary: 'A shape of text: `\d` is a digit, `[A-Z]` a capital and `+` one or more.'
+summary: Describes a shape of text, such as two capitals and then some digits.
+parameters:
+  \d \w \s: A digit; a letter, digit or underscore; a space, tab or newline.
+  '[A-Z]': One of the characters in the brackets.
+  '+ * ?': The piece before it, once or more; any number of times; once at most.
+  '{2}': The piece before it, exactly twice.
+  ( ): A group, which you can read on its own.
 example:
   code: |
     from re import findall

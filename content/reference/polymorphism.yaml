@@ -10,6 +10,6 @@ example:
   expectedOutput: |
     3
     1
-relatedIds: [overriding, inheritance, abc-abc]
+relatedIds: [duck-typing, overriding, inheritance, abc-abc]
 stepId: polymorphism/one-request
-aliases: [duck typing, same method different classes]
+aliases: [same method different classes]

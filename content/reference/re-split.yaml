@@ -8,7 +8,7 @@ summary: Cuts text into a list wherever a pattern matches.
 parameters:
   pattern: The regular expression to cut at.
   text: The text to cut.
-  maxsplit=0: The most cuts to make. Leave it out for no limit.
+  maxsplit=0: The most cuts to make, given by name. Leave it out for no limit.
 example:
   code: |
     import re

@@ -9,7 +9,7 @@ parameters:
   pattern: The regular expression.
   replacement: The new text, or a function that makes it from a match.
   text: The text to change.
-  count=0: The most swaps to make. Leave it out for all.
+  count=0: The most swaps to make, given by name. Leave it out for all.
 example:
   code: |
     import re

@@ -4,7 +4,7 @@ topic: Sets
 name: issubset
 owner: set
 signature: group.issubset(other)
-summary: Asks whether every value of this set is in another.
+summary: Asks whether every value of this set is in another, as `<=` does.
 parameters:
   other: A set, or any other collection.
 example:

@@ -13,6 +13,6 @@ example:
   inputFiles:
     note.txt: Feed the cat
   expectedOutput: Feed the cat
-relatedIds: [pathlib, os]
+relatedIds: [shutil-copy, shutil-move, shutil-rmtree, shutil-make-archive, pathlib]
 stepId: os-and-shutil/copy-and-move
 aliases: [copy a file, move a folder, delete a folder and its contents, rmtree, backup]

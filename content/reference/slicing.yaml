@@ -4,6 +4,10 @@ topic: Lists and tuples
 name: slicing
 signature: items[start:stop:step]
 summary: Copies part of a string or list.
+parameters:
+  start: The first index to take. Leave it out to start at the beginning.
+  stop: The index to stop before. Leave it out to go to the end.
+  step: How far to move each time. Optional, and negative to go backwards.
 example:
   code: |
     word = "breakfast"

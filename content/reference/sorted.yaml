@@ -6,7 +6,7 @@ signature: sorted(items, key=None, reverse=False)
 summary: Gives a new list with the items in order.
 parameters:
   items: A list, or any other collection.
-  key=None: A function that gives what to sort each item by.
+  key=None: A function that gives what to sort each item by. Give it by name, as in `key=len`.
   reverse=False: '`True` puts the largest first.'
 example:
   code: |

@@ -16,4 +16,5 @@ example:
         print("Already closed")
   expectedOutput: Already closed
 relatedIds: [sqlite3-connection-commit, sqlite3-connect]
+stepId: inventory-tables/first-sql
 aliases: [close a database, disconnect]

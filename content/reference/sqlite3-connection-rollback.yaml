@@ -16,6 +16,7 @@ example:
     sql = "SELECT * FROM run"
     print(db.execute(sql).fetchall())
   expectedOutput: '[]'
+mistake: You rarely need to call it. `with db:` rolls back when its block raises an exception.
 relatedIds: [sqlite3-connection-commit, sqlite3-connection-execute]
 stepId: inventory-commands/transaction
 aliases: [undo database changes, cancel a transaction]

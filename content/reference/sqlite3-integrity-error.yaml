@@ -15,4 +15,5 @@ example:
     db.execute(sql)
   expectedError: 'sqlite3.IntegrityError: UNIQUE constraint failed: seat.n'
 relatedIds: [sqlite3-connection-execute, sqlite3-connection-rollback]
+stepId: inventory-commands/transaction
 aliases: [UNIQUE constraint failed, duplicate row, CHECK constraint failed]

@@ -14,4 +14,4 @@ example:
   expectedOutput: '6'
 relatedIds: [statistics-median, statistics-mode, sum]
 stepId: math-and-statistics/three-averages
-aliases: [average, average of a list, avg, arithmetic mean]
+aliases: [average, average of a list, avg, arithmetic mean, mean of a list]

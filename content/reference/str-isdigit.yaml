@@ -17,4 +17,4 @@ example:
 mistake: A minus sign or a decimal point makes it `False`.
 relatedIds: [str-isdecimal, str-isalpha, int]
 stepId: testing-text/kinds-of-character
-aliases: [check if a string is a number, only digits, validate a number, is it numeric]
+aliases: [check if a string is a number, only digits, validate a number, is it numeric, is it a number]

@@ -12,7 +12,7 @@ example:
     stops = ["Leeds", "York", "Hull"]
     print(" > ".join(stops))
   expectedOutput: Leeds > York > Hull
-mistake: 'The glue comes first: `", ".join(names)`, not `names.join(", ")`.'
+mistake: 'The glue comes first: `", ".join(names)`, not `names.join(", ")`. Convert numbers with `str()` first.'
 relatedIds: [str-split, addition]
 stepId: split-and-join/join-items
 aliases: [implode, list to string, combine strings, TEXTJOIN, comma separated, print a list without brackets]

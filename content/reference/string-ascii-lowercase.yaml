@@ -11,4 +11,5 @@ example:
     print(string.ascii_lowercase)
   expectedOutput: abcdefghijklmnopqrstuvwxyz
 relatedIds: [string-ascii-uppercase, string-ascii-letters]
+stepId: word-game-turns/list-untried
 aliases: [alphabet, a to z, list of letters]

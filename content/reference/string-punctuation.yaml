@@ -11,4 +11,5 @@ example:
     print("(Hello!)".strip(punctuation))
   expectedOutput: Hello
 relatedIds: [string-digits, str-strip]
+stepId: import/strip-punctuation
 aliases: [symbols, special characters, punctuation marks]

@@ -15,4 +15,5 @@ example:
     print("Never shown")
   expectedOutput: Goodbye
 relatedIds: [system-exit, break, return]
+stepId: moving-to-a-computer/stop-early
 aliases: [quit, exit, stop the program, end the program, process.exit, System.exit]

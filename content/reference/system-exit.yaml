@@ -10,4 +10,5 @@ example:
     print("Never shown")
   expectedOutput: Closing
 relatedIds: [sys-exit, exception]
+stepId: moving-to-a-computer/stop-early
 aliases: [exit exception, raise SystemExit]

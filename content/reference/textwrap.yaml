@@ -12,6 +12,6 @@ example:
   expectedOutput: |
     Back at six
     with the keys
-relatedIds: [textwrap-wrap, str-splitlines]
+relatedIds: [textwrap-fill, textwrap-wrap, textwrap-shorten]
 stepId: writing-reports/wrap-prose
 aliases: [wrap paragraphs, dedent, shorten text]

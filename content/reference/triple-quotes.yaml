@@ -15,4 +15,4 @@ example:
 mistake: Any indentation between the quotes becomes part of the text.
 relatedIds: [string-literal, docstring, escape-sequence]
 stepId: quotes-and-escapes/triple-quotes
-aliases: [multiline string, text block, several lines of text, heredoc]
+aliases: [multiline string, text block, several lines of text, heredoc, '"""', "'''"]

@@ -12,5 +12,5 @@ example:
 mistake: 'A tuple of one needs its comma: `(5,)`. `(5)` is just 5.'
 relatedIds: [tuple, unpacking, list-literal, immutable]
 stepId: tuples/values-that-belong-together
-aliases: [pair, make a tuple, fixed list, read-only list, coordinates]
+aliases: [pair, make a tuple, fixed list, read-only list, coordinates, tupple]
 concepts: ['syntax:tuple']

@@ -17,4 +17,3 @@ example:
     turtle.end_fill()
   expectedOutput: ''
 relatedIds: [turtle-begin-fill, turtle-color]
-stepId: travel-poster-sky/fill-shape

@@ -2,6 +2,7 @@ id: turtle
 kind: module
 topic: Drawing
 name: turtle
+signature: import turtle
 summary: Draws pictures with a pen that you steer around the screen.
 example:
   code: |

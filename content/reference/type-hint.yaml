@@ -15,7 +15,7 @@ example:
     8
     44
 mistake: Python does not enforce hints, and converts nothing for you.
-relatedIds: [typing, docstring, isinstance]
+relatedIds: [collection-type-hint, typing, docstring, isinstance]
 stepId: docstrings-and-type-hints/type-hints
 aliases: [annotation, ->, arrow, return type, declare a type, __annotations__, static typing]
 concepts: ['syntax:annotation']

@@ -14,5 +14,5 @@ example:
 mistake: To join two conditions, use `or`.
 relatedIds: [set-union, intersection, dict-update, or]
 stepId: set-operations/both-and-either
-aliases: [pipe, vertical bar, combine sets, merge dictionaries, bitwise or, '|=']
+aliases: [pipe, vertical bar, combine sets, merge dictionaries, bitwise or]
 concepts: ['syntax:set-operator']

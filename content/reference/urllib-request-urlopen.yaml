@@ -18,4 +18,4 @@ example:
 mistake: This app never goes online, so a web address works only on a computer.
 relatedIds: [urllib-parse-urlencode, json-load]
 stepId: web-apis/fetch
-aliases: [download, fetch, requests.get, status code, HTTPError]
+aliases: [download, fetch, requests.get, status code, HTTPError, call an API]

@@ -10,6 +10,6 @@ example:
     print(seats_left)
   expectedOutput: '10'
 mistake: A name cannot contain spaces or start with a digit, and capitals count.
-relatedIds: [assignment, constant, scope, name-error]
+relatedIds: [assignment, identifier, constant, scope, name-error]
 stepId: variables/name-a-value
 aliases: [identifier, variable name, naming rules, snake case, remember a value]

@@ -15,7 +15,7 @@ example:
     Feed the cat
     True
 mistake: The file is closed when the block ends, so read it inside the block.
-relatedIds: [open, as, finally]
+relatedIds: [open, as, finally, dunder-enter]
 stepId: reading-a-file/open-and-read
 aliases: [context manager, with open, close a file automatically, try with resources, using block]
 concepts: ['syntax:with']

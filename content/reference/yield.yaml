@@ -14,7 +14,7 @@ example:
     print(list(count_down(3)))
   expectedOutput: '[3, 2, 1]'
 mistake: A generator is used up after one loop. Call the function again for a fresh one.
-relatedIds: [yield-from, next, return, generator-expression]
+relatedIds: [generator, yield-from, next, return]
 stepId: iterators-and-generators/first-generator
-aliases: [generator, generator function, lazy sequence, pause a function, function*]
+aliases: [pause a function, function*]
 concepts: ['syntax:yield']

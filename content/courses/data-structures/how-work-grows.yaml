@@ -40,7 +40,7 @@ steps:
       - **O(1)**: the same work at any size. Reading `prices[5]`, or `in` on a
         set or dictionary.
       - **O(n)**: twice the items, twice the work. One loop, `sum()`,
-        `count()`, or `in` on a list.
+        `list.count()`, or `in` on a list.
       - **O(n²)**: twice the items, four times the work. A loop over the items
         inside another.
 
