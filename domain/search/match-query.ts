@@ -22,7 +22,7 @@ const MAX_PHRASE_WORD_COUNT = 6;
 const AMBIGUOUS_WORD_WEIGHT = 0.3;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_CORRECTED_LENGTH = 4;
-const MIN_TWO_EDIT_LENGTH = 7;
+const MIN_TWO_EDIT_LENGTH = 6;
 
 type TermQuery = Omit<QueryCombination, 'queries'> & { queries: string[] };
 

@@ -5,6 +5,8 @@ import { extractWords, isSymbolic, omitStopWords } from './terms';
 export const MIN_QUERY_LENGTH = 2;
 
 const QUESTION_FRAME = /^\s*what is (?=\S)|\?\s*$/g;
+/** Anywhere else, `mean` is the average. */
+const MEANING_QUESTION = /(\bwhat \S+ .+) mean\b/;
 
 export interface SearchQuery {
   /** In lower case and in order, without stop words. */
@@ -20,7 +22,11 @@ export function isSearchable(query: string): boolean {
 /** Phone keyboards type curly quotes, whereas the content has straight ones. */
 export function parseQuery(query: string): SearchQuery {
   const text = query.replace(/[‘’‚]/g, "'").replace(/[“”„]/g, '"').toLowerCase();
-  const chunks = text.replace(QUESTION_FRAME, '').match(/[^\s`]+/g) ?? [];
+  const chunks =
+    text
+      .replace(QUESTION_FRAME, '')
+      .replace(MEANING_QUESTION, '$1')
+      .match(/[^\s`]+/g) ?? [];
   // The `n` of `\n` and the `1` of `[::-1]` are not words.
   const words = chunks.flatMap((chunk) =>
     extractWords(chunk).filter((word) => word.length > 1 || !isSymbolic(chunk)),

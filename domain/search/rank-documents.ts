@@ -60,8 +60,11 @@ function getBestScore(results: ScoredDocument[]): number {
 function selectEntries(results: ScoredDocument[]): ScoredDocument[] {
   const minScore = getBestScore(results) * MIN_ENTRY_SCORE_SHARE;
   const lessonScore = results.find(({ document }) => document.kind === 'lesson')?.score ?? 0;
-  return results
-    .filter((result) => isEntry(result) && result.score >= minScore)
+  const entries = results.filter((result) => isEntry(result) && result.score >= minScore);
+  // When `split` answers all of "split text", `str` is not worth a row for one word.
+  const isFullyAnswered = entries[0]?.hasEveryTerm;
+  return entries
+    .filter(({ hasEveryTerm }) => hasEveryTerm || !isFullyAnswered)
     .slice(0, MAX_ENTRY_COUNT)
     .filter(({ score }, index) => index < MAX_ENTRY_COUNT - 1 || score > lessonScore);
 }

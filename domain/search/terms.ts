@@ -5,7 +5,7 @@ import { splitWords } from '@/domain/syntax/python-names';
 
 const STOP_WORDS = new Set(
   splitWords(`
-    a about an are at be by can could did do does explain how i into it its me mean meaning means my
+    a about an are at be by can could did do does explain how i into it its me meaning means my
     need of on please python should so some something that the there this to use used using want was
     way what whats when where which why will work works would you your
   `),
@@ -38,6 +38,9 @@ const SYNONYM_GROUPS = [
   'bracket parenthesis parentheses',
 ];
 
+/** The stemmer would confuse these with `generator`. */
+const UNSTEMMED_WORDS = new Set(splitWords('general generic generics'));
+
 const CANONICAL_STEMS = new Map(
   SYNONYM_GROUPS.flatMap((group) => {
     const [canonicalStem = '', ...stems] = splitWords(group).map(stemmer);
@@ -59,7 +62,7 @@ export function extractWords(text: string): string[] {
 }
 
 export const getTerm = memoize((word: string): string => {
-  const stem = stemmer(word);
+  const stem = UNSTEMMED_WORDS.has(word) ? word : stemmer(word);
   return CANONICAL_STEMS.get(stem) ?? stem;
 });
 
@@ -83,5 +86,5 @@ export function getPhraseTerms(words: string[]): string[] {
 
 /** True for `+=`, `f"` and `[::-1]`; false for a word, a dotted name or a call, even in quotes. */
 export function isSymbolic(chunk: string): boolean {
-  return !/^(?:(["']).+\1|["(.]?\w[\w.'-]*(?:\(.*|\))?|\w\w+")[,.:;!?]*$/.test(chunk);
+  return !/^(?:(["']).*\w.*\1|["(.]?\w[\w.'-]*(?:\(.*|\))?|\w\w+")[,.:;!?]*$/.test(chunk);
 }

@@ -15,6 +15,14 @@ it.each([
   ['starts with', 'str-startswith'],
   ['how do I split text?', 'str-split'],
   ['console.log', 'print'],
+  ['modual', 'module'],
+  ['tupple', 'tuple-literal'],
+  ['is it a number', 'str-isdigit'],
+  ['what does self mean', 'self'],
+  ['what does mean do', 'statistics-mean'],
+  ['mean of a list', 'statistics-mean'],
+  ['"""', 'triple-quotes'],
+  ['\\n', 'escape-sequence'],
 ])('lists first for "%s" the entry %s', (query, entryId) => {
   expect(searchDocuments(query)[0].target.entryId).toBe(entryId);
 });
@@ -31,6 +39,14 @@ it.each([
     kind: 'lesson',
     title,
   });
+});
+
+it('does not take "generators" for "generics"', () => {
+  expect(searchDocuments('generators').map(({ target }) => target.entryId)).not.toContain('typing');
+});
+
+it('omits an entry that matches one word when the best entry matches all', () => {
+  expect(searchDocuments('split text').map(({ target }) => target.entryId)).not.toContain('str');
 });
 
 it('lists a lesson, then its steps, then its quizzes and cards', () => {
