@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { InlineText } from '@/components/ui/inline-text';
 import { PlainIconButton } from '@/components/ui/plain-icon-button';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { ExerciseStep, MarkdownBlock } from '@/types/content';
 
@@ -29,12 +30,19 @@ export function TaskPanel({ step, checklist, suggestion }: TaskPanelProps): Reac
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const { top } = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const [isExpanded, setIsExpanded] = useState(false);
   const nextItem = checklist.find(({ isMet }) => !isMet);
   return (
     <>
       <View style={[styles.statusBar, { height: top }]} />
-      <View style={[styles.panel, isExpanded && styles.expandedPanel]}>
+      <View
+        style={[
+          styles.panel,
+          isShortWindow && styles.shortPanel,
+          isExpanded && styles.expandedPanel,
+        ]}
+      >
         <ScrollView
           // iOS keeps the scroll offset when the content shrinks.
           key={String(isExpanded)}
@@ -104,6 +112,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  // Leaves lines of code between the task and signature help.
+  shortPanel: { maxHeight: '25%' },
   expandedPanel: { maxHeight: '50%' },
   scrollView: { flexGrow: 0 },
   toggle: { position: 'absolute', top: 0, right: SPACING.xs },
