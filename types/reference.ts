@@ -50,6 +50,8 @@ export interface ReferenceSummary extends Pick<
   ReferenceEntry,
   'id' | 'kind' | 'topic' | 'name' | 'owner' | 'signature' | 'usageCount'
 > {
+  /** The index in the curriculum of the lesson that teaches it, if one does. */
+  lessonIndex?: number;
   summaryText: string;
   parameters: ParameterSummary[];
 }

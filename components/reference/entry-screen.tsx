@@ -14,7 +14,7 @@ import { PixelIcon } from '@/components/ui/pixel-icon';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { FONTS } from '@/constants/theme';
 import { getById } from '@/domain/curriculum';
-import { getEntryDraftId, getQualifiedName } from '@/domain/reference/entry';
+import { getEntryDraftId, getEntryTitle, getQualifiedName } from '@/domain/reference/entry';
 import { partitionSignature } from '@/domain/reference/signature';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { loadReference } from '@/services/curriculum';
@@ -41,7 +41,7 @@ export function ReferenceEntryScreen({ route }: ScreenProps<'ReferenceEntry'>): 
           errorText={example.expectedError}
         />
         <ExampleActions
-          step={{ ...example, id: getEntryDraftId(id), title: getQualifiedName(entry) }}
+          step={{ ...example, id: getEntryDraftId(id), title: getEntryTitle(entry) }}
         />
         {mistake && (
           <Card color="rewardSurface">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
-import { getQualifiedName } from '@/domain/reference/entry';
+import { getEntryTitle } from '@/domain/reference/entry';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { loadReference, curriculum } from '@/services/curriculum';
 import type { ReferenceEntry } from '@/types/reference';
@@ -15,12 +15,12 @@ export function RelatedLinks({ entry }: { entry: ReferenceEntry }): ReactNode {
   return (
     <Row gap="sm" shouldWrap>
       {relatedIds.map((entryId) => {
-        const name = getQualifiedName(getById(loadReference(), entryId));
+        const title = getEntryTitle(getById(loadReference(), entryId));
         return (
           <Chip
             key={entryId}
-            label={`Related: ${name}`}
-            text={name}
+            label={`Related: ${title}`}
+            text={title}
             textVariant="code"
             onPress={() => navigation.push('ReferenceEntry', { entryId })}
           />

@@ -57,6 +57,7 @@ function listTopicSections(topic: string): ListSection<ReferenceEntry>[] {
   const entries = sortBy(
     loadReference().filter((entry) => entry.topic === topic),
     ({ kind }) => titles.indexOf(KIND_SECTION_TITLES[kind]),
+    'id',
   );
   return Object.entries(groupBy(entries, ({ kind }) => KIND_SECTION_TITLES[kind])).map(
     ([title, items]) => ({ title, items }),

@@ -30,7 +30,7 @@ export function StepContent({
   children,
 }: StepContentProps): ReactNode {
   const [tips, blocks] = partition(step.body, (block) => block.kind === 'tip');
-  const resolveCodeLink = useReferenceLinks();
+  const resolveCodeLink = useReferenceLinks(step.id);
   useAnnouncement(`${label}: ${step.title}`);
   return (
     <>

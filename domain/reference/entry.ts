@@ -1,10 +1,15 @@
 import type { ReferenceEntry, ReferenceKind, ReferenceParameter } from '@/types/reference';
 
 const LANGUAGE_KINDS: ReferenceKind[] = ['keyword', 'operator', 'syntax', 'term'];
+const CALLABLE_KINDS: ReferenceKind[] = ['builtin', 'method', 'function', 'class', 'exception'];
 
 /** True when the entry describes a Python object rather than the language itself. */
 export function isLibraryEntry({ kind }: Pick<ReferenceEntry, 'kind'>): boolean {
   return !LANGUAGE_KINDS.includes(kind);
+}
+
+export function isCallable({ kind }: Pick<ReferenceEntry, 'kind'>): boolean {
+  return CALLABLE_KINDS.includes(kind);
 }
 
 export function getQualifiedName({ owner, name }: Pick<ReferenceEntry, 'owner' | 'name'>): string {
@@ -21,6 +26,7 @@ export function getEntryTitle(
   entry: Pick<ReferenceEntry, 'kind' | 'owner' | 'name' | 'signature'>,
 ): string {
   const signature = isLibraryEntry(entry) ? entry.signature : undefined;
+  if (signature && entry.kind === 'attribute') return signature;
   return signature?.endsWith(')') ? signature.replace(/\(.*/, '()') : getQualifiedName(entry);
 }
 

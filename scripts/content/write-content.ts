@@ -33,9 +33,10 @@ export function writeContent(content: CompiledContent, outputDirectory: string):
     content.challenges.map(summarizeChallenge),
   );
   writeJsonFile(path.join(outputDirectory, 'reference.json'), content.reference);
+  const lessonIds = content.outline.lessons.map(({ id }) => id);
   writeJsonFile(
     path.join(outputDirectory, 'reference-summaries.json'),
-    content.reference.map(summarizeEntry),
+    content.reference.map((entry) => summarizeEntry(entry, lessonIds)),
   );
   writeJsonFile(
     path.join(outputDirectory, 'reference-words.json'),

@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 
 import type { CaretContext } from '@/domain/editor/caret-context';
 import { getKeywordName } from '@/domain/reference/entry';
-import { findEntries } from '@/domain/reference/lookup';
+import { findCallableEntries, hasOwner } from '@/domain/reference/lookup';
 import { loadReferenceIndex } from '@/domain/reference/summaries';
 import { memoizeByLine } from '@/domain/syntax/source-lines';
 import type { ParameterSummary, ReferenceSummary } from '@/types/reference';
@@ -20,7 +20,7 @@ export interface SignatureHelp {
 
 const getDefinedName = memoizeByLine(({ text }) => /^ *(?:def|class) (\w+)/.exec(text)?.[1] ?? '');
 
-/** Null when the call could mean several entries, or the program defines `name` itself. */
+/** A receiver of unknown type gets the earliest taught method. Null if the program defines `name`. */
 function findCalledEntry(
   context: CaretContext,
   { name, receiver }: EnclosingCall,
@@ -29,12 +29,24 @@ function findCalledEntry(
   const receiverType =
     receiver?.kind === 'string'
       ? 'str'
-      : receiver && (getNameType(getCompletionContext(context), receiver.text) ?? receiver.text);
-  const [entry, ...otherEntries] = findEntries(index, name, receiverType).filter(
+      : receiver && getNameType(getCompletionContext(context), receiver.text);
+  const [entry, ...otherEntries] = findCallableEntries(
+    index,
+    name,
+    receiverType ?? receiver?.text,
+  ).filter(
     ({ kind, signature }) => signature?.includes(`${name}(`) && (receiver || kind !== 'method'),
   );
-  if (!entry || otherEntries.length > 0) return null;
+  if (!entry) return null;
+  // The `replace` of a `Path(...)` is not that of a string.
+  if (receiverType && otherEntries.length > 0 && !hasOwner(entry, receiverType)) return null;
   return context.lines.some((line) => getDefinedName(line) === name) ? null : entry;
+}
+
+/** As in `range(5)`, where a lone argument is `stop` and not `start`. */
+function isLoneStop({ lineSuffix }: CaretContext, [first, second]: ParameterSummary[]): boolean {
+  const hasOptionalStart = first?.label === 'start' && /^stop\b/.test(second?.label ?? '');
+  return hasOptionalStart && !/^(?:[^(),]|\([^()]*\))*,/.test(lineSuffix);
 }
 
 export function getSignatureHelp(context: CaretContext): SignatureHelp | null {
@@ -56,7 +68,7 @@ export function getSignatureHelp(context: CaretContext): SignatureHelp | null {
   // No positional argument can follow a keyword argument.
   const isPositional = !keyword && earlierKeywords.length === 0;
   const currentParameter = isPositional
-    ? parameters[filledCount]
+    ? parameters[filledCount === 0 && isLoneStop(context, parameters) ? 1 : filledCount]
     : parameters.find((parameter) => getKeywordName(parameter) === (keyword ?? unusedKeywords[0]));
   return { entry, currentParameter, unusedKeywords };
 }

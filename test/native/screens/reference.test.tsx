@@ -38,7 +38,7 @@ it('opens the topics from the empty state of Search', async () => {
 it('returns from a related entry to the first one', async () => {
   await renderApp();
   await openSplitEntry();
-  await pressButtons('Related: str.join', 'Back');
+  await pressButtons('Related: glue.join()', 'Back');
   expect(screen.getByText('text.split(sep=None, maxsplit=-1)')).toBeOnTheScreen();
 });
 

@@ -19,14 +19,23 @@ it.each([
   ['print(len(|))', 'len', 'value'],
   ['a = {}\na.pop(|)', 'dict-pop', 'key'],
   ['", ".join(|)', 'str-join', 'pieces'],
+  ['line.split(|)', 'str-split', 'sep=None'],
+  ['self.items.append(|)', 'list-append', 'item'],
+  ['re.split(|)', 're-split', 'pattern'],
+  ['range(5|)', 'range', 'stop'],
+  ['range(1|, 5)', 'range', 'start'],
 ])('in %j shows the entry %s at the parameter %s', (notation, id, label) => {
   expect(getHelp(notation)).toMatchObject({ entry: { id }, currentParameter: { label } });
 });
 
-it.each(['len(a)|', '"len(|"', 'greet(|)', 'a.pop(|)', 'def sum(|)', 'def sum(a): pass\nsum(|)'])(
-  'shows nothing in %j',
-  (notation) => expect(getHelp(notation)).toBeNull(),
-);
+it.each([
+  'len(a)|',
+  '"len(|"',
+  'greet(|)',
+  'a = Path("b")\na.replace(|)',
+  'def sum(|)',
+  'def sum(a): pass\nsum(|)',
+])('shows nothing in %j', (notation) => expect(getHelp(notation)).toBeNull());
 
 it('offers the keywords first once the positional arguments are given', () => {
   const labels = getCompletions(parseState('sorted(a, |)')).map(({ label }) => label);
