@@ -42,6 +42,11 @@ module.exports = defineConfig([
   {
     settings: { 'import/internal-regex': '^@/' },
     rules: {
+      // These parse every imported module again, packages included. TypeScript checks imports.
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {
@@ -50,6 +55,16 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+    },
+  },
+  {
+    // These search each file for components, which need JSX.
+    files: ['**/*.ts'],
+    rules: {
+      'react/display-name': 'off',
+      'react/no-direct-mutation-state': 'off',
+      'react/no-this-in-sfc': 'off',
+      'react/require-render-return': 'off',
     },
   },
   restrictImports(['index', 'app'], []),
