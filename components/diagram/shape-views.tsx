@@ -5,16 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import { ColoredRuns } from '@/components/code/colored-runs';
 import { FONTS, OUTLINE_WIDTH } from '@/constants/theme';
 import { createArrowheadPath, createLinePath } from '@/domain/diagram/connector-path';
-import {
-  getBounds,
-  type Box,
-  type Connector,
-  type Label,
-  type Rect,
-} from '@/domain/diagram/shapes';
+import { getBounds, type Box, type Connector, type Label } from '@/domain/diagram/shapes';
 import { splitSourceLines } from '@/domain/syntax/source-lines';
 import { getTextRuns } from '@/domain/syntax/text-runs';
 import { useTheme } from '@/hooks/use-theme';
+import type { Rect } from '@/types/geometry';
 
 /** Keeps a label on one line where the platform rounds glyph widths up. */
 const LABEL_MARGIN = 8;

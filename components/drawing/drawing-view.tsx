@@ -6,8 +6,8 @@ import { OUTLINE_WIDTH, RADIUS } from '@/constants/theme';
 import type { Bounds } from '@/domain/drawing/bounds';
 import { describeFrame } from '@/domain/drawing/describe-frame';
 import { DEFAULT_BACKGROUND } from '@/domain/drawing/scene';
-import type { Size } from '@/domain/drawing/viewport';
 import { createThemedStyles } from '@/hooks/use-theme';
+import type { Size } from '@/types/geometry';
 
 import { FrameView } from './frame-view';
 import { useDrawingFrame, type DrawingPlayback } from './use-drawing-frame';

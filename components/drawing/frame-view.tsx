@@ -2,7 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 
 import { createEmptyBounds, uniteBounds, type Bounds } from '@/domain/drawing/bounds';
 import type { Frame } from '@/domain/drawing/scene';
-import { applyCamera, fitViewport, type Camera, type Size } from '@/domain/drawing/viewport';
+import { applyCamera, fitViewport, type Camera } from '@/domain/drawing/viewport';
+import type { Size } from '@/types/geometry';
 
 import { DelayedLayerView, LayerView } from './layer-view';
 

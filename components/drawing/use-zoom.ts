@@ -9,8 +9,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point } from '@/domain/drawing/bounds';
-import type { Camera, Size } from '@/domain/drawing/viewport';
+import type { Camera } from '@/domain/drawing/viewport';
+import type { Point, Size } from '@/types/geometry';
 
 export const MAX_ZOOM = 16;
 const FITTED_CAMERA: Camera = { zoom: 1, x: 0, y: 0 };

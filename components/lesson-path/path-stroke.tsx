@@ -4,8 +4,9 @@ import { Path, type PathProps } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
 import { MARKER_FRACTION } from '@/domain/lesson-path/cursor-keyframes';
-import { createDotData, createLineData, type Point } from '@/domain/lesson-path/geometry';
+import { createDotData, createLineData } from '@/domain/lesson-path/geometry';
 import { useTheme } from '@/hooks/use-theme';
+import type { Point } from '@/types/geometry';
 
 import { useLessonPath } from './lesson-path-context';
 

@@ -1,6 +1,7 @@
 import sum from 'lodash/sum';
 
 import type { CellsFigure } from '@/types/diagram';
+import type { Rect } from '@/types/geometry';
 
 import {
   createArrow,
@@ -20,7 +21,6 @@ import {
   NOTE_FONT_SIZE,
   PADDING,
   PREFERRED_WIDTH,
-  type Rect,
   type Shape,
 } from './shapes';
 

@@ -1,5 +1,7 @@
+import type { Rect } from '@/types/geometry';
+
 import type { DiagramLayout } from './diagram-layout';
-import { getBottom, getItem, getRight, MAX_WIDTH, type Connector, type Rect } from './shapes';
+import { getBottom, getItem, getRight, MAX_WIDTH, type Connector } from './shapes';
 
 /** About the height of a 320×568 screen below its header. */
 const MAX_HEIGHT = 480;

@@ -1,4 +1,6 @@
-import { getItem, type Connector, type Point } from './shapes';
+import type { Point } from '@/types/geometry';
+
+import { getItem, type Connector } from './shapes';
 
 const CORNER_RADIUS = 7;
 const ARROWHEAD_LENGTH = 8;

@@ -1,4 +1,5 @@
 import type { Diagram, DiagramPanel, Figure } from '@/types/diagram';
+import type { Size } from '@/types/geometry';
 
 import { layOutCells } from './cells-layout';
 import { layOutFlow } from './flow-layout';
@@ -14,7 +15,6 @@ import {
   moveShapes,
   NOTE_FONT_SIZE,
   type Shape,
-  type Size,
 } from './shapes';
 import { layOutStack } from './stack-layout';
 import { layOutTable } from './table-layout';

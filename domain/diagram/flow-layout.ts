@@ -4,6 +4,7 @@ import findLastIndex from 'lodash/findLastIndex';
 
 import type { ColorName } from '@/constants/colors';
 import type { FlowEdge, FlowFigure, FlowNode } from '@/types/diagram';
+import type { Point, Rect } from '@/types/geometry';
 
 import { routeLanes, type LaneEdge } from './route-lanes';
 import {
@@ -17,8 +18,6 @@ import {
   measureText,
   measureTextBox,
   NOTE_FONT_SIZE,
-  type Point,
-  type Rect,
   type Shape,
 } from './shapes';
 import { wrapText, wrapToFit } from './wrap-text';

@@ -1,4 +1,5 @@
 import type { GraphFigure } from '@/types/diagram';
+import type { Point, Rect } from '@/types/geometry';
 
 import {
   createArrow,
@@ -8,8 +9,6 @@ import {
   getItem,
   MAX_WIDTH,
   measureTextBox,
-  type Point,
-  type Rect,
   type Shape,
 } from './shapes';
 

@@ -1,4 +1,5 @@
 import type { FigureObject, ObjectsFigure } from '@/types/diagram';
+import type { Rect } from '@/types/geometry';
 
 import { drawRecord, getReferencePoint, measureRecord } from './record-box';
 import { routeLanes, type LaneEdge } from './route-lanes';
@@ -10,7 +11,6 @@ import {
   getRight,
   MAX_WIDTH,
   measureTextBox,
-  type Rect,
   type Shape,
 } from './shapes';
 

@@ -1,5 +1,6 @@
 // A box with a title above rows of keys and values: an object, or a frame of the call stack.
 import type { FigureEntry } from '@/types/diagram';
+import type { Point, Rect, Size } from '@/types/geometry';
 
 import {
   createBox,
@@ -10,10 +11,7 @@ import {
   measureWidestText,
   NOTE_FONT_SIZE,
   type Band,
-  type Point,
-  type Rect,
   type Shape,
-  type Size,
 } from './shapes';
 
 const TITLE_HEIGHT = 24;

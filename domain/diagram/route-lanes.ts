@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { getBottom, getRight, type Point, type Rect } from './shapes';
+import type { Point, Rect } from '@/types/geometry';
+
+import { getBottom, getRight } from './shapes';
 
 /** Leaves room for a corner and an arrowhead. */
 const BOX_CLEARANCE = 18;

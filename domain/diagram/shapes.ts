@@ -1,5 +1,6 @@
 import type { ColorName } from '@/constants/colors';
 import { CHARACTER_WIDTH_RATIO, countWidestLineColumns } from '@/domain/syntax/columns';
+import type { Point, Rect, Size } from '@/types/geometry';
 
 /** Lengths are in points at scale 1. All text is monospace, so its width needs no measuring. */
 export const FONT_SIZE = 14;
@@ -10,18 +11,6 @@ export const PADDING = 8;
 export const MAX_WIDTH = 312;
 /** The width that fits a 320 pt screen at scale 1. Optional padding stops here. */
 export const PREFERRED_WIDTH = 264;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export type Rect = Point & Size;
 
 /** A fill that its box clips. Its position is relative to the box. */
 export interface Band extends Rect {

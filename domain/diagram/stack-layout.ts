@@ -1,4 +1,5 @@
 import type { StackFigure } from '@/types/diagram';
+import type { Point } from '@/types/geometry';
 
 import { drawRecord, measureRecord } from './record-box';
 import {
@@ -9,7 +10,6 @@ import {
   getBottom,
   measureTextBox,
   NOTE_FONT_SIZE,
-  type Point,
   type Shape,
 } from './shapes';
 import { wrapText, wrapToFit } from './wrap-text';

@@ -1,4 +1,5 @@
 import type { TreeFigure, TreeNode } from '@/types/diagram';
+import type { Point, Rect, Size } from '@/types/geometry';
 
 import {
   createBox,
@@ -14,10 +15,7 @@ import {
   measureText,
   measureWidestText,
   NOTE_FONT_SIZE,
-  type Point,
-  type Rect,
   type Shape,
-  type Size,
 } from './shapes';
 
 const MIN_NODE_WIDTH = 34;

@@ -1,6 +1,7 @@
 import type { CommandOfType } from '@/types/drawing';
+import type { Point } from '@/types/geometry';
 
-import { measureBounds, type Bounds, type Point } from './bounds';
+import { measureBounds, type Bounds } from './bounds';
 import type { TurtleState } from './turtle-states';
 
 const LINE_HEIGHT_EMS = 1.2;

@@ -2,12 +2,13 @@ import escape from 'lodash/escape';
 import round from 'lodash/round';
 
 import type { DrawingCommand } from '@/types/drawing';
+import type { Size } from '@/types/geometry';
 
 import type { Bounds } from './bounds';
 import type { DrawingElement } from './figures';
 import { DrawingRecorder } from './recorder';
 import { listMarks, Scene } from './scene';
-import { fitViewport, MIN_STROKE_WIDTH, type Size } from './viewport';
+import { fitViewport, MIN_STROKE_WIDTH } from './viewport';
 
 /** Characters that XML does not allow, even when escaped. */
 const NON_XML_CHARACTERS = /[^\t\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;

@@ -1,6 +1,7 @@
 import type { CommandOfType } from '@/types/drawing';
+import type { Point } from '@/types/geometry';
 
-import { createEmptyBounds, extendBounds, type Point } from './bounds';
+import { createEmptyBounds, extendBounds } from './bounds';
 import type { Figure } from './figures';
 
 /** A figure that a turtle left on the canvas. */

@@ -1,6 +1,5 @@
 import type { CommandOfType, DrawingCommand } from '@/types/drawing';
-
-import type { Point } from './bounds';
+import type { Point } from '@/types/geometry';
 
 export interface TurtleState extends Point {
   id: number;

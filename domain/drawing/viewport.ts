@@ -1,15 +1,12 @@
-import type { Bounds, Point } from './bounds';
+import type { Point, Size } from '@/types/geometry';
+
+import type { Bounds } from './bounds';
 
 const MARGIN = 12;
 /** A small picture is enlarged up to this, so that a short line still looks short. */
 const MAX_FIT_SCALE = 1.5;
 /** In points. Thinner lines of a shrunken picture would fade away. */
 export const MIN_STROKE_WIDTH = 0.7;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Viewport {
   /** The visible part of the drawing, in its pixels. */

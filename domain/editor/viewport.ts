@@ -1,4 +1,5 @@
 import type { LineRange } from '@/domain/syntax/text-runs';
+import type { Size } from '@/types/geometry';
 
 /** The coloured range moves in steps of this many lines, so that scrolling seldom changes it. */
 const LINE_BLOCK_SIZE = 20;
@@ -29,11 +30,6 @@ export function getLinesNearViewport(
     startIndex: Math.max(0, blockStart - LINE_BLOCK_SIZE),
     endIndex: Math.min(lineCount, blockStart + visibleLineCount + 2 * LINE_BLOCK_SIZE),
   };
-}
-
-interface Size {
-  width: number;
-  height: number;
 }
 
 /**

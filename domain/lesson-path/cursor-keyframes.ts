@@ -1,4 +1,6 @@
-import { sampleSegment, type PathSegment, type Size } from './geometry';
+import type { Size } from '@/types/geometry';
+
+import { sampleSegment, type PathSegment } from './geometry';
 
 /** Parallel arrays with one entry for each equidistant point of a movement. */
 export interface CursorKeyframes {

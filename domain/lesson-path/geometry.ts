@@ -1,15 +1,7 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '@/types/geometry';
 
 export type PathSide = 'left' | 'right';
 
