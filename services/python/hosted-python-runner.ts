@@ -16,11 +16,10 @@ import { RuntimeConnection, type RunMessage } from './runtime-connection';
 import type { RuntimeHost } from './runtime-host';
 
 const ANALYSIS_PROGRAM = 'from _snakelet.concepts import print_analyses\nprint_analyses()';
+const EDIT_CHECK_PROGRAM = 'from _snakelet.fix_check import print_verdicts\nprint_verdicts()';
 
 /** WebAssembly memory never shrinks, so only a new page releases a heap above this size. */
 const MAX_RETAINED_HEAP_BYTES = 128 * 1024 * 1024;
-
-const EDIT_CHECK_PROGRAM = 'from _snakelet.fix_check import print_verdicts\nprint_verdicts()';
 
 export interface HostedRunnerOptions {
   /** PYTHONHASHSEED; random by default. */
@@ -73,11 +72,11 @@ export class HostedPythonRunner implements PythonRunner {
     });
   };
 
-  checkEdits = async (request: EditCheckRequest): Promise<EditVerdict[] | null> => {
-    const commandLineArguments = [JSON.stringify(request)];
-    const { status, stdout } = await this.run(EDIT_CHECK_PROGRAM, [], { commandLineArguments });
-    return status === 'completed' ? JSON.parse(stdout) : null;
-  };
+  analyzeCode = (queries: CodeQuery[]): Promise<CodeAnalysis[] | null> =>
+    this.queryDriver(ANALYSIS_PROGRAM, queries);
+
+  checkEdits = (request: EditCheckRequest): Promise<EditVerdict[] | null> =>
+    this.queryDriver(EDIT_CHECK_PROGRAM, request);
 
   submitInput = (line: string | null): void => {
     if (this.activeRun?.phase !== 'awaitingInput') return;
@@ -93,17 +92,18 @@ export class HostedPythonRunner implements PythonRunner {
 
   getFailure = (): RunnerFailure | null => this.failure;
 
-  analyzeCode = async (queries: CodeQuery[]): Promise<CodeAnalysis[] | null> => {
-    const commandLineArguments = [JSON.stringify(queries)];
-    const { status, stdout } = await this.run(ANALYSIS_PROGRAM, [], { commandLineArguments });
-    return status === 'completed' ? JSON.parse(stdout) : null;
-  };
-
   /** Closes the page and cancels all timers. */
   dispose(): void {
     this.takeActiveRun()?.abort('stopped');
     this.connection?.close();
     this.setState('idle');
+  }
+
+  /** `program` reads `request` as JSON from `sys.argv[1]`, and prints its response as JSON. */
+  private async queryDriver<Result>(program: string, request: unknown): Promise<Result | null> {
+    const commandLineArguments = [JSON.stringify(request)];
+    const { status, stdout } = await this.run(program, [], { commandLineArguments });
+    return status === 'completed' ? JSON.parse(stdout) : null;
   }
 
   private setState(state: RunnerState): void {
