@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { MAX_CONTENT_WIDTH, OUTLINE_WIDTH, SPACING } from '@/constants/theme';
 import { describeDiagram } from '@/domain/diagram/describe-diagram';
 import { calculateScale, layOutDiagram } from '@/domain/diagram/diagram-layout';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import type { Diagram } from '@/types/diagram';
 
 import { BoxView, ConnectorLayer, LabelText } from './shape-views';
@@ -13,14 +14,15 @@ import { BoxView, ConnectorLayer, LabelText } from './shape-views';
 /** Scales the diagram to the card. With large system text it grows and scrolls sideways. */
 export function DiagramCard({ diagram }: { diagram: Diagram }): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [cardWidth, setCardWidth] = useState(
+  const [cardWidth, onLayout] = useLayoutSize(
+    'width',
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg,
   );
   const { shapes, width, height } = layOutDiagram(diagram);
   const scale = calculateScale(width, cardWidth - 2 * (OUTLINE_WIDTH + SPACING.sm), fontScale);
   const connectors = shapes.filter((shape) => shape.kind === 'connector');
   return (
-    <Card isFlush onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}>
+    <Card isFlush onLayout={onLayout}>
       <ScrollView
         horizontal
         persistentScrollbar

@@ -11,8 +11,8 @@ import type { FileContent } from '@/types/python';
 
 import { FileBar } from './file-bar';
 import { FileMessage } from './file-message';
+import { ImageView } from './image-view';
 import { LongTextView } from './long-text-view';
-import { PictureView } from './picture-view';
 import { PlainTextEditor } from './plain-text-editor';
 import { TableView } from './table-view';
 
@@ -43,7 +43,7 @@ export function DataFileView(props: DataFileViewProps): ReactNode {
     return (
       <>
         {fileBar}
-        <PictureView path={file.path} mediaType={mediaType} base64={content.base64} />
+        <ImageView path={file.path} mediaType={mediaType} base64={content.base64} />
       </>
     );
   }

@@ -17,12 +17,12 @@ export interface ViewableFile {
 export function FileSheet({ sheet }: { sheet: OverlayController<ViewableFile> }): ReactNode {
   return (
     <Sheet title={sheet.content?.path ?? ''} isVisible={sheet.isVisible} onClose={sheet.close}>
-      {sheet.content && <FileContent file={sheet.content} />}
+      {sheet.content && <SheetBody file={sheet.content} />}
     </Sheet>
   );
 }
 
-function FileContent({ file }: { file: ViewableFile }): ReactNode {
+function SheetBody({ file }: { file: ViewableFile }): ReactNode {
   if (file.text === null)
     return (
       <AppText color="textSecondary">This file isn’t text, so it can’t be shown here.</AppText>

@@ -38,10 +38,7 @@ export function calculateCompletion(lessons: Lesson[], progress: Progress): Comp
   };
 }
 
-export function findFirstUnfinishedLesson(
-  lessons: Lesson[],
-  progress: Progress,
-): Lesson | undefined {
+function findFirstUnfinishedLesson(lessons: Lesson[], progress: Progress): Lesson | undefined {
   return lessons.find((lesson) => !isCompleted(progress, lesson));
 }
 

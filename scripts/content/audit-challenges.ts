@@ -12,8 +12,9 @@ import { createIssues, formatIssue } from './content-issue';
 import { CONTENT_DIRECTORY } from './paths';
 import type { ChallengeSource } from './practice-schemas';
 import { readContent } from './read-content';
+import { readScript } from './read-script';
 import { gradeUntilFailure } from './rules/exercise-rules';
-import { listMutants, readScript, type Mutant } from './rules/python-scripts';
+import { listMutants, type Mutant } from './rules/python-scripts';
 
 // A slow phone must still pass.
 const MAX_SOLUTION_MS = RUN_TIMEOUT_MS / 10;

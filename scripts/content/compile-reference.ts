@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import sumBy from 'lodash/sumBy';
 
 import type { ReferenceEntry } from '@/types/reference';
 
@@ -52,10 +53,10 @@ export function compileReference({
 
   return reference.map((entry) => {
     const field = USAGE_FIELDS[entry.kind] ?? 'memberNames';
-    const usedNames = listOwnerUsages(entry.owner).flatMap((usage) => usage[field]);
-    return {
-      ...omit(entry, 'filePath', 'concepts'),
-      usageCount: usedNames.filter((name) => name === entry.name).length,
-    };
+    const usageCount = sumBy(
+      listOwnerUsages(entry.owner),
+      (usage) => usage[field].filter((name) => name === entry.name).length,
+    );
+    return { ...omit(entry, 'filePath', 'concepts'), usageCount };
   });
 }

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import uniqBy from 'lodash/uniqBy';
 
 import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
@@ -7,6 +5,7 @@ import { launchHeadlessRunner } from '@/scripts/runtime/headless-runner';
 import { formatIssue, type ContentIssue } from './content-issue';
 import { evaluateDiagrams } from './diagram/evaluate-diagrams';
 import { listDiagramFences } from './diagram/list-diagram-fences';
+import { isWithinPath } from './paths';
 import { readContent } from './read-content';
 import { checkConceptOrder } from './rules/concept-order';
 import { listContentParts } from './rules/content-parts';
@@ -16,10 +15,6 @@ import type { ContentFiles, LessonSource } from './schemas';
 
 // Output that depends on the order of a set of strings is likely to differ between two seeds.
 const HASH_SEEDS = [1, 2];
-
-function isWithinPath(filePath: string, selectedPath: string): boolean {
-  return filePath === selectedPath || filePath.startsWith(selectedPath + path.sep);
-}
 
 function filterFiles(
   { lessons, examples, drills, challenges, reference }: ContentFiles,

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import MarkdownIt from 'markdown-it';
 
@@ -8,7 +7,7 @@ import {
   listDiagramFences,
   type DiagramFence,
 } from '@/scripts/content/diagram/list-diagram-fences';
-import { CONTENT_DIRECTORY } from '@/scripts/content/paths';
+import { CONTENT_DIRECTORY, isWithinPath } from '@/scripts/content/paths';
 import { readContent } from '@/scripts/content/read-content';
 
 export function readMarkdownFences(filePath: string): DiagramFence[] {
@@ -31,9 +30,7 @@ export function selectFences(selectedPaths: string[]): {
   function isSelected({ filePath }: { filePath: string }): boolean {
     return (
       selectedPaths.length === 0 ||
-      selectedPaths.some((selectedPath) =>
-        (filePath + path.sep).startsWith(selectedPath + path.sep),
-      )
+      selectedPaths.some((selectedPath) => isWithinPath(filePath, selectedPath))
     );
   }
   const { source, issues } = readContent(CONTENT_DIRECTORY);

@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import { getLineTokens, splitSourceLines } from '@/domain/syntax/source-lines';
 import type { Token } from '@/domain/syntax/token';
 
@@ -50,10 +52,6 @@ function isName({ kind, text }: Token): boolean {
   return (kind === 'name' || kind === 'builtin') && text.length > 2;
 }
 
-function capitalize(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
 function isIndentation({ kind, before }: SourceToken): boolean {
   return kind === 'whitespace' && before === '';
 }
@@ -72,10 +70,10 @@ const MISTYPES: Record<string, Mistype> = {
   '= for ==': ({ kind, text }) => kind === 'operator' && text === '==' && { text: '=' },
   'misspelt name': (token, pickItem) =>
     isName(token) && { text: misspellWord(token.text, pickItem) },
-  'capitalised name': (token) => isName(token) && { text: capitalize(token.text) },
+  'capitalised name': (token) => isName(token) && { text: upperFirst(token.text) },
   'misspelt keyword': ({ kind, text }, pickItem) =>
     kind === 'keyword' && { text: misspellWord(text, pickItem) },
-  'capitalised keyword': ({ kind, text }) => kind === 'keyword' && { text: capitalize(text) },
+  'capitalised keyword': ({ kind, text }) => kind === 'keyword' && { text: upperFirst(text) },
   "another language's spelling": ({ kind, text }, pickItem) => {
     const spellings = FOREIGN_SPELLINGS.get(text);
     return kind !== 'string' && spellings && { text: pickItem(spellings) };

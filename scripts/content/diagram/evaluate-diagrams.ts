@@ -1,20 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { checkLayout } from '@/domain/diagram/check-layout';
 import { layOutDiagram } from '@/domain/diagram/diagram-layout';
 import { getStdout, type BuildProgram } from '@/scripts/content/build-program';
 import { createIssues, type ContentIssue } from '@/scripts/content/content-issue';
+import { readScript, SCRIPT_DIRECTORY } from '@/scripts/content/read-script';
 import { runCachedPrograms } from '@/scripts/content/run-cached-programs';
 
 import { parseDiagramSpec } from './diagram-schemas';
 import type { DiagramFence } from './list-diagram-fences';
-
-const SCRIPT_DIRECTORY = path.join(__dirname, '../python');
-
-function readScript(relativePath: string): string {
-  return readFileSync(path.join(SCRIPT_DIRECTORY, relativePath), 'utf8');
-}
 
 const MAIN_SCRIPT = readScript('print_figure.py');
 const FIGURE_MODULES = Object.fromEntries(

@@ -1,25 +1,17 @@
 // Calls the scripts in scripts/content/python/ on the shipped interpreter.
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { z } from 'zod';
 
 import { splitStdin } from '@/domain/grading/run-options';
+import { readScript } from '@/scripts/content/read-script';
 import type { CodeQuery, PythonRunner } from '@/types/python';
 
 import { describeStatus, type Program } from './run-program';
-
-const SCRIPT_DIRECTORY = path.join(__dirname, '../python');
 
 export interface Mutant {
   /** The one-based line at which the edit starts. */
   line: number;
   /** The whole edited program. */
   code: string;
-}
-
-export function readScript(fileName: string): string {
-  return fs.readFileSync(path.join(SCRIPT_DIRECTORY, fileName), 'utf8');
 }
 
 async function runScript(

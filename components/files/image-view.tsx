@@ -5,13 +5,13 @@ import { SPACING } from '@/constants/theme';
 
 import { FileMessage } from './file-message';
 
-interface PictureViewProps {
+interface ImageViewProps {
   path: string;
   mediaType: string;
   base64: string;
 }
 
-export function PictureView({ path, mediaType, base64 }: PictureViewProps): ReactNode {
+export function ImageView({ path, mediaType, base64 }: ImageViewProps): ReactNode {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) {
     return <FileMessage message="This picture can’t be shown, but your program can read it." />;
@@ -24,9 +24,9 @@ export function PictureView({ path, mediaType, base64 }: PictureViewProps): Reac
       resizeMode="contain"
       resizeMethod="resize"
       onError={() => setHasFailed(true)}
-      style={styles.picture}
+      style={styles.image}
     />
   );
 }
 
-const styles = StyleSheet.create({ picture: { flex: 1, margin: SPACING.sm } });
+const styles = StyleSheet.create({ image: { flex: 1, margin: SPACING.sm } });
