@@ -30,9 +30,10 @@ export function OutputPanel({
         </AppText>
       )}
       {text ? (
-        <PreformattedText color="consoleText">
-          {getConsoleText([{ stream: 'stdout', text }]).trimEnd()}
-        </PreformattedText>
+        <PreformattedText
+          color="consoleText"
+          text={getConsoleText([{ stream: 'stdout', text }]).trimEnd()}
+        />
       ) : null}
       {errorText ? (
         <AppText variant="codeSmall" color="consoleError">

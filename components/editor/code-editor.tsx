@@ -114,6 +114,11 @@ export function CodeEditor({
     focus();
   }
 
+  function recordViewportHeight(height: number): void {
+    // A shorter viewport needs no render, unless it limits the input's size.
+    if (height > viewportHeight || maxInputArea < Infinity) setViewportHeight(height);
+  }
+
   function recordOffset(offset: number): void {
     setBlockIndex(getLineBlockIndex(offset / lineHeight));
   }
@@ -156,7 +161,7 @@ export function CodeEditor({
           axis="y"
           targetStart={lineIndex * lineHeight}
           targetEnd={getHeight(lineIndex + 1)}
-          onChangeViewportSize={setViewportHeight}
+          onChangeViewportSize={recordViewportHeight}
           onChangeOffset={recordOffset}
         >
           {markedLine && (

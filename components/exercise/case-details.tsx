@@ -55,14 +55,12 @@ export function CaseDetails({
       <InputFileChips inputFiles={testCase.inputFiles} />
       {testCase.testCode !== undefined && (
         <Field label="Test code">
-          <PreformattedText>{testCase.testCode.trimEnd()}</PreformattedText>
+          <PreformattedText text={testCase.testCode.trimEnd()} />
         </Field>
       )}
       {stdinLines.length > 0 && (
         <Field label="Input">
-          <PreformattedText>
-            {stdinLines.map((line) => line || '(empty line)').join('\n')}
-          </PreformattedText>
+          <PreformattedText text={stdinLines.map((line) => line || '(empty line)').join('\n')} />
         </Field>
       )}
       {errorText !== null && <TracebackText traceback={errorText} color="dangerText" />}
@@ -120,7 +118,7 @@ function OutputText({
     );
   const { before, marked, after } = createOutputExcerpt(output);
   return (
-    <PreformattedText>
+    <PreformattedText text={before + marked + after}>
       {before}
       <Text style={{ backgroundColor: colors[markColor], color: colors.onAccent }}>{marked}</Text>
       {after}

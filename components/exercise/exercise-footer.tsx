@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { PythonFailureNotice } from '@/components/console/python-failure-notice';
 import { PreviousStepButton } from '@/components/step/host-buttons';
@@ -36,21 +37,25 @@ export function ExerciseFooter({
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
 
-  function openHints(): void {
+  // Stable handlers spare the buttons the renders of each Run and Check.
+  const runOrStop = useLatestCallback(() => {
+    if (!isBusy) exercise.runCode();
+    else if (run.isActive) run.stop();
+    else check.clear();
+  });
+  const checkCode = useLatestCallback(exercise.checkCode);
+  const openHints = useLatestCallback(() => {
     exercise.revealHint(1);
     onOpenHints();
-  }
+  });
 
-  const isRunLabelHidden = scaledWidth < MIN_WIDTH_FOR_LABEL.run;
-  const runButton = isBusy ? (
+  const runButton = (
     <Button
-      label="Stop"
-      icon="stop"
-      isLabelHidden={isRunLabelHidden}
-      onPress={run.isActive ? run.stop : check.clear}
+      label={isBusy ? 'Stop' : 'Run'}
+      icon={isBusy ? 'stop' : 'play'}
+      isLabelHidden={scaledWidth < MIN_WIDTH_FOR_LABEL.run}
+      onPress={runOrStop}
     />
-  ) : (
-    <Button label="Run" icon="play" isLabelHidden={isRunLabelHidden} onPress={exercise.runCode} />
   );
 
   if (attempt.passed) return <PassedFooter exercise={exercise} host={host} runButton={runButton} />;
@@ -60,7 +65,7 @@ export function ExerciseFooter({
       <Footer>
         {run.phase === 'idle' && <PythonFailureNotice />}
         <Row gap="sm">
-          <PreviousStepButton host={host} />
+          <PreviousStepButton onBack={host.onBack} />
           <Button label="Skip for now" tone="primary" isFlexible onPress={onSkip} />
         </Row>
       </Footer>
@@ -70,7 +75,7 @@ export function ExerciseFooter({
   return (
     <Footer>
       <Row gap="sm">
-        <PreviousStepButton host={host} />
+        <PreviousStepButton onBack={host.onBack} />
         <HintButton
           costXp={attempt.hintsUsed === 0 ? exercise.nextHintCostXp : 0}
           isLabelHidden={scaledWidth < MIN_WIDTH_FOR_LABEL.hint}
@@ -82,7 +87,7 @@ export function ExerciseFooter({
           tone="primary"
           isFlexible
           isDisabled={isBusy && check.isActive}
-          onPress={exercise.checkCode}
+          onPress={checkCode}
         />
       </Row>
     </Footer>

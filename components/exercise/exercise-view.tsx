@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ConsolePane } from '@/components/console/console-pane';
 import { FixTargetContext } from '@/components/console/fix-offer';
@@ -88,23 +88,21 @@ export function ExerciseView({
             maxHeight={isTyping ? undefined : maxEditorHeight}
           />
         </Card>
-        {!isTyping && (
-          <View {...resultProps} style={styles.section}>
-            {undoOffer && (
-              <Notice
-                tone="info"
-                icon="arrow-undo"
-                message={undoOffer.message}
-                action={{ label: 'Undo', onPress: undoOffer.undo }}
-              />
-            )}
-            {resultsHeader}
-            <CheckPanel exercise={exercise} />
-            <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')}>
-              {extraTools}
-            </ExerciseTools>
-          </View>
-        )}
+        <HideableView {...resultProps} isVisible={!isTyping} style={styles.section}>
+          {undoOffer && (
+            <Notice
+              tone="info"
+              icon="arrow-undo"
+              message={undoOffer.message}
+              action={{ label: 'Undo', onPress: undoOffer.undo }}
+            />
+          )}
+          {resultsHeader}
+          <CheckPanel exercise={exercise} />
+          <ExerciseTools exercise={exercise} onCompare={() => helpSheet.open('solution')}>
+            {extraTools}
+          </ExerciseTools>
+        </HideableView>
       </ScrollView>
       {isConsoleVisible && (
         <ConsolePane

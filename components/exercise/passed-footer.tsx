@@ -34,7 +34,7 @@ export function PassedFooter({ exercise, host, runButton }: PassedFooterProps): 
         <Button label="Have a go" onPress={editor.focus} />
       ) : (
         <>
-          <PreviousStepButton host={host} />
+          <PreviousStepButton onBack={host.onBack} />
           {runButton}
         </>
       )}

@@ -25,7 +25,7 @@ export function ReadingView({ step, host, children }: ReadingViewProps): ReactNo
       </ScreenBody>
       <Footer>
         <Row gap="sm">
-          <PreviousStepButton host={host} />
+          <PreviousStepButton onBack={host.onBack} />
           <ContinueButton host={host} tone="primary" />
         </Row>
       </Footer>

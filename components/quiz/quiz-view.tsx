@@ -101,7 +101,7 @@ export function QuizView({
         >
           {isFinished ? (
             <>
-              <PreviousStepButton host={host} />
+              <PreviousStepButton onBack={host.onBack} />
               <ContinueButton host={host} tone={state === 'correct' ? 'success' : 'danger'} />
             </>
           ) : (
@@ -126,7 +126,7 @@ export function QuizView({
       {state === 'selected' && (
         <Footer>
           <Row gap="sm">
-            <PreviousStepButton host={host} />
+            <PreviousStepButton onBack={host.onBack} />
             {isSingleTry && <Button label="Skip" onPress={host.onContinue} />}
             <Button
               label={isGradedOnTap ? host.continueLabel : 'Check'}

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 
 import type { StepHost } from './step-host';
 
-export function PreviousStepButton({ host: { onBack } }: { host: StepHost }): ReactNode {
+export function PreviousStepButton({ onBack }: Pick<StepHost, 'onBack'>): ReactNode {
   return (
     onBack && <Button label="Previous step" icon="arrow-back" isLabelHidden onPress={onBack} />
   );
