@@ -62,7 +62,6 @@ export function SourceEditor({
         {!isFocused && footer}
       </View>
       <HideableView isVisible={isFocused}>
-        {' '}
         <KeyBar
           editor={editor}
           action={<Button label="Run" icon="play" tone="success" isCompact onPress={runProgram} />}
