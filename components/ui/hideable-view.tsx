@@ -1,9 +1,12 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useLatchedFlag } from '@/hooks/use-latched-flag';
 
 type HideableViewProps = ViewProps & { isVisible: boolean };
+
+/** The `isVisible` of the nearest `HideableView`. */
+export const VisibilityContext = createContext(true);
 
 const Content = memo(
   function Content({ children }: HideableViewProps): ReactNode {
@@ -26,7 +29,9 @@ export function HideableView({
   return (
     isMounted && (
       <View style={[style, !isVisible && styles.hidden]} {...viewProps}>
-        <Content isVisible={isVisible}>{children}</Content>
+        <VisibilityContext value={isVisible}>
+          <Content isVisible={isVisible}>{children}</Content>
+        </VisibilityContext>
       </View>
     )
   );

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@/test/support/render-app';
+import { advanceTime, performAction, renderApp } from '@/test/support/render-app';
 
 import {
+  getEditor,
   openFirstExercise,
   openFirstQuiz,
   openSettings,
@@ -34,6 +35,16 @@ it('keeps the explanation of a quiz answer on Check', async () => {
   await pressByRole('radio', '(Good morning)');
   await doubleTapButton('Check', 'Try again');
   expect(screen.getByText('Not quite')).toBeOnTheScreen();
+});
+
+it('presses nothing in the footer that replaces the key bar', async () => {
+  const { pythonRunner } = await renderApp();
+  await openFirstExercise();
+  await performAction(() => fireEvent(getEditor(), 'focus'));
+  fireEvent(getEditor(), 'blur');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButtons('Check');
+  expect(pythonRunner.calls).toEqual([]);
 });
 
 it('reveals one hint on "Next hint"', async () => {
