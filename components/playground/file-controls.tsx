@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/dialog';
+import { HideableView } from '@/components/ui/hideable-view';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,6 +19,8 @@ import { TextPromptDialog, type TextPrompt } from './text-prompt-dialog';
 import type { FilesController } from './use-program-files';
 
 interface FileControlsProps {
+  /** Does not apply to an open overlay, which iOS would dismiss inside a hidden view. */
+  isVisible: boolean;
   filesController: FilesController;
   errorPath: string | null;
   argumentText: string;
@@ -26,6 +29,7 @@ interface FileControlsProps {
 
 /** The file tabs and the arguments, with their menus and dialogs. */
 export function FileControls({
+  isVisible,
   filesController,
   errorPath,
   argumentText,
@@ -61,20 +65,22 @@ export function FileControls({
 
   return (
     <>
-      <FileTabs
-        paths={listPaths(files)}
-        selectedPath={selectedFile?.path ?? MAIN_PATH}
-        errorPath={files.length > 0 ? errorPath : null}
-        onSelect={selectPath}
-        onOpenAddMenu={() => openMenu(null)}
-        onOpenFileMenu={() => openMenu(selectedFile ?? null)}
-      />
-      {argumentText !== '' && !selectedFile && (
-        <ArgumentsBar
-          argumentText={argumentText}
-          onPress={() => promptDialog.open(argumentsPrompt)}
+      <HideableView isVisible={isVisible}>
+        <FileTabs
+          paths={listPaths(files)}
+          selectedPath={selectedFile?.path ?? MAIN_PATH}
+          errorPath={files.length > 0 ? errorPath : null}
+          onSelect={selectPath}
+          onOpenAddMenu={() => openMenu(null)}
+          onOpenFileMenu={() => openMenu(selectedFile ?? null)}
         />
-      )}
+        {argumentText !== '' && !selectedFile && (
+          <ArgumentsBar
+            argumentText={argumentText}
+            onPress={() => promptDialog.open(argumentsPrompt)}
+          />
+        )}
+      </HideableView>
       <Sheet
         title={menuFile?.path ?? 'Add to this program'}
         isVisible={menu.isVisible}

@@ -71,6 +71,7 @@ export function ProgramEditor({
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
   const isEditorHidden = !isTyping && (isOutputExpanded || isPromptExpanded || isShellFocused);
+  const isToolbarVisible = !isTyping && !isEditorHidden;
   // A short window has room for a data file or for the console, but not for both.
   const isDataFileFilling =
     isShortWindow && selectedFile !== undefined && !isSourcePath(selectedFile.path);
@@ -92,15 +93,14 @@ export function ProgramEditor({
   const editorProps = { getErrorLine, onChangeFocus: setIsTyping, onRun: runProgram };
   return (
     <FixTargetContext value={fixTarget}>
-      <HideableView isVisible={!isTyping && !isEditorHidden}>
-        {toolbar}
-        <FileControls
-          filesController={filesController}
-          errorPath={errorPath}
-          argumentText={argumentText}
-          onChangeArguments={(text) => editProgram(() => ({ argumentText: text }))}
-        />
-      </HideableView>
+      <HideableView isVisible={isToolbarVisible}>{toolbar}</HideableView>
+      <FileControls
+        isVisible={isToolbarVisible}
+        filesController={filesController}
+        errorPath={errorPath}
+        argumentText={argumentText}
+        onChangeArguments={(text) => editProgram(() => ({ argumentText: text }))}
+      />
       <View
         style={[styles.editor, isTyping && styles.typingEditor, isEditorHidden && styles.hidden]}
       >

@@ -48,6 +48,13 @@ it('hides the editor while the keyboard is open for a prompt', async () => {
   expect(editor).toBeVisible();
 });
 
+it('keeps a dialog visible when its keyboard opens during a prompt', async () => {
+  pythonRunner.enqueueRuns(askForName);
+  await pressButtons('Run', 'Add a file or arguments', /^New module/);
+  await setKeyboardVisible(true);
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
+
 it('keeps the editor text while a crashed interpreter restarts, then runs it', async () => {
   pythonRunner.enqueueRuns({ status: 'crashed' }, ({ code }) => ({ stdout: `Ran ${code}\n` }));
   await pressButtons('Run');
