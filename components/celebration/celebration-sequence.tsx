@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
@@ -7,7 +7,9 @@ import { Screen } from '@/components/ui/screen';
 import { getCourse } from '@/domain/curriculum';
 import { formatNumber } from '@/domain/format-count';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppDispatch } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
+import { fullScreenToggled } from '@/store/slices/celebrations';
 import type { MajorMilestone } from '@/types/achievement';
 
 import { CourseResults } from './course-results';
@@ -61,9 +63,16 @@ export function CelebrationSequence({
   courseId,
   onFinish,
 }: CelebrationSequenceProps): ReactNode {
+  const dispatch = useAppDispatch();
   const [milestoneIndex, setMilestoneIndex] = useState(0);
   const content = milestones.map(getCelebrationContent)[milestoneIndex];
   useAnnouncement(content ? `${content.title} ${content.message}` : null);
+  useLayoutEffect(() => {
+    dispatch(fullScreenToggled(true));
+    return () => {
+      dispatch(fullScreenToggled(false));
+    };
+  }, [dispatch]);
   if (!content) return null;
 
   const isLast = milestoneIndex === milestones.length - 1;

@@ -14,13 +14,16 @@ import { MilestoneCard } from './milestone-card';
 
 const DISPLAY_DURATION_MS = 3_000;
 
-/** Shows queued minor milestones in turn. It takes no touches and waits for the keyboard to close. */
+/**
+ * Shows queued minor milestones in turn. It takes no touches, and waits for the keyboard and any
+ * full-screen celebration to close.
+ */
 export function CelebrationToast(): ReactNode {
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const milestone = useAppSelector((state) =>
-    isKeyboardVisible ? undefined : state.celebrations.queue.find(isMinorMilestone),
+  const milestone = useAppSelector(({ celebrations: { queue, isFullScreenOpen } }) =>
+    isKeyboardVisible || isFullScreenOpen ? undefined : queue.find(isMinorMilestone),
   );
 
   useEffect(() => {

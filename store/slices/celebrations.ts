@@ -12,9 +12,16 @@ interface CelebrationsState {
   latest: Milestone[];
   /** Shown before their grade was undone. The corrected grade earns them again, silently. */
   suppressed: Milestone[];
+  /** True while a major milestone fills the screen. */
+  isFullScreenOpen: boolean;
 }
 
-const INITIAL_STATE: CelebrationsState = { queue: [], latest: [], suppressed: [] };
+const INITIAL_STATE: CelebrationsState = {
+  queue: [],
+  latest: [],
+  suppressed: [],
+  isFullScreenOpen: false,
+};
 
 function excludeMilestones(milestones: Milestone[], excluded: Milestone[]): Milestone[] {
   return differenceWith(milestones, excluded, isEqual);
@@ -26,6 +33,9 @@ export const celebrationsSlice = createSlice({
   reducers: {
     celebrationsShown(state, { payload }: PayloadAction<Milestone[]>) {
       state.queue = excludeMilestones(state.queue, payload);
+    },
+    fullScreenToggled(state, { payload }: PayloadAction<boolean>) {
+      state.isFullScreenOpen = payload;
     },
   },
   extraReducers: (builder) => {
@@ -43,4 +53,4 @@ export const celebrationsSlice = createSlice({
   },
 });
 
-export const { celebrationsShown } = celebrationsSlice.actions;
+export const { celebrationsShown, fullScreenToggled } = celebrationsSlice.actions;

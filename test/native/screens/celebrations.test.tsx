@@ -99,6 +99,16 @@ it('shows a new level once the lesson is closed', async () => {
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
 });
 
+it('delays a toast until a full-screen celebration has closed', async () => {
+  const { pythonRunner } = await renderAppWithXp(85);
+  await meetDailyGoal(pythonRunner);
+  await pressButtons('Close lesson', 'Back');
+  expect(screen.queryByText('Daily goal met')).not.toBeOnTheScreen();
+  await advanceTime(TOAST_DURATION_MS);
+  await pressButtons('Keep going');
+  expect(screen.getByText('Daily goal met')).toBeOnTheScreen();
+});
+
 it.each([
   ['a step', 95],
   ['the completion', 100 - FIRST_LESSON_XP],
