@@ -2,9 +2,9 @@ import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CodeText } from '@/components/code/code-text';
 import { WrappedCode } from '@/components/code/wrapped-code';
 import { CodeCard } from '@/components/markdown/code-card';
-import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
@@ -85,9 +85,9 @@ export function MatchPairsQuestion({
         {side === 'expression' ? (
           <WrappedCode code={text} variant={variant} />
         ) : (
-          <AppText variant={variant} style={styles.result}>
+          <CodeText variant={variant} style={styles.result}>
             {text}
-          </AppText>
+          </CodeText>
         )}
         {isMatched && (
           <View style={styles.matchIcon}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CodeText } from '@/components/code/code-text';
 import { WrappedCode } from '@/components/code/wrapped-code';
 import { AppText } from '@/components/ui/app-text';
 import { BevelPressable } from '@/components/ui/bevel-pressable';
@@ -69,9 +70,9 @@ function ChoiceText({ spans, isOutput }: Pick<QuizChoiceProps, 'spans' | 'isOutp
     return <InlineText spans={spans} style={styles.text} />;
   const text = joinSpanText(spans).trimEnd();
   return isOutput ? (
-    <AppText variant="code" style={styles.text}>
+    <CodeText variant="code" style={styles.text}>
       {text}
-    </AppText>
+    </CodeText>
   ) : (
     <WrappedCode code={text} variant="code" />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { CodeText } from '@/components/code/code-text';
 import { FittedCodeFrame, GUTTER_COLUMN_COUNT } from '@/components/markdown/fitted-code-frame';
 import { AppText } from '@/components/ui/app-text';
 import { BEVEL_TONES } from '@/components/ui/bevel-pressable';
@@ -74,7 +75,7 @@ function OutputSummary({ label, text }: { label: string; text: string }): ReactN
           Nothing
         </AppText>
       ) : (
-        <AppText variant="codeSmall">{text}</AppText>
+        <CodeText variant="codeSmall">{text}</CodeText>
       )}
     </Card>
   );

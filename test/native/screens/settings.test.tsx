@@ -1,10 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { StatusBar } from 'react-native';
 
 import { renderApp } from '@/test/support/render-app';
 
-import { getEditor, openSettings, openTab, pressButtons, pressByRole } from './learner-actions';
+import {
+  getEditor,
+  openFirstQuiz,
+  openSettings,
+  openStep,
+  openTab,
+  pressButtons,
+  pressByRole,
+} from './learner-actions';
 
 jest.mock('expo-system-ui');
 
@@ -23,6 +31,27 @@ it('applies the code size, times the system font scale of 2, to the native input
   await pressButtons('Larger code', 'Back');
   await openTab('Playground');
   expect(getEditor()).toHaveStyle({ fontSize: 32 });
+});
+
+describe('a larger code size', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openSettings();
+    await pressButtons('Larger code', 'Back');
+    await openTab('Home');
+  });
+
+  it('applies to the choices of a quiz', async () => {
+    await openFirstQuiz();
+    expect(screen.getByText('Good morning')).toHaveStyle({ fontSize: 16 });
+  });
+
+  it('applies to the lines of a puzzle', async () => {
+    await openStep('first-program/finish-the-sign');
+    await pressButtons(/^Hint/, /^Next hint/, /^Next hint/, 'Order the lines');
+    const line = within(screen.getByLabelText(/^Add line: .*lunch/));
+    expect(line.getByText(/^print.*lunch/)).toHaveStyle({ fontSize: 14 });
+  });
 });
 
 it('states that removing the app removes the data', async () => {
