@@ -4,18 +4,17 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { PixelIcon } from '@/components/ui/pixel-icon';
-import { calculateCompletion } from '@/domain/progress/unlocking';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { curriculum } from '@/services/curriculum';
-import { selectProgressOverview, selectSettings } from '@/store/selectors';
+import { selectCompletedLessonCount, selectSettings } from '@/store/selectors';
 
 /** Offers the placement quiz, and then its result, until the first lesson is completed. */
 export function PlacementCard(): ReactNode {
   const navigation = useAppNavigation();
-  const progress = useAppSelector(selectProgressOverview);
+  const completedLessonCount = useAppSelector(selectCompletedLessonCount);
   const { recommendedCourseId } = useAppSelector(selectSettings);
-  if (calculateCompletion(curriculum.lessons, progress).completedCount > 0) return null;
+  if (completedLessonCount > 0) return null;
 
   const course = curriculum.courses.find(({ id }) => id === recommendedCourseId);
   const title = course ? course.title : 'Know some Python?';

@@ -7,14 +7,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { TRACK_NAMES } from '@/constants/challenges';
 import { FONTS } from '@/constants/theme';
 import { getById, getLesson } from '@/domain/curriculum';
-import { getLessonState } from '@/domain/progress/unlocking';
 import { loadReferenceSummaries } from '@/domain/reference/summaries';
 import { createExcerpt, markMatches, type Highlights } from '@/domain/search/excerpt';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { curriculum } from '@/services/curriculum';
-import { selectProgressOverview } from '@/store/selectors';
+import { selectLessonStates } from '@/store/selectors';
 import type { SearchDocument } from '@/types/content';
 
 const KIND_NAMES = {
@@ -37,14 +36,17 @@ interface TargetLink {
 
 function useTargetLink({ kind, target }: SearchDocument): TargetLink {
   const navigation = useAppNavigation();
-  const progress = useAppSelector(selectProgressOverview);
+  const isLocked = useAppSelector(
+    (state) =>
+      target.type === 'step' && selectLessonStates(state).get(target.lessonId) === 'locked',
+  );
   switch (target.type) {
     case 'step': {
       const { lessonId, stepId } = target;
       const lesson = getLesson(curriculum, lessonId);
       return {
         location: kind === 'lesson' ? `${lesson.steps.length} steps` : lesson.title,
-        isLocked: getLessonState(curriculum, progress, lesson) === 'locked',
+        isLocked,
         open: () => navigation.navigate('Lesson', { lessonId, stepId }),
       };
     }
