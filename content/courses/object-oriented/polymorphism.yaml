@@ -196,30 +196,30 @@ steps:
       - Python doesn't mind whether a method is new, inherited or overridden.
       - ''
 
-  - id: odd-one-out
+  - id: one-shared-name
     kind: quiz
     format: select-line
-    title: The odd one out
-    body: Every alert should answer to `send_alert()`.
+    title: Lights out
+    body: At bedtime, one loop should turn off every device in the house.
     code: |
-      class Email:
-          def send_alert(self):
-              print("Emailed")
+      class Lamp:
+          def turn_off(self):
+              print("Dark")
 
-      class Text:
-          def send_text(self):
-              print("Texted")
+      class Radio:
+          def switch_off(self):
+              print("Quiet")
 
-      for alert in [Email(), Text()]:
-          alert.send_alert()
+      for device in [Lamp(), Radio()]:
+          device.turn_off()
     expectedOutput: |
-      Emailed
-      Texted
+      Dark
+      Quiet
     actualOutput: |
-      Emailed
+      Dark
       AttributeError
     corrections:
-      - { line: 6, code: '    def send_alert(self):' }
+      - { line: 6, code: '    def turn_off(self):' }
     explanation: The loop makes the same call on every object, so each class has to use exactly the same method name.
 
   - id: new-payment
