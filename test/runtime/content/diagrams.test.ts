@@ -78,6 +78,11 @@ const DESCRIPTION_CASES = [
     'Diagram of calls. main program, where x is 7. That calls f(2), where n is 2, which returns 2. That calls f(1), where n is 1, which returns 1.',
   ],
   [
+    'a call with variadic and keyword-only arguments',
+    { kind: 'stack', code: 'def f(a, *b, c, **d): pass\nf(1, 2, 3, c=4, e=5)' },
+    'Diagram of calls. main program. That calls f(1, 2, 3, c=4, e=5).',
+  ],
+  [
     'a call tree',
     { kind: 'tree', code: FACTORIAL, calls: 'f' },
     'Tree that starts at f(2) → 2. Under f(2): f(1) → 1.',

@@ -1,5 +1,6 @@
 """Records a program's calls of its own functions."""
 
+import inspect
 from dataclasses import dataclass, field
 from types import FrameType
 from typing import Any
@@ -15,13 +16,26 @@ class Call:
     children: list[Call] = field(default_factory=list)
 
 
+def format_arguments(frame: FrameType) -> list[str]:
+    names, args_name, kwargs_name, values = inspect.getargvalues(frame)
+    positional_count = frame.f_code.co_argcount
+    positional = [values[name] for name in names[:positional_count] if name != "self"]
+    keywords = {name: values[name] for name in names[positional_count:]}
+    if args_name:
+        positional.extend(values[args_name])
+    if kwargs_name:
+        keywords.update(values[kwargs_name])
+    return [
+        *map(format_value, positional),
+        *(f"{name}={format_value(value)}" for name, value in keywords.items()),
+    ]
+
+
 def format_call(frame: FrameType) -> str:
     code = frame.f_code
     if code.co_name == "<module>":
         return "main program"
-    names = code.co_varnames[: code.co_argcount]
-    arguments = [format_value(frame.f_locals[name]) for name in names if name != "self"]
-    return f"{code.co_qualname.rpartition('<locals>.')[2]}({', '.join(arguments)})"
+    return f"{code.co_qualname.rpartition('<locals>.')[2]}({', '.join(format_arguments(frame))})"
 
 
 class CallRecorder:
