@@ -1,4 +1,4 @@
-"""Detects the `builtin:`, `module:` and `method:` concepts of a syntax tree.
+"""Detects the `builtin:`, `module:`, `library:` and `method:` concepts of a syntax tree.
 
 Scopes are not distinguished: a name that is bound anywhere is the program's own.
 """
@@ -8,6 +8,7 @@ import builtins
 import pkgutil
 import sys
 from collections.abc import Iterator
+from itertools import accumulate
 
 BUILTIN_METHODS = {
     name
@@ -24,6 +25,7 @@ class Bindings:
         self.names: set[str] = set()
         self.attributes: set[str] = set()
         self.import_paths: dict[str, str] = {}
+        self.wildcard_modules: list[str] = []
         self.assigned_values: dict[str, ast.expr] = {}
         for node in ast.walk(tree):
             self.record_node(node)
@@ -47,6 +49,8 @@ class Bindings:
                 self.assigned_values[ast.unparse(target)] = value
             case ast.Import(names=aliases):
                 self.record_imports(aliases, "")
+            case ast.ImportFrom(module=str(module), names=[ast.alias(name="*")]):
+                self.wildcard_modules.append(module)
             case ast.ImportFrom(module=module, names=aliases):
                 self.record_imports(aliases, f"{module}.")
             case _:
@@ -112,6 +116,16 @@ def get_builtin_concept(name: str) -> str:
     return "builtin:exceptions" if is_exception else f"builtin:{name}"
 
 
+def list_used_import_paths(tree: ast.AST, bindings: Bindings) -> Iterator[str]:
+    """Yield the dotted path of each imported name that an expression of `tree` refers to."""
+    defined_names = bindings.names.union(dir(builtins))
+    for node in ast.walk(tree):
+        if isinstance(node, ast.expr) and (import_path := bindings.get_import_path(node)):
+            yield import_path
+        elif isinstance(node, ast.Name) and node.id not in defined_names:
+            yield from (f"{module}.{node.id}" for module in bindings.wildcard_modules)
+
+
 def find_name_concepts(tree: ast.AST, local_modules: set[str]) -> set[str]:
     bindings = Bindings(tree)
     builtin_names = set(dir(builtins)) - bindings.names
@@ -137,4 +151,9 @@ def find_name_concepts(tree: ast.AST, local_modules: set[str]) -> set[str]:
                 pass
 
     standard_modules = (modules & sys.stdlib_module_names) - local_modules
+    for import_path in list_used_import_paths(tree, bindings):
+        if get_root_name(import_path) in standard_modules:
+            # Using `os.path.join` is also using `os.path` and `os`.
+            prefixes = accumulate(import_path.split("."), "{}.{}".format)
+            concepts.update(f"library:{prefix}" for prefix in prefixes)
     return concepts | {f"module:{name}" for name in standard_modules}

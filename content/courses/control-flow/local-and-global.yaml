@@ -134,6 +134,10 @@ steps:
       - { stdin: '2', expectedStdout: 500 ml }
       - { stdin: '1', testCode: 'print(convert_cups(3))', expectedStdout: '750' }
       - { stdin: '0', expectedStdout: 0 ml, hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:return]
+      noneOf: [syntax:global]
+      message: That works. Can you get the answer out with `return` alone?
     hints:
       - '`volume` is local, so it has gone by the time the last line runs.'
       - Two changes are needed. The function must return the value, and the caller must keep it.

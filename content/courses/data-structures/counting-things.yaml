@@ -296,7 +296,7 @@ steps:
         expectedStdout: '{}'
         hidden: true
     expectedConcepts:
-      anyOf: [method:setdefault, module:collections]
+      anyOf: [method:setdefault, library:collections]
       message: That works. Can you let `setdefault()` start each list?
     hints:
       - Make sure that the letter has a list, then append the name to that list.

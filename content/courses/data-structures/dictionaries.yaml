@@ -97,6 +97,9 @@ steps:
       - { stdin: Kenya, expectedStdout: '+254' }
       - { stdin: Brazil, expectedStdout: '+55' }
       - { stdin: India, expectedStdout: '+91', hidden: true }
+    expectedConcepts:
+      anyOf: [syntax:subscript, method:get]
+      message: That works. Can you look the country up in `codes`, with square brackets?
     hints:
       - The country that was typed is one of the keys.
       - 'A variable works as a key: `codes[country]`, with no quotes.'

@@ -100,7 +100,7 @@ steps:
       - { stdin: '3', expectedStdout: bronze }
       - { stdin: '2', expectedStdout: silver, hidden: true }
     expectedConcepts:
-      anyOf: [syntax:list]
+      anyOf: [syntax:list, builtin:list, method:split]
       message: That works. Can you do it with a list of the medals and an index?
     hints:
       - The winner is number 1, but the first item of a list is at index 0.

@@ -89,7 +89,7 @@ steps:
         expectedStdout: '5.0'
         hidden: true
     expectedConcepts:
-      anyOf: [builtin:sum, module:statistics]
+      anyOf: [builtin:sum, library:statistics]
       message: That works. Can you let `sum()` do the adding?
     hints:
       - Deal with the empty list before you divide. Then it's the total over the count.

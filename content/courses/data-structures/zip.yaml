@@ -214,7 +214,7 @@ steps:
         expectedStdout: '[8, 0, 12]'
         hidden: true
     expectedConcepts:
-      anyOf: [builtin:zip, module:itertools]
+      anyOf: [builtin:zip, library:itertools]
       message: That works. Can you pair the readings up with `zip()` too?
     hints:
       - Zipping `[100, 130, 175]` with `[130, 175]` pairs each reading with the next one.

@@ -87,8 +87,7 @@ steps:
       - { inputFiles: { votes.txt: "zoo\nkarting\nkarting\n" }, expectedStdout: karting wins with 2 }
       - { inputFiles: { votes.txt: "museum\n" }, expectedStdout: museum wins with 1, hidden: true }
     expectedConcepts:
-      anyOf: [module:collections]
-      noneOf: [method:count, method:setdefault, syntax:augmented-assignment]
+      anyOf: [library:collections.Counter]
       message: That works. Can you give all the votes to `Counter()`, and let it do the counting?
     hints:
       - Make a `Counter` from the list, and ask it for the single most common item.
@@ -176,8 +175,7 @@ steps:
         expectedStdout: '[4, 4]'
       - { testCode: 'print(len(group_costs([])))', expectedStdout: '0', hidden: true }
     expectedConcepts:
-      anyOf: [module:collections]
-      noneOf: [method:setdefault, syntax:membership]
+      anyOf: [library:collections.defaultdict]
       message: That works. Can you let a `defaultdict` deal with the new names by itself?
     hints:
       - Each name needs a list, which should appear the first time that the name does.
@@ -260,6 +258,9 @@ steps:
           print(answer_call(queue))
         expectedStdout: "Hugo\nNobody"
         hidden: true
+    expectedConcepts:
+      noneOf: [syntax:del, method:remove, method:reverse]
+      message: That works. Can you let `popleft()` take the name off the front?
     hints:
       - '`pop()` takes from the back. You want the other end.'
       - Like an empty list, an empty deque counts as false.

@@ -162,8 +162,7 @@ steps:
       - { inputFiles: { stock.csv: "item,count,price\nHose,2,19\nRake,0,12\n" }, expectedStdout: 'Total: 38' }
       - { inputFiles: { stock.csv: "item,count,price\n" }, expectedStdout: 'Total: 0', hidden: true }
     expectedConcepts:
-      anyOf: [module:csv]
-      noneOf: [method:split, method:rsplit]
+      anyOf: [library:csv]
       message: That works. Can you let the `csv` module take each row apart for you?
     hints:
       - Open the file, loop over its rows, and convert both numbers before you multiply.
@@ -276,8 +275,7 @@ steps:
         expectedStdout: name,mark
         hidden: true
     expectedConcepts:
-      anyOf: [module:csv]
-      noneOf: [syntax:membership, method:join]
+      anyOf: [library:csv]
       message: That works. Can you let `csv.writer()` deal with the commas and quotes by itself?
     hints:
       - Make a writer, write the header once, and then loop over the dictionary's items.

@@ -128,6 +128,9 @@ steps:
           ))
         expectedStdout: '2'
         hidden: true
+    expectedConcepts:
+      anyOf: [library:datetime]
+      message: That works. Can you turn both strings into dates, and subtract them?
     hints:
       - Turn both strings into dates, then subtract the due date from the paid date.
       - '`date.fromisoformat(due)` makes a date, and the difference between two dates has a `days` attribute.'

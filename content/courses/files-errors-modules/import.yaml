@@ -72,7 +72,7 @@ steps:
       - { testCode: 'print(clean_query("bus (no. 42)"))', expectedStdout: bus no 42 }
       - { testCode: 'print(clean_query("#sale: 50% off"))', expectedStdout: sale 50 off, hidden: true }
     expectedConcepts:
-      anyOf: [module:string]
+      anyOf: [library:string.punctuation]
       message: That works. Can you import `string` and use its `punctuation`?
     hints:
       - Build a new string from the characters that you want to keep.

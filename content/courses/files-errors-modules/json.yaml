@@ -152,8 +152,7 @@ steps:
         expectedStdout: Uma owes 0
         hidden: true
     expectedConcepts:
-      anyOf: [module:json]
-      noneOf: [builtin:eval]
+      anyOf: [library:json]
       message: That works. Can you let the `json` module do all the reading?
     hints:
       - Once it's loaded, this is an ordinary dictionary with a list of dictionaries inside.

@@ -72,9 +72,8 @@ steps:
       - { testCode: 'print(count_boxes(0.5))', expectedStdout: '1', hidden: true }
       - { testCode: 'print(count_boxes(0))', expectedStdout: '0', hidden: true }
     expectedConcepts:
-      anyOf: [module:math]
-      noneOf: [syntax:floor-division, syntax:modulo]
-      message: That works. Can you let `math.ceil()` do all the rounding?
+      anyOf: [library:math.ceil]
+      message: That works. Can you let `math.ceil()` do the rounding up?
     hints:
       - Find the area and divide it by what one box covers. You can't buy part of a box.
       - The area is `math.pi * radius ** 2`.
@@ -186,7 +185,7 @@ steps:
       - { testCode: 'print_summary([])', expectedStdout: No data }
       - { testCode: 'print_summary([40, 10, 15, 15, 20, 20])', expectedStdout: "Mean: 20.0\nMedian: 17.5", hidden: true }
     expectedConcepts:
-      anyOf: [module:statistics]
+      anyOf: [library:statistics.median]
       noneOf: [builtin:sum]
       message: That works. Can you let the `statistics` module work out both averages?
     hints:

@@ -112,8 +112,8 @@ steps:
       - { stdin: trifle, expectedStdout: No recipe }
       - { stdin: eggs, inputFiles: { recipes/eggs.txt: "Boil for 6 minutes.\n" }, expectedStdout: Boil for 6 minutes., hidden: true }
     expectedConcepts:
-      anyOf: [module:pathlib]
-      noneOf: [module:os]
+      anyOf: [library:pathlib]
+      noneOf: [library:os]
       message: That works. Can you let a `Path` do all the work?
     hints:
       - Build the path from the directory, the dish and the extension. Then ask whether it exists.
@@ -235,8 +235,8 @@ steps:
         expectedStdout: "['bea', 'mo', 'zac']"
         hidden: true
     expectedConcepts:
-      anyOf: [module:pathlib]
-      noneOf: [module:os, module:glob]
+      anyOf: [library:pathlib]
+      noneOf: [library:os.listdir, library:glob]
       message: That works. Can you let a `Path` find the files, with its `glob()` method?
     hints:
       - Loop over the text files, collect the stems of the empty ones, and sort at the end.

@@ -93,7 +93,7 @@ steps:
       - { inputFiles: { speech.txt: "Cheers, everyone!\n" }, expectedStdout: 2 words }
       - { inputFiles: { speech.txt: "Well.\n\nWhere do\nI begin?\n" }, expectedStdout: 5 words, hidden: true }
     expectedConcepts:
-      anyOf: [syntax:with, module:pathlib]
+      anyOf: [syntax:with, library:pathlib]
       message: That works. Can you open the file in a `with` block, so that it is closed for you?
     hints:
       - Read the whole file into a string. After that it's a job for string methods.

@@ -110,9 +110,8 @@ steps:
         expectedStdout: "['#bake_off', '#tea']"
         hidden: true
     expectedConcepts:
-      anyOf: [module:re]
-      noneOf: [method:isalnum, method:startswith]
-      message: That works. Can you let a regular expression do all the work?
+      anyOf: [library:re]
+      message: That works. Can you find the tags with a regular expression too?
     hints:
       - 'The pattern has three pieces: the `#`, a kind of character, and how many.'
       - '`\w` matches a letter, digit or underscore, and `+` asks for at least one.'
@@ -228,9 +227,8 @@ steps:
         expectedStdout: "False\nFalse\nTrue"
         hidden: true
     expectedConcepts:
-      anyOf: [module:re]
-      noneOf: [method:isdigit, method:isupper, method:isalpha]
-      message: That works. Can you let a regular expression do all the checking?
+      anyOf: [library:re]
+      message: That works. Can you check it with a regular expression too?
     hints:
       - Both the pattern and the function that uses it are too easy-going.
       - '`[A-Z]{2}` is exactly two capitals, and `fullmatch()` allows nothing extra.'

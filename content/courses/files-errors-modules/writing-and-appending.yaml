@@ -98,7 +98,7 @@ steps:
         expectedStdout: '55'
         hidden: true
     expectedConcepts:
-      anyOf: [syntax:with, module:pathlib]
+      anyOf: [syntax:with, library:pathlib]
       message: That works. Can you open the file in a `with` block, so that it is closed for you?
     hints:
       - Open the file once, in write mode, and loop over the laps inside the `with`.

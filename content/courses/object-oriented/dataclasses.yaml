@@ -104,7 +104,7 @@ steps:
       - { testCode: 'print(Task("Bins", 5, True).done)', expectedStdout: 'True' }
       - { testCode: 'print(Task("Tax return", 90).minutes)', expectedStdout: '90', hidden: true }
     expectedConcepts:
-      anyOf: [syntax:decorator]
+      anyOf: [library:dataclasses.dataclass]
       message: That works. Can you let `@dataclass` write the methods for you?
     hints:
       - You need the decorator, the `class` line and one line for each field. There is no `__init__`.
@@ -239,7 +239,7 @@ steps:
         expectedStdout: "['latex'] []"
         hidden: true
     expectedConcepts:
-      anyOf: [syntax:keyword-argument]
+      anyOf: [library:dataclasses.field]
       message: That works. Can you do it with `field()` and `default_factory` too?
     hints:
       - Each patient needs a list of their own, made when the patient is made.

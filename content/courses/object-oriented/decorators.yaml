@@ -267,6 +267,9 @@ steps:
           print(add_tax(4.99))
         expectedStdout: '5.99'
         hidden: true
+    expectedConcepts:
+      anyOf: [library:functools]
+      message: That works. Can you let `@wraps` keep the name for you?
     hints:
       - It has the same shape as the last example. Only what happens to the result is different.
       - 'Inside `def round_result(func):`, put `@wraps(func)` above `def wrapper(*args):`.'

@@ -104,7 +104,7 @@ steps:
         expectedStdout: "SMALL 230\nMEDIUM 350\nLARGE 470"
         hidden: true
     expectedConcepts:
-      anyOf: [module:enum]
+      anyOf: [library:enum]
       message: That works. Can you build it on `Enum`, from the `enum` module?
     hints:
       - An enum is a subclass of `Enum`, which you have to import first.

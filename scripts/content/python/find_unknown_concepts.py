@@ -2,6 +2,7 @@
 
 import builtins
 import json
+import pkgutil
 import sys
 from importlib import import_module
 from pathlib import Path
@@ -17,6 +18,18 @@ KNOWN_CONCEPTS = {
     *(f"module:{name}" for name in sys.stdlib_module_names),
 }
 
+
+def is_known_concept(concept: str) -> bool:
+    category, _, name = concept.partition(":")
+    if category != "library":
+        return concept in KNOWN_CONCEPTS
+    try:
+        pkgutil.resolve_name(name)
+    except ImportError, AttributeError, ValueError:
+        return False
+    return True
+
+
 if __name__ == "__main__":
     concepts = json.loads(Path("request.json").read_text(encoding="utf-8"))
-    print(json.dumps([concept for concept in concepts if concept not in KNOWN_CONCEPTS]))
+    print(json.dumps([concept for concept in concepts if not is_known_concept(concept)]))

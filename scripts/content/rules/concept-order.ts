@@ -41,7 +41,8 @@ async function checkFileConcepts(
   }
 
   return samples.flatMap(({ part, fieldName }, index) => {
-    const concepts = conceptLists[index] ?? [];
+    // A `module:` concept introduces all of that module's names.
+    const concepts = (conceptLists[index] ?? []).filter((name) => !name.startsWith('library:'));
     const messages = concepts.flatMap((concept) => checkConcept(part, fieldName, concept));
     return createIssues(part, messages);
   });

@@ -69,6 +69,11 @@ describe('findConcepts', () => {
     ['builtin', 'sum = 0\ndef max(id): return max(id + sum)', ''],
     ['builtin', 'from math import pow\npow(2, 3)', ''],
     ['module', 'import os.path, helpers\nfrom math import pi', 'math os'],
+    ['library', 'import re\nfrom math import ceil', ''],
+    ['library', 'import os\nos.path.join(a)', 'os os.path os.path.join'],
+    ['library', 'from math import ceil as up, floor\nup(a)', 'math math.ceil'],
+    ['library', 'from math import *\na = 1\nprint(ceil(a))', 'math math.ceil'],
+    ['library', 'import helpers\nhelpers.greet()', ''],
     ['method', 'a.strip().zfill(3)', 'strip zfill'],
     ['method', 'f(a, key=str.lower)', 'lower'],
     ['method', 'print(book.title)', ''],
@@ -115,6 +120,13 @@ describe('checkConceptOrder', () => {
 
   it('accepts concepts of the same lesson and of earlier ones', async () => {
     expect(await checkFirstLesson(createCodeStep())).toEqual([]);
+  });
+
+  it('reports a module once, whichever of its names are used', async () => {
+    const messages = await checkFirstLesson(createCodeStep({ code: 'import math\nmath.pi' }));
+    expect(messages.filter((message) => message.includes('math'))).toEqual([
+      expect.stringContaining('code uses module:math'),
+    ]);
   });
 
   it('exempts incorrect solutions and the code of test cases', async () => {

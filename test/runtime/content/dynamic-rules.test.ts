@@ -136,6 +136,7 @@ it.each([
   [{ anyOf: ['syntax:for'] }, 'solution does not satisfy expectedConcepts'],
   [{ noneOf: ['builtin:input'] }, 'solution does not satisfy expectedConcepts'],
   [{ noneOf: ['syntax:elif', 'syntax:recursion'] }, 'Unknown concept "syntax:elif"'],
+  [{ noneOf: ['library:math.ceil', 'library:math.up'] }, 'Unknown concept "library:math.up"'],
 ])('reports for the expectedConcepts %j: %s', async (concepts, message) => {
   const step = createExercise({ expectedConcepts: { ...concepts, message: 'Try again.' } });
   expect(await checkLesson({ steps: [step] })).toEqual([expect.stringContaining(message)]);
