@@ -37,6 +37,8 @@ export function answerStep(step: Pick<Step, 'id' | 'kind'>, isCorrect: boolean):
     if (selectLessonProgress(getState(), lessonId).state !== 'completed') {
       dispatch(openStep(step.id));
     }
+    // A whole program is checked after each requirement, so an incomplete one is not a failed try.
+    if (!isCorrect && 'requirements' in step) return;
     const attempt = getAttempt(selectLessonProgress(getState(), lessonId), step.id);
     const result = getFirstTryResult(step, attempt, isCorrect);
     if (result !== null) {

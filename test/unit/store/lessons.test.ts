@@ -127,6 +127,14 @@ describe('completion', () => {
     expect(getTotalXp(store)).toBe(35);
   });
 
+  it.each([
+    ['an exercise', exercise, 0.5],
+    ['a whole program', { ...exercise, requirements: [] }, 1],
+  ])('scores the first tries when %s failed a Check', (_, step, expectedShare) => {
+    store.dispatch(answerStep(step, false));
+    expect(finishLesson(store, 'print').firstTryShare).toBe(expectedShare);
+  });
+
   it('accepts a skipped exercise, for no XP', () => {
     store.dispatch(answerStep(quiz, true));
     store.dispatch(exerciseSkipped({ stepId: exercise.id }));
