@@ -4,7 +4,11 @@ import { QuizView } from '@/components/quiz/quiz-view';
 import { StepHeader } from '@/components/step/step-header';
 import type { StepHost } from '@/components/step/step-host';
 import { Notice } from '@/components/ui/notice';
-import { countFinishedSteps, getAttempt } from '@/domain/progress/lesson-progress';
+import {
+  countFinishedSteps,
+  getAttempt,
+  isNextGradedStepDone,
+} from '@/domain/progress/lesson-progress';
 import { createStepAward } from '@/domain/rewards/awards';
 import { useAppDispatch } from '@/hooks/use-store';
 import { answerStep } from '@/store/thunks/lessons';
@@ -35,6 +39,9 @@ export function LessonStep({
 }: LessonStepProps): ReactNode {
   const dispatch = useAppDispatch();
   const stepCount = lesson.steps.length;
+  // After Finish has led back to a step, the finished steps that follow it are not shown again.
+  const nextStepIndex =
+    isRedirected && isNextGradedStepDone(lesson, progress, stepIndex) ? stepCount : stepIndex + 1;
   const host: StepHost = {
     header: (
       <StepHeader
@@ -48,8 +55,8 @@ export function LessonStep({
     notice: isRedirected && (
       <Notice tone="info" message="Nearly there. Finish this step to complete the lesson." />
     ),
-    continueLabel: stepIndex === stepCount - 1 ? 'Finish' : 'Continue',
-    onContinue: () => onGoToStep(stepIndex + 1),
+    continueLabel: nextStepIndex === stepCount ? 'Finish' : 'Continue',
+    onContinue: () => onGoToStep(nextStepIndex),
     onBack: stepIndex > 0 ? () => onGoToStep(stepIndex - 1) : undefined,
   };
   switch (step.kind) {

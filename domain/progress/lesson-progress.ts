@@ -67,6 +67,16 @@ export function findUnfinishedStepId(lesson: Lesson, progress: LessonProgress): 
   return getGradedSteps(lesson).find((step) => !isAttemptDone(getAttempt(progress, step.id)))?.id;
 }
 
+/** Also true when no graded step follows `stepIndex`. */
+export function isNextGradedStepDone(
+  lesson: Lesson,
+  progress: LessonProgress,
+  stepIndex: number,
+): boolean {
+  const nextStep = lesson.steps.slice(stepIndex + 1).find(isGradedStep);
+  return !nextStep || isAttemptDone(getAttempt(progress, nextStep.id));
+}
+
 /** Counts the graded steps that are done, and the other steps before `stepIndex`. */
 export function countFinishedSteps(
   lesson: Lesson,

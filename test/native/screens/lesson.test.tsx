@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 
+import { isGradedStep } from '@/domain/progress/lesson-progress';
 import { FIRST_LESSON_XP, getStepLabel, listSteps } from '@/test/support/bundled-lessons';
 import { renderApp } from '@/test/support/render-app';
 
@@ -14,6 +15,7 @@ import {
   openFirstQuiz,
   openStep,
   openTab,
+  passStep,
   pressButtons,
 } from './learner-actions';
 import { getAnnouncements } from './system-events';
@@ -183,4 +185,17 @@ it('keeps one copy of a lesson that is resumed above itself', async () => {
   await openStep('powers-and-precedence/oven-temperature');
   await pressButtons('See the course', /^Your first program,/, 'Close lesson', 'Back', 'Back');
   expect(screen.getByLabelText('Home')).toBeSelected();
+});
+
+it('offers Finish again at the only step that was jumped over', async () => {
+  const { pythonRunner } = await renderApp();
+  const steps = listSteps('first-program');
+  const jumpedStep = steps.slice(0, -1).findLast(isGradedStep);
+  await pressButtons('Start Python Basics');
+  await completeSteps(steps.slice(0, steps.indexOf(jumpedStep)), pythonRunner);
+  await pressButtons('Close lesson');
+  await completeSteps([await openStep(steps.at(-1).id)], pythonRunner);
+  await passStep(jumpedStep, pythonRunner);
+  await pressButtons('Finish');
+  expect(screen.getByText('Lesson complete!')).toBeOnTheScreen();
 });
