@@ -36,9 +36,11 @@ export function MatchPairsQuestion({
   const hasFreeSpace =
     !isShortWindow && (quiz.code ?? '').split('\n').length <= MAX_LINES_WITH_MASCOT;
   const pairIndexes = [...quiz.pairs.keys()];
-  const [resultOrder] = useState(() =>
+  const [shuffledOrder] = useState(() =>
     shuffleUnsolved(pairIndexes, (order) => isEqual(order, pairIndexes)),
   );
+  // A finished board is read row by row, so each result moves beside its expression.
+  const resultOrder = state === 'correct' ? pairIndexes : shuffledOrder;
   const [firstTile, setFirstTile] = useState<Partial<Record<Side, number>>>({});
   const canDismissFeedback = useDelayedFlag(state === 'incorrect');
   const matches = pairIndexes.map((index) => (selection[index] === index ? index : null));

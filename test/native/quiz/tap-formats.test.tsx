@@ -89,6 +89,14 @@ describe('match-pairs', () => {
     expect(onAnswer.mock.calls).toEqual([[true]]);
   });
 
+  it('puts each result beside its expression at the last pair', async () => {
+    await pressLabels('word[0]', '"a"', 'ab', 'print(word)', 'word[2]', 'IndexError');
+    const tiles = within(screen.getByLabelText('Results')).getAllByRole('radio');
+    ['"a"', 'ab', 'IndexError'].forEach((result, index) => {
+      expect(tiles[index]).toHaveAccessibleName(`${result}, matched`);
+    });
+  });
+
   it('reports a wrong pair at once', async () => {
     await pressLabels('word[0]', 'ab');
     expect(onAnswer.mock.calls).toEqual([[false]]);
