@@ -34,7 +34,10 @@ export const stepFields = {
 
 export const concept = z
   .string()
-  .regex(/^(syntax|builtin|module|library|method):[\w.-]+$/, 'Expected a concept such as "syntax:dict"');
+  .regex(
+    /^(syntax|builtin|module|library|method):[\w.-]+$/,
+    'Expected a concept such as "syntax:dict"',
+  );
 
 /** A whole program with the result that the content check verifies. */
 export const programFields = {

@@ -74,7 +74,7 @@ steps:
       - { line: 2, code: sign = sign.upper() }
       - { line: 3, code: print(sign.upper()) }
       - { line: 1, code: sign = "WAY OUT" }
-    explanation: '`upper()` returns a new string, and line 2 throws it away. Keep it with `sign = sign.upper()`.'
+    explanation: '`upper()` returns a new string, and line 2 throws it away. The original string never changes.'
 
   - id: fix-postcode
     kind: exercise

@@ -188,7 +188,7 @@ steps:
     corrections:
       - { line: 4, code: coat = halve_price(coat) }
       - { line: 5, code: print(halve_price(coat)) }
-    explanation: The function returns 40.0, but line 4 throws it away. Keep it with `coat = halve_price(coat)`.
+    explanation: The function returns 40.0, but line 4 throws it away. A return value is lost unless you store it or use it.
 
   - id: car-park
     kind: exercise

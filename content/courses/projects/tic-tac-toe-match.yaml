@@ -33,7 +33,7 @@ steps:
     actualOutput: No win
     corrections:
       - { line: 2, code: 'if index is not None:' }
-    explanation: '0 is falsy, just like `None`, so `if index:` misses the first square. Ask `if index is not None:`.'
+    explanation: '0 is falsy, just like `None`, so `if index:` misses the first square.'
 
   - id: choose-move
     kind: exercise
