@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import type { ColorName } from '@/constants/colors';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import type { IconName } from '@/types/icon';
 import type { PythonError } from '@/types/python';
 
@@ -44,7 +45,9 @@ function getStatusAppearance({ phase, result }: PythonRun): StatusAppearance | n
 }
 
 export function RunStatus({ run }: { run: PythonRun }): ReactNode {
-  const appearance = getStatusAppearance(run);
+  const isRunning = run.phase === 'running';
+  const isSlow = useDelayedFlag(isRunning);
+  const appearance = isRunning && !isSlow ? null : getStatusAppearance(run);
   return (
     appearance && (
       <Row gap="xs" style={styles.shrinkable}>

@@ -45,8 +45,10 @@ export function SourceEditor({
   }, [isFocused, onChangeFocus]);
 
   function runProgram(): void {
-    editor.blur();
+    // In this order, one render starts the run and ends typing.
     onRun();
+    onChangeFocus(false);
+    editor.blur();
   }
 
   return (

@@ -39,7 +39,8 @@ export function useProgramFiles(
 
   // The editors report a blur whenever this function changes.
   const setIsTyping = useCallback(
-    (isFocused: boolean) => setView((view) => ({ ...view, isTyping: isFocused })),
+    (isFocused: boolean) =>
+      setView((view) => (view.isTyping === isFocused ? view : { ...view, isTyping: isFocused })),
     [],
   );
 
