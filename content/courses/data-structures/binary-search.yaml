@@ -267,7 +267,7 @@ steps:
             band = bisect.bisect_right(LIMITS, grams)
             return PRICES[band]
     expectedConcepts:
-      anyOf: [module:bisect]
+      anyOf: [library:bisect]
       message: That works. Can you let `bisect` find the band for you?
     tests:
       - testCode: print(get_price(500))

@@ -149,7 +149,7 @@ steps:
                 cheapest.append(heappop(fares))
             return cheapest
     expectedConcepts:
-      anyOf: [module:heapq]
+      anyOf: [library:heapq]
       noneOf: [builtin:sorted, method:sort]
       message: That works. Can you let the heap find each lowest fare for you?
     tests:
@@ -235,7 +235,7 @@ steps:
                 else:
                     print("Nobody")
     expectedConcepts:
-      anyOf: [module:heapq]
+      anyOf: [library:heapq]
       message: That works. Can you keep the waiting pets in a heap, with `heapq`?
     tests:
       - testCode: run_clinic(["Rex 2", "Tib 1", "next"])

@@ -104,7 +104,7 @@ steps:
             pairs = zip(mains, drinks)
             return [f"{a} + {b}" for a, b in pairs]
     expectedConcepts:
-      anyOf: [module:itertools]
+      anyOf: [library:itertools]
       message: That works. Can you let `itertools.product()` make the pairs for you?
     tests:
       - testCode: print(list_deals(["wrap"], ["tea", "cola"]))
@@ -236,7 +236,7 @@ steps:
                 lengths.append(measure_route(route))
             return lengths[0]
     expectedConcepts:
-      anyOf: [module:itertools]
+      anyOf: [library:itertools]
       message: That works. Can you let `itertools.permutations()` list the orders for you?
     tests:
       - testCode: |

@@ -166,7 +166,7 @@ steps:
             print("Looking up", postcode)
             return postcode.split()[0]
     expectedConcepts:
-      anyOf: [module:functools]
+      anyOf: [library:functools]
       message: That works. Can you let `@cache` keep the memo for you?
     tests:
       - testCode: |
@@ -280,6 +280,9 @@ steps:
                     if rest is not None:
                         options.append(rest + 1)
             return options[0] if options else None
+    expectedConcepts:
+      anyOf: [syntax:recursion]
+      message: That works. Can you do it with recursion and a memo too?
     tests:
       - testCode: print(count_boxes(12))
         expectedStdout: '2'

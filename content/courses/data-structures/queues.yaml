@@ -245,7 +245,7 @@ steps:
                 else:
                     print(name, clock)
     expectedConcepts:
-      anyOf: [module:collections]
+      anyOf: [library:collections]
       message: That works. Can you keep the cars in a `deque`, which stays quick however long the queue is?
     tests:
       - testCode: charge_cars([("van", 40), ("taxi", 20)])

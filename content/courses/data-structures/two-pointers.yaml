@@ -113,6 +113,9 @@ steps:
                 left += 1
                 right += 1
             return True
+    expectedConcepts:
+      anyOf: [syntax:while, syntax:for]
+      message: That works. Can you do it with a loop that moves two pointers too?
     tests:
       - testCode: print(is_mirrored(["A", "B", "A"]))
         expectedStdout: 'True'

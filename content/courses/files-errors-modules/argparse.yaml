@@ -234,7 +234,7 @@ steps:
           for line in lines[:args.limit]:
               print(line)
     expectedConcepts:
-      anyOf: [module:argparse]
+      anyOf: [library:argparse]
       message: That works. Can you let `argparse` read the arguments too?
     otherSolutions:
       - |

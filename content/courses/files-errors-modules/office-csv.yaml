@@ -246,7 +246,7 @@ steps:
                   print("See line", rows.line_num)
       print(f"Total: {total:.2f}")
     expectedConcepts:
-      anyOf: [module:csv]
+      anyOf: [library:csv]
       message: That works. Can you let the `csv` module split the rows too?
     otherSolutions:
       - |

@@ -256,7 +256,7 @@ steps:
                       copy_count += 1
           return copy_count
     expectedConcepts:
-      anyOf: [module:os, module:shutil]
+      anyOf: [library:os, library:shutil]
       message: That works. Can you do it with `os.walk()` and `shutil.copy()` too?
     otherSolutions:
       - |

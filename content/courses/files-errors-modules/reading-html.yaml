@@ -111,7 +111,7 @@ steps:
       with open("page.html") as file:
           LinkParser().feed(file.read())
     expectedConcepts:
-      anyOf: [module:html]
+      anyOf: [library:html]
       message: That works on these pages. Can you do it with an `HTMLParser` too?
     otherSolutions:
       - |
@@ -277,7 +277,7 @@ steps:
               parser.feed(file.read())
           return parser.rows
     expectedConcepts:
-      anyOf: [module:html]
+      anyOf: [library:html]
       message: That works on these pages. Can you do it with an `HTMLParser` too?
     otherSolutions:
       - |

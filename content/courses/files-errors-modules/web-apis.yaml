@@ -51,7 +51,7 @@ steps:
           query = urlencode(fields)
           return f"{BASE}?{query}"
     expectedConcepts:
-      anyOf: [module:urllib]
+      anyOf: [library:urllib]
       message: That works for these titles. Can you let `urlencode()` do it, so that every character is covered?
     otherSolutions:
       - |

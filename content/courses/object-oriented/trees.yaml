@@ -129,6 +129,9 @@ steps:
                 for child in self.children:
                     total += child.size
                 return total
+    expectedConcepts:
+      anyOf: [syntax:recursion]
+      message: That works. Can you let each folder ask its children for their totals too?
     tests:
       - testCode: |
           pets = Folder("pets", 30)
