@@ -18,8 +18,9 @@ const MODULE_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
-    // React Native libraries ship these builds already compiled.
+    // React Native and its libraries ship these builds already compiled.
     'node_modules/.*/lib/commonjs/.*\\.js$',
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
 };
 
@@ -28,7 +29,7 @@ function createNodeProject(name) {
     displayName: name,
     testEnvironment: 'node',
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
-    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuild-transformer.js' },
     ...MODULE_OPTIONS,
   };
 }
