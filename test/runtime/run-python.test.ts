@@ -32,36 +32,54 @@ beforeAll(() => {
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
-it('prints one JSON line per file, with answers from its .stdin file and then EOF', () => {
-  const { stdout } = runCommand('--json', getPath('greet.py'), getPath('eof.py'));
-  const lines = stdout.trimEnd().split('\n');
-  expect(lines.map((line) => JSON.parse(line))).toMatchObject([
-    {
-      filePath: getPath('greet.py'),
+describe('with --json', () => {
+  const fileNames = ['greet.py', 'eof.py', 'colon.py', 'line.py', 'backspace.py'];
+  let reports;
+  const getReport = (fileName) => reports[fileNames.indexOf(fileName)];
+
+  beforeAll(() => {
+    const { stdout } = runCommand('--json', ...fileNames.map(getPath));
+    const lines = stdout.trimEnd().split('\n');
+    reports = lines.map((line) => JSON.parse(line));
+  });
+
+  it('prints one line per file', () => {
+    expect(reports.map(({ filePath }) => filePath)).toEqual(fileNames.map(getPath));
+  });
+
+  it('answers prompts from the .stdin file', () => {
+    expect(getReport('greet.py')).toMatchObject({
       status: 'completed',
       stdout: "hi 'Ana' ''\n",
       stderr: '',
       traceback: null,
       durationMs: expect.any(Number),
       explanation: null,
-    },
-    {
+    });
+  });
+
+  it('gives EOF after the last line of the .stdin file', () => {
+    expect(getReport('eof.py')).toMatchObject({
       status: 'error',
       traceback: expect.stringMatching(/line 2[^]+EOFError/),
       explanation: { title: expect.any(String), message: expect.any(String), isFallback: false },
-    },
-  ]);
-});
+    });
+  });
 
-it('gives the whole corrected program as explanation.fixedCode', () => {
-  const { explanation } = JSON.parse(runCommand('--json', getPath('colon.py')).stdout);
-  expect(explanation.fixedCode).toBe('if True:\n    print(1)\n');
-});
+  it('gives the whole corrected program as explanation.fixedCode', () => {
+    expect(getReport('colon.py').explanation.fixedCode).toBe('if True:\n    print(1)\n');
+  });
 
-it('reports the interpreted output as consoleText and the raw output as stdout', () => {
-  expect(JSON.parse(runCommand('--json', getPath('backspace.py')).stdout)).toMatchObject({
-    stdout: '\x1b[32mcart\b\bke\n',
-    consoleText: 'cake',
+  it('reports the interpreted output as consoleText and the raw output as stdout', () => {
+    expect(getReport('backspace.py')).toMatchObject({
+      stdout: '\x1b[32mcart\b\bke\n',
+      consoleText: 'cake',
+    });
+  });
+
+  it('gives drawingSvg only for a program that drew', () => {
+    expect(getReport('line.py').drawingSvg).toContain('<path d="M0 0L50 0"');
+    expect(getReport('backspace.py').drawingSvg).toBeUndefined();
   });
 });
 
@@ -79,13 +97,4 @@ it('names a missing file and runs nothing', () => {
     stdout: '',
     stderr: 'File not found: missing.py\n',
   });
-});
-
-it('gives drawingSvg only for a program that drew', () => {
-  const { stdout } = runCommand('--json', getPath('line.py'), getPath('greet.py'));
-  const svgs = stdout
-    .trimEnd()
-    .split('\n')
-    .map((line) => JSON.parse(line).drawingSvg);
-  expect(svgs).toEqual([expect.stringContaining('<path d="M0 0L50 0"'), undefined]);
 });

@@ -6,15 +6,18 @@ import { createCodeStep, createCourse, createLesson } from '@/test/support/conte
 
 const { getPath, writeFile } = setUpContentDirectory();
 
-async function findFailedFiles(selectedPath) {
+async function findFailedFiles(selectedPath, options = {}) {
   writeFile('courses/basics/course.yaml', createCourse(['first', 'absent', 'short']));
   writeFile('courses/basics/short.yaml', createLesson({ id: 'short', cards: [] }));
-  const { issues } = await verifyContent(getPath(), [getPath(selectedPath)]);
+  const { issues } = await verifyContent(getPath(), [getPath(selectedPath)], options);
   return issues.map(({ filePath }) => path.basename(filePath));
 }
 
 it('reports every faulty file under a selected directory', async () => {
-  expect(await findFailedFiles('courses/basics')).toEqual(['absent.yaml', 'short.yaml']);
+  expect(await findFailedFiles('courses/basics', { isStatic: true })).toEqual([
+    'absent.yaml',
+    'short.yaml',
+  ]);
 });
 
 it('passes a selected file although others are missing or faulty', async () => {
@@ -22,7 +25,7 @@ it('passes a selected file although others are missing or faulty', async () => {
 });
 
 it('reports a path that selects nothing', async () => {
-  expect(await findFailedFiles('courses/basic')).toEqual(['basic']);
+  expect(await findFailedFiles('courses/basic', { isStatic: true })).toEqual(['basic']);
 });
 
 it('runs each program under two hash seeds', async () => {
