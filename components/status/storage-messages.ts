@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { formatCount } from '@/domain/format-count';
+import { formatList } from '@/domain/format-list';
 import { COLLECTION_NAMES, parseStorageKey, type CollectionName } from '@/domain/storage-keys';
 import type { WriteFailure } from '@/store/slices/device-status';
 
@@ -39,9 +40,6 @@ export function describeCorruptRecords(corruptKeys: string[]): string | null {
     const describeRecords = COLLECTION_DESCRIBERS[name];
     return ids.length > 0 && describeRecords ? describeRecords(ids.length) : [];
   });
-  const lastDescription = descriptions.pop();
-  if (!lastDescription) return null;
-  const list =
-    descriptions.length > 0 ? `${descriptions.join(', ')} and ${lastDescription}` : lastDescription;
-  return `Snakelet couldn’t read ${list}. Everything else has loaded.`;
+  if (descriptions.length === 0) return null;
+  return `Snakelet couldn’t read ${formatList(descriptions)}. Everything else has loaded.`;
 }

@@ -2,6 +2,7 @@ import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 
 import { formatCount } from '@/domain/format-count';
+import { formatList } from '@/domain/format-list';
 
 import { getColorName } from './color-name';
 import type { DrawingElement } from './figures';
@@ -22,10 +23,6 @@ const NOUNS_BY_KIND: Record<Mark['kind'], string> = {
 function getMainColor(element: DrawingElement): string {
   if (element.type === 'text') return element.color;
   return element.fill === 'none' ? element.stroke : element.fill;
-}
-
-function joinWords(words: string[]): string {
-  return words.join(', ').replace(/, ([^,]*)$/, ' and $1');
 }
 
 function listCounts(marks: Mark[], turtleCount: number): string[] {
@@ -51,13 +48,13 @@ export function describeFrame(frame: Frame): string {
   ]
     .flatMap((figure) => figure.elements.map(getMainColor))
     .filter((color) => color !== 'none');
-  const colorNames = joinWords(uniq(uniq(colors).map(getColorName)));
+  const colorNames = formatList(uniq(uniq(colors).map(getColorName)));
   const text = marks
     .filter((mark) => mark.kind === 'text')
     .flatMap((mark) => mark.elements.map((element) => ('text' in element ? element.text : '')))
     .join(' ');
   return [
-    `A drawing of ${joinWords(counts)}${colorNames && ` in ${colorNames}`}, on ${backgroundName}.`,
+    `A drawing of ${formatList(counts)}${colorNames && ` in ${colorNames}`}, on ${backgroundName}.`,
     text && ` It says: ${truncate(text, { length: MAX_QUOTED_LENGTH })}`,
   ].join('');
 }

@@ -1,3 +1,4 @@
+import { formatList } from '@/domain/format-list';
 import type { ErrorVariable } from '@/types/python';
 
 import type { ErrorContext } from './error-context';
@@ -65,9 +66,7 @@ export function formatValue(valueText: string): string {
 
 /** "`a`, `b` and `c`". */
 export function formatNames(names: string[]): string {
-  const spans = names.map((name) => `\`${name}\``);
-  const lastSpan = spans.pop() ?? '';
-  return spans.length > 0 ? `${spans.join(', ')} and ${lastSpan}` : lastSpan;
+  return formatList(names.map((name) => `\`${name}\``));
 }
 
 /** Returns the reported value of a variable, or of a nearby literal, attribute or item. */
