@@ -24,7 +24,6 @@ export const FONTS = {
 };
 
 export const TEXT_STYLES = {
-  numeral: { fontFamily: FONTS.extraBold, fontSize: 40, lineHeight: 48 },
   display: { fontFamily: FONTS.extraBold, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 19, lineHeight: 24 },

@@ -10,9 +10,9 @@ import type {
   ExampleProgram,
   LessonContent,
   QuizStep,
-  SearchDocument,
 } from '@/types/content';
 import type { ReferenceEntry } from '@/types/reference';
+import type { SearchDocument } from '@/types/search';
 
 export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
 

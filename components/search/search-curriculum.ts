@@ -5,7 +5,7 @@ import { getLesson } from '@/domain/curriculum';
 import type { Highlights } from '@/domain/search/excerpt';
 import { rankDocuments } from '@/domain/search/rank-documents';
 import { curriculum, loadSearchDocuments, loadSearchIndex } from '@/services/curriculum';
-import type { SearchDocument } from '@/types/content';
+import type { SearchDocument } from '@/types/search';
 
 export interface SearchResults {
   /** `id` is `reference`, `challenge` or a course id. */

@@ -14,7 +14,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { curriculum } from '@/services/curriculum';
 import { selectLessonStates } from '@/store/selectors';
-import type { SearchDocument } from '@/types/content';
+import type { SearchDocument } from '@/types/search';
 
 const KIND_NAMES = {
   lesson: 'Lesson',

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import takeWhile from 'lodash/takeWhile';
 
 import { extractLessonId } from '@/domain/curriculum';
-import type { SearchDocument } from '@/types/content';
+import type { SearchDocument } from '@/types/search';
 
 import { matchQuery } from './match-query';
 import { isSearchable, parseQuery } from './query';

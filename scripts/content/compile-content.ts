@@ -10,9 +10,9 @@ import type {
   Lesson,
   LessonContent,
   QuizStep,
-  SearchDocument,
 } from '@/types/content';
 import type { ReferenceEntry } from '@/types/reference';
+import type { SearchDocument } from '@/types/search';
 
 import { compileLesson } from './compile-lesson';
 import { compileChallenge, compileDrillItems } from './compile-practice';

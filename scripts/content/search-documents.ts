@@ -1,8 +1,9 @@
 import { qualifyId } from '@/domain/curriculum';
 import { listTaskBlocks } from '@/domain/grading/requirements';
 import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
-import type { InlineSpan, MarkdownBlock, SearchDocument, SearchTarget } from '@/types/content';
+import type { InlineSpan, MarkdownBlock } from '@/types/content';
 import type { ReferenceEntry } from '@/types/reference';
+import type { SearchDocument, SearchTarget } from '@/types/search';
 
 import type { ChallengeSource } from './practice-schemas';
 import type { ContentSource, LessonSource, StepSource } from './schemas';

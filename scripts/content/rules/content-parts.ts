@@ -24,14 +24,14 @@ export function listFences(blocks: MarkdownBlock[]): ContentPart['fences'] {
   return blocks.filter((block) => block.kind === 'code');
 }
 
-function describeStep(step: StepSource): Pick<ContentPart, 'step' | 'fences'> {
+function getStepFields(step: StepSource): Pick<ContentPart, 'step' | 'fences'> {
   const hints = step.kind === 'exercise' ? step.hints : [];
   return { step, fences: listFences([step.body, ...hints].flat()) };
 }
 
 export function listLessonParts({ id, filePath, steps, cards }: LessonSource): ContentPart[] {
   return [
-    ...steps.map((step) => ({ location: `step "${step.id}"`, ...describeStep(step) })),
+    ...steps.map((step) => ({ location: `step "${step.id}"`, ...getStepFields(step) })),
     ...cards.map((card) => ({
       location: `card "${card.id}"`,
       fences: listFences([...card.front, ...card.back]),
@@ -44,13 +44,13 @@ export function listDrillParts({ id, filePath, items }: DrillSource): ContentPar
     filePath,
     location: `item "${item.id}"`,
     lessonIds: [id],
-    ...describeStep(item),
+    ...getStepFields(item),
   }));
 }
 
 export function createChallengePart(challenge: ChallengeSource): ContentPart {
   const { filePath, lessonIds } = challenge;
-  return { filePath, lessonIds, ...describeStep(challenge) };
+  return { filePath, lessonIds, ...getStepFields(challenge) };
 }
 
 export function listContentParts({ lessons, drills, challenges }: ContentFiles): ContentPart[] {
