@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { OutputFileRow } from '@/components/files/output-file-row';
 import { Button } from '@/components/ui/button';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { findFile, validateOutputFile } from '@/domain/files/program-files';
 import { useIsStored } from '@/hooks/use-is-stored';
 import type { ProgramFile } from '@/types/files';
@@ -34,12 +35,14 @@ export function WrittenFileRow({
         file={outputFile}
         status={isStored ? storedStatus : 'Not saved yet'}
         action={
-          <Button
-            label="Undo"
-            accessibilityLabel={`Undo keeping ${path}`}
-            isCompact
-            onPress={() => keptFiles.undoKeep(keptFile)}
-          />
+          <DoubleTapGuard key="undo">
+            <Button
+              label="Undo"
+              accessibilityLabel={`Undo keeping ${path}`}
+              isCompact
+              onPress={() => keptFiles.undoKeep(keptFile)}
+            />
+          </DoubleTapGuard>
         }
       />
     );
@@ -52,12 +55,14 @@ export function WrittenFileRow({
       file={outputFile}
       status={findFile(programFiles, path) ? 'Keep replaces your copy' : 'Keep it for the next run'}
       action={
-        <Button
-          label="Keep"
-          accessibilityLabel={`Keep ${path}`}
-          isCompact
-          onPress={() => keptFiles.keepFile(outputFile)}
-        />
+        <DoubleTapGuard key="keep">
+          <Button
+            label="Keep"
+            accessibilityLabel={`Keep ${path}`}
+            isCompact
+            onPress={() => keptFiles.keepFile(outputFile)}
+          />
+        </DoubleTapGuard>
       }
     />
   );

@@ -63,6 +63,16 @@ it('places one line of the line puzzle', async () => {
   expect(screen.getAllByLabelText(/^Remove line/)).toHaveLength(1);
 });
 
+it('does not undo Keep', async () => {
+  const { pythonRunner } = await renderApp();
+  await openTab('Playground');
+  const file = { path: 'log.txt', text: 'a', byteCount: 1, base64: 'YQ==' };
+  pythonRunner.enqueueRuns({ outputFiles: [file] });
+  await pressButtons('Run');
+  await doubleTapButton('Keep log.txt', 'Undo keeping log.txt');
+  expect(screen.getByText('Kept for the next run')).toBeOnTheScreen();
+});
+
 it('grades no card on "Show answer"', async () => {
   await renderApp({ completedLessonCount: 1 });
   await openTab('Review');
