@@ -50,7 +50,9 @@ export function CheckPanel({
   const { code, result } = check.report;
   if (result.status !== 'not_graded') {
     return (
+      // The results stay mounted during typing, and a Check can end before the blur event arrives.
       <TestResults
+        key={code}
         code={code}
         caseResults={result.caseResults}
         step={step}

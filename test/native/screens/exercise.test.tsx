@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { curriculum } from '@/services/curriculum';
-import { renderApp } from '@/test/support/render-app';
+import { performAction, renderApp } from '@/test/support/render-app';
 
 import {
   enqueuePassingRuns,
@@ -13,6 +13,7 @@ import {
   pressButtons,
   pressByRole,
 } from './learner-actions';
+import { getAnnouncements } from './system-events';
 
 const ALL_HINT_BUTTONS = ['Hint', /^Next hint/, /^Next hint/];
 
@@ -41,6 +42,15 @@ describe('an exercise with typed code', () => {
     await enterCode('x');
     expect(screen.getByText(/^Out of date/)).toBeOnTheScreen();
     expect(screen.getByText('Passed earlier')).toBeOnTheScreen();
+  });
+
+  it('announces a repeated result that arrives before the blur event', async () => {
+    await pressButtons('Check');
+    await performAction(() => fireEvent(getEditor(), 'focus'));
+    await performAction(() => fireEvent.changeText(getEditor(), 'mine = 2'));
+    await pressButtons('Check');
+    await performAction(() => fireEvent(getEditor(), 'blur'));
+    expect(getAnnouncements().filter((text) => text === '0 of 1 test passed')).toHaveLength(2);
   });
 
   it('restores the last code that passed', async () => {
