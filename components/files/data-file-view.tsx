@@ -70,7 +70,8 @@ function TextFileView({
   const { byteCount } = file.content;
   const inputRef = useRef<TextInput>(null);
   const [isTableShown, setIsTableShown] = useState(isTablePath(path) && byteCount > 0);
-  const hasTable = !isTyping && (isTableShown || isTablePath(path) || isDelimited(content));
+  const hasTable =
+    !isTyping && byteCount > 0 && (isTableShown || isTablePath(path) || isDelimited(content));
   const viewSwitch = {
     label: isTableShown ? 'Show as text' : 'Show as table',
     onPress: () => setIsTableShown(!isTableShown),
@@ -81,7 +82,7 @@ function TextFileView({
     action: hasTable ? viewSwitch : undefined,
   };
 
-  if (isTableShown) return <TableView content={content} {...barProps} />;
+  if (isTableShown && byteCount > 0) return <TableView content={content} {...barProps} />;
   return (
     <>
       {isTyping ? (

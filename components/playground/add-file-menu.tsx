@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
 import { ACCENT_COLORS } from '@/constants/colors';
 import { MAX_FILE_BYTES } from '@/constants/limits';
 import { chooseUnusedPath } from '@/domain/files/file-paths';
@@ -85,7 +85,7 @@ export function AddFileMenu({
             subtitle={`Any kind, up to ${formatByteCount(MAX_FILE_BYTES)}`}
             icon="download"
             accent="orange"
-            trailing={isImporting && <ActivityIndicator aria-label="Importing" />}
+            trailing={isImporting && <Spinner label="Importing" />}
             onPress={importFile}
           />
           <MenuRow

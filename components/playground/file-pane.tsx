@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DataFileView } from '@/components/files/data-file-view';
 import { FileMessage } from '@/components/files/file-message';
 import { useFileContent } from '@/components/files/use-file-content';
+import { Spinner } from '@/components/ui/spinner';
 import { CONTENT_COLUMN } from '@/constants/theme';
 import { isSourcePath } from '@/domain/files/file-paths';
 import { readEditableText, serializeText } from '@/domain/files/file-text';
@@ -29,7 +30,7 @@ export function FilePane({
 }: FilePaneProps): ReactNode {
   const content = useFileContent(file.content);
   if (content === undefined) {
-    return <ActivityIndicator aria-label={`Opening ${file.path}`} style={styles.column} />;
+    return <Spinner label={`Opening ${file.path}`} style={styles.column} />;
   }
   if (content === null) {
     return (

@@ -40,6 +40,12 @@ async function expectNextRunFiles(inputFiles) {
   expect((await getNextRunOptions()).inputFiles).toEqual(inputFiles);
 }
 
+it('offers no table for an empty file', async () => {
+  await importFile('bank.csv', '');
+  expect(screen.getByText('0 bytes')).toBeOnTheScreen();
+  expect(screen.queryByText('Show as table')).not.toBeOnTheScreen();
+});
+
 it('runs with a module that was typed', async () => {
   await pressButtons(ADD_BUTTON, /^New module/);
   await fillField('Name', 'money');
