@@ -60,7 +60,7 @@ export function FillGapsQuestion({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  gap: { minWidth: 48, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, marginVertical: 2 },
+  gap: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, margin: 2 },
   gapFace: { paddingHorizontal: 6 },
   emptyGap: {
     borderWidth: OUTLINE_WIDTH,
