@@ -2,13 +2,11 @@ import maxBy from 'lodash/maxBy';
 
 import { curriculum, loadChallenge } from '@/services/curriculum';
 
-import type { ScreenState } from './screen-state';
+import { suspendPythonStart, type ScreenState } from './screen-state';
 
 const GIFT_CARD = loadChallenge('gift-card-pair');
-const LONGEST_CHALLENGE = maxBy(
-  curriculum.challenges.map(({ id }) => loadChallenge(id)),
-  ({ solution }) => solution.split('\n').length,
-);
+const CHALLENGES = curriculum.challenges.map(({ id }) => loadChallenge(id));
+const LONGEST_CHALLENGE = maxBy(CHALLENGES, ({ solution }) => solution.split('\n').length);
 
 function openList(app) {
   return app.press(/^Challenges/);
@@ -47,5 +45,17 @@ export const CHALLENGE_STATES: Record<string, ScreenState> = {
     query: 'learner=mid-course&fault=python&pythonStart=eager',
     performActions: (app) => app.openChallenge(GIFT_CARD),
     expectedText: 'Skip for now',
+  },
+  'challenge-python-starting': {
+    performActions: (app) => suspendPythonStart(app).then(() => checkGiftCard(INCORRECT_CODE)(app)),
+    expectedText: 'Starting Python…',
+  },
+  'challenge-long-title': {
+    performActions: (app) => app.openChallenge(maxBy(CHALLENGES, 'title.length')),
+  },
+  'challenge-storage-failure': {
+    performActions: (app) =>
+      app.setFault('storage').then(() => checkGiftCard(GIFT_CARD.solution)(app)),
+    expectedText: 'Passed!',
   },
 };

@@ -105,4 +105,14 @@ export const DRAWING_STATES: Record<string, ScreenState> = {
     },
     expectedText: 'Passed!',
   },
+  'drawing-empty': {
+    performActions: (app) =>
+      app.openTab('Playground').then(() => app.runCode('import turtle\npen = turtle.Turtle()')),
+    expectedText: 'Drawing',
+  },
+  'drawing-time-limit': {
+    query: 'learner=mid-course&runTimeoutMs=5000',
+    performActions: (app) => runDrawing(app, `${STAR_PROGRAM}\nimport time\ntime.sleep(60)`),
+    expectedText: 'Stopped: time limit',
+  },
 };

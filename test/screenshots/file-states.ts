@@ -12,6 +12,9 @@ const BANK_EXPORT = `date;payee;amount\n${BANK_ROWS.repeat(301)}`;
 const MONEY_MODULE = 'def parse_cents(text):\n    return int(text.replace(",", ""))';
 const WRITING_PROGRAM = 'open("totals.csv", "w").write("Rail;84")\nprint("Travel is over budget")';
 
+const LONG_NAME = 'Quarterly expenses for the northern region (final) v2.csv';
+const WIDE_TABLE = `date,description\n02.03.2026,"${'Rail, return to Edinburgh. '.repeat(9)}"`;
+
 function createState(performActions, expectedText?): ScreenState {
   return {
     performActions: (app) => app.openTab('Playground').then(() => performActions(app)),
@@ -21,6 +24,28 @@ function createState(performActions, expectedText?): ScreenState {
 
 function importFile(name, content, ...buttonNames) {
   return (app) => app.importFile(name, content).then(() => app.press(...buttonNames));
+}
+
+/** Opens a stored file after a restart. `breakReads` runs in the page. */
+function reopenFile(breakReads) {
+  return async (app) => {
+    await app.importFile('bank.csv', BANK_ROWS);
+    await app.page.waitForFunction(() => JSON.stringify(localStorage).includes('bank.csv'));
+    await app.restart();
+    await app.page.evaluate(breakReads);
+    await app.openTab('Playground');
+    await app.openTab('bank.csv');
+  };
+}
+
+function suspendChunkReads() {
+  IDBObjectStore.prototype.get = () => ({});
+}
+
+function rejectChunkReads() {
+  IDBObjectStore.prototype.get = (key) => {
+    throw new Error(`Simulated read failure for key "${key}"`);
+  };
 }
 
 export const FILE_STATES: Record<string, ScreenState> = {
@@ -58,4 +83,25 @@ export const FILE_STATES: Record<string, ScreenState> = {
     await app.runCode('import money\nmoney.parse_cents("free")');
     await app.openTab('money.py, has the error');
   }),
+  'files-empty': createState(importFile('bank.csv', ''), '0 bytes'),
+  'files-long-text': createState(importFile(LONG_NAME, WIDE_TABLE), /^1 row/),
+  'files-long-name-delete': createState(
+    importFile(LONG_NAME, WIDE_TABLE, /^Options for/, `Delete ${LONG_NAME}`),
+    'Delete this file?',
+  ),
+  'files-importing': createState(async (app) => {
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.press(ADD_BUTTON, /^Import a file/);
+    await fileChooser;
+  }),
+  'files-opening': createState(reopenFile(suspendChunkReads)),
+  'files-unreadable': createState(reopenFile(rejectChunkReads), /^This file can’t be read/),
+  'files-picture-corrupt': createState(
+    importFile('photo.png', Buffer.alloc(64)),
+    /^This picture can’t be shown/,
+  ),
+  'files-storage-failure': createState(async (app) => {
+    await app.setFault('storage');
+    await app.importFile('bank.csv', BANK_EXPORT);
+  }, /^Your latest changes couldn’t be saved/),
 };

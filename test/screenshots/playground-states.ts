@@ -56,6 +56,11 @@ export const PLAYGROUND_STATES: Record<string, ScreenState> = {
     performActions: (app) => runInPlayground(app, 'age = 18\nif age = 18:\n    print("Welcome")'),
     expectedText: 'Change line 2',
   },
+  'playground-fix-long-line': {
+    performActions: (app) =>
+      runInPlayground(app, `pritn("${'Your order has left the warehouse. '.repeat(4)}")`),
+    expectedText: 'Change line 1',
+  },
   'playground-fixed': {
     performActions: async (app) => {
       await runInPlayground(app, 'for day in range(3):\nprint(day)');

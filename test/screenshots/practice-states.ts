@@ -1,3 +1,5 @@
+import { DEFAULT_CODE_FONT_SIZE, MAX_CODE_FONT_SIZE } from '@/constants/limits';
+
 import { navigateFromTab, type ScreenState } from './screen-state';
 
 const query = 'learner=practising';
@@ -8,6 +10,20 @@ function openMistake(title, performActions = async (_app) => {}): ScreenState {
     performActions: async (app) => {
       await app.press(/^Mistakes/, new RegExp(title));
       await performActions(app);
+    },
+  };
+}
+
+function openMistakeAtLargestCodeSize(title): ScreenState {
+  return {
+    query,
+    performActions: async (app) => {
+      await app.openSettings();
+      await app.press(
+        ...Array(MAX_CODE_FONT_SIZE - DEFAULT_CODE_FONT_SIZE).fill('Larger code'),
+        'Back',
+      );
+      await navigateFromTab('Home', /^Mistakes/, new RegExp(title))(app);
     },
   };
 }
@@ -49,4 +65,19 @@ export const PRACTICE_STATES: Record<string, ScreenState> = {
   'placement-intro': openPlacement(),
   'placement-item': openPlacement('Start'),
   'placement-result': openPlacement('Start', ...Array(10).fill('Skip')),
+  'fill-gaps-largest-code': openMistakeAtLargestCodeSize('Fill the gaps'),
+  'order-lines-largest-code': openMistakeAtLargestCodeSize('Order the lines'),
+  'match-pairs-largest-code': openMistakeAtLargestCodeSize('Match the pairs'),
+  'practice-storage-failure': openMistake('Fill the gaps', (app) =>
+    app.setFault('storage').then(() => app.press(...WRONG_TILES)),
+  ),
+  'mistake-python-failed': {
+    ...openMistake('Fix the delivery'),
+    query: `${query}&fault=python`,
+    expectedText: 'Skip for now',
+  },
+  'skills-empty': {
+    query: 'learner=onboarded',
+    performActions: navigateFromTab('Profile', /strong skills$/),
+  },
 };

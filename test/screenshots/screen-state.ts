@@ -15,3 +15,8 @@ export function navigateFromTab(tabName, ...buttonNames) {
     await app.press(...buttonNames);
   };
 }
+
+/** Leaves the request for the interpreter pending, so that Python stays in its starting state. */
+export function suspendPythonStart(app) {
+  return app.page.route('**/interpreter.*', () => {});
+}

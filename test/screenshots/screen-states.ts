@@ -45,6 +45,9 @@ const NAVIGATION_STATES: Record<string, ScreenState> = {
   'reference-entry': {
     performActions: (app) => app.search('str.split').then(() => app.press(/^text\.split\(\),/)),
   },
+  'reference-entry-long-signature': {
+    performActions: (app) => app.search('print').then(() => app.press(/^print\(\),/)),
+  },
   'search-empty': { performActions: (app) => app.press('Search') },
   'search-results': { performActions: (app) => app.search('dict'), expectedText: /^Lesson · / },
   'search-no-results': {

@@ -1,4 +1,4 @@
-import type { ScreenState } from './screen-state';
+import { suspendPythonStart, type ScreenState } from './screen-state';
 
 function typeInShell(keys) {
   return async (app) => {
@@ -55,5 +55,13 @@ export const SHELL_STATES: Record<string, ScreenState> = {
     query: 'learner=onboarded&fault=python',
     performActions: typeInShell(''),
     expectedText: 'Python could not start. Restart the app.',
+  },
+  'shell-starting': {
+    performActions: (app) => suspendPythonStart(app).then(() => typeInShell('')(app)),
+    expectedText: 'Starting Python…',
+  },
+  'shell-long-text': {
+    performActions: typeInShell('[f"invoice_{number:04}.pdf" for number in range(40)]\n'),
+    expectedText: /invoice_0039/,
   },
 };
