@@ -30,6 +30,9 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
   const explanation = explainError(result, code);
   if (!explanation) return null;
   const modulePath = result.error?.module?.path;
+  const fixOffer = result.repair?.fix && (
+    <FixOffer fix={result.repair.fix} failedCode={result.error?.module?.source ?? code} />
+  );
   return (
     <Card role="group" aria-label="Explanation" style={styles.card}>
       {!isShortWindow && <Mascot pose="thinking" size={48} />}
@@ -42,10 +45,10 @@ export function ErrorCard({ result, code }: { result: RunOutcome; code: string }
               : `In ${modulePath}, line ${explanation.line}`}
           </AppText>
         )}
+        {/* A small phone's console shows the start of the card only. */}
+        {isShortWindow && fixOffer}
         <InlineText spans={splitCodeSpans(explanation.message)} variant="bodySmall" />
-        {result.repair?.fix && (
-          <FixOffer fix={result.repair.fix} failedCode={result.error?.module?.source ?? code} />
-        )}
+        {!isShortWindow && fixOffer}
         <EntryLink entryId={explanation.entryId} />
       </Column>
     </Card>

@@ -89,15 +89,15 @@ const useStyles = createThemedStyles((colors) => ({
   offer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
+    marginVertical: SPACING.xs,
     padding: SPACING.sm,
     borderRadius: SPACING.sm,
     backgroundColor: colors.successSurface,
   },
-  change: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  change: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   added: { backgroundColor: colors.success, color: colors.onAccent },
   removed: {
     backgroundColor: colors.danger,

@@ -31,6 +31,18 @@ test.describe('in the Playground', () => {
     await expect(app.getOutput()).toContainText('Error on line 1');
   });
 
+  test('Fix it corrects the program, which then runs', async ({ app }) => {
+    await app.runCode('año = "🐍"\nif año = "🐍":\n    print("Sí")');
+    await app.press('Fix it', 'Run');
+    await expect(app.getOutputLine('Sí')).toBeVisible();
+  });
+
+  test('Fix it is in view on a small phone', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.runCode('for day in range(3):\nprint(day)');
+    await expect(app.getButton('Fix it')).toBeInViewport({ ratio: 1 });
+  });
+
   test('exit(input()) is not reported as an error', async ({ app }) => {
     await app.runCode('exit(input("Press Enter"))');
     await app.submitInput('');

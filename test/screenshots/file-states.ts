@@ -78,6 +78,11 @@ export const FILE_STATES: Record<string, ScreenState> = {
     (app) => app.runCode(WRITING_PROGRAM).then(() => app.press('Keep totals.csv')),
     'Kept for the next run',
   ),
+  'files-not-kept': createState(async (app) => {
+    await app.runCode(WRITING_PROGRAM);
+    await app.getButton('Keep totals.csv').waitFor();
+    await app.runCode('print(open("totals.csv").read())');
+  }, 'File was not kept'),
   'files-module-error': createState(async (app) => {
     await app.addModule('money', MONEY_MODULE);
     await app.runCode('import money\nmoney.parse_cents("free")');
