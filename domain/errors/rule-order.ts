@@ -13,7 +13,6 @@ import {
   MISSING_BREAK_RULES,
 } from './runtime-rules/endless-loop-rules';
 import { FILE_RULES } from './runtime-rules/file-rules';
-import { HIDDEN_NAME_RULES } from './runtime-rules/hidden-name-rules';
 import { IMPORT_RULES } from './runtime-rules/import-rules';
 import { ITERATION_RULES } from './runtime-rules/iteration-rules';
 import { LIBRARY_RULES } from './runtime-rules/library-rules';
@@ -27,14 +26,13 @@ import {
 } from './runtime-rules/limit-rules';
 import { LOOKUP_RULES } from './runtime-rules/lookup-rules';
 import { LOOP_VARIABLE_RULES } from './runtime-rules/loop-variable-rules';
-import { METHOD_CALL_RULES } from './runtime-rules/method-call-rules';
 import { MISREAD_EXPRESSION_RULES } from './runtime-rules/misread-expression-rules';
 import { MISREAD_LINE_RULES } from './runtime-rules/misread-line-rules';
 import { MISSPELT_NAME_RULES } from './runtime-rules/misspelt-name-rules';
 import { NONE_RULES } from './runtime-rules/none-rules';
 import { OBJECT_ATTRIBUTE_RULES } from './runtime-rules/object-attribute-rules';
 import { OPERAND_TYPE_RULES } from './runtime-rules/operand-type-rules';
-import { FAILURE_EXIT_RULES, RAISED_RULES } from './runtime-rules/raised-rules';
+import { RAISED_RULES } from './runtime-rules/raised-rules';
 import { RECURSION_RULES } from './runtime-rules/recursion-rules';
 import { SCOPE_RULES } from './runtime-rules/scope-rules';
 import { SUBSCRIPT_RULES } from './runtime-rules/subscript-rules';
@@ -88,7 +86,6 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...TEST_CODE_RULES,
   ...MISREAD_LINE_RULES,
   ...SCOPE_RULES,
-  ...HIDDEN_NAME_RULES,
   ...MISSPELT_NAME_RULES,
   ...UNKNOWN_NAME_RULES,
   ...CLASS_RULES,
@@ -99,7 +96,6 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...CALL_RULES,
   ...TEXT_OPERAND_RULES,
   ...OPERAND_TYPE_RULES,
-  ...METHOD_CALL_RULES,
   ...ARGUMENT_RULES,
   ...ARGUMENT_TYPE_RULES,
   ...SUBSCRIPT_RULES,
@@ -114,7 +110,7 @@ export const EXCEPTION_RULES: ErrorRule[] = [
   ...RECURSION_RULES,
 ];
 
-export const EXIT_RULES: ErrorRule[] = FAILURE_EXIT_RULES;
+export { EXIT_RULES } from './runtime-rules/raised-rules';
 
 const LOOP_MISTAKE_RULES = [...ENDLESS_LOOP_RULES, ...LOOP_UPDATE_RULES];
 const LOOP_RULES = [...MISSING_BREAK_RULES, ...LOOP_MISTAKE_RULES];

@@ -1,10 +1,10 @@
-import { getWrongTypeAdvice } from '@/domain/errors/call-advice';
+import { findAssignment } from '@/domain/errors/definitions';
+import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { findMethodOwners, listMemberNames } from '@/domain/errors/library-names';
 import { MISSING_ATTRIBUTE } from '@/domain/errors/message-patterns';
 import { findEquivalent } from '@/domain/errors/method-equivalents';
 import { describeOperandOfType, findOperand } from '@/domain/errors/operations';
-import { adviseRewrite } from '@/domain/errors/rule';
 import { adviseClosestName, createFamily } from '@/domain/errors/rule-builders';
 import { findSimilarName } from '@/domain/errors/spelling';
 import { findEnclosing, findStatement, getDefinedName, regex } from '@/domain/errors/statements';
@@ -16,6 +16,48 @@ import {
   isNumberType,
 } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
+
+/** Advises on a dictionary value, such as `groups[key]`, that was not stored as a list. */
+function getListItemAdvice(context: ErrorContext, receiver: string): string | undefined {
+  const [dictionary] = captureGroups(receiver, /^([\w.]+)\[[^[]*\]$/);
+  const pattern = regex`^${dictionary}(?:\[.+\] *= *([^[= ].*)|\.setdefault\([^,]+, *([^[ ].*)\)$)`;
+  const assignment = dictionary && findStatement(context.statements, pattern);
+  if (!assignment) return undefined;
+  const value = captureGroups(assignment.text, pattern).join('');
+  const items = value.replace(/^(?:0|""|''|\{\}|\(\))$/, '');
+  return `Store a list on line ${assignment.lineNumber}: \`[${items}]\` instead of \`${value}\`.`;
+}
+
+/** Advises on a method of the type `owner` that was called on a value of the type `typeName`. */
+function getWrongTypeAdvice(context: ErrorContext, typeName: string, owner: string): string {
+  const receiver = findOperand(context, typeName) || 'value';
+  if (getTypeName(context, `self.${receiver}`) === owner)
+    return `For the object's own \`${receiver}\`, write \`self.${receiver}\`.`;
+  if (owner.startsWith('_io') && typeName === 'PosixPath')
+    return 'Use `.read_text()` or `.write_text()` on a path.';
+  if (typeName.startsWith('_io') && context.marked.endsWith('.append'))
+    return 'Open it with mode `"a"`, and add to it with `.write()`.';
+  if (owner.startsWith('_io')) return 'Open the file with `open()`, and use what that gives back.';
+  if (typeName.startsWith('_io')) return `Read it first with \`${receiver}.read()\`.`;
+  const itemAdvice = owner === 'list' && getListItemAdvice(context, receiver);
+  if (itemAdvice) return itemAdvice;
+  if (/^(?:zip|enumerate)$/.test(typeName) && context.marked.endsWith('.items'))
+    return 'It already gives pairs, so leave out `.items()`.';
+  if (owner === 'set' && findAssignment(context, receiver)?.value === '()')
+    return `For an empty set, write \`${receiver} = set()\`.`;
+  if (typeName === 'tuple' && owner === 'list')
+    return `A tuple cannot change, so make a list with square brackets or \`list(${receiver})\`.`;
+  if (owner === 'str' && isNumberType(typeName))
+    return `Keep it as text, or convert it with \`str(${receiver})\`.`;
+  if (/^(?:list|tuple|set)$/.test(typeName) && owner !== 'list')
+    return 'Use it on one item at a time, for example in a loop.';
+  const line = findAssignment(context, receiver)?.lineNumber;
+  if (typeName === 'str' && owner === 'list')
+    return `Make it a list${line ? ` on line ${line}` : ''}, or build new text with \`+\` and slices.`;
+  return line
+    ? `Check the value that it gets on line ${line}.`
+    : 'Check where this value comes from.';
+}
 
 /** Missing attributes of built-in and library types. */
 export const ATTRIBUTE_RULES = createFamily({ pattern: MISSING_ATTRIBUTE }, [
@@ -65,15 +107,6 @@ export const ATTRIBUTE_RULES = createFamily({ pattern: MISSING_ATTRIBUTE }, [
         owner &&
         `${describeOperandOfType(context, typeName)}, but \`.${name}()\` works on ${describeType(owner)}. ${getWrongTypeAdvice(context, typeName, owner)}`
       );
-    },
-  },
-  {
-    title: 'Misspelt method',
-    entryId: 'attribute-error',
-    explain: (_, typeName, name) => {
-      const member = findSimilarName(name, listMemberNames(typeName));
-      const cause = `There is no \`.${name}\` for ${describeType(typeName)}.`;
-      return member && adviseRewrite(cause, name, member);
     },
   },
   {
@@ -133,7 +166,8 @@ export const ATTRIBUTE_RULES = createFamily({ pattern: MISSING_ATTRIBUTE }, [
         return `${cause} That belongs to \`${className}\` objects, so use one of those here.`;
       if (member)
         return `${cause} \`${name}\` is your own function, so write \`${name}(${receiver})\`.`;
-      if (error.suggestion) return adviseClosestName(cause, name, error.suggestion);
+      const closestName = findSimilarName(name, listMemberNames(typeName)) ?? error.suggestion;
+      if (closestName) return adviseClosestName(cause, name, closestName);
       return `${cause} Check that it is the value you meant; \`print(dir(${receiver}))\` lists what it has.`;
     },
   },

@@ -33,20 +33,6 @@ function matchAssignment(
 /** Errors whose cause is the way that an earlier line made the value. */
 export const EARLIER_LINE_RULES: ErrorRule[] = [
   {
-    title: 'Missing comma between rows',
-    entryId: 'comma',
-    pattern: /^'tuple' object is not callable|^list indices must be/,
-    explain: ({ tokens }) => {
-      const row = tokens.find(
-        ({ text, previous, lineNumber }) =>
-          /^(?:\)\(|\]\[)$/.test(`${previous?.text}${text}`) && previous?.lineNumber !== lineNumber,
-      );
-      const line = row?.previous?.lineNumber;
-      const message = `Python reads two rows as one, because nothing separates them. Add a comma at the end of line ${line}.`;
-      return row && { message, line };
-    },
-  },
-  {
     title: 'Comma makes a tuple',
     entryId: 'tuple-literal',
     typePattern: TYPE_OR_ATTRIBUTE_ERROR,

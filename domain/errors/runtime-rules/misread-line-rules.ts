@@ -6,6 +6,7 @@ import { MISSING_NAME } from '@/domain/errors/message-patterns';
 import { adviseRewrite } from '@/domain/errors/rule';
 import { createFamily } from '@/domain/errors/rule-builders';
 import { findStatement, isClassMember, regex } from '@/domain/errors/statements';
+import { TWO_LOOPS_RULE } from '@/domain/errors/syntax-rules/block-rules';
 import { getTypeName } from '@/domain/errors/values';
 import { BUILTINS } from '@/domain/syntax/python-names';
 
@@ -99,14 +100,7 @@ export const MISREAD_LINE_RULES = createFamily({ pattern: MISSING_NAME }, [
       );
     },
   },
-  {
-    title: 'Two loops, one line',
-    entryId: 'zip',
-    explain: matchLine([
-      /^for (\w+) in ([\w.]+)(?:,| and) (\w+) in ([\w.]+):$/,
-      'A `for` line has only one `in`, so pair the two lists first. Write `for $1, $3 in zip($2, $4):`.',
-    ]),
-  },
+  TWO_LOOPS_RULE,
   {
     title: 'Loop parts swapped',
     entryId: 'for',

@@ -12,6 +12,7 @@ import { UNDEFINED_NAME } from '@/domain/errors/message-patterns';
 import { adviseRewrite } from '@/domain/errors/rule';
 import { adviseSameName, createFamily } from '@/domain/errors/rule-builders';
 import { findSimilarName, findSynonym } from '@/domain/errors/spelling';
+import { findStatement, regex } from '@/domain/errors/statements';
 import { findLoopVariable } from '@/domain/errors/value-origins';
 import { getTypeName, getValue, isNumberType, listDataNames } from '@/domain/errors/values';
 import {
@@ -99,6 +100,28 @@ function listFittingWords({ before, after, line }: ErrorContext, name: string): 
 /** Undefined names that stand for one of the program's names, or for one of Python's. */
 export const MISSPELT_NAME_RULES = createFamily({ pattern: UNDEFINED_NAME }, [
   {
+    title: 'Module not imported',
+    entryId: 'import',
+    explain: (context, name) => {
+      const { statements, after, error } = context;
+      const alias = error.variables.find(({ valueText }) => valueText === `<module ${name}>`);
+      if (alias)
+        return `You imported \`${name}\` under the name \`${alias.name}\`. Write \`${alias.name}\` here.`;
+      const moduleName = name.toLowerCase();
+      const partialImport = findStatement(statements, regex`^from ${name} import`);
+      if (!after.startsWith('.') || !(partialImport || listModuleNames().includes(moduleName)))
+        return null;
+      if (getTypeName(context, moduleName) === 'module') return null;
+      if (name !== moduleName)
+        return `The module is called \`${moduleName}\`, in small letters. Write it that way, with \`import ${moduleName}\` at the top of your program.`;
+      const [member] = captureGroups(after, /^\.(\w+)/);
+      if (name === 'string' && findMethodOwners(member).includes('str')) return null;
+      return partialImport
+        ? `\`from ${name} import …\` brings in single names, not \`${name}\` itself. Leave out \`${name}.\` here, or add \`import ${name}\`.`
+        : `\`${name}\` is a module, which has to be imported before you use it. Add \`import ${name}\` at the top of your program.`;
+    },
+  },
+  {
     title: 'Capital letters matter',
     entryId: 'name-error',
     explain: (context, name) => {
@@ -114,6 +137,15 @@ export const MISSPELT_NAME_RULES = createFamily({ pattern: UNDEFINED_NAME }, [
         return `There is a class \`${knownName}\`, but nothing called \`${name}\`. Use \`${knownName}\` for the class, or first make an object with \`${name} = ${knownName}(…)\`.`;
       const cause = `To Python, \`${name}\` and \`${knownName}\` are different words.`;
       return adviseRewrite(cause, name, knownName);
+    },
+  },
+  {
+    title: 'Module name missing',
+    entryId: 'import',
+    explain: (context, name) => {
+      const owner = findModulesWith(name).find((other) => getTypeName(context, other) === 'module');
+      const cause = `\`${name}\` lives in the \`${owner}\` module.`;
+      return owner && adviseRewrite(cause, name, `${owner}.${name}`);
     },
   },
   {
@@ -160,8 +192,9 @@ export const MISSPELT_NAME_RULES = createFamily({ pattern: UNDEFINED_NAME }, [
         (isCalled && findSynonym(FOREIGN_FUNCTIONS, name));
       if (!newText) return null;
       const message = `Python has nothing called \`${name}\`. Use \`${newText}\` instead.`;
-      const isWordSwap = isName(newText) && !/^(?:\.| *<<)/.test(after);
-      return isWordSwap ? { message, correction: { oldText: name, newText } } : message;
+      const oldText = /^(?:console\.log|System\.out\.println)\b/.exec(name + after)?.[0] ?? name;
+      const isSwap = newText === 'self' || oldText !== name || !/^(?:\.| *<<)/.test(after);
+      return isSwap && isName(newText) ? { message, correction: { oldText, newText } } : message;
     },
   },
   {

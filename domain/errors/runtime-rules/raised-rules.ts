@@ -70,7 +70,7 @@ export const RAISED_RULES: ErrorRule[] = [
 ];
 
 /** `exit(input(…))` only waits for Return, and a library that exits has printed its own reason. */
-export const FAILURE_EXIT_RULES: ErrorRule[] = [
+export const EXIT_RULES: ErrorRule[] = [
   {
     title: 'Program chose to exit',
     entryId: 'sys-exit',

@@ -1,6 +1,7 @@
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import type { RuleResult } from '@/domain/errors/rule';
+import { createFamily } from '@/domain/errors/rule-builders';
 import {
   findEnclosing,
   findStatement,
@@ -43,11 +44,10 @@ function explainRecursion({ statement }: ErrorContext): RuleResult {
     : `\`${name}\` is part of a circle of functions that keep calling each other. Add a case that returns without making another call.`;
 }
 
-export const RECURSION_RULES: ErrorRule[] = [
+export const RECURSION_RULES = createFamily({ typePattern: /^RecursionError$/ }, [
   {
     title: 'Too deep for Snakelet',
     entryId: 'limits',
-    typePattern: /^RecursionError$/,
     pattern: STACK_OVERFLOW,
     explain:
       'Snakelet has less room than a computer for calls nested through objects or built-in functions, and it ran out. If these calls do come to an end, use a loop or a plain function here, or run this program on a computer.',
@@ -55,7 +55,6 @@ export const RECURSION_RULES: ErrorRule[] = [
   {
     title: 'Property calls itself',
     entryId: 'property',
-    typePattern: /^RecursionError$/,
     explain: ({ statement, line }) => {
       const header = findEnclosing(statement, 'def');
       const name = getDefinedName(header);
@@ -69,7 +68,6 @@ export const RECURSION_RULES: ErrorRule[] = [
   {
     title: 'Calls that never end',
     entryId: 'recursion-error',
-    typePattern: /^RecursionError$/,
     explain: explainRecursion,
   },
-];
+]);

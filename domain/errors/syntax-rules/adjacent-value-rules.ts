@@ -1,4 +1,3 @@
-import { findAdjacentOperands, isAdjacentOperand } from '@/domain/errors/adjacent-operands';
 import { isUsedElsewhere } from '@/domain/errors/definitions';
 import { type ErrorContext, replaceEachToken, replaceTokens } from '@/domain/errors/error-context';
 import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
@@ -12,7 +11,7 @@ import {
   type ProgramToken,
   unmaskText,
 } from '@/domain/errors/scan-program';
-import { BUILTINS } from '@/domain/syntax/python-names';
+import { BUILTINS, KEYWORDS } from '@/domain/syntax/python-names';
 
 /** Three or more words, or two of which the first is capitalised. */
 const SENTENCE = /^[A-Za-z]+,?(?: +[\w-]+[,.]?){2,}[.!:]?$|^[A-Z][a-z]+ \w+[.!:]?$/;
@@ -31,6 +30,17 @@ const OPERATOR_WORDS = new Map(
     equals: '==',
   }),
 );
+
+function isAdjacentOperand(token: ProgramToken): boolean {
+  const isConcatenation = token.kind === 'string' && token.previous?.kind === 'string';
+  return isOperand(token) && isOperandEnd(token.previous) && !isConcatenation;
+}
+
+/** Finds the first two values with no comma or operator between them. */
+function findAdjacentOperands({ tokens }: ErrorContext): [ProgramToken, ProgramToken] | [] {
+  const right = tokens.find(isAdjacentOperand);
+  return right?.previous ? [right.previous, right] : [];
+}
 
 /** Returns the source of the value that ends with `token`, including a call's name and brackets. */
 function getOperandText({ lines }: ErrorContext, token: ProgramToken): string {
@@ -73,13 +83,6 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
         `The \`${quote}\` before \`${right.text}\` ends your text. To keep it as part of the text, write \`\\${quote}\`, or put the other kind of quotes around the whole text.`
       );
     },
-  },
-  {
-    title: 'lambda written incorrectly',
-    entryId: 'lambda',
-    explain: ({ line }) =>
-      /\blambda\b(?![\w, *=]*:)/.test(line) &&
-      'A `lambda` lists its parameters without brackets, then a colon, then the result. For example: `lambda a, b: a + b`.',
   },
   {
     title: 'Number after a dot',
@@ -141,17 +144,6 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
     },
   },
   {
-    title: 'Missing comma',
-    entryId: 'comma',
-    explain: ({ tokens }) => {
-      const key = tokens
-        .filter(({ opener }, index) => opener?.text === '{' && tokens[index + 1]?.text === ':')
-        .find(({ kind, previous }) => kind === 'string' && isOperandEnd(previous));
-      const message = `The entries of a dictionary need commas between them. Add one before \`${key?.text}\`.`;
-      return key && { message, line: key.previous?.lineNumber };
-    },
-  },
-  {
     title: 'Key without a value',
     entryId: 'dictionary',
     explain: (context) => {
@@ -194,7 +186,7 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
     entryId: 'statement',
     explain: (context) => {
       const [, right] = findAdjacentOperands(context);
-      if (right?.text !== 'print' || right.opener) return null;
+      if (right?.text !== 'print' || right.opener || KEYWORDS.has(context.marked)) return null;
       return 'This line holds two instructions. Start a new line before `print`.';
     },
   },
@@ -213,7 +205,8 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
     explain: (context) => {
       const [left, right] = findAdjacentOperands(context);
       const isAfterStrayBraces = left?.text === '}' && isOperandEnd(left.opener?.previous);
-      if (!left || !right || isAfterStrayBraces) return null;
+      const isAfterOtherMistake = KEYWORDS.has(context.marked);
+      if (!left || !right || isAfterStrayBraces || isAfterOtherMistake) return null;
       const cause = `\`${getOperandText(context, left)}\` and \`${right.text}\` have nothing between them.`;
       const line = left.lineNumber;
       if (line !== right.lineNumber)
@@ -221,9 +214,11 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
 
       const callee = right.opener?.previous;
       const next = context.tokens[context.tokens.indexOf(right) + 1];
-      const isUnknownWord =
-        right.kind === 'name' && !BUILTINS.has(right.text) && !isUsedElsewhere(context, right.text);
-      if (isUnknownWord && callee?.text === 'print' && !/^[=(.[]$/.test(next?.text ?? ''))
+      const hasUnknownWord = [left, right].some(
+        ({ kind, text }) =>
+          kind === 'name' && !BUILTINS.has(text) && !isUsedElsewhere(context, text),
+      );
+      if (hasUnknownWord && callee?.text === 'print' && !/^[=(.[]$/.test(next?.text ?? ''))
         return `${cause} Put a comma or an operator between two values, and quotes around any words that are text.`;
       const isGroup =
         right.opener?.text === '(' &&
@@ -245,12 +240,11 @@ export const ADJACENT_VALUE_RULES: ErrorRule[] = [
           message: `${cause} Add a comparison such as \`==\`, or join two conditions with \`and\` or \`or\`.`,
           entryId: 'equal',
         };
-      if (!isUnknownWord) {
-        if (left.opener?.previous?.text === 'print' && !right.opener)
-          return `${cause} To show both, put them inside the brackets with a comma between them.`;
-        return `${cause} Add ${left.previous ? 'an operator such as `+` or `*`' : '`=` to store a value, or brackets to call a function'}.`;
-      }
-      return `${cause} ${left.kind === 'name' ? 'If they are text, put quotes around them' : `If \`${right.text}\` is a unit or a note, remove it or put \`#\` before it`}; if not, add an operator.`;
+      if (left.opener?.previous?.text === 'print' && !right.opener)
+        return `${cause} To show both, put them inside the brackets with a comma between them.`;
+      // Elsewhere, two words in a row are as often pseudocode, which no operator repairs.
+      if (!right.opener && !/=|^return /.test(context.before)) return null;
+      return `${cause} Add an operator such as \`+\` or \`*\`${hasUnknownWord ? ', put quotes around text, or put `#` before a note' : ''}.`;
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { findDefinition, isUsedElsewhere, listBindings } from '@/domain/errors/definitions';
+import { findDefinition, listBindings } from '@/domain/errors/definitions';
 import { replaceEachToken, splitAssignment } from '@/domain/errors/error-context';
 import {
   captureGroups,
@@ -70,26 +70,13 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
         .filter((token) => isStrayEqualsSign(token) && isOperandEnd(token.previous))
         .filter(({ lineNumber }) => lineNumber === context.lineNumber);
       if (start < 0 || !signs[0] || error.message.includes('conditional expression')) return null;
-      const newLine = repairCondition(replaceEachToken(context, signs, () => '=='));
+      const comparison = replaceEachToken(context, signs, () => '==');
+      // The `if` of a comprehension can start a line too, and takes no colon.
+      const newLine = start === 0 ? repairCondition(comparison) : comparison;
       const [value] = captureGroups(line, /^return \w+ *= *(.+)/);
       return value
         ? `\`return\` cannot store a value with \`=\`. Write \`return ${value}\` to hand it back, or \`${newLine}\` to compare.`
         : adviseRewrite('One `=` stores a value, and two compare values.', line, newLine);
-    },
-  },
-  {
-    title: 'Missing comma',
-    entryId: 'comma',
-    explain: (context) => {
-      const [names] = captureGroups(context.line, /^for ([\w ]+?) in /);
-      const words = splitWords(names);
-      return (
-        words.length > 1 &&
-        !words.includes('range') &&
-        words.some((word) => isUsedElsewhere(context, word)) &&
-        !context.statement?.next?.text.includes(names) &&
-        adviseRewrite('The names of a loop need commas between them.', names, words.join(', '))
-      );
     },
   },
   {
@@ -98,17 +85,10 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     explain: ({ line }) => {
       const [name] = captureGroups(line, MULTI_WORD_TARGET);
       const words = splitWords(name);
-      if (words[1] === 'and' && !line.startsWith('for ')) return null;
-      const alternative = line.startsWith('for ')
-        ? `, or \`${words.join(', ')}\` for separate names`
-        : '';
-      return (
-        name &&
-        (!KEYWORDS.has(words[0] ?? '') || /^(?:class|pass|break) /.test(name)) &&
-        words[0] !== 'self' &&
-        !(alternative && words.includes('in')) &&
-        `A name cannot contain spaces. Write \`${words.join('_')}\` instead of \`${name}\`${alternative}.`
-      );
+      const isLoop = line.startsWith('for ');
+      const isKeyword = KEYWORDS.has(words[0] ?? '') && !/^(?:class|pass|break) /.test(name);
+      if (!name || isKeyword || /^self |^\w+ and | (?:in|range)\b/.test(name)) return null;
+      return `A name cannot contain spaces. Write \`${words.join('_')}\` instead of \`${name}\`${isLoop ? `, or \`${words.join(', ')}\` for separate names` : ''}.`;
     },
   },
   {
@@ -132,7 +112,7 @@ export const ASSIGNMENT_RULES: ErrorRule[] = [
     pattern: INVALID_TARGET,
     explain: ({ before, marked }) =>
       marked &&
-      /\bfor [\w, ]*$/.test(before) &&
+      /\bfor [\w, ([]*$/.test(before) &&
       `After \`for\` comes a name that holds each value in turn, so \`${marked}\` cannot go there. Use a plain name, as in \`for item in …\`.`,
   },
   {

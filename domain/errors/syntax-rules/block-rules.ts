@@ -39,6 +39,17 @@ function explainDetachedClause(context: ErrorContext): RuleResult {
     : { message: describeDetachedClause(context, statement), entryId: marked };
 }
 
+/** Without its second `for`, the line is valid and fails at run time. */
+export const TWO_LOOPS_RULE: ErrorRule = {
+  title: 'Two loops, one line',
+  entryId: 'zip',
+  explain: matchLine([
+    /^for (\w+) in ([\w.]+)(?:,| and|) (?:for )?(\w+) in ([\w.]+):?$/,
+    'To go through two lists side by side, pair them with `zip()`.',
+    'for $1, $3 in zip($2, $4):',
+  ]),
+};
+
 export const BLOCK_RULES: ErrorRule[] = [
   {
     title: 'Colon comes too early',
@@ -61,15 +72,7 @@ export const BLOCK_RULES: ErrorRule[] = [
       ],
     ),
   },
-  {
-    title: 'Two loops, one line',
-    entryId: 'zip',
-    explain: matchLine([
-      /^for (\w+) in ([\w.]+)(?:,| and|) for (\w+) in ([\w.]+):?$/,
-      'To go through two lists side by side, pair them with `zip()`.',
-      'for $1, $3 in zip($2, $4):',
-    ]),
-  },
+  TWO_LOOPS_RULE,
   {
     title: 'for written incorrectly',
     entryId: 'for',
@@ -149,7 +152,7 @@ export const BLOCK_RULES: ErrorRule[] = [
         /^for (\w+) +(?:(?:of|on|is|im|ni|from|=) +|in(?=range))?(?!in\b)([\w["'].*?):?$/,
       );
       const header = `for ${name} in ${/^\d+$/.test(values) ? `range(${values})` : values}:`;
-      if (name && name !== 'in')
+      if (name && name !== 'in' && !/= *\d/.test(text))
         return adviseRewrite('A `for` loop needs the word `in` after its variable.', text, header);
       return `A \`for\` loop needs a variable, the word \`in\` and something to go through, as in \`for i in range(5)\`.${/[<>]/.test(text) ? ' To repeat while a condition holds, use `while`.' : ''}`;
     },
@@ -179,7 +182,7 @@ export const BLOCK_RULES: ErrorRule[] = [
         ((isBeforeAssignment && error.message === 'invalid syntax') ||
           /^(?:print|return|break|continue|pass)$/.test(marked) ||
           error.message === "expected ':'") &&
-        `Python needs a colon after \`${before.trim()}\`. Add it, and put the rest on an indented line below.`
+        `Python needs a colon after \`${before.trim()}\`. The rest can follow it, or go on an indented line below.`
       );
     },
   },

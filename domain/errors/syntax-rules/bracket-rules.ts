@@ -54,7 +54,6 @@ function getClosingBracket(opening: string): string {
 
 const COMMON_CALLABLE =
   /^(?:print|exec|input|len|range|int|float|str|round|abs|sorted|type|enumerate|zip|append|write|\w+Error|Exception)$/;
-const HEADER_WITHOUT_COLON = /^(?:if|elif|else|for|while)\b[^:]*$/;
 const TEST_OPERATOR = / *(?:[<>]|[=!]=)| (?:and|or|not|in|is|if) /;
 const ANY_OPERATOR = / *(?:[-+*/%<>]|[=!]=)| (?:and|or|not|in|is|if) /;
 const SEVERAL_BARE_WORDS = /^[A-Za-z]+,? (?!(?:if|and|or|in|is|not)\b)[\w ,]+[.!?]*$/;
@@ -78,12 +77,10 @@ function explainBareCall(context: ErrorContext): RuleResult {
   const [head, rest, colon] = captureGroups(line, regex`^(.*?)\b${name}\b *(.+?)(:?);?$`);
   const isOtherStatement = /^(?:def|except)\b/.test(head) || /^[\w ]+=[^=]|^[({]/.test(rest);
   const hasEarlierMistake =
-    (before + marked).length < head.length || (name === 'print' && HEADER_WITHOUT_COLON.test(head));
-  if (isOtherStatement || hasEarlierMistake) return null;
+    (before + marked).length < head.length || (name === 'print' && /[\w)\]] *$/.test(head));
+  if (isOtherStatement || hasEarlierMistake || error.message.startsWith('unmatched')) return null;
   const adviseCall = (cause: string, call: string): RuleResult =>
     adviseRewrite(cause, line, `${head}${name}(${call}`);
-  if (error.message.startsWith('unmatched'))
-    return adviseCall(`The \`(\` after \`${name}\` is missing.`, rest + colon);
 
   const cause = `\`${name}\` needs round brackets around what you give it`;
   if (hasOpenBracket(head) || tokens.some((token) => token.lineNumber > lineNumber))

@@ -24,9 +24,15 @@ export const COLLECTION_RULES: ErrorRule[] = [
   {
     title: 'Dictionary needs curly brackets',
     entryId: 'dictionary',
-    explain: ({ tokens, marked, line }) => {
+    explain: ({ tokens, before, marked, after, line }) => {
+      if (marked !== ':') return null;
+      if (/[[(]_*$/.test(maskBrackets(before)) && /\S for /.test(after))
+        return {
+          message: 'A comprehension of `key: value` pairs needs `{ }` around it.',
+          entryId: 'dict-comprehension',
+        };
       const [target, key, value] = captureGroups(line, PAIR_ADDED_BY_METHOD);
-      if (target && marked === ':')
+      if (target)
         return `A \`key: value\` pair only works between curly brackets. To add one entry, write \`${target}[${key}] = ${value}\`.`;
       const colon = tokens.find(
         ({ text, previous, opener }) =>
@@ -41,7 +47,6 @@ export const COLLECTION_RULES: ErrorRule[] = [
       const isPair =
         colon && (!isOperandEnd(owner) || /^(?:append|update|add|dict)$/.test(owner?.text ?? ''));
       return (
-        marked === ':' &&
         isPair &&
         `A \`key: value\` pair only works between curly brackets. Write \`{${colon.previous?.text}: …}\`.`
       );
@@ -108,14 +113,5 @@ export const COLLECTION_RULES: ErrorRule[] = [
         `A comprehension has no commas or colons between or after its parts. Write it as ${form}.`
       );
     },
-  },
-  {
-    title: 'Dictionary needs curly brackets',
-    entryId: 'dict-comprehension',
-    explain: ({ before, marked, after }) =>
-      marked === ':' &&
-      /[[(]_*$/.test(maskBrackets(before)) &&
-      / for /.test(after) &&
-      'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.',
   },
 ];

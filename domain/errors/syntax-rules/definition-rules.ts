@@ -107,42 +107,16 @@ export const DEFINITION_RULES: ErrorRule[] = [
     ]),
   },
   {
-    title: 'Type hint needs colon',
-    entryId: 'type-hint',
-    explain: matchLine([
-      /^(def .*?[(,] *\w+)(?: +| *-> *)((?:int|float|str|bool|list|dict) *[,)].*)/,
-      'A colon joins a parameter to its type.',
-      '$1: $2',
-    ]),
-  },
-  {
-    title: 'Default needs one =',
-    entryId: 'default-parameter',
-    explain: matchLine([
-      /^(def .*[(,] *\w+) *== *(.*)/,
-      'Two equals signs compare, and one sets a default value.',
-      '$1=$2',
-    ]),
-  },
-  {
-    title: 'Dot in a parameter',
+    title: 'Parameter written incorrectly',
     entryId: 'parameter',
-    explain: ({ line }) =>
-      /^def \w+\((?:self, *)?self\. *\w/.test(line) &&
-      adviseRewrite(
-        'Parameters are plain names with commas between them, and `self.` is only used inside the method.',
-        line,
-        line.replace(/\(self\./, '(self, self.').replace(/\bself\. */g, ''),
-      ),
-  },
-  {
-    title: 'Star after the name',
-    entryId: 'args',
-    explain: matchLine([
-      /^(def .*[(, ])(\w+)(\*\*?)([,)].*)$/,
-      'The `$3` goes in front of the parameter.',
-      '$1$3$2$4',
-    ]),
+    explain: matchLine(
+      [/^(def .*[(,] *\w+) *== *(.*)/, 'A default value takes one equals sign, not two.', '$1=$2'],
+      [/^(def .*[(, ])(\w+)(\*\*?)([,)].*)$/, 'The `$3` goes in front of the name.', '$1$3$2$4'],
+      [
+        /^def \w+\((?:self, *)?self\. *(\w+)/,
+        'Parameters are plain names with commas between them, as in `(self, $1)`. `self.` is only used inside the method.',
+      ],
+    ),
   },
   {
     title: 'Named value written incorrectly',

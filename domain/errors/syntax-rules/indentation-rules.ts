@@ -1,6 +1,6 @@
-import { captureGroups, maskBrackets } from '@/domain/errors/expressions';
-import { adviseLine } from '@/domain/errors/line-repair';
-import type { ErrorRule, RuleResult } from '@/domain/errors/rule';
+import { maskBrackets } from '@/domain/errors/expressions';
+import { adviseLine, HEADER_KEYWORD } from '@/domain/errors/line-repair';
+import { adviseRewrite, type ErrorRule, type RuleResult } from '@/domain/errors/rule';
 import { getDefinedName, getFirstWord, type Statement } from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
 import { KEYWORDS } from '@/domain/syntax/python-names';
@@ -18,17 +18,11 @@ function isOutsideBlock(header: Statement, next: Statement): boolean {
 }
 
 function explainEmptyBlock(header: Statement): RuleResult {
-  const { next, parent, indent, lineNumber } = header;
+  const { next, indent, lineNumber } = header;
   const keyword = `\`${getFirstWord(header)}\``;
   const subject = `The ${keyword} on line ${lineNumber}`;
   if (!next || isOutsideBlock(header, next)) {
     const message = `${subject} has no code under it, and comments do not count. Add an indented line, or \`pass\` if there is nothing to do yet.`;
-    return { message, line: lineNumber };
-  }
-  const isHeaderTooDeep =
-    parent && header.previous === parent && indent - parent.indent === 2 * INDENT_WIDTH;
-  if (isHeaderTooDeep && next.indent === indent) {
-    const message = `${subject} is indented as far as the line that should be inside it. Move the ${keyword} line four spaces to the left.`;
     return { message, line: lineNumber };
   }
   const cause = `${subject} needs at least one indented line under it`;
@@ -36,7 +30,7 @@ function explainEmptyBlock(header: Statement): RuleResult {
     return `${cause}. Add its code, or \`pass\`, four spaces further in than the ${keyword}.`;
   return next.lineNumber > lineNumber + 1
     ? `${cause}, and comments do not count. Indent line ${next.lineNumber} if it belongs there; if not, add the missing code or \`pass\`.`
-    : `${cause}. Start line ${next.lineNumber} four spaces further in than the ${keyword}.`;
+    : `${cause}. Start line ${next.lineNumber} further in than the ${keyword}, usually by four spaces.`;
 }
 
 export const INDENTATION_RULES: ErrorRule[] = [
@@ -71,6 +65,22 @@ export const INDENTATION_RULES: ErrorRule[] = [
     },
   },
   {
+    title: 'Code after the colon',
+    entryId: 'colon',
+    pattern: /^unexpected indent/,
+    explain: ({ statement }) => {
+      const { text = '', lineNumber: line } = statement?.previous ?? {};
+      if (!HEADER_KEYWORD.test(text) || !/:./.test(maskBrackets(text))) return null;
+      const cause = `Line ${line} already has code after its colon, so no indented lines can follow.`;
+      const header = text
+        .replace(/^(class \w+) *: *([A-Z]\w*)$/, '$1($2):')
+        .replace(/^except *: *([A-Z]\w*)$/, 'except $1:')
+        .replace(/^else *: *(\w+ *(?:[<>]|[=!]=).*)/, 'elif $1:');
+      if (header !== text) return { ...adviseRewrite(cause, text, header), line };
+      return `${cause} Move that code down to an indented line of its own.`;
+    },
+  },
+  {
     title: 'Unexpected indentation',
     entryId: 'indentation',
     pattern: /^unexpected indent/,
@@ -78,26 +88,6 @@ export const INDENTATION_RULES: ErrorRule[] = [
       const previous = statement?.previous;
       if (!previous)
         return 'This line starts with spaces, but it is not inside a block. Remove the spaces in front of it.';
-      const [keyword, rest] = captureGroups(previous.text, /^(else|except) *: *(.+)$/);
-      const [child, parent] = captureGroups(previous.text, /^class (\w+) *: *([A-Z]\w*)$/);
-      if (child)
-        return {
-          message: `The colon on line ${previous.lineNumber} ends the class too early, because a parent goes in brackets. Write \`class ${child}(${parent}):\`.`,
-          line: previous.lineNumber,
-          entryId: 'inheritance',
-        };
-      if (/^[A-Z]\w*$|^\w+ *(?:[<>]|[=!]=)/.test(rest))
-        return {
-          message: `On line ${previous.lineNumber}, the colon ends the \`${keyword}\` before \`${rest}\`. Write \`${keyword === 'else' ? 'elif' : keyword} ${rest}:\`.`,
-          line: previous.lineNumber,
-        };
-      if (/^(?:if|elif|else|for|while|def|try|except)\b.*:./.test(maskBrackets(previous.text)))
-        return `Line ${previous.lineNumber} already has code after its colon, so no indented lines can follow. Move that code down to an indented line of its own.`;
-      if (previous.indent % INDENT_WIDTH === 3 && statement.indent === previous.indent + 1)
-        return {
-          message: `Line ${previous.lineNumber} starts with ${previous.indent} spaces, but the next line of its block has ${statement.indent}. Add the missing space.`,
-          line: previous.lineNumber,
-        };
       return `This line is indented further than line ${previous.lineNumber}, which does not start a block with a keyword and \`:\`. Line the two up.`;
     },
   },

@@ -47,7 +47,8 @@ function findIntendedKeyword(context: ErrorContext): [word: string, keyword: str
   // No statement starts with `is`, so it is a misspelling although it is a keyword.
   const isMisspelling = statement?.tokens[0]?.kind === 'name' || word === 'is';
   if (word.length < 2 || !isMisspelling || !statement?.text.startsWith(word)) return null;
-  const header = hasBody(statement) && !rest.endsWith(':') ? `${rest}:` : rest;
+  const isHeader = hasBody(statement) || /^(?:if|elif|while)[ (]+\w.*[<=>]/i.test(line);
+  const header = isHeader && !rest.endsWith(':') ? `${rest}:` : rest;
   const maxEditCount = word.length > 3 && header.endsWith(':') && !header.startsWith('(') ? 2 : 1;
   const [keyword] = STATEMENT_SHAPES.filter(([, shape]) => shape.test(header))
     .map(([candidate]) => candidate)
@@ -158,15 +159,6 @@ export const KEYWORD_RULES: ErrorRule[] = [
     ),
   },
   {
-    title: 'lambda needs no return',
-    entryId: 'lambda',
-    explain: matchLine([
-      /^(.*\blambda\b[\w, ]*:) *return (.+)$/,
-      'A `lambda` hands back its result by itself, without `return`.',
-      '$1 $2',
-    ]),
-  },
-  {
     title: 'Keyword written twice',
     entryId: 'keyword',
     explain: matchLine(
@@ -205,8 +197,9 @@ export const KEYWORD_RULES: ErrorRule[] = [
         const isDefined = text === marked && before !== '' && /^(?:def|class|as|\.)$/.test(left);
         return KEYWORDS.has(text) && (isTarget || isParameter || isLoopVariable || isDefined);
       });
-      const isArgument = KEYWORDS.has(marked) && /^[,)]/.test(after) && line.includes(`(${marked}`);
-      const word = token?.text ?? (isArgument && marked);
+      const isArgument = /^[,)]/.test(after) && line.includes(`(${marked}`);
+      const isValue = KEYWORDS.has(marked) && (isArgument || /^ *[/%]/.test(after));
+      const word = token?.text ?? (isValue && marked);
       if (!word) return null;
       return word === 'del' && token?.previous?.text === '.'
         ? {

@@ -19,7 +19,7 @@ const BLOCK_START =
 
 /** `let x = 1`; the groups are the first word and the rest. */
 const DECLARATION =
-  /^(var|let|const|int|integer|float|double|[Ss]tring|str|char|bool|boolean|long|[Dd]im|val|set) +([A-Za-z_]\w* *(?:=.*|(?:, *\w+)*;?))$/;
+  /^((?:declare )?(?:var|let|const|int|integer|float|double|string|str|char|bool|boolean|long|dim|val|set|declare)) +([A-Za-z_]\w* *(?:=.*|(?:, *\w+)*;?))$/i;
 
 /** `for (i = 0; …)`, `for i = 1 to 5` or `for i in 1..5`; the group is the counter. */
 const COUNTING_LOOP =
@@ -42,7 +42,7 @@ const KEYWORD_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
 ];
 
 /** `a && b` or `a || b` between plain names that do not look like booleans; the group is the symbol. */
-const DOUBLED_SET_OPERATOR = /\b(?!is_|has_)\w+ *([&|])\1 *(?!is_|has_)\w+\b(?![.(])/;
+const DOUBLED_SET_OPERATOR = /\b(?!is_|has_|\d)\w+ *([&|])\1 *(?!is_|has_)\w+\b(?![.(])/;
 
 /** `text does not contain part`; the groups are the text and the part. */
 const NEGATED_CONTAINS = /\b(\w+) (?:does )?not (?:contain|include)s? ("[^"]*"|'[^']*'|\w+)/;
@@ -71,8 +71,9 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
       const hasBrace =
         TRAILING_BRACE.test(maskBrackets(header)) && !/\b(?:in|return) *\{/.test(header);
       const message =
-        'Python does not put `{ }` around a block. End this line with `:` and indent the lines that belong to it.';
-      return BLOCK_START.test(header) && hasBrace && { message, line };
+        'Python does not put `{ }` around a block. End its first line with `:` and indent the lines that belong to it.';
+      const isBelowHeader = header === '{' && statement?.previous?.text.endsWith(':');
+      return (isBelowHeader || (BLOCK_START.test(header) && hasBrace)) && { message, line };
     },
   },
   {
@@ -115,18 +116,21 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     title: 'Word instead of colon',
     entryId: 'colon',
     explain: ({ line }) => {
-      const [word] = captureGroups(line, /^(?:if|elif|while|for)\b.* (then|do)\b/);
+      const [word] = captureGroups(line, /^(?:if|elif|while|for)\b.* (then|do)\b/i);
       const cause = `Python uses a colon where other languages say \`${word}\`.`;
-      return word && adviseLine(cause, line, line.replace(/,? (?:then|do)\b:?/, ':'));
+      return word && adviseLine(cause, line, line.replace(/,? (?:then|do)\b:?/i, ':'));
     },
   },
   {
-    title: 'No end marker needed',
+    title: 'No block marker needed',
     entryId: 'indentation',
-    explain: matchLine([
-      /^(end +(?:if|for|while|def|function))$/i,
-      'A Python block ends where its indentation ends. Delete `$1`.',
-    ]),
+    explain: matchLine(
+      [
+        /^(end +(?:if|for|while|def|function));?$/i,
+        'A Python block ends where its indentation ends. Delete `$1`.',
+      ],
+      [/^(then|do) +(\w+ *(?:\(|[-+*/]?=).*)/i, 'A Python block starts without `$1`.', '$2'],
+    ),
   },
   {
     title: 'Conversion written incorrectly',
@@ -141,7 +145,7 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     title: 'Printing needs print()',
     entryId: 'print',
     explain: ({ line }) => {
-      const [word, value] = captureGroups(line, /^(?!print )(\w+) +(["'].*|\w+)$/);
+      const [word, value] = captureGroups(line, /^(?!print )(\w+) +(["'].*?|\w+);?$/);
       const isPrintWord =
         /^(?:echo|puts|say|display|output|write)$/i.test(word) || countEdits(word, 'print') <= 1;
       const cause = 'Python shows text with `print`, in small letters and with brackets.';
@@ -158,21 +162,35 @@ export const OTHER_LANGUAGE_RULES: ErrorRule[] = [
     ]),
   },
   {
-    title: 'Return type needs ->',
+    title: 'Type hint written incorrectly',
     entryId: 'type-hint',
-    explain: matchLine([
-      /^(def \w+\(.*\))(?: *(?:: *->|=>|- >|-->|>|returns) *|: *(?=\w+:$))([\w[\], |]+):?$/,
-      'A return type goes after `->`, and the colon comes last.',
-      '$1 -> $2:',
-    ]),
+    explain: matchLine(
+      [
+        /^(def \w+\(.*\))(?: *(?:: *->|=>|- >|-->|>|returns) *|: *(?=\w+:$))([\w[\], |]+):?$/,
+        'A return type goes after `->`, and the colon comes last.',
+        '$1 -> $2:',
+      ],
+      [
+        /^(def .*?[(,] *\w+)(?: +| *-> *)((?:int|float|str|bool|list|dict) *[,)].*)/,
+        'A colon joins a parameter to its type.',
+        '$1: $2',
+      ],
+    ),
   },
   {
-    title: 'Arrow instead of lambda',
+    title: 'lambda written incorrectly',
     entryId: 'lambda',
-    explain: matchLine([
-      /(?:= *\(|key *= *|lambda )([\w, ]+?)\)? *[=-]>/,
-      'Python writes a short function with `lambda` and a colon, not an arrow. Start it with `lambda $1:`.',
-    ]),
+    explain: matchLine(
+      [
+        /(?:= *\(|key *= *|lambda )([\w, ]+?)\)? *[=-]>/,
+        'Python writes a short function with `lambda` and a colon, not an arrow. Start it with `lambda $1:`.',
+      ],
+      [/^(.*\blambda\b[\w, ]*:) *return (.+)$/, 'A `lambda` needs no `return`.', '$1 $2'],
+      [
+        /\blambda\b *[(\w](?![\w, *=]*:)/,
+        'A `lambda` lists its parameters without brackets, then a colon, then the result. For example: `lambda a, b: a + b`.',
+      ],
+    ),
   },
   {
     title: 'Not a Python operator',

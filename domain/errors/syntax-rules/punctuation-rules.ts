@@ -83,7 +83,12 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     entryId: 'colon',
     explain: ({ marked, line, error, tokens, before, after, statement }) => {
       const isHeader = HEADER_KEYWORD.test(line);
-      if (!isHeader && line.endsWith(':') && !tokens[tokens.length - 1]?.opener) {
+      if (
+        !isHeader &&
+        line.endsWith(':') &&
+        !hasOpenBracket(before) &&
+        !tokens[tokens.length - 1]?.opener
+      ) {
         if (hasBody(statement))
           return 'This line starts a block, but not with a word that Python knows. Start it with `if`, `for`, `while`, `def` or `class`.';
         const cause = 'Only a line that starts a block, such as `if` or `def`, ends with a colon.';

@@ -15,9 +15,6 @@ const QUOTED_F_STRING_FIELD = /\bf(["'])[^"']*\1\{[^{}]+\}[^"']*\1[^"']*\1/;
 /** As in it's, we're, o'clock and O'Neill. */
 const WORD_AFTER_APOSTROPHE = /^(?:[stmd]|re|ve|ll|clock|[A-Z][a-z]+)$/;
 
-/** The groups are the opening quote, the contents and the next quote of either kind. */
-const QUOTED_TEXT = /^\w{0,2}(["'])([^"']*)(["'])(?:[)\]}:\s]*$| *[,+)])/;
-
 function explainInnerQuote(quote: string): string {
   const [name, otherQuote] = quote === '"' ? ['single', "'"] : ['double', '"'];
   return `The \`${quote}\` inside your text ends it too early. Put ${name} quotes (\`${otherQuote}\`) around the whole text, or write \`\\${quote}\` inside it.`;
@@ -100,19 +97,6 @@ export const STRING_RULES: ErrorRule[] = [
       `The text that starts here with \`${unmaskText(line).includes("'''") ? "'''" : '"""'}\` never ends. Close it with the same three quotes, or use one quote at each end.`,
   },
   {
-    title: 'Quotes do not match',
-    entryId: 'string-literal',
-    pattern: /^unterminated (?:[ft]-)?string/,
-    explain: ({ before, marked, after }) => {
-      if (OPEN_F_STRING_FIELD.test(before)) return null;
-      const [opening, content, closing] = captureGroups(unmaskText(marked + after), QUOTED_TEXT);
-      return (
-        opening !== closing &&
-        `This text opens with \`${opening}\` but closes with \`${closing}\`. Use the same quote at both ends: \`${opening}${content}${opening}\`.`
-      );
-    },
-  },
-  {
     title: 'Text without quotes',
     entryId: 'string-literal',
     pattern: /^unterminated string/,
@@ -125,18 +109,11 @@ export const STRING_RULES: ErrorRule[] = [
     title: 'Missing quote',
     entryId: 'string-literal',
     pattern: /^unterminated (?:[ft]-)?string/,
-    explain: ({ before, marked, after, lines, lineNumber }) => {
-      const [quote, rest] = captureGroups(unmaskText(marked + after), /(["'])(.*)/);
+    explain: ({ marked, after, lines, lineNumber }) => {
+      const [quote] = captureGroups(unmaskText(marked + after), /(["'])/);
       if (!quote) return null;
-      const isAtEnd = /^[)\]:\s]*$/.test(rest);
-      if (isAtEnd && /["']$/.test(unmaskText(before)))
-        return `This line ends with a \`${quote}\` that has no partner. Remove it, or add the one that is missing.`;
-      if (before.includes(quote))
-        return `One \`${quote}\` on this line has no partner. Check that every piece of text has a quote at its start and another at its end.`;
-      if (/[\w.!?:] *$/.test(before) && (isAtEnd || /^ *[,+]/.test(rest)))
-        return `This text has a closing \`${quote}\` but no opening one. Add \`${quote}\` where the text starts.`;
       const isContinued = unmaskText(lines[lineNumber] ?? '').split(quote).length === 2;
-      return `The text that starts with \`${quote}\` is not closed on this line. Add \`${quote}\` where it ends${isContinued ? ', or use triple quotes for text on several lines' : ''}.`;
+      return `One \`${quote}\` on this line has no partner. Give every piece of text the same quote at its start and its end${isContinued ? ', or use triple quotes for text on several lines' : ''}.`;
     },
   },
   {
@@ -145,13 +122,6 @@ export const STRING_RULES: ErrorRule[] = [
     pattern: /^\((?:unicode|value) error\).*(?:escape|\\N)/,
     explain:
       'In text, a backslash starts a special code such as `\\n`, and this one is not a valid code. Write `\\\\` for a real backslash, or put `r` before the opening quote.',
-  },
-  {
-    title: 'Empty braces in f-string',
-    entryId: 'f-string',
-    pattern: /^[ft]-string: valid expression required/,
-    explain:
-      'Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write `{{}}` to show the braces themselves.',
   },
   {
     title: 'Unmatched brace in f-string',
@@ -171,14 +141,7 @@ export const STRING_RULES: ErrorRule[] = [
       'A `{` in this f-string is never closed. Add `}` straight after the value that it shows.',
   },
   {
-    title: 'Exclamation mark inside braces',
-    entryId: 'f-string',
-    pattern: /^[ft]-string: .*conversion/,
-    explain:
-      'Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an exclamation mark, move it after the `}`.',
-  },
-  {
-    title: 'Not code inside braces',
+    title: 'Braces need one value',
     entryId: 'f-string',
     explain: ({ error, before }) => {
       const isInField =

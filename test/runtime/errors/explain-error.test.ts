@@ -145,6 +145,13 @@ describe('explainError', () => {
     });
   });
 
+  it.each(['where n % 3 = 0', 'for n in 7 range(9): pass'])(
+    'falls back for the pseudocode %j',
+    async (code) => {
+      expect((await explainProgram(code)).title).toBe('Python cannot read this');
+    },
+  );
+
   it('falls back for a timeout without an error', () => {
     expect(explainError({ status: 'timeout', error: null }, 'sum(range(10 ** 12))')).toMatchObject({
       title: 'Out of time',

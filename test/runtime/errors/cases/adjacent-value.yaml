@@ -182,8 +182,8 @@
         "jam": 3
     }
   expected:
-    title: Missing comma
-    message: The entries of a dictionary need commas between them. Add one before `"jam"`.
+    title: Missing comma or operator
+    message: '`2` and `"jam"` have nothing between them. Add a comma at the end of line 2.'
     line: 2
     entryId: comma
 
@@ -241,9 +241,8 @@
     name = John Smith
   expected:
     title: Missing comma or operator
-    message:
-      '`John` and `Smith` have nothing between them. If they are text, put quotes around them; if
-      not, add an operator.'
+    message: '`John` and `Smith` have nothing between them. Add an operator such as `+` or `*`, put
+      quotes around text, or put `#` before a note.'
     line: 1
     entryId: comma
 
@@ -251,9 +250,8 @@
     price = 5 dollars
   expected:
     title: Missing comma or operator
-    message:
-      '`5` and `dollars` have nothing between them. If `dollars` is a unit or a note, remove it
-      or put `#` before it; if not, add an operator.'
+    message: '`5` and `dollars` have nothing between them. Add an operator such as `+` or `*`, put
+      quotes around text, or put `#` before a note.'
     line: 1
     entryId: comma
 
@@ -345,3 +343,11 @@
     message: '`endswith` is a method, so it needs a dot and brackets. Write `name.endswith("l")`.'
     line: 2
     entryId: dot-notation
+
+- code: |
+    for n in range(9): n % 3 print n
+  expected:
+    title: Two instructions, one line
+    message: This line holds two instructions. Start a new line before `print`.
+    line: 1
+    entryId: statement

@@ -87,10 +87,11 @@
     for city size in [("York", 2)]:
         print(size)
   expected:
-    title: Missing comma
-    message: The names of a loop need commas between them. Write `city, size`.
+    title: Space in a name
+    message: A name cannot contain spaces. Write `city_size` instead of `city size`, or `city, size`
+      for separate names.
     line: 1
-    entryId: comma
+    entryId: identifier
 
 - code: |
     x-y = 4
@@ -336,3 +337,24 @@
     message: 'To store a value, put `=` after the name. Write `name = input("Name: ")`.'
     line: 1
     entryId: assignment
+
+- code: |
+    for [3, 5] in range(9):
+        pass
+  expected:
+    title: Loop needs a name
+    message: After `for` comes a name that holds each value in turn, so `3` cannot go there. Use a
+      plain name, as in `for item in …`.
+    line: 1
+    entryId: for
+
+- code: |
+    free = [
+        n for n in range(3)
+        if n = 1
+    ]
+  expected:
+    title: Single = in comparison
+    message: One `=` stores a value, and two compare values. Write `if n == 1`.
+    line: 3
+    entryId: equal

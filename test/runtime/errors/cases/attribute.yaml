@@ -144,8 +144,8 @@
     items = []
     items.apend(1)
   expected:
-    title: Misspelt method
-    message: There is no `.apend` for a list. Write `append`.
+    title: No such attribute
+    message: '`items` holds the list `[]`, which has no `.apend`. The closest name is `append`.'
     line: 2
     entryId: attribute-error
 
@@ -154,8 +154,8 @@
     for n in ages.key():
         print(n)
   expected:
-    title: Misspelt method
-    message: There is no `.key` for a dictionary. Write `keys`.
+    title: No such attribute
+    message: "`ages` holds the dictionary `{'a': 1}`, which has no `.key`. The closest name is `keys`."
     line: 2
     entryId: attribute-error
 
@@ -165,8 +165,8 @@
   stdin:
     - a
   expected:
-    title: Misspelt method
-    message: There is no `.titel` for text. Write `title`.
+    title: No such attribute
+    message: '`msg` holds the text `"a"`, which has no `.titel`. The closest name is `title`.'
     line: 2
     entryId: attribute-error
 
@@ -174,8 +174,9 @@
     from collections import Counter
     print(Counter("aa").mostcommon(1))
   expected:
-    title: Misspelt method
-    message: There is no `.mostcommon` for a `Counter` object. Write `most_common`.
+    title: No such attribute
+    message: '`Counter("aa")` gives a `Counter` object, which has no `.mostcommon`. The closest name
+      is `most_common`.'
     line: 2
     entryId: attribute-error
 

@@ -170,7 +170,8 @@
     if x > 0 print(x)
   expected:
     title: Missing colon
-    message: Python needs a colon after `if x > 0`. Add it, and put the rest on an indented line below.
+    message: Python needs a colon after `if x > 0`. The rest can follow it, or go on an indented
+      line below.
     line: 2
     entryId: colon
 
@@ -178,7 +179,8 @@
     if (age > 17) adults += 1
   expected:
     title: Missing colon
-    message: Python needs a colon after `if (age > 17)`. Add it, and put the rest on an indented line below.
+    message: Python needs a colon after `if (age > 17)`. The rest can follow it, or go on an
+      indented line below.
     line: 1
     entryId: colon
 
@@ -187,7 +189,8 @@
         pass
   expected:
     title: Incomplete for loop
-    message: A `for` loop needs the word `in` after its variable. Write `for lap in range(3):`.
+    message: A `for` loop needs a variable, the word `in` and something to go through, as in `for i
+      in range(5)`.
     line: 1
     entryId: for
 

@@ -235,3 +235,11 @@
     message: '`print` needs round brackets around what you give it. Write `print(a > 2 and a)`.'
     line: 2
     entryId: function
+
+- code: |
+    print("Hello)"
+  expected:
+    title: Bracket never closed
+    message: The `(` after `print` is opened but never closed. Move the `)` outside the quotes.
+    line: 1
+    entryId: brackets

@@ -59,7 +59,7 @@
     lengths = [word: len(word) for word in ["a"]]
   expected:
     title: Dictionary needs curly brackets
-    message: 'A comprehension of `key: value` pairs makes a dictionary, so it needs `{ }` around it.'
+    message: 'A comprehension of `key: value` pairs needs `{ }` around it.'
     line: 1
     entryId: dict-comprehension
 

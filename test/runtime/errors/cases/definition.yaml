@@ -199,10 +199,10 @@
     def f(args*):
         return args
   expected:
-    title: Star after the name
-    message: The `*` goes in front of the parameter. Write `def f(*args):`.
+    title: Parameter written incorrectly
+    message: The `*` goes in front of the name. Write `def f(*args):`.
     line: 1
-    entryId: args
+    entryId: parameter
 
 - code: |
     xs = [1]
@@ -218,10 +218,9 @@
         def __init__(self.name):
             pass
   expected:
-    title: Dot in a parameter
-    message:
-      Parameters are plain names with commas between them, and `self.` is only used inside the
-      method. Write `def __init__(self, name):`.
+    title: Parameter written incorrectly
+    message: Parameters are plain names with commas between them, as in `(self, name)`. `self.` is
+      only used inside the method.
     line: 2
     entryId: parameter
 
@@ -229,10 +228,10 @@
     def brew(size, milk == True):
         pass
   expected:
-    title: Default needs one =
-    message: Two equals signs compare, and one sets a default value. Write `def brew(size, milk=True):`.
+    title: Parameter written incorrectly
+    message: A default value takes one equals sign, not two. Write `def brew(size, milk=True):`.
     line: 1
-    entryId: default-parameter
+    entryId: parameter
 
 - code: |
     def add(a and b):
@@ -256,7 +255,7 @@
     def f(a int):
         return a
   expected:
-    title: Type hint needs colon
+    title: Type hint written incorrectly
     message: 'A colon joins a parameter to its type. Write `def f(a: int):`.'
     line: 1
     entryId: type-hint
@@ -265,7 +264,7 @@
     def f(a -> int):
         return a
   expected:
-    title: Type hint needs colon
+    title: Type hint written incorrectly
     message: 'A colon joins a parameter to its type. Write `def f(a: int):`.'
     line: 1
     entryId: type-hint

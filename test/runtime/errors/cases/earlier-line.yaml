@@ -4,10 +4,11 @@
         ("b", 2),
     ]
   expected:
-    title: Missing comma between rows
-    message: Python reads two rows as one, because nothing separates them. Add a comma at the end of line 2.
+    title: Not a function
+    message: '`("a", 1)` is a tuple, so round brackets cannot call it. A comma or an operator is
+      missing before `("b", 2)`.'
     line: 2
-    entryId: comma
+    entryId: brackets
 
 - code: |
     bill = float(input("Bill: "))

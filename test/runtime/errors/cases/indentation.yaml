@@ -15,8 +15,8 @@
     print(1)
   expected:
     title: Block needs indented lines
-    message: The `if` on line 1 needs at least one indented line under it. Start line 2 four spaces
-      further in than the `if`.
+    message: The `if` on line 1 needs at least one indented line under it. Start line 2 further in
+      than the `if`, usually by four spaces.
     line: 2
     entryId: indentation
 
@@ -56,11 +56,11 @@
     else: x < 3
         print("small")
   expected:
-    title: Unexpected indentation
-    message: On line 4, the colon ends the `else` before `x < 3`. Write `elif x < 3:`. Python
-      noticed it on line 5.
+    title: Code after the colon
+    message: Line 4 already has code after its colon, so no indented lines can follow. Write `elif x
+      < 3:`. Python noticed it on line 5.
     line: 4
-    entryId: indentation
+    entryId: colon
 
 - code: |
     if True:
@@ -138,9 +138,9 @@
         print(2)
   expected:
     title: Unexpected indentation
-    message: Line 2 starts with 3 spaces, but the next line of its block has 4. Add the missing
-      space. Python noticed it on line 3.
-    line: 2
+    message: This line is indented further than line 2, which does not start a block with a keyword
+      and `:`. Line the two up.
+    line: 3
     entryId: indentation
 
 - code: |
@@ -159,8 +159,18 @@
     class B: A
         pass
   expected:
-    title: Unexpected indentation
-    message: The colon on line 3 ends the class too early, because a parent goes in brackets. Write
-      `class B(A):`. Python noticed it on line 4.
+    title: Code after the colon
+    message: Line 3 already has code after its colon, so no indented lines can follow. Write `class
+      B(A):`. Python noticed it on line 4.
     line: 3
-    entryId: inheritance
+    entryId: colon
+
+- code: |
+    for n in range(3): n % 3
+        print(n)
+  expected:
+    title: Code after the colon
+    message: Line 1 already has code after its colon, so no indented lines can follow. Move that
+      code down to an indented line of its own.
+    line: 2
+    entryId: colon

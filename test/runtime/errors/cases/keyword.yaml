@@ -166,8 +166,8 @@
 - code: |
     f = lambda x: return x
   expected:
-    title: lambda needs no return
-    message: 'A `lambda` hands back its result by itself, without `return`. Write `f = lambda x: x`.'
+    title: lambda written incorrectly
+    message: 'A `lambda` needs no `return`. Write `f = lambda x: x`.'
     line: 1
     entryId: lambda
 
@@ -267,5 +267,23 @@
   expected:
     title: Keyword spelt differently
     message: '`is` looks like a misspelling of `if`. Write `if ready == True:`.'
+    line: 1
+    entryId: keyword
+
+- code: |
+    if in % 3 == 0:
+        pass
+  expected:
+    title: Keyword used as name
+    message: "`in` is one of Python's own words, so it cannot be used as a name. Choose another,
+      such as `my_in`."
+    line: 1
+    entryId: keyword
+
+- code: |
+    If(n % 3) = 0
+  expected:
+    title: Keyword spelt differently
+    message: Python only knows `if` in small letters, not `If`. Write `if (n % 3) == 0:`.
     line: 1
     entryId: keyword

@@ -215,3 +215,22 @@
     message: '`find` is a method, so it goes after a value and a dot. Try `value.find("@")`.'
     line: 1
     entryId: dot-notation
+
+- code: |
+    import random
+    print(Random.random())
+  expected:
+    title: Capital letters matter
+    message: To Python, `Random` and `random` are different words. Write `random`.
+    line: 2
+    entryId: name-error
+
+- code: |
+    from decimal import Decimal
+    decimal.getcontext()
+  expected:
+    title: Module not imported
+    message: '`from decimal import …` brings in single names, not `decimal` itself. Leave out
+      `decimal.` here, or add `import decimal`.'
+    line: 2
+    entryId: import

@@ -31,9 +31,8 @@
     }
   expected:
     title: Braces around a block
-    message:
-      Python does not put `{ }` around a block. End this line with `:` and indent the lines that
-      belong to it.
+    message: Python does not put `{ }` around a block. End its first line with `:` and indent the
+      lines that belong to it.
     line: 2
     entryId: indentation
 
@@ -103,7 +102,7 @@
         print(1)
     end if
   expected:
-    title: No end marker needed
+    title: No block marker needed
     message: A Python block ends where its indentation ends. Delete `end if`.
     line: 3
     entryId: indentation
@@ -173,7 +172,7 @@
 - code: |
     double = (x) => x * 2
   expected:
-    title: Arrow instead of lambda
+    title: lambda written incorrectly
     message: Python writes a short function with `lambda` and a colon, not an arrow. Start it with
       `lambda x:`.
     line: 1
@@ -301,10 +300,9 @@
     def area(w: int, h: int) => int:
         return w
   expected:
-    title: Return type needs ->
-    message:
-      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
-      -> int:`.'
+    title: Type hint written incorrectly
+    message: 'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h:
+      int) -> int:`.'
     line: 1
     entryId: type-hint
 
@@ -312,10 +310,9 @@
     def area(w: int, h: int): -> int
         return w
   expected:
-    title: Return type needs ->
-    message:
-      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
-      -> int:`.'
+    title: Type hint written incorrectly
+    message: 'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h:
+      int) -> int:`.'
     line: 1
     entryId: type-hint
 
@@ -323,10 +320,9 @@
     def area(w: int, h: int) > int:
         return w
   expected:
-    title: Return type needs ->
-    message:
-      'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h: int)
-      -> int:`.'
+    title: Type hint written incorrectly
+    message: 'A return type goes after `->`, and the colon comes last. Write `def area(w: int, h:
+      int) -> int:`.'
     line: 1
     entryId: type-hint
 
@@ -403,3 +399,49 @@
     message: Python writes `=-=` as `-=`. Write `count -= 1`.
     line: 2
     entryId: augmented-assignment
+
+- code: |
+    declare int total = 0
+  expected:
+    title: No declaration needed
+    message: Python creates a variable when you give it a value, so it needs no `declare int` in
+      front. Write `total = 0`.
+    line: 1
+    entryId: assignment
+
+- code: |
+    if True:
+        then total += 1
+  expected:
+    title: No block marker needed
+    message: A Python block starts without `then`. Write `total += 1`.
+    line: 2
+    entryId: indentation
+
+- code: |
+    echo "test";
+  expected:
+    title: Printing needs print()
+    message: Python shows text with `print`, in small letters and with brackets. Write `print("test")`.
+    line: 1
+    entryId: print
+
+- code: |
+    left = (n % 5 || n % 3)
+  expected:
+    title: Not a Python operator
+    message: Python writes `||` as `or`. Write `left = (n % 5 or n % 3)`.
+    line: 1
+    entryId: or
+
+- code: |
+    for n in range(3):
+        {
+        total = n
+        }
+  expected:
+    title: Braces around a block
+    message: Python does not put `{ }` around a block. End its first line with `:` and indent the
+      lines that belong to it. Python stopped on line 3, but the cause is on line 2.
+    line: 2
+    entryId: indentation

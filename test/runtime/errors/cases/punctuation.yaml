@@ -226,3 +226,12 @@
       without the `<` and `>`.
     line: 1
     entryId: variable
+
+- code: |
+    for n in range(9): if n % 3 print n
+  expected:
+    title: Keyword in mid-line
+    message: '`if` cannot be in the middle of this line. Start a new line with it, and indent the
+      code that belongs to it.'
+    line: 1
+    entryId: keyword

@@ -59,8 +59,9 @@
 - code: |
     print("hello')
   expected:
-    title: Quotes do not match
-    message: 'This text opens with `"` but closes with `''`. Use the same quote at both ends: `"hello"`.'
+    title: Missing quote
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end.
     line: 1
     entryId: string-literal
 
@@ -78,7 +79,8 @@
     print("hello)
   expected:
     title: Missing quote
-    message: The text that starts with `"` is not closed on this line. Add `"` where it ends.
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end.
     line: 1
     entryId: string-literal
 
@@ -86,7 +88,8 @@
     print(hello")
   expected:
     title: Missing quote
-    message: This text has a closing `"` but no opening one. Add `"` where the text starts.
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end.
     line: 1
     entryId: string-literal
 
@@ -95,8 +98,8 @@
     print("Hi, " + name + "!)
   expected:
     title: Missing quote
-    message: One `"` on this line has no partner. Check that every piece of text has a quote at its
-      start and another at its end.
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end.
     line: 2
     entryId: string-literal
 
@@ -105,8 +108,8 @@
     two")
   expected:
     title: Missing quote
-    message: The text that starts with `"` is not closed on this line. Add `"` where it ends, or use
-      triple quotes for text on several lines.
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end, or use triple quotes for text on several lines.
     line: 1
     entryId: string-literal
 
@@ -123,10 +126,9 @@
 - code: |
     print(f"Total: {}")
   expected:
-    title: Empty braces in f-string
-    message:
-      Each `{}` in an f-string needs a value inside it, such as `{name}`. Fill it in, or write
-      `{{}}` to show the braces themselves.
+    title: Braces need one value
+    message: 'The braces of an f-string must hold one complete value, such as `{price}`, with any
+      format after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
     line: 1
     entryId: f-string
 
@@ -154,20 +156,18 @@
     name = "Al"
     print(f"Hi {name!}")
   expected:
-    title: Exclamation mark inside braces
-    message:
-      Inside the braces of an f-string, `!` can only be followed by `r`, `s` or `a`. To show an
-      exclamation mark, move it after the `}`.
+    title: Braces need one value
+    message: 'The braces of an f-string must hold one complete value, such as `{price}`, with any
+      format after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
     line: 2
     entryId: f-string
 
 - code: |
     print(f"Hi {first name}")
   expected:
-    title: Not code inside braces
-    message:
-      'The braces of an f-string must hold one complete value, such as `{price}`, with any format
-      after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
+    title: Braces need one value
+    message: 'The braces of an f-string must hold one complete value, such as `{price}`, with any
+      format after a colon: `{price:.2f}`. Move other words and symbols outside the braces.'
     line: 1
     entryId: f-string
 
@@ -193,7 +193,8 @@
     print('tea'")
   expected:
     title: Missing quote
-    message: This line ends with a `"` that has no partner. Remove it, or add the one that is missing.
+    message: One `"` on this line has no partner. Give every piece of text the same quote at its
+      start and its end.
     line: 1
     entryId: string-literal
 
