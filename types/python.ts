@@ -234,8 +234,8 @@ export interface PythonRunner {
   start(): Promise<'ready' | 'failed'>;
   /** Never rejects. Waits for start-up, and replaces a run that is still active. */
   run(code: string, stdin: string[], options?: RunOptions): Promise<RunResult>;
-  /** Compiles edited programs without executing them. Counts as a run; null when it is stopped. */
-  checkEdits(request: EditCheckRequest): Promise<EditVerdict[] | null>;
+  /** Compiles edited programs without executing them. Counts as a run; null when that fails. */
+  checkEdits(request: EditCheckRequest): Promise<EditVerdict[] | 'stopped' | null>;
   /** Answers the pending `needInput` event. Null signals EOF. */
   submitInput(line: string | null): void;
   stop(): void;

@@ -96,7 +96,7 @@ function rateSplit(left: string, right: string, line: string, site: FixSite): nu
   const isKnown = (name: string): boolean => site.knownNames.includes(name) || isLibraryName(name);
   const isUsed = (name: string): boolean =>
     isKnown(name) || /^(?:\d+|self)$/.test(name) || line.split(/\W/).includes(name);
-  if (isKnown(left + right) || KEYWORDS.has(left) || /[^_]_$/.test(left) || right[0] === '_')
+  if (isKnown(left + right) || KEYWORDS.has(left) || /^\d|[^_]_$/.test(left) || right[0] === '_')
     return null;
   if (isUsed(left)) return isUsed(right) ? -2 : 0;
   return line.includes(`def ${left}`) && isUsed(right) && right.length > 2 ? 0 : null;
@@ -140,7 +140,10 @@ export const BRACKET_MISTAKES: MistakeKind[] = [
   {
     wording: EXTRA_BRACKET_WORDING,
     listEdits: editUnpaired('closing', (line, [opening]) =>
-      listOffsets(line.text, opening).flatMap((offset) => deleteCharacter(line, offset)),
+      // Alone on its line, a bracket starts a block or a list that closes further down.
+      line.maskedText.trim() === opening
+        ? []
+        : listOffsets(line.text, opening).flatMap((offset) => deleteCharacter(line, offset)),
     ),
   },
   {

@@ -54,7 +54,7 @@ export async function findRepair(
   runner: Pick<PythonRunner, 'checkEdits'>,
   result: RunResult,
   mainCode: string,
-): Promise<Repair | undefined> {
+): Promise<Repair | 'stopped' | undefined> {
   const { status, error } = result;
   if (status !== 'error' || !error?.line) return undefined;
   const explanation = explainError(result, mainCode);
@@ -83,14 +83,16 @@ export async function findRepair(
     candidates: candidates.map(({ edit }) => edit),
   });
   if (!verdicts) return undefined;
+  if (verdicts === 'stopped') return verdicts;
 
   const isUncertain =
     correction && (correction.hasAlternative || hasRivalName(site, correction, error));
   const best = selectCandidate(candidates, verdicts);
   const selected = isUncertain && !best?.kind ? undefined : best;
+  const isAdvicePointless = isSyntaxError(error) && (verdicts[0]?.cost ?? 0) > MAX_FIX_COST;
   return {
     fix: selected ? { lineNumber: selected.edit.lineNumber, text: selected.edit.text } : null,
     wording: selected ? getWording(selected, explanation) : null,
-    isAdviceRejected: advisedEdit !== undefined && verdicts[0] === null,
+    isAdviceRejected: advisedEdit !== undefined && (!verdicts[0] || isAdvicePointless),
   };
 }

@@ -44,7 +44,7 @@ function listAllowedIndentations(site: FixSite, statement: Statement, unit: stri
 /** True when `statement` is out of place whatever the lines after it are. */
 function isMisplaced({ programLines }: FixSite, statement: Statement, unit: string): boolean {
   const { previous, indent, lineNumber, text } = statement;
-  if (!previous) return false;
+  if (!previous || previous.indent % unit.length !== 0) return false;
   if (previous.text.endsWith(':')) return indent > previous.indent + unit.length;
   const isUnreachable =
     previous.indent === indent && /^(?:return|raise|break|continue)\b/.test(previous.text);

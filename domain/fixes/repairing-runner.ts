@@ -17,6 +17,8 @@ export function createRepairingRunner(
       const repair = isEqual(result.error, previousResult?.error)
         ? previousResult?.repair
         : await findRepair(runner, result, code);
+      // Otherwise a stopped Check would go on to its next test case.
+      if (repair === 'stopped') return { ...result, status: repair, error: null, traceback: null };
       previousResult = repair ? { ...result, repair } : result;
       return previousResult;
     },

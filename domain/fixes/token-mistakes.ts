@@ -1,3 +1,4 @@
+import { CONDITION_SIGN } from '@/domain/errors/line-repair';
 import { countEdits } from '@/domain/errors/spelling';
 import { KEYWORDS } from '@/domain/syntax/python-names';
 import type { CandidateEdit } from '@/types/fixes';
@@ -44,6 +45,7 @@ export const TOKEN_MISTAKES: MistakeKind[] = [
       message: 'This line has a colon that does not belong there. Remove it.',
       entryId: 'colon',
     },
+    agreeingTitles: ['Colon before equals sign'],
     listEdits: ({ lines }) =>
       lines.flatMap((line) =>
         findOffsets(line.maskedText, /:/g).flatMap((offset) => deleteCharacter(line, offset)),
@@ -56,13 +58,14 @@ export const TOKEN_MISTAKES: MistakeKind[] = [
       entryId: 'equal',
     },
     symptomTitles: ['Assignment inside brackets', 'Cannot store value there'],
-    // Beside a text, `+` is as likely.
     listEdits: ({ lines }) =>
-      lines.flatMap((line) =>
-        findOffsets(line.maskedText, /[^"'] = (?!f?["'])/g).map((offset) =>
+      lines.flatMap((line) => {
+        // Beside a text, `+` is as likely, unless the line tests something.
+        const sign = CONDITION_SIGN.test(line.maskedText) ? /. = /g : /[^"'] = (?!f?["'])/g;
+        return findOffsets(line.maskedText, sign).map((offset) =>
           insertText(line, offset + 2, '=', 0),
-        ),
-      ),
+        );
+      }),
   },
   {
     wording: {

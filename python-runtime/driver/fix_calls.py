@@ -92,6 +92,9 @@ def accepts_arguments(call: ast.Call, lines: list[str]) -> bool:
         REJECTED_KINDS[name]
     ]:
         return False
+    if name == "int" and all(isinstance(argument, ast.Constant) for argument in call.args):
+        # A base is plausible after a literal only, as in `int("ff", 16)`.
+        return 1 <= len(call.args) <= 2
     least_count, most_count = ARGUMENT_COUNTS.get(name, (0, math.inf))
     return least_count <= len(call.args) <= most_count
 

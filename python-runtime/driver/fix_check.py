@@ -106,6 +106,8 @@ def _rate_program(request: Request, variant: Variant) -> int | None:
             line_number == request["errorLineNumber"]
             or line_number in variant.line_numbers
             or (is_reindented and not "".join(lines_between).strip())
+            # Only a program that compiles justifies moving a line that Python accepted.
+            or (is_reindented and variant.line_numbers.stop <= request["errorLineNumber"])
         )
         # A corrected header on the last line fails on that line, for lack of a body.
         is_body_missing = error.msg.endswith(f" on line {index + 1}") and not is_reindented

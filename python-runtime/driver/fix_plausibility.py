@@ -23,7 +23,9 @@ def rate_statement(tree: ast.Module, known_names: set[str], lines: list[str]) ->
     bound_names |= {node.arg for node in nodes if isinstance(node, ast.arg)}
     unknown_names = {node.id for node in names} - bound_names - known_names - BUILTIN_NAMES
     node_cost = sum(cost for node in nodes for cost in _list_node_costs(node, lines))
-    return UNLIKELY * len(unknown_names) + node_cost
+    # A bracket's partner can be in another constant, as in `f"Point({x})"`.
+    text = "".join(str(node.value) for node in nodes if isinstance(node, ast.Constant))
+    return UNLIKELY * len(unknown_names) + node_cost + UNUSUAL * _has_unpaired_bracket(text)
 
 
 def _list_node_costs(node: ast.AST, lines: list[str]) -> Iterator[int]:
@@ -54,6 +56,10 @@ def _list_node_costs(node: ast.AST, lines: list[str]) -> Iterator[int]:
             yield UNLIKELY
         case ast.Subscript(slice=ast.Tuple()) | ast.Tuple([_]):
             yield UNUSUAL
+        case ast.Tuple([ast.Constant(), *_, ast.Tuple()]):
+            yield UNUSUAL
+        case ast.List([ast.Constant(), *_, ast.List()]):
+            yield UNUSUAL
         case ast.Assign([ast.Name() | ast.Attribute() | ast.Subscript()], ast.Tuple() as value) if (
             value.elts and value.col_offset == value.elts[0].col_offset
         ):
@@ -66,8 +72,6 @@ def _list_node_costs(node: ast.AST, lines: list[str]) -> Iterator[int]:
             yield UNLIKELY
         case ast.JoinedStr([] | [ast.Constant()]) if _is_whole_literal(node):
             yield UNLIKELY
-        case ast.Constant(str(text)) if _has_unpaired_bracket(text):
-            yield UNUSUAL
         case _:
             pass
 

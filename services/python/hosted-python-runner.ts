@@ -72,10 +72,12 @@ export class HostedPythonRunner implements PythonRunner {
     });
   };
 
-  analyzeCode = (queries: CodeQuery[]): Promise<CodeAnalysis[] | null> =>
-    this.queryDriver(ANALYSIS_PROGRAM, queries);
+  analyzeCode = async (queries: CodeQuery[]): Promise<CodeAnalysis[] | null> => {
+    const analyses = await this.queryDriver<CodeAnalysis[]>(ANALYSIS_PROGRAM, queries);
+    return analyses === 'stopped' ? null : analyses;
+  };
 
-  checkEdits = (request: EditCheckRequest): Promise<EditVerdict[] | null> =>
+  checkEdits = (request: EditCheckRequest): Promise<EditVerdict[] | 'stopped' | null> =>
     this.queryDriver(EDIT_CHECK_PROGRAM, request);
 
   submitInput = (line: string | null): void => {
@@ -100,9 +102,13 @@ export class HostedPythonRunner implements PythonRunner {
   }
 
   /** `program` reads `request` as JSON from `sys.argv[1]`, and prints its response as JSON. */
-  private async queryDriver<Result>(program: string, request: unknown): Promise<Result | null> {
+  private async queryDriver<Result>(
+    program: string,
+    request: unknown,
+  ): Promise<Result | 'stopped' | null> {
     const commandLineArguments = [JSON.stringify(request)];
     const { status, stdout } = await this.run(program, [], { commandLineArguments });
+    if (status === 'stopped') return status;
     return status === 'completed' ? JSON.parse(stdout) : null;
   }
 

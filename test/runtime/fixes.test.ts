@@ -39,6 +39,16 @@ describe('a fix', () => {
     ['print("Hi"")', 'print("Hi")'],
     ['print(“It’s late”)', 'print("It’s late")'],
     ['año = "🐍"\nif año = "🐍":\n    pass', 'año = "🐍"\nif año == "🐍":\n    pass'],
+    ['x = 1\ntext = fPoint({x})"', 'x = 1\ntext = f"Point({x})"'],
+    ['print "Hi")', 'print ("Hi")'],
+    ['a = ""\nb = a == "x" or a = "y"', 'a = ""\nb = a == "x" or a == "y"'],
+    ['a = [\n  n for n in [1]\n  if n = 1\n]', 'a = [\n  n for n in [1]\n  if n == 1\n]'],
+    [
+      'class A:\n   def f(self):\n        pass\n    def g(self): pass',
+      'class A:\n    def f(self):\n        pass\n    def g(self): pass',
+    ],
+    ['def f():\n   a = 1\n    b = 2', 'def f():\n    a = 1\n    b = 2'],
+    ['def f():\n        if 1:\n        pass', 'def f():\n    if 1:\n        pass'],
     ['whlie False:\n    pass', 'while False:\n    pass'],
     ['if 1 && 2:\n    pass', 'if 1 and 2:\n    pass'],
     ['n = 0\nn++', 'n = 0\nn += 1'],
@@ -57,6 +67,13 @@ describe('a fix', () => {
     ['items = []\nitems.apend(1)', 'items = []\nitems.append(1)'],
     ['items = []\nitems.push(1)', 'items = []\nitems.append(1)'],
     ['import math\nmath.sqr(4)', 'import math\nmath.sqrt(4)'],
+    ['console.log(1)', 'print(1)'],
+    ['import math\nprint(sqrt(4))', 'import math\nprint(math.sqrt(4))'],
+    ['import math\nprint(Math.pi)', 'import math\nprint(math.pi)'],
+    [
+      'class A:\n  def f(self): this.x = 1\nA().f()',
+      'class A:\n  def f(self): self.x = 1\nA().f()',
+    ],
     ['value = null', 'value = None'],
   ])('corrects the name in %j', async (code, expected) => {
     expect(await getFixedCode(code)).toBe(expected);
@@ -68,8 +85,21 @@ describe('a fix', () => {
     'if 1:\n    a = 1\n  b = 2',
     'cart = 1\ncard = 2\nprint(carx)',
     'print(1 / 0)',
+    'print(int("ff", 16)',
+    'rows = [\n  (0, 4, (2, 4),\n]',
+    'rows = [\n  [0, 4, [2, 4],\n]',
+    'for n in [1]:\n  {\n  a = n\n  }',
+    'for n in [1]:\n  a = n\n  if a:\n  b = a\n  if b = 0:\n  b = 1',
+    'for n in [1]: a = n\n    print(a)',
+    'for n = 0\n    pass',
   ])('is not offered for %j', async (code) => {
     expect(await getFixedCode(code)).toBeNull();
+  });
+
+  it('does not open a field inside a format', async () => {
+    const code = 'import math\nprint(f"Pi  math.pi:.4f}")';
+
+    expect(await getFixedCode(code)).not.toBe('import math\nprint(f"Pi  math.pi:.4{f}")');
   });
 
   it('corrects the first of two mistakes', async () => {
@@ -91,7 +121,27 @@ describe('a fix', () => {
   });
 });
 
+it('reports a run as stopped when Stop interrupts the search for a fix', async () => {
+  const { run, checkEdits, stop } = python.runner;
+  const runner = createRepairingRunner({
+    run,
+    checkEdits: (request) => {
+      const verdicts = checkEdits(request);
+      stop();
+      return verdicts;
+    },
+  });
+
+  expect((await runner.run('print(1', [])).status).toBe('stopped');
+});
+
 describe('the explanation', () => {
+  it('omits advice that compiles but does nothing', async () => {
+    expect(explainError(await runProgram('prints:'), 'prints:').message).toBe(
+      'Only a line that starts a block, such as `if` or `def`, ends with a colon.',
+    );
+  });
+
   it('describes the fix when the rule does not', async () => {
     const code = 'print(("a", 1)';
 
