@@ -4,7 +4,7 @@ topic: Data formats
 name: reader
 owner: csv
 signature: csv.reader(file, delimiter=",")
-summary: Reads a CSV file, giving a list for each row.
+summary: Reads a CSV file, giving a list for each row and counting its lines in `line_num`.
 parameters:
   file: An open file, or a list of lines.
   delimiter=",": The character between the columns. Give it by name.
@@ -22,4 +22,4 @@ example:
 mistake: Every value is text, even a number.
 relatedIds: [csv-dict-reader, csv-writer, next]
 stepId: csv/read-rows
-aliases: [read a CSV file, parse CSV, import a spreadsheet, line_num, line_num]
+aliases: [read a CSV file, parse CSV, import a spreadsheet, line_num]

@@ -4,7 +4,7 @@ topic: Data formats
 name: sha256
 owner: hashlib
 signature: hashlib.sha256(data)
-summary: Fingerprints data. Read the result with `hexdigest()` or `digest()`.
+summary: Fingerprints data. Read the result as text with `hexdigest()`, or as bytes with `digest()`.
 parameters:
   data: The bytes to fingerprint.
 example:

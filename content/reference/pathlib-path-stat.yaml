@@ -13,5 +13,5 @@ example:
   inputFiles:
     note.txt: Feed the cat
   expectedOutput: 12 bytes
-relatedIds: [os-path-getsize, pathlib-path-exists]
-aliases: [st_size, file size, modified time, st_mtime, file details]
+relatedIds: [os-stat-result-st-size, os-path-getsize, pathlib-path-exists]
+aliases: [file size, modified time, st_mtime, file details]

@@ -11,7 +11,6 @@ example:
     print(smtplib.SMTP_SSL_PORT)
   expectedOutput: '465'
 mistake: Pass `context=ssl.create_default_context()` to `SMTP_SSL()`, or the server's identity isn't checked.
-relatedIds: [email-message-email-message, os-environ]
+relatedIds: [smtplib-smtp-ssl, ssl, email-message-email-message, os-environ]
 stepId: composing-email/sending
-aliases: [send an email, SMTP, SMTP_SSL, send_message, ssl]
-concepts: [module:ssl]
+aliases: [send an email, SMTP]
