@@ -12,6 +12,7 @@ import { OUTLINE_WIDTH } from '@/constants/theme';
 import { isSourcePath, MAIN_PATH } from '@/domain/files/file-paths';
 import { isBlankProgram } from '@/domain/playground/drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import { useAppSelector } from '@/hooks/use-store';
@@ -67,6 +68,8 @@ export function ProgramEditor({
     loadRunOptions,
     onChangeFocus: onChangeShellFocus,
   });
+  // Stop would only flicker during a quick run.
+  const isRunLasting = useDelayedFlag(run.isActive) || run.isInteracting;
   const runnerState = useRunnerState();
   const [isOutputExpanded, setIsOutputExpanded] = useState(false);
   const isPromptExpanded = useIsPromptExpanded(run);
@@ -127,7 +130,7 @@ export function ProgramEditor({
       </View>
       <HideableView isVisible={!isTyping && !isShellFocused}>
         <RunControls
-          isRunning={run.isActive}
+          isRunning={isRunLasting}
           onStep={openStepThrough}
           onStop={run.stop}
           onRun={runProgram}

@@ -43,24 +43,35 @@ export function BevelPressable({
   children,
   ...pressableProps
 }: BevelPressableProps): ReactNode {
-  const { colors } = useTheme();
-  const { face, bevel, outline } = BEVEL_TONES[tone];
   return (
     <Pressable role="button" style={[styles.pressable, style]} {...pressableProps}>
       {({ pressed }) => (
-        <View
-          style={[
-            styles.base,
-            { backgroundColor: colors[bevel], borderColor: colors[outline] },
-            pressed && styles.basePressed,
-          ]}
-        >
-          <View style={[styles.face, { backgroundColor: colors[face] }, faceStyle]}>
-            {children}
-          </View>
-        </View>
+        <Bevel tone={tone} isPressed={pressed} faceStyle={faceStyle}>
+          {children}
+        </Bevel>
       )}
     </Pressable>
+  );
+}
+
+interface BevelProps extends Pick<BevelPressableProps, 'faceStyle' | 'children'> {
+  tone: BevelTone;
+  isPressed: boolean;
+}
+
+function Bevel({ tone, isPressed, faceStyle, children }: BevelProps): ReactNode {
+  const { colors } = useTheme();
+  const { face, bevel, outline } = BEVEL_TONES[tone];
+  return (
+    <View
+      style={[
+        styles.base,
+        { backgroundColor: colors[bevel], borderColor: colors[outline] },
+        isPressed && styles.basePressed,
+      ]}
+    >
+      <View style={[styles.face, { backgroundColor: colors[face] }, faceStyle]}>{children}</View>
+    </View>
   );
 }
 
