@@ -1,9 +1,10 @@
 import countBy from 'lodash/countBy';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedIndexOf from 'lodash/sortedIndexOf';
 import uniq from 'lodash/uniq';
-import MiniSearch, { type Options } from 'minisearch';
+import MiniSearch, { type AsPlainObject, type Options } from 'minisearch';
 
 import { parseQuery } from './query';
 import { extractWords, getPhraseTerms, getTerm, isContentWord } from './terms';
@@ -22,11 +23,12 @@ export interface IndexedFields {
 
 /**
  * A serialised MiniSearch index. Loading all of it takes Hermes several frames, so a query loads
- * only the postings of its own terms.
+ * only the postings of its own terms, and their documents.
  */
 export interface SearchIndex {
-  /** The JSON of the index without its postings. */
-  statistics: string;
+  statistics: Omit<AsPlainObject, 'index' | 'documentIds' | 'fieldLength'>;
+  /** For each document, the length of each field. */
+  fieldLengths: number[][];
   /** Sorted. */
   terms: string[];
   /** The JSON of each term's postings, parallel to `terms`. */
@@ -68,13 +70,14 @@ export function createSearchIndex(documents: IndexedFields[]): SearchIndex {
     processTerm: (term, fieldName) => (fieldName === 'text' && isCommon(term) ? null : term),
   });
   miniSearch.addAll(documents);
-  const { index, ...statistics } = miniSearch.toJSON();
+  const { index, fieldLength, ...statistics } = miniSearch.toJSON();
   const sortedEntries = sortBy(index, ([term]) => term);
   const words = documents.flatMap(({ title, keywords = '' }) =>
     extractWords(`${title} ${keywords}`),
   );
   return {
-    statistics: JSON.stringify(statistics),
+    statistics: omit(statistics, 'documentIds'),
+    fieldLengths: Object.values(fieldLength),
     terms: sortedEntries.map(([term]) => term),
     postings: sortedEntries.map(([, postings]) => JSON.stringify(postings)),
     vocabulary: sortBy(Object.entries(countBy(words)), ([, count]) => -count).map(([word]) => word),
@@ -87,9 +90,20 @@ export function listTermsWithPrefix({ terms }: SearchIndex, prefix: string): str
 
 /** Returns a MiniSearch that scores `terms` as the whole index would, and has no other term. */
 export function loadTerms(index: SearchIndex, terms: string[]): MiniSearch<IndexedFields> {
-  const entries = uniq(terms).flatMap((term) => {
+  const entries = uniq(terms).flatMap((term): AsPlainObject['index'] => {
     const postings = index.postings[sortedIndexOf(index.terms, term)];
     return postings ? [[term, JSON.parse(postings)]] : [];
   });
-  return MiniSearch.loadJS({ ...JSON.parse(index.statistics), index: entries }, INDEX_OPTIONS);
+  const partialIndex: AsPlainObject = {
+    ...index.statistics,
+    index: entries,
+    documentIds: {},
+    fieldLength: {},
+  };
+  const ids = entries.flatMap(([, postings]) => Object.values(postings).flatMap(Object.keys));
+  for (const id of new Set(ids.map(Number))) {
+    partialIndex.documentIds[id] = id;
+    partialIndex.fieldLength[id] = index.fieldLengths[id] ?? [];
+  }
+  return MiniSearch.loadJS(partialIndex, INDEX_OPTIONS);
 }
