@@ -1,25 +1,28 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { NativeCodeInput } from '@/components/editor/native-code-input';
 import { createAndroidUserAgent, IPHONE_USER_AGENT } from '@/test/fixtures/user-agents';
 import { listStepsBefore, sumStepXp } from '@/test/support/bundled-lessons';
 import { FakePythonRunner } from '@/test/support/fake-python-runner';
 import { MemoryStorage } from '@/test/support/memory-storage';
-import { createLearnerStorage, renderApp } from '@/test/support/render-app';
+import { createLearnerStorage, performAction, renderApp } from '@/test/support/render-app';
 
-import { openFirstExercise, openTab, pressButtons } from './learner-actions';
+import { getEditor, openFirstExercise, openTab, pressButtons } from './learner-actions';
 import { changeAppState, getAnnouncements } from './system-events';
 
 jest.mock('expo-splash-screen');
 
-function FailingCodeInput() {
-  throw new Error('Simulated render error');
+function FailingCodeInput(props) {
+  if (props.state.text === 'crash') throw new Error('Simulated render error');
+  return <NativeCodeInput {...props} />;
 }
 
 describe('after a render error', () => {
   beforeEach(async () => {
     await renderApp({ CodeInput: FailingCodeInput });
     await openFirstExercise();
+    await performAction(() => fireEvent.changeText(getEditor(), 'crash'));
     // React logs each error that a boundary catches.
     console.error.mockClear();
   });

@@ -67,7 +67,7 @@ describe('plain text', () => {
   });
 
   it("wraps a very long line of a test's output", () => {
-    render(<PreformattedText>{'x'.repeat(1_200)}</PreformattedText>);
+    render(<PreformattedText text={'x'.repeat(1_200)} />);
     expect(screen.getByText(/x/)).toHaveStyle({ maxWidth: 2_000 });
   });
 });

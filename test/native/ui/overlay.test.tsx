@@ -35,6 +35,7 @@ it('ends the backdrop’s exit before the content’s', async () => {
   expect(await setVisible(false)).toMatchObject([{ duration: 140 }, { duration: 260 }]);
 });
 
-it('omits the content from the render that follows the exit', () => {
+it('omits the content from the render that follows the exit', async () => {
+  await setVisible(true);
   expect(screen.UNSAFE_getByType(ReactNativeModal).props.hideModalContentWhileAnimating).toBe(true);
 });
