@@ -17,7 +17,13 @@ test('Back restores the scroll position', async ({ app, page }) => {
     .hover();
   await page.mouse.wheel(0, 2_000);
   await expect(app.getHeading('Reference')).not.toBeInViewport();
-  const label = await app.getButton(/ · /).nth(4).getAttribute('aria-label');
+  // Recycled rows are in no order, so an index could select one that is out of view.
+  const labelHandle = await page.waitForFunction(() =>
+    [400, 480]
+      .map((y) => document.elementFromPoint(200, y)?.closest('button')?.ariaLabel)
+      .find(Boolean),
+  );
+  const label = await labelHandle.jsonValue();
   await app.press(label, /^(Back|Close)/);
   await expect(app.getButton(label)).toBeInViewport();
 });
