@@ -1,7 +1,9 @@
 import { getBracketBalance } from '@/domain/editor/brackets';
 import { getIndentWidth, INDENT_WIDTH } from '@/domain/editor/indentation';
 import { getLineTokens, splitSourceLines, type SourceLine } from '@/domain/syntax/source-lines';
-import { isSignificantToken } from '@/domain/syntax/token';
+import { isSignificantToken, type Token } from '@/domain/syntax/token';
+
+const BLOCK_KEYWORD = /^(?:if|elif|else|for|while|def|class|try|except|finally|with|async)$/;
 
 export function isBlank(line: string): boolean {
   return line.trim() === '';
@@ -36,15 +38,31 @@ function isCodeLine({ text, startState }: SourceLine): boolean {
   return !startState && /^\s*[^\s#]/.test(text);
 }
 
+/** Also true for a header that lacks its colon. */
+function isBlockHeader(tokens: Token[]): boolean {
+  if (tokens[tokens.length - 1]?.text === ':') return true;
+  let balance = 0;
+  for (const token of tokens) {
+    if (token.text === ':' && balance === 0) return false;
+    balance += getBracketBalance([token]);
+  }
+  return BLOCK_KEYWORD.test(tokens[0]?.text ?? '');
+}
+
 /** Returns the indentation that the second statement implies for the first, if there is one. */
 function inferFirstIndentWidth(lines: SourceLine[]): number | undefined {
   let balance = 0;
   let lastText: string | undefined;
+  const lineTokens: Token[][] = [];
   for (const line of lines) {
     if (lastText && lastText !== '\\' && balance <= 0 && isCodeLine(line)) {
-      return Math.max(0, measureIndent(line.text) - (lastText === ':' ? INDENT_WIDTH : 0));
+      return Math.max(
+        0,
+        measureIndent(line.text) - (isBlockHeader(lineTokens.flat()) ? INDENT_WIDTH : 0),
+      );
     }
     const tokens = getLineTokens(line).filter(isSignificantToken);
+    lineTokens.push(tokens);
     balance += getBracketBalance(tokens);
     lastText = tokens[tokens.length - 1]?.text ?? lastText;
   }

@@ -71,6 +71,8 @@ it.each([
   ['dictionary items with consecutive keys', '1: one,\n2: two'],
   ['sums that start with consecutive numbers', '1 + a\n2 + b'],
   ['consecutive numbers', '1\n2\n3'],
+  ['the body of a header that lacks its colon', 'if a\n    b'],
+  ['the body of a header whose only colon is in a slice', 'for a in b[1:]\n    c'],
   ['aligned arguments', 'print(a,\n      b)'],
 ])('keeps %s', (_title, code) => expect(pasteAt('|', code)).toBe(`${code}|`));
 
@@ -80,6 +82,7 @@ describe('in a function', () => {
     ['replaces the pasted indentation', '    |', '\t\ta\n\t\tb', '    a\n    b|'],
     ['leaves blank lines empty', '    |', 'a\n\nb', '    a\n\n    b|'],
     ['keeps lines that were copied from this level', '    |', 'a\n    b', '    a\n    b|'],
+    ['keeps the level after a one-line block', '    |', 'if a: b\n    c', '    if a: b\n    c|'],
     ['keeps the lines of a string', '    |', 'a = """\nb"""\nc', '    a = """\nb"""\n    c|'],
     ['indents a value', '    a = |', '[\n    1,\n]', '    a = [\n        1,\n    ]|'],
     ['keeps the indentation of the next line', '    |c', 'a\nb\n', '    a\n    b\n    |c'],
