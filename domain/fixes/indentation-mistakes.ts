@@ -2,25 +2,24 @@ import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 
+import { INDENT_WIDTH } from '@/domain/editor/indentation';
 import type { Statement } from '@/domain/errors/statements';
 import type { CandidateEdit } from '@/types/fixes';
 
 import { type FixSite, replaceRange } from './fix-site';
 import type { MistakeKind } from './mistake-kind';
 
-const DEFAULT_INDENT_WIDTH = 4;
-
 function getIndentation({ programLines }: FixSite, statement: Statement | undefined): string {
   return /^\s*/.exec(programLines[(statement?.lineNumber ?? 0) - 1] ?? '')?.[0] ?? '';
 }
 
 function measureIndentation(indentation: string): number {
-  return indentation.replace(/\t/g, ' '.repeat(DEFAULT_INDENT_WIDTH)).length;
+  return indentation.replace(/\t/g, ' '.repeat(INDENT_WIDTH)).length;
 }
 
 /** Returns what most of the program's blocks add to the indentation of their header. */
 function findIndentUnit(site: FixSite): string {
-  const defaultUnit = ' '.repeat(DEFAULT_INDENT_WIDTH);
+  const defaultUnit = ' '.repeat(INDENT_WIDTH);
   const units = site.statements
     .filter((statement) => statement.parent && statement !== site.statement)
     .map((statement) => getIndentation(site, statement).slice(statement.parent?.indent));
@@ -68,7 +67,7 @@ function listReindentations(site: FixSite, statement: Statement, unit: string): 
     .filter((indentation) => indentation !== oldIndentation)
     .map((indentation) => {
       const width = measureIndentation(indentation);
-      const doubts = [
+      const penaltyConditions = [
         Math.abs(width - oldWidth) > unitWidth / 2,
         Math.abs(width - oldWidth) > unitWidth,
         width % unitWidth !== 0,
@@ -79,7 +78,8 @@ function listReindentations(site: FixSite, statement: Statement, unit: string): 
         isHeader && bodyWidth - oldWidth === unitWidth,
         width === 0 && /\bself\b/.test(statement.text),
       ];
-      const cost = doubts.filter(Boolean).length - (isMisplaced(site, statement, unit) ? 2 : 0);
+      const cost =
+        penaltyConditions.filter(Boolean).length - (isMisplaced(site, statement, unit) ? 2 : 0);
       return replaceRange(line, [0, oldIndentation.length], indentation, cost);
     });
 }

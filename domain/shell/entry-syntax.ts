@@ -4,11 +4,11 @@ import { findOpenerLine, getBracketBalance } from '@/domain/editor/brackets';
 import { getCaretContext } from '@/domain/editor/caret-context';
 import type { EditorState } from '@/domain/editor/editor-state';
 import { isBlank, removeCommonMargin } from '@/domain/editor/paste/pasted-indentation';
+import { COMPOUND_KEYWORD } from '@/domain/syntax/python-names';
 import { getLineTokens, type SourceLine } from '@/domain/syntax/source-lines';
 import { isSignificantToken, type Token } from '@/domain/syntax/token';
 
 const TYPED_PROMPT = /^\s*>>> ?/;
-const COMPOUND_KEYWORD = /^(?:if|elif|else|for|while|try|except|finally|with|def|class|async)$/;
 
 export function getPrompt(lineIndex: number): string {
   return lineIndex === 0 ? '>>> ' : '... ';

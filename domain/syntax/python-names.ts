@@ -39,3 +39,7 @@ export const BUILTINS: ReadonlySet<string> = new Set([
   ...BUILTIN_EXCEPTIONS,
   ...BUILTIN_CONSTANTS,
 ]);
+
+/** Starts a compound statement or a clause. `match` and `case` can also be names. */
+export const COMPOUND_KEYWORD =
+  /^(?:if|elif|else|for|while|try|except|finally|with|def|class|async)$/;
