@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -61,7 +61,9 @@ export function LessonPath({ course, completedLessonId, onScroll }: LessonPathPr
   const { bottom } = useSafeAreaInsets();
   const { groundColors } = useCourseAppearance(course.id);
   const [width, updateWidth] = useLayoutSize('width', useWindowDimensions().width);
-  const rows = listPathRows(curriculum, useAppSelector(selectProgressOverview), course.id);
+  const progress = useAppSelector(selectProgressOverview);
+  // React Compiler does not memoise this call, and new `rows` render every row again.
+  const rows = useMemo(() => listPathRows(curriculum, progress, course.id), [progress, course.id]);
   const scrollIndex = findScrollIndex(rows, useIsShortWindow() ? 1 : 2);
   const { initialScrollIndex, recordScrollOffset } = useScrollAnchor(listRef, scrollIndex);
 

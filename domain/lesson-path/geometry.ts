@@ -43,24 +43,26 @@ function calculateLaneX(side: PathSide, inset: number, width: number): number {
   return side === 'left' ? edgeDistance : width - edgeDistance;
 }
 
-function evaluateCubic([a, b, c, d]: [number, number, number, number], t: number): number {
-  return (1 - t) ** 3 * a + 3 * (1 - t) ** 2 * t * b + 3 * (1 - t) * t ** 2 * c + t ** 3 * d;
+/** One coordinate of a cubic Bézier curve with the control values `a` to `d`. */
+function createCubic(a: number, b: number, c: number, d: number): (t: number) => number {
+  return (t) => {
+    const u = 1 - t;
+    return u * u * u * a + 3 * u * u * t * b + 3 * u * t * t * c + t * t * t * d;
+  };
 }
 
 /** The segment as a cubic Bézier curve, for `t` from 0 to 1. */
 function createCurve({ entry, exit }: PathSegment, { width, height }: Size): (t: number) => Point {
   const handleLength = entry.side === exit.side ? Math.min(height / 3, MAX_HANDLE_LENGTH) : height;
   const handleInset = handleLength * JOINT_SLOPE;
-  const xValues: [number, number, number, number] = [
+  const getX = createCubic(
     calculateLaneX(entry.side, entry.inset, width),
     calculateLaneX(entry.side, entry.inset + entry.direction * handleInset, width),
     calculateLaneX(exit.side, exit.inset - exit.direction * handleInset, width),
     calculateLaneX(exit.side, exit.inset, width),
-  ];
-  return (t) => ({
-    x: evaluateCubic(xValues, t),
-    y: evaluateCubic([0, handleLength, height - handleLength, height], t),
-  });
+  );
+  const getY = createCubic(0, handleLength, height - handleLength, height);
+  return (t) => ({ x: getX(t), y: getY(t) });
 }
 
 /** The path's `x` at half of the row's height, where the marker is centred. */
