@@ -5,7 +5,7 @@ import type { ReferenceSummary } from '@/types/reference';
 
 import { isCallable } from './entry';
 
-/** Entries keyed by `name`, the earliest taught first. */
+/** Entries keyed by `name`. */
 export type ReferenceIndex = ReadonlyMap<string, ReferenceSummary[]>;
 
 const NAME_OR_CALL = /^(@)?(?:([\w.]*)\.)?(\w+)(\([^()]*\))?:?$/;
@@ -13,7 +13,12 @@ const NAME_OR_CALL = /^(@)?(?:([\w.]*)\.)?(\w+)(\([^()]*\))?:?$/;
 /** Omits terms, whose names are not code. */
 export function createReferenceIndex(entries: ReferenceSummary[]): ReferenceIndex {
   const codeEntries = entries.filter(({ kind }) => kind !== 'term');
-  return new Map(Object.entries(groupBy(sortBy(codeEntries, 'lessonIndex'), 'name')));
+  return new Map(Object.entries(groupBy(codeEntries, 'name')));
+}
+
+/** The earliest taught first. */
+function listEntriesByName(index: ReferenceIndex, name: string): ReferenceSummary[] {
+  return sortBy(index.get(name), 'lessonIndex');
 }
 
 /** `receiver` can omit the owner's module, as `Path` does. */
@@ -30,7 +35,7 @@ export function findCallableEntries(
   name: string,
   receiver?: string,
 ): ReferenceSummary[] {
-  const entries = (index.get(name) ?? []).filter(isCallable);
+  const entries = listEntriesByName(index, name).filter(isCallable);
   const exactEntries = entries.filter((entry) => hasOwner(entry, receiver));
   if (exactEntries.length > 0) return exactEntries;
   const members = entries.filter(({ owner }) => owner);
@@ -44,7 +49,9 @@ function findNamedEntries(
   receiver?: string,
 ): ReferenceSummary[] {
   const isUnambiguous = receiver === undefined && !/^[a-z]/.test(name);
-  return (index.get(name) ?? []).filter((entry) => isUnambiguous || hasOwner(entry, receiver));
+  return listEntriesByName(index, name).filter(
+    (entry) => isUnambiguous || hasOwner(entry, receiver),
+  );
 }
 
 /** The entry that inline `code` names: the one taught at `lessonIndex`, or else the earliest. */

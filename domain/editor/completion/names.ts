@@ -73,14 +73,17 @@ export function getNearbyLines({ lines, lineIndex }: CaretContext): SourceLine[]
     .concat(lines.slice(lineIndex + 1, lineIndex + 1 + LINE_COUNT_BELOW));
 }
 
+/** In lower case, or null for a line that defines no top-level name. */
+const getTopLevelName = memoizeByLine(({ text, startState }) => {
+  const match = text[0] !== ' ' && !startState ? TOP_LEVEL_DEFINITION.exec(text) : null;
+  return (match?.[1] ?? match?.[2])?.toLowerCase() ?? null;
+});
+
 /** Finds the top-level functions, classes and variables that start with `prefix`. */
 export function findTopLevelNames(lines: readonly SourceLine[], prefix: string): NameOccurrence[] {
   const lowerCasePrefix = prefix.toLowerCase();
   return lines
-    .filter(({ text, startState }) => {
-      const match = text[0] !== ' ' && !startState ? TOP_LEVEL_DEFINITION.exec(text) : null;
-      return (match?.[1] ?? match?.[2])?.toLowerCase().startsWith(lowerCasePrefix);
-    })
+    .filter((line) => getTopLevelName(line)?.startsWith(lowerCasePrefix))
     .slice(0, MAX_DEFINITION_COUNT)
     .flatMap((line) => getLineNames(line).slice(0, 1));
 }

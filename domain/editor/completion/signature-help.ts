@@ -5,7 +5,6 @@ import type { CaretContext } from '@/domain/editor/caret-context';
 import { getKeywordName } from '@/domain/reference/entry';
 import { findCallableEntries, hasOwner } from '@/domain/reference/lookup';
 import { loadReferenceIndex } from '@/domain/reference/summaries';
-import { memoizeByLine } from '@/domain/syntax/source-lines';
 import type { ParameterSummary, ReferenceSummary } from '@/types/reference';
 
 import { getCompletionContext, getNameType } from './completion-context';
@@ -18,7 +17,11 @@ export interface SignatureHelp {
   unusedKeywords: string[];
 }
 
-const getDefinedName = memoizeByLine(({ text }) => /^ *(?:def|class) (\w+)/.exec(text)?.[1] ?? '');
+const DEFINITION = /^ *(?:def|class) (\w+)/;
+
+function definesName({ lines }: CaretContext, name: string): boolean {
+  return lines.some(({ text }) => text.includes(name) && DEFINITION.exec(text)?.[1] === name);
+}
 
 /** A receiver of unknown type gets the earliest taught method. Null if the program defines `name`. */
 function findCalledEntry(
@@ -40,7 +43,7 @@ function findCalledEntry(
   if (!entry) return null;
   // The `replace` of a `Path(...)` is not that of a string.
   if (receiverType && otherEntries.length > 0 && !hasOwner(entry, receiverType)) return null;
-  return context.lines.some((line) => getDefinedName(line) === name) ? null : entry;
+  return definesName(context, name) ? null : entry;
 }
 
 /** As in `range(5)`, where a lone argument is `stop` and not `start`. */
