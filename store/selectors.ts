@@ -6,11 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { toLocalDate } from '@/domain/dates';
 import { listSolvedChallenges } from '@/domain/practice/attempts';
 import { createLessonProgress, getStepIndex } from '@/domain/progress/lesson-progress';
-import {
-  calculateCompletion,
-  findLessonToContinue,
-  getLessonState,
-} from '@/domain/progress/unlocking';
+import { calculateCompletion, findLessonToContinue } from '@/domain/progress/unlocking';
 import { isCardDue } from '@/domain/review/scheduling';
 import { listAchievementStatuses } from '@/domain/rewards/achievements';
 import { getActivityDay } from '@/domain/rewards/activity';
@@ -74,14 +70,6 @@ export const selectLessonToContinue = createSelector([selectProgress], (progress
 export const selectCompletedLessonCount = createSelector(
   [selectProgressOverview],
   (progress) => calculateCompletion(curriculum.lessons, progress).completedCount,
-);
-
-export const selectLessonStates = createSelector(
-  [selectProgressOverview],
-  (progress) =>
-    new Map(
-      curriculum.lessons.map((lesson) => [lesson.id, getLessonState(curriculum, progress, lesson)]),
-    ),
 );
 
 export const selectToday = createSelector([selectNow], toLocalDate);

@@ -7,13 +7,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { TRACK_NAMES } from '@/constants/challenges';
 import { FONTS } from '@/constants/theme';
 import { getById, getLesson } from '@/domain/curriculum';
+import { getLessonState } from '@/domain/progress/unlocking';
 import { loadReferenceSummaries } from '@/domain/reference/summaries';
 import { createExcerpt, markMatches, type Highlights } from '@/domain/search/excerpt';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { curriculum } from '@/services/curriculum';
-import { selectLessonStates } from '@/store/selectors';
+import { selectProgressOverview } from '@/store/selectors';
 import type { SearchDocument } from '@/types/search';
 
 const KIND_NAMES = {
@@ -36,17 +37,14 @@ interface TargetLink {
 
 function useTargetLink({ kind, target }: SearchDocument): TargetLink {
   const navigation = useAppNavigation();
-  const isLocked = useAppSelector(
-    (state) =>
-      target.type === 'step' && selectLessonStates(state).get(target.lessonId) === 'locked',
-  );
+  const progress = useAppSelector(selectProgressOverview);
   switch (target.type) {
     case 'step': {
       const { lessonId, stepId } = target;
       const lesson = getLesson(curriculum, lessonId);
       return {
         location: kind === 'lesson' ? `${lesson.steps.length} steps` : lesson.title,
-        isLocked,
+        isLocked: getLessonState(curriculum, progress, lesson) === 'locked',
         open: () => navigation.navigate('Lesson', { lessonId, stepId }),
       };
     }
@@ -107,11 +105,15 @@ export function SearchResultRow({ document, highlights }: SearchResultRowProps):
 
 function MarkedText({ text, highlights }: { text: string; highlights: Highlights }): ReactNode {
   const styles = useStyles();
-  return markMatches(text, highlights).map((segment, index) => (
-    <Text key={index} style={[segment.isCode && styles.code, segment.isMarked && styles.mark]}>
-      {segment.text}
-    </Text>
-  ));
+  return markMatches(text, highlights).map((segment, index) =>
+    segment.isCode || segment.isMarked ? (
+      <Text key={index} style={[segment.isCode && styles.code, segment.isMarked && styles.mark]}>
+        {segment.text}
+      </Text>
+    ) : (
+      segment.text
+    ),
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -49,7 +49,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
 
   function changeQuery(text: string): void {
     setTypedQuery(text);
-    setQueryDebounced(text);
+    setQueryDebounced(text.trim());
   }
 
   return (
@@ -82,7 +82,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         </Column>
       </HeaderBar>
       {isSearchable(query) ? (
-        <SearchResults key={query} query={query.trim()} />
+        <SearchResults key={query} query={query} />
       ) : (
         <ScreenBody hasBottomInset>
           <ListGroup>

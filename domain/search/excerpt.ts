@@ -17,27 +17,25 @@ export interface MarkedSegment {
   isCode: boolean;
 }
 
-/** The symbols in `text`, and the words whose term starts with one of `terms`. */
-function findMatches(text: string, { terms, symbols }: Highlights): RegExpExecArray[] {
+/** Yields the symbols in `text`, and the words whose term starts with one of `terms`. */
+function* findMatches(text: string, { terms, symbols }: Highlights): Generator<RegExpExecArray> {
   const pattern = new RegExp([...symbols.map(escapeRegExp), WORD_PATTERN.source].join('|'), 'gi');
-  return [...text.matchAll(pattern)].filter(([match]) => {
-    const word = match.toLowerCase();
-    return (
-      symbols.includes(word) ||
-      terms.some(
-        (term) => term.length >= MIN_MARKED_PREFIX_LENGTH && getTerm(word).startsWith(term),
-      )
-    );
-  });
+  const prefixes = terms.filter((term) => term.length >= MIN_MARKED_PREFIX_LENGTH);
+  for (const match of text.matchAll(pattern)) {
+    const word = match[0].toLowerCase();
+    if (symbols.includes(word) || prefixes.some((prefix) => getTerm(word).startsWith(prefix))) {
+      yield match;
+    }
+  }
 }
 
 /** The part of `text` around its first match, or null when it has none. */
 export function createExcerpt(text: string, highlights: Highlights): string | null {
-  const matchIndex = findMatches(text, highlights)[0]?.index;
-  if (matchIndex === undefined) return null;
+  const [match] = findMatches(text, highlights);
+  if (!match) return null;
 
-  let start = Math.max(0, matchIndex - LEADING_CONTEXT_LENGTH);
-  while (start > 0 && start < matchIndex && text[start - 1] !== ' ') start += 1;
+  let start = Math.max(0, match.index - LEADING_CONTEXT_LENGTH);
+  while (start > 0 && start < match.index && text[start - 1] !== ' ') start += 1;
   const spaceIndex = text.indexOf(' ', start + EXCERPT_LENGTH);
   const end = spaceIndex === -1 ? text.length : spaceIndex;
   const isStartInCode = text.slice(0, start).split('`').length % 2 === 0;
@@ -48,7 +46,7 @@ export function createExcerpt(text: string, highlights: Highlights): string | nu
 /** Splits `text` at its backticks, which it removes, and around its matches. */
 export function markMatches(text: string, highlights: Highlights): MarkedSegment[] {
   return text.split('`').flatMap((part, partIndex) => {
-    const matchOffsets = findMatches(part, highlights).flatMap((match) => [
+    const matchOffsets = [...findMatches(part, highlights)].flatMap((match) => [
       match.index,
       match.index + match[0].length,
     ]);
