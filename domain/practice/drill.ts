@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import sortBy from 'lodash/sortBy';
 import unzip from 'lodash/unzip';
 
 import { getModuleLessons } from '@/domain/curriculum';
@@ -60,7 +59,9 @@ export function drawDrillItemIds(
       return { id, sortKey: -Math.log(getRandom()) / weight };
     });
   });
-  const itemIds = sortBy(candidates, 'sortKey').map(({ id }) => id);
+  const itemIds = candidates
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ id }) => id);
   const idsByFormat = groupBy(itemIds, (id) => drillItemsById[id]?.format ?? 'lesson-quiz');
   return compact(unzip(Object.values(idsByFormat)).flat()).slice(0, DRILL_ITEM_COUNT);
 }
