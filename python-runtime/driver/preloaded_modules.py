@@ -10,9 +10,9 @@ from itertools import takewhile
 from types import ModuleType
 from typing import Any, cast
 
+from .archive_import import STDLIB_PATH
 from .scope import WORKING_DIRECTORY
 
-STDLIB_PATH = os.path.dirname(os.path.dirname(__file__))
 VISIBLE_PACKAGES = ("_snakelet", "encodings")
 
 # Each top-level name maps to its module and that module's submodules.

@@ -96,6 +96,28 @@ it('copies and removes directories', async () => {
   expect(stdout).toBe('archive/a.txt\n');
 });
 
+it.each([
+  ['csv', 'csv.pyc'],
+  ['logging', 'logging/__init__.pyc'],
+  ['xml.dom', 'xml/dom/__init__.py'],
+  ['xml.dom.minidom', 'xml/dom/minidom.py'],
+])('sets __file__ of %s to %s in the archive', async (moduleName, expectedPath) => {
+  const { stdout } = await runCode(`import ${moduleName}\nprint(${moduleName}.__file__)`);
+  expect(stdout).toBe(`/lib/python314.zip/${expectedPath}\n`);
+});
+
+it("skips invalid bytecode in a program's own archive", async () => {
+  const { stdout } = await runCode(python`
+    import sys, zipfile
+    with zipfile.ZipFile("own.zip", "w") as archive:
+        archive.writestr("tax.pyc", "invalid")
+        archive.writestr("tax.py", "print(__file__)")
+    sys.path.append("own.zip")
+    import tax
+  `);
+  expect(stdout).toBe('own.zip/tax.py\n');
+});
+
 it('imports a module from inputFiles', async () => {
   const inputFiles = { 'helper.py': 'print(__name__)' };
   expect((await runCode('import helper', { inputFiles })).stdout).toBe('helper\n');
