@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 
 import type { DrawingCommand } from '@/types/drawing';
 
+import type { Bytes } from './bytes';
+
 export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
 export type AssetName = (typeof ASSET_NAMES)[number];
 
@@ -179,8 +181,8 @@ export type RunOutcome = z.infer<typeof runOutcomeSchema>;
 export type AppMessage = z.infer<typeof appMessageSchema>;
 export type RuntimeMessage = z.infer<typeof runtimeMessageSchema>;
 
-/** From the page to the worker: validated app messages, with the chunks of each asset and file joined. */
+/** From the page to the worker: validated app messages, decoded, with the chunks of each file joined. */
 export type WorkerCommand =
   | Exclude<AppMessage, { type: 'assetChunk' | 'inputFileChunk' }>
-  | { type: 'inputFile'; path: string; bytes: Uint8Array<ArrayBuffer> }
-  | { type: 'asset'; name: Exclude<AssetName, 'worker'>; bytes: Uint8Array<ArrayBuffer> };
+  | { type: 'inputFile'; path: string; bytes: Bytes }
+  | { type: 'assetChunk'; name: Exclude<AssetName, 'worker'>; bytes: Bytes; isLast: boolean };

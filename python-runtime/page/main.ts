@@ -1,4 +1,5 @@
-import { concatenateBytes, decodeBase64 } from '@/python-runtime/bytes';
+import { createAssetReceiver } from '@/python-runtime/asset-receiver';
+import { decodeBase64, type Bytes } from '@/python-runtime/bytes';
 import {
   appMessageSchema,
   type AppMessage,
@@ -15,40 +16,32 @@ const sendToApp = createOutputBatcher((message) =>
   ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 
-let workerPromise: Promise<Worker> | undefined;
-let assetParts: Uint8Array<ArrayBuffer>[] = [];
+const workerReceiver = createAssetReceiver('worker');
+const workerPromise = workerReceiver.contentPromise.then(connectWorker);
 let inputFileText = '';
 
 function reportFatalError(error: unknown): void {
   sendToApp({ type: 'fatalError', message: String(error) });
 }
 
-async function connectWorker(compressedScript: Uint8Array<ArrayBuffer>): Promise<Worker> {
-  const worker = await startWorker(compressedScript);
+function connectWorker(script: Bytes): Worker {
+  const worker = startWorker(script);
   worker.onmessage = (event: MessageEvent<RuntimeMessage>) => sendToApp(event.data);
   worker.onerror = (event) => reportFatalError(event.message);
   return worker;
 }
 
 async function sendToWorker(command: WorkerCommand, transfer: Transferable[] = []): Promise<void> {
-  if (!workerPromise) throw new Error(`Command "${command.type}" preceded the worker script`);
   (await workerPromise).postMessage(command, transfer);
 }
 
 async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Promise<void> {
   // Acknowledged first, so that the next chunk is in transit while this one is decoded.
   sendToApp({ type: 'chunkReceived' });
-  assetParts.push(decodeBase64(chunk.base64));
-  if (!chunk.isLast) return;
-
-  const bytes = concatenateBytes(assetParts);
-  assetParts = [];
-  if (chunk.name === 'worker') {
-    workerPromise = connectWorker(bytes);
-    await workerPromise;
-  } else {
-    await sendToWorker({ type: 'asset', name: chunk.name, bytes }, [bytes.buffer]);
-  }
+  const { name, isLast } = chunk;
+  const bytes = decodeBase64(chunk.base64);
+  if (name === 'worker') return workerReceiver.writeChunk(bytes, isLast);
+  return sendToWorker({ type: 'assetChunk', name, bytes, isLast }, [bytes.buffer]);
 }
 
 async function receiveInputFileChunk(
@@ -73,6 +66,7 @@ async function receiveMessage(event: Event): Promise<void> {
   return sendToWorker(message);
 }
 
+workerPromise.catch(reportFatalError);
 // react-native-webview dispatches on window on iOS and on document on Android.
 for (const target of [window, document]) {
   target.addEventListener('message', (event) => receiveMessage(event).catch(reportFatalError));

@@ -1,7 +1,6 @@
-import { decompressGzip } from '@/python-runtime/bytes';
+import type { Bytes } from '@/python-runtime/bytes';
 
 /** Starts a classic worker, because module workers do not load from about:blank. */
-export async function startWorker(compressedScript: Uint8Array<ArrayBuffer>): Promise<Worker> {
-  const script = new Blob([await decompressGzip(compressedScript)], { type: 'text/javascript' });
-  return new Worker(URL.createObjectURL(script));
+export function startWorker(script: Bytes): Worker {
+  return new Worker(URL.createObjectURL(new Blob([script], { type: 'text/javascript' })));
 }

@@ -13,8 +13,8 @@ import { replaceWasmImports } from './wasm-imports';
 const STDLIB_PATH = '/lib/python314.zip';
 
 export interface InterpreterOptions {
-  wasmModule: WebAssembly.Module;
-  /** A promise, so that instantiation overlaps with the transfer of the archive. */
+  /** Promises, so that each stage of the boot overlaps with the transfer of the next asset. */
+  wasmPromise: Promise<BufferSource>;
   stdlibPromise: Promise<Uint8Array>;
   workingDirectory: string;
   environment: Record<string, string>;
@@ -61,8 +61,9 @@ function loadModule(options: InterpreterOptions, state: ProcessState): Promise<E
       preRun: [(module) => prepareProcess(module).catch(reject)],
       instantiateWasm(imports, onSuccess) {
         replaceWasmImports(imports, state);
-        WebAssembly.instantiate(options.wasmModule, imports)
-          .then((instance) => onSuccess(instance, options.wasmModule))
+        options.wasmPromise
+          .then((bytes) => WebAssembly.instantiate(bytes, imports))
+          .then(({ instance, module }) => onSuccess(instance, module))
           .catch(reject);
       },
     }).then(resolve, reject);

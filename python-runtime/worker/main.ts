@@ -1,17 +1,15 @@
-import { decompressGzip } from '@/python-runtime/bytes';
-import type {
-  AssetName,
-  RunRequest,
-  RuntimeMessage,
-  WorkerCommand,
-} from '@/python-runtime/protocol';
+import { createAssetReceiver } from '@/python-runtime/asset-receiver';
+import type { RunRequest, RuntimeMessage, WorkerCommand } from '@/python-runtime/protocol';
 import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
 
 import { createBootOptions } from './boot-options';
 import type { ResolvedRequest } from './execute-program';
 import { ProgramRun } from './program-run';
 
-const assetResolvers = new Map<AssetName, (bytes: Uint8Array<ArrayBuffer>) => void>();
+const assetReceivers = {
+  interpreter: createAssetReceiver('interpreter'),
+  stdlib: createAssetReceiver('stdlib'),
+};
 const inputFiles = new Map<string, Uint8Array>();
 let interpreter: Interpreter | undefined;
 let currentRun: ProgramRun | undefined;
@@ -21,16 +19,10 @@ function sendMessage(message: RuntimeMessage): void {
   self.postMessage(message);
 }
 
-function waitForAsset(name: AssetName): Promise<Uint8Array<ArrayBuffer>> {
-  return new Promise((resolve) => assetResolvers.set(name, resolve));
-}
-
 async function startInterpreter(hashSeed: number | null): Promise<void> {
-  const stdlibPromise = waitForAsset('stdlib');
-  const wasmBytes = await decompressGzip(await waitForAsset('interpreter'));
   interpreter = await bootInterpreter({
-    wasmModule: await WebAssembly.compile(wasmBytes),
-    stdlibPromise,
+    wasmPromise: assetReceivers.interpreter.contentPromise,
+    stdlibPromise: assetReceivers.stdlib.contentPromise,
     ...createBootOptions(hashSeed),
   });
   sendMessage({ type: 'ready' });
@@ -48,8 +40,8 @@ async function executeCommand(command: WorkerCommand): Promise<void> {
   switch (command.type) {
     case 'boot':
       return startInterpreter(command.hashSeed);
-    case 'asset':
-      return assetResolvers.get(command.name)?.(command.bytes);
+    case 'assetChunk':
+      return assetReceivers[command.name].writeChunk(command.bytes, command.isLast);
     case 'inputFile':
       inputFiles.set(command.path, command.bytes);
       return;

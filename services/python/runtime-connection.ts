@@ -129,21 +129,19 @@ export class RuntimeConnection {
   }
 
   private async sendAssets(): Promise<void> {
-    const [worker, interpreter, stdlib] = await Promise.all([
-      this.host.readAsset('worker'),
-      this.host.readAsset('interpreter'),
-      this.host.readAsset('stdlib'),
-      new Promise<void>((resolve) => (this.onPageLoaded = resolve)),
-    ]);
-    await this.sendAsset('worker', worker);
-    // In this order the worker instantiates the interpreter while the library is still arriving.
-    this.sendMessage({ type: 'boot', hashSeed: this.hashSeed });
-    await this.sendAsset('interpreter', interpreter);
-    await this.sendAsset('stdlib', stdlib);
+    const pageLoad = new Promise<void>((resolve) => (this.onPageLoaded = resolve));
+    // In this order the worker loads each asset while the next one is still arriving.
+    const workerTransfer = this.sendAsset('worker', pageLoad).then(() =>
+      this.sendMessage({ type: 'boot', hashSeed: this.hashSeed }),
+    );
+    const interpreterTransfer = this.sendAsset('interpreter', workerTransfer);
+    await this.sendAsset('stdlib', interpreterTransfer);
   }
 
-  private sendAsset(name: AssetName, content: string): Promise<void> {
-    return this.sendChunks(content, (base64, isLast) => ({
+  /** Reads the asset at once, and sends it after `previousStep`. */
+  private async sendAsset(name: AssetName, previousStep: Promise<void>): Promise<void> {
+    const [content] = await Promise.all([this.host.readAsset(name), previousStep]);
+    await this.sendChunks(content, (base64, isLast) => ({
       type: 'assetChunk',
       name,
       base64,

@@ -87,11 +87,29 @@ describe('start-up', () => {
     ]);
   });
 
-  it('fails when an asset cannot be read', async () => {
-    readAsset.mockRejectedValue(new Error('Disk error'));
+  it('sends the earlier assets while the standard library is still being read', async () => {
+    readAsset.mockImplementation(async (name) =>
+      name === 'stdlib' ? new Promise(() => {}) : 'AAAA',
+    );
     await loadPage();
-    expect(runner.getState()).toBe('failed');
+    expect(pages[0].messages).toMatchObject([
+      { name: 'worker' },
+      { type: 'boot' },
+      { name: 'interpreter' },
+    ]);
   });
+
+  it.each(['worker', 'interpreter', 'stdlib'])(
+    'fails when asset %s cannot be read',
+    async (failingName) => {
+      readAsset.mockImplementation(async (name) => {
+        if (name === failingName) throw new Error('Disk error');
+        return 'AAAA';
+      });
+      await loadPage();
+      expect(runner.getState()).toBe('failed');
+    },
+  );
 
   it('fails when start-up never finishes', async () => {
     const resultPromise = runner.start();
