@@ -3,14 +3,17 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import type { Plugin } from 'esbuild';
 import { loadPyodide } from 'pyodide';
 
 import { bundleScript } from './bundle-script';
+import { removeUnusedSymbols, type EmscriptenBuild } from './remove-unused-symbols';
 import {
   ASSET_PATHS,
   OUTPUT_DIRECTORY,
   PAGE_PATH,
   PYODIDE_DIRECTORY,
+  PYODIDE_WASM_PATH,
   SOURCE_DIRECTORY,
 } from './runtime-files';
 
@@ -24,7 +27,7 @@ const OLDEST_WEB_VIEW_TARGET = 'chrome51';
 async function buildPage(): Promise<string> {
   const environmentScript = await bundleScript(
     path.join(SOURCE_DIRECTORY, 'page/report-environment.ts'),
-    [OLDEST_WEB_VIEW_TARGET],
+    { target: OLDEST_WEB_VIEW_TARGET },
   );
   const script = await bundleScript(path.join(SOURCE_DIRECTORY, 'page/main.ts'));
   const html = [
@@ -43,11 +46,30 @@ async function compileStdlib(): Promise<Uint8Array> {
   return pyodide.FS.readFile('/stdlib.zip');
 }
 
+async function buildInterpreter(): Promise<EmscriptenBuild> {
+  return removeUnusedSymbols(
+    {
+      script: await readFile(path.join(PYODIDE_DIRECTORY, 'pyodide.asm.mjs'), 'utf8'),
+      wasmBytes: await readFile(PYODIDE_WASM_PATH),
+    },
+    await readFile(path.join(SOURCE_DIRECTORY, 'pyodide-adapter/pyodide-asm.d.ts'), 'utf8'),
+  );
+}
+
+function buildWorker(interpreterScript: string): Promise<string> {
+  const plugin: Plugin = {
+    name: 'remove-unused-symbols',
+    setup(build) {
+      build.onLoad({ filter: /pyodide\.asm\.mjs$/ }, () => ({ contents: interpreterScript }));
+    },
+  };
+  return bundleScript(path.join(SOURCE_DIRECTORY, 'worker/main.ts'), { plugins: [plugin] });
+}
+
 async function writeRuntime(): Promise<void> {
-  const workerScript = await bundleScript(path.join(SOURCE_DIRECTORY, 'worker/main.ts'));
-  const wasmBytes = await readFile(path.join(PYODIDE_DIRECTORY, 'pyodide.asm.wasm'));
+  const { script, wasmBytes } = await buildInterpreter();
   const outputs = Object.entries({
-    [ASSET_PATHS.worker]: gzipSync(workerScript),
+    [ASSET_PATHS.worker]: gzipSync(await buildWorker(script)),
     [ASSET_PATHS.interpreter]: gzipSync(wasmBytes),
     [ASSET_PATHS.stdlib]: await compileStdlib(),
     [PAGE_PATH]: await buildPage(),
