@@ -21,6 +21,7 @@ import { COURSE_APPEARANCES } from '@/constants/course-appearances';
 import type { PixelIconName } from '@/constants/pixel-icons';
 import { getCourse } from '@/domain/curriculum';
 import { formatCount } from '@/domain/format-count';
+import { loadReferenceSummaries } from '@/domain/reference/summaries';
 import { isSearchable, MIN_QUERY_LENGTH } from '@/domain/search/query';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDelayedFlag } from '@/hooks/use-delayed-flag';
@@ -39,12 +40,13 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const [setQueryDebounced] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
 
-  // The index loads while the keyboard opens, so that the first query does not wait for it.
+  // These load while the keyboard opens, so that the first query does not wait for them.
   const hasTransitionEnded = useDelayedFlag(true);
   useEffect(() => {
     if (!hasTransitionEnded) return;
     loadSearchIndex();
     loadSearchDocuments();
+    loadReferenceSummaries();
   }, [hasTransitionEnded]);
 
   function changeQuery(text: string): void {
