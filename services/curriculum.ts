@@ -1,7 +1,8 @@
 // `npm run build:content` writes the required files. Metro evaluates a module on its first
 // `require`, so only the outline is loaded at start-up. Unlike `import`, `require` also keeps tsc
 // from inferring types from the JSON.
-import { getById } from '@/domain/curriculum';
+import memoize from 'lodash/memoize';
+
 import type { SearchIndex } from '@/domain/search/search-index';
 import type { Challenge, ChallengeSummary } from '@/types/challenge';
 import type {
@@ -16,8 +17,22 @@ import type { SearchDocument } from '@/types/search';
 
 export const curriculum: CurriculumOutline = require('@/generated/content/outline.json');
 
+/** The JSON text of each record, keyed by its id. */
+type RecordTable = Record<string, string>;
+
+/** Returns a function that parses one record, and keeps it, without parsing the rest of its table. */
+function createRecordLoader<Value>(
+  loadTable: (id: string) => RecordTable | undefined,
+): (id: string) => Value {
+  return memoize((id: string): Value => {
+    const json = loadTable(id)?.[id];
+    if (json === undefined) throw new Error(`No bundled content for id "${id}"`);
+    return JSON.parse(json);
+  });
+}
+
 // Metro resolves literal paths only, so each course has its own entry.
-const COURSE_LOADERS: Record<string, () => Record<string, LessonContent>> = {
+const COURSE_LOADERS: Record<string, () => RecordTable> = {
   basics: () => require('@/generated/content/courses/basics.json'),
   'control-flow': () => require('@/generated/content/courses/control-flow.json'),
   'data-structures': () => require('@/generated/content/courses/data-structures.json'),
@@ -26,12 +41,10 @@ const COURSE_LOADERS: Record<string, () => Record<string, LessonContent>> = {
   projects: () => require('@/generated/content/courses/projects.json'),
 };
 
-export function loadLessonContent(lessonId: string): LessonContent {
+export const loadLessonContent = createRecordLoader<LessonContent>((lessonId) => {
   const lesson = curriculum.lessons.find(({ id }) => id === lessonId);
-  const content = lesson && COURSE_LOADERS[lesson.courseId]?.()[lessonId];
-  if (!content) throw new Error(`No bundled content for lessonId "${lessonId}"`);
-  return content;
-}
+  return lesson && COURSE_LOADERS[lesson.courseId]?.();
+});
 
 /** In curriculum order: each lesson, then its steps, then its cards. Then challenges and entries. */
 export function loadSearchDocuments(): SearchDocument[] {
@@ -42,10 +55,9 @@ export function loadSearchIndex(): SearchIndex {
   return require('@/generated/content/search-index.json');
 }
 
-/** Grouped by topic. */
-export function loadReference(): ReferenceEntry[] {
-  return require('@/generated/content/reference.json');
-}
+export const loadReferenceEntry = createRecordLoader<ReferenceEntry>(() =>
+  require('@/generated/content/reference.json'),
+);
 
 /** Grouped by theme, shortest program first. */
 export function loadExamplePrograms(): ExampleProgram[] {
@@ -57,9 +69,13 @@ export function loadExamplePreviews(): Record<string, ExamplePreview> {
   return require('@/generated/content/example-previews.json');
 }
 
-/** In curriculum order. */
-export function loadDrillItems(): QuizStep[] {
-  return require('@/generated/content/drills.json');
+export const loadDrillItem = createRecordLoader<QuizStep>(() =>
+  require('@/generated/content/drills.json'),
+);
+
+/** Keyed by drill item id. */
+export function loadDrillFormats(): Record<string, QuizStep['format']> {
+  return require('@/generated/content/drill-formats.json');
 }
 
 /** In the order of the challenge list: by track and topic, the easiest first. */
@@ -67,6 +83,6 @@ export function loadChallengeSummaries(): ChallengeSummary[] {
   return require('@/generated/content/challenge-summaries.json');
 }
 
-export function loadChallenge(challengeId: string): Challenge {
-  return getById<Challenge>(require('@/generated/content/challenges.json'), challengeId);
-}
+export const loadChallenge = createRecordLoader<Challenge>(() =>
+  require('@/generated/content/challenges.json'),
+);

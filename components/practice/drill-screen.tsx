@@ -11,7 +11,7 @@ import { drawDrillItemIds, listDrillLessons } from '@/domain/practice/drill';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentCourseId } from '@/hooks/use-current-course-id';
 import { useAppSelector } from '@/hooks/use-store';
-import { curriculum, loadDrillItems } from '@/services/curriculum';
+import { curriculum, loadDrillFormats } from '@/services/curriculum';
 import { selectAnswers, selectSkills } from '@/store/practice-selectors';
 import { selectLessonToContinue, selectProgressOverview, selectToday } from '@/store/selectors';
 import type { ScreenProps } from '@/types/navigation';
@@ -36,7 +36,7 @@ export function DrillScreen({ route, navigation }: ScreenProps<'Drill'>): ReactN
   const today = useAppSelector(selectToday);
   const [itemIds] = useState(() => {
     const lessons = listDrillLessons(curriculum, progress, route.params?.moduleId);
-    return drawDrillItemIds({ lessons, drillItems: loadDrillItems(), answers, skills, today });
+    return drawDrillItemIds({ lessons, formats: loadDrillFormats(), answers, skills, today });
   });
 
   if (itemIds.length === 0) return <EmptyDrill />;

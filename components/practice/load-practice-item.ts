@@ -1,5 +1,5 @@
 import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
-import { curriculum, loadDrillItems, loadLessonContent } from '@/services/curriculum';
+import { curriculum, loadDrillItem, loadLessonContent } from '@/services/curriculum';
 import type { ExerciseStep, Lesson, QuizStep } from '@/types/content';
 
 export interface PracticeItem {
@@ -8,14 +8,18 @@ export interface PracticeItem {
   moduleTitle: string;
 }
 
+function loadGradedSteps(lessonId: string): PracticeItem['step'][] {
+  return loadLessonContent(lessonId).steps.filter(
+    (step) => step.kind === 'quiz' || step.kind === 'exercise',
+  );
+}
+
 /** `itemId` names a drill item, or a quiz or exercise of a lesson. */
 export function loadPracticeItem(itemId: string): PracticeItem {
   const lesson = getLesson(curriculum, extractLessonId(itemId));
-  const steps = lesson.drillItemIds.includes(itemId)
-    ? loadDrillItems()
-    : loadLessonContent(lesson.id).steps.filter(
-        (step) => step.kind === 'quiz' || step.kind === 'exercise',
-      );
+  const step = lesson.drillItemIds.includes(itemId)
+    ? loadDrillItem(itemId)
+    : getById(loadGradedSteps(lesson.id), itemId);
   const moduleTitle = getById(curriculum.modules, lesson.moduleId).title;
-  return { step: getById(steps, itemId), lesson, moduleTitle };
+  return { step, lesson, moduleTitle };
 }

@@ -13,11 +13,10 @@ import { Column, Row } from '@/components/ui/layout';
 import { PixelIcon } from '@/components/ui/pixel-icon';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { FONTS } from '@/constants/theme';
-import { getById } from '@/domain/curriculum';
 import { getEntryDraftId, getEntryTitle, getQualifiedName } from '@/domain/reference/entry';
 import { partitionSignature } from '@/domain/reference/signature';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { loadReference } from '@/services/curriculum';
+import { loadReferenceEntry } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 
@@ -25,7 +24,7 @@ import { ParameterList } from './parameter-list';
 import { RelatedLinks } from './related-links';
 
 export function ReferenceEntryScreen({ route }: ScreenProps<'ReferenceEntry'>): ReactNode {
-  const entry = getById(loadReference(), route.params.entryId);
+  const entry = loadReferenceEntry(route.params.entryId);
   const { id, summary, parameters, example, mistake } = entry;
   return (
     <Screen>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
-import { extractLessonId, getById, getLesson } from '@/domain/curriculum';
+import { extractLessonId, getLesson } from '@/domain/curriculum';
 import { getEntryTitle } from '@/domain/reference/entry';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { loadReference, curriculum } from '@/services/curriculum';
+import { curriculum, loadReferenceEntry } from '@/services/curriculum';
 import type { ReferenceEntry } from '@/types/reference';
 
 export function RelatedLinks({ entry }: { entry: ReferenceEntry }): ReactNode {
@@ -15,7 +15,7 @@ export function RelatedLinks({ entry }: { entry: ReferenceEntry }): ReactNode {
   return (
     <Row gap="sm" shouldWrap>
       {relatedIds.map((entryId) => {
-        const title = getEntryTitle(getById(loadReference(), entryId));
+        const title = getEntryTitle(loadReferenceEntry(entryId));
         return (
           <Chip
             key={entryId}

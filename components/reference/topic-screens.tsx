@@ -17,7 +17,7 @@ import { KIND_SECTION_TITLES, TOPIC_ICONS } from '@/constants/reference';
 import { joinSpanText } from '@/domain/inline-spans';
 import { getEntryTitle, hasCodeTitle } from '@/domain/reference/entry';
 import { loadReferenceSummaries } from '@/domain/reference/summaries';
-import { loadReference } from '@/services/curriculum';
+import { loadReferenceEntry } from '@/services/curriculum';
 import type { ScreenProps } from '@/types/navigation';
 import type { ReferenceEntry } from '@/types/reference';
 
@@ -55,7 +55,9 @@ export function ReferenceScreen({ navigation }: ScreenProps<'Reference'>): React
 function listTopicSections(topic: string): ListSection<ReferenceEntry>[] {
   const titles = Object.values(KIND_SECTION_TITLES);
   const entries = sortBy(
-    loadReference().filter((entry) => entry.topic === topic),
+    loadReferenceSummaries()
+      .filter((summary) => summary.topic === topic)
+      .map(({ id }) => loadReferenceEntry(id)),
     ({ kind }) => titles.indexOf(KIND_SECTION_TITLES[kind]),
     'id',
   );

@@ -18,7 +18,8 @@ const LEVEL_WEIGHTS = [4, 6, 4, 2, 1];
 
 export interface DrillContext {
   lessons: Lesson[];
-  drillItems: QuizStep[];
+  /** Keyed by drill item id. */
+  formats: Record<string, QuizStep['format']>;
   answers: LearnerData['answers'];
   skills: Skill[];
   today: LocalDate;
@@ -45,10 +46,9 @@ function calculateAgeDays(record: AnswerRecord | undefined, today: LocalDate): n
  * and within a format an item's chance grows with its age and the weakness of its module.
  */
 export function drawDrillItemIds(
-  { lessons, drillItems, answers, skills, today }: DrillContext,
+  { lessons, formats, answers, skills, today }: DrillContext,
   getRandom: () => number = Math.random,
 ): string[] {
-  const drillItemsById = keyBy(drillItems, 'id');
   const skillsById = keyBy(skills, 'id');
   const candidates = lessons.flatMap((lesson) => {
     const quizIds = lesson.steps.filter(({ kind }) => kind === 'quiz').map(({ id }) => id);
@@ -62,6 +62,6 @@ export function drawDrillItemIds(
   const itemIds = candidates
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ id }) => id);
-  const idsByFormat = groupBy(itemIds, (id) => drillItemsById[id]?.format ?? 'lesson-quiz');
+  const idsByFormat = groupBy(itemIds, (id) => formats[id] ?? 'lesson-quiz');
   return compact(unzip(Object.values(idsByFormat)).flat()).slice(0, DRILL_ITEM_COUNT);
 }

@@ -152,6 +152,7 @@ describe('writeContent', () => {
       'challenges.json',
       'courses',
       'courses/basics.json',
+      'drill-formats.json',
       'drills.json',
       'examples.json',
       'outline.json',
@@ -161,6 +162,14 @@ describe('writeContent', () => {
       'search-index.json',
       'search.json',
     ]);
+  });
+
+  it('escapes the characters of a record that are outside ASCII', () => {
+    const courseContents = { basics: { first: { title: 'é🐍' } } };
+    writeContent({ ...compileWithLesson(), courseContents }, getPath('output'));
+    expect(JSON.parse(fs.readFileSync(getPath('output/courses/basics.json'), 'utf8'))).toEqual({
+      first: '{"title":"\\u00e9\\ud83d\\udc0d"}',
+    });
   });
 });
 

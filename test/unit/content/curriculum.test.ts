@@ -4,7 +4,8 @@ import { getCourseLessons } from '@/domain/curriculum';
 import { countLessonItems } from '@/scripts/content/count-content';
 import {
   curriculum,
-  loadDrillItems,
+  loadDrillFormats,
+  loadDrillItem,
   loadExamplePrograms,
   loadLessonContent,
   loadSearchDocuments,
@@ -29,7 +30,7 @@ it.each(['games', 'text', 'numbers', 'work'])('ships at least 6 examples of %s',
 it.each(['fill-gaps', 'order-lines', 'select-line', 'match-pairs'])(
   'ships at least 100 %s drill items',
   (format) => {
-    expect(countBy(loadDrillItems(), 'format')[format]).toBeGreaterThanOrEqual(100);
+    expect(countBy(loadDrillFormats())[format]).toBeGreaterThanOrEqual(100);
   },
 );
 
@@ -60,7 +61,18 @@ it('points every step target of search at an existing step', () => {
 });
 
 it('throws for an unknown lesson id', () => {
-  expect(() => loadLessonContent('absent')).toThrow('No bundled content for lessonId "absent"');
+  expect(() => loadLessonContent('absent')).toThrow('No bundled content for id "absent"');
+});
+
+it('lists the format of every drill item', () => {
+  const items = curriculum.lessons.flatMap(({ drillItemIds }) => drillItemIds.map(loadDrillItem));
+  expect(loadDrillFormats()).toEqual(
+    Object.fromEntries(items.map(({ id, format }) => [id, format])),
+  );
+});
+
+it('returns the same object for each load of a record', () => {
+  expect(loadLessonContent('first-program')).toBe(loadLessonContent('first-program'));
 });
 
 it('does not load the files of other courses or of search to open a lesson', () => {

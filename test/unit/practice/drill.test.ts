@@ -32,18 +32,17 @@ describe('drawDrillItemIds', () => {
 
   /** With a constant random number, the weights alone determine the order. */
   function drawIds(overrides) {
-    const context = { lessons, drillItems: [], answers: {}, skills: [], today: TODAY };
+    const context = { lessons, formats: {}, answers: {}, skills: [], today: TODAY };
     return drawDrillItemIds({ ...context, ...overrides }, () => 0.5);
   }
 
   it('draws eight items, with the formats in turn', () => {
-    const drillItems = range(20).map((index) => ({
-      id: `${index}`,
-      format: index < 16 ? 'fill-gaps' : 'match-pairs',
-    }));
-    const drillItemIds = drillItems.map(({ id }) => id);
-    const ids = drawIds({ lessons: [{ ...lessons[0], drillItemIds }], drillItems });
-    expect(countBy(ids, (id) => drillItems[id].format)).toEqual({
+    const formats = Object.fromEntries(
+      range(20).map((index) => [index, index < 16 ? 'fill-gaps' : 'match-pairs']),
+    );
+    const drillItemIds = Object.keys(formats);
+    const ids = drawIds({ lessons: [{ ...lessons[0], drillItemIds }], formats });
+    expect(countBy(ids, (id) => formats[id])).toEqual({
       'fill-gaps': 4,
       'match-pairs': 4,
     });
