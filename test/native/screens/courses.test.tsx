@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSampleLearner, replaceStoredLearner } from '@/dev/sample-learners';
+import * as pathRows from '@/domain/lesson-path/path-rows';
 import { createStepAttempt } from '@/domain/progress/lesson-progress';
 import { markGoalMet, recordAward } from '@/domain/rewards/activity';
 import { curriculum } from '@/services/curriculum';
@@ -34,6 +35,13 @@ it('names the completion of a module', async () => {
   expect(
     screen.getByLabelText('Module 1, First programs, 1 of 5 lessons completed'),
   ).toBeOnTheScreen();
+});
+
+it('lists the rows once to open a course', async () => {
+  const listPathRows = jest.spyOn(pathRows, 'listPathRows');
+  await renderApp({ completedLessonCount: 1 });
+  await pressButtons(/^Python Basics/);
+  expect(listPathRows).toHaveBeenCalledTimes(1);
 });
 
 describe('the cursor after a completion', () => {

@@ -35,6 +35,15 @@ it('opens the topics from the empty state of Search', async () => {
   expect(screen.getByRole('button', { name: /^Strings,/ })).toBeOnTheScreen();
 });
 
+it('keeps the results mounted after a trailing space', async () => {
+  await renderApp();
+  await pressButtons('Search');
+  await fillField('Search lessons', 'split');
+  const row = screen.getByLabelText(/^text\.split\(\),/);
+  await fillField('Search lessons', 'split ');
+  expect(row).toBeOnTheScreen();
+});
+
 it('returns from a related entry to the first one', async () => {
   await renderApp();
   await openSplitEntry();
