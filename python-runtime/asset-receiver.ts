@@ -1,6 +1,9 @@
 import type { Bytes } from './bytes';
 import type { AssetName } from './protocol';
 
+/** The others are ZIP archives, whose members Python decompresses. */
+const GZIPPED_ASSET_NAMES: AssetName[] = ['worker', 'interpreter'];
+
 export interface AssetReceiver {
   /** Resolves after the last chunk. */
   contentPromise: Promise<Bytes>;
@@ -9,9 +12,9 @@ export interface AssetReceiver {
 
 /** Joins the chunks of an asset, and decompresses each while the next one is in transit. */
 export function createAssetReceiver(name: AssetName): AssetReceiver {
-  // Python decompresses the members of the library's archive itself.
-  const { readable, writable } =
-    name === 'stdlib' ? new TransformStream<BufferSource>() : new DecompressionStream('gzip');
+  const { readable, writable } = GZIPPED_ASSET_NAMES.includes(name)
+    ? new DecompressionStream('gzip')
+    : new TransformStream<BufferSource>();
   const writer = writable.getWriter();
   return {
     contentPromise: new Response(readable).arrayBuffer().then((buffer) => new Uint8Array(buffer)),

@@ -4,7 +4,7 @@ import type { DrawingCommand } from '@/types/drawing';
 
 import type { Bytes } from './bytes';
 
-export const ASSET_NAMES = ['worker', 'interpreter', 'stdlib'] as const;
+export const ASSET_NAMES = ['worker', 'interpreter', 'bootstrap', 'stdlib'] as const;
 export type AssetName = (typeof ASSET_NAMES)[number];
 
 /** Bounds a bridge message. A multiple of 4, so that each chunk of base64 is valid by itself. */

@@ -5,16 +5,20 @@ import createPyodideModule, { type EmscriptenModule } from 'pyodide/pyodide.asm.
 
 import { limitDeallocationDepth } from './deallocation-depth';
 import { installDevices } from './devices';
-import { enforceFileQuota, listFiles, protectFile, writeFile, type StoredFile } from './file-tree';
+import { enforceFileQuota, listFiles, writeFile, type StoredFile } from './file-tree';
 import { captureSnapshot } from './snapshot';
+import {
+  LOAD_INDEX_COMMAND,
+  installBootstrapArchive,
+  installStandardLibrary,
+} from './standard-library';
 import { createProcessState, type ProcessState, type SystemHooks } from './system-hooks';
 import { replaceWasmImports } from './wasm-imports';
-
-const STDLIB_PATH = '/lib/python314.zip';
 
 export interface InterpreterOptions {
   /** Promises, so that each stage of the boot overlaps with the transfer of the next asset. */
   wasmPromise: Promise<BufferSource>;
+  bootstrapPromise: Promise<Uint8Array>;
   stdlibPromise: Promise<Uint8Array>;
   workingDirectory: string;
   environment: Record<string, string>;
@@ -41,16 +45,13 @@ export interface Interpreter {
 
 function loadModule(options: InterpreterOptions, state: ProcessState): Promise<EmscriptenModule> {
   async function prepareProcess(module: EmscriptenModule): Promise<void> {
-    module.addRunDependency('stdlib');
+    module.addRunDependency('bootstrap');
     Object.assign(module.ENV, options.environment);
     installDevices(module.FS, state);
-    // CPython warns at start-up when this directory is missing.
-    module.FS.mkdirTree('/lib/python3.14/lib-dynload');
     module.FS.mkdirTree(options.workingDirectory);
     module.FS.chdir(options.workingDirectory);
-    writeFile(module.FS, { path: STDLIB_PATH, bytes: await options.stdlibPromise });
-    protectFile(module, STDLIB_PATH);
-    module.removeRunDependency('stdlib');
+    installBootstrapArchive(module, await options.bootstrapPromise);
+    module.removeRunDependency('bootstrap');
   }
 
   return new Promise((resolve, reject) => {
@@ -88,11 +89,16 @@ export async function bootInterpreter(options: InterpreterOptions): Promise<Inte
     return module._PyRun_SimpleString(module.stringToNewUTF8(command));
   }
 
-  if (execute(options.bootCommand) !== 0) throw new Error(`bootCommand failed: ${bootOutput}`);
+  function executeOrThrow(command: string): void {
+    if (execute(command) !== 0) throw new Error(`A boot command failed: ${bootOutput}`);
+  }
+
+  executeOrThrow(LOAD_INDEX_COMMAND);
+  const stdlibNode = installStandardLibrary(module, await options.stdlibPromise);
+  executeOrThrow(options.bootCommand);
   module.HEAPU8[module._Py_EMSCRIPTEN_SIGNAL_HANDLING] = 1;
   enforceFileQuota(module);
   limitDeallocationDepth(module);
-  const stdlibNode = module.FS.lookupPath(STDLIB_PATH).node;
   const restoreBootSnapshot = captureSnapshot(module, stdlibNode);
   let restoreSnapshot = restoreBootSnapshot;
 

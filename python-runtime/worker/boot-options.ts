@@ -2,7 +2,7 @@ import type { InterpreterOptions } from '@/python-runtime/pyodide-adapter';
 
 import { BOOT_COMMAND, WORKING_DIRECTORY } from './driver-protocol';
 
-type BootOptions = Omit<InterpreterOptions, 'wasmPromise' | 'stdlibPromise'>;
+type BootOptions = Pick<InterpreterOptions, 'workingDirectory' | 'bootCommand' | 'environment'>;
 
 export function createBootOptions(hashSeed: number | null): BootOptions {
   return {

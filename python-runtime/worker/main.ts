@@ -8,6 +8,7 @@ import { ProgramRun } from './program-run';
 
 const assetReceivers = {
   interpreter: createAssetReceiver('interpreter'),
+  bootstrap: createAssetReceiver('bootstrap'),
   stdlib: createAssetReceiver('stdlib'),
 };
 const inputFiles = new Map<string, Uint8Array>();
@@ -22,6 +23,7 @@ function sendMessage(message: RuntimeMessage): void {
 async function startInterpreter(hashSeed: number | null): Promise<void> {
   interpreter = await bootInterpreter({
     wasmPromise: assetReceivers.interpreter.contentPromise,
+    bootstrapPromise: assetReceivers.bootstrap.contentPromise,
     stdlibPromise: assetReceivers.stdlib.contentPromise,
     ...createBootOptions(hashSeed),
   });

@@ -84,6 +84,7 @@ async function runPrograms(): Promise<BuildProgramResult[]> {
     ...createBootOptions(0),
     // Node imports Pyodide's stock script, which needs the exports that the shipped module omits.
     wasmPromise: readFile(PYODIDE_WASM_PATH),
+    bootstrapPromise: readFile(ASSET_PATHS.bootstrap),
     stdlibPromise: readFile(ASSET_PATHS.stdlib),
   });
   return programs.map((program) => runProgram(interpreter, program));

@@ -1,6 +1,8 @@
-"""Builds the standard library archive. Runs in Pyodide, so the bytecode matches the interpreter."""
+"""Builds the standard library archives. Runs in Pyodide, so that the bytecode matches it."""
 
+import marshal
 import py_compile
+import zipimport
 from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
@@ -11,7 +13,8 @@ PACKAGE_NAMES_BY_DIRECTORY = {
     "concepts": "_snakelet/concepts",
     "turtle": "turtle",
 }
-OUTPUT_PATH = "/stdlib.zip"
+ARCHIVE_PATH = "/stdlib.zip"
+BOOTSTRAP_ARCHIVE_PATH = "/bootstrap.zip"
 
 # Routes to JavaScript, and modules that depend on one.
 EXCLUDED_PREFIXES = ("pyodide/", "_pyodide/", "ctypes/", "webbrowser.py", "antigravity.py")
@@ -98,7 +101,7 @@ def compile_source(name: str, source: bytes) -> bytes:
 
 
 def write_archive() -> None:
-    with ZipFile(OUTPUT_PATH, "w") as archive:
+    with ZipFile(ARCHIVE_PATH, "w") as archive:
         for name, source in sorted(read_sources().items()):
             # Sources stay in the archive for tracebacks and inspect.getsource.
             archive.writestr(ZipInfo(name), source, ZIP_DEFLATED)
@@ -106,4 +109,22 @@ def write_archive() -> None:
                 archive.writestr(ZipInfo(f"{name}c"), compile_source(name, source), ZIP_DEFLATED)
 
 
+def dump_archive_index() -> bytes:
+    """Marshals the directory that `zipimport` would read if the archive were at STDLIB_PATH."""
+    entries = vars(zipimport)["_read_directory"](ARCHIVE_PATH)
+    # A member's entry starts with its full path, and that of a directory is None.
+    return marshal.dumps(
+        {name: entry and (f"{STDLIB_PATH}/{name}", *entry[1:]) for name, entry in entries.items()}
+    )
+
+
+def write_bootstrap_archive() -> None:
+    """See python-runtime/pyodide-adapter/standard-library.ts."""
+    with ZipFile(ARCHIVE_PATH) as archive, ZipFile(BOOTSTRAP_ARCHIVE_PATH, "w") as bootstrap:
+        for name in (f"{prefix}.pyc" for prefix in BOOT_PREFIXES):
+            bootstrap.writestr(ZipInfo(name), archive.read(name), ZIP_DEFLATED)
+        bootstrap.writestr(ZipInfo("index"), dump_archive_index(), ZIP_DEFLATED)
+
+
 write_archive()
+write_bootstrap_archive()

@@ -15,6 +15,7 @@ export const PAGE_PATH = path.join(OUTPUT_DIRECTORY, 'page.json');
 export const ASSET_PATHS: Record<AssetName, string> = {
   worker: path.join(OUTPUT_DIRECTORY, 'worker.bin'),
   interpreter: path.join(OUTPUT_DIRECTORY, 'interpreter.bin'),
+  bootstrap: path.join(OUTPUT_DIRECTORY, 'bootstrap.zip'),
   stdlib: path.join(OUTPUT_DIRECTORY, 'stdlib.zip'),
 };
 

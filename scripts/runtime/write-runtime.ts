@@ -39,11 +39,14 @@ async function buildPage(): Promise<string> {
   return JSON.stringify({ html });
 }
 
-async function compileStdlib(): Promise<Uint8Array> {
+async function compileStdlib(): Promise<Record<'bootstrap' | 'stdlib', Uint8Array>> {
   const pyodide = await loadPyodide({ indexURL: PYODIDE_DIRECTORY, env: { PYTHONHASHSEED: '0' } });
   pyodide.mountNodeFS('/source', SOURCE_DIRECTORY);
   pyodide.runPython(await readFile(path.join(__dirname, 'compile_stdlib.py'), 'utf8'));
-  return pyodide.FS.readFile('/stdlib.zip');
+  return {
+    bootstrap: pyodide.FS.readFile('/bootstrap.zip'),
+    stdlib: pyodide.FS.readFile('/stdlib.zip'),
+  };
 }
 
 async function buildInterpreter(): Promise<EmscriptenBuild> {
@@ -68,10 +71,12 @@ function buildWorker(interpreterScript: string): Promise<string> {
 
 async function writeRuntime(): Promise<void> {
   const { script, wasmBytes } = await buildInterpreter();
+  const { bootstrap, stdlib } = await compileStdlib();
   const outputs = Object.entries({
     [ASSET_PATHS.worker]: gzipSync(await buildWorker(script)),
     [ASSET_PATHS.interpreter]: gzipSync(wasmBytes),
-    [ASSET_PATHS.stdlib]: await compileStdlib(),
+    [ASSET_PATHS.bootstrap]: bootstrap,
+    [ASSET_PATHS.stdlib]: stdlib,
     [PAGE_PATH]: await buildPage(),
   });
 

@@ -135,7 +135,8 @@ export class RuntimeConnection {
       this.sendMessage({ type: 'boot', hashSeed: this.hashSeed }),
     );
     const interpreterTransfer = this.sendAsset('interpreter', workerTransfer);
-    await this.sendAsset('stdlib', interpreterTransfer);
+    const bootstrapTransfer = this.sendAsset('bootstrap', interpreterTransfer);
+    await this.sendAsset('stdlib', bootstrapTransfer);
   }
 
   /** Reads the asset at once, and sends it after `previousStep`. */

@@ -34,11 +34,16 @@ describe.each(['android', 'ios'])('%s export', (platform) => {
     assets = Object.values(JSON.parse(readOutputFile('assetmap.json')));
   }, 900_000);
 
-  it.each(['interpreter.bin', 'stdlib.zip', 'worker.bin'])('contains %s unchanged', (fileName) => {
-    const { fileHashes } = assets.find(({ name, type }) => `${name}.${type}` === fileName);
-    const builtFile = fs.readFileSync(path.join(PROJECT_DIRECTORY, 'generated/runtime', fileName));
-    expect(readOutputFile(`assets/${fileHashes[0]}`).equals(builtFile)).toBe(true);
-  });
+  it.each(['bootstrap.zip', 'interpreter.bin', 'stdlib.zip', 'worker.bin'])(
+    'contains %s unchanged',
+    (fileName) => {
+      const { fileHashes } = assets.find(({ name, type }) => `${name}.${type}` === fileName);
+      const builtFile = fs.readFileSync(
+        path.join(PROJECT_DIRECTORY, 'generated/runtime', fileName),
+      );
+      expect(readOutputFile(`assets/${fileHashes[0]}`).equals(builtFile)).toBe(true);
+    },
+  );
 
   it('contains the text of the lessons', () => {
     const contentJson = JSON.stringify(curriculum.lessons.map(({ id }) => loadLessonContent(id)));

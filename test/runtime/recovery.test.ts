@@ -46,7 +46,7 @@ it('restarts after the page is terminated in a run', async () => {
   expect((await runner.run('print(1)', [])).stdout).toBe('1\n');
 });
 
-it.each(['worker', 'interpreter', 'stdlib'])(
+it.each(['worker', 'interpreter', 'bootstrap', 'stdlib'])(
   'reports a corrupt %s asset without waiting for the start-up timeout',
   async (name) => {
     corruptAssetName = name;

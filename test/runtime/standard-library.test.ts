@@ -106,6 +106,14 @@ it.each([
   expect(stdout).toBe(`/lib/python314.zip/${expectedPath}\n`);
 });
 
+it('starts with the index that zipimport reads from the archive', async () => {
+  const { stdout } = await runCode(python`
+    from zipimport import _read_directory, _zip_directory_cache
+    print(_zip_directory_cache == {"/lib/python314.zip": _read_directory("/lib/python314.zip")})
+  `);
+  expect(stdout).toBe('True\n');
+});
+
 it("skips invalid bytecode in a program's own archive", async () => {
   const { stdout } = await runCode(python`
     import sys, zipfile

@@ -16,6 +16,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@/generated/runtime/worker.bin', () => 1);
 jest.mock('@/generated/runtime/interpreter.bin', () => 2);
 jest.mock('@/generated/runtime/stdlib.zip', () => 3);
+jest.mock('@/generated/runtime/bootstrap.zip', () => 4);
 // A read that never ends keeps the interpreter starting, and so its WebView mounted.
 jest.mock('@/services/python/read-device-asset', () => ({
   readDeviceAsset: () => new Promise(() => {}),

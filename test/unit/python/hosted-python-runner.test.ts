@@ -83,6 +83,7 @@ describe('start-up', () => {
       { name: 'worker', isLast: true, base64: 'AAAA' },
       { type: 'boot' },
       { name: 'interpreter', isLast: true },
+      { name: 'bootstrap', isLast: true },
       { name: 'stdlib', isLast: true },
     ]);
   });
@@ -96,10 +97,11 @@ describe('start-up', () => {
       { name: 'worker' },
       { type: 'boot' },
       { name: 'interpreter' },
+      { name: 'bootstrap' },
     ]);
   });
 
-  it.each(['worker', 'interpreter', 'stdlib'])(
+  it.each(['worker', 'interpreter', 'bootstrap', 'stdlib'])(
     'fails when asset %s cannot be read',
     async (failingName) => {
       readAsset.mockImplementation(async (name) => {
