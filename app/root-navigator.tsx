@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { StackParams, TabParams } from '@/types/navigation';
 
 import { loadDeferredScreens, loadOnboarding } from './load-screens';
+import { ScreenStoreProvider } from './screen-store-provider';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -28,6 +29,7 @@ function TabNavigator(): ReactNode {
         </>
       )}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Courses" getComponent={() => loadDeferredScreens().CoursesScreen} />
@@ -50,9 +52,15 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         screenLayout={({ route, children }) => (
-          <DoubleTapGuard isFlexible gap="none">
-            {route.name === 'Tabs' ? children : <ScreenStatusBanner>{children}</ScreenStatusBanner>}
-          </DoubleTapGuard>
+          <ScreenStoreProvider>
+            <DoubleTapGuard isFlexible gap="none">
+              {route.name === 'Tabs' ? (
+                children
+              ) : (
+                <ScreenStatusBanner>{children}</ScreenStatusBanner>
+              )}
+            </DoubleTapGuard>
+          </ScreenStoreProvider>
         )}
       >
         {isOnboarded ? (

@@ -58,7 +58,7 @@ function isSameOverview(first: LearnerData['progress'], second: LearnerData['pro
   );
 }
 
-/** Stale in `STALE_OVERVIEW_KEYS`: typing and paging must not re-render the screens behind a lesson. */
+/** Stale in `STALE_OVERVIEW_KEYS`: typing and paging must not recompute what derives from it. */
 export const selectProgressOverview = lruMemoize(selectProgress, {
   resultEqualityCheck: isSameOverview,
 });

@@ -22,6 +22,23 @@ it('shows the unlock date of an achievement on Profile', async () => {
   expect(screen.getByText('Unlocked on 10 Jan 2027')).toBeOnTheScreen();
 });
 
+describe('after an award on another tab', () => {
+  beforeEach(async () => {
+    await renderApp({ completedLessonCount: 1 });
+    await openTab('Review');
+    await pressButtons('Show answer', /^Good/);
+  });
+
+  it('does not render the hidden Home', () => {
+    expect(screen.getByLabelText('Streak 1', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('updates Home when it regains focus', async () => {
+    await openTab('Home');
+    expect(screen.getByLabelText('Streak 2')).toBeOnTheScreen();
+  });
+});
+
 describe('Search', () => {
   beforeEach(async () => {
     await renderApp();
