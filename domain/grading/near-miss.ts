@@ -3,13 +3,14 @@ import { parseDifferences } from '@/domain/drawing/picture-test';
 
 import type { CaseResult } from './check-exercise';
 import { LINE_RULES } from './near-miss-rules/line-rules';
-import { NUMBER_RULES } from './near-miss-rules/number-rules';
+import { describeNumberDifference } from './near-miss-rules/number-rules';
 import { PRINT_RULES } from './near-miss-rules/print-rules';
-import { TEXT_RULES } from './near-miss-rules/text-rules';
+import { applyFirstRule } from './near-miss-rules/rule';
+import { describeTextDifference } from './near-miss-rules/text-rules';
 import { trimOutput } from './trim-output';
 
 // The first match wins, so rules that name a cause precede those that describe a symptom.
-const RULES = [...PRINT_RULES, ...NUMBER_RULES, ...TEXT_RULES, ...LINE_RULES];
+const RULES = [...PRINT_RULES, describeNumberDifference, describeTextDifference, ...LINE_RULES];
 
 // Longer output is far from any exercise's answer, and each rule scans all of it.
 const MAX_OUTPUT_LENGTH = 10_000;
@@ -24,16 +25,11 @@ export function describeNearMiss(caseResult: CaseResult, code: string): string |
   if (testCase.isDrawing) return describeDifferences(parseDifferences(runResult.stdout)) || null;
   if (runResult.stdout.length > MAX_OUTPUT_LENGTH) return null;
 
-  const mismatch = {
+  return applyFirstRule(RULES, {
     expected: trimOutput(testCase.expectedStdout),
     actual: trimOutput(runResult.stdout),
     code,
     testCode: testCase.testCode,
     isHidden: testCase.hidden,
-  };
-  for (const rule of RULES) {
-    const message = rule(mismatch);
-    if (message !== null) return message;
-  }
-  return null;
+  });
 }

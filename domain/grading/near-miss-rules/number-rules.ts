@@ -1,4 +1,4 @@
-import { findMatches, isEqualAfter, type NearMissRule, type OutputMismatch } from './rule';
+import { findMatches, isEqualAfter, type OutputMismatch } from './rule';
 
 const NUMBER_PATTERN = /\d+(?:\.\d+)?/g;
 /** In units of the last decimal place: one half, plus a margin for floating-point error. */
@@ -33,36 +33,37 @@ function isRoundedFrom(rounded: string, precise: string): boolean {
   return Math.abs(Number(rounded) - Number(precise)) <= MAX_ROUNDING_ERROR / 10 ** decimalCount;
 }
 
-function createNumberRule(isMatch: (pair: NumberPair) => boolean, advice: string): NearMissRule {
-  return (mismatch) => {
-    const pairs = findDifferingNumbers(mismatch);
-    const [firstPair] = pairs;
-    if (!firstPair || !pairs.every(isMatch)) return null;
-    if (mismatch.isHidden) return advice;
-    return `Your output has ${firstPair.actual} instead of ${firstPair.expected}. ${advice}`;
-  };
-}
-
-export const NUMBER_RULES: NearMissRule[] = [
-  createNumberRule(
-    ({ expected, actual }) => actual === `${expected}.0`,
-    'The value is right, but it should be a whole number. Both / and float() give a decimal point; int() removes it.',
-  ),
-  createNumberRule(
-    ({ expected, actual }) => expected === `${actual}.0`,
-    'The value is right, but it should be a float: a number with a decimal point.',
-  ),
-  createNumberRule(
-    ({ expected, actual }) =>
+const NUMBER_ADVICE: { isMatch: (pair: NumberPair) => boolean; advice: string }[] = [
+  {
+    isMatch: ({ expected, actual }) => actual === `${expected}.0`,
+    advice:
+      'The value is right, but it should be a whole number. Both / and float() give a decimal point; int() removes it.',
+  },
+  {
+    isMatch: ({ expected, actual }) => expected === `${actual}.0`,
+    advice: 'The value is right, but it should be a float: a number with a decimal point.',
+  },
+  {
+    isMatch: ({ expected, actual }) =>
       Number(expected) === Number(actual) && countDecimals(expected) !== countDecimals(actual),
-    'The value is right, but check how many decimal places the task asks for.',
-  ),
-  createNumberRule(
-    ({ expected, actual }) => isRoundedFrom(expected, actual),
-    'There are too many decimal places. Check how the task asks you to round.',
-  ),
-  createNumberRule(
-    ({ expected, actual }) => isRoundedFrom(actual, expected),
-    'There are too few decimal places. Check where your number gets rounded or cut short.',
-  ),
+    advice: 'The value is right, but check how many decimal places the task asks for.',
+  },
+  {
+    isMatch: ({ expected, actual }) => isRoundedFrom(expected, actual),
+    advice: 'There are too many decimal places. Check how the task asks you to round.',
+  },
+  {
+    isMatch: ({ expected, actual }) => isRoundedFrom(actual, expected),
+    advice: 'There are too few decimal places. Check where your number gets rounded or cut short.',
+  },
 ];
+
+export function describeNumberDifference(mismatch: OutputMismatch): string | null {
+  const pairs = findDifferingNumbers(mismatch);
+  const [firstPair] = pairs;
+  if (!firstPair) return null;
+  const advice = NUMBER_ADVICE.find(({ isMatch }) => pairs.every(isMatch))?.advice;
+  if (!advice) return null;
+  if (mismatch.isHidden) return advice;
+  return `Your output has ${firstPair.actual} instead of ${firstPair.expected}. ${advice}`;
+}

@@ -13,6 +13,15 @@ export interface OutputMismatch {
 /** Returns a message only if the rule accounts for the whole difference between the outputs. */
 export type NearMissRule = (mismatch: OutputMismatch) => string | null;
 
+/** The message of the first of `rules` that has one. */
+export function applyFirstRule(rules: NearMissRule[], mismatch: OutputMismatch): string | null {
+  for (const rule of rules) {
+    const message = rule(mismatch);
+    if (message !== null) return message;
+  }
+  return null;
+}
+
 export function isEqualAfter(
   { expected, actual }: OutputMismatch,
   normalize: (output: string) => string,

@@ -1,5 +1,11 @@
 import { hasSameNumbers } from './number-rules';
-import { findMatches, isEqualAfter, type NearMissRule, type OutputMismatch } from './rule';
+import {
+  applyFirstRule,
+  findMatches,
+  isEqualAfter,
+  type NearMissRule,
+  type OutputMismatch,
+} from './rule';
 
 const BRACKET_PATTERN = /[()[\]{}]/g;
 // An apostrophe inside a word is punctuation, not a quote.
@@ -75,7 +81,7 @@ function describePunctuation(mismatch: OutputMismatch): string | null {
     : 'The words are right. Check the capital letters, spaces and punctuation.';
 }
 
-export const TEXT_RULES: NearMissRule[] = [
+const TEXT_RULES: NearMissRule[] = [
   describeLetterCase,
   describeSpacing,
   describeQuotedNumbers,
@@ -83,3 +89,10 @@ export const TEXT_RULES: NearMissRule[] = [
   describeBrackets,
   describePunctuation,
 ];
+
+export function describeTextDifference(mismatch: OutputMismatch): string | null {
+  const hasSameLettersAndDigits = isEqualAfter(mismatch, (output) =>
+    output.toLowerCase().replace(/\W/g, ''),
+  );
+  return hasSameLettersAndDigits ? applyFirstRule(TEXT_RULES, mismatch) : null;
+}
