@@ -10,9 +10,9 @@ export function announceMessage(message: string): void {
   }
 }
 
-/** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | null): void {
+/** Has the screen reader speak `message` when it appears, and when it or `repeatKey` changes. */
+export function useAnnouncement(message: string | null, repeatKey?: string): void {
   useEffect(() => {
     if (message) announceMessage(message);
-  }, [message]);
+  }, [message, repeatKey]);
 }

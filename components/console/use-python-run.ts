@@ -116,7 +116,9 @@ export function usePythonRun(): PythonRun {
         ...options,
         isInteractive: stdin === undefined,
         onEvent: (event) => {
-          if (isCurrent()) applyEvent(event, terminal, recorder);
+          if (!isCurrent()) return;
+          applyEvent(event, terminal, recorder);
+          options?.onEvent?.(event);
         },
       }),
     );

@@ -65,7 +65,7 @@ export function CodeEditor({
   gutter,
   style,
 }: CodeEditorProps): ReactNode {
-  const { code, state, revision, isFocused, inputRef, dispatch, focus, setIsFocused } = editor;
+  const { code, state, revision, isFocused, inputRef, dispatch, focus, reportInputFocus } = editor;
   const styles = useStyles();
   const { lineHeight, characterWidth } = useCodeMetrics();
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -76,7 +76,7 @@ export function CodeEditor({
   const visibleLineCount = Math.ceil(viewportHeight / lineHeight);
 
   // An input that unmounts sends no blur event.
-  useEffect(() => () => setIsFocused(false), [setIsFocused]);
+  useEffect(() => () => reportInputFocus(false), [reportInputFocus]);
 
   const lines = useMemo(() => getSourceLines(code), [code]);
   const lineCount = lines.length;
@@ -150,7 +150,7 @@ export function CodeEditor({
     placeholder,
     onChange: (inputState) => dispatch({ type: 'inputChanged', inputState }),
     onChangeSelection: (selection) => dispatch({ type: 'selectionChanged', selection }),
-    onChangeFocus: setIsFocused,
+    onChangeFocus: reportInputFocus,
     onChangeOffset: isInputScrollable ? recordInputOffset : undefined,
   };
   return (

@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {
@@ -8,7 +8,8 @@ import {
   type EditorAction,
 } from '@/domain/editor/editor-reducer';
 import { createEditorState, type EditorState } from '@/domain/editor/editor-state';
-import type { CodeInputHandle } from '@/services/code-input';
+
+import { useEditorFocus, type EditorFocus } from './use-editor-focus';
 
 interface CodeEditorOptions {
   initialCode: string;
@@ -16,19 +17,17 @@ interface CodeEditorOptions {
   /** Names and output from the exercise's task, to be offered as completions. */
   vocabulary?: string;
   onChangeCode: (code: string) => void;
+  onChangeFocus?: (isFocused: boolean) => void;
   /** Lets Return submit the text, and empty the editor, instead of adding a line. */
   returnKey?: { shouldSubmit: (state: EditorState) => boolean; onSubmit: (code: string) => void };
 }
 
-export interface CodeEditorController {
+export interface CodeEditorController extends EditorFocus {
   code: string;
-  isFocused: boolean;
   canUndo: boolean;
   /** Replaces the whole text as one undoable edit. */
   replaceCode: (code: string, caretOffset?: number) => void;
   undo: () => void;
-  focus: () => void;
-  blur: () => void;
 
   // The remaining members are for CodeEditor and KeyBar.
   state: EditorState;
@@ -36,9 +35,7 @@ export interface CodeEditorController {
   vocabulary: string;
   canRedo: boolean;
   isEditRefused: boolean;
-  inputRef: RefObject<CodeInputHandle | null>;
   dispatch: (action: EditorAction) => void;
-  setIsFocused: (isFocused: boolean) => void;
 }
 
 /** Holds one document. Remount the calling component by `key` to open another. */
@@ -47,13 +44,13 @@ export function useCodeEditor({
   initialCaretOffset = 0,
   vocabulary = '',
   onChangeCode,
+  onChangeFocus,
   returnKey,
 }: CodeEditorOptions): CodeEditorController {
   const [model, setModel] = useState(() => createEditorModel(initialCode, initialCaretOffset));
-  const [isFocused, setIsFocused] = useState(false);
+  const editorFocus = useEditorFocus(onChangeFocus);
   // Several input events can arrive between two renders.
   const latestModelRef = useRef(model);
-  const inputRef = useRef<CodeInputHandle>(null);
 
   // A stable `dispatch` keeps the key bar's keys from rendering on every keystroke.
   const dispatch = useLatestCallback((action: EditorAction): void => {
@@ -81,20 +78,16 @@ export function useCodeEditor({
 
   const { past, present, future } = model.history;
   return {
+    ...editorFocus,
     code: present.text,
-    isFocused,
     canUndo: past.length > 0,
     replaceCode,
     undo: () => dispatch({ type: 'undoRequested' }),
-    focus: () => inputRef.current?.focus(),
-    blur: () => inputRef.current?.blur(),
     state: present,
     revision: model.revision,
     vocabulary,
     canRedo: future.length > 0,
     isEditRefused: model.isEditRefused,
-    inputRef,
     dispatch,
-    setIsFocused,
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/layout';
@@ -33,14 +34,16 @@ export function CaseChip({
   onSelect,
 }: CaseChipProps): ReactNode {
   const styles = useStyles();
+  const select = useLatestCallback(onSelect);
   const status = getStatus(caseResult);
+  const hasRun = status !== 'not run';
   return (
     <Pressable
       role={TAB_ROLE}
       aria-label={`${label}, ${status}`}
       aria-selected={isSelected}
-      disabled={!caseResult}
-      onPress={onSelect}
+      disabled={!hasRun}
+      onPress={select}
       style={styles.target}
     >
       {({ pressed }) => (
@@ -49,15 +52,11 @@ export function CaseChip({
           style={[
             styles.chip,
             (pressed || isSelected) && styles.selected,
-            !caseResult && styles.notRun,
+            !hasRun && styles.notRun,
           ]}
         >
           <StatusIcon status={status} size={16} isOutdated={isOutdated} />
-          <AppText
-            variant="captionStrong"
-            color={caseResult ? 'text' : 'textSecondary'}
-            isScaleCapped
-          >
+          <AppText variant="captionStrong" color={hasRun ? 'text' : 'textSecondary'} isScaleCapped>
             {label}
           </AppText>
         </Row>

@@ -51,7 +51,7 @@ export function CaseDetails({
       ) : (
         <ErrorCard result={testOutcome} code={code} />
       )}
-      {nearMiss !== null && <Notice tone="info" icon="bulb" message={nearMiss} />}
+      {nearMiss !== null && <Notice key={code} tone="info" icon="bulb" message={nearMiss} />}
       <InputFileChips inputFiles={testCase.inputFiles} />
       {testCase.testCode !== undefined && (
         <Field label="Test code">

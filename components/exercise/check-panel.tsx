@@ -8,7 +8,6 @@ import { Mascot } from '@/components/ui/mascot';
 import { Notice } from '@/components/ui/notice';
 import { getCaseOptions, splitStdin } from '@/domain/grading/run-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useDelayedFlag } from '@/hooks/use-delayed-flag';
 import { useRunnerState } from '@/hooks/use-runner-state';
 import type { TestCase } from '@/types/content';
 
@@ -23,7 +22,6 @@ export function CheckPanel({
 }): ReactNode {
   const navigation = useAppNavigation();
   const runnerState = useRunnerState();
-  const isWaiting = useDelayedFlag(check.isActive);
 
   function stepThroughCase(testCase: TestCase): void {
     navigation.navigate('StepThrough', {
@@ -33,7 +31,7 @@ export function CheckPanel({
     });
   }
 
-  if (isWaiting) {
+  if (check.isSlow) {
     return (
       <Card>
         <Row>
@@ -50,9 +48,7 @@ export function CheckPanel({
   const { code, result } = check.report;
   if (result.status !== 'not_graded') {
     return (
-      // The results stay mounted during typing, and a Check can end before the blur event arrives.
       <TestResults
-        key={code}
         code={code}
         caseResults={result.caseResults}
         step={step}

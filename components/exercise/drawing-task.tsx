@@ -12,7 +12,7 @@ import type { Exercise } from './use-exercise';
 export function DrawingTask({ exercise: { step, run, check } }: { exercise: Exercise }): ReactNode {
   const target = step.tests[0]?.targetPicture;
   if (!target) return null;
-  if (run.isActive || check.isActive)
+  if (run.isActive || check.isSlow)
     return <FinishedComparison target={target} drawing={null} emptyMessage="Drawing…" />;
   if (!run.result && !check.report)
     return (

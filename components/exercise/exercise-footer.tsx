@@ -33,7 +33,7 @@ export function ExerciseFooter({
 }: ExerciseFooterProps): ReactNode {
   const { attempt, run, check } = exercise;
   const runnerState = useRunnerState();
-  const isBusy = useDelayedFlag(run.isActive || check.isActive);
+  const isBusy = useDelayedFlag(run.isActive) || check.isSlow;
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
 
@@ -86,7 +86,7 @@ export function ExerciseFooter({
           label="Check"
           tone="primary"
           isFlexible
-          isDisabled={isBusy && check.isActive}
+          isDisabled={check.isSlow}
           onPress={checkCode}
         />
       </Row>

@@ -59,7 +59,7 @@ export function ExerciseView({
   const isConsoleVisible = run.phase !== 'idle' && !isTyping;
   const { scrollViewProps, resultProps } = useResultScroll({
     isTyping,
-    hasResult: isConsoleVisible || check.isActive || check.report !== null || undoOffer !== null,
+    hasResult: isConsoleVisible || check.isSlow || check.report !== null || undoOffer !== null,
   });
 
   return (

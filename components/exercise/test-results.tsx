@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/layout';
+import { SPACING } from '@/constants/theme';
 import type { CaseResult } from '@/domain/grading/check-exercise';
 import { listRequirementResults } from '@/domain/grading/requirements';
 import { summarizeRequirements, summarizeResults } from '@/domain/grading/result-labels';
@@ -19,31 +20,34 @@ interface TestResultsProps extends CheckedCodeProps {
 }
 
 export function TestResults({ step, caseResults, ...codeProps }: TestResultsProps): ReactNode {
-  const { isOutdated } = codeProps;
+  const { code, isOutdated } = codeProps;
   const requirementResults = listRequirementResults(step, caseResults);
   const summaryColor = caseResults.every(({ isPassed }) => isPassed) ? 'successText' : 'dangerText';
   const summary = step.requirements
     ? summarizeRequirements(requirementResults)
     : summarizeResults(caseResults, step.tests.length);
-  useAnnouncement(summary);
+  useAnnouncement(summary, code);
+  // The summary shows first, because mounting the cases takes most of the time.
+  const areCasesVisible = useDeferredValue(true, false);
 
   return (
-    <Card role="region" aria-label="Test results">
-      <Column gap="xs">
-        <AppText variant="strong" color={isOutdated ? 'text' : summaryColor}>
-          {isOutdated ? 'Out of date' : summary}
+    <Card role="region" aria-label="Test results" style={styles.card}>
+      <AppText variant="strong" color={isOutdated ? 'text' : summaryColor}>
+        {isOutdated ? 'Out of date' : summary}
+      </AppText>
+      {isOutdated && (
+        <AppText variant="caption" color="textSecondary">
+          Before your code changed: {summary}.
         </AppText>
-        {isOutdated && (
-          <AppText variant="caption" color="textSecondary">
-            Before your code changed: {summary}.
-          </AppText>
-        )}
-        {step.requirements ? (
-          <RequirementResults {...codeProps} results={requirementResults} />
+      )}
+      {areCasesVisible &&
+        (step.requirements ? (
+          <RequirementResults key={code} {...codeProps} results={requirementResults} />
         ) : (
           <CaseTabs {...codeProps} testCases={step.tests} caseResults={caseResults} />
-        )}
-      </Column>
+        ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs } });

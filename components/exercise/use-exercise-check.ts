@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useRunnerTask } from '@/components/console/use-runner-task';
 import { createRepairingRunner } from '@/domain/fixes/repairing-runner';
 import { checkExercise, type CheckResult } from '@/domain/grading/check-exercise';
+import { QUICK_WORK_TIMEOUT_MS } from '@/hooks/use-delayed-flag';
 import { useServices } from '@/hooks/use-services';
 import { playAnswerHaptic } from '@/services/haptics';
 import type { ExerciseStep } from '@/types/content';
@@ -13,7 +14,8 @@ export interface CheckReport {
 }
 
 export interface ExerciseCheck {
-  isActive: boolean;
+  /** True once a check has lasted a moment. A quick one renders nothing until its report. */
+  isSlow: boolean;
   report: CheckReport | null;
   /** Resolves to null when the check is cancelled. */
   start: (code: string) => Promise<CheckResult | null>;
@@ -26,14 +28,17 @@ export function useExerciseCheck(
   onGraded: (isPassed: boolean, code: string) => void,
 ): ExerciseCheck {
   const { pythonRunner } = useServices();
-  const [state, setState] = useState<CheckReport | 'active' | null>(null);
+  const [state, setState] = useState<CheckReport | 'slow' | null>(null);
+  const report = state === 'slow' ? null : state;
   const task = useRunnerTask();
 
   async function start(code: string): Promise<CheckResult | null> {
-    setState('active');
-    const result = await task.execute(() =>
-      checkExercise(createRepairingRunner(pythonRunner), step, code),
-    );
+    // An identical report would give no sign that the code was checked again.
+    if (code === report?.code) setState(null);
+    const result = await task.execute((isCurrent) => {
+      setTimeout(() => isCurrent() && setState('slow'), QUICK_WORK_TIMEOUT_MS);
+      return checkExercise(createRepairingRunner(pythonRunner), step, code);
+    });
     if (!result) return null;
     setState({ code, result });
     if (result.status === 'not_graded') return result;
@@ -47,5 +52,5 @@ export function useExerciseCheck(
     setState(null);
   }
 
-  return { isActive: state === 'active', report: state === 'active' ? null : state, start, clear };
+  return { isSlow: state === 'slow', report, start, clear };
 }

@@ -74,6 +74,7 @@ export function useExercise({
   const run = usePythonRun();
   const { suggestion, reviewPassedCode } = useSuggestion(step);
   const check = useExerciseCheck(step, (isPassed, code) => {
+    editor.finishBlur();
     onGraded(isPassed, code);
     if (isPassed) void reviewPassedCode(code);
   });
@@ -98,13 +99,12 @@ export function useExercise({
     checklist,
     suggestion,
     runCode: () => {
-      editor.blur();
       check.clear();
       run.start(editor.code, getRunOptions(step));
     },
     checkCode: (code) => {
-      editor.blur();
-      run.clear();
+      editor.startBlur();
+      if (run.phase !== 'idle') run.clear();
       return check.start(code ?? editor.code);
     },
     revealHint: onRevealHint,

@@ -23,11 +23,14 @@ export function useLinePuzzle(exercise: Exercise, onDone: () => void): LinePuzzl
   const { step, check } = exercise;
   const [orderedIndexes, setOrderedIndexes] = useState<number[]>([]);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const [isChecking, setIsChecking] = useState(false);
   const puzzle = createLinePuzzle(step.starterCode, step.solution);
   if (!puzzle) return null;
 
   async function checkProgram(code: string): Promise<void> {
+    setIsChecking(true);
     const result = await exercise.checkCode(code);
+    setIsChecking(false);
     if (!result) return;
     if (result.status === 'failed' && !isSolution(step, code)) {
       const failedCase = result.caseResults.find((caseResult) => !caseResult.isPassed);
@@ -45,7 +48,7 @@ export function useLinePuzzle(exercise: Exercise, onDone: () => void): LinePuzzl
     puzzle,
     orderedIndexes,
     failureMessage,
-    isChecking: check.isActive,
+    isChecking,
     changeOrder: (indexes) => {
       playSelectionHaptic();
       setOrderedIndexes(indexes);

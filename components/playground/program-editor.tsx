@@ -83,9 +83,9 @@ export function ProgramEditor({
     runnerState === 'failed' ||
     (isShortWindow && run.drawing !== null);
 
-  const runProgram = useLatestCallback((): void => {
+  const runProgram = useLatestCallback((onResponse?: () => void): void => {
     if (isDataFileFilling) selectPath(MAIN_PATH);
-    programRun.runProgram();
+    programRun.runProgram(onResponse);
   });
 
   async function openStepThrough(): Promise<void> {

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FixTarget } from '@/components/console/fix-offer';
@@ -18,7 +18,8 @@ export interface SourceEditorProps {
   onChangeCode: (code: string) => void;
   getErrorLine: (path: string, code: string) => number | null;
   onChangeFocus: (isFocused: boolean) => void;
-  onRun: () => void;
+  /** `onResponse` is called whenever the run has something to show. */
+  onRun: (onResponse: () => void) => void;
   /** Shown below the editor, except while the learner types. */
   footer?: ReactNode;
 }
@@ -34,21 +35,14 @@ export function SourceEditor({
   onRun,
   footer,
 }: SourceEditorProps): ReactNode {
-  const editor = useCodeEditor({ initialCode: code, onChangeCode });
+  const editor = useCodeEditor({ initialCode: code, onChangeCode, onChangeFocus });
   const { isFocused } = editor;
   useStoredCode(editor, code);
   useImperativeHandle(ref, () => editor, [editor]);
-  useLayoutEffect(() => {
-    if (!isFocused) return undefined;
-    onChangeFocus(true);
-    return () => onChangeFocus(false);
-  }, [isFocused, onChangeFocus]);
 
   function runProgram(): void {
-    // In this order, one render starts the run and ends typing.
-    onRun();
-    onChangeFocus(false);
-    editor.blur();
+    editor.startBlur();
+    onRun(editor.finishBlur);
   }
 
   return (

@@ -17,7 +17,8 @@ interface ProgramRun {
   getErrorLine: (path: string, editorCode: string) => number | null;
   /** Resolves to null when a file is unreadable, and selects it so that its tab says so. */
   loadRunOptions: () => Promise<RunOptions | null>;
-  runProgram: () => Promise<void>;
+  /** `onResponse` is called with each event of the run, and at its end. */
+  runProgram: (onResponse?: () => void) => Promise<void>;
 }
 
 function getErrorPath(result: RunResult | null): string | null {
@@ -51,10 +52,12 @@ export function useProgramRun(
     };
   }
 
-  async function runProgram(): Promise<void> {
+  async function runProgram(onResponse?: () => void): Promise<void> {
     const options = await loadRunOptions();
-    const result = options && (await run.start(getProgram().code, options));
+    const result =
+      options && (await run.start(getProgram().code, { ...options, onEvent: onResponse }));
     if (!result) return;
+    onResponse?.();
     // Undo is in the Output tab, which a drawing would hide.
     if (keptFiles.followRun(result)) run.selectTab('output');
     const errorPath = getErrorPath(result);

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '@/components/ui/tab-role';
 import { encodeContent } from '@/test/support/encode-content';
-import { renderApp } from '@/test/support/render-app';
+import { performAction, renderApp } from '@/test/support/render-app';
 
 import {
   enterCode,
@@ -62,7 +62,7 @@ describe('in a module', () => {
     await openTab('Playground');
     filePicker.pickFile.mockResolvedValueOnce({ name: 'shop.py', ...encodeContent(source) });
     const module = { path: 'shop.py', source, mainLine: 1 };
-    pythonRunner.enqueueRuns({ status: 'error', error: { ...ERROR, module } });
+    pythonRunner.defaultScript = { status: 'error', error: { ...ERROR, module } };
     await pressButtons('Add a file or arguments', /^Import a file/, 'Run');
   });
 
@@ -71,6 +71,13 @@ describe('in a module', () => {
     expect(pythonRunner.calls.at(-1).options.inputFiles).toEqual({
       'shop.py': 'items = [1, 2]\r\n',
     });
+  });
+
+  it('opens the file after a run from the key bar of main.py', async () => {
+    await pressByRole(TAB_ROLE, /^main\.py/);
+    await performAction(() => fireEvent(getEditor(), 'focus'));
+    await pressButtons('Run');
+    expect(screen.getByLabelText('Code of shop.py')).toBeOnTheScreen();
   });
 
   it('edits the file while main.py is selected', async () => {
