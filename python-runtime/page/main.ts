@@ -1,4 +1,4 @@
-import { createAssetReceiver } from '@/python-runtime/asset-receiver';
+import { createAssetReceiver, type AssetReceiver } from '@/python-runtime/asset-receiver';
 import { decodeBase64, type Bytes } from '@/python-runtime/bytes';
 import {
   appMessageSchema,
@@ -16,8 +16,8 @@ const sendToApp = createOutputBatcher((message) =>
   ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 
-const workerReceiver = createAssetReceiver('worker');
-const workerPromise = workerReceiver.contentPromise.then(connectWorker);
+let workerReceiver: AssetReceiver | undefined;
+let workerPromise: Promise<Worker> | undefined;
 let inputFileText = '';
 
 function reportFatalError(error: unknown): void {
@@ -32,7 +32,14 @@ function connectWorker(script: Bytes): Worker {
 }
 
 async function sendToWorker(command: WorkerCommand, transfer: Transferable[] = []): Promise<void> {
+  if (!workerPromise) throw new Error(`Command "${command.type}" preceded the worker script`);
   (await workerPromise).postMessage(command, transfer);
+}
+
+async function receiveWorkerChunk(bytes: Bytes, isLast: boolean): Promise<void> {
+  workerReceiver ??= createAssetReceiver('worker');
+  workerPromise ??= workerReceiver.contentPromise.then(connectWorker);
+  await Promise.all([workerReceiver.writeChunk(bytes, isLast), workerPromise]);
 }
 
 async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Promise<void> {
@@ -40,7 +47,7 @@ async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Pr
   sendToApp({ type: 'chunkReceived' });
   const { name, isLast } = chunk;
   const bytes = decodeBase64(chunk.base64);
-  if (name === 'worker') return workerReceiver.writeChunk(bytes, isLast);
+  if (name === 'worker') return receiveWorkerChunk(bytes, isLast);
   return sendToWorker({ type: 'assetChunk', name, bytes, isLast }, [bytes.buffer]);
 }
 
@@ -66,7 +73,6 @@ async function receiveMessage(event: Event): Promise<void> {
   return sendToWorker(message);
 }
 
-workerPromise.catch(reportFatalError);
 // react-native-webview dispatches on window on iOS and on document on Android.
 for (const target of [window, document]) {
   target.addEventListener('message', (event) => receiveMessage(event).catch(reportFatalError));
