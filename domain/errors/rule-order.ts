@@ -49,9 +49,10 @@ import { CHARACTER_RULES } from './syntax-rules/character-rules';
 import { CLAUSE_RULES } from './syntax-rules/clause-rules';
 import { COLLECTION_RULES } from './syntax-rules/collection-rules';
 import { DEFINITION_RULES } from './syntax-rules/definition-rules';
+import { FOREIGN_OPERATOR_RULES } from './syntax-rules/foreign-operator-rules';
+import { FOREIGN_STATEMENT_RULES } from './syntax-rules/foreign-statement-rules';
 import { INDENTATION_RULES } from './syntax-rules/indentation-rules';
 import { KEYWORD_RULES } from './syntax-rules/keyword-rules';
-import { OTHER_LANGUAGE_RULES } from './syntax-rules/other-language-rules';
 import { PASTED_TEXT_RULES } from './syntax-rules/pasted-text-rules';
 import { PLACEMENT_RULES } from './syntax-rules/placement-rules';
 import { PUNCTUATION_RULES } from './syntax-rules/punctuation-rules';
@@ -64,7 +65,8 @@ export const SYNTAX_RULES: ErrorRule[] = [
   ...INDENTATION_RULES,
   ...STRING_RULES,
   ...CHARACTER_RULES,
-  ...OTHER_LANGUAGE_RULES,
+  ...FOREIGN_STATEMENT_RULES,
+  ...FOREIGN_OPERATOR_RULES,
   ...BRACKET_RULES,
   ...PLACEMENT_RULES,
   ...KEYWORD_RULES,
