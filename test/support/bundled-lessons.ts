@@ -16,7 +16,7 @@ export function getStep(stepId) {
 }
 
 /** The first step of the curriculum that satisfies `predicate`. */
-export function findStep(predicate) {
+function findStep(predicate) {
   return curriculum.lessons.flatMap(({ id }) => listSteps(id)).find(predicate);
 }
 

@@ -46,7 +46,7 @@ export async function answerQuiz(choiceText) {
   await pressButtons('Check');
 }
 
-export async function answerQuizCorrectly(quiz) {
+async function answerQuizCorrectly(quiz) {
   for (const { group, role, name, index = 0 } of listAnswerTaps(quiz)) {
     const scope = group ? within(screen.getByLabelText(group)) : screen;
     const control = scope.getAllByRole(role, { name })[index];
