@@ -16,9 +16,6 @@ export const OPERATOR_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\/ \//, '//'],
 ];
 
-export const HEADER_KEYWORD =
-  /^(?:if|elif|else|for|while|def|class|try|except|finally|with|match|case|async)\b/;
-
 /** A keyword or operator that shows that a line tests something. */
 export const CONDITION_SIGN = /\b(?:if|elif|while|assert|not|in|is)\b|[<>]|[=!]=/;
 

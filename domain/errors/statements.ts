@@ -102,9 +102,12 @@ export function findPreviousSibling(statement: Statement | undefined): Statement
   return sibling;
 }
 
-/** A template tag for a regular expression in which each `${…}` matches its text literally. */
-export function regex(template: TemplateStringsArray, ...texts: string[]): RegExp {
-  return new RegExp(String.raw(template, ...texts.map(escapeRegExp)));
+/** A template tag for a regular expression. A string matches literally; an array, any of its items. */
+export function regex(template: TemplateStringsArray, ...values: (string | string[])[]): RegExp {
+  const sources = values.map((value) =>
+    Array.isArray(value) ? `(?:${value.map(escapeRegExp).join('|')})` : escapeRegExp(value),
+  );
+  return new RegExp(String.raw(template, ...sources));
 }
 
 export function findStatement(statements: Statement[], pattern: RegExp): Statement | undefined {

@@ -4,7 +4,7 @@ import { findOpenerLine, getBracketBalance } from '@/domain/editor/brackets';
 import { getCaretContext } from '@/domain/editor/caret-context';
 import type { EditorState } from '@/domain/editor/editor-state';
 import { isBlank, removeCommonMargin } from '@/domain/editor/paste/pasted-indentation';
-import { COMPOUND_KEYWORD } from '@/domain/syntax/python-names';
+import { COMPOUND_KEYWORDS } from '@/domain/syntax/python-names';
 import { getLineTokens, type SourceLine } from '@/domain/syntax/source-lines';
 import { isSignificantToken, type Token } from '@/domain/syntax/token';
 
@@ -51,7 +51,7 @@ function opensBlock({ tokens }: LogicalLine): boolean {
   return (
     firstText.startsWith('@') ||
     texts[texts.length - 1] === ':' ||
-    (COMPOUND_KEYWORD.test(firstText) && texts.includes(':'))
+    (COMPOUND_KEYWORDS.includes(firstText) && texts.includes(':'))
   );
 }
 

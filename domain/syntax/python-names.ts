@@ -40,6 +40,7 @@ export const BUILTINS: ReadonlySet<string> = new Set([
   ...BUILTIN_CONSTANTS,
 ]);
 
-/** Starts a compound statement or a clause. `match` and `case` can also be names. */
-export const COMPOUND_KEYWORD =
-  /^(?:if|elif|else|for|while|try|except|finally|with|def|class|async)$/;
+/** Each starts a compound statement or a clause. Omits `match` and `case`, which can be names. */
+export const COMPOUND_KEYWORDS = splitWords(
+  'if elif else for while try except finally with def class async',
+);

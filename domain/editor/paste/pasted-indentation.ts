@@ -1,6 +1,6 @@
 import { getBracketBalance } from '@/domain/editor/brackets';
 import { getIndentWidth, INDENT_WIDTH } from '@/domain/editor/indentation';
-import { COMPOUND_KEYWORD } from '@/domain/syntax/python-names';
+import { COMPOUND_KEYWORDS } from '@/domain/syntax/python-names';
 import { getLineTokens, splitSourceLines, type SourceLine } from '@/domain/syntax/source-lines';
 import { isSignificantToken, type Token } from '@/domain/syntax/token';
 
@@ -45,7 +45,7 @@ function isBlockHeader(tokens: Token[]): boolean {
     if (token.text === ':' && balance === 0) return false;
     balance += getBracketBalance([token]);
   }
-  return COMPOUND_KEYWORD.test(tokens[0]?.text ?? '');
+  return COMPOUND_KEYWORDS.includes(tokens[0]?.text ?? '');
 }
 
 /** Returns the indentation that the second statement implies for the first, if there is one. */

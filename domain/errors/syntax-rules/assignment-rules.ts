@@ -13,6 +13,7 @@ import { matchLine } from '@/domain/errors/match-line';
 import { INVALID_TARGET } from '@/domain/errors/message-patterns';
 import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd, type ProgramToken, unmaskText } from '@/domain/errors/scan-program';
+import { regex } from '@/domain/errors/statements';
 import { BUILTINS, KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 
 /** Two to four words as the target of an assignment or a loop. */
@@ -39,8 +40,7 @@ const OPTION_THEN_VALUE =
   /^(.*, *(?:sep|end|key|reverse|start|encoding))(?: +| *: *|(?=["']))((?:["']|True|False|lambda|len|\d).*)$/;
 
 /** A name that is not a keyword, followed by a literal or a common call: `age 30`. */
-const NAME_THEN_VALUE =
-  /^(?!(?:if|elif|else|while|for|return|assert|raise|del|with|yield|not|case|match|def|class|except|self|import|from|global|try|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|(?!\d+ [a-z])\d)[^=:]*)$/;
+const NAME_THEN_VALUE = regex`^(?!(?:${[...KEYWORDS]}|match|case|self|goto) )([a-z_][\w.]*) +((?:(?:input|int|float|str|len)\(|f?["']|(?!\d+ [a-z])\d)[^=:]*)$`;
 
 /** Equals signs in the wrong place, and targets that cannot be assigned to or deleted. */
 export const ASSIGNMENT_RULES: ErrorRule[] = [

@@ -1,6 +1,7 @@
+import { CLAUSE_KEYWORDS, HEADER_START } from '@/domain/errors/block-keywords';
 import type { ErrorContext } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
-import { HEADER_KEYWORD, repairCondition } from '@/domain/errors/line-repair';
+import { repairCondition } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
 import { adviseRewrite, type ErrorRule, type RuleResult } from '@/domain/errors/rule';
 import {
@@ -8,8 +9,10 @@ import {
   findPreviousSibling,
   getFirstWord,
   hasBody,
+  regex,
   type Statement,
 } from '@/domain/errors/statements';
+import { COMPOUND_KEYWORDS } from '@/domain/syntax/python-names';
 
 function describeDetachedClause({ statements, marked }: ErrorContext, clause: Statement): string {
   const opening = marked.startsWith('el') ? 'if' : 'try';
@@ -29,7 +32,7 @@ function describeDetachedClause({ statements, marked }: ErrorContext, clause: St
 
 function explainDetachedClause(context: ErrorContext): RuleResult {
   const { statement, marked, before, after, line } = context;
-  if (!statement || before !== '' || !/^(?:else|elif|except|finally)$/.test(marked)) return null;
+  if (!statement || before !== '' || !CLAUSE_KEYWORDS.includes(marked)) return null;
   const message = 'A `match` has no `else`. Write `case _:` for every other value.';
   if (marked === 'else' && getFirstWord(statement.parent) === 'match')
     return { message, entryId: 'match' };
@@ -66,7 +69,7 @@ export const BLOCK_RULES: ErrorRule[] = [
         '$1 $2:',
       ],
       [
-        /^((?:if|elif|while|for|def)\b[^:]+): *(\)+)$/,
+        regex`^(${COMPOUND_KEYWORDS}\b[^:]+): *(\)+)$`,
         'The colon goes after the closing bracket.',
         '$1$2:',
       ],
@@ -171,7 +174,7 @@ export const BLOCK_RULES: ErrorRule[] = [
     explain: ({ statement, tokens, error, marked, after, before, line }) => {
       const keyword = getFirstWord(statement);
       const hasColon = tokens.some(({ text, opener }) => text === ':' && !opener);
-      if (!HEADER_KEYWORD.test(keyword) || hasColon || !before) return null;
+      if (!HEADER_START.test(statement?.text ?? '') || hasColon || !before) return null;
       const header = line.replace(/ *[;,.]$/, '');
       const cause = `A line that starts with \`${keyword}\` must end with a colon.`;
       if (/^[ ;,.]*$/.test(marked + after) && !/(?:[-+*/%<>=]|\b(?:and|or|not|in))$/.test(header))
@@ -180,7 +183,7 @@ export const BLOCK_RULES: ErrorRule[] = [
         /[<>=]|\) *$/.test(before) && /^[\w.]+ *[-+*/]?=(?!=)/.test(marked + after);
       return (
         ((isBeforeAssignment && error.message === 'invalid syntax') ||
-          /^(?:print|return|break|continue|pass)$/.test(marked) ||
+          /^(?:print|return|raise|break|continue|pass)$/.test(marked) ||
           error.message === "expected ':'") &&
         `Python needs a colon after \`${before.trim()}\`. The rest can follow it, or go on an indented line below.`
       );

@@ -9,9 +9,10 @@ import {
   unmaskText,
 } from '@/domain/errors/scan-program';
 import { regex } from '@/domain/errors/statements';
+import { COMPOUND_KEYWORDS } from '@/domain/syntax/python-names';
 
-/** A line that cannot continue an expression. */
-const STATEMENT_START = /^(?:def|class|return|while|import|try|elif)\b|^(?:if|else|for)\b.*:$/;
+/** A line that cannot continue an expression. Without a final colon, `if`, `else` and `for` can. */
+const STATEMENT_START = regex`^(?!(?:if|else|for)\b(?!.*:$))(?:${COMPOUND_KEYWORDS}|return|import)\b`;
 
 /** A line that can follow a clause of a comprehension. */
 const COMPREHENSION_CONTINUATION = /^ *(?:[)\]}]|(?:if|for) )/;

@@ -47,7 +47,10 @@ export const DEFINITION_RULES: ErrorRule[] = [
     title: 'Missing or invalid name',
     entryId: 'def',
     explain: ({ line }) => {
-      const [keyword, name] = captureGroups(line, /^(def|class)\b *([^(:=;[]*?) *(?:\(|:|$)/);
+      const [keyword, name] = captureGroups(
+        line,
+        /^(def|class)\b *([^(:=;[]*?)(?: *[(:]| pass$| def |$)/,
+      );
       const isFunction = keyword === 'def';
       if (!keyword || isName(name) || (isFunction && name && !line.includes('('))) return null;
       const words = unmaskText(name).match(/\w+/g) ?? ['name'];

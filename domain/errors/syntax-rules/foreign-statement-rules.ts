@@ -1,15 +1,16 @@
+import { HEADER_START } from '@/domain/errors/block-keywords';
 import { captureGroups, maskBrackets, splitItems } from '@/domain/errors/expressions';
 import { adviseLine } from '@/domain/errors/line-repair';
 import { matchLine } from '@/domain/errors/match-line';
 import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { countEdits } from '@/domain/errors/spelling';
-import { splitWords } from '@/domain/syntax/python-names';
+import { getDefinedName, regex } from '@/domain/errors/statements';
+import { COMPOUND_KEYWORDS, splitWords } from '@/domain/syntax/python-names';
 
 /** Applies to the result of `maskBrackets`. */
 const TRAILING_BRACE = /[\w)"':] *\{(?:_*\}|_*)$/;
 
-const BLOCK_START =
-  /^(?:\} *)?(?:if|elif|else|for|while|def|class|try|function|public|int|void|switch)\b/;
+const FOREIGN_HEADER_START = /^(?:function|public|int|void|switch)\b/;
 
 /** `let x = 1`; the groups are the first word and the rest. */
 const DECLARATION =
@@ -55,13 +56,14 @@ export const FOREIGN_STATEMENT_RULES: ErrorRule[] = [
     entryId: 'indentation',
     explain: ({ lines, statement }) => {
       const line = statement?.lineNumber ?? 0;
-      const header = lines[line - 1]?.trim() ?? '';
+      const header = lines[line - 1]?.trim().replace(/^\} */, '') ?? '';
+      const isHeader = HEADER_START.test(header) || FOREIGN_HEADER_START.test(header);
       const hasBrace =
-        TRAILING_BRACE.test(maskBrackets(header)) && !/\b(?:in|return) *\{/.test(header);
+        TRAILING_BRACE.test(maskBrackets(header)) && !/\b(?:in|return|match|case) *\{/.test(header);
       const message =
         'Python does not put `{ }` around a block. End its first line with `:` and indent the lines that belong to it.';
       const isBelowHeader = header === '{' && statement?.previous?.text.endsWith(':');
-      return (isBelowHeader || (BLOCK_START.test(header) && hasBrace)) && { message, line };
+      return (isBelowHeader || (isHeader && hasBrace)) && { message, line };
     },
   },
   {
@@ -103,8 +105,10 @@ export const FOREIGN_STATEMENT_RULES: ErrorRule[] = [
   {
     title: 'Word instead of colon',
     entryId: 'colon',
-    explain: ({ line }) => {
-      const [word] = captureGroups(line, /^(?:if|elif|while|for)\b.* (then|do)\b/i);
+    explain: ({ line, statement }) => {
+      // In a definition, `do` or `then` is more likely part of a name.
+      if (!HEADER_START.test(line) || getDefinedName(statement)) return null;
+      const [word] = captureGroups(line, /^.* (then|do)\b/i);
       const cause = `Python uses a colon where other languages say \`${word}\`.`;
       return word && adviseLine(cause, line, line.replace(/,? (?:then|do)\b:?/i, ':'));
     },
@@ -114,7 +118,7 @@ export const FOREIGN_STATEMENT_RULES: ErrorRule[] = [
     entryId: 'indentation',
     explain: matchLine(
       [
-        /^(end +(?:if|for|while|def|function));?$/i,
+        new RegExp(regex`^(end +(?:${COMPOUND_KEYWORDS}|function));?$`, 'i'),
         'A Python block ends where its indentation ends. Delete `$1`.',
       ],
       [/^(then|do) +(\w+ *(?:\(|[-+*/]?=).*)/i, 'A Python block starts without `$1`.', '$2'],

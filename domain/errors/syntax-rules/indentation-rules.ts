@@ -1,5 +1,6 @@
+import { CLAUSE_KEYWORDS, HEADER_START } from '@/domain/errors/block-keywords';
 import { maskBrackets } from '@/domain/errors/expressions';
-import { adviseLine, HEADER_KEYWORD } from '@/domain/errors/line-repair';
+import { adviseLine } from '@/domain/errors/line-repair';
 import { adviseRewrite, type ErrorRule, type RuleResult } from '@/domain/errors/rule';
 import { getDefinedName, getFirstWord, type Statement } from '@/domain/errors/statements';
 import { formatCount } from '@/domain/format-count';
@@ -11,10 +12,7 @@ const INDENT_WIDTH = 4;
 function isOutsideBlock(header: Statement, next: Statement): boolean {
   const [keyword, nextKeyword] = [getFirstWord(header), getFirstWord(next)];
   if (keyword === 'class') return next.tokens.some(({ text }) => text === getDefinedName(header));
-  return (
-    /^(?:else|elif|except|finally)$/.test(nextKeyword) ||
-    (keyword === 'def' && nextKeyword === 'def')
-  );
+  return CLAUSE_KEYWORDS.includes(nextKeyword) || (keyword === 'def' && nextKeyword === 'def');
 }
 
 function explainEmptyBlock(header: Statement): RuleResult {
@@ -70,7 +68,7 @@ export const INDENTATION_RULES: ErrorRule[] = [
     pattern: /^unexpected indent/,
     explain: ({ statement }) => {
       const { text = '', lineNumber: line } = statement?.previous ?? {};
-      if (!HEADER_KEYWORD.test(text) || !/:./.test(maskBrackets(text))) return null;
+      if (!HEADER_START.test(text) || !/:./.test(maskBrackets(text))) return null;
       const cause = `Line ${line} already has code after its colon, so no indented lines can follow.`;
       const header = text
         .replace(/^(class \w+) *: *([A-Z]\w*)$/, '$1($2):')

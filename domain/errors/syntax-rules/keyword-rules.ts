@@ -1,3 +1,4 @@
+import { HEADER_START } from '@/domain/errors/block-keywords';
 import { type ErrorContext, replaceEachToken } from '@/domain/errors/error-context';
 import { captureGroups } from '@/domain/errors/expressions';
 import { adviseLine } from '@/domain/errors/line-repair';
@@ -245,7 +246,7 @@ export const KEYWORD_RULES: ErrorRule[] = [
     pattern: /^invalid syntax$|but statement is given/,
     explain: ({ marked, before, line }) => {
       const lacksColon =
-        /^(?:if|elif|else|for|while|def)\b/.test(line) &&
+        HEADER_START.test(line) &&
         !before.includes(':') &&
         !/^\w+ *$/.test(before.replace(/^else/, '-'));
       return (

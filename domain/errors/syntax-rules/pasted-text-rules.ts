@@ -1,6 +1,11 @@
 import { captureGroups, maskBrackets, splitTrailer } from '@/domain/errors/expressions';
 import { matchLine } from '@/domain/errors/match-line';
 import type { ErrorRule } from '@/domain/errors/rule';
+import { regex } from '@/domain/errors/statements';
+import { COMPOUND_KEYWORDS } from '@/domain/syntax/python-names';
+
+/** `3 print(x)`, but not the expression `3 if x else 4`; the group is the statement. */
+const NUMBERED_STATEMENT = regex`^\d+[.:)]? +(?!(?:if|else) [^:]*$)((?:\w+ *=[^=]|\w+\(|${COMPOUND_KEYWORDS}[ :]|(?:from \S+ )?import ).*)`;
 
 /** Lines that are not Python at all, and text that is not the program's own. */
 export const PASTED_TEXT_RULES: ErrorRule[] = [
@@ -24,7 +29,7 @@ export const PASTED_TEXT_RULES: ErrorRule[] = [
         'The three backticks only mark where code starts and ends on a web page. Delete this line.',
       ],
       [
-        /^\d+[.:)]? +((?:\w+ *=[^=]|\w+\(|(?:def|for|import|while|class) ).*)/,
+        NUMBERED_STATEMENT,
         'This line starts with a number, which looks like a copied line number.',
         '$1',
       ],

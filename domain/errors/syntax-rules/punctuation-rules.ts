@@ -1,5 +1,5 @@
+import { HEADER_START } from '@/domain/errors/block-keywords';
 import { captureGroups, hasOpenBracket, maskBrackets } from '@/domain/errors/expressions';
-import { HEADER_KEYWORD } from '@/domain/errors/line-repair';
 import { adviseRewrite, type ErrorRule } from '@/domain/errors/rule';
 import { isOperandEnd } from '@/domain/errors/scan-program';
 import { hasBody } from '@/domain/errors/statements';
@@ -82,7 +82,7 @@ export const PUNCTUATION_RULES: ErrorRule[] = [
     title: 'Colon in wrong place',
     entryId: 'colon',
     explain: ({ marked, line, error, tokens, before, after, statement }) => {
-      const isHeader = HEADER_KEYWORD.test(line);
+      const isHeader = HEADER_START.test(line);
       if (
         !isHeader &&
         line.endsWith(':') &&

@@ -351,3 +351,11 @@
     message: This line holds two instructions. Start a new line before `print`.
     line: 1
     entryId: statement
+
+- code: |
+    match = 5 print(match)
+  expected:
+    title: Two instructions, one line
+    message: This line holds two instructions. Start a new line before `print`.
+    line: 1
+    entryId: statement

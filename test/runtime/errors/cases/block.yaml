@@ -320,3 +320,40 @@
     message: The colon goes after the closing bracket. Write `if (n > 3):`.
     line: 2
     entryId: colon
+
+- code: |
+    try:
+        age = int(input())
+    except ValueError raise
+  expected:
+    title: Missing colon
+    message: Python needs a colon after `except ValueError`. The rest can follow it, or go on an indented line below.
+    line: 3
+    entryId: colon
+
+- code: |
+    class Dog pass
+  expected:
+    title: Missing colon
+    message: Python needs a colon after `class Dog`. The rest can follow it, or go on an indented line below.
+    line: 1
+    entryId: colon
+
+- code: |
+    match order:
+        case {"tea": 1}
+            pass
+  expected:
+    title: Missing colon
+    message: 'A line that starts with `case` must end with a colon. Write `case {"tea": 1}:`.'
+    line: 2
+    entryId: colon
+
+- code: |
+    class Dog(Animal:)
+        pass
+  expected:
+    title: Colon comes too early
+    message: The colon goes after the closing bracket. Write `class Dog(Animal):`.
+    line: 1
+    entryId: colon

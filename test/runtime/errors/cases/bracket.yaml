@@ -243,3 +243,14 @@
     message: The `(` after `print` is opened but never closed. Move the `)` outside the quotes.
     line: 1
     entryId: brackets
+
+- code: |
+    try:
+        age = int(input()
+    except ValueError:
+        print("No"))
+  expected:
+    title: Bracket never closed
+    message: The `(` on line 2 is never closed, so Python reads on past it. Add the missing `)`. Python noticed it on line 3.
+    line: 2
+    entryId: brackets

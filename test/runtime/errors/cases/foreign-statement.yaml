@@ -227,3 +227,34 @@
       lines that belong to it. Python stopped on line 3, but the cause is on line 2.
     line: 2
     entryId: indentation
+
+- code: |
+    with open("notes.txt") as file {
+        print(file.read())
+    }
+  expected:
+    title: Braces around a block
+    message: Python does not put `{ }` around a block. End its first line with `:` and indent the lines that belong to it.
+    line: 1
+    entryId: indentation
+
+- code: |
+    if age > 17:
+        pass
+    else then
+        pass
+  expected:
+    title: Word instead of colon
+    message: Python uses a colon where other languages say `then`. Write `else:`.
+    line: 3
+    entryId: colon
+
+- code: |
+    class Dog:
+        pass
+    end class
+  expected:
+    title: No block marker needed
+    message: A Python block ends where its indentation ends. Delete `end class`.
+    line: 3
+    entryId: indentation

@@ -69,3 +69,12 @@
     message: Python comments start with `#`. Write `#` instead of `//`.
     line: 1
     entryId: comment
+
+- code: |
+    1 if age > 17:
+    2     print(age)
+  expected:
+    title: Copied along with code
+    message: This line starts with a number, which looks like a copied line number. Write `if age > 17:`.
+    line: 1
+    entryId: syntax-error

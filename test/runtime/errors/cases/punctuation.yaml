@@ -235,3 +235,12 @@
       code that belongs to it.'
     line: 1
     entryId: keyword
+
+- code: |
+    name = input()
+    or "Guest"
+  expected:
+    title: Missing value
+    message: '`or` needs a value or a name in front of it, on the same line. Add one, or put quotes around the symbol if it is text.'
+    line: 2
+    entryId: expression
