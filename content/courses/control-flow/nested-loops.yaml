@@ -82,6 +82,7 @@ steps:
                 print(size + colour)
     expectedConcepts:
       anyOf: [syntax:for]
+      noneOf: [library:itertools.product]
       message: That works. Can you do it with one `for` loop inside another?
     tests:
       - { stdin: "SM\nRG", expectedStdout: "SR\nSG\nMR\nMG" }

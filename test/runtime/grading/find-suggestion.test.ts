@@ -1,4 +1,5 @@
 import { findSuggestion } from '@/domain/grading/find-suggestion';
+import { getStep } from '@/test/support/bundled-lessons';
 import { setUpPython } from '@/test/support/real-python';
 
 const python = setUpPython();
@@ -39,6 +40,15 @@ describe('expected concepts', () => {
     [{ noneOf: ['syntax:power'] }, 'print("2 ** folds")'],
   ])('is satisfied for %j by %j', async (concepts, code) => {
     expect(await reviewCode(concepts, code)).toBeNull();
+  });
+
+  it('asks for nested loops when stock-codes is solved with itertools.product', async () => {
+    const step = getStep('nested-loops/stock-codes');
+    const code =
+      'from itertools import product\nfor a, b in product(input(), input()): print(a + b)';
+    expect(await findSuggestion(python.runner, step, code)).toContainEqual({
+      text: ' loop inside another?',
+    });
   });
 
   it.each([
