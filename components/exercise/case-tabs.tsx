@@ -44,14 +44,14 @@ export function CaseTabs({
     <Column gap="sm">
       <Column gap="xs">
         <Row role="tablist" gap="xs" shouldWrap style={styles.chips}>
-          {listCaseLabels(testCases).map((label, index) => (
+          {listCaseLabels(testCases).map(({ label, caseIndex }) => (
             <CaseChip
               key={label}
               label={label}
-              caseResult={caseResults[index]}
-              isSelected={caseResults[index] === selectedCase}
+              caseResult={caseResults[caseIndex]}
+              isSelected={caseResults[caseIndex] === selectedCase}
               isOutdated={isOutdated}
-              onSelect={() => setTappedCase(caseResults[index])}
+              onSelect={() => setTappedCase(caseResults[caseIndex])}
             />
           ))}
         </Row>

@@ -1,17 +1,33 @@
+import partition from 'lodash/partition';
+
 import { formatCount } from '@/domain/format-count';
 import type { TestCase } from '@/types/content';
 
 import type { CaseResult } from './check-exercise';
 import type { RequirementResult } from './requirements';
 
-/** Visible and hidden cases are numbered separately. A single hidden case has no number. */
-export function listCaseLabels(testCases: TestCase[]): string[] {
-  return testCases.map((testCase) => {
-    const group = testCases.filter(({ hidden }) => hidden === testCase.hidden);
-    const caseNumber = group.indexOf(testCase) + 1;
-    if (!testCase.hidden) return `Test ${caseNumber}`;
-    return group.length === 1 ? 'Hidden' : `Hidden ${caseNumber}`;
-  });
+export interface CaseLabel {
+  label: string;
+  /** The case's index in run order. */
+  caseIndex: number;
+}
+
+/**
+ * Lists the visible cases first, although a large one runs after the hidden cases. Each group is
+ * numbered separately, and a single hidden case has no number.
+ */
+export function listCaseLabels(testCases: TestCase[]): CaseLabel[] {
+  const [hiddenCases, visibleCases] = partition(testCases, 'hidden');
+  return [
+    ...visibleCases.map((testCase, index) => ({
+      label: `Test ${index + 1}`,
+      caseIndex: testCases.indexOf(testCase),
+    })),
+    ...hiddenCases.map((testCase, index) => ({
+      label: hiddenCases.length === 1 ? 'Hidden' : `Hidden ${index + 1}`,
+      caseIndex: testCases.indexOf(testCase),
+    })),
+  ];
 }
 
 export function summarizeResults(caseResults: CaseResult[], caseCount: number): string {
