@@ -8,7 +8,7 @@ import { SlideIn } from '@/components/ui/slide-in';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { isMinorMilestone } from '@/domain/rewards/milestones';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { celebrationsShown } from '@/store/slices/celebrations';
+import { celebrationsShown, toastOpened } from '@/store/slices/celebrations';
 
 import { MilestoneCard } from './milestone-card';
 
@@ -28,6 +28,7 @@ export function CelebrationToast(): ReactNode {
 
   useEffect(() => {
     if (!milestone) return undefined;
+    dispatch(toastOpened(milestone));
     const timer = setTimeout(() => dispatch(celebrationsShown([milestone])), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, milestone]);

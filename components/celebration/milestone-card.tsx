@@ -36,9 +36,14 @@ function describeMilestone(milestone: MinorMilestone): {
   };
 }
 
-export function MilestoneCard({ milestone }: { milestone: MinorMilestone }): ReactNode {
+interface MilestoneCardProps {
+  milestone: MinorMilestone;
+  shouldAnnounce?: boolean;
+}
+
+export function MilestoneCard({ milestone, shouldAnnounce = true }: MilestoneCardProps): ReactNode {
   const { image, label, title, xp } = describeMilestone(milestone);
-  useAnnouncement(`${label}. ${title}`);
+  useAnnouncement(shouldAnnounce ? `${label}. ${title}` : null);
   return (
     <Card color="rewardSurface" style={styles.card}>
       <PopIn staggerIndex={2}>{image}</PopIn>

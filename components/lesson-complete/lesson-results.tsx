@@ -33,6 +33,7 @@ export function LessonResults({
   const course = getCourse(curriculum, lesson.courseId);
   const { icon } = useCourseAppearance(course.id);
   const streak = useAppSelector(selectStreak);
+  const toastMilestone = useAppSelector((state) => state.celebrations.toastMilestone);
   const isProjectStored = useIsStored(savedProjectTitle);
   useAnnouncement(`Lesson complete. ${earnedXp} XP earned.`);
 
@@ -65,7 +66,11 @@ export function LessonResults({
         />
       )}
       {milestones.filter(isMinorMilestone).map((milestone, index) => (
-        <MilestoneCard key={index} milestone={milestone} />
+        <MilestoneCard
+          key={index}
+          milestone={milestone}
+          shouldAnnounce={milestone !== toastMilestone}
+        />
       ))}
       <StreakWeek title={`${streak}-day streak`} />
       <Card>

@@ -12,6 +12,8 @@ interface CelebrationsState {
   latest: Milestone[];
   /** Shown before their grade was undone. The corrected grade earns them again, silently. */
   suppressed: Milestone[];
+  /** The milestone of the latest toast, which the screen reader has announced. */
+  toastMilestone: Milestone | null;
   /** True while a major milestone fills the screen. */
   isFullScreenOpen: boolean;
 }
@@ -20,6 +22,7 @@ const INITIAL_STATE: CelebrationsState = {
   queue: [],
   latest: [],
   suppressed: [],
+  toastMilestone: null,
   isFullScreenOpen: false,
 };
 
@@ -33,6 +36,9 @@ export const celebrationsSlice = createSlice({
   reducers: {
     celebrationsShown(state, { payload }: PayloadAction<Milestone[]>) {
       state.queue = excludeMilestones(state.queue, payload);
+    },
+    toastOpened(state, { payload }: PayloadAction<Milestone>) {
+      state.toastMilestone = payload;
     },
     fullScreenToggled(state, { payload }: PayloadAction<boolean>) {
       state.isFullScreenOpen = payload;
@@ -53,4 +59,4 @@ export const celebrationsSlice = createSlice({
   },
 });
 
-export const { celebrationsShown, fullScreenToggled } = celebrationsSlice.actions;
+export const { celebrationsShown, toastOpened, fullScreenToggled } = celebrationsSlice.actions;

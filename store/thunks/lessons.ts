@@ -11,7 +11,6 @@ import {
   createLessonAward,
   createStepAward,
 } from '@/domain/rewards/awards';
-import { isMajorMilestone } from '@/domain/rewards/milestones';
 import type { AppThunk } from '@/store/create-store';
 import { lessonCompleted } from '@/store/events';
 import { selectLessonProgress } from '@/store/selectors';
@@ -65,8 +64,8 @@ export function completeLesson(
     const newCardCount = lesson.cardIds.filter((cardId) => !getState().cards[cardId]).length;
     const nextLessonId = findAdjacentLesson(curriculum, lesson, 1)?.id ?? null;
     dispatch(lessonCompleted({ lesson, nextLessonId, now: getCurrentTimestamp() }));
-    // The major milestones that the lesson's steps earned have waited for its summary.
-    const queuedMilestones = getState().celebrations.queue.filter(isMajorMilestone);
+    // The summary shows every queued milestone itself, so that no toast covers it.
+    const queuedMilestones = getState().celebrations.queue;
     dispatch(celebrationsShown(queuedMilestones));
     const award = createLessonAward(lesson, progress);
     const milestones = dispatch(grantRewards(award, { shouldQueueCelebrations: false }));

@@ -161,9 +161,7 @@ export const LESSON_STATES: Record<string, ScreenState> = {
   },
   'lesson-complete': {
     query: 'learner=onboarded',
-    performActions: async (app) => {
-      await app.finishFirstLesson();
-      await expect(app.getText('Daily goal met')).toBeHidden();
-    },
+    performActions: (app) => app.finishFirstLesson(),
+    expectedText: 'Lesson complete!',
   },
 };

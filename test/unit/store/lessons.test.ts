@@ -6,6 +6,7 @@ import { curriculum } from '@/test/fixtures/curriculum';
 
 import {
   createTestStore,
+  earnXp,
   finishLesson,
   getMilestoneName,
   getTotalXp,
@@ -99,6 +100,13 @@ describe('completion', () => {
   });
 
   it('returns its milestones instead of queueing them', () => {
+    const { milestones } = finishLesson(store, 'print');
+    expect(milestones.map(getMilestoneName)).toEqual(['goal', 'lessons-1']);
+    expect(listCelebrations(store)).toEqual([]);
+  });
+
+  it('also returns and dequeues a milestone whose toast has not finished', () => {
+    earnXp(store, 20);
     const { milestones } = finishLesson(store, 'print');
     expect(milestones.map(getMilestoneName)).toEqual(['goal', 'lessons-1']);
     expect(listCelebrations(store)).toEqual([]);
