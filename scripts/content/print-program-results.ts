@@ -2,6 +2,7 @@
 // child process, because the worker's code replaces the process's clocks and random source.
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
 
 import { splitStdin } from '@/domain/grading/run-options';
 import { parseArguments } from '@/domain/playground/parse-arguments';
@@ -12,7 +13,7 @@ import { executeProgram, type ResolvedRequest } from '@/python-runtime/worker/ex
 import { LIVE_SOURCES } from '@/python-runtime/worker/global-sources';
 import type { NondeterministicSources } from '@/python-runtime/worker/replay-log';
 import { RunAbort } from '@/python-runtime/worker/run-abort';
-import { ASSET_PATHS, PYODIDE_WASM_PATH } from '@/scripts/runtime/runtime-files';
+import { ASSET_PATHS } from '@/scripts/runtime/runtime-files';
 import type { DrawingCommand } from '@/types/drawing';
 import type { OutputChunk } from '@/types/python';
 
@@ -82,8 +83,7 @@ async function runPrograms(): Promise<BuildProgramResult[]> {
   const programs: BuildProgram[] = JSON.parse(readFileSync(0, 'utf8'));
   const interpreter = await bootInterpreter({
     ...createBootOptions(0),
-    // Node imports Pyodide's stock script, which needs the exports that the shipped module omits.
-    wasmPromise: readFile(PYODIDE_WASM_PATH),
+    wasmPromise: readFile(ASSET_PATHS.interpreter).then(gunzipSync),
     bootstrapPromise: readFile(ASSET_PATHS.bootstrap),
     stdlibPromise: readFile(ASSET_PATHS.stdlib),
   });

@@ -17,15 +17,11 @@ function calculateInputHash(): string {
       .filter((name) => /\.(ts|py)$/.test(name))
       .sort()
       .map((name) => path.join(SOURCE_DIRECTORY, name)),
-    ...['pyodide', 'zod', 'esbuild', 'terser'].map((name) =>
-      require.resolve(`${name}/package.json`),
-    ),
+    ...['pyodide', 'zod', 'esbuild'].map((name) => require.resolve(`${name}/package.json`)),
     path.join(PROJECT_DIRECTORY, 'constants/limits.ts'),
     path.join(PROJECT_DIRECTORY, 'types/drawing.ts'),
     path.join(__dirname, 'bundle-script.ts'),
     path.join(__dirname, 'compile_stdlib.py'),
-    path.join(__dirname, 'filter-wasm-exports.ts'),
-    path.join(__dirname, 'remove-unused-symbols.ts'),
     WRITER_PATH,
   ];
   const hash = createHash('sha256');

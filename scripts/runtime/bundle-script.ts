@@ -1,13 +1,13 @@
-import { build, type BuildOptions } from 'esbuild';
+import { build } from 'esbuild';
 
 import { MIN_CHROME_VERSION } from '@/constants/limits';
 
 const PYODIDE_TARGETS = ['safari16.4', `chrome${MIN_CHROME_VERSION}`];
 
-/** Bundles `entryPath` into one classic script, by default for the engines that Pyodide supports. */
+/** Bundles `entryPath` into one classic script for the engines in `targets`. */
 export async function bundleScript(
   entryPath: string,
-  { target = PYODIDE_TARGETS, plugins }: Pick<BuildOptions, 'target' | 'plugins'> = {},
+  targets: string[] = PYODIDE_TARGETS,
 ): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
@@ -15,8 +15,7 @@ export async function bundleScript(
     write: false,
     minify: true,
     format: 'iife',
-    target,
-    plugins,
+    target: targets,
     // Pyodide imports these only under Node.
     external: ['node:*', 'ws'],
     define: { 'import.meta.url': 'self.location.href' },

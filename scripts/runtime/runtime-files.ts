@@ -7,7 +7,6 @@ import { PROJECT_DIRECTORY } from '@/scripts/project-directory';
 export const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'python-runtime');
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated/runtime');
 export const PYODIDE_DIRECTORY = path.dirname(require.resolve('pyodide/package.json'));
-export const PYODIDE_WASM_PATH = path.join(PYODIDE_DIRECTORY, 'pyodide.asm.wasm');
 
 export const PAGE_PATH = path.join(OUTPUT_DIRECTORY, 'page.json');
 

@@ -3,17 +3,14 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import type { Plugin } from 'esbuild';
 import { loadPyodide } from 'pyodide';
 
 import { bundleScript } from './bundle-script';
-import { removeUnusedSymbols, type EmscriptenBuild } from './remove-unused-symbols';
 import {
   ASSET_PATHS,
   OUTPUT_DIRECTORY,
   PAGE_PATH,
   PYODIDE_DIRECTORY,
-  PYODIDE_WASM_PATH,
   SOURCE_DIRECTORY,
 } from './runtime-files';
 
@@ -27,7 +24,7 @@ const OLDEST_WEB_VIEW_TARGET = 'chrome51';
 async function buildPage(): Promise<string> {
   const environmentScript = await bundleScript(
     path.join(SOURCE_DIRECTORY, 'page/report-environment.ts'),
-    { target: OLDEST_WEB_VIEW_TARGET },
+    [OLDEST_WEB_VIEW_TARGET],
   );
   const script = await bundleScript(path.join(SOURCE_DIRECTORY, 'page/main.ts'));
   const html = [
@@ -49,31 +46,12 @@ async function compileStdlib(): Promise<Record<'bootstrap' | 'stdlib', Uint8Arra
   };
 }
 
-async function buildInterpreter(): Promise<EmscriptenBuild> {
-  return removeUnusedSymbols(
-    {
-      script: await readFile(path.join(PYODIDE_DIRECTORY, 'pyodide.asm.mjs'), 'utf8'),
-      wasmBytes: await readFile(PYODIDE_WASM_PATH),
-    },
-    await readFile(path.join(SOURCE_DIRECTORY, 'pyodide-adapter/pyodide-asm.d.ts'), 'utf8'),
-  );
-}
-
-function buildWorker(interpreterScript: string): Promise<string> {
-  const plugin: Plugin = {
-    name: 'remove-unused-symbols',
-    setup(build) {
-      build.onLoad({ filter: /pyodide\.asm\.mjs$/ }, () => ({ contents: interpreterScript }));
-    },
-  };
-  return bundleScript(path.join(SOURCE_DIRECTORY, 'worker/main.ts'), { plugins: [plugin] });
-}
-
 async function writeRuntime(): Promise<void> {
-  const { script, wasmBytes } = await buildInterpreter();
   const { bootstrap, stdlib } = await compileStdlib();
+  const workerScript = await bundleScript(path.join(SOURCE_DIRECTORY, 'worker/main.ts'));
+  const wasmBytes = await readFile(path.join(PYODIDE_DIRECTORY, 'pyodide.asm.wasm'));
   const outputs = Object.entries({
-    [ASSET_PATHS.worker]: gzipSync(await buildWorker(script)),
+    [ASSET_PATHS.worker]: gzipSync(workerScript),
     [ASSET_PATHS.interpreter]: gzipSync(wasmBytes),
     [ASSET_PATHS.bootstrap]: bootstrap,
     [ASSET_PATHS.stdlib]: stdlib,
