@@ -45,3 +45,13 @@ test('symbols are matched literally and marked in the results', async ({ app, pa
     await expect(app.getButton(/ · /).getByText(query, { exact: true }).first()).toBeVisible();
   }
 });
+
+test('an example that is open twice shows the newer code on return', async ({ app }) => {
+  for (let count = 0; count < 2; count++) {
+    await app.search('str.split');
+    await app.press(/^text\.split\(\),/, 'Try it');
+  }
+  await app.getEditor().fill('mine = 2');
+  await app.press('Back', 'Back', 'Back');
+  await expect(app.getEditor()).toHaveValue('mine = 2');
+});
