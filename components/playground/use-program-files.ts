@@ -37,7 +37,7 @@ export function useProgramFiles(
   });
   const files = programFiles ?? NO_FILES;
 
-  // The editors report a blur whenever this function changes.
+  // `PlainTextEditor` reports a blur whenever this function changes.
   const setIsTyping = useCallback(
     (isFocused: boolean) =>
       setView((view) => (view.isTyping === isFocused ? view : { ...view, isTyping: isFocused })),

@@ -17,7 +17,7 @@ interface ProgramRun {
   getErrorLine: (path: string, editorCode: string) => number | null;
   /** Resolves to null when a file is unreadable, and selects it so that its tab says so. */
   loadRunOptions: () => Promise<RunOptions | null>;
-  /** `onResponse` is called with each event of the run, and at its end. */
+  /** `onResponse` is called with each event of the run and at its end, before a file is selected. */
   runProgram: (onResponse?: () => void) => Promise<void>;
 }
 
@@ -36,11 +36,12 @@ export function useProgramRun(
   const run = usePythonRun();
   const keptFiles = useKeptFiles(filesController);
 
-  async function loadRunOptions(): Promise<RunOptions | null> {
+  async function loadRunOptions(onUnreadableFile?: () => void): Promise<RunOptions | null> {
     const contents = new Map<string, FileContent>();
     for (const file of files) {
       const content = await fileStore.readContent(file.content).catch(() => null);
       if (content === null) {
+        onUnreadableFile?.();
         selectPath(file.path);
         return null;
       }
@@ -53,7 +54,7 @@ export function useProgramRun(
   }
 
   async function runProgram(onResponse?: () => void): Promise<void> {
-    const options = await loadRunOptions();
+    const options = await loadRunOptions(onResponse);
     const result =
       options && (await run.start(getProgram().code, { ...options, onEvent: onResponse }));
     if (!result) return;

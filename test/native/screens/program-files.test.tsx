@@ -1,10 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-role';
+import { MAX_EDITABLE_FILE_BYTES } from '@/constants/limits';
 import { CORNER_COMMANDS } from '@/test/support/drawing-fixtures';
 import { encodeContent } from '@/test/support/encode-content';
 import { performAction, renderApp } from '@/test/support/render-app';
 
-import { fillField, getEditor, openSettings, openTab, pressButtons } from './learner-actions';
+import {
+  fillField,
+  getEditor,
+  openSettings,
+  openTab,
+  pressButtons,
+  pressByRole,
+} from './learner-actions';
 
 const ADD_BUTTON = 'Add a file or arguments';
 
@@ -78,6 +87,16 @@ it('names the limit when the picked file is too large', async () => {
 it('says why a Windows-1252 file is read-only', async () => {
   await importFile('notes.txt', 'café au lait', 'latin1');
   expect(screen.getByText(/^Read-only: it isn’t UTF-8/)).toBeOnTheScreen();
+});
+
+it('opens an unreadable file after Run in the key bar', async () => {
+  // A file that is too large to edit is read from storage for each run.
+  await importFile('log.txt', 'x'.repeat(MAX_EDITABLE_FILE_BYTES + 1));
+  await pressByRole(TAB_ROLE, /^main\.py/);
+  for (const key of await storage.getAllKeys()) storage.unreadableKeys.add(key);
+  await performAction(() => fireEvent(getEditor(), 'focus'));
+  await pressButtons('Run');
+  expect(screen.getByText(/^This file can’t be read from storage/)).toBeOnTheScreen();
 });
 
 it('starts a saved snippet from an imported .py file', async () => {
