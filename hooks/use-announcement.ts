@@ -11,7 +11,7 @@ export function announceMessage(message: string): void {
 }
 
 /** Has the screen reader speak `message` when it appears, and when it or `repeatKey` changes. */
-export function useAnnouncement(message: string | null, repeatKey?: string): void {
+export function useAnnouncement(message: string | null, repeatKey?: object): void {
   useEffect(() => {
     if (message) announceMessage(message);
   }, [message, repeatKey]);

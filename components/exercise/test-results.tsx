@@ -26,7 +26,7 @@ export function TestResults({ step, caseResults, ...codeProps }: TestResultsProp
   const summary = step.requirements
     ? summarizeRequirements(requirementResults)
     : summarizeResults(caseResults, step.tests.length);
-  useAnnouncement(summary, code);
+  useAnnouncement(summary, caseResults);
   // The summary shows first, because mounting the cases takes most of the time.
   const areCasesVisible = useDeferredValue(true, false);
 

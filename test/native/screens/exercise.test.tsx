@@ -53,6 +53,13 @@ describe('an exercise with typed code', () => {
     expect(getAnnouncements().filter((text) => text === '0 of 1 test passed')).toHaveLength(2);
   });
 
+  it('announces the result of unchanged code that is checked from the key bar', async () => {
+    await pressButtons('Check');
+    await performAction(() => fireEvent(getEditor(), 'focus'));
+    await pressButtons('Check');
+    expect(getAnnouncements().filter((text) => text === '0 of 1 test passed')).toHaveLength(2);
+  });
+
   it('restores the last code that passed', async () => {
     await passExercise(step, 'mine = 2');
     await enterCode('x');
