@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { curriculum } from '@/services/curriculum';
 import { CORNER_COMMANDS } from '@/test/support/drawing-fixtures';
@@ -47,4 +47,13 @@ it('shows a failed case as a sentence and two pictures, without its stdout', asy
   expect(results.getByLabelText(TARGET_DESCRIPTION)).toBeOnTheScreen();
   expect(results.getByLabelText(LEARNER_DESCRIPTION)).toBeOnTheScreen();
   expect(screen.queryByText(/differences/)).toBeNull();
+});
+
+it('keeps the drawing of a Run while a Check starts', async () => {
+  await drawCorner('Run', '');
+  services.pythonRunner.enqueueRuns((run) => run.waitForStop());
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Check' }));
+  });
+  expect(screen.getByLabelText(LEARNER_DESCRIPTION)).toBeOnTheScreen();
 });
