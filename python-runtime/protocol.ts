@@ -181,8 +181,8 @@ export type RunOutcome = z.infer<typeof runOutcomeSchema>;
 export type AppMessage = z.infer<typeof appMessageSchema>;
 export type RuntimeMessage = z.infer<typeof runtimeMessageSchema>;
 
-/** From the page to the worker: validated app messages, decoded, with the chunks of each file joined. */
+/** From the page to the worker: validated app messages, with each asset and file whole and decoded. */
 export type WorkerCommand =
   | Exclude<AppMessage, { type: 'assetChunk' | 'inputFileChunk' }>
   | { type: 'inputFile'; path: string; bytes: Bytes }
-  | { type: 'assetChunk'; name: Exclude<AssetName, 'worker'>; bytes: Bytes; isLast: boolean };
+  | { type: 'asset'; name: Exclude<AssetName, 'worker'>; bytes: Bytes };

@@ -1,12 +1,13 @@
-import { createAssetReceiver, type AssetReceiver } from '@/python-runtime/asset-receiver';
 import { decodeBase64, type Bytes } from '@/python-runtime/bytes';
 import {
   appMessageSchema,
   type AppMessage,
+  type AssetName,
   type RuntimeMessage,
   type WorkerCommand,
 } from '@/python-runtime/protocol';
 
+import { createAssetReceiver, type AssetReceiver } from './asset-receiver';
 import { createOutputBatcher } from './output-batcher';
 import { startWorker } from './start-worker';
 
@@ -16,7 +17,7 @@ const sendToApp = createOutputBatcher((message) =>
   ReactNativeWebView.postMessage(JSON.stringify(message)),
 );
 
-let workerReceiver: AssetReceiver | undefined;
+let assetReceiver: AssetReceiver | undefined;
 let workerPromise: Promise<Worker> | undefined;
 let inputFileText = '';
 
@@ -36,19 +37,23 @@ async function sendToWorker(command: WorkerCommand, transfer: Transferable[] = [
   (await workerPromise).postMessage(command, transfer);
 }
 
-async function receiveWorkerChunk(bytes: Bytes, isLast: boolean): Promise<void> {
-  workerReceiver ??= createAssetReceiver('worker');
-  workerPromise ??= workerReceiver.contentPromise.then(connectWorker);
-  await Promise.all([workerReceiver.writeChunk(bytes, isLast), workerPromise]);
+async function loadAsset(name: AssetName, contentPromise: Promise<Bytes>): Promise<void> {
+  if (name === 'worker') {
+    workerPromise = contentPromise.then(connectWorker);
+    await workerPromise;
+  } else {
+    const bytes = await contentPromise;
+    await sendToWorker({ type: 'asset', name, bytes }, [bytes.buffer]);
+  }
 }
 
 async function receiveAssetChunk(chunk: AppMessage & { type: 'assetChunk' }): Promise<void> {
   // Acknowledged first, so that the next chunk is in transit while this one is decoded.
   sendToApp({ type: 'chunkReceived' });
-  const { name, isLast } = chunk;
-  const bytes = decodeBase64(chunk.base64);
-  if (name === 'worker') return receiveWorkerChunk(bytes, isLast);
-  return sendToWorker({ type: 'assetChunk', name, bytes, isLast }, [bytes.buffer]);
+  const receiver = assetReceiver ?? createAssetReceiver(chunk.name);
+  assetReceiver = chunk.isLast ? undefined : receiver;
+  receiver.writeChunk(decodeBase64(chunk.base64), chunk.isLast).catch(reportFatalError);
+  if (chunk.isLast) await loadAsset(chunk.name, receiver.contentPromise);
 }
 
 async function receiveInputFileChunk(

@@ -1,16 +1,17 @@
-import { createAssetReceiver } from '@/python-runtime/asset-receiver';
-import type { RunRequest, RuntimeMessage, WorkerCommand } from '@/python-runtime/protocol';
+import type { Bytes } from '@/python-runtime/bytes';
+import type {
+  AssetName,
+  RunRequest,
+  RuntimeMessage,
+  WorkerCommand,
+} from '@/python-runtime/protocol';
 import { bootInterpreter, type Interpreter } from '@/python-runtime/pyodide-adapter';
 
 import { createBootOptions } from './boot-options';
 import type { ResolvedRequest } from './execute-program';
 import { ProgramRun } from './program-run';
 
-const assetReceivers = {
-  interpreter: createAssetReceiver('interpreter'),
-  bootstrap: createAssetReceiver('bootstrap'),
-  stdlib: createAssetReceiver('stdlib'),
-};
+const assetResolvers = new Map<AssetName, (bytes: Bytes) => void>();
 const inputFiles = new Map<string, Uint8Array>();
 let interpreter: Interpreter | undefined;
 let currentRun: ProgramRun | undefined;
@@ -20,11 +21,15 @@ function sendMessage(message: RuntimeMessage): void {
   self.postMessage(message);
 }
 
+function waitForAsset(name: AssetName): Promise<Bytes> {
+  return new Promise((resolve) => assetResolvers.set(name, resolve));
+}
+
 async function startInterpreter(hashSeed: number | null): Promise<void> {
   interpreter = await bootInterpreter({
-    wasmPromise: assetReceivers.interpreter.contentPromise,
-    bootstrapPromise: assetReceivers.bootstrap.contentPromise,
-    stdlibPromise: assetReceivers.stdlib.contentPromise,
+    wasmPromise: waitForAsset('interpreter'),
+    bootstrapPromise: waitForAsset('bootstrap'),
+    stdlibPromise: waitForAsset('stdlib'),
     ...createBootOptions(hashSeed),
   });
   sendMessage({ type: 'ready' });
@@ -42,8 +47,8 @@ async function executeCommand(command: WorkerCommand): Promise<void> {
   switch (command.type) {
     case 'boot':
       return startInterpreter(command.hashSeed);
-    case 'assetChunk':
-      return assetReceivers[command.name].writeChunk(command.bytes, command.isLast);
+    case 'asset':
+      return assetResolvers.get(command.name)?.(command.bytes);
     case 'inputFile':
       inputFiles.set(command.path, command.bytes);
       return;

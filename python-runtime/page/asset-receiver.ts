@@ -1,5 +1,5 @@
-import type { Bytes } from './bytes';
-import type { AssetName } from './protocol';
+import type { Bytes } from '@/python-runtime/bytes';
+import type { AssetName } from '@/python-runtime/protocol';
 
 /** The others are ZIP archives, whose members Python decompresses. */
 const GZIPPED_ASSET_NAMES: AssetName[] = ['worker', 'interpreter'];
