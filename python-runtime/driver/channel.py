@@ -8,7 +8,7 @@ CHANNEL_DESCRIPTOR = 255
 
 # Bound at import, so that a program that patches these modules does not break the channel.
 _write_bytes = os.write
-_encode_json = json.JSONEncoder(separators=(",", ":")).encode
+_encode_json = json.JSONEncoder(check_circular=False, separators=(",", ":")).encode
 
 
 def open_channel() -> None:

@@ -8,12 +8,13 @@ from .vector import Point
 
 MAX_SHAPE_COUNT = 20_000
 # Native path parsers reject numbers beyond the range of a 32-bit float.
-MAX_PIXELS = 1_000_000
+# Floats, because comparing a float with an int is slower.
+MIN_PIXELS, MAX_PIXELS = -1e6, 1e6
 
 
 def round_pixels(value: float) -> float:
     """Rounds to two decimals, several times faster than `round(value, 2)`."""
-    if -MAX_PIXELS < value < MAX_PIXELS:
+    if MIN_PIXELS < value < MAX_PIXELS:
         return round(value * 100) / 100
     return copysign(MAX_PIXELS, value)
 

@@ -18,11 +18,14 @@ type Fill = tuple[int, list[Point]]
 # The command index, shape count, position, direction, pen, fill and number of fill points.
 type UndoEntry = tuple[int, int, Point, Point, PenState, Fill | None, int]
 
+# `Real` alone would serve, but is far slower to check.
+NUMBER_TYPES = (int, float, Real)
+
 _turtle_ids = count()
 
 
 def require_number(value: object) -> None:
-    if not isinstance(value, (int, float, Real)):
+    if not isinstance(value, NUMBER_TYPES):
         raise TypeError(f"the turtle needs a number, not '{type(value).__name__}'")
 
 
