@@ -1,36 +1,24 @@
+import chunk from 'lodash/chunk';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Svg } from 'react-native-svg';
 
 import { intersectBounds, measureBounds, type Bounds } from '@/domain/drawing/bounds';
-import type { Figure } from '@/domain/drawing/figures';
-import type { Mark } from '@/domain/drawing/marks';
+import type { KeyedFigure } from '@/domain/drawing/figures';
 import { MIN_STROKE_WIDTH, type Viewport } from '@/domain/drawing/viewport';
 
-import { ElementView } from './element-view';
+import { FigureChunk } from './figure-chunk';
+
+/** A layer that grows renders only its last chunks again. */
+const FIGURES_PER_CHUNK = 32;
 
 interface LayerViewProps {
-  figures: (Figure | Mark)[];
+  figures: KeyedFigure[];
   bounds: Bounds;
   /** The coordinate system of the parent view. */
   fittedViewport: Viewport;
   /** The region and the resolution to draw. */
   viewport: Viewport;
-}
-
-function renderFigure(
-  figure: Figure | Mark,
-  figureIndex: number,
-  minStrokeWidth: number,
-): ReactNode[] {
-  const figureKey = 'commandIndexes' in figure ? figure.commandIndexes[0] : `turtle${figureIndex}`;
-  return figure.elements.map((element, index) => (
-    <ElementView
-      key={`${figureKey}:${index}`}
-      element={element}
-      isHairline={element.type === 'path' && element.strokeWidth < minStrokeWidth}
-    />
-  ));
 }
 
 /** One Svg, and so one bitmap, no larger than the visible part of its figures. */
@@ -73,7 +61,9 @@ export const LayerView = memo(function LayerView({
           strokeLinejoin="round"
           strokeWidth={minStrokeWidth}
         >
-          {figures.flatMap((figure, index) => renderFigure(figure, index, minStrokeWidth))}
+          {chunk(figures, FIGURES_PER_CHUNK).map((chunkFigures, index) => (
+            <FigureChunk key={index} figures={chunkFigures} minStrokeWidth={minStrokeWidth} />
+          ))}
         </G>
       </Svg>
     </View>
@@ -81,7 +71,7 @@ export const LayerView = memo(function LayerView({
 });
 
 /** Stretches its bitmap for `delayMs` after `viewport` changes, so that layers redraw one by one. */
-export function DelayedLayerView({
+export const DelayedLayerView = memo(function DelayedLayerView({
   viewport,
   delayMs,
   ...layerProps
@@ -92,7 +82,7 @@ export function DelayedLayerView({
     return () => clearTimeout(timer);
   }, [viewport, delayMs]);
   return <LayerView {...layerProps} viewport={drawnViewport} />;
-}
+});
 
 const styles = StyleSheet.create({
   layer: {

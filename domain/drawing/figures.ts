@@ -34,6 +34,11 @@ export interface Figure {
   pointCount: number;
 }
 
+export interface KeyedFigure extends Figure {
+  /** Unique in a frame. A figure reuses the views of the previous frame's figure with this key. */
+  key: string;
+}
+
 function formatPolygon(points: [x: number, y: number][]): string {
   if (points.length === 0) return '';
   const round = (value: number): number => Math.round(value * 100) / 100;
@@ -73,10 +78,12 @@ export function createTextFigure(command: CommandOfType<'text'>, { x, y }: Point
   };
 }
 
-export function createTurtleFigure({ x, y, heading, shape, radius, colors }: TurtleState): Figure {
+export function createTurtleFigure(turtle: TurtleState): KeyedFigure {
+  const { id, x, y, heading, shape, radius, colors } = turtle;
   const cosine = Math.cos((heading * Math.PI) / 180);
   const sine = Math.sin((heading * Math.PI) / 180);
   return {
+    key: `turtle${id}`,
     elements: shape.polygons.map(({ points, fill, outline }) => ({
       type: 'path',
       pathData: formatPolygon(

@@ -2,10 +2,10 @@ import type { CommandOfType } from '@/types/drawing';
 import type { Point } from '@/types/geometry';
 
 import { createEmptyBounds, extendBounds } from './bounds';
-import type { Figure } from './figures';
+import type { KeyedFigure } from './figures';
 
 /** A figure that a turtle left on the canvas. */
-export interface Mark extends Figure {
+export interface Mark extends KeyedFigure {
   kind: 'line' | 'dot' | 'fill' | 'stamp' | 'text';
   turtleId: number;
   /** Marks are stacked in the order of this command index. */
@@ -44,10 +44,11 @@ export class StrokeBuilder {
     this.commandIndexes.push(commandIndex);
   }
 
-  createMark(): Mark {
+  createMark(key = `${this.commandIndexes[0]}`): Mark {
     const { id, color, width } = this.style;
     const { kind, pathData, commandIndexes } = this;
     return {
+      key,
       kind,
       turtleId: id,
       orderIndex: commandIndexes[0] ?? 0,

@@ -1,6 +1,12 @@
 import type { CommandOfType, DrawingCommand } from '@/types/drawing';
 
-import { createFillFigure, createTextFigure, createTurtleFigure, type Figure } from './figures';
+import {
+  createFillFigure,
+  createTextFigure,
+  createTurtleFigure,
+  type Figure,
+  type KeyedFigure,
+} from './figures';
 import { appendMark, eraseMarks, insertMark, type Layer } from './layers';
 import { StrokeBuilder, type Mark } from './marks';
 import { TurtleStates, type TurtleState } from './turtle-states';
@@ -15,7 +21,7 @@ export interface Frame {
   layers: Layer[];
   /** The stroke that is still growing, and the line that is being drawn. */
   openMarks: Mark[];
-  turtles: Figure[];
+  turtles: KeyedFigure[];
 }
 
 export function listMarks({ layers, openMarks }: Frame): Mark[] {
@@ -40,7 +46,7 @@ export class Scene {
   commandCount = 0;
   private readonly turtles = new TurtleStates();
   /** By turtle id. A turtle at rest keeps its figure, which then is not rendered again. */
-  private readonly turtleFigures: (Figure | undefined)[] = [];
+  private readonly turtleFigures: (KeyedFigure | undefined)[] = [];
   private background = DEFAULT_BACKGROUND;
   private layers: Layer[] = [];
   private stroke: StrokeBuilder | null = null;
@@ -58,7 +64,7 @@ export class Scene {
 
   /** Shows `progress`, from 0 to 1, of `nextCommand` without applying it. */
   createFrame(nextCommand?: DrawingCommand, progress = 0): Frame {
-    const openMarks = this.stroke?.segmentCount ? [this.stroke.createMark()] : [];
+    const openMarks = this.stroke?.segmentCount ? [this.stroke.createMark('openStroke')] : [];
     let movingTurtle: TurtleState | undefined;
     if (nextCommand && 'id' in nextCommand && progress > 0) {
       const turtle = this.turtles.getState(nextCommand.id);
@@ -66,7 +72,7 @@ export class Scene {
       if (nextCommand.type === 'line' && this.stroke) {
         const line = new StrokeBuilder(this.stroke.style);
         line.addLine(this.commandCount, turtle, movingTurtle);
-        openMarks.push(line.createMark());
+        openMarks.push(line.createMark('openLine'));
       }
     }
     const turtles = this.turtles
@@ -117,7 +123,8 @@ export class Scene {
   ): void {
     this.closeStroke();
     const commandIndexes = [this.commandCount];
-    const mark = { ...figure, kind: type, turtleId: id, orderIndex, commandIndexes };
+    const key = `${this.commandCount}`;
+    const mark = { ...figure, key, kind: type, turtleId: id, orderIndex, commandIndexes };
     this.layers = insertMark(this.layers, mark);
   }
 }

@@ -20,6 +20,32 @@ it('shows part of the line that is being drawn', () => {
   expect(listPaths(result)).toEqual(['M0 0L100 0', 'M100 0L100 25']);
 });
 
+describe('keys', () => {
+  const shape = { type: 'shape', id: 0, polygons: [], outlineWidth: 1, isVisible: true };
+  const drawing = recordDrawing([
+    shape,
+    ...CORNER_COMMANDS,
+    { type: 'stamp', id: 0 },
+    startStroke(),
+    drawLineTo(0, 100),
+    drawLineTo(0, 0),
+  ]);
+
+  function listKeys(timeMs) {
+    const { frame } = new DrawingPlayer().seek(drawing, timeMs);
+    return [...listMarks(frame), ...frame.turtles].map(({ key }) => key);
+  }
+
+  it('of the moving figures stay the same from one stroke to the next', () => {
+    expect(listKeys(1_500)).toEqual(['openStroke', 'openLine', 'turtle0']);
+    expect(listKeys(3_500).slice(-3)).toEqual(['openStroke', 'openLine', 'turtle0']);
+  });
+
+  it('of a finished stroke and a stamp are their first command indexes', () => {
+    expect(listKeys(3_500).slice(0, -3)).toEqual(['3', '5']);
+  });
+});
+
 it('seeks backwards', () => {
   const drawing = recordDrawing(CORNER_COMMANDS);
   const player = new DrawingPlayer();
