@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { Activity, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { PYTHON_STARTING_MESSAGE } from '@/components/console/run-messages';
 import { AppText } from '@/components/ui/app-text';
@@ -6,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Mascot } from '@/components/ui/mascot';
 import { Notice } from '@/components/ui/notice';
+import { createPlaceholderResults } from '@/domain/grading/placeholder-results';
 import { getCaseOptions, splitStdin } from '@/domain/grading/run-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRunnerState } from '@/hooks/use-runner-state';
@@ -31,38 +33,41 @@ export function CheckPanel({
     });
   }
 
-  if (check.isSlow) {
-    return (
-      <Card>
-        <Row>
-          <Mascot pose="coding" size={48} />
-          <AppText variant="strong">
-            {runnerState === 'starting' ? PYTHON_STARTING_MESSAGE : 'Checking…'}
-          </AppText>
-        </Row>
-      </Card>
-    );
-  }
-  if (!check.report) return null;
-
-  const { code, result } = check.report;
-  if (result.status !== 'not_graded') {
-    return (
-      <TestResults
-        code={code}
-        caseResults={result.caseResults}
-        step={step}
-        isOutdated={code !== editor.code}
-        onStepThrough={stepThroughCase}
-      />
-    );
-  }
+  const result = check.report?.result;
+  const gradedReport = result?.status === 'not_graded' ? null : check.report;
+  const placeholderResults = useMemo(() => createPlaceholderResults(step), [step]);
+  const caseResults = gradedReport?.result.caseResults ?? placeholderResults;
   return (
-    result.reason === 'crashed' && (
-      <Notice
-        tone="error"
-        message="Python was interrupted, so this didn’t count. Tap Check again."
-      />
-    )
+    <>
+      {check.isSlow && (
+        <Card>
+          <Row>
+            <Mascot pose="coding" size={48} />
+            <AppText variant="strong">
+              {runnerState === 'starting' ? PYTHON_STARTING_MESSAGE : 'Checking…'}
+            </AppText>
+          </Row>
+        </Card>
+      )}
+      {result?.status === 'not_graded' && result.reason === 'crashed' && (
+        <Notice
+          tone="error"
+          message="Python was interrupted, so this didn’t count. Tap Check again."
+        />
+      )}
+      {caseResults && (
+        <Activity mode={gradedReport ? 'visible' : 'hidden'}>
+          <View aria-hidden={!gradedReport}>
+            <TestResults
+              code={gradedReport?.code ?? ''}
+              caseResults={caseResults}
+              step={step}
+              isOutdated={gradedReport !== null && gradedReport.code !== editor.code}
+              onStepThrough={stepThroughCase}
+            />
+          </View>
+        </Activity>
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -27,8 +27,6 @@ export function TestResults({ step, caseResults, ...codeProps }: TestResultsProp
     ? summarizeRequirements(requirementResults)
     : summarizeResults(caseResults, step.tests.length);
   useAnnouncement(summary, caseResults);
-  // The summary shows first, because mounting the cases takes most of the time.
-  const areCasesVisible = useDeferredValue(true, false);
 
   return (
     <Card role="region" aria-label="Test results" style={styles.card}>
@@ -40,12 +38,11 @@ export function TestResults({ step, caseResults, ...codeProps }: TestResultsProp
           Before your code changed: {summary}.
         </AppText>
       )}
-      {areCasesVisible &&
-        (step.requirements ? (
-          <RequirementResults key={code} {...codeProps} results={requirementResults} />
-        ) : (
-          <CaseTabs {...codeProps} testCases={step.tests} caseResults={caseResults} />
-        ))}
+      {step.requirements ? (
+        <RequirementResults key={code} {...codeProps} results={requirementResults} />
+      ) : (
+        <CaseTabs {...codeProps} testCases={step.tests} caseResults={caseResults} />
+      )}
     </Card>
   );
 }

@@ -37,6 +37,14 @@ describe('an exercise with typed code', () => {
     expect(screen.getByLabelText('The first hint costs 2 XP')).toBeOnTheScreen();
   });
 
+  it('shows no results before a Check', () => {
+    expect(screen.queryByLabelText('Test results')).not.toBeOnTheScreen();
+  });
+
+  it('announces no results before a Check', () => {
+    expect(getAnnouncements()).not.toContain('0 of 1 test passed');
+  });
+
   it('marks the results as out of date after an edit', async () => {
     await passExercise(step, 'mine = 2');
     await enterCode('x');
