@@ -27,8 +27,9 @@ const FONT_ASSETS = {
 };
 
 export function App({ services }: { services: Services }): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // In this order, storage is already being read while the fonts are requested.
   const { openedStore, failure, retry } = useStoreLoader(services);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) return null;
 
   return (
