@@ -359,3 +359,19 @@
     message: This line holds two instructions. Start a new line before `print`.
     line: 1
     entryId: statement
+
+- code: |
+    match["score"] = 5 print(match)
+  expected:
+    title: Two instructions, one line
+    message: This line holds two instructions. Start a new line before `print`.
+    line: 1
+    entryId: statement
+
+- code: |
+    case //= 2 print(case)
+  expected:
+    title: Two instructions, one line
+    message: This line holds two instructions. Start a new line before `print`.
+    line: 1
+    entryId: statement
