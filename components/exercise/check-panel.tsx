@@ -16,7 +16,7 @@ import type { TestCase } from '@/types/content';
 import { TestResults } from './test-results';
 import type { Exercise } from './use-exercise';
 
-/** The progress or outcome of the latest Check. */
+/** The progress or outcome of the latest Check. Without one, it renders hidden placeholder results. */
 export function CheckPanel({
   exercise: { step, editor, check },
 }: {

@@ -7,6 +7,7 @@ import {
   enqueuePassingRuns,
   enterCode,
   getEditor,
+  openFirstExercise,
   openStep,
   openTab,
   passStep,
@@ -23,6 +24,18 @@ async function passExercise(step, code) {
   await enterCode(code);
   await passStep(step, services.pythonRunner);
 }
+
+function getResultAnnouncements() {
+  return getAnnouncements().filter((text) => /tests? passed$/.test(text));
+}
+
+it('announces only the real results of an exercise that was rendered as the next step', async () => {
+  services = await renderApp();
+  await openFirstExercise();
+  services.pythonRunner.enqueueRuns({ stdout: 'Hello Python' });
+  await pressButtons('Check');
+  expect(getResultAnnouncements()).toEqual(['1 of 1 test passed']);
+});
 
 describe('an exercise with typed code', () => {
   let step;
@@ -42,7 +55,14 @@ describe('an exercise with typed code', () => {
   });
 
   it('announces no results before a Check', () => {
-    expect(getAnnouncements()).not.toContain('0 of 1 test passed');
+    expect(getResultAnnouncements()).toEqual([]);
+  });
+
+  it('neither shows nor announces results after Run has discarded them', async () => {
+    await passExercise(step, 'mine = 2');
+    await pressButtons('Run');
+    expect(screen.queryByLabelText('Test results')).not.toBeOnTheScreen();
+    expect(getResultAnnouncements()).toEqual(['1 of 1 test passed']);
   });
 
   it('marks the results as out of date after an edit', async () => {
