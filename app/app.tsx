@@ -5,7 +5,6 @@ import { Rubik_700Bold } from '@expo-google-fonts/rubik/700Bold';
 import { Rubik_800ExtraBold } from '@expo-google-fonts/rubik/800ExtraBold';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -33,23 +32,21 @@ export function App({ services }: { services: Services }): ReactNode {
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            {openedStore && (
-              <StoreProvider store={openedStore.store}>
-                <LoadedApp onFirstFrame={openedStore.finishLoading} />
-              </StoreProvider>
-            )}
-            {failure && (
-              <ThemeProvider settings={DEFAULT_SETTINGS}>
-                <RecoveryScreen failure={failure} onRetry={retry} />
-              </ThemeProvider>
-            )}
-          </ServicesContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          {openedStore && (
+            <StoreProvider store={openedStore.store}>
+              <LoadedApp onFirstFrame={openedStore.finishLoading} />
+            </StoreProvider>
+          )}
+          {failure && (
+            <ThemeProvider settings={DEFAULT_SETTINGS}>
+              <RecoveryScreen failure={failure} onRetry={retry} />
+            </ThemeProvider>
+          )}
+        </ServicesContext>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

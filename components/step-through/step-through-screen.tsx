@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConsolePane } from '@/components/console/console-pane';
 import { PYTHON_STARTING_MESSAGE } from '@/components/console/run-messages';
@@ -38,31 +39,33 @@ export function StepThroughScreen({ route, navigation }: ScreenProps<'StepThroug
   }, [shouldRecord]);
 
   return (
-    <Screen>
-      <Header
-        title="Step through"
-        leading={<CloseButton label="Close step through" />}
-        trailing={<SearchButton />}
-      />
-      {isSlow && <RecordingView run={run} />}
-      {result &&
-        (result.trace?.steps.some((step) => step.event === 'line') ? (
-          <TracePlayer
-            code={code}
-            trace={result.trace}
-            result={result}
-            chunks={run.chunks}
-            drawing={run.drawing}
-          />
-        ) : (
-          <NoStepsView
-            code={code}
-            result={result}
-            onRetry={startRecording}
-            onClose={navigation.goBack}
-          />
-        ))}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen>
+        <Header
+          title="Step through"
+          leading={<CloseButton label="Close step through" />}
+          trailing={<SearchButton />}
+        />
+        {isSlow && <RecordingView run={run} />}
+        {result &&
+          (result.trace?.steps.some((step) => step.event === 'line') ? (
+            <TracePlayer
+              code={code}
+              trace={result.trace}
+              result={result}
+              chunks={run.chunks}
+              drawing={run.drawing}
+            />
+          ) : (
+            <NoStepsView
+              code={code}
+              result={result}
+              onRetry={startRecording}
+              onClose={navigation.goBack}
+            />
+          ))}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }
 

@@ -76,7 +76,7 @@ function OverlayModal({
       statusBarTranslucent
       style={styles.modal}
     >
-      {/* A modal is a separate native window, outside the app's gesture and keyboard roots. */}
+      {/* A modal is a separate native window, so it needs its own gesture and keyboard roots. */}
       <GestureHandlerRootView
         collapsable={false}
         style={styles.fill}
