@@ -5,10 +5,11 @@ import { concurrently } from 'concurrently';
 const STAGES: Record<string, string>[] = [
   {
     runtime: 'npm run test:runtime',
-    unit: 'jest --maxWorkers 2 --selectProjects unit ios',
+    ios: 'jest --maxWorkers 2 --selectProjects ios',
     content: 'npm run content:check -- --one-seed content/courses content/examples',
     lint: 'npm run lint',
     android: 'jest --runInBand --filter ./test/support/android-filter.js --selectProjects android',
+    unit: 'jest --runInBand --selectProjects unit',
     preview: 'tsx scripts/preview/build-preview.ts',
     types: 'npm run typecheck',
     format: 'npm run format:check',
